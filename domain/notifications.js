@@ -1,0 +1,43 @@
+/** Each kind of notice, with the Profile toggle that silences it; `null` is always sent. */
+export const NOTIFICATION_CATEGORY_BY_KIND = /** @type {const} */ ({
+  callIssued: 'payments',
+  callReminder: 'payments',
+  paymentFlagged: 'payments',
+  meetingPublished: 'meetings',
+  meetingChanged: 'meetings',
+  meetingCancelled: 'meetings',
+  meetingReminder: 'meetings',
+  requestSubmitted: 'requests',
+  requestStatusChanged: 'requests',
+  documentPublished: 'requests',
+  incidentReported: 'incidents',
+  incidentStatusChanged: 'incidents',
+  messageReceived: 'incidents',
+  urgentIncidentReported: null,
+  payeeChanged: null,
+  deletionRequested: null,
+  deletionReminder: null,
+});
+
+/** @typedef {keyof typeof NOTIFICATION_CATEGORY_BY_KIND} NotificationKind */
+
+export const NOTIFICATION_KINDS = /** @type {NotificationKind[]} */ (Object.keys(NOTIFICATION_CATEGORY_BY_KIND));
+
+export const TARGET_TYPES = /** @type {const} */ ([
+  'call',
+  'payment',
+  'meeting',
+  'documentRequest',
+  'document',
+  'incident',
+  'building',
+  'deletionRequest',
+]);
+
+/** @typedef {(typeof TARGET_TYPES)[number]} TargetType */
+
+/** Counting stops here, so that a neglected inbox costs no more than a tidy one. */
+export const UNREAD_COUNT_LIMIT = 100;
+
+/** The Android channel that the app creates and the server names in every push. */
+export const PUSH_CHANNEL_ID = 'notices';

@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+
+/**
+ * `dues` gives each owner one notice for all their calls, with their own total and link.
+ * @typedef {{ holdingId: string, callId: string, amountCents: number }} Due
+ * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] }
+ *   | { staff: true } | { dues: Due[] }} Audience
+ */
+
+const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
+
+/**
+ * One row `(user_id, holding_id, target_id, params)` for each person in the audience.
+ * Rows are locked as the foreign keys would lock them, so that someone who is being removed at
+ * this moment is skipped instead of failing the caller's transaction.
+ * @param {Audience} to
+ */
+export function selectAudience(to) {
+  if ('dues' in to) return selectDebtors(to.dues);
+  if ('holdingIds' in to) return selectOwners(sql`${to.holdingIds}::uuid[]`);
+  if ('buildingId' in to) {
+    return selectOwners(sql`array(
+      select holdings.id from lots join holdings on holdings.lot_id = lots.id
+      where lots.building_id = ${to.buildingId} and holdings.ended_on is null
+    )`);
+  }
+  return sql`
+    select id as user_id, null::uuid as holding_id, ${sameForAll} from users
+    where ${'userIds' in to ? sql`id = any(${to.userIds}::uuid[])` : sql`role = 'staff'`}
+    for key share`;
+}
+
+/** @param {import('kysely').RawBuilder<unknown>} holdingIds */
+function selectOwners(holdingIds) {
+  return sql`
+    select distinct on (user_id) user_id, holding_id, ${sameForAll}
+    from (
+      select user_id, holding_id from holding_owners where holding_id = any(${holdingIds}) for key share
+    ) as owners`;
+}
+
+/** @param {Due[]} dues */
+function selectDebtors(dues) {
+  return sql`
+    select
+      user_id,
+      (array_agg(holding_id order by amount_cents desc, call_id))[1] as holding_id,
+      (array_agg(call_id order by amount_cents desc, call_id))[1] as target_id,
+      jsonb_build_object('count', count(*), 'amountCents', sum(amount_cents)) as params
+    from (
+      select holding_owners.user_id, due.*
+      from unnest(
+        ${dues.map((due) => due.holdingId)}::uuid[],
+        ${dues.map((due) => due.callId)}::uuid[],
+        ${dues.map((due) => due.amountCents)}::bigint[]
+      ) as due (holding_id, call_id, amount_cents)
+      join holding_owners using (holding_id)
+      for key share of holding_owners
+    ) as owed
+    group by user_id`;
+}

@@ -1,0 +1,82 @@
+/** @import { Portal } from '../../portal.js' */
+/** @import { NotificationKind, TargetType } from '../../../domain/notifications.js' */
+/** @import { Audience } from './audience.js' */
+/** @import { ParamsByKind } from './kinds.js' */
+import { sql } from 'kysely';
+import chunk from 'lodash/chunk.js';
+import mapValues from 'lodash/mapValues.js';
+import truncate from 'lodash/truncate.js';
+import { NOTIFICATION_CATEGORY_BY_KIND } from '../../../domain/notifications.js';
+import { selectAudience } from './audience.js';
+
+export const DELIVERY_JOB = 'notifications.deliver';
+/** Mailings have their own queue, so that an urgent incident never waits behind one. */
+export const BULK_DELIVERY_JOB = 'notifications.deliverBulk';
+
+const NOTICES_PER_JOB = 200;
+const LONGEST_VALUE = 200;
+
+/**
+ * Tells each person in the audience once, unless they turned the category off or did the thing
+ * themselves. Costs the same few queries whatever the audience; push or e-mail follow the commit.
+ *
+ * @template {NotificationKind} Kind
+ * @param {Portal['db']} trx The transaction of the change that is announced.
+ * @param {Portal} portal
+ * @param {object} notice
+ * @param {Kind} notice.kind
+ * @param {Audience} notice.to
+ * @param {string | null} [notice.exceptUserId] Who acted; the author, if `params` has an excerpt.
+ * @param {TargetType} notice.targetType
+ * @param {string} [notice.targetId] Not needed with `dues`.
+ * @param {ParamsByKind[Kind]} notice.params
+ * @param {string} [notice.dedupeKey] Nobody gets two notices of one kind with the same key.
+ */
+export async function notify(trx, portal, notice) {
+  const { kind, to, exceptUserId = null, targetType, targetId = null, dedupeKey = null } = notice;
+  const category = NOTIFICATION_CATEGORY_BY_KIND[kind];
+  const params = mapValues(notice.params, shorten);
+  const quotedUserId = 'excerpt' in params ? exceptUserId : null;
+
+  /** @type {import('kysely').RawBuilder<{ id: string }>} */
+  const insert = sql`
+    insert into notifications
+      (user_id, holding_id, quoted_user_id, kind, target_type, target_id, params, dedupe_key, created_at)
+    select
+      audience.user_id, audience.holding_id, ${quotedUserId}::uuid, ${kind}, ${targetType},
+      coalesce(audience.target_id, ${targetId}::uuid), ${JSON.stringify(params)}::jsonb || audience.params,
+      ${dedupeKey}, ${portal.now()}::timestamptz
+    from (${selectAudience(to)}) as audience
+    join users on users.id = audience.user_id
+    where users.id is distinct from ${exceptUserId}::uuid
+      and coalesce((users.notif_prefs ->> ${category}::text)::boolean, true)
+    on conflict do nothing
+    returning id`;
+  const { rows } = await insert.execute(trx);
+  if (rows.length === 0 || !(portal.push || portal.mail)) return;
+
+  const isMailing = rows.length > NOTICES_PER_JOB || kind === 'callReminder' || kind === 'meetingReminder';
+  await portal.jobs.enqueueMany(
+    trx,
+    isMailing ? BULK_DELIVERY_JOB : DELIVERY_JOB,
+    chunk(rows, NOTICES_PER_JOB).map((batch) => ({ ids: batch.map((row) => row.id) })),
+  );
+}
+
+/**
+ * Keeps a text to one short line, cut between characters.
+ * @param {unknown} value
+ */
+function shorten(value) {
+  if (typeof value !== 'string') return value;
+  return truncate(
+    value
+      .toWellFormed()
+      .replace(/[\s\0]+/g, ' ')
+      .trim(),
+    {
+      length: LONGEST_VALUE,
+      omission: '…',
+    },
+  );
+}

@@ -1,0 +1,194 @@
+export const fr = {
+  callIssued: {
+    title: 'Nouvel appel de fonds',
+    body_one: '{{label}} : {{amount}} à régler pour le {{date}}.',
+    body_other: '{{label}} : {{amount}} au total pour vos {{count}} lots, à régler pour le {{date}}.',
+  },
+  callReminder: {
+    title: 'Votre échéance approche',
+    body_one: 'Un appel de fonds de {{amount}} est à régler pour le {{date}}.',
+    body_other: '{{count}} appels de fonds, soit {{amount}}, sont à régler pour le {{date}}.',
+  },
+  paymentFlagged: { title: 'Paiement à vérifier', body: '{{reason}} : {{amount}}.' },
+  meetingPublished: {
+    title: 'Nouvelle assemblée générale',
+    body: '{{buildingName}} : le {{moment}}.',
+  },
+  meetingChanged: {
+    title: 'Assemblée générale modifiée',
+    body: '{{buildingName}} : consultez les changements pour l’assemblée du {{moment}}.',
+  },
+  meetingCancelled: {
+    title: 'Assemblée générale annulée',
+    body: '{{buildingName}} : l’assemblée du {{moment}} n’aura pas lieu.',
+  },
+  meetingReminder: {
+    title: 'Votre assemblée générale approche',
+    body: '{{buildingName}} : le {{moment}}.',
+  },
+  requestSubmitted: {
+    title: 'Nouvelle demande de document',
+    body: '{{type}} : {{buildingName}}, lot {{lotNumber}}.',
+  },
+  requestStatusChanged: {
+    title: 'Votre demande de document a évolué',
+    title_in_progress: 'Votre demande est prise en charge',
+    title_delivered: 'Votre document est disponible',
+    title_rejected: 'Votre demande a été refusée',
+    body: '{{type}} : le syndic s’en occupe.',
+    body_delivered: '{{type}} : vous pouvez le télécharger.',
+    body_rejected: '{{type}} : lisez la réponse du syndic.',
+  },
+  documentPublished: { title: 'Nouveau document', body: '{{title}}' },
+  incidentReported: {
+    title: 'Nouvel incident',
+    body: '{{category}} : {{buildingName}}, lot {{lotNumber}}.',
+  },
+  urgentIncidentReported: {
+    title: 'Incident urgent',
+    body: '{{category}} : {{buildingName}}, lot {{lotNumber}}.',
+  },
+  incidentStatusChanged: {
+    title: 'Un incident a évolué',
+    title_open: 'Incident rouvert',
+    title_acknowledged: 'Incident pris en compte',
+    title_in_progress: 'Incident en cours de traitement',
+    title_resolved: 'Incident résolu',
+    title_closed: 'Incident clos',
+    body: '{{category}} : consultez le suivi.',
+  },
+  messageReceived: { title: 'Nouveau message · {{category}}', body: '{{excerpt}}' },
+  payeeChanged: {
+    title: 'Coordonnées de paiement modifiées',
+    body: '{{buildingName}} : le compte qui reçoit les paiements a changé. Vérifiez ce changement.',
+  },
+  deletionRequested: {
+    title: 'Demande de suppression de données',
+    body: 'Elle doit être traitée au plus tard le {{date}}.',
+  },
+  deletionReminder: {
+    title: 'Suppression de données à effectuer',
+    body: 'Le délai légal d’une demande prend fin le {{date}}.',
+  },
+  type: {
+    statement: 'Relevé de compte',
+    minutes: 'Procès-verbal d’assemblée',
+    rules: 'Règlement de copropriété',
+    insurance: 'Attestation d’assurance',
+    other: 'Autre document',
+  },
+  category: {
+    leak: 'Fuite d’eau',
+    electrical: 'Électricité',
+    lift: 'Ascenseur',
+    access: 'Accès et serrures',
+    common_areas: 'Parties communes',
+    other: 'Autre incident',
+  },
+  reason: {
+    refund: 'Remboursement fait dans Stripe',
+    dispute: 'Paiement contesté',
+    surplus: 'Somme reçue pour un appel déjà soldé',
+  },
+  moment: '{{date}} à {{time}}',
+  mail: {
+    subject: '{{title}} – {{firmName}}',
+    text: 'Bonjour,\n\n{{body}}\n\nOuvrir dans votre espace :\n{{link}}\n\n{{firmName}}\nMerci de ne pas répondre à cet e-mail. Vous choisissez vos notifications dans votre profil.\n',
+  },
+};
+
+export const en = {
+  callIssued: {
+    title: 'New call for funds',
+    body_one: '{{label}}: {{amount}} due by {{date}}.',
+    body_other: '{{label}}: {{amount}} in all for your {{count}} lots, due by {{date}}.',
+  },
+  callReminder: {
+    title: 'A payment is due soon',
+    body_one: 'A call for funds of {{amount}} is due by {{date}}.',
+    body_other: '{{count}} calls for funds, {{amount}} in all, are due by {{date}}.',
+  },
+  paymentFlagged: { title: 'Payment to check', body: '{{reason}}: {{amount}}.' },
+  meetingPublished: { title: 'New general meeting', body: '{{buildingName}}: {{moment}}.' },
+  meetingChanged: {
+    title: 'General meeting changed',
+    body: '{{buildingName}}: see what changed for the meeting of {{moment}}.',
+  },
+  meetingCancelled: {
+    title: 'General meeting cancelled',
+    body: '{{buildingName}}: the meeting of {{moment}} will not take place.',
+  },
+  meetingReminder: {
+    title: 'Your general meeting is coming up',
+    body: '{{buildingName}}: {{moment}}.',
+  },
+  requestSubmitted: {
+    title: 'New document request',
+    body: '{{type}}: {{buildingName}}, lot {{lotNumber}}.',
+  },
+  requestStatusChanged: {
+    title: 'Your document request has news',
+    title_in_progress: 'Your request is in hand',
+    title_delivered: 'Your document is ready',
+    title_rejected: 'Your request was rejected',
+    body: '{{type}}: your manager is seeing to it.',
+    body_delivered: '{{type}}: you can download it now.',
+    body_rejected: '{{type}}: read your manager’s reply.',
+  },
+  documentPublished: { title: 'New document', body: '{{title}}' },
+  incidentReported: {
+    title: 'New incident',
+    body: '{{category}}: {{buildingName}}, lot {{lotNumber}}.',
+  },
+  urgentIncidentReported: {
+    title: 'Urgent incident',
+    body: '{{category}}: {{buildingName}}, lot {{lotNumber}}.',
+  },
+  incidentStatusChanged: {
+    title: 'An incident has news',
+    title_open: 'Incident reopened',
+    title_acknowledged: 'Incident acknowledged',
+    title_in_progress: 'Incident in progress',
+    title_resolved: 'Incident resolved',
+    title_closed: 'Incident closed',
+    body: '{{category}}: see the latest.',
+  },
+  messageReceived: { title: 'New message · {{category}}', body: '{{excerpt}}' },
+  payeeChanged: {
+    title: 'Payment details changed',
+    body: '{{buildingName}}: the account that receives payments has changed. Please check this change.',
+  },
+  deletionRequested: {
+    title: 'Data deletion request',
+    body: 'It must be completed by {{date}}.',
+  },
+  deletionReminder: {
+    title: 'Data deletion to complete',
+    body: 'The legal time limit for a request ends on {{date}}.',
+  },
+  type: {
+    statement: 'Account statement',
+    minutes: 'Meeting minutes',
+    rules: 'Building rules',
+    insurance: 'Insurance certificate',
+    other: 'Other document',
+  },
+  category: {
+    leak: 'Leak',
+    electrical: 'Electrical',
+    lift: 'Lift',
+    access: 'Access and locks',
+    common_areas: 'Common areas',
+    other: 'Other incident',
+  },
+  reason: {
+    refund: 'Refund made in Stripe',
+    dispute: 'Disputed payment',
+    surplus: 'Money received for a call already settled',
+  },
+  moment: '{{date}} at {{time}} (Paris time)',
+  mail: {
+    subject: '{{title}} – {{firmName}}',
+    text: 'Hello,\n\n{{body}}\n\nOpen it in the portal:\n{{link}}\n\n{{firmName}}\nPlease do not reply to this e-mail. You choose your notifications in your profile.\n',
+  },
+};
