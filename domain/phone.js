@@ -1,0 +1,31 @@
+// The default metadata takes overseas numbers such as 0590 27 12 34 for +33 ones.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+/** Regions whose numbers are dialled in France as ten digits with no prefix. */
+const OVERSEAS_REGIONS = /** @type {const} */ (['GP', 'MQ', 'GF', 'RE', 'YT', 'PM']);
+// Phones wrap a copied number in invisible direction marks.
+const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+/**
+ * Reads a number as people type it, French unless it has a country prefix.
+ * @param {string} text
+ * @returns {string | null} E.164, or null when it is no valid number.
+ */
+export function parsePhone(text) {
+  const typed = text.replace(INVISIBLE_MARKS, '').replace(/\s/g, '').replace(/^\(\+/, '+(');
+  const number = parsePhoneNumberFromString(typed, { defaultCountry: 'FR', extract: false });
+  if (!number || number.ext) return null;
+  if (number.isValid()) return number.number;
+  if (number.countryCallingCode !== '33' || number.nationalNumber.length !== 9) return null;
+  const overseas = OVERSEAS_REGIONS.map((region) => parsePhoneNumberFromString(`0${number.nationalNumber}`, region));
+  return overseas.find((candidate) => candidate?.isValid())?.number ?? null;
+}
+
+/**
+ * @param {string} phone E.164, or a short number such as 18, which is shown as it is.
+ */
+export function formatPhone(phone) {
+  const number = parsePhoneNumberFromString(phone);
+  if (!number) return phone;
+  return number.country === 'FR' ? number.formatNational() : number.formatInternational();
+}

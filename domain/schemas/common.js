@@ -1,0 +1,68 @@
+import { Type } from 'typebox';
+import { CALENDAR_DATE_PATTERN } from '../dates.js';
+
+/** @import { Static, TProperties, TSchema, TUnsafe } from 'typebox' */
+
+/**
+ * @template Item
+ * @typedef {{ items: Item[], next: string | null }} Page
+ */
+
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+export const Id = Type.String({ pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' });
+export const IdParams = Type.Object({ id: Id });
+export const CalendarDate = Type.String({ format: 'date', pattern: CALENDAR_DATE_PATTERN });
+// The pattern keeps out leap seconds and offsets that the format allows and `Date` cannot read.
+export const Instant = Type.String({
+  format: 'date-time',
+  pattern: '^(19|20)\\d\\d-\\d\\d-\\d\\dT\\d\\d:\\d\\d:[0-5]\\d(\\.\\d{1,9})?(Z|[+-]\\d\\d:\\d\\d)$',
+});
+export const NoContent = Type.Null({ description: 'Done.' });
+
+/** @param {number} maxLength */
+export const Text = (maxLength) => Type.String({ maxLength });
+
+/**
+ * @template {string} Value
+ * @param {readonly Value[]} values
+ * @returns {TUnsafe<Value>}
+ */
+export const OneOf = (values) => Type.Unsafe({ type: 'string', enum: [...values] });
+
+/**
+ * A list of types, because a union would make the serialiser validate every value that it writes.
+ * @template {TSchema} Schema
+ * @param {Schema} schema
+ * @returns {TUnsafe<Static<Schema> | null>}
+ */
+export function Nullable(schema) {
+  const { type, enum: choices } = /** @type {{ type: string, enum?: unknown[] }} */ (schema);
+  return Type.Unsafe({ ...schema, type: [type, 'null'], ...(choices && { enum: [...choices, null] }) });
+}
+
+/**
+ * @template {TSchema} Schema
+ * @param {Schema} item
+ */
+export const PageOf = (item) => Type.Object({ items: Type.Array(item), next: Nullable(Type.String()) });
+
+/**
+ * The query string of a list.
+ * @template {TProperties} Filters
+ * @param {Filters} filters
+ */
+export const PageQuery = (filters) =>
+  Type.Object({
+    ...filters,
+    cursor: Type.Optional(Text(2000)),
+    limit: Type.Optional(Type.Integer({ minimum: 1, maximum: MAX_PAGE_SIZE })),
+  });
+
+export const ErrorReply = Type.Object({
+  code: Type.String(),
+  message: Type.String(),
+  fields: Type.Optional(Type.Record(Type.String(), Type.String())),
+});
+/** @typedef {Static<typeof ErrorReply>} ErrorReply */

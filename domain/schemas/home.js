@@ -1,0 +1,29 @@
+import { Type } from 'typebox';
+import { PortalFacts, User } from './accounts.js';
+import { CalendarDate, Id, Instant, Nullable } from './common.js';
+import { Lot } from './lots.js';
+
+/** @import { Static } from 'typebox' */
+
+const totals = {
+  balanceCents: Type.Integer({ description: 'Open, overdue and failed calls.' }),
+  processingCents: Type.Integer(),
+  nextDueDate: Nullable(CalendarDate),
+  openRequests: Type.Integer({ description: 'Document requests not yet answered.' }),
+  openIncidents: Type.Integer(),
+};
+
+export const HomeLot = Type.Object({ ...Lot.properties, ...totals });
+/** @typedef {Static<typeof HomeLot>} HomeLot */
+
+export const Home = Type.Object({
+  user: User,
+  portal: PortalFacts,
+  lots: Type.Array(HomeLot),
+  ...totals,
+  nextMeeting: Nullable(
+    Type.Object({ id: Id, buildingId: Id, kind: Type.String(), startsAt: Instant, location: Type.String() }),
+  ),
+  unreadNotifications: Type.Integer(),
+});
+/** @typedef {Static<typeof Home>} Home */

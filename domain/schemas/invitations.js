@@ -1,0 +1,43 @@
+import { Type } from 'typebox';
+import { INVITATION_STATUSES, MAX_LOTS_PER_INVITATION } from '../invitations.js';
+import { Person, Role } from './accounts.js';
+import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+export const InvitationStatus = OneOf(INVITATION_STATUSES);
+/** @typedef {Static<typeof InvitationStatus>} InvitationStatus */
+
+export const Invitation = Type.Object({
+  id: Id,
+  email: Type.String(),
+  role: Role,
+  lotIds: Type.Array(Id),
+  lots: Type.Array(Type.Object({ id: Id, number: Type.String(), buildingName: Type.String() })),
+  createdBy: Nullable(Id),
+  createdAt: Instant,
+  status: InvitationStatus,
+  link: Nullable(Type.String({ description: "A pending co-owner invitation's link, until it expires." })),
+  linkExpiresAt: Nullable(Instant),
+  acceptedBy: Nullable(Person),
+  acceptedAt: Nullable(Instant),
+});
+/** @typedef {Static<typeof Invitation>} Invitation */
+
+export const NewInvitation = Type.Object({
+  id: Type.Optional(Id),
+  email: Text(1000),
+  role: Type.Optional(Role),
+  lotIds: Type.Optional(Type.Array(Id, { maxItems: MAX_LOTS_PER_INVITATION })),
+});
+/** @typedef {Static<typeof NewInvitation>} NewInvitation */
+
+export const InvitationQuery = PageQuery({
+  status: Type.Optional(InvitationStatus),
+  role: Type.Optional(Role),
+  lotId: Type.Optional(Id),
+  email: Type.Optional(Type.String({ maxLength: 254, description: 'The start of an address.' })),
+});
+/** @typedef {Static<typeof InvitationQuery>} InvitationQuery */
+
+export const InvitationLink = Type.Object({ token: Text(100) });

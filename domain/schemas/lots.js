@@ -1,0 +1,43 @@
+import { Type } from 'typebox';
+import { CARD_PAYEES, LOT_TYPES } from '../lots.js';
+import { Id, Nullable, OneOf } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+export const LotType = OneOf(LOT_TYPES);
+/** @typedef {Static<typeof LotType>} LotType */
+
+export const CardPayee = OneOf(CARD_PAYEES);
+/** @typedef {Static<typeof CardPayee>} CardPayee */
+
+export const Building = Type.Object({
+  id: Id,
+  name: Type.String(),
+  address: Type.String(),
+  managerName: Type.String(),
+  managerPhone: Type.String(),
+  iban: Nullable(Type.String()),
+  cardPayee: CardPayee,
+});
+/** @typedef {Static<typeof Building>} Building */
+
+export const Lot = Type.Object({
+  id: Id,
+  buildingId: Id,
+  number: Type.String(),
+  type: LotType,
+  floor: Nullable(Type.Integer()),
+  surfaceM2: Nullable(Type.Number()),
+  shares: Type.Integer(),
+  keys: Type.Record(Type.String(), Type.Integer(), { description: 'Shares in the keys other than the general one.' }),
+  ownerName: Type.String(),
+  ownerIds: Type.Array(Id),
+  building: Building,
+});
+/** @typedef {Static<typeof Lot>} Lot */
+
+export const LotDetail = Type.Object({
+  ...Lot.properties,
+  totalShares: Type.Integer({ description: "The building's total on the general key." }),
+});
+/** @typedef {Static<typeof LotDetail>} LotDetail */

@@ -1,0 +1,48 @@
+/** @import { Generated } from 'kysely' */
+/** @import { CardPayee, LotType } from '../../../domain/schemas/lots.js' */
+
+/**
+ * @typedef {object} BuildingsTable
+ * @property {Generated<string>} id
+ * @property {string} name
+ * @property {string} address
+ * @property {string} managerName
+ * @property {string} managerPhone
+ * @property {string | null} iban
+ * @property {Generated<CardPayee>} cardPayee
+ * @property {string | null} stripeAccountId
+ * @property {string | null} createdBy
+ */
+
+/**
+ * @typedef {object} LotsTable
+ * @property {Generated<string>} id
+ * @property {string} buildingId
+ * @property {string} number
+ * @property {number} position
+ * @property {LotType} type
+ * @property {number | null} floor
+ * @property {number | null} surfaceM2
+ * @property {number} shares
+ * @property {Generated<Record<string, number>>} keys
+ * @property {string | null} createdBy
+ */
+
+/**
+ * @typedef {object} HoldingsTable
+ * @property {Generated<string>} id
+ * @property {string} lotId
+ * @property {string} ownerName
+ * @property {string | null} startedOn
+ * @property {string | null} endedOn
+ */
+
+/**
+ * @typedef {object} Tables
+ * @property {BuildingsTable} buildings
+ * @property {LotsTable} lots
+ * @property {HoldingsTable} holdings
+ * @property {{ holdingId: string, userId: string }} holdingOwners
+ */
+
+export {};
