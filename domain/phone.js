@@ -3,6 +3,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 /** Regions whose numbers are dialled in France as ten digits with no prefix. */
 const OVERSEAS_REGIONS = /** @type {const} */ (['GP', 'MQ', 'GF', 'RE', 'YT', 'PM']);
+const LINE_TYPES = ['FIXED_LINE', 'MOBILE', 'FIXED_LINE_OR_MOBILE'];
 // Phones wrap a copied number in invisible direction marks.
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
@@ -15,10 +16,19 @@ export function parsePhone(text) {
   const typed = text.replace(INVISIBLE_MARKS, '').replace(/\s/g, '').replace(/^\(\+/, '+(');
   const number = parsePhoneNumberFromString(typed, { defaultCountry: 'FR', extract: false });
   if (!number || number.ext) return null;
-  if (number.isValid()) return number.number;
-  if (number.countryCallingCode !== '33' || number.nationalNumber.length !== 9) return null;
-  const overseas = OVERSEAS_REGIONS.map((region) => parsePhoneNumberFromString(`0${number.nationalNumber}`, region));
-  return overseas.find((candidate) => candidate?.isValid())?.number ?? null;
+  const overseas = number.countryCallingCode === '33' ? findOverseasLine(number.nationalNumber) : undefined;
+  return overseas?.number ?? (number.isValid() ? number.number : null);
+}
+
+/**
+ * Only fixed and mobile ranges tell where a number is: service numbers (08, 09) are shared with the mainland.
+ * @param {string} digits What follows the leading 0.
+ */
+function findOverseasLine(digits) {
+  if (digits.length !== 9) return undefined;
+  return OVERSEAS_REGIONS.map((region) => parsePhoneNumberFromString(`0${digits}`, region)).find((candidate) =>
+    LINE_TYPES.includes(candidate?.getType() ?? ''),
+  );
 }
 
 /**

@@ -1,0 +1,87 @@
+import { checkFields } from '../../domain/validation.js';
+
+/** @import { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify' */
+/** @import { FieldErrors, Rules, Values } from '../../domain/validation.js' */
+
+/** A refusal. The app translates it by `code`; `message` is for whoever reads the API. */
+export class ApiError extends Error {
+  /**
+   * @param {number} status
+   * @param {string} code
+   * @param {string} message
+   * @param {FieldErrors} [fields]
+   */
+  constructor(status, code, message, fields) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+/**
+ * Also the answer for someone else's record, which must look the same as a missing one.
+ * @param {string} subject
+ */
+export const notFound = (subject) => new ApiError(404, 'not_found', `No such ${subject}.`);
+
+/** @param {FieldErrors} fields */
+export function invalidFields(fields) {
+  const causes = Object.entries(fields).map(([field, code]) => `${field} (${code})`);
+  return new ApiError(400, 'invalid', `Invalid input: ${causes.join(', ')}.`, fields);
+}
+
+/**
+ * Refuses values that break the rules which the form applies.
+ * @param {Values} values
+ * @param {Rules} rules
+ */
+export function assertValid(values, rules) {
+  const fields = checkFields(values, rules);
+  if (fields) throw invalidFields(fields);
+}
+
+/** @type {Record<string, string>} */
+const FIELD_CODE_BY_KEYWORD = {
+  required: 'required',
+  enum: 'not_a_choice',
+  maxLength: 'too_long',
+  minLength: 'too_short',
+  maximum: 'too_large',
+  minimum: 'too_small',
+};
+
+/**
+ * @param {FastifySchemaValidationError} failure
+ * @param {string} message
+ */
+function fromSchemaFailure({ keyword, instancePath, params }, message) {
+  const field = instancePath.split('/')[1] ?? params.missingProperty;
+  const code = FIELD_CODE_BY_KEYWORD[keyword];
+  const fieldCode = code ? [code, params.limit].filter((part) => part !== undefined).join(':') : 'invalid';
+  return new ApiError(400, 'invalid', message, field ? { [field]: fieldCode } : undefined);
+}
+
+/** @param {FastifyError} error */
+function toRefusal(error) {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return fromSchemaFailure(error.validation[0], error.message);
+  // Only Fastify's own errors speak of the request: an outside service's client also sets `statusCode`.
+  const isAboutRequest = String(error.code).startsWith('FST_') && Number(error.statusCode) < 500;
+  if (!isAboutRequest) return undefined;
+  return error.statusCode === 413
+    ? new ApiError(413, 'too_large', error.message)
+    : new ApiError(400, 'invalid', error.message);
+}
+
+/**
+ * @param {FastifyError} error
+ * @param {FastifyRequest} request
+ * @param {FastifyReply} reply
+ */
+export function replyWithError(error, request, reply) {
+  const refusal = toRefusal(error);
+  if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  const { status, code, message, fields } = refusal ?? new ApiError(500, 'internal', 'Something went wrong.');
+  return reply.status(status).type('application/json').removeHeader('content-disposition').send({ code, message, fields });
+}

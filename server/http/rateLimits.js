@@ -1,0 +1,36 @@
+import rateLimit from '@fastify/rate-limit';
+import { ApiError } from './errors.js';
+
+/** @import { FastifyReply, FastifyRequest } from 'fastify' */
+/** @import { App } from './fastify.js' */
+
+/**
+ * Requests allowed in each window, by each server process. An address gets what a whole building needs to sign in at
+ * once (four requests a person); past sign-in, only the account counts.
+ */
+export const RATE_LIMITS = { windowMs: 10_000, perAccount: 300, perAddress: 600 };
+const CALLERS_REMEMBERED = 100_000;
+
+/**
+ * @param {App} app
+ * @param {typeof RATE_LIMITS} limits
+ */
+export async function createRateLimits(app, { windowMs, perAccount, perAddress }) {
+  await app.register(rateLimit, { global: false, timeWindow: windowMs, cache: CALLERS_REMEMBERED });
+
+  /** @param {import('@fastify/rate-limit').CreateRateLimitOptions} options */
+  function createLimit(options) {
+    const count = app.createRateLimit(options);
+    return async (/** @type {FastifyRequest} */ request, /** @type {FastifyReply} */ reply) => {
+      const usage = await count(request);
+      if (usage.isAllowed || !usage.isExceeded) return;
+      reply.header('retry-after', usage.ttlInSeconds);
+      throw new ApiError(429, 'too_fast', `Too many requests. Try again in ${usage.ttlInSeconds} s.`);
+    };
+  }
+
+  return {
+    limitAccount: createLimit({ max: perAccount, keyGenerator: (request) => request.user.id }),
+    limitAddress: createLimit({ max: perAddress }),
+  };
+}

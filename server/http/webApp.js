@@ -1,0 +1,36 @@
+import { extname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import staticFiles from '@fastify/static';
+import { notFound } from './errors.js';
+import { protectPages } from './securityHeaders.js';
+
+/** @import { Settings } from '../settings.js' */
+/** @import { App } from './fastify.js' */
+
+export const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+/**
+ * Serves the web build. Register it under /app.
+ * @param {App} app
+ * @param {{ settings: Settings }} options
+ */
+export async function serveWebApp(app, { settings }) {
+  await protectPages(app, settings);
+  await app.register(staticFiles, {
+    root: WEB_APP_DIRECTORY,
+    preCompressed: true,
+    cacheControl: false,
+    suppressWarning: true,
+  });
+  app.addHook('onSend', async (request, reply) => {
+    const isImmutable = reply.statusCode < 400 && HASHED_NAME.test(request.url);
+    reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+  });
+
+  // Any other address is one of the app's pages, unless it names a file.
+  app.setNotFoundHandler((request, reply) => {
+    if (request.method !== 'GET' || extname(request.url.split('?')[0])) throw notFound('file');
+    return reply.sendFile('index.html');
+  });
+}
