@@ -1,0 +1,88 @@
+import { Type } from 'typebox';
+import { DOCUMENT_KINDS, REQUEST_STATUSES } from '../documents.js';
+import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+export const DocumentKind = OneOf(DOCUMENT_KINDS);
+/** @typedef {Static<typeof DocumentKind>} DocumentKind */
+
+/** Enough of a document to list it under a meeting or a request, and to open it. */
+export const DocumentFile = Type.Object({
+  id: Id,
+  title: Type.String(),
+  kind: DocumentKind,
+  fileUrl: Type.String({ description: 'A path on this server. It needs the session, like any other.' }),
+  fileName: Type.String(),
+  contentType: Type.String(),
+  sizeBytes: Type.Integer(),
+});
+/** @typedef {Static<typeof DocumentFile>} DocumentFile */
+
+export const Document = Type.Object({
+  ...DocumentFile.properties,
+  buildingId: Id,
+  buildingName: Type.String(),
+  lotId: Nullable(Id),
+  lotNumber: Nullable(Type.String()),
+  meetingId: Nullable(Id),
+  publishedAt: Instant,
+});
+/** @typedef {Static<typeof Document>} Document */
+
+export const DocumentQuery = PageQuery({
+  kind: Type.Optional(DocumentKind),
+  buildingId: Type.Optional(Id),
+  lotId: Type.Optional(Id),
+});
+/** @typedef {Static<typeof DocumentQuery>} DocumentQuery */
+
+/** The body of an upload is the file, so its details come in the query string. The title defaults to the file's name. */
+export const UploadDetails = Type.Object({
+  id: Type.Optional(Id),
+  title: Type.Optional(Text(1000)),
+  kind: Type.Optional(DocumentKind),
+});
+/** @typedef {Static<typeof UploadDetails>} UploadDetails */
+
+export const NewDocument = Type.Object({
+  ...UploadDetails.properties,
+  buildingId: Type.Optional(Id),
+  lotId: Type.Optional(Id),
+});
+/** @typedef {Static<typeof NewDocument>} NewDocument */
+
+export const DocumentRequest = Type.Object({
+  id: Id,
+  lotId: Id,
+  lotNumber: Type.String(),
+  buildingId: Id,
+  buildingName: Type.String(),
+  ownerName: Type.String(),
+  userId: Nullable(Id),
+  type: DocumentKind,
+  note: Nullable(Type.String()),
+  status: OneOf(REQUEST_STATUSES),
+  documentId: Nullable(Id),
+  document: Nullable(DocumentFile),
+  staffMessage: Nullable(Type.String({ description: 'Why the request was rejected.' })),
+  createdAt: Instant,
+  updatedAt: Instant,
+});
+/** @typedef {Static<typeof DocumentRequest>} DocumentRequest */
+
+const RequestFields = Type.Object({ type: DocumentKind, note: Type.Optional(Nullable(Text(5000))) });
+
+export const NewDocumentRequest = Type.Object({ id: Type.Optional(Id), lotId: Id, ...RequestFields.properties });
+/** @typedef {Static<typeof NewDocumentRequest>} NewDocumentRequest */
+
+export const DocumentRequestChanges = Type.Partial(RequestFields);
+/** @typedef {Static<typeof DocumentRequestChanges>} DocumentRequestChanges */
+
+export const DocumentRequestQuery = PageQuery({
+  open: Type.Optional(Type.Boolean({ description: 'True gives the queue, oldest first; false, those answered.' })),
+  lotId: Type.Optional(Id),
+});
+/** @typedef {Static<typeof DocumentRequestQuery>} DocumentRequestQuery */
+
+export const Rejection = Type.Object({ message: Text(5000) });

@@ -1,0 +1,47 @@
+import { Type } from 'typebox';
+import { MEETING_KINDS } from '../meetings.js';
+import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { DocumentFile } from './documents.js';
+
+/** @import { Static } from 'typebox' */
+
+export const MeetingKind = OneOf(MEETING_KINDS);
+/** @typedef {Static<typeof MeetingKind>} MeetingKind */
+
+export const Meeting = Type.Object({
+  id: Id,
+  buildingId: Id,
+  buildingName: Type.String(),
+  kind: MeetingKind,
+  startsAt: Instant,
+  location: Nullable(Type.String({ description: 'Null for a meeting held by video only.' })),
+  videoUrl: Nullable(Type.String()),
+  agenda: Type.Array(Type.String()),
+  documentIds: Type.Array(Id),
+  documents: Type.Array(DocumentFile),
+  revision: Type.Integer({ description: 'Grows with each correction.' }),
+  publishedAt: Instant,
+  cancelledAt: Nullable(Instant),
+});
+/** @typedef {Static<typeof Meeting>} Meeting */
+
+const MeetingFields = Type.Object({
+  kind: MeetingKind,
+  startsAt: Instant,
+  location: Type.Optional(Nullable(Text(2000))),
+  videoUrl: Type.Optional(Nullable(Text(5000))),
+  agenda: Type.Array(Text(5000), { maxItems: 1000 }),
+});
+/** @typedef {Static<typeof MeetingFields>} MeetingFields */
+
+export const NewMeeting = Type.Object({ id: Type.Optional(Id), buildingId: Id, ...MeetingFields.properties });
+/** @typedef {Static<typeof NewMeeting>} NewMeeting */
+
+export const MeetingChanges = Type.Partial(MeetingFields);
+/** @typedef {Static<typeof MeetingChanges>} MeetingChanges */
+
+export const MeetingQuery = PageQuery({
+  when: Type.Optional(OneOf(['upcoming', 'past'])),
+  buildingId: Type.Optional(Id),
+});
+/** @typedef {Static<typeof MeetingQuery>} MeetingQuery */

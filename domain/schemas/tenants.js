@@ -1,0 +1,37 @@
+import { Type } from 'typebox';
+import { TENANT_STATUSES } from '../tenants.js';
+import { CalendarDate, Id, Nullable, OneOf, Text } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+export const Tenant = Type.Object({
+  id: Id,
+  lotId: Id,
+  firstName: Type.String(),
+  lastName: Type.String(),
+  phone: Nullable(Type.String({ description: 'E.164.' })),
+  email: Nullable(Type.String()),
+  leaseStart: CalendarDate,
+  leaseEnd: Nullable(CalendarDate),
+  note: Nullable(Type.String()),
+  createdBy: Nullable(Id),
+  status: OneOf(TENANT_STATUSES),
+});
+/** @typedef {Static<typeof Tenant>} Tenant */
+
+const TenantFields = Type.Object({
+  firstName: Text(1000),
+  lastName: Text(1000),
+  phone: Type.Optional(Nullable(Text(100))),
+  email: Type.Optional(Nullable(Text(1000))),
+  leaseStart: CalendarDate,
+  leaseEnd: Type.Optional(Nullable(CalendarDate)),
+  note: Type.Optional(Nullable(Text(5000))),
+});
+/** @typedef {Static<typeof TenantFields>} TenantFields */
+
+export const NewTenant = Type.Object({ id: Type.Optional(Id), ...TenantFields.properties });
+/** @typedef {Static<typeof NewTenant>} NewTenant */
+
+export const TenantChanges = Type.Partial(TenantFields);
+/** @typedef {Static<typeof TenantChanges>} TenantChanges */

@@ -1,0 +1,34 @@
+/** @import { CalendarDate } from './dates.js' */
+/** @import { Rules } from './validation.js' */
+
+/** In the order in which a lot's tenants are listed. */
+export const TENANT_STATUSES = /** @type {const} */ (['current', 'upcoming', 'past']);
+/** @typedef {(typeof TENANT_STATUSES)[number]} TenantStatus */
+
+/**
+ * The first and the last day are both part of the lease.
+ * @param {{ leaseStart: CalendarDate, leaseEnd: CalendarDate | null }} tenant
+ * @param {CalendarDate} today
+ * @returns {TenantStatus}
+ */
+export function tenantStatusOn({ leaseStart, leaseEnd }, today) {
+  if (today < leaseStart) return 'upcoming';
+  return leaseEnd !== null && leaseEnd < today ? 'past' : 'current';
+}
+
+/** @type {Rules} */
+export const tenantRules = {
+  firstName: { presence: true, length: { maximum: 100 } },
+  lastName: { presence: true, length: { maximum: 100 } },
+  phone: {
+    phone: true,
+    custom: { test: (phone, { email }) => !phone?.trim() && !email?.trim() && 'phone_or_email_required' },
+  },
+  email: { email: true },
+  leaseStart: { presence: true, calendarDate: true },
+  leaseEnd: {
+    calendarDate: true,
+    custom: { test: (end, { leaseStart }) => Boolean(end) && end < leaseStart && 'lease_ends_before_start' },
+  },
+  note: { length: { maximum: 1000 } },
+};

@@ -1,0 +1,36 @@
+/** @import { RequestStatus } from '../../../domain/documents.js' */
+/** @import { DocumentKind } from '../../../domain/schemas/documents.js' */
+
+/**
+ * @typedef {object} DocumentsTable
+ * @property {string} id
+ * @property {string} buildingId
+ * @property {string | null} holdingId
+ * @property {string | null} meetingId
+ * @property {string} title
+ * @property {DocumentKind} kind
+ * @property {string} fileKey
+ * @property {string} fileName
+ * @property {string} contentType
+ * @property {number} sizeBytes
+ * @property {Date} publishedAt
+ * @property {string | null} publishedBy
+ */
+
+/**
+ * @typedef {object} DocumentRequestsTable
+ * @property {string} id
+ * @property {string} holdingId
+ * @property {string | null} userId
+ * @property {DocumentKind} type
+ * @property {string | null} note
+ * @property {RequestStatus} status
+ * @property {string | null} documentId
+ * @property {string | null} staffMessage
+ * @property {Date} createdAt
+ * @property {Date} updatedAt
+ */
+
+/** @typedef {{ documents: DocumentsTable, documentRequests: DocumentRequestsTable }} Tables */
+
+export {};

@@ -1,0 +1,46 @@
+/** @import { Portal } from '../../portal.js' */
+
+/**
+ * Removes the requests that no other owner shares, and the user's own notes on the others. Delivered documents stay:
+ * they are the lot's records.
+ * @param {Portal['db']} trx
+ * @param {Portal} _portal
+ * @param {{ userId: string, soleHoldingIds: string[] }} account
+ */
+export async function erasePersonalData(trx, _portal, { userId, soleHoldingIds }) {
+  await trx
+    .deleteFrom('documentRequests')
+    .where((eb) =>
+      eb.or([
+        eb('holdingId', '=', eb.fn.any(eb.val(soleHoldingIds))),
+        eb.and([
+          eb('userId', '=', userId),
+          eb.not(
+            eb.exists(
+              eb
+                .selectFrom('holdingOwners')
+                .select('holdingId')
+                .whereRef('holdingId', '=', 'documentRequests.holdingId'),
+            ),
+          ),
+        ]),
+      ]),
+    )
+    .execute();
+  await trx.updateTable('documentRequests').set({ note: null, userId: null }).where('userId', '=', userId).execute();
+}
+
+/**
+ * @param {Portal['db']} db
+ * @param {string} userId
+ */
+export async function exportPersonalData(db, userId) {
+  const documentRequests = await db
+    .selectFrom('documentRequests')
+    .innerJoin('holdings', 'holdings.id', 'documentRequests.holdingId')
+    .select(['documentRequests.id', 'lotId', 'type', 'note', 'status', 'staffMessage', 'createdAt'])
+    .where('userId', '=', userId)
+    .orderBy('createdAt')
+    .execute();
+  return { documentRequests };
+}

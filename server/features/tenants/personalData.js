@@ -1,0 +1,43 @@
+/** @import { Portal } from '../../portal.js' */
+
+/**
+ * Removes the tenants that no other owner shares, and the user's own notes on the others.
+ * @param {Portal['db']} trx
+ * @param {Portal} _portal
+ * @param {{ userId: string, soleHoldingIds: string[] }} account
+ */
+export async function erasePersonalData(trx, _portal, { userId, soleHoldingIds }) {
+  await trx
+    .deleteFrom('tenants')
+    .where((eb) =>
+      eb.or([
+        eb('holdingId', '=', eb.fn.any(eb.val(soleHoldingIds))),
+        // Those of a lot that the user has since sold or been unlinked from.
+        eb.and([
+          eb('createdBy', '=', userId),
+          eb.not(
+            eb.exists(eb.selectFrom('holdingOwners').select('userId').whereRef('holdingId', '=', 'tenants.holdingId')),
+          ),
+        ]),
+      ]),
+    )
+    .execute();
+  await trx.updateTable('tenants').set({ note: null, noteAuthorId: null }).where('noteAuthorId', '=', userId).execute();
+}
+
+/**
+ * The tenants of the lots that the user owns.
+ * @param {Portal['db']} db
+ * @param {string} userId
+ */
+export async function exportPersonalData(db, userId) {
+  const tenants = await db
+    .selectFrom('holdingOwners')
+    .innerJoin('holdings', 'holdings.id', 'holdingOwners.holdingId')
+    .innerJoin('tenants', 'tenants.holdingId', 'holdings.id')
+    .select(['tenants.id', 'lotId', 'firstName', 'lastName', 'phone', 'email', 'leaseStart', 'leaseEnd', 'note'])
+    .where('holdingOwners.userId', '=', userId)
+    .orderBy('leaseStart')
+    .execute();
+  return { tenants };
+}
