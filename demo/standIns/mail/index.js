@@ -1,0 +1,78 @@
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+import { HTML, languageOf } from '../demoPage.js';
+import { LOOPBACK, createStandInServer } from '../standInServer.js';
+import { mailboxPage } from './page.js';
+
+/** @import { AddressInfo } from 'node:net' */
+/** @import { StandInOptions } from '../standInServer.js' */
+
+/** @typedef {{ to: string, from: string, subject: string, text: string, receivedAt: string }} ReceivedMail */
+
+const KEPT_MESSAGES = 1000;
+
+/**
+ * An SMTP server that keeps what it receives, and a web page to read it.
+ * @param {StandInOptions} options
+ */
+export async function startMailStandIn(options) {
+  const initialState = { messages: /** @type {ReceivedMail[]} */ ([]) };
+  const web = createStandInServer({ ...options, name: 'mail', initialState });
+  const { messages } = web.state;
+  web.app.get('/', (request, reply) => reply.type(HTML).send(mailboxPage(languageOf(request.headers), messages)));
+
+  /** @type {number | null} */
+  let refusalCode = null;
+  let isDown = false;
+
+  /** @param {NodeJS.ReadableStream} stream @param {string[]} recipients */
+  async function keep(stream, recipients) {
+    const { from, subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    const receivedAt = new Date().toISOString();
+    messages.push(...recipients.map((to) => ({ to, from: from?.address ?? '', subject, text, receivedAt })));
+    messages.splice(0, messages.length - KEPT_MESSAGES);
+    web.save();
+  }
+
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect: (_session, done) => done(isDown ? Object.assign(new Error('Closed'), { responseCode: 421 }) : null),
+    onRcptTo: ({ address }, _session, done) =>
+      done(refusalCode ? Object.assign(new Error(`<${address}> refused`), { responseCode: refusalCode }) : null),
+    onData(stream, { envelope }, done) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      keep(stream, recipients).then(() => done(), done);
+    },
+  });
+  // A sender that dies mid-message is an error event, and no reason to stop.
+  smtp.on('error', () => {});
+  await once(smtp.listen(0, LOOPBACK), 'listening');
+  const { port } = /** @type {AddressInfo} */ (smtp.server.address());
+
+  return {
+    url: await web.listen(),
+    env: { SMTP_URL: `smtp://${LOOPBACK}:${port}`, MAIL_FROM: 'portail@example.com' },
+    /** Oldest first. */
+    messages,
+    /** @param {string} address */
+    messagesTo: (address) => messages.filter(({ to }) => to.toLowerCase() === address.toLowerCase()),
+    faults: {
+      /** Refuses every recipient with this SMTP code: 451 for now, 550 for good. @param {number} code */
+      fail: (code) => void (refusalCode = code),
+      down: () => void (isDown = true),
+      up: () => void (isDown = false),
+      clear() {
+        refusalCode = null;
+        isDown = false;
+      },
+    },
+    async stop() {
+      await new Promise((resolve) => smtp.close(() => resolve(undefined)));
+      await web.stop();
+    },
+  };
+}
