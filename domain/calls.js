@@ -1,0 +1,73 @@
+/** @import { CalendarDate } from './dates.js' */
+/** @import { Rules } from './validation.js' */
+
+export const CALL_STATUSES = /** @type {const} */ (['open', 'processing', 'paid', 'failed', 'overdue', 'cancelled']);
+
+/**
+ * @typedef {(typeof CALL_STATUSES)[number]} CallStatus
+ * @typedef {Exclude<CallStatus, 'overdue'>} StoredCallStatus Overdue is an open call seen after its due date.
+ */
+
+/** @type {Record<StoredCallStatus, StoredCallStatus[]>} */
+const CALL_MOVES = {
+  open: ['processing', 'paid', 'cancelled'],
+  processing: ['paid', 'failed', 'open'],
+  // A declined intent can still succeed, and a buyer receives the call without the seller's decline.
+  failed: ['processing', 'paid', 'failed', 'cancelled', 'open'],
+  paid: ['open'],
+  cancelled: [],
+};
+
+export const MAX_CALL_LABEL_LENGTH = 120;
+export const MAX_REASON_LENGTH = 300;
+
+/** @param {StoredCallStatus} status */
+export const statusesLeadingTo = (status) =>
+  /** @type {StoredCallStatus[]} */ (Object.keys(CALL_MOVES)).filter((from) => CALL_MOVES[from].includes(status));
+
+/**
+ * Overdue is worked out at each reading, so it turns at Paris midnight exactly and depends on no job.
+ * @param {{ status: CallStatus, dueDate: CalendarDate }} call
+ * @param {CalendarDate} today In Paris.
+ * @returns {CallStatus}
+ */
+export const statusOn = ({ status, dueDate }, today) => (status === 'open' && dueDate < today ? 'overdue' : status);
+
+/** @param {CallStatus} status */
+export const isPayable = (status) => status === 'open' || status === 'overdue' || status === 'failed';
+
+/** @param {CallStatus} status */
+export const isUnpaid = (status) => isPayable(status) || status === 'processing';
+
+/** @param {{ amountCents: number }[]} items */
+export const totalOf = (items) => items.reduce((total, item) => total + item.amountCents, 0);
+
+/** What an owner writes on a transfer, and staff then search for. @param {string} callId */
+export const callReference = (callId) => `AF-${callId.slice(-8).toUpperCase()}`;
+
+const MAX_REFERENCES = 10;
+
+/** The reference of one payment for several calls, within the 140 characters of a SEPA transfer. @param {string[]} callIds */
+export function transferReference(callIds) {
+  const references = callIds.slice(0, MAX_REFERENCES).map(callReference);
+  const others = callIds.length - references.length;
+  return [...references, ...(others > 0 ? [`+${others}`] : [])].join(' ');
+}
+
+/**
+ * The ends of the call ids that a bank statement's wording names. Banks drop hyphens and change case.
+ * @param {string} text
+ */
+export const findReferences = (text) =>
+  [...text.matchAll(/AF[- ]?([0-9a-f]{8})/gi)].map(([, ending]) => ending.toLowerCase());
+
+/** @type {Rules} */
+export const callRules = {
+  lotId: { presence: true },
+  label: { presence: true, length: { maximum: MAX_CALL_LABEL_LENGTH } },
+  amountCents: { presence: true, cents: true },
+  dueDate: { presence: true, calendarDate: true },
+};
+
+/** For withdrawing a call and reversing a payment. @type {Rules} */
+export const reasonRules = { reason: { presence: true, length: { maximum: MAX_REASON_LENGTH } } };

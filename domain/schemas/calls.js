@@ -1,0 +1,116 @@
+import { Type } from 'typebox';
+import { CALL_STATUSES } from '../calls.js';
+import { CalendarDate, Id, Instant, Nullable, OneOf, PageOf, PageQuery, Text } from './common.js';
+import { LotType } from './lots.js';
+
+/** @import { Static } from 'typebox' */
+
+export const BreakdownLine = Type.Object({
+  label: Type.String(),
+  key: Type.String(),
+  totalCents: Type.Integer(),
+  shares: Type.Integer(),
+  totalShares: Type.Integer(),
+  amountCents: Type.Integer(),
+});
+/** @typedef {Static<typeof BreakdownLine>} BreakdownLine */
+
+export const Decline = Type.Object({
+  code: Type.String({ description: "Stripe's decline code, or else its error code." }),
+  message: Nullable(Type.String()),
+});
+/** @typedef {Static<typeof Decline>} Decline */
+
+/** Who did something, when and why. Owners are told only when. */
+export const StaffAction = Type.Object({ at: Instant, by: Nullable(Type.String()), reason: Nullable(Type.String()) });
+/** @typedef {Static<typeof StaffAction>} StaffAction */
+
+const payee = {
+  buildingId: Id,
+  buildingName: Type.String(),
+  iban: Nullable(Type.String()),
+  acceptsCards: Type.Boolean(),
+};
+
+export const Call = Type.Object({
+  id: Id,
+  lotId: Id,
+  label: Type.String(),
+  amountCents: Type.Integer(),
+  currency: OneOf(['EUR']),
+  dueDate: CalendarDate,
+  status: OneOf(CALL_STATUSES),
+  paidAt: Nullable(Instant),
+  paymentRef: Nullable(Type.String()),
+  paymentId: Nullable(Id),
+  reference: Type.String({ description: 'To write on a transfer.' }),
+  breakdown: Type.Array(BreakdownLine),
+  decline: Nullable(Decline),
+  withdrawal: Nullable(StaffAction),
+  canRelease: Type.Boolean({ description: 'The card payment under way is your own.' }),
+  batchId: Nullable(Id),
+  lotNumber: Type.String(),
+  lotType: LotType,
+  ownerName: Type.String(),
+  ...payee,
+});
+/** @typedef {Static<typeof Call>} Call */
+
+export const CallQuery = PageQuery({
+  unpaid: Type.Optional(Type.Boolean({ description: 'Only calls still to be paid, the earliest due first.' })),
+  lotId: Type.Optional(Id),
+  buildingId: Type.Optional(Id),
+  batchId: Type.Optional(Id),
+  search: Type.Optional(
+    Type.String({
+      maxLength: 200,
+      description: "References; within a building or batch, also a lot or an owner's name.",
+    }),
+  ),
+});
+/** @typedef {Static<typeof CallQuery>} CallQuery */
+
+export const NewCall = Type.Object({
+  id: Type.Optional(Id),
+  lotId: Id,
+  label: Text(1000),
+  amountCents: Type.Integer(),
+  dueDate: CalendarDate,
+});
+/** @typedef {Static<typeof NewCall>} NewCall */
+
+export const Reason = Type.Object({ reason: Text(2000) });
+
+export const BatchWithdrawal = Type.Object({
+  withdrawnCount: Type.Integer(),
+  paidCount: Type.Integer({ description: 'Calls left as they are because they are paid.' }),
+});
+/** @typedef {Static<typeof BatchWithdrawal>} BatchWithdrawal */
+
+export const Balance = Type.Object({
+  ...payee,
+  dueCents: Type.Integer(),
+  processingCents: Type.Integer(),
+  nextDueDate: Nullable(CalendarDate),
+  payableCallIds: Type.Array(Id, { description: 'As many as one payment can settle, the earliest due first.' }),
+  payableCents: Type.Integer({ description: 'The total of those calls.' }),
+});
+/** @typedef {Static<typeof Balance>} Balance */
+
+export const BalanceQuery = Type.Object({ lotId: Type.Optional(Id) });
+
+const arrearsTotals = { totalCents: Type.Integer(), callCount: Type.Integer() };
+
+export const ArrearsRow = Type.Object({
+  id: Type.String({ description: "The building's id, or within a building the owner's name." }),
+  name: Type.String(),
+  oldestDueDate: CalendarDate,
+  lotNumbers: Type.Array(Type.String()),
+  isFormerOwner: Type.Boolean(),
+  ...arrearsTotals,
+});
+/** @typedef {Static<typeof ArrearsRow>} ArrearsRow */
+
+export const ArrearsFilter = Type.Object({ buildingId: Type.Optional(Id) });
+export const Arrears = Type.Object({ ...PageOf(ArrearsRow).properties, ...arrearsTotals });
+/** @typedef {Static<typeof Arrears>} Arrears */

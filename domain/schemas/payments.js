@@ -1,0 +1,102 @@
+import { Type } from 'typebox';
+import { FLAG_KINDS, MAX_CALLS_PER_PAYMENT, PAYMENT_METHODS, PAYMENT_STATUSES, RECORDED_METHODS } from '../payments.js';
+import { Decline, Reason, StaffAction } from './calls.js';
+import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+export const Payment = Type.Object({
+  id: Id,
+  callId: Id,
+  userId: Nullable(Id),
+  amountCents: Type.Integer(),
+  processorIntentId: Nullable(Type.String()),
+  status: OneOf(PAYMENT_STATUSES),
+  createdAt: Instant,
+  method: OneOf(PAYMENT_METHODS),
+  date: CalendarDate,
+  reference: Nullable(Type.String()),
+  decline: Nullable(Decline),
+  isSurplus: Type.Boolean({ description: 'The money arrived for a call that was already settled.' }),
+  recording: Nullable(StaffAction),
+  reversal: Nullable(StaffAction),
+  label: Type.String(),
+  callReference: Type.String(),
+  lotId: Id,
+  lotNumber: Type.String(),
+  ownerName: Type.String(),
+  buildingId: Id,
+  buildingName: Type.String(),
+});
+/** @typedef {Static<typeof Payment>} Payment */
+
+export const PaymentQuery = PageQuery({
+  lotId: Type.Optional(Id),
+  buildingId: Type.Optional(Id),
+  from: Type.Optional(CalendarDate),
+  to: Type.Optional(CalendarDate),
+});
+/** @typedef {Static<typeof PaymentQuery>} PaymentQuery */
+
+export const Receipt = Type.Object({
+  payment: Payment,
+  lines: Type.Array(Payment, { description: 'Every call settled by the same card payment, transfer or cheque.' }),
+  totalCents: Type.Integer({ description: 'Of the lines that have the same status as this payment.' }),
+  buildingAddress: Type.String(),
+});
+/** @typedef {Static<typeof Receipt>} Receipt */
+
+export const PayRequest = Type.Object({
+  callIds: Type.Optional(
+    Type.Array(Id, { maxItems: MAX_CALLS_PER_PAYMENT, description: 'Further calls of the same building.' }),
+  ),
+});
+
+export const StartedPayment = Type.Object({
+  clientSecret: Type.String(),
+  paymentId: Id,
+  amountCents: Type.Integer(),
+  callIds: Type.Array(Id),
+});
+/** @typedef {Static<typeof StartedPayment>} StartedPayment */
+
+export const ReleaseRequest = Type.Object({
+  paymentId: Type.Optional(Id),
+});
+
+export const RecordedPayment = Type.Object({
+  id: Type.Optional(Id),
+  callIds: Type.Array(Id, { minItems: 1, maxItems: MAX_CALLS_PER_PAYMENT }),
+  method: OneOf(RECORDED_METHODS),
+  date: Type.Optional(CalendarDate),
+  reference: Type.Optional(Nullable(Text(1000))),
+  note: Type.Optional(Nullable(Text(2000))),
+});
+/** @typedef {Static<typeof RecordedPayment>} RecordedPayment */
+
+export const Reversal = Type.Object({
+  ...Reason.properties,
+  isThisCallOnly: Type.Optional(Type.Boolean({ description: 'Leaves paid the other calls settled with it.' })),
+});
+/** @typedef {Static<typeof Reversal>} Reversal */
+
+export const Period = Type.Object({ from: CalendarDate, to: CalendarDate, buildingId: Type.Optional(Id) });
+/** @typedef {Static<typeof Period>} Period */
+
+export const PeriodTotals = Type.Object({
+  receivedCents: Type.Integer(),
+  reversedCents: Type.Integer({ description: 'Reversed during the period, whenever it was received.' }),
+});
+/** @typedef {Static<typeof PeriodTotals>} PeriodTotals */
+
+export const Flag = Type.Object({
+  id: Id,
+  kind: OneOf(FLAG_KINDS),
+  amountCents: Type.Integer(),
+  processorIntentId: Type.String(),
+  raisedAt: Instant,
+  paymentId: Nullable(Id),
+  ownerName: Nullable(Type.String()),
+  buildingName: Nullable(Type.String()),
+});
+/** @typedef {Static<typeof Flag>} Flag */

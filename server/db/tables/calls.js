@@ -1,0 +1,85 @@
+/** @import { Generated, JSONColumnType } from 'kysely' */
+/** @import { StoredCallStatus } from '../../../domain/calls.js' */
+/** @import { FlagKind, PaymentMethod, PaymentStatus } from '../../../domain/payments.js' */
+/** @import { BreakdownLine, Decline } from '../../../domain/schemas/calls.js' */
+
+/**
+ * @typedef {object} CardAttemptsTable
+ * @property {string} id
+ * @property {string | null} userId
+ * @property {number} amountCents
+ * @property {string | null} intentId
+ * @property {Generated<'open' | 'succeeded' | 'cancelled'>} status
+ * @property {Date} createdAt
+ * @property {Date} checkedAt
+ */
+
+/**
+ * @typedef {object} CallsTable
+ * @property {Generated<string>} id
+ * @property {string} holdingId
+ * @property {string} buildingId
+ * @property {string | null} batchId
+ * @property {string} label
+ * @property {number} amountCents
+ * @property {string} dueDate
+ * @property {JSONColumnType<BreakdownLine[] | null, string | null | undefined>} breakdown
+ * @property {Generated<StoredCallStatus>} status
+ * @property {string | null} attemptId
+ * @property {Decline | null} decline
+ * @property {Date | null} paidAt
+ * @property {string | null} issuedBy
+ * @property {Date} createdAt
+ * @property {Date | null} withdrawnAt
+ * @property {string | null} withdrawnBy
+ * @property {string | null} withdrawnByName
+ * @property {string | null} withdrawalReason
+ */
+
+/**
+ * @typedef {object} PaymentsTable
+ * @property {Generated<string>} id
+ * @property {string} groupId
+ * @property {string} callId
+ * @property {string} holdingId
+ * @property {string} buildingId
+ * @property {string | null} userId
+ * @property {number} amountCents
+ * @property {PaymentMethod} method
+ * @property {PaymentStatus} status
+ * @property {Generated<boolean>} isSurplus
+ * @property {string} date
+ * @property {string | null} reference
+ * @property {Decline | null} decline
+ * @property {Date} createdAt
+ * @property {string | null} recordedBy
+ * @property {string | null} recordedByName
+ * @property {string | null} note
+ * @property {Date | null} reversedAt
+ * @property {string | null} reversedBy
+ * @property {string | null} reversedByName
+ * @property {string | null} reversalReason
+ */
+
+/**
+ * @typedef {object} PaymentFlagsTable
+ * @property {Generated<string>} id
+ * @property {FlagKind} kind
+ * @property {string} stripeId
+ * @property {string} intentId
+ * @property {string | null} paymentId
+ * @property {number} amountCents
+ * @property {Date} raisedAt
+ * @property {Date | null} closedAt
+ * @property {string | null} closedBy
+ */
+
+/**
+ * @typedef {object} Tables
+ * @property {CardAttemptsTable} cardAttempts
+ * @property {CallsTable} calls
+ * @property {PaymentsTable} payments
+ * @property {PaymentFlagsTable} paymentFlags
+ */
+
+export {};
