@@ -1,28 +1,27 @@
-/** @import { Static } from 'typebox' */
 import { Type } from 'typebox';
 import { NOTIFICATION_KINDS, TARGET_TYPES } from '../notifications.js';
+import { Id, Instant, OneOf, PageOf } from './common.js';
+
+/** @import { Static } from 'typebox' */
 
 export const Notification = Type.Object({
-  id: Type.String({ format: 'uuid' }),
-  userId: Type.String({ format: 'uuid' }),
-  kind: Type.Enum(NOTIFICATION_KINDS),
-  targetType: Type.Enum([...TARGET_TYPES]),
-  targetId: Type.String({ format: 'uuid' }),
+  id: Id,
+  userId: Id,
+  kind: OneOf(NOTIFICATION_KINDS),
+  targetType: OneOf(TARGET_TYPES),
+  targetId: Id,
   title: Type.String(),
   body: Type.String(),
   read: Type.Boolean(),
-  createdAt: Type.String({ format: 'date-time' }),
+  createdAt: Instant,
 });
 /** @typedef {Static<typeof Notification>} Notification */
 
-export const UnreadCount = Type.Object({ unreadCount: Type.Integer() });
-/** @typedef {Static<typeof UnreadCount>} UnreadCount */
+export const NotificationPage = Type.Object({ ...PageOf(Notification).properties, unreadCount: Type.Integer() });
+/** @typedef {Static<typeof NotificationPage>} NotificationPage */
 
-export const PushToken = Type.Object(
-  {
-    token: Type.String({ minLength: 1, maxLength: 1024, pattern: '^[!-~]+$' }),
-    platform: Type.Enum(['android', 'ios']),
-  },
-  { additionalProperties: false },
-);
+export const PushToken = Type.Object({
+  token: Type.String({ maxLength: 1024, pattern: '^[!-~]+$' }),
+  platform: OneOf(['android', 'ios']),
+});
 /** @typedef {Static<typeof PushToken>} PushToken */

@@ -1,0 +1,9 @@
+import { addDays, parisDateOf } from './dates.js';
+
+export const DELETION_DAYS = 30;
+
+/**
+ * The last day on which staff may complete a request.
+ * @param {Date | string} requestedAt
+ */
+export const deletionDueDate = (requestedAt) => addDays(parisDateOf(requestedAt), DELETION_DAYS);

@@ -1,0 +1,17 @@
+/**
+ * @typedef {object} PerformanceEventsTable
+ * @property {string} day
+ * @property {'startup' | 'page' | 'error'} kind
+ * @property {string} page
+ * @property {number | null} durationMs
+ * @property {string | null} errorType
+ * @property {string | null} errorPlace
+ * @property {string} platform
+ * @property {string} appVersion
+ * @property {string} systemVersion
+ * @property {string} model
+ */
+
+/** @typedef {{ performanceEvents: PerformanceEventsTable }} PerformanceTables */
+
+export {};

@@ -1,0 +1,11 @@
+/** @import { Portal } from '../../portal.js' */
+
+/** @param {Portal['db']} db */
+export async function countDeletionRequests(db) {
+  const { count } = await db
+    .selectFrom('users')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('deletionRequestedAt', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
