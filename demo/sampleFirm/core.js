@@ -1,0 +1,47 @@
+import { addDays, parisDateOf, parisInstant } from '../../domain/dates.js';
+import { DEMO_ISSUER, subjectOf } from '../standIns/openId/identity.js';
+import { BUILDINGS, LOTS, USERS, sampleId } from './property.js';
+
+/** @import { Seed } from './index.js' */
+
+/**
+ * Accounts, buildings, lots and their owners, with the invitations that brought them in.
+ * @type {Seed}
+ */
+export async function seed(trx, portal) {
+  const users = Object.values(USERS).map(({ name, ...user }) => ({
+    ...user,
+    displayName: name,
+    issuer: DEMO_ISSUER,
+    subject: subjectOf(user.email),
+  }));
+  const lots = LOTS.map(({ holdingId, ownerName, ownerIds, ...lot }) => lot);
+  const holdings = LOTS.map(({ id, holdingId, ownerName }) => ({ id: holdingId, lotId: id, ownerName }));
+  const owners = LOTS.flatMap(({ holdingId, ownerIds }) => ownerIds.map((userId) => ({ holdingId, userId })));
+
+  const today = parisDateOf(portal.now());
+  const invitations = users
+    .filter(({ id }) => owners.some(({ userId }) => userId === id))
+    .map(({ id, email }, index) => ({
+      id: sampleId(`invitation ${id}`),
+      email,
+      role: /** @type {const} */ ('coowner'),
+      status: /** @type {const} */ ('accepted'),
+      createdBy: USERS.manager.id,
+      createdAt: parisInstant(addDays(today, index - 760), '10:30'),
+      acceptedBy: id,
+      acceptedAt: parisInstant(addDays(today, 2 * index - 759), '18:15'),
+    }));
+  const invited = owners.map(({ holdingId, userId }) => ({
+    holdingId,
+    invitationId: sampleId(`invitation ${userId}`),
+  }));
+
+  await trx.insertInto('users').values(users).execute();
+  await trx.insertInto('buildings').values(Object.values(BUILDINGS)).execute();
+  await trx.insertInto('lots').values(lots).execute();
+  await trx.insertInto('holdings').values(holdings).execute();
+  await trx.insertInto('holdingOwners').values(owners).execute();
+  await trx.insertInto('invitations').values(invitations).execute();
+  await trx.insertInto('invitationHoldings').values(invited).execute();
+}

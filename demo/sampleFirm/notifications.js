@@ -1,0 +1,4 @@
+/** @import { Seed } from './index.js' */
+
+/** @type {Seed} */
+export async function seed() {}
