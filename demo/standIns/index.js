@@ -1,11 +1,13 @@
 import { startMailStandIn } from './mail/index.js';
 import { startOpenIdStandIn } from './openId/index.js';
+import { startPushStandIn } from './push/index.js';
 
 /** @import { StandInOptions } from './standInServer.js' */
 
 const STAND_INS = {
   mail: startMailStandIn,
   openId: startOpenIdStandIn,
+  push: startPushStandIn,
 };
 
 /**
