@@ -1,4 +1,5 @@
 export const PERFORMANCE_DAYS_KEPT = 90;
+export const DEFAULT_SUMMARY_DAYS = 30;
 export const MAX_EVENTS_PER_REPORT = 50;
 export const MAX_DURATION_MS = 120_000;
 

@@ -45,7 +45,7 @@ export const PerformanceReport = Type.Object({
 /** @typedef {Static<typeof PerformanceReport>} PerformanceReport */
 
 export const PerformancePeriod = Type.Object({
-  days: Type.Integer({ minimum: 1, maximum: PERFORMANCE_DAYS_KEPT, default: 30 }),
+  days: Type.Optional(Type.Integer({ minimum: 1, maximum: PERFORMANCE_DAYS_KEPT })),
 });
 
 const figures = { count: Type.Integer(), medianMs: Type.Integer(), p90Ms: Type.Integer() };

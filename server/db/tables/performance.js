@@ -6,7 +6,7 @@
  * @property {number | null} durationMs
  * @property {string | null} errorType
  * @property {string | null} errorPlace
- * @property {string} platform
+ * @property {'android' | 'ios' | 'web'} platform
  * @property {string} appVersion
  * @property {string} systemVersion
  * @property {string} model

@@ -1,0 +1,31 @@
+/** @import { PushToken } from '../../../domain/schemas/notifications.js' */
+/** @import { SignedInUser } from '../../http/fastify.js' */
+/** @import { Portal } from '../../portal.js' */
+import { sql } from 'kysely';
+
+/**
+ * Ties a device's token to the session it is signed in with, so that it goes at sign-out. Whoever
+ * had the token before loses it, and so does the token that this one replaces.
+ * @param {Portal['db']} db
+ * @param {SignedInUser} user
+ * @param {PushToken} device
+ */
+export function savePushToken(db, { id: userId, sessionId }, { token, platform }) {
+  return db.transaction().execute(async (trx) => {
+    await sql`select pg_advisory_xact_lock(hashtext(${token}))`.execute(trx);
+    await trx.deleteFrom('pushTokens').where('token', '=', token).where('sessionId', '<>', sessionId).execute();
+    // Selected from the session, which a sign-out may be removing at this moment.
+    await sql`
+      insert into push_tokens (session_id, user_id, token, platform)
+      select id, ${userId}::uuid, ${token}, ${platform} from sessions where id = ${sessionId} for key share
+      on conflict (session_id) do update set token = excluded.token, platform = excluded.platform`.execute(trx);
+  });
+}
+
+/**
+ * @param {Portal['db']} db
+ * @param {SignedInUser} user
+ */
+export async function removePushToken(db, { sessionId }) {
+  await db.deleteFrom('pushTokens').where('sessionId', '=', sessionId).execute();
+}

@@ -1,0 +1,61 @@
+/** @import { SignedInUser } from '../../http/fastify.js' */
+/** @import { Portal } from '../../portal.js' */
+import { sql } from 'kysely';
+import { notFound } from '../../http/errors.js';
+import { paginate } from '../../http/paging.js';
+import { unreadCountOf } from './summary.js';
+import { writeNotice } from './wording.js';
+
+export const COLUMNS = /** @type {const} */ ([
+  'id',
+  'userId',
+  'kind',
+  'targetType',
+  'targetId',
+  'params',
+  'read',
+  'createdAt',
+]);
+
+/**
+ * @param {Portal['db']} db
+ * @param {SignedInUser} user
+ * @param {{ cursor?: string, limit?: number }} page
+ */
+export async function listNotifications(db, user, page) {
+  const own = db.selectFrom('notifications').select(COLUMNS).where('userId', '=', user.id);
+  const { items, next } = await paginate(own, page, { by: ['createdAt', 'id'], direction: 'desc' });
+  const { unreadCount } = await db
+    .selectNoFrom(unreadCountOf(sql.val(user.id)).as('unreadCount'))
+    .executeTakeFirstOrThrow();
+  return { items: items.map((notice) => ({ ...notice, ...writeNotice(notice, user.locale) })), next, unreadCount };
+}
+
+/**
+ * @param {Portal['db']} db
+ * @param {SignedInUser} user
+ * @param {string} id
+ */
+export async function markRead(db, user, id) {
+  const notice = await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('id', '=', id)
+    .where('userId', '=', user.id)
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow(() => notFound('notification'));
+  return { ...notice, ...writeNotice(notice, user.locale) };
+}
+
+/**
+ * @param {Portal['db']} db
+ * @param {SignedInUser} user
+ */
+export async function markAllRead(db, user) {
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('userId', '=', user.id)
+    .where((eb) => eb.not(eb.ref('read')))
+    .execute();
+}

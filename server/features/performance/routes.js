@@ -1,0 +1,40 @@
+/** @import { App } from '../../http/fastify.js' */
+/** @import { Portal } from '../../portal.js' */
+import { DEFAULT_SUMMARY_DAYS } from '../../../domain/performance.js';
+import { NoContent } from '../../../domain/schemas/common.js';
+import { PerformancePeriod, PerformanceReport, PerformanceSummary } from '../../../domain/schemas/performance.js';
+import { saveReport, summariseReports } from './reports.js';
+
+/**
+ * @param {App} app
+ * @param {Portal} portal
+ */
+export function routes(app, portal) {
+  app.post(
+    '/performance-reports',
+    {
+      schema: {
+        summary: 'Report timings and errors, which are stored without the account',
+        body: PerformanceReport,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ body }, reply) => {
+      await saveReport(portal, body);
+      return reply.status(204).send(null);
+    },
+  );
+
+  app.get(
+    '/staff/performance',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'How the app has performed lately',
+        querystring: PerformancePeriod,
+        response: { 200: PerformanceSummary },
+      },
+    },
+    ({ query }) => summariseReports(portal, query.days ?? DEFAULT_SUMMARY_DAYS),
+  );
+}

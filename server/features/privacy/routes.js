@@ -1,0 +1,62 @@
+/** @import { App } from '../../http/fastify.js' */
+/** @import { Portal } from '../../portal.js' */
+import { parisDateOf } from '../../../domain/dates.js';
+import { IdParams, NoContent, PageOf, PageQuery } from '../../../domain/schemas/common.js';
+import { DeletionRequest, OwnDeletionRequest } from '../../../domain/schemas/privacy.js';
+import { sendFile } from '../../http/files.js';
+import { completeDeletion, exportOwnData } from './personalData.js';
+import { listDeletionRequests, requestDeletion, withdrawDeletionRequest } from './requests.js';
+
+/**
+ * @param {App} app
+ * @param {Portal} portal
+ */
+export function routes(app, portal) {
+  app.get('/me/data', { schema: { summary: 'Download your own data, as a JSON file' } }, async ({ user }, reply) =>
+    sendFile(reply, {
+      body: JSON.stringify(await exportOwnData(portal, user.id), null, 2),
+      fileName: `copro-${parisDateOf(portal.now())}.json`,
+      contentType: 'application/json; charset=utf-8',
+    }),
+  );
+
+  app.post(
+    '/me/deletion-request',
+    { schema: { summary: 'Ask for your data to be deleted', response: { 200: OwnDeletionRequest } } },
+    ({ user }) => requestDeletion(portal, user.id),
+  );
+
+  app.delete(
+    '/me/deletion-request',
+    { schema: { summary: 'Withdraw your deletion request', response: { 204: NoContent } } },
+    async ({ user }, reply) => {
+      await withdrawDeletionRequest(portal.db, user.id);
+      return reply.status(204).send(null);
+    },
+  );
+
+  app.get(
+    '/staff/deletion-requests',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Deletion requests, nearest deadline first',
+        querystring: PageQuery({}),
+        response: { 200: PageOf(DeletionRequest) },
+      },
+    },
+    ({ query }) => listDeletionRequests(portal, query),
+  );
+
+  app.post(
+    '/staff/deletion-requests/:id/complete',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'Delete the account and its personal data', params: IdParams, response: { 204: NoContent } },
+    },
+    async ({ params }, reply) => {
+      await completeDeletion(portal, params.id);
+      return reply.status(204).send(null);
+    },
+  );
+}

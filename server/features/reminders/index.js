@@ -1,0 +1,4 @@
+import { sendReminders } from './round.js';
+
+// Far more often than the daily round, so that one missed during downtime goes soon after the return.
+export default { jobs: [{ name: 'reminders.send', cron: '*/5 * * * *', run: sendReminders }] };

@@ -1,0 +1,126 @@
+/** @import { Portal } from '../../portal.js' */
+import { sql } from 'kysely';
+import { addDays, parisDateOf, parisInstant } from '../../../domain/dates.js';
+import { findUnpaidCallsDueBetween } from '../calls/queries.js';
+import { findMeetingsBetween } from '../meetings/queries.js';
+import { notify } from '../notifications/notify.js';
+import { findDeletionRequestsDueBy } from '../privacy/requests.js';
+
+const ROUND_TIME = '09:00';
+const DAYS_BEFORE_CALL = [7, 1];
+const DAYS_BEFORE_MEETING = 3;
+const DAYS_BEFORE_DELETION_DEADLINE = [7, 1];
+
+/**
+ * The days whose reminders are owed: one as a rule, more after downtime.
+ * @typedef {{ first: string, last: string }} Days
+ */
+
+/**
+ * Sends the reminders of each 09:00 in Paris that has passed since the last round. The round is
+ * recorded in the transaction that creates its notices, so each goes once however often, and in
+ * however many processes, this runs.
+ * @param {Portal} portal
+ */
+export async function sendReminders(portal) {
+  const now = portal.now();
+  const today = parisDateOf(now);
+  const last = now >= parisInstant(today, ROUND_TIME) ? today : addDays(today, -1);
+
+  await portal.db.transaction().execute(async (trx) => {
+    const days = await claimDaysUpTo(trx, last);
+    if (!days) return;
+    await remindOfCalls(trx, portal, days);
+    await remindOfMeetings(trx, portal, days);
+    await remindOfDeletions(trx, portal, days);
+  });
+}
+
+/**
+ * @param {Portal['db']} trx
+ * @param {string} last
+ * @returns {Promise<Days | null>}
+ */
+async function claimDaysUpTo(trx, last) {
+  await sql`select pg_advisory_xact_lock(hashtext('reminder_rounds'))`.execute(trx);
+  const previous = await trx
+    .selectFrom('reminderRounds')
+    .select('day')
+    .orderBy('day', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (previous && previous.day >= last) return null;
+  await trx.insertInto('reminderRounds').values({ day: last }).execute();
+  return { first: previous ? addDays(previous.day, 1) : last, last };
+}
+
+/**
+ * @param {string} date
+ * @param {number[]} leadDays How many days ahead of the date its reminders go.
+ * @param {Days} days
+ */
+function isReminderOwed(date, leadDays, { first, last }) {
+  return leadDays.map((lead) => addDays(date, -lead)).some((day) => day >= first && day <= last);
+}
+
+/**
+ * @param {Portal['db']} trx
+ * @param {Portal} portal
+ * @param {Days} days
+ */
+async function remindOfCalls(trx, portal, days) {
+  const latestDueDate = addDays(days.last, Math.max(...DAYS_BEFORE_CALL));
+  for (let dueDate = parisDateOf(portal.now()); dueDate <= latestDueDate; dueDate = addDays(dueDate, 1)) {
+    if (!isReminderOwed(dueDate, DAYS_BEFORE_CALL, days)) continue;
+    const calls = await findUnpaidCallsDueBetween(trx, dueDate, dueDate);
+    await notify(trx, portal, {
+      kind: 'callReminder',
+      to: { dues: calls.map(({ id, holdingId, amountCents }) => ({ callId: id, holdingId, amountCents })) },
+      targetType: 'call',
+      params: { dueDate },
+    });
+  }
+}
+
+/**
+ * @param {Portal['db']} trx
+ * @param {Portal} portal
+ * @param {Days} days
+ */
+async function remindOfMeetings(trx, portal, days) {
+  const meetings = await findMeetingsBetween(
+    trx,
+    portal.now(),
+    parisInstant(addDays(days.last, DAYS_BEFORE_MEETING + 1)),
+  );
+  for (const { id, buildingId, buildingName, startsAt } of meetings) {
+    if (!isReminderOwed(parisDateOf(startsAt), [DAYS_BEFORE_MEETING], days)) continue;
+    await notify(trx, portal, {
+      kind: 'meetingReminder',
+      to: { buildingId },
+      targetType: 'meeting',
+      targetId: id,
+      params: { buildingName, startsAt },
+    });
+  }
+}
+
+/**
+ * A missed reminder goes even past the deadline, since the deletion is still owed.
+ * @param {Portal['db']} trx
+ * @param {Portal} portal
+ * @param {Days} days
+ */
+async function remindOfDeletions(trx, portal, days) {
+  const requests = await findDeletionRequestsDueBy(trx, addDays(days.last, Math.max(...DAYS_BEFORE_DELETION_DEADLINE)));
+  for (const { id, dueDate } of requests) {
+    if (!isReminderOwed(dueDate, DAYS_BEFORE_DELETION_DEADLINE, days)) continue;
+    await notify(trx, portal, {
+      kind: 'deletionReminder',
+      to: { staff: true },
+      targetType: 'deletionRequest',
+      targetId: id,
+      params: { dueDate },
+    });
+  }
+}
