@@ -1,0 +1,44 @@
+import { foldText } from '../../../../domain/words.js';
+
+/** @typedef {string | number | Date} Cell An empty cell is the empty string. */
+
+const NOTHING =
+  /^(?:[-‐‑–—_=*./?+ ]*|n\.? ?\/?[acdr]\.?|s\/o|neant|aucune?|none|null|nil|unknown|inconnue?|sans(?: objet)?|non (?:renseigne|communique|concerne)e?)$/;
+const LONGEST_NOTHING = 60;
+
+/**
+ * Removes what a spreadsheet hides or adds: odd spaces, control characters, rounding noise and the guards that keep
+ * "007" as text.
+ * @param {unknown} raw
+ * @returns {Cell}
+ */
+export function tidyCell(raw) {
+  if (raw === null || raw === '') return '';
+  if (raw instanceof Date) return raw;
+  if (typeof raw === 'number') return Number(raw.toPrecision(12));
+  return String(raw)
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^'(?=[\d+-])/, '');
+}
+
+/** @param {Cell} cell */
+export function textOf(cell) {
+  return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell);
+}
+
+/**
+ * True for an empty cell and for the ways people write "nothing here".
+ * @param {Cell} cell
+ */
+export function isBlank(cell) {
+  return cell === '' || (typeof cell === 'string' && cell.length <= LONGEST_NOTHING && NOTHING.test(foldText(cell)));
+}
+
+/** @param {Cell} cell */
+export function startsWithDigit(cell) {
+  return typeof cell === 'number' || (typeof cell === 'string' && /^\d/.test(cell));
+}

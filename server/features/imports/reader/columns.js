@@ -1,0 +1,133 @@
+import { LOT_LIMITS } from '../../../../domain/buildings.js';
+import { columnLetter, IMPORT_LIMITS } from '../../../../domain/imports.js';
+import { foldText } from '../../../../domain/words.js';
+import { isBlank, startsWithDigit, textOf } from './cells.js';
+import { finding } from './findings.js';
+import { keyNameOf, meaningOf, RANK } from './headings.js';
+
+/**
+ * @import { ColumnRole } from '../../../../domain/imports.js'
+ * @import { Cell } from './cells.js'
+ * @import { Finding } from './findings.js'
+ */
+
+/**
+ * @typedef {object} Column
+ * @property {number} index
+ * @property {string} heading Its letter when it has none.
+ * @property {ColumnRole} role
+ * @property {number} rank
+ * @property {string | null} keyName
+ * @property {Cell[]} values Those that are not blank.
+ */
+
+/** @type {ColumnRole[]} */
+const REQUIRED_ROLES = ['number', 'shares'];
+/** @type {ColumnRole[]} */
+const SINGLE_ROLES = [...REQUIRED_ROLES, 'type', 'floor', 'surfaceM2'];
+const YES_OR_NO = /^(?:oui|non|o|n|x|yes|no|y|true|false|vrai|faux)$/i;
+
+/**
+ * @param {Cell[]} values
+ * @param {(value: Cell) => boolean} test
+ */
+const mostly = (values, test) => values.filter(test).length > values.length / 2;
+
+/**
+ * The heading proposes and the values confirm: "Ascenseur" over oui and non is no key, nor "Copropriétaire" over
+ * account numbers a name.
+ * @param {string} heading
+ * @param {Cell[]} values
+ * @returns {{ role: ColumnRole, rank: number }}
+ */
+function guessRole(heading, values) {
+  const ignored = /** @type {const} */ ({ role: 'ignored', rank: 0 });
+  const meaning = meaningOf(heading);
+  if (!meaning) return mostly(values, (value) => textOf(value).includes('@')) ? { role: 'email', rank: 0 } : ignored;
+  const { role, rank } = meaning;
+  if (role === 'email' && mostly(values, (value) => YES_OR_NO.test(textOf(value)))) return ignored;
+  if (role === 'ownerName' && mostly(values, (value) => /^\p{L}{0,2}[\d -]+$/u.test(textOf(value)))) return ignored;
+  if (role === 'key' && rank === RANK.guess && !mostly(values, startsWithDigit)) return ignored;
+  return meaning;
+}
+
+/**
+ * @param {Column} first
+ * @param {Column} second
+ */
+const holdTheSame = (first, second) => first.values.join('\n') === second.values.join('\n');
+
+/**
+ * Leaves one column to each role that takes one. Rivals for a required role both keep it, which is then reported.
+ * @param {Column[]} columns
+ */
+function settleRivals(columns) {
+  for (const role of SINGLE_ROLES) {
+    const [winner, ...rivals] = columns
+      .filter((column) => column.role === role)
+      .sort((a, b) => Math.sign(b.values.length) - Math.sign(a.values.length) || b.rank - a.rank);
+    for (const rival of rivals) {
+      const isSerious = rival.rank === winner.rank && rival.values.length > 0 && !holdTheSame(rival, winner);
+      if (isSerious && REQUIRED_ROLES.includes(role)) continue;
+      rival.role = role === 'type' ? 'description' : 'ignored';
+    }
+  }
+
+  // "Copropriétaire" beside "Nom" and "Prénom" already holds the whole name.
+  const names = columns.filter(({ role, values }) => role === 'ownerName' && values.length > 0);
+  if (names.some(({ rank }) => rank === RANK.certain) && names.some(({ rank }) => rank < RANK.certain)) {
+    for (const column of columns) {
+      const isPart = column.role === 'ownerFirstName' || (column.role === 'ownerName' && column.rank < RANK.certain);
+      if (isPart) column.role = 'ignored';
+    }
+  }
+}
+
+/**
+ * @param {string[]} headings
+ * @param {Cell[][]} rows The rows under the header.
+ * @param {ColumnRole[]} [chosenRoles] Staff's corrections, one role a column.
+ * @returns {Column[]}
+ */
+export function understandColumns(headings, rows, chosenRoles) {
+  const width = rows.reduce((widest, row) => Math.max(widest, row.length), headings.length);
+  const columns = Array.from({ length: Math.min(width, IMPORT_LIMITS.columns) }, (_, index) => {
+    const heading = headings[index] ?? '';
+    const values = rows.map((row) => row[index] ?? '').filter((cell) => !isBlank(cell) && cell !== heading);
+    const { role, rank } = chosenRoles ? { role: chosenRoles[index] ?? 'ignored', rank: 0 } : guessRole(heading, values);
+    return { index, heading: heading || columnLetter(index), role, rank, values, keyName: null };
+  });
+  if (!chosenRoles) settleRivals(columns);
+  return columns.map((column) => ({ ...column, keyName: column.role === 'key' ? keyNameOf(column.heading) : null }));
+}
+
+/**
+ * What stops these columns from being read at all.
+ * @param {Column[]} columns
+ * @returns {Finding[]}
+ */
+export function checkColumns(columns) {
+  const problems = [];
+  const list = (/** @type {Column[]} */ some) => some.map(({ heading }) => heading).join(' | ');
+  for (const role of SINGLE_ROLES) {
+    const claimants = columns.filter((column) => column.role === role);
+    if (claimants.length > 1) problems.push(finding('rivalColumns', { params: { headings: list(claimants) } }));
+    if (claimants.length === 0 && REQUIRED_ROLES.includes(role)) {
+      const code = role === 'number' ? 'noNumberColumn' : 'noSharesColumn';
+      problems.push(finding(code, { params: { headings: list(columns.slice(0, 20)) } }));
+    }
+  }
+
+  const keys = columns.filter(({ role }) => role === 'key');
+  if (keys.length > LOT_LIMITS.keys) problems.push(finding('tooManyKeys', { params: { max: LOT_LIMITS.keys } }));
+  const names = new Set();
+  for (const { heading, keyName } of keys) {
+    const name = foldText(keyName ?? '');
+    if (names.has(name)) problems.push(finding('repeatedKey', { column: heading }));
+    if (name.length > LOT_LIMITS.keyName) {
+      problems.push(finding('keyNameTooLong', { column: heading, params: { max: LOT_LIMITS.keyName } }));
+    }
+    names.add(name);
+  }
+  return problems;
+}

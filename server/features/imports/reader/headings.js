@@ -1,0 +1,147 @@
+import { foldText } from '../../../../domain/words.js';
+
+/** @import { ColumnRole } from '../../../../domain/imports.js' */
+
+/**
+ * @typedef {object} Meaning
+ * @property {ColumnRole} role
+ * @property {number} rank Decides between columns that claim one role.
+ */
+
+export const RANK = { guess: 1, likely: 2, certain: 3 };
+
+/** @param {string} list */
+const words = (list) => new Set(list.trim().split(/\s+/));
+
+const FILLER = words("de du des d l la le les en au a of the in et and ou or s");
+const NUMBER = words('n no nr num numero numeros number ref reference code id identifiant');
+const LOT = words('lot lots unit units unite');
+const OF_A_LOT = words('lot lots unit bien biens local locaux logement property');
+const DEEDS = words('copropriete copro rcp rc edd reglement');
+const SHARES = words(`tantieme tantiemes tantiem tantie tanti tant tants ttm millieme milliemes mill mil dixmilliemes
+  quote quotes quotepart quotite quotites qp part parts share shares thousandths`);
+const KEY = words('cle cles clef clefs key keys repartition grille charge charges');
+const SHARES_FILLER = words('nb nbr nbre nombre dix cent sur out e eme emes ieme iemes ths lot');
+const GENERAL = words(`general generale generales generaux gen gene gener gal gale gales gaux gnx grx commun communs
+  commune communes common cg ccg pcg principale principaux main`);
+const OWNERSHIP = words('copropriete copro propriete partie parties pc sol base ownership co service');
+const KEY_SUBJECT = words('ascenseur ascenseurs asc chauffage chauf eau lift lifts elevator heating water speciales');
+const MONEY = words('montant solde budget appel appels provision provisions eur euro euros amount balance annuelles');
+const OTHER_PARTY = words(`locataire locataires occupant occupants tenant tenants gerant gerance gestionnaire agence
+  mandataire syndic manager agent notaire ancien ancienne previous former vendeur`);
+const EMAIL = words('mail mails email emails courriel courriels mel electronique');
+const OWNER = words(`coproprietaire coproprietaires proprietaire proprietaires proprio coprop copropr coproprietai
+  owner owners coowner coowners titulaire titulaires landlord`);
+const NAME = words('nom noms name names surname lastname fullname raison denomination patronyme identite');
+const FIRST_NAME = words('prenom prenoms firstname first given forename');
+const OF_A_NAME = words('co last family famille full complet usage sociale societe copro principal actuel client');
+const TYPE = words('type types typ nature categorie category kind genre');
+const FLOOR = words('etage etages etg etag et niveau niveaux niv floor level storey story');
+const SURFACE = words('surface surfaces surf superficie sup area m2 sqm carrez size');
+const OTHER_SURFACE = words('terrasse balcon jardin annexe annexes terrain loggia terrace balcony garden ft sqft feet');
+
+/**
+ * Splits "N°Lot", "lot_number", "NumLot" and "Clé2" alike.
+ * @param {string} heading
+ */
+function tokensOf(heading) {
+  const spaced = heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/[°º#№]/g, ' no ');
+  const folded = foldText(spaced)
+    .replace(/\bq\.? ?p\b/, 'qp')
+    .replace(/\b(n[ou]m?|type|code)(lot|copro\w*)\b/, '$1 $2');
+  return folded.replace(/‰/g, ' milliemes ').match(/m2\b|\p{L}+|\d+/gu) ?? [];
+}
+
+/**
+ * @param {ColumnRole} role
+ * @param {number} [rank]
+ * @returns {Meaning}
+ */
+const meaning = (role, rank = RANK.certain) => ({ role, rank });
+
+/** @param {string} heading */
+function vocabularyOf(heading) {
+  const all = tokensOf(heading);
+  const tokens = all.filter((token) => (all.length === 1 || !FILLER.has(token)) && !/^\d+$/.test(token));
+  return {
+    isEmpty: tokens.length === 0,
+    has: (/** @type {Set<string>} */ set) => tokens.some((token) => set.has(token)),
+    hasOnly: (/** @type {Set<string>[]} */ ...sets) => tokens.every((token) => sets.some((set) => set.has(token))),
+    says: (/** @type {RegExp} */ pattern) => pattern.test(tokens.join(' ')),
+  };
+}
+
+/**
+ * @param {string} heading
+ * @param {ReturnType<typeof vocabularyOf>} vocabulary
+ * @returns {Meaning | null}
+ */
+function sharesMeaning(heading, { has, hasOnly, says }) {
+  if (has(MONEY) || heading.includes('€') || says(/\b(?:total|totaux|denominateur|pourcentage|percent)\b/)) return null;
+  const isAboutShares = has(SHARES) || says(/\b(?:cles?|clefs?|keys?|repartition|grille)\b/);
+  const namesNoKey = hasOnly(SHARES, KEY, SHARES_FILLER, NUMBER, GENERAL, OWNERSHIP);
+  if (heading.includes('%')) return namesNoKey && has(SHARES) ? meaning('shares', RANK.guess) : null;
+  if (namesNoKey && has(GENERAL)) return meaning('shares', isAboutShares ? RANK.certain : RANK.likely);
+  if (namesNoKey && has(SHARES)) return meaning('shares');
+  if (isAboutShares) return meaning('key');
+  if (has(KEY_SUBJECT) || (has(KEY) && !namesNoKey)) return meaning('key', RANK.guess);
+  return says(/^(?:nb |nombre )?voix$/) ? meaning('shares', RANK.guess) : null;
+}
+
+/**
+ * What a column's heading says that it holds, in French or English.
+ * @param {string} heading
+ * @returns {Meaning | null}
+ */
+export function meaningOf(heading) {
+  const vocabulary = vocabularyOf(heading);
+  const { isEmpty, has, hasOnly, says } = vocabulary;
+  if (isEmpty) return null;
+  if (has(OTHER_PARTY)) return has(SHARES) && has(GENERAL) ? null : meaning('ignored');
+  if (has(EMAIL)) return meaning('email');
+  if (has(LOT) && hasOnly(LOT, NUMBER, DEEDS)) return meaning('number', has(NUMBER) ? RANK.certain : RANK.likely);
+  if (hasOnly(NUMBER)) return meaning('number', RANK.guess);
+  if (has(TYPE) && hasOnly(TYPE, OF_A_LOT)) return meaning('type');
+  if (says(/^(?:designation|usage|affectation|destination|typologie|use)(?: (?:lots?|biens?|local))?$/)) {
+    return meaning('type', RANK.likely);
+  }
+  if (says(/^(?:(?:lot|unit) )?(?:description|descriptif|libelle|intitule)(?: (?:lot|bien))?$/)) {
+    return meaning('description');
+  }
+  if (has(SURFACE) && !has(SHARES) && !has(KEY)) {
+    return has(OTHER_SURFACE) ? null : meaning('surfaceM2', says(/carrez|privative/) ? RANK.certain : RANK.likely);
+  }
+  if (has(FLOOR) && hasOnly(FLOOR, NUMBER, OF_A_LOT)) return meaning('floor');
+  if ((has(OWNER) || has(NAME) || has(FIRST_NAME)) && hasOnly(OWNER, NAME, FIRST_NAME, OF_A_NAME)) {
+    if (has(FIRST_NAME) && !says(/\b(?:noms?|last|surname)\b/)) return meaning('ownerFirstName');
+    return meaning('ownerName', has(OWNER) && !has(NAME) ? RANK.certain : RANK.likely);
+  }
+  return sharesMeaning(heading, vocabulary);
+}
+
+/**
+ * True for a heading such as "Résidence", whose values name a co-ownership.
+ * @param {string} heading
+ */
+export function namesABuilding(heading) {
+  return vocabularyOf(heading).says(/^(?:(?:nom|no?|code|ref) )?(?:residence|copropriete|immeuble|building)(?: name)?$/);
+}
+
+const BASE = /[([]?(?:\/|\bsur\b|\bout of\b) ?\d[\d .,]*(?:i?[eè]m?e?s?)?[)\]]?$/i;
+const KIND_OF_KEY =
+  /^(?:(?:tanti[eè]mes?|tant\.|milli[eè]mes?|quotes?[- ]parts?|qp|shares?|cl[eé]f?s?|keys?|charges?|r[eé]partition|grille|de|du|des|n[°ºo]|\d+)(?:[ _.()–—-]+|$)|d['’])+/i;
+
+/**
+ * "Clé 2 : ascenseur" and "Tantièmes ascenseur (/1000)" both name the key "ascenseur".
+ * @param {string} heading
+ */
+export function keyNameOf(heading) {
+  const withoutBase = heading.replace(BASE, '').trim();
+  const afterColon = withoutBase.slice(withoutBase.indexOf(':') + 1).trim();
+  if (withoutBase.includes(':') && afterColon) return afterColon;
+  const subject = withoutBase
+    .replace(KIND_OF_KEY, '')
+    .replace(/[ _(]+(?:shares?|key|tanti[eè]mes?|milli[eè]mes?)\)?$/i, '')
+    .replace(/^([^(]*)\)$/, '$1');
+  return subject.length > 1 ? subject : withoutBase;
+}

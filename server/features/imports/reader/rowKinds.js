@@ -1,0 +1,42 @@
+import { foldText } from '../../../../domain/words.js';
+import { isBlank, startsWithDigit, textOf } from './cells.js';
+
+/**
+ * @import { ColumnRole } from '../../../../domain/imports.js'
+ * @import { Cell } from './cells.js'
+ * @import { Column } from './columns.js'
+ */
+
+const TOTAL = /^[^a-z\d]*(?:(?:sous|sub|grand|ss?)[ ./-]*)?(?:total|totaux|totals|somme|sum|cumul)\b|\btotal$|^\d+ lots\b/;
+const LOT_NUMBER = /^(?:lot )?(?:n[°o] ?)?[a-z]{0,3}[ .-]?\d[\w ./-]{0,8}$/;
+const SECTION = /^(?:bat|esc)\b|etage|sous-sol|floor|\d\d[/.-]\d\d[/.-]\d\d/;
+
+/**
+ * Tells lots from what surrounds them. When in doubt a row is a lot, so that it is either read or reported.
+ * @param {Cell[]} row
+ * @param {Column[]} columns
+ * @returns {'blank' | 'total' | 'figures' | 'note' | 'lot'} 'figures' is a row of nothing else: perhaps a total.
+ */
+export function kindOfRow(row, columns) {
+  if (row.every(isBlank)) return 'blank';
+  const filled = columns.filter(({ index }) => !isBlank(row[index] ?? ''));
+  const cellOf = (/** @type {ColumnRole} */ role) => row[filled.find((column) => column.role === role)?.index ?? -1];
+  const folded = (/** @type {Cell} */ cell) => foldText(textOf(cell).slice(0, 200));
+
+  const isHeaderAgain = filled.filter(({ index, heading }) => row[index] === heading).length > 1;
+  if (isHeaderAgain && !startsWithDigit(cellOf('shares') ?? '')) return 'blank';
+
+  const number = folded(cellOf('number') ?? '');
+  if (TOTAL.test(number)) return 'total';
+  if (LOT_NUMBER.test(number) && !SECTION.test(number)) return 'lot';
+
+  const hasEmail = row.some((cell) => textOf(cell).includes('@'));
+  const describesALot = hasEmail || cellOf('floor') !== undefined;
+  if (!number && !describesALot && row.some((cell) => TOTAL.test(folded(cell)))) return 'total';
+  if (!number && filled.every(({ role }) => ['shares', 'key', 'surfaceM2', 'ignored'].includes(role))) {
+    return filled.some(({ role, index }) => role !== 'ignored' && startsWithDigit(row[index])) ? 'figures' : 'note';
+  }
+  const hasShares = startsWithDigit(cellOf('shares') ?? '');
+  const isNote = filled.length <= 2 && !hasShares && !(hasEmail && cellOf('email') !== undefined);
+  return isNote ? 'note' : 'lot';
+}

@@ -1,0 +1,98 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import maxBy from 'lodash/maxBy.js';
+import { IMPORT_LIMITS } from '../../../../domain/imports.js';
+import { tidyCell } from './cells.js';
+import { Unreadable } from './findings.js';
+import { findHeader, HEADER_SEARCH_ROWS } from './header.js';
+import { readWorkbook } from './workbook.js';
+
+/** @import { Cell } from './cells.js' */
+
+/**
+ * @typedef {object} Sheet
+ * @property {string | null} name Null for a text file.
+ * @property {string | null} delimiter Null for a workbook.
+ * @property {Cell[][]} rows
+ */
+
+/** What French offices save in: Unicode, Windows, DOS and old Macs. */
+const ENCODINGS = [
+  'utf-8',
+  'utf-8-sig',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+  'utf-32',
+  'windows-1252',
+  'iso-8859-15',
+  'cp850',
+  'mac-roman',
+];
+const DELIMITERS = [';', '\t', ',', '|'];
+/** Leaves room for titles, subtotals and blank rows around the largest list of lots. */
+const MAX_RECORDS = IMPORT_LIMITS.rows * 5;
+const MAX_RECORD_CHARACTERS = 100_000;
+
+/** @param {unknown[][]} records */
+const tidyRows = (records) => records.map((record) => record.map(tidyCell));
+
+/**
+ * @param {string} text
+ * @param {string} delimiter
+ * @param {import('csv-parse/sync').Options} options
+ */
+function parseText(text, delimiter, options) {
+  return parse(text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    max_record_size: MAX_RECORD_CHARACTERS,
+    ...options,
+  });
+}
+
+/**
+ * Titles and decimal commas mislead a count of characters; the right delimiter is the one that reveals a header.
+ * @param {string} text
+ */
+function findDelimiter(text) {
+  const opening = text.slice(0, MAX_RECORD_CHARACTERS);
+  const best = maxBy(DELIMITERS, (delimiter) => {
+    const rows = tidyRows(parseText(opening, delimiter, { to: HEADER_SEARCH_ROWS, skip_records_with_error: true }));
+    return findHeader(rows).score * IMPORT_LIMITS.columns + rows.filter((row) => row.length > 1).length;
+  });
+  return best ?? DELIMITERS[0];
+}
+
+/**
+ * @param {string} text
+ * @returns {Sheet}
+ */
+function readText(text) {
+  try {
+    const delimiter = findDelimiter(text);
+    const records = parseText(text, delimiter, { to: MAX_RECORDS + 1 });
+    if (records.length > MAX_RECORDS) throw new Unreadable('tooManyRows', { max: IMPORT_LIMITS.rows });
+    return { name: null, delimiter, rows: tidyRows(records) };
+  } catch (error) {
+    if (error instanceof CsvError) throw new Unreadable('unclosedQuote', { near: Number(error.records) + 1 });
+    throw error;
+  }
+}
+
+/**
+ * Turns a file into tables of cells. The file is judged by its content, never by its name.
+ * @param {Buffer} bytes
+ * @returns {Promise<Sheet[]>}
+ */
+export async function readSheets(bytes) {
+  if (bytes.length > IMPORT_LIMITS.fileBytes) throw new Unreadable('fileTooLarge');
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.fileBytes });
+  if (encoding) return [readText(iconv.decode(bytes, encoding))];
+  const sheets = await readWorkbook(bytes);
+  return sheets.map(({ name, records }) => ({ name, delimiter: null, rows: tidyRows(records) }));
+}
