@@ -3,7 +3,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 /** Regions whose numbers are dialled in France as ten digits with no prefix. */
 const OVERSEAS_REGIONS = /** @type {const} */ (['GP', 'MQ', 'GF', 'RE', 'YT', 'PM']);
-const LINE_TYPES = ['FIXED_LINE', 'MOBILE', 'FIXED_LINE_OR_MOBILE'];
+/** Service numbers (08, 09) are shared with the mainland, and keep its prefix. */
+const LINE_NUMBER = /^[1-7]\d{8}$/;
 // Phones wrap a copied number in invisible direction marks.
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
@@ -20,15 +21,11 @@ export function parsePhone(text) {
   return overseas?.number ?? (number.isValid() ? number.number : null);
 }
 
-/**
- * Only fixed and mobile ranges tell where a number is: service numbers (08, 09) are shared with the mainland.
- * @param {string} digits What follows the leading 0.
- */
+/** @param {string} digits What follows the leading 0. */
 function findOverseasLine(digits) {
-  if (digits.length !== 9) return undefined;
-  return OVERSEAS_REGIONS.map((region) => parsePhoneNumberFromString(`0${digits}`, region)).find((candidate) =>
-    LINE_TYPES.includes(candidate?.getType() ?? ''),
-  );
+  if (!LINE_NUMBER.test(digits)) return undefined;
+  const candidates = OVERSEAS_REGIONS.map((region) => parsePhoneNumberFromString(`0${digits}`, region));
+  return candidates.find((candidate) => candidate?.isValid());
 }
 
 /**

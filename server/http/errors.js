@@ -83,5 +83,9 @@ export function replyWithError(error, request, reply) {
   const refusal = toRefusal(error);
   if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   const { status, code, message, fields } = refusal ?? new ApiError(500, 'internal', 'Something went wrong.');
-  return reply.status(status).type('application/json').removeHeader('content-disposition').send({ code, message, fields });
+  return reply
+    .status(status)
+    .type('application/json')
+    .removeHeader('content-disposition')
+    .send({ code, message, fields });
 }

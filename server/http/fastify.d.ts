@@ -7,11 +7,7 @@ import type { Locale, Role } from '../../domain/schemas/accounts.js';
 export type SignedInUser = { id: string; role: Role; locale: Locale; sessionId: string };
 
 /** A handler may give a `Date` where the reply has an instant. */
-type Serializable<T> = string extends T
-  ? T | Date
-  : T extends object
-    ? { [Key in keyof T]: Serializable<T[Key]> }
-    : T;
+type Serializable<T> = string extends T ? T | Date : T extends object ? { [Key in keyof T]: Serializable<T[Key]> } : T;
 
 export interface SchemaTypes extends FastifyTypeProvider {
   validator: this['schema'] extends TSchema ? Static<this['schema']> : unknown;

@@ -26,7 +26,10 @@ export async function describeApi(app) {
           ...(schema.consumes?.includes('multipart/form-data') && { body: UPLOAD_BODY }),
           'x-access': access,
           security: access === 'public' ? [] : [{ session: [] }],
-          response: { .../** @type {object} */ (schema.response ?? { 200: { description: 'Done.' } }), '4xx': ErrorReply },
+          response: {
+            .../** @type {object} */ (schema.response ?? { 200: { description: 'Done.' } }),
+            '4xx': ErrorReply,
+          },
         },
       };
     },

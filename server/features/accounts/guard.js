@@ -1,0 +1,42 @@
+import { ApiError } from '../../http/errors.js';
+import { assertOwnOrigin, readSessionCookie, setSessionCookie } from './sessionCookie.js';
+import { resumeSession } from './sessions.js';
+
+/** @import { App } from '../../http/fastify.js' */
+/** @import { Portal } from '../../portal.js' */
+
+const WRONG_ROLE = {
+  staff: () => new ApiError(403, 'not_staff', 'Only staff may do this.'),
+  coowner: () => new ApiError(403, 'not_coowner', 'Only a co-owner may do this.'),
+};
+
+/**
+ * Before any body is read: who is asking, whether their role may, and whether they ask too often.
+ * @param {App} app
+ * @param {Portal} portal
+ * @param {Awaited<ReturnType<typeof import('../../http/rateLimits.js').createRateLimits>>} limits
+ */
+export function guardRoutes(app, portal, { limitAccount, limitAddress }) {
+  app.decorateRequest('user');
+
+  app.addHook('onRequest', async (request, reply) => {
+    const { access = 'user', rateLimit } = request.routeOptions.config;
+    if (access === 'public') return rateLimit === false ? undefined : limitAddress(request, reply);
+
+    const bearerToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const token = bearerToken ?? readSessionCookie(request);
+    const session = token && (await resumeSession(portal, token));
+    if (!session) {
+      await limitAddress(request, reply);
+      throw new ApiError(401, 'signed_out', 'Sign in first.');
+    }
+    request.user = session.user;
+    await limitAccount(request, reply);
+
+    if (!bearerToken) {
+      assertOwnOrigin(request, portal.settings);
+      if (session.isRenewed) setSessionCookie(reply, portal.settings, token);
+    }
+    if (access !== 'user' && access !== request.user.role) throw WRONG_ROLE[access]();
+  });
+}

@@ -1,0 +1,28 @@
+import { getUser } from './users.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/**
+ * Runs last: sessions and links to lots go with the account.
+ * @param {Db} trx
+ * @param {Portal} _portal
+ * @param {{ userId: string }} who
+ */
+export async function erasePersonalData(trx, _portal, { userId }) {
+  await trx.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+/**
+ * @param {Db} db
+ * @param {string} userId
+ */
+export async function exportPersonalData(db, userId) {
+  const sessions = await db.selectFrom('sessions').select('lastUsedAt').where('userId', '=', userId).execute();
+  const provider = await db
+    .selectFrom('users')
+    .select(['issuer', 'subject'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return { ...(await getUser(db, userId)), provider, sessions };
+}

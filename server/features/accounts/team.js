@@ -1,0 +1,35 @@
+import { ApiError, notFound } from '../../http/errors.js';
+import { paginate } from '../../http/paging.js';
+import { syncRoomMembers } from '../chat/membership.js';
+import { revokeStaffInvitationsFrom } from '../invitations/revoke.js';
+import { endSessions } from './sessions.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/** @param {Db} db */
+const selectStaff = (db) => db.selectFrom('users').select(['id', 'email', 'displayName']).where('role', '=', 'staff');
+
+/**
+ * @param {Db} db
+ * @param {{ cursor?: string, limit?: number }} page
+ */
+export const listStaff = (db, page) => paginate(selectStaff(db), page, { by: ['displayName', 'id'] });
+
+/**
+ * The account stays, as a co-owner's with no lots, because the money records name who made them.
+ * @param {Portal} portal
+ * @param {string} userId
+ */
+export const removeStaff = (portal, userId) =>
+  portal.db.transaction().execute(async (trx) => {
+    // Locked, or two people who remove each other would both succeed.
+    const staff = await selectStaff(trx).orderBy('id').forNoKeyUpdate().execute();
+    if (!staff.some(({ id }) => id === userId.toLowerCase())) throw notFound('staff member');
+    if (staff.length === 1) throw new ApiError(409, 'last_staff', 'The last staff member cannot be removed.');
+
+    await trx.updateTable('users').set({ role: 'coowner' }).where('id', '=', userId).execute();
+    await endSessions(trx, { userId });
+    await revokeStaffInvitationsFrom(trx, userId);
+    await syncRoomMembers(trx, portal, { userId });
+  });

@@ -1,0 +1,87 @@
+import { sql } from 'kysely';
+import { ApiError } from '../../http/errors.js';
+import { linkOwners } from '../lots/owners.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
+
+/**
+ * The pending invitations that an address or a link claims, locked so that only one account takes each.
+ * @param {Db} trx
+ * @param {{ verifiedEmail: string | null, linkToken: string | null, now: Date }} proof
+ */
+export const findInvitationsToClaim = (trx, { verifiedEmail, linkToken, now }) =>
+  trx
+    .selectFrom('invitations')
+    .select(['id', 'email', 'role'])
+    .where('status', '=', 'pending')
+    .where((eb) =>
+      eb.or([
+        eb('email', '=', verifiedEmail),
+        eb.and([eb('linkToken', '=', linkToken), eb('linkExpiresAt', '>', now)]),
+      ]),
+    )
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+
+/**
+ * An account has one role: staff hold no lots, and only someone with no lots becomes staff. An invitation that does not
+ * suit the account stays pending.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {{ id: string, role: Viewer['role'] }[]} invitations
+ * @returns {Promise<number>} How many were accepted.
+ */
+export async function acceptInvitations(trx, portal, user, invitations) {
+  const isPromoted = invitations.some(({ role }) => role === 'staff') && (await promoteToStaff(trx, user.id));
+  const role = isPromoted ? 'staff' : user.role;
+  const ids = invitations.filter((invitation) => invitation.role === role).map(({ id }) => id);
+  if (ids.length === 0) return 0;
+
+  await trx
+    .updateTable('invitations')
+    .set({ status: 'accepted', acceptedBy: user.id, acceptedAt: portal.now(), linkToken: null, linkExpiresAt: null })
+    .where('id', '=', sql`any(${ids})`)
+    .execute();
+  const holdings = await trx
+    .selectFrom('invitationHoldings')
+    .select('holdingId')
+    .where('invitationId', '=', sql`any(${ids})`)
+    .execute();
+  await linkOwners(
+    trx,
+    holdings.map(({ holdingId }) => ({ holdingId, userId: user.id })),
+  );
+  return ids.length;
+}
+
+/**
+ * @param {Db} trx
+ * @param {string} userId
+ */
+async function promoteToStaff(trx, userId) {
+  const { numUpdatedRows } = await trx
+    .updateTable('users')
+    .set({ role: 'staff' })
+    .where('id', '=', userId)
+    .where((eb) => eb.not(eb.exists(eb.selectFrom('holdingOwners').select('holdingId').where('userId', '=', userId))))
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
+}
+
+/**
+ * For someone who opens a link while already signed in.
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {string} linkToken
+ */
+export const acceptLink = (portal, user, linkToken) =>
+  portal.db.transaction().execute(async (trx) => {
+    const invitations = await findInvitationsToClaim(trx, { verifiedEmail: null, linkToken, now: portal.now() });
+    if ((await acceptInvitations(trx, portal, user, invitations)) === 0) {
+      throw new ApiError(404, 'invitation_link_invalid', 'This link has expired or has already been used.');
+    }
+  });

@@ -1,0 +1,125 @@
+import { createRequire } from 'node:module';
+import { textsIn } from '../texts/index.js';
+
+/** @import { Locale } from '../../domain/schemas/accounts.js' */
+/** @import { Settings } from '../settings.js' */
+
+const { resolve } = createRequire(import.meta.url);
+// PDF's built-in fonts lack most letters outside Western Europe, and the narrow space in French amounts.
+const FONTS = {
+  regular: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
+  bold: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
+};
+const COLORS = { text: '#111B2E', secondary: '#4C586D', plate: '#12336E', hairline: '#D8DDE6', danger: '#A8201A' };
+const MARGIN = 56;
+const LABEL_WIDTH = 170;
+
+/**
+ * Starts an A4 PDF on the firm's letterhead. Add pages and blocks to it, then `finish()` it into a stream.
+ * @param {Settings} settings
+ * @param {{ title: string, locale: Locale }} options
+ */
+export async function createLetter({ firmName, isDemo }, { title, locale }) {
+  const { default: PdfDocument } = await import('pdfkit');
+  const pdf = new PdfDocument({
+    size: 'A4',
+    margin: MARGIN,
+    autoFirstPage: false,
+    lang: locale,
+    info: { Title: title },
+  });
+  for (const [name, file] of Object.entries(FONTS)) pdf.registerFont(name, file);
+
+  const width = () => pdf.page.width - 2 * MARGIN;
+  /** @type {(font: keyof typeof FONTS, size: number, color?: string) => PDFKit.PDFDocument} */
+  const style = (font, size, color = COLORS.text) => pdf.font(font).fontSize(size).fillColor(color);
+
+  /**
+   * One row of cells under a hairline, moved whole to the next page if it does not fit.
+   * @param {{ text: string, width: number, align?: 'left' | 'right', font?: keyof typeof FONTS, color?: string }[]} cells
+   */
+  function row(cells) {
+    const heights = cells.map((cell) =>
+      style(cell.font ?? 'regular', 10).heightOfString(cell.text, { width: cell.width - 8 }),
+    );
+    const height = Math.max(...heights) + 12;
+    if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
+    const top = pdf.y;
+    let left = MARGIN;
+    for (const cell of cells) {
+      const box = { width: cell.width - 8, align: cell.align };
+      style(cell.font ?? 'regular', 10, cell.color).text(
+        cell.text,
+        left + (cell.align === 'right' ? 8 : 0),
+        top + 6,
+        box,
+      );
+      left += cell.width;
+    }
+    pdf.y = top + height;
+    pdf.moveTo(MARGIN, pdf.y).lineTo(left, pdf.y).lineWidth(0.5).stroke(COLORS.hairline);
+  }
+
+  return {
+    stream: pdf,
+
+    /** @param {string} heading */
+    addPage(heading) {
+      pdf.addPage();
+      style('bold', 13, COLORS.plate).text(firmName);
+      if (isDemo) style('regular', 9, COLORS.danger).text(textsIn(locale)('print.demo'));
+      style('bold', 22).moveDown(0.8).text(heading).moveDown(0.4);
+    },
+
+    /**
+     * The page's one figure, framed like a street plate but with no fill, to spare the printer.
+     * @param {string} label
+     * @param {string} figure
+     */
+    plate(label, figure) {
+      const top = pdf.y + 14;
+      pdf.roundedRect(MARGIN, top, width(), 76, 8).lineWidth(2.5).stroke(COLORS.plate);
+      pdf
+        .roundedRect(MARGIN + 5, top + 5, width() - 10, 66, 4)
+        .lineWidth(0.6)
+        .stroke(COLORS.plate);
+      const box = /** @type {const} */ ({ width: width(), align: 'center' });
+      style('regular', 10, COLORS.plate).text(label, MARGIN, top + 15, box);
+      style('bold', 26, COLORS.plate).text(figure, MARGIN, top + 31, box);
+      pdf.y = top + 88;
+    },
+
+    /** @param {string} text */
+    section: (text) => void style('bold', 12).moveDown(1.2).text(text, MARGIN).moveDown(0.3),
+
+    /** @param {string} text */
+    paragraph: (text) => void style('regular', 10, COLORS.secondary).moveDown(0.8).text(text, MARGIN),
+
+    /** @param {[label: string, value: string][]} facts */
+    facts(facts) {
+      for (const [label, value] of facts) {
+        row([
+          { text: label, width: LABEL_WIDTH, color: COLORS.secondary },
+          { text: value, width: width() - LABEL_WIDTH },
+        ]);
+      }
+    },
+
+    /**
+     * @param {{ title: string, share: number, align?: 'left' | 'right' }[]} columns Their shares of the width add up to 1.
+     * @param {string[][]} rows
+     */
+    table(columns, rows) {
+      const boxes = columns.map(({ share, align }) => ({ width: share * width(), align }));
+      row(columns.map((column, index) => ({ ...boxes[index], text: column.title, font: 'bold' })));
+      for (const cells of rows) row(cells.map((text, index) => ({ ...boxes[index], text })));
+    },
+
+    finish() {
+      pdf.end();
+      return pdf;
+    },
+  };
+}
+
+/** @typedef {Awaited<ReturnType<typeof createLetter>>} Letter */

@@ -1,0 +1,27 @@
+import i18next from 'i18next';
+import mapValues from 'lodash/mapValues.js';
+import { LOCALES } from '../../domain/accounts.js';
+import * as callBatches from './callBatches.js';
+import * as invitations from './invitations.js';
+import * as meetings from './meetings.js';
+import * as notifications from './notifications.js';
+import * as payments from './payments.js';
+import * as print from './print.js';
+
+export const TEXTS = { callBatches, invitations, meetings, notifications, payments, print };
+
+const translator = i18next.createInstance();
+translator.init({
+  resources: Object.fromEntries(
+    LOCALES.map((locale) => [locale, { translation: mapValues(TEXTS, (subject) => subject[locale]) }]),
+  ),
+  initAsync: false,
+  // These texts go into plain-text mail, notifications and PDFs, never into HTML.
+  interpolation: { escapeValue: false },
+});
+
+/**
+ * The server's own words in one language. Keys start with their subject: `invitations.subject`.
+ * @param {import('../../domain/schemas/accounts.js').Locale} locale
+ */
+export const textsIn = (locale) => translator.getFixedT(locale);
