@@ -1,3 +1,4 @@
+import { startChatStandIn } from './chat/index.js';
 import { startMailStandIn } from './mail/index.js';
 import { startOpenIdStandIn } from './openId/index.js';
 import { startPushStandIn } from './push/index.js';
@@ -5,6 +6,7 @@ import { startPushStandIn } from './push/index.js';
 /** @import { StandInOptions } from './standInServer.js' */
 
 const STAND_INS = {
+  chat: startChatStandIn,
   mail: startMailStandIn,
   openId: startOpenIdStandIn,
   push: startPushStandIn,

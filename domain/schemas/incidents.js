@@ -1,0 +1,84 @@
+import { Type } from 'typebox';
+import { INCIDENT_CATEGORIES, INCIDENT_STATUSES, INCIDENT_URGENCIES, MAX_DESCRIPTION_LENGTH } from '../incidents.js';
+import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+const Category = OneOf(INCIDENT_CATEGORIES);
+const Urgency = OneOf(INCIDENT_URGENCIES);
+const Status = OneOf(INCIDENT_STATUSES);
+const Role = OneOf(/** @type {const} */ (['coowner', 'staff']));
+
+export const Incident = Type.Object({
+  id: Id,
+  lotId: Id,
+  lotNumber: Type.String(),
+  buildingId: Id,
+  buildingName: Type.String(),
+  ownerName: Type.String(),
+  userId: Nullable(Id),
+  reporterName: Nullable(Type.String()),
+  reporterPhone: Nullable(Type.String()),
+  category: Category,
+  urgency: Urgency,
+  description: Nullable(Type.String({ description: "Null once its author's data has been deleted." })),
+  photoUrls: Type.Array(Type.String(), { description: 'Paths on this server. They need the session, like any other.' }),
+  thumbnailUrls: Type.Array(Type.String()),
+  status: Status,
+  createdAt: Instant,
+  updatedAt: Instant,
+});
+/** @typedef {Static<typeof Incident>} Incident */
+
+export const NewIncident = Type.Object({
+  id: Type.Optional(Id),
+  lotId: Id,
+  category: Category,
+  urgency: Urgency,
+  description: Text(2 * MAX_DESCRIPTION_LENGTH),
+});
+/** @typedef {Static<typeof NewIncident>} NewIncident */
+
+export const IncidentChanges = Type.Object({ status: Status });
+
+export const IncidentQuery = PageQuery({
+  status: Type.Optional(Status),
+  buildingId: Type.Optional(Id),
+  lotId: Type.Optional(Id),
+});
+/** @typedef {Static<typeof IncidentQuery>} IncidentQuery */
+
+export const NewPhoto = Type.Object({ id: Type.Optional(Id) });
+export const PhotoParams = Type.Object({ id: Id, photoId: Id });
+export const PhotoQuery = Type.Object({ size: Type.Optional(OneOf(/** @type {const} */ (['full', 'thumbnail']))) });
+
+export const Message = Type.Object({
+  id: Type.String(),
+  incidentId: Id,
+  authorId: Id,
+  authorName: Type.String(),
+  authorRole: Role,
+  body: Type.String(),
+  sentAt: Instant,
+});
+/** @typedef {Static<typeof Message>} Message */
+
+export const ThreadRequest = Type.Object({
+  hasToken: Type.Optional(
+    Type.Boolean({ description: 'True when the device still holds a token from an earlier call.' }),
+  ),
+});
+
+const Participant = Type.Object({ chatUserId: Type.String(), userId: Id, name: Type.String(), role: Role });
+/** @typedef {Static<typeof Participant>} Participant */
+
+export const ThreadAccess = Type.Object({
+  url: Type.String({ description: "Rocket.Chat's address." }),
+  roomId: Type.String(),
+  chatUserId: Type.String(),
+  token: Nullable(Type.String()),
+  participants: Type.Array(Participant, {
+    description: 'Who is behind each chat user, which Rocket.Chat does not know.',
+  }),
+});
+/** @typedef {Static<typeof ThreadAccess>} ThreadAccess */

@@ -1,0 +1,61 @@
+import { paginate } from '../../http/paging.js';
+import { notifyOtherSide } from '../incidents/notices.js';
+import { findIncidentSubject } from '../incidents/queries.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { ChatMessage } from '../../gateways/chat.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/** The sender's device chooses a message's id. */
+const USABLE_ID = /^[\w-]{1,100}$/;
+
+/**
+ * Keeps a message and tells the other side, once however often it is reported. One from a room or a user that the
+ * portal does not know is ignored.
+ * @param {Portal} portal
+ * @param {ChatMessage} message
+ */
+export async function storeMessage(portal, { id, roomId, chatUserId, body, sentAt }) {
+  const text = body.replaceAll('\0', '').toWellFormed();
+  if (!USABLE_ID.test(id) || text.trim() === '') return;
+
+  await portal.db.transaction().execute(async (trx) => {
+    const origin = await trx
+      .selectFrom(['chatRooms', 'chatUsers'])
+      .innerJoin('users', 'users.id', 'chatUsers.userId')
+      .select(['incidentId', 'users.id as authorId', 'role'])
+      .where('roomId', '=', roomId)
+      .where('chatUserId', '=', chatUserId)
+      .forKeyShare()
+      .executeTakeFirst();
+    if (!origin) return;
+    const { incidentId, authorId, role } = origin;
+
+    const stored = await trx
+      .insertInto('messages')
+      .values({ id, incidentId, authorId, body: text, sentAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!stored) return;
+
+    const { holdingId, category } = await findIncidentSubject(trx, incidentId);
+    await notifyOtherSide(
+      trx,
+      portal,
+      { id: incidentId, holdingId },
+      { kind: 'messageReceived', params: { category, excerpt: text }, actor: { id: authorId, role } },
+    );
+  });
+}
+
+/** Newest first. @param {Db} db @param {string} incidentId @param {{ cursor?: string, limit?: number }} page */
+export function listMessages(db, incidentId, page) {
+  const query = db
+    .selectFrom('messages')
+    .innerJoin('users', 'users.id', 'messages.authorId')
+    .selectAll('messages')
+    .select(['displayName as authorName', 'role as authorRole'])
+    .where('incidentId', '=', incidentId);
+  return paginate(query, page, { by: ['messages.sentAt', 'messages.id'], direction: 'desc' });
+}

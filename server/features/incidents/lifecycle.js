@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { incidentRules, nextStatuses } from '../../../domain/incidents.js';
+import { isAlreadyCreated } from '../../http/createOnce.js';
+import { ApiError, assertValid } from '../../http/errors.js';
+import { requestRoom } from '../chat/rooms.js';
+import { requireHolding } from '../lots/ownership.js';
+import { notify } from '../notifications/notify.js';
+import { notifyOtherSide } from './notices.js';
+import { lockIncident, requireIncident } from './queries.js';
+
+/** @import { IncidentStatus } from '../../../domain/incidents.js' */
+/** @import { NewIncident } from '../../../domain/schemas/incidents.js' */
+/** @import { SignedInUser } from '../../http/fastify.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/**
+ * Needs the database alone: the chat room and the pushes follow from the job queue.
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {NewIncident} report
+ */
+export function fileIncident(portal, user, report) {
+  assertValid(report, incidentRules);
+  const { id = randomUUID(), lotId, category, urgency, description } = report;
+
+  return portal.db.transaction().execute(async (trx) => {
+    if (await isAlreadyCreated(trx, { table: 'incidents', creatorColumn: 'userId', id, userId: user.id })) {
+      return requireIncident(trx, user, id);
+    }
+    const { holdingId, buildingId } = await requireHolding(trx, user, lotId);
+    const now = portal.now();
+    await trx
+      .insertInto('incidents')
+      .values({
+        id,
+        holdingId,
+        buildingId,
+        userId: user.id,
+        category,
+        urgency,
+        description,
+        status: 'open',
+        createdAt: now,
+        updatedAt: now,
+      })
+      .execute();
+    const incident = await requireIncident(trx, user, id);
+    await requestRoom(trx, portal, incident);
+    await notify(trx, portal, {
+      kind: urgency === 'urgent' ? 'urgentIncidentReported' : 'incidentReported',
+      to: { staff: true },
+      targetType: 'incident',
+      targetId: id,
+      params: { category, buildingName: incident.buildingName, lotNumber: incident.lotNumber },
+    });
+    return incident;
+  });
+}
+
+/**
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {string} id
+ * @param {IncidentStatus} status
+ */
+export function moveIncident(portal, user, id, status) {
+  return portal.db.transaction().execute(async (trx) => {
+    const incident = await lockIncident(trx, user, id);
+    // A second tap, or a retry after a lost reply.
+    if (incident.status === status && (user.role === 'staff' || status === 'closed')) return incident;
+    if (!nextStatuses(incident, user).includes(status)) {
+      const rule = user.role === 'staff' ? '' : ' A co-owner can only close their own resolved incident.';
+      throw new ApiError(409, 'incident_move_refused', `Cannot go from ${incident.status} to ${status}.${rule}`);
+    }
+    const changes = { status, updatedAt: portal.now() };
+    await trx.updateTable('incidents').set(changes).where('id', '=', id).execute();
+    const params = { category: incident.category, status };
+    await notifyOtherSide(trx, portal, incident, { kind: 'incidentStatusChanged', params, actor: user });
+    return { ...incident, ...changes };
+  });
+}

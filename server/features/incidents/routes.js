@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_PHOTO_BYTES } from '../../../domain/incidents.js';
+import { IdParams, PageOf } from '../../../domain/schemas/common.js';
+import {
+  Incident,
+  IncidentChanges,
+  IncidentQuery,
+  NewIncident,
+  NewPhoto,
+  PhotoParams,
+  PhotoQuery,
+} from '../../../domain/schemas/incidents.js';
+import { openUpload, sendFile } from '../../http/files.js';
+import { fileIncident, moveIncident } from './lifecycle.js';
+import { addPhoto, requirePhoto } from './photos.js';
+import { listIncidents, requireIncident } from './queries.js';
+
+/** @import { App } from '../../http/fastify.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/** @param {App} app @param {Portal} portal */
+export function routes(app, portal) {
+  app.get(
+    '/incidents',
+    {
+      schema: {
+        summary: "A co-owner's incidents, or the staff's queue, urgent and oldest first",
+        querystring: IncidentQuery,
+        response: { 200: PageOf(Incident) },
+      },
+    },
+    ({ user, query }) => listIncidents(portal.db, user, query),
+  );
+
+  app.post(
+    '/incidents',
+    {
+      config: { access: 'coowner' },
+      schema: { summary: 'File an incident', body: NewIncident, response: { 201: Incident } },
+    },
+    async ({ user, body }, reply) => reply.status(201).send(await fileIncident(portal, user, body)),
+  );
+
+  app.get(
+    '/incidents/:id',
+    { schema: { summary: 'One incident', params: IdParams, response: { 200: Incident } } },
+    ({ user, params }) => requireIncident(portal.db, user, params.id),
+  );
+
+  app.patch(
+    '/incidents/:id',
+    {
+      schema: {
+        summary: "Change an incident's status",
+        params: IdParams,
+        body: IncidentChanges,
+        response: { 200: Incident },
+      },
+    },
+    ({ user, params, body }) => moveIncident(portal, user, params.id, body.status),
+  );
+
+  app.post(
+    '/incidents/:id/photos',
+    {
+      config: { access: 'coowner' },
+      schema: {
+        summary: 'Add a photo: JPEG, PNG or WebP, up to 10 MB, three at most',
+        consumes: ['multipart/form-data'],
+        params: IdParams,
+        querystring: NewPhoto,
+        response: { 201: Incident },
+      },
+    },
+    async (request, reply) => {
+      const incident = await addPhoto(portal, request.user, {
+        incidentId: request.params.id,
+        photoId: request.query.id ?? randomUUID(),
+        openStream: async () => (await openUpload(request, { maxBytes: MAX_PHOTO_BYTES })).stream,
+      });
+      return reply.status(201).send(incident);
+    },
+  );
+
+  app.get(
+    '/incidents/:id/photos/:photoId',
+    { schema: { summary: 'A photo or its thumbnail, as JPEG', params: PhotoParams, querystring: PhotoQuery } },
+    async ({ user, params, query }, reply) => {
+      const photo = await requirePhoto(portal.db, user, params);
+      const body = await portal.storage.read(query.size === 'thumbnail' ? photo.thumbnailFileKey : photo.fileKey);
+      return sendFile(reply, { body, fileName: `photo-${photo.position + 1}.jpg`, contentType: 'image/jpeg' });
+    },
+  );
+}
