@@ -87,10 +87,16 @@ export const fr = {
   },
   reason: {
     refund: 'Remboursement fait dans Stripe',
+    refund_failed: 'Remboursement échoué',
     dispute: 'Paiement contesté',
+    dispute_lost: 'Contestation perdue',
+    dispute_won: 'Contestation close sans perte',
+    unmatched: 'Paiement non rapproché',
+    unverified: 'Paiement à vérifier dans Stripe',
     surplus: 'Somme reçue pour un appel déjà soldé',
   },
   moment: '{{date}} à {{time}}',
+  timeFormat: 'H [h] mm',
   mail: {
     subject: '{{title}} – {{firmName}}',
     text: 'Bonjour,\n\n{{body}}\n\nOuvrir dans votre espace :\n{{link}}\n\n{{firmName}}\nMerci de ne pas répondre à cet e-mail. Vous choisissez vos notifications dans votre profil.\n',
@@ -183,10 +189,16 @@ export const en = {
   },
   reason: {
     refund: 'Refund made in Stripe',
+    refund_failed: 'Failed refund',
     dispute: 'Disputed payment',
+    dispute_lost: 'Dispute lost',
+    dispute_won: 'Dispute closed without loss',
+    unmatched: 'Unmatched payment',
+    unverified: 'Payment to check in Stripe',
     surplus: 'Money received for a call already settled',
   },
   moment: '{{date}} at {{time}} (Paris time)',
+  timeFormat: 'HH:mm',
   mail: {
     subject: '{{title}} – {{firmName}}',
     text: 'Hello,\n\n{{body}}\n\nOpen it in the portal:\n{{link}}\n\n{{firmName}}\nPlease do not reply to this e-mail. You choose your notifications in your profile.\n',

@@ -21,7 +21,7 @@
 /**
  * The values a notice's text is made from. Each kind uses a few of them.
  * @typedef {Record<string, string | number> & { count?: number, amountCents?: number,
- *   dueDate?: string, startsAt?: string }} NoticeValues
+ *   dueDate?: string, startsAt?: string, status?: string }} NoticeValues
  */
 
 /**

@@ -6,7 +6,7 @@ import { paginate } from '../../http/paging.js';
 import { unreadCountOf } from './summary.js';
 import { writeNotice } from './wording.js';
 
-export const COLUMNS = /** @type {const} */ ([
+const COLUMNS = /** @type {const} */ ([
   'id',
   'userId',
   'kind',
@@ -58,4 +58,13 @@ export async function markAllRead(db, user) {
     .where('userId', '=', user.id)
     .where((eb) => eb.not(eb.ref('read')))
     .execute();
+}
+
+/**
+ * For someone who leaves the staff. An owner's notices are those tied to a holding, and stay.
+ * @param {Portal['db']} trx
+ * @param {string} userId
+ */
+export async function removeStaffNotices(trx, userId) {
+  await trx.deleteFrom('notifications').where('userId', '=', userId).where('holdingId', 'is', null).execute();
 }
