@@ -22,7 +22,7 @@ export const Home = Type.Object({
   lots: Type.Array(HomeLot),
   ...totals,
   nextMeeting: Nullable(
-    Type.Object({ id: Id, buildingId: Id, kind: Type.String(), startsAt: Instant, location: Type.String() }),
+    Type.Object({ id: Id, buildingId: Id, kind: Type.String(), startsAt: Instant, location: Nullable(Type.String()) }),
   ),
   unreadNotifications: Type.Integer(),
 });

@@ -28,7 +28,7 @@
  * @typedef {object} SignInsTable
  * @property {string} stateHash
  * @property {string} provider
- * @property {import('../../gateways/openId.js').Checks} checks
+ * @property {import('../../gateways/openId.js').SignInChecks} checks
  * @property {string} appRedirect
  * @property {string} appState
  * @property {string} appChallenge

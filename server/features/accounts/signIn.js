@@ -11,6 +11,8 @@ import { getUser } from './users.js';
 /** Time to create an account at the provider, and confirm its e-mail. */
 const PROVIDER_TIME_MS = 60 * 60_000;
 const CODE_TIME_MS = 2 * 60_000;
+/** The standard's word, then Apple's. */
+const CANCELLED = ['access_denied', 'user_cancelled_authorize'];
 
 /** @param {Portal} portal */
 const webRedirect = ({ settings }) => `${settings.publicUrl}/app/auth`;
@@ -73,7 +75,7 @@ export async function finishSignIn(portal, answer) {
   if (!signIn) return withQuery(webRedirect(portal), { error: 'sign_in_expired' });
 
   const { provider, appRedirect, appState: state } = signIn;
-  if (answer.get('error') === 'access_denied') return withQuery(appRedirect, { error: 'access_denied', state });
+  if (CANCELLED.includes(answer.get('error') ?? '')) return withQuery(appRedirect, { error: 'access_denied', state });
   const identity = await portal.openId.finish(provider, answer, signIn.checks).catch((error) => {
     // The error's other properties can hold the provider's claims about the person.
     portal.log.warn({ provider, reason: error.message }, 'sign-in failed at the provider');

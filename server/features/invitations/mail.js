@@ -31,7 +31,7 @@ export async function queueInvitationMails(trx, { mail, jobs }, ids) {
  * @param {Portal} portal
  * @param {{ id: string }} job
  */
-export async function mailInvitation({ db, mail, settings }, { id }) {
+export async function mailInvitation({ db, mail, settings, log }, { id }) {
   const invitation = await db
     .selectFrom('invitations')
     .leftJoin('users', 'users.id', 'invitations.acceptedBy')
@@ -56,9 +56,9 @@ export async function mailInvitation({ db, mail, settings }, { id }) {
     };
     return { subject: t(`${key}.subject`, values), body: t(`${key}.body`, values) };
   });
-  await mail.send({
-    to: email,
-    subject: versions[0].subject,
-    text: versions.map(({ body }) => body).join('\n\n* * *\n\n'),
+  const text = versions.map(({ body }) => body).join('\n\n* * *\n\n');
+  await mail.send({ to: email, subject: versions[0].subject, text }).catch((error) => {
+    if (!error.isPermanent) throw error;
+    log.warn({ invitationId: id }, 'the mail server refused the address of an invitation');
   });
 }

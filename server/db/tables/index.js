@@ -1,0 +1,20 @@
+/**
+ * Every table, by its name in camel case.
+ * @typedef {import('./accounts.js').Tables
+ *   & import('./callBatches.js').Tables
+ *   & import('./calls.js').Tables
+ *   & import('./contacts.js').Tables
+ *   & import('./desk.js').Tables
+ *   & import('./documents.js').Tables
+ *   & import('./incidents.js').Tables
+ *   & import('./invitations.js').Tables
+ *   & import('./meetings.js').Tables
+ *   & import('./notifications.js').NotificationTables
+ *   & import('./performance.js').PerformanceTables
+ *   & import('./privacy.js').PrivacyTables
+ *   & import('./property.js').Tables
+ *   & import('./tenants.js').Tables
+ * } Tables
+ */
+
+export {};

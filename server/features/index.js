@@ -1,0 +1,13 @@
+import { existsSync, readdirSync } from 'node:fs';
+
+/**
+ * @typedef {(app: import('../http/fastify.js').App, portal: import('../portal.js').Portal) => unknown} Routes
+ * @typedef {{ routes?: Routes, jobs?: import('../db/jobs.js').JobDefinition[] }} Feature
+ */
+
+const entries = readdirSync(new URL('.', import.meta.url))
+  .map((name) => new URL(`${name}/index.js`, import.meta.url))
+  .filter(existsSync);
+
+/** @type {Feature[]} */
+export const features = await Promise.all(entries.map(async (entry) => (await import(entry.href)).default));
