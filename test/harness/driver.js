@@ -1,0 +1,92 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const PATIENCE_MS = Number(process.env.CHECK_PATIENCE_MS ?? 30_000);
+const POLL_MS = 50;
+
+/** French amounts hold no-break spaces, which nobody should have to type in a check. */
+const tidy = (text) => text.replace(/\s+/g, ' ').trim();
+
+const contains = (text, wanted) =>
+  typeof wanted === 'string' ? tidy(text).includes(tidy(wanted)) : wanted.test(tidy(text));
+
+/** Resolves to what `attempt` gives as soon as it no longer throws. */
+export async function eventually(attempt) {
+  const deadline = process.hrtime.bigint() + BigInt(PATIENCE_MS * 1e6);
+  for (;;) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (process.hrtime.bigint() > deadline) throw error;
+      await sleep(POLL_MS);
+    }
+  }
+}
+
+/**
+ * What a person can do with the app, in the words that they see or hear. Every step waits for the page to be ready.
+ * A name is a RegExp or a string; an exact match is preferred to a part, and `nth` chooses among equals.
+ *
+ * `device` is a phone under Jest or a Chromium tab. It reads the screen as `text()` and as `controls()`, each control
+ * being `{ name, role, value, isDisabled, press(), fill(text), setDate(value) }`.
+ */
+export function createDriver(device) {
+  async function fail(problem) {
+    const names = (await device.controls()).map(
+      ({ name, isDisabled }) => tidy(name) + (isDisabled ? ' (disabled)' : ''),
+    );
+    throw new Error(`${problem}\nOn screen: ${tidy(await device.text())}\nControls: ${names.join(' | ')}`);
+  }
+
+  async function find(name, { nth = 0, role } = {}) {
+    const controls = (await device.controls()).filter((control) => !role || control.role === role);
+    const exact = controls.filter((control) => typeof name === 'string' && tidy(control.name) === tidy(name));
+    const matches = exact.length > 0 ? exact : controls.filter((control) => contains(control.name, name));
+    return matches.at(nth) ?? fail(`There is no ${role ?? 'control'} named "${name}".`);
+  }
+
+  const findWhen = (isDisabled, name, options) =>
+    eventually(async () => {
+      const control = await find(name, options);
+      if (control.isDisabled !== isDisabled) await fail(`"${name}" is ${isDisabled ? 'enabled' : 'disabled'}.`);
+      return control;
+    });
+
+  const act = (name, options, action) => eventually(async () => action(await findWhen(false, name, options)));
+  const tap = (name, options) => act(name, options, (control) => control.press());
+
+  return {
+    ...device.actions,
+    tap,
+    /** Replaces a field's text, then leaves the field. */
+    type: (label, text) => act(label, { role: 'textbox' }, (control) => control.fill(text)),
+    /** 'YYYY-MM-DD', or 'YYYY-MM-DDTHH:mm' for a field that has a time. */
+    setDate: (label, value) => act(label, {}, (control) => control.setDate(value)),
+    async choose(label, option) {
+      await tap(label, { role: 'combobox' });
+      await tap(option, { role: 'option' });
+    },
+    see: (text) => eventually(async () => contains(await device.text(), text) || fail(`"${text}" is not shown.`)),
+    /** Passes at once on a page still loading, so `see` something first. */
+    notSee: (text) => eventually(async () => contains(await device.text(), text) && fail(`"${text}" is shown.`)),
+    seeEnabled: (name, options) => findWhen(false, name, options),
+    seeDisabled: (name, options) => findWhen(true, name, options),
+    valueOf: (label) => eventually(async () => (await find(label, { role: 'textbox' })).value),
+    text: async () => tidy(await device.text()),
+
+    /** Taps the provider's button and answers the provider's page. */
+    signIn: (email, options) => device.answerProvider({ email, ...options }, () => tap('Démo')),
+    /** Taps a control that opens a file or photo picker, and picks `{ name, mimeType, buffer }` files in it. */
+    pick: (name, files) => device.answerPicker(files, () => tap(name)),
+    /** The next such request reaches the server, but its answer never comes back. */
+    loseReply: (method, path) => cut('loseReply', method, path),
+    /** The next such request never leaves the device, and never ends. */
+    hangRequest: (method, path) => cut('hang', method, path),
+  };
+
+  async function cut(kind, method, path) {
+    const rule = { kind, isSpent: false };
+    rule.matches = (request) => !rule.isSpent && request.method === method && contains(request.path, path);
+    await device.addCut(rule);
+    return { happened: () => eventually(() => rule.hasHappened || fail(`The app sent no ${method} ${path}.`)) };
+  }
+}

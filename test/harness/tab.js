@@ -1,0 +1,101 @@
+import { readFile } from 'node:fs/promises';
+import { tabScreen } from './tabScreen.js';
+
+export const VIEWPORTS = { phone: { width: 390, height: 844 }, desk: { width: 1280, height: 800 } };
+export const BROWSER_LOCALES = { fr: 'fr-FR', en: 'en-GB' };
+
+/** What a calendar program would take from a downloaded .ics file. */
+function eventOf({ buffer }) {
+  const lines = buffer.toString().replace(/\r\n[ \t]/g, '');
+  const field = (name) => lines.match(new RegExp(`^${name}:(.*)`, 'm'))?.[1].replace(/\\([,;\\])/g, '$1');
+  const startsAt = field('DTSTART').replace(/^(....)(..)(..)T(..)(..)/, '$1-$2-$3T$4:$5:');
+  return { title: field('SUMMARY'), startsAt: new Date(startsAt).toISOString(), location: field('LOCATION') };
+}
+
+/** The web build in a browser profile of its own, as a device for the driver. */
+export async function openTab(browser, { url, now, locale, width = 'phone', timeZone = 'Europe/Paris', path = '' }) {
+  const profile = { viewport: VIEWPORTS[width], locale: BROWSER_LOCALES[locale], timezoneId: timeZone };
+  const context = await browser.newContext({ ...profile, permissions: ['clipboard-read', 'clipboard-write'] });
+  await context.clock.install({ time: now });
+  const crashes = [];
+  const openedUrls = [];
+  const downloads = [];
+  const cuts = [];
+  let page;
+  let devTools;
+
+  async function onRequestPaused({ requestId, request, responseStatusCode }) {
+    const kind = responseStatusCode ? 'loseReply' : 'hang';
+    const asked = { method: request.method, path: new URL(request.url).pathname };
+    const cut = cuts.find((rule) => rule.kind === kind && rule.matches(asked));
+    if (!cut) return devTools.send('Fetch.continueRequest', { requestId });
+    cut.isSpent = true;
+    if (kind === 'loseReply') await devTools.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' });
+    cut.hasHappened = true;
+  }
+
+  const watchRequests = () =>
+    devTools.send('Fetch.enable', { patterns: [{ requestStage: 'Request' }, { requestStage: 'Response' }] });
+
+  async function launch(startPath) {
+    page = await context.newPage();
+    page.on('pageerror', (error) => crashes.push(error));
+    page.on('download', (download) => downloads.push(download));
+    devTools = await context.newCDPSession(page);
+    // A request may be abandoned while it is paused.
+    devTools.on('Fetch.requestPaused', (event) => onRequestPaused(event).catch(() => {}));
+    devTools.on('Page.windowOpen', (event) => openedUrls.push(event.url));
+    devTools.on('Page.frameRequestedNavigation', (event) => /^http/.test(event.url) || openedUrls.push(event.url));
+    await devTools.send('Page.enable');
+    if (cuts.length > 0) await watchRequests();
+    await page.goto(`${url}/app/${startPath}`);
+  }
+
+  const openedFiles = () =>
+    Promise.all(
+      downloads.map(async (file) => ({ name: file.suggestedFilename(), buffer: await readFile(await file.path()) })),
+    );
+
+  await launch(path);
+  return {
+    ...tabScreen(() => page),
+    crashes,
+    close: () => context.close(),
+
+    async answerProvider({ email, isVerified = true }, start) {
+      await start();
+      await page.locator('input[name=email]').fill(email);
+      await page.locator('input[name=unverified]').setChecked(!isVerified);
+      await page.locator('input[name=email]').press('Enter');
+      await page.waitForURL(`${url}/app/**`);
+    },
+    async answerPicker(files, open) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
+      await chooser.setFiles(files);
+    },
+    async addCut(rule) {
+      cuts.push(rule);
+      await watchRequests();
+    },
+
+    actions: {
+      platform: 'web',
+      page: () => page,
+      async restart() {
+        await page.close();
+        await launch('');
+      },
+      openLink: (linkPath) => page.goto(`${url}/app/${linkPath}`),
+      async goOffline() {
+        await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+        await context.setOffline(true);
+      },
+      goOnline: () => context.setOffline(false),
+      wait: (ms) => context.clock.fastForward(ms),
+      openedUrls: async () => [...openedUrls],
+      openedFiles,
+      calendarEvents: async () => (await openedFiles()).filter(({ name }) => name.endsWith('.ics')).map(eventOf),
+      clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import { CHECK_TIMEOUT_MS, runScenario } from '../harness/scenario.js';
+import { openPhone } from './phone.js';
+
+export { eventually } from '../harness/driver.js';
+export const { expect } = globalThis;
+
+/** Runs a scenario under Jest's ios or android preset. It stands for test/harness/check.js, which uses Chromium. */
+export function check(title, scenario) {
+  const startPortal = globalThis.outside.startTestPortal;
+  test(title, () => runScenario(scenario, { startPortal, openDevice: openPhone }), CHECK_TIMEOUT_MS);
+}

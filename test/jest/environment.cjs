@@ -1,0 +1,15 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const WebSocket = require('ws');
+
+/** Hands the app's sandbox what only plain Node has: a real network, and the server's ES modules. */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.global.outside = {
+      fetch,
+      WebSocket,
+      startTestPortal: async () => (await import('../support/portal.js')).startTestPortal(),
+      walkSignInPages: async (...args) => (await import('../../demo/signIn.js')).walkSignInPages(...args),
+    };
+  }
+};

@@ -1,0 +1,6 @@
+import { takePickedFiles } from '../device.js';
+
+export async function getDocumentAsync() {
+  const assets = takePickedFiles();
+  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+}

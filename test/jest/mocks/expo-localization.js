@@ -1,0 +1,3 @@
+import { device } from '../device.js';
+
+export const getLocales = () => [{ languageCode: device.locale, languageTag: device.locale }];

@@ -1,0 +1,79 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eventually } from '../harness/driver.js';
+import { device, emit, resetDevice } from './device.js';
+import { connectApp } from './network.js';
+import { phoneScreen } from './phoneScreen.js';
+
+const REAL_CLOCK_PARTS = ['nextTick', 'setImmediate', 'clearImmediate', 'queueMicrotask', 'hrtime'];
+const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+/** Loads every module afresh, as a cold start does: only the device remembers anything. */
+function launch(launchUrl) {
+  jest.resetModules();
+  device.launchUrl = launchUrl;
+  const { createElement } = require('react');
+  const reactNative = require('react-native');
+  const library = require('@testing-library/react-native/pure');
+  reactNative.Dimensions.set({ window: SCREEN, screen: SCREEN });
+  const App = require('../../App.js').default;
+  const network = connectApp();
+  // Replies come from a real server at their own pace, so nothing can wrap their updates in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  library.render(createElement(App));
+  return { library, reactNative, network };
+}
+
+async function kill({ library, network }) {
+  network.kill();
+  library.cleanup();
+  await sleep(0);
+  jest.clearAllTimers();
+  device.listeners.clear();
+}
+
+/** The whole app on a pretend phone, as a device for the driver. One phone is open at a time. */
+export async function openPhone({ url, now, locale, path }) {
+  jest.useFakeTimers({ now: now.getTime(), advanceTimers: 10, doNotFake: REAL_CLOCK_PARTS });
+  resetDevice();
+  Object.assign(device, { locale, serverUrl: url });
+  let run = launch(path ? `copro://${path}` : null);
+
+  return {
+    ...phoneScreen(() => run),
+    crashes: [],
+    async close() {
+      await kill(run);
+      jest.useRealTimers();
+    },
+
+    async answerProvider(person, start) {
+      device.person = person;
+      await start();
+      await eventually(() => expect(device.person).toBeNull());
+    },
+    async answerPicker(files, open) {
+      device.filesToPick = [...files];
+      await open();
+      await eventually(() => expect(device.filesToPick).toEqual([]));
+    },
+    addCut: (rule) => device.cuts.push(rule),
+
+    actions: {
+      platform: run.reactNative.Platform.OS,
+      device,
+      emit,
+      async restart() {
+        await kill(run);
+        run = launch(null);
+      },
+      openLink: async (linkPath) => emit('url', { url: `copro://${linkPath}` }),
+      goOffline: async () => run.network.setOnline(false),
+      goOnline: async () => run.network.setOnline(true),
+      wait: (ms) => jest.advanceTimersByTimeAsync(ms),
+      openedUrls: async () => [...device.openedUrls],
+      openedFiles: async () => [...device.openedFiles],
+      calendarEvents: async () => [...device.calendarEvents],
+      clipboard: async () => device.clipboard,
+    },
+  };
+}

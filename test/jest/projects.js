@@ -1,0 +1,61 @@
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join, sep } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const require = createRequire(import.meta.url);
+const rootDir = fileURLToPath(new URL('../..', import.meta.url));
+const mocksDir = join(rootDir, 'test/jest/mocks');
+
+/** Packages that ship code which Node cannot run as it is. */
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  '@stripe',
+  'lucide-react-native',
+];
+
+/** mocks/NAME.js stands for the package NAME, whose native side needs a phone. */
+const deviceMocks = readdirSync(mocksDir, { recursive: true })
+  .filter((file) => file.endsWith('.js'))
+  .map((file) => [`^${file.slice(0, -3).replaceAll(sep, '/')}$`, join(mocksDir, file)]);
+
+function project(platform, testMatch) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [scripts, [babelJest, { caller }]] = Object.entries(preset.transform).find(
+    ([, use]) => use[0] === 'babel-jest',
+  );
+  const babelOptions = { caller, presets: ['babel-preset-expo'], plugins: ['dynamic-import-node'], configFile: false };
+  return {
+    ...preset,
+    rootDir,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch,
+    testEnvironment: '<rootDir>/test/jest/environment.cjs',
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+    transform: { ...preset.transform, [scripts]: [babelJest, babelOptions], '\\.mjs$': [babelJest, babelOptions] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      '/harness/check\\.js$': '<rootDir>/test/jest/check.js',
+      ...Object.fromEntries(deviceMocks),
+      ...preset.moduleNameMapper,
+    },
+  };
+}
+
+/** Runs the matching tests twice, under jest-expo's ios and android presets. */
+export const onBothPhones = (pattern) => ({
+  rootDir,
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => project(platform, [`<rootDir>/${pattern}`])),
+});

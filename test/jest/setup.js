@@ -1,0 +1,34 @@
+import 'react-native-gesture-handler/jestSetup';
+import { resetDevice } from './device.js';
+import { connectApp } from './network.js';
+
+// Expo's own fetch needs its native side.
+connectApp();
+beforeEach(resetDevice);
+
+jest.mock('react-native/Libraries/Linking/Linking', () => {
+  const { device, listen } = require('./device.js');
+  const Linking = {
+    addEventListener: (_type, listener) => ({ remove: listen('url', listener) }),
+    getInitialURL: async () => device.launchUrl,
+    canOpenURL: async () => true,
+    openURL: async (url) => void device.openedUrls.push(url),
+    openSettings: async () => void device.openedUrls.push('app-settings:'),
+  };
+  return { __esModule: true, default: Linking };
+});
+
+jest.mock('react-native/Libraries/AppState/AppState', () => {
+  const { listen } = require('./device.js');
+  const addEventListener = (type, listener) => ({ remove: listen(`appState:${type}`, listener) });
+  return { __esModule: true, default: { currentState: 'active', addEventListener } };
+});
+
+// React Navigation's stack reads a deprecated export, which would be reported at every start.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    __esModule: true,
+    default: (key, message) => key.startsWith('interaction-manager') || warnOnce(key, message),
+  };
+});

@@ -1,0 +1,3 @@
+import { onBothPhones } from './projects.js';
+
+export default onBothPhones('src/**/*.test.js');
