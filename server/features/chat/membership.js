@@ -35,7 +35,7 @@ export async function syncRoomMembers(trx, portal, scope) {
  */
 export async function revokeChatTokens(trx, portal, userId) {
   const chatUser = await trx.selectFrom('chatUsers').select('userId').where('userId', '=', userId).executeTakeFirst();
-  if (chatUser) await portal.jobs.enqueue(trx, REVOKE_TOKENS_JOB, { userId });
+  if (chatUser && portal.chat) await portal.jobs.enqueue(trx, REVOKE_TOKENS_JOB, { userId });
 }
 
 /** @param {Db} db @param {MemberScope} scope */

@@ -53,7 +53,7 @@ export function routes(app, portal) {
   app.post(
     '/webhooks/chat',
     {
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: false },
       schema: { summary: 'Rocket.Chat reports a message', body: ChatWebhook, response: { 200: Type.Object({}) } },
       async preValidation({ body }) {
         if (!isFromChat(portal, body)) throw new ApiError(401, 'bad_webhook_token', 'The webhook token is wrong.');
