@@ -12,8 +12,8 @@ export const CALL_STATUSES = /** @type {const} */ (['open', 'processing', 'paid'
 const CALL_MOVES = {
   open: ['processing', 'paid', 'cancelled'],
   processing: ['paid', 'failed', 'open'],
-  // A declined intent can still succeed, and a buyer receives the call without the seller's decline.
-  failed: ['processing', 'paid', 'failed', 'cancelled', 'open'],
+  // A declined intent can still succeed, or be declined again for another reason.
+  failed: ['processing', 'paid', 'failed', 'cancelled'],
   paid: ['open'],
   cancelled: [],
 };

@@ -2,6 +2,7 @@ import { startChatStandIn } from './chat/index.js';
 import { startMailStandIn } from './mail/index.js';
 import { startOpenIdStandIn } from './openId/index.js';
 import { startPushStandIn } from './push/index.js';
+import { startStripeStandIn } from './stripe/index.js';
 
 /** @import { StandInOptions } from './standInServer.js' */
 
@@ -10,6 +11,7 @@ const STAND_INS = {
   mail: startMailStandIn,
   openId: startOpenIdStandIn,
   push: startPushStandIn,
+  stripe: startStripeStandIn,
 };
 
 /**

@@ -1,0 +1,185 @@
+import { sql } from 'kysely';
+import { callReference, findReferences, statusOn, totalOf } from '../../../domain/calls.js';
+import { parisDateOf } from '../../../domain/dates.js';
+import { MAX_CALLS_PER_PAYMENT } from '../../../domain/payments.js';
+import { notFound } from '../../http/errors.js';
+import { paginate } from '../../http/paging.js';
+import { holdingVisibleTo } from '../lots/ownership.js';
+import { BALANCE_COLUMNS, IS_UNPAID } from './summary.js';
+
+/** @import { RawBuilder } from 'kysely' */
+/** @import { CalendarDate } from '../../../domain/dates.js' */
+/** @import { CallQuery } from '../../../domain/schemas/calls.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { SignedInUser } from '../../http/fastify.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/**
+ * Who did something, when and why. The name and the reason are the firm's own records.
+ * @param {SignedInUser} user
+ * @param {{ at: Date | null, by: string | null, reason: string | null }} action
+ */
+export const staffActionFor = (user, { at, by, reason }) =>
+  at && (user.role === 'staff' ? { at, by, reason } : { at, by: null, reason: null });
+
+/** Every holding that a lot has had. @param {string} column @param {string} lotId @returns {RawBuilder<boolean>} */
+export const isOfLot = (column, lotId) => sql`${sql.ref(column)} in (select id from holdings where lot_id = ${lotId})`;
+
+/** @param {Db} db @param {SignedInUser} user */
+const selectVisible = (db, user) => db.selectFrom('calls').where(holdingVisibleTo(user, 'calls.holdingId'));
+
+/**
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {string[]} ids Of calls that the user may see. They come back in this order.
+ */
+async function describeCalls(portal, user, ids) {
+  const rows = await portal.db
+    .selectFrom('calls')
+    .innerJoin('holdings', 'holdings.id', 'calls.holdingId')
+    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .innerJoin('buildings', 'buildings.id', 'calls.buildingId')
+    .leftJoin('cardAttempts', 'cardAttempts.id', 'calls.attemptId')
+    .leftJoin('payments', (join) =>
+      join
+        .onRef('payments.callId', '=', 'calls.id')
+        .onRef('payments.holdingId', '=', 'calls.holdingId')
+        .on(sql`payments.status = 'succeeded' and not payments.is_surplus`),
+    )
+    .selectAll('calls')
+    .select(['holdings.lotId', 'holdings.ownerName', 'lots.number as lotNumber', 'lots.type as lotType'])
+    .select(['buildings.name as buildingName', 'buildings.iban', 'buildings.cardPayee'])
+    .select(['payments.id as paymentId', 'payments.reference as paymentRef', 'cardAttempts.userId as payerId'])
+    .where('calls.id', '=', sql`any(${ids}::uuid[])`)
+    .orderBy(sql`array_position(${ids}::uuid[], calls.id)`)
+    .execute();
+
+  const today = parisDateOf(portal.now());
+  return rows.map((row) => ({
+    ...row,
+    currency: /** @type {const} */ ('EUR'),
+    status: statusOn(row, today),
+    reference: callReference(row.id),
+    breakdown: row.breakdown ?? [],
+    acceptsCards: acceptsCards(portal, row),
+    canRelease: row.status === 'processing' && row.payerId === user.id,
+    withdrawal: staffActionFor(user, { at: row.withdrawnAt, by: row.withdrawnByName, reason: row.withdrawalReason }),
+  }));
+}
+
+/** @param {Portal} portal @param {{ cardPayee: string }} building */
+export const acceptsCards = (portal, { cardPayee }) => portal.stripe !== null && cardPayee !== 'none';
+
+/** @param {Portal} portal @param {SignedInUser} user @param {string} id */
+export async function findCall(portal, user, id) {
+  const call = await selectVisible(portal.db, user).select('id').where('id', '=', id).executeTakeFirst();
+  if (!call) throw notFound('call');
+  return (await describeCalls(portal, user, [call.id]))[0];
+}
+
+/**
+ * Names are searched within a building or batch only, so that the cost does not grow with the firm.
+ * @param {CallQuery} filters
+ * @param {string} search
+ * @returns {RawBuilder<boolean>}
+ */
+function matchesSearch({ buildingId, batchId }, search) {
+  const references = findReferences(search);
+  if (references.length > 0 || !(buildingId || batchId))
+    return sql`right(calls.id::text, 8) = any(${references}::text[])`;
+  return sql`exists (
+    select from holdings join lots on lots.id = holdings.lot_id
+    where holdings.id = calls.holding_id
+      and (lower(lots.number) = lower(${search}) or strpos(lower(holdings.owner_name), lower(${search})) > 0))`;
+}
+
+/**
+ * The page is chosen on the calls alone and described afterwards, so that a long history is never joined.
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {CallQuery} filters
+ */
+export async function listCalls(portal, user, filters) {
+  const { unpaid, lotId, buildingId, batchId } = filters;
+  const search = filters.search?.trim();
+  let query = selectVisible(portal.db, user).select('id');
+  if (unpaid) query = query.where(IS_UNPAID);
+  if (lotId) query = query.where(isOfLot('calls.holdingId', lotId));
+  if (buildingId) query = query.where('buildingId', '=', buildingId);
+  if (batchId) query = query.where('batchId', '=', batchId);
+  if (search) query = query.where(matchesSearch(filters, search));
+
+  const { items, next } = await paginate(query, filters, { by: ['dueDate', 'id'], direction: unpaid ? 'asc' : 'desc' });
+  return {
+    items: await describeCalls(
+      portal,
+      user,
+      items.map((call) => call.id),
+    ),
+    next,
+  };
+}
+
+/**
+ * What an owner has left to pay in each building.
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {{ lotId?: string }} filters
+ */
+export async function listBalances(portal, user, { lotId }) {
+  /** @type {RawBuilder<{ buildingId: string, buildingName: string, iban: string | null, cardPayee: string, dueCents: number, processingCents: number, nextDueDate: string | null, payable: { id: string, amountCents: number }[] | null }>} */
+  const query = sql`
+    select balances.*, buildings.name as building_name, buildings.iban, buildings.card_payee
+    from (
+      select calls.building_id, ${BALANCE_COLUMNS},
+        json_agg(json_build_object('id', calls.id, 'amountCents', calls.amount_cents) order by calls.due_date, calls.id)
+          filter (where calls.status <> 'processing') as payable
+      from calls
+      where ${holdingVisibleTo(user, 'calls.holdingId')} and ${IS_UNPAID}
+        and ${lotId ? isOfLot('calls.holdingId', lotId) : sql.lit(true)}
+      group by calls.building_id
+    ) as balances
+    join buildings on buildings.id = balances.building_id
+    order by balances.next_due_date, buildings.name`;
+  const { rows } = await query.execute(portal.db);
+
+  const items = rows.map((row) => {
+    const payable = (row.payable ?? []).slice(0, MAX_CALLS_PER_PAYMENT);
+    return {
+      ...row,
+      acceptsCards: acceptsCards(portal, row),
+      payableCallIds: payable.map((call) => call.id),
+      payableCents: totalOf(payable),
+    };
+  });
+  return { items, next: null };
+}
+
+/**
+ * @param {Db} db
+ * @param {SignedInUser} user
+ * @param {{ callId: string } | { batchId: string }} target
+ */
+export async function findCallsForNotices(db, user, target) {
+  const calls = await selectVisible(db, user)
+    .select(['id', 'label', 'dueDate', 'amountCents', 'breakdown', 'status', 'holdingId'])
+    .where((eb) => ('callId' in target ? eb('id', '=', target.callId) : eb('batchId', '=', target.batchId)))
+    .execute();
+  return calls.map((call) => ({ ...call, breakdown: call.breakdown ?? [], reference: callReference(call.id) }));
+}
+
+/**
+ * The calls to remind their owners of. One being paid by card is left out.
+ * @param {Db} db
+ * @param {CalendarDate} fromDate
+ * @param {CalendarDate} toDate Inclusive.
+ */
+export const findUnpaidCallsDueBetween = (db, fromDate, toDate) =>
+  db
+    .selectFrom('calls')
+    .select(['id', 'holdingId', 'amountCents', 'dueDate', 'createdAt'])
+    .where(IS_UNPAID)
+    .where('status', '<>', 'processing')
+    .where('dueDate', '>=', fromDate)
+    .where('dueDate', '<=', toDate)
+    .execute();

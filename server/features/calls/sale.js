@@ -1,0 +1,55 @@
+import { totalOf } from '../../../domain/calls.js';
+import { alreadyProcessing, anyOf, idsOf, selectForChange } from './status.js';
+import { IS_UNPAID } from './summary.js';
+
+/** @import { CalendarDate } from '../../../domain/dates.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/**
+ * @template {{ status: string, dueDate: CalendarDate }} UnpaidCall
+ * @param {UnpaidCall[]} calls
+ * @param {CalendarDate} saleDate
+ */
+const divideAt = (calls, saleDate) => ({
+  passing: calls.filter((call) => call.dueDate >= saleDate),
+  staying: calls.filter((call) => call.dueDate < saleDate),
+  isProcessing: calls.some((call) => call.status === 'processing'),
+});
+
+/**
+ * The unpaid calls that would pass to the buyer, and those that would stay the seller's debt.
+ * @param {Db} db
+ * @param {string} holdingId
+ * @param {CalendarDate} saleDate
+ */
+export async function previewCallHandOver(db, holdingId, saleDate) {
+  const calls = await db
+    .selectFrom('calls')
+    .select(['id', 'label', 'amountCents', 'dueDate', 'status'])
+    .where('holdingId', '=', holdingId)
+    .where(IS_UNPAID)
+    .orderBy('dueDate')
+    .orderBy('id')
+    .execute();
+  const parts = divideAt(calls, saleDate);
+  return { ...parts, passingCents: totalOf(parts.passing), stayingCents: totalOf(parts.staying) };
+}
+
+/**
+ * Call it once the seller's holding has been ended, so that no call can be issued to it in between.
+ * @param {Db} trx
+ * @param {Portal} _portal
+ * @param {{ fromHoldingId: string, toHoldingId: string, saleDate: CalendarDate }} sale
+ */
+export async function handOverCalls(trx, _portal, { fromHoldingId, toHoldingId, saleDate }) {
+  const calls = await selectForChange(trx).where('holdingId', '=', fromHoldingId).where(IS_UNPAID).execute();
+  const { passing, isProcessing } = divideAt(calls, saleDate);
+  if (isProcessing) throw alreadyProcessing();
+  // Why the seller's card was declined is not the buyer's business.
+  await trx
+    .updateTable('calls')
+    .set({ holdingId: toHoldingId, status: 'open', decline: null })
+    .where('id', '=', anyOf(idsOf(passing)))
+    .execute();
+}
