@@ -1,4 +1,4 @@
-// A reversal belongs to the period in which it was made, so that a period already sent to the accountant never changes.
+// A reversal belongs to the period in which it was made, since the one it undoes may be with the accountant already.
 import { sql } from 'kysely';
 import { callReference } from '../../../domain/calls.js';
 import { addDays, parisDateOf, parisInstant } from '../../../domain/dates.js';
