@@ -56,7 +56,6 @@ export function createStandInServer({ name, initialState, portalUrl, host = LOOP
     async stop() {
       faults.down();
       await app.close();
-      save();
     },
   };
 }

@@ -4,11 +4,11 @@ export const CHECK_TIMEOUT_MS = 300_000;
 
 /** Gives a scenario a portal of its own and a way to open the app on new devices, then clears it all away. */
 export async function runScenario(scenario, { startPortal, openDevice }) {
-  const portal = await startPortal();
+  const server = await startPortal();
   const devices = [];
 
   async function openApp({ as: email, locale = 'fr', ...options } = {}) {
-    const device = await openDevice({ url: portal.url, now: portal.now(), locale, ...options });
+    const device = await openDevice({ url: server.url, now: server.clock.now(), locale, ...options });
     devices.push(device);
     const app = createDriver(device);
     if (email) await app.signIn(email);
@@ -16,11 +16,11 @@ export async function runScenario(scenario, { startPortal, openDevice }) {
   }
 
   try {
-    await scenario({ portal, openApp });
+    await scenario({ server, openApp });
     const [crash] = devices.flatMap((device) => device.crashes);
     if (crash) throw crash;
   } finally {
     for (const device of devices) await device.close();
-    await portal.stop();
+    await server.stop();
   }
 }

@@ -1,0 +1,82 @@
+import { isIPv6 } from 'node:net';
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import pino from 'pino';
+import { buildApp } from '../server/app.js';
+import { setUpWorkspace } from '../server/features/chat/setup.js';
+import { openPortal } from '../server/portal.js';
+import { readSettings } from '../server/settings.js';
+import { holdPort } from './holdPort.js';
+import { SAMPLE_ACCOUNTS } from './sampleFirm/accounts.js';
+import { seedSampleFirm } from './sampleFirm/index.js';
+import { FIRM_NAME } from './sampleFirm/property.js';
+import { startStandIns } from './standIns/index.js';
+import { LOOPBACK } from './standIns/standInServer.js';
+
+/** @import { App } from '../server/http/fastify.js' */
+
+/** The name by which another device reaches a server that listens on `host`. @param {string} host */
+function reachableName(host) {
+  if (host !== '0.0.0.0' && host !== '::') return isIPv6(host) ? `[${host}]` : host;
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? LOOPBACK;
+}
+
+/**
+ * Sign-in only comes back to the public address, so someone who types "localhost" is taken there first.
+ * @param {App} app
+ * @param {string} url
+ */
+function keepPagesAt(app, url) {
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.url.startsWith('/app') && request.host !== new URL(url).host) return reply.redirect(url + request.url);
+  });
+}
+
+/**
+ * Runs the real server with a stand-in for every outside service, and fills it with the sample firm the first time.
+ * @param {object} options
+ * @param {Record<string, string | undefined>} [options.env] Settings; those of outside services are replaced.
+ * @param {string} [options.host]
+ * @param {number} options.port
+ * @param {string} options.dataDir
+ */
+export async function startDemo({ env = {}, host = LOOPBACK, port, dataDir }) {
+  /** @type {(() => unknown)[]} */
+  const started = [];
+  async function stop() {
+    for (const undo of started.splice(0).reverse()) await undo();
+  }
+
+  try {
+    const held = await holdPort(host, port);
+    started.push(held.release);
+    const url = new URL(env.PUBLIC_URL || `http://${reachableName(host)}:${held.port}`).origin;
+    const standIns = await startStandIns({ portalUrl: url, host, stateDir: join(dataDir, 'stand-ins') });
+    started.push(standIns.stop);
+
+    const address = { PUBLIC_URL: url, HOST: host, PORT: String(held.port), COPRO_DATA: dataDir };
+    const defaults = { FIRM_NAME, LOG_LEVEL: 'warn' };
+    const settings = readSettings({ ...defaults, ...env, ...standIns.env, ...address }, { isDemo: true });
+    const portal = await openPortal(settings, { log: pino({ level: settings.logLevel }) });
+    started.push(portal.close);
+    if (portal.chat) await setUpWorkspace(portal.chat, settings);
+    await seedSampleFirm(portal);
+
+    const app = await buildApp(portal);
+    if (!env.PUBLIC_URL) keepPagesAt(app, url);
+    await app.ready();
+    held.release();
+    await app.listen({ host, port: held.port });
+    started.push(() => app.close());
+
+    const accounts = Object.values(SAMPLE_ACCOUNTS).map(({ email, description }) => ({
+      email,
+      description: description.en,
+    }));
+    return { url, mailboxUrl: standIns.mail.url, accounts, app, portal, standIns, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
