@@ -1,0 +1,138 @@
+import { resolve } from 'node:path';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { OperatorError } from '../operatorError.js';
+import { lockFolder } from './embedded/folderLock.js';
+import { scheduleUpkeep } from './embedded/upkeep.js';
+import { claimData } from './installation.js';
+import { migrate } from './migrate.js';
+import { createPool, withConnection, withPreparedSelects } from './pool.js';
+
+/** @import { Logger } from 'pino' */
+/** @import { Pool } from 'pg' */
+/** @import { Tables } from './tables/index.js' */
+
+/**
+ * @typedef {Kysely<Tables>} Db A transaction is one too.
+ *
+ * @typedef {object} Database
+ * @property {Db} db
+ * @property {Pool} pool Borrow from it with `withConnection`.
+ * @property {boolean} isEmbedded
+ * @property {<T>(work: () => Promise<T>) => Promise<T>} exclusively Runs set-up work in one process at a time.
+ * @property {(listener: import('node:http').RequestListener) => void} answerCommands See `askHolder`.
+ * @property {() => Promise<void>} close
+ *
+ * @typedef {{ databaseUrl?: string | null, dataDir: string, log: Logger }} DatabaseOptions
+ */
+
+const SET_UP_LOCK = 0x636f70726f;
+
+/** @param {string} dataDir */
+export const databaseFolderOf = (dataDir) => resolve(dataDir, 'database');
+
+/**
+ * @param {Pool} pool
+ * @returns {Db}
+ */
+const createDb = (pool) =>
+  new Kysely({
+    dialect: new PostgresDialect({ pool: withPreparedSelects(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+
+/**
+ * @param {string} connectionString
+ * @param {Logger} log
+ * @returns {Promise<Database>}
+ */
+async function connectToServer(connectionString, log) {
+  const pool = createPool(
+    {
+      connectionString,
+      application_name: 'copro',
+      // Compiling costs more than any of these queries.
+      options: '-c jit=off -c timezone=UTC',
+      max: 10,
+      idleTimeoutMillis: 300_000,
+      connectionTimeoutMillis: 15_000,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+    },
+    log,
+  );
+  try {
+    (await pool.connect()).release();
+  } catch (cause) {
+    await pool.end();
+    const { message, code } = /** @type {NodeJS.ErrnoException} */ (cause);
+    throw new OperatorError(`Cannot connect to PostgreSQL (${message || code}). Check DATABASE_URL.`, { cause });
+  }
+  return {
+    db: createDb(pool),
+    pool,
+    isEmbedded: false,
+    exclusively: (work) =>
+      withConnection(pool, async (client) => {
+        await client.query(`begin; select pg_advisory_xact_lock(${SET_UP_LOCK})`);
+        const result = await work();
+        await client.query('commit');
+        return result;
+      }),
+    answerCommands() {},
+    close: () => pool.end(),
+  };
+}
+
+/**
+ * @param {string} dataDir
+ * @param {Logger} log
+ * @returns {Promise<Database>}
+ */
+async function startEmbedded(dataDir, log) {
+  const lock = await lockFolder(dataDir);
+  // Loaded here, so that a server on PostgreSQL spends no memory on it.
+  const { startEngine } = await import('./embedded/engine.js');
+  const engine = await startEngine(databaseFolderOf(dataDir)).catch(async (error) => {
+    await lock.release();
+    throw error;
+  });
+  const pool = createPool(engine.poolConfig, log);
+  const db = createDb(pool);
+  const stopUpkeep = scheduleUpkeep(db, log);
+  return {
+    db,
+    pool,
+    isEmbedded: true,
+    exclusively: (work) => work(),
+    answerCommands: lock.answerWith,
+    async close() {
+      await stopUpkeep();
+      await pool.end();
+      await engine.stop();
+      await lock.release();
+    },
+  };
+}
+
+/**
+ * Connects to PostgreSQL or starts the embedded database, and changes nothing in it.
+ * @param {DatabaseOptions} options
+ */
+export const connectDatabase = ({ databaseUrl, dataDir, log }) =>
+  databaseUrl ? connectToServer(databaseUrl, log) : startEmbedded(dataDir, log);
+
+/**
+ * Connects and migrates. Given `isDemo`, it also refuses data of the other kind.
+ * @param {DatabaseOptions & { isDemo?: boolean }} options
+ */
+export async function openDatabase({ isDemo, ...options }) {
+  const database = await connectDatabase(options);
+  try {
+    await database.exclusively(() => migrate(database.db));
+    if (isDemo !== undefined) await claimData(database.db, isDemo);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

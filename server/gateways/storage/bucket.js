@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { open, unlink, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  NoSuchKey,
+  paginateListObjectsV2,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import { hasCode } from '../../disk.js';
+import { MissingFileError, StorageFullError } from './errors.js';
+
+/** @import { S3Settings } from '../../settings.js' */
+
+const TIME_OUTS = { connectionTimeout: 5000, socketTimeout: 30_000 };
+const INSUFFICIENT_STORAGE = 507;
+
+/** @param {unknown} error */
+function isFull(error) {
+  const { $metadata, name } = Object(error);
+  return hasCode(error, 'ENOSPC') || $metadata?.httpStatusCode === INSUFFICIENT_STORAGE || name === 'QuotaExceeded';
+}
+
+/**
+ * @param {S3Settings} settings
+ * @returns {import('../storage.js').Store}
+ */
+export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyId, secretAccessKey }) {
+  const client = new S3Client({
+    region,
+    credentials: { accessKeyId, secretAccessKey },
+    ...(endpoint ? { endpoint, forcePathStyle: true } : {}),
+    defaultsMode: 'standard',
+    // Many S3-compatible services refuse the trailing checksums that the client sends by default.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: TIME_OUTS,
+  });
+
+  return {
+    /** S3 wants the length first, so an upload waits in a nameless temporary file rather than in memory. */
+    async put(Key, content) {
+      const path = join(tmpdir(), `copro-${randomUUID()}`);
+      const spool = await open(path, 'wx+', 0o600);
+      try {
+        await unlink(path);
+        await writeFile(spool, content);
+        const { size } = await spool.stat();
+        const Body = spool.createReadStream({ start: 0, autoClose: false });
+        await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentLength: size })).finally(() => Body.destroy());
+        return size;
+      } catch (error) {
+        throw isFull(error) ? new StorageFullError(error) : error;
+      } finally {
+        await spool.close();
+      }
+    },
+
+    async get(Key) {
+      try {
+        const { Body } = await client.send(new GetObjectCommand({ Bucket, Key }));
+        return /** @type {import('node:stream').Readable} */ (Body);
+      } catch (error) {
+        throw error instanceof NoSuchKey ? new MissingFileError(Key) : error;
+      }
+    },
+
+    async remove(Key) {
+      await client.send(new DeleteObjectCommand({ Bucket, Key }));
+    },
+
+    async *list() {
+      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket })) {
+        for (const { Key = '', Size = 0, LastModified = new Date() } of Contents) {
+          yield { key: Key, sizeBytes: Size, savedAt: LastModified };
+        }
+      }
+    },
+  };
+}

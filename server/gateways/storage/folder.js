@@ -1,0 +1,56 @@
+import { mkdir, open, readdir, rm, stat, statfs, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { hasCode, publish } from '../../disk.js';
+import { MissingFileError, StorageFullError } from './errors.js';
+
+/** Uploads stop early, so that the embedded database on the same disk can still record payments. */
+export const RESERVED_BYTES = 256 * 1024 * 1024;
+const ABANDONED_AFTER_MS = 86_400_000;
+const UNFINISHED = '.unfinished';
+
+/**
+ * @param {string} folder
+ * @returns {import('../storage.js').Store}
+ */
+export function createFolderStore(folder) {
+  const prepare = () => mkdir(folder, { recursive: true, mode: 0o700 });
+
+  return {
+    async put(key, content) {
+      const unfinished = join(folder, key + UNFINISHED);
+      try {
+        await prepare();
+        const { bavail, bsize } = await statfs(folder);
+        if (bavail * bsize < RESERVED_BYTES) throw new StorageFullError();
+        await writeFile(unfinished, content, { mode: 0o600 });
+        const { size } = await stat(unfinished);
+        await publish(unfinished, join(folder, key));
+        return size;
+      } catch (error) {
+        await rm(unfinished, { force: true });
+        throw hasCode(error, 'ENOSPC', 'EDQUOT', 'EFBIG') ? new StorageFullError(error) : error;
+      }
+    },
+
+    async get(key) {
+      try {
+        return (await open(join(folder, key))).createReadStream();
+      } catch (error) {
+        throw hasCode(error, 'ENOENT') ? new MissingFileError(key) : error;
+      }
+    },
+
+    remove: (key) => rm(join(folder, key), { force: true }),
+
+    /** Also clears away what a crash left half-written. */
+    async *list() {
+      await prepare();
+      for (const key of await readdir(folder)) {
+        const file = await stat(join(folder, key)).catch(() => undefined);
+        if (!file) continue;
+        if (!key.endsWith(UNFINISHED)) yield { key, sizeBytes: file.size, savedAt: file.mtime };
+        else if (Date.now() - file.mtimeMs > ABANDONED_AFTER_MS) await rm(join(folder, key), { force: true });
+      }
+    },
+  };
+}
