@@ -110,7 +110,11 @@ export function readPush(read) {
   const name = 'FCM_SERVICE_ACCOUNT';
   if (!read.hasAny(name)) return null;
   const serviceAccount = parseServiceAccount(read.textOrFile(name, '{', 'a Firebase service account’s JSON'));
-  read.check(name, serviceAccount, 'must hold project_id, client_email, private_key and token_uri, as Firebase gives it.');
+  read.check(
+    name,
+    serviceAccount,
+    'must hold project_id, client_email, private_key and token_uri, as Firebase gives it.',
+  );
   const apiUrl = read.secureUrl('FCM_API_URL') ?? 'https://fcm.googleapis.com';
   return serviceAccount ? { serviceAccount, apiUrl } : null;
 }

@@ -17,7 +17,10 @@ const NAMED_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
 
 /** @param {SettingsReader} read */
 function readPublicUrl(read) {
-  const value = read.requiredSecureUrl('PUBLIC_URL', 'the address that people open, such as https://portal.example.com');
+  const value = read.requiredSecureUrl(
+    'PUBLIC_URL',
+    'the address that people open, such as https://portal.example.com',
+  );
   if (!value) return '';
   const { origin, href } = new URL(value);
   read.check('PUBLIC_URL', href === `${origin}/`, 'must have no path: the portal needs a host name of its own.');

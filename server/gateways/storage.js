@@ -72,7 +72,9 @@ export function createStorage({ dataDir, s3 }) {
         await remove(key);
       } catch (cause) {
         const { message, code } = /** @type {NodeJS.ErrnoException} */ (cause);
-        const advice = s3 ? 'the S3_* settings and the key’s rights on the bucket' : 'COPRO_DATA’s rights and free space';
+        const advice = s3
+          ? 'the S3_* settings and the key’s rights on the bucket'
+          : 'COPRO_DATA’s rights and free space';
         throw new Error(`A trial file could not be stored (${message || code}). Check ${advice}.`, { cause });
       }
     },

@@ -50,7 +50,9 @@ export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyI
         await writeFile(spool, content);
         const { size } = await spool.stat();
         const Body = spool.createReadStream({ start: 0, autoClose: false });
-        await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentLength: size })).finally(() => Body.destroy());
+        await client
+          .send(new PutObjectCommand({ Bucket, Key, Body, ContentLength: size }))
+          .finally(() => Body.destroy());
         return size;
       } catch (error) {
         throw isFull(error) ? new StorageFullError(error) : error;
