@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
+import { Group } from './Group';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+/**
+ * Asks before acting. It waits for `onConfirm`, closes once that succeeds, and shows the error if it throws.
+ * @param {object} props
+ * @param {boolean} props.isOpen
+ * @param {string} props.title
+ * @param {string} [props.message]
+ * @param {string} props.confirmLabel
+ * @param {string} [props.cancelLabel]
+ * @param {boolean} [props.isDestructive]
+ * @param {() => unknown} props.onConfirm
+ * @param {() => void} props.onClose
+ * @param {import('react').ReactNode} [props.children]
+ */
+export function ConfirmSheet({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const [isBusy, setIsBusy] = useState(false);
+  const [error, setError] = useState(/** @type {unknown} */ (null));
+
+  const close = () => {
+    setError(null);
+    onClose();
+  };
+  const confirm = async () => {
+    setIsBusy(true);
+    try {
+      await onConfirm();
+      close();
+    } catch (failure) {
+      setError(failure);
+    } finally {
+      setIsBusy(false);
+    }
+  };
+
+  return (
+    <Sheet isOpen={isOpen} title={title} onClose={close}>
+      {!!message && <Text>{message}</Text>}
+      {children}
+      <ErrorBanner error={error} />
+      <Group gap="s">
+        <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} isBusy={isBusy} onPress={confirm} />
+        <Button variant="quiet" label={cancelLabel ?? t('common.cancel')} onPress={close} />
+      </Group>
+    </Sheet>
+  );
+}

@@ -1,0 +1,106 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { dataOf, PendingState, StaleNotice, useRefreshOnReturn } from './QueryState';
+import { usePageColumn } from './Screen';
+import { SectionTitle } from './Section';
+import { space } from './theme';
+import { usePullToRefresh } from './usePullToRefresh';
+
+/** @import { ReactElement, ReactNode } from 'react' */
+/** @import { Query } from './QueryState' */
+
+/**
+ * @template Item
+ * @typedef {{ pages: { items: Item[] }[] } | { items: Item[] }} ListData
+ */
+
+/**
+ * @template Item
+ * @typedef {object} ListProps
+ * @property {Query<ListData<Item>> & { hasNextPage?: boolean, isFetchingNextPage?: boolean, fetchNextPage?: () => unknown }} [query]
+ * @property {Item[]} [items] Shown in place of the query's own: filtered, sorted, or not from a query at all.
+ * @property {(item: Item) => string} [keyOf] By default, the item's `id`.
+ * @property {(item: Item) => string} [sectionOf] A title, drawn wherever it differs from the previous item's.
+ * @property {ReactNode} [header] Scrolls with the list, and stays through its loading and empty states.
+ * @property {ReactNode} [footer]
+ * @property {ReactNode} [empty]
+ */
+
+/**
+ * Every item loaded so far, from a paged query or a plain one.
+ * @template Item
+ * @param {ListData<Item> | undefined} data
+ * @returns {Item[]}
+ */
+export function itemsOf(data) {
+  if (!data) return [];
+  return 'pages' in data ? data.pages.flatMap((page) => page.items) : data.items;
+}
+
+const idOf = (/** @type {unknown} */ item) => /** @type {{ id: string }} */ (item).id;
+
+/**
+ * A virtualised list with all its states, which loads more as it nears its end. It fills a `<Screen scrolls={false}>`.
+ * @template Item
+ * @param {ListProps<Item> & { renderItem: (item: Item) => ReactElement, columnHeads?: ReactNode }} props
+ */
+export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, header, columnHeads, footer, empty }) {
+  const { t } = useTranslation();
+  const column = usePageColumn();
+  const refreshControl = usePullToRefresh(query?.isUninitialized ? undefined : query?.refetch);
+  useRefreshOnReturn(query);
+  const data = query && dataOf(query);
+  const shown = useMemo(() => items ?? itemsOf(data), [items, data]);
+  const loadMore = () => query?.fetchNextPage?.();
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={shown}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => {
+        const section = sectionOf?.(item);
+        const startsSection = section && (index === 0 || section !== sectionOf?.(shown[index - 1]));
+        return (
+          <>
+            {!!startsSection && <SectionTitle title={section} isSpaced={index > 0} />}
+            {renderItem(item)}
+          </>
+        );
+      }}
+      ListHeaderComponent={
+        <>
+          <View style={[styles.stack, !!header && styles.header]}>
+            {query && data && <StaleNotice query={query} />}
+            {header}
+          </View>
+          {shown.length > 0 && columnHeads}
+        </>
+      }
+      ListEmptyComponent={<View>{query && !data ? <PendingState query={query} /> : empty}</View>}
+      ListFooterComponent={
+        <View style={[styles.stack, styles.footer]}>
+          {query?.hasNextPage && (
+            <Button variant="quiet" label={t('common.showMore')} isBusy={query.isFetchingNextPage} onPress={loadMore} />
+          )}
+          {footer}
+        </View>
+      }
+      onEndReached={() => query?.hasNextPage && !query.isFetching && !query.error && loadMore()}
+      initialNumToRender={12}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[column, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xs },
+  stack: { gap: space.l },
+  header: { paddingBottom: space.l },
+  footer: { paddingTop: space.l, paddingBottom: space.xxl },
+});

@@ -1,0 +1,101 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { Glyph } from './Glyph';
+import { Text } from './Text';
+import { makeStyles, size, space } from './theme';
+import { Touchable } from './Touchable';
+
+/** @import { ReactNode } from 'react' */
+/** @import { Icon } from './theme' */
+
+/**
+ * One line of a list, ended by a hairline.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string | null} [props.detail]
+ * @param {string} [props.value] An amount or a count, on the right.
+ * @param {ReactNode} [props.badge] A status, under the value.
+ * @param {Icon} [props.icon]
+ * @param {ReactNode} [props.leading] In place of the icon: a SmallPlate, say.
+ * @param {Icon | null} [props.trailingIcon] What a tap does, when it is not to open a page.
+ * @param {ReactNode} [props.actions] Buttons of their own, beside the part that `onPress` covers.
+ * @param {() => void} [props.onPress]
+ * @param {string} [props.spokenLabel] Replaces the row's text for screen readers.
+ * @param {boolean} [props.disabled]
+ * @param {ReactNode} [props.children] More text under the detail; nothing tappable.
+ */
+export function Row({
+  title,
+  detail,
+  value,
+  badge,
+  icon,
+  leading,
+  trailingIcon = ChevronRight,
+  actions,
+  onPress,
+  spokenLabel,
+  disabled,
+  children,
+}) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading ?? (icon && <Glyph icon={icon} color="action" />)}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {!!detail && (
+            <Text variant="detail" color="secondary">
+              {detail}
+            </Text>
+          )}
+          {children}
+        </View>
+        {!!(value || badge) && (
+          <View style={styles.figures}>
+            {!!value && <Text variant="figure">{value}</Text>}
+            {!!badge && <View>{badge}</View>}
+          </View>
+        )}
+      </View>
+      {onPress && trailingIcon && (
+        <Glyph icon={trailingIcon} color={trailingIcon === ChevronRight ? 'fieldBorder' : 'action'} />
+      )}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable aria-label={spokenLabel} disabled={disabled} onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderBottomWidth: size.hairline,
+    borderColor: colors.hairline,
+  },
+  content: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.m,
+  },
+  // The figures drop under the words when large text leaves no room for both.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m, rowGap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  figures: { maxWidth: '100%', alignItems: 'flex-end', gap: space.xs },
+}));

@@ -1,0 +1,132 @@
+import { View } from 'react-native';
+import { PagedList } from './PagedList';
+import { Text } from './Text';
+import { makeStyles, size, space, useIsWide } from './theme';
+import { Touchable } from './Touchable';
+
+/** @import { ReactElement, ReactNode } from 'react' */
+
+/**
+ * @template Item
+ * @typedef {object} Column
+ * @property {string} title
+ * @property {(item: Item) => ReactNode} render Text, or an element that is not tappable.
+ * @property {number} [flex] Its share of the width; 1 by default.
+ * @property {'left' | 'right'} [align] Amounts go on the right.
+ */
+
+/**
+ * @template Item
+ * @typedef {object} TableProps
+ * @property {Column<Item>[]} columns The first one names the row.
+ * @property {(item: Item) => void} [onPressRow]
+ * @property {(item: Item) => ReactNode} [renderActions] Buttons at the end of a row.
+ * @property {number} [actionsWidth]
+ * @property {(item: Item) => ReactElement} [renderNarrow] A Row for phones; by default, the columns one under another.
+ */
+
+/** @param {{ content: ReactNode, isName?: boolean, align?: 'left' | 'right' }} props */
+function Cell({ content, isName, align }) {
+  if (typeof content === 'object' && content !== null) return <View>{content}</View>;
+  return (
+    <Text
+      variant={isName ? 'label' : 'detail'}
+      align={align}
+      style={align === 'right' && { fontVariant: ['tabular-nums'] }}
+    >
+      {content}
+    </Text>
+  );
+}
+
+/**
+ * A list that is a table at a desk and rows on a phone. It takes all of PagedList's props.
+ * @template Item
+ * @param {import('./PagedList').ListProps<Item> & TableProps<Item>} props
+ */
+export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, renderNarrow, ...listProps }) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const cellStyle = (/** @type {Column<Item>} */ { flex = 1, align }) => [
+    styles.cell,
+    { flex },
+    align === 'right' && styles.right,
+  ];
+
+  const renderCells = (/** @type {Item} */ item) =>
+    columns.map((column, index) => {
+      const content = column.render(item);
+      if (isWide) {
+        return (
+          <View key={index} style={cellStyle(column)}>
+            <Cell content={content} isName={index === 0} align={column.align} />
+          </View>
+        );
+      }
+      if (content === null || content === undefined || content === '') return null;
+      return (
+        <View key={index} style={styles.pair}>
+          {index > 0 && (
+            <Text variant="detail" color="secondary">
+              {column.title}
+            </Text>
+          )}
+          <Cell content={content} isName={index === 0} />
+        </View>
+      );
+    });
+
+  const renderRow = (/** @type {Item} */ item) => {
+    const cellsStyle = isWide ? styles.cells : styles.pairs;
+    return (
+      <View style={[styles.row, isWide && styles.wideRow]}>
+        {onPressRow ? (
+          <Touchable onPress={() => onPressRow(item)} style={cellsStyle}>
+            {renderCells(item)}
+          </Touchable>
+        ) : (
+          <View style={cellsStyle}>{renderCells(item)}</View>
+        )}
+        {renderActions && (
+          <View style={[styles.actions, isWide && { width: actionsWidth }]}>{renderActions(item)}</View>
+        )}
+      </View>
+    );
+  };
+
+  const heads = (
+    <View style={styles.heads}>
+      <View style={styles.headCells}>
+        {columns.map((column, index) => (
+          <View key={index} style={cellStyle(column)}>
+            <Text variant="label" color="secondary" align={column.align}>
+              {column.title}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {renderActions && <View style={{ width: actionsWidth }} />}
+    </View>
+  );
+
+  return <PagedList {...listProps} columnHeads={isWide && heads} renderItem={(!isWide && renderNarrow) || renderRow} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  heads: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
+  headCells: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  row: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
+  wideRow: { flexDirection: 'row', alignItems: 'center' },
+  cells: { flex: 1, minHeight: size.control, flexDirection: 'row', alignItems: 'center' },
+  cell: { paddingHorizontal: space.m, paddingVertical: space.s },
+  right: { alignItems: 'flex-end' },
+  pairs: { gap: space.xs, paddingVertical: space.m },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.m },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
+}));

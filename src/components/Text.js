@@ -1,0 +1,35 @@
+import { createContext, useContext } from 'react';
+import { Text as NativeText } from 'react-native';
+import { typography, useColors } from './theme';
+
+/** @import { TextProps } from 'react-native' */
+/** @import { ColorName } from './theme' */
+
+/** True inside a plate, where all text takes the plate's lettering colour. */
+export const OnPlateContext = createContext(false);
+
+// Type that is already large grows less, so that an amount still fits a phone at the largest text setting.
+/** @type {Partial<Record<keyof typeof typography, number>>} */
+const MAX_GROWTH = { amount: 1.3, title: 1.5 };
+
+/**
+ * @param {TextProps & {
+ *   variant?: keyof typeof typography, color?: ColorName, align?: 'left' | 'center' | 'right', headingLevel?: 1 | 2 | 3,
+ * }} props
+ */
+export function Text({ variant = 'body', color, align, headingLevel, style, ...props }) {
+  const colors = useColors();
+  const isOnPlate = useContext(OnPlateContext);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_GROWTH[variant]}
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color ?? (isOnPlate ? 'onPlate' : 'text')], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}

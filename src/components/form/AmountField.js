@@ -1,0 +1,9 @@
+import { TextField } from './TextField';
+
+/**
+ * Holds the amount as it was typed; the form turns it into cents.
+ * @param {import('../Input').InputProps & { name: string }} props
+ */
+export function AmountField(props) {
+  return <TextField kind="decimal" suffix="€" {...props} />;
+}

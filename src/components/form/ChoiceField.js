@@ -1,0 +1,8 @@
+import { Choice } from '../Choice';
+import { useFormField } from './useFormField';
+
+/** @param {Omit<Parameters<typeof Choice<string>>[0], 'value' | 'onChange'> & { name: string }} props */
+export function ChoiceField({ name, ...props }) {
+  const { value, onChange, error } = useFormField(name);
+  return <Choice {...props} value={value} onChange={onChange} error={error} />;
+}

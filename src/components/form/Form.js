@@ -1,0 +1,91 @@
+import { FORM_ERROR } from 'final-form';
+import isEqual from 'lodash/isEqual';
+import { Form as FinalForm, useForm, useFormState } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../redux/connection';
+import { fieldErrorsOf } from '../../utils/errors';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ErrorBanner } from '../ErrorBanner';
+import { Group } from '../Group';
+import { OfflineNotice } from '../OfflineNotice';
+import { LeaveGuard } from './LeaveGuard';
+
+/**
+ * @typedef {object} SubmitProps
+ * @property {string} submitLabel
+ * @property {import('../theme').Icon} [submitIcon]
+ * @property {boolean} [isDestructive]
+ * @property {boolean} [worksOffline] Otherwise the button is disabled offline, with the reason.
+ */
+
+const NO_SUBSCRIPTION = {};
+
+/** @param {SubmitProps} props */
+function Submit({ submitLabel, submitIcon, isDestructive, worksOffline }) {
+  const { t } = useTranslation();
+  const form = useForm();
+  const isOnline = useIsOnline();
+  const { submitting, submitError, submitFailed, hasValidationErrors } = useFormState({
+    subscription: { submitting: true, submitError: true, submitFailed: true, hasValidationErrors: true },
+  });
+  return (
+    <Group>
+      {submitFailed && hasValidationErrors ? (
+        <Banner tone="danger" message={t('form.checkFields')} />
+      ) : (
+        <ErrorBanner error={submitError} />
+      )}
+      {!worksOffline && <OfflineNotice message={t('offline.formDisabled')} />}
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={submitLabel}
+        icon={submitIcon}
+        isBusy={submitting}
+        disabled={!isOnline && !worksOffline}
+        onPress={form.submit}
+      />
+    </Group>
+  );
+}
+
+/**
+ * Fields, then the server's error, then the button. Typing redraws only the field typed in.
+ * `validate` returns error codes by field. If `onSubmit` throws, the error is shown and what was typed stays.
+ * @template {Record<string, any>} Values
+ * @param {SubmitProps & {
+ *   initialValues?: Partial<Values>,
+ *   validate?: (values: Values) => Record<string, string | undefined> | undefined,
+ *   onSubmit: (values: Values, form: import('final-form').FormApi<Values>) => unknown,
+ *   children: import('react').ReactNode,
+ * }} props
+ */
+export function Form({ initialValues, validate, onSubmit, children, ...submitProps }) {
+  /** @type {import('final-form').Config<Values>['onSubmit']} */
+  const submit = async (values, form) => {
+    try {
+      await onSubmit(values, form);
+      return undefined;
+    } catch (error) {
+      return { ...fieldErrorsOf(error), [FORM_ERROR]: error };
+    }
+  };
+
+  return (
+    <FinalForm
+      initialValues={initialValues}
+      initialValuesEqual={isEqual}
+      keepDirtyOnReinitialize
+      validate={validate}
+      onSubmit={submit}
+      subscription={NO_SUBSCRIPTION}
+      render={() => (
+        <Group gap="page">
+          {children}
+          <Submit {...submitProps} />
+          <LeaveGuard />
+        </Group>
+      )}
+    />
+  );
+}

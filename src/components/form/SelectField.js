@@ -1,0 +1,8 @@
+import { Select } from '../Select';
+import { useFormField } from './useFormField';
+
+/** @param {Omit<Parameters<typeof Select<string>>[0], 'value' | 'onChange'> & { name: string }} props */
+export function SelectField({ name, ...props }) {
+  const { value, onChange, error } = useFormField(name);
+  return <Select {...props} value={value} onChange={onChange} error={error} />;
+}

@@ -1,0 +1,29 @@
+import { useField } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { describeFieldError } from '../../utils/errors';
+
+const SUBSCRIPTION = { value: true, touched: true, error: true, submitError: true, dirtySinceLastSubmit: true };
+const keep = (/** @type {unknown} */ value) => value;
+
+/**
+ * Binds a control to the enclosing Form. Its error shows once the field was left or the form submitted.
+ * @param {string} name
+ */
+export function useFormField(name) {
+  useTranslation();
+  const { input, meta } = useField(name, { subscription: SUBSCRIPTION, parse: keep, format: keep, allowNull: true });
+  const code = (meta.touched && meta.error) || (!meta.dirtySinceLastSubmit && meta.submitError);
+  return {
+    value: input.value,
+    onChange: (/** @type {unknown} */ value) => input.onChange(value),
+    onBlur: () => input.onBlur(),
+    error: code ? describeFieldError(code) : undefined,
+  };
+}
+
+/**
+ * One field's value, for the part of a form that depends on it.
+ * @param {string} name
+ */
+export const useFormValue = (name) =>
+  useField(name, { subscription: { value: true }, format: keep, allowNull: true }).input.value;

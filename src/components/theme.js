@@ -1,0 +1,107 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+const light = {
+  ground: '#FFFFFF',
+  surface: '#F2F4F8',
+  hairline: '#D8DDE6',
+  fieldBorder: '#6F7B90',
+  text: '#111B2E',
+  secondary: '#4C586D',
+  plate: '#12336E',
+  emergencyPlate: '#A8201A',
+  onPlate: '#FFFFFF',
+  action: '#17469E',
+  onAction: '#FFFFFF',
+  actionTint: '#E6EDFA',
+  success: '#14623F',
+  successTint: '#E2F3EA',
+  waiting: '#7A4B00',
+  waitingTint: '#FFF1D3',
+  danger: '#A8201A',
+  dangerTint: '#FCE8E6',
+  scrim: 'rgba(12, 19, 32, 0.55)',
+  clear: 'transparent',
+};
+
+/** @typedef {typeof light} Colors */
+/** @typedef {keyof Colors} ColorName */
+
+/** @type {Colors} */
+const dark = {
+  ground: '#0C1320',
+  surface: '#172134',
+  hairline: '#2B3750',
+  fieldBorder: '#7E8BA3',
+  text: '#EEF2F9',
+  secondary: '#AAB5C8',
+  plate: '#1B3F85',
+  emergencyPlate: '#8E1F1A',
+  onPlate: '#FFFFFF',
+  action: '#9DBEFF',
+  onAction: '#0C1320',
+  actionTint: '#182B50',
+  success: '#7FD8AC',
+  successTint: '#12301F',
+  waiting: '#F3C56B',
+  waitingTint: '#382A0B',
+  danger: '#FF9F97',
+  dangerTint: '#40171A',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  clear: 'transparent',
+};
+
+export const palettes = { light, dark };
+
+/**
+ * What a status looks like, wherever it is shown.
+ * @satisfies {Record<string, { ink: ColorName, tint: ColorName }>}
+ */
+export const tones = {
+  neutral: { ink: 'secondary', tint: 'surface' },
+  info: { ink: 'action', tint: 'actionTint' },
+  success: { ink: 'success', tint: 'successTint' },
+  waiting: { ink: 'waiting', tint: 'waitingTint' },
+  danger: { ink: 'danger', tint: 'dangerTint' },
+};
+
+/** @typedef {keyof typeof tones} Tone */
+/** @typedef {import('lucide-react-native').LucideIcon} Icon */
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, page: 20 };
+export const radius = { plate: 10, control: 6, badge: 4 };
+export const size = { control: 52, target: 44, icon: 22, smallIcon: 18, hairline: 1 };
+export const widths = { page: 680, table: 1200, sidebar: 256, sheet: 520, wideFrom: 900 };
+export const fonts = { regular: 'Barlow', strong: 'BarlowSemiBold', display: 'BarlowSemiCondensed' };
+
+export const typography = StyleSheet.create({
+  amount: { fontFamily: fonts.display, fontSize: 44, lineHeight: 52, fontVariant: ['tabular-nums'] },
+  title: { fontFamily: fonts.display, fontSize: 28, lineHeight: 34 },
+  heading: { fontFamily: fonts.display, fontSize: 20, lineHeight: 26 },
+  figure: { fontFamily: fonts.display, fontSize: 20, lineHeight: 26, fontVariant: ['tabular-nums'] },
+  body: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24 },
+  strong: { fontFamily: fonts.strong, fontSize: 17, lineHeight: 24 },
+  detail: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: fonts.strong, fontSize: 15, lineHeight: 21 },
+  caption: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18 },
+  overline: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18, letterSpacing: 1.6, textTransform: 'uppercase' },
+});
+
+export const useIsDark = () => useColorScheme() === 'dark';
+
+export const useColors = () => (useIsDark() ? dark : light);
+
+/** True where there is room for a sidebar and tables. */
+export const useIsWide = () => useWindowDimensions().width >= widths.wideFrom;
+
+/**
+ * Builds a style sheet once for each palette, and returns the hook that picks the current one.
+ * @template {StyleSheet.NamedStyles<T>} T
+ * @param {(colors: Colors) => T & StyleSheet.NamedStyles<Record<string, unknown>>} describe
+ * @returns {() => T}
+ */
+export function makeStyles(describe) {
+  const sheets = { light: StyleSheet.create(describe(light)), dark: StyleSheet.create(describe(dark)) };
+  return function useStyles() {
+    return useIsDark() ? sheets.dark : sheets.light;
+  };
+}

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { useOpenFileMutation } from '../redux/files';
+import { showErrorToast } from './Toast';
+
+/** Downloads a file of the API and opens it (saves it, in a browser). A failure is shown as a toast. */
+export function useOpenFile() {
+  const [download, { isLoading }] = useOpenFileMutation();
+  const [progress, setProgress] = useState(0);
+
+  /** @param {{ path: string, fileName: string }} file */
+  const openFile = async ({ path, fileName }) => {
+    setProgress(0);
+    const { error } = await download({ path, fileName, onProgress: setProgress });
+    if (error) showErrorToast(error);
+  };
+  return { openFile, isOpening: isLoading, progress };
+}

@@ -1,0 +1,86 @@
+import { createAction } from '@reduxjs/toolkit';
+import { fetchBaseQuery } from '@reduxjs/toolkit/query';
+import { codeOf, isConnectionError } from '../utils/errors';
+import { downloadFile, uploadFile } from '../utils/files';
+import { getAuthHeaders } from '../utils/keychain';
+import { getServerUrl } from '../utils/server';
+import { connectionLost, connectionRestored, selectIsOnline } from './connection';
+import { selectUser } from './session';
+
+/** @import { BaseQueryApi, BaseQueryFn, FetchArgs } from '@reduxjs/toolkit/query' */
+/** @import { Problem } from '../utils/errors' */
+/** @import { Download, Upload } from '../utils/files' */
+/** @import { CoreState } from './store' */
+
+/**
+ * @typedef {FetchArgs & { upload?: Upload, download?: Download }} ApiRequest
+ * @typedef {{ data: unknown, error?: undefined } | { error: Problem, data?: undefined }} Outcome
+ */
+
+const TIMEOUT_MS = 15_000;
+const PROXY_FAILURES = [502, 503, 504];
+
+/** The server answered 401 to the account that is signed in. */
+export const sessionRefused = createAction('session/refused');
+
+const fetchJson = fetchBaseQuery({ timeout: TIMEOUT_MS, responseHandler: 'text' });
+
+/**
+ * @param {number} status
+ * @param {string} text
+ * @returns {Outcome}
+ */
+function readReply(status, text) {
+  let body;
+  try {
+    body = text ? JSON.parse(text) : null;
+  } catch {
+    // Not the portal speaking: a proxy's error page, or a Wi-Fi network's log-in page.
+    return {
+      error: status < 400 || PROXY_FAILURES.includes(status) ? { code: 'offline' } : { status, code: 'unknown' },
+    };
+  }
+  if (status < 400) return { data: body };
+  if (!body?.code && PROXY_FAILURES.includes(status)) return { error: { code: 'offline' } };
+  return { error: { status, code: body?.code ?? 'unknown', fields: body?.fields } };
+}
+
+/**
+ * @param {ApiRequest} request
+ * @param {BaseQueryApi} queryApi
+ * @returns {Promise<Outcome>}
+ */
+async function send({ upload, download, ...request }, queryApi) {
+  const url = getServerUrl() + request.url;
+  const transfer =
+    (upload && uploadFile(url, request.method === 'PUT' ? 'PUT' : 'POST', upload)) ||
+    (download && downloadFile(url, download));
+  if (transfer) {
+    return transfer.then(
+      ({ status, text }) => readReply(status, text),
+      (failure) => ({ error: { code: codeOf(failure) === 'cannot_open_file' ? 'cannot_open_file' : 'offline' } }),
+    );
+  }
+
+  const { data, error, meta } = await fetchJson({ ...request, url, headers: getAuthHeaders() }, queryApi, {});
+  if (!error) return readReply(meta?.response?.status ?? 200, String(data));
+  if (typeof error.status === 'number') return readReply(error.status, String(error.data));
+  return { error: { code: error.status === 'TIMEOUT_ERROR' ? 'timeout' : 'offline' } };
+}
+
+/**
+ * Sends every request of the app, and learns from each whether the portal is reachable and the session still good.
+ * @type {BaseQueryFn<string | ApiRequest, unknown, Problem>}
+ */
+export async function baseQuery(request, queryApi) {
+  const getState = /** @type {() => CoreState} */ (queryApi.getState);
+  const senderId = selectUser(getState())?.id;
+  const outcome = await send(typeof request === 'string' ? { url: request } : request, queryApi);
+  if (queryApi.signal.aborted) return outcome;
+
+  const isOnline = !isConnectionError(outcome.error);
+  if (isOnline !== selectIsOnline(getState())) queryApi.dispatch(isOnline ? connectionRestored() : connectionLost());
+  if (outcome.error?.status === 401 && senderId && senderId === selectUser(getState())?.id)
+    queryApi.dispatch(sessionRefused());
+  return outcome;
+}

@@ -1,0 +1,23 @@
+import { api, OFFLINE } from './api';
+
+/** @import { Home, HomeLot } from '../../domain/schemas/home' */
+
+export const homeApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHome: /** @type {import('./api').QueryEndpoint<Home>} */ (
+      build.query({ query: () => '/home', providesTags: [OFFLINE, 'Home'] })
+    ),
+  }),
+});
+
+export const { useGetHomeQuery } = homeApi;
+
+/** @type {HomeLot[]} */
+const NO_LOTS = [];
+
+/** All the co-owner's lots with their buildings, from Home's reply: no request of its own, and there offline. */
+export const useMyLots = () =>
+  useGetHomeQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+    selectFromResult: ({ data }) => ({ lots: data?.lots ?? NO_LOTS }),
+  }).lots;

@@ -1,0 +1,2 @@
+/** @type {import('.').Area} */
+export default { screens: [] };

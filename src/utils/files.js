@@ -1,0 +1,70 @@
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import { newId } from './ids';
+import { getAuthHeaders } from './keychain';
+
+/**
+ * @typedef {(fraction: number) => void} OnProgress
+ * @typedef {{ file: import('./filePicker').PickedFile, fields?: Record<string, string>, onProgress?: OnProgress }} Upload
+ * @typedef {{ fileName: string, onProgress?: OnProgress }} Download
+ * @typedef {{ status: number, text: string }} Reply A transfer that gets no reply rejects.
+ */
+
+const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+
+const downloadsFolder = () => `${BlobUtil.fs.dirs.CacheDir}/downloads`;
+
+/** @param {OnProgress | undefined} onProgress */
+const reportTo = (onProgress) => (/** @type {number | string} */ done, /** @type {number | string} */ total) =>
+  Number(total) > 0 && onProgress?.(Number(done) / Number(total));
+
+/**
+ * Sends a multipart form. The fields go first, so that the server has them when the file starts.
+ * @param {string} url
+ * @param {'POST' | 'PUT'} method
+ * @param {Upload} upload
+ * @returns {Promise<Reply>}
+ */
+export async function uploadFile(url, method, { file, fields = {}, onProgress }) {
+  const parts = [
+    ...Object.entries(fields).map(([name, data]) => ({ name, data })),
+    {
+      name: 'file',
+      // The library writes the name into a header as it is.
+      filename: file.name.replace(/["\\\r\n]/g, '_'),
+      type: file.mimeType ?? 'application/octet-stream',
+      data: BlobUtil.wrap(decodeURIComponent(file.uri.replace(/^file:\/\//, ''))),
+    },
+  ];
+  const response = await BlobUtil.config({ timeout: TRANSFER_TIMEOUT_MS })
+    .fetch(method, url, { ...getAuthHeaders(), 'Content-Type': 'multipart/form-data' }, parts)
+    .uploadProgress(reportTo(onProgress));
+  return { status: response.info().status, text: await response.text() };
+}
+
+/**
+ * Downloads a file into the app's private cache, and opens it in the system's viewer.
+ * @param {string} url
+ * @param {Download} download
+ * @returns {Promise<Reply>}
+ */
+export async function downloadFile(url, { fileName, onProgress }) {
+  const path = `${downloadsFolder()}/${newId()}/${fileName.replace(/[/\\:]/g, '-')}`;
+  const response = await BlobUtil.config({ path, timeout: TRANSFER_TIMEOUT_MS })
+    .fetch('GET', url, getAuthHeaders())
+    .progress(reportTo(onProgress));
+  const { status, headers } = response.info();
+  if (status !== 200) return { status, text: await BlobUtil.fs.readFile(path, 'utf8') };
+
+  const [mimeType] = String(new Headers(headers).get('content-type')).split(';');
+  try {
+    await (Platform.OS === 'ios' ? BlobUtil.ios.openDocument(path) : BlobUtil.android.actionViewIntent(path, mimeType));
+  } catch {
+    throw { code: 'cannot_open_file' };
+  }
+  return { status, text: '' };
+}
+
+export async function clearDownloads() {
+  if (await BlobUtil.fs.exists(downloadsFolder())) await BlobUtil.fs.unlink(downloadsFolder());
+}

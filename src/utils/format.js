@@ -1,0 +1,69 @@
+import i18next from 'i18next';
+import moment from 'moment';
+import 'moment/locale/fr';
+import { inParis } from '../../domain/dates';
+import { formatMoney as formatMoneyIn } from '../../domain/money';
+
+// Everything here is in the current language, and in Paris time. Callers redraw on a change of language through `useTranslation`.
+
+const PATTERNS = {
+  fr: { date: 'Do MMMM YYYY', shortDate: 'DD/MM/YYYY', time: 'H[\u00a0h\u00a0]mm' },
+  en: { date: 'D MMMM YYYY', shortDate: 'D MMM YYYY', time: 'HH:mm' },
+};
+const CALENDAR_DATE_LENGTH = 'YYYY-MM-DD'.length;
+const KILOBYTE = 1024;
+
+// Loading a locale makes it moment's default, which domain/ does not expect.
+moment.locale('en');
+
+const language = () => (i18next.language === 'en' ? 'en' : 'fr');
+
+/** @typedef {string | Date} When A calendar date, which never shifts, or an instant. */
+
+/**
+ * @param {When} when
+ * @param {string} pattern In moment's notation.
+ */
+export function formatWhen(when, pattern) {
+  const isCalendarDate = typeof when === 'string' && when.length === CALENDAR_DATE_LENGTH;
+  return (isCalendarDate ? moment.utc(when) : inParis(when)).locale(language()).format(pattern);
+}
+
+/** 5 janvier 2027 */
+export const formatDate = (/** @type {When} */ when) => formatWhen(when, PATTERNS[language()].date);
+
+/** 05/01/2027, for tables */
+export const formatShortDate = (/** @type {When} */ when) => formatWhen(when, PATTERNS[language()].shortDate);
+
+/** 18 h 30 */
+export const formatTime = (/** @type {When} */ when) => formatWhen(when, PATTERNS[language()].time);
+
+/** 5 janvier 2027 à 18 h 30 */
+export const formatDateTime = (/** @type {When} */ when) =>
+  i18next.t('common.dateAtTime', { date: formatDate(when), time: formatTime(when) });
+
+/** 1 234,56 € */
+export const formatMoney = (/** @type {number} */ cents) => formatMoneyIn(cents, language());
+
+export const formatNumber = (/** @type {number} */ number) => number.toLocaleString(language());
+
+/** @param {number} bytes */
+export function formatFileSize(bytes) {
+  const kilobytes = Math.max(1, Math.round(bytes / KILOBYTE));
+  if (kilobytes < KILOBYTE) return i18next.t('common.kilobytes', { size: formatNumber(kilobytes) });
+  return i18next.t('common.megabytes', { size: formatNumber(Math.round((kilobytes / KILOBYTE) * 10) / 10) });
+}
+
+/** Lot 12 · Appartement */
+export const formatLot = (/** @type {{ number: string, type: string }} */ { number, type }) =>
+  `${i18next.t('lots.number', { number })} · ${i18next.t(`lots.types.${type}`)}`;
+
+/** Lot 12 · Appartement · Les Tilleuls */
+export const formatLotInBuilding = (/** @type {{ number: string, type: string, building: { name: string } }} */ lot) =>
+  `${formatLot(lot)} · ${lot.building.name}`;
+
+/** Rez-de-chaussée, 3e étage, 1er sous-sol */
+export function formatFloor(/** @type {number} */ floor) {
+  if (floor === 0) return i18next.t('lots.groundFloor');
+  return i18next.t(floor > 0 ? 'lots.upperFloor' : 'lots.basement', { count: Math.abs(floor), ordinal: true });
+}

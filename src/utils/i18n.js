@@ -1,0 +1,42 @@
+import './pluralRules';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { LOCALES } from '../../domain/accounts';
+import common from './translations/common';
+import errors from './translations/errors';
+import home from './translations/home';
+
+/** @param {Record<typeof LOCALES[number], object>[]} files */
+function addTranslations(files) {
+  for (const file of files) {
+    for (const locale of LOCALES) i18next.addResourceBundle(locale, 'translation', file[locale], true);
+  }
+}
+
+i18next.use(initReactI18next).init({
+  lng: 'fr',
+  fallbackLng: 'fr',
+  resources: {},
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+addTranslations([common, errors, home]);
+
+/** @type {Promise<void> | undefined} */
+let loading;
+
+/** Adds the texts that Sign-in and Home do without. Whatever is loaded on demand waits for them. */
+export function loadTranslations() {
+  loading ??= import('./translations').then(
+    ({ onDemand }) => addTranslations(onDemand),
+    (error) => {
+      loading = undefined;
+      throw error;
+    },
+  );
+  return loading;
+}
+
+/** French, unless the device is set to English. */
+export const getDeviceLocale = () => (getLocales()[0]?.languageCode === 'en' ? 'en' : 'fr');

@@ -1,0 +1,1 @@
+export const getServerUrl = () => window.location.origin;

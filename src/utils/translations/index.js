@@ -1,0 +1,29 @@
+import account from './account';
+import callBatches from './callBatches';
+import contacts from './contacts';
+import desk from './desk';
+import documents from './documents';
+import incidents from './incidents';
+import meetings from './meetings';
+import notifications from './notifications';
+import operations from './operations';
+import payments from './payments';
+import performance from './performance';
+import privacy from './privacy';
+import tenants from './tenants';
+
+export const onDemand = [
+  account,
+  callBatches,
+  contacts,
+  desk,
+  documents,
+  incidents,
+  meetings,
+  notifications,
+  operations,
+  payments,
+  performance,
+  privacy,
+  tenants,
+];
