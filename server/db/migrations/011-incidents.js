@@ -54,6 +54,8 @@ export async function up(db) {
     create table chat_members (
       incident_id uuid not null references chat_rooms on delete cascade,
       user_id uuid not null references chat_users on delete cascade,
+      -- The side that they spoke for: a removed staff member's account changes role.
+      role text not null check (role in ('coowner', 'staff')),
       primary key (incident_id, user_id)
     );
     create index chat_members_by_user on chat_members (user_id);
@@ -62,6 +64,7 @@ export async function up(db) {
       id text primary key,
       incident_id uuid not null references chat_rooms on delete cascade,
       author_id uuid not null references users on delete cascade,
+      author_role text not null check (author_role in ('coowner', 'staff')),
       body text not null,
       sent_at timestamptz not null
     );

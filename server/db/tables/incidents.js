@@ -1,5 +1,6 @@
 /** @import { Generated } from 'kysely' */
 /** @import { IncidentCategory, IncidentStatus, IncidentUrgency } from '../../../domain/incidents.js' */
+/** @import { Role } from '../../../domain/schemas/accounts.js' */
 
 /**
  * @typedef {object} IncidentsTable
@@ -21,8 +22,8 @@
  * @property {{ incidentId: string, id: string, position: number, fileKey: string, thumbnailFileKey: string }} incidentPhotos
  * @property {{ userId: string, chatUserId: string }} chatUsers
  * @property {{ incidentId: string, holdingId: string, name: Generated<string>, roomId: string | null }} chatRooms
- * @property {{ incidentId: string, userId: string }} chatMembers
- * @property {{ id: string, incidentId: string, authorId: string, body: string, sentAt: Date }} messages
+ * @property {{ incidentId: string, userId: string, role: Role }} chatMembers
+ * @property {{ id: string, incidentId: string, authorId: string, authorRole: Role, body: string, sentAt: Date }} messages
  * @property {{ readUntil: Date }} chatSweep
  */
 

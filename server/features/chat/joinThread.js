@@ -50,7 +50,7 @@ const findParticipants = (db, incidentId) =>
     .selectFrom('chatMembers')
     .innerJoin('chatUsers', 'chatUsers.userId', 'chatMembers.userId')
     .innerJoin('users', 'users.id', 'chatMembers.userId')
-    .select(['chatUserId', 'chatMembers.userId', 'displayName as name', 'role'])
+    .select(['chatUserId', 'chatMembers.userId', 'displayName as name', 'chatMembers.role'])
     .where('incidentId', '=', incidentId)
     .execute();
 
@@ -69,7 +69,7 @@ async function enterRoom(portal, chat, user, incident) {
   // Recorded first, so that an invitation whose answer is lost is still undone by a later sale.
   await db
     .insertInto('chatMembers')
-    .values({ incidentId: incident.id, userId: user.id })
+    .values({ incidentId: incident.id, userId: user.id, role: user.role })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   try {

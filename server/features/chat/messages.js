@@ -33,7 +33,7 @@ export async function storeMessage(portal, { id, roomId, chatUserId, body, sentA
 
     const stored = await trx
       .insertInto('messages')
-      .values({ id, incidentId, authorId, body: text, sentAt })
+      .values({ id, incidentId, authorId, authorRole: role, body: text, sentAt })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -55,7 +55,7 @@ export function listMessages(db, incidentId, page) {
     .selectFrom('messages')
     .innerJoin('users', 'users.id', 'messages.authorId')
     .selectAll('messages')
-    .select(['displayName as authorName', 'role as authorRole'])
+    .select('displayName as authorName')
     .where('incidentId', '=', incidentId);
   return paginate(query, page, { by: ['messages.sentAt', 'messages.id'], direction: 'desc' });
 }

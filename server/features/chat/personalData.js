@@ -22,10 +22,7 @@ export async function eraseChatData(trx, portal, { userId, soleHoldingIds, filed
   const isTheirsAlone = sql`
     (holding_id = any(${soleHoldingIds}::uuid[]) or incident_id = any(${filedIds}::uuid[]))
     and not exists (select from holding_owners where holding_id = chat_rooms.holding_id and user_id <> ${userId})
-    and not exists (
-      select from messages join users on users.id = messages.author_id
-      where messages.incident_id = chat_rooms.incident_id and users.role = 'coowner'
-    )`;
+    and not exists (select from messages where incident_id = chat_rooms.incident_id and author_role = 'coowner')`;
   const rooms = await trx.deleteFrom('chatRooms').where(isTheirsAlone).returning('name').execute();
   const chatUsers = await trx.deleteFrom('chatUsers').where('userId', '=', userId).returning('userId').execute();
 
