@@ -59,7 +59,7 @@ const INCIDENTS = [
   },
   {
     name: 'incident lift',
-    lot: lotOf(BUILDINGS.belvedere, '2'),
+    lot: lotOf(BUILDINGS.belvedere, 2),
     category: 'lift',
     status: 'open',
     isUrgent: true,

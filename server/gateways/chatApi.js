@@ -54,7 +54,7 @@ async function readRefusal(endpoint, response) {
  * @param {ChatSettings} settings
  */
 export function createChatApi({ url, userId, token }) {
-  const baseUrl = `${url.replace(/\/$/, '')}/api/v1`;
+  const baseUrl = `${url}/api/v1`;
 
   /**
    * @template Reply

@@ -24,7 +24,7 @@ const jobs = [
     name: MAKE_ROOM_JOB,
     // After these, the sweep takes over.
     retryLimit: 5,
-    run: async (portal, { incidentId }) => void (await makeRoom(portal.db, requireChat(portal), incidentId)),
+    run: (portal, { incidentId }) => makeRoom(portal.db, requireChat(portal), incidentId),
   },
   {
     name: SYNC_MEMBERS_JOB,

@@ -1,0 +1,23 @@
+import { checkWorkspace, setUpWorkspace } from '../features/chat/setup.js';
+import { createChat } from '../gateways/chat.js';
+import { OperatorError } from '../operatorError.js';
+import { readChatSettings } from '../settings.js';
+
+/** @param {import('../settingsReader.js').Environment} env */
+export async function setupChat(env) {
+  const settings = readChatSettings(env);
+  if (!settings.chat) {
+    throw new OperatorError('Set CHAT_URL, CHAT_USER_ID, CHAT_TOKEN, CHAT_TOKEN_SECRET and CHAT_WEBHOOK_TOKEN first.');
+  }
+  const chat = createChat(settings.chat);
+
+  try {
+    await chat.check();
+    const changes = await setUpWorkspace(chat, settings);
+    for (const change of changes) console.log(`- ${change}`);
+    await checkWorkspace(chat, settings);
+    console.log(`${settings.chat.url} is ${changes.length > 0 ? 'now' : 'already'} set up for ${settings.publicUrl}.`);
+  } catch (error) {
+    throw new OperatorError(/** @type {Error} */ (error).message, { cause: error });
+  }
+}
