@@ -1,3 +1,13 @@
+/** The key of `lot.shares`. The others (lift, heating) are named by the firm, in `lot.keys`. */
+export const GENERAL_KEY = 'general';
+
+/**
+ * @param {{ shares: number, keys: Record<string, number> }} lot
+ * @returns {Map<string, number>} Its shares in each key, the general one first.
+ */
+export const sharesByKey = ({ shares, keys }) =>
+  new Map([[GENERAL_KEY, shares], ...Object.entries(keys).filter(([key]) => key !== GENERAL_KEY)]);
+
 /**
  * Splits an amount by tantièmes with the largest remainders, the earlier lot winning a tie, so that the parts add up
  * to the total.

@@ -34,7 +34,7 @@ import { createStripe } from './gateways/stripe.js';
  * @returns {Promise<Portal>}
  */
 export async function openPortal(settings, { log, now = () => new Date(), work = true }) {
-  const database = await openDatabase({ databaseUrl: settings.databaseUrl, dataDir: settings.dataDir, log });
+  const database = await openDatabase({ ...settings, log });
   const jobs = createJobs({ database, log });
 
   /** @type {Portal} */

@@ -1,3 +1,4 @@
+import { dismiss } from './team.js';
 import { getUser } from './users.js';
 
 /** @import { Db } from '../../db/database.js' */
@@ -6,10 +7,11 @@ import { getUser } from './users.js';
 /**
  * Runs last: sessions and links to lots go with the account.
  * @param {Db} trx
- * @param {Portal} _portal
+ * @param {Portal} portal
  * @param {{ userId: string }} who
  */
-export async function erasePersonalData(trx, _portal, { userId }) {
+export async function erasePersonalData(trx, portal, { userId }) {
+  await dismiss(trx, portal, userId);
   await trx.deleteFrom('users').where('id', '=', userId).execute();
 }
 

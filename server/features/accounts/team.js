@@ -2,6 +2,7 @@ import { ApiError, notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
 import { syncRoomMembers } from '../chat/membership.js';
 import { revokeStaffInvitationsFrom } from '../invitations/revoke.js';
+import { removeStaffNotices } from '../notifications/queries.js';
 import { endSessions } from './sessions.js';
 
 /** @import { Db } from '../../db/database.js' */
@@ -17,19 +18,31 @@ const selectStaff = (db) => db.selectFrom('users').select(['id', 'email', 'displ
 export const listStaff = (db, page) => paginate(selectStaff(db), page, { by: ['displayName', 'id'] });
 
 /**
- * The account stays, as a co-owner's with no lots, because the money records name who made them.
+ * Takes the staff role away. The account stays, as a co-owner's with no lots, because money records name who made them.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {string} userId
+ * @returns {Promise<boolean>} False if they were not staff.
+ */
+export async function dismiss(trx, portal, userId) {
+  // Locked, or two people who remove each other would both succeed.
+  const staff = await selectStaff(trx).orderBy('id').forNoKeyUpdate().execute();
+  if (!staff.some(({ id }) => id === userId.toLowerCase())) return false;
+  if (staff.length === 1) throw new ApiError(409, 'last_staff', 'The last staff member cannot be removed.');
+
+  await trx.updateTable('users').set({ role: 'coowner' }).where('id', '=', userId).execute();
+  await endSessions(trx, { userId });
+  await revokeStaffInvitationsFrom(trx, userId);
+  await removeStaffNotices(trx, userId);
+  await syncRoomMembers(trx, portal, { userId });
+  return true;
+}
+
+/**
  * @param {Portal} portal
  * @param {string} userId
  */
-export const removeStaff = (portal, userId) =>
-  portal.db.transaction().execute(async (trx) => {
-    // Locked, or two people who remove each other would both succeed.
-    const staff = await selectStaff(trx).orderBy('id').forNoKeyUpdate().execute();
-    if (!staff.some(({ id }) => id === userId.toLowerCase())) throw notFound('staff member');
-    if (staff.length === 1) throw new ApiError(409, 'last_staff', 'The last staff member cannot be removed.');
-
-    await trx.updateTable('users').set({ role: 'coowner' }).where('id', '=', userId).execute();
-    await endSessions(trx, { userId });
-    await revokeStaffInvitationsFrom(trx, userId);
-    await syncRoomMembers(trx, portal, { userId });
-  });
+export async function removeStaff(portal, userId) {
+  const wasStaff = await portal.db.transaction().execute((trx) => dismiss(trx, portal, userId));
+  if (!wasStaff) throw notFound('staff member');
+}
