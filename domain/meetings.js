@@ -30,7 +30,7 @@ export const noticeDaysLeft = (startsAt, now) => daysBetween(parisDateOf(now), p
 
 /**
  * What a meeting looks like in a calendar, on a phone and in an .ics file alike.
- * @param {Pick<Meeting, 'startsAt' | 'location' | 'videoUrl' | 'agenda' | 'buildingName'>} meeting
+ * @param {Pick<Meeting, 'location' | 'videoUrl' | 'agenda' | 'buildingName'> & { startsAt: Date | string }} meeting
  * @param {string} kindName In the reader's language.
  */
 export function calendarEventOf(meeting, kindName) {

@@ -1,3 +1,9 @@
-export const fr = {};
+export const fr = {
+  ordinary: 'Assemblée générale ordinaire',
+  extraordinary: 'Assemblée générale extraordinaire',
+};
 
-export const en = {};
+export const en = {
+  ordinary: 'Annual general meeting',
+  extraordinary: 'Extraordinary general meeting',
+};

@@ -1,9 +1,10 @@
+/** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
 
 /**
  * Removes the requests that no other owner shares, and the user's own notes on the others. Delivered documents stay:
  * they are the lot's records.
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {Portal} _portal
  * @param {{ userId: string, soleHoldingIds: string[] }} account
  */
@@ -31,7 +32,7 @@ export async function erasePersonalData(trx, _portal, { userId, soleHoldingIds }
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string} userId
  */
 export async function exportPersonalData(db, userId) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '../../db/database.js' */
 
 /**
  * Spelt out rather than bound, so that prepared statements still use the partial indexes.
@@ -17,7 +17,7 @@ export const openRequestCountOf = (holdingId) =>
   sql`(select count(*)::int from document_requests
        where document_requests.holding_id = ${holdingId} and ${isOpenRequest})`;
 
-/** @param {Portal['db']} db */
+/** @param {Db} db */
 export async function countOpenRequests(db) {
   const { count } = await db
     .selectFrom('documentRequests')

@@ -6,13 +6,14 @@ import { MEETING_DURATION_MS } from '../../../domain/meetings.js';
 
 /**
  * Meetings that start after this instant are not over yet.
- * @param {Date} now
+ * @param {Date | Expression<unknown>} now
+ * @returns {RawBuilder<Date>}
  */
-export const upcomingAfter = (now) => new Date(now.getTime() - MEETING_DURATION_MS);
+export const upcomingAfter = (now) => sql`(${now}::timestamptz - interval ${sql.lit(`${MEETING_DURATION_MS} ms`)})`;
 
 /**
  * @param {Expression<unknown>} buildingIds A uuid array.
- * @param {Date} now
+ * @param {Date | Expression<unknown>} now
  * @returns {RawBuilder<Pick<Meeting, 'id' | 'buildingId' | 'kind' | 'startsAt' | 'location'> | null>}
  */
 export const nextMeetingOf = (buildingIds, now) => sql`(

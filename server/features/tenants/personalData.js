@@ -1,8 +1,9 @@
+/** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
 
 /**
  * Removes the tenants that no other owner shares, and the user's own notes on the others.
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {Portal} _portal
  * @param {{ userId: string, soleHoldingIds: string[] }} account
  */
@@ -27,7 +28,7 @@ export async function erasePersonalData(trx, _portal, { userId, soleHoldingIds }
 
 /**
  * The tenants of the lots that the user owns.
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string} userId
  */
 export async function exportPersonalData(db, userId) {

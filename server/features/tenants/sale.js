@@ -1,6 +1,7 @@
 /** @import { ExpressionBuilder } from 'kysely' */
 /** @import { CalendarDate } from '../../../domain/dates.js' */
 /** @import { Tables } from '../../db/tables/tenants.js' */
+/** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
 
 /**
@@ -12,7 +13,7 @@ const outlastsSale = (saleDate) => (/** @type {ExpressionBuilder<Tables, 'tenant
 
 /**
  * The tenants who would pass to the buyer.
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string} holdingId
  * @param {CalendarDate} saleDate
  */
@@ -28,7 +29,7 @@ export const previewTenantHandOver = (db, holdingId, saleDate) =>
 
 /**
  * The buyer gets the tenants, but not the seller's private notes on them.
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {Portal} _portal
  * @param {{ fromHoldingId: string, toHoldingId: string, saleDate: CalendarDate }} sale
  */

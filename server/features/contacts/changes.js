@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { contactRules, parseContactPhone } from '../../../domain/contactRules.js';
+import { blankToNull } from '../../../domain/text.js';
+import { isAlreadyCreated } from '../../http/createOnce.js';
+import { assertValid, notFound } from '../../http/errors.js';
+import { requireBuilding } from '../lots/requireBuilding.js';
+import { requireContact } from './queries.js';
+
+/** @import { ContactChanges, ContactFields, NewContact } from '../../../domain/schemas/contacts.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
+
+/**
+ * @param {Db} trx
+ * @param {Viewer} user
+ * @param {ContactFields} fields
+ */
+async function toColumns(trx, user, fields) {
+  assertValid(fields, contactRules);
+  if (fields.buildingId) await requireBuilding(trx, user, fields.buildingId);
+  return {
+    buildingId: fields.buildingId ?? null,
+    category: fields.category,
+    label: fields.label,
+    phone: /** @type {string} */ (parseContactPhone(fields.phone)),
+    hours: blankToNull(fields.hours),
+  };
+}
+
+/**
+ * @param {Db} trx
+ * @param {Viewer} user
+ * @param {NewContact} contact
+ */
+export async function addContact(trx, user, { id = randomUUID(), ...fields }) {
+  const columns = await toColumns(trx, user, fields);
+  if (!(await isAlreadyCreated(trx, { table: 'contacts', creatorColumn: 'createdBy', id, userId: user.id }))) {
+    await trx
+      .insertInto('contacts')
+      .values({ id, ...columns, createdBy: user.id })
+      .execute();
+  }
+  return requireContact(trx, user, id);
+}
+
+/**
+ * @param {Db} trx
+ * @param {Viewer} user
+ * @param {string} id
+ * @param {ContactChanges} changes
+ */
+export async function changeContact(trx, user, id, changes) {
+  const contact = await requireContact(trx, user, id, { lock: true });
+  const columns = await toColumns(trx, user, { ...contact, ...changes });
+  await trx.updateTable('contacts').set(columns).where('id', '=', id).execute();
+  return requireContact(trx, user, id);
+}
+
+/**
+ * @param {Db} db
+ * @param {string} id
+ */
+export async function removeContact(db, id) {
+  await db
+    .deleteFrom('contacts')
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => notFound('contact'));
+}

@@ -1,0 +1,78 @@
+import { pickEmergencyContact } from '../../../domain/contacts.js';
+import { formatPhone } from '../../../domain/phone.js';
+import { notFound } from '../../http/errors.js';
+import { paginate } from '../../http/paging.js';
+import { buildingVisibleTo } from '../lots/ownership.js';
+
+/** @import { Contact, ContactQuery } from '../../../domain/schemas/contacts.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
+
+/**
+ * @param {Db} db
+ * @param {string} [buildingId] Keeps that building's numbers and the firm-wide ones.
+ */
+const selectContacts = (db, buildingId) =>
+  db
+    .selectFrom('contacts')
+    .leftJoin('buildings', 'buildings.id', 'contacts.buildingId')
+    .select(['contacts.id', 'buildingId', 'buildings.name as buildingName', 'category', 'label', 'phone', 'hours'])
+    .$call((query) =>
+      buildingId ? query.where((eb) => eb('buildingId', 'is', null).or('buildingId', '=', buildingId)) : query,
+    );
+
+/**
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {string} [buildingId]
+ */
+const selectVisibleContacts = (db, user, buildingId) =>
+  selectContacts(db, buildingId).where((eb) =>
+    eb('buildingId', 'is', null).or(buildingVisibleTo(user, 'contacts.buildingId')),
+  );
+
+/**
+ * Formatted here, so that the app can show numbers without loading the phone-number metadata.
+ * @param {Omit<Contact, 'displayPhone'>} contact
+ * @returns {Contact}
+ */
+const withDisplayPhone = (contact) => ({ ...contact, displayPhone: formatPhone(contact.phone) });
+
+/**
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {ContactQuery} query
+ */
+export async function listContacts(db, user, query) {
+  const { items, next } = await paginate(selectVisibleContacts(db, user, query.buildingId), query, {
+    by: ['contacts.position'],
+  });
+  return { items: items.map(withDisplayPhone), next };
+}
+
+/**
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {string} id
+ * @param {{ lock?: boolean }} [options]
+ */
+export async function requireContact(db, user, id, { lock = false } = {}) {
+  const contact = await selectVisibleContacts(db, user)
+    .where('contacts.id', '=', id)
+    .$if(lock, (query) => query.forUpdate('contacts'))
+    .executeTakeFirstOrThrow(() => notFound('contact'));
+  return withDisplayPhone(contact);
+}
+
+/**
+ * @param {Db} db
+ * @param {string} buildingId
+ */
+export async function findEmergencyContact(db, buildingId) {
+  const contacts = await selectContacts(db, buildingId)
+    .where('category', '=', 'emergency')
+    .orderBy('contacts.position')
+    .execute();
+  const contact = pickEmergencyContact(contacts, buildingId);
+  return contact && withDisplayPhone(contact);
+}

@@ -1,0 +1,64 @@
+import { invalidFields, notFound } from '../../http/errors.js';
+import { requireHolding } from '../lots/ownership.js';
+import { requireBuilding } from '../lots/requireBuilding.js';
+import { notify, withdrawNotices } from '../notifications/notify.js';
+import { reopenRequestAnsweredBy } from './answering.js';
+import { receiveDocument } from './upload.js';
+
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { NewDocument } from '../../../domain/schemas/documents.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
+/** @import { Portal } from '../../portal.js' */
+/** @import { Destination } from './upload.js' */
+
+/**
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {NewDocument} document
+ * @returns {Promise<Destination>}
+ */
+async function findDestination(db, user, { lotId, buildingId }) {
+  if (lotId) return requireHolding(db, user, lotId);
+  if (!buildingId) throw invalidFields({ buildingId: 'required' });
+  await requireBuilding(db, user, buildingId);
+  return { buildingId };
+}
+
+/**
+ * Publishes the request's file, unasked, to a lot if one is named and otherwise to the whole building.
+ * @param {Portal} portal
+ * @param {FastifyRequest} request
+ * @param {NewDocument} document
+ */
+export async function publishDocument(portal, request, document) {
+  const { buildingId, holdingId } = await findDestination(portal.db, request.user, document);
+  return receiveDocument(portal, request, { ...document, buildingId, holdingId }, (trx, { id, title }) =>
+    notify(trx, portal, {
+      kind: 'documentPublished',
+      to: holdingId ? { holdingIds: [holdingId] } : { buildingId },
+      exceptUserId: request.user.id,
+      targetType: 'document',
+      targetId: id,
+      params: { title },
+    }),
+  );
+}
+
+/**
+ * Leaves no trace for those who should not have had it, not even its title in a notice.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {string} id
+ */
+export async function withdrawDocument(trx, portal, user, id) {
+  await reopenRequestAnsweredBy(trx, portal, user, id);
+  const { fileKey } = await trx
+    .deleteFrom('documents')
+    .where('id', '=', id)
+    .returning('fileKey')
+    .executeTakeFirstOrThrow(() => notFound('document'));
+  await withdrawNotices(trx, { targetType: 'document', targetId: id });
+  await portal.jobs.enqueue(trx, 'storage.remove', { key: fileKey });
+}

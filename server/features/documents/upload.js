@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { fileTypeFromStream } from 'file-type';
+import { DOCUMENT_FORMATS, documentRules, MAX_DOCUMENT_BYTES } from '../../../domain/documents.js';
+import { blankToNull } from '../../../domain/text.js';
+import { isAlreadyCreated } from '../../http/createOnce.js';
+import { assertValid, invalidFields } from '../../http/errors.js';
+import { openUpload } from '../../http/files.js';
+
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { DocumentKind, UploadDetails } from '../../../domain/schemas/documents.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/**
+ * @typedef {{ buildingId: string, holdingId?: string, meetingId?: string }} Destination
+ * @typedef {{ id: string, title: string, kind: DocumentKind }} StoredDocument
+ */
+
+/** The accepted extensions, which a file's name need not repeat. */
+const KNOWN_EXTENSION = new RegExp(`\\.(${Object.keys(DOCUMENT_FORMATS).join('|')}|jpeg)$`, 'i');
+
+/**
+ * Reads the stored copy, since an office file may say what it is only at its end.
+ * @param {Portal['storage']} storage
+ * @param {string} key
+ */
+async function identify(storage, key) {
+  const stream = await storage.read(key);
+  const format = await fileTypeFromStream(stream).finally(() => stream.destroy());
+  if (!format || !(format.ext in DOCUMENT_FORMATS)) throw invalidFields({ file: 'unsupported_document' });
+  return format;
+}
+
+/**
+ * Asks the database, because a commit can succeed and still be reported as failed.
+ * @param {Portal} portal
+ * @param {string} id
+ * @param {string} key
+ */
+async function removeUnlessRecorded({ db, storage }, id, key) {
+  const document = await db.selectFrom('documents').select('fileKey').where('id', '=', id).executeTakeFirst();
+  if (document?.fileKey !== key) await storage.remove(key);
+}
+
+/**
+ * Streams the request's file to storage and records it as a document. A refused or repeated upload leaves no file.
+ * @param {Portal} portal
+ * @param {FastifyRequest} request
+ * @param {UploadDetails & Destination} details
+ * @param {(trx: Db, document: StoredDocument) => Promise<unknown>} onRecorded Runs in the same transaction, once.
+ * @returns {Promise<string>} The document's id.
+ */
+export async function receiveDocument(portal, request, details, onRecorded) {
+  const { id = randomUUID(), kind = 'other', buildingId, holdingId, meetingId } = details;
+  const userId = request.user.id;
+  const { fileName, stream } = await openUpload(request, { maxBytes: MAX_DOCUMENT_BYTES });
+  const { key, sizeBytes } = await portal.storage.save(stream);
+  try {
+    const { ext, mime } = await identify(portal.storage, key);
+    const name = blankToNull(fileName.replace(KNOWN_EXTENSION, '')) ?? 'document';
+    const title = blankToNull(details.title) ?? name;
+    assertValid({ title }, documentRules);
+    // The content decides the extension, so that no device opens the file as something else.
+    const file = { fileKey: key, fileName: `${name}.${ext}`, contentType: mime, sizeBytes };
+
+    await portal.db.transaction().execute(async (trx) => {
+      if (await isAlreadyCreated(trx, { table: 'documents', creatorColumn: 'publishedBy', id, userId })) return;
+      await trx
+        .insertInto('documents')
+        .values({
+          id,
+          buildingId,
+          holdingId,
+          meetingId,
+          title,
+          kind,
+          ...file,
+          publishedAt: portal.now(),
+          publishedBy: userId,
+        })
+        .execute();
+      await onRecorded(trx, { id, title, kind });
+    });
+    return id;
+  } finally {
+    await removeUnlessRecorded(portal, id, key).catch((err) => portal.log.warn({ err, key }, 'upload not cleaned up'));
+  }
+}

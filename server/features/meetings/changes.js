@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+import { isMeetingOver, MAX_ATTACHMENTS, meetingRules } from '../../../domain/meetings.js';
+import { blankToNull } from '../../../domain/text.js';
+import { isAlreadyCreated } from '../../http/createOnce.js';
+import { ApiError, assertValid } from '../../http/errors.js';
+import { receiveDocument } from '../documents/upload.js';
+import { requireBuilding } from '../lots/requireBuilding.js';
+import { notify } from '../notifications/notify.js';
+import { requireMeeting } from './queries.js';
+
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { UploadDetails } from '../../../domain/schemas/documents.js' */
+/** @import { MeetingChanges, MeetingFields, NewMeeting } from '../../../domain/schemas/meetings.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/** @param {MeetingFields} fields */
+const toColumns = ({ kind, startsAt, location, videoUrl, agenda }) => ({
+  kind,
+  startsAt: new Date(startsAt),
+  location: blankToNull(location),
+  videoUrl: blankToNull(videoUrl?.trim()),
+  agenda,
+});
+
+/**
+ * Tells the building's owners, and returns the meeting as it now stands.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {{ id: string, kind: 'meetingPublished' | 'meetingChanged' | 'meetingCancelled' }} news
+ */
+async function announce(trx, portal, user, { id, kind }) {
+  const meeting = await requireMeeting(trx, user, id);
+  const { buildingId, buildingName, startsAt } = meeting;
+  // Putting the record of a past meeting right is not news.
+  if (isMeetingOver(meeting, portal.now())) return meeting;
+  await notify(trx, portal, {
+    kind,
+    to: { buildingId },
+    exceptUserId: user.id,
+    targetType: 'meeting',
+    targetId: id,
+    params: { buildingName, startsAt },
+  });
+  return meeting;
+}
+
+/**
+ * Holds a meeting that is not cancelled until the transaction ends. It is read after the wait, attachments included.
+ * @param {Db} trx
+ * @param {Viewer} user
+ * @param {string} id
+ */
+async function lockMeeting(trx, user, id) {
+  await trx.selectFrom('meetings').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+  const meeting = await requireMeeting(trx, user, id);
+  if (meeting.cancelledAt) throw new ApiError(409, 'meeting_cancelled', 'The meeting is cancelled.');
+  return meeting;
+}
+
+/**
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {NewMeeting} meeting
+ */
+export async function publishMeeting(trx, portal, user, { id = randomUUID(), ...fields }) {
+  if (await isAlreadyCreated(trx, { table: 'meetings', creatorColumn: 'publishedBy', id, userId: user.id })) {
+    return requireMeeting(trx, user, id);
+  }
+  const { buildingId } = fields;
+  assertValid(fields, meetingRules(portal.now()));
+  await requireBuilding(trx, user, buildingId);
+  await trx
+    .insertInto('meetings')
+    .values({ id, buildingId, ...toColumns(fields), publishedAt: portal.now(), publishedBy: user.id })
+    .execute();
+  return announce(trx, portal, user, { id, kind: 'meetingPublished' });
+}
+
+/**
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {{ id: string } & MeetingChanges} correction
+ */
+export async function correctMeeting(trx, portal, user, { id, ...changes }) {
+  const meeting = await lockMeeting(trx, user, id);
+  const fields = { ...meeting, startsAt: meeting.startsAt.toISOString(), ...changes };
+  assertValid(fields, meetingRules(portal.now(), meeting.startsAt));
+  const columns = toColumns(fields);
+  if (isEqual(columns, pick(meeting, Object.keys(columns)))) return meeting;
+  await trx
+    .updateTable('meetings')
+    .set({ ...columns, revision: meeting.revision + 1 })
+    .where('id', '=', id)
+    .execute();
+  return announce(trx, portal, user, { id, kind: 'meetingChanged' });
+}
+
+/**
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {string} id
+ */
+export async function cancelMeeting(trx, portal, user, id) {
+  const { revision } = await lockMeeting(trx, user, id);
+  await trx
+    .updateTable('meetings')
+    .set({ cancelledAt: portal.now(), revision: revision + 1 })
+    .where('id', '=', id)
+    .execute();
+  return announce(trx, portal, user, { id, kind: 'meetingCancelled' });
+}
+
+/**
+ * The file becomes a document of the whole building. Owners hear of the minutes, but not of each paper for the agenda.
+ * @param {Portal} portal
+ * @param {FastifyRequest} request
+ * @param {string} meetingId
+ * @param {UploadDetails} details
+ */
+export async function attachToMeeting(portal, request, meetingId, details) {
+  const { user } = request;
+  const { buildingId } = await requireMeeting(portal.db, user, meetingId);
+  await receiveDocument(portal, request, { ...details, buildingId, meetingId }, async (trx, { id, title, kind }) => {
+    const { documents } = await lockMeeting(trx, user, meetingId);
+    if (documents.length > MAX_ATTACHMENTS) {
+      throw new ApiError(409, 'too_many_attachments', `A meeting may have at most ${MAX_ATTACHMENTS} attachments.`);
+    }
+    if (kind !== 'minutes') return;
+    await notify(trx, portal, {
+      kind: 'documentPublished',
+      to: { buildingId },
+      exceptUserId: user.id,
+      targetType: 'document',
+      targetId: id,
+      params: { title },
+    });
+  });
+  return requireMeeting(portal.db, user, meetingId);
+}

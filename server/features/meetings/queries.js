@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import { notFound } from '../../http/errors.js';
+import { paginate } from '../../http/paging.js';
+import { attachmentsOf } from '../documents/queries.js';
+import { buildingVisibleTo } from '../lots/ownership.js';
+import { upcomingAfter } from './summary.js';
+
+/** @import { MeetingQuery } from '../../../domain/schemas/meetings.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
+
+/** @param {Db} db */
+const fromMeetings = (db) => db.selectFrom('meetings').innerJoin('buildings', 'buildings.id', 'meetings.buildingId');
+
+/**
+ * @param {Db} db
+ * @param {Viewer} user
+ */
+const selectMeetings = (db, user) =>
+  fromMeetings(db)
+    .selectAll('meetings')
+    .select(['buildings.name as buildingName', attachmentsOf(sql.ref('meetings.id')).as('documents')])
+    .where(buildingVisibleTo(user, 'meetings.buildingId'));
+
+/**
+ * @template {{ documents: { id: string }[] }} Row
+ * @param {Row} meeting
+ */
+const withDocumentIds = (meeting) => ({ ...meeting, documentIds: meeting.documents.map(({ id }) => id) });
+
+/**
+ * Upcoming meetings come soonest first; past ones, or all, latest first.
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {MeetingQuery} query
+ * @param {Date} now
+ */
+export async function listMeetings(db, user, { when, buildingId, ...page }, now) {
+  let meetings = selectMeetings(db, user);
+  if (when) meetings = meetings.where('meetings.startsAt', when === 'upcoming' ? '>' : '<=', upcomingAfter(now));
+  if (buildingId) meetings = meetings.where('meetings.buildingId', '=', buildingId);
+  const { items, next } = await paginate(meetings, page, {
+    by: ['meetings.startsAt', 'meetings.id'],
+    direction: when === 'upcoming' ? 'asc' : 'desc',
+  });
+  return { items: items.map(withDocumentIds), next };
+}
+
+/**
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {string} id
+ */
+export async function requireMeeting(db, user, id) {
+  const meeting = await selectMeetings(db, user)
+    .where('meetings.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('meeting'));
+  return withDocumentIds(meeting);
+}
+
+/**
+ * Those that are not cancelled and start at `from` or later, but before `to`.
+ * @param {Db} db
+ * @param {Date} from
+ * @param {Date} to
+ */
+export const findMeetingsBetween = (db, from, to) =>
+  fromMeetings(db)
+    .select(['meetings.id', 'buildingId', 'buildings.name as buildingName', 'startsAt', 'publishedAt'])
+    .where('startsAt', '>=', from)
+    .where('startsAt', '<', to)
+    .where('cancelledAt', 'is', null)
+    .orderBy('startsAt')
+    .execute();

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { parsePhone } from '../../../domain/phone.js';
+import { tenantRules } from '../../../domain/tenants.js';
+import { blankToNull } from '../../../domain/text.js';
+import { isAlreadyCreated } from '../../http/createOnce.js';
+import { assertValid } from '../../http/errors.js';
+import { requireHolding } from '../lots/ownership.js';
+import { requireTenant } from './queries.js';
+
+/** @import { NewTenant, TenantChanges, TenantFields } from '../../../domain/schemas/tenants.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
+
+/** @param {TenantFields} fields */
+function toColumns(fields) {
+  assertValid(fields, tenantRules);
+  return {
+    firstName: fields.firstName,
+    lastName: fields.lastName,
+    phone: fields.phone ? parsePhone(fields.phone) : null,
+    email: blankToNull(fields.email?.trim()),
+    leaseStart: fields.leaseStart,
+    leaseEnd: fields.leaseEnd ?? null,
+    note: blankToNull(fields.note),
+  };
+}
+
+/**
+ * @param {Db} trx
+ * @param {Viewer} user
+ * @param {string} lotId
+ * @param {NewTenant} tenant
+ */
+export async function addTenant(trx, user, lotId, { id = randomUUID(), ...fields }) {
+  const { holdingId } = await requireHolding(trx, user, lotId);
+  const columns = toColumns(fields);
+  if (!(await isAlreadyCreated(trx, { table: 'tenants', creatorColumn: 'createdBy', id, userId: user.id }))) {
+    await trx
+      .insertInto('tenants')
+      .values({ id, holdingId, ...columns, noteAuthorId: columns.note && user.id, createdBy: user.id })
+      .execute();
+  }
+  return requireTenant(trx, user, id);
+}
+
+/**
+ * The rules apply to the tenant as changed, so two owners cannot each remove one of the two ways to reach them.
+ * @param {Db} trx
+ * @param {Viewer} user
+ * @param {string} id
+ * @param {TenantChanges} changes
+ */
+export async function changeTenant(trx, user, id, changes) {
+  const tenant = await requireTenant(trx, user, id, { lock: true });
+  const columns = toColumns({ ...tenant, ...changes });
+  const noteAuthorId = columns.note === tenant.note ? tenant.noteAuthorId : columns.note && user.id;
+  await trx
+    .updateTable('tenants')
+    .set({ ...columns, noteAuthorId })
+    .where('id', '=', id)
+    .execute();
+  return { ...tenant, ...columns };
+}
+
+/**
+ * @param {Db} trx
+ * @param {Viewer} user
+ * @param {string} id
+ */
+export async function removeTenant(trx, user, id) {
+  await requireTenant(trx, user, id, { lock: true });
+  await trx.deleteFrom('tenants').where('id', '=', id).execute();
+}

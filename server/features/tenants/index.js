@@ -1,0 +1,4 @@
+import { routes } from './routes.js';
+
+/** @type {import('../index.js').Feature} */
+export default { routes };

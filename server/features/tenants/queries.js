@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { notFound } from '../../http/errors.js';
+import { paginate } from '../../http/paging.js';
+import { holdingVisibleTo } from '../lots/ownership.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
+
+/** @param {Db} db */
+const selectTenants = (db) =>
+  db
+    .selectFrom('tenants')
+    .innerJoin('holdings', 'holdings.id', 'tenants.holdingId')
+    .selectAll('tenants')
+    .select('holdings.lotId');
+
+/**
+ * The latest lease end comes first, so every past tenant follows the current and upcoming ones.
+ * @param {Db} db
+ * @param {string} holdingId
+ * @param {{ cursor?: string, limit?: number }} page
+ */
+export const listTenants = (db, holdingId, page) =>
+  paginate(selectTenants(db).where('tenants.holdingId', '=', holdingId), page, {
+    by: [sql`coalesce(tenants.lease_end, 'infinity')`, 'tenants.leaseStart', 'tenants.id'],
+    direction: 'desc',
+  });
+
+/**
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {string} id
+ * @param {{ lock?: boolean }} [options]
+ */
+export const requireTenant = (db, user, id, { lock = false } = {}) =>
+  selectTenants(db)
+    .where('tenants.id', '=', id)
+    .where(holdingVisibleTo(user, 'tenants.holdingId'))
+    .$if(lock, (query) => query.forUpdate('tenants'))
+    .executeTakeFirstOrThrow(() => notFound('tenant'));

@@ -1,0 +1,76 @@
+import { parisDateOf } from '../../../domain/dates.js';
+import { IdParams, NoContent, PageOf, PageQuery } from '../../../domain/schemas/common.js';
+import { NewTenant, Tenant, TenantChanges } from '../../../domain/schemas/tenants.js';
+import { tenantStatusOn } from '../../../domain/tenants.js';
+import { requireHolding } from '../lots/ownership.js';
+import { addTenant, changeTenant, removeTenant } from './changes.js';
+import { listTenants, requireTenant } from './queries.js';
+
+/** @type {import('../index.js').Routes} */
+export function routes(app, portal) {
+  const { db } = portal;
+  /** @param {Omit<Tenant, 'status'>} tenant */
+  const withStatus = (tenant) => ({ ...tenant, status: tenantStatusOn(tenant, parisDateOf(portal.now())) });
+
+  app.get(
+    '/lots/:id/tenants',
+    {
+      schema: {
+        summary: "List a lot's tenants",
+        params: IdParams,
+        querystring: PageQuery({}),
+        response: { 200: PageOf(Tenant) },
+      },
+    },
+    async ({ user, params, query }) => {
+      const { holdingId } = await requireHolding(db, user, params.id);
+      const { items, next } = await listTenants(db, holdingId, query);
+      return { items: items.map(withStatus), next };
+    },
+  );
+
+  app.post(
+    '/lots/:id/tenants',
+    {
+      config: { access: 'coowner' },
+      schema: { summary: 'Add a tenant', params: IdParams, body: NewTenant, response: { 201: Tenant } },
+    },
+    async ({ user, params, body }, reply) => {
+      const tenant = await db.transaction().execute((trx) => addTenant(trx, user, params.id, body));
+      return reply.status(201).send(withStatus(tenant));
+    },
+  );
+
+  app.get(
+    '/tenants/:id',
+    { schema: { summary: 'Read a tenant', params: IdParams, response: { 200: Tenant } } },
+    async ({ user, params }) => withStatus(await requireTenant(db, user, params.id)),
+  );
+
+  app.patch(
+    '/tenants/:id',
+    {
+      config: { access: 'coowner' },
+      schema: {
+        summary: 'Change the given fields of a tenant',
+        params: IdParams,
+        body: TenantChanges,
+        response: { 200: Tenant },
+      },
+    },
+    async ({ user, params, body }) =>
+      withStatus(await db.transaction().execute((trx) => changeTenant(trx, user, params.id, body))),
+  );
+
+  app.delete(
+    '/tenants/:id',
+    {
+      config: { access: 'coowner' },
+      schema: { summary: 'Delete a tenant', params: IdParams, response: { 204: NoContent } },
+    },
+    async ({ user, params }, reply) => {
+      await db.transaction().execute((trx) => removeTenant(trx, user, params.id));
+      return reply.status(204).send(null);
+    },
+  );
+}
