@@ -27,9 +27,6 @@ const QUARTERS_UNPAID = new Map([
   [lotOf(BUILDINGS.artisans, 6), 5],
 ]);
 
-/** One owner is left with no calls, to show the empty pages. */
-const CALLED_LOTS = LOTS.filter((lot) => !lot.ownerIds.includes(USERS.nguyen.id));
-
 /**
  * The id of a sample call, or of the payment of a past one.
  * @param {'call' | 'payment'} kind
@@ -71,11 +68,13 @@ function quarterOf(building, quartersAgo, now) {
     createdAt: parisInstant(issuedOn, '10:30'),
   };
   const lines = QUARTERLY_BUDGETS[building];
-  const lots = CALLED_LOTS.filter((lot) => lot.buildingId === buildingId);
+  const lots = LOTS.filter((lot) => lot.buildingId === buildingId);
   const batchId = sampleBatchId(building, quartersAgo);
 
-  const entries = breakdownsOf(lots, lines).map((breakdown, index) => {
+  const entries = breakdownsOf(lots, lines).flatMap((breakdown, index) => {
     const lot = lots[index];
+    // One owner is left with no calls, to show the empty pages.
+    if (lot.ownerIds.includes(USERS.nguyen.id)) return [];
     const owed = { holdingId: lot.holdingId, buildingId, amountCents: totalOf(breakdown) };
     const call = {
       ...shared,
@@ -102,12 +101,11 @@ function quarterOf(building, quartersAgo, now) {
       reference: isCheque ? String(4_100_000 + habit * 7919 - quartersAgo * 3) : null,
       createdAt: paidAt,
       recordedBy: USERS.assistant.id,
-      recordedByName: USERS.assistant.name,
     };
     return { call: { ...call, status: /** @type {const} */ ('paid'), paidAt }, payments: [payment] };
   });
 
-  const totals = { totalCents: totalOf(lines), callCount: entries.length };
+  const totals = { totalCents: totalOf(entries.map((entry) => entry.call)), callCount: entries.length };
   return {
     entries,
     batch: { ...shared, ...totals, id: batchId, lines: JSON.stringify(lines), createdBy: USERS.manager.id },

@@ -34,9 +34,7 @@ export async function up(db) {
       issued_by uuid references users on delete set null,
       created_at timestamptz not null,
       withdrawn_at timestamptz,
-      -- Names are kept beside ids, because a colleague's account goes when they leave.
       withdrawn_by uuid references users on delete set null,
-      withdrawn_by_name text,
       withdrawal_reason text,
       check (status <> 'processing' or attempt_id is not null),
       check ((status = 'paid') = (paid_at is not null)),
@@ -76,11 +74,9 @@ export async function up(db) {
       decline jsonb,
       created_at timestamptz not null,
       recorded_by uuid references users on delete set null,
-      recorded_by_name text,
       note text,
       reversed_at timestamptz,
       reversed_by uuid references users on delete set null,
-      reversed_by_name text,
       reversal_reason text,
       unique (group_id, call_id),
       check ((status = 'reversed') = (reversed_at is not null))

@@ -32,7 +32,6 @@
  * @property {Date} createdAt
  * @property {Date | null} withdrawnAt
  * @property {string | null} withdrawnBy
- * @property {string | null} withdrawnByName
  * @property {string | null} withdrawalReason
  */
 
@@ -53,11 +52,9 @@
  * @property {Decline | null} decline
  * @property {Date} createdAt
  * @property {string | null} recordedBy
- * @property {string | null} recordedByName
  * @property {string | null} note
  * @property {Date | null} reversedAt
  * @property {string | null} reversedBy
- * @property {string | null} reversedByName
  * @property {string | null} reversalReason
  */
 

@@ -22,6 +22,9 @@ import { BALANCE_COLUMNS, IS_UNPAID } from './summary.js';
 export const staffActionFor = (user, { at, by, reason }) =>
   at && (user.role === 'staff' ? { at, by, reason } : { at, by: null, reason: null });
 
+/** @param {string} column @returns {RawBuilder<string | null>} */
+export const staffName = (column) => sql`(select display_name from users where id = ${sql.ref(column)})`;
+
 /** Every holding that a lot has had. @param {string} column @param {string} lotId @returns {RawBuilder<boolean>} */
 export const isOfLot = (column, lotId) => sql`${sql.ref(column)} in (select id from holdings where lot_id = ${lotId})`;
 
@@ -47,6 +50,7 @@ async function describeCalls(portal, user, ids) {
         .on(sql`payments.status = 'succeeded' and not payments.is_surplus`),
     )
     .selectAll('calls')
+    .select(staffName('calls.withdrawnBy').as('withdrawnByName'))
     .select(['holdings.lotId', 'holdings.ownerName', 'lots.number as lotNumber', 'lots.type as lotType'])
     .select(['buildings.name as buildingName', 'buildings.iban', 'buildings.cardPayee'])
     .select(['payments.id as paymentId', 'payments.reference as paymentRef', 'cardAttempts.userId as payerId'])

@@ -26,12 +26,6 @@ import { findReceipt } from './queries.js';
 /** @import { Portal } from '../../portal.js' */
 /** @import { LockedCall } from '../calls/status.js' */
 
-/** @param {Db} db @param {SignedInUser} user */
-async function nameOf(db, user) {
-  const account = await db.selectFrom('users').select('displayName').where('id', '=', user.id).executeTakeFirst();
-  return account?.displayName ?? null;
-}
-
 /**
  * Records a transfer or cheque that pays its calls in full. Its id becomes that of the first call's payment.
  * @param {Portal} portal
@@ -64,7 +58,6 @@ export async function recordPayment(portal, user, values) {
       reference: reference?.trim() || null,
       note: note?.trim() || null,
       recordedBy: user.id,
-      recordedByName: await nameOf(trx, user),
     };
     await trx
       .insertInto('payments')
@@ -137,7 +130,6 @@ export async function reversePayment(portal, user, id, values) {
         status: 'reversed',
         reversedAt: portal.now(),
         reversedBy: user.id,
-        reversedByName: await nameOf(trx, user),
         reversalReason: values.reason.trim(),
       })
       .where('id', '=', anyOf(idsOf(group)))
@@ -165,7 +157,6 @@ function withdraw(portal, user, values, lock) {
     const withdrawn = await moveCalls(trx, idsOf(calls), 'cancelled', {
       withdrawnAt: portal.now(),
       withdrawnBy: user.id,
-      withdrawnByName: await nameOf(trx, user),
       withdrawalReason: values.reason.trim(),
     });
     return { withdrawnCount: withdrawn.length, paidCount: calls.filter((call) => call.status === 'paid').length };

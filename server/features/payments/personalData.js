@@ -15,10 +15,7 @@ export async function erasePersonalData(trx, _portal, { userId }) {
     .where('userId', '=', userId)
     .where('status', '=', 'failed');
   await trx.updateTable('calls').set({ decline: null }).where('id', 'in', declined).execute();
-  await trx.updateTable('calls').set({ withdrawnByName: null }).where('withdrawnBy', '=', userId).execute();
   await trx.updateTable('payments').set({ userId: null, decline: null }).where('userId', '=', userId).execute();
-  await trx.updateTable('payments').set({ recordedByName: null }).where('recordedBy', '=', userId).execute();
-  await trx.updateTable('payments').set({ reversedByName: null }).where('reversedBy', '=', userId).execute();
 }
 
 /**

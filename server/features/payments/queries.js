@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { callReference, totalOf } from '../../../domain/calls.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
-import { isOfLot, staffActionFor } from '../calls/queries.js';
+import { isOfLot, staffActionFor, staffName } from '../calls/queries.js';
 import { anyOf, idsOf } from '../calls/status.js';
 import { holdingVisibleTo } from '../lots/ownership.js';
 
@@ -25,6 +25,10 @@ export const selectDetails = (db) =>
     .innerJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'payments.buildingId')
     .selectAll('payments')
+    .select([
+      staffName('payments.recordedBy').as('recordedByName'),
+      staffName('payments.reversedBy').as('reversedByName'),
+    ])
     .select(['calls.label', 'holdings.lotId', 'holdings.ownerName', 'lots.number as lotNumber'])
     .select(['buildings.name as buildingName', 'buildings.address as buildingAddress']);
 

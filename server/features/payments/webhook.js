@@ -40,7 +40,7 @@ export function webhookRoute(app, portal) {
   app.post(
     '/webhooks/stripe',
     {
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: false },
       schema: { summary: 'Receive a signed event from Stripe', response: { 200: Type.Object({}) } },
     },
     async (request) => {

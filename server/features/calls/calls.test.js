@@ -1,0 +1,153 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { parse } from 'csv-parse/sync';
+import { TEST_CARDS } from '../../../demo/standIns/stripe/index.js';
+import { moneySteps } from '../../../test/support/money.js';
+import { startTestPortal } from '../../../test/support/portal.js';
+import { issueCalls } from './issue.js';
+import { handOverCalls, previewCallHandOver } from './sale.js';
+
+// The server is far from Paris, where it is often another day.
+process.env.TZ = 'Pacific/Kiritimati';
+
+const t = await startTestPortal({ now: '2027-11-10T12:00:00Z' });
+const { ownerWithCalls, issue, enterCard, read, recordCheque, dayFromNow } = moneySteps(t);
+after(() => t.stop());
+
+const idsOf = (page) => page.items.map((call) => call.id);
+
+test('a call is issued once, tells its owner, and refuses bad input by field', async () => {
+  const owner = await t.createOwner();
+  const id = randomUUID();
+  const [call] = await Promise.all([issue(owner.lot, { id }), issue(owner.lot, { id })]);
+  assert.deepEqual([call.status, call.amountCents, call.currency, call.lotId], ['open', 45_000, 'EUR', owner.lot.id]);
+  assert.deepEqual(idsOf(await owner.ok.get('/calls')), [id]);
+  assert.deepEqual(
+    (await owner.ok.get('/notifications')).items.map((notice) => notice.targetId),
+    [id],
+  );
+
+  const bad = await t.staff.post('/calls', { lotId: owner.lot.id, label: ' ', amountCents: 0, dueDate: '2027-12-01' });
+  assert.deepEqual(bad.body.fields, { label: 'required', amountCents: 'invalid_amount' });
+});
+
+for (const [night, dueDate, midnight] of [
+  ['a winter night', '2027-01-15', '2027-01-15T23:00:00Z'],
+  ['the night the clocks go forward', '2027-03-27', '2027-03-27T23:00:00Z'],
+  ['the night after', '2027-03-28', '2027-03-28T22:00:00Z'],
+  ['the night the clocks go back', '2027-10-30', '2027-10-30T22:00:00Z'],
+  ['the night after that', '2027-10-31', '2027-10-31T23:00:00Z'],
+]) {
+  test(`overdue turns at Paris midnight on ${night}, with no job run`, async (context) => {
+    const owner = await t.createOwner();
+    const call = await issue(owner.lot, { dueDate });
+    const today = t.clock.now();
+    context.after(() => t.clock.set(today));
+    async function seenAt(instant) {
+      t.clock.freeze(instant);
+      const arrears = await t.staff.ok.get(`/staff/arrears?buildingId=${call.buildingId}`);
+      return [(await owner.ok.get(`/calls/${call.id}`)).status, arrears.totalCents];
+    }
+    assert.deepEqual(await seenAt(Date.parse(midnight) - 1), ['open', 0]);
+    assert.deepEqual(await seenAt(midnight), ['overdue', 45_000]);
+  });
+}
+
+test('lists page through every call, and find one by lot, owner or the wording of a bank statement', async () => {
+  const buildingId = (await t.createBuilding()).id;
+  const lot = await t.createLot({ buildingId, ownerName: 'Mme Lambert 100%' });
+  const calls = [];
+  for (const days of [1, 2, 3]) calls.push(await issue(lot, { dueDate: dayFromNow(days) }));
+  await recordCheque([calls[1]]);
+  await issue(await t.createLot({ buildingId }));
+  const [first, second, third] = calls.map((call) => call.id);
+  const list = (query) => t.staff.ok.get(`/calls?${new URLSearchParams(query)}`);
+
+  const page = await list({ lotId: lot.id, limit: 2 });
+  assert.deepEqual(
+    [...idsOf(page), ...idsOf(await list({ lotId: lot.id, cursor: page.next }))],
+    [third, second, first],
+  );
+  assert.deepEqual(idsOf(await list({ buildingId, unpaid: true, search: 'lambert' })), [first, third]);
+  assert.equal((await list({ buildingId, search: '%' })).items.length, 3);
+  const wording = `VIR SEPA MME LAMBERT ${calls[2].reference.replace('-', '').toLowerCase()}`;
+  assert.deepEqual(idsOf(await list({ search: wording })), [third]);
+});
+
+test('arrears go by due date whatever the status, by building and by owner', async () => {
+  const buildingId = (await t.createBuilding()).id;
+  const [flat, cellar, shop] = await Promise.all(
+    ['Martin', 'Martin', 'SCI Horizon'].map((ownerName) => t.createLot({ buildingId, ownerName })),
+  );
+  const owner = await t.createOwner({ lots: [flat, cellar] });
+  const late = (lot, amountCents) => issue(lot, { amountCents, dueDate: dayFromNow(-5) });
+  await enterCard(await owner.ok.post(`/calls/${(await late(flat, 45_001)).id}/pay`), TEST_CARDS.declined);
+  await owner.ok.post(`/calls/${(await late(cellar, 1250)).id}/pay`);
+  await late(shop, 99);
+  await recordCheque([await late(shop, 7000)]);
+  await issue(shop, { dueDate: dayFromNow(0) });
+
+  const { items, totalCents, callCount } = await t.staff.ok.get(`/staff/arrears?buildingId=${buildingId}`);
+  assert.deepEqual([totalCents, callCount], [46_350, 3]);
+  assert.deepEqual(
+    items.map((row) => [row.name, row.totalCents, row.lotNumbers.length]),
+    [
+      ['Martin', 46_251, 2],
+      ['SCI Horizon', 99, 1],
+    ],
+  );
+  const firm = await t.staff.ok.get('/staff/arrears');
+  assert.equal(firm.items.find((row) => row.id === buildingId).totalCents, 46_350);
+  assert.equal(
+    firm.totalCents,
+    firm.items.reduce((sum, row) => sum + row.totalCents, 0),
+  );
+});
+
+test('the export opens in French Excel, and no cell can act as a formula', async () => {
+  const names = ['=HYPERLINK("http://example.com")', '+33', '-2+3', '@SUM(A1)', '\t=1', 'Hélène; "Léa"\n=1'];
+  const buildingId = (await t.createBuilding()).id;
+  for (const ownerName of names) {
+    await issue(await t.createLot({ buildingId, ownerName }), { amountCents: 123_405, dueDate: '2027-11-01' });
+  }
+  const file = await t.staff.ok.get(`/staff/arrears/export?buildingId=${buildingId}`);
+  assert.deepEqual([...file.subarray(0, 3)], [0xef, 0xbb, 0xbf]);
+
+  const rows = parse(file, { bom: true, delimiter: ';', columns: true });
+  assert.deepEqual(rows.map((row) => row['Copropriétaire'].replace(/^'/, '')).sort(), names.toSorted());
+  assert.deepEqual(
+    [rows[0]['Échéance'], rows[0]['Jours de retard'], rows[0]['Montant (€)']],
+    ['01/11/2027', '9', '1234,05'],
+  );
+  for (const cell of rows.flatMap(Object.values)) assert.doesNotMatch(cell, /^[=+\-@\t\r]/);
+});
+
+test('an export longer than one query has every row once', async () => {
+  const lot = await t.createLot();
+  const calls = Array.from({ length: 4500 }, () => ({ holdingId: lot.holdingId, amountCents: 100 }));
+  const values = { label: 'Charges', dueDate: dayFromNow(-1), issuedBy: t.staff.user.id, calls };
+  await t.db.transaction().execute((trx) => issueCalls(trx, t.portal, values));
+  const file = await t.staff.ok.get(`/staff/arrears/export?buildingId=${lot.buildingId}`);
+  assert.equal(parse(file, { bom: true, delimiter: ';', from_line: 2 }).length, 4500);
+});
+
+test("a sale waits for a processing call, then passes on later calls without the seller's decline", async () => {
+  const { owner, call } = await ownerWithCalls();
+  const debt = await issue(owner.lot, { dueDate: dayFromNow(-1), amountCents: 100 });
+  const buyer = await t.createLot({ buildingId: owner.lot.buildingId });
+  const sale = { fromHoldingId: owner.lot.holdingId, toHoldingId: buyer.holdingId, saleDate: dayFromNow(0) };
+  const sell = () => t.db.transaction().execute((trx) => handOverCalls(trx, t.portal, sale));
+
+  const started = await owner.ok.post(`/calls/${call.id}/pay`);
+  await assert.rejects(sell(), { status: 409 });
+  await enterCard(started, TEST_CARDS.declined);
+  const preview = await previewCallHandOver(t.db, sale.fromHoldingId, sale.saleDate);
+  assert.deepEqual([preview.passingCents, preview.stayingCents], [45_000, 100]);
+
+  await sell();
+  await enterCard(started, TEST_CARDS.insufficientFunds);
+  const passed = await read(call);
+  assert.deepEqual([passed.lotId, passed.status, passed.decline], [buyer.id, 'open', null]);
+  assert.equal((await read(debt)).lotId, owner.lot.id);
+});

@@ -1,0 +1,76 @@
+import { addDays, parisDateOf } from '../../domain/dates.js';
+import { issueCalls } from '../../server/features/calls/issue.js';
+import { sweepAttempts } from '../../server/features/payments/sweep.js';
+
+const MINUTE_MS = 60_000;
+
+/** The steps that tests of calls and payments share, on a test portal. */
+export function moneySteps(t) {
+  const dayFromNow = (days) => addDays(parisDateOf(t.clock.now()), days);
+
+  const issue = (lot, values) =>
+    t.staff.ok.post('/calls', {
+      lotId: lot.id,
+      label: 'Charges',
+      amountCents: 45_000,
+      dueDate: dayFromNow(20),
+      ...values,
+    });
+
+  return {
+    dayFromNow,
+    issue,
+    read: (call) => t.staff.ok.get(`/calls/${call.id}`),
+    statusOf: async (call) => (await t.staff.ok.get(`/calls/${call.id}`)).status,
+    recordCheque: (calls, values) =>
+      t.staff.post('/payments', { callIds: calls.map((call) => call.id), method: 'cheque', ...values }),
+
+    /** An owner with one open call for each amount, each on its own lot of one building. */
+    async ownerWithCalls(amounts = [45_000], building = {}) {
+      const buildingId = (await t.createBuilding(building)).id;
+      const lots = await Promise.all(amounts.map(() => t.createLot({ buildingId })));
+      const owner = await t.createOwner({ lots });
+      const calls = await Promise.all(lots.map((lot, index) => issue(lot, { amountCents: amounts[index] })));
+      return { owner, calls, call: calls[0], buildingId };
+    },
+
+    /** One call of €100 to each lot, which are of one building. Resolves to the batch's id. */
+    issueBatch: (lots) =>
+      t.db.transaction().execute(async (trx) => {
+        const shared = { label: 'Ravalement', dueDate: dayFromNow(20) };
+        const calls = lots.map(({ holdingId }) => ({ holdingId, amountCents: 10_000 }));
+        const totals = { totalCents: 10_000 * lots.length, callCount: lots.length };
+        const { id } = await trx
+          .insertInto('callBatches')
+          .values({ ...shared, ...totals, buildingId: lots[0].buildingId, lines: '[]', createdAt: t.clock.now() })
+          .returning('id')
+          .executeTakeFirstOrThrow();
+        await issueCalls(trx, t.portal, { ...shared, batchId: id, issuedBy: t.staff.user.id, calls });
+        return id;
+      }),
+
+    /** Enters a card in the sheet, and waits for the webhooks that are let through. */
+    async enterCard({ clientSecret }, cardNumber) {
+      const intent = t.standIns.stripe.confirm(clientSecret, cardNumber);
+      await t.standIns.stripe.webhooks.settled();
+      return intent;
+    },
+
+    intentsOf: (call) => t.standIns.stripe.intents().filter((intent) => intent.description.includes(call.reference)),
+
+    sweepAfter(minutes) {
+      t.clock.advance(minutes * MINUTE_MS);
+      return sweepAttempts(t.portal);
+    },
+
+    async flagsOf(intentId) {
+      const { items } = await t.staff.ok.get('/staff/payment-flags?limit=200');
+      return items.filter((flag) => flag.processorIntentId === intentId);
+    },
+
+    async calmStripe() {
+      t.standIns.stripe.faults.clear();
+      await t.standIns.stripe.webhooks.clear();
+    },
+  };
+}
