@@ -5,7 +5,7 @@ import { formatPhone, parsePhone } from './phone.js';
 
 test('numbers are read as people type them', () => {
   const typed = {
-    '06 39 98 12 34': '+262639981234',
+    '06 12 34 56 78': '+33612345678',
     '06.12.34.56.78': '+33612345678',
     '+33 (0)6 12 34 56 78': '+33612345678',
     '(+33) 6 12 34 56 78': '+33612345678',

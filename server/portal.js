@@ -16,6 +16,7 @@ import { createStripe } from './gateways/stripe.js';
  * @property {Settings} settings
  * @property {import('pino').Logger} log
  * @property {() => Date} now
+ * @property {import('./db/database.js').Database} database
  * @property {import('./db/database.js').Db} db
  * @property {import('./db/jobs.js').Jobs} jobs
  * @property {import('./gateways/storage.js').Storage} storage
@@ -42,6 +43,7 @@ export async function openPortal(settings, { log, now = () => new Date(), work =
     settings,
     log,
     now,
+    database,
     db: database.db,
     jobs,
     storage: createStorage(settings),
@@ -56,6 +58,9 @@ export async function openPortal(settings, { log, now = () => new Date(), work =
     },
   };
   const definitions = features.flatMap((feature) => feature.jobs ?? []);
-  await jobs.start(portal, definitions, { work });
+  await jobs.start(portal, definitions, { work }).catch(async (error) => {
+    await portal.close();
+    throw error;
+  });
   return portal;
 }

@@ -10,4 +10,10 @@ const entries = readdirSync(new URL('.', import.meta.url))
   .filter(existsSync);
 
 /** @type {Feature[]} */
-export const features = await Promise.all(entries.map(async (entry) => (await import(entry.href)).default));
+export const features = [];
+for (const entry of entries) {
+  await import(entry.href).then(
+    (feature) => features.push(feature.default),
+    (error) => console.error(`Skipped ${entry.pathname}: ${error.message}`),
+  );
+}

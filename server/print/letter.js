@@ -61,7 +61,7 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
   }
 
   return {
-    stream: pdf,
+    stream: /** @type {import('node:stream').Readable} */ (/** @type {unknown} */ (pdf)),
 
     /** @param {string} heading */
     addPage(heading) {

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { copyEmptyDatabase } from './embeddedTemplate.js';
 
 const serverUrl = process.env.TEST_DATABASE_URL;
 
@@ -16,7 +17,10 @@ async function runOnServer(statement) {
 export async function createTestInstallation() {
   const dataDir = await mkdtemp(join(tmpdir(), 'copro-test-'));
   const removeFolder = () => rm(dataDir, { recursive: true, force: true });
-  if (!serverUrl) return { env: { COPRO_DATA: dataDir }, remove: removeFolder };
+  if (!serverUrl) {
+    await copyEmptyDatabase(dataDir);
+    return { env: { COPRO_DATA: dataDir }, remove: removeFolder };
+  }
 
   const name = `copro_test_${randomUUID().replaceAll('-', '')}`;
   await runOnServer(`create database ${name}`);

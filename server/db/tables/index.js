@@ -10,6 +10,7 @@
  *   & import('./invitations.js').Tables
  *   & import('./meetings.js').Tables
  *   & import('./notifications.js').NotificationTables
+ *   & import('./operations.js').OperationTables
  *   & import('./performance.js').PerformanceTables
  *   & import('./privacy.js').PrivacyTables
  *   & import('./property.js').Tables

@@ -1,0 +1,71 @@
+import { Type } from 'typebox';
+import { MAX_BATCH_LINES } from '../callBatches.js';
+import { CalendarDate, Id, Instant, Nullable, PageQuery, Text } from './common.js';
+import { LotType } from './lots.js';
+
+/** @import { Static } from 'typebox' */
+
+export const ShareKey = Type.Object({ key: Type.String(), totalShares: Type.Integer(), lotCount: Type.Integer() });
+/** @typedef {Static<typeof ShareKey>} ShareKey */
+
+export const BatchLine = Type.Object({
+  label: Type.Optional(Nullable(Text(1000))),
+  key: Type.String({ maxLength: 200, description: '"general", or the name of one of the building\'s other keys.' }),
+  amountCents: Type.Integer(),
+});
+/** @typedef {Static<typeof BatchLine>} BatchLine */
+
+export const BatchDraft = Type.Object({
+  buildingId: Id,
+  label: Text(1000),
+  dueDate: CalendarDate,
+  lines: Type.Array(BatchLine, { maxItems: MAX_BATCH_LINES }),
+});
+/** @typedef {Static<typeof BatchDraft>} BatchDraft */
+
+export const NewCallBatch = Type.Object({
+  id: Type.Optional(Id),
+  ...BatchDraft.properties,
+  fingerprint: Type.Optional(
+    Type.String({ maxLength: 100, description: "The preview's. If the split has changed since, nothing is issued." }),
+  ),
+});
+/** @typedef {Static<typeof NewCallBatch>} NewCallBatch */
+
+export const BatchPreview = Type.Object({
+  lots: Type.Array(
+    Type.Object({
+      id: Id,
+      number: Type.String(),
+      type: LotType,
+      ownerName: Type.String(),
+      parts: Type.Array(Type.Integer(), { description: 'Cents, line by line.' }),
+      amountCents: Type.Integer(),
+    }),
+  ),
+  totalCents: Type.Integer(),
+  callCount: Type.Integer(),
+  hasTwin: Type.Boolean({ description: 'The building already has a call with this label and due date.' }),
+  fingerprint: Type.String(),
+});
+/** @typedef {Static<typeof BatchPreview>} BatchPreview */
+
+export const CallBatch = Type.Object({
+  id: Id,
+  ...BatchDraft.properties,
+  buildingName: Type.String(),
+  totalCents: Type.Integer(),
+  callCount: Type.Integer(),
+  paidCents: Type.Integer(),
+  unpaidCents: Type.Integer({ description: 'What is neither paid nor withdrawn.' }),
+  createdAt: Instant,
+  createdByName: Nullable(Type.String()),
+});
+/** @typedef {Static<typeof CallBatch>} CallBatch */
+
+export const CallBatchQuery = PageQuery({ buildingId: Type.Optional(Id) });
+/** @typedef {Static<typeof CallBatchQuery>} CallBatchQuery */
+
+export const NoticesQuery = Type.Object({
+  byPost: Type.Optional(Type.Boolean({ description: 'Only for owners who have no account.' })),
+});
