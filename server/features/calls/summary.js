@@ -17,3 +17,13 @@ export const BALANCE_COLUMNS = sql`
  */
 export const balanceOfHolding = (holdingId) =>
   sql`(select ${BALANCE_COLUMNS} from calls where calls.holding_id = ${holdingId} and ${IS_UNPAID})`;
+
+/**
+ * A subquery, in its parentheses, that gives one row: `paid_cents` and `unpaid_cents`. Withdrawn calls are in neither.
+ * @param {Expression<unknown>} batchId
+ */
+export const progressOfBatch = (batchId) => sql`(
+  select
+    coalesce(sum(calls.amount_cents) filter (where calls.status = 'paid'), 0) as paid_cents,
+    coalesce(sum(calls.amount_cents) filter (where ${IS_UNPAID}), 0) as unpaid_cents
+  from calls where calls.batch_id = ${batchId})`;
