@@ -8,6 +8,7 @@ import { notFound, replyWithError } from './http/errors.js';
 import { checkInput, MAX_BODY_BYTES } from './http/input.js';
 import { describeApi } from './http/openApi.js';
 import { createRateLimits, RATE_LIMITS } from './http/rateLimits.js';
+import { RequestLog } from './http/requestLog.js';
 import { protectApi } from './http/securityHeaders.js';
 import { serveWebApp } from './http/webApp.js';
 
@@ -27,8 +28,7 @@ export async function buildApp(portal, { rateLimits = RATE_LIMITS } = {}) {
   /** @type {App} */
   const app = Fastify({
     loggerInstance: /** @type {import('fastify').FastifyBaseLogger} */ (portal.log),
-    // Addresses hold search terms and sign-in codes.
-    disableRequestLogging: true,
+    logController: new RequestLog(),
     trustProxy: portal.settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -41,7 +41,7 @@ export async function buildApp(portal, { rateLimits = RATE_LIMITS } = {}) {
   await app.register(serveWebApp, { prefix: '/app', settings: portal.settings });
 
   await app.register(async (/** @type {App} */ api) => {
-    await api.register(cookie, { hook: false });
+    await api.register(cookie);
     await api.register(multipart);
     await api.register(compress, {
       encodings: ['gzip'],

@@ -1,4 +1,5 @@
 import { checkFields } from '../../domain/validation.js';
+import { MissingFileError, StorageFullError } from '../gateways/storage/errors.js';
 
 /** @import { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify' */
 /** @import { FieldErrors, Rules, Values } from '../../domain/validation.js' */
@@ -75,6 +76,16 @@ function toRefusal(error) {
 }
 
 /**
+ * What the caller is told of a fault on this side. The details go to the log alone.
+ * @param {Error} error
+ */
+function toFailure(error) {
+  if (error instanceof StorageFullError) return new ApiError(507, 'storage_full', error.message);
+  if (error instanceof MissingFileError) return notFound('file');
+  return new ApiError(500, 'internal', 'Something went wrong.');
+}
+
+/**
  * @param {FastifyError} error
  * @param {FastifyRequest} request
  * @param {FastifyReply} reply
@@ -82,7 +93,7 @@ function toRefusal(error) {
 export function replyWithError(error, request, reply) {
   const refusal = toRefusal(error);
   if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-  const { status, code, message, fields } = refusal ?? new ApiError(500, 'internal', 'Something went wrong.');
+  const { status, code, message, fields } = refusal ?? toFailure(error);
   return reply
     .status(status)
     .type('application/json')

@@ -18,7 +18,7 @@ const cookieOptions = ({ publicUrl }) => ({
 });
 
 /** @param {FastifyRequest} request */
-export const readSessionCookie = ({ server, headers }) => server.parseCookie(headers.cookie ?? '')[COOKIE_NAME];
+export const readSessionCookie = (request) => request.cookies[COOKIE_NAME];
 
 /**
  * @param {FastifyReply} reply
