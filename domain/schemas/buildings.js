@@ -6,7 +6,10 @@ import { Building, CardPayee, LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
-export const SearchText = Type.String({ maxLength: 100, description: 'Starts of words; case and accents are ignored.' });
+export const SearchText = Type.String({
+  maxLength: 100,
+  description: 'Starts of words; case and accents are ignored.',
+});
 export const SearchedPageQuery = PageQuery({ q: Type.Optional(SearchText) });
 /** @typedef {Static<typeof SearchedPageQuery>} SearchedPageQuery */
 

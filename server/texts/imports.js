@@ -44,7 +44,8 @@ export const fr = {
   takenAsTotal: 'Cette ligne sans numéro de lot est le total des précédentes et a été laissée de côté.',
   unnumberedFloor: '« {{value}} » n’a pas de numéro d’étage : l’étage restera vide.',
   totalDiffers: 'Le fichier annonce un total de {{stated}}, mais les lots lus jusque-là font {{sum}}.',
-  baseDiffers: 'Les tantièmes sont sur {{base}}, mais les lots du fichier font {{sum}}. Vérifiez qu’il n’en manque pas.',
+  baseDiffers:
+    'Les tantièmes sont sur {{base}}, mais les lots du fichier font {{sum}}. Vérifiez qu’il n’en manque pas.',
   severalBuildings: 'Le fichier cite plusieurs immeubles ({{value}}). Tous ses lots iront dans le même.',
   ownerChanged:
     'Le lot {{number}} est au nom de « {{current}} », et le fichier indique « {{value}} ». Le propriétaire ne change pas et personne n’est invité : s’il y a eu vente, enregistrez-la depuis le lot.',
@@ -70,7 +71,8 @@ export const en = {
   tooManyKeys: 'A building has at most {{max}} keys. Ignore the columns that are not needed.',
   repeatedKey: 'Two columns bear this key’s name. Rename or ignore one of them.',
   keyNameTooLong: 'This key’s name is longer than {{max}} characters. Shorten the heading.',
-  shiftedRow: 'This row has more values than there are headings. Put quotes around any value that holds “{{delimiter}}”.',
+  shiftedRow:
+    'This row has more values than there are headings. Put quotes around any value that holds “{{delimiter}}”.',
   noNumber: 'The lot number is missing. Add it, or remove the row.',
   dateAsNumber: 'The spreadsheet turned this lot number into a date ({{value}}). Format the column as text.',
   severalLots: '“{{value}}” names several lots. Give each its own row.',

@@ -94,7 +94,9 @@ export function understandColumns(headings, rows, chosenRoles) {
   const columns = Array.from({ length: Math.min(width, IMPORT_LIMITS.columns) }, (_, index) => {
     const heading = headings[index] ?? '';
     const values = rows.map((row) => row[index] ?? '').filter((cell) => !isBlank(cell) && cell !== heading);
-    const { role, rank } = chosenRoles ? { role: chosenRoles[index] ?? 'ignored', rank: 0 } : guessRole(heading, values);
+    const { role, rank } = chosenRoles
+      ? { role: chosenRoles[index] ?? 'ignored', rank: 0 }
+      : guessRole(heading, values);
     return { index, heading: heading || columnLetter(index), role, rank, values, keyName: null };
   });
   if (!chosenRoles) settleRivals(columns);

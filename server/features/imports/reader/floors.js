@@ -23,10 +23,11 @@ const ORDINALS = [
 const ORDINAL_ENDING = /(\d) ?(?:i?e(?:re?|me?)?|n?de?|st|rd|th|[°o])(?![a-z])/g;
 const ASIDES =
   /\b(?:au|etages?|etg?|niveau|niv|floor|level|porte|gauche|droite?|face|fond|milieu|left|right|sur (?:rue|cour))\b/g;
-const GROUND = /^(?:r ?d ?[cj]h?|r ?[cj]h?|r|rez(?:[ -]?de[ -]?(?:ch[a-z]*|jardin|cour))?|ground|gf?)(?: (?:haut|bas))?$/;
+const GROUND =
+  /^(?:r ?d ?[cj]h?|r ?[cj]h?|r|rez(?:[ -]?de[ -]?(?:ch[a-z]*|jardin|cour))?|ground|gf?)(?: (?:haut|bas))?$/;
 const BELOW = '(?:sous[ -]?sols?|s[ /-]?sol|s[ /-]?s|basement|caves?)';
 const BASEMENT = new RegExp(`^(?:-?(\\d+) ?)?${BELOW}(?: ?\\(?-? ?(\\d+)\\)?)?$|^[sb] ?-?(\\d+)$`);
-const NUMBERED = /^(?:(?:r|rdc|n|e) ?)?([+-]?) ?(\d+)(?:[ ,]0+)?$/;
+const NUMBERED = /^(?:[rne] ?)?([+-]?) ?(\d+)(?:[ ,]0+)?$/;
 const UNNUMBERED =
   /^(?:ext(?:erieure?)?|cour|jardin|(?:sous )?combles?|entre[ -]?sol|mezzanine|attique|dernier|toit|outside|outdoor|attic|lower ground)$/;
 

@@ -16,7 +16,8 @@ export const HEADER_SEARCH_ROWS = 100;
 const MAX_HEADING_LENGTH = 200;
 
 /** @param {Cell[]} row */
-const headingsOf = (row) => row.slice(0, IMPORT_LIMITS.columns).map((cell) => textOf(cell).slice(0, MAX_HEADING_LENGTH));
+const headingsOf = (row) =>
+  row.slice(0, IMPORT_LIMITS.columns).map((cell) => textOf(cell).slice(0, MAX_HEADING_LENGTH));
 
 /** @param {string[]} headings */
 const rolesOf = (headings) => headings.map((heading) => meaningOf(heading)?.role);

@@ -13,7 +13,7 @@ export const RANK = { guess: 1, likely: 2, certain: 3 };
 /** @param {string} list */
 const words = (list) => new Set(list.trim().split(/\s+/));
 
-const FILLER = words("de du des d l la le les en au a of the in et and ou or s");
+const FILLER = words('de du des d l la le les en au a of the in et and ou or s');
 const NUMBER = words('n no nr num numero numeros number ref reference code id identifiant');
 const LOT = words('lot lots unit units unite');
 const OF_A_LOT = words('lot lots unit bien biens local locaux logement property');
@@ -84,6 +84,7 @@ function sharesMeaning(heading, { has, hasOnly, says }) {
   if (namesNoKey && has(GENERAL)) return meaning('shares', isAboutShares ? RANK.certain : RANK.likely);
   if (namesNoKey && has(SHARES)) return meaning('shares');
   if (isAboutShares) return meaning('key');
+  if (has(TYPE) || has(NUMBER) || says(/\b(?:compteur|index|releve|mode|meter)\b/)) return null;
   if (has(KEY_SUBJECT) || (has(KEY) && !namesNoKey)) return meaning('key', RANK.guess);
   return says(/^(?:nb |nombre )?voix$/) ? meaning('shares', RANK.guess) : null;
 }
@@ -124,7 +125,9 @@ export function meaningOf(heading) {
  * @param {string} heading
  */
 export function namesABuilding(heading) {
-  return vocabularyOf(heading).says(/^(?:(?:nom|no?|code|ref) )?(?:residence|copropriete|immeuble|building)(?: name)?$/);
+  return vocabularyOf(heading).says(
+    /^(?:(?:nom|no?|code|ref) )?(?:residence|copropriete|immeuble|building)(?: name)?$/,
+  );
 }
 
 const BASE = /[([]?(?:\/|\bsur\b|\bout of\b) ?\d[\d .,]*(?:i?[eè]m?e?s?)?[)\]]?$/i;

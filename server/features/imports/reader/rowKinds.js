@@ -7,8 +7,10 @@ import { isBlank, startsWithDigit, textOf } from './cells.js';
  * @import { Column } from './columns.js'
  */
 
-const TOTAL = /^[^a-z\d]*(?:(?:sous|sub|grand|ss?)[ ./-]*)?(?:total|totaux|totals|somme|sum|cumul)\b|\btotal$|^\d+ lots\b/;
+const TOTAL =
+  /^[^a-z\d]*(?:(?:sous|sub|grand|ss?)[ ./-]*)?(?:total|totaux|totals|somme|sum|cumul)\b|\btotal$|^\d+ lots\b/;
 const LOT_NUMBER = /^(?:lot )?(?:n[°o] ?)?[a-z]{0,3}[ .-]?\d[\w ./-]{0,8}$/;
+const FOOTER = /^(?:page \d|(?:edite|imprime|genere|exporte|printed|exported|generated|source)e?\b)/;
 const SECTION = /^(?:bat|esc)\b|etage|sous-sol|floor|\d\d[/.-]\d\d[/.-]\d\d/;
 
 /**
@@ -36,7 +38,6 @@ export function kindOfRow(row, columns) {
   if (!number && filled.every(({ role }) => ['shares', 'key', 'surfaceM2', 'ignored'].includes(role))) {
     return filled.some(({ role, index }) => role !== 'ignored' && startsWithDigit(row[index])) ? 'figures' : 'note';
   }
-  const hasShares = startsWithDigit(cellOf('shares') ?? '');
-  const isNote = filled.length <= 2 && !hasShares && !(hasEmail && cellOf('email') !== undefined);
-  return isNote ? 'note' : 'lot';
+  if (startsWithDigit(cellOf('shares') ?? '') || (hasEmail && cellOf('email') !== undefined)) return 'lot';
+  return filled.length === 1 || row.some((cell) => FOOTER.test(folded(cell))) ? 'note' : 'lot';
 }

@@ -92,7 +92,8 @@ function readText(text) {
 export async function readSheets(bytes) {
   if (bytes.length > IMPORT_LIMITS.fileBytes) throw new Unreadable('fileTooLarge');
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.fileBytes });
-  if (encoding) return [readText(iconv.decode(bytes, encoding))];
+  // iconv-lite has no name for "UTF-8-SIG", and drops the byte-order mark by itself.
+  if (encoding) return [readText(iconv.decode(bytes, encoding.replace(/-sig$/i, '')))];
   const sheets = await readWorkbook(bytes);
   return sheets.map(({ name, records }) => ({ name, delimiter: null, rows: tidyRows(records) }));
 }

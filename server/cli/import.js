@@ -1,0 +1,24 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { IMPORT_LIMITS } from '../../domain/imports.js';
+import { describeFindings } from '../features/imports/describe.js';
+import { readLots } from '../features/imports/reader/index.js';
+
+/**
+ * `copro import --check FILE`. Standard output holds only the JSON; what the preview would add goes to standard error.
+ * @param {string} file
+ */
+export async function checkImport(file) {
+  // One byte past the limit is enough for the reader to refuse the file.
+  const bytes = await buffer(createReadStream(file, { end: IMPORT_LIMITS.fileBytes }));
+  const { entries, columns, problems, warnings } = await readLots(bytes);
+  const lots = entries.map(({ lot }) => lot);
+  console.log(JSON.stringify({ lots, problems: describeFindings(problems, 'en') }, null, 2));
+
+  const ignored = columns.filter(({ role, values }) => role === 'ignored' && values.length > 0);
+  if (ignored.length > 0) console.error(`Ignored columns: ${ignored.map(({ heading }) => heading).join(', ')}`);
+  for (const { row, message } of describeFindings(warnings, 'en')) {
+    console.error(row === null ? `Warning: ${message}` : `Warning, row ${row}: ${message}`);
+  }
+  if (problems.length > 0) process.exitCode = 1;
+}

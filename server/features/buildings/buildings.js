@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import isEqual from 'lodash/isEqual.js';
+import { buildingRules, normalizeIban } from '../../../domain/buildings.js';
+import { parsePhone } from '../../../domain/phone.js';
+import { isAlreadyCreated } from '../../http/createOnce.js';
+import { assertValid } from '../../http/errors.js';
+import { notify } from '../notifications/notify.js';
+import { requireBuilding } from './queries.js';
+
+/** @import { BuildingChanges, NewBuilding, Payee } from '../../../domain/schemas/buildings.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/** @param {Omit<NewBuilding, 'id'>} values */
+function toColumns(values) {
+  assertValid(values, buildingRules);
+  return {
+    name: values.name.trim(),
+    address: values.address.trim(),
+    managerName: values.managerName.trim(),
+    managerPhone: /** @type {string} */ (parsePhone(values.managerPhone)),
+    iban: normalizeIban(values.iban ?? '') || null,
+    cardPayee: values.cardPayee,
+    stripeAccountId: values.cardPayee === 'connected' ? (values.stripeAccountId?.trim() ?? null) : null,
+  };
+}
+
+/** @param {Payee} building */
+const payeeOf = ({ iban, cardPayee, stripeAccountId }) => ({ iban, cardPayee, stripeAccountId });
+
+/**
+ * @param {Portal} portal
+ * @param {string} userId
+ * @param {NewBuilding} building
+ */
+export async function createBuilding(portal, userId, { id = randomUUID(), ...values }) {
+  const columns = toColumns(values);
+  await portal.db.transaction().execute(async (trx) => {
+    if (await isAlreadyCreated(trx, { table: 'buildings', creatorColumn: 'createdBy', id, userId })) return;
+    await trx
+      .insertInto('buildings')
+      .values({ id, ...columns, createdBy: userId })
+      .execute();
+  });
+  return id;
+}
+
+/**
+ * @param {Portal} portal
+ * @param {string} userId
+ * @param {string} id
+ * @param {BuildingChanges} changes
+ */
+export async function updateBuilding(portal, userId, id, changes) {
+  await portal.db.transaction().execute(async (trx) => {
+    const building = await requireBuilding(trx, id, { lock: true });
+    const columns = toColumns({ ...building, ...changes });
+    await trx.updateTable('buildings').set(columns).where('id', '=', id).execute();
+
+    const [before, after] = [payeeOf(building), payeeOf(columns)];
+    if (isEqual(before, after)) return;
+    const changedByName = trx.selectFrom('users').select('displayName').where('id', '=', userId);
+    await trx
+      .insertInto('payeeChanges')
+      .values({ buildingId: id, changedAt: portal.now(), changedByName, before, after })
+      .execute();
+    // The author is told too: if someone else is using their account, this is how they find out.
+    await notify(trx, portal, {
+      kind: 'payeeChanged',
+      to: { staff: true },
+      targetType: 'building',
+      targetId: id,
+      params: { buildingName: columns.name },
+    });
+  });
+}

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+
+/** @import { Expression, SqlBool } from 'kysely' */
+
+// Each expression here is that of an index in the desk migration, and must stay so.
+
+/**
+ * @param {Expression<unknown>} text
+ * @returns {(words: string) => Expression<SqlBool>} True when each of the words starts a word of the text.
+ */
+const matcher = (text) => (words) => sql`search_words(${text}) @@ search_query(${words})`;
+
+export const buildingMatches = matcher(sql`buildings.name || ' ' || buildings.address`);
+export const ownerNameMatches = matcher(sql`holdings.owner_name`);
+export const accountMatches = matcher(sql`users.display_name || ' ' || users.email`);
+
+/** @param {Expression<unknown>} number */
+const comparable = (number) => sql`ltrim(lower(replace(${number}, ' ', '')), '0')`;
+
+/**
+ * @param {string} number
+ * @returns {Expression<SqlBool>}
+ */
+export const lotNumberIs = (number) => sql`${comparable(sql`lots.number`)} = ${comparable(sql`${number}`)}`;
+
+export const BUILDING_ORDER = sql`fold_text(buildings.name)`;

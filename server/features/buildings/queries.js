@@ -1,0 +1,132 @@
+import { sql } from 'kysely';
+import { notFound } from '../../http/errors.js';
+import { paginate } from '../../http/paging.js';
+import { hasPendingInvitation } from '../invitations/summary.js';
+import { BUILDING_ORDER, buildingMatches, lotNumberIs, ownerNameMatches } from './matching.js';
+
+/** @import { RawBuilder } from 'kysely' */
+/** @import { BuildingDetail, LotRow, SearchedPageQuery, StaffLot } from '../../../domain/schemas/buildings.js' */
+/** @import { Db } from '../../db/database.js' */
+
+const PAYEE_CHANGES_SHOWN = 20;
+
+/** @type {RawBuilder<number>} */
+const lotCount = sql`(select count(*) from lots where lots.building_id = buildings.id)`;
+
+/** @type {RawBuilder<LotRow['access']>} */
+const access = sql`case
+  when exists (select from holding_owners where holding_id = holdings.id) then 'linked'
+  when ${hasPendingInvitation(sql`holdings.id`)} then 'invited'
+  else 'none' end`;
+
+/** @param {Db} db */
+export const selectBuildingRows = (db) =>
+  db
+    .selectFrom('buildings')
+    .select(['buildings.id', 'name', 'address', 'managerName', 'managerPhone', 'iban', 'cardPayee'])
+    .select(lotCount.as('lotCount'));
+
+/**
+ * Lots with their current holding.
+ * @param {Db} db
+ */
+export const fromHeldLots = (db) =>
+  db
+    .selectFrom('lots')
+    .innerJoin('holdings', (join) => join.onRef('holdings.lotId', '=', 'lots.id').on('holdings.endedOn', 'is', null));
+
+/** @param {Db} db */
+export const selectLotRows = (db) =>
+  fromHeldLots(db)
+    .innerJoin('buildings', 'buildings.id', 'lots.buildingId')
+    .select(['lots.id', 'lots.buildingId', 'buildings.name as buildingName', 'number', 'type', 'floor', 'shares'])
+    .select(['holdings.ownerName', access.as('access')]);
+
+/**
+ * @param {Db} db
+ * @param {SearchedPageQuery} query
+ */
+export function listBuildings(db, { q, ...page }) {
+  const buildings = q?.trim() ? selectBuildingRows(db).where(buildingMatches(q)) : selectBuildingRows(db);
+  return paginate(buildings, page, { by: [BUILDING_ORDER, 'buildings.id'] });
+}
+
+/**
+ * @param {Db} db
+ * @param {string} id
+ */
+export async function getBuilding(db, id) {
+  /** @type {RawBuilder<number>} */
+  const totalShares = sql`(select coalesce(sum(shares), 0) from lots where building_id = ${id})`;
+  /** @type {RawBuilder<number>} */
+  const linkedLotCount = sql`(
+    select count(*) from lots where building_id = ${id} and (
+      select true from holdings join holding_owners on holding_id = holdings.id where lot_id = lots.id limit 1))`;
+  /** @type {RawBuilder<BuildingDetail['keys']>} */
+  const keys = sql`(
+    select coalesce(json_agg(json_build_object('name', key, 'totalShares', total) order by key), '[]') from (
+      select key, sum(value::bigint) as total from lots, jsonb_each_text(lots.keys)
+      where building_id = ${id} group by key) as totals)`;
+
+  const building = await selectBuildingRows(db)
+    .select(['stripeAccountId', totalShares.as('totalShares'), linkedLotCount.as('linkedLotCount'), keys.as('keys')])
+    .where('buildings.id', '=', id)
+    .executeTakeFirst();
+  if (!building) throw notFound('building');
+  const payeeChanges = await db
+    .selectFrom('payeeChanges')
+    .select(['id', 'changedAt', 'changedByName', 'before', 'after'])
+    .where('buildingId', '=', id)
+    .orderBy('changedAt', 'desc')
+    .limit(PAYEE_CHANGES_SHOWN)
+    .execute();
+  return { ...building, payeeChanges };
+}
+
+/**
+ * @param {Db} db
+ * @param {string} id
+ * @param {{ lock?: boolean }} [options] The lock puts the writes to one building's lots in a row.
+ */
+export async function requireBuilding(db, id, { lock = false } = {}) {
+  const query = db.selectFrom('buildings').selectAll().where('id', '=', id);
+  const building = await (lock ? query.forNoKeyUpdate() : query).executeTakeFirst();
+  if (!building) throw notFound('building');
+  return building;
+}
+
+/**
+ * @param {Db} db
+ * @param {string} buildingId
+ * @param {SearchedPageQuery} query
+ */
+export async function listLotsOf(db, buildingId, { q, ...page }) {
+  await requireBuilding(db, buildingId);
+  const lots = selectLotRows(db).where('lots.buildingId', '=', buildingId);
+  const matching = q?.trim() ? lots.where((eb) => eb.or([lotNumberIs(q), ownerNameMatches(q)])) : lots;
+  return paginate(matching, page, { by: ['lots.position', 'lots.id'] });
+}
+
+/**
+ * @param {Db} db
+ * @param {string} id
+ */
+export async function getStaffLot(db, id) {
+  /** @type {RawBuilder<StaffLot['owners']>} */
+  const owners = sql`(
+    select coalesce(json_agg(json_build_object(
+      'id', users.id, 'email', email, 'displayName', display_name, 'phone', phone) order by display_name), '[]')
+    from holding_owners join users on users.id = user_id where holding_id = holdings.id)`;
+  /** @type {RawBuilder<StaffLot['pastOwners']>} */
+  const pastOwners = sql`(
+    select coalesce(json_agg(json_build_object('id', past.id, 'ownerName', past.owner_name, 'endedOn', past.ended_on)
+      order by past.ended_on desc, past.started_on desc nulls last), '[]')
+    from holdings as past where past.lot_id = lots.id and past.ended_on is not null)`;
+
+  const lot = await selectLotRows(db)
+    .select(['surfaceM2', 'keys', 'holdings.startedOn as ownedSince', owners.as('owners'), pastOwners.as('pastOwners')])
+    .where('lots.id', '=', id)
+    .executeTakeFirst();
+  if (!lot) throw notFound('lot');
+  return lot;
+}

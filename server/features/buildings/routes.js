@@ -1,0 +1,128 @@
+import {
+  BuildingChanges,
+  BuildingDetail,
+  BuildingRow,
+  LotChanges,
+  LotRow,
+  NewBuilding,
+  NewLot,
+  OwnerParams,
+  SearchedPageQuery,
+  StaffLot,
+} from '../../../domain/schemas/buildings.js';
+import { IdParams, NoContent, PageOf } from '../../../domain/schemas/common.js';
+import { createBuilding, updateBuilding } from './buildings.js';
+import { createLot, unlinkOwner, updateLot } from './lots.js';
+import { getBuilding, getStaffLot, listBuildings, listLotsOf } from './queries.js';
+
+const config = /** @type {const} */ ({ access: 'staff' });
+
+/** @type {import('../index.js').Routes} */
+export function routes(app, portal) {
+  const { db } = portal;
+
+  app.get(
+    '/buildings',
+    {
+      config,
+      schema: { summary: 'Buildings, by name', querystring: SearchedPageQuery, response: { 200: PageOf(BuildingRow) } },
+    },
+    ({ query }) => listBuildings(db, query),
+  );
+
+  app.post(
+    '/buildings',
+    { config, schema: { summary: 'Add a building', body: NewBuilding, response: { 201: BuildingDetail } } },
+    async ({ user, body }, reply) => {
+      const id = await createBuilding(portal, user.id, body);
+      return reply.status(201).send(await getBuilding(db, id));
+    },
+  );
+
+  app.get(
+    '/buildings/:id',
+    {
+      config,
+      schema: {
+        summary: 'A building, its keys and its changes of payee',
+        params: IdParams,
+        response: { 200: BuildingDetail },
+      },
+    },
+    ({ params }) => getBuilding(db, params.id),
+  );
+
+  app.patch(
+    '/buildings/:id',
+    {
+      config,
+      schema: {
+        summary: 'Edit a building; a change of payee is recorded and notified to all staff',
+        params: IdParams,
+        body: BuildingChanges,
+        response: { 200: BuildingDetail },
+      },
+    },
+    async ({ user, params, body }) => {
+      await updateBuilding(portal, user.id, params.id, body);
+      return getBuilding(db, params.id);
+    },
+  );
+
+  app.get(
+    '/buildings/:id/lots',
+    {
+      config,
+      schema: {
+        summary: "A building's lots, in order; `q` is a lot number or an owner",
+        params: IdParams,
+        querystring: SearchedPageQuery,
+        response: { 200: PageOf(LotRow) },
+      },
+    },
+    ({ params, query }) => listLotsOf(db, params.id, query),
+  );
+
+  app.post(
+    '/buildings/:id/lots',
+    { config, schema: { summary: 'Add a lot', params: IdParams, body: NewLot, response: { 201: StaffLot } } },
+    async ({ user, params, body }, reply) => {
+      const id = await createLot(portal, user.id, params.id, body);
+      return reply.status(201).send(await getStaffLot(db, id));
+    },
+  );
+
+  app.get(
+    '/staff/lots/:id',
+    {
+      config,
+      schema: { summary: 'A lot with its present and past owners', params: IdParams, response: { 200: StaffLot } },
+    },
+    ({ params }) => getStaffLot(db, params.id),
+  );
+
+  app.patch(
+    '/lots/:id',
+    { config, schema: { summary: 'Edit a lot', params: IdParams, body: LotChanges, response: { 200: StaffLot } } },
+    async ({ params, body }) => {
+      await updateLot(portal, params.id, body);
+      return getStaffLot(db, params.id);
+    },
+  );
+
+  app.delete(
+    '/lots/:id/owners/:userId',
+    {
+      config,
+      schema: {
+        summary: 'Unlink an owner; an invitation links one',
+        params: OwnerParams,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ params }, reply) => {
+      await unlinkOwner(portal, params.id, params.userId);
+      return reply.status(204).send(null);
+    },
+  );
+}

@@ -1,0 +1,109 @@
+import { sql } from 'kysely';
+import {
+  accountMatches,
+  BUILDING_ORDER,
+  buildingMatches,
+  lotNumberIs,
+  ownerNameMatches,
+} from '../buildings/matching.js';
+import { fromHeldLots, selectBuildingRows, selectLotRows } from '../buildings/queries.js';
+
+/** @import { Db } from '../../db/database.js' */
+
+const BUILDINGS_SHOWN = 5;
+const LOTS_SHOWN = 20;
+/** How many of the buildings that match the other words are searched for a lot number. */
+const BUILDINGS_TRIED = 50;
+
+/**
+ * Takes "12B" out of "tilleuls lot 12B". The last figure is taken, since an address opens with one.
+ * @param {string} text
+ */
+function splitLotNumber(text) {
+  const words = text.split(/[\s,]+|\bn[°º]/i).filter((word) => word && !/^lots?$/i.test(word));
+  const index = words.findLastIndex((word) => /\d/.test(word) && !word.includes('@'));
+  return index < 0 ? { number: text, rest: '' } : { number: words[index], rest: words.toSpliced(index, 1).join(' ') };
+}
+
+/**
+ * @param {Db} db
+ * @param {string} words
+ * @param {number} limit
+ */
+const matchingBuildings = (db, words, limit) =>
+  db.selectFrom('buildings').select('buildings.id').where(buildingMatches(words)).limit(sql.lit(limit));
+
+/**
+ * The ways in which a lot can match, best first. Each stops at a handful of rows found through an index, and nothing
+ * is sorted before that, so a search costs about the same in a firm of any size.
+ * @param {Db} db
+ * @param {string} text
+ * @param {string} [buildingId] The building that the text names, when it names only one.
+ */
+function waysToMatch(db, text, buildingId) {
+  const { number, rest } = splitLotNumber(text);
+  const lots = db.selectFrom('lots').select('lots.id');
+  const heldLots = fromHeldLots(db).select('lots.id');
+  const byNumber = rest
+    ? [
+        lots
+          .where(lotNumberIs(number))
+          .where(sql`lots.building_id`, '=', sql`any(array${matchingBuildings(db, rest, BUILDINGS_TRIED)})`),
+        heldLots.where(lotNumberIs(number)).where(ownerNameMatches(rest)),
+      ]
+    : [lots.where(lotNumberIs(number))];
+  const byOwnerName = db
+    .selectFrom('holdings')
+    .select('holdings.lotId as id')
+    .where('endedOn', 'is', null)
+    .where(ownerNameMatches(text));
+  const byAccount = db
+    .selectFrom('holdingOwners')
+    .innerJoin('holdings', 'holdings.id', 'holdingOwners.holdingId')
+    .select('holdings.lotId as id')
+    .where(
+      sql`holding_owners.user_id`,
+      '=',
+      sql`any(array${db
+        .selectFrom('users')
+        .select('id')
+        .where(accountMatches(text))
+        .limit(sql.lit(LOTS_SHOWN + 1))})`,
+    );
+  const byBuilding = buildingId ? [lots.where('lots.buildingId', '=', buildingId).orderBy('position')] : [];
+  return [...byNumber, byOwnerName, byAccount, ...byBuilding];
+}
+
+/**
+ * Finds buildings by name or address, and lots by number, owner, owner's account or building.
+ * @param {Db} db
+ * @param {string} text
+ */
+export async function search(db, text) {
+  if (!text.trim()) return { buildings: [], lots: [], hasMore: false };
+  const buildings = await selectBuildingRows(db)
+    .where('buildings.id', 'in', matchingBuildings(db, text, BUILDINGS_SHOWN + 1))
+    .orderBy(BUILDING_ORDER)
+    .execute();
+  const candidates = sql.join(
+    waysToMatch(db, text.trim(), buildings.length === 1 ? buildings[0].id : undefined).map(
+      (way, rank) => sql`select id, ${sql.lit(rank)} as rank from ${way.limit(sql.lit(LOTS_SHOWN + 1))} as way`,
+    ),
+    sql` union all `,
+  );
+  const found = /** @type {import('kysely').RawBuilder<{ id: string, rank: number }>} */ (
+    sql`(select id, min(rank) as rank from (${candidates}) as candidates group by id)`
+  );
+  const lots = await selectLotRows(db)
+    .innerJoin(found.as('found'), 'found.id', 'lots.id')
+    .orderBy('found.rank')
+    .orderBy('buildings.name')
+    .orderBy('lots.position')
+    .limit(LOTS_SHOWN + 1)
+    .execute();
+  return {
+    buildings: buildings.slice(0, BUILDINGS_SHOWN),
+    lots: lots.slice(0, LOTS_SHOWN),
+    hasMore: lots.length > LOTS_SHOWN || buildings.length > BUILDINGS_SHOWN,
+  };
+}

@@ -1,0 +1,17 @@
+import { textsIn } from '../../texts/index.js';
+
+/**
+ * Puts findings into words that name the value and the fix.
+ * @param {import('./reader/findings.js').Finding[]} findings
+ * @param {import('../../../domain/schemas/accounts.js').Locale} locale
+ */
+export function describeFindings(findings, locale) {
+  const t = textsIn(locale);
+  return findings.map(({ code, row, column, value, params }) => ({
+    row,
+    column,
+    value,
+    code,
+    message: t(`imports.${code}`, { replace: { ...params, value } }),
+  }));
+}

@@ -1,0 +1,183 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { strToU8, zipSync } from 'fflate';
+import { IMPORT_LIMITS } from '../../../../domain/imports.js';
+import { readLots } from './index.js';
+
+const read = (rows, corrections) => readLots(Buffer.from(rows.join('\n')), corrections);
+const codesOf = (findings) => findings.map(({ row, code }) => [row, code]);
+const fieldOf = ({ entries }, field) => entries.map(({ lot }) => lot[field]);
+
+function sheetXml(rows) {
+  const cell = (value, address) =>
+    typeof value === 'number'
+      ? `<c r="${address}"><v>${value}</v></c>`
+      : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  const row = (values, y) => `<row r="${y + 1}">${values.map((v, x) => cell(v, 'ABCD'[x] + (y + 1))).join('')}</row>`;
+  return rows.map(row).join('');
+}
+
+/** @param sheets Rows, or their XML, by sheet name. */
+function workbook(sheets) {
+  const names = Object.keys(sheets);
+  const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const list = (describe) => names.map(describe).join('');
+  const parts = {
+    'xl/workbook.xml': `<workbook xmlns:r="${relationships}"><sheets>${list((name, i) => `<sheet name="${name}" sheetId="${i + 1}" r:id="r${i}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${list((_, i) => `<Relationship Id="r${i}" Type="${relationships}/worksheet" Target="worksheets/${i}.xml"/>`)}</Relationships>`,
+  };
+  for (const [i, rows] of Object.values(sheets).entries()) {
+    const xml = typeof rows === 'string' ? rows : sheetXml(rows);
+    parts[`xl/worksheets/${i}.xml`] = `<worksheet><sheetData>${xml}</sheetData></worksheet>`;
+  }
+  return Buffer.from(zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]))));
+}
+
+test('only a number and shares are needed', async () => {
+  const { entries, problems } = await read(['Lot;Millièmes', 'Lot n° 7;10']);
+  assert.deepEqual(problems, []);
+  assert.deepEqual(entries[0].lot, {
+    number: '7',
+    type: null,
+    floor: null,
+    surfaceM2: null,
+    shares: 10,
+    keys: {},
+    ownerName: null,
+    emails: [],
+  });
+});
+
+test('names and addresses spread over several columns are brought together', async () => {
+  const reading = await read([
+    'Copropriétaire;Nom;Prénom;Lot;Tantièmes;E-mail 1;E-mail 2;Envoi par mail;Ascenseur',
+    '45001;TEMOIN;Paul;1;10;paul@example.com;zoe@example.com;oui;oui',
+    '45002;SCI DU PARC;;2;10;;;non;non',
+  ]);
+  assert.deepEqual(fieldOf(reading, 'ownerName'), ['Paul TEMOIN', 'SCI DU PARC']);
+  assert.deepEqual(fieldOf(reading, 'emails'), [['paul@example.com', 'zoe@example.com'], []]);
+  assert.deepEqual(fieldOf(reading, 'keys'), [{}, {}]);
+});
+
+test('a description settles a type that is cut off or missing', async () => {
+  const reading = await read([
+    'Lot;Type;Description;Tantièmes',
+    '1;Local;Local à vélos;1',
+    '2;;T2;1',
+    '3;Local;Local;1',
+  ]);
+  assert.deepEqual(fieldOf(reading, 'type'), ['cellar', 'apartment', 'commercial']);
+});
+
+test('a header on two rows is read as one', async () => {
+  const reading = await read(['Lot;Tantièmes;;Nom', ';Généraux;Ascenseur;', '1;10;5;Exemple']);
+  assert.deepEqual([fieldOf(reading, 'shares'), fieldOf(reading, 'keys')], [[10], [{ Ascenseur: 5 }]]);
+});
+
+test('sections, subtotals, repeated headers and footers are not lots', async () => {
+  const reading = await read([
+    'Lot;Nom;Tantièmes',
+    'Bâtiment A;;',
+    '1;TOTAL SA;100',
+    '2;Exemple;200',
+    'Sous-total bâtiment A;;300',
+    'Lot;Nom;Tantièmes',
+    '-----;-----;-----',
+    '3;Témoin;700',
+    ';Total bâtiment B;700',
+    ';;1 000',
+    'Édité le 05/01/2027;;Page 1/1',
+  ]);
+  assert.deepEqual(fieldOf(reading, 'number'), ['1', '2', '3']);
+  assert.deepEqual(reading.problems, []);
+  assert.deepEqual(codesOf(reading.warnings), [
+    [2, 'skippedRow'],
+    [10, 'takenAsTotal'],
+    [11, 'skippedRow'],
+  ]);
+});
+
+const REFUSED = {
+  'a lot with no shares': [['Lot;Tantièmes', '1;10', '2;'], [[3, 'noShares']]],
+  'a named lot with bad shares': [['Lot;Tantièmes', '1;10', 'Loge;beaucoup'], [[3, 'badShares']]],
+  'shares with no lot': [['Lot;Tantièmes', '1;10', ';25'], [[3, 'noNumber']]],
+  'a second owner on a row of their own': [
+    ['Lot;Tantièmes;Mail', '1;10;', ';;zoe@example.com'],
+    [
+      [3, 'noNumber'],
+      [3, 'noShares'],
+    ],
+  ],
+  'one lot under two spellings': [['Lot;Tantièmes', '012 b;10', '12B;10'], [[3, 'repeatedLot']]],
+  'two lots on one row': [['Lot;Tantièmes', '12 et 13;10'], [[2, 'severalLots']]],
+  'two denominators': [['Lot;Tantièmes', '1;76/1000', '2;760/10000'], [[3, 'mixedBases']]],
+  'an unquoted decimal comma': [['Lot,Surface,Shares,Note', '1,84,5,1480,', '2,41,760,'], [[2, 'shiftedRow']]],
+  'an unclosed quote': [['Lot;Tantièmes;Nom', '1;10;"Exemple', '2;10;Témoin'], [[null, 'unclosedQuote']]],
+  'two general keys that differ': [
+    ['Lot;Tantièmes de propriété;Tantièmes généraux', '1;10;12'],
+    [[null, 'rivalColumns']],
+  ],
+  'two keys of one name': [['Lot;Tantièmes;Clé : eau;Tantièmes EAU', '1;1;2;3'], [[null, 'repeatedKey']]],
+  'keys but no general one': [['Lot;Tantièmes ascenseur', '1;10'], [[null, 'noSharesColumn']]],
+  'a header alone': [['Lot;Tantièmes'], [[null, 'noLots']]],
+  'an empty file': [[], [[null, 'noLots']]],
+};
+for (const [name, [rows, problems]] of Object.entries(REFUSED)) {
+  test(`${name} is reported`, async () => assert.deepEqual(codesOf((await read(rows)).problems), problems));
+}
+
+test('lots that do not add up to what the file states are read, with a warning', async () => {
+  const reading = await read(['Résidence;Lot;Tantièmes', 'Lilas;1;400/1000', 'Roses;2;500/1000', 'Total;;1000']);
+  assert.deepEqual(reading.totals, [{ key: null, total: 900, base: 1000 }]);
+  assert.deepEqual(codesOf(reading.warnings), [
+    [4, 'totalDiffers'],
+    [null, 'baseDiffers'],
+    [null, 'severalBuildings'],
+  ]);
+});
+
+test('staff can explain unknown columns and types, and a file with no header keeps its first lot', async () => {
+  const rows = ['1;Péniche;10', '2;Cave;20'];
+  assert.deepEqual(codesOf((await read(rows)).problems), [
+    [null, 'noNumberColumn'],
+    [null, 'noSharesColumn'],
+  ]);
+  const corrections = { roles: ['number', 'type', 'shares'], types: [{ value: 'Péniche', type: 'apartment' }] };
+  assert.deepEqual(fieldOf(await read(rows, corrections), 'type'), ['apartment', 'cellar']);
+  assert.deepEqual(fieldOf(await read(['Objet;Sorte;Poids', ...rows], corrections), 'shares'), [10, 20]);
+});
+
+test('an old .xls and a cut-off workbook are refused with what to do', async () => {
+  for (const bytes of [Buffer.from('d0cf11e0a1b11ae100000000', 'hex'), workbook({ A: [] }).subarray(0, 200)]) {
+    assert.deepEqual(codesOf((await readLots(bytes)).problems), [[null, 'unreadableFile']]);
+  }
+});
+
+test('the row limit is exact', async () => {
+  const rows = Array.from({ length: IMPORT_LIMITS.rows }, (_, index) => `${index + 1};1`);
+  assert.equal((await read(['Lot;Tantièmes', ...rows])).entries.length, IMPORT_LIMITS.rows);
+  assert.deepEqual(codesOf((await read(['Lot;Tantièmes', ...rows, 'A1;1'])).problems), [[null, 'tooManyRows']]);
+});
+
+const HEADER = ['Lot', 'Tantièmes'];
+
+test('a workbook is read from the sheet that lists lots, and staff choose among several', async () => {
+  const first = { Notice: [['À lire']], A: [HEADER, [1, 1479.9999999999998]] };
+  assert.deepEqual(fieldOf(await readLots(workbook(first)), 'shares'), [1480]);
+  const both = workbook({ ...first, B: [HEADER, [2, 5]] });
+  assert.deepEqual(codesOf((await readLots(both)).problems), [[null, 'severalSheets']]);
+  assert.deepEqual(fieldOf(await readLots(both, { sheet: 2 }), 'number'), ['2']);
+});
+
+test("a workbook's 1.485 is a decimal, not a grouped figure", async () => {
+  const { problems } = await readLots(workbook({ A: [HEADER, [1, 760], [2, 1.485]] }));
+  assert.deepEqual(codesOf(problems), [[3, 'fractionalShares']]);
+});
+
+test('a small workbook that would unpack or spread too far is refused', async () => {
+  const strayCell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+  for (const tail of [' '.repeat(IMPORT_LIMITS.unpackedBytes), strayCell]) {
+    const { problems } = await readLots(workbook({ A: sheetXml([HEADER, [1, 1]]) + tail }));
+    assert.deepEqual(codesOf(problems), [[null, 'workbookTooLarge']]);
+  }
+});

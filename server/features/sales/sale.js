@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { parisDateOf } from '../../../domain/dates.js';
+import { normalizeEmail } from '../../../domain/email.js';
+import { saleRules } from '../../../domain/sales.js';
+import { ApiError, assertValid } from '../../http/errors.js';
+import { lockLot, requireCurrentHolding } from '../buildings/lots.js';
+import { handOverCalls, previewCallHandOver } from '../calls/sale.js';
+import { syncRoomMembers } from '../chat/membership.js';
+import { findUsersByEmail, inviteOwners } from '../invitations/invite.js';
+import { revokeInvitationsOf } from '../invitations/revoke.js';
+import { handOverTenants, previewTenantHandOver } from '../tenants/sale.js';
+
+/** @import { NewSale } from '../../../domain/schemas/sales.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
+
+/**
+ * @param {Db} db
+ * @param {string} lotId
+ * @param {string} saleDate
+ */
+export async function previewSale(db, lotId, saleDate) {
+  const holding = await requireCurrentHolding(db, lotId);
+  return {
+    ...(await previewCallHandOver(db, holding.id, saleDate)),
+    tenants: await previewTenantHandOver(db, holding.id, saleDate),
+  };
+}
+
+/**
+ * A sale's id is that of the holding which it starts.
+ * @param {Db} trx
+ * @param {string} id
+ * @param {string} currentHoldingId
+ */
+async function isAlreadyRecorded(trx, id, currentHoldingId) {
+  const holding = await trx.selectFrom('holdings').select(['id', 'startedOn']).where('id', '=', id).executeTakeFirst();
+  if (holding && (holding.id !== currentHoldingId || !holding.startedOn)) {
+    throw new ApiError(409, 'id_taken', 'This id is already in use.');
+  }
+  return holding !== undefined;
+}
+
+/**
+ * Ends the seller's holding and starts the buyer's. All that is not handed over stays on the old holding, which then
+ * has no owner: only staff can still see it.
+ * @param {Portal} portal
+ * @param {string} staffId
+ * @param {string} lotId
+ * @param {NewSale} sale
+ */
+export async function recordSale(portal, staffId, lotId, { id = randomUUID(), ...sale }) {
+  const { saleDate } = sale;
+  const email = normalizeEmail(sale.email ?? '');
+  await portal.db.transaction().execute(async (trx) => {
+    const sold = await lockLot(trx, lotId);
+    if (await isAlreadyRecorded(trx, id, sold.id)) return;
+    assertValid(sale, saleRules({ today: parisDateOf(portal.now()), ownedSince: sold.startedOn }));
+    if ((await findUsersByEmail(trx, [email])).some(({ role }) => role === 'staff')) {
+      throw new ApiError(409, 'already_staff', "This address is a staff member's.");
+    }
+
+    // Waits for whatever is being added to the holding this instant; a plain update would not.
+    await trx.selectFrom('holdings').select('id').where('id', '=', sold.id).forUpdate().execute();
+    await trx.updateTable('holdings').set({ endedOn: saleDate }).where('id', '=', sold.id).execute();
+    await trx
+      .insertInto('holdings')
+      .values({ id, lotId, ownerName: sale.ownerName.trim(), startedOn: saleDate })
+      .execute();
+
+    const handOver = { fromHoldingId: sold.id, toHoldingId: id, saleDate };
+    await handOverCalls(trx, portal, handOver);
+    await handOverTenants(trx, portal, handOver);
+    await trx.deleteFrom('holdingOwners').where('holdingId', '=', sold.id).execute();
+    await revokeInvitationsOf(trx, [sold.id]);
+    await syncRoomMembers(trx, portal, { holdingIds: [sold.id] });
+    if (email) await inviteOwners(trx, portal, { createdBy: staffId, invitations: [{ email, holdingIds: [id] }] });
+  });
+}
