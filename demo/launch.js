@@ -1,9 +1,9 @@
 import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
-import pino from 'pino';
 import { buildApp } from '../server/app.js';
 import { setUpWorkspace } from '../server/features/chat/setup.js';
+import { createLog } from '../server/log.js';
 import { openPortal } from '../server/portal.js';
 import { readSettings } from '../server/settings.js';
 import { holdPort } from './holdPort.js';
@@ -58,7 +58,7 @@ export async function startDemo({ env = {}, host = LOOPBACK, port, dataDir }) {
     const address = { PUBLIC_URL: url, HOST: host, PORT: String(held.port), COPRO_DATA: dataDir };
     const defaults = { FIRM_NAME, LOG_LEVEL: 'warn' };
     const settings = readSettings({ ...defaults, ...env, ...standIns.env, ...address }, { isDemo: true });
-    const portal = await openPortal(settings, { log: pino({ level: settings.logLevel }) });
+    const portal = await openPortal(settings, { log: createLog(settings) });
     started.push(portal.close);
     if (portal.chat) await setUpWorkspace(portal.chat, settings);
     await seedSampleFirm(portal);

@@ -1,8 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { tabScreen } from './tabScreen.js';
 
-export const VIEWPORTS = { phone: { width: 390, height: 844 }, desk: { width: 1280, height: 800 } };
-export const BROWSER_LOCALES = { fr: 'fr-FR', en: 'en-GB' };
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  desk: { width: 1280, height: 800 },
+  /** The narrowest that WCAG asks for: a small phone, or a desk zoomed four times. */
+  narrow: { width: 320, height: 568 },
+};
+const BROWSER_LOCALES = { fr: 'fr-FR', en: 'en-GB' };
 
 /** What a calendar program would take from a downloaded .ics file. */
 function eventOf({ buffer }) {
@@ -12,11 +17,20 @@ function eventOf({ buffer }) {
   return { title: field('SUMMARY'), startsAt: new Date(startsAt).toISOString(), location: field('LOCATION') };
 }
 
-/** The web build in a browser profile of its own, as a device for the driver. */
-export async function openTab(browser, { url, now, locale, width = 'phone', timeZone = 'Europe/Paris', path = '' }) {
-  const profile = { viewport: VIEWPORTS[width], locale: BROWSER_LOCALES[locale], timezoneId: timeZone };
-  const context = await browser.newContext({ ...profile, permissions: ['clipboard-read', 'clipboard-write'] });
-  await context.clock.install({ time: now });
+/**
+ * The web build in a browser profile of its own, as a device for the driver.
+ * `profile` adds to Playwright's context options, and `prepare(context)` runs before the first page opens.
+ */
+export async function openTab(browser, { url, now, locale, width = 'phone', path = '', profile, prepare }) {
+  const context = await browser.newContext({
+    viewport: VIEWPORTS[width],
+    locale: BROWSER_LOCALES[locale],
+    timezoneId: 'Europe/Paris',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    ...profile,
+  });
+  if (now) await context.clock.install({ time: now });
+  await prepare?.(context);
   const crashes = [];
   const openedUrls = [];
   const downloads = [];

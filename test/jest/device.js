@@ -1,4 +1,5 @@
 const factoryState = () => ({
+  serverUrl: 'https://portal.invalid',
   locale: 'fr',
   isOnline: true,
   /** AsyncStorage, by key. */

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import axe from 'axe-core';
+import { openShowroom } from '../harness/showroom.js';
+import { VIEWPORTS } from '../harness/tab.js';
+import { screens } from '../screens/index.js';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Runs in the page. What axe cannot see: controls that Tab never reaches, and content past the window's edge. */
+function findLayoutProblems() {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (element) =>
+        element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true], [inert]'),
+    );
+  const nameOf = (element) => element.ariaLabel ?? element.textContent;
+  const controls = shown(
+    '[role=button], [role=link], [role=switch], [role=checkbox], [role=combobox], a, button, input',
+  );
+  const unreachable = controls.filter(
+    (control) => control.tabIndex < 0 && !control.matches('[aria-disabled=true], :disabled'),
+  );
+  const cutOff = [...controls, ...shown('[dir=auto]')].filter((element) => {
+    const { left, right } = element.getBoundingClientRect();
+    return left < -1 || right > window.innerWidth + 1;
+  });
+  return [
+    ...unreachable.map((element) => `out of the keyboard's reach: ${nameOf(element)}`),
+    ...cutOff.map((element) => `past the window's edge: ${nameOf(element)}`),
+  ];
+}
+
+async function findProblems({ page, settle }, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await settle();
+  const { violations } = await page.evaluate(
+    (runOnly) => window.axe.run({ runOnly, resultTypes: ['violations'] }),
+    WCAG_22_AA,
+  );
+  const failures = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary}\n${node.html}`),
+  );
+  return [...failures, ...(await page.evaluate(findLayoutProblems))];
+}
+
+describe('accessibility', { concurrency: 2 }, () => {
+  let showroom;
+  before(async () => (showroom = await openShowroom()));
+  after(() => showroom.close());
+
+  async function audit(screen, options) {
+    const problems = new Set();
+    await showroom.show(screen, { locale: 'fr', ...options }, async (view) => {
+      const look = async (theme) => (await findProblems(view, theme)).forEach((problem) => problems.add(problem));
+      await view.page.evaluate(axe.source);
+      await look('light');
+      await look('dark');
+      if (options.width !== 'phone') return;
+      await view.page.setViewportSize(VIEWPORTS.narrow);
+      await view.page.context().setOffline(true);
+      await look('light');
+    });
+    return [...problems];
+  }
+
+  for (const screen of screens) {
+    test(`${screen.subject}: ${screen.name}`, async () => {
+      const found = { phone: await audit(screen, { width: 'phone' }), desk: await audit(screen, { width: 'desk' }) };
+      assert.deepEqual(found, { phone: [], desk: [] });
+    });
+  }
+
+  const home = screens.find(({ name }) => name === 'home');
+
+  test('a page whose request failed', async () => {
+    assert.deepEqual(await audit(home, { width: 'phone', isFailing: true }), []);
+  });
+
+  test('the audit finds a nameless button that is out of reach and out of view', async () => {
+    const spoil = (app) =>
+      app.page().evaluate(() => {
+        const button = document.body.appendChild(Object.assign(document.createElement('button'), { tabIndex: -1 }));
+        Object.assign(button.style, { position: 'fixed', top: 0, right: '-20px', width: '44px', height: '44px' });
+      });
+    const problems = await audit({ ...home, steps: spoil }, { width: 'desk' });
+    assert.match(problems.join(), /button-name.*keyboard's reach.*window's edge/s);
+  });
+});

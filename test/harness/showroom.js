@@ -1,0 +1,77 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startDemo } from '../../demo/launch.js';
+import { USERS } from '../../demo/sampleFirm/property.js';
+import { createSession } from '../../server/features/accounts/sessions.js';
+import { createClient } from '../support/client.js';
+import { createTestInstallation } from '../support/database.js';
+import { launchChromium } from './chromium.js';
+import { createDriver, eventually } from './driver.js';
+import { openTab } from './tab.js';
+
+const QUIET_MS = 300;
+const SERVER_FAILURE = { status: 500, json: { code: 'internal', message: 'Something went wrong.' } };
+
+/** Returns what waits until the tab has asked for nothing for a moment. */
+function watchTraffic(context) {
+  const pending = new Set();
+  let changes = 0;
+  context.on('request', (request) => (changes += pending.add(request).size));
+  for (const end of ['requestfinished', 'requestfailed']) context.on(end, (request) => pending.delete(request));
+  return () =>
+    eventually(async () => {
+      const before = changes;
+      await sleep(QUIET_MS);
+      if (changes !== before || pending.size > 0) throw new Error(`Still loading ${[...pending].map((r) => r.url())}`);
+    });
+}
+
+/** A fresh demo and a browser, in which any entry of test/screens can be put on show. */
+export async function openShowroom() {
+  const browser = await launchChromium();
+  const { env, remove } = await createTestInstallation();
+  const demo = await startDemo({ env, port: 0, dataDir: env.COPRO_DATA });
+  const { url, portal } = demo;
+
+  /** `isFailing` makes the server answer the page's own requests with an error. */
+  async function show(screen, { locale, width, isFailing }, look) {
+    const token = screen.as && (await createSession(portal.db, USERS[screen.as].id, portal.now()));
+    const path = typeof screen.path === 'function' ? await screen.path(createClient(url, { token }).ok) : screen.path;
+    // Every signed-in page but Home itself needs Home's answer to be shown at all.
+    const spared = path === '' || !token ? /^\/app\// : /^\/(app\/|home$)/;
+    let untilQuiet;
+    async function prepare(context) {
+      untilQuiet = watchTraffic(context);
+      if (token) await context.addCookies([{ name: 'copro_session', value: token, url }]);
+      const isHit = ({ origin, pathname }) => origin === url && !spared.test(pathname);
+      if (isFailing) await context.route(isHit, (route) => route.fulfill(SERVER_FAILURE));
+    }
+
+    const profile = { serviceWorkers: 'block', reducedMotion: 'reduce' };
+    const tab = await openTab(browser, { url, locale, width, path, profile, prepare });
+    try {
+      const app = createDriver(tab);
+      await untilQuiet();
+      await screen.steps?.(app);
+      const settle = async () => {
+        await untilQuiet();
+        await app.page().evaluate(async () => void (await document.fonts.ready));
+      };
+      await settle();
+      await look({ page: app.page(), path, settle });
+      if (tab.crashes.length > 0) throw tab.crashes[0];
+    } finally {
+      await tab.close();
+    }
+  }
+
+  return {
+    show,
+    /** A signed-in person's language is the one in their profile. */
+    setLanguage: (locale) => portal.db.updateTable('users').set({ locale }).execute(),
+    async close() {
+      await browser.close();
+      await demo.stop();
+      await remove();
+    },
+  };
+}
