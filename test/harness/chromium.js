@@ -6,9 +6,10 @@ const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrom
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
 export function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const onPath = PROGRAMS.flatMap((program) => PATH.split(delimiter).map((folder) => join(folder, program)));
-  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, MAC_CHROME]).find(existsSync);
+  const chosen = process.env.CHROMIUM_PATH;
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const onPath = PROGRAMS.flatMap((program) => folders.map((folder) => join(folder, program)));
+  const found = (chosen ? [chosen] : [...onPath, MAC_CHROME]).find(existsSync);
   if (found) return found;
   throw new Error('Chromium was not found. Install it (Debian: apt install chromium), or set CHROMIUM_PATH to it.');
 }

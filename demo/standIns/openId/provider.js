@@ -22,7 +22,8 @@ const LIFETIME_SECONDS = 1800;
  */
 export function createProvider(portalUrl, accounts) {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  return new Provider(DEMO_ISSUER, {
+  /** @type {import('oidc-provider').Configuration} */
+  const configuration = {
     adapter: createMemoryAdapter(),
     clients: [
       {
@@ -51,5 +52,6 @@ export function createProvider(portalUrl, accounts) {
       context.type = 'html';
       context.body = failurePage(languageOf(context.headers), portalUrl);
     },
-  });
+  };
+  return new Provider(DEMO_ISSUER, configuration);
 }
