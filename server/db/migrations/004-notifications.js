@@ -33,6 +33,10 @@ export async function up(db) {
     create index notifications_by_quoted_user on notifications (quoted_user_id) where quoted_user_id is not null
   `.execute(db);
   await sql`
+    create index notifications_withdrawable on notifications (target_id)
+    where target_type in ('document', 'documentRequest')
+  `.execute(db);
+  await sql`
     create unique index notifications_once on notifications (user_id, kind, dedupe_key) where dedupe_key is not null
   `.execute(db);
 

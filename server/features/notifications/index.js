@@ -5,5 +5,8 @@ import { routes } from './routes.js';
 /** @type {import('../index.js').Feature} */
 export default {
   routes,
-  jobs: [DELIVERY_JOB, BULK_DELIVERY_JOB].map((name) => ({ name, run: deliverNotices })),
+  jobs: [
+    { name: DELIVERY_JOB, run: deliverNotices },
+    { name: BULK_DELIVERY_JOB, run: deliverNotices, concurrency: 1 },
+  ],
 };

@@ -64,6 +64,19 @@ export async function notify(trx, portal, notice) {
 }
 
 /**
+ * Takes back the notices about something that no longer exists.
+ * @param {Portal['db']} trx
+ * @param {{ targetType: 'document' | 'documentRequest', targetId: string }} target
+ */
+export async function withdrawNotices(trx, { targetType, targetId }) {
+  await trx
+    .deleteFrom('notifications')
+    .where('targetType', '=', sql.lit(targetType))
+    .where('targetId', '=', targetId)
+    .execute();
+}
+
+/**
  * Keeps a text to one short line, cut between characters.
  * @param {unknown} value
  */
