@@ -1,5 +1,4 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
 import { PUSH_CHANNEL_ID } from '../../domain/notifications';
 import { getFcmToken, onFcmToken, PUSH_PLATFORM } from './fcmToken';
 
@@ -10,40 +9,41 @@ import { getFcmToken, onFcmToken, PUSH_PLATFORM } from './fcmToken';
  * @typedef {{ notificationId: string, targetType: string, targetId: string }} PushData
  */
 
-/**
- * Gets the device's token, asking for permission if the user was never asked.
- * @param {string} channelName How Android's settings name these notifications.
- * @returns {Promise<PushState>}
- */
-export async function connectPush(channelName) {
+/** @returns {Promise<PushState>} */
+export async function readPushState() {
   try {
-    // Android shows its permission prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, {
-      name: channelName,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    const known = await Notifications.getPermissionsAsync();
-    const { granted } = known.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : known;
-    if (!granted) return { status: 'refused' };
+    if ((await Notifications.getPermissionsAsync()).status !== 'granted') return { status: 'refused' };
     return { status: 'on', device: { token: await getFcmToken(), platform: PUSH_PLATFORM } };
   } catch {
     return { status: 'failed' };
   }
 }
 
-/** Shows the system's prompt again or, once it no longer will, the app's settings. */
-export async function askForPush() {
-  const { canAskAgain } = await Notifications.getPermissionsAsync();
-  await (canAskAgain ? Notifications.requestPermissionsAsync() : Linking.openSettings());
+/**
+ * Shows the system's permission prompt, if it is needed and the system still allows one.
+ * @param {string} channelName How Android's settings name these notifications.
+ * @returns {Promise<boolean>} Whether it was shown.
+ */
+export async function promptForPush(channelName) {
+  // Android shows its prompt only once a channel exists.
+  await Notifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, {
+    name: channelName,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  // Not by `status`: on Android it is "denied" before the user was ever asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return false;
+  await Notifications.requestPermissionsAsync();
+  return true;
 }
 
 /**
  * @param {object} listeners
  * @param {(data: PushData) => void} listeners.onTap Also called at once for the tap that started the app.
  * @param {() => void} listeners.onReceive A push came while the app was in front.
- * @param {(token: string) => void} listeners.onToken
+ * @param {() => void} listeners.onNewToken
  */
-export function listenToPushes({ onTap, onReceive, onToken }) {
+export function listenToPushes({ onTap, onReceive, onNewToken }) {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -64,9 +64,14 @@ export function listenToPushes({ onTap, onReceive, onToken }) {
     if (data.notificationId) onTap(/** @type {PushData} */ (data));
   }
 
+  let lastToken = '';
   const taps = Notifications.addNotificationResponseReceivedListener(takeTap);
   const arrivals = Notifications.addNotificationReceivedListener(onReceive);
-  const stopWatchingToken = onFcmToken(onToken);
+  const stopWatchingToken = onFcmToken((token) => {
+    if (token === lastToken) return;
+    lastToken = token;
+    onNewToken();
+  });
   takeTap(Notifications.getLastNotificationResponse());
   return () => {
     taps.remove();

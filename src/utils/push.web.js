@@ -1,10 +1,10 @@
 // A browser gets no push: the server sends e-mail instead.
 
-/** @type {typeof import('./push').connectPush} */
-export const connectPush = async () => ({ status: 'unsupported' });
+/** @type {typeof import('./push').readPushState} */
+export const readPushState = async () => ({ status: 'unsupported' });
 
-/** @type {typeof import('./push').askForPush} */
-export const askForPush = async () => {};
+/** @type {typeof import('./push').promptForPush} */
+export const promptForPush = async () => false;
 
 /** @type {typeof import('./push').listenToPushes} */
 export const listenToPushes = () => () => {};

@@ -1,6 +1,7 @@
 /** @import { Portal } from '../../portal.js' */
 import { sql } from 'kysely';
 import { addDays, parisDateOf, parisInstant } from '../../../domain/dates.js';
+import { DELETION_REMINDER_DAYS } from '../../../domain/privacy.js';
 import { findUnpaidCallsDueBetween } from '../calls/queries.js';
 import { findMeetingsBetween } from '../meetings/queries.js';
 import { notify } from '../notifications/notify.js';
@@ -9,7 +10,6 @@ import { findDeletionRequestsDueBy } from '../privacy/requests.js';
 const ROUND_TIME = '09:00';
 const DAYS_BEFORE_CALL = [7, 1];
 const DAYS_BEFORE_MEETING = 3;
-const DAYS_BEFORE_DELETION_DEADLINE = [7, 1];
 
 /**
  * The days whose reminders are owed: one as a rule, more after downtime.
@@ -112,9 +112,9 @@ async function remindOfMeetings(trx, portal, days) {
  * @param {Days} days
  */
 async function remindOfDeletions(trx, portal, days) {
-  const requests = await findDeletionRequestsDueBy(trx, addDays(days.last, Math.max(...DAYS_BEFORE_DELETION_DEADLINE)));
+  const requests = await findDeletionRequestsDueBy(trx, addDays(days.last, Math.max(...DELETION_REMINDER_DAYS)));
   for (const { id, dueDate } of requests) {
-    if (!isReminderOwed(dueDate, DAYS_BEFORE_DELETION_DEADLINE, days)) continue;
+    if (!isReminderOwed(dueDate, DELETION_REMINDER_DAYS, days)) continue;
     await notify(trx, portal, {
       kind: 'deletionReminder',
       to: { staff: true },

@@ -1,2 +1,7 @@
 /** @type {import('.').Area} */
-export default { screens: [] };
+export default {
+  screens: [
+    { name: 'Notifications', path: 'notifications', role: 'both', load: () => import('../NotificationsRoute') },
+  ],
+  background: [{ role: 'both', load: () => import('../PushListener') }],
+};

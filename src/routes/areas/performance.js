@@ -1,2 +1,11 @@
 /** @type {import('.').Area} */
-export default { screens: [] };
+export default {
+  screens: [
+    {
+      name: 'StaffPerformance',
+      path: 'staff/performance',
+      role: 'staff',
+      load: () => import('../../pages/staff/StaffPerformance/StaffPerformancePage'),
+    },
+  ],
+};

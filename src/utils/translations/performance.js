@@ -1,1 +1,40 @@
-export default { fr: {}, en: {} };
+export default {
+  fr: {
+    performance: {
+      days: '{{days}} jours',
+      devices: 'Démarrage par appareil',
+      emptyMessage: 'Les mesures arrivent dès que quelqu’un utilise l’application.',
+      emptyTitle: 'Aucune mesure sur cette période',
+      errors: 'Erreurs',
+      lastSeen: 'dernière le {{date}}',
+      noErrors: 'Aucune erreur sur cette période',
+      pages: 'Ouverture des pages',
+      period: 'Période',
+      spread_one: 'Une seule mesure',
+      spread_other: '{{duration}} au plus, 9 fois sur 10 ({{total}} mesures)',
+      startup: 'Démarrage médian',
+      subtitle: 'Mesures anonymes, conservées {{days}} jours',
+      times: '{{total}} fois',
+      version: 'Version {{version}}',
+    },
+  },
+  en: {
+    performance: {
+      days: '{{days}} days',
+      devices: 'Start-up by device',
+      emptyMessage: 'Measurements come in as soon as someone uses the app.',
+      emptyTitle: 'No measurements in this period',
+      errors: 'Errors',
+      lastSeen: 'last on {{date}}',
+      noErrors: 'No errors in this period',
+      pages: 'Opening a page',
+      period: 'Period',
+      spread_one: 'One measurement only',
+      spread_other: '{{duration}} at most, 9 times in 10 ({{total}} measurements)',
+      startup: 'Median start-up',
+      subtitle: 'Anonymous measurements, kept for {{days}} days',
+      times: '{{total}} ×',
+      version: 'Version {{version}}',
+    },
+  },
+};
