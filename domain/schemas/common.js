@@ -38,7 +38,7 @@ export const OneOf = (values) => Type.Unsafe({ type: 'string', enum: [...values]
  * @returns {TUnsafe<Static<Schema> | null>}
  */
 export function Nullable(schema) {
-  const { type, enum: choices } = /** @type {{ type: string, enum?: unknown[] }} */ (schema);
+  const { type, enum: choices } = /** @type {{ type?: string, enum?: unknown[] }} */ (schema);
   return Type.Unsafe({ ...schema, type: [type, 'null'], ...(choices && { enum: [...choices, null] }) });
 }
 

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 
 /**
- * @typedef {(app: import('../http/fastify.js').App, portal: import('../portal.js').Portal) => unknown} Routes
+ * @typedef {(app: import('../http/fastify.js').App, portal: import('../portal.js').Portal) => void} Routes
  * @typedef {{ routes?: Routes, jobs?: import('../db/jobs.js').JobDefinition[] }} Feature
  */
 

@@ -1,3 +1,4 @@
+import { stringify } from 'node:querystring';
 import { sql } from 'kysely';
 import { DEFAULT_PAGE_SIZE } from '../../domain/schemas/common.js';
 import { invalidFields } from './errors.js';
@@ -18,8 +19,7 @@ function readCursor(cursor, length) {
 }
 
 /** @param {string[]} values */
-const writeCursor = (values) =>
-  Buffer.from(String(new URLSearchParams(values.map((value) => ['k', value])))).toString('base64url');
+const writeCursor = (values) => Buffer.from(stringify({ k: values })).toString('base64url');
 
 /**
  * One page of a list, found by its sort key so that a late page costs the same as the first.

@@ -5,8 +5,8 @@ import { listStaff, removeStaff } from './team.js';
 import { getUser, updateProfile } from './users.js';
 
 /** @type {import('../index.js').Routes} */
-export async function routes(app, portal) {
-  await app.register(async (/** @type {typeof app} */ scope) => signInRoutes(scope, portal));
+export function routes(app, portal) {
+  app.register(async (/** @type {typeof app} */ scope) => signInRoutes(scope, portal));
 
   app.get('/me', { schema: { summary: 'The signed-in user', response: { 200: User } } }, ({ user }) =>
     getUser(portal.db, user.id),

@@ -10,11 +10,11 @@ import { endSessions } from './sessions.js';
 import { beginSignIn, finishSignIn, redeemCode } from './signIn.js';
 
 /** @type {import('../index.js').Routes} */
-export async function signInRoutes(app, portal) {
+export function signInRoutes(app, portal) {
   const { settings } = portal;
   const config = /** @type {const} */ ({ access: 'public' });
   // Apple answers with a form.
-  await app.register(formBody);
+  app.register(formBody);
 
   app.get(
     '/config',

@@ -1,11 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import { friendlyFormatIBAN } from 'ibantools';
-import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy.js';
 import { isUnpaid } from '../../../domain/calls.js';
 import { formatMoney } from '../../../domain/money.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { GENERAL_KEY } from '../../../domain/shares.js';
+import { anyOf } from '../../db/anyOf.js';
 import { ApiError, notFound } from '../../http/errors.js';
 import { createLetter } from '../../print/letter.js';
 import { formatDay } from '../../texts/dates.js';
@@ -40,7 +40,7 @@ async function findNotices(db, user, which) {
         .exists(eb.selectFrom('holdingOwners').select('userId').whereRef('holdingId', '=', 'holdings.id'))
         .as('hasAccount'),
     )
-    .where('holdings.id', '=', sql`any(${Object.keys(callsByHolding)})`)
+    .where('holdings.id', '=', anyOf(Object.keys(callsByHolding)))
     .orderBy('ownerName')
     .orderBy('lots.position')
     .execute();

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { anyOf } from '../../db/anyOf.js';
 import { ApiError } from '../../http/errors.js';
 import { linkOwners } from '../lots/owners.js';
 
@@ -44,12 +44,12 @@ export async function acceptInvitations(trx, portal, user, invitations) {
   await trx
     .updateTable('invitations')
     .set({ status: 'accepted', acceptedBy: user.id, acceptedAt: portal.now(), linkToken: null, linkExpiresAt: null })
-    .where('id', '=', sql`any(${ids})`)
+    .where('id', '=', anyOf(ids))
     .execute();
   const holdings = await trx
     .selectFrom('invitationHoldings')
     .select('holdingId')
-    .where('invitationId', '=', sql`any(${ids})`)
+    .where('invitationId', '=', anyOf(ids))
     .execute();
   await linkOwners(
     trx,

@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
 import { normalizeEmail } from '../../../domain/email.js';
 import { INVITATION_LINK_DAYS } from '../../../domain/invitations.js';
+import { anyOf } from '../../db/anyOf.js';
 import { createSecret } from '../accounts/secrets.js';
 import { linkOwners } from '../lots/owners.js';
 import { queueInvitationMails } from './mail.js';
@@ -24,7 +25,7 @@ export const findUsersByEmail = (db, emails) =>
   db
     .selectFrom('users')
     .select(['id', 'email', 'role'])
-    .where('email', '=', sql`any(${emails})`)
+    .where('email', '=', anyOf(emails))
     .where('isEmailVerified', '=', true)
     .execute();
 

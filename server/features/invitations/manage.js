@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { normalizeEmail } from '../../../domain/email.js';
 import { invitationRules } from '../../../domain/invitations.js';
+import { anyOf } from '../../db/anyOf.js';
 import { isAlreadyCreated } from '../../http/createOnce.js';
 import { ApiError, assertValid, notFound } from '../../http/errors.js';
 import { createSecret } from '../accounts/secrets.js';
@@ -38,7 +38,7 @@ export async function createInvitation(portal, staff, input) {
 
     const holdings = await selectHeldLots(trx, staff)
       .select('holdings.id')
-      .where('lots.id', '=', sql`any(${lotIds})`)
+      .where('lots.id', '=', anyOf(lotIds))
       .forKeyShare('holdings')
       .execute();
     if (holdings.length !== new Set(lotIds).size) throw notFound('lot');

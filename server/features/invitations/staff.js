@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { normalizeEmail } from '../../../domain/email.js';
+import { anyOf } from '../../db/anyOf.js';
 import { ApiError } from '../../http/errors.js';
 import { queueInvitationMails } from './mail.js';
 import { revokePending } from './revoke.js';
@@ -45,7 +46,7 @@ export const inviteFirstStaff = (portal) =>
     const emails = portal.settings.staffEmails.map(normalizeEmail);
     await revokePending(trx)
       .where('role', '=', 'staff')
-      .where('email', '<>', sql`all(${emails})`)
+      .where((eb) => eb.not(eb('email', '=', anyOf(emails))))
       .execute();
     const pending = await trx
       .selectFrom('invitations')
