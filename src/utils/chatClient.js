@@ -91,5 +91,5 @@ export function connectThread(host) {
   }
 
   connect(false);
-  return { sendWaiting, close };
+  return { sendWaiting, close, reconnect: () => retry(attempt, null) };
 }

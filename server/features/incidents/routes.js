@@ -88,6 +88,7 @@ export function routes(app, portal) {
     async ({ user, params, query }, reply) => {
       const photo = await requirePhoto(portal.db, user, params);
       const body = await portal.storage.read(query.size === 'thumbnail' ? photo.thumbnailFileKey : photo.fileKey);
+      reply.headers({ 'cache-control': 'private, max-age=3600', vary: 'authorization, cookie' });
       return sendFile(reply, { body, fileName: `photo-${photo.position + 1}.jpg`, contentType: 'image/jpeg' });
     },
   );
