@@ -1,5 +1,10 @@
-import { open, readdir, rename } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { open, readdir, rename, statfs, unlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+
+/** Uploads and backups stop this far from a full disk, so that the embedded database can still record payments. */
+export const RESERVED_BYTES = 256 * 1024 * 1024;
 
 /**
  * Waits until a file, or a folder's list of names, is on the disk.
@@ -41,3 +46,25 @@ export async function publish(from, to) {
  */
 export const hasCode = (error, ...codes) =>
   error instanceof Error && 'code' in error && codes.includes(String(error.code));
+
+/** @param {string} folder */
+export async function hasRoom(folder) {
+  const { bavail, bsize } = await statfs(folder);
+  return bavail * bsize >= RESERVED_BYTES;
+}
+
+/**
+ * Lends a temporary file that has no name, so that not even a crash leaves its content behind.
+ * @template T
+ * @param {(file: import('node:fs/promises').FileHandle) => Promise<T>} use
+ */
+export async function withScratchFile(use) {
+  const path = join(tmpdir(), `copro-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  try {
+    await unlink(path);
+    return await use(file);
+  } finally {
+    await file.close();
+  }
+}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { OperatorError } from '../operatorError.js';
@@ -25,6 +26,8 @@ import { createPool, withConnection, withPreparedSelects } from './pool.js';
  * @typedef {{ databaseUrl?: string | null, dataDir: string, log: Logger }} DatabaseOptions
  */
 
+/** How PostgreSQL lists this program's connections. */
+export const APPLICATION_NAME = `copro ${randomUUID()}`;
 const SET_UP_LOCK = 0x636f70726f;
 
 /** @param {string} dataDir */
@@ -49,9 +52,9 @@ async function connectToServer(connectionString, log) {
   const pool = createPool(
     {
       connectionString,
-      application_name: 'copro',
+      application_name: APPLICATION_NAME,
       // Compiling costs more than any of these queries.
-      options: '-c jit=off -c timezone=UTC',
+      options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
       max: 10,
       idleTimeoutMillis: 300_000,
       connectionTimeoutMillis: 15_000,

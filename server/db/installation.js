@@ -8,6 +8,15 @@ const REFUSAL_OF_REAL_DATA =
   'This is a real firm’s data, and the demo lets anyone sign in as anyone. Point COPRO_DATA or DATABASE_URL somewhere else.';
 
 /**
+ * @param {Db} db
+ * @param {boolean} isDemo
+ */
+export async function assertOwnKind(db, isDemo) {
+  const other = await db.selectFrom('installation').select('isDemo').where('isDemo', '<>', isDemo).executeTakeFirst();
+  if (other) throw new OperatorError(isDemo ? REFUSAL_OF_REAL_DATA : REFUSAL_OF_DEMO_DATA);
+}
+
+/**
  * Marks new data as a demo's or a real firm's, and refuses data of the other kind.
  * @param {Db} db
  * @param {boolean} isDemo
@@ -18,6 +27,5 @@ export async function claimData(db, isDemo) {
     .values({ isDemo })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const installation = await db.selectFrom('installation').select('isDemo').executeTakeFirstOrThrow();
-  if (installation.isDemo !== isDemo) throw new OperatorError(isDemo ? REFUSAL_OF_REAL_DATA : REFUSAL_OF_DEMO_DATA);
+  await assertOwnKind(db, isDemo);
 }

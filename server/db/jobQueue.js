@@ -1,9 +1,10 @@
+import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import { describeError } from '../log.js';
 import { withConnection } from './pool.js';
 
 /** @import { Logger } from 'pino' */
-/** @import { Database } from './database.js' */
+/** @import { Database, Db } from './database.js' */
 
 /** @typedef {ReturnType<typeof createJobQueue>} JobQueue */
 
@@ -39,6 +40,20 @@ export function createJobQueue({ database, log, isWorking }) {
 
   return {
     boss,
+
+    /** @param {string[]} names the queues that must exist */
+    async start(names) {
+      await boss.start();
+      const existing = new Set((await boss.getQueues()).map(({ name }) => name));
+      for (const name of names) if (!existing.has(name)) await boss.createQueue(name);
+    },
+
+    /**
+     * @param {Db} trx
+     * @param {PgBoss.JobInsert[]} jobs
+     */
+    insert: (trx, jobs) =>
+      boss.insert(jobs, { db: { executeSql: (text, values) => trx.executeQuery(CompiledQuery.raw(text, values)) } }),
 
     /** One query for all queues, where pg-boss's workers would each poll their own. */
     async findDueNames() {

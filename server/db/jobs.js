@@ -1,4 +1,3 @@
-import { CompiledQuery } from 'kysely';
 import { createJobQueue } from './jobQueue.js';
 import { createJobRunner } from './jobRunner.js';
 
@@ -39,17 +38,6 @@ const retryLimitOf = ({ retryLimit, cron }) => retryLimit ?? (cron ? CRON_RETRY_
  * @param {import('pg-boss')} boss
  * @param {Map<string, JobDefinition>} definitions
  */
-async function declareQueues(boss, definitions) {
-  const existing = new Set((await boss.getQueues()).map(({ name }) => name));
-  for (const name of definitions.keys()) {
-    if (!existing.has(name)) await boss.createQueue(name);
-  }
-}
-
-/**
- * @param {import('pg-boss')} boss
- * @param {Map<string, JobDefinition>} definitions
- */
 async function declareSchedules(boss, definitions) {
   for (const { name } of await boss.getSchedules()) {
     if (!definitions.get(name)?.cron) await boss.unschedule(name);
@@ -83,10 +71,8 @@ export function createJobs({ database, log }) {
   async function enqueueMany(trx, name, dataList, { startAfter } = {}) {
     const retryLimit = retryLimitOf(definitionOf(name));
     if (dataList.length === 0) return;
-    const executeSql = (/** @type {string} */ text, /** @type {unknown[]} */ values) =>
-      trx.executeQuery(CompiledQuery.raw(text, values));
     const jobs = dataList.map((data) => ({ name, data, retryLimit, startAfter }));
-    await started.queue.boss.insert(jobs, { db: { executeSql } });
+    await started.queue.insert(trx, jobs);
     started.runner.wake();
   }
 
@@ -99,8 +85,7 @@ export function createJobs({ database, log }) {
       const queue = createJobQueue({ database, log, isWorking: work });
       started = { portal, queue, runner: createJobRunner({ queue, portal, definitions, log }) };
       await database.exclusively(async () => {
-        await queue.boss.start();
-        await declareQueues(queue.boss, definitions);
+        await queue.start([...definitions.keys()]);
         if (work) await declareSchedules(queue.boss, definitions);
       });
       if (database.isEmbedded) await queue.requeueInterrupted();

@@ -20,10 +20,10 @@ async function getMigrations() {
 /**
  * Applies the pending migrations in one transaction.
  * @param {Db} db
- * @param {string} [target] the last one to apply
+ * @param {{ target?: string, isInTransaction?: boolean }} [options] `target` is the last one to apply.
  */
-export async function migrate(db, target) {
-  const migrator = new Migrator({ db, provider: { getMigrations } });
+export async function migrate(db, { target, isInTransaction = false } = {}) {
+  const migrator = new Migrator({ db, provider: { getMigrations }, disableTransactions: isInTransaction });
   const { error } = await (target ? migrator.migrateTo(target) : migrator.migrateToLatest());
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new OperatorError('This database was last opened by a newer release. Install that release to open it.');

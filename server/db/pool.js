@@ -49,7 +49,10 @@ export function withPreparedSelects(pool) {
 
   return {
     async connect() {
-      const client = await pool.connect();
+      const client = await pool.connect().catch((error) => {
+        connectionFailures.add(error);
+        throw error;
+      });
       const query = (/** @type {string} */ text, /** @type {unknown[]} */ values) =>
         // Without values, a text may hold several statements, which cannot be prepared.
         client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
@@ -78,4 +81,21 @@ export async function withConnection(pool, use) {
   } finally {
     client.release();
   }
+}
+
+/** A lost connection, a shutdown or start-up under way, or too many connections. */
+const UNAVAILABLE_CODE = /^(08...|57P0[123]|53300)$/;
+const UNAVAILABLE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+/** @type {WeakSet<object>} Marked where they arise, since a network error alone could be any service's. */
+const connectionFailures = new WeakSet();
+
+/**
+ * Whether an error means that the database cannot be reached for now, rather than that a query is wrong.
+ * @param {unknown} error
+ */
+export function isDatabaseUnavailable(error) {
+  const { code, message } = Object(error);
+  return connectionFailures.has(Object(error)) || UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
 }

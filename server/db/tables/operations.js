@@ -1,6 +1,9 @@
+/** @import { Generated } from 'kysely' */
+
 /**
  * @typedef {object} OperationTables
- * @property {{ isOnlyRow: import('kysely').Generated<boolean>, isDemo: boolean, lastBackupAt: Date | null }} installation
+ * @property {{ isOnlyRow: Generated<boolean>, isDemo: boolean, createdAt: Generated<Date> }} installation
+ * @property {{ id: Generated<string>, holdsFilesUntil: Date | null, finishedAt: Date | null }} backupRuns
  */
 
 export {};

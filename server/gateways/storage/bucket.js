@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { writeFile } from 'node:fs/promises';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
@@ -10,7 +7,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-import { hasCode } from '../../disk.js';
+import { hasCode, withScratchFile } from '../../disk.js';
 import { MissingFileError, StorageFullError } from './errors.js';
 
 /** @import { S3Settings } from '../../settings.js' */
@@ -41,25 +38,16 @@ export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyI
   });
 
   return {
-    /** S3 wants the length first, so an upload waits in a nameless temporary file rather than in memory. */
-    async put(Key, content) {
-      const path = join(tmpdir(), `copro-${randomUUID()}`);
-      const spool = await open(path, 'wx+', 0o600);
-      try {
-        await unlink(path);
-        await writeFile(spool, content);
-        const { size } = await spool.stat();
-        const Body = spool.createReadStream({ start: 0, autoClose: false });
-        await client
-          .send(new PutObjectCommand({ Bucket, Key, Body, ContentLength: size }))
-          .finally(() => Body.destroy());
+    /** S3 wants the length first, so an upload waits on disk rather than in memory. */
+    put: (Key, content) =>
+      withScratchFile(async (file) => {
+        await writeFile(file, content);
+        const { size } = await file.stat();
+        await client.send(new PutObjectCommand({ Bucket, Key, Body: file.createReadStream({ start: 0 }), ContentLength: size }));
         return size;
-      } catch (error) {
+      }).catch((error) => {
         throw isFull(error) ? new StorageFullError(error) : error;
-      } finally {
-        await spool.close();
-      }
-    },
+      }),
 
     async get(Key) {
       try {

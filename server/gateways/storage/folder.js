@@ -1,10 +1,8 @@
-import { mkdir, open, readdir, rm, stat, statfs, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { hasCode, publish } from '../../disk.js';
+import { hasCode, hasRoom, publish } from '../../disk.js';
 import { MissingFileError, StorageFullError } from './errors.js';
 
-/** Uploads stop early, so that the embedded database on the same disk can still record payments. */
-export const RESERVED_BYTES = 256 * 1024 * 1024;
 const ABANDONED_AFTER_MS = 86_400_000;
 const UNFINISHED = '.unfinished';
 
@@ -20,8 +18,7 @@ export function createFolderStore(folder) {
       const unfinished = join(folder, key + UNFINISHED);
       try {
         await prepare();
-        const { bavail, bsize } = await statfs(folder);
-        if (bavail * bsize < RESERVED_BYTES) throw new StorageFullError();
+        if (!(await hasRoom(folder))) throw new StorageFullError();
         await writeFile(unfinished, content, { mode: 0o600 });
         const { size } = await stat(unfinished);
         await publish(unfinished, join(folder, key));

@@ -1,0 +1,29 @@
+import { Type } from 'typebox';
+import { Instant, Nullable, OneOf, Text } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+export const Health = Type.Object({ status: OneOf(/** @type {const} */ (['ok'])) });
+
+export const FailingJob = Type.Object({
+  name: Type.String(),
+  retrying: Type.Integer({ description: 'How many will be tried again by themselves.' }),
+  abandoned: Type.Integer({ description: 'How many have used up their attempts.' }),
+  since: Instant,
+  lastError: Type.String(),
+});
+/** @typedef {Static<typeof FailingJob>} FailingJob */
+
+export const PortalStatus = Type.Object({
+  version: Type.String(),
+  services: Type.Object(
+    { stripe: Type.Boolean(), chat: Type.Boolean(), push: Type.Boolean(), mail: Type.Boolean() },
+    { description: 'Whether each is configured.' },
+  ),
+  failingJobs: Type.Array(FailingJob),
+  hasNightlyBackups: Type.Boolean(),
+  lastBackupAt: Nullable(Instant),
+});
+/** @typedef {Static<typeof PortalStatus>} PortalStatus */
+
+export const JobParams = Type.Object({ name: Text(100) });

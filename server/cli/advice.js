@@ -1,0 +1,16 @@
+/**
+ * What is allowed, but that whoever runs the portal should know.
+ * @param {import('../settings.js').Settings} settings
+ */
+export function findAdvice({ stripe, chat, push, mail, trustProxy, publicUrl, databaseUrl, s3 }) {
+  return [
+    !stripe && 'Stripe is off: owners see the transfer details only.',
+    !chat && 'Rocket.Chat is off: incidents are filed, but have no thread.',
+    !push && 'Push is off: phones get no notifications.',
+    !mail && 'Mail is off: staff must pass on invitation links themselves.',
+    !trustProxy &&
+      publicUrl.startsWith('https:') &&
+      'TRUST_PROXY is not set: everyone behind the proxy shares one sign-in rate limit.',
+    databaseUrl && !s3 && 'Files are kept in COPRO_DATA: every process must share that folder, or use S3.',
+  ].filter((advice) => typeof advice === 'string');
+}

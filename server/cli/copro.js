@@ -1,0 +1,75 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { OperatorError } from '../operatorError.js';
+import { VERSION } from '../version.js';
+
+const { env } = process;
+
+/** @param {string} file */
+function loadSettingsFile(file) {
+  try {
+    process.loadEnvFile(file);
+  } catch (cause) {
+    throw new OperatorError(`Cannot read the settings file ${file}.`, { cause });
+  }
+}
+
+// Each command is loaded when it is called: help is instant, and `serve` never loads the demo.
+program
+  .name('copro')
+  .description('A co-owner portal for a property-management firm. Settings come from the environment.')
+  .version(VERSION)
+  .option('--settings <file>', 'also read settings from a file of NAME=value lines')
+  .on('option:settings', loadSettingsFile)
+  .configureHelp({ showGlobalOptions: true })
+  .showHelpAfterError();
+
+program
+  .command('serve')
+  .description('run the portal')
+  .action(async () => (await import('./serve.js')).serve(env));
+
+program
+  .command('demo')
+  .description('run a sample firm, with a stand-in for every outside service')
+  .option('--host <address>', 'listen beyond this machine; whoever reaches it can sign in as anyone')
+  .action(async (options) => (await import('./demo.js')).demo(env, options));
+
+program
+  .command('doctor')
+  .description('check the settings, try each configured service and say what to mend')
+  .action(async () => (await import('./doctor.js')).doctor(env));
+
+program
+  .command('backup')
+  .description('save the database and the files in one archive; the server may be running')
+  .argument('<file>', 'the archive to write, such as copro.tar.gz')
+  .action(async (file) => (await import('./backup.js')).backup(env, file));
+
+program
+  .command('restore')
+  .description('replace the data with a backup’s, keeping what it replaces; stop the server first')
+  .argument('<file>', 'an archive made by "copro backup"')
+  .option('--check', 'only check the archive')
+  .option('--damaged', 'move an embedded database that no longer opens out of the way')
+  .action(async (file, options) => (await import('./restore.js')).restore(env, file, options));
+
+program
+  .command('import')
+  .description('read a spreadsheet of lots as the import page would, and print its lots and problems')
+  .requiredOption('--check <file>', 'a CSV, tab-separated or xlsx file; nothing is saved')
+  .action(async ({ check }) => void (await (await import('./import.js')).checkImport(check)));
+
+program
+  .command('setup-chat')
+  .description('give the Rocket.Chat workspace its webhook, permissions, rate limit and CORS origin')
+  .action(async () => void (await (await import('./setupChat.js')).setupChat(env)));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system error, such as a folder that cannot be written, says all in its message.
+  const isExplained = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  console.error(isExplained ? error.message : error);
+  process.exit(1);
+}

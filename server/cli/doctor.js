@@ -1,0 +1,102 @@
+import { existsSync } from 'node:fs';
+import { sql } from 'kysely';
+import { isPortalData, listTables } from '../db/catalog.js';
+import { connectDatabase, databaseFolderOf } from '../db/database.js';
+import { FolderInUseError } from '../db/embedded/folderLock.js';
+import { assertOwnKind } from '../db/installation.js';
+import { checkWorkspace } from '../features/chat/setup.js';
+import { createChat } from '../gateways/chat.js';
+import { createMail } from '../gateways/mail.js';
+import { createOpenId } from '../gateways/openId.js';
+import { createPush } from '../gateways/push.js';
+import { createStorage } from '../gateways/storage.js';
+import { createStripe } from '../gateways/stripe.js';
+import { WEB_APP_DIRECTORY } from '../http/webApp.js';
+import { createLog } from '../log.js';
+import { readSettings } from '../settings.js';
+import { findAdvice } from './advice.js';
+
+/** @import { Db } from '../db/database.js' */
+/** @import { Settings } from '../settings.js' */
+
+const OLDEST_POSTGRES = 15;
+
+/** @param {Db} db */
+async function assertSuitable(db) {
+  /** @type {import('kysely').RawBuilder<{ version: number, encoding: string, mayCreate: boolean }>} */
+  const query = sql`
+    select current_setting('server_version_num')::int / 10000 as version, getdatabaseencoding() as encoding,
+      has_database_privilege(current_database(), 'create') and has_schema_privilege('public', 'create') as may_create`;
+  const [{ version, encoding, mayCreate }] = (await query.execute(db)).rows;
+  if (version < OLDEST_POSTGRES) throw new Error(`This is PostgreSQL ${version}. Use ${OLDEST_POSTGRES} or later.`);
+  if (encoding !== 'UTF8') throw new Error(`Its encoding is ${encoding}. Create the database with UTF8.`);
+  if (!mayCreate) throw new Error('This role cannot create tables. Make it the owner of the database.');
+}
+
+/**
+ * @param {Db} db
+ * @returns {Promise<boolean>} whether it has a staff member
+ */
+async function inspectData(db) {
+  await assertSuitable(db);
+  if (!isPortalData(await listTables(db))) return false;
+  await assertOwnKind(db, false);
+  return Boolean(await db.selectFrom('users').select('id').where('role', '=', 'staff').executeTakeFirst());
+}
+
+/** @param {Settings} settings */
+async function checkDatabase(settings) {
+  let hasStaff = false;
+  if (settings.databaseUrl || existsSync(databaseFolderOf(settings.dataDir))) {
+    const database = await connectDatabase({ ...settings, log: createLog({ logLevel: 'silent' }) }).catch((error) => {
+      if (!(error instanceof FolderInUseError)) throw error;
+    });
+    if (!database) return 'in use by the running server';
+    hasStaff = await inspectData(database.db).finally(database.close);
+  }
+  if (!hasStaff && settings.staffEmails.length === 0) {
+    throw new Error('There is no staff member yet. Set STAFF_EMAILS to invite the first.');
+  }
+  return undefined;
+}
+
+async function checkWebApp() {
+  if (!existsSync(WEB_APP_DIRECTORY)) throw new Error('It is not built. Run "npm run build:web".');
+}
+
+/**
+ * @param {Settings} settings
+ * @returns {Record<string, (() => Promise<unknown>) | null>}
+ */
+function listChecks(settings) {
+  const { mail, stripe, chat, push } = settings;
+  return {
+    Database: () => checkDatabase(settings),
+    Files: () => createStorage(settings).check(),
+    'Web app': checkWebApp,
+    'Sign-in': () => createOpenId(settings).check(),
+    Mail: mail && (() => createMail(mail).check()),
+    Stripe: stripe && (() => createStripe(stripe).check()),
+    'Rocket.Chat': chat && (() => checkWorkspace(createChat(chat), settings)),
+    Push: push && (() => createPush(push).check()),
+  };
+}
+
+/** @param {import('../settingsReader.js').Environment} env */
+export async function doctor(env) {
+  const settings = readSettings(env);
+  const results = await Promise.all(
+    Object.entries(listChecks(settings)).map(async ([name, check]) => {
+      if (!check) return { state: 'off', line: name };
+      try {
+        const remark = await check();
+        return { state: 'ok', line: typeof remark === 'string' ? `${name}: ${remark}` : name };
+      } catch (error) {
+        return { state: 'FAILED', line: `${name}: ${Object(error).message}` };
+      }
+    }),
+  );
+  for (const { state, line } of [{ state: 'ok', line: 'Settings' }, ...results]) console.log(state.padEnd(8) + line);
+  for (const advice of findAdvice(settings)) console.log('note'.padEnd(8) + advice);
+  if (results.some(({ state }) => state === 'FAILED')) process.exitCode = 1;
+}
