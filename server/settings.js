@@ -75,6 +75,17 @@ export function readDataSettings(env) {
 }
 
 /**
+ * What `copro setup-chat` needs.
+ * @param {Environment} env
+ */
+export function readChatSettings(env) {
+  const read = createSettingsReader(env);
+  const settings = { publicUrl: readPublicUrl(read), chat: readChat(read) };
+  read.throwProblems();
+  return settings;
+}
+
+/**
  * Throws one error naming every missing or wrong variable. A service with none of its variables set is `null`.
  * @param {Environment} env
  * @param {{ isDemo?: boolean }} [options]

@@ -54,7 +54,9 @@ async function insertRows(trx, tables, part) {
  * @param {{ path: string, migration: string, storage: Storage, queue: JobQueue }} options
  */
 export async function loadBackup(trx, { path, migration, storage, queue }) {
-  await sql`drop schema public cascade; create schema public; delete from pgboss.job; delete from pgboss.archive`.execute(trx);
+  await sql`drop schema public cascade; create schema public; delete from pgboss.job; delete from pgboss.archive`.execute(
+    trx,
+  );
   await migrate(trx, { target: migration, isInTransaction: true });
   const putForeignKeysBack = await liftForeignKeys(trx);
   const tables = (await listTables(trx)).filter(({ name }) => !LOCAL_TABLES.includes(name));

@@ -52,7 +52,9 @@ export async function* readBackup(path) {
 async function assertReadable({ format, version, migration, release }) {
   if (format !== FORMAT) throw new Error('its manifest is another program’s');
   if (version !== FORMAT_VERSION || !(await listMigrations()).includes(migration)) {
-    throw new OperatorError(`This backup was made by a newer release (${release}). Install that release to restore it.`);
+    throw new OperatorError(
+      `This backup was made by a newer release (${release}). Install that release to restore it.`,
+    );
   }
 }
 

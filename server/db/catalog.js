@@ -33,7 +33,9 @@ export async function listFileKeys(db) {
   const selects = (await listTables(db)).flatMap((table) =>
     table.columns
       .filter(({ name }) => name.endsWith('file_key'))
-      .map(({ name }) => sql`select ${sql.id(name)} as key from ${sql.id(table.name)} where ${sql.id(name)} is not null`),
+      .map(
+        ({ name }) => sql`select ${sql.id(name)} as key from ${sql.id(table.name)} where ${sql.id(name)} is not null`,
+      ),
   );
   /** @type {RawBuilder<{ key: string }>} */
   const query = sql`${sql.join(selects, sql` union `)} order by key`;

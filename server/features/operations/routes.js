@@ -60,7 +60,10 @@ export function routes(app, portal) {
     '/staff/status',
     {
       config,
-      schema: { summary: 'Services that are off, jobs that keep failing, last backup', response: { 200: PortalStatus } },
+      schema: {
+        summary: 'Services that are off, jobs that keep failing, last backup',
+        response: { 200: PortalStatus },
+      },
     },
     () => readStatus(portal),
   );

@@ -43,7 +43,9 @@ export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyI
       withScratchFile(async (file) => {
         await writeFile(file, content);
         const { size } = await file.stat();
-        await client.send(new PutObjectCommand({ Bucket, Key, Body: file.createReadStream({ start: 0 }), ContentLength: size }));
+        await client.send(
+          new PutObjectCommand({ Bucket, Key, Body: file.createReadStream({ start: 0 }), ContentLength: size }),
+        );
         return size;
       }).catch((error) => {
         throw isFull(error) ? new StorageFullError(error) : error;
