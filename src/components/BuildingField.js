@@ -1,0 +1,69 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+import { useGetBuildingQuery, useGetBuildingsInfiniteQuery } from '../redux/buildings';
+import { useFormField } from './form/useFormField';
+import { Matches, SearchPicker } from './SearchPicker';
+
+/**
+ * @typedef {Partial<import('./Labelled').LabelProps> & { noneLabel?: string, disabled?: boolean }} BuildingProps
+ *   With `noneLabel`, "no building" is a choice, and its value is ''.
+ */
+
+const BUILDINGS_SHOWN = 50;
+
+/** @param {{ text: string, value: string, noneLabel?: string, onChoose: (id: string) => void }} props */
+function BuildingMatches({ text, value, noneLabel, onChoose }) {
+  const query = useGetBuildingsInfiniteQuery({ q: text || undefined, limit: BUILDINGS_SHOWN });
+  const none = noneLabel && !text ? [{ value: '', title: noneLabel }] : [];
+  const found = query.data?.pages[0].items.map(({ id, name, address }) => ({
+    value: id,
+    title: name,
+    detail: address,
+  }));
+  return (
+    <Matches
+      query={query}
+      matches={found && [...none, ...found]}
+      hasMore={query.hasNextPage}
+      chosenValues={[value]}
+      onChoose={onChoose}
+    />
+  );
+}
+
+/**
+ * Picks a building outside a form, as a list's filter does.
+ * @param {BuildingProps & { value: string | null | undefined, onChange: (buildingId: string) => void }} props
+ */
+export function BuildingSelect({ value, onChange, noneLabel, label, ...props }) {
+  const { t } = useTranslation();
+  const { currentData: building } = useGetBuildingQuery(value || skipToken);
+  return (
+    <SearchPicker
+      {...props}
+      label={label ?? t('desk.building.label')}
+      chosen={value ? (building?.name ?? '…') : noneLabel}
+      searchLabel={t('desk.buildings.search')}
+      renderMatches={(text, close) => (
+        <BuildingMatches
+          text={text}
+          value={value ?? ''}
+          noneLabel={noneLabel}
+          onChoose={(id) => {
+            onChange(id);
+            close();
+          }}
+        />
+      )}
+    />
+  );
+}
+
+/**
+ * Holds a building's id.
+ * @param {BuildingProps & { name: string }} props
+ */
+export function BuildingField({ name, ...props }) {
+  const { value, onChange, error } = useFormField(name);
+  return <BuildingSelect {...props} value={value} onChange={onChange} error={error} />;
+}

@@ -1,0 +1,110 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import xor from 'lodash/xor';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGetStaffLotQuery } from '../redux/buildings';
+import { useSearchDeskQuery } from '../redux/desk';
+import { formatLot } from '../utils/format';
+import { useFormField } from './form/useFormField';
+import { IconButton } from './IconButton';
+import { placeAndOwnerOf } from './LotRow';
+import { Row } from './Row';
+import { Matches, SearchNote, SearchPicker } from './SearchPicker';
+
+/** @typedef {Partial<import('./Labelled').LabelProps> & { name: string, disabled?: boolean }} LotFieldProps */
+
+/** @param {{ text: string, chosenIds: string[], onChoose: (lotId: string) => void }} props */
+function LotMatches({ text, chosenIds, onChoose }) {
+  const { t } = useTranslation();
+  const query = useSearchDeskQuery(text || skipToken);
+  if (!text) return <SearchNote text={t('desk.search.examples')} />;
+  const matches = query.data?.lots.map((lot) => ({
+    value: lot.id,
+    title: formatLot(lot),
+    detail: placeAndOwnerOf(lot),
+  }));
+  return (
+    <Matches
+      query={query}
+      matches={matches}
+      hasMore={query.data?.hasMore}
+      chosenValues={chosenIds}
+      onChoose={onChoose}
+    />
+  );
+}
+
+/**
+ * @param {Partial<import('./Labelled').LabelProps> & {
+ *   chosen?: string, placeholder?: string, disabled?: boolean, chosenIds: string[], onChoose: (lotId: string) => void,
+ * }} props
+ */
+function LotPicker({ label, chosen, chosenIds, onChoose, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <SearchPicker
+      {...props}
+      label={label ?? t('lots.label')}
+      chosen={chosen}
+      searchLabel={t('desk.search.label')}
+      renderMatches={(text, close) => (
+        <LotMatches
+          text={text}
+          chosenIds={chosenIds}
+          onChoose={(lotId) => {
+            onChoose(lotId);
+            close();
+          }}
+        />
+      )}
+    />
+  );
+}
+
+/**
+ * Holds the id of any lot of the firm.
+ * @param {LotFieldProps} props
+ */
+export function LotField({ name, ...props }) {
+  const { value, onChange, error } = useFormField(name);
+  const { currentData: lot } = useGetStaffLotQuery(value || skipToken);
+  const chosen = lot ? `${formatLot(lot)} · ${placeAndOwnerOf(lot)}` : '…';
+  return (
+    <LotPicker {...props} error={error} chosen={value ? chosen : undefined} chosenIds={[value]} onChoose={onChange} />
+  );
+}
+
+/** @param {{ lotId: string, onRemove: () => void }} props */
+function ChosenLot({ lotId, onRemove }) {
+  const { t } = useTranslation();
+  const { currentData: lot } = useGetStaffLotQuery(lotId);
+  const title = lot ? formatLot(lot) : '…';
+  return (
+    <Row
+      title={title}
+      detail={lot && placeAndOwnerOf(lot)}
+      actions={<IconButton icon={X} color="secondary" label={t('desk.picker.remove', { title })} onPress={onRemove} />}
+    />
+  );
+}
+
+/**
+ * Holds a list of lot ids.
+ * @param {LotFieldProps} props
+ */
+export function LotsField({ name, ...props }) {
+  const { t } = useTranslation();
+  const { value, onChange, error } = useFormField(name);
+  /** @type {string[]} */
+  const lotIds = value ?? [];
+  const toggle = (/** @type {string} */ lotId) => onChange(xor(lotIds, [lotId]));
+  return (
+    <View>
+      <LotPicker {...props} error={error} placeholder={t('desk.picker.addLot')} chosenIds={lotIds} onChoose={toggle} />
+      {lotIds.map((lotId) => (
+        <ChosenLot key={lotId} lotId={lotId} onRemove={() => toggle(lotId)} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import i18next from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { openPage } from '../utils/navigation';
+import { SmallPlate } from './Plate';
+import { Row } from './Row';
+import { StatusBadge } from './StatusBadge';
+
+/** @typedef {import('../../domain/schemas/buildings').LotRow} Lot */
+
+const ACCESS_TONES = /** @type {const} */ ({ linked: 'success', invited: 'waiting', none: 'neutral' });
+
+/** @param {{ ownerName: string | null }} lot */
+export const ownerOf = ({ ownerName }) => ownerName || i18next.t('desk.lot.unknownOwner');
+
+/** @param {Lot} lot */
+export const placeAndOwnerOf = (lot) => `${lot.buildingName} · ${ownerOf(lot)}`;
+
+/**
+ * Whether a lot's owner can use the portal.
+ * @param {{ access: Lot['access'] }} props
+ */
+export function AccessBadge({ access }) {
+  const { t } = useTranslation();
+  return <StatusBadge label={t(`desk.access.${access}`)} tone={ACCESS_TONES[access]} />;
+}
+
+/**
+ * A lot in a staff list.
+ * @param {{ lot: Lot, detail: string }} props
+ */
+export function LotRow({ lot, detail }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      leading={<SmallPlate text={lot.number} />}
+      title={ownerOf(lot)}
+      detail={`${t(`lots.types.${lot.type}`)} · ${detail}`}
+      badge={<AccessBadge access={lot.access} />}
+      onPress={() => openPage('StaffLot', { lotId: lot.id })}
+    />
+  );
+}

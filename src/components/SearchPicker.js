@@ -1,0 +1,112 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Glyph } from './Glyph';
+import { Labelled, useControlStyles } from './Labelled';
+import { PendingState } from './QueryState';
+import { Row } from './Row';
+import { SearchInput } from './SearchInput';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { makeStyles, space } from './theme';
+import { Touchable } from './Touchable';
+import { useState } from 'react';
+
+/** @import { ReactNode } from 'react' */
+/** @import { Query } from './QueryState' */
+
+/** @typedef {{ value: string, title: string, detail?: string }} Match */
+
+/**
+ * @param {{ searchLabel: string, children: (text: string) => ReactNode }} props
+ */
+function Search({ searchLabel, children }) {
+  const [text, setText] = useState('');
+  return (
+    <>
+      <SearchInput autoFocus label={searchLabel} onSearch={setText} />
+      <View style={useStyles().matches}>{children(text)}</View>
+    </>
+  );
+}
+
+/**
+ * A selector for lists too long to load: it opens a sheet in which the server is searched.
+ * @param {import('./Labelled').LabelProps & {
+ *   chosen: string | undefined, placeholder?: string, searchLabel: string, disabled?: boolean,
+ *   renderMatches: (text: string, close: () => void) => ReactNode,
+ * }} props
+ */
+export function SearchPicker({ chosen, placeholder, searchLabel, disabled, renderMatches, ...labels }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const control = useControlStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
+  const shown = chosen ?? placeholder ?? t('common.choose');
+
+  return (
+    <Labelled {...labels}>
+      <Touchable
+        aria-label={t('desk.picker.spoken', { label: labels.label, chosen: shown })}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+        style={[control.box, styles.control, !!labels.error && control.invalid, disabled && control.disabled]}
+      >
+        <Text color={chosen ? 'text' : 'secondary'} style={styles.chosen}>
+          {shown}
+        </Text>
+        {!disabled && <Glyph icon={ChevronDown} color="action" />}
+      </Touchable>
+      <Sheet isOpen={isOpen} title={labels.label} onClose={close}>
+        <Search searchLabel={searchLabel}>{(text) => renderMatches(text, close)}</Search>
+      </Sheet>
+    </Labelled>
+  );
+}
+
+/**
+ * What a SearchPicker found.
+ * @param {object} props
+ * @param {Query<unknown>} props.query
+ * @param {Match[] | undefined} props.matches Undefined until the first answer.
+ * @param {boolean} [props.hasMore]
+ * @param {string[]} props.chosenValues
+ * @param {(value: string) => void} props.onChoose
+ */
+export function Matches({ query, matches, hasMore, chosenValues, onChoose }) {
+  const { t } = useTranslation();
+  if (!matches || query.error) return <PendingState query={query} />;
+  return (
+    <>
+      {matches.map(({ value, title, detail }) => (
+        <Row
+          key={value}
+          title={title}
+          detail={detail}
+          trailingIcon={chosenValues.includes(value) ? Check : null}
+          onPress={() => onChoose(value)}
+        />
+      ))}
+      {(hasMore || matches.length === 0) && <SearchNote text={t(hasMore ? 'desk.search.more' : 'common.noResults')} />}
+    </>
+  );
+}
+
+/** @param {{ text: string }} props */
+export function SearchNote({ text }) {
+  return (
+    <Text role="status" variant="detail" color="secondary" style={useStyles().note}>
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  control: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  chosen: { flex: 1 },
+  // Keeps the sheet, and the search box at its top, from jumping as results come and go.
+  matches: { minHeight: 300 },
+  note: { paddingVertical: space.m },
+}));
