@@ -68,7 +68,7 @@ export async function startDemo({ env = {}, host = LOOPBACK, port, dataDir }) {
     await app.ready();
     held.release();
     await app.listen({ host, port: held.port });
-    started.push(() => app.close());
+    started.push(() => Promise.all([app.close(), app.server.closeAllConnections()]));
 
     const accounts = Object.values(SAMPLE_ACCOUNTS).map(({ email, description }) => ({
       email,
