@@ -1,0 +1,87 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Building from 'lucide-react-native/icons/building';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import Euro from 'lucide-react-native/icons/euro';
+import FileText from 'lucide-react-native/icons/file-text';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Siren from 'lucide-react-native/icons/siren';
+import UserX from 'lucide-react-native/icons/user-x';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Glyph } from '../../components/Glyph';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { makeStyles, radius, size } from '../../components/theme';
+import { formatDateTime } from '../../utils/format';
+
+/** @import { Notification } from '../../../domain/schemas/notifications' */
+/** @import { Icon } from '../../components/theme' */
+
+/** @type {Partial<Record<Notification['kind'], Icon>>} */
+const ICON_BY_KIND = { messageReceived: MessageSquare, urgentIncidentReported: Siren };
+
+/** @type {Record<Notification['targetType'], Icon>} */
+const ICON_BY_TARGET = {
+  building: Building,
+  call: Euro,
+  deletionRequest: UserX,
+  document: FileText,
+  documentRequest: FileText,
+  incident: Wrench,
+  meeting: CalendarDays,
+  payment: Euro,
+};
+
+/** @param {{ notification: Notification, onOpen: () => void, onMarkRead: () => void, canMarkRead: boolean }} props */
+export function NotificationRow({ notification, onOpen, onMarkRead, canMarkRead }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { kind, targetType, title, body, read, createdAt } = notification;
+  const icon = ICON_BY_KIND[kind] ?? ICON_BY_TARGET[targetType] ?? Bell;
+  const unreadStyle = kind === 'urgentIncidentReported' ? styles.urgent : styles.unread;
+
+  return (
+    <Row
+      title={title}
+      detail={body}
+      leading={
+        <View style={[styles.tile, !read && unreadStyle]}>
+          <Glyph icon={icon} color={read ? 'secondary' : 'onPlate'} />
+        </View>
+      }
+      trailingIcon={read ? undefined : null}
+      onPress={onOpen}
+      actions={
+        !read && (
+          <IconButton
+            icon={Check}
+            label={t('notifications.markRead', { title })}
+            disabled={!canMarkRead}
+            onPress={onMarkRead}
+          />
+        )
+      }
+    >
+      <Text variant={read ? 'detail' : 'label'} color={read ? 'secondary' : 'action'}>
+        {read ? formatDateTime(createdAt) : `${t('notifications.unread')} · ${formatDateTime(createdAt)}`}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tile: {
+    width: size.target,
+    height: size.target,
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  unread: { backgroundColor: colors.plate },
+  urgent: { backgroundColor: colors.emergencyPlate },
+}));

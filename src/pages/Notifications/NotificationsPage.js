@@ -1,0 +1,69 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+import { UNREAD_COUNT_LIMIT } from '../../../domain/notifications';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { showErrorToast } from '../../components/Toast';
+import { useIsOnline } from '../../redux/connection';
+import {
+  useGetNotificationsInfiniteQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+} from '../../redux/notifications';
+import { NotificationRow } from './NotificationRow';
+
+/** @import { Notification, NotificationPage } from '../../../domain/schemas/notifications' */
+
+/** @param {{ onOpen: (notification: Notification) => void }} props */
+export default function NotificationsPage({ onOpen }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const query = useGetNotificationsInfiniteQuery();
+  const [markRead] = useMarkNotificationReadMutation();
+  const [markAllRead, { isLoading: isMarkingAll }] = useMarkAllNotificationsReadMutation();
+  const count = /** @type {NotificationPage | undefined} */ (query.data?.pages[0])?.unreadCount ?? 0;
+  const countText = t(count < UNREAD_COUNT_LIMIT ? 'notifications.unreadCount' : 'notifications.manyUnread', { count });
+
+  const open = (/** @type {Notification} */ notification) => {
+    if (!notification.read) markRead(notification.id);
+    onOpen(notification);
+  };
+
+  return (
+    <Screen
+      title={t('menu.Notifications')}
+      subtitle={count > 0 ? countText : undefined}
+      scrolls={false}
+      action={
+        count > 0 && (
+          <Button
+            variant="secondary"
+            icon={CheckCheck}
+            label={t('notifications.markAllRead')}
+            disabled={!isOnline}
+            isBusy={isMarkingAll}
+            onPress={() => markAllRead().unwrap().catch(showErrorToast)}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        empty={
+          <EmptyState icon={Bell} title={t('notifications.emptyTitle')} message={t('notifications.emptyMessage')} />
+        }
+        renderItem={(notification) => (
+          <NotificationRow
+            notification={notification}
+            canMarkRead={isOnline}
+            onOpen={() => open(notification)}
+            onMarkRead={() => markRead(notification.id).unwrap().catch(showErrorToast)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

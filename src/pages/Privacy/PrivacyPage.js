@@ -1,0 +1,50 @@
+import Activity from 'lucide-react-native/icons/activity';
+import Bell from 'lucide-react-native/icons/bell';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Euro from 'lucide-react-native/icons/euro';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DownloadDataButton } from '../../components/DownloadDataButton';
+import { Group } from '../../components/Group';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section, SectionTitle } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { openPage } from '../../utils/navigation';
+
+const TOPICS = {
+  collected: { identity: UserRound, payments: Euro, messages: MessageSquare, performance: Activity },
+  shared: { stripe: CreditCard, chat: MessagesSquare, push: Bell },
+};
+
+export default function PrivacyPage() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('privacy.title')}>
+      <Text>{t('privacy.intro')}</Text>
+      {Object.entries(TOPICS).map(([section, icons]) => (
+        <Section key={section} title={t(`privacy.sections.${section}`)}>
+          {Object.entries(icons).map(([topic, icon]) => (
+            <Row
+              key={topic}
+              icon={icon}
+              title={t(`privacy.topics.${topic}.title`)}
+              detail={t(`privacy.topics.${topic}.detail`)}
+            />
+          ))}
+        </Section>
+      ))}
+      <Group>
+        <SectionTitle title={t('privacy.sections.rights')} />
+        <Text>{t('privacy.rights')}</Text>
+        <OfflineNotice />
+        <DownloadDataButton />
+        <Button variant="quietDanger" label={t('deletion.request')} onPress={() => openPage('DataDeletion')} />
+      </Group>
+    </Screen>
+  );
+}
