@@ -66,6 +66,26 @@ export function SmallPlate({ text, caption, isMuted }) {
   );
 }
 
+/**
+ * The firm's name, at the head of the sidebar.
+ * @param {{ name: string, caption: string }} props
+ */
+export function FirmPlate({ name, caption }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.firmPlate}>
+      <View style={[styles.smallLine, styles.firmLine]}>
+        <Text variant="overline" color="onPlate" align="center">
+          {caption}
+        </Text>
+        <Text variant="heading" color="onPlate" align="center">
+          {name}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 const useStyles = makeStyles((colors) => ({
   plate: { padding: 6, borderRadius: radius.plate, backgroundColor: colors.plate },
   emergency: { backgroundColor: colors.emergencyPlate },
@@ -94,6 +114,8 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.onPlate,
     borderRadius: radius.badge,
   },
+  firmPlate: { padding: space.xs, borderRadius: radius.control, backgroundColor: colors.plate },
+  firmLine: { padding: space.s },
   smallCaption: { marginTop: -space.xs, marginBottom: 2 },
   muted: { backgroundColor: colors.surface },
   mutedLine: { borderColor: colors.fieldBorder },

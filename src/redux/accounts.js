@@ -16,7 +16,10 @@ export const accountsApi = api.injectEndpoints({
       build.mutation({ query: (body) => ({ url: '/me', method: 'PATCH', body }) })
     ),
     acceptInvitation: /** @type {MutationEndpoint<unknown, string>} */ (
-      build.mutation({ query: (token) => ({ url: '/invitations/accept', method: 'POST', body: { token } }) })
+      build.mutation({
+        query: (token) => ({ url: '/invitations/accept', method: 'POST', body: { token } }),
+        invalidatesTags: (_, error) => (error ? [] : [OFFLINE]),
+      })
     ),
     checkHealth: /** @type {MutationEndpoint<unknown>} */ (build.mutation({ query: () => '/health' })),
   }),

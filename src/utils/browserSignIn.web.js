@@ -11,7 +11,10 @@ const HOME_PATH = '/app/';
 export async function openSignIn(request) {
   const { origin, pathname, search } = window.location;
   const { url, secrets } = await prepareSignIn(request, origin + RETURN_PATH);
-  sessionStorage.setItem(STORAGE_KEY, JSON.stringify({ ...secrets, wantedPath: pathname + search }));
+  // An invitation is accepted by this very sign-in, so there is no going back to its page.
+  const wantedPath = request.invitation ? HOME_PATH : pathname + search;
+  const saved = { ...secrets, wantedPath, startPath: pathname + search };
+  sessionStorage.setItem(STORAGE_KEY, JSON.stringify(saved));
   window.location.assign(url);
   return null;
 }
@@ -22,6 +25,8 @@ export function resumeSignIn() {
   if (pathname !== RETURN_PATH) return null;
   const saved = JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? 'null');
   sessionStorage.removeItem(STORAGE_KEY);
-  window.history.replaceState(null, '', saved?.wantedPath ?? HOME_PATH);
-  return { ...readSignInReturn(href, saved), cookie: true };
+  window.history.replaceState(null, '', saved?.startPath ?? HOME_PATH);
+  const proof = readSignInReturn(href, saved);
+  window.history.replaceState(null, '', saved.wantedPath);
+  return { ...proof, cookie: true };
 }

@@ -2,15 +2,21 @@ import './pluralRules';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { LOCALES } from '../../domain/accounts';
 import common from './translations/common';
 import errors from './translations/errors';
 import home from './translations/home';
 
-/** @param {Record<typeof LOCALES[number], object>[]} files */
+/**
+ * French puts a space before some signs and inside guillemets, and a line must not break there.
+ * @param {object} texts
+ */
+const withFrenchSpacing = (texts) => JSON.parse(JSON.stringify(texts).replace(/ (?=[:;?!€»])|(?<=«) /g, '\u00a0'));
+
+/** @param {{ fr: object, en: object }[]} files */
 function addTranslations(files) {
-  for (const file of files) {
-    for (const locale of LOCALES) i18next.addResourceBundle(locale, 'translation', file[locale], true);
+  for (const { fr, en } of files) {
+    i18next.addResourceBundle('fr', 'translation', withFrenchSpacing(fr), true);
+    i18next.addResourceBundle('en', 'translation', en, true);
   }
 }
 

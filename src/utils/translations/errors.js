@@ -1,6 +1,9 @@
 export default {
   fr: {
     errors: {
+      access_denied: 'La connexion a été annulée.',
+      provider_failed: 'Le service de connexion ne répond pas. Réessayez dans un instant.',
+      sign_in_expired: 'La connexion a pris trop de temps. Recommencez.',
       cannot_dial: 'Cet appareil ne peut pas téléphoner. Composez le numéro depuis un téléphone.',
       cannot_open_file: 'Aucune application de cet appareil ne peut ouvrir ce fichier.',
       conflict: 'Cet élément a changé entre-temps. Actualisez la page, puis réessayez.',
@@ -33,6 +36,9 @@ export default {
   },
   en: {
     errors: {
+      access_denied: 'Sign-in was cancelled.',
+      provider_failed: 'The sign-in service is not answering. Try again in a moment.',
+      sign_in_expired: 'Sign-in took too long. Start again.',
       cannot_dial: 'This device cannot make calls. Dial the number from a phone.',
       cannot_open_file: 'No app on this device can open this file.',
       conflict: 'This item has changed in the meantime. Refresh the page, then try again.',

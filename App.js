@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import { Root } from './src/routes/Root';
+
+registerRootComponent(Root);
+
+export default Root;

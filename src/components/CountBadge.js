@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { makeStyles, radius, space } from './theme';
+
+export const MAX_COUNT = 99;
+
+/**
+ * Hidden from screen readers: the control that carries it says the count in its name.
+ * @param {{ count: number }} props
+ */
+export function CountBadge({ count }) {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View aria-hidden style={styles.badge}>
+      <Text variant="caption" color="onAction" align="center" maxFontSizeMultiplier={1.2}>
+        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  badge: { minWidth: 18, paddingHorizontal: space.xs, borderRadius: radius.badge, backgroundColor: colors.danger },
+}));

@@ -1,0 +1,64 @@
+import i18next from 'i18next';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Phone from 'lucide-react-native/icons/phone';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MAX_COUNT } from '../../components/CountBadge';
+import { Row } from '../../components/Row';
+import { formatDateTime } from '../../utils/format';
+import { openPage } from '../../utils/navigation';
+
+/** @import { Home, HomeLot } from '../../../domain/schemas/home' */
+
+export const describeUnread = (/** @type {number} */ count) =>
+  i18next.t(count > MAX_COUNT ? 'home.manyUnread' : 'home.unreadTitle', { count });
+
+/**
+ * The next meeting, open requests, and the way to documents and numbers.
+ * @param {{ home: Home, lot: HomeLot | undefined }} props
+ */
+export function FollowUp({ home, lot }) {
+  const { t } = useTranslation();
+  const { nextMeeting: meeting, lots } = home;
+  const { openRequests, openIncidents } = lot ?? home;
+  const describeOpen = (/** @type {number} */ count) => t(count > 0 ? 'home.open' : 'home.noneOpen', { count });
+  const hasSeveralBuildings = lots.some(({ buildingId }) => buildingId !== lots[0].buildingId);
+  const meetingBuilding =
+    hasSeveralBuildings && lots.find(({ buildingId }) => buildingId === meeting?.buildingId)?.building.name;
+
+  return (
+    <View>
+      <Row
+        icon={CalendarDays}
+        title={t('home.nextMeeting')}
+        detail={
+          meeting
+            ? [formatDateTime(meeting.startsAt), meetingBuilding].filter(Boolean).join(' · ')
+            : t('home.noMeeting')
+        }
+        onPress={() => (meeting ? openPage('Meeting', { meetingId: meeting.id }) : openPage('Meetings'))}
+      />
+      <Row
+        icon={Wrench}
+        title={t('home.incidents')}
+        detail={describeOpen(openIncidents)}
+        onPress={() => openPage('Assistance')}
+      />
+      <Row
+        icon={Inbox}
+        title={t('home.requests')}
+        detail={describeOpen(openRequests)}
+        onPress={() => openPage('DocumentRequests')}
+      />
+      <Row
+        icon={FileText}
+        title={t('menu.Documents')}
+        onPress={() => openPage('Documents', lot && { lotId: lot.id })}
+      />
+      <Row icon={Phone} title={t('menu.Contacts')} onPress={() => openPage('Contacts')} />
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Building from 'lucide-react-native/icons/building';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Group } from '../../components/Group';
+import { IconButton } from '../../components/IconButton';
+import { LotSelect } from '../../components/LotSelect';
+import { PagedList } from '../../components/PagedList';
+import { SmallPlate } from '../../components/Plate';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useGetHomeQuery } from '../../redux/home';
+import { useUser } from '../../redux/session';
+import { formatLot, formatMoney } from '../../utils/format';
+import { openPage } from '../../utils/navigation';
+import { BalancePlate } from './BalancePlate';
+import { describeUnread, FollowUp } from './FollowUp';
+
+/** @import { HomeLot } from '../../../domain/schemas/home' */
+
+const LotRow = memo(function Lot(/** @type {{ lot: HomeLot }} */ { lot }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      leading={<SmallPlate text={lot.number} />}
+      title={t(`lots.types.${lot.type}`)}
+      detail={lot.building.name}
+      value={lot.balanceCents > 0 ? formatMoney(lot.balanceCents) : undefined}
+      spokenLabel={[formatLot(lot), lot.building.name, lot.balanceCents > 0 && formatMoney(lot.balanceCents)]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => openPage('LotDetail', { lotId: lot.id })}
+    />
+  );
+});
+
+export default function HomePage() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const query = useGetHomeQuery(undefined, { refetchOnMountOrArgChange: false });
+  const [lotId, setLotId] = useState(/** @type {string | undefined} */ (undefined));
+
+  const home = query.currentData;
+  const chosenLot = home?.lots.find((lot) => lot.id === lotId);
+  const lots = chosenLot ? [chosenLot] : (home?.lots ?? []);
+  const unread = home?.unreadNotifications ?? 0;
+
+  return (
+    <Screen
+      title={t('menu.Home')}
+      subtitle={t('home.greeting', { name: user.displayName })}
+      scrolls={false}
+      tools={
+        <>
+          <IconButton
+            icon={Bell}
+            count={unread}
+            label={unread > 0 ? describeUnread(unread) : t('menu.Notifications')}
+            onPress={() => openPage('Notifications')}
+          />
+          <IconButton icon={CircleUser} label={t('menu.Profile')} onPress={() => openPage('Profile')} />
+        </>
+      }
+    >
+      <PagedList
+        query={{ ...query, currentData: home && { items: lots } }}
+        sectionOf={() => t('home.lots', { count: lots.length })}
+        renderItem={(lot) => <LotRow lot={lot} />}
+        header={
+          home &&
+          lots.length > 0 && (
+            <Group gap="l">
+              <LotSelect value={chosenLot?.id} onChange={setLotId} />
+              <BalancePlate totals={chosenLot ?? home} lotId={chosenLot?.id} />
+              <FollowUp home={home} lot={chosenLot} />
+            </Group>
+          )
+        }
+        empty={<EmptyState icon={Building} title={t('home.emptyTitle')} message={t('home.emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

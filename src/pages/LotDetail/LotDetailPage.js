@@ -1,0 +1,107 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileText from 'lucide-react-native/icons/file-text';
+import Phone from 'lucide-react-native/icons/phone';
+import Users from 'lucide-react-native/icons/users';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatPhone } from '../../../domain/phone';
+import { Fact } from '../../components/Fact';
+import { Plate } from '../../components/Plate';
+import { QueryState } from '../../components/QueryState';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { showErrorToast } from '../../components/Toast';
+import { useMyLots } from '../../redux/home';
+import { useGetLotQuery } from '../../redux/lots';
+import { dial } from '../../utils/dialler';
+import { formatFloor, formatLot, formatMoney, formatNumber } from '../../utils/format';
+import { openPage } from '../../utils/navigation';
+
+/** @typedef {import('../../../domain/schemas/lots').Lot & { totalShares?: number }} ShownLot */
+
+/** @param {{ lot: ShownLot }} props */
+function Description({ lot }) {
+  const { t } = useTranslation();
+  const shares = [lot.shares, lot.totalShares]
+    .filter((count) => count !== undefined)
+    .map(formatNumber)
+    .join(' / ');
+  return (
+    <Section title={t('lotDetail.description')}>
+      <Fact label={t('lotDetail.number')} value={lot.number} />
+      <Fact label={t('lotDetail.type')} value={t(`lots.types.${lot.type}`)} />
+      <Fact
+        label={t('lotDetail.floor')}
+        value={lot.floor === null ? t('lotDetail.notGiven') : formatFloor(lot.floor)}
+      />
+      <Fact
+        label={t('lotDetail.surface')}
+        value={lot.surfaceM2 === null ? t('lotDetail.notGiven') : `${formatNumber(lot.surfaceM2)}\u00a0m²`}
+      />
+      <Fact label={t('lotDetail.shares')} value={shares} />
+      {Object.entries(lot.keys).map(([key, count]) => (
+        <Fact key={key} label={t('lotDetail.keyShares', { key })} value={formatNumber(count)} />
+      ))}
+      <Fact label={t('lotDetail.owner')} value={lot.ownerName || t('lotDetail.notGiven')} />
+    </Section>
+  );
+}
+
+/** @param {{ building: ShownLot['building'] }} props */
+function Manager({ building: { managerName, managerPhone } }) {
+  const { t } = useTranslation();
+  const phone = formatPhone(managerPhone);
+  return (
+    <Section title={t('lotDetail.manager')}>
+      <Row
+        title={managerName}
+        detail={phone}
+        trailingIcon={Phone}
+        spokenLabel={t('lotDetail.call', { name: managerName, phone })}
+        onPress={() => dial(managerPhone).catch(showErrorToast)}
+      />
+    </Section>
+  );
+}
+
+/** @param {import('../../utils/navigation').PageProps<{ lotId: string }>} props */
+export default function LotDetailPage({ route }) {
+  const { t } = useTranslation();
+  const { lotId } = route.params;
+  const query = useGetLotQuery(lotId);
+  // Home's copy has all but the building's total, so the page opens at once, and offline.
+  const homeLot = useMyLots().find((lot) => lot.id === lotId);
+
+  return (
+    <Screen title={t('lotDetail.title')} onRefresh={query.refetch}>
+      <QueryState query={{ ...query, currentData: /** @type {ShownLot | undefined} */ (query.currentData ?? homeLot) }}>
+        {(lot) => (
+          <>
+            <View>
+              <Plate overline={formatLot(lot)} title={lot.building.name} detail={lot.building.address} />
+              {homeLot && (
+                <Row
+                  icon={CreditCard}
+                  title={t('lotDetail.balance')}
+                  value={formatMoney(homeLot.balanceCents)}
+                  onPress={() => openPage('Payments', { lotId })}
+                />
+              )}
+              <Row icon={Users} title={t('lotDetail.tenants')} onPress={() => openPage('Tenants', { lotId })} />
+              <Row icon={FileText} title={t('lotDetail.documents')} onPress={() => openPage('Documents', { lotId })} />
+              <Row
+                icon={Wrench}
+                title={t('lotDetail.reportIncident')}
+                onPress={() => openPage('IncidentForm', { lotId })}
+              />
+            </View>
+            <Description lot={lot} />
+            <Manager building={lot.building} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

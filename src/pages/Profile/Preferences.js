@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NOTIFICATION_CATEGORIES } from '../../../domain/accounts';
+import { Choice } from '../../components/Choice';
+import { Group } from '../../components/Group';
+import { SectionTitle } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { showErrorToast } from '../../components/Toast';
+import { Toggle } from '../../components/Toggle';
+import { useUpdateProfileMutation } from '../../redux/accounts';
+import { useIsOnline } from '../../redux/connection';
+import { useUser } from '../../redux/session';
+
+/** @import { Locale, NotifPrefs } from '../../../domain/schemas/accounts' */
+
+/**
+ * Each language is named in itself, so that it can be found by someone who cannot read the other.
+ * @type {{ value: Locale, label: string }[]}
+ */
+const LANGUAGES = [
+  { value: 'fr', label: 'Français' },
+  { value: 'en', label: 'English' },
+];
+
+/** @param {{ category: keyof NotifPrefs }} props */
+function CategoryToggle({ category }) {
+  const { t } = useTranslation();
+  const { notifPrefs } = useUser();
+  const isOnline = useIsOnline();
+  const [updateProfile] = useUpdateProfileMutation();
+  const [wanted, setWanted] = useState(/** @type {boolean | null} */ (null));
+
+  const change = async (/** @type {boolean} */ isOn) => {
+    if (wanted !== null) return;
+    setWanted(isOn);
+    await updateProfile({ notifPrefs: { [category]: isOn } })
+      .unwrap()
+      .catch(showErrorToast);
+    setWanted(null);
+  };
+  return (
+    <Toggle
+      label={t(`profile.categories.${category}`)}
+      detail={t(`profile.categoryDetails.${category}`)}
+      value={wanted ?? notifPrefs[category]}
+      disabled={!isOnline}
+      onChange={change}
+    />
+  );
+}
+
+/** Settings that apply as soon as they are tapped. */
+export function Preferences() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [updateProfile] = useUpdateProfileMutation();
+  return (
+    <>
+      <Group gap="l">
+        <SectionTitle title={t('profile.language')} />
+        <Choice
+          label={t('profile.language')}
+          isLabelHidden
+          options={LANGUAGES}
+          value={user.locale}
+          onChange={(locale) => updateProfile({ locale }).unwrap().catch(showErrorToast)}
+        />
+      </Group>
+      <Group>
+        <View>
+          <SectionTitle title={t('profile.notifications')} />
+          {NOTIFICATION_CATEGORIES.map((category) => (
+            <CategoryToggle key={category} category={category} />
+          ))}
+        </View>
+        {user.role === 'staff' && (
+          <Text variant="detail" color="secondary">
+            {t('profile.staffUrgent')}
+          </Text>
+        )}
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useUser } from '../../redux/session';
+import { formatDate } from '../../utils/format';
+import { openPage } from '../../utils/navigation';
+import { DetailsForm } from './DetailsForm';
+import { Preferences } from './Preferences';
+import { SignOutButton } from './SignOutButton';
+
+export default function ProfilePage() {
+  const { t } = useTranslation();
+  const { email, deletionRequestedAt } = useUser();
+  return (
+    <Screen title={t('menu.Profile')} subtitle={email}>
+      <DetailsForm />
+      <Preferences />
+      <Section title={t('profile.myData')}>
+        <Row
+          icon={ShieldCheck}
+          title={t('profile.privacy')}
+          detail={t('profile.privacyDetail')}
+          onPress={() => openPage('Privacy')}
+        />
+        <Row
+          icon={UserX}
+          title={t('profile.deletion')}
+          detail={deletionRequestedAt && t('profile.deletionRequested', { date: formatDate(deletionRequestedAt) })}
+          onPress={() => openPage('DataDeletion')}
+        />
+      </Section>
+      <SignOutButton />
+    </Screen>
+  );
+}

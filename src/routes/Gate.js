@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import SignInPage from '../pages/SignIn/SignInPage';
+import { selectUser } from '../redux/session';
+import { onSessionEnd } from '../redux/signOut';
+import { forgetLink, watchLinks } from '../utils/links';
+import { invitationIn } from './linking';
+import { Navigator } from './Navigator';
+
+/**
+ * Sign-in for nobody, the account's own pages for somebody. A link opened while signed out is followed after sign-in.
+ * @param {{ signInError: unknown }} props
+ */
+export function Gate({ signInError }) {
+  const user = useSelector(selectUser);
+  const [link, setLink] = useState(/** @type {string | null | undefined} */ (undefined));
+  const [startError, setStartError] = useState(signInError);
+  const [spentInvitation, setSpentInvitation] = useState(/** @type {string | undefined} */ (undefined));
+
+  useEffect(() => watchLinks(setLink), []);
+  useEffect(
+    () =>
+      onSessionEnd(({ reason }) => {
+        setStartError(null);
+        if (reason !== 'signedOut') return;
+        setLink(null);
+        forgetLink();
+      }),
+    [],
+  );
+
+  if (link === undefined) return null;
+  const invitation = invitationIn(link);
+  if (!user)
+    return (
+      <SignInPage invitation={invitation} startError={startError} onStart={() => setSpentInvitation(invitation)} />
+    );
+
+  // The sign-in that carried an invitation has already accepted it.
+  const firstLink = invitation && invitation === spentInvitation ? null : link;
+  return <Navigator key={`${user.id} ${user.role}`} role={user.role} firstLink={firstLink} />;
+}

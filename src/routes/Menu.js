@@ -1,0 +1,85 @@
+import { StackActions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CountBadge } from '../components/CountBadge';
+import { Glyph } from '../components/Glyph';
+import { Text } from '../components/Text';
+import { makeStyles, radius, space } from '../components/theme';
+import { Touchable } from '../components/Touchable';
+import { useGetHomeQuery } from '../redux/home';
+import { navigationRef, openPage, TAB_NAMES } from '../utils/navigation';
+import { STAFF_HOME } from './linking';
+import { MENUS } from './menus';
+
+/** A menu's page opens straight over the home page, so that pages do not pile up through a day's work. */
+function openFromMenu(/** @type {string} */ name) {
+  if (TAB_NAMES.includes(name)) return openPage(name);
+  const { routes } = navigationRef.getRootState();
+  if (name === STAFF_HOME) return routes.length > 1 ? navigationRef.dispatch(StackActions.popToTop()) : undefined;
+  const kept = routes[1]?.name === name && Object.keys(routes[1].params ?? {}).length === 0 ? routes[1] : { name };
+  return navigationRef.reset({ index: 1, routes: /** @type {any} */ ([routes[0], kept]) });
+}
+
+/** @param {{ role: string, current: string | undefined, onChosen?: () => void }} props */
+export function Menu({ role, current, onChosen }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { unread } = useGetHomeQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+    selectFromResult: ({ data }) => ({ unread: data?.unreadNotifications ?? 0 }),
+  });
+
+  return (
+    <View role="navigation" aria-label={t('menu.title')} style={styles.menu}>
+      {MENUS[role].map(({ title, links }, index) => (
+        <View key={index}>
+          {!!title && (
+            <Text variant="caption" color="secondary" style={styles.groupTitle}>
+              {t(`menu.groups.${title}`)}
+            </Text>
+          )}
+          {Object.entries(links).map(([name, icon]) => {
+            const isCurrent = name === current;
+            return (
+              <Touchable
+                key={name}
+                aria-label={t(`menu.${name}`)}
+                aria-current={isCurrent ? 'page' : undefined}
+                feedback="fade"
+                onPress={() => {
+                  onChosen?.();
+                  openFromMenu(name);
+                }}
+                style={[styles.link, isCurrent && styles.current]}
+              >
+                <Glyph icon={icon} color={isCurrent ? 'onAction' : 'action'} size={20} />
+                <Text
+                  variant={role === 'staff' ? 'label' : 'strong'}
+                  color={isCurrent ? 'onAction' : 'text'}
+                  style={styles.label}
+                >
+                  {t(`menu.${name}`)}
+                </Text>
+                {name === 'Notifications' && <CountBadge count={unread} />}
+              </Touchable>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  menu: { gap: space.m },
+  groupTitle: { paddingHorizontal: space.m, paddingBottom: space.xs },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+  },
+  current: { backgroundColor: colors.action },
+  label: { flex: 1 },
+}));

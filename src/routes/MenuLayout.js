@@ -1,0 +1,84 @@
+import MenuIcon from 'lucide-react-native/icons/menu';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../components/Button';
+import { FirmPlate } from '../components/Plate';
+import { Sheet } from '../components/Sheet';
+import { Text } from '../components/Text';
+import { makeStyles, size, space, useIsWide, widths } from '../components/theme';
+import { usePortal } from '../redux/session';
+import { TABS_ROUTE } from '../utils/navigation';
+import { Menu } from './Menu';
+import { MENUS } from './menus';
+
+/** @import { NavigationState } from '@react-navigation/native' */
+
+/**
+ * The menu entry that the page on top was reached from.
+ * @param {string} role
+ * @param {NavigationState} state
+ */
+function currentEntry(role, { routes }) {
+  const names = routes.map(({ name, state, params }) => {
+    if (name !== TABS_ROUTE) return name;
+    return (
+      state?.routes[state.index ?? 0].name ?? /** @type {{ screen?: string } | undefined} */ (params)?.screen ?? 'Home'
+    );
+  });
+  return names.reverse().find((name) => MENUS[role].some(({ links }) => name in links));
+}
+
+/**
+ * Puts the menu beside the pages on a wide screen. On a phone, co-owners have tabs and staff have it in a sheet.
+ * @param {{ role: string, state: NavigationState, children: import('react').ReactNode }} props
+ */
+export function MenuLayout({ role, state, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const firmName = usePortal()?.firmName ?? t('common.appName');
+  const [isOpen, setIsOpen] = useState(false);
+  const current = currentEntry(role, state);
+  const close = () => setIsOpen(false);
+
+  return (
+    <View style={[styles.fill, isWide && styles.beside]}>
+      {isWide && (
+        <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
+          <FirmPlate name={firmName} caption={t(`menu.${role}Area`)} />
+          <Menu role={role} current={current} />
+        </ScrollView>
+      )}
+      {!isWide && role === 'staff' && (
+        <View style={styles.bar}>
+          <Text variant="label" color="secondary" numberOfLines={1} style={styles.fill}>
+            {firmName}
+          </Text>
+          <Button isCompact variant="quiet" icon={MenuIcon} label={t('menu.title')} onPress={() => setIsOpen(true)} />
+          <Sheet isOpen={isOpen} title={t('menu.title')} onClose={close}>
+            <Menu role={role} current={current} onChosen={close} />
+          </Sheet>
+        </View>
+      )}
+      <View role="main" style={styles.fill}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row' },
+  sidebar: { width: widths.sidebar, flexGrow: 0, flexShrink: 0, backgroundColor: colors.surface },
+  sidebarContent: { gap: space.l, padding: space.m, paddingVertical: space.l },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.page,
+    paddingRight: space.s,
+    borderBottomWidth: size.hairline,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,94 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { IsPushedContext } from '../components/Screen';
+import { useColors, useIsDark } from '../components/theme';
+import { usePortal } from '../redux/session';
+import { navigationRef, TAB_NAMES, TABS_ROUTE } from '../utils/navigation';
+import { screensOf } from './areas';
+import { Background } from './Background';
+import { linkingFor, STAFF_HOME } from './linking';
+import { MenuLayout } from './MenuLayout';
+import { OnDemandPage } from './onDemand';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator();
+const NO_PARAMS = {};
+// Without `flex`, a page does not scroll in a browser.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+function useNavigationTheme() {
+  const colors = useColors();
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  return useMemo(
+    () => ({
+      ...base,
+      colors: {
+        ...base.colors,
+        primary: colors.action,
+        background: colors.ground,
+        card: colors.ground,
+        text: colors.text,
+        border: colors.hairline,
+      },
+    }),
+    [base, colors],
+  );
+}
+
+/** @param {string} role */
+function stackFor(role) {
+  const pages = screensOf(role).filter(({ name }) => !TAB_NAMES.includes(name));
+  return (
+    <Stack.Navigator
+      initialRouteName={role === 'staff' ? STAFF_HOME : TABS_ROUTE}
+      screenOptions={SCREEN_OPTIONS}
+      layout={({ state, children }) => (
+        <MenuLayout role={role} state={state}>
+          {children}
+        </MenuLayout>
+      )}
+    >
+      {role === 'coowner' && <Stack.Screen name={TABS_ROUTE} component={Tabs} />}
+      {pages.map(({ name, load }) => (
+        <Stack.Screen key={name} name={name} initialParams={NO_PARAMS}>
+          {(props) => (
+            <IsPushedContext value={name !== STAFF_HOME}>
+              <ErrorBoundary>
+                <OnDemandPage load={load} {...props} />
+              </ErrorBoundary>
+            </IsPushedContext>
+          )}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+/**
+ * The pages of one account. Those of the other role are not registered, so no link can lead to them.
+ * @param {{ role: string, firstLink: string | null }} props
+ */
+export function Navigator({ role, firstLink }) {
+  const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  const siteName = usePortal()?.firmName ?? t('common.appName');
+  const [linking] = useState(() => linkingFor(role, firstLink));
+  const [isReady, setIsReady] = useState(false);
+  const stack = useMemo(() => stackFor(role), [role]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: (options) => [options?.title, siteName].filter(Boolean).join(' · ') }}
+      onReady={() => setIsReady(true)}
+    >
+      {stack}
+      {isReady && <Background role={role} />}
+    </NavigationContainer>
+  );
+}

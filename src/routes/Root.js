@@ -1,0 +1,61 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import i18next from 'i18next';
+import { useEffect, useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { AppFrame } from '../components/AppFrame';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { fontFiles } from '../components/fontFiles';
+import { selectLocale } from '../redux/session';
+import { startSession } from '../redux/signIn';
+import { openStore } from '../redux/store';
+import { watchConnection } from '../redux/watchConnection';
+import { declareLanguage } from '../utils/appShell';
+import { getDeviceLocale } from '../utils/i18n';
+import { Gate } from './Gate';
+
+/** @param {import('../redux/store').Store} store */
+function followLanguage(store) {
+  const deviceLocale = getDeviceLocale();
+  const apply = () => {
+    const locale = selectLocale(store.getState()) ?? deviceLocale;
+    if (locale === i18next.language) return;
+    i18next.changeLanguage(locale);
+    declareLanguage(locale);
+  };
+  apply();
+  store.subscribe(apply);
+}
+
+async function startApp() {
+  const store = await openStore();
+  followLanguage(store);
+  const signInError = await store.dispatch(startSession()).then(
+    () => null,
+    (/** @type {unknown} */ error) => error,
+  );
+  return { store, signInError };
+}
+
+export function Root() {
+  const [areFontsLoaded, fontError] = useFonts(fontFiles);
+  const [app, setApp] = useState(/** @type {Awaited<ReturnType<typeof startApp>> | null} */ (null));
+
+  useEffect(() => void startApp().then(setApp), []);
+  useEffect(() => (app ? watchConnection(app.store) : undefined), [app]);
+
+  if (!app || !(areFontsLoaded || fontError)) return null;
+  return (
+    <Provider store={app.store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <AppFrame>
+          <ErrorBoundary>
+            <Gate signInError={app.signInError} />
+          </ErrorBoundary>
+        </AppFrame>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,81 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Glyph } from '../components/Glyph';
+import { Text } from '../components/Text';
+import { makeStyles, size, space, useIsWide } from '../components/theme';
+import { Touchable } from '../components/Touchable';
+import HomePage from '../pages/Home/HomePage';
+import { TAB_NAMES } from '../utils/navigation';
+import { screensOf } from './areas';
+import { TAB_ICONS } from './menus';
+import { OnDemandPage } from './onDemand';
+
+const Tab = createBottomTabNavigator();
+const NO_PARAMS = {};
+const SCREEN_OPTIONS = { headerShown: false };
+
+/** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (useIsWide()) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const isCurrent = index === state.index;
+        const color = isCurrent ? 'action' : 'secondary';
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-label={t(`menu.${name}`)}
+            aria-selected={isCurrent}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.mark, isCurrent && styles.currentMark]} />
+            <Glyph icon={TAB_ICONS[name]} color={color} size={space.xl} />
+            <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+              {t(`menu.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const tabPages = screensOf('coowner')
+  .filter(({ name }) => TAB_NAMES.includes(name))
+  .sort((a, b) => TAB_NAMES.indexOf(a.name) - TAB_NAMES.indexOf(b.name));
+
+export function Tabs() {
+  return (
+    <Tab.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomePage} />
+      {tabPages.map(({ name, load }) => (
+        <Tab.Screen key={name} name={name} initialParams={NO_PARAMS}>
+          {(props) => <OnDemandPage load={load} {...props} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: size.hairline,
+    borderColor: colors.hairline,
+    backgroundColor: colors.ground,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingBottom: space.s },
+  mark: { width: size.target, height: 3, marginTop: -size.hairline, marginBottom: 6 },
+  currentMark: { backgroundColor: colors.action },
+}));

@@ -1,0 +1,47 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { APP_SIGN_IN_REDIRECT } from '../../domain/accounts';
+import { TAB_NAMES, TABS_ROUTE } from '../utils/navigation';
+import { getServerUrl } from '../utils/server';
+import { screensOf } from './areas';
+
+export const STAFF_HOME = 'StaffHome';
+
+/** The token of an invitation's link. */
+export const invitationIn = (/** @type {string | null} */ url) => url?.match(/\/app\/invitation\/([\w-]+)/)?.[1];
+
+/** @param {import('./areas').ScreenEntry[]} screens */
+const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+/**
+ * The addresses that exist for a role: web URLs under /app/, and the same paths after copro://app/ on a phone.
+ * Any other address opens the role's home.
+ * @param {string} role
+ * @param {string | null} firstLink
+ * @returns {import('@react-navigation/native').LinkingOptions<import('@react-navigation/native').ParamListBase>}
+ */
+export function linkingFor(role, firstLink) {
+  const screens = screensOf(role);
+  const tabs = screens.filter(({ name }) => TAB_NAMES.includes(name));
+  const pushed = pathsOf(screens.filter((screen) => !tabs.includes(screen)));
+  return {
+    prefixes: ['copro://', getServerUrl()],
+    filter: (url) => !url.startsWith(APP_SIGN_IN_REDIRECT),
+    getInitialURL: () => firstLink,
+    config:
+      role === 'staff'
+        ? { path: 'app', initialRouteName: STAFF_HOME, screens: pushed }
+        : {
+            path: 'app',
+            initialRouteName: TABS_ROUTE,
+            screens: { [TABS_ROUTE]: { screens: { Home: '', ...pathsOf(tabs) } }, ...pushed },
+          },
+    getStateFromPath(path, config) {
+      try {
+        return getStateFromPath(path, config);
+      } catch {
+        // A mistyped address, such as one with a stray percent sign.
+        return undefined;
+      }
+    },
+  };
+}

@@ -1,0 +1,13 @@
+// What only a browser needs done around the app.
+
+/** Keeps the app's files on the device, so that it reopens offline. */
+export const keepAppOffline = () => {};
+
+/** @type {(locale: string) => void} */
+export const declareLanguage = () => {};
+
+/**
+ * The way out of a page that could not be shown.
+ * @param {() => void} drawAgain
+ */
+export const recover = (drawAgain) => drawAgain();

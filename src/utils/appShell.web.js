@@ -1,0 +1,12 @@
+export function keepAppOffline() {
+  // Browsers have no service workers outside https and localhost, and may refuse one: the app then works online only.
+  if (!__DEV__) navigator.serviceWorker?.register('/app/service-worker.js').catch(() => {});
+}
+
+/** @param {string} locale */
+export function declareLanguage(locale) {
+  document.documentElement.lang = locale;
+}
+
+/** A page's code is usually missing because a new version replaced it, which a reload picks up. */
+export const recover = () => window.location.reload();
