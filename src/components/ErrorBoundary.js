@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { recover } from '../utils/appShell';
+import { recordError } from '../utils/performanceLog';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -27,6 +28,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
+  }
+
+  componentDidCatch(/** @type {Error} */ error) {
+    recordError(error);
   }
 
   render() {

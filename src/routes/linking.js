@@ -6,14 +6,16 @@ import { screensOf } from './areas';
 
 export const STAFF_HOME = 'StaffHome';
 
+const OPTIONAL_BASE = /^\/?(app\b\/?)?/;
+
 /** The token of an invitation's link. */
-export const invitationIn = (/** @type {string | null} */ url) => url?.match(/\/app\/invitation\/([\w-]+)/)?.[1];
+export const invitationIn = (/** @type {string | null} */ url) => url?.match(/\/invitation\/([\w-]+)/)?.[1];
 
 /** @param {import('./areas').ScreenEntry[]} screens */
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
 /**
- * The addresses that exist for a role: web URLs under /app/, and the same paths after copro://app/ on a phone.
+ * The addresses that exist for a role: web URLs under /app/, and the same paths after copro:// on a phone.
  * Any other address opens the role's home.
  * @param {string} role
  * @param {string | null} firstLink
@@ -37,7 +39,7 @@ export function linkingFor(role, firstLink) {
           },
     getStateFromPath(path, config) {
       try {
-        return getStateFromPath(path, config);
+        return getStateFromPath(path.replace(OPTIONAL_BASE, '/app/'), config);
       } catch {
         // A mistyped address, such as one with a stray percent sign.
         return undefined;

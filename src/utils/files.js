@@ -5,7 +5,7 @@ import { getAuthHeaders } from './keychain';
 
 /**
  * @typedef {(fraction: number) => void} OnProgress
- * @typedef {{ file: import('./filePicker').PickedFile, fields?: Record<string, string>, onProgress?: OnProgress }} Upload
+ * @typedef {{ file: import('./filePicker').PickedFile, fields?: Record<string, string>, onProgress?: OnProgress, timeoutMs?: number }} Upload
  * @typedef {{ fileName: string, onProgress?: OnProgress }} Download
  * @typedef {{ status: number, text: string }} Reply A transfer that gets no reply rejects.
  */
@@ -25,7 +25,7 @@ const reportTo = (onProgress) => (/** @type {number | string} */ done, /** @type
  * @param {Upload} upload
  * @returns {Promise<Reply>}
  */
-export async function uploadFile(url, method, { file, fields = {}, onProgress }) {
+export async function uploadFile(url, method, { file, fields = {}, onProgress, timeoutMs = TRANSFER_TIMEOUT_MS }) {
   const parts = [
     ...Object.entries(fields).map(([name, data]) => ({ name, data })),
     {
@@ -36,7 +36,7 @@ export async function uploadFile(url, method, { file, fields = {}, onProgress })
       data: BlobUtil.wrap(decodeURIComponent(file.uri.replace(/^file:\/\//, ''))),
     },
   ];
-  const response = await BlobUtil.config({ timeout: TRANSFER_TIMEOUT_MS })
+  const response = await BlobUtil.config({ timeout: timeoutMs })
     .fetch(method, url, { ...getAuthHeaders(), 'Content-Type': 'multipart/form-data' }, parts)
     .uploadProgress(reportTo(onProgress));
   return { status: response.info().status, text: await response.text() };

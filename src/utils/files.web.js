@@ -6,15 +6,15 @@ const KEEP_OBJECT_URL_MS = 60_000;
 /**
  * `fetch` cannot report an upload's progress.
  * @param {string} url
- * @param {{ method: string, body?: FormData, onProgress?: OnProgress }} request
+ * @param {{ method: string, body?: FormData, onProgress?: OnProgress, timeoutMs?: number }} request
  * @returns {Promise<{ status: number, blob: Blob }>}
  */
-function transfer(url, { method, body, onProgress }) {
+function transfer(url, { method, body, onProgress, timeoutMs = TRANSFER_TIMEOUT_MS }) {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open(method, url);
     request.responseType = 'blob';
-    request.timeout = TRANSFER_TIMEOUT_MS;
+    request.timeout = timeoutMs;
     (body ? request.upload : request).onprogress = ({ loaded, total }) => total > 0 && onProgress?.(loaded / total);
     request.onload = () => resolve({ status: request.status, blob: request.response });
     request.onerror = request.ontimeout = () => reject(new Error('The transfer got no reply.'));
@@ -28,11 +28,11 @@ function transfer(url, { method, body, onProgress }) {
  * @param {Upload} upload
  * @returns {Promise<Reply>}
  */
-export async function uploadFile(url, method, { file, fields = {}, onProgress }) {
+export async function uploadFile(url, method, { file, fields = {}, onProgress, timeoutMs }) {
   const body = new FormData();
   for (const [name, value] of Object.entries(fields)) body.append(name, value);
   body.append('file', /** @type {Blob} */ (file.blob), file.name);
-  const { status, blob } = await transfer(url, { method, body, onProgress });
+  const { status, blob } = await transfer(url, { method, body, onProgress, timeoutMs });
   return { status, text: await blob.text() };
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { NOTIFICATION_CATEGORIES } from '../../../domain/accounts';
 import { Choice } from '../../components/Choice';
 import { Group } from '../../components/Group';
+import { PushBanner } from '../../components/PushBanner';
 import { SectionTitle } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/Toast';
@@ -74,6 +75,7 @@ export function Preferences() {
             <CategoryToggle key={category} category={category} />
           ))}
         </View>
+        <PushBanner />
         {user.role === 'staff' && (
           <Text variant="detail" color="secondary">
             {t('profile.staffUrgent')}
