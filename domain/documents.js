@@ -53,4 +53,4 @@ export const requestRules = { lotId: { presence: true }, ...requestDetailRules }
 export const rejectionRules = { message: { presence: true, length: { maximum: 1000 } } };
 
 /** @type {Rules} */
-export const documentRules = { title: { presence: true, length: { maximum: 200 } } };
+export const documentRules = { title: { length: { maximum: 200 } } };

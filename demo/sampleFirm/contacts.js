@@ -29,7 +29,7 @@ const CONTACTS = [
   {
     category: 'caretaker',
     label: 'Mme Ferreira, gardienne',
-    phone: '+33639980112',
+    phone: '+33199000112',
     hours: 'Du lundi au samedi, 7 h 30 – 12 h',
     buildingId: tilleuls,
   },
@@ -45,7 +45,7 @@ const CONTACTS = [
   {
     category: 'emergency',
     label: 'Plombier de garde',
-    phone: '+33639980707',
+    phone: '+33199000707',
     hours: '24 h/24',
     buildingId: BUILDINGS.artisans.id,
   },

@@ -12,7 +12,7 @@ export const pdfFile = (name = 'Relevé été.pdf', words = 'sample') => ({
 export const tenantFields = (fields) => ({
   firstName: 'Léa',
   lastName: 'Exemple',
-  phone: '06 39 98 12 34',
+  phone: '06 12 34 56 78',
   leaseStart: '2024-09-01',
   ...fields,
 });

@@ -1,3 +1,5 @@
+import { anyOf } from '../../db/anyOf.js';
+
 /** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
 
@@ -13,7 +15,7 @@ export async function erasePersonalData(trx, _portal, { userId, soleHoldingIds }
     .deleteFrom('documentRequests')
     .where((eb) =>
       eb.or([
-        eb('holdingId', '=', eb.fn.any(eb.val(soleHoldingIds))),
+        eb('holdingId', '=', anyOf(soleHoldingIds)),
         eb.and([
           eb('userId', '=', userId),
           eb.not(

@@ -1,3 +1,5 @@
+import { anyOf } from '../../db/anyOf.js';
+
 /** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
 
@@ -12,7 +14,7 @@ export async function erasePersonalData(trx, _portal, { userId, soleHoldingIds }
     .deleteFrom('tenants')
     .where((eb) =>
       eb.or([
-        eb('holdingId', '=', eb.fn.any(eb.val(soleHoldingIds))),
+        eb('holdingId', '=', anyOf(soleHoldingIds)),
         // Those of a lot that the user has since sold or been unlinked from.
         eb.and([
           eb('createdBy', '=', userId),
