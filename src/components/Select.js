@@ -24,7 +24,8 @@ const ArrowUp = () => <Glyph icon={ChevronUp} color="action" />;
 
 /**
  * Replaces the library's own row, which has no role and a fixed height.
- * @param {import('react-native-dropdown-picker').RenderListItemPropsInterface<string>} props
+ * @template {string} Value
+ * @param {import('react-native-dropdown-picker').RenderListItemPropsInterface<Value>} props
  */
 function OptionRow({ item, label, isSelected, onPress }) {
   const styles = useStyles();

@@ -72,7 +72,7 @@ async function send({ upload, download, ...request }, queryApi) {
  * Sends every request of the app, and learns from each whether the portal is reachable and the session still good.
  * @type {BaseQueryFn<string | ApiRequest, unknown, Problem>}
  */
-export async function baseQuery(request, queryApi) {
+export const baseQuery = async (request, queryApi) => {
   const getState = /** @type {() => CoreState} */ (queryApi.getState);
   const senderId = selectUser(getState())?.id;
   const outcome = await send(typeof request === 'string' ? { url: request } : request, queryApi);
@@ -83,4 +83,4 @@ export async function baseQuery(request, queryApi) {
   if (outcome.error?.status === 401 && senderId && senderId === selectUser(getState())?.id)
     queryApi.dispatch(sessionRefused());
   return outcome;
-}
+};

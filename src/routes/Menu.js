@@ -14,7 +14,7 @@ import { MENUS } from './menus';
 /** A menu's page opens straight over the home page, so that pages do not pile up through a day's work. */
 function openFromMenu(/** @type {string} */ name) {
   if (TAB_NAMES.includes(name)) return openPage(name);
-  const { routes } = navigationRef.getRootState();
+  const routes = navigationRef.getRootState()?.routes ?? [];
   if (name === STAFF_HOME) return routes.length > 1 ? navigationRef.dispatch(StackActions.popToTop()) : undefined;
   const kept = routes[1]?.name === name && Object.keys(routes[1].params ?? {}).length === 0 ? routes[1] : { name };
   return navigationRef.reset({ index: 1, routes: /** @type {any} */ ([routes[0], kept]) });

@@ -19,7 +19,7 @@ const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => 
  * Any other address opens the role's home.
  * @param {string} role
  * @param {string | null} firstLink
- * @returns {import('@react-navigation/native').LinkingOptions<import('@react-navigation/native').ParamListBase>}
+ * @returns {import('@react-navigation/native').LinkingOptions<Record<string, any>>}
  */
 export function linkingFor(role, firstLink) {
   const screens = screensOf(role);

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import moment from 'moment';
+// @ts-expect-error moment's locale files come without types.
 import 'moment/locale/fr';
 import { inParis } from '../../domain/dates';
 import { formatMoney as formatMoneyIn } from '../../domain/money';

@@ -19,7 +19,7 @@ import { LeaveGuard } from './LeaveGuard';
  * @property {boolean} [worksOffline] Otherwise the button is disabled offline, with the reason.
  */
 
-const NO_SUBSCRIPTION = {};
+const NO_SUBSCRIPTION = /** @type {import('final-form').FormSubscription} */ ({});
 
 /** @param {SubmitProps} props */
 function Submit({ submitLabel, submitIcon, isDestructive, worksOffline }) {
