@@ -1,0 +1,81 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Plus from 'lucide-react-native/icons/plus';
+import { useForm, useField } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { MAX_BATCH_LINES } from '../../../../domain/callBatches';
+import { GENERAL_KEY } from '../../../../domain/shares';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { AmountField } from '../../../components/form/AmountField';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { TextField } from '../../../components/form/TextField';
+import { useFormValue } from '../../../components/form/useFormField';
+import { Group } from '../../../components/Group';
+import { SectionTitle } from '../../../components/Section';
+import { useGetShareKeysQuery } from '../../../redux/callBatches';
+import { openPage } from '../../../utils/navigation';
+import { EMPTY_LINE } from './batchValues';
+import { nameOfKey } from './lineNames';
+
+/** @import { LineValues } from './batchValues' */
+
+/** The amounts to split, each on one of the chosen building's keys. */
+export function LineFields() {
+  const { t } = useTranslation();
+  const form = useForm();
+  const buildingId = useFormValue('buildingId');
+  const keys = useGetShareKeysQuery(buildingId || skipToken).currentData?.items;
+  const { length = 0 } = useField('lines', { subscription: { length: true } }).meta;
+  const changeLines = (/** @type {(lines: LineValues[]) => LineValues[]} */ change) =>
+    form.change('lines', change(form.getState().values.lines));
+
+  if (keys?.length === 0) {
+    return (
+      <Banner tone="waiting" message={t('callBatches.noLots')}>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('callBatches.importLots')}
+          onPress={() => openPage('StaffImport', { buildingId })}
+        />
+      </Banner>
+    );
+  }
+  const options = keys?.map(({ key, lotCount }) => ({
+    value: key,
+    label: t('callBatches.keyOption', { key: nameOfKey(key), count: lotCount }),
+  })) ?? [{ value: GENERAL_KEY, label: nameOfKey(GENERAL_KEY) }];
+
+  return (
+    <Group gap="xl">
+      <SectionTitle title={t('callBatches.lines')} />
+      {Array.from({ length }, (_, index) => {
+        const number = index + 1;
+        return (
+          <Group key={index}>
+            <AmountField name={`lines[${index}].amountCents`} label={t('callBatches.lineAmount', { number })} />
+            <ChoiceField name={`lines[${index}].key`} label={t('callBatches.lineKey', { number })} options={options} />
+            <TextField isOptional name={`lines[${index}].label`} label={t('callBatches.lineLabel', { number })} />
+            {length > 1 && (
+              <Button
+                isCompact
+                variant="quietDanger"
+                label={t('callBatches.removeLine', { number })}
+                onPress={() => changeLines((lines) => lines.filter((_line, other) => other !== index))}
+              />
+            )}
+          </Group>
+        );
+      })}
+      {length < MAX_BATCH_LINES && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Plus}
+          label={t('callBatches.addLine')}
+          onPress={() => changeLines((lines) => [...lines, EMPTY_LINE])}
+        />
+      )}
+    </Group>
+  );
+}

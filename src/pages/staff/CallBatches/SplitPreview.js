@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parisDateOf } from '../../../../domain/dates';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { OfflineNotice } from '../../../components/OfflineNotice';
+import { Plate } from '../../../components/Plate';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Table } from '../../../components/Table';
+import { showToast } from '../../../components/Toast';
+import { useIssueCallBatchMutation } from '../../../redux/callBatches';
+import { useIsOnline } from '../../../redux/connection';
+import { formatDate, formatLot, formatMoney } from '../../../utils/format';
+import { replacePage } from '../../../utils/navigation';
+import { nameOfLine } from './lineNames';
+
+/** @import { BatchDraft, BatchPreview } from '../../../../domain/schemas/callBatches' */
+/** @typedef {BatchPreview['lots'][number]} LotDue */
+
+/** More columns than this would not fit a desk. */
+const MAX_LINES_SHOWN = 5;
+
+/**
+ * What each lot will be asked for, and the button that asks.
+ * @param {{ id: string, draft: BatchDraft, preview: BatchPreview, onEdit: () => void }} props
+ */
+export function SplitPreview({ id, draft, preview, onEdit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const [issue, { error, isLoading }] = useIssueCallBatchMutation();
+  const { lots, totalCents, callCount: count, hasTwin, fingerprint } = preview;
+
+  // Going back returns to the form, with what was typed.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (event.data.action.type !== 'GO_BACK') return;
+        event.preventDefault();
+        onEdit();
+      }),
+    [navigation, onEdit],
+  );
+
+  async function confirm() {
+    const { data } = await issue({ id, ...draft, fingerprint });
+    if (!data) return;
+    showToast(t('callBatches.issued'));
+    replacePage('StaffCallBatch', { batchId: data.id });
+  }
+
+  const amountOf = (/** @type {LotDue} */ lot) =>
+    lot.amountCents > 0 ? formatMoney(lot.amountCents) : t('callBatches.noCall');
+  const lineColumns = draft.lines.map((line, index) => ({
+    title: nameOfLine(line),
+    align: /** @type {const} */ ('right'),
+    render: (/** @type {LotDue} */ lot) => formatMoney(lot.parts[index]),
+  }));
+
+  return (
+    <Screen
+      isFullWidth
+      scrolls={false}
+      title={t('callBatches.previewTitle')}
+      action={
+        <>
+          <Button variant="secondary" label={t('common.edit')} onPress={onEdit} />
+          <Button label={t('callBatches.issue', { count })} isBusy={isLoading} disabled={!isOnline} onPress={confirm} />
+        </>
+      }
+    >
+      <Table
+        items={lots}
+        header={
+          <>
+            <ErrorBanner error={error} />
+            <OfflineNotice />
+            <Plate
+              overline={draft.label}
+              amount={formatMoney(totalCents)}
+              detail={t('callBatches.summary', { count, date: formatDate(draft.dueDate) })}
+            />
+            {hasTwin && <Banner tone="waiting" message={t('callBatches.twin')} />}
+            {draft.dueDate < parisDateOf(new Date()) && <Banner tone="waiting" message={t('callBatches.pastDue')} />}
+          </>
+        }
+        columns={[
+          { title: t('lots.label'), flex: 1.5, render: formatLot },
+          { title: t('callBatches.owner'), flex: 2, render: (lot) => lot.ownerName },
+          ...(lineColumns.length > 1 && lineColumns.length <= MAX_LINES_SHOWN ? lineColumns : []),
+          { title: t('callBatches.total'), align: 'right', render: amountOf },
+        ]}
+        renderNarrow={(lot) => <Row title={formatLot(lot)} detail={lot.ownerName} value={amountOf(lot)} />}
+      />
+    </Screen>
+  );
+}
