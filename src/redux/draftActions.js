@@ -30,7 +30,7 @@ export const discardDraft = (draft) => async (dispatch) => {
 
 /**
  * Keeps a report on the device, from where it is sent. Resolves to the id that the incident will have.
- * @param {{ report: Draft['report'], buildingId: string, photos: DraftPhoto[] }} input
+ * @param {{ report: Draft['report'], buildingId: string | null, photos: DraftPhoto[] }} input
  * @param {Draft} [refused] The draft that this one corrects.
  * @returns {Thunk<Promise<string>>}
  */

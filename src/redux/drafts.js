@@ -10,7 +10,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @typedef {object} Draft
  * @property {string} id
  * @property {Omit<NewIncident, 'id'>} report
- * @property {string} buildingId
+ * @property {string | null} buildingId
  * @property {string[]} photoIds
  * @property {string[]} sentPhotoIds
  * @property {boolean} isFiled The server has the report, and only photos are left.

@@ -1,3 +1,7 @@
+import { draftsSlice, selectDrafts } from './drafts';
+import { outboxSlice, selectWaitingMessages } from './outbox';
+import { threadsSlice } from './threads';
+
 /**
  * State that belongs to the signed-in account, and goes with it.
  * @typedef {object} AccountSlice
@@ -8,7 +12,11 @@
  */
 
 /** @type {AccountSlice[]} */
-export const accountSlices = [];
+export const accountSlices = [
+  { slice: draftsSlice, isSaved: true, countUnsent: (state) => selectDrafts(state).length },
+  { slice: outboxSlice, isSaved: true, countUnsent: (state) => selectWaitingMessages(state).length },
+  { slice: threadsSlice },
+];
 
 /** @param {unknown} state */
 export const selectUnsentCount = (state) =>

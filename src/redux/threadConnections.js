@@ -41,6 +41,7 @@ const openConnection = (incidentId) => (dispatch, getState) => {
   const listWaiting = () => selectWaitingMessages(getState()).filter((message) => message.incidentId === incidentId);
   /** @type {Participant[]} */
   let participants = [];
+  const strangers = new Set();
 
   /** @param {{ needsNewToken: boolean }} options */
   async function join({ needsNewToken }) {
@@ -54,11 +55,20 @@ const openConnection = (incidentId) => (dispatch, getState) => {
     return { ...access, token };
   }
 
-  /** As on the server, a message counts only if the portal knows its author. @param {ChatMessage} message @returns {Message[]} */
+  /**
+   * As on the server, a message counts only if the portal knows its author.
+   * @param {ChatMessage} message
+   * @returns {Message[]}
+   */
   function withAuthor({ chatUserId, ...message }) {
     const author = participants.find((participant) => participant.chatUserId === chatUserId);
-    if (!author) return [];
-    return [{ ...message, incidentId, authorId: author.userId, authorName: author.name, authorRole: author.role }];
+    if (author) {
+      return [{ ...message, incidentId, authorId: author.userId, authorName: author.name, authorRole: author.role }];
+    }
+    // They may have joined since this connection began; connecting again names them.
+    if (!strangers.has(chatUserId)) client.reconnect();
+    strangers.add(chatUserId);
+    return [];
   }
 
   const client = connectThread({
@@ -74,8 +84,7 @@ const openConnection = (incidentId) => (dispatch, getState) => {
 
     onMessage(heard) {
       const [message] = withAuthor(heard);
-      // Someone has joined since this connection began.
-      if (!message) return client.reconnect();
+      if (!message) return;
       dispatch(messageHeard(message));
       dispatch(saveOnDevice(incidentId, [message]));
     },

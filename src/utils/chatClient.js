@@ -34,7 +34,7 @@ export function connectThread(host) {
 
   /** @param {typeof attempt} failed @param {unknown} cause */
   function retry(failed, cause) {
-    if (failed !== attempt) return;
+    if (!failed || failed !== attempt) return;
     close();
     const needsNewToken = cause instanceof ChatRefusal && cause.status === 401;
     retryTimer = setTimeout(() => connect(needsNewToken), failures === 0 ? 0 : retryDelayMs(failures - 1));

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { anyOf } from '../../db/anyOf.js';
 import { REVOKE_TOKENS_JOB, SYNC_MEMBERS_JOB } from './jobNames.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -49,7 +50,7 @@ export function findFormerMembers(db, scope) {
     .where((eb) =>
       'userId' in scope
         ? eb('chatMembers.userId', '=', scope.userId)
-        : eb('chatRooms.holdingId', '=', eb.fn.any(eb.val(scope.holdingIds))),
+        : eb('chatRooms.holdingId', '=', anyOf(scope.holdingIds)),
     )
     .where(hasLostAccess)
     .execute();

@@ -1,3 +1,4 @@
+import { anyOf } from '../../db/anyOf.js';
 import { eraseChatData, exportMessages } from '../chat/personalData.js';
 import { photoIdsOfIncident, withPhotoUrls } from './queries.js';
 
@@ -22,7 +23,7 @@ export async function erasePersonalData(trx, portal, { userId, soleHoldingIds })
 
   const photos = await trx
     .deleteFrom('incidentPhotos')
-    .where((eb) => eb('incidentId', '=', eb.fn.any(eb.val(filedIds))))
+    .where('incidentId', '=', anyOf(filedIds))
     .returning(['fileKey', 'thumbnailFileKey'])
     .execute();
   const files = photos.flatMap(({ fileKey, thumbnailFileKey }) => [{ key: fileKey }, { key: thumbnailFileKey }]);

@@ -1,2 +1,24 @@
 /** @type {import('.').Area} */
-export default { screens: [] };
+export default {
+  screens: [
+    { name: 'Assistance', path: 'assistance', role: 'coowner', load: () => import('../../pages/Assistance/AssistancePage') },
+    { name: 'IncidentForm', path: 'incidents/new', role: 'coowner', load: () => import('../../pages/IncidentForm/IncidentFormPage') },
+    {
+      name: 'IncidentConfirmation',
+      path: 'incidents/:incidentId/confirmation',
+      role: 'coowner',
+      load: () => import('../../pages/IncidentConfirmation/IncidentConfirmationPage'),
+    },
+    { name: 'Incident', path: 'incidents/:incidentId', role: 'both', load: () => import('../../pages/Incident/IncidentPage') },
+    {
+      name: 'StaffIncidents',
+      path: 'staff/incidents',
+      role: 'staff',
+      load: () => import('../../pages/staff/StaffIncidents/StaffIncidentsPage'),
+    },
+  ],
+  background: [
+    { role: 'coowner', load: () => import('../../pages/Assistance/DraftSender') },
+    { role: 'both', load: () => import('../../pages/Incident/OutboxSender') },
+  ],
+};

@@ -1,0 +1,74 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IncidentRow } from '../../components/IncidentRow';
+import { itemsOf, PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { selectDrafts } from '../../redux/drafts';
+import { useMyLots } from '../../redux/home';
+import { useGetMyIncidentsInfiniteQuery } from '../../redux/incidents';
+import { openPage } from '../../utils/navigation';
+import { DraftRow } from './DraftRow';
+
+export default function AssistancePage() {
+  const { t } = useTranslation();
+  const query = useGetMyIncidentsInfiniteQuery();
+  const drafts = useSelector(selectDrafts);
+  const hasLots = useMyLots().length > 0;
+  // One whose photos are still on their way is listed once, as a draft.
+  const incidents = useMemo(
+    () => itemsOf(query.currentData).filter(({ id }) => !drafts.some((draft) => draft.id === id)),
+    [query.currentData, drafts],
+  );
+
+  return (
+    <Screen
+      title={t('menu.Assistance')}
+      scrolls={false}
+      action={hasLots && <Button icon={Plus} label={t('incidents.newRequest')} onPress={() => openPage('IncidentForm')} />}
+    >
+      <PagedList
+        query={query}
+        items={incidents}
+        sectionOf={({ status }) => t(status === 'closed' ? 'incidents.list.past' : 'incidents.list.current')}
+        renderItem={(incident) => <IncidentRow incident={incident} />}
+        header={
+          <>
+            <View>
+              <Row
+                icon={Phone}
+                title={t('menu.Contacts')}
+                detail={t('incidents.list.contactsDetail')}
+                onPress={() => openPage('Contacts')}
+              />
+            </View>
+            {drafts.length > 0 && (
+              <Section title={t('incidents.list.drafts')}>
+                {drafts.map((draft) => (
+                  <DraftRow key={draft.id} draft={draft} />
+                ))}
+              </Section>
+            )}
+          </>
+        }
+        empty={
+          drafts.length === 0 && (
+            <EmptyState
+              icon={LifeBuoy}
+              title={t('incidents.list.emptyTitle')}
+              message={t(hasLots ? 'incidents.list.emptyMessage' : 'incidents.noLots')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { useIsOnline } from '../../redux/connection';
+import { keepSendingDraft } from '../../redux/draftActions';
+import { selectDrafts } from '../../redux/drafts';
+import { useGetMyIncidentsInfiniteQuery } from '../../redux/incidents';
+import { onSessionEnd } from '../../redux/signOut';
+import { useAppDispatch } from '../../redux/store';
+import { forgetPhotos } from '../../utils/photoStore';
+
+/** @param {{ id: string }} props */
+function Sending({ id }) {
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(keepSendingDraft(id)), [dispatch, id]);
+  return null;
+}
+
+/** Sends each draft on its own, so that a stalled photo never holds back a new report. */
+export default function DraftSender() {
+  const drafts = useSelector(selectDrafts);
+  const isOnline = useIsOnline();
+  // Also keeps the list on the device for when there is no network.
+  useGetMyIncidentsInfiniteQuery();
+
+  useEffect(
+    () =>
+      onSessionEnd(
+        ({ reason, state }) => reason === 'signedOut' && forgetPhotos(selectDrafts(state).flatMap(({ photoIds }) => photoIds)),
+      ),
+    [],
+  );
+  return isOnline && drafts.filter(({ refusal }) => !refusal).map(({ id }) => <Sending key={id} id={id} />);
+}

@@ -1,0 +1,97 @@
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { MAX_MESSAGE_LENGTH } from '../../../domain/incidents';
+import { Banner } from '../../components/Banner';
+import { IconButton } from '../../components/IconButton';
+import { Input } from '../../components/Input';
+import { size, space } from '../../components/theme';
+import { useIsOnline } from '../../redux/connection';
+import { usePortal } from '../../redux/session';
+import { useAppDispatch } from '../../redux/store';
+import { postMessage, useThreadConnection } from '../../redux/threadConnections';
+import { selectThread, textLeftUnsent } from '../../redux/threads';
+import { describeError, describeFieldError } from '../../utils/errors';
+import { newId } from '../../utils/ids';
+
+/** @import { Incident } from '../../../domain/schemas/incidents' */
+/** @import { State } from '../../redux/store' */
+
+/**
+ * Connects the thread while the app is in front, and gives the code of whatever prevents sending.
+ * @param {Incident} incident
+ */
+function useObstacle({ id, status }) {
+  const isOnline = useIsOnline();
+  const hasChat = usePortal()?.hasChat;
+  const isInFront = useSelector((/** @type {State} */ state) => state.api.config.focused);
+  const outage = useSelector((/** @type {State} */ state) => selectThread(state, id).outage);
+  const lastingObstacle = (status === 'closed' && 'thread_closed') || (!hasChat && 'chat_off');
+  useThreadConnection(id, isInFront && !lastingObstacle);
+  return lastingObstacle || (isOnline ? outage : 'chat_offline');
+}
+
+/** The send box's text, which is still there when one comes back to the page. @param {string} incidentId */
+function useTypedText(incidentId) {
+  const dispatch = useAppDispatch();
+  const [text, setText] = useState(useSelector((/** @type {State} */ state) => selectThread(state, incidentId).typedText));
+  const latest = useRef(text);
+  useEffect(() => void (latest.current = text), [text]);
+  useEffect(() => () => void dispatch(textLeftUnsent({ incidentId, typedText: latest.current })), [dispatch, incidentId]);
+  return /** @type {const} */ ([text, setText]);
+}
+
+/** @param {{ incident: Incident }} props */
+export function Composer({ incident }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const obstacle = useObstacle(incident);
+  const [text, setText] = useTypedText(incident.id);
+  // A double tap sends the same id twice, and so one message.
+  const [messageId, setMessageId] = useState(newId);
+  const body = text.trim();
+  const isTooLong = body.length > MAX_MESSAGE_LENGTH;
+
+  function send() {
+    dispatch(postMessage({ id: messageId, incidentId: incident.id, body }));
+    setMessageId(newId());
+    setText('');
+  }
+
+  return (
+    <>
+      {!!obstacle && <Banner tone={obstacle === 'thread_closed' ? 'neutral' : 'waiting'} message={describeError({ code: obstacle })} />}
+      {(obstacle !== 'thread_closed' || body !== '') && (
+        <View style={styles.line}>
+          <View style={styles.box}>
+            <Input
+              isLabelHidden
+              label={t('incidents.thread.yourMessage')}
+              placeholder={t('incidents.thread.yourMessage')}
+              multiline
+              value={text}
+              onChangeText={setText}
+              readOnly={!!obstacle}
+              error={isTooLong ? describeFieldError(`too_long:${MAX_MESSAGE_LENGTH}`) : undefined}
+              style={styles.input}
+            />
+          </View>
+          <IconButton
+            icon={SendHorizontal}
+            label={t('incidents.thread.send')}
+            disabled={!!obstacle || body === '' || isTooLong}
+            onPress={send}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  box: { flex: 1 },
+  input: { minHeight: size.control, maxHeight: 3 * size.control },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { dataOf, PendingState, useRefreshOnReturn } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { useIncident } from '../../redux/incidents';
+import { Composer } from './Composer';
+import { StatusBar } from './StatusBar';
+import { Thread } from './Thread';
+
+/** @param {import('../../utils/navigation').PageProps<{ incidentId: string }>} props */
+export default function IncidentPage({ route }) {
+  const { t } = useTranslation();
+  const query = useIncident(route.params.incidentId);
+  const incident = dataOf(query);
+  useRefreshOnReturn(query);
+
+  if (!incident) {
+    return (
+      <Screen title={t('incidents.incident')}>
+        <PendingState query={query} />
+      </Screen>
+    );
+  }
+  const { id, category, lotNumber, buildingName } = incident;
+  return (
+    <Screen
+      key={id}
+      title={t(`incidents.categories.${category}`)}
+      subtitle={t('incidents.place', { lotNumber, buildingName })}
+      scrolls={false}
+      footer={<Composer incident={incident} />}
+    >
+      <StatusBar incident={incident} />
+      <Thread incident={incident} />
+    </Screen>
+  );
+}

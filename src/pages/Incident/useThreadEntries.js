@@ -1,0 +1,28 @@
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { itemsOf } from '../../components/PagedList';
+import { useGetMessagesInfiniteQuery } from '../../redux/incidents';
+import { selectOutbox } from '../../redux/outbox';
+import { selectThread } from '../../redux/threads';
+
+/** @typedef {import('../../../domain/schemas/incidents').Message | import('../../redux/outbox').Outgoing} Entry */
+
+/**
+ * A thread in order, each message once: the portal's copy, what Rocket.Chat has given, then what is still to be sent.
+ * @param {string} incidentId
+ */
+export function useThreadEntries(incidentId) {
+  const stored = useGetMessagesInfiniteQuery(incidentId);
+  const live = useSelector((/** @type {import('../../redux/store').State} */ state) => selectThread(state, incidentId).messages);
+  const outbox = useSelector(selectOutbox);
+
+  const entries = useMemo(() => {
+    const sent = sortBy([...live, ...itemsOf(stored.currentData)], 'sentAt');
+    /** @type {Entry[]} */
+    const all = [...sent, ...outbox.filter((message) => message.incidentId === incidentId)];
+    return uniqBy(all, 'id');
+  }, [live, stored.currentData, outbox, incidentId]);
+  return { entries, stored };
+}

@@ -1,0 +1,95 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { incidentRules, MAX_PHOTOS } from '../../../domain/incidents';
+import { checkFields } from '../../../domain/validation';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { Form } from '../../components/form/Form';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { queueDraft } from '../../redux/draftActions';
+import { selectDraft } from '../../redux/drafts';
+import { useGetHomeQuery } from '../../redux/home';
+import { useAppDispatch } from '../../redux/store';
+import { replacePage } from '../../utils/navigation';
+import { PhotosField } from './PhotosField';
+import { ReportFields } from './ReportFields';
+
+/** @import { HomeLot } from '../../../domain/schemas/home' */
+/** @import { DraftPhoto } from '../../redux/draftActions' */
+/** @import { Draft } from '../../redux/drafts' */
+
+/** @typedef {Draft['report'] & { photos: DraftPhoto[] }} Values */
+
+/** @param {Values} values */
+const validate = (values) => checkFields(values, incidentRules);
+
+/**
+ * @param {HomeLot[]} lots
+ * @param {string | undefined} lotId
+ * @param {Draft | undefined} refused
+ * @returns {Partial<Values>}
+ */
+function initialValuesFor(lots, lotId, refused) {
+  const lot = lots.length === 1 ? lots[0] : lots.find(({ id }) => id === (refused?.report.lotId ?? lotId));
+  const photoIds = refused?.photoIds.filter((id) => !refused.sentPhotoIds.includes(id)) ?? [];
+  return {
+    urgency: 'normal',
+    description: '',
+    ...refused?.report,
+    ...(!refused?.isFiled && { lotId: lot?.id }),
+    photos: photoIds.map((id) => ({ id })),
+  };
+}
+
+/** @param {{ lots: HomeLot[], lotId?: string, refused?: Draft }} props */
+function IncidentForm({ lots, lotId, refused }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [initialValues] = useState(() => initialValuesFor(lots, lotId, refused));
+  const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);
+
+  /** @param {Values} values */
+  async function submit({ photos, ...report }) {
+    if (isPreparingPhotos) throw { code: 'photos_not_ready' };
+    const buildingId = lots.find(({ id }) => id === report.lotId)?.buildingId ?? null;
+    const incidentId = await dispatch(queueDraft({ report, buildingId, photos }, refused));
+    replacePage('IncidentConfirmation', { incidentId });
+  }
+
+  return (
+    <Form worksOffline initialValues={initialValues} validate={validate} onSubmit={submit} submitLabel={t('incidents.form.submit')}>
+      {refused?.isFiled ? <Banner message={t('incidents.form.onlyPhotos')} /> : <ReportFields />}
+      <PhotosField
+        limit={MAX_PHOTOS - (refused?.sentPhotoIds.length ?? 0)}
+        isBusy={isPreparingPhotos}
+        onBusyChange={setIsPreparingPhotos}
+      />
+    </Form>
+  );
+}
+
+/** @param {import('../../utils/navigation').PageProps<{ lotId?: string, draftId?: string }>} props */
+export default function IncidentFormPage({ route: { params } }) {
+  const { t } = useTranslation();
+  const home = useGetHomeQuery(undefined, { refetchOnMountOrArgChange: false });
+  const draft = useSelector(selectDraft(params.draftId));
+  // Only a refused draft can be edited: any other may already be with the server as it was.
+  const [refused] = useState(draft?.refusal ? draft : undefined);
+
+  return (
+    <Screen title={t(refused ? 'incidents.form.editTitle' : 'incidents.newRequest')}>
+      <QueryState query={home}>
+        {({ lots }) =>
+          lots.length > 0 ? (
+            <IncidentForm lots={lots} lotId={params.lotId} refused={refused} />
+          ) : (
+            <EmptyState icon={LifeBuoy} title={t('incidents.form.noLotsTitle')} message={t('incidents.noLots')} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

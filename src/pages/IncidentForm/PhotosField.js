@@ -1,0 +1,76 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { DraftThumbnail } from '../../components/DraftThumbnail';
+import { useFormField } from '../../components/form/useFormField';
+import { Group } from '../../components/Group';
+import { Labelled } from '../../components/Labelled';
+import { useColors } from '../../components/theme';
+import { describeError } from '../../utils/errors';
+import { newId } from '../../utils/ids';
+import { choosePhotos, takePhoto } from '../../utils/photoPicker';
+
+/** @param {{ limit: number, isBusy: boolean, onBusyChange: (isBusy: boolean) => void }} props */
+export function PhotosField({ limit, isBusy, onBusyChange }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const field = useFormField('photos');
+  const [problem, setProblem] = useState(/** @type {unknown} */ (null));
+  /** @type {import('../../redux/draftActions').DraftPhoto[]} */
+  const photos = field.value;
+  const room = limit - photos.length;
+
+  /** @param {() => Promise<string[]>} pick */
+  async function add(pick) {
+    setProblem(null);
+    onBusyChange(true);
+    try {
+      field.onChange([...photos, ...(await pick()).map((uri) => ({ id: newId(), uri }))]);
+    } catch (error) {
+      setProblem(error);
+    } finally {
+      onBusyChange(false);
+    }
+  }
+
+  return (
+    <Labelled isOptional label={t('incidents.photos.label', { count: limit })}>
+      {photos.length > 0 && (
+        <Group isInline>
+          {photos.map((photo, index) => (
+            <View key={photo.id}>
+              <DraftThumbnail photo={photo} label={t('incidents.photos.name', { number: index + 1 })} />
+              <Button
+                isCompact
+                variant="quietDanger"
+                label={t('incidents.photos.remove')}
+                spokenLabel={t('incidents.photos.removeSpoken', { number: index + 1 })}
+                disabled={isBusy}
+                onPress={() => field.onChange(photos.filter((other) => other !== photo))}
+              />
+            </View>
+          ))}
+        </Group>
+      )}
+      {room > 0 && (
+        <Group isInline gap="s">
+          <Button isCompact variant="secondary" icon={Camera} label={t('incidents.photos.take')} disabled={isBusy} onPress={() => add(takePhoto)} />
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Images}
+            label={t('incidents.photos.choose')}
+            disabled={isBusy}
+            onPress={() => add(() => choosePhotos(room))}
+          />
+          {isBusy && <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />}
+        </Group>
+      )}
+      {!!problem && <Banner tone="waiting" message={`${describeError(problem)} ${t('incidents.photos.notNeeded')}`} />}
+    </Labelled>
+  );
+}

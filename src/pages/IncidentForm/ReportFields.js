@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { INCIDENT_CATEGORIES, INCIDENT_URGENCIES, MAX_DESCRIPTION_LENGTH } from '../../../domain/incidents';
+import { Banner } from '../../components/Banner';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { useFormValue } from '../../components/form/useFormField';
+import { useLotOptions } from '../../components/LotSelect';
+
+function DangerNotice() {
+  const { t } = useTranslation();
+  return useFormValue('urgency') === 'urgent' && <Banner tone="waiting" message={t('incidents.inDanger')} />;
+}
+
+export function ReportFields() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SelectField name="lotId" label={t('lots.label')} options={useLotOptions()} />
+      <SelectField
+        name="category"
+        label={t('incidents.form.category')}
+        options={INCIDENT_CATEGORIES.map((value) => ({ value, label: t(`incidents.categories.${value}`) }))}
+      />
+      <ChoiceField
+        name="urgency"
+        label={t('incidents.form.urgency')}
+        options={INCIDENT_URGENCIES.map((value) => ({
+          value,
+          label: t(`incidents.urgencies.${value}`),
+          detail: t(`incidents.form.urgencyDetails.${value}`),
+        }))}
+      />
+      <DangerNotice />
+      <TextField
+        name="description"
+        label={t('incidents.form.description')}
+        hint={t('incidents.form.descriptionHint')}
+        multiline
+        limit={MAX_DESCRIPTION_LENGTH}
+      />
+    </>
+  );
+}
