@@ -64,7 +64,8 @@ const INCIDENTS = [
     status: 'open',
     isUrgent: true,
     hoursAgo: 1,
-    description: 'L’ascenseur est arrêté entre deux étages. Personne n’est dedans, mais notre voisine du 4e ne peut plus sortir.',
+    description:
+      'L’ascenseur est arrêté entre deux étages. Personne n’est dedans, mais notre voisine du 4e ne peut plus sortir.',
   },
   {
     name: 'incident socket',
@@ -119,7 +120,10 @@ export async function seed(trx, portal) {
     await trx.insertInto('chatRooms').values({ incidentId, holdingId }).execute();
     for (const [index, [author, body]] of thread.entries()) {
       const message = { id: sampleId(`${name} ${index}`), incidentId, body, sentAt: hoursLater(0.7 * (index + 1)) };
-      await trx.insertInto('messages').values({ ...message, authorId: author.id, authorRole: author.role }).execute();
+      await trx
+        .insertInto('messages')
+        .values({ ...message, authorId: author.id, authorRole: author.role })
+        .execute();
     }
   }
 

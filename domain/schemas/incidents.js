@@ -19,6 +19,7 @@ export const Incident = Type.Object({
   userId: Nullable(Id),
   reporterName: Nullable(Type.String()),
   reporterPhone: Nullable(Type.String()),
+  reporterDisplayPhone: Nullable(Type.String({ description: 'As people write it.' })),
   category: Category,
   urgency: Urgency,
   description: Nullable(Type.String({ description: "Null once its author's data has been deleted." })),

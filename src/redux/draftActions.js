@@ -46,7 +46,18 @@ export const queueDraft =
     const photoIds = [...sentPhotoIds, ...photos.map((photo) => photo.id)];
 
     if (refused) dispatch(draftRemoved(refused.id));
-    dispatch(draftQueued({ id, report, buildingId, photoIds, sentPhotoIds, isFiled: !!filed, isDelayed: false, refusal: null }));
+    dispatch(
+      draftQueued({
+        id,
+        report,
+        buildingId,
+        photoIds,
+        sentPhotoIds,
+        isFiled: !!filed,
+        isDelayed: false,
+        refusal: null,
+      }),
+    );
     await forgetPhotos(refused?.photoIds.filter((photoId) => !photoIds.includes(photoId)) ?? []);
     return id;
   };

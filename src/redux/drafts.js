@@ -30,7 +30,8 @@ export const draftsSlice = createSlice({
       const draft = drafts.find(({ id }) => id === outcome.id);
       if (draft) Object.assign(draft, outcome);
     },
-    draftRemoved: (drafts, /** @type {PayloadAction<string>} */ { payload: id }) => drafts.filter((draft) => draft.id !== id),
+    draftRemoved: (drafts, /** @type {PayloadAction<string>} */ { payload: id }) =>
+      drafts.filter((draft) => draft.id !== id),
   },
 });
 

@@ -22,7 +22,9 @@ export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents'] })
     getIncidentQueue: /** @type {PagedEndpoint<Incident, IncidentQuery>} */ (
       pagedList(build, { query: (params) => ({ url: '/incidents', params }), providesTags: ['Incidents'] })
     ),
-    getIncident: /** @type {QueryEndpoint<Incident, string>} */ (build.query({ query: pathOf, providesTags: [OFFLINE] })),
+    getIncident: /** @type {QueryEndpoint<Incident, string>} */ (
+      build.query({ query: pathOf, providesTags: [OFFLINE] })
+    ),
     getMessages: /** @type {PagedEndpoint<Message, string>} */ (
       pagedList(build, { query: (id) => ({ url: `${pathOf(id)}/messages` }), providesTags: [OFFLINE] })
     ),
@@ -42,12 +44,15 @@ export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents'] })
       build.mutation({ query: ({ id, status }) => ({ url: pathOf(id), method: 'PATCH', body: { status } }) })
     ),
     joinThread: /** @type {MutationEndpoint<ThreadAccess, { id: string, hasToken: boolean }>} */ (
-      build.mutation({ query: ({ id, hasToken }) => ({ url: `${pathOf(id)}/chat`, method: 'POST', body: { hasToken } }) })
+      build.mutation({
+        query: ({ id, hasToken }) => ({ url: `${pathOf(id)}/chat`, method: 'POST', body: { hasToken } }),
+      })
     ),
   }),
 });
 
-export const { useGetMyIncidentsInfiniteQuery, useGetIncidentQueueInfiniteQuery, useGetMessagesInfiniteQuery } = incidentsApi;
+export const { useGetMyIncidentsInfiniteQuery, useGetIncidentQueueInfiniteQuery, useGetMessagesInfiniteQuery } =
+  incidentsApi;
 
 /**
  * Shows the server's answer to a write wherever the incident appears.

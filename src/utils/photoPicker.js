@@ -45,4 +45,7 @@ export async function takePhoto() {
  * @param {number} limit
  */
 export const choosePhotos = (limit) =>
-  readPicked(launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true, selectionLimit: limit }), limit);
+  readPicked(
+    launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true, selectionLimit: limit }),
+    limit,
+  );

@@ -17,7 +17,10 @@ export default {
     await staff.ok.patch(path, { status: 'resolved' });
     return { path, json: { status: 'closed' } };
   }),
-  'POST /incidents/{id}/photos': onIncident('owner', async (path) => ({ path: `${path}/photos`, file: await createPhoto() })),
+  'POST /incidents/{id}/photos': onIncident('owner', async (path) => ({
+    path: `${path}/photos`,
+    file: await createPhoto(),
+  })),
   'GET /incidents/{id}/photos/{photoId}': onIncident('ownerAndStaff', async (path, { owner }) => {
     const { photoUrls } = await owner.ok.upload(`${path}/photos`, await createPhoto());
     return { path: photoUrls[0] };
@@ -28,7 +31,14 @@ export default {
     allow: 'proof',
     request: () => ({
       path: '/webhooks/chat',
-      json: { token: 'a guess', channel_id: 'a', message_id: 'b', user_id: 'c', timestamp: new Date(), text: 'Bonjour' },
+      json: {
+        token: 'a guess',
+        channel_id: 'a',
+        message_id: 'b',
+        user_id: 'c',
+        timestamp: new Date(),
+        text: 'Bonjour',
+      },
     }),
   },
 };

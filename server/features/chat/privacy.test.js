@@ -70,7 +70,10 @@ test("one owner's chat token reads and hears nothing of another's room", async (
   ];
   for (const { status } of await Promise.all(attempts)) assert.ok([400, 403].includes(status));
   assert.deepEqual((await mine.call('users.presence')).body.users, []);
-  assert.deepEqual((await mine.call('rooms.get')).body.update.map(({ _id }) => _id), [mine.roomId]);
+  assert.deepEqual(
+    (await mine.call('rooms.get')).body.update.map(({ _id }) => _id),
+    [mine.roomId],
+  );
 });
 
 test('the chat server learns no name, e-mail, building or description', async () => {
@@ -78,9 +81,13 @@ test('the chat server learns no name, e-mail, building or description', async ()
   const { participants } = await joinThread(staff, incident);
 
   const known = JSON.stringify(chat.workspace);
-  for (const fact of [owner, staff].flatMap(({ user }) => [user.email, user.displayName])) assert.ok(!known.includes(fact), fact);
+  for (const fact of [owner, staff].flatMap(({ user }) => [user.email, user.displayName]))
+    assert.ok(!known.includes(fact), fact);
   assert.ok(!known.includes(incident.buildingName) && !known.includes(incident.description));
-  assert.deepEqual(participants.map(({ name }) => name).sort(), [owner.user.displayName, staff.user.displayName].sort());
+  assert.deepEqual(
+    participants.map(({ name }) => name).sort(),
+    [owner.user.displayName, staff.user.displayName].sort(),
+  );
 });
 
 test('signing out ends the chat token', async () => {
@@ -125,7 +132,7 @@ test("a removed staff member leaves the rooms, and their replies remain the firm
   assert.equal((await owner.ok.get(`/incidents/${incident.id}/messages`)).items[0].authorRole, 'staff');
 });
 
-test("erasing a sole owner removes their words, photos, chat user and room, once chat is back", async () => {
+test('erasing a sole owner removes their words, photos, chat user and room, once chat is back', async () => {
   const { owner, incident, thread } = await openThread({ description: 'Une fuite chez Zéphyrine' });
   await owner.ok.upload(`/incidents/${incident.id}/photos`, await createPhoto());
   await thread.say('Zéphyrine sera là demain');
@@ -165,5 +172,8 @@ test('erasing a joint owner leaves the other their thread and their own messages
 
   assert.doesNotMatch(JSON.stringify(chat.workspace), /Barnabé/);
   const { items } = await spouse.ok.get(`/incidents/${incident.id}/messages`);
-  assert.deepEqual(items.map(({ body }) => body), ['Toujours là', 'De Cunégonde']);
+  assert.deepEqual(
+    items.map(({ body }) => body),
+    ['Toujours là', 'De Cunégonde'],
+  );
 });

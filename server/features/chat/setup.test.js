@@ -47,7 +47,10 @@ test('set-up can be cut off and run again, and follows a change of address', asy
   assert.deepEqual(await setUpWorkspace(chat, settings), []);
 
   await setUpWorkspace(chat, { ...settings, publicUrl: 'http://localhost:4000' });
-  assert.deepEqual(standIn.workspace.integrations.map(({ urls }) => urls), [['http://localhost:4000/webhooks/chat']]);
+  assert.deepEqual(
+    standIn.workspace.integrations.map(({ urls }) => urls),
+    [['http://localhost:4000/webhooks/chat']],
+  );
 });
 
 test('the check says what to mend', async (context) => {

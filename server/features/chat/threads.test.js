@@ -54,7 +54,10 @@ test('repeated and reordered webhooks, then a sweep, give each message once and 
   await chat.webhooks.reorder();
   await sweep(t.portal);
 
-  assert.deepEqual((await storedThread(incident)).map(({ body }) => body), ['un', 'deux', 'trois']);
+  assert.deepEqual(
+    (await storedThread(incident)).map(({ body }) => body),
+    ['un', 'deux', 'trois'],
+  );
   assert.equal((await noticesAbout(staff, incident)).length, 1 + 3);
 });
 
@@ -158,7 +161,9 @@ test("a closed incident's thread can still be read, but not joined", async () =>
 });
 
 test('without chat, incidents are filed and the thread says why it is off', async (context) => {
-  const plain = await startTestPortal({ env: Object.fromEntries(Object.keys(chat.env).map((name) => [name, undefined])) });
+  const plain = await startTestPortal({
+    env: Object.fromEntries(Object.keys(chat.env).map((name) => [name, undefined])),
+  });
   context.after(() => plain.stop());
   const owner = await plain.createOwner();
   const { id } = await fileIncident(owner);

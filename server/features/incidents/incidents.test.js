@@ -25,7 +25,8 @@ test('an incident comes back as typed, to every owner of the lot', async () => {
 
 test('a description has 10 to 2,000 characters', async () => {
   const owner = await t.createOwner();
-  const fieldsFor = async (description) => (await owner.post('/incidents', newIncident(owner, { description }))).body.fields;
+  const fieldsFor = async (description) =>
+    (await owner.post('/incidents', newIncident(owner, { description }))).body.fields;
 
   assert.deepEqual(await fieldsFor('  123456789  '), { description: 'too_short:10' });
   assert.deepEqual(await fieldsFor('a'.repeat(2001)), { description: 'too_long:2000' });
@@ -54,7 +55,9 @@ test('staff hear of an urgent incident even with the category turned off', async
   const owner = await t.createOwner();
 
   assert.deepEqual(await noticesAbout(staff, await fileIncident(owner)), []);
-  assert.deepEqual(await noticesAbout(staff, await fileIncident(owner, { urgency: 'urgent' })), ['urgentIncidentReported']);
+  assert.deepEqual(await noticesAbout(staff, await fileIncident(owner, { urgency: 'urgent' })), [
+    'urgentIncidentReported',
+  ]);
 });
 
 test('the queue is urgent first, then oldest first, across pages, by building and by status', async () => {
@@ -70,8 +73,10 @@ test('the queue is urgent first, then oldest first, across pages, by building an
 
   async function queue(filter = '') {
     const positions = [];
-    for (let cursor = ''; cursor !== null; ) {
-      const page = await staff.ok.get(`/incidents?buildingId=${owner.lot.buildingId}&limit=1&cursor=${cursor}${filter}`);
+    for (let cursor = ''; cursor !== null;) {
+      const page = await staff.ok.get(
+        `/incidents?buildingId=${owner.lot.buildingId}&limit=1&cursor=${cursor}${filter}`,
+      );
       positions.push(...page.items.map(({ id }) => filed.findIndex((incident) => incident.id === id)));
       cursor = page.next;
     }

@@ -43,7 +43,10 @@ test('a photo is stored upright and smaller, with a thumbnail, and without its l
     assert.deepEqual([width, height], size);
     assert.deepEqual([exif, xmp, iptc], [undefined, undefined, undefined]);
   }
-  const [topRightRed, , topRightBlue] = await sharp(full).extract({ left: 1500, top: 10, width: 1, height: 1 }).raw().toBuffer();
+  const [topRightRed, , topRightBlue] = await sharp(full)
+    .extract({ left: 1500, top: 10, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
   assert.ok(topRightRed > 200 && topRightBlue < 50);
 });
 

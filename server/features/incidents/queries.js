@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { PENDING_STATUSES } from '../../../domain/incidents.js';
+import { formatPhone } from '../../../domain/phone.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
 import { holdingVisibleTo } from '../lots/ownership.js';
@@ -49,6 +50,12 @@ export function withPhotoUrls(row) {
   return { ...row, photoUrls, thumbnailUrls: photoUrls.map((url) => `${url}?size=thumbnail`) };
 }
 
+/** @template {{ id: string, photoIds: string[], reporterPhone: string | null }} Row @param {Row} row */
+const toIncident = (row) => ({
+  ...withPhotoUrls(row),
+  reporterDisplayPhone: row.reporterPhone && formatPhone(row.reporterPhone),
+});
+
 /**
  * A co-owner gets all of theirs. Staff get the queue: what is still to do, unless they ask for a status.
  * @param {Db} db
@@ -65,14 +72,14 @@ export async function listIncidents(db, user, { status, buildingId, lotId, ...pa
 
   const staffOrder = isQueue ? ORDERS.urgentAndOldest : ORDERS.lastChanged;
   const { items, next } = await paginate(query, page, user.role === 'staff' ? staffOrder : ORDERS.unclosedAndNewest);
-  return { items: items.map(withPhotoUrls), next };
+  return { items: items.map(toIncident), next };
 }
 
 /** @param {Db} db @param {SignedInUser} user @param {string} id */
 export async function requireIncident(db, user, id) {
   const row = await selectIncidents(db, user).where('incidents.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('incident');
-  return withPhotoUrls(row);
+  return toIncident(row);
 }
 
 /** Holds the incident until the transaction ends. @param {Db} trx @param {SignedInUser} user @param {string} id */

@@ -33,7 +33,9 @@ export default function AssistancePage() {
     <Screen
       title={t('menu.Assistance')}
       scrolls={false}
-      action={hasLots && <Button icon={Plus} label={t('incidents.newRequest')} onPress={() => openPage('IncidentForm')} />}
+      action={
+        hasLots && <Button icon={Plus} label={t('incidents.newRequest')} onPress={() => openPage('IncidentForm')} />
+      }
     >
       <PagedList
         query={query}

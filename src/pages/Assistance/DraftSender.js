@@ -25,7 +25,8 @@ export default function DraftSender() {
   useEffect(
     () =>
       onSessionEnd(
-        ({ reason, state }) => reason === 'signedOut' && forgetPhotos(selectDrafts(state).flatMap(({ photoIds }) => photoIds)),
+        ({ reason, state }) =>
+          reason === 'signedOut' && forgetPhotos(selectDrafts(state).flatMap(({ photoIds }) => photoIds)),
       ),
     [],
   );

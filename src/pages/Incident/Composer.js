@@ -36,10 +36,15 @@ function useObstacle({ id, status }) {
 /** The send box's text, which is still there when one comes back to the page. @param {string} incidentId */
 function useTypedText(incidentId) {
   const dispatch = useAppDispatch();
-  const [text, setText] = useState(useSelector((/** @type {State} */ state) => selectThread(state, incidentId).typedText));
+  const [text, setText] = useState(
+    useSelector((/** @type {State} */ state) => selectThread(state, incidentId).typedText),
+  );
   const latest = useRef(text);
   useEffect(() => void (latest.current = text), [text]);
-  useEffect(() => () => void dispatch(textLeftUnsent({ incidentId, typedText: latest.current })), [dispatch, incidentId]);
+  useEffect(
+    () => () => void dispatch(textLeftUnsent({ incidentId, typedText: latest.current })),
+    [dispatch, incidentId],
+  );
   return /** @type {const} */ ([text, setText]);
 }
 
@@ -62,7 +67,12 @@ export function Composer({ incident }) {
 
   return (
     <>
-      {!!obstacle && <Banner tone={obstacle === 'thread_closed' ? 'neutral' : 'waiting'} message={describeError({ code: obstacle })} />}
+      {!!obstacle && (
+        <Banner
+          tone={obstacle === 'thread_closed' ? 'neutral' : 'waiting'}
+          message={describeError({ code: obstacle })}
+        />
+      )}
       {(obstacle !== 'thread_closed' || body !== '') && (
         <View style={styles.line}>
           <View style={styles.box}>

@@ -1,7 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { PENDING_STATUSES } from '../../../domain/incidents';
-import { formatPhone } from '../../../domain/phone';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { IncidentPhotos } from '../../components/IncidentPhotos';
@@ -17,16 +16,31 @@ import { openPage } from '../../utils/navigation';
 
 /** @param {{ phone: string, label: string }} props */
 function CallButton({ phone, label }) {
-  return <Button isCompact variant="secondary" icon={Phone} label={label} onPress={() => dial(phone).catch(showErrorToast)} />;
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      icon={Phone}
+      label={label}
+      onPress={() => dial(phone).catch(showErrorToast)}
+    />
+  );
 }
 
 /** @param {Props} props */
-function StaffShortcuts({ incident: { reporterPhone, lotId } }) {
+function StaffShortcuts({ incident: { reporterPhone, reporterDisplayPhone, lotId } }) {
   const { t } = useTranslation();
   return (
     <Group isInline gap="s">
-      {!!reporterPhone && <CallButton phone={reporterPhone} label={t('incidents.thread.call', { phone: formatPhone(reporterPhone) })} />}
-      <Button isCompact variant="secondary" label={t('incidents.thread.openLot')} onPress={() => openPage('StaffLot', { lotId })} />
+      {!!reporterPhone && (
+        <CallButton phone={reporterPhone} label={t('incidents.thread.call', { phone: reporterDisplayPhone })} />
+      )}
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('incidents.thread.openLot')}
+        onPress={() => openPage('StaffLot', { lotId })}
+      />
     </Group>
   );
 }
@@ -35,7 +49,11 @@ function StaffShortcuts({ incident: { reporterPhone, lotId } }) {
 function EmergencyShortcut({ incident }) {
   const { t } = useTranslation();
   const contact = useEmergencyContact(incident.buildingId);
-  return contact && <CallButton phone={contact.phone} label={t('incidents.thread.callEmergency', { phone: contact.displayPhone })} />;
+  return (
+    contact && (
+      <CallButton phone={contact.phone} label={t('incidents.thread.callEmergency', { phone: contact.displayPhone })} />
+    )
+  );
 }
 
 /** What was reported, at the head of the thread. @param {Props} props */
@@ -53,7 +71,9 @@ export function Report({ incident }) {
       </Text>
       <IncidentPhotos incident={incident} />
       {isStaff && <StaffShortcuts incident={incident} />}
-      {!isStaff && urgency === 'urgent' && PENDING_STATUSES.includes(status) && <EmergencyShortcut incident={incident} />}
+      {!isStaff && urgency === 'urgent' && PENDING_STATUSES.includes(status) && (
+        <EmergencyShortcut incident={incident} />
+      )}
     </Group>
   );
 }

@@ -35,7 +35,13 @@ export function StatusBar({ incident }) {
       <Group isInline gap="s" style={styles.bar}>
         <IncidentBadges incident={incident} />
         {moves.length > 0 && (
-          <Button isCompact variant="secondary" label={t(`${words}.action`)} disabled={!isOnline} onPress={() => setChosen(moves[0])} />
+          <Button
+            isCompact
+            variant="secondary"
+            label={t(`${words}.action`)}
+            disabled={!isOnline}
+            onPress={() => setChosen(moves[0])}
+          />
         )}
       </Group>
       <ConfirmSheet

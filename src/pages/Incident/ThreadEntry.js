@@ -18,8 +18,16 @@ function Entry({ entry }) {
 
   if ('sentAt' in entry) {
     const isMine = entry.authorId === user.id;
-    const author = entry.authorRole === 'staff' ? t('incidents.thread.fromFirm', { name: entry.authorName }) : entry.authorName;
-    return <MessageBubble isMine={isMine} author={isMine ? me : author} body={entry.body} footnote={formatDateTime(entry.sentAt)} />;
+    const author =
+      entry.authorRole === 'staff' ? t('incidents.thread.fromFirm', { name: entry.authorName }) : entry.authorName;
+    return (
+      <MessageBubble
+        isMine={isMine}
+        author={isMine ? me : author}
+        body={entry.body}
+        footnote={formatDateTime(entry.sentAt)}
+      />
+    );
   }
   return (
     <MessageBubble
@@ -32,7 +40,12 @@ function Entry({ entry }) {
       {entry.isRefused && (
         <Group isInline gap="s">
           <Button isCompact variant="quiet" label={t('common.retry')} onPress={() => dispatch(postMessage(entry))} />
-          <Button isCompact variant="quietDanger" label={t('common.delete')} onPress={() => dispatch(messageDiscarded(entry.id))} />
+          <Button
+            isCompact
+            variant="quietDanger"
+            label={t('common.delete')}
+            onPress={() => dispatch(messageDiscarded(entry.id))}
+          />
         </Group>
       )}
     </MessageBubble>

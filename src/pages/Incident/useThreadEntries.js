@@ -15,7 +15,9 @@ import { selectThread } from '../../redux/threads';
  */
 export function useThreadEntries(incidentId) {
   const stored = useGetMessagesInfiniteQuery(incidentId);
-  const live = useSelector((/** @type {import('../../redux/store').State} */ state) => selectThread(state, incidentId).messages);
+  const live = useSelector(
+    (/** @type {import('../../redux/store').State} */ state) => selectThread(state, incidentId).messages,
+  );
   const outbox = useSelector(selectOutbox);
 
   const entries = useMemo(() => {

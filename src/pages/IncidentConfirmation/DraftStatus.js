@@ -35,7 +35,11 @@ export function DraftStatus({ draft }) {
       {isStuck && (
         <Group isInline gap="s">
           {draft.refusal && (
-            <Button isCompact label={t('common.edit')} onPress={() => replacePage('IncidentForm', { draftId: draft.id })} />
+            <Button
+              isCompact
+              label={t('common.edit')}
+              onPress={() => replacePage('IncidentForm', { draftId: draft.id })}
+            />
           )}
           <Button
             isCompact

@@ -28,7 +28,11 @@ export default function IncidentConfirmationPage({ route }) {
       title={t('incidents.confirmation.title')}
       action={
         isFiled && (
-          <Button variant="secondary" label={t('incidents.confirmation.follow')} onPress={() => replacePage('Incident', { incidentId })} />
+          <Button
+            variant="secondary"
+            label={t('incidents.confirmation.follow')}
+            onPress={() => replacePage('Incident', { incidentId })}
+          />
         )
       }
     >

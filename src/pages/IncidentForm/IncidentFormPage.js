@@ -60,7 +60,13 @@ function IncidentForm({ lots, lotId, refused }) {
   }
 
   return (
-    <Form worksOffline initialValues={initialValues} validate={validate} onSubmit={submit} submitLabel={t('incidents.form.submit')}>
+    <Form
+      worksOffline
+      initialValues={initialValues}
+      validate={validate}
+      onSubmit={submit}
+      submitLabel={t('incidents.form.submit')}
+    >
       {refused?.isFiled ? <Banner message={t('incidents.form.onlyPhotos')} /> : <ReportFields />}
       <PhotosField
         limit={MAX_PHOTOS - (refused?.sentPhotoIds.length ?? 0)}

@@ -58,7 +58,14 @@ export function PhotosField({ limit, isBusy, onBusyChange }) {
       )}
       {room > 0 && (
         <Group isInline gap="s">
-          <Button isCompact variant="secondary" icon={Camera} label={t('incidents.photos.take')} disabled={isBusy} onPress={() => add(takePhoto)} />
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Camera}
+            label={t('incidents.photos.take')}
+            disabled={isBusy}
+            onPress={() => add(takePhoto)}
+          />
           <Button
             isCompact
             variant="secondary"

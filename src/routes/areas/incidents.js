@@ -1,15 +1,30 @@
 /** @type {import('.').Area} */
 export default {
   screens: [
-    { name: 'Assistance', path: 'assistance', role: 'coowner', load: () => import('../../pages/Assistance/AssistancePage') },
-    { name: 'IncidentForm', path: 'incidents/new', role: 'coowner', load: () => import('../../pages/IncidentForm/IncidentFormPage') },
+    {
+      name: 'Assistance',
+      path: 'assistance',
+      role: 'coowner',
+      load: () => import('../../pages/Assistance/AssistancePage'),
+    },
+    {
+      name: 'IncidentForm',
+      path: 'incidents/new',
+      role: 'coowner',
+      load: () => import('../../pages/IncidentForm/IncidentFormPage'),
+    },
     {
       name: 'IncidentConfirmation',
       path: 'incidents/:incidentId/confirmation',
       role: 'coowner',
       load: () => import('../../pages/IncidentConfirmation/IncidentConfirmationPage'),
     },
-    { name: 'Incident', path: 'incidents/:incidentId', role: 'both', load: () => import('../../pages/Incident/IncidentPage') },
+    {
+      name: 'Incident',
+      path: 'incidents/:incidentId',
+      role: 'both',
+      load: () => import('../../pages/Incident/IncidentPage'),
+    },
     {
       name: 'StaffIncidents',
       path: 'staff/incidents',

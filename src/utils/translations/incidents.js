@@ -16,7 +16,13 @@ export default {
         other: 'Autre incident',
       },
       urgencies: { normal: 'Normal', urgent: 'Urgent' },
-      statuses: { open: 'Signalé', acknowledged: 'Pris en compte', in_progress: 'En cours', resolved: 'Résolu', closed: 'Clos' },
+      statuses: {
+        open: 'Signalé',
+        acknowledged: 'Pris en compte',
+        in_progress: 'En cours',
+        resolved: 'Résolu',
+        closed: 'Clos',
+      },
       list: {
         contactsDetail: 'Urgence, gestionnaire, gardien',
         drafts: 'Sur cet appareil',
@@ -30,7 +36,10 @@ export default {
         noLotsTitle: 'Aucun lot',
         category: 'Catégorie',
         urgency: 'Urgence',
-        urgencyDetails: { normal: 'Peut attendre les heures de bureau.', urgent: 'Dégâts en cours, ou immeuble inaccessible.' },
+        urgencyDetails: {
+          normal: 'Peut attendre les heures de bureau.',
+          urgent: 'Dégâts en cours, ou immeuble inaccessible.',
+        },
         description: 'Description',
         descriptionHint: 'Où, et depuis quand ?',
         onlyPhotos: 'Le syndic a déjà reçu votre description. Remplacez ou retirez les photos refusées.',
@@ -59,11 +68,16 @@ export default {
         follow: 'Suivre la demande',
       },
       draft: {
-        sending: { badge: 'Envoi en cours', title: 'Envoi en cours', message: 'Le syndic n’a pas encore reçu votre demande.' },
+        sending: {
+          badge: 'Envoi en cours',
+          title: 'Envoi en cours',
+          message: 'Le syndic n’a pas encore reçu votre demande.',
+        },
         waiting: {
           badge: 'En attente d’envoi',
           title: 'Demande pas encore envoyée',
-          message: 'Elle est gardée sur cet appareil et partira toute seule au retour de la connexion, si l’application est ouverte.',
+          message:
+            'Elle est gardée sur cet appareil et partira toute seule au retour de la connexion, si l’application est ouverte.',
         },
         photosLeft: {
           badge: 'Photos en cours d’envoi',
@@ -72,7 +86,11 @@ export default {
           message_other: 'Il reste {{count}} photos, qui partiront toutes seules.',
         },
         refused: { badge: 'Envoi refusé', title: 'Cette demande n’a pas pu être envoyée', message: '{{reason}}' },
-        photoRefused: { badge: 'Photo refusée', title: 'Le syndic a reçu votre demande, sans toutes ses photos', message: '{{reason}}' },
+        photoRefused: {
+          badge: 'Photo refusée',
+          title: 'Le syndic a reçu votre demande, sans toutes ses photos',
+          message: '{{reason}}',
+        },
         lotGone: 'Ce lot n’est plus rattaché à votre compte.',
         callInstead: 'Le syndic n’est pas prévenu : appelez le numéro d’urgence.',
         discard: {
@@ -125,9 +143,7 @@ export default {
       queue: {
         pending: 'À traiter',
         status: 'Statut',
-        building: 'Immeuble',
         allBuildings: 'Tous les immeubles',
-        owner: 'Copropriétaire',
         reportedAt: 'Signalé le',
         emptyTitle: 'Aucun incident à traiter',
         emptyMessage: 'Les signalements des copropriétaires arrivent ici, les urgents en premier.',
@@ -170,7 +186,13 @@ export default {
         other: 'Other incident',
       },
       urgencies: { normal: 'Normal', urgent: 'Urgent' },
-      statuses: { open: 'Open', acknowledged: 'Acknowledged', in_progress: 'In progress', resolved: 'Resolved', closed: 'Closed' },
+      statuses: {
+        open: 'Open',
+        acknowledged: 'Acknowledged',
+        in_progress: 'In progress',
+        resolved: 'Resolved',
+        closed: 'Closed',
+      },
       list: {
         contactsDetail: 'Emergency, manager, caretaker',
         drafts: 'On this device',
@@ -184,7 +206,10 @@ export default {
         noLotsTitle: 'No lots',
         category: 'Category',
         urgency: 'Urgency',
-        urgencyDetails: { normal: 'Can wait for office hours.', urgent: 'Damage is being done, or the building cannot be entered.' },
+        urgencyDetails: {
+          normal: 'Can wait for office hours.',
+          urgent: 'Damage is being done, or the building cannot be entered.',
+        },
         description: 'Description',
         descriptionHint: 'Where, and since when?',
         onlyPhotos: 'Your manager already has your description. Replace or remove the photos that were refused.',
@@ -226,7 +251,11 @@ export default {
           message_other: '{{count}} photos are left, and will go by themselves.',
         },
         refused: { badge: 'Refused', title: 'This request could not be sent', message: '{{reason}}' },
-        photoRefused: { badge: 'Photo refused', title: 'Your manager has your request, but not all its photos', message: '{{reason}}' },
+        photoRefused: {
+          badge: 'Photo refused',
+          title: 'Your manager has your request, but not all its photos',
+          message: '{{reason}}',
+        },
         lotGone: 'This lot is no longer linked to your account.',
         callInstead: 'Your manager has not been told: call the emergency number.',
         discard: {
@@ -279,9 +308,7 @@ export default {
       queue: {
         pending: 'To do',
         status: 'Status',
-        building: 'Building',
         allBuildings: 'All buildings',
-        owner: 'Owner',
         reportedAt: 'Reported',
         emptyTitle: 'No incidents to handle',
         emptyMessage: 'Owners’ reports arrive here, urgent ones first.',

@@ -1,7 +1,13 @@
 import { device, takePickedFiles } from '../device.js';
 
 function pick() {
-  const assets = takePickedFiles().map(({ uri, name, mimeType }) => ({ uri, fileName: name, mimeType, width: 4032, height: 3024 }));
+  const assets = takePickedFiles().map(({ uri, name, mimeType }) => ({
+    uri,
+    fileName: name,
+    mimeType,
+    width: 4032,
+    height: 3024,
+  }));
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
