@@ -3,7 +3,7 @@ import { api, OFFLINE, pagedList } from './api';
 /** @import { Notification } from '../../domain/schemas/notifications' */
 /** @import { MutationEndpoint, PagedEndpoint } from './api' */
 
-export const notificationsApi = api.enhanceEndpoints({ addTagTypes: ['Notification'] }).injectEndpoints({
+const notificationsApi = api.enhanceEndpoints({ addTagTypes: ['Notification'] }).injectEndpoints({
   endpoints: (build) => ({
     getNotifications: /** @type {PagedEndpoint<Notification>} */ (
       pagedList(build, { query: () => ({ url: '/notifications' }), providesTags: [OFFLINE, 'Notification'] })

@@ -1,9 +1,12 @@
+import { describeDevice } from '../utils/diagnostics';
+import { takeEvents } from '../utils/performanceLog';
 import { api } from './api';
+import { selectIsOnline } from './connection';
 
 /** @import { PerformanceReport, PerformanceSummary } from '../../domain/schemas/performance' */
 /** @import { MutationEndpoint, QueryEndpoint } from './api' */
 
-export const performanceApi = api.injectEndpoints({
+const performanceApi = api.injectEndpoints({
   endpoints: (build) => ({
     sendPerformanceReport: /** @type {MutationEndpoint<null, PerformanceReport>} */ (
       build.mutation({ query: (body) => ({ url: '/performance-reports', method: 'POST', body }) })
@@ -15,3 +18,14 @@ export const performanceApi = api.injectEndpoints({
 });
 
 export const { useGetPerformanceSummaryQuery } = performanceApi;
+
+/**
+ * The log waits while offline. A report that fails is dropped, since sending it twice would skew the figures.
+ * @returns {import('./store').Thunk<Promise<void>>}
+ */
+export const sendPerformanceLog = () => async (dispatch, getState) => {
+  const events = selectIsOnline(getState()) && takeEvents();
+  if (!events) return;
+  const report = { device: describeDevice(), ...events };
+  await dispatch(performanceApi.endpoints.sendPerformanceReport.initiate(report, { track: false }));
+};

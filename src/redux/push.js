@@ -10,7 +10,7 @@ import { selectPortal } from './session';
 
 const hasPush = (/** @type {unknown} */ state) => selectPortal(/** @type {CoreState} */ (state))?.hasPush !== false;
 
-export const pushApi = api.enhanceEndpoints({ addTagTypes: ['Push'] }).injectEndpoints({
+const pushApi = api.enhanceEndpoints({ addTagTypes: ['Push'] }).injectEndpoints({
   endpoints: (build) => ({
     /**
      * Tells the server whether to push to this device, or to send e-mail instead. As a query, it runs again on each

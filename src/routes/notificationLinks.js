@@ -4,25 +4,21 @@ import { openPage } from '../utils/navigation';
 
 /** @typedef {(id: string) => Parameters<typeof openPage>} Link */
 
-/** @type {Record<string, Link>} */
-const sharedLinks = {
-  meeting: (meetingId) => ['Meeting', { meetingId }],
-  incident: (incidentId) => ['Incident', { incidentId }],
-};
-
 /** @type {Record<Role, Record<string, Link | undefined>>} */
 const LINKS = {
   coowner: {
-    ...sharedLinks,
     call: (callId) => ['Payments', { callId }],
-    document: (documentId) => ['Documents', { documentId }],
-    documentRequest: (requestId) => ['DocumentRequests', { requestId }],
+    document: (documentId) => ['Document', { documentId }],
+    documentRequest: (requestId) => ['DocumentRequest', { requestId }],
+    incident: (incidentId) => ['Incident', { incidentId }],
+    meeting: (meetingId) => ['Meeting', { meetingId }],
   },
   staff: {
-    ...sharedLinks,
     building: (buildingId) => ['StaffBuilding', { buildingId }],
     deletionRequest: () => ['StaffDeletions'],
-    documentRequest: (requestId) => ['StaffRequests', { requestId }],
+    documentRequest: (requestId) => ['StaffRequest', { requestId }],
+    incident: (incidentId) => ['Incident', { incidentId }],
+    meeting: (meetingId) => ['StaffMeeting', { meetingId }],
     payment: () => ['StaffPayments'],
   },
 };

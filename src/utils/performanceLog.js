@@ -4,6 +4,7 @@ import {
   MAX_DURATION_MS,
   MAX_EVENTS_PER_REPORT,
 } from '../../domain/performance';
+import { LAUNCH_TIME } from './launchTime';
 
 /** @import { AppError, Timing } from '../../domain/schemas/performance' */
 
@@ -12,20 +13,29 @@ const timings = [];
 /** @type {AppError[]} */
 const errors = [];
 let currentPage = 'App';
+/** @type {{ kind: Timing['kind'], since: number } | null} */
+let wait = { kind: 'startup', since: LAUNCH_TIME };
 
-/** @param {string} page The screen that errors are put down to from now on. */
-export function setCurrentPage(page) {
-  currentPage = page;
+export function recordPageRequested() {
+  if (wait?.kind !== 'startup') wait = { kind: 'page', since: performance.now() };
 }
 
 /**
- * @param {Timing['kind']} kind
- * @param {number} durationMs
+ * Ends the wait that began at launch or at the last navigation, once the page's first frame is due.
+ * @param {string} page The screen's name, to which errors are put down from now on.
  */
-export function recordTiming(kind, durationMs) {
-  // A longer one means that the app was put away meanwhile.
-  if (durationMs > MAX_DURATION_MS || timings.length >= MAX_EVENTS_PER_REPORT) return;
-  timings.push({ kind, page: currentPage, durationMs: Math.round(durationMs) });
+export function recordPageShown(page) {
+  if (page === currentPage) return;
+  currentPage = page;
+  if (!wait) return;
+  const { kind, since } = wait;
+  wait = null;
+  requestAnimationFrame(() => {
+    const durationMs = Math.round(performance.now() - since);
+    // A longer one means that the app was put away meanwhile.
+    if (durationMs <= MAX_DURATION_MS && timings.length < MAX_EVENTS_PER_REPORT)
+      timings.push({ kind, page, durationMs });
+  });
 }
 
 /**

@@ -1,12 +1,13 @@
-/** @import { FastifyReply } from 'fastify' */
-/** @import { StandInOptions } from '../standInServer.js' */
-/** @import { FcmMessage } from './messageRules.js' */
 import { createPublicKey, generateKeyPair, randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 import formbody from '@fastify/formbody';
 import { jwtVerify } from 'jose';
 import { createStandInServer } from '../standInServer.js';
 import { findViolation } from './messageRules.js';
+
+/** @import { FastifyReply } from 'fastify' */
+/** @import { StandInOptions } from '../standInServer.js' */
+/** @import { FcmMessage } from './messageRules.js' */
 
 const PROJECT_ID = 'copro-demo';
 const CLIENT_EMAIL = `portal@${PROJECT_ID}.iam.gserviceaccount.com`;

@@ -1,9 +1,12 @@
-/** @import { Portal } from '../../portal.js' */
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
+import { anyOf } from '../../db/anyOf.js';
 import { PushError } from '../../gateways/push.js';
 import { writeMail, writeNotice } from './wording.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
 
 const PUSHES_AT_ONCE = 10;
 const MAILS_AT_ONCE = 4;
@@ -28,7 +31,7 @@ export async function deliverNotices(portal, { ids }) {
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string[]} ids
  */
 function findUndelivered(db, ids) {
@@ -44,7 +47,7 @@ function findUndelivered(db, ids) {
           .whereRef('pushTokens.userId', '=', 'users.id'),
       ).as('devices'),
     )
-    .where('notifications.id', '=', (eb) => eb.fn.any(eb.val(ids)))
+    .where('notifications.id', '=', anyOf(ids))
     .where('delivered', '=', false)
     .where('read', '=', false)
     .execute();
@@ -67,7 +70,7 @@ async function sendInWaves(portal, waves, send) {
     await portal.db
       .updateTable('notifications')
       .set({ delivered: true, pushedTo: [] })
-      .where('id', '=', (eb) => eb.fn.any(eb.val(sentIds)))
+      .where('id', '=', anyOf(sentIds))
       .execute();
     if (failures.some((failure) => failure.retryAfterSeconds)) break;
   }

@@ -1,13 +1,15 @@
-/** @import { Portal } from '../../portal.js' */
-/** @import { NotificationKind, TargetType } from '../../../domain/notifications.js' */
-/** @import { Audience } from './audience.js' */
-/** @import { ParamsByKind } from './kinds.js' */
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import mapValues from 'lodash/mapValues.js';
 import truncate from 'lodash/truncate.js';
 import { NOTIFICATION_CATEGORY_BY_KIND } from '../../../domain/notifications.js';
 import { selectAudience } from './audience.js';
+
+/** @import { NotificationKind, TargetType } from '../../../domain/notifications.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
+/** @import { Audience } from './audience.js' */
+/** @import { ParamsByKind } from './kinds.js' */
 
 export const DELIVERY_JOB = 'notifications.deliver';
 /** Mailings have their own queue, so that an urgent incident never waits behind one. */
@@ -21,7 +23,7 @@ const LONGEST_VALUE = 200;
  * themselves. Costs the same few queries whatever the audience; push or e-mail follow the commit.
  *
  * @template {NotificationKind} Kind
- * @param {Portal['db']} trx The transaction of the change that is announced.
+ * @param {Db} trx The transaction of the change that is announced.
  * @param {Portal} portal
  * @param {object} notice
  * @param {Kind} notice.kind
@@ -65,7 +67,7 @@ export async function notify(trx, portal, notice) {
 
 /**
  * Takes back the notices about something that no longer exists.
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {{ targetType: 'document' | 'documentRequest', targetId: string }} target
  */
 export async function withdrawNotices(trx, { targetType, targetId }) {

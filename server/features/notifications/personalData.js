@@ -1,11 +1,12 @@
-/** @import { Portal } from '../../portal.js' */
 import { writeNotice } from './wording.js';
+
+/** @import { Db } from '../../db/database.js' */
 
 // There is nothing to erase here: a user's notices and tokens, and the notices that quote them,
 // go with the account by foreign key.
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string} userId
  */
 export async function exportPersonalData(db, userId) {

@@ -1,12 +1,13 @@
-/** @import { PushToken } from '../../../domain/schemas/notifications.js' */
-/** @import { SignedInUser } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
 import { sql } from 'kysely';
+
+/** @import { PushToken } from '../../../domain/schemas/notifications.js' */
+/** @import { Db } from '../../db/database.js' */
+/** @import { SignedInUser } from '../../http/fastify.js' */
 
 /**
  * Ties a device's token to the session it is signed in with, so that it goes at sign-out. Whoever
  * had the token before loses it, and so does the token that this one replaces.
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {SignedInUser} user
  * @param {PushToken} device
  */
@@ -23,7 +24,7 @@ export function savePushToken(db, { id: userId, sessionId }, { token, platform }
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {SignedInUser} user
  */
 export async function removePushToken(db, { sessionId }) {

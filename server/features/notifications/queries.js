@@ -1,10 +1,11 @@
-/** @import { SignedInUser } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
 import { sql } from 'kysely';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
 import { unreadCountOf } from './summary.js';
 import { writeNotice } from './wording.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { SignedInUser } from '../../http/fastify.js' */
 
 const COLUMNS = /** @type {const} */ ([
   'id',
@@ -18,7 +19,7 @@ const COLUMNS = /** @type {const} */ ([
 ]);
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {SignedInUser} user
  * @param {{ cursor?: string, limit?: number }} page
  */
@@ -32,7 +33,7 @@ export async function listNotifications(db, user, page) {
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {SignedInUser} user
  * @param {string} id
  */
@@ -48,7 +49,7 @@ export async function markRead(db, user, id) {
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {SignedInUser} user
  */
 export async function markAllRead(db, user) {
@@ -62,7 +63,7 @@ export async function markAllRead(db, user) {
 
 /**
  * For someone who leaves the staff. An owner's notices are those tied to a holding, and stay.
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {string} userId
  */
 export async function removeStaffNotices(trx, userId) {

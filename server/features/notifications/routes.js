@@ -1,14 +1,9 @@
-/** @import { App } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
 import { IdParams, NoContent, PageQuery } from '../../../domain/schemas/common.js';
 import { Notification, NotificationPage, PushToken } from '../../../domain/schemas/notifications.js';
 import { removePushToken, savePushToken } from './pushTokens.js';
 import { listNotifications, markAllRead, markRead } from './queries.js';
 
-/**
- * @param {App} app
- * @param {Portal} portal
- */
+/** @type {import('../index.js').Routes} */
 export function routes(app, { db }) {
   app.get(
     '/notifications',

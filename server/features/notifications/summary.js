@@ -1,6 +1,7 @@
-/** @import { Expression, RawBuilder } from 'kysely' */
 import { sql } from 'kysely';
 import { UNREAD_COUNT_LIMIT } from '../../../domain/notifications.js';
+
+/** @import { Expression, RawBuilder } from 'kysely' */
 
 /**
  * @param {Expression<unknown>} userId

@@ -1,8 +1,9 @@
-/** @import { PerformanceReport } from '../../../domain/schemas/performance.js' */
-/** @import { Portal } from '../../portal.js' */
 import { sql } from 'kysely';
 import { addDays, parisDateOf } from '../../../domain/dates.js';
 import { PERFORMANCE_DAYS_KEPT } from '../../../domain/performance.js';
+
+/** @import { PerformanceReport } from '../../../domain/schemas/performance.js' */
+/** @import { Portal } from '../../portal.js' */
 
 const ROWS_SHOWN = 50;
 

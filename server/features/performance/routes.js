@@ -1,14 +1,9 @@
-/** @import { App } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
 import { DEFAULT_SUMMARY_DAYS } from '../../../domain/performance.js';
 import { NoContent } from '../../../domain/schemas/common.js';
 import { PerformancePeriod, PerformanceReport, PerformanceSummary } from '../../../domain/schemas/performance.js';
 import { saveReport, summariseReports } from './reports.js';
 
-/**
- * @param {App} app
- * @param {Portal} portal
- */
+/** @type {import('../index.js').Routes} */
 export function routes(app, portal) {
   app.post(
     '/performance-reports',

@@ -1,10 +1,11 @@
-/** @import { CompletedDeletionsTable } from '../../db/tables/privacy.js' */
-/** @import { Portal } from '../../portal.js' */
 import { sql } from 'kysely';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { CompletedDeletionsTable } from '../../db/tables/privacy.js' */
 
 /**
  * To be read from the data that a restore is about to replace.
- * @param {Portal['db']} db
+ * @param {Db} db
  */
 export function listCompletedDeletions(db) {
   return db.selectFrom('completedDeletions').selectAll().orderBy('completedAt').execute();
@@ -13,7 +14,7 @@ export function listCompletedDeletions(db) {
 /**
  * After a restore, puts the deleted accounts that the backup brought back into the staff queue,
  * with their first deadline. The record is carried over too, for the sake of a later restore.
- * @param {Portal['db']} db The restored data.
+ * @param {Db} db The restored data.
  * @param {CompletedDeletionsTable[]} deletions From `listCompletedDeletions`.
  * @returns {Promise<CompletedDeletionsTable[]>} Those to complete again.
  */

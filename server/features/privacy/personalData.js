@@ -1,4 +1,3 @@
-/** @import { Portal } from '../../portal.js' */
 import { notFound } from '../../http/errors.js';
 import * as accounts from '../accounts/personalData.js';
 import * as documents from '../documents/personalData.js';
@@ -7,6 +6,9 @@ import * as invitations from '../invitations/personalData.js';
 import * as notifications from '../notifications/personalData.js';
 import * as payments from '../payments/personalData.js';
 import * as tenants from '../tenants/personalData.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
 
 /** The account comes last, because the others find their rows through it. */
 const ERASED_IN_ORDER = [incidents, documents, tenants, payments, invitations, accounts];
@@ -42,7 +44,7 @@ export function completeDeletion(portal, userId) {
 /**
  * Without the lock, two joint owners deleted at once would each leave their tenants to the other.
  * Holdings, then owners, then the user is the order in which sales and notices lock them too.
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {string} userId
  * @returns {Promise<string[]>} The holdings that the user owns alone.
  */
@@ -64,7 +66,7 @@ async function lockHoldings(trx, userId) {
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string} userId
  */
 function wasDeleted(db, userId) {
@@ -92,7 +94,7 @@ export async function exportOwnData({ db, settings, now }, userId) {
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string} userId
  */
 function findOwnedLots(db, userId) {

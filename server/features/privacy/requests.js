@@ -1,10 +1,12 @@
-/** @import { Portal } from '../../portal.js' */
 import { sql } from 'kysely';
 import { addDays, daysBetween, parisDateOf, parisInstant } from '../../../domain/dates.js';
 import { DELETION_DAYS, deletionDueDate } from '../../../domain/privacy.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
 import { notify } from '../notifications/notify.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
 
 /**
  * Asking again changes nothing: the first deadline stands.
@@ -39,14 +41,14 @@ export function requestDeletion(portal, userId) {
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string} userId
  */
 export async function withdrawDeletionRequest(db, userId) {
   await db.updateTable('users').set({ deletionRequestedAt: null }).where('id', '=', userId).execute();
 }
 
-/** @param {Portal['db']} db */
+/** @param {Db} db */
 function selectRequests(db) {
   return db
     .selectFrom('users')
@@ -87,7 +89,7 @@ export async function listDeletionRequests(portal, page) {
 }
 
 /**
- * @param {Portal['db']} db
+ * @param {Db} db
  * @param {string} date
  */
 export async function findDeletionRequestsDueBy(db, date) {

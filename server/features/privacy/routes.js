@@ -1,5 +1,3 @@
-/** @import { App } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
 import { parisDateOf } from '../../../domain/dates.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '../../../domain/schemas/common.js';
 import { DeletionRequest, OwnDeletionRequest } from '../../../domain/schemas/privacy.js';
@@ -7,10 +5,7 @@ import { sendFile } from '../../http/files.js';
 import { completeDeletion, exportOwnData } from './personalData.js';
 import { listDeletionRequests, requestDeletion, withdrawDeletionRequest } from './requests.js';
 
-/**
- * @param {App} app
- * @param {Portal} portal
- */
+/** @type {import('../index.js').Routes} */
 export function routes(app, portal) {
   app.get('/me/data', { schema: { summary: 'Download your own data, as a JSON file' } }, async ({ user }, reply) =>
     sendFile(reply, {

@@ -1,6 +1,6 @@
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '../../db/database.js' */
 
-/** @param {Portal['db']} db */
+/** @param {Db} db */
 export async function countDeletionRequests(db) {
   const { count } = await db
     .selectFrom('users')

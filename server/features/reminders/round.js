@@ -1,4 +1,3 @@
-/** @import { Portal } from '../../portal.js' */
 import { sql } from 'kysely';
 import { addDays, parisDateOf, parisInstant } from '../../../domain/dates.js';
 import { DELETION_REMINDER_DAYS } from '../../../domain/privacy.js';
@@ -6,6 +5,9 @@ import { findUnpaidCallsDueBetween } from '../calls/queries.js';
 import { findMeetingsBetween } from '../meetings/queries.js';
 import { notify } from '../notifications/notify.js';
 import { findDeletionRequestsDueBy } from '../privacy/requests.js';
+
+/** @import { Db } from '../../db/database.js' */
+/** @import { Portal } from '../../portal.js' */
 
 const ROUND_TIME = '09:00';
 const DAYS_BEFORE_CALL = [7, 1];
@@ -37,7 +39,7 @@ export async function sendReminders(portal) {
 }
 
 /**
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {string} last
  * @returns {Promise<Days | null>}
  */
@@ -55,24 +57,30 @@ async function claimDaysUpTo(trx, last) {
 }
 
 /**
+ * The moments, within these days, at which reminders of a date were to go.
  * @param {string} date
  * @param {number[]} leadDays How many days ahead of the date its reminders go.
  * @param {Days} days
  */
-function isReminderOwed(date, leadDays, { first, last }) {
-  return leadDays.map((lead) => addDays(date, -lead)).some((day) => day >= first && day <= last);
+function momentsOwed(date, leadDays, { first, last }) {
+  return leadDays
+    .map((lead) => addDays(date, -lead))
+    .filter((day) => day >= first && day <= last)
+    .map((day) => parisInstant(day, ROUND_TIME));
 }
 
 /**
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {Portal} portal
  * @param {Days} days
  */
 async function remindOfCalls(trx, portal, days) {
   const latestDueDate = addDays(days.last, Math.max(...DAYS_BEFORE_CALL));
   for (let dueDate = parisDateOf(portal.now()); dueDate <= latestDueDate; dueDate = addDays(dueDate, 1)) {
-    if (!isReminderOwed(dueDate, DAYS_BEFORE_CALL, days)) continue;
-    const calls = await findUnpaidCallsDueBetween(trx, dueDate, dueDate);
+    const moments = momentsOwed(dueDate, DAYS_BEFORE_CALL, days);
+    if (moments.length === 0) continue;
+    const unpaid = await findUnpaidCallsDueBetween(trx, dueDate, dueDate);
+    const calls = unpaid.filter(({ createdAt }) => moments.some((moment) => createdAt < moment));
     await notify(trx, portal, {
       kind: 'callReminder',
       to: { dues: calls.map(({ id, holdingId, amountCents }) => ({ callId: id, holdingId, amountCents })) },
@@ -83,7 +91,7 @@ async function remindOfCalls(trx, portal, days) {
 }
 
 /**
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {Portal} portal
  * @param {Days} days
  */
@@ -93,8 +101,9 @@ async function remindOfMeetings(trx, portal, days) {
     portal.now(),
     parisInstant(addDays(days.last, DAYS_BEFORE_MEETING + 1)),
   );
-  for (const { id, buildingId, buildingName, startsAt } of meetings) {
-    if (!isReminderOwed(parisDateOf(startsAt), [DAYS_BEFORE_MEETING], days)) continue;
+  for (const { id, buildingId, buildingName, startsAt, publishedAt } of meetings) {
+    const moments = momentsOwed(parisDateOf(startsAt), [DAYS_BEFORE_MEETING], days);
+    if (!moments.some((moment) => publishedAt < moment)) continue;
     await notify(trx, portal, {
       kind: 'meetingReminder',
       to: { buildingId },
@@ -107,14 +116,14 @@ async function remindOfMeetings(trx, portal, days) {
 
 /**
  * A missed reminder goes even past the deadline, since the deletion is still owed.
- * @param {Portal['db']} trx
+ * @param {Db} trx
  * @param {Portal} portal
  * @param {Days} days
  */
 async function remindOfDeletions(trx, portal, days) {
   const requests = await findDeletionRequestsDueBy(trx, addDays(days.last, Math.max(...DELETION_REMINDER_DAYS)));
   for (const { id, dueDate } of requests) {
-    if (!isReminderOwed(dueDate, DELETION_REMINDER_DAYS, days)) continue;
+    if (momentsOwed(dueDate, DELETION_REMINDER_DAYS, days).length === 0) continue;
     await notify(trx, portal, {
       kind: 'deletionReminder',
       to: { staff: true },

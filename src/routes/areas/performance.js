@@ -8,4 +8,5 @@ export default {
       load: () => import('../../pages/staff/StaffPerformance/StaffPerformancePage'),
     },
   ],
+  background: [{ role: 'both', load: () => import('../PerformanceReporter') }],
 };
