@@ -8,7 +8,7 @@ const SENSITIVE_PATTERNS = /** @type {const} */ ([
   [/[^\s<>"'(),;:/]+@[^\s<>"'(),;:]+/g, '[e-mail]'],
   [/\?[^\s=]+=\S*/g, '?[query]'],
   [/(?<![\w-])[+0]\d([ .-]?\d){8,13}\b/g, '[number]'],
-  [/\b(?![\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b)(?=[\w-]*\d)[\w-]{24,}/gi, '[token]'],
+  [/(?<![\w-])(?![\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b)(?=[\w-]*\d)[\w-]{24,}/gi, '[token]'],
   // PostgreSQL quotes the value that it could not read.
   [/: ".*"/g, ': [value]'],
 ]);

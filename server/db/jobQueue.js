@@ -93,6 +93,7 @@ export function createJobQueue({ database, log, isWorking }) {
       executeSql(`delete from pgboss.job where name = $1 and state = 'failed' and data is null`, [name]),
 
     /**
+     * Scheduled rounds, which have no data, count their attempts together.
      * @param {number} leastAttempts
      * @returns {Promise<{ name: string, retrying: number, abandoned: number, since: Date, lastError: string }[]>}
      */
@@ -103,7 +104,9 @@ export function createJobQueue({ database, log, isWorking }) {
            (array_agg(coalesce(output->>'message', 'Interrupted') order by started_on desc))[1] as "lastError"
          from pgboss.job
          where state = 'failed' or (state in ('retry', 'active') and retry_count + (state = 'retry')::int >= $1)
-         group by name order by name`,
+         group by name
+         having bool_or(data is not null) or sum(retry_count + 1) >= $1
+         order by name`,
         [leastAttempts],
       );
       return rows;

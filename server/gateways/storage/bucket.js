@@ -7,6 +7,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
+import noop from 'lodash/noop.js';
 import { hasCode, withScratchFile } from '../../disk.js';
 import { MissingFileError, StorageFullError } from './errors.js';
 
@@ -35,6 +36,8 @@ export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyI
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
     requestHandler: TIME_OUTS,
+    // Its errors reach the caller; by default it would also print plain text among the log's JSON.
+    logger: { debug: noop, info: noop, warn: noop, error: noop },
   });
 
   return {

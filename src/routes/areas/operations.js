@@ -1,2 +1,11 @@
 /** @type {import('.').Area} */
-export default { screens: [] };
+export default {
+  screens: [
+    {
+      name: 'StaffStatus',
+      path: 'staff/status',
+      role: 'staff',
+      load: () => import('../../pages/staff/StaffStatus/StaffStatusPage'),
+    },
+  ],
+};

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { showErrorToast, showToast } from '../../../components/Toast';
+import { useIsOnline } from '../../../redux/connection';
+import { useRetryJobMutation } from '../../../redux/operations';
+import { formatDateTime } from '../../../utils/format';
+
+/** @param {{ job: import('../../../../domain/schemas/operations').FailingJob }} props */
+export function FailingJobRow({ job: { name, retrying, abandoned, since, lastError } }) {
+  const { t } = useTranslation();
+  const [retryJob, { isLoading }] = useRetryJobMutation();
+  const isOnline = useIsOnline();
+  const title = t(`operations.jobs.${name.split('.')[0]}`, { defaultValue: name });
+  const facts = [
+    t('operations.since', { date: formatDateTime(since) }),
+    retrying > 0 && t('operations.retrying', { count: retrying }),
+    abandoned > 0 && t('operations.abandoned', { count: abandoned }),
+  ];
+  const retry = () =>
+    retryJob(name)
+      .unwrap()
+      .then(() => showToast(t('operations.retried')), showErrorToast);
+
+  return (
+    <Row
+      title={title}
+      detail={facts.filter(Boolean).join(' · ')}
+      actions={
+        <Button
+          label={t('operations.retry')}
+          spokenLabel={t('operations.retryNamed', { name: title })}
+          variant="secondary"
+          isCompact
+          isBusy={isLoading}
+          disabled={!isOnline}
+          onPress={retry}
+        />
+      }
+    >
+      <Text variant="detail" color="danger" selectable>
+        {`${name} – ${lastError}`}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,20 @@
+import { check, eventually, expect } from '../harness/check.js';
+
+check('staff see a task that keeps failing, and try it again once the service is back', async ({ server, openApp }) => {
+  const { mail } = server.portal;
+  const { send } = mail;
+  mail.send = () => Promise.reject(new Error('The mail server refused the connection'));
+  await server.staff.ok.post('/invitations', { email: 'zoe@example.com', lotIds: [(await server.createLot()).id] });
+  for (let attempt = 0; attempt < 3; attempt += 1) await server.drain();
+
+  const app = await openApp({ as: server.staff.user.email });
+  await app.see('Une tâche automatique échoue');
+  await app.tap('Voir l’état du service');
+  await app.see('The mail server refused the connection');
+
+  mail.send = send;
+  await app.tap(/Réessayer.+Envoi des invitations/);
+  await app.see('Nouvel essai lancé');
+  await eventually(async () => expect(await server.drain()).toEqual([]));
+  await app.see('Aucune tâche automatique n’est en échec');
+});

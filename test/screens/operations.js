@@ -1,0 +1,1 @@
+export default [{ name: 'staff-status', as: 'manager', path: 'staff/status' }];
