@@ -22,6 +22,9 @@ export const COLUMN_ROLES = /** @type {const} */ ([
 
 /** @typedef {(typeof COLUMN_ROLES)[number]} ColumnRole */
 
+/** @type {ColumnRole[]} The roles that only one column can have. */
+export const SINGLE_COLUMN_ROLES = ['number', 'shares', 'type', 'floor', 'surfaceM2'];
+
 /**
  * A column's name in a spreadsheet: A, B… Z, AA.
  * @param {number} index

@@ -9,8 +9,9 @@ import { formatLot } from '../utils/format';
 import { useFormField } from './form/useFormField';
 import { IconButton } from './IconButton';
 import { placeAndOwnerOf } from './LotRow';
+import { Note } from './Note';
 import { Row } from './Row';
-import { Matches, SearchNote, SearchPicker } from './SearchPicker';
+import { Matches, SearchPicker } from './SearchPicker';
 
 /** @typedef {Partial<import('./Labelled').LabelProps> & { name: string, disabled?: boolean }} LotFieldProps */
 
@@ -18,7 +19,7 @@ import { Matches, SearchNote, SearchPicker } from './SearchPicker';
 function LotMatches({ text, chosenIds, onChoose }) {
   const { t } = useTranslation();
   const query = useSearchDeskQuery(text || skipToken);
-  if (!text) return <SearchNote text={t('desk.search.examples')} />;
+  if (!text) return <Note text={t('desk.search.examples')} />;
   const matches = query.data?.lots.map((lot) => ({
     value: lot.id,
     title: formatLot(lot),

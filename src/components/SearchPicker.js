@@ -1,9 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Glyph } from './Glyph';
 import { Labelled, useControlStyles } from './Labelled';
+import { Note } from './Note';
 import { PendingState } from './QueryState';
 import { Row } from './Row';
 import { SearchInput } from './SearchInput';
@@ -11,7 +13,6 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { makeStyles, space } from './theme';
 import { Touchable } from './Touchable';
-import { useState } from 'react';
 
 /** @import { ReactNode } from 'react' */
 /** @import { Query } from './QueryState' */
@@ -89,17 +90,8 @@ export function Matches({ query, matches, hasMore, chosenValues, onChoose }) {
           onPress={() => onChoose(value)}
         />
       ))}
-      {(hasMore || matches.length === 0) && <SearchNote text={t(hasMore ? 'desk.search.more' : 'common.noResults')} />}
+      {(hasMore || matches.length === 0) && <Note text={t(hasMore ? 'desk.search.more' : 'common.noResults')} />}
     </>
-  );
-}
-
-/** @param {{ text: string }} props */
-export function SearchNote({ text }) {
-  return (
-    <Text role="status" variant="detail" color="secondary" style={useStyles().note}>
-      {text}
-    </Text>
   );
 }
 
@@ -108,5 +100,4 @@ const useStyles = makeStyles(() => ({
   chosen: { flex: 1 },
   // Keeps the sheet, and the search box at its top, from jumping as results come and go.
   matches: { minHeight: 300 },
-  note: { paddingVertical: space.m },
 }));

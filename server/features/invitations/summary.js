@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { anyOf } from '../../db/anyOf.js';
 
 /** @import { Expression, RawBuilder, SqlBool } from 'kysely' */
 
@@ -20,5 +21,5 @@ export const findInvitedEmails = (db, holdingIds) =>
     .selectFrom('invitationHoldings')
     .innerJoin('invitations', 'invitations.id', 'invitationHoldings.invitationId')
     .select(['holdingId', 'email'])
-    .where('holdingId', '=', sql`any(${holdingIds})`)
+    .where('holdingId', '=', anyOf(holdingIds))
     .execute();

@@ -3,6 +3,7 @@ import callBatches from './callBatches';
 import contacts from './contacts';
 import desk from './desk';
 import documents from './documents';
+import imports from './imports';
 import incidents from './incidents';
 import meetings from './meetings';
 import notifications from './notifications';
@@ -18,6 +19,7 @@ export const onDemand = [
   contacts,
   desk,
   documents,
+  imports,
   incidents,
   meetings,
   notifications,

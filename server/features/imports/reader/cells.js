@@ -18,7 +18,7 @@ export function tidyCell(raw) {
   if (typeof raw === 'number') return Number(raw.toPrecision(12));
   return String(raw)
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')

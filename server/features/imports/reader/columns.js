@@ -1,5 +1,5 @@
 import { LOT_LIMITS } from '../../../../domain/buildings.js';
-import { columnLetter, IMPORT_LIMITS } from '../../../../domain/imports.js';
+import { columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '../../../../domain/imports.js';
 import { foldText } from '../../../../domain/words.js';
 import { isBlank, startsWithDigit, textOf } from './cells.js';
 import { finding } from './findings.js';
@@ -23,8 +23,6 @@ import { keyNameOf, meaningOf, RANK } from './headings.js';
 
 /** @type {ColumnRole[]} */
 const REQUIRED_ROLES = ['number', 'shares'];
-/** @type {ColumnRole[]} */
-const SINGLE_ROLES = [...REQUIRED_ROLES, 'type', 'floor', 'surfaceM2'];
 const YES_OR_NO = /^(?:oui|non|o|n|x|yes|no|y|true|false|vrai|faux)$/i;
 
 /**
@@ -62,7 +60,7 @@ const holdTheSame = (first, second) => first.values.join('\n') === second.values
  * @param {Column[]} columns
  */
 function settleRivals(columns) {
-  for (const role of SINGLE_ROLES) {
+  for (const role of SINGLE_COLUMN_ROLES) {
     const [winner, ...rivals] = columns
       .filter((column) => column.role === role)
       .sort((a, b) => Math.sign(b.values.length) - Math.sign(a.values.length) || b.rank - a.rank);
@@ -111,7 +109,7 @@ export function understandColumns(headings, rows, chosenRoles) {
 export function checkColumns(columns) {
   const problems = [];
   const list = (/** @type {Column[]} */ some) => some.map(({ heading }) => heading).join(' | ');
-  for (const role of SINGLE_ROLES) {
+  for (const role of SINGLE_COLUMN_ROLES) {
     const claimants = columns.filter((column) => column.role === role);
     if (claimants.length > 1) problems.push(finding('rivalColumns', { params: { headings: list(claimants) } }));
     if (claimants.length === 0 && REQUIRED_ROLES.includes(role)) {

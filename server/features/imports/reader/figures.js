@@ -42,7 +42,7 @@ function toNumber(figure, isGrouped) {
  */
 export function sharesReader(values) {
   const figures = values.map((cell) => partsOf(cell, SHARES)[0] ?? '');
-  const hasPlainFigure = figures.some((figure) => /^[1-9]\d*$/.test(figure));
+  const hasPlainFigure = figures.some((figure, index) => /^[1-9]\d*$/.test(figure || String(values[index])));
   const marksOf = (/** @type {RegExp} */ pattern) => new Set(figures.map((figure) => pattern.exec(figure)?.[1]));
   const decimalMarks = marksOf(/^(?:0(?=[.,])|[\d .,]*\d(?=[.,](?:\d{1,2}|\d{4,})$))([.,])\d+$/);
 

@@ -29,7 +29,8 @@ const rolesOf = (headings) => headings.map((heading) => meaningOf(heading)?.role
  * @returns {string[] | null}
  */
 function joinWithSubheadings(upper, nextRow) {
-  const lower = headingsOf(nextRow);
+  // A unit or a dash under a heading adds nothing to it.
+  const lower = headingsOf(nextRow).map((heading) => (/\p{L}{3}/u.test(heading) ? heading : ''));
   const roles = rolesOf(upper);
   const isUnderShares = roles.some((role, index) => (role === 'shares' || role === 'key') && lower[index]);
   if (!isUnderShares || lower[roles.indexOf('number')] || nextRow.some(startsWithDigit)) return null;

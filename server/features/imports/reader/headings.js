@@ -77,9 +77,10 @@ function vocabularyOf(heading) {
  * @returns {Meaning | null}
  */
 function sharesMeaning(heading, { has, hasOnly, says }) {
+  const namesNoKey = hasOnly(SHARES, KEY, SHARES_FILLER, NUMBER, GENERAL, OWNERSHIP);
+  if (!namesNoKey && heading.includes(':') && says(/^(?:cle|clef|key)\b/)) return meaning('key');
   if (has(MONEY) || heading.includes('€') || says(/\b(?:total|totaux|denominateur|pourcentage|percent)\b/)) return null;
   const isAboutShares = has(SHARES) || says(/\b(?:cles?|clefs?|keys?|repartition|grille)\b/);
-  const namesNoKey = hasOnly(SHARES, KEY, SHARES_FILLER, NUMBER, GENERAL, OWNERSHIP);
   if (heading.includes('%')) return namesNoKey && has(SHARES) ? meaning('shares', RANK.guess) : null;
   if (namesNoKey && has(GENERAL)) return meaning('shares', isAboutShares ? RANK.certain : RANK.likely);
   if (namesNoKey && has(SHARES)) return meaning('shares');

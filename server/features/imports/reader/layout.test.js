@@ -148,7 +148,10 @@ test('staff can explain unknown columns and types, and a file with no header kee
 });
 
 test('an old .xls and a cut-off workbook are refused with what to do', async () => {
-  for (const bytes of [Buffer.from('d0cf11e0a1b11ae100000000', 'hex'), workbook({ A: [] }).subarray(0, 200)]) {
+  for (const bytes of [
+    Buffer.from('d0cf11e0a1b11ae1'.padEnd(48, '0').concat('3e000300feff0900').padEnd(1024, 'f'), 'hex'),
+    workbook({ A: [] }).subarray(0, 200),
+  ]) {
     assert.deepEqual(codesOf((await readLots(bytes)).problems), [[null, 'unreadableFile']]);
   }
 });

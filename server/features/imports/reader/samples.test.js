@@ -41,6 +41,7 @@ const SAVED_AS = {
   "Excel's Unicode text": iconv.encode(english.replaceAll(',', '\t'), 'utf-16le', { addBOM: true }),
   'an old Mac file': iconv.encode(english.replaceAll('\n', '\r'), 'macroman'),
   'a DOS file with its end mark': iconv.encode(`${french}\x1a`, 'cp850'),
+  'a row of units under the header': Buffer.from(english.replace('\n', '\n,,-,-,-,-,,\n')),
   'decomposed accents': Buffer.from(french.normalize('NFD')),
   'a sep= line': Buffer.from(`sep=;\r\n${french}`),
   'a title full of commas': Buffer.from(`Lots, tantièmes, propriétaires, au 5 janvier\r\n${french}`),

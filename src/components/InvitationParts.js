@@ -1,0 +1,86 @@
+import i18next from 'i18next';
+import Send from 'lucide-react-native/icons/send';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOnline } from '../redux/connection';
+import { useResendInvitationMutation, useRevokeInvitationMutation } from '../redux/invitations';
+import { formatShortDate } from '../utils/format';
+import { ConfirmSheet } from './ConfirmSheet';
+import { CopyButton } from './CopyButton';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { showErrorToast, showToast } from './Toast';
+
+/** @import { Invitation } from '../../domain/schemas/invitations' */
+
+/**
+ * Who accepted an invitation, or else how it stands.
+ * @param {Invitation} invitation
+ */
+export function followUpOf({ acceptedBy, acceptedAt, status, role, link, createdAt }) {
+  if (acceptedBy && acceptedAt) {
+    const { displayName: name, email } = acceptedBy;
+    return i18next.t('desk.invitations.acceptedBy', { name, email, date: formatShortDate(acceptedAt) });
+  }
+  if (status === 'pending' && role === 'coowner' && !link) return i18next.t('desk.invitations.linkExpired');
+  return i18next.t('desk.invitations.sentOn', { date: formatShortDate(createdAt) });
+}
+
+/**
+ * Copy the link, send again, revoke: what can be done with a pending invitation.
+ * @param {{ invitation: Invitation }} props
+ */
+export function InvitationActions({ invitation: { id, email, link, status } }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [resend, { isLoading: isResending }] = useResendInvitationMutation();
+  const [revoke] = useRevokeInvitationMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (status !== 'pending') return null;
+
+  const sendAgain = () =>
+    resend(id)
+      .unwrap()
+      .then(() => showToast(t('desk.invitations.resent')), showErrorToast);
+  const confirmRevoke = () =>
+    revoke(id)
+      .unwrap()
+      .then(() => showToast(t('desk.invitations.revoked')));
+
+  return (
+    <View style={{ flexDirection: 'row' }}>
+      {!!link && <CopyButton label={t('desk.invitations.copy', { email })} text={link} />}
+      <IconButton
+        icon={Send}
+        label={t('desk.invitations.resend', { email })}
+        disabled={!isOnline || isResending}
+        onPress={sendAgain}
+      />
+      <IconButton
+        icon={X}
+        color="danger"
+        label={t('desk.invitations.revokeSpoken', { email })}
+        disabled={!isOnline}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        isDestructive
+        title={t('desk.invitations.revokeTitle')}
+        message={t('desk.invitations.revokeMessage', { email })}
+        confirmLabel={t('desk.invitations.revoke')}
+        onConfirm={confirmRevoke}
+        onClose={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+}
+
+/** @param {{ invitation: Invitation }} props */
+export function PendingInvitationRow({ invitation }) {
+  const { t } = useTranslation();
+  const detail = `${t('desk.invitations.statuses.pending')} · ${followUpOf(invitation)}`;
+  return <Row title={invitation.email} detail={detail} actions={<InvitationActions invitation={invitation} />} />;
+}

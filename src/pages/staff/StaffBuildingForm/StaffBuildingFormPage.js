@@ -1,0 +1,135 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { friendlyFormatIBAN } from 'ibantools';
+import pick from 'lodash/pick';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildingRules } from '../../../../domain/buildings';
+import { CARD_PAYEES } from '../../../../domain/lots';
+import { formatPhone } from '../../../../domain/phone';
+import { checkFields } from '../../../../domain/validation';
+import { Banner } from '../../../components/Banner';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { Form } from '../../../components/form/Form';
+import { TextField } from '../../../components/form/TextField';
+import { useFormValue } from '../../../components/form/useFormField';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { showToast } from '../../../components/Toast';
+import { useCreateBuildingMutation, useGetBuildingQuery, useUpdateBuildingMutation } from '../../../redux/buildings';
+import { usePortal, useUser } from '../../../redux/session';
+import { newId } from '../../../utils/ids';
+import { goBack, replacePage } from '../../../utils/navigation';
+
+/** @import { BuildingDetail, NewBuilding } from '../../../../domain/schemas/buildings' */
+
+const validate = (/** @type {NewBuilding} */ values) => checkFields(values, buildingRules);
+
+function CardPayeeFields() {
+  const { t } = useTranslation();
+  const payee = useFormValue('cardPayee');
+  const isStripeOff = usePortal()?.cardPayments === null;
+  const options = [...CARD_PAYEES]
+    .reverse()
+    .map((value) => ({
+      value,
+      label: t(`desk.building.payees.${value}`),
+      detail: t(`desk.building.payeeDetails.${value}`),
+    }));
+  return (
+    <>
+      <ChoiceField
+        name="cardPayee"
+        label={t('desk.building.cardPayee')}
+        options={options}
+        hint={isStripeOff ? t('desk.building.stripeOff') : undefined}
+      />
+      {payee === 'connected' && (
+        <TextField
+          name="stripeAccountId"
+          label={t('desk.building.stripeAccountId')}
+          hint={t('desk.building.stripeAccountHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+    </>
+  );
+}
+
+function Fields() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField name="name" kind="name" label={t('desk.building.name')} />
+      <TextField name="address" label={t('desk.building.address')} />
+      <TextField name="managerName" kind="name" label={t('desk.building.manager')} />
+      <TextField name="managerPhone" kind="phone" label={t('desk.building.managerPhone')} />
+      <TextField
+        name="iban"
+        kind="code"
+        label={t('desk.building.iban')}
+        hint={t('desk.building.ibanHint')}
+        isOptional
+      />
+      <CardPayeeFields />
+    </>
+  );
+}
+
+function NewBuildingForm() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [id] = useState(newId);
+  const [create] = useCreateBuildingMutation();
+  const submit = async (/** @type {NewBuilding} */ values) => {
+    await create({ ...values, id }).unwrap();
+    replacePage('StaffBuilding', { buildingId: id });
+  };
+  const initialValues = { managerName: user.displayName, managerPhone: user.phone ? formatPhone(user.phone) : '' };
+  return (
+    <Form initialValues={initialValues} validate={validate} onSubmit={submit} submitLabel={t('common.save')}>
+      <Fields />
+    </Form>
+  );
+}
+
+/** @param {{ building: BuildingDetail }} props */
+function EditBuildingForm({ building }) {
+  const { t } = useTranslation();
+  const [update] = useUpdateBuildingMutation();
+  const initialValues = {
+    ...pick(building, 'name', 'address', 'managerName', 'cardPayee', 'stripeAccountId'),
+    managerPhone: formatPhone(building.managerPhone),
+    iban: friendlyFormatIBAN(building.iban ?? undefined),
+  };
+  /** @type {(values: NewBuilding, form: import('final-form').FormApi<NewBuilding>) => Promise<void>} */
+  const submit = async (values, form) => {
+    // Only what was changed here, so that a colleague's new IBAN is not put back to the old one.
+    const changes = pick(values, Object.keys(form.getState().dirtyFields ?? {}));
+    await update({ ...changes, id: building.id }).unwrap();
+    showToast(t('common.saved'));
+    goBack();
+  };
+  return (
+    <Form initialValues={initialValues} validate={validate} onSubmit={submit} submitLabel={t('common.save')}>
+      <Fields />
+      <Banner message={t('desk.building.payeeNotice')} />
+    </Form>
+  );
+}
+
+/** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string }>} props */
+export default function StaffBuildingFormPage({ route }) {
+  const { t } = useTranslation();
+  const { buildingId } = route.params;
+  const query = useGetBuildingQuery(buildingId ?? skipToken);
+  return (
+    <Screen title={t(buildingId ? 'desk.building.editTitle' : 'desk.building.newTitle')}>
+      {buildingId ? (
+        <QueryState query={query}>{(building) => <EditBuildingForm building={building} />}</QueryState>
+      ) : (
+        <NewBuildingForm />
+      )}
+    </Screen>
+  );
+}

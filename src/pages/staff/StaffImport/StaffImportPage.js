@@ -1,0 +1,74 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { Note } from '../../../components/Note';
+import { OfflineNotice } from '../../../components/OfflineNotice';
+import { QueryState } from '../../../components/QueryState';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { useGetBuildingQuery } from '../../../redux/buildings';
+import { useIsOnline } from '../../../redux/connection';
+import { Preview } from './Preview';
+import { useImport } from './useImport';
+
+/** @param {import('../../../utils/navigation').PageProps<{ buildingId: string }>} props */
+export default function StaffImportPage({ route, navigation }) {
+  const { t } = useTranslation();
+  const { buildingId } = route.params;
+  const query = useGetBuildingQuery(buildingId);
+  const isOnline = useIsOnline();
+  const { draft, error, isLoading, chooseFile, correct } = useImport(buildingId);
+
+  return (
+    <Screen title={t('desk.building.import')} subtitle={query.currentData?.name} isFullWidth>
+      <QueryState query={query}>
+        {() => (
+          <>
+            <OfflineNotice />
+            <ErrorBanner error={error} />
+            {draft ? (
+              <>
+                <Row
+                  icon={FileSpreadsheet}
+                  title={draft.file.name}
+                  detail={t('imports.nothingSaved')}
+                  actions={
+                    <Button
+                      isCompact
+                      variant="quiet"
+                      label={t('imports.change')}
+                      spokenLabel={t('imports.changeFile')}
+                      disabled={!isOnline}
+                      onPress={chooseFile}
+                    />
+                  }
+                />
+                <Preview
+                  buildingId={buildingId}
+                  draft={draft}
+                  isBusy={isLoading}
+                  onCorrect={correct}
+                  onDone={() => navigation.popTo('StaffBuilding', { buildingId })}
+                />
+              </>
+            ) : (
+              <EmptyState icon={FileSpreadsheet} title={t('imports.startTitle')} message={t('imports.startMessage')}>
+                <Button
+                  icon={FileUp}
+                  label={t('form.chooseFile')}
+                  isBusy={isLoading}
+                  disabled={!isOnline}
+                  onPress={chooseFile}
+                />
+                <Note text={t('imports.limits')} />
+              </EmptyState>
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import i18next from 'i18next';
+import groupBy from 'lodash/groupBy';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { INVITATION_STATUSES } from '../../../../domain/invitations';
+import { Button } from '../../../components/Button';
+import { Choice } from '../../../components/Choice';
+import { EmptyState } from '../../../components/EmptyState';
+import { Group } from '../../../components/Group';
+import { followUpOf, InvitationActions } from '../../../components/InvitationParts';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { SearchInput } from '../../../components/SearchInput';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { Table } from '../../../components/Table';
+import { Text } from '../../../components/Text';
+import { useGetInvitationsInfiniteQuery } from '../../../redux/invitations';
+import { openPage } from '../../../utils/navigation';
+
+/** @import { Invitation, InvitationStatus } from '../../../../domain/schemas/invitations' */
+
+const TONES = /** @type {const} */ ({ pending: 'waiting', accepted: 'success', revoked: 'neutral' });
+const ACTIONS_WIDTH = 140;
+
+/** @param {Invitation} invitation */
+const lotsOf = ({ lots }) =>
+  Object.entries(groupBy(lots, 'buildingName'))
+    .map(([building, held]) =>
+      i18next.t('desk.invitations.lotsIn', {
+        building,
+        count: held.length,
+        numbers: held.map(({ number }) => number).join(', '),
+      }),
+    )
+    .join('\n');
+
+export default function StaffInvitationsPage() {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState('');
+  const [status, setStatus] = useState(/** @type {InvitationStatus | ''} */ (''));
+  const query = useGetInvitationsInfiniteQuery({
+    role: 'coowner',
+    status: status || undefined,
+    email: email || undefined,
+  });
+  const badgeOf = (/** @type {Invitation} */ invitation) => (
+    <StatusBadge label={t(`desk.invitations.statuses.${invitation.status}`)} tone={TONES[invitation.status]} />
+  );
+
+  return (
+    <Screen
+      title={t('menu.StaffInvitations')}
+      isFullWidth
+      scrolls={false}
+      action={
+        <Button icon={MailPlus} label={t('desk.invitations.add')} onPress={() => openPage('StaffInvitationForm')} />
+      }
+    >
+      <Table
+        query={query}
+        header={
+          <>
+            <SearchInput label={t('desk.invitations.search')} onSearch={setEmail} />
+            <Choice
+              label={t('desk.invitations.status')}
+              isLabelHidden
+              value={status}
+              onChange={setStatus}
+              options={[
+                { value: '', label: t('desk.invitations.all') },
+                ...INVITATION_STATUSES.map((value) => ({ value, label: t(`desk.invitations.filters.${value}`) })),
+              ]}
+            />
+          </>
+        }
+        columns={[
+          { title: t('desk.invitations.email'), flex: 2, render: (invitation) => invitation.email },
+          { title: t('desk.buildings.lots'), flex: 2, render: lotsOf },
+          { title: t('desk.invitations.status'), render: badgeOf },
+          { title: t('desk.invitations.followUp'), flex: 2, render: followUpOf },
+        ]}
+        actionsWidth={ACTIONS_WIDTH}
+        renderActions={(invitation) => <InvitationActions invitation={invitation} />}
+        renderNarrow={(invitation) => (
+          <Row title={invitation.email} detail={lotsOf(invitation)}>
+            <Text variant="detail" color="secondary">
+              {followUpOf(invitation)}
+            </Text>
+            <Group isInline style={{ justifyContent: 'space-between' }}>
+              <Group>{badgeOf(invitation)}</Group>
+              <InvitationActions invitation={invitation} />
+            </Group>
+          </Row>
+        )}
+        empty={
+          email || status ? (
+            <EmptyState icon={SearchX} title={t('common.noResults')} />
+          ) : (
+            <EmptyState
+              icon={MailPlus}
+              title={t('desk.invitations.empty')}
+              message={t('desk.invitations.emptyMessage')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
