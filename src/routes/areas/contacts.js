@@ -1,2 +1,19 @@
 /** @type {import('.').Area} */
-export default { screens: [] };
+export default {
+  screens: [
+    { name: 'Contacts', path: 'contacts', role: 'coowner', load: () => import('../../pages/Contacts/ContactsPage') },
+    {
+      name: 'StaffContacts',
+      path: 'staff/contacts',
+      role: 'staff',
+      load: () => import('../../pages/staff/StaffContacts/StaffContactsPage'),
+    },
+    {
+      name: 'StaffContactForm',
+      path: 'staff/contacts/form',
+      role: 'staff',
+      load: () => import('../../pages/staff/StaffContacts/StaffContactFormPage'),
+    },
+  ],
+  background: [{ role: 'coowner', load: () => import('../../pages/Contacts/ContactsPrefetch') }],
+};

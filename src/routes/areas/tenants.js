@@ -1,2 +1,17 @@
 /** @type {import('.').Area} */
-export default { screens: [] };
+export default {
+  screens: [
+    {
+      name: 'Tenants',
+      path: 'lots/:lotId/tenants',
+      role: 'coowner',
+      load: () => import('../../pages/Tenants/TenantsPage'),
+    },
+    {
+      name: 'TenantForm',
+      path: 'lots/:lotId/tenants/form',
+      role: 'coowner',
+      load: () => import('../../pages/Tenants/TenantFormPage'),
+    },
+  ],
+};

@@ -1,0 +1,35 @@
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { formatFileSize } from '../utils/format';
+import { ProgressBar } from './ProgressBar';
+import { Row } from './Row';
+import { useOpenFile } from './useOpenFile';
+
+/** @import { DocumentFile } from '../../domain/schemas/documents' */
+
+/**
+ * A tap downloads the document and opens it.
+ * @param {{ document: DocumentFile, detail?: string, actions?: import('react').ReactNode }} props
+ */
+export function DocumentRow({ document, detail, actions }) {
+  const { t } = useTranslation();
+  const { openFile, isOpening, progress } = useOpenFile();
+  const { title, fileUrl, fileName, sizeBytes } = document;
+  const format = `${fileName.split('.').at(-1)?.toUpperCase()}, ${formatFileSize(sizeBytes)}`;
+  const summary = detail ? `${detail} · ${format}` : format;
+  return (
+    <Row
+      icon={FileText}
+      title={title}
+      detail={summary}
+      spokenLabel={`${t('documents.open', { title })}, ${summary}`}
+      trailingIcon={Download}
+      disabled={isOpening}
+      onPress={() => openFile({ path: fileUrl, fileName })}
+      actions={actions}
+    >
+      {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}
+    </Row>
+  );
+}

@@ -1,0 +1,21 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../redux/connection';
+import { useMyLots } from '../redux/home';
+import { openPage } from '../utils/navigation';
+import { Button } from './Button';
+
+/** @param {{ lotId?: string }} props */
+export function RequestDocumentButton({ lotId }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const hasLots = useMyLots().length > 0;
+  return (
+    <Button
+      icon={Plus}
+      label={t('documents.requests.ask')}
+      disabled={!isOnline || !hasLots}
+      onPress={() => openPage('DocumentRequestForm', { lotId })}
+    />
+  );
+}

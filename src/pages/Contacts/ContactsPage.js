@@ -1,0 +1,65 @@
+import groupBy from 'lodash/groupBy';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { CONTACT_CATEGORIES, pickEmergencyContact } from '../../../domain/contacts';
+import { EmergencyPlate } from '../../components/EmergencyPlate';
+import { EmptyState } from '../../components/EmptyState';
+import { itemsOf, PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { showErrorToast } from '../../components/Toast';
+import { useGetMyContactsQuery } from '../../redux/contacts';
+import { useMyLots } from '../../redux/home';
+import { dial } from '../../utils/dialler';
+
+/** @import { Contact } from '../../../domain/schemas/contacts' */
+
+/**
+ * The plate must be right for every building that the person owns in, so the firm's number stands in when they differ.
+ * @param {Contact[]} contacts
+ * @param {{ buildingId: string }[]} lots
+ */
+function pickForAllLots(contacts, lots) {
+  const picks = new Set(lots.map(({ buildingId }) => pickEmergencyContact(contacts, buildingId)));
+  return picks.size === 1 ? [...picks][0] : pickEmergencyContact(contacts, null);
+}
+
+/** @param {{ contact: Contact }} props */
+function ContactRow({ contact: { label, phone, displayPhone, buildingName, hours } }) {
+  const { t } = useTranslation();
+  const detail = [buildingName, hours].filter(Boolean).join('\n');
+  return (
+    <Row
+      title={label}
+      detail={detail}
+      spokenLabel={[t('contacts.callContact', { label }), displayPhone, detail].filter(Boolean).join(', ')}
+      trailingIcon={Phone}
+      onPress={() => dial(phone).catch(showErrorToast)}
+    >
+      <Text variant="figure" color="action">
+        {displayPhone}
+      </Text>
+    </Row>
+  );
+}
+
+export default function ContactsPage() {
+  const { t } = useTranslation();
+  const query = useGetMyContactsQuery();
+  const contacts = itemsOf(query.currentData);
+  const byCategory = groupBy(contacts, 'category');
+  const emergency = pickForAllLots(contacts, useMyLots());
+  return (
+    <Screen title={t('menu.Contacts')} scrolls={false}>
+      <PagedList
+        query={query}
+        items={CONTACT_CATEGORIES.flatMap((category) => byCategory[category] ?? [])}
+        sectionOf={({ category }) => t(`contacts.categories.${category}`)}
+        renderItem={(contact) => <ContactRow contact={contact} />}
+        header={emergency && <EmergencyPlate contact={emergency} />}
+        empty={<EmptyState icon={Phone} title={t('contacts.emptyTitle')} message={t('contacts.emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

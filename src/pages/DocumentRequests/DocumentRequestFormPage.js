@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_OPEN_REQUESTS, MAX_REQUEST_NOTE_LENGTH, requestRules } from '../../../domain/documents';
+import { checkFields } from '../../../domain/validation';
+import { Banner } from '../../components/Banner';
+import { useDocumentKindOptions } from '../../components/DocumentKindSelect';
+import { changesOf } from '../../components/form/changesOf';
+import { Form } from '../../components/form/Form';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { useFormValue } from '../../components/form/useFormField';
+import { useLotOptions } from '../../components/LotSelect';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/Toast';
+import { useEditRequestMutation, useMyRequest, useSubmitRequestMutation } from '../../redux/documentRequests';
+import { useMyLots } from '../../redux/home';
+import { newId } from '../../utils/ids';
+
+/** @import { DocumentRequest, NewDocumentRequest } from '../../../domain/schemas/documents' */
+
+/** Says before anything is typed that the chosen lot can take no more requests. */
+function QuotaWarning() {
+  const { t } = useTranslation();
+  const lotId = useFormValue('lotId');
+  const isFull = useMyLots().some((lot) => lot.id === lotId && lot.openRequests >= MAX_OPEN_REQUESTS);
+  return isFull && <Banner tone="waiting" message={t('errors.too_many_requests_open')} />;
+}
+
+/** @param {{ lotId?: string, request?: DocumentRequest, onSaved: () => void }} props */
+function RequestForm({ lotId, request, onSaved }) {
+  const { t } = useTranslation();
+  const lotOptions = useLotOptions();
+  const kindOptions = useDocumentKindOptions();
+  const [id] = useState(newId);
+  const [submitRequest] = useSubmitRequestMutation();
+  const [editRequest] = useEditRequestMutation();
+  const onlyLotId = lotOptions.length === 1 ? lotOptions[0].value : undefined;
+
+  /** @type {(values: NewDocumentRequest, form: import('final-form').FormApi<NewDocumentRequest>) => Promise<void>} */
+  const save = async (values, form) => {
+    await (
+      request ? editRequest({ ...changesOf(values, form), id: request.id }) : submitRequest({ ...values, id })
+    ).unwrap();
+    showToast(t(request ? 'common.saved' : 'documents.requests.sent'));
+    onSaved();
+  };
+
+  return (
+    <Form
+      initialValues={request ?? { lotId: lotId ?? onlyLotId }}
+      validate={(values) => checkFields(values, requestRules)}
+      onSubmit={save}
+      submitLabel={t(request ? 'common.save' : 'documents.requests.send')}
+    >
+      <SelectField name="type" label={t('documents.kind')} options={kindOptions} />
+      <SelectField name="lotId" label={t('lots.label')} options={lotOptions} disabled={!!request} />
+      {!request && <QuotaWarning />}
+      <TextField
+        name="note"
+        isOptional
+        multiline
+        limit={MAX_REQUEST_NOTE_LENGTH}
+        label={t('documents.requests.note')}
+        hint={t('documents.requests.noteHint')}
+      />
+    </Form>
+  );
+}
+
+/** @param {{ requestId: string, onSaved: () => void }} props */
+function ExistingRequestForm({ requestId, onSaved }) {
+  return (
+    <QueryState query={useMyRequest(requestId)}>
+      {(request) => <RequestForm request={request} onSaved={onSaved} />}
+    </QueryState>
+  );
+}
+
+/** @param {import('../../utils/navigation').PageProps<{ lotId?: string, requestId?: string }>} props */
+export default function DocumentRequestFormPage({ route, navigation }) {
+  const { lotId, requestId } = route.params;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t(requestId ? 'documents.requests.edit' : 'documents.requests.ask')}>
+      {requestId ? (
+        <ExistingRequestForm requestId={requestId} onSaved={() => navigation.popTo('DocumentRequest', { requestId })} />
+      ) : (
+        <RequestForm lotId={lotId} onSaved={() => navigation.popTo('DocumentRequests', {})} />
+      )}
+    </Screen>
+  );
+}

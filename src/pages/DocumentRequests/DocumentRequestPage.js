@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestAllows } from '../../../domain/documents';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Group } from '../../components/Group';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { QueryState } from '../../components/QueryState';
+import { RequestDetails } from '../../components/RequestDetails';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/Toast';
+import { useIsOnline } from '../../redux/connection';
+import { useMyRequest, useWithdrawRequestMutation } from '../../redux/documentRequests';
+import { openPage } from '../../utils/navigation';
+
+/** @param {import('../../utils/navigation').PageProps<{ requestId: string }>} props */
+export default function DocumentRequestPage({ route, navigation }) {
+  const { requestId } = route.params;
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const query = useMyRequest(requestId);
+  const [withdraw] = useWithdrawRequestMutation();
+  const [isAsking, setIsAsking] = useState(false);
+  const type = query.currentData?.type;
+
+  return (
+    <Screen
+      title={t(type ? `documents.kinds.${type}` : 'documents.requests.one')}
+      subtitle={type && t('documents.requests.one')}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(request) => (
+          <>
+            <RequestDetails request={request} />
+            {requestAllows(request, 'withdraw') && (
+              <Group gap="s">
+                <OfflineNotice />
+                {requestAllows(request, 'edit') && (
+                  <Button
+                    variant="secondary"
+                    label={t('documents.requests.edit')}
+                    disabled={!isOnline}
+                    onPress={() => openPage('DocumentRequestForm', { requestId })}
+                  />
+                )}
+                <Button
+                  variant="quietDanger"
+                  label={t('documents.requests.withdraw')}
+                  disabled={!isOnline}
+                  onPress={() => setIsAsking(true)}
+                />
+              </Group>
+            )}
+          </>
+        )}
+      </QueryState>
+      <ConfirmSheet
+        isOpen={isAsking}
+        isDestructive
+        title={t('documents.requests.withdrawTitle')}
+        message={t('documents.requests.withdrawMessage')}
+        confirmLabel={t('documents.requests.withdrawConfirm')}
+        cancelLabel={t('documents.requests.keep')}
+        onConfirm={async () => {
+          await withdraw(requestId).unwrap();
+          showToast(t('documents.requests.withdrawn'));
+          navigation.popTo('DocumentRequests', {});
+        }}
+        onClose={() => setIsAsking(false)}
+      />
+    </Screen>
+  );
+}

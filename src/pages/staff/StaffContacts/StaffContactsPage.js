@@ -1,0 +1,101 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuildingFilter } from '../../../components/BuildingFilter';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { EmptyState } from '../../../components/EmptyState';
+import { FilterBar } from '../../../components/FilterBar';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Table } from '../../../components/Table';
+import { showToast } from '../../../components/Toast';
+import { useGetContactsInfiniteQuery, useRemoveContactMutation } from '../../../redux/contacts';
+import { openPage } from '../../../utils/navigation';
+
+/** @import { Contact } from '../../../../domain/schemas/contacts' */
+
+/** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string }>} props */
+export default function StaffContactsPage({ route }) {
+  const { buildingId } = route.params;
+  const { t } = useTranslation();
+  const [removeContact] = useRemoveContactMutation();
+  const [toRemove, setToRemove] = useState(/** @type {Contact | null} */ (null));
+
+  const categoryOf = (/** @type {Contact} */ { category }) => t(`contacts.categories.${category}`);
+  const buildingOf = (/** @type {Contact} */ { buildingName }) => buildingName ?? t('contacts.staff.allBuildings');
+  const actionsOf = (/** @type {Contact} */ contact) => (
+    <>
+      <IconButton
+        icon={Pencil}
+        label={`${t('common.edit')} ${contact.label}`}
+        onPress={() => openPage('StaffContactForm', { contactId: contact.id })}
+      />
+      <IconButton
+        icon={Trash}
+        color="danger"
+        label={`${t('common.delete')} ${contact.label}`}
+        onPress={() => setToRemove(contact)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('menu.StaffContacts')}
+      scrolls={false}
+      isFullWidth
+      action={
+        <Button
+          icon={Plus}
+          label={t('contacts.staff.add')}
+          onPress={() => openPage('StaffContactForm', { buildingId })}
+        />
+      }
+    >
+      <Table
+        query={useGetContactsInfiniteQuery({ buildingId })}
+        columns={[
+          { title: t('contacts.staff.label'), flex: 1.4, render: ({ label }) => label },
+          { title: t('contacts.staff.phone'), render: ({ displayPhone }) => displayPhone },
+          { title: t('contacts.staff.category'), render: categoryOf },
+          { title: t('contacts.staff.building'), flex: 1.3, render: buildingOf },
+          { title: t('contacts.staff.hours'), flex: 1.5, render: ({ hours }) => hours },
+        ]}
+        actionsWidth={100}
+        renderActions={actionsOf}
+        renderNarrow={(contact) => (
+          <Row
+            title={contact.label}
+            detail={`${contact.displayPhone} · ${categoryOf(contact)}\n${buildingOf(contact)}`}
+            actions={actionsOf(contact)}
+          />
+        )}
+        header={
+          <FilterBar>
+            <BuildingFilter buildingId={buildingId} />
+          </FilterBar>
+        }
+        empty={<EmptyState icon={Phone} title={t('contacts.emptyTitle')} message={t('contacts.staff.emptyMessage')} />}
+      />
+      {toRemove && (
+        <ConfirmSheet
+          isOpen
+          isDestructive
+          title={t('contacts.staff.removeTitle')}
+          message={t('contacts.staff.removeMessage', { label: toRemove.label })}
+          confirmLabel={t('contacts.staff.remove')}
+          onConfirm={async () => {
+            await removeContact(toRemove.id).unwrap();
+            showToast(t('contacts.staff.removed'));
+          }}
+          onClose={() => setToRemove(null)}
+        />
+      )}
+    </Screen>
+  );
+}

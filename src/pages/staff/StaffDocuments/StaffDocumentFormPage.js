@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuildingField } from '../../../components/BuildingField';
+import { Choice } from '../../../components/Choice';
+import { DocumentUploadForm } from '../../../components/DocumentUploadForm';
+import { LotField } from '../../../components/LotField';
+import { Screen } from '../../../components/Screen';
+import { showToast } from '../../../components/Toast';
+import { usePublishDocumentMutation } from '../../../redux/documents';
+
+/** Who gets the document, by the field that names them. */
+const AUDIENCES = /** @type {const} */ (['buildingId', 'lotId']);
+
+/** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string, lotId?: string }>} props */
+export default function StaffDocumentFormPage({ route, navigation }) {
+  const { buildingId, lotId } = route.params;
+  const { t } = useTranslation();
+  const [audience, setAudience] = useState(AUDIENCES[lotId ? 1 : 0]);
+  const [publish] = usePublishDocumentMutation();
+
+  return (
+    <Screen title={t('documents.publish.title')}>
+      <DocumentUploadForm
+        initialValues={{ buildingId, lotId, kind: 'other' }}
+        rules={{ [audience]: { presence: true } }}
+        submitLabel={t('documents.publish.submit')}
+        onSubmit={async (upload) => {
+          await publish({ ...upload, buildingId: undefined, lotId: undefined, [audience]: upload[audience] }).unwrap();
+          showToast(t('documents.publish.done'));
+          navigation.popTo('StaffDocuments', {}, { merge: true });
+        }}
+      >
+        <Choice
+          label={t('documents.publish.audience')}
+          options={AUDIENCES.map((value) => ({
+            value,
+            label: t(`documents.publish.audiences.${value}`),
+            detail: t(`documents.publish.audienceHints.${value}`),
+          }))}
+          value={audience}
+          onChange={setAudience}
+        />
+        {audience === 'lotId' ? <LotField name="lotId" /> : <BuildingField name="buildingId" />}
+      </DocumentUploadForm>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BuildingFilter } from '../../../components/BuildingFilter';
+import { Button } from '../../../components/Button';
+import { DocumentKindSelect } from '../../../components/DocumentKindSelect';
+import { DocumentRow } from '../../../components/DocumentRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { FilterBar } from '../../../components/FilterBar';
+import { IconButton } from '../../../components/IconButton';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Screen } from '../../../components/Screen';
+import { Table } from '../../../components/Table';
+import { useOpenFile } from '../../../components/useOpenFile';
+import { WithdrawDocumentButton } from '../../../components/WithdrawDocumentButton';
+import { useGetStaffLotQuery } from '../../../redux/buildings';
+import { useGetDocumentsInfiniteQuery } from '../../../redux/documents';
+import { formatShortDate } from '../../../utils/format';
+import { formatPlace } from '../../../utils/formatPlace';
+import { openPage } from '../../../utils/navigation';
+
+/** @import { Document, DocumentKind } from '../../../../domain/schemas/documents' */
+
+/** @param {{ document: Document }} props */
+function OpenButton({ document: { title, fileUrl, fileName } }) {
+  const { t } = useTranslation();
+  const { openFile, isOpening, progress } = useOpenFile();
+  return (
+    <View>
+      <IconButton
+        icon={Download}
+        label={t('documents.open', { title })}
+        disabled={isOpening}
+        onPress={() => openFile({ path: fileUrl, fileName })}
+      />
+      {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}
+    </View>
+  );
+}
+
+/** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string, lotId?: string }>} props */
+export default function StaffDocumentsPage({ route }) {
+  const { buildingId, lotId } = route.params;
+  const { t } = useTranslation();
+  const [kind, setKind] = useState(/** @type {DocumentKind | undefined} */ (undefined));
+  const { currentData: lot } = useGetStaffLotQuery(lotId ?? skipToken);
+
+  return (
+    <Screen
+      title={t('menu.StaffDocuments')}
+      subtitle={lot && formatPlace({ lotNumber: lot.number, buildingName: lot.buildingName })}
+      scrolls={false}
+      isFullWidth
+      action={
+        <Button
+          icon={Plus}
+          label={t('documents.publish.title')}
+          onPress={() => openPage('StaffDocumentForm', { buildingId, lotId })}
+        />
+      }
+    >
+      <Table
+        query={useGetDocumentsInfiniteQuery({ buildingId, lotId, kind })}
+        columns={[
+          { title: t('documents.upload.title'), flex: 2.4, render: ({ title }) => title },
+          { title: t('documents.kind'), flex: 1.8, render: (document) => t(`documents.kinds.${document.kind}`) },
+          { title: t('documents.place'), flex: 2, render: formatPlace },
+          { title: t('documents.publishedOn'), render: ({ publishedAt }) => formatShortDate(publishedAt) },
+        ]}
+        actionsWidth={100}
+        renderActions={(document) => (
+          <>
+            <OpenButton document={document} />
+            <WithdrawDocumentButton document={document} />
+          </>
+        )}
+        renderNarrow={(document) => (
+          <DocumentRow
+            document={document}
+            detail={`${formatPlace(document)}\n${formatShortDate(document.publishedAt)}`}
+            actions={<WithdrawDocumentButton document={document} />}
+          />
+        )}
+        header={
+          <FilterBar>
+            {!lotId && <BuildingFilter buildingId={buildingId} />}
+            <DocumentKindSelect isLabelHidden value={kind} onChange={setKind} />
+          </FilterBar>
+        }
+        empty={
+          <EmptyState
+            icon={FileText}
+            title={t(kind ? 'documents.emptyOfKind' : 'documents.emptyTitle')}
+            message={t('documents.publish.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

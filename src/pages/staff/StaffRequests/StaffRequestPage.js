@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { rejectionRules, requestAllows } from '../../../../domain/documents';
+import { checkFields } from '../../../../domain/validation';
+import { Button } from '../../../components/Button';
+import { Choice } from '../../../components/Choice';
+import { DocumentUploadForm } from '../../../components/DocumentUploadForm';
+import { Form } from '../../../components/form/Form';
+import { TextField } from '../../../components/form/TextField';
+import { Group } from '../../../components/Group';
+import { QueryState } from '../../../components/QueryState';
+import { RequestDetails } from '../../../components/RequestDetails';
+import { Screen } from '../../../components/Screen';
+import { SectionTitle } from '../../../components/Section';
+import { showErrorToast, showToast } from '../../../components/Toast';
+import { WithdrawDocumentButton } from '../../../components/WithdrawDocumentButton';
+import {
+  useDeliverRequestMutation,
+  useGetRequestQuery,
+  useRejectRequestMutation,
+  useTakeRequestMutation,
+} from '../../../redux/documentRequests';
+
+/** @typedef {{ request: import('../../../../domain/schemas/documents').DocumentRequest }} RequestProps */
+
+/** @param {RequestProps} props */
+function TakeButton({ request }) {
+  const { t } = useTranslation();
+  const [take, { isLoading }] = useTakeRequestMutation();
+  return (
+    <Button
+      variant="secondary"
+      label={t('documents.queue.take')}
+      isBusy={isLoading}
+      onPress={() => take(request.id).unwrap().catch(showErrorToast)}
+    />
+  );
+}
+
+/** @param {RequestProps} props */
+function Answer({ request }) {
+  const { t } = useTranslation();
+  const [answer, setAnswer] = useState('deliver');
+  const [deliver] = useDeliverRequestMutation();
+  const [reject] = useRejectRequestMutation();
+
+  return (
+    <Group gap="page">
+      <SectionTitle title={t('documents.queue.answer')} />
+      <Choice
+        label={t('documents.queue.answer')}
+        isLabelHidden
+        options={['deliver', 'reject'].map((value) => ({ value, label: t(`documents.queue.answers.${value}`) }))}
+        value={answer}
+        onChange={setAnswer}
+      />
+      {answer === 'deliver' ? (
+        <DocumentUploadForm
+          initialValues={{ kind: request.type }}
+          submitLabel={t('documents.queue.deliver')}
+          onSubmit={async (upload) => {
+            await deliver({ ...upload, requestId: request.id }).unwrap();
+            showToast(t('documents.queue.delivered'));
+          }}
+        />
+      ) : (
+        <Form
+          validate={(values) => checkFields(values, rejectionRules)}
+          onSubmit={async ({ message }) => {
+            await reject({ id: request.id, message }).unwrap();
+            showToast(t('documents.queue.rejected'));
+          }}
+          submitLabel={t('documents.queue.reject')}
+          isDestructive
+        >
+          <TextField
+            name="message"
+            multiline
+            limit={rejectionRules.message.length?.maximum}
+            label={t('documents.queue.message')}
+            hint={t('documents.queue.messageHint')}
+          />
+        </Form>
+      )}
+    </Group>
+  );
+}
+
+/** @param {import('../../../utils/navigation').PageProps<{ requestId: string }>} props */
+export default function StaffRequestPage({ route }) {
+  const { t } = useTranslation();
+  const query = useGetRequestQuery(route.params.requestId);
+  const type = query.currentData?.type;
+  return (
+    <Screen
+      title={t(type ? `documents.kinds.${type}` : 'documents.requests.one')}
+      subtitle={type && t('documents.requests.one')}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(request) => (
+          <>
+            <RequestDetails
+              request={request}
+              documentActions={request.document && <WithdrawDocumentButton document={request.document} />}
+            />
+            {requestAllows(request, 'take') && <TakeButton request={request} />}
+            {requestAllows(request, 'deliver') && <Answer request={request} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

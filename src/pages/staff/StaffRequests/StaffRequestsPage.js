@@ -1,0 +1,58 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../../components/Choice';
+import { EmptyState } from '../../../components/EmptyState';
+import { RequestRow } from '../../../components/RequestRow';
+import { RequestStatusBadge } from '../../../components/RequestStatusBadge';
+import { Screen } from '../../../components/Screen';
+import { Table } from '../../../components/Table';
+import { useGetRequestQueueInfiniteQuery } from '../../../redux/documentRequests';
+import { formatShortDate } from '../../../utils/format';
+import { formatPlace } from '../../../utils/formatPlace';
+import { openPage } from '../../../utils/navigation';
+
+const VIEWS = ['open', 'answered'];
+
+const open = (/** @type {{ id: string }} */ { id }) => openPage('StaffRequest', { requestId: id });
+
+export default function StaffRequestsPage() {
+  const { t } = useTranslation();
+  const [view, setView] = useState(VIEWS[0]);
+  return (
+    <Screen title={t('menu.StaffRequests')} scrolls={false} isFullWidth>
+      <Table
+        query={useGetRequestQueueInfiniteQuery({ open: view === 'open' })}
+        columns={[
+          { title: t('documents.kind'), flex: 2, render: ({ type }) => t(`documents.kinds.${type}`) },
+          { title: t('lots.label'), flex: 2, render: formatPlace },
+          { title: t('documents.requests.owner'), flex: 1.5, render: ({ ownerName }) => ownerName },
+          { title: t('documents.requests.sentOn'), flex: 1.1, render: ({ createdAt }) => formatShortDate(createdAt) },
+          {
+            title: t('documents.queue.status'),
+            flex: 1.1,
+            render: ({ status }) => <RequestStatusBadge status={status} />,
+          },
+        ]}
+        onPressRow={open}
+        renderNarrow={(request) => <RequestRow request={request} onPress={() => open(request)} />}
+        header={
+          <Choice
+            label={t('documents.queue.status')}
+            isLabelHidden
+            options={VIEWS.map((value) => ({ value, label: t(`documents.queue.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        }
+        empty={
+          <EmptyState
+            icon={Inbox}
+            title={t(`documents.queue.empty.${view}`)}
+            message={t('documents.queue.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

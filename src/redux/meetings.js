@@ -1,0 +1,54 @@
+import { api, OFFLINE, pagedList } from './api';
+import { documentUploadTo } from './documents';
+import { useListedMeanwhile } from './listed';
+
+/** @import { Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '../../domain/schemas/meetings' */
+/** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from './api' */
+/** @import { DocumentUpload } from './documents' */
+
+const pathOf = (/** @type {string} */ id) => `/meetings/${encodeURIComponent(id)}`;
+
+const meetingsApi = api.enhanceEndpoints({ addTagTypes: ['Meeting', 'Document'] }).injectEndpoints({
+  endpoints: (build) => ({
+    getMyMeetings: /** @type {PagedEndpoint<Meeting, MeetingQuery>} */ (
+      pagedList(build, { query: (params) => ({ url: '/meetings', params }), providesTags: [OFFLINE, 'Meeting'] })
+    ),
+    getMeetings: /** @type {PagedEndpoint<Meeting, MeetingQuery>} */ (
+      pagedList(build, { query: (params) => ({ url: '/meetings', params }), providesTags: ['Meeting'] })
+    ),
+    getMeeting: /** @type {QueryEndpoint<Meeting, string>} */ (
+      build.query({ query: pathOf, providesTags: ['Meeting'], keepUnusedDataFor: 0 })
+    ),
+    publishMeeting: /** @type {MutationEndpoint<Meeting, NewMeeting>} */ (
+      build.mutation({ query: (body) => ({ url: '/meetings', method: 'POST', body }), invalidatesTags: ['Meeting'] })
+    ),
+    correctMeeting: /** @type {MutationEndpoint<Meeting, { id: string } & MeetingChanges>} */ (
+      build.mutation({
+        query: ({ id, ...body }) => ({ url: pathOf(id), method: 'PATCH', body }),
+        invalidatesTags: ['Meeting'],
+      })
+    ),
+    cancelMeeting: /** @type {MutationEndpoint<Meeting, string>} */ (
+      build.mutation({ query: (id) => ({ url: `${pathOf(id)}/cancel`, method: 'POST' }), invalidatesTags: ['Meeting'] })
+    ),
+    attachToMeeting: /** @type {MutationEndpoint<Meeting, { meetingId: string } & DocumentUpload>} */ (
+      build.mutation({
+        query: ({ meetingId, ...upload }) => documentUploadTo(`${pathOf(meetingId)}/documents`, upload),
+        invalidatesTags: ['Meeting', 'Document'],
+      })
+    ),
+  }),
+});
+
+export const {
+  useGetMyMeetingsInfiniteQuery,
+  useGetMeetingsInfiniteQuery,
+  useGetMeetingQuery,
+  usePublishMeetingMutation,
+  useCorrectMeetingMutation,
+  useCancelMeetingMutation,
+  useAttachToMeetingMutation,
+} = meetingsApi;
+
+/** @param {string} id */
+export const useMyMeeting = (id) => useListedMeanwhile(useGetMeetingQuery(id), 'getMyMeetings', id);
