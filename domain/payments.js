@@ -46,6 +46,12 @@ export function cardRefusal({ acceptsCards, amountCents }) {
   return amountCents > MAX_AMOUNT_CENTS ? 'above_card_maximum' : null;
 }
 
+/** @param {{ type: string, code?: string, decline_code?: string, message?: string }} error From Stripe. */
+export const declineOf = (error) => ({
+  code: error.decline_code ?? error.code ?? error.type,
+  message: error.message ?? null,
+});
+
 /** A transfer or cheque, as staff record it. @param {CalendarDate} today @returns {Rules} */
 export const recordedPaymentRules = (today) => ({
   method: { presence: true, inclusion: RECORDED_METHODS },

@@ -9,11 +9,11 @@ import { BUILDINGS, lotOf, LOTS, NAMED_LOTS, sampleId, USERS } from './property.
 
 const PAST_QUARTERS = 7;
 const general = (/** @type {number} */ amountCents) => ({ label: 'Charges générales', key: 'general', amountCents });
-const lift = (/** @type {number} */ amountCents) => ({ label: 'Ascenseur', key: 'lift', amountCents });
+const lift = (/** @type {number} */ amountCents) => ({ label: 'Ascenseur', key: 'ascenseur', amountCents });
 
 /** @type {Record<keyof typeof BUILDINGS, Line[]>} */
 const QUARTERLY_BUDGETS = {
-  tilleuls: [general(412_500), lift(68_000), { label: 'Chauffage collectif', key: 'heating', amountCents: 154_000 }],
+  tilleuls: [general(412_500), lift(68_000), { label: 'Chauffage collectif', key: 'chauffage', amountCents: 154_000 }],
   belvedere: [general(356_000), lift(59_500)],
   artisans: [general(198_000)],
 };

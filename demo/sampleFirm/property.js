@@ -145,8 +145,8 @@ function lotFrom(buildingKey, [type, floor, surfaceM2, shares, owners], position
   const isHeated = buildingKey === 'tilleuls' && (type === 'apartment' || type === 'commercial');
   /** @type {Record<string, number>} */
   const keys = {};
-  if (hasLift) keys.lift = Math.round((shares * (floor + 3)) / 60);
-  if (isHeated) keys.heating = Math.round(Number(surfaceM2) * 1.5);
+  if (hasLift) keys.ascenseur = Math.round((shares * (floor + 3)) / 60);
+  if (isHeated) keys.chauffage = Math.round(Number(surfaceM2) * 1.5);
   const users = typeof owners === 'string' ? [] : owners;
   return {
     id: sampleId(`lot ${buildingKey} ${position}`),

@@ -1,4 +1,5 @@
 import Stripe from 'stripe';
+import { declineOf } from '../../domain/payments.js';
 
 // An owner waits on these requests, so two short tries beat the client's three of 80 seconds.
 const TIMEOUT_MS = 5000;
@@ -48,7 +49,7 @@ function readIntent(intent) {
     status: STATUSES[intent.status] ?? 'processing',
     receivedCents: intent.amount_received,
     currency: intent.currency,
-    decline: error ? { code: error.decline_code ?? error.code ?? error.type, message: error.message ?? null } : null,
+    decline: error ? declineOf(error) : null,
     attemptId: intent.metadata?.coproAttemptId ?? null,
   };
 }

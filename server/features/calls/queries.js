@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { callReference, findReferences, statusOn, totalOf } from '../../../domain/calls.js';
 import { parisDateOf } from '../../../domain/dates.js';
 import { MAX_CALLS_PER_PAYMENT } from '../../../domain/payments.js';
+import { anyOf } from '../../db/anyOf.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
 import { holdingVisibleTo } from '../lots/ownership.js';
@@ -54,7 +55,7 @@ async function describeCalls(portal, user, ids) {
     .select(['holdings.lotId', 'holdings.ownerName', 'lots.number as lotNumber', 'lots.type as lotType'])
     .select(['buildings.name as buildingName', 'buildings.iban', 'buildings.cardPayee'])
     .select(['payments.id as paymentId', 'payments.reference as paymentRef', 'cardAttempts.userId as payerId'])
-    .where('calls.id', '=', sql`any(${ids}::uuid[])`)
+    .where('calls.id', '=', anyOf(ids))
     .orderBy(sql`array_position(${ids}::uuid[], calls.id)`)
     .execute();
 

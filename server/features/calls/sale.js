@@ -1,5 +1,6 @@
 import { totalOf } from '../../../domain/calls.js';
-import { alreadyProcessing, anyOf, idsOf, selectForChange } from './status.js';
+import { anyOf } from '../../db/anyOf.js';
+import { alreadyProcessing, idsOf, selectForChange } from './status.js';
 import { IS_UNPAID } from './summary.js';
 
 /** @import { CalendarDate } from '../../../domain/dates.js' */

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { isPayable, statusesLeadingTo } from '../../../domain/calls.js';
+import { anyOf } from '../../db/anyOf.js';
 import { ApiError, notFound } from '../../http/errors.js';
 import { holdingVisibleTo } from '../lots/ownership.js';
 
@@ -13,9 +14,6 @@ import { holdingVisibleTo } from '../lots/ownership.js';
 
 /** @param {{ id: string }[]} rows */
 export const idsOf = (rows) => rows.map((row) => row.id);
-
-/** @param {string[]} ids */
-export const anyOf = (ids) => /** @type {import('kysely').RawBuilder<string>} */ (sql`any(${ids}::uuid[])`);
 
 /**
  * Every change of a call's status starts by locking it through this query. One order for all rules out deadlocks.
@@ -58,7 +56,7 @@ export async function moveCalls(trx, ids, status, changes) {
     .updateTable('calls')
     .set({ status, decline: null, paidAt: null, ...changes })
     .where('id', '=', anyOf(ids))
-    .where((eb) => eb('status', '=', eb.fn.any(eb.val(statusesLeadingTo(status)))))
+    .where('status', '=', anyOf(statusesLeadingTo(status)))
     .returning('id')
     .execute();
   return idsOf(moved);

@@ -1,7 +1,8 @@
 import uniq from 'lodash/uniq.js';
+import { anyOf } from '../../db/anyOf.js';
 import { isStripeError } from '../../gateways/stripe.js';
 import { ApiError } from '../../http/errors.js';
-import { alreadyProcessing, anyOf } from '../calls/status.js';
+import { alreadyProcessing } from '../calls/status.js';
 import { applyIntent, giveUpAttempt } from './outcomes.js';
 
 /** @import { Db } from '../../db/database.js' */

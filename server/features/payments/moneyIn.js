@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import { isUnpaid, reasonRules } from '../../../domain/calls.js';
 import { parisDateOf, parisInstant } from '../../../domain/dates.js';
 import { recordedPaymentRules } from '../../../domain/payments.js';
+import { anyOf } from '../../db/anyOf.js';
 import { isAlreadyCreated } from '../../http/createOnce.js';
 import { ApiError, assertValid, notFound } from '../../http/errors.js';
 import { findCall } from '../calls/queries.js';
 import {
-  anyOf,
   assertOneBuilding,
   assertUnsettled,
   idsOf,

@@ -3,7 +3,8 @@
 import { sql } from 'kysely';
 import { totalOf } from '../../../domain/calls.js';
 import { parisDateOf } from '../../../domain/dates.js';
-import { anyOf, detachAttempt, idsOf, lockCalls, moveCalls } from '../calls/status.js';
+import { anyOf } from '../../db/anyOf.js';
+import { detachAttempt, idsOf, lockCalls, moveCalls } from '../calls/status.js';
 import { raiseFlag } from './flags.js';
 
 /** @import { Selectable } from 'kysely' */

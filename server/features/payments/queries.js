@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { callReference, totalOf } from '../../../domain/calls.js';
+import { anyOf } from '../../db/anyOf.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
 import { isOfLot, staffActionFor, staffName } from '../calls/queries.js';
-import { anyOf, idsOf } from '../calls/status.js';
+import { idsOf } from '../calls/status.js';
 import { holdingVisibleTo } from '../lots/ownership.js';
 
 /** @import { InferResult, RawBuilder } from 'kysely' */

@@ -6,6 +6,7 @@ import documents from './documents';
 import imports from './imports';
 import incidents from './incidents';
 import meetings from './meetings';
+import moneyIn from './moneyIn';
 import notifications from './notifications';
 import operations from './operations';
 import payments from './payments';
@@ -22,6 +23,7 @@ export const onDemand = [
   imports,
   incidents,
   meetings,
+  moneyIn,
   notifications,
   operations,
   payments,

@@ -1,0 +1,28 @@
+import Download from 'lucide-react-native/icons/download';
+import { useIsOnline } from '../redux/connection';
+import { useOpenFileMutation } from '../redux/files';
+import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
+import { Group } from './Group';
+
+/**
+ * Fetches a file that the server makes on demand. A failure is shown in place, since a sheet would hide a toast.
+ * @param {{ path: string, fileName: string } & Omit<Parameters<typeof Button>[0], 'onPress'>} props
+ */
+export function DownloadButton({ path, fileName, ...button }) {
+  const isOnline = useIsOnline();
+  const [openFile, { isLoading, error }] = useOpenFileMutation();
+  return (
+    <Group gap="s">
+      <Button
+        variant="secondary"
+        icon={Download}
+        isBusy={isLoading}
+        disabled={!isOnline}
+        onPress={() => openFile({ path, fileName })}
+        {...button}
+      />
+      <ErrorBanner error={error} />
+    </Group>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { transferReference } from '../../../domain/calls';
+import { formatLotOf } from '../../components/CallDetails';
+import { DeclineBanner } from '../../components/DeclineBanner';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { itemsOf } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useGetMyCallsInfiniteQuery } from '../../redux/calls';
+import { formatMoney } from '../../utils/format';
+import { PayButton, PaySheet, TransferDetails } from './PaySheet';
+import { useCardPayment } from './useCardPayment';
+
+const MOST_LINES = 12;
+
+/**
+ * Pays all that is due in one building.
+ * @param {object} props
+ * @param {import('../../../domain/schemas/calls').Balance} props.balance As it was when tapped, so that what is charged
+ *   is what is shown even if a new call arrives.
+ * @param {string | undefined} props.lotId
+ * @param {() => void} props.onClose
+ */
+export function BalanceSheet({ balance, lotId, onClose }) {
+  const { t } = useTranslation();
+  const { payableCallIds: callIds, payableCents } = balance;
+  const payment = useCardPayment(callIds, onClose);
+  const { currentData } = useGetMyCallsInfiniteQuery({ lotId, unpaid: true }, { refetchOnMountOrArgChange: false });
+  const lines = itemsOf(currentData)
+    .filter((call) => callIds.includes(call.id))
+    .slice(0, MOST_LINES);
+
+  return (
+    <PaySheet title={balance.buildingName} payment={payment} onClose={onClose}>
+      <View>
+        <Text variant="amount">{formatMoney(payableCents)}</Text>
+        <Text variant="strong">{t('payments.inOnePayment', { count: callIds.length })}</Text>
+      </View>
+      <DeclineBanner decline={payment.decline} />
+      <ErrorBanner error={payment.error} />
+      <PayButton payment={payment} amountCents={payableCents} acceptsCards={balance.acceptsCards} />
+      <TransferDetails payee={balance} reference={transferReference(callIds)} />
+      {lines.length > 0 && (
+        <Section title={t('payments.callsCovered')}>
+          {lines.map((call) => (
+            <Row key={call.id} title={formatLotOf(call)} detail={call.label} value={formatMoney(call.amountCents)} />
+          ))}
+          {lines.length < callIds.length && (
+            <Row title={t('payments.andOthers', { count: callIds.length - lines.length })} />
+          )}
+        </Section>
+      )}
+    </PaySheet>
+  );
+}

@@ -1,0 +1,131 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { formatLotOf } from '../../components/CallDetails';
+import { EmptyState } from '../../components/EmptyState';
+import { Group } from '../../components/Group';
+import { CallBadge, PaymentBadge } from '../../components/MoneyBadges';
+import { itemsOf, PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useGetMyCallsInfiniteQuery } from '../../redux/calls';
+import { useGetMyPaymentsInfiniteQuery } from '../../redux/payments';
+import { formatDate, formatMoney, formatWhen } from '../../utils/format';
+import { openPage } from '../../utils/navigation';
+
+/** @import { ReactNode } from 'react' */
+/** @import { Balance, Call } from '../../../domain/schemas/calls' */
+
+/** @param {{ balance: Balance, onPay: (balance: Balance) => void }} props */
+function BalanceRow({ balance, onPay }) {
+  const { t } = useTranslation();
+  const label = t('payments.settle');
+  return (
+    <Row
+      title={balance.buildingName}
+      detail={`${formatMoney(balance.dueCents)} · ${t('payments.callCount', { count: balance.payableCallIds.length })}`}
+      actions={
+        <Group>
+          <Button
+            isCompact
+            label={label}
+            spokenLabel={`${label}, ${balance.buildingName}`}
+            onPress={() => onPay(balance)}
+          />
+        </Group>
+      }
+    />
+  );
+}
+
+/** @param {{ call: Call, onOpen: (call: Call) => void }} props */
+const CallRow = ({ call, onOpen }) => (
+  <Row
+    title={formatLotOf(call)}
+    value={formatMoney(call.amountCents)}
+    badge={<CallBadge call={call} />}
+    onPress={() => onOpen(call)}
+  >
+    <Text variant="detail" color="secondary">
+      {call.label}
+    </Text>
+    <Text variant="detail" color="secondary">
+      {call.buildingName}
+    </Text>
+  </Row>
+);
+
+/**
+ * Calls under their due date. When several buildings are owed, each comes first with its own button.
+ * @param {object} props
+ * @param {string | undefined} props.lotId
+ * @param {ReactNode} props.header
+ * @param {boolean} props.isUnpaidOnly
+ * @param {Balance[] | undefined} props.balances
+ * @param {(call: Call) => void} props.onOpen
+ * @param {(balance: Balance) => void} props.onPay
+ */
+export function CallList({ lotId, header, isUnpaidOnly, balances = [], onOpen, onPay }) {
+  const { t } = useTranslation();
+  const query = useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined });
+  const calls = itemsOf(query.currentData);
+  const owed = balances.filter((balance) => balance.dueCents > 0);
+  const isByBuilding = isUnpaidOnly && owed.length > 1 && calls.length > 0;
+  const emptyText = isUnpaidOnly ? 'nothingDue' : 'noCalls';
+
+  return (
+    <PagedList
+      query={query}
+      items={/** @type {(Call | Balance)[]} */ (isByBuilding ? [...owed, ...calls] : calls)}
+      keyOf={(item) => ('id' in item ? item.id : item.buildingId)}
+      sectionOf={(item) =>
+        'id' in item ? t('payments.dueOn', { date: formatDate(item.dueDate) }) : t('payments.byBuilding')
+      }
+      renderItem={(item) =>
+        'id' in item ? <CallRow call={item} onOpen={onOpen} /> : <BalanceRow balance={item} onPay={onPay} />
+      }
+      header={header}
+      empty={
+        <EmptyState
+          icon={isUnpaidOnly ? CircleCheck : ReceiptEuro}
+          title={t(`payments.empty.${emptyText}`)}
+          message={t('payments.empty.willBeTold')}
+        />
+      }
+    />
+  );
+}
+
+/** @param {{ lotId: string | undefined, header: ReactNode }} props */
+export function PaymentList({ lotId, header }) {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useGetMyPaymentsInfiniteQuery({ lotId })}
+      sectionOf={(payment) => formatWhen(payment.date, 'YYYY')}
+      renderItem={(payment) => (
+        <Row
+          title={payment.label}
+          detail={`${t('lots.number', { number: payment.lotNumber })} · ${payment.buildingName}`}
+          value={formatMoney(payment.amountCents)}
+          badge={<PaymentBadge payment={payment} />}
+          onPress={() => openPage('Receipt', { paymentId: payment.id })}
+        >
+          <Text
+            variant="detail"
+            color="secondary"
+          >{`${formatDate(payment.date)} · ${t(`payments.methods.${payment.method}`)}`}</Text>
+        </Row>
+      )}
+      header={header}
+      empty={
+        <EmptyState
+          icon={ReceiptEuro}
+          title={t('payments.empty.noPayments')}
+          message={t('payments.empty.receiptsHere')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useTranslation } from 'react-i18next';
+import { cardRefusal } from '../../../domain/payments';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { CopyButton } from '../../components/CopyButton';
+import { Fact } from '../../components/Fact';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { useIsOnline } from '../../redux/connection';
+import { usePortal } from '../../redux/session';
+import { formatMoney } from '../../utils/format';
+import { StripeCardForm } from './StripeCardForm';
+import { TestCardForm } from './TestCardForm';
+
+/** @import { CardPayment } from './useCardPayment' */
+
+/**
+ * A bottom sheet that gives way to the card sheet during a payment. Closing that one comes back to this.
+ * @param {{ title: string, payment: CardPayment, onClose: () => void, children: import('react').ReactNode }} props
+ */
+export function PaySheet({ title, payment, onClose, children }) {
+  const { t } = useTranslation();
+  const portal = usePortal();
+  const { started, end, isBusy } = payment;
+  if (!started || !portal?.cardPayments) {
+    // Leaving while Pay is on its way would leave the call processing, with no card sheet.
+    return (
+      <Sheet isOpen title={title} onClose={() => isBusy || onClose()}>
+        {children}
+      </Sheet>
+    );
+  }
+
+  const { publishableKey, testSheetUrl } = portal.cardPayments;
+  const form = { started, publishableKey, onEnd: end };
+  return (
+    <Sheet isOpen title={t('payments.card.title')} onClose={() => end('closed')}>
+      {testSheetUrl ? (
+        <TestCardForm {...form} url={testSheetUrl} />
+      ) : (
+        <StripeCardForm {...form} merchantName={portal.firmName} />
+      )}
+    </Sheet>
+  );
+}
+
+/** @param {{ payment: CardPayment, amountCents: number, acceptsCards: boolean, isBlocked?: boolean }} props */
+export function PayButton({ payment, amountCents, acceptsCards, isBlocked }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const refusal = cardRefusal({ acceptsCards, amountCents });
+  if (refusal) return <Banner message={t(`errors.${refusal}`)} />;
+  return (
+    <>
+      <OfflineNotice />
+      <Button
+        icon={CreditCard}
+        label={t('payments.payByCard', { amount: formatMoney(amountCents) })}
+        isBusy={payment.isBusy}
+        disabled={!isOnline || (isBlocked && !payment.isBusy)}
+        onPress={payment.start}
+      />
+    </>
+  );
+}
+
+/** @param {{ payee: { buildingName: string, iban: string | null }, reference: string }} props */
+export function TransferDetails({ payee: { buildingName, iban }, reference }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('payments.transfer.title')}>
+      <Fact label={t('payments.transfer.payee')} value={buildingName} />
+      <Fact
+        label={t('payments.transfer.iban')}
+        value={iban ? iban.replace(/.{4}(?=.)/g, '$& ') : t('payments.transfer.askIban')}
+        action={!!iban && <CopyButton label={t('payments.transfer.copyIban')} text={iban} />}
+      />
+      <Fact
+        label={t('payments.transfer.reference')}
+        value={reference}
+        action={<CopyButton label={t('payments.transfer.copyReference')} text={reference} />}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '../../components/Choice';
+import { LotSelect } from '../../components/LotSelect';
+import { dataOf, useRefreshOnReturn } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { useGetBalancesQuery } from '../../redux/calls';
+import { BalanceSheet } from './BalanceSheet';
+import { CallSheet } from './CallSheet';
+import { DuePlate } from './DuePlate';
+import { CallList, PaymentList } from './Lists';
+
+/** @import { Balance, Call } from '../../../domain/schemas/calls' */
+
+const VIEWS = /** @type {const} */ (['unpaid', 'calls', 'history']);
+
+/** @param {import('../../utils/navigation').PageProps<{ lotId?: string, callId?: string }>} props */
+export default function PaymentsPage({ route, navigation }) {
+  const { t } = useTranslation();
+  const { lotId, callId } = route.params;
+  const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('unpaid'));
+  const [tappedCall, setTappedCall] = useState(/** @type {Call | null} */ (null));
+  const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
+  const balancesQuery = useGetBalancesQuery({ lotId });
+  useRefreshOnReturn(balancesQuery);
+  const balances = dataOf(balancesQuery)?.items;
+
+  const openCall = (/** @type {Call} */ call) => {
+    setTappedCall(call);
+    navigation.setParams({ callId: call.id });
+  };
+  const payBalance = (/** @type {Balance} */ balance) =>
+    balance.payableCallIds.length === 1
+      ? navigation.setParams({ callId: balance.payableCallIds[0] })
+      : setBalanceToPay(balance);
+
+  const header = (
+    <>
+      <LotSelect value={lotId} onChange={(chosen) => navigation.setParams({ lotId: chosen })} />
+      {balances && <DuePlate balances={balances} onPay={payBalance} />}
+      <Choice
+        label={t('payments.views.label')}
+        isLabelHidden
+        options={VIEWS.map((value) => ({ value, label: t(`payments.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('menu.Payments')} scrolls={false}>
+      {view === 'history' ? (
+        <PaymentList lotId={lotId} header={header} />
+      ) : (
+        <CallList
+          lotId={lotId}
+          header={header}
+          isUnpaidOnly={view === 'unpaid'}
+          balances={balances}
+          onOpen={openCall}
+          onPay={payBalance}
+        />
+      )}
+      {!!callId && (
+        <CallSheet
+          key={callId}
+          callId={callId}
+          known={tappedCall?.id === callId ? tappedCall : undefined}
+          onClose={() => navigation.setParams({ callId: undefined })}
+        />
+      )}
+      {balanceToPay && <BalanceSheet balance={balanceToPay} lotId={lotId} onClose={() => setBalanceToPay(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { DeclineBanner } from '../../components/DeclineBanner';
+import { DownloadButton } from '../../components/DownloadButton';
+import { Fact } from '../../components/Fact';
+import { PaymentBadge } from '../../components/MoneyBadges';
+import { Plate } from '../../components/Plate';
+import { QueryState } from '../../components/QueryState';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { paymentsApi, useGetReceiptQuery } from '../../redux/payments';
+import { useUser } from '../../redux/session';
+import { formatDate, formatMoney } from '../../utils/format';
+import { ReverseButton } from './ReverseButton';
+
+/** @import { Payment, Receipt } from '../../../domain/schemas/payments' */
+
+const POLL_MS = 1500;
+
+/** @param {{ payment: Payment }} props */
+function StatusBanner({ payment: { status, decline, isSurplus, reversal } }) {
+  const { t } = useTranslation();
+  if (status === 'pending') return <Banner tone="waiting" message={t('payments.receipt.pending')} />;
+  if (status === 'failed') return <DeclineBanner decline={decline} />;
+  if (reversal)
+    return <Banner tone="neutral" message={t('payments.receipt.reversed', { date: formatDate(reversal.at) })} />;
+  return isSurplus ? <Banner tone="waiting" message={t('payments.receipt.surplus')} /> : null;
+}
+
+/** @param {{ receipt: Receipt }} props */
+function ReceiptContent({ receipt: { payment, lines, totalCents } }) {
+  const { t } = useTranslation();
+  const { recording, reversal } = payment;
+  const facts = {
+    building: payment.buildingName,
+    owner: payment.ownerName,
+    method: t(`payments.methods.${payment.method}`),
+    reference: payment.reference,
+    recordedBy: recording?.by && t('moneyIn.byOn', { name: recording.by, date: formatDate(recording.at) }),
+    note: recording?.reason,
+    reversedBy: reversal?.by,
+    reversalReason: reversal?.reason,
+  };
+
+  return (
+    <>
+      <Plate
+        overline={t(`payments.receipt.headings.${payment.status}`)}
+        amount={formatMoney(totalCents)}
+        detail={formatDate(payment.date)}
+      />
+      <StatusBanner payment={payment} />
+      <View>
+        {Object.entries(facts).map(
+          ([name, value]) => !!value && <Fact key={name} label={t(`payments.receipt.facts.${name}`)} value={value} />,
+        )}
+      </View>
+      <Section title={t('payments.callsCovered')}>
+        {lines.map((line) => (
+          <Row
+            key={line.id}
+            title={line.label}
+            detail={`${t('lots.number', { number: line.lotNumber })} · ${line.callReference}`}
+            value={formatMoney(line.amountCents)}
+            badge={<PaymentBadge payment={line} />}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}
+
+/** @param {import('../../utils/navigation').PageProps<{ paymentId: string }>} props */
+export default function ReceiptPage({ route }) {
+  const { t } = useTranslation();
+  const { paymentId } = route.params;
+  const isStaff = useUser()?.role === 'staff';
+  const query = useGetReceiptQuery(paymentId);
+  const payment = query.currentData?.payment;
+  paymentsApi.endpoints.getReceipt.useQuerySubscription(paymentId, {
+    skip: payment?.status !== 'pending',
+    pollingInterval: POLL_MS,
+    skipPollingIfUnfocused: true,
+  });
+  const hasReceipt = payment?.status === 'succeeded';
+
+  return (
+    <Screen
+      title={t(hasReceipt ? 'payments.receipt.title' : 'payments.receipt.payment')}
+      onRefresh={query.refetch}
+      action={
+        hasReceipt && (
+          <DownloadButton
+            variant="primary"
+            label={t('payments.receipt.download')}
+            path={`/payments/${paymentId}/receipt`}
+            fileName={`${t('payments.receipt.file', { date: payment.date })}.pdf`}
+          />
+        )
+      }
+    >
+      <QueryState query={query}>
+        {(receipt) => (
+          <>
+            <ReceiptContent receipt={receipt} />
+            {isStaff && hasReceipt && <ReverseButton receipt={receipt} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

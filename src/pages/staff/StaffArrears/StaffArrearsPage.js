@@ -1,0 +1,110 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { parisDateOf } from '../../../../domain/dates';
+import { BuildingSelect } from '../../../components/BuildingField';
+import { DownloadButton } from '../../../components/DownloadButton';
+import { EmptyState } from '../../../components/EmptyState';
+import { Filters } from '../../../components/Filters';
+import { Plate } from '../../../components/Plate';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Table } from '../../../components/Table';
+import { TwoLines } from '../../../components/TwoLines';
+import { useGetArrearsInfiniteQuery } from '../../../redux/calls';
+import { formatDate, formatMoney, formatNumber, formatShortDate } from '../../../utils/format';
+import { openPage } from '../../../utils/navigation';
+
+/** @import { Arrears, ArrearsRow } from '../../../../domain/schemas/calls' */
+
+/** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string }>} props */
+export default function StaffArrearsPage({ route, navigation }) {
+  const { t } = useTranslation();
+  const { buildingId } = route.params;
+  const query = useGetArrearsInfiniteQuery({ buildingId });
+  const totals = /** @type {Arrears | undefined} */ (query.currentData?.pages[0]);
+  const today = parisDateOf(new Date());
+
+  const showBuilding = (/** @type {string} */ id) => navigation.setParams({ buildingId: id || undefined });
+  const open = (/** @type {ArrearsRow} */ row) =>
+    buildingId ? openPage('StaffCalls', { buildingId, search: row.name }) : showBuilding(row.id);
+  /** @param {ArrearsRow} row */
+  const lotsOf = ({ lotNumbers, isFormerOwner }) =>
+    [
+      lotNumbers.length > 0 && t('moneyIn.arrears.lots', { count: lotNumbers.length, numbers: lotNumbers.join(', ') }),
+      isFormerOwner && t('moneyIn.arrears.formerOwner'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <Screen
+      isFullWidth
+      scrolls={false}
+      title={t('menu.StaffArrears')}
+      action={
+        <DownloadButton
+          variant="primary"
+          label={t('moneyIn.export')}
+          path={`/staff/arrears/export?${new URLSearchParams(buildingId ? { buildingId } : {})}`}
+          fileName={`${t('moneyIn.arrears.file', { date: today })}.csv`}
+        />
+      }
+    >
+      <Table
+        query={query}
+        header={
+          <>
+            <Filters>
+              <BuildingSelect
+                isLabelHidden
+                noneLabel={t('moneyIn.allBuildings')}
+                value={buildingId}
+                onChange={showBuilding}
+              />
+            </Filters>
+            {totals && (
+              <Plate
+                overline={t('moneyIn.arrears.total', { date: formatDate(today) })}
+                amount={formatMoney(totals.totalCents)}
+                detail={t('moneyIn.arrears.lateCalls', { count: totals.callCount })}
+              />
+            )}
+          </>
+        }
+        columns={[
+          {
+            title: t(buildingId ? 'moneyIn.columns.owner' : 'moneyIn.columns.building'),
+            flex: 3,
+            render: (row) => <TwoLines isName text={row.name} detail={lotsOf(row)} />,
+          },
+          { title: t('moneyIn.arrears.oldest'), flex: 1.5, render: (row) => formatShortDate(row.oldestDueDate) },
+          { title: t('moneyIn.arrears.calls'), align: 'right', render: (row) => formatNumber(row.callCount) },
+          {
+            title: t('moneyIn.columns.amount'),
+            flex: 1.5,
+            align: 'right',
+            render: (row) => formatMoney(row.totalCents),
+          },
+        ]}
+        onPressRow={open}
+        renderNarrow={(row) => (
+          <Row
+            title={row.name}
+            detail={[lotsOf(row), t('moneyIn.arrears.since', { date: formatDate(row.oldestDueDate) })]
+              .filter(Boolean)
+              .join('\n')}
+            value={formatMoney(row.totalCents)}
+            onPress={() => open(row)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={CircleCheck}
+            title={t('moneyIn.empty.arrears.title')}
+            message={t('moneyIn.empty.arrears.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

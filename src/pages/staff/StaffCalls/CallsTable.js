@@ -1,0 +1,97 @@
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isUnpaid } from '../../../../domain/calls';
+import { EmptyState } from '../../../components/EmptyState';
+import { Glyph } from '../../../components/Glyph';
+import { CallBadge } from '../../../components/MoneyBadges';
+import { Row } from '../../../components/Row';
+import { Table } from '../../../components/Table';
+import { size } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { TwoLines } from '../../../components/TwoLines';
+import { formatMoney, formatShortDate } from '../../../utils/format';
+
+/** @import { Call } from '../../../../domain/schemas/calls' */
+
+/**
+ * @param {import('../../../components/PagedList').ListProps<Call> & {
+ *   emptyText: string, selected: Call[], onToggle: (call: Call) => void, onOpen: (call: Call) => void,
+ * }} props
+ */
+export function CallsTable({ emptyText, selected, onToggle, onOpen, ...list }) {
+  const { t } = useTranslation();
+  const placeOf = (/** @type {Call} */ call) =>
+    `${t('lots.number', { number: call.lotNumber })} · ${call.buildingName}`;
+
+  /** @param {Call} call */
+  function renderTickBox(call) {
+    if (!isUnpaid(call.status)) return null;
+    const isSelected = selected.some(({ id }) => id === call.id);
+    // Each co-ownership has its own bank account, so one payment never covers two buildings.
+    const isElsewhere = selected.length > 0 && selected[0].buildingId !== call.buildingId;
+    return (
+      <Touchable
+        role="checkbox"
+        aria-label={t('moneyIn.select', { call: [call.ownerName, placeOf(call), call.label].join(', ') })}
+        aria-checked={isSelected}
+        disabled={isElsewhere}
+        onPress={() => onToggle(call)}
+        style={styles.tickBox}
+      >
+        <Glyph icon={isSelected ? SquareCheck : Square} color={isElsewhere ? 'hairline' : 'action'} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <Table
+      {...list}
+      columns={[
+        {
+          title: t('moneyIn.columns.owner'),
+          flex: 3,
+          render: (call) => <TwoLines isName text={call.ownerName} detail={placeOf(call)} />,
+        },
+        {
+          title: t('moneyIn.columns.call'),
+          flex: 3,
+          render: (call) => <TwoLines text={call.label} detail={call.reference} />,
+        },
+        { title: t('moneyIn.columns.dueDate'), flex: 1.3, render: (call) => formatShortDate(call.dueDate) },
+        {
+          title: t('moneyIn.columns.amount'),
+          flex: 1.4,
+          align: 'right',
+          render: (call) => formatMoney(call.amountCents),
+        },
+        { title: t('moneyIn.columns.status'), flex: 1.3, render: (call) => <CallBadge call={call} /> },
+      ]}
+      onPressRow={onOpen}
+      renderActions={renderTickBox}
+      actionsWidth={size.control}
+      renderNarrow={(call) => (
+        <Row
+          title={call.ownerName}
+          detail={`${placeOf(call)}\n${call.label}`}
+          value={formatMoney(call.amountCents)}
+          badge={<CallBadge call={call} />}
+          trailingIcon={null}
+          onPress={() => onOpen(call)}
+          actions={renderTickBox(call)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon={ReceiptEuro}
+          title={t(`moneyIn.empty.${emptyText}.title`)}
+          message={t(`moneyIn.empty.${emptyText}.message`)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tickBox: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,75 @@
+import uniq from 'lodash/uniq';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MAX_REASON_LENGTH, totalOf } from '../../../../domain/calls';
+import { parisDateOf } from '../../../../domain/dates';
+import { RECORDED_METHODS, recordedPaymentRules } from '../../../../domain/payments';
+import { checkFields } from '../../../../domain/validation';
+import { Banner } from '../../../components/Banner';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { DateField } from '../../../components/form/DateField';
+import { Form } from '../../../components/form/Form';
+import { TextField } from '../../../components/form/TextField';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { showToast } from '../../../components/Toast';
+import { useRecordPaymentMutation } from '../../../redux/payments';
+import { formatMoney } from '../../../utils/format';
+import { newId } from '../../../utils/ids';
+
+/** @import { Call } from '../../../../domain/schemas/calls' */
+/** @typedef {Omit<import('../../../../domain/schemas/payments').RecordedPayment, 'callIds'>} Values */
+
+/** @param {{ calls: Call[], onRecorded: (calls: Call[]) => void, onClose: () => void }} props */
+export function RecordSheet({ calls, onRecorded, onClose }) {
+  const { t } = useTranslation();
+  const [id] = useState(newId);
+  const [today] = useState(() => parisDateOf(new Date()));
+  const [recordPayment] = useRecordPaymentMutation();
+  const amount = formatMoney(totalOf(calls));
+
+  /** @param {Values} values */
+  async function submit(values) {
+    await recordPayment({ ...values, id, callIds: calls.map((call) => call.id) }).unwrap();
+    showToast(t('moneyIn.record.done', { amount }));
+    onRecorded(calls);
+    onClose();
+  }
+
+  return (
+    <Sheet isOpen title={t('moneyIn.record.title')} onClose={onClose}>
+      <View>
+        <Text variant="amount">{amount}</Text>
+        <Text variant="strong">{uniq(calls.map((call) => call.ownerName)).join(', ')}</Text>
+        <Text variant="detail" color="secondary">
+          {`${t('moneyIn.record.inFull', { count: calls.length })} · ${calls[0].buildingName}`}
+        </Text>
+      </View>
+      {calls.some((call) => call.status === 'processing') && (
+        <Banner tone="waiting" message={t('moneyIn.record.cardUnderWay')} />
+      )}
+      <Form
+        initialValues={{ date: today }}
+        validate={(/** @type {Values} */ values) => checkFields(values, recordedPaymentRules(today))}
+        onSubmit={submit}
+        submitLabel={t('moneyIn.record.submit', { amount })}
+      >
+        <ChoiceField
+          name="method"
+          label={t('moneyIn.columns.method')}
+          options={RECORDED_METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) }))}
+        />
+        <DateField name="date" label={t('moneyIn.record.date')} />
+        <TextField name="reference" isOptional label={t('moneyIn.record.reference')} />
+        <TextField
+          name="note"
+          isOptional
+          label={t('payments.receipt.facts.note')}
+          hint={t('moneyIn.staffOnly')}
+          limit={MAX_REASON_LENGTH}
+        />
+      </Form>
+    </Sheet>
+  );
+}

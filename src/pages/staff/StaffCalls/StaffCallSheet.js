@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isUnpaid } from '../../../../domain/calls';
+import { Button } from '../../../components/Button';
+import { CallBreakdown, CallHeading } from '../../../components/CallDetails';
+import { Fact } from '../../../components/Fact';
+import { ReasonSheet } from '../../../components/ReasonSheet';
+import { Sheet } from '../../../components/Sheet';
+import { showToast } from '../../../components/Toast';
+import { useGetCallQuery, useWithdrawCallMutation } from '../../../redux/calls';
+import { formatDate, formatMoney } from '../../../utils/format';
+import { openPage } from '../../../utils/navigation';
+
+/** @import { Call } from '../../../../domain/schemas/calls' */
+
+/** @param {{ known: Call, onRecord: (call: Call) => void, onWithdrawn: (call: Call) => void, onClose: () => void }} props */
+export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
+  const { t } = useTranslation();
+  const call = useGetCallQuery(known.id).currentData ?? known;
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const [withdrawCall] = useWithdrawCallMutation();
+  const { withdrawal, paymentId } = call;
+  const closeThen = (/** @type {() => void} */ act) => () => {
+    onClose();
+    act();
+  };
+
+  /** @param {{ reason: string }} values */
+  async function withdraw({ reason }) {
+    onWithdrawn(await withdrawCall({ id: call.id, reason }).unwrap());
+    showToast(t('moneyIn.withdraw.done', { count: 1 }));
+  }
+
+  if (isWithdrawing) {
+    return (
+      <ReasonSheet
+        title={t('moneyIn.withdraw.title')}
+        message={t('moneyIn.withdraw.message', { owner: call.ownerName, amount: formatMoney(call.amountCents) })}
+        confirmLabel={t('moneyIn.withdraw.confirm')}
+        onConfirm={withdraw}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet isOpen title={call.label} onClose={onClose}>
+      <CallHeading call={call} />
+      <View>
+        <Fact label={t('moneyIn.columns.owner')} value={call.ownerName} />
+        <Fact label={t('payments.transfer.reference')} value={call.reference} />
+        {withdrawal && (
+          <Fact
+            label={t('moneyIn.withdraw.by')}
+            value={t('moneyIn.byOn', { name: withdrawal.by ?? '—', date: formatDate(withdrawal.at) })}
+          />
+        )}
+        {!!withdrawal?.reason && <Fact label={t('moneyIn.reason')} value={withdrawal.reason} />}
+      </View>
+      {isUnpaid(call.status) && <Button label={t('moneyIn.record.open')} onPress={closeThen(() => onRecord(call))} />}
+      {!!paymentId && (
+        <Button label={t('moneyIn.seePayment')} onPress={closeThen(() => openPage('Receipt', { paymentId }))} />
+      )}
+      <CallBreakdown call={call} />
+      {isUnpaid(call.status) && (
+        <Button variant="quietDanger" label={t('moneyIn.withdraw.open')} onPress={() => setIsWithdrawing(true)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,139 @@
+import { addDays, parisDateOf } from '../../domain/dates.js';
+import { check, eventually, expect } from '../harness/check.js';
+
+const LABEL = 'Charges du trimestre';
+
+async function ownerOwing(server, amounts = [45_000], options = {}) {
+  const owner = await server.createOwner(options);
+  const dueDate = addDays(parisDateOf(server.clock.now()), 20);
+  const calls = [];
+  for (const amountCents of amounts) {
+    calls.push(await server.staff.ok.post('/calls', { lotId: owner.lot.id, label: LABEL, amountCents, dueDate }));
+  }
+  const statuses = async () => (await owner.ok.get('/calls')).items.map((call) => call.status);
+  return { owner, calls, statuses };
+}
+
+async function openCall(openApp, owner) {
+  const app = await openApp({ as: owner.user.email });
+  await app.tap('Paiements');
+  await app.tap(LABEL);
+  return app;
+}
+
+check(
+  'check 3: a €450.00 call paid with a test card is paid, with a receipt and an entry in history',
+  async ({ server, openApp }) => {
+    const { owner, statuses } = await ownerOwing(server);
+    const { webhooks } = server.standIns.stripe;
+    const app = await openCall(openApp, owner);
+    webhooks.hold();
+    await app.tap('Payer 450,00 € par carte');
+    await app.tap('Valider 450,00 €');
+    await app.see('Nous attendons la confirmation de la banque');
+    expect(await statuses()).toEqual(['processing']);
+
+    await webhooks.release();
+    await app.see('Reçu de paiement');
+    expect(await statuses()).toEqual(['paid']);
+    await app.tap('Télécharger le reçu');
+    await eventually(async () => expect((await app.openedFiles())[0].buffer.toString('latin1', 0, 5)).toBe('%PDF-'));
+
+    await app.tap('Retour');
+    await app.see('Vous êtes à jour');
+    await app.tap('Tous les appels');
+    await app.see(/450,00 € ?Payé/);
+    await app.tap('Historique');
+    await app.see(/Carte bancaire ?450,00 € ?Payé/);
+  },
+);
+
+check(
+  'check 4: a declined card leaves the call failed, with the reason, and Pay available again',
+  async ({ server, openApp }) => {
+    const { owner, statuses } = await ownerOwing(server);
+    const app = await openCall(openApp, owner);
+    await app.tap('Payer 450,00 € par carte');
+    await app.tap('Provision insuffisante');
+    await app.tap('Valider 450,00 €');
+    await app.see('La provision de votre compte est insuffisante');
+    await app.tap('Fermer');
+
+    await app.seeEnabled('Payer 450,00 € par carte');
+    await app.see('Refusé');
+    await app.see('La provision de votre compte est insuffisante');
+    expect(await statuses()).toEqual(['failed']);
+
+    await app.tap('Payer 450,00 € par carte');
+    await app.tap('Valider 450,00 €');
+    await app.see('Reçu de paiement');
+    expect(server.standIns.stripe.charges()).toHaveLength(1);
+  },
+);
+
+check(
+  "a building's calls are paid in one go, through 3-D Secure, after a decline whose webhook alone arrives",
+  async ({ server, openApp }) => {
+    const { owner, statuses } = await ownerOwing(server, [45_000, 1250]);
+    const { stripe } = server.standIns;
+    const app = await openApp({ as: owner.user.email });
+    await app.tap('Paiements');
+    await app.tap('Tout régler');
+    await app.tap('Copier l’IBAN');
+    await eventually(async () => expect(await app.clipboard()).toBe('FR7630006000011234567890189'));
+
+    await app.tap('Payer 462,50 € par carte');
+    await app.tap('Carte refusée');
+    await app.tap('Valider 462,50 €');
+    await eventually(async () => expect(await statuses()).toEqual(['failed', 'failed']));
+    stripe.webhooks.drop();
+    await app.tap('Avec 3-D Secure');
+    await app.tap('Valider 462,50 €');
+    await app.tap('Confirmer le paiement');
+    await app.see('Reçu de paiement');
+    expect(stripe.charges().map((charge) => charge.amount)).toEqual([46_250]);
+  },
+);
+
+check(
+  'Pay is blocked on a processing call until its attempt is abandoned, and while offline',
+  async ({ server, openApp }) => {
+    const { owner, calls } = await ownerOwing(server);
+    await owner.ok.post(`/calls/${calls[0].id}/pay`);
+    const app = await openCall(openApp, owner);
+    await app.seeDisabled('Payer 450,00 € par carte');
+    await app.tap('Abandonner ce paiement');
+    await app.seeEnabled('Payer 450,00 € par carte');
+
+    await app.goOffline();
+    await app.seeDisabled('Payer 450,00 € par carte');
+    await app.see('Cette action demande une connexion');
+    await app.see(calls[0].reference);
+  },
+);
+
+check('staff issue a call, record its cheque, and reverse it when it bounces', async ({ server, openApp }) => {
+  const { owner, statuses } = await ownerOwing(server, []);
+  const app = await openApp({ as: server.staff.user.email });
+  await app.see('Accueil');
+  await app.openLink(`staff/calls/new?lotId=${owner.lot.id}`);
+  await app.type('Libellé', 'Badge du parking');
+  await app.type('Montant', '1 234,56');
+  await app.setDate('Échéance', '2020-01-15');
+  await app.tap('Émettre l’appel');
+
+  await app.tap(/^Sélectionner/, { role: 'checkbox' });
+  await app.tap('Saisir un règlement');
+  await app.tap('Chèque', { role: 'radio' });
+  await app.tap('Enregistrer 1 234,56 €');
+  await app.see('Payé');
+  expect(await statuses()).toEqual(['paid']);
+
+  await app.tap('Badge du parking');
+  await app.tap('Voir le paiement');
+  await app.tap('Annuler ce paiement');
+  await app.type('Motif', 'Chèque sans provision');
+  await app.tap('Confirmer l’annulation');
+  await app.see('Le syndic a annulé ce paiement');
+  expect(await statuses()).toEqual(['overdue']);
+});
