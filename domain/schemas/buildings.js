@@ -26,7 +26,7 @@ export const Payee = Type.Object({
 export const PayeeChange = Type.Object({
   id: Id,
   changedAt: Instant,
-  changedByName: Type.String(),
+  changedByName: Nullable(Type.String({ description: 'Null once that account is deleted.' })),
   before: Payee,
   after: Payee,
 });

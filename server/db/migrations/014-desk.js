@@ -7,12 +7,12 @@ export async function up(db) {
       id uuid primary key default gen_random_uuid(),
       building_id uuid not null references buildings,
       changed_at timestamptz not null,
-      -- A name, because the record must outlast a colleague's account.
-      changed_by_name text not null,
+      changed_by uuid references users on delete set null,
       before jsonb not null,
       after jsonb not null
     );
     create index payee_changes_of_building on payee_changes (building_id, changed_at);
+    create index payee_changes_by_author on payee_changes (changed_by);
 
     -- Built from core functions, so that search needs no extension and no rights to install one.
     create function fold_text(text) returns text language sql immutable strict parallel safe

@@ -6,7 +6,7 @@
  * @property {Generated<string>} id
  * @property {string} buildingId
  * @property {Date} changedAt
- * @property {string} changedByName
+ * @property {string | null} changedBy
  * @property {Payee} before
  * @property {Payee} after
  */

@@ -58,10 +58,9 @@ export async function updateBuilding(portal, userId, id, changes) {
 
     const [before, after] = [payeeOf(building), payeeOf(columns)];
     if (isEqual(before, after)) return;
-    const changedByName = trx.selectFrom('users').select('displayName').where('id', '=', userId);
     await trx
       .insertInto('payeeChanges')
-      .values({ buildingId: id, changedAt: portal.now(), changedByName, before, after })
+      .values({ buildingId: id, changedAt: portal.now(), changedBy: userId, before, after })
       .execute();
     // The author is told too: if someone else is using their account, this is how they find out.
     await notify(trx, portal, {

@@ -75,7 +75,8 @@ export async function getBuilding(db, id) {
   if (!building) throw notFound('building');
   const payeeChanges = await db
     .selectFrom('payeeChanges')
-    .select(['id', 'changedAt', 'changedByName', 'before', 'after'])
+    .leftJoin('users', 'users.id', 'payeeChanges.changedBy')
+    .select(['payeeChanges.id', 'changedAt', 'users.displayName as changedByName', 'before', 'after'])
     .where('buildingId', '=', id)
     .orderBy('changedAt', 'desc')
     .limit(PAYEE_CHANGES_SHOWN)

@@ -17,7 +17,7 @@ export function PayeeChanges({ changes }) {
   if (changes.length === 0) return null;
 
   const authorOf = (/** @type {PayeeChange} */ change) => ({
-    name: change.changedByName,
+    name: change.changedByName ?? t('desk.building.formerColleague'),
     date: formatDateTime(change.changedAt),
   });
   const describe = (/** @type {Payee} */ { iban, cardPayee, stripeAccountId }) =>

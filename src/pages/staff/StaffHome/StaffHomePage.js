@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
+import { StatusNotice } from '../../../components/StatusNotice';
 import { useGetDeskCountsQuery } from '../../../redux/desk';
 import { useUser } from '../../../redux/session';
 import { FirstBuildingGuide } from './FirstBuildingGuide';
@@ -26,6 +27,7 @@ export default function StaffHomePage() {
       isFullWidth={!isEmptyPortal}
       onRefresh={query.refetch}
     >
+      {!text && <StatusNotice />}
       <QueryState query={query}>
         {(counts) =>
           isEmptyPortal ? (
