@@ -1,4 +1,5 @@
 import { checkFields } from '../../domain/validation.js';
+import { isDatabaseUnavailable } from '../db/pool.js';
 import { MissingFileError, StorageFullError } from '../gateways/storage/errors.js';
 
 /** @import { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify' */
@@ -82,6 +83,7 @@ function toRefusal(error) {
 function toFailure(error) {
   if (error instanceof StorageFullError) return new ApiError(507, 'storage_full', error.message);
   if (error instanceof MissingFileError) return notFound('file');
+  if (isDatabaseUnavailable(error)) return new ApiError(503, 'unavailable', 'The database cannot be reached for now.');
   return new ApiError(500, 'internal', 'Something went wrong.');
 }
 
