@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { createTestBucket } from './bucket.js';
 import { copyEmptyDatabase } from './embeddedTemplate.js';
 
 const serverUrl = process.env.TEST_DATABASE_URL;
@@ -16,16 +17,17 @@ async function runOnServer(statement) {
 /** The settings for a scratch installation: on PostgreSQL when TEST_DATABASE_URL names a server, else embedded. */
 export async function createTestInstallation() {
   const dataDir = await mkdtemp(join(tmpdir(), 'copro-test-'));
+  const env = { COPRO_DATA: dataDir, ...(await createTestBucket()).env };
   const removeFolder = () => rm(dataDir, { recursive: true, force: true });
   if (!serverUrl) {
     await copyEmptyDatabase(dataDir);
-    return { env: { COPRO_DATA: dataDir }, remove: removeFolder };
+    return { env, remove: removeFolder };
   }
 
   const name = `copro_test_${randomUUID().replaceAll('-', '')}`;
   await runOnServer(`create database ${name}`);
   return {
-    env: { COPRO_DATA: dataDir, DATABASE_URL: new URL(`/${name}`, serverUrl).href },
+    env: { ...env, DATABASE_URL: new URL(`/${name}`, serverUrl).href },
     remove: () => Promise.all([removeFolder(), runOnServer(`drop database ${name} with (force)`)]),
   };
 }
