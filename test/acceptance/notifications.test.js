@@ -1,0 +1,75 @@
+import { check, eventually, expect } from '../harness/check.js';
+
+const issueCall = ({ staff }, { lot }, label) =>
+  staff.ok.post('/calls', { lotId: lot.id, label, amountCents: 45_000, dueDate: '2090-01-01' });
+
+const publishMeeting = ({ staff }, { lot }) =>
+  staff.ok.post('/meetings', {
+    buildingId: lot.buildingId,
+    kind: 'ordinary',
+    startsAt: '2090-06-01T16:00:00Z',
+    location: 'Salle des fêtes',
+    agenda: ['Vote du budget'],
+  });
+
+check(
+  'notifications are counted, marked read one at a time or all at once, and open their item',
+  async ({ server, openApp }) => {
+    const owner = await server.createOwner();
+    for (const label of ['Toiture', 'Ravalement', 'Chaudière']) await issueCall(server, owner, label);
+    await publishMeeting(server, owner);
+    const app = await openApp({ as: owner.user.email });
+
+    await app.tap(/4 .*non lues/);
+    await app.see('Toiture : 450,00 € à régler pour le 1er janvier 2090');
+    await app.tap('Marquer comme lu : Nouvel appel de fonds');
+    await app.see('3 non lues');
+    await app.tap(/^Nouvelle assemblée générale/);
+    await app.see('Vote du budget');
+    await app.tap('Retour');
+    await app.see('2 non lues');
+    await app.tap('Tout marquer comme lu');
+    await app.notSee(/non lue/i);
+    await app.tap('Retour');
+    await app.seeEnabled('Profil');
+    await app.notSee(/non lue/i);
+  },
+);
+
+check('the link in an e-mail opens the item after sign-in', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  await publishMeeting(server, owner);
+  await server.drain();
+  const { text } = server.standIns.mail
+    .messagesTo(owner.user.email)
+    .find(({ subject }) => subject.includes('assemblée'));
+
+  const app = await openApp({ as: owner.user.email, path: text.match(/\/app\/(\S+)/)[1] });
+  await app.see('Vote du budget');
+  await eventually(async () => expect((await owner.ok.get('/notifications')).unreadCount).toBe(0));
+});
+
+check(
+  'timings reach the staff summary in one batch, without the time spent signing in',
+  async ({ server, openApp }) => {
+    const owner = await server.createOwner();
+    const app = await openApp();
+    await app.seeEnabled('Démo');
+    await app.wait(100_000);
+    await app.signIn(owner.user.email);
+    await app.tap('Profil');
+    await app.tap('Données personnelles');
+    await app.see('Ce qui est enregistré');
+    const readSummary = () => server.staff.ok.get('/staff/performance');
+    expect((await readSummary()).startup).toBeNull();
+
+    await app.wait(60_000);
+    await eventually(async () => {
+      const { startup, pages, devices } = await readSummary();
+      expect(startup.count).toBe(1);
+      expect(startup.medianMs).toBeLessThan(100_000);
+      expect(pages.map(({ page }) => page)).toContain('Privacy');
+      expect(devices).toMatchObject([{ platform: app.platform, appVersion: expect.stringMatching(/^\d+\.\d+/) }]);
+    });
+  },
+);

@@ -1,0 +1,1 @@
+export default [{ name: 'staff-performance', as: 'manager', path: 'staff/performance' }];
