@@ -5,7 +5,9 @@ import { Button } from './Button';
 import { Plate } from './Plate';
 import { showErrorToast } from './Toast';
 
-/** @param {{ contact: import('../../domain/schemas/contacts').Contact }} props */
+/** @import { Contact } from '../../domain/schemas/contacts' */
+
+/** @param {{ contact: Pick<Contact, 'label' | 'phone' | 'displayPhone' | 'hours'> }} props */
 export function EmergencyPlate({ contact }) {
   const { t } = useTranslation();
   return (

@@ -3,6 +3,12 @@ import { AWKWARD_TEXT, contactFields, meetingFields } from '../support/records.j
 
 const PAST_DEFAULT_CACHE_EXPIRY_MS = 5 * 60_000;
 
+/** All that the app has written to the device. */
+const savedBy = (app) =>
+  app.platform === 'web'
+    ? app.page().evaluate(() => Object.values(localStorage).join())
+    : [...app.device.storage.values()].join();
+
 check('check 10: offline after a restart, Contacts still lists the numbers and dials', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const { buildingId } = owner.lot;
@@ -12,7 +18,7 @@ check('check 10: offline after a restart, Contacts still lists the numbers and d
 
   // Neither Contacts nor Meetings is opened while there is a network.
   const app = await openApp({ as: owner.user.email });
-  await app.waitUntilSaved('Pompiers', 'Vote du budget');
+  await eventually(async () => expect(await savedBy(app)).toMatch(/^(?=.*Pompiers)(?=.*Vote du budget)/s));
   await app.goOffline();
   await app.restart();
   await app.see('Hors ligne');

@@ -7,4 +7,5 @@ import pickBy from 'lodash/pickBy';
  * @param {{ getState: () => { dirtyFields?: Record<string, boolean> } }} form
  * @returns {Partial<Fields>}
  */
-export const changesOf = (fields, form) => pickBy(fields, (_value, name) => form.getState().dirtyFields?.[name]);
+export const changesOf = (fields, form) =>
+  /** @type {Partial<Fields>} */ (pickBy(fields, (_value, name) => form.getState().dirtyFields?.[name]));

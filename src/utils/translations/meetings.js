@@ -22,7 +22,7 @@ export default {
         past: 'Aucune assemblée passée',
       },
       emptyHint: {
-        upcoming: 'La prochaine apparaîtra ici dès que le cabinet la publiera.',
+        upcoming: 'La prochaine apparaîtra ici dès que le syndic la publiera.',
         past: 'Vous retrouverez ici les assemblées tenues et leurs procès-verbaux.',
       },
       parisTime: '{{time}}, heure de Paris',
@@ -35,7 +35,7 @@ export default {
       cancelledTitle: 'Cette assemblée est annulée',
       cancelledMessage: 'Si vous l’aviez ajoutée à votre calendrier, pensez à l’en retirer.',
       notAConvocation:
-        'Cette annonce ne remplace pas la convocation officielle, que le cabinet vous adresse séparément.',
+        'Cette annonce ne remplace pas la convocation officielle, que le syndic vous adresse séparément.',
       addToCalendar: 'Ajouter au calendrier',
       calendar: {
         added: 'L’assemblée est ajoutée à votre calendrier.',

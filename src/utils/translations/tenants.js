@@ -21,7 +21,7 @@ export default {
       leaseStart: 'Début du bail',
       leaseEnd: 'Fin du bail',
       note: 'Note',
-      noteHint: 'Visible des autres propriétaires du lot et du cabinet.',
+      noteHint: 'Visible des autres propriétaires du lot et du syndic.',
       leaseBetween: 'Du {{start}} au {{end}}',
       leaseFrom: 'À partir du {{start}}',
       leaseSince: 'Depuis le {{start}}',

@@ -25,7 +25,7 @@ export default function StaffRequestsPage() {
         query={useGetRequestQueueInfiniteQuery({ open: view === 'open' })}
         columns={[
           { title: t('documents.kind'), flex: 2, render: ({ type }) => t(`documents.kinds.${type}`) },
-          { title: t('lots.label'), flex: 2, render: formatPlace },
+          { title: t('lots.label'), flex: 2, render: (request) => formatPlace(request) },
           { title: t('documents.requests.owner'), flex: 1.5, render: ({ ownerName }) => ownerName },
           { title: t('documents.requests.sentOn'), flex: 1.1, render: ({ createdAt }) => formatShortDate(createdAt) },
           {
