@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Check from 'lucide-react-native/icons/check';
 import Euro from 'lucide-react-native/icons/euro';
 import FileText from 'lucide-react-native/icons/file-text';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Siren from 'lucide-react-native/icons/siren';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -57,7 +57,7 @@ export function NotificationRow({ notification, onOpen, onMarkRead, canMarkRead 
       actions={
         !read && (
           <IconButton
-            icon={Check}
+            icon={MailOpen}
             label={t('notifications.markRead', { title })}
             disabled={!canMarkRead}
             onPress={onMarkRead}

@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
 import { UNREAD_COUNT_LIMIT } from '../../../domain/notifications';
 import { Button } from '../../components/Button';
@@ -41,7 +41,7 @@ export default function NotificationsPage({ onOpen }) {
         count > 0 && (
           <Button
             variant="secondary"
-            icon={CheckCheck}
+            icon={MailOpen}
             label={t('notifications.markAllRead')}
             disabled={!isOnline}
             isBusy={isMarkingAll}
