@@ -19,10 +19,11 @@ import { showErrorToast, showToast } from './Toast';
  * Who accepted an invitation, or else how it stands.
  * @param {Invitation} invitation
  */
-export function followUpOf({ acceptedBy, acceptedAt, status, role, link, createdAt }) {
+export function followUpOf({ email, acceptedBy, acceptedAt, status, role, link, createdAt }) {
   if (acceptedBy && acceptedAt) {
-    const { displayName: name, email } = acceptedBy;
-    return i18next.t('desk.invitations.acceptedBy', { name, email, date: formatShortDate(acceptedAt) });
+    const name =
+      acceptedBy.email === email ? acceptedBy.displayName : `${acceptedBy.displayName} (${acceptedBy.email})`;
+    return i18next.t('desk.invitations.acceptedBy', { name, date: formatShortDate(acceptedAt) });
   }
   if (status === 'pending' && role === 'coowner' && !link) return i18next.t('desk.invitations.linkExpired');
   return i18next.t('desk.invitations.sentOn', { date: formatShortDate(createdAt) });

@@ -4,6 +4,7 @@ import { openPage } from '../utils/navigation';
 import { SmallPlate } from './Plate';
 import { Row } from './Row';
 import { StatusBadge } from './StatusBadge';
+import { Text } from './Text';
 
 /** @typedef {import('../../domain/schemas/buildings').LotRow} Lot */
 
@@ -34,9 +35,13 @@ export function LotRow({ lot, detail }) {
     <Row
       leading={<SmallPlate text={lot.number} />}
       title={ownerOf(lot)}
-      detail={`${t(`lots.types.${lot.type}`)} · ${detail}`}
+      detail={t(`lots.types.${lot.type}`)}
       badge={<AccessBadge access={lot.access} />}
       onPress={() => openPage('StaffLot', { lotId: lot.id })}
-    />
+    >
+      <Text variant="detail" color="secondary">
+        {detail}
+      </Text>
+    </Row>
   );
 }

@@ -20,7 +20,7 @@ import { readLots } from './reader/index.js';
 /** @typedef {{ buildingId: string, content: Buffer, options: ImportOptions }} Upload */
 
 const FINDINGS_SHOWN = 1000;
-const LOTS_SHOWN = 10;
+const LOTS_SHOWN = 5;
 const SAMPLES_SHOWN = 3;
 const SAMPLE_LENGTH = 60;
 const UNKNOWN_TYPES_SHOWN = 20;
@@ -80,7 +80,9 @@ export async function previewImport({ db }, { locale }, upload) {
       heading,
       role,
       keyName,
-      samples: values.slice(0, SAMPLES_SHOWN).map((cell) => textOf(cell).slice(0, SAMPLE_LENGTH)),
+      samples: uniq(values)
+        .slice(0, SAMPLES_SHOWN)
+        .map((cell) => textOf(cell).slice(0, SAMPLE_LENGTH)),
     })),
     totals,
     firstLots: entries.slice(0, LOTS_SHOWN).map(({ lot }) => lot),

@@ -6,7 +6,7 @@ export default {
         'Une ligne par lot, avec au moins son numéro et ses tantièmes. Vous vérifierez tout avant l’enregistrement.',
       limits:
         'Excel (xlsx), CSV ou texte tabulé, jusqu’à 20 000 lignes et 10 Mo. Réimporter un fichier met les lots à jour sans les doubler.',
-      nothingSaved: 'Aperçu : rien n’est encore enregistré',
+      nothingSaved: 'Pas encore importé',
       change: 'Changer',
       changeFile: 'Changer de fichier',
       sheet: 'Feuille du classeur',
@@ -68,7 +68,7 @@ export default {
       startMessage: 'One row a lot, with at least its number and its shares. You check everything before it is saved.',
       limits:
         'Excel (xlsx), CSV or tab-separated text, up to 20,000 rows and 10 MB. Importing a file again updates the lots and never doubles them.',
-      nothingSaved: 'Preview: nothing is saved yet',
+      nothingSaved: 'Not imported yet',
       change: 'Change',
       changeFile: 'Change the file',
       sheet: 'Sheet of the workbook',

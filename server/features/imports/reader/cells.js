@@ -3,7 +3,7 @@ import { foldText } from '../../../../domain/words.js';
 /** @typedef {string | number | Date} Cell An empty cell is the empty string. */
 
 const NOTHING =
-  /^(?:[-‐‑–—_=*./?+ ]*|n\.? ?\/?[acdr]\.?|s\/o|neant|aucune?|none|null|nil|unknown|inconnue?|sans(?: objet)?|non (?:renseigne|communique|concerne)e?)$/;
+  /^(?:[-‐‑–—_=*./?+ ]*|n\.? ?\/?[acdr]\.?|s\/o|neant|aucune?|none|null|unknown|inconnue?|sans objet|non (?:renseigne|communique|concerne)e?)$/;
 const LONGEST_NOTHING = 60;
 
 /**

@@ -4,6 +4,7 @@ import { foldText } from '../../../../domain/words.js';
 import { isBlank, startsWithDigit, textOf } from './cells.js';
 import { finding } from './findings.js';
 import { keyNameOf, meaningOf, RANK } from './headings.js';
+import { readLotType } from './lotTypes.js';
 
 /**
  * @import { ColumnRole } from '../../../../domain/imports.js'
@@ -23,11 +24,14 @@ import { keyNameOf, meaningOf, RANK } from './headings.js';
 
 /** @type {ColumnRole[]} */
 const REQUIRED_ROLES = ['number', 'shares'];
+const VALUES_SAMPLED = 50;
+const SAMPLE_LENGTH = 80;
 const YES_OR_NO = /^(?:oui|non|o|n|x|yes|no|y|true|false|vrai|faux)$/i;
 
 /**
- * @param {Cell[]} values
- * @param {(value: Cell) => boolean} test
+ * @template Value
+ * @param {Value[]} values
+ * @param {(value: Value) => boolean} test
  */
 const mostly = (values, test) => values.filter(test).length > values.length / 2;
 
@@ -41,7 +45,11 @@ const mostly = (values, test) => values.filter(test).length > values.length / 2;
 function guessRole(heading, values) {
   const ignored = /** @type {const} */ ({ role: 'ignored', rank: 0 });
   const meaning = meaningOf(heading);
-  if (!meaning) return mostly(values, (value) => textOf(value).includes('@')) ? { role: 'email', rank: 0 } : ignored;
+  if (!meaning) {
+    const opening = values.slice(0, VALUES_SAMPLED).map((value) => textOf(value).slice(0, SAMPLE_LENGTH));
+    if (mostly(opening, (text) => text.includes('@'))) return { role: 'email', rank: 0 };
+    return mostly(opening, (text) => readLotType(text, []) !== null) ? { role: 'description', rank: 0 } : ignored;
+  }
   const { role, rank } = meaning;
   if (role === 'email' && mostly(values, (value) => YES_OR_NO.test(textOf(value)))) return ignored;
   if (role === 'ownerName' && mostly(values, (value) => /^\p{L}{0,2}[\d -]+$/u.test(textOf(value)))) return ignored;

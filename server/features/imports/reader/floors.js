@@ -22,7 +22,7 @@ const ORDINALS = [
 ].map((spellings) => new RegExp(`\\b(?:${spellings})\\b`));
 const ORDINAL_ENDING = /(\d) ?(?:i?e(?:re?|me?)?|n?de?|st|rd|th|[°o])(?![a-z])/g;
 const ASIDES =
-  /\b(?:au|etages?|etg?|niveau|niv|floor|level|porte|gauche|droite?|face|fond|milieu|left|right|sur (?:rue|cour))\b/g;
+  /\b(?:au|etages?|etg?|niveau|niv|floor|level|porte|gauche|droite?|face|fond|milieu|left|right|(?<=\d +)[dg]|sur (?:rue|cour))\b/g;
 const GROUND =
   /^(?:r ?d ?[cj]h?|r ?[cj]h?|r|rez(?:[ -]?de[ -]?(?:ch[a-z]*|jardin|cour))?|ground|gf?)(?: (?:haut|bas))?$/;
 const BELOW = '(?:sous[ -]?sols?|s[ /-]?sol|s[ /-]?s|basement|caves?)';

@@ -23,8 +23,10 @@ const SHARES = words(`tantieme tantiemes tantiem tantie tanti tant tants ttm mil
 const KEY = words('cle cles clef clefs key keys repartition grille charge charges');
 const SHARES_FILLER = words('nb nbr nbre nombre dix cent sur out e eme emes ieme iemes ths lot');
 const GENERAL = words(`general generale generales generaux gen gene gener gal gale gales gaux gnx grx commun communs
-  commune communes common cg ccg pcg principale principaux main`);
-const OWNERSHIP = words('copropriete copro propriete partie parties pc sol base ownership co service');
+  commune communes common cg ccg pcg principale principaux main courantes`);
+const OWNERSHIP = words(
+  'copropriete copro propriete partie parties pc sol base ownership co service areas expenses costs',
+);
 const KEY_SUBJECT = words('ascenseur ascenseurs asc chauffage chauf eau lift lifts elevator heating water speciales');
 const MONEY = words('montant solde budget appel appels provision provisions eur euro euros amount balance annuelles');
 const OTHER_PARTY = words(`locataire locataires occupant occupants tenant tenants gerant gerance gestionnaire agence
@@ -87,7 +89,8 @@ function sharesMeaning(heading, { has, hasOnly, says }) {
   if (isAboutShares) return meaning('key');
   if (has(TYPE) || has(NUMBER) || says(/\b(?:compteur|index|releve|mode|meter)\b/)) return null;
   if (has(KEY_SUBJECT) || (has(KEY) && !namesNoKey)) return meaning('key', RANK.guess);
-  return says(/^(?:nb |nombre )?voix$/) ? meaning('shares', RANK.guess) : null;
+  const isWeight = says(/^(?:nb |nombre )?voix$/) || /^\/? ?1[0 ]{3,}(?:i?[eè](?:mes)?)?$/i.test(heading);
+  return isWeight ? meaning('shares', RANK.guess) : null;
 }
 
 /**

@@ -32,7 +32,8 @@ export async function readLots(bytes, { sheet: chosenSheet, roles, types = [] } 
   /** @type {Reading} */
   const reading = { sheets: [], sheet: 0, columns: [], entries: [], totals: [], problems: [], warnings: [] };
   try {
-    const tables = (await readSheets(bytes)).map((sheet, index) => ({ sheet, index, header: findHeader(sheet.rows) }));
+    const { sheets, warnings } = await readSheets(bytes);
+    const tables = sheets.map((sheet, index) => ({ sheet, index, header: findHeader(sheet.rows) }));
     const lists = tables.filter(({ header }) => header.listsLots);
     const table = tables[chosenSheet ?? -1] ?? lists[0] ?? maxBy(tables, ({ header }) => header.score);
     reading.sheets = tables.flatMap(({ sheet }) => sheet.name ?? []);
@@ -47,7 +48,8 @@ export async function readLots(bytes, { sheet: chosenSheet, roles, types = [] } 
     const problems = checkColumns(reading.columns);
     if (problems.length > 0) return { ...reading, problems };
     const chosenTypes = new Map(types.map(({ value, type }) => [value, type]));
-    return { ...reading, ...readLotRows(sheet, header, reading.columns, chosenTypes) };
+    const lots = readLotRows(sheet, header, reading.columns, chosenTypes);
+    return { ...reading, ...lots, warnings: [...warnings, ...lots.warnings] };
   } catch (error) {
     if (!(error instanceof Unreadable)) throw error;
     return { ...reading, problems: [finding(error.code, { params: error.params })] };

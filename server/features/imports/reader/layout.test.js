@@ -87,6 +87,7 @@ test('sections, subtotals, repeated headers and footers are not lots', async () 
     ';Total bâtiment B;700',
     ';;1 000',
     'Édité le 05/01/2027;;Page 1/1',
+    '3;Total :;1000',
   ]);
   assert.deepEqual(fieldOf(reading, 'number'), ['1', '2', '3']);
   assert.deepEqual(reading.problems, []);
@@ -175,6 +176,15 @@ test('a workbook is read from the sheet that lists lots, and staff choose among 
 test("a workbook's 1.485 is a decimal, not a grouped figure", async () => {
   const { problems } = await readLots(workbook({ A: [HEADER, [1, 760], [2, 1.485]] }));
   assert.deepEqual(codesOf(problems), [[3, 'fractionalShares']]);
+});
+
+test("a workbook's failed formulas, which read as empty cells, are pointed out", async () => {
+  const failed = '<row r="2"><c r="A2"><v>1</v></c><c r="B2"><v>9</v></c><c r="C2" t="e"><v>#REF!</v></c></row>';
+  const { warnings } = await readLots(workbook({ A: sheetXml([[...HEADER, 'Clé : eau']]) + failed }));
+  assert.deepEqual(
+    warnings.map(({ code, value }) => [code, value]),
+    [['failedFormulas', 'C2']],
+  );
 });
 
 test('a small workbook that would unpack or spread too far is refused', async () => {

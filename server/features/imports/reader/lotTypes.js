@@ -4,12 +4,12 @@ import { wordsOf } from '../../../../domain/words.js';
 
 /** @type {Record<LotType, string>} */
 const NAMES = {
-  apartment: `appartement, appt, apt, appts, apartment, appartment, flat, studio, studette, logement, habitation, duplex,
+  apartment: `appartement, ap, appt, apt, appts, apartment, appartment, flat, studio, studette, logement, habitation, duplex,
     triplex, loft, chambre, chbre, maison, villa, pavillon, penthouse, house, dwelling, residential, room, bedsit,
     maisonette, local habitation, local usage habitation`,
   parking: `parking, pkg, pk, pking, garage, gge, box, boxe, stationnement, emplacement, place, carport, car park,
     car space, aire stationnement`,
-  cellar: `cave, cellier, grenier, debarras, remise, reserve, cagibi, cellar, storage, storeroom, store room, basement,
+  cellar: `cave, cellier, grenier, combles, debarras, remise, reserve, cagibi, cellar, storage, storeroom, store room, basement,
     attic, local velo, local rangement, local stockage, box rangement, box stockage`,
   commercial: `commerce, commercial, commerciale, boutique, magasin, bureau, bureaux, atelier, entrepot, restaurant,
     cabinet, shop, office, retail, business, local commercial, local commerce, local professionnel, local activite,

@@ -9,7 +9,7 @@ import { Unreadable } from './findings.js';
 
 const MAX_EMAILS_LENGTH = 3000;
 const DITTO = /^(?:["”»〃]+|''|idem|id\.|ditto)$/i;
-const NO_EMAIL = /^(?:(?:pas d|sans|no|aucune?)[e' ’-]*(?:mail|courriel|adresse)|(?:par )?courrier|non|no|0)$/;
+const NO_EMAIL = /^(?:(?:pas d|sans|no|aucune?)[e' ’-]*(?:mail|courriel|adresse)|(?:par )?courrier|non|no|sans|0)$/;
 /** What a wrong character set leaves of "Hélène": "HÃ©lÃ¨ne", "HÈlËne", "H‚lŠne". */
 const GARBLED = /[\uFFFD√¬‚ƒ‡‰\u2500-\u259F]|Ã[\u00A0-\u00BF]|\p{Ll}[À-Þ]|\p{Lu}[À-Þ]\p{Ll}/u;
 const CONNECTORS = new Set(['et', 'ou', 'and', 'or', '&', '-', '+']);

@@ -9,6 +9,7 @@ import { isBlank, startsWithDigit, textOf } from './cells.js';
 
 const TOTAL =
   /^[^a-z\d]*(?:(?:sous|sub|grand|ss?)[ ./-]*)?(?:total|totaux|totals|somme|sum|cumul)\b|\btotal$|^\d+ lots\b/;
+const BARE_TOTAL = /^(?:sous[ -]|sub)?tota(?:l|ux)(?: general)? ?:?$/;
 const LOT_NUMBER = /^(?:lot )?(?:n[°o] ?)?[a-z]{0,3}[ .-]?\d[\w ./-]{0,8}$/;
 const FOOTER = /^(?:page \d|(?:edite|imprime|genere|exporte|printed|exported|generated|source)e?\b)/;
 const SECTION = /^(?:bat|esc)\b|etage|sous-sol|floor|\d\d[/.-]\d\d[/.-]\d\d/;
@@ -29,7 +30,10 @@ export function kindOfRow(row, columns) {
   if (isHeaderAgain && !startsWithDigit(cellOf('shares') ?? '')) return 'blank';
 
   const number = folded(cellOf('number') ?? '');
-  if (TOTAL.test(number)) return 'total';
+  // "Total;11;10000" gives a count of lots where a number would be.
+  const isLabel = (/** @type {Cell} */ cell) => BARE_TOTAL.test(folded(cell));
+  const hasOnlyFigures = () => filled.every(({ index }) => startsWithDigit(row[index]) || isLabel(row[index]));
+  if (TOTAL.test(number) || (row.some(isLabel) && hasOnlyFigures())) return 'total';
   if (LOT_NUMBER.test(number) && !SECTION.test(number)) return 'lot';
 
   const hasEmail = row.some((cell) => textOf(cell).includes('@'));

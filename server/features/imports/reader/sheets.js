@@ -87,13 +87,16 @@ function readText(text) {
 /**
  * Turns a file into tables of cells. The file is judged by its content, never by its name.
  * @param {Buffer} bytes
- * @returns {Promise<Sheet[]>}
+ * @returns {Promise<{ sheets: Sheet[], warnings: import('./findings.js').Finding[] }>}
  */
 export async function readSheets(bytes) {
   if (bytes.length > IMPORT_LIMITS.fileBytes) throw new Unreadable('fileTooLarge');
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.fileBytes });
   // iconv-lite has no name for "UTF-8-SIG", and drops the byte-order mark by itself.
-  if (encoding) return [readText(iconv.decode(bytes, encoding.replace(/-sig$/i, '')))];
-  const sheets = await readWorkbook(bytes);
-  return sheets.map(({ name, records }) => ({ name, delimiter: null, rows: tidyRows(records) }));
+  if (encoding) return { sheets: [readText(iconv.decode(bytes, encoding.replace(/-sig$/i, '')))], warnings: [] };
+  const { sheets, warnings } = await readWorkbook(bytes);
+  return {
+    sheets: sheets.map(({ sheet, data }) => ({ name: sheet, delimiter: null, rows: tidyRows(data) })),
+    warnings,
+  };
 }

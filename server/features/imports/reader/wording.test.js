@@ -24,7 +24,7 @@ const HEADINGS = {
   shares: `Tantièmes | TANTIEMES | Tant. | Millièmes | Dix-millièmes | Quote-part | Quotes-parts | Q.P. | Nombre de tantièmes
     | Tantièmes (/10000) | Tantièmes / 10 000èmes | Millièmes généraux | Tantièmes de copropriété | Charges générales
     | Quote-part des parties communes | Clé 1 : charges générales | Clé générale | Tantièmes CG | General shares
-    | Key: general | Shares (out of 10,000) | Charges communes générales`,
+    | 10 000èmes | Share of common areas | Key: general | Shares (out of 10,000) | Charges communes générales`,
   type: 'Type | Nature | Type de lot | Nature du bien | Catégorie | Désignation | Usage | Unit type | TypeLot',
   floor: 'Étage | ETAGE | Etg | Ét. | Niveau | N° étage | Floor | Level | Floor no.',
   surfaceM2:
@@ -86,7 +86,7 @@ const VALUES = [
     1,
     '1 | 01 | 1,0 | 1er | 1ER ETAGE | 1ᵉʳ | 1ère | premier | Étage 1 | R+1 | +1 | 1st floor | 1er gauche',
   ],
-  ['Étage', 'floor', 2, '2e | 2ème | 2 ème étage | 2nd | 2° | deuxième | second floor | Niveau 2'],
+  ['Étage', 'floor', 2, '2e | 2ème | 2 ème étage | 2nd | 2° | deuxième | second floor | Niveau 2 | 2e G'],
   [
     'Étage',
     'floor',

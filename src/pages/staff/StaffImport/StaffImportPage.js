@@ -1,6 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
@@ -36,14 +37,16 @@ export default function StaffImportPage({ route, navigation }) {
                   title={draft.file.name}
                   detail={t('imports.nothingSaved')}
                   actions={
-                    <Button
-                      isCompact
-                      variant="quiet"
-                      label={t('imports.change')}
-                      spokenLabel={t('imports.changeFile')}
-                      disabled={!isOnline}
-                      onPress={chooseFile}
-                    />
+                    <View>
+                      <Button
+                        isCompact
+                        variant="quiet"
+                        label={t('imports.change')}
+                        spokenLabel={t('imports.changeFile')}
+                        disabled={!isOnline}
+                        onPress={chooseFile}
+                      />
+                    </View>
                   }
                 />
                 <Preview

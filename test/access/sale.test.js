@@ -1,0 +1,114 @@
+// Tries every route after a sale, as the seller and as the buyer.
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { after, test } from 'node:test';
+import { createPhoto, fileIncident, joinThread } from '../support/incidents.js';
+import { moneySteps } from '../support/money.js';
+import { startTestPortal } from '../support/portal.js';
+import { meetingFields, pdfFile, tenantFields } from '../support/records.js';
+
+const t = await startTestPortal();
+after(() => t.stop());
+const { dayFromNow, issue, enterCard } = moneySteps(t);
+const { paths } = await t.nobody.ok.get('/openapi.json');
+
+async function sell(lot) {
+  await t.staff.ok.post(`/lots/${lot.id}/sales`, { saleDate: dayFromNow(0), ownerName: 'Zoé Acheteuse' });
+  return t.createOwner({ lots: [lot] });
+}
+
+/** Gives the seller one record of every kind, each holding the word "confidentiel". Resolves to their ids. */
+async function liveIn(seller, lot) {
+  const lotId = lot.id;
+  const paid = await issue(lot, { label: 'Payé confidentiel' });
+  await enterCard(await seller.ok.post(`/calls/${paid.id}/pay`));
+  const [payment] = (await seller.ok.get('/payments')).items;
+  const debt = await issue(lot, { label: 'Dette confidentiel', dueDate: dayFromNow(-30) });
+
+  const addTenant = (fields) => seller.ok.post(`/lots/${lotId}/tenants`, tenantFields(fields));
+  const pastTenant = await addTenant({ lastName: 'Parti confidentiel', leaseEnd: dayFromNow(-30) });
+  await addTenant({ note: 'Avis confidentiel' });
+
+  const request = await seller.ok.post('/document-requests', { lotId, type: 'statement', note: 'confidentiel' });
+  await t.staff.ok.upload(`/document-requests/${request.id}/deliver`, pdfFile('confidentiel.pdf', 'confidentiel'));
+  await t.staff.ok.upload(`/documents?lotId=${lotId}`, pdfFile('confidentiel 2.pdf', 'confidentiel'));
+  const { items: documents } = await seller.ok.get('/documents');
+
+  const incident = await fileIncident(seller, { description: 'Un dégât confidentiel.' });
+  const { photoUrls } = await seller.ok.upload(`/incidents/${incident.id}/photos`, await createPhoto());
+  await (await joinThread(seller, incident)).say('Un message confidentiel');
+  await t.standIns.chat.webhooks.settled();
+  await t.drain();
+
+  const ids = [paid, payment, debt, pastTenant, request, ...documents, incident].map(({ id }) => id);
+  return { ids, photoId: photoUrls[0].split('/').at(-1) };
+}
+
+/** Every address that a GET route has for these ids, in its path or in any filter. */
+function addressesFor(ids, photoId) {
+  return Object.entries(paths).flatMap(([path, { get }]) => {
+    if (!get || path.startsWith('/auth/')) return [];
+    const filters = (get.parameters ?? []).filter(
+      (parameter) => parameter.in === 'query' && /Id$/.test(parameter.name),
+    );
+    const bases = path.includes('{')
+      ? ids.map((id) => path.replace('{photoId}', photoId).replace(/{\w+}/g, id))
+      : [path];
+    return [...bases, ...filters.flatMap(({ name }) => ids.map((id) => `${bases[0]}?${name}=${id}`))];
+  });
+}
+
+/** Resolves to the secrets that someone can find, each with an address that shows it. */
+async function findSecrets(person, addresses, secrets, privateIds) {
+  const found = {};
+  for (const address of addresses) {
+    const { status, body } = await person.get(address);
+    assert.ok(status < 500, `${address} answered ${status}`);
+    if (status >= 400) continue;
+    const reply = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
+    const opened = privateIds.filter((id) => address.split('?')[0].includes(id));
+    for (const secret of [...secrets.filter((one) => reply.includes(one)), ...opened]) found[secret] = address;
+  }
+  return found;
+}
+
+test("no read shows the buyer anything of the seller's, or the seller anything of the lot", async () => {
+  const lot = await t.createLot({ ownerName: 'Paul Vendeur' });
+  const seller = await t.createOwner({ lots: [lot] });
+  const { ids, photoId } = await liveIn(seller, lot);
+  const meeting = await t.staff.ok.post('/meetings', meetingFields(t, lot.buildingId));
+  const passingCall = await issue(lot);
+  const placeIds = [lot.id, lot.buildingId, meeting.id, passingCall.id];
+  const addresses = addressesFor([...ids, ...placeIds], photoId);
+  const ofTheSeller = [...ids, 'confidentiel', 'Paul Vendeur', seller.user.id, seller.user.email];
+  const before = await findSecrets(seller, addresses, ofTheSeller, ids);
+  assert.deepEqual(Object.keys(before).sort(), ofTheSeller.toSorted(), 'the search itself finds every secret');
+
+  const buyer = await sell(lot);
+  await t.drain();
+
+  assert.deepEqual(await findSecrets(buyer, addresses, ofTheSeller, ids), {});
+  // The download of one's own data still holds what the seller wrote and paid: that is theirs by law.
+  const pages = addresses.filter((address) => address !== '/me/data');
+  const ofTheLot = [...ids, ...placeIds];
+  assert.deepEqual(await findSecrets(seller, pages, [...ofTheLot, 'confidentiel', 'Acheteuse'], ofTheLot), {});
+  assert.deepEqual(await findSecrets(seller, ['/me/data'], ['Acheteuse', buyer.user.email, passingCall.id], []), {});
+});
+
+const caseFiles = readdirSync(import.meta.dirname).filter((name) => !name.endsWith('.test.js'));
+const cases = await Promise.all(caseFiles.map(async (name) => Object.entries((await import(`./${name}`)).default)));
+const NEVER_PASSES = /^\S+ \/(incidents|document-requests|documents|payments)\/\{id\}/;
+
+for (const [route, { allow, request }] of cases.flat()) {
+  // Releasing needs a payment under way, which a sale waits for.
+  if (!['owner', 'ownerAndStaff', 'building'].includes(allow) || route.endsWith('/release')) continue;
+  test(`after a sale: ${route}`, async () => {
+    const seller = await t.createOwner();
+    const { path, json, file, fields } = await request({ ...t, owner: seller, lot: seller.lot, caller: seller });
+    const buyer = await sell(seller.lot);
+    for (const caller of NEVER_PASSES.test(route) ? [seller, buyer] : [seller]) {
+      const reply = file ? caller.upload(path, file, fields) : caller.request(route.split(' ')[0], path, { json });
+      assert.equal((await reply).status, 404);
+    }
+  });
+}
