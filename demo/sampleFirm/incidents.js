@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import sharp from 'sharp';
+import { inParis } from '../../domain/dates.js';
 import { preparePhoto } from '../../server/features/incidents/preparePhoto.js';
 import { BUILDINGS, lotOf, NAMED_LOTS, sampleId, USERS } from './property.js';
 
@@ -13,7 +14,7 @@ import { BUILDINGS, lotOf, NAMED_LOTS, sampleId, USERS } from './property.js';
  * @property {IncidentCategory} category
  * @property {IncidentStatus} status
  * @property {boolean} [isUrgent]
- * @property {number} hoursAgo
+ * @property {number} daysAgo
  * @property {string} description
  * @property {[author: (typeof USERS)['owner'], body: string][]} [thread]
  */
@@ -28,7 +29,7 @@ const INCIDENTS = [
     lot: NAMED_LOTS.ownerFlat,
     category: 'leak',
     status: 'in_progress',
-    hoursAgo: 29,
+    daysAgo: 2,
     description: 'Une auréole s’agrandit au plafond de la salle de bains, côté cour. Quelques gouttes tombent le soir.',
     thread: [
       [manager, 'Bonjour, merci pour la photo. Je contacte votre voisin du 3e et notre plombier.'],
@@ -41,7 +42,7 @@ const INCIDENTS = [
     lot: NAMED_LOTS.ownerParking,
     category: 'access',
     status: 'resolved',
-    hoursAgo: 9 * 24,
+    daysAgo: 9,
     description: 'Ma télécommande n’ouvre plus la porte du parking, même avec une pile neuve.',
     thread: [[assistant, 'Le récepteur a été remplacé. Pouvez-vous nous confirmer que tout fonctionne ?']],
   },
@@ -50,7 +51,7 @@ const INCIDENTS = [
     lot: NAMED_LOTS.ownerStudio,
     category: 'common_areas',
     status: 'closed',
-    hoursAgo: 74 * 24,
+    daysAgo: 74,
     description: 'La minuterie du palier du 1er étage ne s’allume plus.',
     thread: [
       [manager, 'L’électricien est passé ce matin.'],
@@ -63,7 +64,7 @@ const INCIDENTS = [
     category: 'lift',
     status: 'open',
     isUrgent: true,
-    hoursAgo: 1,
+    daysAgo: 0,
     description:
       'L’ascenseur est arrêté entre deux étages. Personne n’est dedans, mais notre voisine du 4e ne peut plus sortir.',
   },
@@ -72,7 +73,7 @@ const INCIDENTS = [
     lot: NAMED_LOTS.neighbourShop,
     category: 'electrical',
     status: 'acknowledged',
-    hoursAgo: 52,
+    daysAgo: 3,
     description: 'Le coffret électrique de la cour ne ferme plus et prend la pluie.',
     thread: [
       [assistant, 'Bien noté, nous demandons un devis.'],
@@ -97,12 +98,19 @@ const CEILING = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="90
   <path d="M700 700V900H1200V790Z" fill="#b4c0c4"/>
 </svg>`;
 
+/** An hour ago for today's, and otherwise in the morning, so that the replies fall in office hours. @param {Date} now @param {number} daysAgo */
+const filedAt = (now, daysAgo) =>
+  (daysAgo
+    ? inParis(now).subtract(daysAgo, 'days').set({ hour: 9, minute: 12 })
+    : inParis(now).subtract(1, 'hour')
+  ).toDate();
+
 /** @type {Seed} */
 export async function seed(trx, portal) {
-  for (const { name, lot, isUrgent, hoursAgo, thread = [], ...facts } of INCIDENTS) {
+  for (const { name, lot, isUrgent, daysAgo, thread = [], ...facts } of INCIDENTS) {
     const incidentId = sampleId(name);
     const { holdingId, buildingId } = lot;
-    const createdAt = new Date(portal.now().getTime() - hoursAgo * HOUR_MS);
+    const createdAt = filedAt(portal.now(), daysAgo);
     const hoursLater = (/** @type {number} */ hours) => new Date(createdAt.getTime() + hours * HOUR_MS);
     await trx
       .insertInto('incidents')

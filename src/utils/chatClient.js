@@ -14,13 +14,15 @@ import { retryDelayMs } from './retryDelay';
  * @property {(cause: unknown) => void} onUnreachable
  */
 
+/** @typedef {{ access?: RoomAccess, isSending?: boolean, stopListening?: () => void }} Attempt It has `access` once live. */
+
 /**
  * Keeps one thread connected until `close()`. Each time it connects, it subscribes, reads the history, then sends what
  * is waiting, so nothing falls between two connections.
  * @param {ThreadHost} host
  */
 export function connectThread(host) {
-  /** @type {{ access?: RoomAccess, isSending?: boolean, stopListening?: () => void } | null} */
+  /** @type {Attempt | null} */
   let attempt = null;
   let failures = 0;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
@@ -32,7 +34,7 @@ export function connectThread(host) {
     clearTimeout(retryTimer);
   }
 
-  /** @param {typeof attempt} failed @param {unknown} cause */
+  /** @param {Attempt | null} failed @param {unknown} cause */
   function retry(failed, cause) {
     if (!failed || failed !== attempt) return;
     close();
@@ -65,7 +67,7 @@ export function connectThread(host) {
 
   /** @param {boolean} needsNewToken */
   async function connect(needsNewToken) {
-    /** @type {NonNullable<typeof attempt>} */
+    /** @type {Attempt} */
     const current = {};
     attempt = current;
     try {

@@ -18,6 +18,10 @@ export function EmergencyHelp({ buildingId }) {
   const contact =
     listed ??
     (building && {
+      id: building.id,
+      buildingId: building.id,
+      buildingName: building.name,
+      category: /** @type {const} */ ('manager'),
       label: t('incidents.confirmation.manager', { name: building.managerName }),
       phone: building.managerPhone,
       displayPhone: formatPhone(building.managerPhone),

@@ -2,14 +2,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DraftThumbnail } from '../../components/DraftThumbnail';
 import { useFormField } from '../../components/form/useFormField';
 import { Group } from '../../components/Group';
 import { Labelled } from '../../components/Labelled';
-import { useColors } from '../../components/theme';
 import { describeError } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { choosePhotos, takePhoto } from '../../utils/photoPicker';
@@ -17,7 +16,6 @@ import { choosePhotos, takePhoto } from '../../utils/photoPicker';
 /** @param {{ limit: number, isBusy: boolean, onBusyChange: (isBusy: boolean) => void }} props */
 export function PhotosField({ limit, isBusy, onBusyChange }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const field = useFormField('photos');
   const [problem, setProblem] = useState(/** @type {unknown} */ (null));
   /** @type {import('../../redux/draftActions').DraftPhoto[]} */
@@ -57,9 +55,8 @@ export function PhotosField({ limit, isBusy, onBusyChange }) {
         </Group>
       )}
       {room > 0 && (
-        <Group isInline gap="s">
+        <Group gap="s">
           <Button
-            isCompact
             variant="secondary"
             icon={Camera}
             label={t('incidents.photos.take')}
@@ -67,14 +64,12 @@ export function PhotosField({ limit, isBusy, onBusyChange }) {
             onPress={() => add(takePhoto)}
           />
           <Button
-            isCompact
             variant="secondary"
             icon={Images}
             label={t('incidents.photos.choose')}
-            disabled={isBusy}
+            isBusy={isBusy}
             onPress={() => add(() => choosePhotos(room))}
           />
-          {isBusy && <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />}
         </Group>
       )}
       {!!problem && <Banner tone="waiting" message={`${describeError(problem)} ${t('incidents.photos.notNeeded')}`} />}

@@ -38,7 +38,7 @@ export default {
         urgency: 'Urgence',
         urgencyDetails: {
           normal: 'Peut attendre les heures de bureau.',
-          urgent: 'Dégâts en cours, ou immeuble inaccessible.',
+          urgent: 'Fuite en cours, panne grave, accès bloqué.',
         },
         description: 'Description',
         descriptionHint: 'Où, et depuis quand ?',
@@ -208,7 +208,7 @@ export default {
         urgency: 'Urgency',
         urgencyDetails: {
           normal: 'Can wait for office hours.',
-          urgent: 'Damage is being done, or the building cannot be entered.',
+          urgent: 'A running leak, a serious breakdown, no way in.',
         },
         description: 'Description',
         descriptionHint: 'Where, and since when?',
