@@ -30,6 +30,8 @@ const ENCODINGS = [
   'cp850',
   'mac-roman',
 ];
+/** A zip, and Office's older container. jschardet can take either for UTF-16. */
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 const DELIMITERS = [';', '\t', ',', '|'];
 /** Leaves room for titles, subtotals and blank rows around the largest list of lots. */
 const MAX_RECORDS = IMPORT_LIMITS.rows * 5;
@@ -91,12 +93,15 @@ function readText(text) {
  */
 export async function readSheets(bytes) {
   if (bytes.length > IMPORT_LIMITS.fileBytes) throw new Unreadable('fileTooLarge');
+  if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
+    const { sheets, warnings } = await readWorkbook(bytes);
+    return {
+      sheets: sheets.map(({ sheet, data }) => ({ name: sheet, delimiter: null, rows: tidyRows(data) })),
+      warnings,
+    };
+  }
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.fileBytes });
+  if (!encoding) throw new Unreadable('unreadableFile');
   // iconv-lite has no name for "UTF-8-SIG", and drops the byte-order mark by itself.
-  if (encoding) return { sheets: [readText(iconv.decode(bytes, encoding.replace(/-sig$/i, '')))], warnings: [] };
-  const { sheets, warnings } = await readWorkbook(bytes);
-  return {
-    sheets: sheets.map(({ sheet, data }) => ({ name: sheet, delimiter: null, rows: tidyRows(data) })),
-    warnings,
-  };
+  return { sheets: [readText(iconv.decode(bytes, encoding.replace(/-sig$/i, '')))], warnings: [] };
 }
