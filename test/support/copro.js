@@ -55,3 +55,14 @@ export async function prepareServices() {
   const standIns = await startStandIns({ portalUrl: url });
   return { url, standIns, env: { PUBLIC_URL: url, PORT: String(port), STAFF_EMAILS: STAFF_EMAIL, ...standIns.env } };
 }
+
+/** A production server starts empty, so its tests make their buildings through the API. */
+export const buildingFields = (fields) => ({
+  name: 'Résidence Exemple',
+  address: '12 rue des Exemples, 75011 Paris',
+  managerName: 'Claire Exemple',
+  managerPhone: '01 99 00 12 34',
+  iban: 'FR7630006000011234567890189',
+  cardPayee: 'firm',
+  ...fields,
+});
