@@ -95,7 +95,7 @@ async function startEmbedded(dataDir, log) {
   const lock = await lockFolder(dataDir);
   // Loaded here, so that a server on PostgreSQL spends no memory on it.
   const { startEngine } = await import('./embedded/engine.js');
-  const engine = await startEngine(databaseFolderOf(dataDir)).catch(async (error) => {
+  const engine = await startEngine(databaseFolderOf(dataDir), log).catch(async (error) => {
     await lock.release();
     throw error;
   });

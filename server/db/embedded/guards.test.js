@@ -5,6 +5,7 @@ import fs, { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { endProcess, waitFor } from '../../../scripts/scratch/programs.js';
@@ -28,15 +29,17 @@ async function openFresh(t) {
 }
 
 /** A process that commits numbered rows for ever, and prints each number once it is committed. */
-function spawnWriter(dataDir) {
+function spawnWriter(dataDir, { fullAfter = Infinity } = {}) {
   const program = `
-    import { writeSync } from 'node:fs';
+    import fs, { writeSync } from 'node:fs';
     import { connectDatabase } from '${new URL('../database.js', import.meta.url)}';
-    const client = await (await connectDatabase({ dataDir: process.argv[1], log: console })).pool.connect();
+    const log = { fatal: ({ reason }) => writeSync(1, reason) };
+    const client = await (await connectDatabase({ dataDir: process.argv[1], log })).pool.connect();
     await client.query('create table written (n int)');
     for (let n = 1; ; n += 1) {
       await client.query('insert into written values ($1)', [n]);
       writeSync(1, n + '\\n');
+      if (n === ${fullAfter}) fs.writeSync = () => { throw Object.assign(new Error(), { code: 'ENOSPC' }); };
     }`;
   return spawn(process.execPath, ['--input-type=module', '-e', program, dataDir], { stdio: ['ignore', 'pipe', 2] });
 }
@@ -47,7 +50,7 @@ test('a second process is refused, and after kill -9 the folder opens by itself 
   const writer = spawnWriter(dataDir);
   t.after(() => endProcess(writer, 'SIGKILL'));
   let printed = '';
-  writer.stdout.on('data', (text) => (printed += text));
+  writer.stdout.on('data', (chunk) => (printed += chunk));
   await waitFor('fifty commits', () => printed.includes('\n50\n'));
 
   await assert.rejects(connectDatabase({ dataDir, log }), /Another copro process is using the data folder/);
@@ -59,6 +62,18 @@ test('a second process is refused, and after kill -9 the folder opens by itself 
   const acknowledged = printed.trim().split('\n').length;
   const { rows } = await sql`select count(*) from written where n <= ${acknowledged}`.execute(db);
   assert.equal(rows[0].count, acknowledged);
+});
+
+test('on a full disk the process ends rather than acknowledge a commit, and the folder opens again', async (t) => {
+  const dataDir = join(scratch, 'full');
+  await copyEmptyDatabase(dataDir);
+  const writer = spawnWriter(dataDir, { fullAfter: 3 });
+  t.after(() => endProcess(writer, 'SIGKILL'));
+  assert.match(await text(writer.stdout), /^1\n2\n3\ncould not write .* No space left on device$/);
+
+  const { db, close } = await connectDatabase({ dataDir, log });
+  t.after(close);
+  assert.deepEqual((await sql`select count(*) from written`.execute(db)).rows, [{ count: 3 }]);
 });
 
 test('of many who ask for the lock at once, never two get it, however long the path', async () => {

@@ -1,0 +1,65 @@
+import { renameSync, writeFileSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startScratchPostgres } from '../../scripts/scratch/postgres.js';
+import { findFreePorts, waitFor } from '../../scripts/scratch/programs.js';
+import { startBalancer } from '../support/balancer.js';
+import { prepareServices, READY, runCopro, spawnCopro } from '../support/copro.js';
+
+const SABOTEUR = new URL('saboteur.js', import.meta.url).href;
+
+/** A `copro` process that can be given orders, and started again as systemd would. */
+function createProcess(ordersFile, env) {
+  const runs = [];
+  function order(orders) {
+    writeFileSync(`${ordersFile}.new`, JSON.stringify(orders));
+    renameSync(`${ordersFile}.new`, ordersFile);
+  }
+  function spawn(args, orders = {}) {
+    order(orders);
+    runs.push(spawnCopro(args, { ...env, NODE_OPTIONS: `--import=${SABOTEUR}`, DRILL_ORDERS: ordersFile }));
+    return runs.at(-1);
+  }
+  return {
+    order,
+    spawn,
+    runs,
+    start: () => spawn(['serve']).printed(READY),
+    stop: async (signal) => runs.at(-1)?.stop(signal),
+    ended: (why) => waitFor(`the process to end ${why}`, () => runs.at(-1).child.signalCode ?? runs.at(-1).child.exitCode),
+  };
+}
+
+/** An installation: one server on the embedded database, or two on PostgreSQL, behind a load balancer. */
+export async function createSite({ isEmbedded, isGuardBroken }) {
+  const folder = await mkdtemp(join(tmpdir(), 'copro-drill-'));
+  const postgres = isEmbedded ? undefined : await startScratchPostgres();
+  const { url, standIns, env: serviceEnv } = await prepareServices();
+  const env = {
+    ...serviceEnv,
+    COPRO_DATA: join(folder, 'data'),
+    ...(postgres && { DATABASE_URL: postgres.url }),
+    ...(isGuardBroken && { DRILL_BREAK_GUARD: '1' }),
+  };
+  const ports = await findFreePorts(isEmbedded ? 1 : 2);
+  const balancer = await startBalancer(Number(env.PORT), ports);
+  const servers = ports.map((port) => createProcess(join(folder, `${port}.json`), { ...env, PORT: String(port) }));
+  await runCopro(['setup-chat'], env);
+
+  return {
+    folder,
+    url,
+    env,
+    ports,
+    postgres,
+    standIns,
+    servers,
+    command: createProcess(join(folder, 'command.json'), env),
+    async remove() {
+      await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+      await Promise.all([balancer.stop(), standIns.stop(), postgres?.stop()]);
+      await rm(folder, { recursive: true, force: true });
+    },
+  };
+}
