@@ -26,12 +26,12 @@ const user = ({ email, name }, phone, role = 'coowner') => ({ id: sampleId(email
 export const USERS = {
   manager: user(SAMPLE_ACCOUNTS.manager, '+33199001020', 'staff'),
   assistant: user({ email: 'thomas.leroy@example.com', name: 'Thomas Leroy' }, '+33199001021', 'staff'),
-  owner: user(SAMPLE_ACCOUNTS.owner, '+33639981234'),
-  neighbour: user(SAMPLE_ACCOUNTS.neighbour, '+33639985678'),
-  nguyen: user({ email: 'linh.nguyen@example.com', name: 'Linh Nguyen' }, '+33639982468'),
+  owner: user(SAMPLE_ACCOUNTS.owner, '+33199001234'),
+  neighbour: user(SAMPLE_ACCOUNTS.neighbour, '+33199005678'),
+  nguyen: user({ email: 'linh.nguyen@example.com', name: 'Linh Nguyen' }, '+33199002468'),
   mrsRousseau: user({ email: 'anne.rousseau@example.com', name: 'Anne Rousseau' }, null),
-  mrRousseau: user({ email: 'paul.rousseau@example.com', name: 'Paul Rousseau' }, '+33639981357'),
-  daSilva: user({ email: 'ines.dasilva@example.com', name: 'Inès Da Silva' }, '+33639989753'),
+  mrRousseau: user({ email: 'paul.rousseau@example.com', name: 'Paul Rousseau' }, '+33199001357'),
+  daSilva: user({ email: 'ines.dasilva@example.com', name: 'Inès Da Silva' }, '+33199009753'),
   /** Has an account but no lot, as after a sale. */
   formerOwner: user({ email: 'marc.aubert@example.com', name: 'Marc Aubert' }, null),
 };

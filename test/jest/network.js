@@ -2,6 +2,7 @@ import { device, emit } from './device.js';
 
 const { outside } = globalThis;
 const never = new Promise(() => {});
+const isLocal = (url) => new URL(url).hostname === '127.0.0.1';
 const networkError = () => new TypeError('Network request failed');
 
 /** Gives one run of the app a real `fetch` and `WebSocket`, which obey the phone's airplane mode and cuts. */
@@ -29,9 +30,10 @@ export function connectApp() {
 
   async function fetch(input, init) {
     if (isKilled) return never;
-    if (!device.isOnline) throw networkError();
+    const request = new Request(input, init);
+    if (!device.isOnline || !isLocal(request.url)) throw networkError();
     // A killed app hears nothing more, not even of a failure.
-    return send(new Request(input, init)).finally(() => isKilled && never);
+    return send(request).finally(() => isKilled && never);
   }
 
   class WebSocket extends outside.WebSocket {

@@ -8,12 +8,14 @@ const REAL_CLOCK_PARTS = ['nextTick', 'setImmediate', 'clearImmediate', 'queueMi
 const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Loads every module afresh, as a cold start does: only the device remembers anything. */
-function launch(launchUrl) {
+function launch(now, launchUrl) {
   jest.resetModules();
   device.launchUrl = launchUrl;
   const { createElement } = require('react');
   const reactNative = require('react-native');
   const library = require('@testing-library/react-native/pure');
+  // The testing library resets fake timers as it loads, so they start after it. They run at the real pace.
+  jest.useFakeTimers({ now, advanceTimers: 10, doNotFake: REAL_CLOCK_PARTS });
   reactNative.Dimensions.set({ window: SCREEN, screen: SCREEN });
   const App = require('../../App.js').default;
   const network = connectApp();
@@ -28,23 +30,20 @@ async function kill({ library, network }) {
   library.cleanup();
   await sleep(0);
   jest.clearAllTimers();
+  jest.useRealTimers();
   device.listeners.clear();
 }
 
 /** The whole app on a pretend phone, as a device for the driver. One phone is open at a time. */
 export async function openPhone({ url, now, locale, path }) {
-  jest.useFakeTimers({ now: now.getTime(), advanceTimers: 10, doNotFake: REAL_CLOCK_PARTS });
   resetDevice();
   Object.assign(device, { locale, serverUrl: url });
-  let run = launch(path ? `copro://${path}` : null);
+  let run = launch(now.getTime(), path ? `copro://${path}` : null);
 
   return {
     ...phoneScreen(() => run),
     crashes: [],
-    async close() {
-      await kill(run);
-      jest.useRealTimers();
-    },
+    close: () => kill(run),
 
     async answerProvider(person, start) {
       device.person = person;
@@ -63,8 +62,9 @@ export async function openPhone({ url, now, locale, path }) {
       device,
       emit,
       async restart() {
+        const time = Date.now();
         await kill(run);
-        run = launch(null);
+        run = launch(time, null);
       },
       openLink: async (linkPath) => emit('url', { url: `copro://${linkPath}` }),
       goOffline: async () => run.network.setOnline(false),
