@@ -19,6 +19,9 @@ moment.locale('en');
 
 const language = () => (i18next.language === 'en' ? 'en' : 'fr');
 
+/** The narrow space that French puts between thousands all but vanishes in the app's typeface. */
+const widenGaps = (/** @type {string} */ figures) => figures.replaceAll('\u202f', '\u00a0');
+
 /** @typedef {string | Date} When A calendar date, which never shifts, or an instant. */
 
 /**
@@ -44,9 +47,9 @@ export const formatDateTime = (/** @type {When} */ when) =>
   i18next.t('common.dateAtTime', { date: formatDate(when), time: formatTime(when) });
 
 /** 1 234,56 € */
-export const formatMoney = (/** @type {number} */ cents) => formatMoneyIn(cents, language());
+export const formatMoney = (/** @type {number} */ cents) => widenGaps(formatMoneyIn(cents, language()));
 
-export const formatNumber = (/** @type {number} */ number) => number.toLocaleString(language());
+export const formatNumber = (/** @type {number} */ number) => widenGaps(number.toLocaleString(language()));
 
 /** @param {number} bytes */
 export function formatFileSize(bytes) {
