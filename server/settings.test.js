@@ -11,7 +11,11 @@ const LEAST = {
   OIDC_GOOGLE_CLIENT_ID: 'id',
   OIDC_GOOGLE_CLIENT_SECRET: 'secret',
 };
-const STRIPE = { STRIPE_SECRET_KEY: 'sk_live_1', STRIPE_PUBLISHABLE_KEY: 'pk_live_1', STRIPE_WEBHOOK_SECRET: 'whsec_1' };
+const STRIPE = {
+  STRIPE_SECRET_KEY: 'sk_live_1',
+  STRIPE_PUBLISHABLE_KEY: 'pk_live_1',
+  STRIPE_WEBHOOK_SECRET: 'whsec_1',
+};
 const CHAT = { CHAT_URL: 'https://chat.example.com/', CHAT_USER_ID: 'u', CHAT_TOKEN: 't', CHAT_TOKEN_SECRET: 's' };
 
 function namesRefused(env) {
@@ -24,7 +28,10 @@ function namesRefused(env) {
 }
 
 test('a public address and a provider are enough, and the defaults are closed', () => {
-  const { publicUrl, host, trustProxy, isDemo, stripe, chat, push, mail, s3 } = readSettings({ ...LEAST, SMTP_URL: ' ' });
+  const { publicUrl, host, trustProxy, isDemo, stripe, chat, push, mail, s3 } = readSettings({
+    ...LEAST,
+    SMTP_URL: ' ',
+  });
   assert.deepEqual([publicUrl, host, trustProxy, isDemo], ['https://portal.example.com', '127.0.0.1', false, false]);
   assert.deepEqual([stripe, chat, push, mail, s3], [null, null, null, null, null]);
 });
@@ -64,8 +71,17 @@ for (const [name, env] of [
 }
 
 test('a mistaken value is never repeated, since it may be a secret', () => {
-  const env = { ...LEAST, ...STRIPE, STRIPE_WEBHOOK_SECRET: 'hunter2', DATABASE_URL: 'hunter2', FCM_SERVICE_ACCOUNT: 'hunter2' };
-  assert.throws(() => readSettings(env), ({ message }) => !message.includes('hunter2'));
+  const env = {
+    ...LEAST,
+    ...STRIPE,
+    STRIPE_WEBHOOK_SECRET: 'hunter2',
+    DATABASE_URL: 'hunter2',
+    FCM_SERVICE_ACCOUNT: 'hunter2',
+  };
+  assert.throws(
+    () => readSettings(env),
+    ({ message }) => !message.includes('hunter2'),
+  );
 });
 
 test('Apple takes a key in place of a secret, even written on one line', () => {
@@ -79,7 +95,10 @@ test('Apple takes a key in place of a secret, even written on one line', () => {
     OIDC_APPLE_KEY_ID: 'KEY',
     OIDC_APPLE_PRIVATE_KEY: key.replaceAll('\n', '\\n'),
   });
-  assert.deepEqual(openId.map(({ label }) => label), ['Google', 'Apple']);
+  assert.deepEqual(
+    openId.map(({ label }) => label),
+    ['Google', 'Apple'],
+  );
   assert.deepEqual(openId[1].apple, { teamId: 'TEAM', keyId: 'KEY', privateKey: key });
 });
 
@@ -89,5 +108,8 @@ test('every variable that is read is in the manual', () => {
   namesRefused(new Proxy(values, { get: (target, name) => read.add(name) && target[name] }));
   const manual = readFileSync(new URL('../docs/settings.md', import.meta.url), 'utf8');
   assert.ok(read.size > 25);
-  assert.deepEqual([...read].filter((name) => !manual.includes(`\`${name.replace('GOOGLE', '<ID>')}\``)), []);
+  assert.deepEqual(
+    [...read].filter((name) => !manual.includes(`\`${name.replace('GOOGLE', '<ID>')}\``)),
+    [],
+  );
 });

@@ -30,7 +30,8 @@ test('dates stay text and large numbers become numbers', () =>
 test('a select is prepared once, and only so many are', () =>
   withDatabase((db) =>
     db.connection().execute(async (connection) => {
-      const listPrepared = async () => (await sql`select statement from pg_prepared_statements`.execute(connection)).rows;
+      const listPrepared = async () =>
+        (await sql`select statement from pg_prepared_statements`.execute(connection)).rows;
       for (const n of [1, 2, 3]) await sql`select ${n}::int as repeated`.execute(connection);
       assert.equal((await listPrepared()).filter(({ statement }) => statement.includes('repeated')).length, 1);
 

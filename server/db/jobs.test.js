@@ -26,7 +26,9 @@ async function startJobs(t, definitions, { work = false } = {}) {
 
 const readQueued = async (name) =>
   (
-    await sql`select state, extract(epoch from start_after - now()) as wait_seconds from pgboss.job where name = ${name}`.execute(db)
+    await sql`select state, extract(epoch from start_after - now()) as wait_seconds from pgboss.job where name = ${name}`.execute(
+      db,
+    )
   ).rows;
 
 const failWith = (error) => () => Promise.reject(error);

@@ -86,7 +86,10 @@ export async function audit(site, world) {
       'no call was paid twice': await find(
         sql`select call_id from payments where status = 'succeeded' group by call_id having count(*) > 1`,
       ),
-      [`card payments equal Stripe’s ${sumBy(stripe.charges(), 'amount')} cents`]: await compareWithStripe(portal.db, stripe),
+      [`card payments equal Stripe’s ${sumBy(stripe.charges(), 'amount')} cents`]: await compareWithStripe(
+        portal.db,
+        stripe,
+      ),
       'a call is paid exactly when it has a payment': await find(sql`
         select id, status from calls
         where (status = 'paid') <> exists (select from payments where call_id = calls.id and status = 'succeeded')`),

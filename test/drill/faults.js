@@ -57,12 +57,15 @@ export async function killAtRandom({ site, random, note }) {
   await server.start();
 }
 
-export async function killDuringImport({ site, world: { staff }, note }) {
-  const { id } = await staff.ok.post('/buildings', buildingFields({ name: 'Résidence Importée' }));
+export async function killDuringImport({ site, world: { colleague }, note }) {
+  const { id } = await colleague.ok.post('/buildings', buildingFields({ name: 'Résidence Importée' }));
   const rows = Array.from({ length: IMPORTED_LOTS }, (_, index) => `${index + 1};Cave;10`);
   const upload = () =>
-    staff.ok.upload(`/buildings/${id}/import`, { name: 'lots.csv', content: ['Lot;Type;Tantièmes', ...rows].join('\n') });
-  const countLots = async () => (await staff.ok.get(`/buildings/${id}`)).lotCount;
+    colleague.ok.upload(`/buildings/${id}/import`, {
+      name: 'lots.csv',
+      content: ['Lot;Type;Tantièmes', ...rows].join('\n'),
+    });
+  const countLots = async () => (await colleague.ok.get(`/buildings/${id}`)).lotCount;
 
   await everyServer(site, (server) => server.order({ killAfter: 'insert into "?lots' }));
   await delay(200);
@@ -99,16 +102,16 @@ export async function killDuringBackup({ site, note }) {
 
 export async function crashPostgres({ site, world, note }) {
   await site.postgres.restart(() => delay(1000));
-  await waitFor('the portal’s health', () => world.staff.ok.get('/health'));
+  await waitFor('the portal’s health', () => world.colleague.ok.get('/health'));
   note.fault('PostgreSQL crashed and restarted');
 }
 
-export async function fillStorage({ site, world: { staff, owners }, note }) {
+export async function fillStorage({ site, world: { colleague, owners }, note }) {
   await everyServer(site, (server) => server.order({ isStorageFull: true }));
   await delay(SERVICE_FAULT_MS);
-  const { status, body } = await staff.upload(`/documents?lotId=${owners[0].lot.id}`, pdfFile());
+  const { status, body } = await colleague.upload(`/documents?lotId=${owners[0].lot.id}`, pdfFile());
   assert.deepEqual([status, body.code], [507, 'storage_full']);
-  await staff.ok.patch('/me', { locale: 'fr' });
+  await colleague.ok.patch('/me', { locale: 'fr' });
   await everyServer(site, (server) => server.order({}));
   note.fault('file storage full');
 }
@@ -121,7 +124,7 @@ export async function fillDatabaseDisk({ site: { servers }, note }) {
 }
 
 const SERVICE_FAULTS = {
-  'hang': ({ faults }) => faults.hang(),
+  hang: ({ faults }) => faults.hang(),
   'answer 500': ({ faults }) => faults.fail(500),
   'answer 429': ({ faults }) => faults.fail(429, { retryAfterSeconds: 1 }),
   'lose their replies': ({ faults }) => faults.loseReply(),

@@ -103,10 +103,17 @@ async function receiveDocument({ ledger, staff }, owner) {
 export async function gatherPeople({ url, standIns }) {
   const as = async (email) => createClient(url, await signIn(url, email));
   const staff = await as(STAFF_EMAIL);
+  // The faults make requests of their own, which must not meet the busy manager's rate limit.
+  await staff.ok.post('/invitations', { email: 'colleague@example.com', role: 'staff' });
+  const colleague = await as('colleague@example.com');
   const building = await staff.ok.post('/buildings', buildingFields());
   const owners = [];
   for (let n = 1; n <= OWNER_COUNT; n += 1) {
-    const lot = await staff.ok.post(`/buildings/${building.id}/lots`, { number: `${n}`, type: 'apartment', shares: 100 });
+    const lot = await staff.ok.post(`/buildings/${building.id}/lots`, {
+      number: `${n}`,
+      type: 'apartment',
+      shares: 100,
+    });
     await staff.ok.post('/invitations', { email: `owner${n}@example.com`, lotIds: [lot.id] });
     owners.push({ ...(await as(`owner${n}@example.com`)), lot });
   }
@@ -114,7 +121,7 @@ export async function gatherPeople({ url, standIns }) {
     await person.ok.put('/me/push-tokens', { token: standIns.push.registerDevice(), platform: 'android' });
   }
   const ledger = { calls: [], cheques: [], incidents: [], documents: [], setbacks: {}, errors: [], isAbandoned: false };
-  return { staff, owners, ledger, standIns, photo: await createPhoto() };
+  return { staff, colleague, owners, ledger, standIns, photo: await createPhoto() };
 }
 
 /** @returns a function that lets each finish what they are doing, and stops them */

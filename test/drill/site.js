@@ -27,7 +27,8 @@ function createProcess(ordersFile, env) {
     runs,
     start: () => spawn(['serve']).printed(READY),
     stop: async (signal) => runs.at(-1)?.stop(signal),
-    ended: (why) => waitFor(`the process to end ${why}`, () => runs.at(-1).child.signalCode ?? runs.at(-1).child.exitCode),
+    ended: (why) =>
+      waitFor(`the process to end ${why}`, () => runs.at(-1).child.signalCode ?? runs.at(-1).child.exitCode),
   };
 }
 

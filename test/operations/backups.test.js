@@ -112,7 +112,9 @@ test('a file withdrawn during a backup is still in it, and is removed afterwards
   assert.deepEqual([summary.files, summary.missingFiles], [Object.keys(files).length, []]);
 
   await t.drain();
-  const reads = await Promise.allSettled(Object.keys(files).map(async (key) => buffer(await t.portal.storage.read(key))));
+  const reads = await Promise.allSettled(
+    Object.keys(files).map(async (key) => buffer(await t.portal.storage.read(key))),
+  );
   assert.equal(reads.filter(({ status }) => status === 'rejected').length, 1);
 });
 
@@ -121,9 +123,15 @@ test('a backup that fails leaves the earlier one as it was', async () => {
   const before = await readFile(path);
   const storage = { ...t.portal.storage, read: () => Promise.reject(new Error('unreadable')) };
   await assert.rejects(backUpTo({ ...t.portal, storage }, path), /unreadable/);
-  await assert.rejects(makeBackup(t.portal, (content) => saveBackup(content, '/no/such/folder')), { code: 'ENOENT' });
+  await assert.rejects(
+    makeBackup(t.portal, (content) => saveBackup(content, '/no/such/folder')),
+    { code: 'ENOENT' },
+  );
   assert.deepEqual(await readFile(path), before);
-  assert.deepEqual((await readdir(scratch)).filter((name) => name.startsWith('kept')), ['kept']);
+  assert.deepEqual(
+    (await readdir(scratch)).filter((name) => name.startsWith('kept')),
+    ['kept'],
+  );
 });
 
 test('a damaged, foreign or newer archive is refused, and a restore that fails changes nothing', async (context) => {

@@ -40,18 +40,21 @@ function nearlyValid(schema = {}) {
       return fc.oneof(text, schema.pattern?.includes('{12}') ? fc.uuid() : fc.constantFrom(...longest));
     },
     array: () =>
-      fc.tuple(nearlyValid(schema.items), fc.constantFrom(0, 1, 2, Math.min(maxItems, 300))).map(([item, length]) =>
-        Array(length).fill(item),
-      ),
+      fc
+        .tuple(nearlyValid(schema.items), fc.constantFrom(0, 1, 2, Math.min(maxItems, 300)))
+        .map(([item, length]) => Array(length).fill(item)),
     object: () => {
       const fields = Object.entries(properties).map(([name, field]) => [name, nearlyValid(field)]);
-      return fields.length > 0 ? fc.record(Object.fromEntries(fields), { requiredKeys: required }) : fc.dictionary(text, anything);
+      return fields.length > 0
+        ? fc.record(Object.fromEntries(fields), { requiredKeys: required })
+        : fc.dictionary(text, anything);
     },
   };
   return byType[[schema.type].flat()[0]]?.() ?? anything;
 }
 
-const valueFor = (schema) => fc.oneof({ weight: 3, arbitrary: nearlyValid(schema) }, { weight: 1, arbitrary: anything });
+const valueFor = (schema) =>
+  fc.oneof({ weight: 3, arbitrary: nearlyValid(schema) }, { weight: 1, arbitrary: anything });
 const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(value ?? null)).toWellFormed();
 
 /** Every place in a body, as a path and its schema. In a list, the first item stands for all. */
@@ -89,11 +92,17 @@ const spoiledFile = fc
   });
 
 const rawBody = fc
-  .tuple(fc.oneof(fc.constantFrom(...RAW_BODIES, CUT_FORM, 'x'.repeat(300_000)), fc.uint8Array()), fc.constantFrom(...CONTENT_TYPES))
+  .tuple(
+    fc.oneof(fc.constantFrom(...RAW_BODIES, CUT_FORM, 'x'.repeat(300_000)), fc.uint8Array()),
+    fc.constantFrom(...CONTENT_TYPES),
+  )
   .map(([body, type]) => ({ path }) => ({ path, body, headers: { 'content-type': type } }));
 
 const badHeader = fc
-  .tuple(fc.constantFrom('authorization', 'cookie', 'origin', 'accept-encoding', 'accept-language', 'range'), fc.string())
+  .tuple(
+    fc.constantFrom('authorization', 'cookie', 'origin', 'accept-encoding', 'accept-language', 'range'),
+    fc.string(),
+  )
   .map(([name, value]) => ({ path, json }) => ({ path, json, headers: { [name]: value } }));
 
 /**

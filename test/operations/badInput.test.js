@@ -46,7 +46,9 @@ for (const [template, operations] of Object.entries(paths)) {
         const request = spoil(valid);
         const { status } = await send(caller, method, request);
         if (status >= 500) {
-          failures.push(`${status} ${lastError}: ${inspect(request, { depth: 4, maxStringLength: 200, maxArrayLength: 3 })}`);
+          failures.push(
+            `${status} ${lastError}: ${inspect(request, { depth: 4, maxStringLength: 200, maxArrayLength: 3 })}`,
+          );
         }
         // An earlier success may have used the record up, and a refusal for that would test nothing.
         const isUsedUp = method !== 'GET' && (status === 409 || (status < 300 && method === 'DELETE'));

@@ -83,7 +83,14 @@ test('on SIGTERM a request under way is finished, and the log is JSON with no to
 
   const { code, stdout } = await stopped;
   assert.equal(code, 0);
-  assert.equal(stdout.trim().split('\n').map((line) => JSON.parse(line)).at(-1).msg, 'stopped');
+  assert.equal(
+    stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line))
+      .at(-1).msg,
+    'stopped',
+  );
   for (const secret of [staff.token, STAFF_EMAIL, 'Martin', 'martin', 'code=', env.STRIPE_SECRET_KEY]) {
     assert.ok(!stdout.includes(secret), secret);
   }

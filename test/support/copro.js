@@ -34,7 +34,8 @@ export function spawnCopro(args, env, { command = [process.execPath, COPRO], cwd
       throw new Error(`copro ${args[0]} ended early:\n${stdout}${stderr}`);
     },
   };
-  for (const name of ['stdout', 'stderr']) child[name].setEncoding('utf8').on('data', (text) => (running[name] += text));
+  for (const name of ['stdout', 'stderr'])
+    child[name].setEncoding('utf8').on('data', (text) => (running[name] += text));
   return running;
 }
 

@@ -36,7 +36,11 @@ test('the sweep removes only old files of its own that no row refers to', async 
     for await (const { key } of portal.storage.list()) keys.push(key);
     return keys.sort();
   }
-  const setCreation = (ms) => t.db.updateTable('installation').set({ createdAt: new Date(ms) }).execute();
+  const setCreation = (ms) =>
+    t.db
+      .updateTable('installation')
+      .set({ createdAt: new Date(ms) })
+      .execute();
   const referenced = await listFileKeys(t.db);
   const { key: orphan } = await portal.storage.save(Buffer.from('cut short'));
   const all = [...referenced, orphan].sort();
