@@ -38,6 +38,10 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--ground);
       }
+      h1:focus-visible {
+        outline: none !important;
+      }
+      h1:focus-visible,
       input:focus-visible,
       textarea:focus-visible {
         box-shadow: none;

@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { space } from './theme';
 import { localeChosen, usePortal } from '../redux/session';
 import { Facade } from './Facade';
+import { usePageTiming } from './usePageTiming';
 
 /**
  * The frame of the pages seen from outside: the building, the firm's plate, and the choice of language.
@@ -19,6 +20,7 @@ export function Doorway({ title, children }) {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const firmName = usePortal()?.firmName;
+  usePageTiming();
   return (
     <ScrollView role="main" contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + space.l }]}>
       <View style={styles.column}>

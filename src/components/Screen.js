@@ -1,13 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusTitle } from '../utils/focus';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, size, space, useIsWide, widths } from './theme';
+import { usePageTiming } from './usePageTiming';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** @import { ReactNode } from 'react' */
@@ -51,6 +53,14 @@ export function Screen({ title, subtitle, tools, action, footer, scrolls = true,
   const column = isFullWidth ? columns.table : columns.page;
   const pinnedAction = !isWide && action;
 
+  const titleRef = useRef(null);
+
+  usePageTiming();
+  useEffect(() => {
+    const announce = () => focusTitle(titleRef.current);
+    if (navigation?.isFocused() && navigation.canGoBack()) announce();
+    return navigation?.addListener('focus', announce);
+  }, [navigation]);
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
 
   return (
@@ -62,7 +72,7 @@ export function Screen({ title, subtitle, tools, action, footer, scrolls = true,
           </View>
         )}
         <View style={styles.fill}>
-          <Text variant="title" headingLevel={1} numberOfLines={3}>
+          <Text ref={titleRef} variant="title" headingLevel={1} numberOfLines={3}>
             {title}
           </Text>
           {!!subtitle && (

@@ -85,7 +85,6 @@ export function Select({ options, value, onChange, placeholder, disabled, ...lab
         searchTextInputProps={{ 'aria-label': t('common.search') }}
         translation={{ NOTHING_TO_SHOW: t('common.noResults') }}
         props={{
-          role: 'combobox',
           'aria-label': labels.label,
           'aria-expanded': isOpen,
           accessibilityValue: { text: chosen?.label },

@@ -13,7 +13,7 @@ export const OnPlateContext = createContext(false);
 const MAX_GROWTH = { amount: 1.3, title: 1.5 };
 
 /**
- * @param {TextProps & {
+ * @param {TextProps & import('react').RefAttributes<NativeText> & {
  *   variant?: keyof typeof typography, color?: ColorName, align?: 'left' | 'center' | 'right', headingLevel?: 1 | 2 | 3,
  * }} props
  */

@@ -8,26 +8,10 @@ import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { makeStyles, size, space, useIsWide, widths } from '../components/theme';
 import { usePortal } from '../redux/session';
-import { TABS_ROUTE } from '../utils/navigation';
 import { Menu } from './Menu';
-import { MENUS } from './menus';
+import { currentEntry } from './menus';
 
 /** @import { NavigationState } from '@react-navigation/native' */
-
-/**
- * The menu entry that the page on top was reached from.
- * @param {string} role
- * @param {NavigationState} state
- */
-function currentEntry(role, { routes }) {
-  const names = routes.map(({ name, state, params }) => {
-    if (name !== TABS_ROUTE) return name;
-    return (
-      state?.routes[state.index ?? 0].name ?? /** @type {{ screen?: string } | undefined} */ (params)?.screen ?? 'Home'
-    );
-  });
-  return names.reverse().find((name) => MENUS[role].some(({ links }) => name in links));
-}
 
 /**
  * Puts the menu beside the pages on a wide screen. On a phone, co-owners have tabs and staff have it in a sheet.

@@ -4,13 +4,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { IsPushedContext } from '../components/Screen';
-import { useColors, useIsDark } from '../components/theme';
+import { useColors, useIsDark, useIsWide } from '../components/theme';
 import { usePortal } from '../redux/session';
 import { navigationRef, TAB_NAMES, TABS_ROUTE } from '../utils/navigation';
 import { screensOf } from './areas';
 import { Background } from './Background';
 import { linkingFor, STAFF_HOME } from './linking';
 import { MenuLayout } from './MenuLayout';
+import { isInMenu } from './menus';
 import { OnDemandPage } from './onDemand';
 import { Tabs } from './Tabs';
 
@@ -38,6 +39,21 @@ function useNavigationTheme() {
   );
 }
 
+/** @param {{ role: string, screen: import('./areas').ScreenEntry, route: { params?: object }, navigation: object }} props */
+function StackPage({ role, screen: { name, path, load }, ...props }) {
+  const params = Object.entries(props.route.params ?? {});
+  const isSidebarPage = useIsWide() && isInMenu(role, name) && params.length === 0;
+  // A link to another record reuses the open page, which must not keep what was typed for the last one.
+  const record = params.filter(([param]) => path.includes(`:${param}`)).join();
+  return (
+    <IsPushedContext value={name !== STAFF_HOME && !isSidebarPage}>
+      <ErrorBoundary key={record}>
+        <OnDemandPage load={load} {...props} />
+      </ErrorBoundary>
+    </IsPushedContext>
+  );
+}
+
 /** @param {string} role */
 function stackFor(role) {
   const pages = screensOf(role).filter(({ name }) => !TAB_NAMES.includes(name));
@@ -52,15 +68,9 @@ function stackFor(role) {
       )}
     >
       {role === 'coowner' && <Stack.Screen name={TABS_ROUTE} component={Tabs} />}
-      {pages.map(({ name, load }) => (
-        <Stack.Screen key={name} name={name} initialParams={NO_PARAMS}>
-          {(props) => (
-            <IsPushedContext value={name !== STAFF_HOME}>
-              <ErrorBoundary>
-                <OnDemandPage load={load} {...props} />
-              </ErrorBoundary>
-            </IsPushedContext>
-          )}
+      {pages.map((screen) => (
+        <Stack.Screen key={screen.name} name={screen.name} initialParams={NO_PARAMS}>
+          {(props) => <StackPage role={role} screen={screen} {...props} />}
         </Stack.Screen>
       ))}
     </Stack.Navigator>

@@ -16,6 +16,9 @@ import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
+import { TABS_ROUTE } from '../utils/navigation';
+import { screensOf } from './areas';
+import { STAFF_HOME } from './linking';
 
 /** @typedef {Record<string, import('../components/theme').Icon>} Links Icons by page name; the labels are `menu.<name>`. */
 
@@ -54,3 +57,28 @@ export const MENUS = {
     { title: 'firm', links: { StaffTeam: Users, StaffStatus: Activity, StaffPerformance: Gauge, Profile: CircleUser } },
   ],
 };
+
+/**
+ * @param {string} role
+ * @param {string} name
+ */
+export const isInMenu = (role, name) => MENUS[role].some(({ links }) => name in links);
+
+/**
+ * The entry to mark: the page itself, or the one whose address it is under, or else the one it was opened from.
+ * @param {string} role
+ * @param {import('@react-navigation/native').NavigationState} state
+ */
+export function currentEntry(role, { routes }) {
+  const screens = screensOf(role);
+  const parents = screens.filter(({ name }) => name !== STAFF_HOME && isInMenu(role, name));
+  const entries = routes.map(({ name, state, params }) => {
+    if (name === TABS_ROUTE) {
+      return state?.routes[state.index ?? 0].name ?? /** @type {{ screen?: string }} */ (params ?? {}).screen ?? 'Home';
+    }
+    if (isInMenu(role, name)) return name;
+    const path = screens.find((screen) => screen.name === name)?.path;
+    return parents.find((parent) => path?.startsWith(`${parent.path}/`))?.name;
+  });
+  return entries.reverse().find(Boolean);
+}

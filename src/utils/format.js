@@ -4,6 +4,7 @@ import moment from 'moment';
 import 'moment/locale/fr';
 import { inParis } from '../../domain/dates';
 import { formatMoney as formatMoneyIn } from '../../domain/money';
+import { GENERAL_KEY } from '../../domain/shares';
 
 // Everything here is in the current language, and in Paris time. Callers redraw on a change of language through `useTranslation`.
 
@@ -71,3 +72,7 @@ export function formatFloor(/** @type {number} */ floor) {
   if (floor === 0) return i18next.t('lots.groundFloor');
   return i18next.t(floor > 0 ? 'lots.upperFloor' : 'lots.basement', { count: Math.abs(floor), ordinal: true });
 }
+
+/** Charges générales, or a key as the firm named it: Ascenseur */
+export const formatShareKey = (/** @type {string} */ key) =>
+  key === GENERAL_KEY ? i18next.t('lots.generalKey') : key.replace(/^./u, (first) => first.toUpperCase());

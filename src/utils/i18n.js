@@ -7,10 +7,11 @@ import errors from './translations/errors';
 import home from './translations/home';
 
 /**
- * French puts a space before some signs and inside guillemets, and a line must not break there.
+ * French puts a space before some signs, inside guillemets and between figures, and a line must not break there.
  * @param {object} texts
  */
-const withFrenchSpacing = (texts) => JSON.parse(JSON.stringify(texts).replace(/ (?=[:;?!€»])|(?<=«) /g, '\u00a0'));
+const withFrenchSpacing = (texts) =>
+  JSON.parse(JSON.stringify(texts).replace(/ (?=[:;?!€»])|(?<=«) |(?<=\d) (?=\d)/g, '\u00a0'));
 
 /** @param {{ fr: object, en: object }[]} files */
 function addTranslations(files) {

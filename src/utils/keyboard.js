@@ -5,8 +5,11 @@
 /** @type {(onPress: (() => void) | undefined) => object} */
 export const pressOnSpace = () => ({});
 
-/** @type {(dropDown: DropDown) => object} */
-export const comboboxProps = () => ({});
+/**
+ * The picker's TouchableOpacity does not pass `role` on.
+ * @type {(dropDown: DropDown) => object}
+ */
+export const comboboxProps = () => ({ accessibilityRole: 'combobox' });
 
 /** @type {(dropDown: DropDown) => object} */
 export const listboxProps = () => ({});

@@ -41,6 +41,7 @@ export function comboboxProps(dropDown) {
   const { listId, isOpen, setIsOpen } = dropDown;
   return {
     id: `${listId}-box`,
+    role: 'combobox',
     'aria-controls': isOpen ? listId : undefined,
     ...closeOnEscape(dropDown),
     onKeyDownCapture(/** @type {KeyEvent} */ event) {

@@ -15,7 +15,10 @@ export function BalancePlate({ totals: { balanceCents, processingCents, nextDueD
   const { t } = useTranslation();
   const isSettled = balanceCents === 0 && processingCents === 0;
   const deadline =
-    nextDueDate && t(isPast(nextDueDate) ? 'home.overdueSince' : 'home.dueBy', { date: formatDate(nextDueDate) });
+    nextDueDate &&
+    t(isPast(nextDueDate) ? 'home.overdueSince' : 'home.dueBy', {
+      date: formatDate(nextDueDate).replaceAll(' ', '\u00a0'),
+    });
   return (
     <Plate
       overline={t('home.totalDue')}

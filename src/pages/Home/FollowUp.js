@@ -35,9 +35,7 @@ export function FollowUp({ home, lot }) {
         icon={CalendarDays}
         title={t('home.nextMeeting')}
         detail={
-          meeting
-            ? [formatDateTime(meeting.startsAt), meetingBuilding].filter(Boolean).join(' · ')
-            : t('home.noMeeting')
+          meeting ? [formatDateTime(meeting.startsAt), meetingBuilding].filter(Boolean).join('\n') : t('home.noMeeting')
         }
         onPress={() => (meeting ? openPage('Meeting', { meetingId: meeting.id }) : openPage('Meetings'))}
       />

@@ -16,7 +16,7 @@ import { showErrorToast } from '../../components/Toast';
 import { useMyLots } from '../../redux/home';
 import { useGetLotQuery } from '../../redux/lots';
 import { dial } from '../../utils/dialler';
-import { formatFloor, formatLot, formatMoney, formatNumber } from '../../utils/format';
+import { formatFloor, formatLot, formatMoney, formatNumber, formatShareKey } from '../../utils/format';
 import { openPage } from '../../utils/navigation';
 
 /** @typedef {import('../../../domain/schemas/lots').Lot & { totalShares?: number }} ShownLot */
@@ -42,7 +42,7 @@ function Description({ lot }) {
       />
       <Fact label={t('lotDetail.shares')} value={shares} />
       {Object.entries(lot.keys).map(([key, count]) => (
-        <Fact key={key} label={t('lotDetail.keyShares', { key })} value={formatNumber(count)} />
+        <Fact key={key} label={t('lotDetail.keyShares', { key: formatShareKey(key) })} value={formatNumber(count)} />
       ))}
       <Fact label={t('lotDetail.owner')} value={lot.ownerName || t('lotDetail.notGiven')} />
     </Section>

@@ -9,7 +9,7 @@ export default function NotLinkedPage({ onUseAnotherAccount }) {
   return (
     <Doorway title={t('notLinked.title')}>
       <Text role="alert" variant="strong" align="center">
-        {t('notLinked.message')}
+        {t('errors.not_linked')}
       </Text>
       <Text color="secondary" align="center">
         {t('notLinked.help')}

@@ -52,7 +52,7 @@ export default function SignInPage({ invitation, startError, onStart }) {
       <Text color="secondary" align="center">
         {t(invitation ? 'signIn.invited' : 'signIn.intro')}
       </Text>
-      {!error && endReason === 'expired' && <Banner message={t('signIn.expired')} />}
+      {!error && endReason === 'expired' && <Banner message={t('errors.signed_out')} />}
       <ErrorBanner error={error} />
       <QueryState query={config}>
         {({ providers }) => (

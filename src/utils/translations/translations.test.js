@@ -7,7 +7,7 @@ import home from './home';
 
 const PLURAL_SUFFIX = /(_ordinal)?_(zero|one|two|few|many|other)$/;
 /** Answers that only Stripe and Rocket.Chat ever read. */
-const WEBHOOK_FILES = /webhook/i;
+const WEBHOOK_CODES = /webhook|signature/;
 
 const flatten = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, text]) =>
@@ -60,7 +60,7 @@ function missingFrom(keys, wanted) {
 
 const french = keysIn('fr');
 const appNodes = nodesIn('src');
-const serverNodes = nodesIn('server').filter((node) => !WEBHOOK_FILES.test(node.getSourceFile().fileName));
+const serverNodes = nodesIn('server');
 
 test('French and English have the same keys', () => {
   expect(missingFrom(french, [...keysIn('en')])).toEqual([]);
@@ -94,7 +94,7 @@ test('every error code of the server has a text', () => {
   const tabled = serverNodes
     .filter((node) => ts.isVariableDeclaration(node) && /REFUSALS$/.test(node.name.getText()))
     .flatMap(({ initializer }) => initializer.properties.map(({ name }) => name.text));
-  const codes = [...argumentsOf(serverNodes, /^ApiError$/, 1), ...tabled];
+  const codes = [...argumentsOf(serverNodes, /^ApiError$/, 1), ...tabled].filter((code) => !WEBHOOK_CODES.test(code));
   expect(
     missingFrom(
       french,
