@@ -20,11 +20,12 @@ export function tenantStatusOn({ leaseStart, leaseEnd }, today) {
 export const tenantRules = {
   firstName: { presence: true, length: { maximum: 100 } },
   lastName: { presence: true, length: { maximum: 100 } },
-  phone: {
-    phone: true,
-    custom: { test: (phone, { email }) => !phone?.trim() && !email?.trim() && 'phone_or_email_required' },
+  phone: { phone: true },
+  // Reported on the later field, so that passing over the first is not yet a mistake.
+  email: {
+    email: true,
+    custom: { test: (email, { phone }) => !phone?.trim() && !email?.trim() && 'phone_or_email_required' },
   },
-  email: { email: true },
   leaseStart: { presence: true, calendarDate: true },
   leaseEnd: {
     calendarDate: true,

@@ -10,9 +10,9 @@ const TENANTS = [
   {
     lot: ownerStudio,
     firstName: 'Léa',
-    lastName: 'Marchand',
+    lastName: 'Dumont',
     phone: '+33199004410',
-    email: 'lea.marchand@example.com',
+    email: 'lea.dumont@example.com',
     from: -16,
     to: 1,
     note: 'Préavis reçu. État des lieux de sortie à fixer.',

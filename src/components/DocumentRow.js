@@ -8,6 +8,10 @@ import { useOpenFile } from './useOpenFile';
 
 /** @import { DocumentFile } from '../../domain/schemas/documents' */
 
+/** PDF, 11 Ko */
+export const describeFile = (/** @type {DocumentFile} */ { fileName, sizeBytes }) =>
+  `${fileName.split('.').at(-1)?.toUpperCase()}, ${formatFileSize(sizeBytes)}`;
+
 /**
  * A tap downloads the document and opens it.
  * @param {{ document: DocumentFile, detail?: string, actions?: import('react').ReactNode }} props
@@ -15,9 +19,8 @@ import { useOpenFile } from './useOpenFile';
 export function DocumentRow({ document, detail, actions }) {
   const { t } = useTranslation();
   const { openFile, isOpening, progress } = useOpenFile();
-  const { title, fileUrl, fileName, sizeBytes } = document;
-  const format = `${fileName.split('.').at(-1)?.toUpperCase()}, ${formatFileSize(sizeBytes)}`;
-  const summary = detail ? `${detail} · ${format}` : format;
+  const { title, fileUrl, fileName } = document;
+  const summary = [detail, describeFile(document)].filter(Boolean).join(' · ');
   return (
     <Row
       icon={FileText}

@@ -27,9 +27,9 @@ export function MeetingDetails({ meeting }) {
       {!!cancelledAt && (
         <Banner tone="danger" title={t('meetings.cancelledTitle')} message={t('meetings.cancelledMessage')} />
       )}
-      <MeetingPlate key={meeting.revision} meeting={meeting} overline={t(`meetings.shortKinds.${meeting.kind}`)} />
+      <MeetingPlate key={meeting.revision} meeting={meeting} overline={t(`meetings.kinds.${meeting.kind}`)} />
       <View>
-        {!!location && <Row icon={MapPin} title={t('meetings.place')} detail={location} />}
+        {!!location && <Row icon={MapPin} title={location} />}
         {!!videoUrl && (
           <Row
             icon={Video}

@@ -33,7 +33,7 @@ test('a tenant that breaks a rule is refused, field by field, and nothing is sav
   const owner = await t.createOwner();
   for (const [fields, errors] of [
     [{ leaseEnd: '2024-08-31' }, { leaseEnd: 'lease_ends_before_start' }],
-    [{ phone: ' ', email: null }, { phone: 'phone_or_email_required' }],
+    [{ phone: ' ', email: null }, { email: 'phone_or_email_required' }],
     [{ phone: '06 12' }, { phone: 'invalid_phone' }],
     [{ email: `${'a'.repeat(198)}@!` }, { email: 'invalid_email' }],
     [

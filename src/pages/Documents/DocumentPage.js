@@ -1,10 +1,16 @@
+import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { DocumentRow } from '../../components/DocumentRow';
+import { describeFile } from '../../components/DocumentRow';
 import { Fact } from '../../components/Fact';
+import { Group } from '../../components/Group';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { ProgressBar } from '../../components/ProgressBar';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useOpenFile } from '../../components/useOpenFile';
 import { useDocument } from '../../redux/documents';
 import { formatDate } from '../../utils/format';
 import { formatPlace } from '../../utils/formatPlace';
@@ -16,19 +22,33 @@ import { openPage } from '../../utils/navigation';
  */
 export default function DocumentPage({ route }) {
   const { t } = useTranslation();
+  const { openFile, isOpening, progress } = useOpenFile();
   return (
     <Screen title={t('documents.one')}>
       <QueryState query={useDocument(route.params.documentId)}>
         {(document) => (
-          <View>
-            <DocumentRow document={document} />
-            <Fact label={t('documents.kind')} value={t(`documents.kinds.${document.kind}`)} />
-            <Fact label={t('documents.place')} value={formatPlace(document)} />
-            <Fact label={t('documents.publishedOn')} value={formatDate(document.publishedAt)} />
-          </View>
+          <Group gap="l">
+            <Text variant="heading" headingLevel={2}>
+              {document.title}
+            </Text>
+            <View>
+              <Fact label={t('documents.kind')} value={t(`documents.kinds.${document.kind}`)} />
+              <Fact label={t('documents.place')} value={formatPlace(document)} />
+              <Fact label={t('documents.publishedOn')} value={formatDate(document.publishedAt)} />
+              <Fact label={t('documents.upload.file')} value={describeFile(document)} />
+            </View>
+            <OfflineNotice />
+            <Button
+              icon={Download}
+              label={t('documents.openThis')}
+              isBusy={isOpening}
+              onPress={() => openFile({ path: document.fileUrl, fileName: document.fileName })}
+            />
+            {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}
+          </Group>
         )}
       </QueryState>
-      <Button variant="secondary" label={t('documents.seeAll')} onPress={() => openPage('Documents')} />
+      <Button variant="quiet" label={t('documents.seeAll')} onPress={() => openPage('Documents')} />
     </Screen>
   );
 }
