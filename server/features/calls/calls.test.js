@@ -12,7 +12,7 @@ import { handOverCalls, previewCallHandOver } from './sale.js';
 process.env.TZ = 'Pacific/Kiritimati';
 
 const t = await startTestPortal({ now: '2027-11-10T12:00:00Z' });
-const { ownerWithCalls, issue, enterCard, read, recordCheque, dayFromNow } = moneySteps(t);
+const { ownerWithCalls, issue, issueBatch, enterCard, read, recordCheque, dayFromNow } = moneySteps(t);
 after(() => t.stop());
 
 const idsOf = (page) => page.items.map((call) => call.id);
@@ -56,7 +56,7 @@ for (const [night, dueDate, midnight] of [
 
 test('lists page through every call, and find one by lot, owner or the wording of a bank statement', async () => {
   const buildingId = (await t.createBuilding()).id;
-  const lot = await t.createLot({ buildingId, ownerName: 'Mme Lambert 100%' });
+  const lot = await t.createLot({ buildingId, ownerName: 'Mme Lefèvre 100%' });
   const calls = [];
   for (const days of [1, 2, 3]) calls.push(await issue(lot, { dueDate: dayFromNow(days) }));
   await recordCheque([calls[1]]);
@@ -69,10 +69,27 @@ test('lists page through every call, and find one by lot, owner or the wording o
     [...idsOf(page), ...idsOf(await list({ lotId: lot.id, cursor: page.next }))],
     [third, second, first],
   );
-  assert.deepEqual(idsOf(await list({ buildingId, unpaid: true, search: 'lambert' })), [first, third]);
+  assert.deepEqual(idsOf(await list({ buildingId, unpaid: true, search: 'LEFEVRE' })), [first, third]);
   assert.equal((await list({ buildingId, search: '%' })).items.length, 3);
-  const wording = `VIR SEPA MME LAMBERT ${calls[2].reference.replace('-', '').toLowerCase()}`;
+  const wording = `VIR SEPA MME LEFEVRE ${calls[2].reference.replace('-', '').toLowerCase()}`;
   assert.deepEqual(idsOf(await list({ search: wording })), [third]);
+});
+
+test("a batch's calls come in the order of the lots, across pages", async () => {
+  const buildingId = (await t.createBuilding()).id;
+  const lots = [];
+  for (let count = 0; count < 6; count += 1) lots.push(await t.createLot({ buildingId }));
+  const batchId = await issueBatch(lots);
+  for (const unpaid of [true, false]) {
+    const path = `/calls?batchId=${batchId}&unpaid=${unpaid}&limit=3`;
+    const first = await t.staff.ok.get(path);
+    const second = await t.staff.ok.get(`${path}&cursor=${first.next}`);
+    assert.deepEqual(
+      [...first.items, ...second.items].map((call) => call.lotId),
+      idsOf({ items: lots }),
+    );
+  }
+  assert.equal((await t.staff.ok.get(`/calls?batchId=${batchId}&search=${lots[0].number}`)).items[0].lotId, lots[0].id);
 });
 
 test('arrears go by due date whatever the status, by building and by owner', async () => {

@@ -48,7 +48,8 @@ async function describeCalls(portal, user, ids) {
       join
         .onRef('payments.callId', '=', 'calls.id')
         .onRef('payments.holdingId', '=', 'calls.holdingId')
-        .on(sql`payments.status = 'succeeded' and not payments.is_surplus`),
+        .on('payments.status', '=', sql.lit('succeeded'))
+        .on('payments.isSurplus', '=', sql.lit(false)),
     )
     .selectAll('calls')
     .select(staffName('calls.withdrawnBy').as('withdrawnByName'))
@@ -92,10 +93,24 @@ function matchesSearch({ buildingId, batchId }, search) {
   const references = findReferences(search);
   if (references.length > 0 || !(buildingId || batchId))
     return sql`right(calls.id::text, 8) = any(${references}::text[])`;
-  return sql`exists (
-    select from holdings join lots on lots.id = holdings.lot_id
-    where holdings.id = calls.holding_id
-      and (lower(lots.number) = lower(${search}) or strpos(lower(holdings.owner_name), lower(${search})) > 0))`;
+  return sql`calls.holding_id = any(array(
+    select holdings.id from lots join holdings on holdings.lot_id = lots.id
+    where lots.building_id = coalesce(${buildingId ?? null}::uuid, (select building_id from call_batches where id = ${batchId ?? null}))
+      and (lower(lots.number) = lower(${search}) or strpos(fold_text(holdings.owner_name), fold_text(${search})) > 0)))`;
+}
+
+/**
+ * Calls due on the same day come in the order of a building's lots, or for an owner the largest first. The whole firm's
+ * list keeps to the order of its index.
+ * @param {SignedInUser} user
+ * @param {CallQuery} filters
+ * @returns {Parameters<typeof paginate>[2]}
+ */
+function orderOf(user, { unpaid, buildingId, batchId }) {
+  const position = sql`(select position from holdings join lots on lots.id = lot_id where holdings.id = calls.holding_id)`;
+  const rank = user.role === 'coowner' ? sql`(-calls.amount_cents)` : (buildingId || batchId) && position;
+  const sameDay = rank ? [unpaid ? rank : sql`(-${rank})`] : [];
+  return { by: ['dueDate', ...sameDay, 'id'], direction: unpaid ? 'asc' : 'desc' };
 }
 
 /**
@@ -114,7 +129,7 @@ export async function listCalls(portal, user, filters) {
   if (batchId) query = query.where('batchId', '=', batchId);
   if (search) query = query.where(matchesSearch(filters, search));
 
-  const { items, next } = await paginate(query, filters, { by: ['dueDate', 'id'], direction: unpaid ? 'asc' : 'desc' });
+  const { items, next } = await paginate(query, filters, orderOf(user, filters));
   return {
     items: await describeCalls(
       portal,

@@ -1,14 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { formatLotOf } from '../../components/CallDetails';
 import { EmptyState } from '../../components/EmptyState';
-import { Group } from '../../components/Group';
 import { CallBadge, PaymentBadge } from '../../components/MoneyBadges';
 import { itemsOf, PagedList } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
 import { useGetMyCallsInfiniteQuery } from '../../redux/calls';
 import { useGetMyPaymentsInfiniteQuery } from '../../redux/payments';
 import { formatDate, formatMoney, formatWhen } from '../../utils/format';
@@ -24,16 +25,17 @@ function BalanceRow({ balance, onPay }) {
   return (
     <Row
       title={balance.buildingName}
-      detail={`${formatMoney(balance.dueCents)} · ${t('payments.callCount', { count: balance.payableCallIds.length })}`}
+      detail={t('payments.callCount', { count: balance.payableCallIds.length })}
+      value={formatMoney(balance.dueCents)}
       actions={
-        <Group>
+        <View style={{ marginLeft: space.s }}>
           <Button
             isCompact
             label={label}
             spokenLabel={`${label}, ${balance.buildingName}`}
             onPress={() => onPay(balance)}
           />
-        </Group>
+        </View>
       }
     />
   );

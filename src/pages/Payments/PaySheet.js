@@ -79,7 +79,7 @@ export function TransferDetails({ payee: { buildingName, iban }, reference }) {
       />
       <Fact
         label={t('payments.transfer.reference')}
-        value={reference}
+        value={reference.replaceAll(' ', '\n')}
         action={<CopyButton label={t('payments.transfer.copyReference')} text={reference} />}
       />
     </Section>

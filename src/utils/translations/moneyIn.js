@@ -49,7 +49,7 @@ export default {
         title: 'Retirer cet appel ?',
         message: '{{amount}} ne seront plus dus par {{owner}}. Un appel retiré ne peut pas être rétabli.',
         confirm: 'Retirer l’appel',
-        openBatch: 'Retirer tous ces appels',
+        openBatch: 'Retirer toute cette émission',
         batchTitle: 'Retirer les appels de tous les lots ?',
         batchMessage:
           'Tous les appels non payés de cette émission sont retirés, définitivement. Les appels déjà payés restent payés.',
@@ -216,7 +216,7 @@ export default {
         title: 'Withdraw this call?',
         message: '{{owner}} will no longer owe {{amount}}. A withdrawn call cannot be restored.',
         confirm: 'Withdraw the call',
-        openBatch: 'Withdraw all these calls',
+        openBatch: 'Withdraw this whole batch',
         batchTitle: 'Withdraw every lot’s call?',
         batchMessage: 'Every unpaid call of this batch is withdrawn, for good. Calls already paid stay paid.',
         confirmBatch: 'Withdraw the calls',

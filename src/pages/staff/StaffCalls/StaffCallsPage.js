@@ -75,21 +75,23 @@ export default function StaffCallsPage({ route, navigation }) {
           onChange={setShown}
         />
       </Filters>
-      {!!batchId && <WithdrawBatchButton batchId={batchId} onDone={() => setSelected(NO_CALLS)} />}
       {isNarrowed && (
-        <Button
-          isCompact
-          variant="quiet"
-          label={t('moneyIn.seeWholeBuilding')}
-          onPress={() =>
-            navigation.setParams({
-              buildingId: buildingId ?? first?.buildingId,
-              lotId: undefined,
-              batchId: undefined,
-              search: undefined,
-            })
-          }
-        />
+        <Group isInline style={{ justifyContent: 'space-between' }}>
+          <Button
+            isCompact
+            variant="quiet"
+            label={t('moneyIn.seeWholeBuilding')}
+            onPress={() =>
+              navigation.setParams({
+                buildingId: buildingId ?? first?.buildingId,
+                lotId: undefined,
+                batchId: undefined,
+                search: undefined,
+              })
+            }
+          />
+          {!!batchId && <WithdrawBatchButton batchId={batchId} onDone={() => setSelected(NO_CALLS)} />}
+        </Group>
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ReasonSheet } from '../../../components/ReasonSheet';
@@ -14,15 +15,17 @@ export function WithdrawBatchButton({ batchId, onDone }) {
   return (
     <>
       {outcome ? (
-        <Banner
-          tone={outcome.paidCount > 0 ? 'waiting' : 'success'}
-          title={t('moneyIn.withdraw.done', { count: outcome.withdrawnCount })}
-          message={
-            outcome.paidCount > 0
-              ? t('moneyIn.withdraw.paidLeft', { count: outcome.paidCount })
-              : t('moneyIn.withdraw.nonePaid')
-          }
-        />
+        <View style={{ width: '100%' }}>
+          <Banner
+            tone={outcome.paidCount > 0 ? 'waiting' : 'success'}
+            title={t('moneyIn.withdraw.done', { count: outcome.withdrawnCount })}
+            message={
+              outcome.paidCount > 0
+                ? t('moneyIn.withdraw.paidLeft', { count: outcome.paidCount })
+                : t('moneyIn.withdraw.nonePaid')
+            }
+          />
+        </View>
       ) : (
         <Button
           isCompact
