@@ -54,6 +54,11 @@ export async function openShowroom() {
       await screen.steps?.(app);
       const settle = async () => {
         await untilQuiet();
+        await app
+          .page()
+          .locator('[role=progressbar]:not([aria-valuenow]):visible')
+          .first()
+          .waitFor({ state: 'hidden' });
         await app.page().evaluate(async () => void (await document.fonts.ready));
       };
       await settle();
