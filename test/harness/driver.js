@@ -51,7 +51,15 @@ export function createDriver(device) {
       return control;
     });
 
-  const act = (name, options, action) => eventually(async () => action(await findWhen(false, name, options)));
+  /** Finding is tried again and again, but the action only once: a second tap could undo the first. */
+  async function act(name, options, action) {
+    const reachable = await eventually(async () => {
+      const control = await findWhen(false, name, options);
+      await control.reach?.();
+      return control;
+    });
+    await action(reachable);
+  }
   const tap = (name, options) => act(name, options, (control) => control.press());
 
   return {

@@ -1,6 +1,6 @@
 const ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'combobox', 'option', 'menuitem'];
 const CONTROLS = ['a[href]', 'button', 'input', 'textarea', ...ROLES.map((role) => `[role=${role}]`)].join();
-const ACTION = { timeout: 5000 };
+const REACH_TIMEOUT_MS = 5000;
 
 /** Runs in the page: what a screen reader would find there, in order. An open dialog shuts out the other controls. */
 function readPage(selector) {
@@ -35,10 +35,16 @@ export function tabScreen(currentPage) {
   function withActions(control) {
     const locator = currentPage().locator(`[data-control="${control.id}"]`);
     async function fill(text) {
-      await locator.fill(text, ACTION);
-      await locator.blur(ACTION);
+      await locator.fill(text);
+      await locator.blur();
     }
-    return { ...control, press: () => locator.click({ ...ACTION, noWaitAfter: true }), fill, setDate: fill };
+    return {
+      ...control,
+      reach: () => locator.click({ trial: true, timeout: REACH_TIMEOUT_MS }),
+      press: () => locator.click({ noWaitAfter: true }),
+      fill,
+      setDate: fill,
+    };
   }
 
   return { text: async () => (await read()).text, controls: async () => (await read()).controls.map(withActions) };
