@@ -56,14 +56,14 @@ export async function hasRoom(folder) {
 /**
  * Lends a temporary file that has no name, so that not even a crash leaves its content behind.
  * @template T
- * @param {(file: import('node:fs/promises').FileHandle) => Promise<T>} use
+ * @param {(file: import('node:fs/promises').FileHandle) => Promise<T>} work
  */
-export async function withScratchFile(use) {
+export async function withScratchFile(work) {
   const path = join(tmpdir(), `copro-${randomUUID()}`);
   const file = await open(path, 'wx+', 0o600);
   try {
     await unlink(path);
-    return await use(file);
+    return await work(file);
   } finally {
     await file.close();
   }

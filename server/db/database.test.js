@@ -12,9 +12,9 @@ const installation = await createTestInstallation();
 after(() => installation.remove());
 const options = { ...readDataSettings(installation.env), log: createLog({ logLevel: 'silent' }), isDemo: false };
 
-async function withDatabase(use) {
+async function withDatabase(work) {
   const { db, close } = await openDatabase(options);
-  return use(db).finally(close);
+  return work(db).finally(close);
 }
 
 test('dates stay text and large numbers become numbers', () =>

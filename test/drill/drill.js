@@ -23,7 +23,7 @@ function createNotes(say) {
   const kills = [];
   return {
     kills,
-    kill: (moment) => say(`kill -9 ${moment} (${kills.push(moment)} of ${KILLS})`),
+    kill: (moment) => say(`kill -9 ${moment} (no. ${kills.push(moment)})`),
     fault: say,
   };
 }
@@ -51,13 +51,13 @@ const describeCounts = (counts) =>
 
 async function runDrill(database) {
   const say = (line) => console.log(`${database.padEnd(8)} ${process.uptime().toFixed(0).padStart(4)} s  ${line}`);
-  const site = await createSite({ isEmbedded: database === 'embedded', isGuardBroken: breakGuard });
+  const site = await createSite({ isEmbedded: database === 'embedded' });
   const drill = { site, random: createRandom(seed, database), note: createNotes(say) };
   try {
-    await faults.killDuringFirstStart(drill);
+    await (breakGuard ? site.servers[0].start() : faults.killDuringFirstStart(drill));
     drill.world = await gatherPeople(site);
     const stopWork = setToWork(drill.world, seed);
-    await inflictFaults(drill);
+    await (breakGuard ? faults.killWithGuardBroken(drill) : inflictFaults(drill));
     await stopWork();
     await Promise.all(site.servers.map((server) => server.stop('SIGTERM')));
 

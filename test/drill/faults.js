@@ -57,6 +57,16 @@ export async function killAtRandom({ site, random, note }) {
   await server.start();
 }
 
+export async function killWithGuardBroken({ site: { servers: [server] }, world: { ledger }, note }) {
+  await server.stop('SIGTERM');
+  await server.start({ isGuardBroken: true });
+  const callsBefore = ledger.calls.length;
+  await waitFor('a few more calls', () => ledger.calls.length > callsBefore + 5);
+  await server.stop('SIGKILL');
+  note.kill('with synchronous commits off');
+  await server.start();
+}
+
 export async function killDuringImport({ site, world: { colleague }, note }) {
   const { id } = await colleague.ok.post('/buildings', buildingFields({ name: 'Résidence Importée' }));
   const rows = Array.from({ length: IMPORTED_LOTS }, (_, index) => `${index + 1};Cave;10`);

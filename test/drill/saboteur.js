@@ -3,6 +3,7 @@
 //   killAfter        a pattern: kill -9 this process once a statement that matches it has run
 //   isStorageFull    uploads fail part-way, as on a full disk
 //   isDiskFull       so do the embedded database's writes
+//   isGuardBroken    at start only: the embedded database acknowledges a commit before writing it
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import pg from 'pg';
@@ -38,7 +39,7 @@ fs.writeSync = (descriptor, ...rest) => {
 };
 syncBuiltinESMExports();
 
-if (process.env.DRILL_BREAK_GUARD) {
+if (orders.isGuardBroken) {
   const { PGlite } = await import('@electric-sql/pglite');
   PGlite.defaultStartParams.push('-c', 'synchronous_commit=off');
 }

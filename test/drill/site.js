@@ -25,7 +25,7 @@ function createProcess(ordersFile, env) {
     order,
     spawn,
     runs,
-    start: () => spawn(['serve']).printed(READY),
+    start: (orders) => spawn(['serve'], orders).printed(READY),
     stop: async (signal) => runs.at(-1)?.stop(signal),
     ended: (why) =>
       waitFor(`the process to end ${why}`, () => runs.at(-1).child.signalCode ?? runs.at(-1).child.exitCode),
@@ -33,7 +33,7 @@ function createProcess(ordersFile, env) {
 }
 
 /** An installation: one server on the embedded database, or two on PostgreSQL, behind a load balancer. */
-export async function createSite({ isEmbedded, isGuardBroken }) {
+export async function createSite({ isEmbedded }) {
   const folder = await mkdtemp(join(tmpdir(), 'copro-drill-'));
   const postgres = isEmbedded ? undefined : await startScratchPostgres();
   const { url, standIns, env: serviceEnv } = await prepareServices();
@@ -41,7 +41,6 @@ export async function createSite({ isEmbedded, isGuardBroken }) {
     ...serviceEnv,
     COPRO_DATA: join(folder, 'data'),
     ...(postgres && { DATABASE_URL: postgres.url }),
-    ...(isGuardBroken && { DRILL_BREAK_GUARD: '1' }),
   };
   const ports = await findFreePorts(isEmbedded ? 1 : 2);
   const balancer = await startBalancer(Number(env.PORT), ports);

@@ -45,9 +45,9 @@ async function createTarget(context) {
   const { env, remove } = await createTestInstallation();
   context.after(remove);
   const settings = readDataSettings(env);
-  async function inspect(use) {
+  async function inspect(work) {
     const { db, close } = await connectDatabase({ ...settings, log });
-    return use({ db, storage: createStorage(settings) }).finally(close);
+    return work({ db, storage: createStorage(settings) }).finally(close);
   }
   return { env, inspect, restore: (path, options) => restoreBackup(path, settings, { log, ...options }) };
 }

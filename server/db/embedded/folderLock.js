@@ -20,14 +20,14 @@ const lockFolderOf = (dataDir) => resolve(dataDir, 'lock');
 /**
  * @template T
  * @param {string} folder
- * @param {(shortPath: string) => Promise<T>} use
+ * @param {(shortPath: string) => Promise<T>} work
  */
-async function withShortPath(folder, use) {
-  if (Buffer.byteLength(folder) <= LONGEST_FOLDER_BYTES) return use(folder);
+async function withShortPath(folder, work) {
+  if (Buffer.byteLength(folder) <= LONGEST_FOLDER_BYTES) return work(folder);
   const scratch = await mkdtemp('/tmp/copro-');
   try {
     await symlink(folder, join(scratch, 'lock'));
-    return await use(join(scratch, 'lock'));
+    return await work(join(scratch, 'lock'));
   } finally {
     await rm(scratch, { recursive: true });
   }
