@@ -55,7 +55,7 @@ async function expectOneIncident({ staff }, photoCount) {
 }
 
 async function signOut(app) {
-  await app.openLink('profile');
+  await app.tap('Profil');
   await app.tap('Se déconnecter');
 }
 
@@ -73,6 +73,8 @@ check('check 8: an urgent incident shows the emergency number, and staff see it 
   await eventually(async () => expect(await app.openedUrls()).toEqual(['tel:+33199001212']));
   await expectOneIncident(server, 1);
 
+  // A browser stays behind its own question about the call.
+  await app.restart();
   await signOut(app);
   await app.signIn(server.staff.user.email);
   await app.tap(/Incidents/);
@@ -142,8 +144,10 @@ check('check 9: a draft outlives an expired session, for its own account alone',
   await app.goOnline();
 
   await app.signIn(neighbour.user.email);
-  await app.tap('Assistance');
+  await app.see(/Assistance|Élément introuvable/);
+  await app.openLink('assistance');
   await app.see('Aucune demande');
+  await app.tap('Accueil');
   await signOut(app);
 
   await app.signIn(owner.user.email);

@@ -22,12 +22,15 @@ export async function startChatStandIn(options) {
   });
   const workspace = server.state;
   const realtime = startRealtime(server.app.server, workspace);
-  const webhooks = createOutgoingWebhooks(workspace, () => url);
+  const webhooks = createOutgoingWebhooks(workspace, {
+    getSiteUrl: () => url,
+    postAnswer: (room, msg) => void rooms.post(room, workspace.users[0], { msg }),
+  });
 
   const addEndpoint = createRestApi(server.app, workspace);
   addUserEndpoints(addEndpoint, workspace, realtime);
   addAdminEndpoints(addEndpoint, workspace);
-  addRoomEndpoints(addEndpoint, workspace, (room, message) => {
+  const rooms = addRoomEndpoints(addEndpoint, workspace, (room, message) => {
     realtime.broadcast(room, message);
     webhooks.trigger(room, message);
   });

@@ -146,4 +146,6 @@ export function addRoomEndpoints(add, workspace, announce) {
     if (!canReadRoom(workspace, caller, room)) throw forbidden();
     return { message };
   });
+
+  return { post };
 }

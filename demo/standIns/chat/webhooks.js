@@ -2,23 +2,27 @@ import { createWebhookOutbox } from '../standInServer.js';
 
 /** @import { Integration, Message, Room, Workspace } from './workspace.js' */
 
-/** @typedef {{ url: string, integration: Integration, payload: Record<string, unknown> }} Delivery */
+/** @typedef {{ url: string, room: Room, integration: Integration, payload: Record<string, unknown> }} Delivery */
 
 const POWERS_OF_TEN_MS = [100, 1000, 10_000, 100_000];
 
 /**
  * Rocket.Chat's outgoing webhooks, with its rules on what is tried again.
  * @param {Workspace} workspace
- * @param {() => string} getSiteUrl
+ * @param {{ getSiteUrl(): string, postAnswer(room: Room, text: string): void }} chat
  */
-export function createOutgoingWebhooks(workspace, getSiteUrl) {
+export function createOutgoingWebhooks(workspace, { getSiteUrl, postAnswer }) {
   /** @param {Delivery} delivery @param {AbortSignal} signal */
-  async function deliver({ url, integration, payload }, signal) {
+  async function deliver({ url, room, integration, payload }, signal) {
     const request = { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(payload) };
     const response = await fetch(url, { ...request, signal }).catch(() => null);
     // A connection error is never retried.
     if (!response) return true;
-    const hasBody = (await response.text()) !== '';
+    const body = await response.text();
+    const hasBody = body !== '';
+    const isJson = response.headers.get('content-type')?.includes('json');
+    const answer = response.ok && hasBody && isJson && JSON.parse(body).text;
+    if (answer) postAnswer(room, answer);
     if (hasBody && response.status === 410) integration.enabled = false;
     return (hasBody && [200, 201, 202, 410, 500].includes(response.status)) || !integration.retryFailedCalls;
   }
@@ -44,7 +48,7 @@ export function createOutgoingWebhooks(workspace, getSiteUrl) {
         siteUrl: getSiteUrl(),
       };
       integration.history.push(payload);
-      for (const url of integration.urls) outbox.send({ url, integration, payload });
+      for (const url of integration.urls) outbox.send({ url, room, integration, payload });
     }
   }
 

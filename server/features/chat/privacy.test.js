@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { after, test } from 'node:test';
+import { after, afterEach, test } from 'node:test';
 import WebSocket from 'ws';
 import { createPhoto, fileIncident, joinThread } from '../../../test/support/incidents.js';
 import { startTestPortal } from '../../../test/support/portal.js';
@@ -13,6 +13,7 @@ const t = await startTestPortal();
 after(() => t.stop());
 const { staff } = t;
 const { chat } = t.standIns;
+afterEach(() => chat.faults.clear());
 
 async function openThread(values) {
   const owner = await t.createOwner();

@@ -85,7 +85,29 @@ test('the queue is urgent first, then oldest first, across pages, by building an
   assert.deepEqual(await queue(), [1, 3, 0, 2]);
   assert.deepEqual(await queue('&status=open'), [1, 3, 0]);
   assert.deepEqual(await queue('&status=resolved'), [4]);
+  const { items } = await staff.ok.get(`/incidents?lotId=${owner.lot.id}`);
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [1, 3, 0, 2].map((position) => filed[position].id),
+  );
   assert.deepEqual(await countOpenIncidents(t.db), { total: countBefore.total + 4, urgent: countBefore.urgent + 2 });
+});
+
+test("an owner's list has the newest first and the closed ones last, across pages", async () => {
+  const owner = await t.createOwner();
+  const ids = [];
+  for (const status of ['open', 'resolved', 'closed']) {
+    t.clock.advance(1000);
+    const incident = await fileIncident(owner);
+    await move(staff, incident, status);
+    ids.push(incident.id);
+  }
+  const first = await owner.ok.get('/incidents?limit=2');
+  const second = await owner.ok.get(`/incidents?cursor=${first.next}`);
+  assert.deepEqual(
+    [...first.items, ...second.items].map(({ id }) => id),
+    [ids[1], ids[0], ids[2]],
+  );
 });
 
 test('each change of status is told once to the owners, and never to whoever made it', async () => {

@@ -80,6 +80,18 @@ test('what is no picture is refused and leaves nothing behind', async () => {
   assert.equal(await countFiles(), filesBefore);
 });
 
+test('an upload that ends early keeps nothing, and can be sent again', async () => {
+  const incident = await fileIncident(owner);
+  const query = `?id=${randomUUID()}`;
+  const head = '--cut\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n';
+  const { status } = await owner.request('POST', `/incidents/${incident.id}/photos${query}`, {
+    headers: { 'content-type': 'multipart/form-data; boundary=cut' },
+    body: Buffer.concat([Buffer.from(head), photo.content.subarray(0, 100)]),
+  });
+  assert.equal(status, 400);
+  assert.equal((await upload(incident, photo.content, query)).body.photoUrls.length, 1);
+});
+
 test('a small file that unpacks to a huge picture is refused', async () => {
   const content = await createPicture({ width: 4100, height: 4100 }).png().toBuffer();
   assert.equal((await upload(await fileIncident(owner), content)).status, 413);

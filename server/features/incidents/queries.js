@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
+import sortBy from 'lodash/sortBy.js';
 import { PENDING_STATUSES } from '../../../domain/incidents.js';
 import { formatPhone } from '../../../domain/phone.js';
+import { anyOf } from '../../db/anyOf.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
 import { holdingVisibleTo } from '../lots/ownership.js';
@@ -23,8 +25,8 @@ const ORDERS = /** @satisfies {Record<string, Parameters<typeof paginate>[2]>} *
   },
 });
 
-/** @param {Db} db @param {SignedInUser} user */
-function selectIncidents(db, user) {
+/** @param {Db} db */
+function selectIncidents(db) {
   return db
     .selectFrom('incidents')
     .innerJoin('holdings', 'holdings.id', 'incidents.holdingId')
@@ -40,8 +42,7 @@ function selectIncidents(db, user) {
       'reporters.displayName as reporterName',
       'reporters.phone as reporterPhone',
       photoIdsOfIncident.as('photoIds'),
-    ])
-    .where(holdingVisibleTo(user, 'incidents.holdingId'));
+    ]);
 }
 
 /** @template {{ id: string, photoIds: string[] }} Row @param {Row} row */
@@ -64,20 +65,26 @@ const toIncident = (row) => ({
  */
 export async function listIncidents(db, user, { status, buildingId, lotId, ...page }) {
   const isQueue = user.role === 'staff' && (!status || PENDING_STATUSES.includes(status));
-  let query = selectIncidents(db, user);
+  // The page is chosen on ids alone, so that names and photos are looked up for its rows only.
+  let query = db.selectFrom('incidents').select('id').where(holdingVisibleTo(user, 'holdingId'));
   if (isQueue) query = query.where(isPending);
-  if (status) query = query.where('incidents.status', '=', sql.lit(status));
-  if (buildingId) query = query.where('incidents.buildingId', '=', buildingId);
-  if (lotId) query = query.where('holdings.lotId', '=', lotId);
+  if (status) query = query.where('status', '=', sql.lit(status));
+  if (buildingId) query = query.where('buildingId', '=', buildingId);
+  if (lotId) query = query.where('holdingId', 'in', db.selectFrom('holdings').select('id').where('lotId', '=', lotId));
 
   const staffOrder = isQueue ? ORDERS.urgentAndOldest : ORDERS.lastChanged;
   const { items, next } = await paginate(query, page, user.role === 'staff' ? staffOrder : ORDERS.unclosedAndNewest);
-  return { items: items.map(toIncident), next };
+  const ids = items.map(({ id }) => id);
+  const rows = await selectIncidents(db).where('incidents.id', '=', anyOf(ids)).execute();
+  return { items: sortBy(rows, ({ id }) => ids.indexOf(id)).map(toIncident), next };
 }
 
 /** @param {Db} db @param {SignedInUser} user @param {string} id */
 export async function requireIncident(db, user, id) {
-  const row = await selectIncidents(db, user).where('incidents.id', '=', id).executeTakeFirst();
+  const row = await selectIncidents(db)
+    .where('incidents.id', '=', id)
+    .where(holdingVisibleTo(user, 'incidents.holdingId'))
+    .executeTakeFirst();
   if (!row) throw notFound('incident');
   return toIncident(row);
 }
