@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DropDownPicker from 'react-native-dropdown-picker';
-import { comboboxProps, listboxProps } from '../utils/keyboard';
+import { comboboxProps, focusCombobox, listboxProps } from '../utils/keyboard';
 import { Glyph } from './Glyph';
 import { Labelled, useControlStyles } from './Labelled';
 import { Text } from './Text';
@@ -73,6 +73,7 @@ export function Select({ options, value, onChange, placeholder, disabled, ...lab
         setValue={(next) => onChange(next(value))}
         open={isOpen}
         setOpen={setIsOpen}
+        onSelectItem={() => focusCombobox(listId)}
         disabled={disabled}
         placeholder={placeholder ?? t('common.choose')}
         listMode="SCROLLVIEW"

@@ -13,3 +13,6 @@ export const comboboxProps = () => ({ accessibilityRole: 'combobox' });
 
 /** @type {(dropDown: DropDown) => object} */
 export const listboxProps = () => ({});
+
+/** @type {(listId: string) => void} */
+export const focusCombobox = () => {};

@@ -23,7 +23,7 @@ function moveThroughOptions(listId, step) {
   if (next instanceof HTMLElement) next.focus();
 }
 
-const focusCombobox = (/** @type {string} */ listId) => document.getElementById(`${listId}-box`)?.focus();
+export const focusCombobox = (/** @type {string} */ listId) => document.getElementById(`${listId}-box`)?.focus();
 
 /** Escape closes on key-up, as a Sheet does, so that stopping it here leaves an enclosing sheet open. */
 const closeOnEscape = (/** @type {DropDown} */ { listId, isOpen, setIsOpen }) => ({
@@ -62,9 +62,5 @@ export const listboxProps = (dropDown) => ({
     if (event.key !== 'ArrowDown' && event.key !== 'ArrowUp') return;
     event.preventDefault();
     moveThroughOptions(dropDown.listId, event.key === 'ArrowDown' ? 1 : -1);
-  },
-  // A chosen option leaves the page, and would take the focus with it.
-  onBlur(/** @type {import('react').FocusEvent} */ event) {
-    if (!event.relatedTarget) focusCombobox(dropDown.listId);
   },
 });

@@ -26,7 +26,13 @@ check('Home says so when no lot is linked', async ({ server, openApp }) => {
 check('Lot detail shows every field as it was typed, and dials the manager', async ({ server, openApp }) => {
   const name = '<b>L’Étoile</b> & "Cie" 🏠 {{x}} $t(menu.Home)';
   const building = await server.createBuilding({ name, managerName: '$t(menu.Home) {{phone}}' });
-  const lot = await server.createLot({ buildingId: building.id, number: 'B12', floor: -1, shares: 250, type: 'parking' });
+  const lot = await server.createLot({
+    buildingId: building.id,
+    number: 'B12',
+    floor: -1,
+    shares: 250,
+    type: 'parking',
+  });
   await server.createLot({ buildingId: building.id, shares: 750 });
   const owner = await server.createOwner({ lots: [lot] });
 
@@ -37,27 +43,30 @@ check('Lot detail shows every field as it was typed, and dials the manager', asy
   await eventually(async () => expect(await app.openedUrls()).toEqual(['tel:+33199001234']));
 });
 
-check('Profile saves details, toggles and language, and asks before typed text is lost', async ({ server, openApp }) => {
-  const owner = await server.createOwner();
-  const saved = (values) => eventually(async () => expect(await owner.ok.get('/me')).toMatchObject(values));
-  const app = await openApp({ as: owner.user.email });
-  await app.tap('Profil');
-  await app.type('Téléphone', '06 12');
-  await app.see('Saisissez un numéro valide');
-  await app.tap('Retour');
-  await app.tap('Continuer la saisie');
+check(
+  'Profile saves details, toggles and language, and asks before typed text is lost',
+  async ({ server, openApp }) => {
+    const owner = await server.createOwner();
+    const saved = (values) => eventually(async () => expect(await owner.ok.get('/me')).toMatchObject(values));
+    const app = await openApp({ as: owner.user.email });
+    await app.tap('Profil');
+    await app.type('Téléphone', '06 12');
+    await app.see('Saisissez un numéro valide');
+    await app.tap('Retour');
+    await app.tap('Continuer la saisie');
 
-  await app.type('Téléphone', '06.12.34.56.78');
-  await app.type('Nom', 'Zoé Martin');
-  await app.tap('Enregistrer');
-  await saved({ displayName: 'Zoé Martin', phone: '+33612345678' });
+    await app.type('Téléphone', '06.12.34.56.78');
+    await app.type('Nom', 'Zoé Martin');
+    await app.tap('Enregistrer');
+    await saved({ displayName: 'Zoé Martin', phone: '+33612345678' });
 
-  await app.tap('Paiements', { role: 'switch' });
-  await saved({ notifPrefs: { payments: false, meetings: true, requests: true, incidents: true } });
-  await app.tap('English');
-  await app.tap('Back');
-  await app.see('Hello Zoé Martin');
-  await app.goOffline();
-  await app.restart();
-  await app.see('Hello Zoé Martin');
-});
+    await app.tap('Paiements', { role: 'switch' });
+    await saved({ notifPrefs: { payments: false, meetings: true, requests: true, incidents: true } });
+    await app.tap('English');
+    await app.tap('Back');
+    await app.see('Hello Zoé Martin');
+    await app.goOffline();
+    await app.restart();
+    await app.see('Hello Zoé Martin');
+  },
+);

@@ -1,6 +1,7 @@
 import { check, eventually, expect } from '../harness/check.js';
 
-const sessionsOf = (server, { user }) => server.db.selectFrom('sessions').select('id').where('userId', '=', user.id).execute();
+const sessionsOf = (server, { user }) =>
+  server.db.selectFrom('sessions').select('id').where('userId', '=', user.id).execute();
 
 async function createOwnerIn(server, name) {
   const building = await server.createBuilding({ name });
@@ -29,7 +30,10 @@ check('after sign-out, the next account on the device sees nothing of the last',
   await app.openLink(`lots/${first.lot.id}`);
   await app.see('Pas de connexion');
 
-  const stored = app.platform === 'web' ? await app.page().evaluate(() => JSON.stringify(localStorage)) : [...app.device.storage.values()].join();
+  const stored =
+    app.platform === 'web'
+      ? await app.page().evaluate(() => JSON.stringify(localStorage))
+      : [...app.device.storage.values()].join();
   expect(stored).toContain('Clos des Seconds');
   for (const trace of ['Villa des Premiers', first.user.email, first.user.id]) expect(stored).not.toContain(trace);
 });

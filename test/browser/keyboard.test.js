@@ -1,0 +1,75 @@
+import { check, eventually, expect } from '../harness/check.js';
+
+const focusedName = (page) => page.evaluate(() => document.activeElement.getAttribute('aria-label'));
+const seeFocusOn = (page, name) => eventually(async () => expect(await focusedName(page)).toContain(name));
+
+async function tabTo(page, name) {
+  for (let presses = 0; presses < 60; presses += 1) {
+    await page.keyboard.press('Tab');
+    if ((await focusedName(page)) === name) return;
+  }
+  throw new Error(`Tab never reaches "${name}".`);
+}
+
+check('a selector works from the keyboard, and keeps the focus', async ({ server, openApp }) => {
+  const lots = [await server.createLot({ number: '7' }), await server.createLot({ number: '31' })];
+  const owner = await server.createOwner({ lots });
+  const app = await openApp({ as: owner.user.email });
+  const page = app.page();
+  const selector = page.getByRole('combobox');
+  await app.see('Total à régler');
+
+  await tabTo(page, 'Lot affiché');
+  await page.keyboard.press('Enter');
+  await page.getByRole('listbox').waitFor();
+  await page.keyboard.press('ArrowDown');
+  await seeFocusOn(page, 'Tous mes lots');
+  await page.keyboard.press('Escape');
+  await seeFocusOn(page, 'Lot affiché');
+  expect(await selector.getAttribute('aria-expanded')).toBe('false');
+
+  for (const choose of ['Enter', 'Space']) {
+    await page.keyboard.press('Space');
+    await page.getByRole('listbox').waitFor();
+    for (let step = 0; step < (choose === 'Enter' ? 2 : 3); step += 1) await page.keyboard.press('ArrowDown');
+    const wanted = await focusedName(page);
+    await page.keyboard.press(choose);
+    await eventually(async () => expect(await selector.innerText()).toBe(wanted));
+    await seeFocusOn(page, 'Lot affiché');
+  }
+});
+
+check('a form, a switch and a sheet work from the keyboard', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const saved = (values) => eventually(async () => expect(await owner.ok.get('/me')).toMatchObject(values));
+  const app = await openApp({ as: owner.user.email });
+  const page = app.page();
+  await app.see('Total à régler');
+  await tabTo(page, 'Profil');
+  await page.keyboard.press('Enter');
+  await app.see('Mes coordonnées');
+  await eventually(async () => expect(await page.evaluate(() => document.activeElement.textContent)).toBe('Profil'));
+
+  await tabTo(page, 'Téléphone');
+  await page.keyboard.type('06 12 34 56 78');
+  await tabTo(page, 'Enregistrer');
+  await page.keyboard.press('Enter');
+  await saved({ phone: '+33612345678' });
+  await tabTo(page, 'Incidents');
+  await page.keyboard.press('Space');
+  await saved({ notifPrefs: { incidents: false } });
+
+  await app.type('Nom', 'Pas enregistré');
+  await tabTo(page, 'Retour');
+  await page.keyboard.press('Enter');
+  const sheet = page.getByRole('dialog', { name: /Quitter cette page/ });
+  await sheet.waitFor();
+  for (let presses = 0; presses < 8; presses += 1) {
+    await page.keyboard.press('Tab');
+    expect(await sheet.evaluate((dialog) => dialog.contains(document.activeElement))).toBe(true);
+  }
+  await page.keyboard.press('Escape');
+  await sheet.waitFor({ state: 'detached' });
+  await seeFocusOn(page, 'Retour');
+  expect(await app.valueOf('Nom')).toBe('Pas enregistré');
+});

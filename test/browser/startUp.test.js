@@ -1,0 +1,102 @@
+import { readFile } from 'node:fs/promises';
+import { WEB_APP_DIRECTORY } from '../../server/http/webApp.js';
+import { check, eventually, expect } from '../harness/check.js';
+
+const HOME_BUDGET_BYTES = 350_000;
+const isApiCall = (request) => request.resourceType() === 'fetch' || request.resourceType() === 'xhr';
+const pathOf = (request) => new URL(request.url()).pathname;
+
+/** Without the service worker, which would answer for the server. */
+async function openHome({ server, openApp }) {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email, profile: { serviceWorkers: 'block' } });
+  await app.see('Total à régler');
+  return app;
+}
+
+check('Home takes one request and at most 350 kB of JavaScript', async (setting) => {
+  const app = await openHome(setting);
+  const page = app.page();
+  const address = page.url();
+  await page.goto('about:blank');
+  await page.addInitScript(() => localStorage.clear());
+  const scripts = [];
+  const apiCalls = [];
+  // Whatever is asked for after /home is refused, so Home has to show with what came before.
+  await page.route('**/*', (route, request) => {
+    const isScript = request.resourceType() === 'script';
+    if (!isScript && !isApiCall(request)) return route.continue();
+    if (apiCalls.length > 0) return route.abort();
+    (isScript ? scripts : apiCalls).push(request);
+    return route.continue();
+  });
+  await page.goto(address);
+  await app.see('Total à régler');
+
+  expect(apiCalls.map(pathOf)).toEqual(['/home']);
+  const sizes = await Promise.all(scripts.map(async (script) => (await script.sizes()).responseBodySize));
+  const total = sizes.reduce((sum, size) => sum + size, 0);
+  expect(total).toBeGreaterThan(HOME_BUDGET_BYTES / 10);
+  expect(total).toBeLessThanOrEqual(HOME_BUDGET_BYTES);
+});
+
+check('a cached Home waits for no request', async (setting) => {
+  const app = await openHome(setting);
+  await app.page().route('**/*', (route, request) => isApiCall(request) || route.continue());
+  await app.page().reload();
+  await app.see('Total à régler');
+});
+
+check('pages have addresses and titles, and the browser’s Back and reload work', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email, width: 'desk' });
+  const page = app.page();
+  const seePath = (path) => eventually(() => expect(page.url()).toBe(`${server.url}/app${path}`));
+
+  await app.tap(`Lot ${owner.lot.number}`);
+  await seePath(`/lots/${owner.lot.id}`);
+  await eventually(async () => expect(await page.title()).toBe('Détail du lot · Cabinet Exemple'));
+  await page.goBack();
+  await app.see('Total à régler');
+  await app.tap('Profil');
+  await seePath('/profile');
+  await page.reload();
+  await app.see('Mes coordonnées');
+  await app.tap('Paiements', { role: 'button' });
+  await seePath('/payments');
+});
+
+/** Has this portal serve a changed page and the service worker that names it, as after an upgrade. */
+async function publishNewVersion({ app: { server } }) {
+  const release = 'next';
+  const read = (name) => readFile(`${WEB_APP_DIRECTORY}/${name}`, 'utf8');
+  const page = (await read('index.html')).replace('</head>', `<meta name="release" content="${release}"></head>`);
+  const worker = (await read('service-worker.js')).replace(/("index\.html",revision:")\w+/, `$1${release}`);
+  const replaced = { '/app/index.html': ['text/html', page], '/app/service-worker.js': ['text/javascript', worker] };
+
+  const [serve] = server.listeners('request');
+  server.off('request', serve).on('request', (request, response) => {
+    const [type, body] = replaced[request.url] ?? [];
+    if (body) response.writeHead(200, { 'content-type': type, 'cache-control': 'no-cache' }).end(body);
+    else serve(request, response);
+  });
+  return release;
+}
+
+check('the app reopens offline at any address, and picks up a new version', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email });
+  await app.see('Total à régler');
+  await app.goOffline();
+  await app.openLink('profile');
+  await app.see('Mes coordonnées');
+  await app.goOnline();
+
+  const release = await publishNewVersion(server);
+  await app.restart();
+  await eventually(async () => {
+    await app.page().reload();
+    expect(await app.page().locator('meta[name=release]').getAttribute('content', { timeout: 1000 })).toBe(release);
+  });
+  await app.see('Total à régler');
+});
