@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import { after, before, describe, test } from 'node:test';
 import axe from 'axe-core';
 import { openShowroom } from '../harness/showroom.js';
 import { VIEWPORTS } from '../harness/tab.js';
 import { screens } from '../screens/index.js';
 
+const AREAS = new URL('../../src/routes/areas/', import.meta.url);
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Runs in the page. What axe cannot see: controls that Tab never reaches, and content past the window's edge. */
@@ -61,15 +63,29 @@ describe('accessibility', { concurrency: 2 }, () => {
       await view.page.context().setOffline(true);
       await look('light');
     });
-    return [...problems];
+    return [...problems].map(
+      (problem) => `[${options.width}] ${problem.replace(/ (class|style)=".*?"/g, '').replace(/\s+/g, ' ')}`,
+    );
   }
 
   for (const screen of screens) {
     test(`${screen.subject}: ${screen.name}`, async () => {
-      const found = { phone: await audit(screen, { width: 'phone' }), desk: await audit(screen, { width: 'desk' }) };
-      assert.deepEqual(found, { phone: [], desk: [] });
+      const problems = [...(await audit(screen, { width: 'phone' })), ...(await audit(screen, { width: 'desk' }))];
+      if (problems.length > 0) throw new Error(problems.join('\n'));
     });
   }
+
+  test('every screen of the app is in test/screens', async () => {
+    const paths = await Promise.all(screens.map(async (screen) => (await showroom.locate(screen)).path.split('?')[0]));
+    const areaFiles = readdirSync(AREAS).filter((file) => file !== 'index.js' && !file.endsWith('.test.js'));
+    const areas = await Promise.all(areaFiles.map(async (file) => (await import(new URL(file, AREAS))).default));
+    const isListed = ({ path }) => paths.some((listed) => listed.match(`^${path.replace(/:\w+/g, '[\\w-]{20,}')}$`));
+    const missing = areas.flatMap((area) => area.screens).filter((screen) => !isListed(screen));
+    assert.deepEqual(
+      missing.map(({ name }) => name),
+      [],
+    );
+  });
 
   const home = screens.find(({ name }) => name === 'home');
 

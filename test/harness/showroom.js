@@ -32,10 +32,15 @@ export async function openShowroom() {
   const demo = await startDemo({ env, port: 0, dataDir: env.COPRO_DATA });
   const { url, portal } = demo;
 
-  /** `isFailing` makes the server answer the page's own requests with an error. */
-  async function show(screen, { locale, width, isFailing }, look) {
+  async function locate(screen) {
     const token = screen.as && (await createSession(portal.db, USERS[screen.as].id, portal.now()));
     const path = typeof screen.path === 'function' ? await screen.path(createClient(url, { token }).ok) : screen.path;
+    return { token, path };
+  }
+
+  /** `isFailing` makes the server answer the page's own requests with an error. */
+  async function show(screen, { locale, width, isFailing }, look) {
+    const { token, path } = await locate(screen);
     // Every signed-in page but Home itself needs Home's answer to be shown at all.
     const spared = path === '' || !token ? /^\/app\// : /^\/(app\/|home$)/;
     let untilQuiet;
@@ -70,6 +75,7 @@ export async function openShowroom() {
   }
 
   return {
+    locate,
     show,
     /** A signed-in person's language is the one in their profile. */
     setLanguage: (locale) => portal.db.updateTable('users').set({ locale }).execute(),
