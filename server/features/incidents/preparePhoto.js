@@ -14,7 +14,7 @@ const DECODE_TIMEOUT_SECONDS = 20;
 const MAX_WAITING = 50;
 
 /** A plain JPEG is shrunk while it is read; any other picture may have to be held whole in memory. */
-const MAX_PIXELS = { plainJpeg: 110_000_000, other: 16_000_000 };
+const MAX_PIXELS = { plainJpeg: 110_000_000, other: 13_000_000 };
 
 // One picture at a time, on one thread, leaves the other cores and most of the memory to the requests.
 const inTurn = pLimit(1);
