@@ -82,7 +82,8 @@ export function Input({
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  multiline: { minHeight: 132, textAlignVertical: 'top' },
+  // `fieldSizing` has a browser's box grow with its text, as a phone's does.
+  multiline: { minHeight: 132, maxHeight: 440, textAlignVertical: 'top', ...{ fieldSizing: 'content' } },
   afterIcon: { paddingLeft: size.target },
   beforeSuffix: { paddingRight: size.control },
   icon: { position: 'absolute', left: space.m, pointerEvents: 'none' },

@@ -45,7 +45,7 @@ export function Labelled({ label, isLabelHidden, isOptional, hint, error, counte
             {hint}
           </Text>
           {!!counter && (
-            <Text variant="detail" color="secondary">
+            <Text variant="detail" color="secondary" style={styles.counter}>
               {counter}
             </Text>
           )}
@@ -59,6 +59,7 @@ const useStyles = makeStyles(() => ({
   field: { gap: 6 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.m },
   words: { flexShrink: 1 },
+  counter: { flexShrink: 0 },
 }));
 
 /** The box that text inputs, selectors and date inputs share. */

@@ -1,18 +1,35 @@
 import { useEffect } from 'react';
+import DraftSender from '../pages/Assistance/DraftSender';
+import ContactsPrefetch from '../pages/Contacts/ContactsPrefetch';
+import DocumentsPrefetch from '../pages/Documents/DocumentsPrefetch';
+import OutboxSender from '../pages/Incident/OutboxSender';
+import MeetingsPrefetch from '../pages/Meetings/MeetingsPrefetch';
+import PaymentsWatcher from '../pages/Payments/PaymentsWatcher';
 import { useGetHomeQuery } from '../redux/home';
 import { keepAppOffline } from '../utils/appShell';
-import { backgroundOf } from './areas';
-import { OnDemandBackground } from './onDemand';
+import PerformanceReporter from './PerformanceReporter';
+import PushListener from './PushListener';
+
+const FOR_EVERYONE = [OutboxSender, PushListener, PerformanceReporter];
+const FOR_COOWNERS = [
+  ContactsPrefetch,
+  MeetingsPrefetch,
+  PaymentsWatcher,
+  DocumentsPrefetch,
+  DraftSender,
+  ...FOR_EVERYONE,
+];
 
 /**
  * Starts what runs beside the pages (offline copies, drafts, push) once Home's one request is out of the way.
- * Its own subscription keeps the user and the portal's facts fresh on every page.
+ * All of it loads with Home, so that no code has to be fetched before a draft is sent or the contacts are saved.
  * @param {{ role: string }} props
  */
 export function Background({ role }) {
+  // This subscription also keeps the user and the portal's facts fresh on every page.
   const { hasSettled } = useGetHomeQuery(undefined, {
     selectFromResult: ({ data, error }) => ({ hasSettled: !!(data || error) }),
   });
   useEffect(() => void (hasSettled && keepAppOffline()), [hasSettled]);
-  return hasSettled && backgroundOf(role).map(({ load }, index) => <OnDemandBackground key={index} load={load} />);
+  return hasSettled && (role === 'staff' ? FOR_EVERYONE : FOR_COOWNERS).map((Worker, index) => <Worker key={index} />);
 }

@@ -12,7 +12,7 @@ import { Background } from './Background';
 import { linkingFor, STAFF_HOME } from './linking';
 import { MenuLayout } from './MenuLayout';
 import { isInMenu } from './menus';
-import { OnDemandPage } from './onDemand';
+import { OnDemandPage } from './OnDemandPage';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator();

@@ -10,7 +10,7 @@ import HomePage from '../pages/Home/HomePage';
 import { TAB_NAMES } from '../utils/navigation';
 import { screensOf } from './areas';
 import { TAB_ICONS } from './menus';
-import { OnDemandPage } from './onDemand';
+import { OnDemandPage } from './OnDemandPage';
 
 const Tab = createBottomTabNavigator();
 const NO_PARAMS = {};

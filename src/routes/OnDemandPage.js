@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { FailedPage } from '../components/ErrorBoundary';
+import { LoadingState } from '../components/QueryState';
+import { useIsOnline } from '../redux/connection';
+import { loadTranslations } from '../utils/i18n';
+import { loadSharedChunk } from '../utils/sharedChunk';
+
+/** @import { ComponentType } from 'react' */
+/** @import { Load } from './areas' */
+/** @typedef {{ Page?: ComponentType<any>, error?: unknown }} Outcome */
+
+/** @type {Map<Load, ComponentType<any>>} */
+const loaded = new Map();
+
+/** @param {Load} load */
+async function fetchPage(load) {
+  await Promise.all([loadSharedChunk(), loadTranslations()]);
+  loaded.set(load, (await load()).default);
+}
+
+/**
+ * A page whose code is fetched when it is first opened, and again when the connection returns if that failed.
+ * React.lazy would remember the failure, and holds every first opening back by 300 ms.
+ * @param {{ load: Load, route: object, navigation: object }} props
+ */
+export function OnDemandPage({ load, ...props }) {
+  const isOnline = useIsOnline();
+  const [attempt, setAttempt] = useState(0);
+  const [{ Page, error }, setOutcome] = useState(/** @type {Outcome} */ ({ Page: loaded.get(load) }));
+
+  useEffect(() => {
+    if (Page) return;
+    fetchPage(load).then(
+      () => setOutcome({ Page: loaded.get(load) }),
+      (failure) => setOutcome({ error: failure }),
+    );
+  }, [load, Page, isOnline, attempt]);
+
+  if (Page) return <Page {...props} />;
+  return error ? <FailedPage onRetry={() => setAttempt(attempt + 1)} /> : <LoadingState />;
+}
