@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { friendlyFormatIBAN } from 'ibantools';
 import keyBy from 'lodash/keyBy.js';
+import uniq from 'lodash/uniq.js';
+import upperFirst from 'lodash/upperFirst.js';
 import { isUnpaid } from '../../../domain/calls.js';
 import { formatMoney } from '../../../domain/money.js';
 import { formatPhone } from '../../../domain/phone.js';
@@ -80,7 +82,9 @@ function writeNotice(letter, notice, { locale, publicUrl }) {
         { title: t('part'), share: 0.18, align: 'right' },
       ],
       notice.breakdown.map((line) => [
-        [line.label, line.key === GENERAL_KEY ? t('generalKey') : line.key].filter(Boolean).join('\n'),
+        uniq([line.label, line.key === GENERAL_KEY ? t('generalKey') : upperFirst(line.key)])
+          .filter(Boolean)
+          .join('\n'),
         formatMoney(line.totalCents, locale),
         `${line.shares} / ${line.totalShares}`,
         formatMoney(line.amountCents, locale),

@@ -13,7 +13,7 @@ import { useOpenFile } from '../../../components/useOpenFile';
 import { useGetCallBatchQuery } from '../../../redux/callBatches';
 import { formatDate, formatMoney } from '../../../utils/format';
 import { openPage } from '../../../utils/navigation';
-import { nameOfLine } from './lineNames';
+import { nameOfLine } from './nameOfLine';
 
 /** @param {{ batch: import('../../../../domain/schemas/callBatches').CallBatch }} props */
 function BatchDetails({ batch }) {

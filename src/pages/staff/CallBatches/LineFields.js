@@ -13,9 +13,9 @@ import { useFormValue } from '../../../components/form/useFormField';
 import { Group } from '../../../components/Group';
 import { SectionTitle } from '../../../components/Section';
 import { useGetShareKeysQuery } from '../../../redux/callBatches';
+import { formatShareKey } from '../../../utils/format';
 import { openPage } from '../../../utils/navigation';
 import { EMPTY_LINE } from './batchValues';
-import { nameOfKey } from './lineNames';
 
 /** @import { LineValues } from './batchValues' */
 
@@ -43,8 +43,8 @@ export function LineFields() {
   }
   const options = keys?.map(({ key, lotCount }) => ({
     value: key,
-    label: t('callBatches.keyOption', { key: nameOfKey(key), count: lotCount }),
-  })) ?? [{ value: GENERAL_KEY, label: nameOfKey(GENERAL_KEY) }];
+    label: t('callBatches.keyOption', { key: formatShareKey(key), count: lotCount }),
+  })) ?? [{ value: GENERAL_KEY, label: formatShareKey(GENERAL_KEY) }];
 
   return (
     <Group gap="xl">

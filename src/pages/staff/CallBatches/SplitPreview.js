@@ -15,7 +15,7 @@ import { useIssueCallBatchMutation } from '../../../redux/callBatches';
 import { useIsOnline } from '../../../redux/connection';
 import { formatDate, formatLot, formatMoney } from '../../../utils/format';
 import { replacePage } from '../../../utils/navigation';
-import { nameOfLine } from './lineNames';
+import { nameOfLine } from './nameOfLine';
 
 /** @import { BatchDraft, BatchPreview } from '../../../../domain/schemas/callBatches' */
 /** @typedef {BatchPreview['lots'][number]} LotDue */
