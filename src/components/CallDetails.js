@@ -1,8 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GENERAL_KEY } from '../../domain/shares';
-import { formatDate, formatLot, formatMoney, formatNumber } from '../utils/format';
+import { formatDate, formatLot, formatMoney, formatNumber, formatShareKey } from '../utils/format';
 import { DownloadButton } from './DownloadButton';
 import { Group } from './Group';
 import { CallBadge } from './MoneyBadges';
@@ -46,7 +45,7 @@ export function CallBreakdown({ call }) {
           {call.breakdown.map((line, index) => (
             <Row
               key={index}
-              title={line.label || (line.key === GENERAL_KEY ? t('payments.breakdown.general') : line.key)}
+              title={line.label || formatShareKey(line.key)}
               detail={t('payments.breakdown.share', {
                 total: formatMoney(line.totalCents),
                 shares: formatNumber(line.shares),

@@ -64,7 +64,6 @@ check(
     await cardNumber.fill('4000000000009995');
     await app.tap('Valider 450,00 €');
     await app.see('La provision de votre compte est insuffisante');
-    await app.page().screenshot({ path: '/tmp/money-element.png' });
     await cardNumber.fill('4242424242424242');
     await app.tap('Valider 450,00 €');
     await app.see('Reçu de paiement');

@@ -168,3 +168,28 @@ test("a sale waits for a processing call, then passes on later calls without the
   assert.deepEqual([passed.lotId, passed.status, passed.decline], [buyer.id, 'open', null]);
   assert.equal((await read(debt)).lotId, owner.lot.id);
 });
+
+test("a sale at the same moment as a Pay, a cheque and a new call leaves nothing with the seller that is the buyer's", async () => {
+  for (let round = 0; round < 12; round += 1) {
+    const { owner, call } = await ownerWithCalls();
+    const other = await issue(owner.lot);
+    const later = async (send) => {
+      for (let turn = 0; turn < round % 4; turn += 1) await t.staff.get('/me');
+      return send();
+    };
+    const replies = await Promise.all([
+      t.staff.post(`/lots/${owner.lot.id}/sales`, { saleDate: dayFromNow(0), ownerName: 'Acquéreur' }),
+      later(() => owner.post(`/calls/${call.id}/pay`)),
+      later(() => recordCheque([other])),
+      later(() =>
+        t.staff.post('/calls', { lotId: owner.lot.id, label: 'Badge', amountCents: 100, dueDate: dayFromNow(5) }),
+      ),
+    ]);
+    const [sale, pay] = replies.map((reply) => reply.status);
+    for (const { status, body } of replies) assert.ok(status < 500, body.message);
+    assert.deepEqual([sale, pay], sale === 201 ? [201, 404] : [409, 200]);
+
+    const { items } = await t.staff.ok.get(`/calls?lotId=${owner.lot.id}&unpaid=true`);
+    for (const { ownerName } of items) assert.equal(ownerName === 'Acquéreur', sale === 201);
+  }
+});

@@ -36,7 +36,7 @@ export async function issueCalls(trx, portal, { label, dueDate, batchId, issuedB
       as wanted (id uuid, "holdingId" uuid, "amountCents" integer, breakdown jsonb)
     join holdings on holdings.id = wanted."holdingId" and holdings.ended_on is null
     join lots on lots.id = holdings.lot_id
-    for share of holdings`.execute(trx);
+    for key share of holdings`.execute(trx);
   if (Number(numAffectedRows) !== rows.length) {
     throw new ApiError(409, 'lot_just_sold', 'A lot was sold while its call was being issued. Try again.');
   }

@@ -36,6 +36,9 @@ export const lockCalls = (trx, ids) => selectForChange(trx).where('id', '=', any
  * @param {string[]} ids
  */
 export async function lockVisibleCalls(trx, user, ids) {
+  // A sale locks the holding and then its calls, and a new payment refers to both: the same order avoids a deadlock.
+  const holdingIds = trx.selectFrom('calls').select('holdingId').where('id', '=', anyOf(ids));
+  await trx.selectFrom('holdings').select('id').where('id', 'in', holdingIds).orderBy('id').forKeyShare().execute();
   const calls = await selectForChange(trx)
     .where('id', '=', anyOf(ids))
     .where(holdingVisibleTo(user, 'calls.holdingId'))

@@ -42,7 +42,6 @@ export default {
       methods: { card: 'Carte bancaire', transfer: 'Virement', cheque: 'Chèque' },
       breakdown: {
         title: 'Calcul de la quote-part',
-        general: 'Charges générales',
         share: '{{total}} × {{shares}} / {{totalShares}} tantièmes',
       },
       transfer: {
@@ -182,7 +181,6 @@ export default {
       methods: { card: 'Card', transfer: 'Transfer', cheque: 'Cheque' },
       breakdown: {
         title: 'How the amount was reached',
-        general: 'General charges',
         share: '{{total}} × {{shares}} / {{totalShares}} shares',
       },
       transfer: {
