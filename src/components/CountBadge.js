@@ -4,6 +4,8 @@ import { makeStyles, radius, space } from './theme';
 
 export const MAX_COUNT = 99;
 
+export const shortCount = (/** @type {number} */ count) => (count > MAX_COUNT ? `${MAX_COUNT}+` : String(count));
+
 /**
  * Hidden from screen readers: the control that carries it says the count in its name.
  * @param {{ count: number }} props
@@ -14,7 +16,7 @@ export function CountBadge({ count }) {
   return (
     <View aria-hidden style={styles.badge}>
       <Text variant="caption" color="onAction" align="center" maxFontSizeMultiplier={1.2}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {shortCount(count)}
       </Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CountBadge } from '../components/CountBadge';
+import { CountBadge, shortCount } from '../components/CountBadge';
 import { Glyph } from '../components/Glyph';
 import { Text } from '../components/Text';
 import { makeStyles, radius, space } from '../components/theme';
@@ -40,10 +40,11 @@ export function Menu({ role, current, onChosen }) {
           )}
           {Object.entries(links).map(([name, icon]) => {
             const isCurrent = name === current;
+            const count = name === 'Notifications' ? unread : 0;
             return (
               <Touchable
                 key={name}
-                aria-label={t(`menu.${name}`)}
+                aria-label={[t(`menu.${name}`), count > 0 && shortCount(count)].filter(Boolean).join(' ')}
                 aria-current={isCurrent ? 'page' : undefined}
                 feedback="fade"
                 onPress={() => {
@@ -60,7 +61,7 @@ export function Menu({ role, current, onChosen }) {
                 >
                   {t(`menu.${name}`)}
                 </Text>
-                {name === 'Notifications' && <CountBadge count={unread} />}
+                <CountBadge count={count} />
               </Touchable>
             );
           })}

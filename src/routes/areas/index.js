@@ -21,10 +21,7 @@ import tenants from './tenants';
  * @property {'coowner' | 'staff' | 'both'} role Who may open it. For anyone else it does not exist.
  * @property {Load} load
  *
- * @typedef {object} Area
- * @property {ScreenEntry[]} screens
- * @property {{ role: ScreenEntry['role'], load: Load }[]} [background] Components that draw nothing, mounted once the
- *   first page is on screen and for as long as someone is signed in.
+ * @typedef {{ screens: ScreenEntry[] }} Area
  */
 
 const areas = [
@@ -44,9 +41,5 @@ const areas = [
 ];
 
 /** @param {string} role */
-const isFor = (role) => (/** @type {{ role: string }} */ entry) => entry.role === role || entry.role === 'both';
-
-export const screensOf = (/** @type {string} */ role) => areas.flatMap((area) => area.screens).filter(isFor(role));
-
-export const backgroundOf = (/** @type {string} */ role) =>
-  areas.flatMap((area) => area.background ?? []).filter(isFor(role));
+export const screensOf = (role) =>
+  areas.flatMap((area) => area.screens).filter((screen) => screen.role === role || screen.role === 'both');
