@@ -5,6 +5,10 @@ const PLATE = '#12336E';
 const serverUrl = new URL(process.env.COPRO_SERVER_URL ?? 'http://localhost:3000');
 const appId = process.env.COPRO_APP_ID ?? 'com.example.copro';
 
+if (['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE) && serverUrl.protocol !== 'https:') {
+  throw new Error('Set COPRO_SERVER_URL to the portal’s https address: a release cannot reach any other.');
+}
+
 /** A Firebase file, if the firm has supplied one. Without it the app builds, and has no push. */
 const firebaseFile = (path) => (existsSync(path) ? path : undefined);
 const iosFirebase = firebaseFile(process.env.GOOGLE_SERVICE_INFO_PLIST ?? './GoogleService-Info.plist');

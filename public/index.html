@@ -32,6 +32,9 @@
       #root {
         display: flex;
       }
+      #root:empty {
+        background: url('/app/favicon.svg') center / 72px no-repeat;
+      }
       /* Two rings, drawn inside the edge: one shows on any fill, and no scrolling parent can clip them. */
       :focus-visible {
         outline: 2px solid var(--focus) !important;

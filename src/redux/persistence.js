@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createTransform } from 'redux-persist';
+import { createTransform, KEY_PREFIX } from 'redux-persist';
 import { statusOf } from '../utils/errors';
 import { api, OFFLINE } from './api';
 import { accountSlices } from './slices';
@@ -87,3 +87,11 @@ export const persistConfig = {
   // By default, storage that takes over five seconds to read is taken as empty, then overwritten.
   timeout: 0,
 };
+
+export const STORAGE_KEY = KEY_PREFIX + persistConfig.key;
+
+/**
+ * @param {string} saved What is stored under STORAGE_KEY.
+ * @returns {string | undefined}
+ */
+export const savedUserId = (saved) => JSON.parse(JSON.parse(saved).session).user?.id;

@@ -7,11 +7,12 @@ import { Provider } from 'react-redux';
 import { AppFrame } from '../components/AppFrame';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { fontFiles } from '../components/fontFiles';
-import { selectLocale } from '../redux/session';
+import { savedUserId, STORAGE_KEY } from '../redux/persistence';
+import { selectLocale, selectUser } from '../redux/session';
 import { startSession } from '../redux/signIn';
 import { openStore } from '../redux/store';
 import { watchConnection } from '../redux/watchConnection';
-import { declareLanguage } from '../utils/appShell';
+import { declareLanguage, followOtherTabs } from '../utils/appShell';
 import { getDeviceLocale } from '../utils/i18n';
 import { Gate } from './Gate';
 
@@ -35,6 +36,7 @@ async function startApp() {
     () => null,
     (/** @type {unknown} */ error) => error,
   );
+  followOtherTabs(STORAGE_KEY, (saved) => savedUserId(saved) !== selectUser(store.getState())?.id);
   return { store, signInError };
 }
 

@@ -11,3 +11,9 @@ export const declareLanguage = () => {};
  * @param {() => void} drawAgain
  */
 export const recover = (drawAgain) => drawAgain();
+
+/**
+ * Restarts this tab when another one saves a state for which `isOutdatedBy` holds. A phone runs one copy of the app.
+ * @type {(storageKey: string, isOutdatedBy: (saved: string) => boolean) => void}
+ */
+export const followOtherTabs = () => {};

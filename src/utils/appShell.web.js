@@ -10,3 +10,13 @@ export function declareLanguage(locale) {
 
 /** A page's code is usually missing because a new version replaced it, which a reload picks up. */
 export const recover = () => window.location.reload();
+
+/**
+ * @param {string} storageKey
+ * @param {(saved: string) => boolean} isOutdatedBy
+ */
+export function followOtherTabs(storageKey, isOutdatedBy) {
+  window.addEventListener('storage', ({ key, newValue }) => {
+    if (key === storageKey && newValue && isOutdatedBy(newValue)) window.location.reload();
+  });
+}

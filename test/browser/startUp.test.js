@@ -100,3 +100,15 @@ check('the app reopens offline at any address, and picks up a new version', asyn
   });
   await app.see('Total à régler');
 });
+
+check('signing out in one tab signs out the others, even offline', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email });
+  await app.see('Total à régler');
+  await app.goOffline();
+  const other = await app.page().context().newPage();
+  await other.goto(`${server.url}/app/profile`);
+  await other.getByRole('button', { name: 'Se déconnecter' }).click();
+  await app.see('Bienvenue');
+  await other.getByText('Bienvenue').waitFor();
+});
