@@ -31,7 +31,7 @@ check('check 10: offline after a restart, Contacts still lists the numbers and d
   await app.tap('Appeler Pompiers');
   await eventually(async () => expect(await app.openedUrls()).toEqual(['tel:+33199001234', 'tel:18']));
 
-  await app.tap('Retour');
+  await app.restart();
   await app.tap('Assemblées');
   await app.tap('Assemblée générale ordinaire');
   await app.see('Vote du budget');

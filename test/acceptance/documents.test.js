@@ -71,16 +71,12 @@ check('staff publish a document to one lot', async ({ server, openApp }) => {
   ]);
 });
 
-check('an owner is told of the limit of five requests, edits one and withdraws it', async ({ server, openApp }) => {
+check('an owner edits a request, withdraws it, and is told of the limit of five', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   for (const type of ['other', 'other', 'other', 'other', 'rules']) {
     await owner.ok.post('/document-requests', { lotId: owner.lot.id, type });
   }
   const app = await openApp({ as: owner.user.email, path: 'requests' });
-  await app.tap('Demander un document');
-  await app.see('Ce lot a déjà 5 demandes en cours.');
-  await app.tap('Retour');
-
   await app.tap('Règlement de copropriété');
   await app.tap('Modifier la demande');
   await app.type('Précisions', 'Avec ses modificatifs');
@@ -92,4 +88,10 @@ check('an owner is told of the limit of five requests, edits one and withdraws i
   await app.see('Mes demandes');
   await app.notSee('Règlement de copropriété');
   expect((await owner.ok.get('/document-requests')).items).toHaveLength(4);
+
+  await owner.ok.post('/document-requests', { lotId: owner.lot.id, type: 'other' });
+  await app.openLink('requests/form');
+  await app.choose('Type de document', 'Relevé de compte');
+  await app.tap('Envoyer la demande');
+  await app.see('Ce lot a déjà 5 demandes en cours.');
 });

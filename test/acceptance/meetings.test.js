@@ -2,6 +2,8 @@ import { addDays, parisDateOf } from '../../domain/dates.js';
 import { check, eventually, expect } from '../harness/check.js';
 import { AWKWARD_TEXT, meetingFields, pdfFile } from '../support/records.js';
 
+const FAR_FROM_PARIS = { timezoneId: 'Pacific/Tahiti' };
+
 const nextYear = (server) => server.clock.now().getFullYear() + 1;
 
 check('check 11: "Add to calendar" creates one event, at the right time', async ({ server, openApp }) => {
@@ -13,7 +15,7 @@ check('check 11: "Add to calendar" creates one event, at the right time', async 
     title: `Assemblée générale ordinaire – ${meeting.buildingName}`,
     startsAt: `${year}-06-15T16:30:00.000Z`,
   };
-  const app = await openApp({ as: owner.user.email });
+  const app = await openApp({ as: owner.user.email, profile: FAR_FROM_PARIS });
   await app.tap('Assemblées');
   await app.see(`15 juin ${year} 18 h 30, heure de Paris`);
 
@@ -47,7 +49,11 @@ check('staff publish a meeting in Paris time, correct it, attach a file and canc
   const owner = await server.createOwner();
   const read = async () => (await owner.ok.get('/meetings')).items;
   const year = nextYear(server);
-  const app = await openApp({ as: server.staff.user.email, path: `staff/meetings?buildingId=${owner.lot.buildingId}` });
+  const app = await openApp({
+    as: server.staff.user.email,
+    profile: FAR_FROM_PARIS,
+    path: `staff/meetings?buildingId=${owner.lot.buildingId}`,
+  });
   await app.tap('Publier une assemblée');
   await app.see('ne remplace pas la convocation officielle');
   const inDays = (days) => `${addDays(parisDateOf(server.clock.now()), days)}T18:30`;

@@ -4,7 +4,8 @@ import { AWKWARD_TEXT, tenantFields } from '../support/records.js';
 const tenantsOf = async (owner) => (await owner.ok.get(`/lots/${owner.lot.id}/tenants`)).items;
 
 async function openTenants(openApp, owner) {
-  const app = await openApp({ as: owner.user.email });
+  // West of Greenwich, a date read as an instant would slip to the day before.
+  const app = await openApp({ as: owner.user.email, profile: { timezoneId: 'Pacific/Tahiti' } });
   await app.tap(`Lot ${owner.lot.number}`);
   await app.tap('Locataires');
   return app;
