@@ -47,7 +47,8 @@ export async function startScratchS3() {
     'filer.localSocket': join(folder, 'filer.sock'),
   };
   const args = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
-  const server = spawn(weed, [`-logdir=${folder}`, 'server', ...args], { cwd: folder, stdio: 'ignore' });
+  const env = { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' };
+  const server = spawn(weed, [`-logdir=${folder}`, 'server', ...args], { cwd: folder, env, stdio: 'ignore' });
   process.once('exit', () => server.kill('SIGKILL'));
 
   const endpoint = `http://${LOOPBACK}:${ports[0]}`;

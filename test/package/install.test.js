@@ -25,9 +25,9 @@ const SOURCES = {
 
 async function assertServesWebApp(url) {
   const page = await (await fetch(url)).text();
-  const script = await fetch(new URL(/<script src="([^"]+)"/.exec(page)[1], url));
-  assert.equal(script.status, 200);
-  assert.ok((await script.text()).length > 100_000);
+  const scripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
+  assert.ok(scripts.length > 0);
+  for (const path of scripts) assert.equal((await fetch(new URL(path, url))).status, 200);
 }
 
 for (const [source, locate] of Object.entries(SOURCES)) {
@@ -44,6 +44,11 @@ for (const [source, locate] of Object.entries(SOURCES)) {
         files.filter((file) => file.endsWith('.test.js')),
         [],
       );
+    });
+
+    await t.test('it has the web app’s fonts, which Expo files under a folder named node_modules', async () => {
+      const files = await readdir(join(folder, 'node_modules/copro-portal/dist/web'), { recursive: true });
+      assert.ok(files.some((file) => /\.(ttf|woff2)$/.test(file)));
     });
 
     await t.test('--version and --help work', async () => {
