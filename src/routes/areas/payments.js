@@ -33,5 +33,4 @@ export default {
       load: () => import('../../pages/staff/StaffPayments/StaffPaymentsPage'),
     },
   ],
-  background: [{ role: 'coowner', load: () => import('../../pages/Payments/PaymentsWatcher') }],
 };

@@ -64,7 +64,7 @@ export default {
         confirm: 'Valider {{amount}}',
         processor: 'Votre carte est traitée par Stripe. Votre syndic n’en voit jamais le numéro.',
       },
-      test: {
+      testSheet: {
         intro: 'Paiement de test : aucune somme n’est débitée.',
         card: 'Carte de test',
         cards: {
@@ -203,7 +203,7 @@ export default {
         confirm: 'Confirm {{amount}}',
         processor: 'Stripe handles your card. Your manager never sees its number.',
       },
-      test: {
+      testSheet: {
         intro: 'Test payment: no money is taken.',
         card: 'Test card',
         cards: {
