@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { APP_SIGN_IN_REDIRECT } from '../domain/accounts.js';
 
 /** @import { User } from '../domain/schemas/accounts.js' */
 
-const APP_REDIRECT = 'copro://auth';
 const MAX_STEPS = 10;
 
 /**
@@ -54,13 +54,13 @@ export async function signIn(baseUrl, email, { isVerified, invitation, locale } 
   const verifier = randomBytes(32).toString('base64url');
   const query = new URLSearchParams({
     provider: 'demo',
-    redirect: APP_REDIRECT,
+    redirect: APP_SIGN_IN_REDIRECT,
     challenge: createHash('sha256').update(verifier).digest('base64url'),
     state: randomBytes(16).toString('base64url'),
     ...(invitation && { invitation }),
   });
   const startUrl = new URL(`/auth/start?${query}`, baseUrl).href;
-  const { searchParams: answer } = await walkSignInPages(startUrl, APP_REDIRECT, { email, isVerified });
+  const { searchParams: answer } = await walkSignInPages(startUrl, APP_SIGN_IN_REDIRECT, { email, isVerified });
   const error = answer.get('error');
   if (error) throw Object.assign(new Error(`Sign-in failed: ${error}.`), { code: error });
 
