@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import pino from 'pino';
+import { holdPort } from '../../demo/holdPort.js';
 import { signIn } from '../../demo/signIn.js';
 import { startStandIns } from '../../demo/standIns/index.js';
 import { buildApp } from '../../server/app.js';
@@ -39,10 +38,7 @@ function createClock() {
  * TEST_LOG=error (or another level) shows the server's log.
  */
 export async function startTestPortal({ env = {}, now, work = false, rateLimits = NO_RATE_LIMITS, log } = {}) {
-  // The stand-ins must know the portal's address before it can start, so its port is held meanwhile.
-  const placeholder = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
-  await once(placeholder, 'listening');
-  const { port } = placeholder.address();
+  const { port, release } = await holdPort('127.0.0.1', 0);
   const url = `http://127.0.0.1:${port}`;
   const [installation, standIns] = await Promise.all([createTestInstallation(), startStandIns({ portalUrl: url })]);
 
@@ -67,7 +63,7 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
   if (portal.chat) await setUpWorkspace(portal.chat, settings);
   const app = await buildApp(portal, { rateLimits });
   await app.ready();
-  placeholder.close();
+  await release();
   await app.listen({ port, host: '127.0.0.1' });
 
   /** Signs in through the real flow and resolves to a client, which also has `user` and `token`. */
