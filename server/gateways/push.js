@@ -16,7 +16,11 @@ const BODY_BYTES = 1200;
  *
  * @typedef {{ message?: string, status?: string,
  *   details?: { errorCode?: string, fieldViolations?: { field: string }[] }[] }} GoogleError
- * @typedef {ReturnType<typeof createPush>} Push
+ */
+
+/**
+ * @template Body
+ * @typedef {{ response: Response, body: Body | null }} Answer
  */
 
 /** `deadToken`: forget the token. `refused`: a retry cannot help. `unavailable`: retry later. */
@@ -53,11 +57,12 @@ export function createPush({ serviceAccount, apiUrl }) {
       .setIssuedAt()
       .setExpirationTime('1h')
       .sign(await importPKCS8(serviceAccount.private_key, 'RS256'));
+    /** @type {Answer<{ access_token: string, expires_in: number, error?: string }>} */
     const { response, body } = await post(serviceAccount.token_uri, {
       body: new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion }),
     });
     if (isTemporary(response) || (response.ok && !body?.access_token)) throw unavailable(response);
-    if (!response.ok) {
+    if (!response.ok || !body) {
       throw new PushError(
         'refused',
         `Google refused the key in FCM_SERVICE_ACCOUNT (${body?.error ?? response.status}). Check that it is not revoked and that this server's clock is right.`,
@@ -79,13 +84,13 @@ export function createPush({ serviceAccount, apiUrl }) {
 
   /** @param {object} request */
   async function submit(request) {
+    /** @type {Answer<{ error?: GoogleError }>} */
     const { response, body } = await post(sendUrl, {
       headers: { authorization: `Bearer ${await getAccessToken()}`, 'content-type': 'application/json' },
       body: JSON.stringify(request),
     });
     if (response.ok) return;
 
-    /** @type {GoogleError} */
     const { status, details = [] } = body?.error ?? {};
     const errorCode = details.find((detail) => detail.errorCode)?.errorCode;
     const blamesToken = details.some((detail) =>
@@ -140,8 +145,10 @@ function cutToBytes(text, limit) {
 }
 
 /**
+ * @template Body
  * @param {string | URL} url
  * @param {RequestInit} request
+ * @returns {Promise<Answer<Body>>}
  */
 async function post(url, request) {
   const response = await fetch(url, { method: 'POST', signal: AbortSignal.timeout(TIMEOUT_MS), ...request }).catch(
@@ -150,7 +157,7 @@ async function post(url, request) {
     },
   );
   // A gateway in front of Google may answer in HTML.
-  return { response, body: await response.json().catch(() => null) };
+  return { response, body: /** @type {Body | null} */ (await response.json().catch(() => null)) };
 }
 
 /** @param {Response} response */

@@ -32,9 +32,10 @@ const pushApi = api.enhanceEndpoints({ addTagTypes: ['Push'] }).injectEndpoints(
     /** Gives whether the system showed its prompt. */
     promptForPush: /** @type {MutationEndpoint<boolean>} */ (
       build.mutation({
-        queryFn: async (_, { getState }) => ({
-          data: hasPush(getState()) && (await promptForPush(i18next.t('notifications.channel')).catch(() => false)),
-        }),
+        async queryFn(_, { getState }) {
+          if (!hasPush(getState())) return { data: false };
+          return { data: await promptForPush(i18next.t('menu.Notifications')).catch(() => false) };
+        },
         invalidatesTags: (wasShown) => (wasShown ? ['Push'] : []),
       })
     ),

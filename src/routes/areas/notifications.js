@@ -3,5 +3,4 @@ export default {
   screens: [
     { name: 'Notifications', path: 'notifications', role: 'both', load: () => import('../NotificationsRoute') },
   ],
-  background: [{ role: 'both', load: () => import('../PushListener') }],
 };

@@ -8,5 +8,4 @@ export default {
       load: () => import('../../pages/staff/StaffPerformance/StaffPerformancePage'),
     },
   ],
-  background: [{ role: 'both', load: () => import('../PerformanceReporter') }],
 };

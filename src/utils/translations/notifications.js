@@ -1,7 +1,6 @@
 export default {
   fr: {
     notifications: {
-      channel: 'Informations du syndic',
       emptyMessage: 'Appels de fonds, assemblées, documents et messages vous seront signalés ici.',
       emptyTitle: 'Aucune notification',
       manyUnread: '{{count}} non lues ou plus',
@@ -21,7 +20,6 @@ export default {
   },
   en: {
     notifications: {
-      channel: 'News from your manager',
       emptyMessage: 'You will be told here of calls for funds, meetings, documents and messages.',
       emptyTitle: 'No notifications',
       manyUnread: '{{count}} or more unread',
