@@ -57,7 +57,13 @@ export async function killAtRandom({ site, random, note }) {
   await server.start();
 }
 
-export async function killWithGuardBroken({ site: { servers: [server] }, world: { ledger }, note }) {
+export async function killWithGuardBroken({
+  site: {
+    servers: [server],
+  },
+  world: { ledger },
+  note,
+}) {
   await server.stop('SIGTERM');
   await server.start({ isGuardBroken: true });
   const callsBefore = ledger.calls.length;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -28,15 +29,17 @@ export function FailingJobRow({ job: { name, retrying, abandoned, since, lastErr
       title={title}
       detail={facts.filter(Boolean).join(' · ')}
       actions={
-        <Button
-          label={t('operations.retry')}
-          spokenLabel={t('operations.retryNamed', { name: title })}
-          variant="secondary"
-          isCompact
-          isBusy={isLoading}
-          disabled={!isOnline}
-          onPress={retry}
-        />
+        <View>
+          <Button
+            label={t('operations.retry')}
+            spokenLabel={t('operations.retryNamed', { name: title })}
+            variant="secondary"
+            isCompact
+            isBusy={isLoading}
+            disabled={!isOnline}
+            onPress={retry}
+          />
+        </View>
       }
     >
       <Text variant="detail" color="danger" selectable>
