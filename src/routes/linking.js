@@ -1,4 +1,4 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { APP_SIGN_IN_REDIRECT } from '../../domain/accounts';
 import { TAB_NAMES, TABS_ROUTE } from '../utils/navigation';
 import { getServerUrl } from '../utils/server';
@@ -37,6 +37,8 @@ export function linkingFor(role, firstLink) {
             initialRouteName: TABS_ROUTE,
             screens: { [TABS_ROUTE]: { screens: { Home: '', ...pathsOf(tabs) } }, ...pushed },
           },
+    // Home must be /app/: /app is outside the service worker's scope, and would not reload offline.
+    getPathFromState: (state, config) => getPathFromState(state, config).replace(OPTIONAL_BASE, '/app/'),
     getStateFromPath(path, config) {
       try {
         return getStateFromPath(path.replace(OPTIONAL_BASE, '/app/'), config);

@@ -88,6 +88,8 @@ check('the app reopens offline at any address, and picks up a new version', asyn
   const app = await openApp({ as: owner.user.email });
   await app.see('Total à régler');
   await app.goOffline();
+  await app.page().reload();
+  await app.see('Total à régler');
   await app.openLink('profile');
   await app.see('Mes coordonnées');
   await app.goOnline();

@@ -1,0 +1,83 @@
+import { check, eventually } from '../../test/harness/check.js';
+
+// The real parts, each noting its name when it is drawn.
+jest.mock('../components/Row', () => mockCounted('../components/Row', 'Row'));
+jest.mock('../components/Labelled', () => mockCounted('../components/Labelled', 'Labelled'));
+jest.mock('../components/Button', () => mockCounted('../components/Button', 'Button'));
+jest.mock('../components/Screen', () => mockCounted('../components/Screen', 'Screen'));
+
+const mockDrawn = [];
+
+function mockCounted(path, name) {
+  const parts = jest.requireActual(path);
+  function Counted(props) {
+    mockDrawn.push(`${name} ${props.spokenLabel ?? props.title ?? props.label}`);
+    return parts[name](props);
+  }
+  return { ...parts, [name]: Counted };
+}
+
+/** Lets every request and redraw finish, and gives what was drawn since the last call. */
+async function takeDrawn(app) {
+  let count;
+  do {
+    count = mockDrawn.length;
+    await app.wait(1000);
+    await new Promise((resolve) => setTimeout(resolve, 300));
+  } while (mockDrawn.length !== count);
+  return mockDrawn.splice(0);
+}
+
+async function createOwnerOf(server, lotCount) {
+  const { id: buildingId } = await server.createBuilding();
+  const lots = [];
+  for (let count = 0; count < lotCount; count += 1) lots.push(await server.createLot({ buildingId }));
+  return server.createOwner({ lots });
+}
+
+check('Home draws a screenful of 200 lots, each once, and a refresh redraws none', async ({ server, openApp }) => {
+  const owner = await createOwnerOf(server, 200);
+  const app = await openApp({ as: owner.user.email });
+  await app.see('Mes lots');
+  const lotRows = (await takeDrawn(app)).filter((name) => name.startsWith('Row Lot'));
+  expect(lotRows).toHaveLength(12);
+  expect(new Set(lotRows).size).toBe(12);
+
+  await owner.ok.patch('/me', { displayName: 'Zoé' });
+  app.emit('appState:change', 'active');
+  await app.see('Bonjour Zoé');
+  expect((await takeDrawn(app)).filter((name) => name.startsWith('Row Lot'))).toEqual([]);
+});
+
+check('a long payment history draws only its first screenful', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  for (let quarter = 1; quarter <= 60; quarter += 1) {
+    const call = { lotId: owner.lot.id, label: `Trimestre ${quarter}`, amountCents: 100, dueDate: '2090-01-01' };
+    const { id } = await server.staff.ok.post('/calls', call);
+    await server.staff.ok.post('/payments', { callIds: [id], method: 'transfer' });
+  }
+  const app = await openApp({ as: owner.user.email });
+  await app.tap('Paiements', { role: 'tab' });
+  await app.seeEnabled('Historique');
+  await takeDrawn(app);
+
+  await app.tap('Historique');
+  await app.see('Trimestre 60');
+  const rows = (await takeDrawn(app)).filter((name) => name.includes('Trimestre'));
+  expect(new Set(rows).size).toBe(12);
+  // Once from the saved copy, and at most once each as its refresh starts and ends.
+  expect(rows.length).toBeLessThanOrEqual(3 * 12);
+});
+
+check('typing in the incident form redraws that field alone', async ({ server, openApp }) => {
+  const owner = await createOwnerOf(server, 2);
+  const app = await openApp({ as: owner.user.email });
+  await app.see('Mes lots');
+  await app.openLink('incidents/new');
+  await app.type('Description', 'Une fuite sous l’évier');
+  await takeDrawn(app);
+
+  await app.type('Description', 'Une fuite sous l’évier de la cuisine');
+  await eventually(async () => expect(await app.valueOf('Description')).toMatch(/cuisine/));
+  expect(await takeDrawn(app)).toEqual(['Labelled Description']);
+});
