@@ -137,3 +137,32 @@ check('staff issue a call, record its cheque, and reverse it when it bounces', a
   await app.see('Le syndic a annulé ce paiement');
   expect(await statuses()).toEqual(['overdue']);
 });
+
+check('staff see a refund made in Stripe, export the period, and withdraw a batch', async ({ server, openApp }) => {
+  const { owner, calls, statuses } = await ownerOwing(server);
+  const { stripe } = server.standIns;
+  const { clientSecret } = await owner.ok.post(`/calls/${calls[0].id}/pay`);
+  stripe.refund(stripe.confirm(clientSecret).id, 10_000);
+  await stripe.webhooks.settled();
+  const app = await openApp({ as: server.staff.user.email });
+  await app.see('Accueil');
+  await app.openLink('staff/payments');
+  await app.see('Remboursement fait dans Stripe · 100,00 €');
+  await app.tap('Marquer comme traité');
+  await app.notSee('Remboursement fait dans Stripe');
+  await app.tap('Exporter pour Excel');
+  await eventually(async () => expect(String((await app.openedFiles())[0].buffer)).toContain('"450,00"'));
+
+  const batch = await server.staff.ok.post('/call-batches', {
+    buildingId: owner.lot.buildingId,
+    label: 'Ravalement',
+    dueDate: addDays(calls[0].dueDate, 1),
+    lines: [{ label: '', key: 'general', amountCents: 90_000 }],
+  });
+  await app.openLink(`staff/calls?batchId=${batch.id}`);
+  await app.tap('Retirer toute cette émission');
+  await app.type('Motif', 'Montant erroné');
+  await app.tap('Retirer les appels');
+  await app.see('1 appel retiré');
+  expect(await statuses()).toEqual(['cancelled', 'paid']);
+});

@@ -209,3 +209,16 @@ test('a Pay that stalls before it has its intent is swept, and never hands out t
   assert.deepEqual(refusalOf(await owner.post(`/calls/${call.id}/pay`)), [409, 'payment_interrupted']);
   assert.deepEqual([await statusOf(call), intentsOf(call)[0].status], ['open', 'canceled']);
 });
+
+test('once Stripe is no longer configured, owners pay by transfer and no call stays processing', async (context) => {
+  const { owner, call } = await ownerWithCalls();
+  await pay(owner, call);
+  const gateway = t.portal.stripe;
+  context.after(() => (t.portal.stripe = gateway));
+  t.portal.stripe = null;
+
+  await sweepAfter(30);
+  const { status, acceptsCards, iban } = await read(call);
+  assert.deepEqual([status, acceptsCards, iban], ['open', false, 'FR7630006000011234567890189']);
+  assert.deepEqual(refusalOf(await owner.post(`/calls/${call.id}/pay`)), [409, 'transfer_only']);
+});

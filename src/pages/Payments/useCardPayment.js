@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import { useLazyGetCallQuery } from '../../redux/calls';
+import { callsApi, MONEY_TAGS, useLazyGetCallQuery } from '../../redux/calls';
 import { useReleaseCallMutation, useStartPaymentMutation } from '../../redux/payments';
+import { useAppDispatch } from '../../redux/store';
 import { openPage } from '../../utils/navigation';
 
 /** @import { Decline } from '../../../domain/schemas/calls' */
@@ -16,6 +17,7 @@ import { openPage } from '../../utils/navigation';
  */
 export function useCardPayment(callIds, onLeave) {
   const [callId] = callIds;
+  const dispatch = useAppDispatch();
   const [requestStart] = useStartPaymentMutation();
   const [requestRelease] = useReleaseCallMutation();
   const [readCall] = useLazyGetCallQuery();
@@ -51,6 +53,7 @@ export function useCardPayment(callIds, onLeave) {
     // After an earlier decline in the same sheet, the receipt would say "declined" until the webhook came.
     const { data: call } = await readCall(callId);
     if (call?.status === 'failed') await requestRelease({ id: callId, paymentId });
+    else dispatch(callsApi.util.invalidateTags(MONEY_TAGS));
     showReceipt(paymentId);
     return {};
   }
