@@ -176,6 +176,36 @@ check('a draft that the server refuses stays, with the reason, and can be correc
   await expectOneIncident(server, 1);
 });
 
+/** As when the system runs short of space. */
+async function loseKeptPhotos(app) {
+  if (app.device) return keptPhotos(app).forEach((path) => app.device.files.delete(path));
+  return app.page().evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(globalThis.indexedDB.open('copro-draft-photos'));
+    await done(database.transaction('photos', 'readwrite').objectStore('photos').clear());
+  });
+}
+
+check('a photo that cannot be sent never holds back the report, and can be replaced', async (world) => {
+  const { app } = await openAssistance(world);
+  await app.goOffline();
+  await fillReport(app, { photoCount: 1 });
+  await submit(app);
+  await app.see('Demande pas encore envoyée');
+  await loseKeptPhotos(app);
+  await app.goOnline();
+  await app.see('Une photo n’est plus sur cet appareil.');
+  await expectOneIncident(world.server, 0);
+
+  await app.tap('Modifier');
+  await app.tap('Retirer la photo 1');
+  await app.pick('Choisir des photos', photos(2));
+  await app.seeEnabled('Retirer la photo 2');
+  await submit(app);
+  await app.see('Demande envoyée');
+  await expectOneIncident(world.server, 2);
+});
+
 check('a discarded draft is never sent', async (world) => {
   const { app } = await openAssistance(world);
   await app.goOffline();

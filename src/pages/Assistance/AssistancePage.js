@@ -1,4 +1,4 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Wrench from 'lucide-react-native/icons/wrench';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
@@ -64,7 +64,7 @@ export default function AssistancePage() {
         empty={
           drafts.length === 0 && (
             <EmptyState
-              icon={LifeBuoy}
+              icon={Wrench}
               title={t('incidents.list.emptyTitle')}
               message={t(hasLots ? 'incidents.list.emptyMessage' : 'incidents.noLots')}
             />

@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +18,6 @@ import { newId } from '../../utils/ids';
 
 /** @import { Incident } from '../../../domain/schemas/incidents' */
 /** @import { State } from '../../redux/store' */
-
-const MAX_BOX_HEIGHT = 3 * size.control;
 
 /**
  * Connects the thread while the app is in front, and gives the code of whatever prevents sending.
@@ -59,8 +56,6 @@ export function Composer({ incident }) {
   const [text, setText] = useTypedText(incident.id);
   // A double tap sends the same id twice, and so one message.
   const [messageId, setMessageId] = useState(newId);
-  // A browser's text box does not grow by itself.
-  const [textHeight, setTextHeight] = useState(0);
   const body = text.trim();
   const isTooLong = body.length > MAX_MESSAGE_LENGTH;
 
@@ -90,11 +85,7 @@ export function Composer({ incident }) {
               onChangeText={setText}
               readOnly={!!obstacle}
               error={isTooLong ? describeFieldError(`too_long:${MAX_MESSAGE_LENGTH}`) : undefined}
-              onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-              style={{
-                minHeight: clamp(text ? textHeight : 0, size.control, MAX_BOX_HEIGHT),
-                maxHeight: MAX_BOX_HEIGHT,
-              }}
+              style={styles.input}
             />
           </View>
           <IconButton
@@ -112,4 +103,5 @@ export function Composer({ incident }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   box: { flex: 1 },
+  input: { minHeight: size.control, maxHeight: 3 * size.control },
 });

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { selectDraft } from '../../redux/drafts';
 import { useIncident } from '../../redux/incidents';
 import { replacePage } from '../../utils/navigation';
-import { DraftPhotos, DraftStatus } from './DraftStatus';
+import { DraftView } from './DraftView';
 import { EmergencyHelp } from './EmergencyHelp';
 import { ReportSummary } from './ReportSummary';
 
@@ -37,13 +37,7 @@ export default function IncidentConfirmationPage({ route }) {
       }
     >
       {draft ? (
-        <>
-          <DraftStatus draft={draft} />
-          {draft.report.urgency === 'urgent' && <EmergencyHelp buildingId={draft.buildingId} />}
-          <ReportSummary report={draft.report}>
-            <DraftPhotos draft={draft} />
-          </ReportSummary>
-        </>
+        <DraftView draft={draft} />
       ) : (
         <QueryState query={query}>
           {(incident) => (

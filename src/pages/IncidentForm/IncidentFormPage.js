@@ -1,4 +1,4 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -92,7 +92,7 @@ export default function IncidentFormPage({ route: { params } }) {
           lots.length > 0 ? (
             <IncidentForm lots={lots} lotId={params.lotId} refused={refused} />
           ) : (
-            <EmptyState icon={LifeBuoy} title={t('incidents.form.noLotsTitle')} message={t('incidents.noLots')} />
+            <EmptyState icon={Wrench} title={t('incidents.form.noLotsTitle')} message={t('incidents.noLots')} />
           )
         }
       </QueryState>

@@ -32,8 +32,4 @@ export default {
       load: () => import('../../pages/staff/StaffIncidents/StaffIncidentsPage'),
     },
   ],
-  background: [
-    { role: 'coowner', load: () => import('../../pages/Assistance/DraftSender') },
-    { role: 'both', load: () => import('../../pages/Incident/OutboxSender') },
-  ],
 };

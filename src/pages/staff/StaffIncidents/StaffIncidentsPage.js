@@ -1,4 +1,4 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { INCIDENT_STATUSES } from '../../../../domain/incidents';
 import { BuildingSelect } from '../../../components/BuildingField';
@@ -92,7 +92,7 @@ export default function StaffIncidentsPage({ route, navigation }) {
         }
         empty={
           <EmptyState
-            icon={LifeBuoy}
+            icon={Wrench}
             title={t(`incidents.queue.${empty}Title`)}
             message={t(`incidents.queue.${empty}Message`)}
           />
