@@ -1,5 +1,6 @@
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { CARD_PAYEES, LOT_TYPES } from './lots.js';
+import { GENERAL_KEY } from './shares.js';
 import { foldText } from './words.js';
 
 /** @import { Rules } from './validation.js' */
@@ -59,7 +60,11 @@ export const sharesRules = {
 };
 
 /** @type {Rules[string]} */
-export const keyNameRules = { presence: true, length: { maximum: LOT_LIMITS.keyName } };
+export const keyNameRules = {
+  presence: true,
+  length: { maximum: LOT_LIMITS.keyName },
+  custom: { test: (name) => foldText(name?.trim() ?? '') === GENERAL_KEY && 'repeated_key' },
+};
 
 /** @type {Rules[string]} */
 export const ownerNameRules = { length: { maximum: LOT_LIMITS.ownerName } };

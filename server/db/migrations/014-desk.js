@@ -33,7 +33,9 @@ export async function up(db) {
     create index buildings_search on buildings using gin (search_words(name || ' ' || address)) with (fastupdate = off);
     create index holdings_search on holdings using gin (search_words(owner_name)) with (fastupdate = off)
       where ended_on is null;
-    create index users_search on users using gin (search_words(display_name || ' ' || email)) with (fastupdate = off);
+    create index users_search on users using gin (search_words(display_name || ' ' || split_part(email, '@', 1)))
+      with (fastupdate = off);
+    create index users_by_email_start on users (email text_pattern_ops);
     create index lots_by_number on lots (ltrim(lower(replace(number, ' ', '')), '0'), building_id);
   `.execute(db);
 }

@@ -97,6 +97,14 @@ test('a lot number is given once in a building, however it is spelled and howeve
   assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 409, 409]);
 });
 
+test('a key cannot take the name of another, nor of the general one', async () => {
+  const { id } = await t.createLot();
+  for (const names of [['Eau', 'eau '], ['Général']]) {
+    const { body } = await t.staff.patch(`/lots/${id}`, { keys: names.map((name) => ({ name, shares: 1 })) });
+    assert.deepEqual(body.fields, { keys: 'repeated_key' });
+  }
+});
+
 test('unlinking takes the lot from one owner and leaves it to the other', async () => {
   const lot = await t.createLot();
   const accessOf = async () => (await t.staff.ok.get(`/staff/lots/${lot.id}`)).access;

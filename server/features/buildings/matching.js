@@ -12,7 +12,14 @@ const matcher = (text) => (words) => sql`search_words(${text}) @@ search_query($
 
 export const buildingMatches = matcher(sql`buildings.name || ' ' || buildings.address`);
 export const ownerNameMatches = matcher(sql`holdings.owner_name`);
-export const accountMatches = matcher(sql`users.display_name || ' ' || users.email`);
+export const accountMatches = matcher(sql`users.display_name || ' ' || split_part(users.email, '@', 1)`);
+
+/**
+ * An address is not searched by its words, since "com" would match nearly everyone.
+ * @param {string} start
+ * @returns {Expression<SqlBool>}
+ */
+export const emailStartsWith = (start) => sql`users.email ~>=~ ${start} and users.email ~<~ ${`${start}\uffff`}`;
 
 /** @param {Expression<unknown>} number */
 const comparable = (number) => sql`ltrim(lower(replace(${number}, ' ', '')), '0')`;
@@ -23,4 +30,6 @@ const comparable = (number) => sql`ltrim(lower(replace(${number}, ' ', '')), '0'
  */
 export const lotNumberIs = (number) => sql`${comparable(sql`lots.number`)} = ${comparable(sql`${number}`)}`;
 
+export const EMAIL_ORDER = sql`users.email using ~<~`;
+export const LOT_NUMBER_ORDER = comparable(sql`lots.number`);
 export const BUILDING_ORDER = sql`fold_text(buildings.name)`;

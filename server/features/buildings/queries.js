@@ -15,7 +15,7 @@ const lotCount = sql`(select count(*) from lots where lots.building_id = buildin
 
 /** @type {RawBuilder<LotRow['access']>} */
 const access = sql`case
-  when exists (select from holding_owners where holding_id = holdings.id) then 'linked'
+  when (select true from holding_owners where holding_id = holdings.id limit 1) then 'linked'
   when ${hasPendingInvitation(sql`holdings.id`)} then 'invited'
   else 'none' end`;
 
@@ -27,13 +27,21 @@ export const selectBuildingRows = (db) =>
     .select(lotCount.as('lotCount'));
 
 /**
- * Lots with their current holding.
+ * Lots with their current holding. The lateral join looks each one up, where a plain one may read the whole firm's.
  * @param {Db} db
  */
 export const fromHeldLots = (db) =>
   db
     .selectFrom('lots')
-    .innerJoin('holdings', (join) => join.onRef('holdings.lotId', '=', 'lots.id').on('holdings.endedOn', 'is', null));
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('holdings')
+        .selectAll()
+        .whereRef('lotId', '=', 'lots.id')
+        .where('endedOn', 'is', null)
+        .limit(sql.lit(1))
+        .as('holdings'),
+    );
 
 /** @param {Db} db */
 export const selectLotRows = (db) =>

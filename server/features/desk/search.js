@@ -1,12 +1,16 @@
 import { sql } from 'kysely';
+import { normalizeEmail } from '../../../domain/email.js';
 import {
   accountMatches,
   BUILDING_ORDER,
   buildingMatches,
+  EMAIL_ORDER,
+  emailStartsWith,
+  LOT_NUMBER_ORDER,
   lotNumberIs,
   ownerNameMatches,
 } from '../buildings/matching.js';
-import { fromHeldLots, selectBuildingRows, selectLotRows } from '../buildings/queries.js';
+import { selectBuildingRows, selectLotRows } from '../buildings/queries.js';
 
 /** @import { Db } from '../../db/database.js' */
 
@@ -21,7 +25,7 @@ const BUILDINGS_TRIED = 50;
  */
 function splitLotNumber(text) {
   const words = text.split(/[\s,]+|\bn[°º]/i).filter((word) => word && !/^lots?$/i.test(word));
-  const index = words.findLastIndex((word) => /\d/.test(word) && !word.includes('@'));
+  const index = words.findLastIndex((word) => /\d/.test(word));
   return index < 0 ? { number: text, rest: '' } : { number: words[index], rest: words.toSpliced(index, 1).join(' ') };
 }
 
@@ -34,6 +38,25 @@ const matchingBuildings = (db, words, limit) =>
   db.selectFrom('buildings').select('buildings.id').where(buildingMatches(words)).limit(sql.lit(limit));
 
 /**
+ * @param {Db} db
+ * @param {string} text The start of an address, or words of a name.
+ */
+function lotsOfAccounts(db, text) {
+  const users = db
+    .selectFrom('users')
+    .select('id')
+    .limit(sql.lit(LOTS_SHOWN + 1));
+  const accounts = text.includes('@')
+    ? users.where(emailStartsWith(normalizeEmail(text))).orderBy(EMAIL_ORDER)
+    : users.where(accountMatches(text));
+  return db
+    .selectFrom('holdingOwners')
+    .innerJoin('holdings', 'holdings.id', 'holdingOwners.holdingId')
+    .select('holdings.lotId as id')
+    .where('holdingOwners.userId', '=', sql`any(array${accounts})`);
+}
+
+/**
  * The ways in which a lot can match, best first. Each stops at a handful of rows found through an index, and nothing
  * is sorted before that, so a search costs about the same in a firm of any size.
  * @param {Db} db
@@ -41,37 +64,24 @@ const matchingBuildings = (db, words, limit) =>
  * @param {string} [buildingId] The building that the text names, when it names only one.
  */
 function waysToMatch(db, text, buildingId) {
+  if (text.includes('@')) return [lotsOfAccounts(db, text)];
   const { number, rest } = splitLotNumber(text);
   const lots = db.selectFrom('lots').select('lots.id');
-  const heldLots = fromHeldLots(db).select('lots.id');
+  const heldLots = db.selectFrom('holdings').select('holdings.lotId as id').where('endedOn', 'is', null);
   const byNumber = rest
     ? [
         lots
           .where(lotNumberIs(number))
           .where(sql`lots.building_id`, '=', sql`any(array${matchingBuildings(db, rest, BUILDINGS_TRIED)})`),
-        heldLots.where(lotNumberIs(number)).where(ownerNameMatches(rest)),
+        heldLots
+          .where(ownerNameMatches(rest))
+          .where(sql`(select ${lotNumberIs(number)} from lots where lots.id = holdings.lot_id)`, '=', true),
       ]
-    : [lots.where(lotNumberIs(number))];
-  const byOwnerName = db
-    .selectFrom('holdings')
-    .select('holdings.lotId as id')
-    .where('endedOn', 'is', null)
-    .where(ownerNameMatches(text));
-  const byAccount = db
-    .selectFrom('holdingOwners')
-    .innerJoin('holdings', 'holdings.id', 'holdingOwners.holdingId')
-    .select('holdings.lotId as id')
-    .where(
-      sql`holding_owners.user_id`,
-      '=',
-      sql`any(array${db
-        .selectFrom('users')
-        .select('id')
-        .where(accountMatches(text))
-        .limit(sql.lit(LOTS_SHOWN + 1))})`,
-    );
+    : // Asking for the index's order keeps the planner from scanning every lot in the hope of an early match.
+      [lots.where(lotNumberIs(number)).orderBy(LOT_NUMBER_ORDER).orderBy('lots.buildingId')];
+  const byOwnerName = heldLots.where(ownerNameMatches(text));
   const byBuilding = buildingId ? [lots.where('lots.buildingId', '=', buildingId).orderBy('position')] : [];
-  return [...byNumber, byOwnerName, byAccount, ...byBuilding];
+  return [...byNumber, byOwnerName, lotsOfAccounts(db, text), ...byBuilding];
 }
 
 /**

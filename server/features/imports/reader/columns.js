@@ -1,5 +1,6 @@
 import { LOT_LIMITS } from '../../../../domain/buildings.js';
 import { columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '../../../../domain/imports.js';
+import { GENERAL_KEY } from '../../../../domain/shares.js';
 import { foldText } from '../../../../domain/words.js';
 import { isBlank, startsWithDigit, textOf } from './cells.js';
 import { finding } from './findings.js';
@@ -128,7 +129,7 @@ export function checkColumns(columns) {
 
   const keys = columns.filter(({ role }) => role === 'key');
   if (keys.length > LOT_LIMITS.keys) problems.push(finding('tooManyKeys', { params: { max: LOT_LIMITS.keys } }));
-  const names = new Set();
+  const names = new Set([GENERAL_KEY]);
   for (const { heading, keyName } of keys) {
     const name = foldText(keyName ?? '');
     if (names.has(name)) problems.push(finding('repeatedKey', { column: heading }));

@@ -65,7 +65,7 @@ export function validateLot(values, keyNames) {
   const filledKeys = keyNames.map((_, index) => keyField(index)).filter((field) => toNumber(values[field]) !== null);
   const isRepeated = keyNames.some((name) => foldText(name) === foldText(newKeyName?.trim() ?? ''));
   const newKeyRules = {
-    newKeyName: { ...keyNameRules, custom: { test: () => isRepeated && 'repeated_key' } },
+    newKeyName: isRepeated ? { custom: { test: () => 'repeated_key' } } : keyNameRules,
     newKeyShares: sharesRules,
   };
   return checkFields(
