@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { APP_SIGN_IN_REDIRECT } from '../../domain/accounts';
 import { TAB_NAMES, TABS_ROUTE } from '../utils/navigation';
 import { getServerUrl } from '../utils/server';
@@ -41,9 +41,12 @@ export function linkingFor(role, firstLink) {
     getPathFromState: (state, config) => getPathFromState(state, config).replace(OPTIONAL_BASE, '/app/'),
     getStateFromPath(path, config) {
       try {
-        return getStateFromPath(path.replace(OPTIONAL_BASE, '/app/'), config);
+        const state = getStateFromPath(path.replace(OPTIONAL_BASE, '/app/'), config);
+        // A route that remembers its path is given that address back, in place of getPathFromState's.
+        if (state) Object.assign(findFocusedRoute(state) ?? {}, { path: undefined });
+        return state;
       } catch {
-        // A mistyped address, such as one with a stray percent sign.
+        // A mistyped address, such as one with a stray percent sign, leads nowhere.
         return undefined;
       }
     },
