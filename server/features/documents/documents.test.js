@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
@@ -70,6 +71,8 @@ test('a file is judged by its content, whatever its name and declared type', asy
   assert.deepEqual([scan.title, scan.fileName, scan.contentType], ['scan', 'scan.png', 'image/png']);
   const page = await publish({ buildingId }, { ...pdfFile('page.html'), type: 'text/html' });
   assert.deepEqual([page.fileName, page.contentType], ['page.html.pdf', 'application/pdf']);
+  const workbook = await readFile(new URL('../imports/fixtures/tilleuls.xlsx', import.meta.url));
+  assert.equal((await publish({ buildingId }, { name: 'Budget', content: workbook })).fileName, 'Budget.xlsx');
 
   const before = await countFiles();
   for (const content of [

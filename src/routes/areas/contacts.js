@@ -15,5 +15,4 @@ export default {
       load: () => import('../../pages/staff/StaffContacts/StaffContactFormPage'),
     },
   ],
-  background: [{ role: 'coowner', load: () => import('../../pages/Contacts/ContactsPrefetch') }],
 };

@@ -56,5 +56,4 @@ export default {
       load: () => import('../../pages/staff/StaffDocuments/StaffDocumentFormPage'),
     },
   ],
-  background: [{ role: 'coowner', load: () => import('../../pages/Documents/DocumentsPrefetch') }],
 };

@@ -27,5 +27,4 @@ export default {
       load: () => import('../../pages/staff/StaffMeetings/StaffMeetingPage'),
     },
   ],
-  background: [{ role: 'coowner', load: () => import('../../pages/Meetings/MeetingsPrefetch') }],
 };
