@@ -1,5 +1,5 @@
 import { MAX_EVENTS_PER_REPORT } from '../../domain/performance';
-import { recordError, takeEvents } from './performanceLog';
+import { recordError, recordPageRequested, recordPageShown, takeEvents } from './performanceLog';
 
 test('an error keeps its type and place, and none of its message', () => {
   const message = 'No tenant lea@example.com in notes.js:1:2';
@@ -20,4 +20,18 @@ test('an error keeps its type and place, and none of its message', () => {
 test('a flood of errors still fits one report', () => {
   for (let count = 0; count < 1000; count += 1) recordError(new Error());
   expect(takeEvents().errors).toHaveLength(MAX_EVENTS_PER_REPORT);
+});
+
+test('the first page ends the start-up, and a later one is timed only from a navigation', () => {
+  jest.useFakeTimers({ doNotFake: ['performance'] });
+  recordPageShown('SignIn');
+  recordPageShown('Home');
+  recordPageRequested();
+  recordPageShown('Profile');
+  jest.runAllTimers();
+  expect(takeEvents().timings).toMatchObject([
+    { kind: 'startup', page: 'SignIn' },
+    { kind: 'page', page: 'Profile' },
+  ]);
+  jest.useRealTimers();
 });
