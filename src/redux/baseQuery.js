@@ -7,7 +7,7 @@ import { getServerUrl } from '../utils/server';
 import { connectionLost, connectionRestored, selectIsOnline } from './connection';
 import { selectUser } from './session';
 
-/** @import { BaseQueryApi, BaseQueryFn, FetchArgs } from '@reduxjs/toolkit/query' */
+/** @import { BaseQueryApi, FetchArgs } from '@reduxjs/toolkit/query' */
 /** @import { Problem } from '../utils/errors' */
 /** @import { Download, Upload } from '../utils/files' */
 /** @import { CoreState } from './store' */
@@ -70,9 +70,11 @@ async function send({ upload, download, ...request }, queryApi) {
 
 /**
  * Sends every request of the app, and learns from each whether the portal is reachable and the session still good.
- * @type {BaseQueryFn<string | ApiRequest, unknown, Problem>}
+ * @param {string | ApiRequest} request
+ * @param {BaseQueryApi} queryApi
+ * @returns {Promise<Outcome>}
  */
-export const baseQuery = async (request, queryApi) => {
+export async function baseQuery(request, queryApi) {
   const getState = /** @type {() => CoreState} */ (queryApi.getState);
   const senderId = selectUser(getState())?.id;
   const outcome = await send(typeof request === 'string' ? { url: request } : request, queryApi);
@@ -83,4 +85,4 @@ export const baseQuery = async (request, queryApi) => {
   if (outcome.error?.status === 401 && senderId && senderId === selectUser(getState())?.id)
     queryApi.dispatch(sessionRefused());
   return outcome;
-};
+}

@@ -55,7 +55,7 @@ function Submit({ submitLabel, submitIcon, isDestructive, worksOffline }) {
  * @template {Record<string, any>} Values
  * @param {SubmitProps & {
  *   initialValues?: Partial<Values>,
- *   validate?: (values: Values) => Record<string, string | undefined> | undefined,
+ *   validate?: (values: Values) => Record<string, unknown> | undefined,
  *   onSubmit: (values: Values, form: import('final-form').FormApi<Values>) => unknown,
  *   children: import('react').ReactNode,
  * }} props
