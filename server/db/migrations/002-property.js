@@ -31,6 +31,8 @@ export async function up(db) {
       created_by uuid references users on delete set null,
       unique (building_id, number)
     )`.execute(db);
+  await sql`create index lots_creator on lots (created_by) where created_by is not null`.execute(db);
+  await sql`create index buildings_creator on buildings (created_by) where created_by is not null`.execute(db);
   await sql`create index lots_in_order on lots (building_id, position, id)`.execute(db);
 
   await sql`

@@ -14,6 +14,7 @@ export async function up(db) {
       created_by uuid references users on delete set null,
       created_at timestamptz not null
     )`.execute(db);
+  await sql`create index call_batches_creator on call_batches (created_by)`.execute(db);
   await sql`create index call_batches_newest on call_batches (created_at, id)`.execute(db);
   await sql`create index call_batches_building on call_batches (building_id, created_at, id)`.execute(db);
 }

@@ -104,6 +104,7 @@ export async function up(db) {
       closed_by uuid references users on delete set null,
       unique (kind, stripe_id)
     );
+    create index payment_flags_closer on payment_flags (closed_by) where closed_by is not null;
     create index payment_flags_open on payment_flags (raised_at, id) where closed_at is null;
   `.execute(db);
 }
