@@ -53,7 +53,7 @@ function lotsOfAccounts(db, text) {
     .selectFrom('holdingOwners')
     .innerJoin('holdings', 'holdings.id', 'holdingOwners.holdingId')
     .select('holdings.lotId as id')
-    .where('holdingOwners.userId', '=', sql`any(array${accounts})`);
+    .where(sql`holding_owners.user_id`, '=', sql`any(array${accounts})`);
 }
 
 /**
@@ -62,6 +62,7 @@ function lotsOfAccounts(db, text) {
  * @param {Db} db
  * @param {string} text
  * @param {string} [buildingId] The building that the text names, when it names only one.
+ * @returns {import('kysely').SelectQueryBuilder<import('../../db/tables/index.js').Tables, any, { id: string }>[]}
  */
 function waysToMatch(db, text, buildingId) {
   if (text.includes('@')) return [lotsOfAccounts(db, text)];
