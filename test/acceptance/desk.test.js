@@ -120,7 +120,8 @@ check('staff invite a colleague and remove them, and unlink an owner', async (wo
   await app.see('Invitations en attente');
 
   const colleague = await as('thomas@example.com');
-  await app.restart();
+  await app.tap('Retour');
+  await app.seeEnabled('Incidents : 0');
   await app.openLink('staff/team');
   await app.tap(`Retirer ${colleague.user.displayName}`);
   await app.tap('Retirer');

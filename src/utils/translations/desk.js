@@ -192,6 +192,7 @@ export default {
       },
     },
     errors: {
+      already_coowner: 'Cette adresse est celle d’un copropriétaire. Un membre de l’équipe doit en utiliser une autre.',
       already_staff: 'Cette adresse est celle d’un membre de l’équipe.',
       invitation_not_pending: 'Cette invitation a déjà été acceptée ou révoquée.',
       last_staff: 'Le dernier membre de l’équipe ne peut pas être retiré.',
@@ -397,6 +398,7 @@ export default {
       },
     },
     errors: {
+      already_coowner: 'This address belongs to a co-owner. A member of the team needs another one.',
       already_staff: 'This address belongs to a member of the team.',
       invitation_not_pending: 'This invitation was already accepted or revoked.',
       last_staff: 'The last member of the team cannot be removed.',
