@@ -20,13 +20,11 @@ export function DocumentRow({ document, detail, actions }) {
   const { t } = useTranslation();
   const { openFile, isOpening, progress } = useOpenFile();
   const { title, fileUrl, fileName } = document;
-  const summary = [detail, describeFile(document)].filter(Boolean).join(' · ');
   return (
     <Row
       icon={FileText}
       title={title}
-      detail={summary}
-      spokenLabel={`${t('documents.open', { title })}, ${summary}`}
+      detail={[detail, describeFile(document)].filter(Boolean).join(' · ')}
       trailingIcon={Download}
       disabled={isOpening}
       onPress={() => openFile({ path: fileUrl, fileName })}

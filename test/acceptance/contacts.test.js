@@ -27,8 +27,8 @@ check('check 10: offline after a restart, Contacts still lists the numbers and d
   await app.tap('Numéros utiles');
   await app.see(/Urgences.*Pompiers.*Gardien.*Loge de la gardienne.*01 99 00 12 34/);
   await app.see(AWKWARD_TEXT);
-  await app.tap('Appeler Loge de la gardienne');
-  await app.tap('Appeler Pompiers');
+  await app.tap('Appeler le 01 99 00 12 34');
+  await app.tap('Appeler le 18');
   await eventually(async () => expect(await app.openedUrls()).toEqual(['tel:+33199001234', 'tel:18']));
 
   await app.restart();

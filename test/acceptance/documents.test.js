@@ -22,7 +22,7 @@ check('check 7: a requested document is delivered, announced and opened', async 
   await app.tap(/^Notifications/);
   await app.tap(/Relevé de compte/);
   await app.see(AWKWARD_TEXT);
-  await app.tap('Ouvrir Relevé d’été');
+  await app.tap(/Relevé d’été.*PDF/);
   await eventually(async () => expect(await app.openedFiles()).toEqual([{ name: file.name, buffer: file.content }]));
 });
 
@@ -42,7 +42,7 @@ check(
     await app.see('Ce fichier n’est pas dans un format accepté.');
     await app.pick('Choisir un autre fichier', [picked]);
     await app.tap('Envoyer au copropriétaire');
-    await app.seeEnabled('Ouvrir Relevé d’été');
+    await app.seeEnabled(/Relevé d’été.*PDF/);
     expect(await owner.ok.get((await read()).document.fileUrl)).toEqual(file.content);
 
     await app.tap('Retirer Relevé d’été');
@@ -65,7 +65,7 @@ check('staff publish a document to one lot', async ({ server, openApp }) => {
   await app.type('Titre', 'Charges & travaux + 10 %');
   await app.choose('Type de document', 'Relevé de compte');
   await app.tap('Publier');
-  await app.seeEnabled('Ouvrir Charges & travaux + 10 %');
+  await app.seeEnabled(/Charges & travaux \+ 10 %.*PDF/);
   expect((await owner.ok.get('/documents')).items).toMatchObject([
     { title: 'Charges & travaux + 10 %', kind: 'statement', lotId: owner.lot.id, fileName: file.name },
   ]);

@@ -76,7 +76,7 @@ check('staff publish a meeting in Paris time, correct it, attach a file and canc
   const { name, type, content } = pdfFile('Devis.pdf');
   await app.pick('Choisir un fichier', [{ name, mimeType: type, buffer: content }]);
   await app.tap('Joindre');
-  await app.seeEnabled('Ouvrir Devis');
+  await app.seeEnabled(/Devis.*PDF/);
   await app.tap('Annuler l’assemblée');
   await app.tap('Oui, l’annuler');
   await app.see('Cette assemblée est annulée');

@@ -28,17 +28,15 @@ function pickForAllLots(contacts, lots) {
 /** @param {{ contact: Contact }} props */
 function ContactRow({ contact: { label, phone, displayPhone, buildingName, hours } }) {
   const { t } = useTranslation();
-  const detail = [buildingName, hours].filter(Boolean).join('\n');
   return (
     <Row
       title={label}
-      detail={detail}
-      spokenLabel={[t('contacts.callContact', { label }), displayPhone, detail].filter(Boolean).join(', ')}
+      detail={[buildingName, hours].filter(Boolean).join('\n')}
       trailingIcon={Phone}
       onPress={() => dial(phone).catch(showErrorToast)}
     >
       <Text variant="figure" color="action">
-        {displayPhone}
+        {t('contacts.callNumber', { number: displayPhone })}
       </Text>
     </Row>
   );
