@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Glyph } from './Glyph';
-import { Text } from './Text';
+import { Text, WordGap } from './Text';
 import { makeStyles, size, space } from './theme';
 import { Touchable } from './Touchable';
 
@@ -39,22 +39,28 @@ export function Row({
   children,
 }) {
   const styles = useStyles();
+  const gap = !!spokenLabel && <WordGap />;
   const content = (
     <>
       {leading ?? (icon && <Glyph icon={icon} color="action" />)}
       <View style={styles.body}>
         <View style={styles.words}>
+          {gap}
           <Text variant="strong">{title}</Text>
+          {gap}
           {!!detail && (
             <Text variant="detail" color="secondary">
               {detail}
             </Text>
           )}
+          {gap}
           {children}
         </View>
         {!!(value || badge) && (
           <View style={styles.figures}>
+            {gap}
             {!!value && <Text variant="figure">{value}</Text>}
+            {gap}
             {!!badge && <View>{badge}</View>}
           </View>
         )}

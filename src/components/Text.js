@@ -33,3 +33,9 @@ export function Text({ variant = 'body', color, align, headingLevel, style, ...p
     />
   );
 }
+
+/**
+ * A space that takes no room. In a control with a spoken label, it keeps two blocks of text from running together into
+ * one word that the label does not contain.
+ */
+export const WordGap = () => <NativeText style={{ position: 'absolute' }}> </NativeText>;

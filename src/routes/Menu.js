@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge, shortCount } from '../components/CountBadge';
 import { Glyph } from '../components/Glyph';
-import { Text } from '../components/Text';
+import { Text, WordGap } from '../components/Text';
 import { makeStyles, radius, space } from '../components/theme';
 import { Touchable } from '../components/Touchable';
 import { useGetHomeQuery } from '../redux/home';
@@ -61,6 +61,7 @@ export function Menu({ role, current, onChosen }) {
                 >
                   {t(`menu.${name}`)}
                 </Text>
+                {count > 0 && <WordGap />}
                 <CountBadge count={count} />
               </Touchable>
             );
