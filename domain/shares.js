@@ -2,13 +2,6 @@
 export const GENERAL_KEY = 'general';
 
 /**
- * @param {{ shares: number, keys: Record<string, number> }} lot
- * @returns {Map<string, number>} Its shares in each key, the general one first.
- */
-export const sharesByKey = ({ shares, keys }) =>
-  new Map([[GENERAL_KEY, shares], ...Object.entries(keys).filter(([key]) => key !== GENERAL_KEY)]);
-
-/**
  * Splits an amount by tantièmes with the largest remainders, the earlier lot winning a tie, so that the parts add up
  * to the total.
  * @param {number} totalCents

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import { deletionDueDate } from '../../domain/privacy.js';
+import { selectDues } from '../../server/features/calls/queries.js';
 import { notify } from '../../server/features/notifications/notify.js';
 import { USERS } from './property.js';
 
@@ -50,12 +51,9 @@ export async function seed(trx, portal) {
 
 /** @param {Db} trx @param {Announce} announce */
 async function announceCalls(trx, announce) {
-  const calls = await trx
-    .selectFrom('calls')
-    .select(['id as callId', 'holdingId', 'amountCents', 'batchId', 'label', 'dueDate', 'createdAt'])
-    .execute();
-  for (const dues of Object.values(groupBy(calls, 'batchId'))) {
-    const [{ label, dueDate, createdAt }] = dues;
+  const batches = await trx.selectFrom('callBatches').select(['id', 'label', 'dueDate', 'createdAt']).execute();
+  for (const { id, label, dueDate, createdAt } of batches) {
+    const dues = selectDues(trx).where('batchId', '=', id);
     await announce(createdAt, { kind: 'callIssued', to: { dues }, targetType: 'call', params: { label, dueDate } });
   }
 }

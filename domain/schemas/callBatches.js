@@ -5,9 +5,6 @@ import { LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
-export const ShareKey = Type.Object({ key: Type.String(), totalShares: Type.Integer(), lotCount: Type.Integer() });
-/** @typedef {Static<typeof ShareKey>} ShareKey */
-
 export const BatchLine = Type.Object({
   label: Type.Optional(Nullable(Text(1000))),
   key: Type.String({ maxLength: 200, description: '"general", or the name of one of the building\'s other keys.' }),

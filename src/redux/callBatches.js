@@ -1,7 +1,6 @@
 import { api, pagedList } from './api';
 
-/** @import { BatchDraft, BatchPreview, CallBatch, NewCallBatch, ShareKey } from '../../domain/schemas/callBatches' */
-/** @import { Page } from '../../domain/schemas/common' */
+/** @import { BatchDraft, BatchPreview, CallBatch, NewCallBatch } from '../../domain/schemas/callBatches' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from './api' */
 
 const callBatchesApi = api.enhanceEndpoints({ addTagTypes: ['Calls'] }).injectEndpoints({
@@ -11,9 +10,6 @@ const callBatchesApi = api.enhanceEndpoints({ addTagTypes: ['Calls'] }).injectEn
     ),
     getCallBatch: /** @type {QueryEndpoint<CallBatch, string>} */ (
       build.query({ query: (id) => `/call-batches/${id}`, providesTags: ['Calls'] })
-    ),
-    getShareKeys: /** @type {QueryEndpoint<Page<ShareKey>, string>} */ (
-      build.query({ query: (buildingId) => `/buildings/${buildingId}/share-keys`, providesTags: ['Lot'] })
     ),
     previewCallBatch: /** @type {MutationEndpoint<BatchPreview, BatchDraft>} */ (
       build.mutation({ query: (body) => ({ url: '/call-batches/preview', method: 'POST', body }) })
@@ -27,7 +23,6 @@ const callBatchesApi = api.enhanceEndpoints({ addTagTypes: ['Calls'] }).injectEn
 export const {
   useGetCallBatchesInfiniteQuery,
   useGetCallBatchQuery,
-  useGetShareKeysQuery,
   usePreviewCallBatchMutation,
   useIssueCallBatchMutation,
 } = callBatchesApi;

@@ -1,5 +1,4 @@
 import { addDays, parisDateOf } from '../../domain/dates.js';
-import { issueCalls } from '../../server/features/calls/issue.js';
 import { sweepAttempts } from '../../server/features/payments/sweep.js';
 
 const MINUTE_MS = 60_000;
@@ -34,20 +33,12 @@ export function moneySteps(t) {
       return { owner, calls, call: calls[0], buildingId };
     },
 
-    /** One call of €100 to each lot, which are of one building. Resolves to the batch's id. */
-    issueBatch: (lots) =>
-      t.db.transaction().execute(async (trx) => {
-        const shared = { label: 'Ravalement', dueDate: dayFromNow(20) };
-        const calls = lots.map(({ holdingId }) => ({ holdingId, amountCents: 10_000 }));
-        const totals = { totalCents: 10_000 * lots.length, callCount: lots.length };
-        const { id } = await trx
-          .insertInto('callBatches')
-          .values({ ...shared, ...totals, buildingId: lots[0].buildingId, lines: '[]', createdAt: t.clock.now() })
-          .returning('id')
-          .executeTakeFirstOrThrow();
-        await issueCalls(trx, t.portal, { ...shared, batchId: id, issuedBy: t.staff.user.id, calls });
-        return id;
-      }),
+    /** One call of €100 to each lot of a building whose lots have equal shares. Resolves to the batch's id. */
+    async issueBatch(lots) {
+      const lines = [{ key: 'general', amountCents: 10_000 * lots.length }];
+      const batch = { buildingId: lots[0].buildingId, label: 'Ravalement', dueDate: dayFromNow(20), lines };
+      return (await t.staff.ok.post('/call-batches', batch)).id;
+    },
 
     /** Enters a card in the sheet, and waits for the webhooks that are let through. */
     async enterCard({ clientSecret }, cardNumber) {

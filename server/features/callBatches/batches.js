@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import keyBy from 'lodash/keyBy.js';
+import { anyOf } from '../../db/anyOf.js';
 import { isAlreadyCreated } from '../../http/createOnce.js';
 import { ApiError, notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
@@ -48,18 +50,29 @@ export function listBatches(db, { buildingId, ...page }) {
 
 /**
  * @param {Db} db
- * @param {Viewer} staff
  * @param {BatchDraft} draft
  */
-export async function previewBatch(db, staff, draft) {
-  const split = await splitDraft(db, staff, draft);
+export async function previewBatch(db, draft) {
+  const { holdingIds, amounts, lines, ...totals } = await splitDraft(db, draft);
+  const holdings = await db
+    .selectFrom('holdings')
+    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .select(['holdings.id as holdingId', 'lots.id', 'number', 'type', 'ownerName'])
+    .where('holdings.id', '=', anyOf(holdingIds))
+    .execute();
+  const lotByHolding = keyBy(holdings, 'holdingId');
+  const lots = holdingIds.map((holdingId, index) => ({
+    ...lotByHolding[holdingId],
+    parts: lines.map(({ parts }) => parts[index]),
+    amountCents: amounts[index],
+  }));
   const twin = await selectBatches(db)
     .where('callBatches.buildingId', '=', draft.buildingId)
     .where('label', '=', draft.label.trim())
     .where('dueDate', '=', draft.dueDate)
     .where((eb) => eb.or([eb('paidCents', '>', 0), eb('unpaidCents', '>', 0)]))
     .executeTakeFirst();
-  return { ...split, hasTwin: twin !== undefined };
+  return { lots, ...totals, hasTwin: twin !== undefined };
 }
 
 /**
@@ -70,11 +83,11 @@ export async function previewBatch(db, staff, draft) {
 export async function issueBatch(portal, staff, { id = randomUUID(), fingerprint, ...draft }) {
   await portal.db.transaction().execute(async (trx) => {
     if (await isAlreadyCreated(trx, { table: 'callBatches', creatorColumn: 'createdBy', id, userId: staff.id })) return;
-    const split = await splitDraft(trx, staff, draft);
+    const split = await splitDraft(trx, draft);
     if (fingerprint && fingerprint !== split.fingerprint) {
       throw new ApiError(409, 'preview_outdated', "The building's lots have changed since the preview.");
     }
-    const { calls, totalCents, callCount } = split;
+    const { holdingIds, amounts, lines, totalCents, callCount } = split;
     const terms = { label: draft.label.trim(), dueDate: draft.dueDate };
     await trx
       .insertInto('callBatches')
@@ -89,12 +102,7 @@ export async function issueBatch(portal, staff, { id = randomUUID(), fingerprint
         createdAt: portal.now(),
       })
       .execute();
-    await issueCalls(trx, portal, {
-      ...terms,
-      batchId: id,
-      issuedBy: staff.id,
-      calls: calls.map(({ holdingId, amountCents, breakdown }) => ({ holdingId, amountCents, breakdown })),
-    });
+    await issueCalls(trx, portal, { ...terms, batchId: id, issuedBy: staff.id, holdingIds, amounts, lines });
   });
   return getBatch(portal.db, id);
 }

@@ -5,30 +5,15 @@ import {
   CallBatchQuery,
   NewCallBatch,
   NoticesQuery,
-  ShareKey,
 } from '../../../domain/schemas/callBatches.js';
 import { IdParams, PageOf } from '../../../domain/schemas/common.js';
 import { sendFile } from '../../http/files.js';
 import { getBatch, issueBatch, listBatches, previewBatch } from './batches.js';
 import { printBatchNotices, printCallNotice } from './notices.js';
-import { listShareKeys } from './split.js';
 
 /** @type {import('../index.js').Routes} */
 function routes(app, portal) {
   const config = /** @type {const} */ ({ access: 'staff' });
-
-  app.get(
-    '/buildings/:id/share-keys',
-    {
-      config,
-      schema: {
-        summary: "The keys that split a building's charges",
-        params: IdParams,
-        response: { 200: PageOf(ShareKey) },
-      },
-    },
-    async ({ user, params }) => ({ items: await listShareKeys(portal.db, user, params.id), next: null }),
-  );
 
   app.post(
     '/call-batches/preview',
@@ -36,7 +21,7 @@ function routes(app, portal) {
       config,
       schema: { summary: 'What each lot would be asked for', body: BatchDraft, response: { 200: BatchPreview } },
     },
-    ({ user, body }) => previewBatch(portal.db, user, body),
+    ({ body }) => previewBatch(portal.db, body),
   );
 
   app.post(

@@ -1,84 +1,84 @@
-import { hash } from 'node:crypto';
+import { createHash } from 'node:crypto';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import sum from 'lodash/sum.js';
 import { batchLineRules, callBatchRules } from '../../../domain/callBatches.js';
 import { totalOf } from '../../../domain/calls.js';
 import { MAX_AMOUNT_CENTS } from '../../../domain/money.js';
-import { sharesByKey, splitByShares } from '../../../domain/shares.js';
-import { ApiError, assertValid, notFound } from '../../http/errors.js';
-import { selectHeldLots } from '../lots/ownership.js';
+import { GENERAL_KEY, splitByShares } from '../../../domain/shares.js';
+import { ApiError, assertValid } from '../../http/errors.js';
+import { requireBuilding } from '../buildings/queries.js';
 
-/** @import { BatchDraft, ShareKey } from '../../../domain/schemas/callBatches.js' */
+/** @import { RawBuilder } from 'kysely' */
+/** @import { BatchDraft } from '../../../domain/schemas/callBatches.js' */
 /** @import { Db } from '../../db/database.js' */
-/** @import { Viewer } from '../lots/ownership.js' */
 
 /**
+ * The building's holdings in the order of their lots, and for each key their shares in that order. As columns, a
+ * building of thousands of lots is read in a few milliseconds, during which other requests wait.
  * @param {Db} db
- * @param {Viewer} staff
  * @param {string} buildingId
+ * @param {string[]} keys
  */
-async function readLots(db, staff, buildingId) {
-  const building = await db.selectFrom('buildings').select('id').where('id', '=', buildingId).executeTakeFirst();
-  if (!building) throw notFound('building');
-  const lots = await selectHeldLots(db, staff)
-    .select(['lots.id', 'number', 'type', 'shares', 'keys', 'ownerName', 'holdings.id as holdingId'])
-    .where('lots.buildingId', '=', buildingId)
-    .orderBy('lots.position')
-    .orderBy('lots.id')
-    .execute();
-  return lots.map((lot) => ({ ...lot, shares: sharesByKey(lot) }));
+async function readShares(db, buildingId, keys) {
+  /** @type {RawBuilder<{ holdingIds: string[], sharesByKey: number[][] }>} */
+  const query = sql`
+    with held as (
+      select holdings.id, lots.position, lots.id as lot_id, lots.shares, lots.keys
+      from lots join holdings on holdings.lot_id = lots.id and holdings.ended_on is null
+      where lots.building_id = ${buildingId}
+    )
+    select
+      to_json(array(select id from held order by position, lot_id)) as holding_ids,
+      to_json(array(
+        select to_json(array(
+          select case key when ${GENERAL_KEY} then shares else coalesce((keys ->> key)::int, 0) end
+          from held order by position, lot_id))
+        from unnest(${keys}::text[]) with ordinality as wanted (key, rank) order by rank
+      )) as shares_by_key`;
+  return (await query.execute(db)).rows[0];
 }
 
 /**
- * The keys on which the building's charges can be split.
+ * What each lot of the building owes, line by line. The preview and the issue both come from here.
  * @param {Db} db
- * @param {Viewer} staff
- * @param {string} buildingId
- */
-export async function listShareKeys(db, staff, buildingId) {
-  /** @type {Map<string, ShareKey>} */
-  const totals = new Map();
-  for (const lot of await readLots(db, staff, buildingId)) {
-    for (const [key, shares] of lot.shares) {
-      const { totalShares = 0, lotCount = 0 } = totals.get(key) ?? {};
-      totals.set(key, { key, totalShares: totalShares + shares, lotCount: lotCount + Math.sign(shares) });
-    }
-  }
-  return [...totals.values()].filter(({ totalShares }) => totalShares > 0);
-}
-
-/**
- * What each lot of the building owes, and how that was reached. The preview and the issue both come from here.
- * @param {Db} db
- * @param {Viewer} staff
  * @param {BatchDraft} draft
  */
-export async function splitDraft(db, staff, draft) {
+export async function splitDraft(db, draft) {
   assertValid(draft, callBatchRules);
   for (const line of draft.lines) assertValid(line, batchLineRules);
-  const lots = await readLots(db, staff, draft.buildingId);
+  await requireBuilding(db, draft.buildingId);
+  const { holdingIds, sharesByKey } = await readShares(
+    db,
+    draft.buildingId,
+    draft.lines.map(({ key }) => key),
+  );
 
-  const lines = draft.lines.map(({ label, key, amountCents }) => {
-    const shares = lots.map((lot) => lot.shares.get(key) ?? 0);
+  /** @type {import('../calls/issue.js').SplitLine[]} */
+  const lines = [];
+  const fingerprint = createHash('sha256').update(holdingIds.join());
+  for (const [index, { label, key, amountCents }] of draft.lines.entries()) {
+    await letRequestsIn();
+    const shares = sharesByKey[index];
     const totalShares = sum(shares);
     if (totalShares === 0) {
       throw new ApiError(400, 'empty_share_key', `No lot of this building has shares in the key "${key}".`);
     }
-    const facts = { label: label?.trim() ?? '', key, totalCents: amountCents, totalShares };
-    return { facts, shares, parts: splitByShares(amountCents, shares) };
-  });
+    const parts = splitByShares(amountCents, shares);
+    lines.push({ label: label?.trim() ?? '', key, totalCents: amountCents, totalShares, shares, parts });
+    fingerprint.update(`;${parts}`);
+  }
 
-  const dues = lots.map((lot, index) => {
-    const parts = lines.map((line) => line.parts[index]);
-    const breakdown = lines
-      .map(({ facts, shares }, lineIndex) => ({ ...facts, shares: shares[index], amountCents: parts[lineIndex] }))
-      .filter(({ shares }) => shares > 0);
-    return { ...lot, parts, breakdown, amountCents: sum(parts) };
-  });
-  const tooLarge = dues.find(({ amountCents }) => amountCents > MAX_AMOUNT_CENTS);
-  if (tooLarge)
-    throw new ApiError(400, 'lot_part_too_large', `Lot ${tooLarge.number} would owe more than one call can ask.`);
-
-  const calls = dues.filter(({ amountCents }) => amountCents > 0);
-  const fingerprint = hash('sha256', calls.map((call) => `${call.holdingId}:${call.parts}`).join(), 'base64url');
-  return { lots: dues, calls, totalCents: totalOf(calls), callCount: calls.length, fingerprint };
+  const amounts = holdingIds.map((_id, index) => lines.reduce((total, { parts }) => total + parts[index], 0));
+  if (amounts.some((cents) => cents > MAX_AMOUNT_CENTS)) {
+    throw new ApiError(400, 'lot_part_too_large', 'A lot would owe more than one call can ask.');
+  }
+  return {
+    holdingIds,
+    amounts,
+    lines,
+    totalCents: totalOf(draft.lines),
+    callCount: amounts.filter((cents) => cents > 0).length,
+    fingerprint: fingerprint.digest('base64url'),
+  };
 }

@@ -5,7 +5,6 @@ import { parse } from 'csv-parse/sync';
 import { TEST_CARDS } from '../../../demo/standIns/stripe/index.js';
 import { moneySteps } from '../../../test/support/money.js';
 import { startTestPortal } from '../../../test/support/portal.js';
-import { issueCalls } from './issue.js';
 import { handOverCalls, previewCallHandOver } from './sale.js';
 
 // The server is far from Paris, where it is often another day.
@@ -142,9 +141,11 @@ test('the export opens in French Excel, and no cell can act as a formula', async
 
 test('an export longer than one query has every row once', async () => {
   const lot = await t.createLot();
-  const calls = Array.from({ length: 4500 }, () => ({ holdingId: lot.holdingId, amountCents: 100 }));
-  const values = { label: 'Charges', dueDate: dayFromNow(-1), issuedBy: t.staff.user.id, calls };
-  await t.db.transaction().execute((trx) => issueCalls(trx, t.portal, values));
+  const call = { holdingId: lot.holdingId, buildingId: lot.buildingId, amountCents: 100, label: 'Charges' };
+  await t.db
+    .insertInto('calls')
+    .values(Array(4500).fill({ ...call, dueDate: dayFromNow(-1), createdAt: t.clock.now() }))
+    .execute();
   const file = await t.staff.ok.get(`/staff/arrears/export?buildingId=${lot.buildingId}`);
   assert.equal(parse(file, { bom: true, delimiter: ';', from_line: 2 }).length, 4500);
 });

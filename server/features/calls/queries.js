@@ -189,17 +189,19 @@ export async function findCallsForNotices(db, user, target) {
 }
 
 /**
+ * Calls as `notify()` takes them. The caller says which.
+ * @param {Db} db
+ */
+export const selectDues = (db) => db.selectFrom('calls').select(['id as callId', 'holdingId', 'amountCents']);
+
+/**
  * The calls to remind their owners of. One being paid by card is left out.
  * @param {Db} db
- * @param {CalendarDate} fromDate
- * @param {CalendarDate} toDate Inclusive.
+ * @param {{ dueDate: CalendarDate, issuedBefore: Date }} which
  */
-export const findUnpaidCallsDueBetween = (db, fromDate, toDate) =>
-  db
-    .selectFrom('calls')
-    .select(['id', 'holdingId', 'amountCents', 'dueDate', 'createdAt'])
+export const selectUnpaidDues = (db, { dueDate, issuedBefore }) =>
+  selectDues(db)
     .where(IS_UNPAID)
     .where('status', '<>', 'processing')
-    .where('dueDate', '>=', fromDate)
-    .where('dueDate', '<=', toDate)
-    .execute();
+    .where('dueDate', '=', dueDate)
+    .where('createdAt', '<', issuedBefore);

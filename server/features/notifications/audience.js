@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 
 /**
  * `dues` gives each owner one notice for all their calls, with their own total and link.
- * @typedef {{ holdingId: string, callId: string, amountCents: number }} Due
+ * @typedef {import('kysely').Expression<{ holdingId: string, callId: string, amountCents: number }>} Dues A subquery.
  * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] }
- *   | { staff: true } | { dues: Due[] }} Audience
+ *   | { staff: true } | { dues: Dues }} Audience
  */
 
 const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
@@ -39,7 +39,7 @@ function selectOwners(holdingIds) {
     ) as owners`;
 }
 
-/** @param {Due[]} dues */
+/** @param {Dues} dues */
 function selectDebtors(dues) {
   return sql`
     select
@@ -49,11 +49,7 @@ function selectDebtors(dues) {
       jsonb_build_object('count', count(*), 'amountCents', sum(amount_cents)) as params
     from (
       select holding_owners.user_id, due.*
-      from unnest(
-        ${dues.map((due) => due.holdingId)}::uuid[],
-        ${dues.map((due) => due.callId)}::uuid[],
-        ${dues.map((due) => due.amountCents)}::bigint[]
-      ) as due (holding_id, call_id, amount_cents)
+      from ${dues} as due
       join holding_owners using (holding_id)
       for key share of holding_owners
     ) as owed

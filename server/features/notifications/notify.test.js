@@ -22,6 +22,11 @@ const listOf = (person) => person.ok.get('/notifications');
 const plain = (text) => text.replace(/\s/g, ' ');
 const callIssued = { kind: 'callIssued', targetType: 'call', params: { label: 'Travaux', dueDate: '2031-04-01' } };
 
+const owing = (dues) => ({
+  dues: sql`(select "holdingId" as holding_id, "callId" as call_id, "amountCents" as amount_cents
+    from json_to_recordset(${JSON.stringify(dues)}) as due ("holdingId" uuid, "callId" uuid, "amountCents" integer))`,
+});
+
 test('every owner of a holding is told in their own language, and never of their own action', async () => {
   const french = await t.createOwner();
   const english = await t.createOwner({ lots: french.lots, locale: 'en' });
@@ -53,7 +58,7 @@ test('an owner of five lots gets one notice, with their own total', async () => 
     amountCents: 10_001 * (index + 1),
   }));
 
-  await send({ dues }, callIssued);
+  await send(owing(dues), callIssued);
   const summary = async (owner) => (await listOf(owner)).items.map(({ targetId, body }) => [targetId, plain(body)]);
   assert.deepEqual(await summary(large), [
     [dues[4].callId, 'Travaux : 1 500,15 € au total pour vos 5 lots, à régler pour le 1er avril 2031.'],
@@ -66,7 +71,7 @@ test('a category turned off leaves no entry, but staff always get urgent inciden
   const owner = await t.createOwner();
   await owner.ok.patch('/me', { notifPrefs: { requests: false } });
   await sendTo(owner);
-  await send({ dues: [{ holdingId: owner.lot.holdingId, callId: randomUUID(), amountCents: 1 }] }, callIssued);
+  await send(owing([{ holdingId: owner.lot.holdingId, callId: randomUUID(), amountCents: 1 }]), callIssued);
   assert.deepEqual(
     (await listOf(owner)).items.map(({ kind }) => kind),
     ['callIssued'],
@@ -164,7 +169,7 @@ test('2,000 owners take as many queries as one, and a few jobs in a queue of the
       transformResult: async ({ result }) => ((queries += 1), result),
     };
     const dues = rows.map(({ holdingId }) => ({ holdingId, callId: holdingId, amountCents: 100 }));
-    await notify(t.db.withPlugin(counter), t.portal, { ...callIssued, to: { dues } });
+    await notify(t.db.withPlugin(counter), t.portal, { ...callIssued, to: owing(dues) });
     return queries;
   }
 

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import max from 'lodash/max.js';
 import { addDays, parisDateOf, parisInstant } from '../../../domain/dates.js';
 import { DELETION_REMINDER_DAYS } from '../../../domain/privacy.js';
-import { findUnpaidCallsDueBetween } from '../calls/queries.js';
+import { selectUnpaidDues } from '../calls/queries.js';
 import { findMeetingsBetween } from '../meetings/queries.js';
 import { notify } from '../notifications/notify.js';
 import { findDeletionRequestsDueBy } from '../privacy/requests.js';
@@ -77,13 +78,11 @@ function momentsOwed(date, leadDays, { first, last }) {
 async function remindOfCalls(trx, portal, days) {
   const latestDueDate = addDays(days.last, Math.max(...DAYS_BEFORE_CALL));
   for (let dueDate = parisDateOf(portal.now()); dueDate <= latestDueDate; dueDate = addDays(dueDate, 1)) {
-    const moments = momentsOwed(dueDate, DAYS_BEFORE_CALL, days);
-    if (moments.length === 0) continue;
-    const unpaid = await findUnpaidCallsDueBetween(trx, dueDate, dueDate);
-    const calls = unpaid.filter(({ createdAt }) => moments.some((moment) => createdAt < moment));
+    const issuedBefore = max(momentsOwed(dueDate, DAYS_BEFORE_CALL, days));
+    if (!issuedBefore) continue;
     await notify(trx, portal, {
       kind: 'callReminder',
-      to: { dues: calls.map(({ id, holdingId, amountCents }) => ({ callId: id, holdingId, amountCents })) },
+      to: { dues: selectUnpaidDues(trx, { dueDate, issuedBefore }) },
       targetType: 'call',
       params: { dueDate },
     });

@@ -12,7 +12,7 @@ import { TextField } from '../../../components/form/TextField';
 import { useFormValue } from '../../../components/form/useFormField';
 import { Group } from '../../../components/Group';
 import { SectionTitle } from '../../../components/Section';
-import { useGetShareKeysQuery } from '../../../redux/callBatches';
+import { useGetBuildingQuery } from '../../../redux/buildings';
 import { formatShareKey } from '../../../utils/format';
 import { openPage } from '../../../utils/navigation';
 import { EMPTY_LINE } from './batchValues';
@@ -24,12 +24,12 @@ export function LineFields() {
   const { t } = useTranslation();
   const form = useForm();
   const buildingId = useFormValue('buildingId');
-  const keys = useGetShareKeysQuery(buildingId || skipToken).currentData?.items;
+  const { currentData: building } = useGetBuildingQuery(buildingId || skipToken);
   const { length = 0 } = useField('lines', { subscription: { length: true } }).meta;
   const changeLines = (/** @type {(lines: LineValues[]) => LineValues[]} */ change) =>
     form.change('lines', change(form.getState().values.lines));
 
-  if (keys?.length === 0) {
+  if (building?.lotCount === 0) {
     return (
       <Banner tone="waiting" message={t('callBatches.noLots')}>
         <Button
@@ -41,10 +41,8 @@ export function LineFields() {
       </Banner>
     );
   }
-  const options = keys?.map(({ key, lotCount }) => ({
-    value: key,
-    label: t('callBatches.keyOption', { key: formatShareKey(key), count: lotCount }),
-  })) ?? [{ value: GENERAL_KEY, label: formatShareKey(GENERAL_KEY) }];
+  const otherKeys = building?.keys.filter(({ totalShares }) => totalShares > 0).map(({ name }) => name) ?? [];
+  const options = [GENERAL_KEY, ...otherKeys].map((key) => ({ value: key, label: formatShareKey(key) }));
 
   return (
     <Group gap="xl">
