@@ -53,6 +53,13 @@ function nearlyValid(schema = {}) {
   return byType[[schema.type].flat()[0]]?.() ?? anything;
 }
 
+/** The values most likely to pass a schema and upset the database, which chance alone would often miss. */
+function alwaysTried({ type, format, minimum = -1, maximum = 2 ** 31 } = {}) {
+  if (format === 'date') return ['1900-01-01', '2099-12-31', '2027-02-30'];
+  const byType = { string: ['a\0b', ' '], integer: [minimum, maximum], number: [minimum, maximum], array: [[]] };
+  return [null, ...(byType[[type].flat()[0]] ?? [])];
+}
+
 const valueFor = (schema) =>
   fc.oneof({ weight: 3, arbitrary: nearlyValid(schema) }, { weight: 1, arbitrary: anything });
 const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(value ?? null)).toWellFormed();
@@ -111,20 +118,25 @@ const badHeader = fc
  */
 export function generateSpoilers({ method, template, operation, valid }, { seed, perPlace }) {
   const bodySchema = operation.requestBody?.content['application/json']?.schema ?? {};
-  const spoilers = [
-    badHeader,
-    ...(method === 'GET' ? [] : [rawBody]),
-    ...(valid.file ? [spoiledFile, spoiledFile] : []),
-    ...Object.keys(valid.fields ?? {}).map((name) =>
-      anything.map((value) => (request) => ({ ...request, fields: { ...request.fields, [name]: asText(value) } })),
+  let nextSeed = [...(method + template)].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 1e9, seed);
+  const sample = (arbitrary) => fc.sample(arbitrary, { seed: (nextSeed += 1), numRuns: perPlace });
+  const valuesFor = (schema) => [...alwaysTried(schema), ...sample(valueFor(schema))];
+
+  return [
+    ...sample(badHeader),
+    ...(method === 'GET' ? [] : sample(rawBody)),
+    ...(valid.file ? [...sample(spoiledFile), ...sample(spoiledFile)] : []),
+    ...Object.keys(valid.fields ?? {}).flatMap((name) =>
+      valuesFor({ type: 'string' }).map((value) => (request) => ({
+        ...request,
+        fields: { ...request.fields, [name]: asText(value) },
+      })),
     ),
-    ...(operation.parameters ?? []).map((parameter) =>
-      valueFor(parameter.schema).map((value) => (request) => withParameter(request, template, parameter, value)),
+    ...(operation.parameters ?? []).flatMap((parameter) =>
+      valuesFor(parameter.schema).map((value) => (request) => withParameter(request, template, parameter, value)),
     ),
-    ...placesIn(bodySchema).map(({ path, schema }) =>
-      valueFor(schema).map((value) => (request) => ({ ...request, json: replaceAt(request.json, path, value) })),
+    ...placesIn(bodySchema).flatMap(({ path, schema }) =>
+      valuesFor(schema).map((value) => (request) => ({ ...request, json: replaceAt(request.json, path, value) })),
     ),
   ];
-  const routeSeed = [...(method + template)].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) | 0, seed);
-  return spoilers.flatMap((spoiler, index) => fc.sample(spoiler, { seed: routeSeed + index, numRuns: perPlace }));
 }

@@ -8,7 +8,7 @@ import pino from 'pino';
 import { startTestPortal } from '../support/portal.js';
 import { generateSpoilers } from './badInput.js';
 
-const DEPTH = { seed: Number(process.env.BAD_INPUT_SEED ?? 1), perPlace: Number(process.env.BAD_INPUT_PER_PLACE ?? 8) };
+const DEPTH = { seed: Number(process.env.BAD_INPUT_SEED ?? 1), perPlace: Number(process.env.BAD_INPUT_PER_PLACE ?? 5) };
 const HANG_MS = 120_000;
 
 const caseFolder = new URL('../access/', import.meta.url);
