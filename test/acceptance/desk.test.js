@@ -121,7 +121,7 @@ check('staff invite a colleague and remove them, and unlink an owner', async (wo
 
   const colleague = await as('thomas@example.com');
   await app.tap('Retour');
-  await app.seeEnabled('Incidents : 0');
+  await app.seeEnabled('Appel de fonds pour un immeuble');
   await app.openLink('staff/team');
   await app.tap(`Retirer ${colleague.user.displayName}`);
   await app.tap('Retirer');

@@ -9,7 +9,6 @@ export default {
         more: 'Il y a d’autres résultats : précisez votre recherche.',
       },
       home: {
-        spokenQueue: '{{queue}} : {{total}}',
         urgent_one: '{{count}} incident urgent est en cours.',
         urgent_other: '{{count}} incidents urgents sont en cours.',
         seeIncidents: 'Voir les incidents',
@@ -217,7 +216,6 @@ export default {
         more: 'There are more results: narrow your search.',
       },
       home: {
-        spokenQueue: '{{queue}}: {{total}}',
         urgent_one: '{{count}} urgent incident is open.',
         urgent_other: '{{count}} urgent incidents are open.',
         seeIncidents: 'See incidents',

@@ -25,7 +25,6 @@ export default {
       firstLots: 'Premiers lots lus',
       columns: 'Colonnes du fichier',
       columnHolds: 'Cette colonne contient',
-      spokenColumn: '{{heading}} : {{meaning}}. Corriger',
       emptyColumn: 'Colonne vide',
       keyNamed: 'Clé : {{name}}',
       roles: {
@@ -87,7 +86,6 @@ export default {
       firstLots: 'First lots read',
       columns: 'The file’s columns',
       columnHolds: 'This column holds',
-      spokenColumn: '{{heading}}: {{meaning}}. Correct',
       emptyColumn: 'Empty column',
       keyNamed: 'Key: {{name}}',
       roles: {

@@ -17,12 +17,7 @@ function Queue({ page, count }) {
   const isWide = useIsWide();
   const queue = t(`menu.${page}`);
   return (
-    <Touchable
-      aria-label={t('desk.home.spokenQueue', { queue, total: count })}
-      feedback="fade"
-      onPress={() => openPage(page)}
-      style={isWide ? styles.tile : styles.line}
-    >
+    <Touchable feedback="fade" onPress={() => openPage(page)} style={isWide ? styles.tile : styles.line}>
       <Text variant="amount" align="center" style={styles.count}>
         {formatNumber(count)}
       </Text>

@@ -40,7 +40,6 @@ export function ColumnRoles({ columns, disabled, onChange }) {
             title={heading}
             detail={samples.join(' · ') || t('imports.emptyColumn')}
             badge={<StatusBadge label={meaning} tone={role === 'ignored' ? 'neutral' : 'info'} />}
-            spokenLabel={t('imports.spokenColumn', { heading, meaning })}
             disabled={disabled}
             onPress={() => setEditedIndex(index)}
           />
