@@ -5,25 +5,26 @@ import { Lot } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
-const totals = {
+/** Given for each lot, and for all of them together. */
+const summary = {
   balanceCents: Type.Integer({ description: 'Open, overdue and failed calls.' }),
   processingCents: Type.Integer(),
   nextDueDate: Nullable(CalendarDate),
   openRequests: Type.Integer({ description: 'Document requests not yet answered.' }),
   openIncidents: Type.Integer(),
+  nextMeeting: Nullable(
+    Type.Object({ id: Id, buildingId: Id, kind: Type.String(), startsAt: Instant, location: Nullable(Type.String()) }),
+  ),
 };
 
-export const HomeLot = Type.Object({ ...Lot.properties, ...totals });
+export const HomeLot = Type.Object({ ...Lot.properties, ...summary });
 /** @typedef {Static<typeof HomeLot>} HomeLot */
 
 export const Home = Type.Object({
   user: User,
   portal: PortalFacts,
   lots: Type.Array(HomeLot),
-  ...totals,
-  nextMeeting: Nullable(
-    Type.Object({ id: Id, buildingId: Id, kind: Type.String(), startsAt: Instant, location: Nullable(Type.String()) }),
-  ),
+  ...summary,
   unreadNotifications: Type.Integer(),
 });
 /** @typedef {Static<typeof Home>} Home */

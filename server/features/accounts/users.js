@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { profileRules } from '../../../domain/accounts.js';
 import { parsePhone } from '../../../domain/phone.js';
+import { instantJson } from '../../db/instantJson.js';
 import { assertValid } from '../../http/errors.js';
 import { pushTokensOf } from '../notifications/summary.js';
 
@@ -15,7 +16,7 @@ import { pushTokensOf } from '../notifications/summary.js';
 export const userJson = sql`json_build_object(
   'id', users.id, 'email', users.email, 'displayName', users.display_name, 'phone', users.phone, 'role', users.role,
   'locale', users.locale, 'notifPrefs', users.notif_prefs, 'pushTokens', ${pushTokensOf(sql.ref('users.id'))},
-  'deletionRequestedAt', to_char(users.deletion_requested_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  'deletionRequestedAt', ${instantJson('users.deletionRequestedAt')}
 )`;
 
 /**

@@ -33,7 +33,7 @@ test("Home gives one's own lots and totals, and nobody else's", async () => {
   });
   const publish = ({ buildingId }, startsAt) =>
     t.staff.ok.post('/meetings', { buildingId, kind: 'ordinary', startsAt, location: 'Hall', agenda: ['Comptes'] });
-  await publish(flat, '2099-06-01T16:00:00.000Z');
+  const later = await publish(flat, '2099-06-01T16:00:00.000Z');
   const meeting = await publish(shop, '2099-05-01T16:00:00.000Z');
 
   const { user, portal, lots, nextMeeting, ...totals } = await readHome(owner);
@@ -48,10 +48,13 @@ test("Home gives one's own lots and totals, and nobody else's", async () => {
     unreadNotifications: 5,
   });
   assert.deepEqual([nextMeeting.id, nextMeeting.startsAt], [meeting.id, meeting.startsAt]);
-  assert.deepEqual(Object.fromEntries(lots.map((lot) => [lot.id, [lot.balanceCents, lot.ownerIds]])), {
-    [flat.id]: [46_050, [user.id]],
-    [shop.id]: [0, [user.id]],
-  });
+  assert.deepEqual(
+    Object.fromEntries(lots.map((lot) => [lot.id, [lot.balanceCents, lot.ownerIds, lot.nextMeeting.id]])),
+    {
+      [flat.id]: [46_050, [user.id], later.id],
+      [shop.id]: [0, [user.id], meeting.id],
+    },
+  );
   assert.equal((await owner.ok.get(`/lots/${flat.id}`)).totalShares, 200);
 });
 

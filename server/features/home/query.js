@@ -28,7 +28,7 @@ export const readHome = compileOnce(
       'nextDueDate', owned.next_due_date,
       'openRequests', coalesce(owned.requests, 0),
       'openIncidents', coalesce(owned.incidents, 0),
-      'nextMeeting', ${nextMeetingOf(sql.ref('owned.building_ids'), sql`${now}::timestamptz`)},
+      'nextMeeting', owned.next_meeting,
       'unreadNotifications', ${unreadCountOf(sql.ref('users.id'))}
     )::text as home
     from users, (
@@ -36,11 +36,12 @@ export const readHome = compileOnce(
         json_agg(
           json_build_object(
             ${lotFields}, 'balanceCents', balance.due_cents, 'processingCents', balance.processing_cents,
-            'nextDueDate', balance.next_due_date, 'openRequests', open.requests, 'openIncidents', open.incidents
+            'nextDueDate', balance.next_due_date, 'openRequests', open.requests, 'openIncidents', open.incidents,
+            'nextMeeting', next.meeting
           )
           order by buildings.name, buildings.id, lots.position
         ) as lots,
-        array_agg(distinct lots.building_id) as building_ids,
+        (array_agg(next.meeting order by next.starts_at))[1] as next_meeting,
         sum(balance.due_cents) as due_cents,
         sum(balance.processing_cents) as processing_cents,
         min(balance.next_due_date) as next_due_date,
@@ -50,6 +51,7 @@ export const readHome = compileOnce(
       join lots on lots.id = holdings.lot_id
       join buildings on buildings.id = lots.building_id
       cross join lateral ${balanceOfHolding(holdingId)} as balance
+      left join lateral ${nextMeetingOf(sql.ref('lots.buildingId'), sql`${now}`)} as next on true
       -- "offset 0" stops the planner from counting once for the lot and again for the total.
       cross join lateral (
         select ${openRequestCountOf(holdingId)} as requests, ${openIncidentCountOf(holdingId)} as incidents offset 0
