@@ -12,9 +12,11 @@ import { formatShortDate } from '../../../utils/format';
 import { formatPlace } from '../../../utils/formatPlace';
 import { openPage } from '../../../utils/navigation';
 
+/** @import { DocumentRequest } from '../../../../domain/schemas/documents' */
+
 const VIEWS = ['open', 'answered'];
 
-const open = (/** @type {{ id: string }} */ { id }) => openPage('StaffRequest', { requestId: id });
+const open = (/** @type {DocumentRequest} */ { id }) => openPage('StaffRequest', { requestId: id });
 
 export default function StaffRequestsPage() {
   const { t } = useTranslation();
