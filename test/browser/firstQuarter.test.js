@@ -58,7 +58,7 @@ check(
     await desk.type('Montant 1', '12 345,67');
     await desk.tap('Ajouter un montant');
     await desk.type('Montant 2', '987.65 €');
-    await desk.tap(/^ascenseur/, { role: 'radio', nth: 1 });
+    await desk.tap('Ascenseur', { role: 'radio', nth: 1 });
     await desk.tap('Voir la répartition');
     await desk.tap('Émettre les 40 appels');
     await desk.see('Appel de fonds émis');
