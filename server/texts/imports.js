@@ -18,6 +18,8 @@ export const fr = {
   tooManyKeys: 'Un immeuble a au plus {{max}} clés de répartition. Ignorez les colonnes inutiles.',
   repeatedKey: 'Deux colonnes portent le nom de cette clé. Renommez ou ignorez l’une d’elles.',
   keyNameTooLong: 'Le nom de cette clé dépasse {{max}} caractères. Raccourcissez l’en-tête.',
+  keysInRows:
+    'Le fichier a une ligne par lot et par clé. Donnez une seule ligne à chaque lot, et une colonne à chaque clé.',
   shiftedRow:
     'Cette ligne a plus de valeurs que d’en-têtes. Mettez entre guillemets toute valeur qui contient « {{delimiter}} ».',
   noNumber: 'Il manque le numéro du lot. Ajoutez-le, ou supprimez la ligne.',
@@ -26,6 +28,8 @@ export const fr = {
   repeatedLot: 'Le lot {{value}} figure déjà à la ligne {{firstRow}}. Gardez une seule ligne par numéro de lot.',
   noShares: 'Il manque les tantièmes. Saisissez-les, ou 0 si le lot n’en a pas.',
   badShares: '« {{value}} » n’est pas un nombre de tantièmes. Écrivez par exemple 760 ou 760/10000.',
+  percentShares:
+    '« {{value}} » est un pourcentage. Écrivez les tantièmes du règlement de copropriété : 1480 pour 14,8 % de 10000.',
   fractionalShares:
     '« {{value}} » n’est pas un nombre entier de tantièmes. S’ils ont des décimales, multipliez toute la colonne par 10, 100 ou 1000.',
   ambiguousFigure:
@@ -47,6 +51,8 @@ export const fr = {
   totalDiffers: 'Le fichier annonce un total de {{stated}}, mais les lots lus jusque-là font {{sum}}.',
   baseDiffers:
     'Les tantièmes sont sur {{base}}, mais les lots du fichier font {{sum}}. Vérifiez qu’il n’en manque pas.',
+  unnamedLots:
+    'Ces lots n’ont pas de nom de copropriétaire dans le fichier ({{total}}) : {{value}}. Écrivez-le sur chaque ligne, même s’il se répète.',
   severalBuildings: 'Le fichier cite plusieurs immeubles ({{value}}). Tous ses lots iront dans le même.',
   ownerChanged:
     'Le lot {{number}} est au nom de « {{current}} », et le fichier indique « {{value}} ». Le propriétaire ne change pas et personne n’est invité : s’il y a eu vente, enregistrez-la depuis le lot.',
@@ -72,6 +78,7 @@ export const en = {
   tooManyKeys: 'A building has at most {{max}} keys. Ignore the columns that are not needed.',
   repeatedKey: 'Two columns bear this key’s name. Rename or ignore one of them.',
   keyNameTooLong: 'This key’s name is longer than {{max}} characters. Shorten the heading.',
+  keysInRows: 'The file has a row for each lot and key. Give each lot one row, and each key its own column.',
   shiftedRow:
     'This row has more values than there are headings. Put quotes around any value that holds “{{delimiter}}”.',
   noNumber: 'The lot number is missing. Add it, or remove the row.',
@@ -80,6 +87,7 @@ export const en = {
   repeatedLot: 'Lot {{value}} is already on row {{firstRow}}. Keep one row for each lot number.',
   noShares: 'The shares are missing. Enter them, or 0 if the lot has none.',
   badShares: '“{{value}}” is not a number of shares. Write 760 or 760/10000, for example.',
+  percentShares: '“{{value}}” is a percentage. Write the shares from the building’s rules: 1480 for 14.8% of 10000.',
   fractionalShares:
     '“{{value}}” is not a whole number of shares. If they have decimals, multiply the whole column by 10, 100 or 1000.',
   ambiguousFigure:
@@ -100,6 +108,8 @@ export const en = {
   unnumberedFloor: '“{{value}}” has no floor number: the floor stays empty.',
   totalDiffers: 'The file states a total of {{stated}}, but the lots read so far add up to {{sum}}.',
   baseDiffers: 'The shares are out of {{base}}, but the file’s lots add up to {{sum}}. Check that none is missing.',
+  unnamedLots:
+    'These lots have no owner’s name in the file ({{total}}): {{value}}. Write it on every row, even where it repeats.',
   severalBuildings: 'The file names several buildings ({{value}}). All of its lots will go into the same one.',
   ownerChanged:
     'Lot {{number}} is in the name of “{{current}}”, and the file says “{{value}}”. The owner stays and nobody is invited: if it was sold, record the sale from the lot.',

@@ -54,6 +54,7 @@ function guessRole(heading, values) {
   const { role, rank } = meaning;
   if (role === 'email' && mostly(values, (value) => YES_OR_NO.test(textOf(value)))) return ignored;
   if (role === 'ownerName' && mostly(values, (value) => /^\p{L}{0,2}[\d -]+$/u.test(textOf(value)))) return ignored;
+  if (rank === RANK.lastResort && !mostly(values, (value) => /\d/.test(textOf(value)))) return ignored;
   if (role === 'key' && rank === RANK.guess && !mostly(values, startsWithDigit)) return ignored;
   return meaning;
 }
@@ -110,6 +111,12 @@ export function understandColumns(headings, rows, chosenRoles) {
   return columns.map((column) => ({ ...column, keyName: column.role === 'key' ? keyNameOf(column.heading) : null }));
 }
 
+/** @param {Cell} value */
+function namesAKey(value) {
+  const role = meaningOf(textOf(value).slice(0, SAMPLE_LENGTH))?.role;
+  return !startsWithDigit(value) && (role === 'shares' || role === 'key');
+}
+
 /**
  * What stops these columns from being read at all.
  * @param {Column[]} columns
@@ -130,7 +137,8 @@ export function checkColumns(columns) {
   const keys = columns.filter(({ role }) => role === 'key');
   if (keys.length > LOT_LIMITS.keys) problems.push(finding('tooManyKeys', { params: { max: LOT_LIMITS.keys } }));
   const names = new Set([GENERAL_KEY]);
-  for (const { heading, keyName } of keys) {
+  for (const { heading, keyName, values } of keys) {
+    if (mostly(values.slice(0, VALUES_SAMPLED), namesAKey)) problems.push(finding('keysInRows', { column: heading }));
     const name = foldText(keyName ?? '');
     if (names.has(name)) problems.push(finding('repeatedKey', { column: heading }));
     if (name.length > LOT_LIMITS.keyName) {

@@ -47,6 +47,7 @@ export function sharesReader(values) {
   const decimalMarks = marksOf(/^(?:0(?=[.,])|[\d .,]*\d(?=[.,](?:\d{1,2}|\d{4,})$))([.,])\d+$/);
 
   return (cell) => {
+    if (typeof cell === 'string' && cell.endsWith('%')) throw new Unreadable('percentShares');
     const [figure, base] = partsOf(cell, SHARES);
     const mark = EITHER_WAY.exec(figure ?? '')?.[1];
     const isGrouped = mark !== undefined && !decimalMarks.has(mark);

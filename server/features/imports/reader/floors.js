@@ -29,7 +29,7 @@ const BELOW = '(?:sous[ -]?sols?|s[ /-]?sol|s[ /-]?s|basement|caves?)';
 const BASEMENT = new RegExp(`^(?:-?(\\d+) ?)?${BELOW}(?: ?\\(?-? ?(\\d+)\\)?)?$|^[sb] ?-?(\\d+)$`);
 const NUMBERED = /^(?:[rne] ?)?([+-]?) ?(\d+)(?:[ ,]0+)?$/;
 const UNNUMBERED =
-  /^(?:ext(?:erieure?)?|cour|jardin|(?:sous )?combles?|entre[ -]?sol|mezzanine|attique|dernier|toit|outside|outdoor|attic|lower ground)$/;
+  /^(?:ext(?:erieure?)?|cour|jardin|(?:sous )?combles?|entre[ -]?sol|mezzanine|attique|dernier|toit|outside|outdoor|attic|lower ground|lgf?)$/;
 
 /** @param {string} text */
 function simplify(text) {

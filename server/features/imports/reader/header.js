@@ -42,6 +42,26 @@ function joinWithSubheadings(upper, nextRow) {
 }
 
 /**
+ * The other way to write it: "Tantièmes" alone on the row above, over "Généraux" and "Bâtiment A".
+ * @param {string[]} headings
+ * @param {Cell[]} rowAbove
+ */
+function joinWithGroupAbove(headings, rowAbove) {
+  const upper = headingsOf(rowAbove);
+  const start = rolesOf(upper).indexOf('shares');
+  if (start < 0) return headings;
+  const roles = rolesOf(headings);
+  const isOutside = (/** @type {number} */ index) =>
+    !headings[index] || (index > start && upper[index]) || !['shares', 'key', undefined].includes(roles[index]);
+  let end = start;
+  while (!isOutside(end)) end += 1;
+  if (end - start < 2) return headings;
+  return headings.map((heading, index) =>
+    index >= start && index < end && !roles[index] ? `${upper[start]} ${heading}` : heading,
+  );
+}
+
+/**
  * Finds the header among the titles and notes that open a sheet.
  * @param {Cell[][]} rows
  * @returns {Header}
@@ -54,11 +74,12 @@ export function findHeader(rows) {
     const own = headingsOf(row);
     if (own.filter(Boolean).length < 2) continue;
     const joined = joinWithSubheadings(own, rows[index + 1] ?? []);
-    const roles = new Set(rolesOf(joined ?? own).filter((role) => role && role !== 'ignored'));
+    const headings = joined ?? joinWithGroupAbove(own, rows[index - 1] ?? []);
+    const roles = new Set(rolesOf(headings).filter((role) => role && role !== 'ignored'));
     const listsLots = roles.has('number') && (roles.has('shares') || roles.has('key'));
     const hasFigures = row.some(startsWithDigit);
     const score = hasFigures && !listsLots ? 0 : roles.size;
-    const header = { headings: joined ?? own, firstLotIndex: index + (joined ? 2 : 1), score, listsLots };
+    const header = { headings, firstLotIndex: index + (joined ? 2 : 1), score, listsLots };
     if (listsLots && !hasFigures) return header;
     if (score > best.score) best = header;
   }

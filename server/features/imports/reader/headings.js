@@ -8,20 +8,21 @@ import { foldText } from '../../../../domain/words.js';
  * @property {number} rank Decides between columns that claim one role.
  */
 
-export const RANK = { guess: 1, likely: 2, certain: 3 };
+export const RANK = { lastResort: 0, guess: 1, likely: 2, certain: 3 };
 
 /** @param {string} list */
 const words = (list) => new Set(list.trim().split(/\s+/));
 
-const FILLER = words('de du des d l la le les en au a of the in et and ou or s');
+const FILLER = words('de du des d l la le les en au a of the in et and ou or s nouveau nouveaux nouvelle new');
 const NUMBER = words('n no nr num numero numeros number ref reference code id identifiant');
+const DWELLING = words('apt appt appartement apartment flat logement local');
 const LOT = words('lot lots unit units unite');
 const OF_A_LOT = words('lot lots unit bien biens local locaux logement property');
 const DEEDS = words('copropriete copro rcp rc edd reglement');
 const SHARES = words(`tantieme tantiemes tantiem tantie tanti tant tants ttm millieme milliemes mill mil dixmilliemes
-  quote quotes quotepart quotite quotites qp part parts share shares thousandths`);
+  quote quotes quotepart quotite quotites qp part parts share shares thousandths entitlement entitlements`);
 const KEY = words('cle cles clef clefs key keys repartition grille charge charges');
-const SHARES_FILLER = words('nb nbr nbre nombre dix cent sur out e eme emes ieme iemes ths lot');
+const SHARES_FILLER = words('nb nbr nbre nombre dix cent sur out e eme emes ieme iemes ths lot unit');
 const GENERAL = words(`general generale generales generaux gen gene gener gal gale gales gaux gnx grx commun communs
   commune communes common cg ccg pcg principale principaux main courantes`);
 const OWNERSHIP = words(
@@ -30,26 +31,33 @@ const OWNERSHIP = words(
 const KEY_SUBJECT = words('ascenseur ascenseurs asc chauffage chauf eau lift lifts elevator heating water speciales');
 const MONEY = words('montant solde budget appel appels provision provisions eur euro euros amount balance annuelles');
 const OTHER_PARTY = words(`locataire locataires occupant occupants tenant tenants gerant gerance gestionnaire agence
-  mandataire syndic manager agent notaire ancien ancienne previous former vendeur`);
+  mandataire syndic manager agent notaire ancien anciens ancienne anciennes old previous former vendeur`);
 const EMAIL = words('mail mails email emails courriel courriels mel electronique');
 const OWNER = words(`coproprietaire coproprietaires proprietaire proprietaires proprio coprop copropr coproprietai
-  owner owners coowner coowners titulaire titulaires landlord`);
+  owner owners coowner coowners titulaire titulaires landlord proprietor proprietors leaseholder leaseholders`);
 const NAME = words('nom noms name names surname lastname fullname raison denomination patronyme identite');
 const FIRST_NAME = words('prenom prenoms firstname first given forename');
 const OF_A_NAME = words('co last family famille full complet usage sociale societe copro principal actuel client');
+const LABEL = words('lib libelle');
 const TYPE = words('type types typ nature categorie category kind genre');
 const FLOOR = words('etage etages etg etag et niveau niveaux niv floor level storey story');
 const SURFACE = words('surface surfaces surf superficie sup area m2 sqm carrez size');
 const OTHER_SURFACE = words('terrasse balcon jardin annexe annexes terrain loggia terrace balcony garden ft sqft feet');
+/** "Escalier B" over figures is that staircase's key, whereas "Escalier" says where a lot is. */
+const WING = /^(?:bat(?:iment)?|esc(?:alier)?|cage|block|building|stair(?:case|s)?)\.? (?:[a-z]|\d{1,2})$/;
+
+/** @param {string} heading */
+const splitCamelCase = (heading) => heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
 
 /**
  * Splits "N°Lot", "lot_number", "NumLot" and "Clé2" alike.
  * @param {string} heading
  */
 function tokensOf(heading) {
-  const spaced = heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/[°º#№]/g, ' no ');
+  const spaced = splitCamelCase(heading).replace(/[°º#№]/g, ' no ');
   const folded = foldText(spaced)
     .replace(/\bq\.? ?p\b/, 'qp')
+    .replace(/\b(?:common|undivided) interest\b/, 'shares')
     .replace(/\b(n[ou]m?|type|code)(lot|copro\w*)\b/, '$1 $2');
   return folded.replace(/‰/g, ' milliemes ').match(/m2\b|\p{L}+|\d+/gu) ?? [];
 }
@@ -88,7 +96,7 @@ function sharesMeaning(heading, { has, hasOnly, says }) {
   if (namesNoKey && has(SHARES)) return meaning('shares');
   if (isAboutShares) return meaning('key');
   if (has(TYPE) || has(NUMBER) || says(/\b(?:compteur|index|releve|mode|meter)\b/)) return null;
-  if (has(KEY_SUBJECT) || (has(KEY) && !namesNoKey)) return meaning('key', RANK.guess);
+  if (has(KEY_SUBJECT) || (has(KEY) && !namesNoKey) || WING.test(foldText(heading))) return meaning('key', RANK.guess);
   const isWeight = says(/^(?:nb |nombre )?voix$/) || /^\/? ?1[0 ]{3,}(?:i?[eè](?:mes)?)?$/i.test(heading);
   return isWeight ? meaning('shares', RANK.guess) : null;
 }
@@ -104,9 +112,14 @@ export function meaningOf(heading) {
   if (isEmpty) return null;
   if (has(OTHER_PARTY)) return has(SHARES) && has(GENERAL) ? null : meaning('ignored');
   if (has(EMAIL)) return meaning('email');
-  if (has(LOT) && hasOnly(LOT, NUMBER, DEEDS)) return meaning('number', has(NUMBER) ? RANK.certain : RANK.likely);
+  if (has(LOT) && hasOnly(LOT, NUMBER, DEEDS)) {
+    // An id, a code or a reference may be the software's own, so it never outranks a plain "Lot".
+    if (says(/\bid(?:entifiant)?\b/)) return meaning('number', RANK.guess);
+    return meaning('number', says(/\b(?:n[or]?|num\w*)\b/) ? RANK.certain : RANK.likely);
+  }
   if (hasOnly(NUMBER)) return meaning('number', RANK.guess);
-  if (has(TYPE) && hasOnly(TYPE, OF_A_LOT)) return meaning('type');
+  if (hasOnly(DWELLING, NUMBER)) return meaning('number', RANK.lastResort);
+  if (has(TYPE) && hasOnly(TYPE, LABEL, OF_A_LOT)) return meaning('type');
   if (says(/^(?:designation|usage|affectation|destination|typologie|use)(?: (?:lots?|biens?|local))?$/)) {
     return meaning('type', RANK.likely);
   }
@@ -136,7 +149,7 @@ export function namesABuilding(heading) {
 
 const BASE = /[([]?(?:\/|\bsur\b|\bout of\b) ?\d[\d .,]*(?:i?[eè]m?e?s?)?[)\]]?$/i;
 const KIND_OF_KEY =
-  /^(?:(?:tanti[eè]mes?|tant\.|milli[eè]mes?|quotes?[- ]parts?|qp|shares?|cl[eé]f?s?|keys?|charges?|r[eé]partition|grille|de|du|des|n[°ºo]|\d+)(?:[ _.()–—-]+|$)|d['’])+/i;
+  /^(?:(?:tanti[eè]mes?|tant|nb|nombre|milli[eè]mes?|quotes?[- ]parts?|qp|shares?|cl[eé]f?s?|keys?|charges?|r[eé]partition|grille|de|du|des|n[°ºo]|\d+)(?:[ _.()–—-]+|$)|d['’])+/i;
 
 /**
  * "Clé 2 : ascenseur" and "Tantièmes ascenseur (/1000)" both name the key "ascenseur".
@@ -146,9 +159,9 @@ export function keyNameOf(heading) {
   const withoutBase = heading.replace(BASE, '').trim();
   const afterColon = withoutBase.slice(withoutBase.indexOf(':') + 1).trim();
   if (withoutBase.includes(':') && afterColon) return afterColon;
-  const subject = withoutBase
+  const subject = splitCamelCase(withoutBase)
     .replace(KIND_OF_KEY, '')
-    .replace(/[ _(]+(?:shares?|key|tanti[eè]mes?|milli[eè]mes?)\)?$/i, '')
+    .replace(/[ _(]+(?:shares?|entitlement|key|tanti[eè]mes?|milli[eè]mes?)\)?$/i, '')
     .replace(/^([^(]*)\)$/, '$1');
   return subject.length > 1 ? subject : withoutBase;
 }

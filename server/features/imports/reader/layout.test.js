@@ -74,6 +74,27 @@ test('a header on two rows is read as one', async () => {
   assert.deepEqual([fieldOf(reading, 'shares'), fieldOf(reading, 'keys')], [[10], [{ Ascenseur: 5 }]]);
 });
 
+test('a group heading above the header makes keys of the columns that it spans', async () => {
+  const reading = await read([';Tantièmes;;;', 'Lot;Généraux;Cour;Nom;Porte', '1;10;5;Exemple;2']);
+  assert.deepEqual([fieldOf(reading, 'shares'), fieldOf(reading, 'keys')], [[10], [{ Cour: 5 }]]);
+});
+
+test("the software's id and the door's number give way to the lot number", async () => {
+  for (const header of ['ID lot;Lot', 'Code lot;N° lot', 'Appartement;N°']) {
+    assert.deepEqual(fieldOf(await read([`${header};Tantièmes`, '88121;1;10']), 'number'), ['1'], header);
+  }
+});
+
+test('lots that are all numbered with a dash are single lots', async () => {
+  assert.deepEqual(fieldOf(await read(['Lot;Tantièmes', '1-01;10', '1-02;10']), 'number'), ['1-01', '1-02']);
+});
+
+test('a name written once for several lots is not handed down, and staff are told', async () => {
+  const reading = await read(['Nom;Lot;Tantièmes', 'Exemple;1;10', ';2;10']);
+  assert.deepEqual(fieldOf(reading, 'ownerName'), ['Exemple', null]);
+  assert.deepEqual(codesOf(reading.warnings), [[null, 'unnamedLots']]);
+});
+
 test('sections, subtotals, repeated headers and footers are not lots', async () => {
   const reading = await read([
     'Lot;Nom;Tantièmes',
@@ -111,6 +132,10 @@ const REFUSED = {
   ],
   'one lot under two spellings': [['Lot;Tantièmes', '012 b;10', '12B;10'], [[3, 'repeatedLot']]],
   'two lots on one row': [['Lot;Tantièmes', '12 et 13;10'], [[2, 'severalLots']]],
+  'a range among plain numbers': [['Lot;Tantièmes', '11;10', '12-13;10'], [[3, 'severalLots']]],
+  'a number that a spreadsheet saved as a date': [['Lot;Tantièmes', '01-févr;10'], [[2, 'dateAsNumber']]],
+  'a code that differs from the lot': [['Code lot;Lot;Tantièmes', '88121;1;10'], [[null, 'rivalColumns']]],
+  'a row for each key': [['Lot;Clé;Tantièmes', '1;Charges générales;10', '1;Ascenseur;5'], [[null, 'keysInRows']]],
   'two denominators': [['Lot;Tantièmes', '1;76/1000', '2;760/10000'], [[3, 'mixedBases']]],
   'an unquoted decimal comma': [['Lot,Surface,Shares,Note', '1,84,5,1480,', '2,41,760,'], [[2, 'shiftedRow']]],
   'an unclosed quote': [['Lot;Tantièmes;Nom', '1;10;"Exemple', '2;10;Témoin'], [[null, 'unclosedQuote']]],

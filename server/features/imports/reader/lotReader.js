@@ -6,6 +6,7 @@ import { isBlank, textOf } from './cells.js';
 import { sharesReader, surfaceReader } from './figures.js';
 import { finding, Unreadable } from './findings.js';
 import { readFloor } from './floors.js';
+import { numberReader } from './lotNumbers.js';
 import { readLotType } from './lotTypes.js';
 import { joinOwnerNames, readEmails, readName } from './people.js';
 
@@ -30,20 +31,6 @@ import { joinOwnerNames, readEmails, readName } from './people.js';
 
 const MAX_TYPE_LENGTH = 80;
 
-/** @param {Cell} cell */
-function readNumber(cell) {
-  if (cell instanceof Date) throw new Unreadable('dateAsNumber');
-  const text = textOf(cell);
-  if (text.length > LOT_LIMITS.number * 2) throw new Unreadable('tooLong', { max: LOT_LIMITS.number });
-  const number = text
-    .replace(/^(?:lot\b\.? ?)?(?:(?:n[°º]|no\b\.?|#) ?)?(?=.*\d)/i, '')
-    .replace(/^(\d{1,3}) (\d{3})\b/, '$1$2')
-    .replace(/^(\d+)[.,]0{1,2}$/, '$1');
-  if (/\d ?(?:[;+&]|, | et | and | à | to ) ?\d/i.test(number)) throw new Unreadable('severalLots');
-  if (number.length > LOT_LIMITS.number) throw new Unreadable('tooLong', { max: LOT_LIMITS.number });
-  return number;
-}
-
 /**
  * Reads rows as lots, and keeps what it has to say about them.
  * @param {Column[]} columns
@@ -53,6 +40,7 @@ export function createLotReader(columns, chosenTypes) {
   const byRole = groupBy(columns, 'role');
   const shareColumns = [...byRole.shares, ...(byRole.key ?? [])];
   const shareReaders = new Map(shareColumns.map((column) => [column, sharesReader(column.values)]));
+  const readNumber = numberReader(byRole.number[0].values);
   const readSurface = surfaceReader(byRole.surfaceM2?.[0].values ?? []);
   const floorOf = memoize(readFloor);
   const typeOf = memoize(readLotType, (text, descriptions) => [text, ...descriptions].join('\n'));

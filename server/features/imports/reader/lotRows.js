@@ -109,6 +109,11 @@ export function readLotRows(sheet, header, columns, chosenTypes) {
       warnings.push(finding('baseDiffers', { column: shareColumns[index].heading, params: { base, sum: total } }));
     }
   }
+  // A name written once over several rows, as in merged cells, is not handed down: the lot may be someone else's.
+  const unnamed = entries.filter(({ lot }) => lot.ownerName === null).map(({ lot }) => lot.number);
+  if (unnamed.length > 0 && unnamed.length < entries.length) {
+    warnings.push(finding('unnamedLots', { value: unnamed.join(', '), params: { total: unnamed.length } }));
+  }
   for (const { index, heading } of columns.filter((column) => namesABuilding(column.heading))) {
     const names = uniq(lotRows.map((cells) => textOf(cells[index] ?? '')).filter(Boolean));
     if (names.length > 1) warnings.push(finding('severalBuildings', { column: heading, value: names.join(', ') }));

@@ -6,13 +6,13 @@ import { wordsOf } from '../../../../domain/words.js';
 const NAMES = {
   apartment: `appartement, ap, appt, apt, appts, apartment, appartment, flat, studio, studette, logement, habitation, duplex,
     triplex, loft, chambre, chbre, maison, villa, pavillon, penthouse, house, dwelling, residential, room, bedsit,
-    maisonette, local habitation, local usage habitation`,
+    maisonette, condo, condominium, townhouse, local habitation, local usage habitation`,
   parking: `parking, pkg, pk, pking, garage, gge, box, boxe, stationnement, emplacement, place, carport, car park,
-    car space, aire stationnement`,
+    car space, car bay, aire stationnement`,
   cellar: `cave, cellier, grenier, combles, debarras, remise, reserve, cagibi, cellar, storage, storeroom, store room, basement,
-    attic, local velo, local rangement, local stockage, box rangement, box stockage`,
+    attic, locker, local velo, local rangement, local stockage, box rangement, box stockage`,
   commercial: `commerce, commercial, commerciale, boutique, magasin, bureau, bureaux, atelier, entrepot, restaurant,
-    cabinet, shop, office, retail, business, local commercial, local commerce, local professionnel, local activite,
+    cabinet, professionnel, shop, office, retail, business, local commercial, local commerce, local professionnel, local activite,
     local usage commercial, local usage professionnel, local bureau, locaux commerciaux`,
 };
 
@@ -23,7 +23,8 @@ const PHRASES = Object.entries(NAMES)
   .sort((a, b) => b.words.length - a.words.length);
 
 const SMALL_WORDS = new Set(['un', 'une', 'a', 'an', 'de', 'd', 'lot', 'grand', 'grande', 'petit', 'petite', 'double']);
-const ROOM_COUNT = /^(?:[tf] ?\d|type \d|(?:\d|deux|trois|quatre|cinq|six) ?(?:p\b|pces?|pieces?|bed))/;
+const ROOM_COUNT =
+  /^(?:[tf] ?\d|type \d|(?:\d|deux|trois|quatre|cinq|six|one|two|three|four|five) ?(?:p\b|pces?|pieces?|bed))/;
 const SHORTEST_CUT = 3;
 
 /**

@@ -20,20 +20,21 @@ const split = (list) => list.split(/\s*\|\s*/);
 
 const HEADINGS = {
   number: `Lot | LOTS | N° de lot | Nº lot | No. lot | N°Lot | Numéro du lot | num_lot | NUMLOT | lotNumber | Lot # | Réf. lot
-    | N° lot RCP | Lot de copropriété | Unit | Unit no. | N°`,
+    | N° lot RCP | Lot de copropriété | Unit | Unit no. | N° | Nouveau n° de lot | Apt | Flat no.`,
   shares: `Tantièmes | TANTIEMES | Tant. | Millièmes | Dix-millièmes | Quote-part | Quotes-parts | Q.P. | Nombre de tantièmes
     | Tantièmes (/10000) | Tantièmes / 10 000èmes | Millièmes généraux | Tantièmes de copropriété | Charges générales
     | Quote-part des parties communes | Clé 1 : charges générales | Clé générale | Tantièmes CG | General shares
-    | 10 000èmes | Share of common areas | Key: general | Shares (out of 10,000) | Charges communes générales`,
-  type: 'Type | Nature | Type de lot | Nature du bien | Catégorie | Désignation | Usage | Unit type | TypeLot',
+    | 10 000èmes | Share of common areas | Key: general | Shares (out of 10,000) | Charges communes générales
+    | Unit entitlement | Common interest | Nouveaux tantièmes | NB_TANTIEMES`,
+  type: 'Type | Nature | Type de lot | Nature du bien | Catégorie | Désignation | Usage | Unit type | TypeLot | LIB_TYPE_LOT',
   floor: 'Étage | ETAGE | Etg | Ét. | Niveau | N° étage | Floor | Level | Floor no.',
   surfaceM2:
     'Surface | Superficie | Surface (m²) | Surf. Carrez | m2 | Loi Carrez | Floor area | surface_m2 | Area (sqm)',
   ownerName: `Copropriétaire | Propriétaire(s) | Nom | Nom du copropriétaire | Nom et prénom | Nom / Raison sociale | Owner
-    | Co-owner | ownerName | Titulaire`,
+    | Co-owner | ownerName | Titulaire | Proprietor | Leaseholder`,
   ownerFirstName: 'Prénom | First name | Prénom du propriétaire',
   email: 'E-mail | Mail 2 | Courriel | Adresse e-mail | Mél | Email(s) | Owner email | Adresse électronique',
-  ignored: `N° cop | N° plan | Code copropriétaire | Ancien lot | Nb de lots | Escalier | Bâtiment | Porte cave | Téléphone
+  ignored: `N° cop | N° plan | Code copropriétaire | Ancien lot | Anciens tantièmes | Nb de lots | Escalier | Bâtiment | Porte cave | Téléphone
     | Locataire | E-mail locataire | Adresse du propriétaire | Solde | Montant des charges | Charges (€) | Type de chauffage
     | Surface terrasse | Area (sq ft) | Total tantièmes | Nom de l’immeuble`,
 };
@@ -63,8 +64,11 @@ test('a key is named by what follows its colon, or else by its subject', async (
     'Lift shares': 'Lift',
     Heating: 'Heating',
     'Clé 4': 'Clé 4',
+    waterShares: 'water',
+    NB_TANT_ASC: 'ASC',
+    'Escalier C': 'Escalier C',
   };
-  const { entries } = await read(`Lot;Tantièmes;${Object.keys(names).join(';')}`, `1;10${';5'.repeat(10)}`);
+  const { entries } = await read(`Lot;Tantièmes;${Object.keys(names).join(';')}`, `1;10${';5'.repeat(13)}`);
   assert.deepEqual(Object.keys(entries[0].lot.keys), Object.values(names));
 });
 
@@ -73,7 +77,7 @@ const VALUES = [
     'Type',
     'type',
     'apartment',
-    'Appt | APPART. | Appartement avec cave | T3 | F2 bis | 3 pièces | Studio | Flat | Chamb | Maison',
+    'Appt | APPART. | Appartement avec cave | T3 | F2 bis | 3 pièces | Studio | Flat | Chamb | Maison | Condo | One-bedroom',
   ],
   ['Type', 'type', 'parking', 'Box | Garag | Parki | Pkg | Place de parking | Emplacement | Parking ext. | Car park'],
   ['Type', 'type', 'cellar', 'Caves | Cellier | Grenier | Débarras | Storage | Local à vélos'],
@@ -102,7 +106,8 @@ const VALUES = [
     1480,
     "1480 | 1 480 | 1\u202f480 | 1.480 | 1'480 | 1480,00 | 1 480,00 | 1480/10000 | 1 480 / 10 000èmes | 1480/10.000e | 1480 millièmes | 1,48E+03",
   ],
-  ['Tantièmes', 'shares', 'badShares', 'beaucoup | -5 | 14,8 % | 12 34 | 10000/760 | 120 €'],
+  ['Tantièmes', 'shares', 'badShares', 'beaucoup | -5 | 12 34 | 10000/760 | 120 €'],
+  ['Tantièmes', 'shares', 'percentShares', '14,8 % | 25%'],
   ['Tantièmes', 'shares', 'fractionalShares', '14,8 | 0,148 | 1,485'],
   ['Tantièmes', 'shares', 'ambiguousFigure', '76.000 | 148.000'],
   ['Surface', 'surfaceM2', 84.5, '84,5 | 84,50 m² | 84,5m2 | 84,500'],
