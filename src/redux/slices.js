@@ -1,5 +1,5 @@
 import { draftsSlice, selectDrafts } from './drafts';
-import { outboxSlice, selectWaitingMessages } from './outbox';
+import { outboxSlice, selectOutbox } from './outbox';
 import { threadsSlice } from './threads';
 
 /**
@@ -14,7 +14,7 @@ import { threadsSlice } from './threads';
 /** @type {AccountSlice[]} */
 export const accountSlices = [
   { slice: draftsSlice, isSaved: true, countUnsent: (state) => selectDrafts(state).length },
-  { slice: outboxSlice, isSaved: true, countUnsent: (state) => selectWaitingMessages(state).length },
+  { slice: outboxSlice, isSaved: true, countUnsent: (state) => selectOutbox(state).length },
   { slice: threadsSlice },
 ];
 

@@ -6,6 +6,7 @@ import { connectionSlice } from './connection';
 import { createSessionListeners } from './listeners';
 import { persistConfig } from './persistence';
 import { sessionEnded, sessionSlice, signedIn } from './session';
+import { shareUnsentWork } from './shareUnsentWork';
 import { accountSlices } from './slices';
 
 /** @import { Reducer, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit' */
@@ -69,7 +70,7 @@ export function openStore() {
     middleware: (getDefault) =>
       getDefault({ serializableCheck: false, immutableCheck: false })
         .prepend(createSessionListeners())
-        .concat(api.middleware),
+        .concat(shareUnsentWork, api.middleware),
   });
   return /** @type {Promise<typeof store & Store>} */ (
     new Promise((resolve) => persistStore(store, null, () => resolve(store)))

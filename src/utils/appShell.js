@@ -17,3 +17,9 @@ export const recover = (drawAgain) => drawAgain();
  * @type {(storageKey: string, isOutdatedBy: (saved: string) => boolean) => void}
  */
 export const followOtherTabs = () => {};
+
+/**
+ * Opens a line to the app's other tabs, and gives the function that speaks on it.
+ * @type {<Message>(onMessage: (message: Message) => void) => (message: Message) => void}
+ */
+export const talkToOtherTabs = () => () => {};

@@ -20,3 +20,10 @@ export function followOtherTabs(storageKey, isOutdatedBy) {
     if (key === storageKey && newValue && isOutdatedBy(newValue)) window.location.reload();
   });
 }
+
+/** @type {typeof import('./appShell').talkToOtherTabs} */
+export function talkToOtherTabs(onMessage) {
+  const channel = new BroadcastChannel('copro');
+  channel.onmessage = ({ data }) => onMessage(data);
+  return (message) => channel.postMessage(message);
+}

@@ -223,6 +223,33 @@ check('a discarded draft is never sent', async (world) => {
   expect(keptPhotos(app)).toEqual([]);
 });
 
+check('signing out asks first about an unsent draft, then drops it with its photos', async (world) => {
+  const { app, owner } = await openAssistance(world);
+  await app.goOffline();
+  await fillReport(app, { photoCount: 1 });
+  await submit(app);
+  await app.see('Demande pas encore envoyée');
+  await app.restart();
+
+  await signOut(app);
+  await app.see('attend d’être envoyé, et sera perdu');
+  await app.tap('Rester connecté');
+  await app.tap('Retour');
+  await app.tap('Assistance', { role: 'tab' });
+  await app.see(DESCRIPTION);
+
+  await app.tap('Accueil');
+  await signOut(app);
+  await app.tap('Se déconnecter quand même');
+  await app.see('Bienvenue');
+  await eventually(() => expect(keptPhotos(app)).toEqual([]));
+  await app.goOnline();
+  await app.signIn(owner.user.email);
+  await app.tap('Assistance', { role: 'tab' });
+  await app.see('Aucune demande');
+  expect((await world.server.staff.ok.get('/incidents')).items).toEqual([]);
+});
+
 check('a report needs a category and ten characters, but no photo', async (world) => {
   const { app } = await openAssistance(world);
   await app.tap('Nouvelle demande');

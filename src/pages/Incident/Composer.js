@@ -15,6 +15,7 @@ import { postMessage, useThreadConnection } from '../../redux/threadConnections'
 import { selectThread, textLeftUnsent } from '../../redux/threads';
 import { describeError, describeFieldError } from '../../utils/errors';
 import { newId } from '../../utils/ids';
+import { guardUnload } from '../../utils/unload';
 
 /** @import { Incident } from '../../../domain/schemas/incidents' */
 /** @import { State } from '../../redux/store' */
@@ -41,6 +42,7 @@ function useTypedText(incidentId) {
   );
   const latest = useRef(text);
   useEffect(() => void (latest.current = text), [text]);
+  useEffect(() => guardUnload(() => latest.current.trim() !== ''), []);
   useEffect(
     () => () => void dispatch(textLeftUnsent({ incidentId, typedText: latest.current })),
     [dispatch, incidentId],
