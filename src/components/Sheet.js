@@ -1,10 +1,18 @@
 import X from 'lucide-react-native/icons/x';
+import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { OnPlateContext, Text } from './Text';
 import { makeStyles, radius, size, space, useIsWide, widths } from './theme';
+
+/** @typedef {(close: () => void) => boolean} CloseGuard Answers true to keep the sheet open, and may close it later. */
+
+/** The guards of the enclosing sheet. */
+export const CloseGuardsContext = createContext(/** @type {Set<CloseGuard> | null} */ (null));
+
+export const useIsInSheet = () => useContext(CloseGuardsContext) !== null;
 
 /**
  * A bottom sheet on a phone and a dialog at a desk. Focus stays inside it; Escape, Back or a tap outside closes it.
@@ -15,20 +23,23 @@ export function Sheet({ isOpen, title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const [guards] = useState(() => /** @type {Set<CloseGuard>} */ (new Set()));
   if (!isOpen) return null;
 
+  const dismiss = () => [...guards].some((holds) => holds(onClose)) || onClose();
+
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centred]}>
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={dismiss}
         />
         <View
           accessibilityViewIsModal
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={dismiss}
           style={[
             styles.sheet,
             isWide && styles.dialog,
@@ -40,10 +51,10 @@ export function Sheet({ isOpen, title, onClose, children }) {
               <Text variant="heading" headingLevel={2} style={styles.title}>
                 {title}
               </Text>
-              <IconButton icon={X} color="secondary" label={t('common.close')} onPress={onClose} />
+              <IconButton icon={X} color="secondary" label={t('common.close')} onPress={dismiss} />
             </View>
             <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+              <CloseGuardsContext value={guards}>{children}</CloseGuardsContext>
             </ScrollView>
           </OnPlateContext>
         </View>

@@ -55,14 +55,14 @@ check('a form, a switch and a sheet work from the keyboard', async ({ server, op
   await tabTo(page, 'Enregistrer');
   await page.keyboard.press('Enter');
   await saved({ phone: '+33612345678' });
-  await tabTo(page, 'Incidents');
+  await tabTo(page, 'Demandes d’assistance');
   await page.keyboard.press('Space');
   await saved({ notifPrefs: { incidents: false } });
 
   await app.type('Nom', 'Pas enregistré');
   await tabTo(page, 'Retour');
   await page.keyboard.press('Enter');
-  const sheet = page.getByRole('dialog', { name: /Quitter cette page/ });
+  const sheet = page.getByRole('dialog', { name: /Abandonner la saisie/ });
   await sheet.waitFor();
   for (let presses = 0; presses < 8; presses += 1) {
     await page.keyboard.press('Tab');

@@ -4,8 +4,7 @@ import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { guardUnload } from '../../utils/unload';
 import { ConfirmSheet } from '../ConfirmSheet';
-
-/** @import { NavigationAction } from '@react-navigation/native' */
+import { CloseGuardsContext } from '../Sheet';
 
 /** @param {import('final-form').FormApi} form */
 function hasUnsavedInput(form) {
@@ -13,34 +12,42 @@ function hasUnsavedInput(form) {
   return !submitting && !!(submitSucceeded ? dirtySinceLastSubmit : dirty);
 }
 
-/** Asks before a page is left with something typed and not saved. */
+/** Asks before a page is left, or a sheet closed, with something typed and not saved. */
 export function LeaveGuard() {
   const { t } = useTranslation();
   const form = useForm();
   const navigation = useContext(NavigationContext);
-  const [heldAction, setHeldAction] = useState(/** @type {NavigationAction | null} */ (null));
+  const sheetGuards = useContext(CloseGuardsContext);
+  const [held, setHeld] = useState(/** @type {{ leave: () => void } | null} */ (null));
 
   useEffect(() => guardUnload(() => hasUnsavedInput(form)), [form]);
-  useEffect(
-    () =>
-      navigation?.addListener('beforeRemove', (event) => {
-        if (!hasUnsavedInput(form)) return;
-        event.preventDefault();
-        setHeldAction(event.data.action);
-      }),
-    [form, navigation],
-  );
+  useEffect(() => {
+    /** @param {() => void} leave */
+    function holds(leave) {
+      const isUnsaved = hasUnsavedInput(form);
+      if (isUnsaved) setHeld({ leave });
+      return isUnsaved;
+    }
+    sheetGuards?.add(holds);
+    const stopListening = navigation?.addListener('beforeRemove', (event) => {
+      if (holds(() => navigation.dispatch(event.data.action))) event.preventDefault();
+    });
+    return () => {
+      sheetGuards?.delete(holds);
+      stopListening?.();
+    };
+  }, [form, navigation, sheetGuards]);
 
   return (
     <ConfirmSheet
-      isOpen={heldAction !== null}
+      isOpen={held !== null}
       isDestructive
       title={t('form.leaveTitle')}
       message={t('form.leaveMessage')}
       confirmLabel={t('form.leave')}
       cancelLabel={t('form.stay')}
-      onConfirm={() => heldAction && navigation?.dispatch(heldAction)}
-      onClose={() => setHeldAction(null)}
+      onConfirm={() => held?.leave()}
+      onClose={() => setHeld(null)}
     />
   );
 }

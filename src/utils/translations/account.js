@@ -37,7 +37,7 @@ export default {
         payments: 'Paiements',
         meetings: 'Assemblées générales',
         requests: 'Demandes de documents',
-        incidents: 'Incidents',
+        incidents: 'Demandes d’assistance',
       },
       categoryDetails: {
         payments: 'Appels de fonds et rappels d’échéance',
@@ -53,9 +53,10 @@ export default {
       deletionRequested: 'Suppression demandée le {{date}}',
       signOut: 'Se déconnecter',
       signOutTitle: 'Se déconnecter ?',
-      unsent_one: 'Une demande d’assistance n’a pas encore été envoyée. Elle sera perdue si vous vous déconnectez.',
+      unsent_one:
+        'Une demande d’assistance ou un message attend d’être envoyé, et sera perdu si vous vous déconnectez.',
       unsent_other:
-        '{{count}} demandes d’assistance n’ont pas encore été envoyées. Elles seront perdues si vous vous déconnectez.',
+        '{{count}} demandes d’assistance ou messages attendent d’être envoyés, et seront perdus si vous vous déconnectez.',
       signOutAnyway: 'Se déconnecter quand même',
       staySignedIn: 'Rester connecté',
     },
@@ -98,7 +99,7 @@ export default {
         payments: 'Payments',
         meetings: 'General meetings',
         requests: 'Document requests',
-        incidents: 'Incidents',
+        incidents: 'Assistance requests',
       },
       categoryDetails: {
         payments: 'Calls for funds and due-date reminders',
@@ -114,8 +115,9 @@ export default {
       deletionRequested: 'Deletion requested on {{date}}',
       signOut: 'Sign out',
       signOutTitle: 'Sign out?',
-      unsent_one: 'One assistance request has not been sent yet. It will be lost if you sign out.',
-      unsent_other: '{{count}} assistance requests have not been sent yet. They will be lost if you sign out.',
+      unsent_one: 'One assistance request or message has not been sent yet. It will be lost if you sign out.',
+      unsent_other:
+        '{{count}} assistance requests or messages have not been sent yet. They will be lost if you sign out.',
       signOutAnyway: 'Sign out anyway',
       staySignedIn: 'Stay signed in',
     },

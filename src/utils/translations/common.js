@@ -34,7 +34,7 @@ export default {
       chooseFile: 'Choisir un fichier',
       leave: 'Quitter sans enregistrer',
       leaveMessage: 'Ce que vous avez saisi sera perdu.',
-      leaveTitle: 'Quitter cette page ?',
+      leaveTitle: 'Abandonner la saisie ?',
       stay: 'Continuer la saisie',
     },
     offline: {
@@ -132,7 +132,7 @@ export default {
       chooseFile: 'Choose a file',
       leave: 'Leave without saving',
       leaveMessage: 'What you have typed will be lost.',
-      leaveTitle: 'Leave this page?',
+      leaveTitle: 'Discard your changes?',
       stay: 'Keep editing',
     },
     offline: {
