@@ -4,6 +4,7 @@ import { useOpenFileMutation } from '../redux/files';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { Group } from './Group';
+import { useIsInSheet } from './Sheet';
 
 /**
  * Fetches a file that the server makes on demand. A failure is shown in place, since a sheet would hide a toast.
@@ -11,6 +12,7 @@ import { Group } from './Group';
  */
 export function DownloadButton({ path, fileName, ...button }) {
   const isOnline = useIsOnline();
+  const isOverSheet = useIsInSheet();
   const [openFile, { isLoading, error }] = useOpenFileMutation();
   return (
     <Group gap="s">
@@ -19,7 +21,7 @@ export function DownloadButton({ path, fileName, ...button }) {
         icon={Download}
         isBusy={isLoading}
         disabled={!isOnline}
-        onPress={() => openFile({ path, fileName })}
+        onPress={() => openFile({ path, fileName, isOverSheet })}
         {...button}
       />
       <ErrorBanner error={error} />

@@ -1,14 +1,12 @@
-import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions } from 'react-native';
 import { imageSource } from '../utils/imageSource';
-import { Button } from './Button';
+import { DownloadButton } from './DownloadButton';
 import { Group } from './Group';
 import { Sheet } from './Sheet';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
-import { useOpenFile } from './useOpenFile';
 
 const VIEWER_SHARE_OF_HEIGHT = 0.5;
 
@@ -19,7 +17,6 @@ const VIEWER_SHARE_OF_HEIGHT = 0.5;
 export function IncidentPhotos({ incident: { photoUrls, thumbnailUrls } }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { openFile, isOpening } = useOpenFile();
   const [enlarged, setEnlarged] = useState(/** @type {number | null} */ (null));
   const nameOf = (/** @type {number} */ index) => t('incidents.photos.name', { number: index + 1 });
   if (photoUrls.length === 0) return null;
@@ -44,12 +41,10 @@ export function IncidentPhotos({ incident: { photoUrls, thumbnailUrls } }) {
             resizeMode="contain"
             style={{ width: '100%', height: height * VIEWER_SHARE_OF_HEIGHT }}
           />
-          <Button
-            variant="secondary"
-            icon={Download}
+          <DownloadButton
             label={t('incidents.photos.download')}
-            isBusy={isOpening}
-            onPress={() => openFile({ path: photoUrls[enlarged], fileName: `${nameOf(enlarged)}.jpg` })}
+            path={photoUrls[enlarged]}
+            fileName={`${nameOf(enlarged)}.jpg`}
           />
         </Sheet>
       )}

@@ -1,10 +1,4 @@
-import {
-  EntityTypes,
-  getCalendars,
-  getDefaultCalendarSync,
-  listEvents,
-  requestCalendarPermissions,
-} from 'expo-calendar';
+import { EntityTypes, getCalendars, getDefaultCalendarSync, requestCalendarPermissions } from 'expo-calendar';
 import { Platform } from 'react-native';
 import { PARIS } from '../../domain/dates';
 
@@ -49,7 +43,9 @@ export async function addToCalendar({ id, title, start, end, location, notes }) 
   };
   const from = new Date(start.getTime() - SEARCH_SPAN_MS);
   const to = new Date(start.getTime() + SEARCH_SPAN_MS);
-  const existing = (await listEvents(writable, from, to)).find((event) => event.notes?.includes(reference));
+  // The module's own `listEvents` gives bare native events, whose `update` takes no Date.
+  const events = await Promise.all(writable.map((candidate) => candidate.listEvents(from, to)));
+  const existing = events.flat().find((event) => event.notes?.includes(reference));
   if (!existing) {
     await calendar.createEvent(details);
     return 'added';

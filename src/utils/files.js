@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { newId } from './ids';
 import { getAuthHeaders } from './keychain';
@@ -6,7 +6,7 @@ import { getAuthHeaders } from './keychain';
 /**
  * @typedef {(fraction: number) => void} OnProgress
  * @typedef {{ file: import('./filePicker').PickedFile, fields?: Record<string, string>, onProgress?: OnProgress, timeoutMs?: number }} Upload
- * @typedef {{ fileName: string, onProgress?: OnProgress }} Download
+ * @typedef {{ fileName: string, isOverSheet?: boolean, onProgress?: OnProgress }} Download
  * @typedef {{ status: number, text: string }} Reply A transfer that gets no reply rejects.
  */
 
@@ -42,13 +42,22 @@ export async function uploadFile(url, method, { file, fields = {}, onProgress, t
   return { status: response.info().status, text: await response.text() };
 }
 
+/** @param {string} path @param {{ mimeType: string, isOverSheet?: boolean }} options */
+function openInViewer(path, { mimeType, isOverSheet }) {
+  if (Platform.OS !== 'ios') return BlobUtil.android.actionViewIntent(path, mimeType);
+  // The library presents its preview from the root view controller, which can present nothing while a sheet is up.
+  return isOverSheet
+    ? Share.share({ url: `file://${path.split('/').map(encodeURIComponent).join('/')}` })
+    : BlobUtil.ios.openDocument(path);
+}
+
 /**
  * Downloads a file into the app's private cache, and opens it in the system's viewer.
  * @param {string} url
  * @param {Download} download
  * @returns {Promise<Reply>}
  */
-export async function downloadFile(url, { fileName, onProgress }) {
+export async function downloadFile(url, { fileName, isOverSheet, onProgress }) {
   const path = `${downloadsFolder()}/${newId()}/${fileName.replace(/[/\\:]/g, '-')}`;
   const response = await BlobUtil.config({ path, timeout: TRANSFER_TIMEOUT_MS })
     .fetch('GET', url, getAuthHeaders())
@@ -58,7 +67,7 @@ export async function downloadFile(url, { fileName, onProgress }) {
 
   const [mimeType] = String(new Headers(headers).get('content-type')).split(';');
   try {
-    await (Platform.OS === 'ios' ? BlobUtil.ios.openDocument(path) : BlobUtil.android.actionViewIntent(path, mimeType));
+    await openInViewer(path, { mimeType, isOverSheet });
   } catch {
     throw { code: 'cannot_open_file' };
   }

@@ -78,7 +78,7 @@ check(
     const { stripe } = server.standIns;
     const app = await openApp({ as: owner.user.email });
     await app.tap('Paiements');
-    await app.tap('Tout régler');
+    await app.tap('Tout payer');
     await app.tap('Copier l’IBAN');
     await eventually(async () => expect(await app.clipboard()).toBe('FR7630006000011234567890189'));
 
@@ -165,4 +165,13 @@ check('staff see a refund made in Stripe, export the period, and withdraw a batc
   await app.tap('Retirer les appels');
   await app.see('1 appel retiré');
   expect(await statuses()).toEqual(['cancelled', 'paid']);
+});
+
+check('a call’s notice opens from its sheet, over which iOS can show no preview', async ({ server, openApp }) => {
+  const app = await openCall(openApp, (await ownerOwing(server)).owner);
+  await app.tap('Avis d’appel de fonds');
+  await eventually(async () => expect(await app.openedFiles()).toHaveLength(1));
+  const [{ buffer, isShared = false }] = await app.openedFiles();
+  expect(buffer.toString('latin1', 0, 5)).toBe('%PDF-');
+  expect(isShared).toBe(app.platform === 'ios');
 });

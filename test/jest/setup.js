@@ -24,6 +24,15 @@ jest.mock('react-native/Libraries/AppState/AppState', () => {
   return { __esModule: true, default: { currentState: 'active', addEventListener } };
 });
 
+jest.mock('react-native/Libraries/Share/Share', () => {
+  const { device } = require('./device.js');
+  async function share({ url }) {
+    const path = decodeURIComponent(new URL(url).pathname);
+    device.openedFiles.push({ name: path.split('/').at(-1), buffer: device.files.get(path), isShared: true });
+  }
+  return { __esModule: true, default: { share } };
+});
+
 // React Navigation's stack reads a deprecated export, which would be reported at every start.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
   const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;

@@ -19,6 +19,16 @@ const calendar = (id, facts) => ({
     if (!this.allowsModifications) throw new Error('This calendar is read-only.');
     device.calendarEvents.push({ calendarId: id, ...recordOf(details) });
   },
+  async listEvents(from, to) {
+    assertAllowed();
+    return device.calendarEvents
+      .filter(({ calendarId, startsAt }) => calendarId === id && new Date(startsAt) >= from && new Date(startsAt) <= to)
+      .map((record) => ({
+        ...record,
+        startDate: record.startsAt,
+        update: async (details) => void Object.assign(record, recordOf(details)),
+      }));
+  },
 });
 
 const personal = calendar('personal', { isPrimary: true });
@@ -34,16 +44,4 @@ export async function getCalendars(entityType) {
 export function getDefaultCalendarSync() {
   if (Platform.OS === 'android') throw new Error('getDefaultCalendar is not available on android.');
   return personal;
-}
-
-export async function listEvents(calendars, from, to) {
-  assertAllowed();
-  return device.calendarEvents
-    .filter(({ calendarId }) => calendars.some(({ id }) => id === calendarId))
-    .filter(({ startsAt }) => new Date(startsAt) >= from && new Date(startsAt) <= to)
-    .map((record) => ({
-      ...record,
-      startDate: record.startsAt,
-      update: async (details) => void Object.assign(record, recordOf(details)),
-    }));
 }
