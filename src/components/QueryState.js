@@ -30,7 +30,7 @@ export function LoadingState() {
 }
 
 /** @param {{ error: unknown, onRetry: () => void }} props */
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   if (statusOf(error) === 404) {
     return <EmptyState icon={SearchX} title={t('states.missingTitle')} message={t('states.missingMessage')} />;

@@ -5,7 +5,7 @@ import { api, OFFLINE, pagedList } from './api';
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from './api' */
 
 /** One tag for calls and payments alike, since a change to either shows in both. */
-export const CALLS = 'Calls';
+const CALLS = 'Calls';
 export const MONEY_TAGS = [CALLS, 'Home'];
 
 export const savedOnDevice = { providesTags: [OFFLINE, CALLS] };

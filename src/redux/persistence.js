@@ -35,7 +35,7 @@ function trim(/** @type {Record<string, any>} */ reply) {
  * failed is saved as it last was, and every one comes back as stale.
  * @param {ApiState} state
  */
-export function selectSavedCache({ queries, provided }) {
+function selectSavedCache({ queries, provided }) {
   const cache = {
     queries: /** @type {Record<string, object>} */ ({}),
     mutations: {},

@@ -16,7 +16,7 @@ export default [
     as: 'neighbour',
     path: `payments?callId=${sampleMoneyId('call', neighbourShop, -1)}`,
   },
-  { name: 'payments-building', as: 'owner', path: 'payments', steps: tap(/^(Régler|Pay), Résidence/) },
+  { name: 'payments-building', as: 'owner', path: 'payments', steps: tap(/^(Payer|Pay), Résidence/) },
   { name: 'receipt', as: 'owner', path: receipt },
   { name: 'staff-receipt', as: 'manager', path: receipt },
   { name: 'staff-reverse', as: 'manager', path: receipt, steps: tap(/Annuler ce paiement|Reverse this payment/) },

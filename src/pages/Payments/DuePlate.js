@@ -19,12 +19,12 @@ export function DuePlate({ balances, onPay }) {
 
   return (
     <Plate
-      overline={t('payments.totalDue')}
+      overline={t('home.totalDue')}
       amount={formatMoney(sumBy(owed, 'dueCents'))}
       detail={owed.length > 0 ? detail : undefined}
     >
       {processingCents > 0 && (
-        <Text align="center">{t('payments.beingConfirmed', { amount: formatMoney(processingCents) })}</Text>
+        <Text align="center">{t('home.processing', { amount: formatMoney(processingCents) })}</Text>
       )}
       {owed.length === 1 && (
         <Button

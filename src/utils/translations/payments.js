@@ -2,12 +2,10 @@ export default {
   fr: {
     payments: {
       views: { label: 'Afficher', unpaid: 'À payer', calls: 'Tous les appels', history: 'Historique' },
-      totalDue: 'Total à payer',
       inBuildings: 'Dans {{count}} immeubles',
-      beingConfirmed: '{{amount}} en cours de confirmation',
       byBuilding: 'Par immeuble',
-      settle: 'Régler',
-      settleAll: 'Tout régler',
+      settle: 'Payer',
+      settleAll: 'Tout payer',
       call: 'Appel de fonds',
       callCount_one: '{{count}} appel',
       callCount_other: '{{count}} appels',
@@ -141,9 +139,7 @@ export default {
   en: {
     payments: {
       views: { label: 'Show', unpaid: 'To pay', calls: 'All calls', history: 'History' },
-      totalDue: 'Total due',
       inBuildings: 'In {{count}} buildings',
-      beingConfirmed: '{{amount}} being confirmed',
       byBuilding: 'By building',
       settle: 'Pay',
       settleAll: 'Pay all',
