@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/errors.js';
 import { assertOwnOrigin, readSessionCookie, setSessionCookie } from './sessionCookie.js';
-import { resumeSession } from './sessions.js';
+import { createSessionFinder } from './sessions.js';
 
 /** @import { App } from '../../http/fastify.js' */
 /** @import { Portal } from '../../portal.js' */
@@ -17,6 +17,7 @@ const WRONG_ROLE = {
  * @param {Awaited<ReturnType<typeof import('../../http/rateLimits.js').createRateLimits>>} limits
  */
 export function guardRoutes(app, portal, { limitAccount, limitAddress }) {
+  const findSession = createSessionFinder(portal);
   app.decorateRequest('user');
 
   app.addHook('onRequest', async (request, reply) => {
@@ -25,7 +26,7 @@ export function guardRoutes(app, portal, { limitAccount, limitAddress }) {
 
     const bearerToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const token = bearerToken ?? readSessionCookie(request);
-    const session = token && (await resumeSession(portal, token));
+    const session = token && (await findSession(token));
     if (!session) {
       await limitAddress(request, reply);
       throw new ApiError(401, 'signed_out', 'Sign in first.');

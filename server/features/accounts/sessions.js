@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { compileOnce } from '../../db/compileOnce.js';
+import { createSharedRead } from '../../db/sharedRead.js';
 import { createSecret, hashSecret } from './secrets.js';
 
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Db } from '../../db/database.js' */
 /** @import { SignedInUser } from '../../http/fastify.js' */
 /** @import { Portal } from '../../portal.js' */
@@ -25,28 +26,30 @@ export async function createSession(db, userId, now) {
   return token;
 }
 
-/** @type {(db: Db, values: { tokenHash: string }) => Promise<(SignedInUser & { lastUsedAt: Date })[]>} */
-const findSession = compileOnce(
-  ({ tokenHash }) => sql`
-    select users.id, users.role, users.locale, sessions.id as "sessionId", sessions.last_used_at as "lastUsedAt"
-    from sessions join users on users.id = sessions.user_id
-    where sessions.token_hash = ${tokenHash}`,
-);
+/** @type {(tokenHash: RawBuilder<string>) => RawBuilder<SignedInUser & { lastUsedAt: Date }>} */
+const selectSession = (tokenHash) => sql`
+  select users.id, users.role, users.locale, sessions.id as session_id, sessions.last_used_at
+  from sessions join users on users.id = sessions.user_id
+  where sessions.token_hash = ${tokenHash}`;
 
 /**
- * Finds whose token this is and notes its use, at most once an hour so that reads do not become writes.
+ * Gives the function that finds whose token this is. It notes the use at most once an hour, so that reads do not
+ * become writes.
  * @param {Portal} portal
- * @param {string} token
- * @returns {Promise<{ user: SignedInUser, isRenewed: boolean } | undefined>}
+ * @returns {(token: string) => Promise<{ user: SignedInUser, isRenewed: boolean } | undefined>}
  */
-export async function resumeSession({ db, now }, token) {
-  const [user] = await findSession(db, { tokenHash: hashSecret(token) });
-  if (!user) return undefined;
-  const idleMs = now().getTime() - user.lastUsedAt.getTime();
-  if (idleMs > SESSION_IDLE_MS[user.role]) return undefined;
-  const isRenewed = idleMs > HOUR_MS;
-  if (isRenewed) await db.updateTable('sessions').set({ lastUsedAt: now() }).where('id', '=', user.sessionId).execute();
-  return { user, isRenewed };
+export function createSessionFinder({ db, now }) {
+  const readSession = createSharedRead({ db, now }, selectSession);
+  return async (token) => {
+    const session = await readSession(hashSecret(token));
+    if (!session) return undefined;
+    const { id, role, locale, sessionId, lastUsedAt } = session;
+    const idleMs = now().getTime() - lastUsedAt.getTime();
+    if (idleMs > SESSION_IDLE_MS[role]) return undefined;
+    const isRenewed = idleMs > HOUR_MS;
+    if (isRenewed) await db.updateTable('sessions').set({ lastUsedAt: now() }).where('id', '=', sessionId).execute();
+    return { user: { id, role, locale, sessionId }, isRenewed };
+  };
 }
 
 /**

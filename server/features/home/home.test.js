@@ -62,3 +62,19 @@ test('Home with no lots is empty rather than missing', async () => {
   const { lots, balanceCents, nextMeeting } = await readHome(t.staff);
   assert.deepEqual([lots, balanceCents, nextMeeting], [[], 0, null]);
 });
+
+test('owners who ask at the same moment each get their own Home, and a dead token among them gets none', async () => {
+  const owners = [];
+  for (let count = 0; count < 10; count += 1) owners.push(await t.createOwner());
+  const [gone] = owners;
+  await gone.ok.delete('/auth/session');
+  const askers = [...owners, ...owners];
+  // Injected, so that all of them reach the server in one turn.
+  const replies = await Promise.all(
+    askers.map(({ token }) => t.app.inject({ url: '/home', headers: { authorization: `Bearer ${token}` } })),
+  );
+  assert.deepEqual(
+    replies.map((reply) => reply.json()).map(({ code, user, lots }) => code ?? [user.id, lots.map(({ id }) => id)]),
+    askers.map((owner) => (owner === gone ? 'signed_out' : [owner.user.id, [owner.lot.id]])),
+  );
+});

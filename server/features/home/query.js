@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { compileOnce } from '../../db/compileOnce.js';
 import { userJson } from '../accounts/users.js';
 import { balanceOfHolding } from '../calls/summary.js';
 import { openRequestCountOf } from '../documents/summary.js';
@@ -9,54 +8,56 @@ import { lotFields } from '../lots/queries.js';
 import { nextMeetingOf } from '../meetings/summary.js';
 import { unreadCountOf } from '../notifications/summary.js';
 
-/** @import { Db } from '../../db/database.js' */
+/** @import { RawBuilder } from 'kysely' */
+/** @import { PortalFacts } from '../../../domain/schemas/accounts.js' */
 
 const holdingId = sql.ref('holdings.id');
 
 /**
  * All of Home in one statement, as JSON text that the server passes on without parsing.
- * @type {(db: Db, values: { userId: string, now: Date, portalFacts: string }) => Promise<{ home: string }[]>}
+ * @param {RawBuilder<string>} userId
+ * @param {RawBuilder<Date>} now
+ * @param {PortalFacts} portalFacts
+ * @returns {RawBuilder<{ home: string }>}
  */
-export const readHome = compileOnce(
-  ({ userId, now, portalFacts }) => sql`
-    select json_build_object(
-      'user', ${userJson},
-      'portal', ${portalFacts}::json,
-      'lots', coalesce(owned.lots, '[]'),
-      'balanceCents', coalesce(owned.due_cents, 0),
-      'processingCents', coalesce(owned.processing_cents, 0),
-      'nextDueDate', owned.next_due_date,
-      'openRequests', coalesce(owned.requests, 0),
-      'openIncidents', coalesce(owned.incidents, 0),
-      'nextMeeting', owned.next_meeting,
-      'unreadNotifications', ${unreadCountOf(sql.ref('users.id'))}
-    )::text as home
-    from users, (
-      select
-        json_agg(
-          json_build_object(
-            ${lotFields}, 'balanceCents', balance.due_cents, 'processingCents', balance.processing_cents,
-            'nextDueDate', balance.next_due_date, 'openRequests', open.requests, 'openIncidents', open.incidents,
-            'nextMeeting', next.meeting
-          )
-          order by buildings.name, buildings.id, lots.position
-        ) as lots,
-        (array_agg(next.meeting order by next.starts_at))[1] as next_meeting,
-        sum(balance.due_cents) as due_cents,
-        sum(balance.processing_cents) as processing_cents,
-        min(balance.next_due_date) as next_due_date,
-        sum(open.requests) as requests,
-        sum(open.incidents) as incidents
-      from holdings
-      join lots on lots.id = holdings.lot_id
-      join buildings on buildings.id = lots.building_id
-      cross join lateral ${balanceOfHolding(holdingId)} as balance
-      left join lateral ${nextMeetingOf(sql.ref('lots.buildingId'), sql`${now}`)} as next on true
-      -- "offset 0" stops the planner from counting once for the lot and again for the total.
-      cross join lateral (
-        select ${openRequestCountOf(holdingId)} as requests, ${openIncidentCountOf(holdingId)} as incidents offset 0
-      ) as open
-      where holdings.id = any(${holdingsOwnedBy(userId)})
-    ) as owned
-    where users.id = ${userId}`,
-);
+export const selectHome = (userId, now, portalFacts) => sql`
+  select json_build_object(
+    'user', ${userJson},
+    'portal', ${JSON.stringify(portalFacts)}::json,
+    'lots', coalesce(owned.lots, '[]'),
+    'balanceCents', coalesce(owned.due_cents, 0),
+    'processingCents', coalesce(owned.processing_cents, 0),
+    'nextDueDate', owned.next_due_date,
+    'openRequests', coalesce(owned.requests, 0),
+    'openIncidents', coalesce(owned.incidents, 0),
+    'nextMeeting', owned.next_meeting,
+    'unreadNotifications', ${unreadCountOf(sql.ref('users.id'))}
+  )::text as home
+  from users, lateral (
+    select
+      json_agg(
+        json_build_object(
+          ${lotFields}, 'balanceCents', balance.due_cents, 'processingCents', balance.processing_cents,
+          'nextDueDate', balance.next_due_date, 'openRequests', open.requests, 'openIncidents', open.incidents,
+          'nextMeeting', next.meeting
+        )
+        order by buildings.name, buildings.id, lots.position
+      ) as lots,
+      (array_agg(next.meeting order by next.starts_at))[1] as next_meeting,
+      sum(balance.due_cents) as due_cents,
+      sum(balance.processing_cents) as processing_cents,
+      min(balance.next_due_date) as next_due_date,
+      sum(open.requests) as requests,
+      sum(open.incidents) as incidents
+    from holdings
+    join lots on lots.id = holdings.lot_id
+    join buildings on buildings.id = lots.building_id
+    cross join lateral ${balanceOfHolding(holdingId)} as balance
+    left join lateral ${nextMeetingOf(sql.ref('lots.buildingId'), now)} as next on true
+    -- "offset 0" stops the planner from counting once for the lot and again for the total.
+    cross join lateral (
+      select ${openRequestCountOf(holdingId)} as requests, ${openIncidentCountOf(holdingId)} as incidents offset 0
+    ) as open
+    where holdings.id = any(${holdingsOwnedBy(sql.ref('users.id'))})
+  ) as owned
+  where users.id = ${userId}::uuid`;
