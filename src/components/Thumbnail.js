@@ -7,7 +7,7 @@ const SIDE = 96;
 
 /**
  * A square preview. An icon shows in its place until the picture comes, or if it cannot.
- * @param {{ source: import('react-native').ImageURISource | undefined, label: string }} props
+ * @param {{ source: import('react-native').ImageSourcePropType | undefined, label: string }} props
  */
 export function Thumbnail({ source, label }) {
   const styles = useStyles();
