@@ -41,7 +41,7 @@ export function BuildingSelect({ value, onChange, noneLabel, label, ...props }) 
   return (
     <SearchPicker
       {...props}
-      label={label ?? t('desk.building.label')}
+      label={label ?? t('desk.terms.building')}
       chosen={value ? (building?.name ?? '…') : noneLabel}
       searchLabel={t('desk.buildings.search')}
       renderMatches={(text, close) => (

@@ -12,7 +12,7 @@ export function BuildingFilter({ buildingId }) {
   return (
     <BuildingSelect
       isLabelHidden
-      noneLabel={t('contacts.staff.allBuildings')}
+      noneLabel={t('desk.terms.allBuildings')}
       value={buildingId}
       onChange={(chosen) => navigation.setParams({ buildingId: chosen || undefined })}
     />

@@ -5,7 +5,7 @@ export const TwoLines = ({ text, detail, isName }) => (
   <>
     <Text variant={isName ? 'label' : 'detail'}>{text}</Text>
     {!!detail && (
-      <Text variant="detail" color="secondary">
+      <Text variant="detail" color="secondary" numberOfLines={2}>
         {detail}
       </Text>
     )}

@@ -3,7 +3,7 @@ import { BUILDINGS, NAMED_LOTS } from '../../demo/sampleFirm/property.js';
 
 const building = `staff/buildings/${BUILDINGS.tilleuls.id}`;
 const lotId = NAMED_LOTS.ownerFlat.id;
-const SEARCH = /Copropriétaire, lot ou immeuble|Owner, lot or building/;
+const SEARCH = /Copropriétaire, lot ou immeuble|Co-owner, lot or building/;
 const save = (app) => app.tap(/^(Enregistrer|Save)$/);
 
 const search = (text, result) => async (app) => {

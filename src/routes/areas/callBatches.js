@@ -5,19 +5,19 @@ export default {
       name: 'StaffCallBatches',
       path: 'staff/call-batches',
       role: 'staff',
-      load: () => import('../../pages/staff/CallBatches/CallBatchesPage'),
+      load: () => import('../../pages/staff/StaffCallBatches/StaffCallBatchesPage'),
     },
     {
       name: 'StaffCallBatchForm',
       path: 'staff/call-batches/new',
       role: 'staff',
-      load: () => import('../../pages/staff/CallBatches/CallBatchFormPage'),
+      load: () => import('../../pages/staff/StaffCallBatchForm/StaffCallBatchFormPage'),
     },
     {
       name: 'StaffCallBatch',
       path: 'staff/call-batches/:batchId',
       role: 'staff',
-      load: () => import('../../pages/staff/CallBatches/CallBatchPage'),
+      load: () => import('../../pages/staff/StaffCallBatch/StaffCallBatchPage'),
     },
   ],
 };

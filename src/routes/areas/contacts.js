@@ -12,7 +12,7 @@ export default {
       name: 'StaffContactForm',
       path: 'staff/contacts/form',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffContacts/StaffContactFormPage'),
+      load: () => import('../../pages/staff/StaffContactForm/StaffContactFormPage'),
     },
   ],
 };

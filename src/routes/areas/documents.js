@@ -41,7 +41,7 @@ export default {
       name: 'StaffRequest',
       path: 'staff/requests/:requestId',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffRequests/StaffRequestPage'),
+      load: () => import('../../pages/staff/StaffRequest/StaffRequestPage'),
     },
     {
       name: 'StaffDocuments',
@@ -53,7 +53,7 @@ export default {
       name: 'StaffDocumentForm',
       path: 'staff/documents/form',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffDocuments/StaffDocumentFormPage'),
+      load: () => import('../../pages/staff/StaffDocumentForm/StaffDocumentFormPage'),
     },
   ],
 };

@@ -18,13 +18,13 @@ export default {
       name: 'StaffMeetingForm',
       path: 'staff/meetings/form',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffMeetings/StaffMeetingFormPage'),
+      load: () => import('../../pages/staff/StaffMeetingForm/StaffMeetingFormPage'),
     },
     {
       name: 'StaffMeeting',
       path: 'staff/meetings/:meetingId',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffMeetings/StaffMeetingPage'),
+      load: () => import('../../pages/staff/StaffMeeting/StaffMeetingPage'),
     },
   ],
 };

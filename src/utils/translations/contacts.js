@@ -16,8 +16,6 @@ export default {
       staff: {
         add: 'Ajouter un numéro',
         added: 'Numéro ajouté',
-        allBuildings: 'Tous les immeubles',
-        building: 'Immeuble',
         category: 'Catégorie',
         edit: 'Modifier le numéro',
         emptyMessage: 'Commencez par le numéro d’urgence : il est donné à quiconque signale un incident urgent.',
@@ -50,8 +48,6 @@ export default {
       staff: {
         add: 'Add a number',
         added: 'Number added',
-        allBuildings: 'All buildings',
-        building: 'Building',
         category: 'Category',
         edit: 'Edit the number',
         emptyMessage: 'Start with the emergency number: it is given to anyone who reports an urgent incident.',

@@ -52,7 +52,6 @@ export default {
         withdrawn: 'Demande retirée',
       },
       queue: {
-        status: 'État',
         views: {
           open: 'À traiter',
           answered: 'Traitées',
@@ -171,7 +170,6 @@ export default {
         withdrawn: 'Request withdrawn',
       },
       queue: {
-        status: 'Status',
         views: {
           open: 'To answer',
           answered: 'Answered',

@@ -142,13 +142,9 @@ export default {
       },
       queue: {
         pending: 'À traiter',
-        status: 'Statut',
-        allBuildings: 'Tous les immeubles',
         reportedAt: 'Signalé le',
         emptyTitle: 'Aucun incident à traiter',
         emptyMessage: 'Les signalements des copropriétaires arrivent ici, les urgents en premier.',
-        noMatchTitle: 'Aucun incident',
-        noMatchMessage: 'Essayez un autre statut ou un autre immeuble.',
       },
     },
     errors: {
@@ -307,13 +303,9 @@ export default {
       },
       queue: {
         pending: 'To do',
-        status: 'Status',
-        allBuildings: 'All buildings',
         reportedAt: 'Reported',
         emptyTitle: 'No incidents to handle',
         emptyMessage: 'Owners’ reports arrive here, urgent ones first.',
-        noMatchTitle: 'No incidents',
-        noMatchMessage: 'Try another status or another building.',
       },
     },
     errors: {

@@ -2,7 +2,6 @@ export default {
   fr: {
     moneyIn: {
       howTo: 'Cochez les appels que règle un virement ou un chèque.',
-      allBuildings: 'Tous les immeubles',
       searchReference: 'Référence AF-…',
       searchAny: 'Nom, lot ou référence',
       seeWholeBuilding: 'Voir tout l’immeuble',
@@ -14,20 +13,9 @@ export default {
       reason: 'Motif',
       staffOnly: 'Visible du cabinet uniquement.',
       byOn: '{{name}}, le {{date}}',
-      columns: {
-        owner: 'Copropriétaire',
-        building: 'Immeuble',
-        call: 'Appel de fonds',
-        dueDate: 'Échéance',
-        amount: 'Montant',
-        status: 'État',
-        method: 'Moyen de paiement',
-      },
       issue: {
-        title: 'Appel pour un seul lot',
         intro:
           'Pour une somme propre à un lot, comme un badge ou des frais de relance. Ses propriétaires sont prévenus aussitôt.',
-        label: 'Libellé',
         labelHint: 'Tel que le copropriétaire le lira.',
         submit: 'Émettre l’appel',
         done: 'Appel de {{amount}} émis',
@@ -99,7 +87,7 @@ export default {
         total: 'Encaissé sur la période',
         lessReversed: '{{received}} reçus, moins {{reversed}} annulés',
         receivedOn: 'Reçu le',
-        file: 'Encaissements du {{from}} au {{to}}',
+        file: 'Paiements reçus du {{from}} au {{to}}',
       },
       flags: {
         close: 'Marquer comme traité',
@@ -170,7 +158,6 @@ export default {
   en: {
     moneyIn: {
       howTo: 'Tick the calls that a transfer or cheque pays.',
-      allBuildings: 'All buildings',
       searchReference: 'Reference AF-…',
       searchAny: 'Name, lot or reference',
       seeWholeBuilding: 'See the whole building',
@@ -182,19 +169,8 @@ export default {
       reason: 'Reason',
       staffOnly: 'Seen by the firm only.',
       byOn: '{{name}}, on {{date}}',
-      columns: {
-        owner: 'Co-owner',
-        building: 'Building',
-        call: 'Call for funds',
-        dueDate: 'Due date',
-        amount: 'Amount',
-        status: 'Status',
-        method: 'Method',
-      },
       issue: {
-        title: 'Call for a single lot',
         intro: 'For a sum that concerns one lot, such as a key fob or reminder costs. Its owners are told at once.',
-        label: 'Label',
         labelHint: 'As the co-owner will read it.',
         submit: 'Issue the call',
         done: 'Call of {{amount}} issued',

@@ -71,9 +71,7 @@ export default {
     staffDeletions: {
       subtitle: 'Chaque demande doit être traitée sous {{days}} jours',
       account: 'Compte',
-      lots: 'Lots',
       requestedOn: 'Demande du',
-      dueOn: 'Échéance',
       timeLeft: 'Délai',
       daysLeft_one: '{{count}} jour restant',
       daysLeft_other: '{{count}} jours restants',
@@ -165,9 +163,7 @@ export default {
     staffDeletions: {
       subtitle: 'Each request must be completed within {{days}} days',
       account: 'Account',
-      lots: 'Lots',
       requestedOn: 'Requested on',
-      dueOn: 'Due on',
       timeLeft: 'Time left',
       daysLeft_one: '{{count}} day left',
       daysLeft_other: '{{count}} days left',

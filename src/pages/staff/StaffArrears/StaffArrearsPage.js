@@ -1,10 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { parisDateOf } from '../../../../domain/dates';
-import { BuildingSelect } from '../../../components/BuildingField';
+import { BuildingFilter } from '../../../components/BuildingFilter';
 import { DownloadButton } from '../../../components/DownloadButton';
 import { EmptyState } from '../../../components/EmptyState';
-import { Filters } from '../../../components/Filters';
+import { FilterBar } from '../../../components/FilterBar';
+import { ownerOf } from '../../../components/LotRow';
 import { Plate } from '../../../components/Plate';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
@@ -24,9 +25,11 @@ export default function StaffArrearsPage({ route, navigation }) {
   const totals = /** @type {Arrears | undefined} */ (query.currentData?.pages[0]);
   const today = parisDateOf(new Date());
 
-  const showBuilding = (/** @type {string} */ id) => navigation.setParams({ buildingId: id || undefined });
+  const nameOf = (/** @type {ArrearsRow} */ { name }) => ownerOf({ ownerName: name });
   const open = (/** @type {ArrearsRow} */ row) =>
-    buildingId ? openPage('StaffCalls', { buildingId, search: row.name }) : showBuilding(row.id);
+    buildingId
+      ? openPage('StaffCalls', { buildingId, search: row.name || undefined })
+      : navigation.setParams({ buildingId: row.id });
   /** @param {ArrearsRow} row */
   const lotsOf = ({ lotNumbers, isFormerOwner }) =>
     [
@@ -54,14 +57,9 @@ export default function StaffArrearsPage({ route, navigation }) {
         query={query}
         header={
           <>
-            <Filters>
-              <BuildingSelect
-                isLabelHidden
-                noneLabel={t('moneyIn.allBuildings')}
-                value={buildingId}
-                onChange={showBuilding}
-              />
-            </Filters>
+            <FilterBar>
+              <BuildingFilter buildingId={buildingId} />
+            </FilterBar>
             {totals && (
               <Plate
                 overline={t('moneyIn.arrears.total', { date: formatDate(today) })}
@@ -73,14 +71,14 @@ export default function StaffArrearsPage({ route, navigation }) {
         }
         columns={[
           {
-            title: t(buildingId ? 'moneyIn.columns.owner' : 'moneyIn.columns.building'),
+            title: t(buildingId ? 'desk.terms.owner' : 'desk.terms.building'),
             flex: 3,
-            render: (row) => <TwoLines isName text={row.name} detail={lotsOf(row)} />,
+            render: (row) => <TwoLines isName text={nameOf(row)} detail={lotsOf(row)} />,
           },
           { title: t('moneyIn.arrears.oldest'), flex: 1.5, render: (row) => formatShortDate(row.oldestDueDate) },
           { title: t('moneyIn.arrears.calls'), align: 'right', render: (row) => formatNumber(row.callCount) },
           {
-            title: t('moneyIn.columns.amount'),
+            title: t('desk.terms.amount'),
             flex: 1.5,
             align: 'right',
             render: (row) => formatMoney(row.totalCents),
@@ -89,7 +87,7 @@ export default function StaffArrearsPage({ route, navigation }) {
         onPressRow={open}
         renderNarrow={(row) => (
           <Row
-            title={row.name}
+            title={nameOf(row)}
             detail={[lotsOf(row), t('moneyIn.arrears.since', { date: formatDate(row.oldestDueDate) })]
               .filter(Boolean)
               .join('\n')}

@@ -13,6 +13,7 @@ const PAGES = [
   'StaffCallBatches',
   'StaffCalls',
   'StaffArrears',
+  'StaffPayments',
   'StaffMeetings',
   'StaffDocuments',
   'StaffIncidents',

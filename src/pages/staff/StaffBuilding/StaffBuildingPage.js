@@ -2,14 +2,15 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { FilterBar } from '../../../components/FilterBar';
 import { Group } from '../../../components/Group';
 import { IconButton } from '../../../components/IconButton';
 import { AccessBadge, LotRow, ownerOf } from '../../../components/LotRow';
+import { NoResults } from '../../../components/NoResults';
 import { dataOf, PendingState, useRefreshOnReturn } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
@@ -33,7 +34,7 @@ export default function StaffBuildingPage({ route }) {
 
   if (!building) {
     return (
-      <Screen title={t('desk.building.label')} isFullWidth>
+      <Screen title={t('desk.terms.building')} isFullWidth>
         <PendingState query={query} />
       </Screen>
     );
@@ -72,7 +73,7 @@ export default function StaffBuildingPage({ route }) {
       tools={<IconButton icon={Pencil} label={t('desk.building.editTitle')} onPress={open('StaffBuildingForm')} />}
       action={
         hasLots ? (
-          <Button icon={ReceiptEuro} label={t('desk.building.newCall')} onPress={open('StaffCallBatchForm')} />
+          <Button icon={ReceiptEuro} label={t('desk.terms.newCall')} onPress={open('StaffCallBatchForm')} />
         ) : (
           <Button icon={FileUp} label={t('desk.building.import')} onPress={open('StaffImport')} />
         )
@@ -84,15 +85,19 @@ export default function StaffBuildingPage({ route }) {
           <>
             <BuildingSummary building={building} />
             <SectionTitle
-              title={hasLots ? t('desk.buildings.lotCount', { count: building.lotCount }) : t('desk.buildings.lots')}
+              title={hasLots ? t('desk.buildings.lotCount', { count: building.lotCount }) : t('desk.terms.lots')}
               action={lotButtons}
             />
-            {hasLots && <SearchInput label={t('desk.building.searchLots')} onSearch={setText} />}
+            {hasLots && (
+              <FilterBar>
+                <SearchInput label={t('desk.building.searchLots')} onSearch={setText} />
+              </FilterBar>
+            )}
           </>
         }
         columns={[
           { title: t('lots.label'), render: ({ number }) => number },
-          { title: t('desk.lot.owner'), flex: 4, render: ownerOf },
+          { title: t('desk.terms.owner'), flex: 4, render: ownerOf },
           { title: t('desk.lot.type'), flex: 2, render: ({ type }) => t(`lots.types.${type}`) },
           { title: t('desk.lot.floor'), flex: 2, render: ({ floor }) => (floor === null ? '' : formatFloor(floor)) },
           { title: t('desk.lot.shares'), flex: 1.5, align: 'right', render: ({ shares }) => formatNumber(shares) },
@@ -102,7 +107,7 @@ export default function StaffBuildingPage({ route }) {
         renderNarrow={(lot) => <LotRow lot={lot} detail={t('desk.lot.shareCount', { count: lot.shares })} />}
         empty={
           text ? (
-            <EmptyState icon={SearchX} title={t('common.noResults')} />
+            <NoResults />
           ) : (
             <EmptyState icon={FileUp} title={t('desk.building.noLots')} message={t('desk.building.noLotsMessage')} />
           )

@@ -8,6 +8,7 @@ import { CARD_PAYEES } from '../../../../domain/lots';
 import { formatPhone } from '../../../../domain/phone';
 import { checkFields } from '../../../../domain/validation';
 import { Banner } from '../../../components/Banner';
+import { changesOf } from '../../../components/form/changesOf';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { Form } from '../../../components/form/Form';
 import { TextField } from '../../../components/form/TextField';
@@ -28,13 +29,11 @@ function CardPayeeFields() {
   const { t } = useTranslation();
   const payee = useFormValue('cardPayee');
   const isStripeOff = usePortal()?.cardPayments === null;
-  const options = [...CARD_PAYEES]
-    .reverse()
-    .map((value) => ({
-      value,
-      label: t(`desk.building.payees.${value}`),
-      detail: t(`desk.building.payeeDetails.${value}`),
-    }));
+  const options = [...CARD_PAYEES].reverse().map((value) => ({
+    value,
+    label: t(`desk.building.payees.${value}`),
+    detail: t(`desk.building.payeeDetails.${value}`),
+  }));
   return (
     <>
       <ChoiceField
@@ -104,9 +103,7 @@ function EditBuildingForm({ building }) {
   };
   /** @type {(values: NewBuilding, form: import('final-form').FormApi<NewBuilding>) => Promise<void>} */
   const submit = async (values, form) => {
-    // Only what was changed here, so that a colleague's new IBAN is not put back to the old one.
-    const changes = pick(values, Object.keys(form.getState().dirtyFields ?? {}));
-    await update({ ...changes, id: building.id }).unwrap();
+    await update({ ...changesOf(values, form), id: building.id }).unwrap();
     showToast(t('common.saved'));
     goBack();
   };

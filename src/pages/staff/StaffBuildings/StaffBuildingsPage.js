@@ -1,11 +1,12 @@
 import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuildingRow } from '../../../components/BuildingRow';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { FilterBar } from '../../../components/FilterBar';
+import { NoResults } from '../../../components/NoResults';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
 import { Table } from '../../../components/Table';
@@ -27,9 +28,13 @@ export default function StaffBuildingsPage() {
     >
       <Table
         query={query}
-        header={<SearchInput label={t('desk.buildings.search')} onSearch={setText} />}
+        header={
+          <FilterBar>
+            <SearchInput label={t('desk.buildings.search')} onSearch={setText} />
+          </FilterBar>
+        }
         columns={[
-          { title: t('desk.building.label'), flex: 3, render: ({ name }) => name },
+          { title: t('desk.terms.building'), flex: 3, render: ({ name }) => name },
           { title: t('desk.building.address'), flex: 4, render: ({ address }) => address },
           { title: t('desk.building.manager'), flex: 2, render: ({ managerName }) => managerName },
           {
@@ -37,13 +42,13 @@ export default function StaffBuildingsPage() {
             flex: 3,
             render: ({ cardPayee }) => t(`desk.building.payees.${cardPayee}`),
           },
-          { title: t('desk.buildings.lots'), align: 'right', render: ({ lotCount }) => formatNumber(lotCount) },
+          { title: t('desk.terms.lots'), align: 'right', render: ({ lotCount }) => formatNumber(lotCount) },
         ]}
         onPressRow={({ id }) => openPage('StaffBuilding', { buildingId: id })}
         renderNarrow={(building) => <BuildingRow building={building} />}
         empty={
           text ? (
-            <EmptyState icon={SearchX} title={t('common.noResults')} />
+            <NoResults />
           ) : (
             <EmptyState icon={Building} title={t('desk.buildings.empty')} message={t('desk.buildings.emptyMessage')} />
           )

@@ -35,7 +35,7 @@ export default function StaffCallFormPage({ route }) {
   }
 
   return (
-    <Screen title={t('moneyIn.issue.title')}>
+    <Screen title={t('desk.terms.lotCall')}>
       <Text color="secondary">{t('moneyIn.issue.intro')}</Text>
       <Form
         initialValues={{ lotId: route.params.lotId }}
@@ -46,12 +46,12 @@ export default function StaffCallFormPage({ route }) {
         <LotField name="lotId" />
         <TextField
           name="label"
-          label={t('moneyIn.issue.label')}
+          label={t('desk.terms.label')}
           hint={t('moneyIn.issue.labelHint')}
           limit={MAX_CALL_LABEL_LENGTH}
         />
-        <AmountField name="amountCents" label={t('moneyIn.columns.amount')} />
-        <DateField name="dueDate" label={t('moneyIn.columns.dueDate')} />
+        <AmountField name="amountCents" label={t('desk.terms.amount')} />
+        <DateField name="dueDate" label={t('desk.terms.dueDate')} />
       </Form>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { isUnpaid } from '../../../../domain/calls';
 import { EmptyState } from '../../../components/EmptyState';
 import { Glyph } from '../../../components/Glyph';
+import { ownerOf } from '../../../components/LotRow';
 import { CallBadge } from '../../../components/MoneyBadges';
 import { Row } from '../../../components/Row';
 import { Table } from '../../../components/Table';
@@ -13,6 +14,7 @@ import { size } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { TwoLines } from '../../../components/TwoLines';
 import { formatMoney, formatShortDate } from '../../../utils/format';
+import { formatPlace } from '../../../utils/formatPlace';
 
 /** @import { Call } from '../../../../domain/schemas/calls' */
 
@@ -23,8 +25,6 @@ import { formatMoney, formatShortDate } from '../../../utils/format';
  */
 export function CallsTable({ emptyText, selected, onToggle, onOpen, ...list }) {
   const { t } = useTranslation();
-  const placeOf = (/** @type {Call} */ call) =>
-    `${t('lots.number', { number: call.lotNumber })} · ${call.buildingName}`;
 
   /** @param {Call} call */
   function renderTickBox(call) {
@@ -35,7 +35,7 @@ export function CallsTable({ emptyText, selected, onToggle, onOpen, ...list }) {
     return (
       <Touchable
         role="checkbox"
-        aria-label={t('moneyIn.select', { call: [call.ownerName, placeOf(call), call.label].join(', ') })}
+        aria-label={t('moneyIn.select', { call: [ownerOf(call), formatPlace(call), call.label].join(', ') })}
         aria-checked={isSelected}
         disabled={isElsewhere}
         onPress={() => onToggle(call)}
@@ -51,31 +51,31 @@ export function CallsTable({ emptyText, selected, onToggle, onOpen, ...list }) {
       {...list}
       columns={[
         {
-          title: t('moneyIn.columns.owner'),
+          title: t('desk.terms.owner'),
           flex: 3,
-          render: (call) => <TwoLines isName text={call.ownerName} detail={placeOf(call)} />,
+          render: (call) => <TwoLines isName text={ownerOf(call)} detail={formatPlace(call)} />,
         },
         {
-          title: t('moneyIn.columns.call'),
+          title: t('desk.terms.call'),
           flex: 3,
           render: (call) => <TwoLines text={call.label} detail={call.reference} />,
         },
-        { title: t('moneyIn.columns.dueDate'), flex: 1.3, render: (call) => formatShortDate(call.dueDate) },
+        { title: t('desk.terms.dueDate'), flex: 1.3, render: (call) => formatShortDate(call.dueDate) },
         {
-          title: t('moneyIn.columns.amount'),
+          title: t('desk.terms.amount'),
           flex: 1.4,
           align: 'right',
           render: (call) => formatMoney(call.amountCents),
         },
-        { title: t('moneyIn.columns.status'), flex: 1.3, render: (call) => <CallBadge call={call} /> },
+        { title: t('desk.terms.status'), flex: 1.3, render: (call) => <CallBadge call={call} /> },
       ]}
       onPressRow={onOpen}
       renderActions={renderTickBox}
       actionsWidth={size.control}
       renderNarrow={(call) => (
         <Row
-          title={call.ownerName}
-          detail={`${placeOf(call)}\n${call.label}`}
+          title={ownerOf(call)}
+          detail={`${formatPlace(call)}\n${call.label}`}
           value={formatMoney(call.amountCents)}
           badge={<CallBadge call={call} />}
           trailingIcon={null}

@@ -11,6 +11,7 @@ import { ChoiceField } from '../../../components/form/ChoiceField';
 import { DateField } from '../../../components/form/DateField';
 import { Form } from '../../../components/form/Form';
 import { TextField } from '../../../components/form/TextField';
+import { ownerOf } from '../../../components/LotRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
@@ -41,7 +42,7 @@ export function RecordSheet({ calls, onRecorded, onClose }) {
     <Sheet isOpen title={t('moneyIn.record.title')} onClose={onClose}>
       <View>
         <Text variant="amount">{amount}</Text>
-        <Text variant="strong">{uniq(calls.map((call) => call.ownerName)).join(', ')}</Text>
+        <Text variant="strong">{uniq(calls.map(ownerOf)).join(', ')}</Text>
         <Text variant="detail" color="secondary">
           {`${t('moneyIn.record.inFull', { count: calls.length })} · ${calls[0].buildingName}`}
         </Text>
@@ -57,7 +58,7 @@ export function RecordSheet({ calls, onRecorded, onClose }) {
       >
         <ChoiceField
           name="method"
-          label={t('moneyIn.columns.method')}
+          label={t('desk.terms.method')}
           options={RECORDED_METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) }))}
         />
         <DateField name="date" label={t('moneyIn.record.date')} />

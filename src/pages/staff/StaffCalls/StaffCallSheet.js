@@ -5,6 +5,7 @@ import { isUnpaid } from '../../../../domain/calls';
 import { Button } from '../../../components/Button';
 import { CallBreakdown, CallHeading } from '../../../components/CallDetails';
 import { Fact } from '../../../components/Fact';
+import { ownerOf } from '../../../components/LotRow';
 import { ReasonSheet } from '../../../components/ReasonSheet';
 import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/Toast';
@@ -36,7 +37,7 @@ export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
     return (
       <ReasonSheet
         title={t('moneyIn.withdraw.title')}
-        message={t('moneyIn.withdraw.message', { owner: call.ownerName, amount: formatMoney(call.amountCents) })}
+        message={t('moneyIn.withdraw.message', { owner: ownerOf(call), amount: formatMoney(call.amountCents) })}
         confirmLabel={t('moneyIn.withdraw.confirm')}
         onConfirm={withdraw}
         onClose={onClose}
@@ -48,7 +49,7 @@ export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
     <Sheet isOpen title={call.label} onClose={onClose}>
       <CallHeading call={call} />
       <View>
-        <Fact label={t('moneyIn.columns.owner')} value={call.ownerName} />
+        <Fact label={t('desk.terms.owner')} value={ownerOf(call)} />
         <Fact label={t('payments.transfer.reference')} value={call.reference} />
         {withdrawal && (
           <Fact

@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { totalOf } from '../../../../domain/calls';
-import { BuildingSelect } from '../../../components/BuildingField';
+import { BuildingFilter } from '../../../components/BuildingFilter';
 import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Choice';
-import { Filters } from '../../../components/Filters';
+import { FilterBar } from '../../../components/FilterBar';
 import { Group } from '../../../components/Group';
 import { itemsOf } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
@@ -52,15 +52,8 @@ export default function StaffCallsPage({ route, navigation }) {
 
   const header = (
     <>
-      <Filters>
-        {!isNarrowed && (
-          <BuildingSelect
-            isLabelHidden
-            noneLabel={t('moneyIn.allBuildings')}
-            value={buildingId}
-            onChange={(chosen) => navigation.setParams({ buildingId: chosen || undefined })}
-          />
-        )}
+      <FilterBar>
+        {!isNarrowed && <BuildingFilter buildingId={buildingId} />}
         {!lotId && !ownerName && (
           <SearchInput
             label={t(buildingId || batchId ? 'moneyIn.searchAny' : 'moneyIn.searchReference')}
@@ -74,7 +67,7 @@ export default function StaffCallsPage({ route, navigation }) {
           value={shown}
           onChange={setShown}
         />
-      </Filters>
+      </FilterBar>
       {isNarrowed && (
         <Group isInline style={{ justifyContent: 'space-between' }}>
           <Button
@@ -118,7 +111,7 @@ export default function StaffCallsPage({ route, navigation }) {
           <Button
             variant="secondary"
             icon={Plus}
-            label={t('moneyIn.issue.title')}
+            label={t('desk.terms.lotCall')}
             onPress={() => openPage('StaffCallForm', { lotId })}
           />
         )

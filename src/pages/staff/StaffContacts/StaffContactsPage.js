@@ -27,7 +27,7 @@ export default function StaffContactsPage({ route }) {
   const [toRemove, setToRemove] = useState(/** @type {Contact | null} */ (null));
 
   const categoryOf = (/** @type {Contact} */ { category }) => t(`contacts.categories.${category}`);
-  const buildingOf = (/** @type {Contact} */ { buildingName }) => buildingName ?? t('contacts.staff.allBuildings');
+  const buildingOf = (/** @type {Contact} */ { buildingName }) => buildingName ?? t('desk.terms.allBuildings');
   const actionsOf = (/** @type {Contact} */ contact) => (
     <>
       <IconButton
@@ -63,7 +63,7 @@ export default function StaffContactsPage({ route }) {
           { title: t('contacts.staff.label'), flex: 1.4, render: ({ label }) => label },
           { title: t('contacts.staff.phone'), render: ({ displayPhone }) => displayPhone },
           { title: t('contacts.staff.category'), render: categoryOf },
-          { title: t('contacts.staff.building'), flex: 1.3, render: buildingOf },
+          { title: t('desk.terms.building'), flex: 1.3, render: buildingOf },
           { title: t('contacts.staff.hours'), flex: 1.5, render: ({ hours }) => hours },
         ]}
         actionsWidth={100}

@@ -11,6 +11,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { Table } from '../../../components/Table';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
+import { TwoLines } from '../../../components/TwoLines';
 import { useIsOnline } from '../../../redux/connection';
 import { useCompleteDeletionMutation, useGetDeletionRequestsInfiniteQuery } from '../../../redux/privacy';
 import { formatShortDate } from '../../../utils/format';
@@ -44,22 +45,15 @@ export default function StaffDeletionsPage() {
     {
       title: t('staffDeletions.account'),
       flex: 2,
-      render: ({ displayName, email }) => (
-        <>
-          <Text variant="label">{displayName}</Text>
-          <Text variant="detail" color="secondary">
-            {email}
-          </Text>
-        </>
-      ),
+      render: ({ displayName, email }) => <TwoLines isName text={displayName} detail={email} />,
     },
-    { title: t('staffDeletions.lots'), flex: 1.2, render: describeLots },
+    { title: t('desk.terms.lots'), flex: 1.2, render: describeLots },
     {
       title: t('staffDeletions.requestedOn'),
       flex: 1.1,
       render: (request) => formatShortDate(request.deletionRequestedAt),
     },
-    { title: t('staffDeletions.dueOn'), render: (request) => formatShortDate(request.dueDate) },
+    { title: t('desk.terms.dueDate'), render: (request) => formatShortDate(request.dueDate) },
     { title: t('staffDeletions.timeLeft'), flex: 1.4, render: (request) => <Countdown daysLeft={request.daysLeft} /> },
   ];
 

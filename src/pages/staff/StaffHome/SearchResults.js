@@ -1,8 +1,7 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { BuildingRow } from '../../../components/BuildingRow';
-import { EmptyState } from '../../../components/EmptyState';
 import { LotRow } from '../../../components/LotRow';
+import { NoResults } from '../../../components/NoResults';
 import { Note } from '../../../components/Note';
 import { PendingState } from '../../../components/QueryState';
 import { Section } from '../../../components/Section';
@@ -16,7 +15,7 @@ export function SearchResults({ text }) {
   if (!query.data || query.error) return <PendingState query={query} />;
   const { buildings, lots, hasMore } = query.data;
   if (buildings.length + lots.length === 0) {
-    return <EmptyState icon={SearchX} title={t('common.noResults')} message={t('desk.search.examples')} />;
+    return <NoResults message={t('desk.search.examples')} />;
   }
   return (
     <>
@@ -28,7 +27,7 @@ export function SearchResults({ text }) {
         </Section>
       )}
       {lots.length > 0 && (
-        <Section title={t('desk.buildings.lots')}>
+        <Section title={t('desk.terms.lots')}>
           {lots.map((lot) => (
             <LotRow key={lot.id} lot={lot} detail={lot.buildingName} />
           ))}

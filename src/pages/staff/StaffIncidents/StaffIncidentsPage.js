@@ -1,33 +1,24 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { INCIDENT_STATUSES } from '../../../../domain/incidents';
-import { BuildingSelect } from '../../../components/BuildingField';
-import { Choice } from '../../../components/Choice';
+import { BuildingFilter } from '../../../components/BuildingFilter';
 import { EmptyState } from '../../../components/EmptyState';
+import { FilterBar } from '../../../components/FilterBar';
 import { IncidentBadges } from '../../../components/IncidentBadges';
 import { IncidentRow } from '../../../components/IncidentRow';
+import { NoResults } from '../../../components/NoResults';
 import { Screen } from '../../../components/Screen';
+import { Select } from '../../../components/Select';
 import { Table } from '../../../components/Table';
-import { Text } from '../../../components/Text';
+import { TwoLines } from '../../../components/TwoLines';
 import { useGetIncidentQueueInfiniteQuery, WHILE_IN_VIEW } from '../../../redux/incidents';
 import { formatShortDate, formatTime } from '../../../utils/format';
+import { formatPlace } from '../../../utils/formatPlace';
 import { openPage } from '../../../utils/navigation';
 
 /** @import { Incident } from '../../../../domain/schemas/incidents' */
 
 const PENDING = 'pending';
-
-/** @param {{ title: string, detail: string | null }} props */
-function TwoLines({ title, detail }) {
-  return (
-    <>
-      <Text variant="label">{title}</Text>
-      <Text variant="detail" color="secondary" numberOfLines={2}>
-        {detail}
-      </Text>
-    </>
-  );
-}
 
 /**
  * @param {import('i18next').TFunction} t
@@ -38,21 +29,19 @@ const columnsIn = (t) => [
     title: t('incidents.incident'),
     flex: 3,
     render: ({ category, description }) => (
-      <TwoLines title={t(`incidents.categories.${category}`)} detail={description} />
+      <TwoLines isName text={t(`incidents.categories.${category}`)} detail={description} />
     ),
   },
   {
     title: t('lots.label'),
     flex: 2,
-    render: ({ lotNumber, buildingName, ownerName }) => (
-      <TwoLines title={t('incidents.place', { lotNumber, buildingName })} detail={ownerName} />
-    ),
+    render: (incident) => <TwoLines text={formatPlace(incident)} detail={incident.ownerName} />,
   },
   {
     title: t('incidents.queue.reportedAt'),
-    render: ({ createdAt }) => `${formatShortDate(createdAt)}\n${formatTime(createdAt)}`,
+    render: ({ createdAt }) => <TwoLines text={formatShortDate(createdAt)} detail={formatTime(createdAt)} />,
   },
-  { title: t('incidents.queue.status'), flex: 1.5, render: (incident) => <IncidentBadges incident={incident} /> },
+  { title: t('desk.terms.status'), flex: 1.5, render: (incident) => <IncidentBadges incident={incident} /> },
 ];
 
 /** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string, status?: string }>} props */
@@ -61,7 +50,6 @@ export default function StaffIncidentsPage({ route, navigation }) {
   const { buildingId } = route.params;
   const status = INCIDENT_STATUSES.find((known) => known === route.params.status);
   const query = useGetIncidentQueueInfiniteQuery({ buildingId, status }, WHILE_IN_VIEW);
-  const empty = status || buildingId ? 'noMatch' : 'empty';
 
   return (
     <Screen title={t('menu.StaffIncidents')} scrolls={false} isFullWidth>
@@ -71,16 +59,11 @@ export default function StaffIncidentsPage({ route, navigation }) {
         onPressRow={({ id }) => openPage('Incident', { incidentId: id })}
         renderNarrow={(incident) => <IncidentRow incident={incident} />}
         header={
-          <>
-            <BuildingSelect
+          <FilterBar>
+            <BuildingFilter buildingId={buildingId} />
+            <Select
               isLabelHidden
-              noneLabel={t('incidents.queue.allBuildings')}
-              value={buildingId}
-              onChange={(chosen) => navigation.setParams({ buildingId: chosen || undefined })}
-            />
-            <Choice
-              isLabelHidden
-              label={t('incidents.queue.status')}
+              label={t('desk.terms.status')}
               options={[
                 { value: PENDING, label: t('incidents.queue.pending') },
                 ...INCIDENT_STATUSES.map((value) => ({ value, label: t(`incidents.statuses.${value}`) })),
@@ -88,14 +71,18 @@ export default function StaffIncidentsPage({ route, navigation }) {
               value={status ?? PENDING}
               onChange={(chosen) => navigation.setParams({ status: chosen === PENDING ? undefined : chosen })}
             />
-          </>
+          </FilterBar>
         }
         empty={
-          <EmptyState
-            icon={Wrench}
-            title={t(`incidents.queue.${empty}Title`)}
-            message={t(`incidents.queue.${empty}Message`)}
-          />
+          status || buildingId ? (
+            <NoResults />
+          ) : (
+            <EmptyState
+              icon={Wrench}
+              title={t('incidents.queue.emptyTitle')}
+              message={t('incidents.queue.emptyMessage')}
+            />
+          )
         }
       />
     </Screen>

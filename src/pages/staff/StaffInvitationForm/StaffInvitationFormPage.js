@@ -42,7 +42,7 @@ export default function StaffInvitationFormPage({ route, navigation }) {
           label={t('desk.invitations.email')}
           hint={t('desk.invitations.emailHint')}
         />
-        <LotsField name="lotIds" label={t('desk.buildings.lots')} />
+        <LotsField name="lotIds" label={t('desk.terms.lots')} />
       </Form>
     </Screen>
   );

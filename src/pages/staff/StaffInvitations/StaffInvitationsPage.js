@@ -1,18 +1,19 @@
 import i18next from 'i18next';
 import groupBy from 'lodash/groupBy';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { INVITATION_STATUSES } from '../../../../domain/invitations';
 import { Button } from '../../../components/Button';
-import { Choice } from '../../../components/Choice';
 import { EmptyState } from '../../../components/EmptyState';
+import { FilterBar } from '../../../components/FilterBar';
 import { Group } from '../../../components/Group';
 import { followUpOf, InvitationActions } from '../../../components/InvitationParts';
+import { NoResults } from '../../../components/NoResults';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
+import { Select } from '../../../components/Select';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Table } from '../../../components/Table';
 import { Text } from '../../../components/Text';
@@ -22,6 +23,7 @@ import { openPage } from '../../../utils/navigation';
 /** @import { Invitation, InvitationStatus } from '../../../../domain/schemas/invitations' */
 
 const TONES = /** @type {const} */ ({ pending: 'waiting', accepted: 'success', revoked: 'neutral' });
+const ALL = 'all';
 const ACTIONS_WIDTH = 140;
 
 /** @param {Invitation} invitation */
@@ -39,10 +41,10 @@ const lotsOf = ({ lots }) =>
 export default function StaffInvitationsPage() {
   const { t } = useTranslation();
   const [email, setEmail] = useState('');
-  const [status, setStatus] = useState(/** @type {InvitationStatus | ''} */ (''));
+  const [status, setStatus] = useState(/** @type {InvitationStatus | typeof ALL} */ (ALL));
   const query = useGetInvitationsInfiniteQuery({
     role: 'coowner',
-    status: status || undefined,
+    status: status === ALL ? undefined : status,
     email: email || undefined,
   });
   const badgeOf = (/** @type {Invitation} */ invitation) => (
@@ -61,25 +63,25 @@ export default function StaffInvitationsPage() {
       <Table
         query={query}
         header={
-          <>
+          <FilterBar>
             <SearchInput label={t('desk.invitations.search')} onSearch={setEmail} />
-            <Choice
-              label={t('desk.invitations.status')}
+            <Select
+              label={t('desk.terms.status')}
               isLabelHidden
               value={status}
               onChange={setStatus}
               options={[
-                { value: '', label: t('desk.invitations.all') },
+                { value: ALL, label: t('desk.invitations.all') },
                 ...INVITATION_STATUSES.map((value) => ({ value, label: t(`desk.invitations.filters.${value}`) })),
               ]}
             />
-          </>
+          </FilterBar>
         }
         columns={[
           { title: t('desk.invitations.email'), flex: 2, render: (invitation) => invitation.email },
-          { title: t('desk.buildings.lots'), flex: 2, render: lotsOf },
-          { title: t('desk.invitations.status'), render: badgeOf },
-          { title: t('desk.invitations.followUp'), flex: 2, render: followUpOf },
+          { title: t('desk.terms.lots'), flex: 2, render: lotsOf },
+          { title: t('desk.terms.status'), render: badgeOf },
+          { title: t('desk.terms.followUp'), flex: 2, render: followUpOf },
         ]}
         actionsWidth={ACTIONS_WIDTH}
         renderActions={(invitation) => <InvitationActions invitation={invitation} />}
@@ -95,8 +97,8 @@ export default function StaffInvitationsPage() {
           </Row>
         )}
         empty={
-          email || status ? (
-            <EmptyState icon={SearchX} title={t('common.noResults')} />
+          email || status !== ALL ? (
+            <NoResults />
           ) : (
             <EmptyState
               icon={MailPlus}

@@ -46,7 +46,7 @@ function LotLinks({ lot }) {
   return (
     <Section title={t('desk.building.manage')}>
       <Row icon={Banknote} title={t('desk.lot.calls')} onPress={open('StaffCalls')} />
-      <Row icon={Euro} title={t('desk.building.newCall')} onPress={open('StaffCallForm')} />
+      <Row icon={Euro} title={t('desk.terms.lotCall')} onPress={open('StaffCallForm')} />
       <Row icon={FileText} title={t('menu.StaffDocuments')} onPress={open('StaffDocuments')} />
       <Row icon={KeyRound} title={t('desk.sale.title')} onPress={open('StaffSale')} />
       <Row

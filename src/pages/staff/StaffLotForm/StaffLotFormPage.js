@@ -79,7 +79,7 @@ function LotForm({ building, lot }) {
       <TextField
         name="ownerName"
         kind="name"
-        label={t('desk.lot.owner')}
+        label={t('desk.terms.owner')}
         hint={lot?.ownerName ? t('desk.lot.ownerHint') : undefined}
         isOptional
       />

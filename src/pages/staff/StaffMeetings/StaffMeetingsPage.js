@@ -54,10 +54,10 @@ export default function StaffMeetingsPage({ route }) {
         query={useGetMeetingsInfiniteQuery({ when, buildingId })}
         columns={[
           { title: t('meetings.staff.date'), flex: 1.6, render: ({ startsAt }) => formatDateTime(startsAt) },
-          { title: t('contacts.staff.building'), flex: 1.4, render: ({ buildingName }) => buildingName },
+          { title: t('desk.terms.building'), flex: 1.4, render: ({ buildingName }) => buildingName },
           { title: t('meetings.staff.kind'), render: ({ kind }) => t(`meetings.shortKinds.${kind}`) },
           { title: t('meetings.place'), flex: 1.8, render: ({ location }) => location ?? t('meetings.video') },
-          { title: t('documents.queue.status'), render: (meeting) => <MeetingBadge meeting={meeting} when={when} /> },
+          { title: t('desk.terms.status'), render: (meeting) => <MeetingBadge meeting={meeting} when={when} /> },
         ]}
         onPressRow={open}
         renderNarrow={(meeting) => <MeetingRow meeting={meeting} onPress={() => open(meeting)} />}

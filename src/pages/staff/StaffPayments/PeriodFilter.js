@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { DATE_FORMAT, inParis } from '../../../../domain/dates';
 import { periodRules } from '../../../../domain/payments';
 import { checkFields } from '../../../../domain/validation';
-import { BuildingSelect } from '../../../components/BuildingField';
+import { BuildingFilter } from '../../../components/BuildingFilter';
 import { DateInput } from '../../../components/DateInput';
-import { Filters } from '../../../components/Filters';
+import { FilterBar } from '../../../components/FilterBar';
 import { Select } from '../../../components/Select';
 import { describeFieldError } from '../../../utils/errors';
 
@@ -29,7 +29,7 @@ export function periodOf(preset) {
   return { from: start.format(DATE_FORMAT), to: start.clone().endOf(unit).format(DATE_FORMAT) };
 }
 
-/** Dates are reported only once they make a period. @param {{ period: Period, onChange: (period: Period) => void }} props */
+/** Dates are reported only once they make a period. @param {{ period: Period, onChange: (dates: Pick<Period, 'from' | 'to'>) => void }} props */
 export function PeriodFilter({ period, onChange }) {
   const { t } = useTranslation();
   const [choice, setChoice] = useState(CHOICES[0]);
@@ -39,7 +39,7 @@ export function PeriodFilter({ period, onChange }) {
   /** @param {typeof dates} changed */
   function changeDates(changed) {
     setDates(changed);
-    if (!checkFields(changed, periodRules)) onChange({ ...period, ...changed });
+    if (!checkFields(changed, periodRules)) onChange(changed);
   }
 
   /** @param {Preset | 'custom'} chosen */
@@ -50,13 +50,8 @@ export function PeriodFilter({ period, onChange }) {
 
   return (
     <>
-      <Filters>
-        <BuildingSelect
-          isLabelHidden
-          noneLabel={t('moneyIn.allBuildings')}
-          value={period.buildingId}
-          onChange={(buildingId) => onChange({ ...period, buildingId: buildingId || undefined })}
-        />
+      <FilterBar>
+        <BuildingFilter buildingId={period.buildingId} />
         <Select
           label={t('moneyIn.period.label')}
           isLabelHidden
@@ -64,9 +59,9 @@ export function PeriodFilter({ period, onChange }) {
           value={choice}
           onChange={choose}
         />
-      </Filters>
+      </FilterBar>
       {choice === 'custom' && (
-        <Filters>
+        <FilterBar>
           {
             /** @type {const} */ (['from', 'to']).map((end) => (
               <DateInput
@@ -78,7 +73,7 @@ export function PeriodFilter({ period, onChange }) {
               />
             ))
           }
-        </Filters>
+        </FilterBar>
       )}
     </>
   );

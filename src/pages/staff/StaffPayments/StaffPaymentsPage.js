@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DownloadButton } from '../../../components/DownloadButton';
 import { EmptyState } from '../../../components/EmptyState';
+import { ownerOf } from '../../../components/LotRow';
 import { PaymentBadge } from '../../../components/MoneyBadges';
 import { Plate } from '../../../components/Plate';
 import { useRefreshOnReturn } from '../../../components/QueryState';
@@ -12,6 +13,7 @@ import { Table } from '../../../components/Table';
 import { TwoLines } from '../../../components/TwoLines';
 import { useGetFirmPaymentsInfiniteQuery, useGetPeriodTotalsQuery } from '../../../redux/payments';
 import { formatDate, formatMoney, formatShortDate } from '../../../utils/format';
+import { formatPlace } from '../../../utils/formatPlace';
 import { openPage } from '../../../utils/navigation';
 import { Flags } from './Flags';
 import { PeriodFilter, periodOf } from './PeriodFilter';
@@ -35,13 +37,13 @@ function TotalsPlate({ period }) {
   );
 }
 
-export default function StaffPaymentsPage() {
+/** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string }>} props */
+export default function StaffPaymentsPage({ route }) {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState(() => /** @type {Period} */ (periodOf('thisMonth')));
-  const { from, to, buildingId } = period;
+  const { buildingId } = route.params;
+  const [{ from, to }, setDates] = useState(() => periodOf('thisMonth'));
+  const period = { from, to, buildingId };
   const open = (/** @type {Payment} */ payment) => openPage('Receipt', { paymentId: payment.id });
-  const placeOf = (/** @type {Payment} */ payment) =>
-    `${t('lots.number', { number: payment.lotNumber })} · ${payment.buildingName}`;
   const methodOf = (/** @type {Payment} */ payment) => t(`payments.methods.${payment.method}`);
 
   return (
@@ -63,18 +65,18 @@ export default function StaffPaymentsPage() {
         header={
           <>
             <Flags />
-            <PeriodFilter period={period} onChange={setPeriod} />
+            <PeriodFilter period={period} onChange={setDates} />
             <TotalsPlate period={period} />
           </>
         }
         columns={[
           {
-            title: t('moneyIn.columns.owner'),
+            title: t('desk.terms.owner'),
             flex: 3,
-            render: (payment) => <TwoLines isName text={payment.ownerName} detail={placeOf(payment)} />,
+            render: (payment) => <TwoLines isName text={ownerOf(payment)} detail={formatPlace(payment)} />,
           },
           {
-            title: t('moneyIn.columns.call'),
+            title: t('desk.terms.call'),
             flex: 3,
             render: (payment) => <TwoLines text={payment.label} detail={payment.callReference} />,
           },
@@ -84,18 +86,18 @@ export default function StaffPaymentsPage() {
             render: (payment) => <TwoLines text={formatShortDate(payment.date)} detail={methodOf(payment)} />,
           },
           {
-            title: t('moneyIn.columns.amount'),
+            title: t('desk.terms.amount'),
             flex: 1.4,
             align: 'right',
             render: (payment) => formatMoney(payment.amountCents),
           },
-          { title: t('moneyIn.columns.status'), flex: 1.4, render: (payment) => <PaymentBadge payment={payment} /> },
+          { title: t('desk.terms.status'), flex: 1.4, render: (payment) => <PaymentBadge payment={payment} /> },
         ]}
         onPressRow={open}
         renderNarrow={(payment) => (
           <Row
-            title={payment.ownerName}
-            detail={`${placeOf(payment)}\n${formatDate(payment.date)} · ${methodOf(payment)}`}
+            title={ownerOf(payment)}
+            detail={`${formatPlace(payment)}\n${formatDate(payment.date)} · ${methodOf(payment)}`}
             value={formatMoney(payment.amountCents)}
             badge={<PaymentBadge payment={payment} />}
             onPress={() => open(payment)}

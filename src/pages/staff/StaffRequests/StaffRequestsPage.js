@@ -28,10 +28,10 @@ export default function StaffRequestsPage() {
         columns={[
           { title: t('documents.kind'), flex: 2, render: ({ type }) => t(`documents.kinds.${type}`) },
           { title: t('lots.label'), flex: 2, render: (request) => formatPlace(request) },
-          { title: t('documents.requests.owner'), flex: 1.5, render: ({ ownerName }) => ownerName },
+          { title: t('desk.terms.owner'), flex: 1.5, render: ({ ownerName }) => ownerName },
           { title: t('documents.requests.sentOn'), flex: 1.1, render: ({ createdAt }) => formatShortDate(createdAt) },
           {
-            title: t('documents.queue.status'),
+            title: t('desk.terms.status'),
             flex: 1.1,
             render: ({ status }) => <RequestStatusBadge status={status} />,
           },
@@ -40,7 +40,7 @@ export default function StaffRequestsPage() {
         renderNarrow={(request) => <RequestRow request={request} onPress={() => open(request)} />}
         header={
           <Choice
-            label={t('documents.queue.status')}
+            label={t('desk.terms.status')}
             isLabelHidden
             options={VIEWS.map((value) => ({ value, label: t(`documents.queue.views.${value}`) }))}
             value={view}

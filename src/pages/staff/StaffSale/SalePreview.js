@@ -19,11 +19,11 @@ function Calls({ calls, totalCents }) {
         <Row
           key={id}
           title={label}
-          detail={t('desk.sale.due', { date: formatDate(dueDate) })}
+          detail={t('desk.terms.dueOn', { date: formatDate(dueDate) })}
           value={formatMoney(amountCents)}
         />
       ))}
-      {calls.length > 1 && <Row title={t('desk.sale.total')} value={formatMoney(totalCents)} />}
+      {calls.length > 1 && <Row title={t('desk.terms.total')} value={formatMoney(totalCents)} />}
     </>
   );
 }

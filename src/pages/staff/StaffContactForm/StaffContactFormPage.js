@@ -47,7 +47,7 @@ function ContactForm({ buildingId, contact, onSaved }) {
         label={t('contacts.staff.category')}
         options={CONTACT_CATEGORIES.map((value) => ({ value, label: t(`contacts.categories.${value}`) }))}
       />
-      <BuildingField name="buildingId" noneLabel={t('contacts.staff.allBuildings')} />
+      <BuildingField name="buildingId" noneLabel={t('desk.terms.allBuildings')} />
       <TextField name="hours" isOptional label={t('contacts.staff.hours')} />
     </Form>
   );

@@ -35,7 +35,7 @@ export function LineFields() {
         <Button
           isCompact
           variant="secondary"
-          label={t('callBatches.importLots')}
+          label={t('desk.building.import')}
           onPress={() => openPage('StaffImport', { buildingId })}
         />
       </Banner>

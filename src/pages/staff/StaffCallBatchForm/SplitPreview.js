@@ -5,17 +5,19 @@ import { parisDateOf } from '../../../../domain/dates';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
+import { ownerOf } from '../../../components/LotRow';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Plate } from '../../../components/Plate';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Table } from '../../../components/Table';
 import { showToast } from '../../../components/Toast';
+import { useGetBuildingQuery } from '../../../redux/buildings';
 import { useIssueCallBatchMutation } from '../../../redux/callBatches';
 import { useIsOnline } from '../../../redux/connection';
 import { formatDate, formatLot, formatMoney } from '../../../utils/format';
+import { formatBatchLine } from '../../../utils/formatBatchLine';
 import { replacePage } from '../../../utils/navigation';
-import { nameOfLine } from './nameOfLine';
 
 /** @import { BatchDraft, BatchPreview } from '../../../../domain/schemas/callBatches' */
 /** @typedef {BatchPreview['lots'][number]} LotDue */
@@ -31,6 +33,7 @@ export function SplitPreview({ id, draft, preview, onEdit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { currentData: building } = useGetBuildingQuery(draft.buildingId);
   const [issue, { error, isLoading }] = useIssueCallBatchMutation();
   const { lots, totalCents, callCount: count, hasTwin, fingerprint } = preview;
 
@@ -55,7 +58,7 @@ export function SplitPreview({ id, draft, preview, onEdit }) {
   const amountOf = (/** @type {LotDue} */ lot) =>
     lot.amountCents > 0 ? formatMoney(lot.amountCents) : t('callBatches.noCall');
   const lineColumns = draft.lines.map((line, index) => ({
-    title: nameOfLine(line),
+    title: formatBatchLine(line),
     align: /** @type {const} */ ('right'),
     render: (/** @type {LotDue} */ lot) => formatMoney(lot.parts[index]),
   }));
@@ -65,6 +68,7 @@ export function SplitPreview({ id, draft, preview, onEdit }) {
       isFullWidth
       scrolls={false}
       title={t('callBatches.previewTitle')}
+      subtitle={building?.name}
       action={
         <>
           <Button variant="secondary" label={t('common.edit')} onPress={onEdit} />
@@ -89,11 +93,11 @@ export function SplitPreview({ id, draft, preview, onEdit }) {
         }
         columns={[
           { title: t('lots.label'), flex: 1.5, render: formatLot },
-          { title: t('callBatches.owner'), flex: 2, render: (lot) => lot.ownerName },
+          { title: t('desk.terms.owner'), flex: 2, render: ownerOf },
           ...(lineColumns.length > 1 && lineColumns.length <= MAX_LINES_SHOWN ? lineColumns : []),
-          { title: t('callBatches.total'), align: 'right', render: amountOf },
+          { title: t('desk.terms.total'), align: 'right', render: amountOf },
         ]}
-        renderNarrow={(lot) => <Row title={formatLot(lot)} detail={lot.ownerName} value={amountOf(lot)} />}
+        renderNarrow={(lot) => <Row title={formatLot(lot)} detail={ownerOf(lot)} value={amountOf(lot)} />}
       />
     </Screen>
   );

@@ -14,7 +14,7 @@ import { SplitPreview } from './SplitPreview';
 /** @import { BatchValues } from './batchValues' */
 
 /** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string }>} props */
-export default function CallBatchFormPage({ route }) {
+export default function StaffCallBatchFormPage({ route }) {
   const { t } = useTranslation();
   const [id] = useState(newId);
   const [values, setValues] = useState(
@@ -36,11 +36,11 @@ export default function CallBatchFormPage({ route }) {
   }
 
   return (
-    <Screen title={t('callBatches.new')}>
+    <Screen title={t('desk.terms.newCall')}>
       <Form initialValues={values} validate={checkBatch} onSubmit={showPreview} submitLabel={t('callBatches.preview')}>
-        <BuildingField name="buildingId" label={t('callBatches.building')} />
-        <TextField name="label" label={t('callBatches.label')} hint={t('callBatches.labelHint')} />
-        <DateField name="dueDate" label={t('callBatches.dueDate')} />
+        <BuildingField name="buildingId" label={t('desk.terms.building')} />
+        <TextField name="label" label={t('desk.terms.label')} hint={t('callBatches.labelHint')} />
+        <DateField name="dueDate" label={t('desk.terms.dueDate')} />
         <LineFields />
       </Form>
     </Screen>

@@ -12,8 +12,8 @@ import { Section } from '../../../components/Section';
 import { useOpenFile } from '../../../components/useOpenFile';
 import { useGetCallBatchQuery } from '../../../redux/callBatches';
 import { formatDate, formatMoney } from '../../../utils/format';
+import { formatBatchLine } from '../../../utils/formatBatchLine';
 import { openPage } from '../../../utils/navigation';
-import { nameOfLine } from './nameOfLine';
 
 /** @param {{ batch: import('../../../../domain/schemas/callBatches').CallBatch }} props */
 function BatchDetails({ batch }) {
@@ -34,7 +34,7 @@ function BatchDetails({ batch }) {
         amount={formatMoney(batch.totalCents)}
         detail={t('callBatches.summary', { count: batch.callCount, date: formatDate(batch.dueDate) })}
       />
-      <Section title={t('callBatches.followUp')}>
+      <Section title={t('desk.terms.followUp')}>
         <Fact label={t('callBatches.paid')} value={formatMoney(batch.paidCents)} />
         <Fact label={t('callBatches.unpaid')} value={formatMoney(batch.unpaidCents)} />
         {withdrawnCents > 0 && <Fact label={t('callBatches.withdrawn')} value={formatMoney(withdrawnCents)} />}
@@ -61,7 +61,7 @@ function BatchDetails({ batch }) {
       </Section>
       <Section title={t('callBatches.lines')}>
         {batch.lines.map((line, index) => (
-          <Fact key={index} label={nameOfLine(line)} value={formatMoney(line.amountCents)} />
+          <Fact key={index} label={formatBatchLine(line)} value={formatMoney(line.amountCents)} />
         ))}
         <Fact label={t('callBatches.issuedOn')} value={formatDate(batch.createdAt)} />
         {!!batch.createdByName && <Fact label={t('callBatches.issuedBy')} value={batch.createdByName} />}
@@ -71,11 +71,11 @@ function BatchDetails({ batch }) {
 }
 
 /** @param {import('../../../utils/navigation').PageProps<{ batchId: string }>} props */
-export default function CallBatchPage({ route }) {
+export default function StaffCallBatchPage({ route }) {
   const { t } = useTranslation();
   const query = useGetCallBatchQuery(route.params.batchId);
   return (
-    <Screen title={query.currentData?.label ?? t('callBatches.title')} onRefresh={query.refetch}>
+    <Screen title={query.currentData?.label ?? t('desk.terms.call')} onRefresh={query.refetch}>
       <QueryState query={query}>{(batch) => <BatchDetails batch={batch} />}</QueryState>
     </Screen>
   );

@@ -1,8 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useTranslation } from 'react-i18next';
+import { BuildingFilter } from '../../../components/BuildingFilter';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { FilterBar } from '../../../components/FilterBar';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { StatusBadge } from '../../../components/StatusBadge';
@@ -26,7 +28,7 @@ function Progress({ batch: { paidCents, unpaidCents } }) {
 }
 
 /** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string }>} props */
-export default function CallBatchesPage({ route }) {
+export default function StaffCallBatchesPage({ route }) {
   const { t } = useTranslation();
   const { buildingId } = route.params;
   const query = useGetCallBatchesInfiniteQuery({ buildingId });
@@ -37,34 +39,34 @@ export default function CallBatchesPage({ route }) {
       scrolls={false}
       title={t('menu.StaffCallBatches')}
       action={
-        <Button
-          icon={Plus}
-          label={t('callBatches.new')}
-          onPress={() => openPage('StaffCallBatchForm', { buildingId })}
-        />
+        <>
+          <Button variant="secondary" label={t('desk.terms.lotCall')} onPress={() => openPage('StaffCallForm')} />
+          <Button
+            icon={Plus}
+            label={t('desk.terms.newCall')}
+            onPress={() => openPage('StaffCallBatchForm', { buildingId })}
+          />
+        </>
       }
     >
       <Table
         query={query}
         header={
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('callBatches.newForLot')}
-            onPress={() => openPage('StaffCallForm')}
-          />
+          <FilterBar>
+            <BuildingFilter buildingId={buildingId} />
+          </FilterBar>
         }
         empty={
           <EmptyState icon={ReceiptEuro} title={t('callBatches.emptyTitle')} message={t('callBatches.emptyMessage')} />
         }
         onPressRow={openBatch}
         columns={[
-          { title: t('callBatches.label'), flex: 2, render: (batch) => batch.label },
-          { title: t('callBatches.building'), flex: 2, render: (batch) => batch.buildingName },
-          { title: t('callBatches.dueDate'), render: (batch) => formatShortDate(batch.dueDate) },
-          { title: t('callBatches.total'), align: 'right', render: (batch) => formatMoney(batch.totalCents) },
+          { title: t('desk.terms.label'), flex: 2, render: (batch) => batch.label },
+          { title: t('desk.terms.building'), flex: 2, render: (batch) => batch.buildingName },
+          { title: t('desk.terms.dueDate'), render: (batch) => formatShortDate(batch.dueDate) },
+          { title: t('desk.terms.total'), align: 'right', render: (batch) => formatMoney(batch.totalCents) },
           {
-            title: t('callBatches.followUp'),
+            title: t('desk.terms.followUp'),
             flex: 1.5,
             align: 'right',
             render: (batch) => <Progress batch={batch} />,
@@ -73,7 +75,7 @@ export default function CallBatchesPage({ route }) {
         renderNarrow={(batch) => (
           <Row
             title={batch.label}
-            detail={`${batch.buildingName}\n${t('callBatches.dueOn', { date: formatDate(batch.dueDate) })}`}
+            detail={`${batch.buildingName}\n${t('desk.terms.dueOn', { date: formatDate(batch.dueDate) })}`}
             value={formatMoney(batch.totalCents)}
             badge={<Progress batch={batch} />}
             onPress={() => openBatch(batch)}
