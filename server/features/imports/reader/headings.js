@@ -13,7 +13,7 @@ export const RANK = { lastResort: 0, guess: 1, likely: 2, certain: 3 };
 /** @param {string} list */
 const words = (list) => new Set(list.trim().split(/\s+/));
 
-const FILLER = words('de du des d l la le les en au a of the in et and ou or s nouveau nouveaux nouvelle new');
+const FILLER = words('de du des d l la le les en au aux dans a of the in et and ou or s nouveau nouveaux nouvelle new');
 const NUMBER = words('n no nr num numero numeros number ref reference code id identifiant');
 const DWELLING = words('apt appt appartement apartment flat logement local');
 const LOT = words('lot lots unit units unite');
@@ -41,7 +41,7 @@ const OF_A_NAME = words('co last family famille full complet usage sociale socie
 const LABEL = words('lib libelle');
 const TYPE = words('type types typ nature categorie category kind genre');
 const FLOOR = words('etage etages etg etag et niveau niveaux niv floor level storey story');
-const SURFACE = words('surface surfaces surf superficie sup area m2 sqm carrez size');
+const SURFACE = words('surface surfaces surf superficie sup area m2 sqm metres meters carrez size');
 const OTHER_SURFACE = words('terrasse balcon jardin annexe annexes terrain loggia terrace balcony garden ft sqft feet');
 /** "Escalier B" over figures is that staircase's key, whereas "Escalier" says where a lot is. */
 const WING = /^(?:bat(?:iment)?|esc(?:alier)?|cage|block|building|stair(?:case|s)?)\.? (?:[a-z]|\d{1,2})$/;
@@ -126,6 +126,7 @@ export function meaningOf(heading) {
   if (says(/^(?:(?:lot|unit) )?(?:description|descriptif|libelle|intitule)(?: (?:lot|bien))?$/)) {
     return meaning('description');
   }
+  if (says(/^(?:intitule|libelle) (?:compte|copro\w*)$/)) return meaning('ownerName', RANK.guess);
   if (has(SURFACE) && !has(SHARES) && !has(KEY)) {
     return has(OTHER_SURFACE) ? null : meaning('surfaceM2', says(/carrez|privative/) ? RANK.certain : RANK.likely);
   }
@@ -149,7 +150,7 @@ export function namesABuilding(heading) {
 
 const BASE = /[([]?(?:\/|\bsur\b|\bout of\b) ?\d[\d .,]*(?:i?[eè]m?e?s?)?[)\]]?$/i;
 const KIND_OF_KEY =
-  /^(?:(?:tanti[eè]mes?|tant|nb|nombre|milli[eè]mes?|quotes?[- ]parts?|qp|shares?|cl[eé]f?s?|keys?|charges?|r[eé]partition|grille|de|du|des|n[°ºo]|\d+)(?:[ _.()–—-]+|$)|d['’])+/i;
+  /^(?:(?:tanti[eè]mes?|tant|nb|nombre|milli[eè]mes?|quotes?[- ]parts?|qp|shares?|cl[eé]f?s?|keys?|charges?|r[eé]partition|grille|sp[eé]cia(?:ux|les?)|de|du|des|n[°ºo]|\d+)(?:[ _.()–—-]+|$)|d['’])+/i;
 
 /**
  * "Clé 2 : ascenseur" and "Tantièmes ascenseur (/1000)" both name the key "ascenseur".

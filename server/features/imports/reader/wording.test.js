@@ -25,13 +25,13 @@ const HEADINGS = {
     | Tantièmes (/10000) | Tantièmes / 10 000èmes | Millièmes généraux | Tantièmes de copropriété | Charges générales
     | Quote-part des parties communes | Clé 1 : charges générales | Clé générale | Tantièmes CG | General shares
     | 10 000èmes | Share of common areas | Key: general | Shares (out of 10,000) | Charges communes générales
-    | Unit entitlement | Common interest | Nouveaux tantièmes | NB_TANTIEMES`,
+    | Quote-part dans la propriété du sol et des parties communes | Unit entitlement | Common interest | Nouveaux tantièmes | NB_TANTIEMES`,
   type: 'Type | Nature | Type de lot | Nature du bien | Catégorie | Désignation | Usage | Unit type | TypeLot | LIB_TYPE_LOT',
   floor: 'Étage | ETAGE | Etg | Ét. | Niveau | N° étage | Floor | Level | Floor no.',
   surfaceM2:
-    'Surface | Superficie | Surface (m²) | Surf. Carrez | m2 | Loi Carrez | Floor area | surface_m2 | Area (sqm)',
+    'Surface | Superficie | Surface (m²) | Surf. Carrez | m2 | Loi Carrez | Floor area | surface_m2 | Area (sqm) | Square metres',
   ownerName: `Copropriétaire | Propriétaire(s) | Nom | Nom du copropriétaire | Nom et prénom | Nom / Raison sociale | Owner
-    | Co-owner | ownerName | Titulaire | Proprietor | Leaseholder`,
+    | Co-owner | ownerName | Titulaire | Proprietor | Leaseholder | Intitulé du compte`,
   ownerFirstName: 'Prénom | First name | Prénom du propriétaire',
   email: 'E-mail | Mail 2 | Courriel | Adresse e-mail | Mél | Email(s) | Owner email | Adresse électronique',
   ignored: `N° cop | N° plan | Code copropriétaire | Ancien lot | Anciens tantièmes | Nb de lots | Escalier | Bâtiment | Porte cave | Téléphone
@@ -66,9 +66,10 @@ test('a key is named by what follows its colon, or else by its subject', async (
     'Clé 4': 'Clé 4',
     waterShares: 'water',
     NB_TANT_ASC: 'ASC',
+    'Tantièmes spéciaux toiture': 'toiture',
     'Escalier C': 'Escalier C',
   };
-  const { entries } = await read(`Lot;Tantièmes;${Object.keys(names).join(';')}`, `1;10${';5'.repeat(13)}`);
+  const { entries } = await read(`Lot;Tantièmes;${Object.keys(names).join(';')}`, `1;10${';5'.repeat(14)}`);
   assert.deepEqual(Object.keys(entries[0].lot.keys), Object.values(names));
 });
 
