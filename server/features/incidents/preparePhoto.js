@@ -45,7 +45,8 @@ async function encode(path) {
     .resize(PHOTO_SIDE_PIXELS, PHOTO_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .autoOrient()
     .flatten({ background: 'white' })
-    .jpeg()
+    // Optimised coding holds the whole picture in memory, which the allocator then keeps: 80 MB for a fifth off the file.
+    .jpeg({ optimiseCoding: false })
     .toBuffer()
     .catch(() => Promise.reject(notAPhoto()));
   const thumbnail = await sharp(full).resize(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS).jpeg().toBuffer();
