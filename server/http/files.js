@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import contentDisposition from 'content-disposition';
 import { ApiError, invalidFields } from './errors.js';
 import { assertStorable } from './input.js';
@@ -20,6 +21,8 @@ async function* readWithinLimit(file, maxBytes) {
     for await (const chunk of file) {
       if (file.truncated) break;
       yield chunk;
+      // On a fast line, megabytes would otherwise be parsed in one go while other requests wait.
+      await letRequestsIn();
     }
   } catch {
     throw brokenUpload();
