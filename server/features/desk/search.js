@@ -86,6 +86,24 @@ function waysToMatch(db, text, buildingId) {
 }
 
 /**
+ * The lots found, each with the rank of its best way. A way is not tried once those before it have filled the page.
+ * @param {ReturnType<typeof waysToMatch>} ways
+ * @returns {import('kysely').RawBuilder<{ id: string, rank: number }>}
+ */
+function findInTurn(ways) {
+  const candidates = ways.reduce(
+    (earlier, way, rank) => sql`(
+      with earlier as ${earlier}
+      select * from earlier
+      union all
+      select id, ${sql.lit(rank)} from ${way.limit(sql.lit(LOTS_SHOWN + 1))} as way
+      where (select count(distinct id) from earlier) <= ${sql.lit(LOTS_SHOWN)})`,
+    sql`(select null::uuid as id, 0 as rank where false)`,
+  );
+  return sql`(select id, min(rank) as rank from ${candidates} as candidates group by id)`;
+}
+
+/**
  * Finds buildings by name or address, and lots by number, owner, owner's account or building.
  * @param {Db} db
  * @param {string} text
@@ -96,15 +114,7 @@ export async function search(db, text) {
     .where('buildings.id', 'in', matchingBuildings(db, text, BUILDINGS_SHOWN + 1))
     .orderBy(BUILDING_ORDER)
     .execute();
-  const candidates = sql.join(
-    waysToMatch(db, text.trim(), buildings.length === 1 ? buildings[0].id : undefined).map(
-      (way, rank) => sql`select id, ${sql.lit(rank)} as rank from ${way.limit(sql.lit(LOTS_SHOWN + 1))} as way`,
-    ),
-    sql` union all `,
-  );
-  const found = /** @type {import('kysely').RawBuilder<{ id: string, rank: number }>} */ (
-    sql`(select id, min(rank) as rank from (${candidates}) as candidates group by id)`
-  );
+  const found = findInTurn(waysToMatch(db, text.trim(), buildings.length === 1 ? buildings[0].id : undefined));
   const lots = await selectLotRows(db)
     .innerJoin(found.as('found'), 'found.id', 'lots.id')
     .orderBy('found.rank')
