@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from './theme';
+import { size, space } from './theme';
 
 /**
  * A list's filters: side by side where there is room, and otherwise one under another.
@@ -16,5 +16,12 @@ export function FilterBar({ children }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.m },
-  filter: { flexGrow: 1, flexShrink: 1, flexBasis: 280, maxWidth: 420 },
+  filter: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
+    maxWidth: 420,
+    minHeight: size.control,
+    justifyContent: 'center',
+  },
 });

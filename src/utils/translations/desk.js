@@ -59,8 +59,8 @@ export default {
         search: 'Nom ou adresse de l’immeuble',
         empty: 'Aucun immeuble',
         emptyMessage: 'Ajoutez un immeuble, puis importez ses lots depuis un tableur.',
-        lotCount_one: '{{count, number}} lot',
-        lotCount_other: '{{count, number}} lots',
+        lotCount_one: '{{count, number}}\u00a0lot',
+        lotCount_other: '{{count, number}}\u00a0lots',
       },
       building: {
         newTitle: 'Nouvel immeuble',
@@ -275,8 +275,8 @@ export default {
         search: 'Building name or address',
         empty: 'No buildings',
         emptyMessage: 'Add a building, then import its lots from a spreadsheet.',
-        lotCount_one: '{{count, number}} lot',
-        lotCount_other: '{{count, number}} lots',
+        lotCount_one: '{{count, number}}\u00a0lot',
+        lotCount_other: '{{count, number}}\u00a0lots',
       },
       building: {
         newTitle: 'New building',

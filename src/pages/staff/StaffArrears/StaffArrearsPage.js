@@ -17,6 +17,9 @@ import { openPage } from '../../../utils/navigation';
 
 /** @import { Arrears, ArrearsRow } from '../../../../domain/schemas/calls' */
 
+/** Lot 2 comes before lot 12. @param {string[]} numbers */
+const listInOrder = (numbers) => [...numbers].sort((a, b) => a.localeCompare(b, 'fr', { numeric: true })).join(', ');
+
 /** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string }>} props */
 export default function StaffArrearsPage({ route, navigation }) {
   const { t } = useTranslation();
@@ -33,7 +36,8 @@ export default function StaffArrearsPage({ route, navigation }) {
   /** @param {ArrearsRow} row */
   const lotsOf = ({ lotNumbers, isFormerOwner }) =>
     [
-      lotNumbers.length > 0 && t('moneyIn.arrears.lots', { count: lotNumbers.length, numbers: lotNumbers.join(', ') }),
+      lotNumbers.length > 0 &&
+        t('moneyIn.arrears.lots', { count: lotNumbers.length, numbers: listInOrder(lotNumbers) }),
       isFormerOwner && t('moneyIn.arrears.formerOwner'),
     ]
       .filter(Boolean)
@@ -60,7 +64,7 @@ export default function StaffArrearsPage({ route, navigation }) {
             <FilterBar>
               <BuildingFilter buildingId={buildingId} />
             </FilterBar>
-            {totals && (
+            {!!totals?.callCount && (
               <Plate
                 overline={t('moneyIn.arrears.total', { date: formatDate(today) })}
                 amount={formatMoney(totals.totalCents)}

@@ -53,7 +53,12 @@ export function LineFields() {
           <Group key={index}>
             <AmountField name={`lines[${index}].amountCents`} label={t('callBatches.lineAmount', { number })} />
             <ChoiceField name={`lines[${index}].key`} label={t('callBatches.lineKey', { number })} options={options} />
-            <TextField isOptional name={`lines[${index}].label`} label={t('callBatches.lineLabel', { number })} />
+            <TextField
+              isOptional
+              name={`lines[${index}].label`}
+              label={t('callBatches.lineLabel', { number })}
+              hint={index === 0 ? t('callBatches.lineLabelHint') : undefined}
+            />
             {length > 1 && (
               <Button
                 isCompact

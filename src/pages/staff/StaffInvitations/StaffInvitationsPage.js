@@ -79,7 +79,7 @@ export default function StaffInvitationsPage() {
         }
         columns={[
           { title: t('desk.invitations.email'), flex: 2, render: (invitation) => invitation.email },
-          { title: t('desk.terms.lots'), flex: 2, render: lotsOf },
+          { title: t('desk.terms.lots'), flex: 2.6, render: lotsOf },
           { title: t('desk.terms.status'), render: badgeOf },
           { title: t('desk.terms.followUp'), flex: 2, render: followUpOf },
         ]}

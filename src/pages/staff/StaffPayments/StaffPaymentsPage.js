@@ -44,7 +44,9 @@ export default function StaffPaymentsPage({ route }) {
   const [{ from, to }, setDates] = useState(() => periodOf('thisMonth'));
   const period = { from, to, buildingId };
   const open = (/** @type {Payment} */ payment) => openPage('Receipt', { paymentId: payment.id });
-  const methodOf = (/** @type {Payment} */ payment) => t(`payments.methods.${payment.method}`);
+  // The bank names a bounced cheque by its number.
+  const methodOf = (/** @type {Payment} */ { method, reference }) =>
+    [t(`payments.methods.${method}`), method !== 'card' && reference].filter(Boolean).join(' · ');
 
   return (
     <Screen
@@ -82,7 +84,7 @@ export default function StaffPaymentsPage({ route }) {
           },
           {
             title: t('moneyIn.period.receivedOn'),
-            flex: 1.6,
+            flex: 2.2,
             render: (payment) => <TwoLines text={formatShortDate(payment.date)} detail={methodOf(payment)} />,
           },
           {
