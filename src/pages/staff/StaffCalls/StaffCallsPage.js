@@ -69,7 +69,7 @@ export default function StaffCallsPage({ route, navigation }) {
         />
       </FilterBar>
       {isNarrowed && (
-        <Group isInline style={{ justifyContent: 'space-between' }}>
+        <Group isInline gap="xs" style={{ justifyContent: 'space-between' }}>
           <Button
             isCompact
             variant="quiet"
@@ -95,7 +95,6 @@ export default function StaffCallsPage({ route, navigation }) {
         {`${t('payments.callCount', { count: selected.length })} · ${formatMoney(totalOf(selected))}`}
       </Text>
       <Button isCompact variant="quiet" label={t('moneyIn.deselect')} onPress={() => setSelected(NO_CALLS)} />
-      <Button isCompact label={t('moneyIn.record.open')} onPress={() => setRecording(selected)} />
     </Group>
   );
 
@@ -107,7 +106,9 @@ export default function StaffCallsPage({ route, navigation }) {
       subtitle={subject ? `${subject} · ${first.buildingName}` : t('moneyIn.howTo')}
       footer={selection}
       action={
-        !selection && (
+        selection ? (
+          <Button label={t('moneyIn.record.open')} onPress={() => setRecording(selected)} />
+        ) : (
           <Button
             variant="secondary"
             icon={Plus}
