@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import * as client from 'openid-client';
 import { dialectOf, signAppleSecret } from './openIdDialects.js';
 
@@ -57,6 +58,37 @@ function connect(provider, fetch) {
 }
 
 /**
+ * Redeems a code at a provider that spells its issuer in two ways. The library takes one spelling and a code works once,
+ * so the provider's one answer goes through every check again under the other.
+ * @param {client.Configuration} configuration
+ * @param {{ provider: ProviderSettings, issuerAlias: string, callback: URL,
+ *   expected: client.AuthorizationCodeGrantChecks }} grant
+ */
+async function redeemUnderEitherIssuer(configuration, { provider, issuerAlias, callback, expected }) {
+  const fetchOnce = memoize(configuration[client.customFetch] ?? /** @type {client.CustomFetch} */ (fetch));
+  const server = /** @type {client.ServerMetadata} */ (configuration.serverMetadata());
+  /** @param {string} issuer */
+  function redeemAs(issuer) {
+    const twin = new client.Configuration(
+      { ...server, issuer },
+      provider.clientId,
+      undefined,
+      authenticationOf(provider),
+    );
+    twin.timeout = TIMEOUT_SECONDS;
+    twin[client.customFetch] = async (url, request) => (await fetchOnce(url, request)).clone();
+    client.enableNonRepudiationChecks(twin);
+    const answer = new URL(callback);
+    if (answer.searchParams.get('iss') === server.issuer) answer.searchParams.set('iss', issuer);
+    return client.authorizationCodeGrant(twin, answer, expected);
+  }
+  return redeemAs(server.issuer).catch((error) => {
+    if (error.cause?.cause?.claims?.iss !== issuerAlias) throw error;
+    return redeemAs(issuerAlias);
+  });
+}
+
+/**
  * Some providers keep the address out of the ID token and give it on request.
  * @param {client.Configuration} configuration
  * @param {client.TokenEndpointResponse & client.TokenEndpointResponseHelpers} tokens
@@ -85,7 +117,7 @@ export function createOpenId({ publicUrl, openId: providers }, { fetch } = {}) {
     if (!provider) throw new Error(`There is no sign-in provider named "${providerId}".`);
     const configuration = configurations.get(providerId) ?? (await connect(provider, fetch));
     configurations.set(providerId, configuration);
-    return { configuration, dialect: dialectOf(provider.issuer) };
+    return { provider, configuration, dialect: dialectOf(provider.issuer) };
   }
 
   /** @param {ProviderSettings} provider */
@@ -139,18 +171,20 @@ export function createOpenId({ publicUrl, openId: providers }, { fetch } = {}) {
      * @returns {Promise<Identity>}
      */
     async finish(providerId, params, checks) {
-      const { configuration, dialect } = await open(providerId);
-      const tokens = await client.authorizationCodeGrant(configuration, new URL(`${callbackUrl}?${params}`), {
-        expectedState: checks.state,
-        expectedNonce: checks.nonce,
-        pkceCodeVerifier: checks.verifier,
-      });
+      const { provider, configuration, dialect } = await open(providerId);
+      const { issuerAlias } = dialect;
+      const callback = new URL(`${callbackUrl}?${params}`);
+      const expected = { expectedState: checks.state, expectedNonce: checks.nonce, pkceCodeVerifier: checks.verifier };
+      const tokens = issuerAlias
+        ? await redeemUnderEitherIssuer(configuration, { provider, issuerAlias, callback, expected })
+        : await client.authorizationCodeGrant(configuration, callback, expected);
       const claims = await readClaims(configuration, tokens);
       const subject = textOf(dialect.subjectOf(claims));
       if (!subject) throw new Error('The sign-in provider did not identify the account.');
       const email = textOf(claims.email)?.toLowerCase() ?? null;
       const verifiedEmail = dialect.isEmailProven(claims) ? email : null;
-      return { issuer: claims.iss, subject, verifiedEmail, email, name: textOf(dialect.nameOf(claims, params)) };
+      const issuer = claims.iss === issuerAlias ? configuration.serverMetadata().issuer : claims.iss;
+      return { issuer, subject, verifiedEmail, email, name: textOf(dialect.nameOf(claims, params)) };
     },
 
     async check() {

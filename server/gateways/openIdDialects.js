@@ -7,6 +7,7 @@ import { SignJWT, importPKCS8 } from 'jose';
  * @typedef {object} Dialect
  * @property {Record<string, string>} parameters Added to the authorization request.
  * @property {boolean} usesPkce
+ * @property {string} [issuerAlias] Another spelling of the issuer that an ID token may carry.
  * @property {(claims: IDToken) => boolean} isEmailProven Whether the person is known to control the address today.
  * @property {(claims: IDToken) => unknown} subjectOf
  * @property {(claims: IDToken, callback: URLSearchParams) => unknown} nameOf
@@ -32,6 +33,7 @@ const withAccountChooser = { ...standard, parameters: { ...standard.parameters, 
 /** @type {Dialect} */
 const google = {
   ...withAccountChooser,
+  issuerAlias: 'accounts.google.com',
   // Google checked any other address once, maybe years ago: it only vouches for those it hosts.
   isEmailProven: (claims) =>
     isTrue(claims.email_verified) && (Boolean(claims.hd) || /@(gmail|googlemail)\.com$/i.test(String(claims.email))),

@@ -31,6 +31,7 @@ async function signInAt({ issuer, announcedIssuer = issuer, apple }, claims, { c
     }),
     keys: async () => ({ keys: [await exportJWK(providerKey.publicKey)] }),
     async token({ body }) {
+      assert.equal(seen.tokenRequest, undefined, 'A code works once.');
       seen.tokenRequest = body;
       const now = Math.floor(Date.now() / 1000);
       const usual = {
@@ -73,6 +74,19 @@ for (const [title, provider, claims, isProven] of [
     assert.deepEqual([email, verifiedEmail], [claims.email, isProven ? claims.email : null]);
   });
 }
+
+test('Google may leave the scheme out of its issuer: the account is the same, and so are the checks', async () => {
+  const bare = { iss: 'accounts.google.com' };
+  for (const callback of [{}, { iss: GOOGLE.issuer }]) {
+    assert.equal((await signInAt(GOOGLE, bare, { callback })).issuer, GOOGLE.issuer);
+  }
+  for (const wrong of [{ exp: 1 }, { aud: 'another-client' }, { nonce: 'another' }, { iss: 'example.com' }]) {
+    await assert.rejects(signInAt(GOOGLE, { ...bare, ...wrong }));
+  }
+  await assert.rejects(signInAt(GOOGLE, bare, { callback: { iss: KEYCLOAK.issuer } }));
+  await assert.rejects(signInAt(GOOGLE, bare, { signingKey: (await generateKeyPair('RS256')).privateKey }));
+  await assert.rejects(signInAt(KEYCLOAK, bare));
+});
 
 test('a Microsoft account is its tenant and object id, and the issuer must be that tenant’s', async () => {
   const { issuer, subject } = await signInAt(MICROSOFT, microsoftAccount);
