@@ -8,7 +8,7 @@ export { ChatError };
 
 /**
  * @typedef {{ id: string, roomId: string, chatUserId: string, body: string, sentAt: Date }} ChatMessage
- * @typedef {{ _id: string, rid: string, msg: string, ts: string, t?: string, u: { _id: string } }} WireMessage
+ * @typedef {{ _id: string, rid: string, msg?: string, ts: string, t?: string, u: { _id: string } }} WireMessage
  */
 
 const HISTORY_PAGE_SIZE = 100;
@@ -150,7 +150,7 @@ export function createChat(settings) {
           id: _id,
           roomId: rid,
           chatUserId: u._id,
-          body: msg,
+          body: msg ?? '',
           sentAt: new Date(ts),
         }))
         .reverse();

@@ -21,6 +21,8 @@ export async function startChatStandIn(options) {
     errorBody: (status) => (status === 429 ? tooManyRequests() : { success: false, error: 'Internal server error' }),
   });
   const workspace = server.state;
+  const restart = () => void (workspace.settings.Presence_broadcast_disabled = false);
+  restart();
   const realtime = startRealtime(server.app.server, workspace);
   const webhooks = createOutgoingWebhooks(workspace, {
     getSiteUrl: () => url,
@@ -53,6 +55,8 @@ export async function startChatStandIn(options) {
     webhooks: webhooks.outbox,
     /** Everything that the chat server knows, as plain data. Changing it stands for an administrator's action. */
     workspace,
+    /** What Rocket.Chat does to its settings each time it starts. */
+    restart,
     async stop() {
       await webhooks.outbox.stop();
       await server.stop();

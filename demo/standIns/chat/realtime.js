@@ -18,7 +18,8 @@ import { canReadRoom, randomId } from './workspace.js';
  */
 
 const STREAM = 'stream-room-messages';
-const CALL_LIMIT = { count: 10, windowMs: 10_000 };
+const METHOD_LIMIT = { count: 10, windowMs: 10_000 };
+const CONNECTION_LIMIT = { count: 600, windowMs: 60_000 };
 const SILENCE = { pingAfterMs: 30_000, hangUpAfterMs: 60_000 };
 const TOKEN_LIFE_MS = 90 * 24 * 3600_000;
 
@@ -32,10 +33,11 @@ const send = ({ socket }, frame) => socket.send(JSON.stringify(frame));
 function isOverLimit(connection, name) {
   const at = Date.now();
   connection.recentCalls = [
-    ...connection.recentCalls.filter((call) => call.at > at - CALL_LIMIT.windowMs),
+    ...connection.recentCalls.filter((call) => call.at > at - CONNECTION_LIMIT.windowMs),
     { name, at },
   ];
-  return connection.recentCalls.filter((call) => call.name === name).length > CALL_LIMIT.count;
+  const alike = connection.recentCalls.filter((call) => call.name === name && call.at > at - METHOD_LIMIT.windowMs);
+  return alike.length > METHOD_LIMIT.count || connection.recentCalls.length > CONNECTION_LIMIT.count;
 }
 
 /**

@@ -33,7 +33,7 @@ export function addRoomEndpoints(add, workspace, announce) {
     );
   }
 
-  /** @param {Room} room @param {User} author @param {{ _id?: string, msg: string, t?: string }} content */
+  /** @param {Room} room @param {User} author @param {{ _id?: string, msg?: string, t?: string }} content */
   function post(room, author, { _id = randomId(), ...content }) {
     const ts = new Date().toISOString();
     const message = { _id, rid: room._id, ...content, ts, u: describeUser(author), _updatedAt: ts };
@@ -124,14 +124,14 @@ export function addRoomEndpoints(add, workspace, announce) {
   }));
 
   add('POST', 'chat.sendMessage', { required: ['message'] }, (caller, /** @type {NewMessage} */ { message }) => {
-    const { _id, rid, msg = '', ts } = message;
+    const { _id, rid, msg, ts } = message;
     const room = workspace.rooms.find((candidate) => candidate._id === rid);
     if (!room) throw failure('error-invalid-room');
     if (!canReadRoom(workspace, caller, room)) throw failure('error-not-allowed');
     if (ts && Math.abs(Date.parse(ts) - Date.now()) > MAX_CLOCK_SKEW_MS) {
       throw failure('Message timestamp is out of sync', 'error-message-ts-out-of-sync');
     }
-    if (msg.length > Number(workspace.settings.Message_MaxAllowedSize)) {
+    if (msg && msg.length > Number(workspace.settings.Message_MaxAllowedSize)) {
       throw failure('Message size exceeds Message_MaxAllowedSize', 'error-message-size-exceeded');
     }
     // A repeated id stores nothing, and the answer does not say that the first one arrived.

@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
  * @typedef {{ _id: string, username: string, name: string, email: string, roles: string[], tokens: string[] }} User
  * @typedef {{ _id: string, name: string, t: 'p' | 'c', ownerId: string, memberIds: string[], _updatedAt: string }} Room
  * @typedef {{ _id: string, username: string, name: string }} Author
- * @typedef {{ _id: string, rid: string, msg: string, ts: string, t?: string, u: Author, _updatedAt: string }} Message
+ * @typedef {{ _id: string, rid: string, msg?: string, ts: string, t?: string, u: Author, _updatedAt: string }} Message
  * @typedef {object} Integration
  * @property {string} _id
  * @property {string} type
@@ -124,5 +124,5 @@ export function isAllowed(workspace, user, permission, room) {
 
 /** @param {Workspace} workspace @param {User} user @param {Room} room */
 export function canReadRoom(workspace, user, room) {
-  return room.t === 'c' ? isAllowed(workspace, user, 'view-c-room') : room.memberIds.includes(user._id);
+  return isAllowed(workspace, user, `view-${room.t}-room`) && (room.t === 'c' || room.memberIds.includes(user._id));
 }

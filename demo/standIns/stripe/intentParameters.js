@@ -59,14 +59,22 @@ export function readCreation(form, isConnected) {
     throw badParameter('metadata', 'parameter_invalid', 'Metadata can have up to 50 values of 500 characters.');
   }
   const destination = readAccount(form, 'transfer_data[destination]', isConnected);
+  const onBehalfOf = readAccount(form, 'on_behalf_of', isConnected);
+  if (destination && onBehalfOf && destination !== onBehalfOf) {
+    throw badParameter('on_behalf_of', 'parameter_invalid', 'on_behalf_of must match transfer_data[destination].');
+  }
+  const methodTypes = entriesUnder(form, 'allowed_payment_method_types').map(([, type]) => type);
+  if (methodTypes.some((type) => type !== 'card')) {
+    throw badParameter('allowed_payment_method_types', 'parameter_invalid', 'This account takes cards only.');
+  }
   return {
     amount,
     currency,
     description: form.description ?? null,
     /** @type {Record<string, string>} */
     metadata: Object.fromEntries(metadata),
-    allowed_payment_method_types: entriesUnder(form, 'allowed_payment_method_types').map(([, type]) => type),
-    on_behalf_of: readAccount(form, 'on_behalf_of', isConnected),
+    allowed_payment_method_types: methodTypes,
+    on_behalf_of: onBehalfOf,
     transfer_data: destination ? { destination } : null,
   };
 }

@@ -1,7 +1,7 @@
 import { ChatError } from '../../gateways/chat.js';
 import { ApiError } from '../../http/errors.js';
 import { requireIncident } from '../incidents/queries.js';
-import { isLockedDown } from './lockDown.js';
+import { confirmLockDown } from './lockDown.js';
 import { chatUsernameOf, findFormerMembers, syncRoomMembers } from './membership.js';
 import { makeRoom, reserveRoom } from './rooms.js';
 
@@ -70,7 +70,7 @@ async function enterRoom(portal, chat, user, incident) {
   await db
     .insertInto('chatMembers')
     .values({ incidentId: incident.id, userId: user.id, role: user.role })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((conflict) => conflict.columns(['incidentId', 'userId']).doUpdateSet({ role: user.role }))
     .execute();
   try {
     await chat.addMember(roomId, chatUserId);
@@ -96,7 +96,7 @@ export async function joinThread(portal, user, { incidentId, hasToken }) {
   if (!chat || !settings.chat) throw new ApiError(409, 'chat_off', 'Chat is not configured.');
 
   try {
-    if (!hasToken && !(await isLockedDown(chat))) {
+    if (!hasToken && !(await confirmLockDown(chat))) {
       log.warn('No chat token is given until "copro setup-chat" has locked the workspace down');
       throw new ApiError(503, 'chat_not_set_up', 'The chat workspace is not locked down. Run "copro setup-chat".');
     }

@@ -6,6 +6,8 @@ const USER_PERMISSIONS = ['view-p-room', 'view-history'];
 
 /** No role has it by default, and taking a seller out of a room needs it. */
 const KICK_PERMISSION = 'kick-user-from-any-p-room';
+/** Rocket.Chat sets this one back each time it starts. */
+const PRESENCE_SETTING = 'Presence_broadcast_disabled';
 
 /**
  * A chat token is a full login. These settings keep its holder from finding other people, from turning it into an
@@ -14,7 +16,7 @@ const KICK_PERMISSION = 'kick-user-from-any-p-room';
  */
 const LOCKED_SETTINGS = {
   'API_Apply_permission_view-outside-room_on_users-list': true,
-  Presence_broadcast_disabled: true,
+  [PRESENCE_SETTING]: true,
   Accounts_RegistrationForm: 'Disabled',
   Accounts_PasswordReset: false,
   Accounts_AllowUserProfileChange: false,
@@ -61,8 +63,14 @@ export async function findLockDownGaps(chat) {
   return { permissions: permissions.flatMap(correctPermission), settings };
 }
 
-/** Asks the workspace each time, since an administrator or an upgrade can undo the lock-down. @param {Chat} chat */
-export async function isLockedDown(chat) {
+/**
+ * Whether the workspace is locked down, once what a restart undoes has been put back. It asks each time, since an
+ * administrator or an upgrade can undo the rest.
+ * @param {Chat} chat
+ */
+export async function confirmLockDown(chat) {
   const { permissions, settings } = await findLockDownGaps(chat);
-  return permissions.length === 0 && settings.length === 0;
+  if (permissions.length > 0 || settings.some(({ id }) => id !== PRESENCE_SETTING)) return false;
+  for (const { id, value } of settings) await chat.workspace.writeSetting(id, value);
+  return true;
 }

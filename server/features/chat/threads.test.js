@@ -76,6 +76,21 @@ test('the sweep recovers more than a page of messages whose webhooks were lost',
   assert.equal((await noticesAbout(staff, incident)).length, 1 + 106);
 });
 
+test('a message with no text does not stop the sweep', async () => {
+  const owner = await t.createOwner();
+  const incident = await fileIncident(owner);
+  const thread = await joinThread(owner, incident);
+  t.standIns.chat.webhooks.drop(2);
+  await thread.say(undefined);
+  await thread.say('Toujours là ?');
+  await sweep(t.portal);
+  const { items } = await owner.ok.get(`/incidents/${incident.id}/messages`);
+  assert.deepEqual(
+    items.map(({ body }) => body),
+    ['Toujours là ?'],
+  );
+});
+
 test('a webhook needs the token, and one about an unknown room is acknowledged and ignored', async () => {
   const { incident, thread } = await openThread();
   const payload = {
