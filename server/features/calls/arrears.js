@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { callReference } from '../../../domain/calls.js';
 import { daysBetween, parisDateOf } from '../../../domain/dates.js';
+import { anyOf } from '../../db/anyOf.js';
 import { paginate } from '../../http/paging.js';
-import { dateCell, moneyCell, readAll } from './spreadsheet.js';
+import { invitedAddressesOf } from '../invitations/summary.js';
+import { dateCell, moneyCell, readAll, ROWS_PER_QUERY } from './spreadsheet.js';
 import { IS_UNPAID } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -29,13 +31,23 @@ const OLDEST = /** @type {RawBuilder<string>} */ (sql`min(calls.due_date)`).as('
 const withOwners = (late) =>
   late.innerJoin('holdings', 'holdings.id', 'calls.holdingId').innerJoin('lots', 'lots.id', 'holdings.lotId');
 
+/**
+ * What tells namesakes apart: a holding's accounts, or else the addresses invited to it. A holding with no owner name
+ * stands alone.
+ */
+const ownerIdentity = sql`coalesce(
+  (select string_agg(user_id::text, ' ' order by user_id) from holding_owners where holding_id = holdings.id),
+  ${invitedAddressesOf(sql.ref('holdings.id'))},
+  case holdings.owner_name when '' then holdings.id::text end)`;
+
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const byOwner = (late) =>
   withOwners(late)
-    .select(['holdings.ownerName as id', 'holdings.ownerName as name', ...TOTALS, OLDEST])
+    .select(/** @type {RawBuilder<string>} */ (sql`min(holdings.id::text)`).as('id'))
+    .select(['holdings.ownerName as name', ...TOTALS, OLDEST])
     .select(/** @type {RawBuilder<string[]>} */ (sql`array_agg(distinct lots.number)`).as('lotNumbers'))
     .select(/** @type {RawBuilder<boolean>} */ (sql`bool_and(holdings.ended_on is not null)`).as('isFormerOwner'))
-    .groupBy('holdings.ownerName');
+    .groupBy(['holdings.ownerName', ownerIdentity]);
 
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const byBuilding = (late) =>
@@ -64,6 +76,35 @@ export async function listArrears(portal, filters) {
 }
 
 /**
+ * Consecutive buildings whose late calls fit in one query. Paging through the whole firm by name would sort all its late
+ * calls again for each page.
+ * @param {{ id: string, callCount: number }[]} buildings
+ */
+function packBuildings(buildings) {
+  /** @type {string[][]} */
+  const packs = [];
+  let room = 0;
+  for (const { id, callCount } of buildings) {
+    if (callCount > room) {
+      packs.push([]);
+      room = ROWS_PER_QUERY;
+    }
+    packs[packs.length - 1].push(id);
+    room -= callCount;
+  }
+  return packs;
+}
+
+const EXPORT_ORDER = [
+  'buildings.name',
+  'buildings.id',
+  'holdings.ownerName',
+  'lots.position',
+  'calls.dueDate',
+  'calls.id',
+];
+
+/**
  * One row for each late call, by building and owner.
  * @param {Portal} portal
  * @param {TFunction} t
@@ -74,14 +115,17 @@ export async function* arrearsRows(portal, t, buildingId) {
   const columns = ['building', 'owner', 'lot', 'soldOn', 'call', 'reference', 'dueDate', 'daysLate', 'amount'];
   yield columns.map((column) => t(`payments.columns.${column}`));
 
-  const buildings = await byBuilding(selectLateCalls(portal, buildingId)).orderBy('buildings.name').execute();
-  for (const building of buildings) {
-    const calls = withOwners(selectLateCalls(portal, building.id))
+  const late = selectLateCalls(portal, buildingId);
+  const buildings = await byBuilding(late).orderBy('buildings.name').orderBy('buildings.id').execute();
+  for (const buildingIds of packBuildings(buildings)) {
+    const calls = withOwners(late)
+      .innerJoin('buildings', 'buildings.id', 'calls.buildingId')
       .select(['calls.id', 'calls.label', 'calls.dueDate', 'calls.amountCents'])
-      .select(['holdings.ownerName', 'holdings.endedOn', 'lots.number']);
-    for await (const call of readAll(calls, ['holdings.ownerName', 'lots.position', 'calls.dueDate', 'calls.id'])) {
+      .select(['buildings.name as buildingName', 'holdings.ownerName', 'holdings.endedOn', 'lots.number'])
+      .where('calls.buildingId', '=', anyOf(buildingIds));
+    for await (const call of readAll(calls, EXPORT_ORDER)) {
       yield [
-        building.name,
+        call.buildingName,
         call.ownerName,
         t('payments.lot', { number: call.number }),
         dateCell(call.endedOn),

@@ -5,6 +5,8 @@ import { parse } from 'csv-parse/sync';
 import { TEST_CARDS } from '../../../demo/standIns/stripe/index.js';
 import { moneySteps } from '../../../test/support/money.js';
 import { startTestPortal } from '../../../test/support/portal.js';
+import { readAllPages } from '../../../test/support/records.js';
+import { arrearsRows } from './arrears.js';
 import { handOverCalls, previewCallHandOver } from './sale.js';
 
 // The server is far from Paris, where it is often another day.
@@ -119,6 +121,45 @@ test('arrears go by due date whatever the status, by building and by owner', asy
     firm.totalCents,
     firm.items.reduce((sum, row) => sum + row.totalCents, 0),
   );
+});
+
+test('namesakes in one building, and lots with no owner name, each have their own row of arrears', async () => {
+  const buildingId = (await t.createBuilding()).id;
+  const names = ['Martin', 'Martin', 'Martin', 'Martin', '', ''];
+  const lots = await Promise.all(names.map((ownerName) => t.createLot({ buildingId, ownerName })));
+  await t.createOwner({ lots: [lots[0]] });
+  await t.createOwner({ lots: [lots[1]] });
+  await t.staff.ok.post('/invitations', { email: 'third.martin@example.com', lotIds: [lots[2].id, lots[3].id] });
+  await Promise.all(lots.map((lot, index) => issue(lot, { amountCents: 2 ** index, dueDate: dayFromNow(-5) })));
+
+  const rows = await readAllPages(t.staff, `/staff/arrears?buildingId=${buildingId}`);
+  assert.deepEqual(
+    rows.map((row) => row.totalCents),
+    [32, 16, 4 + 8, 2, 1],
+  );
+});
+
+test("the firm's arrears export lists every late call by building, in two queries", async () => {
+  for (const name of ['Zénith', 'Acacias', 'Mimosas']) {
+    await issue(await t.createLot({ buildingId: (await t.createBuilding({ name })).id }), { dueDate: dayFromNow(-5) });
+  }
+  let queryCount = 0;
+  const db = t.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      queryCount += 1;
+      return result;
+    },
+  });
+  const names = [];
+  for await (const [name] of arrearsRows({ ...t.portal, db }, String)) names.push(name);
+
+  assert.equal(names.length - 1, (await t.staff.ok.get('/staff/arrears')).callCount);
+  assert.deepEqual(
+    names.filter((name) => /^[AMZ]/.test(name)),
+    ['Acacias', 'Mimosas', 'Zénith'],
+  );
+  assert.equal(queryCount, 2);
 });
 
 test('the export opens in French Excel, and no cell can act as a formula', async () => {

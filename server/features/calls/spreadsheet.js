@@ -6,7 +6,7 @@ import { paginate } from '../../http/paging.js';
 /** @import { FastifyReply } from 'fastify' */
 /** @import { SelectQueryBuilder } from 'kysely' */
 
-const ROWS_PER_QUERY = 2000;
+export const ROWS_PER_QUERY = 2000;
 
 /** French Excel reads UTF-8 only after a byte-order mark, and splits on semicolons. */
 const FRENCH_EXCEL = /** @type {const} */ ({

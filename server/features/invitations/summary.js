@@ -12,6 +12,16 @@ export const hasPendingInvitation = (holdingId) => sql`exists (
     and (select status from invitations where id = invitation_id) = 'pending')`;
 
 /**
+ * The addresses of a holding's pending and accepted invitations, as one text.
+ * @param {Expression<unknown>} holdingId
+ * @returns {RawBuilder<string | null>}
+ */
+export const invitedAddressesOf = (holdingId) => sql`(
+  select string_agg(distinct email, ' ' order by email)
+  from invitation_holdings join invitations on invitations.id = invitation_id
+  where holding_id = ${holdingId} and status <> 'revoked')`;
+
+/**
  * Everyone who was ever invited to these holdings, even if that was revoked since.
  * @param {import('../../db/database.js').Db} db
  * @param {string[]} holdingIds
