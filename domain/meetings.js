@@ -5,15 +5,15 @@ import { daysBetween, parisDateOf } from './dates.js';
 
 export const MEETING_KINDS = /** @type {const} */ (['ordinary', 'extraordinary']);
 export const LEGAL_NOTICE_DAYS = 21;
-export const MAX_AGENDA_ITEMS = 200;
-export const MAX_AGENDA_ITEM_LENGTH = 1000;
+const MAX_AGENDA_ITEMS = 200;
+const MAX_AGENDA_ITEM_LENGTH = 1000;
 export const MAX_ATTACHMENTS = 30;
 
 /** A meeting has no set end. This is how long it fills a calendar and stays "upcoming", for those who join late. */
 export const MEETING_DURATION_MS = 2 * 60 * 60 * 1000;
 
 /** @param {{ startsAt: Date | string }} meeting */
-export const meetingEndOf = ({ startsAt }) => new Date(new Date(startsAt).getTime() + MEETING_DURATION_MS);
+const meetingEndOf = ({ startsAt }) => new Date(new Date(startsAt).getTime() + MEETING_DURATION_MS);
 
 /**
  * @param {{ startsAt: Date | string }} meeting

@@ -30,9 +30,9 @@ export const FLAG_KINDS = /** @type {const} */ ([
  */
 
 /** The least that Stripe charges in euros. */
-export const MIN_CARD_CENTS = 50;
+const MIN_CARD_CENTS = 50;
 export const MAX_CALLS_PER_PAYMENT = 500;
-export const MAX_PAYMENT_REFERENCE_LENGTH = 140;
+const MAX_PAYMENT_REFERENCE_LENGTH = 140;
 /** How long a card sheet may stay open before its attempt is given up. */
 export const ATTEMPT_MINUTES = 30;
 

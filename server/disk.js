@@ -10,7 +10,7 @@ export const RESERVED_BYTES = 256 * 1024 * 1024;
  * Waits until a file, or a folder's list of names, is on the disk.
  * @param {string} path
  */
-export async function flush(path) {
+async function flush(path) {
   const handle = await open(path, 'r');
   try {
     await handle.sync();

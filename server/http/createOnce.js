@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { waitForTurn } from '../waitForTurn.js';
 import { ApiError } from './errors.js';
 
 /** @import { Db } from '../db/database.js' */
@@ -12,7 +13,7 @@ import { ApiError } from './errors.js';
  * @returns {Promise<boolean>} True when this user has already created it. Someone else's id is refused.
  */
 export async function isAlreadyCreated(trx, { table, creatorColumn, id, userId }) {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${id}::uuid::text, 0))`.execute(trx);
+  await waitForTurn(trx, id.toLowerCase());
   /** @type {import('kysely').RawBuilder<{ creator: string | null }>} */
   const findCreator = sql`select ${sql.ref(creatorColumn)} as creator from ${sql.table(table)} where id = ${id}`;
   const { rows } = await findCreator.execute(trx);

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { MAX_NAME_LENGTH } from '../../../domain/accounts.js';
 import { normalizeEmail } from '../../../domain/email.js';
+import { waitForTurn } from '../../waitForTurn.js';
 import { acceptInvitations, findInvitationsToClaim } from '../invitations/accept.js';
 
 /** @import { Db } from '../../db/database.js' */
@@ -15,7 +15,7 @@ import { acceptInvitations, findInvitationsToClaim } from '../invitations/accept
  * @returns {Promise<{ userId: string, isNewUser: boolean } | undefined>} Nothing, and nothing stored, if uninvited.
  */
 export async function admit(trx, portal, { issuer, subject, name, ...identity }, linkToken) {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`${issuer} ${subject}`}, 0))`.execute(trx);
+  await waitForTurn(trx, `${issuer} ${subject}`);
   const verifiedEmail = identity.verifiedEmail && normalizeEmail(identity.verifiedEmail);
   const invitations = await findInvitationsToClaim(trx, { verifiedEmail, linkToken, now: portal.now() });
   const known = await trx

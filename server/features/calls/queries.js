@@ -5,7 +5,7 @@ import { MAX_CALLS_PER_PAYMENT } from '../../../domain/payments.js';
 import { anyOf } from '../../db/anyOf.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
-import { holdingVisibleTo } from '../lots/ownership.js';
+import { holdingVisibleTo, isOfLot } from '../lots/ownership.js';
 import { BALANCE_COLUMNS, IS_UNPAID } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -25,9 +25,6 @@ export const staffActionFor = (user, { at, by, reason }) =>
 
 /** @param {string} column @returns {RawBuilder<string | null>} */
 export const staffName = (column) => sql`(select display_name from users where id = ${sql.ref(column)})`;
-
-/** Every holding that a lot has had. @param {string} column @param {string} lotId @returns {RawBuilder<boolean>} */
-export const isOfLot = (column, lotId) => sql`${sql.ref(column)} in (select id from holdings where lot_id = ${lotId})`;
 
 /** @param {Db} db @param {SignedInUser} user */
 const selectVisible = (db, user) => db.selectFrom('calls').where(holdingVisibleTo(user, 'calls.holdingId'));

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { isPayable, statusesLeadingTo } from '../../../domain/calls.js';
 import { anyOf } from '../../db/anyOf.js';
 import { ApiError, notFound } from '../../http/errors.js';
-import { holdingVisibleTo } from '../lots/ownership.js';
+import { holdingVisibleTo, keepFromSale } from '../lots/ownership.js';
 
 /** @import { Updateable } from 'kysely' */
 /** @import { StoredCallStatus } from '../../../domain/calls.js' */
@@ -37,8 +37,7 @@ export const lockCalls = (trx, ids) => selectForChange(trx).where('id', '=', any
  */
 export async function lockVisibleCalls(trx, user, ids) {
   // A sale locks the holding and then its calls, and a new payment refers to both: the same order avoids a deadlock.
-  const holdingIds = trx.selectFrom('calls').select('holdingId').where('id', '=', anyOf(ids));
-  await trx.selectFrom('holdings').select('id').where('id', 'in', holdingIds).orderBy('id').forKeyShare().execute();
+  await keepFromSale(trx, trx.selectFrom('calls').select('holdingId').where('id', '=', anyOf(ids)));
   const calls = await selectForChange(trx)
     .where('id', '=', anyOf(ids))
     .where(holdingVisibleTo(user, 'calls.holdingId'))

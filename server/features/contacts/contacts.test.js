@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
+import { pickEmergencyContact } from '../../../domain/contacts.js';
 import { startTestPortal } from '../../../test/support/portal.js';
 import { AWKWARD_TEXT, contactFields, readAllPages } from '../../../test/support/records.js';
-import { findEmergencyContact } from './queries.js';
 
 const t = await startTestPortal();
 after(() => t.stop());
@@ -59,12 +59,13 @@ test('a repeated create makes one contact', async () => {
 
 test("the emergency number is the building's, else the firm's, and a public service only as a last resort", async () => {
   const { id: buildingId } = await t.createBuilding();
+  const pick = async () => pickEmergencyContact((await t.staff.ok.get('/contacts')).items, buildingId);
   await add({ category: 'emergency', buildingId: (await t.createBuilding()).id });
   await add({ category: 'manager', buildingId });
-  assert.equal(await findEmergencyContact(t.db, buildingId), null);
+  assert.equal(await pick(), null);
 
   for (const better of [{ phone: '18' }, {}, { buildingId }]) {
     const contact = await add({ category: 'emergency', ...better });
-    assert.deepEqual(await findEmergencyContact(t.db, buildingId), contact);
+    assert.deepEqual(await pick(), contact);
   }
 });

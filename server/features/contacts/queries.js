@@ -1,4 +1,3 @@
-import { pickEmergencyContact } from '../../../domain/contacts.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
@@ -10,26 +9,18 @@ import { buildingVisibleTo } from '../lots/ownership.js';
 
 /**
  * @param {Db} db
+ * @param {Viewer} user
  * @param {string} [buildingId] Keeps that building's numbers and the firm-wide ones.
  */
-const selectContacts = (db, buildingId) =>
+const selectVisibleContacts = (db, user, buildingId) =>
   db
     .selectFrom('contacts')
     .leftJoin('buildings', 'buildings.id', 'contacts.buildingId')
     .select(['contacts.id', 'buildingId', 'buildings.name as buildingName', 'category', 'label', 'phone', 'hours'])
+    .where((eb) => eb('buildingId', 'is', null).or(buildingVisibleTo(user, 'contacts.buildingId')))
     .$call((query) =>
       buildingId ? query.where((eb) => eb('buildingId', 'is', null).or('buildingId', '=', buildingId)) : query,
     );
-
-/**
- * @param {Db} db
- * @param {Viewer} user
- * @param {string} [buildingId]
- */
-const selectVisibleContacts = (db, user, buildingId) =>
-  selectContacts(db, buildingId).where((eb) =>
-    eb('buildingId', 'is', null).or(buildingVisibleTo(user, 'contacts.buildingId')),
-  );
 
 /**
  * Formatted here, so that the app can show numbers without loading the phone-number metadata.
@@ -62,17 +53,4 @@ export async function requireContact(db, user, id, { lock = false } = {}) {
     .$if(lock, (query) => query.forUpdate('contacts'))
     .executeTakeFirstOrThrow(() => notFound('contact'));
   return withDisplayPhone(contact);
-}
-
-/**
- * @param {Db} db
- * @param {string} buildingId
- */
-export async function findEmergencyContact(db, buildingId) {
-  const contacts = await selectContacts(db, buildingId)
-    .where('category', '=', 'emergency')
-    .orderBy('contacts.position')
-    .execute();
-  const contact = pickEmergencyContact(contacts, buildingId);
-  return contact && withDisplayPhone(contact);
 }

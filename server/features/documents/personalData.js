@@ -1,4 +1,4 @@
-import { anyOf } from '../../db/anyOf.js';
+import { isUnshared } from '../lots/ownership.js';
 
 /** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
@@ -13,22 +13,7 @@ import { anyOf } from '../../db/anyOf.js';
 export async function erasePersonalData(trx, _portal, { userId, soleHoldingIds }) {
   await trx
     .deleteFrom('documentRequests')
-    .where((eb) =>
-      eb.or([
-        eb('holdingId', '=', anyOf(soleHoldingIds)),
-        eb.and([
-          eb('userId', '=', userId),
-          eb.not(
-            eb.exists(
-              eb
-                .selectFrom('holdingOwners')
-                .select('holdingId')
-                .whereRef('holdingId', '=', 'documentRequests.holdingId'),
-            ),
-          ),
-        ]),
-      ]),
-    )
+    .where(isUnshared({ userId, soleHoldingIds }, { table: 'documentRequests', authorColumn: 'userId' }))
     .execute();
   await trx.updateTable('documentRequests').set({ note: null, userId: null }).where('userId', '=', userId).execute();
 }

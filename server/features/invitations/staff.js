@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { normalizeEmail } from '../../../domain/email.js';
 import { anyOf } from '../../db/anyOf.js';
 import { ApiError } from '../../http/errors.js';
+import { waitForTurn } from '../../waitForTurn.js';
 import { queueInvitationMails } from './mail.js';
 import { revokePending } from './revoke.js';
 
@@ -40,7 +40,7 @@ export async function inviteStaff(trx, portal, invitation) {
  */
 export const inviteFirstStaff = (portal) =>
   portal.db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended('first staff', 0))`.execute(trx);
+    await waitForTurn(trx, 'first staff');
     if (await trx.selectFrom('users').select('id').where('role', '=', 'staff').limit(1).executeTakeFirst()) return;
 
     const emails = portal.settings.staffEmails.map(normalizeEmail);

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { notFound } from '../../http/errors.js';
 
-/** @import { RawBuilder, SqlBool } from 'kysely' */
+/** @import { RawBuilder, SelectQueryBuilder, SqlBool } from 'kysely' */
 /** @import { Db } from '../../db/database.js' */
+/** @import { Tables } from '../../db/tables/index.js' */
 /** @typedef {Pick<import('../../http/fastify.js').SignedInUser, 'id' | 'role'>} Viewer */
 
 /**
@@ -35,6 +36,25 @@ export const buildingVisibleTo = (user, column) =>
         where holdings.id = any(${holdingsOwnedBy(user.id)})))`;
 
 /**
+ * Every holding that a lot has had.
+ * @param {string} column Holds a holding's id.
+ * @param {string} lotId
+ * @returns {RawBuilder<SqlBool>}
+ */
+export const isOfLot = (column, lotId) => sql`${sql.ref(column)} in (select id from holdings where lot_id = ${lotId})`;
+
+/**
+ * The rows that no other owner shares: all of a holding that the user owns alone, and those that they made on a holding
+ * which has no owner left, as after a sale.
+ * @param {{ userId: string, soleHoldingIds: string[] }} account
+ * @param {{ table: string, authorColumn: string }} rows
+ * @returns {RawBuilder<SqlBool>}
+ */
+export const isUnshared = ({ userId, soleHoldingIds }, { table, authorColumn }) => sql`(
+  holding_id = any(${soleHoldingIds}) or (${sql.ref(authorColumn)} = ${userId}
+    and not exists (select from holding_owners where holding_id = ${sql.table(table)}.holding_id)))`;
+
+/**
  * Lots with their current holding, as far as this user may see them.
  * @param {Db} db
  * @param {Viewer} user
@@ -61,3 +81,12 @@ export async function requireHolding(db, user, lotId) {
   if (!holding) throw notFound('lot');
   return holding;
 }
+
+/**
+ * Waits for any sale of these holdings that is under way, and keeps the next one waiting until the commit.
+ * @template {keyof Tables} From
+ * @param {Db} trx
+ * @param {SelectQueryBuilder<Tables, From, { holdingId: string }>} holdingIds A subquery.
+ */
+export const keepFromSale = (trx, holdingIds) =>
+  trx.selectFrom('holdings').select('id').where('id', 'in', holdingIds).orderBy('id').forKeyShare().execute();

@@ -3,9 +3,9 @@ import { callReference, totalOf } from '../../../domain/calls.js';
 import { anyOf } from '../../db/anyOf.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
-import { isOfLot, staffActionFor, staffName } from '../calls/queries.js';
+import { staffActionFor, staffName } from '../calls/queries.js';
 import { idsOf } from '../calls/status.js';
-import { holdingVisibleTo } from '../lots/ownership.js';
+import { holdingVisibleTo, isOfLot } from '../lots/ownership.js';
 
 /** @import { InferResult, RawBuilder } from 'kysely' */
 /** @import { PaymentQuery } from '../../../domain/schemas/payments.js' */

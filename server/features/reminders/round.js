@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import max from 'lodash/max.js';
 import { addDays, parisDateOf, parisInstant } from '../../../domain/dates.js';
 import { DELETION_REMINDER_DAYS } from '../../../domain/privacy.js';
+import { waitForTurn } from '../../waitForTurn.js';
 import { selectUnpaidDues } from '../calls/queries.js';
 import { findMeetingsBetween } from '../meetings/queries.js';
 import { notify } from '../notifications/notify.js';
@@ -45,7 +45,7 @@ export async function sendReminders(portal) {
  * @returns {Promise<Days | null>}
  */
 async function claimDaysUpTo(trx, last) {
-  await sql`select pg_advisory_xact_lock(hashtext('reminder_rounds'))`.execute(trx);
+  await waitForTurn(trx, 'reminder rounds');
   const previous = await trx
     .selectFrom('reminderRounds')
     .select('day')

@@ -1,4 +1,4 @@
-import { anyOf } from '../../db/anyOf.js';
+import { isUnshared } from '../lots/ownership.js';
 
 /** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
@@ -12,18 +12,7 @@ import { anyOf } from '../../db/anyOf.js';
 export async function erasePersonalData(trx, _portal, { userId, soleHoldingIds }) {
   await trx
     .deleteFrom('tenants')
-    .where((eb) =>
-      eb.or([
-        eb('holdingId', '=', anyOf(soleHoldingIds)),
-        // Those of a lot that the user has since sold or been unlinked from.
-        eb.and([
-          eb('createdBy', '=', userId),
-          eb.not(
-            eb.exists(eb.selectFrom('holdingOwners').select('userId').whereRef('holdingId', '=', 'tenants.holdingId')),
-          ),
-        ]),
-      ]),
-    )
+    .where(isUnshared({ userId, soleHoldingIds }, { table: 'tenants', authorColumn: 'createdBy' }))
     .execute();
   await trx.updateTable('tenants').set({ note: null, noteAuthorId: null }).where('noteAuthorId', '=', userId).execute();
 }
