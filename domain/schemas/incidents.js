@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
 import { INCIDENT_CATEGORIES, INCIDENT_STATUSES, INCIDENT_URGENCIES, MAX_DESCRIPTION_LENGTH } from '../incidents.js';
+import { Role } from './accounts.js';
 import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */
@@ -7,7 +8,6 @@ import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 const Category = OneOf(INCIDENT_CATEGORIES);
 const Urgency = OneOf(INCIDENT_URGENCIES);
 const Status = OneOf(INCIDENT_STATUSES);
-const Role = OneOf(/** @type {const} */ (['coowner', 'staff']));
 
 export const Incident = Type.Object({
   id: Id,
@@ -18,7 +18,7 @@ export const Incident = Type.Object({
   ownerName: Type.String(),
   userId: Nullable(Id),
   reporterName: Nullable(Type.String()),
-  reporterPhone: Nullable(Type.String()),
+  reporterPhone: Nullable(Type.String({ description: 'For staff only.' })),
   reporterDisplayPhone: Nullable(Type.String({ description: 'As people write it.' })),
   category: Category,
   urgency: Urgency,

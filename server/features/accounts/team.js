@@ -1,6 +1,6 @@
 import { ApiError, notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
-import { syncRoomMembers } from '../chat/membership.js';
+import { revokeChatTokens, syncRoomMembers } from '../chat/membership.js';
 import { revokeStaffInvitationsFrom } from '../invitations/revoke.js';
 import { removeStaffNotices } from '../notifications/queries.js';
 import { endSessions } from './sessions.js';
@@ -35,6 +35,7 @@ export async function dismiss(trx, portal, userId) {
   await revokeStaffInvitationsFrom(trx, userId);
   await removeStaffNotices(trx, userId);
   await syncRoomMembers(trx, portal, { userId });
+  await revokeChatTokens(trx, portal, userId);
   return true;
 }
 

@@ -10,8 +10,8 @@ import { findIncidentSubject } from '../incidents/queries.js';
 const USABLE_ID = /^[\w-]{1,100}$/;
 
 /**
- * Keeps a message and tells the other side, once however often it is reported. One from a room or a user that the
- * portal does not know is ignored.
+ * Keeps a message and tells the other side, once however often it is reported. One from someone whom the portal
+ * never put in that room is ignored.
  * @param {Portal} portal
  * @param {ChatMessage} message
  */
@@ -21,9 +21,12 @@ export async function storeMessage(portal, { id, roomId, chatUserId, body, sentA
 
   await portal.db.transaction().execute(async (trx) => {
     const origin = await trx
-      .selectFrom(['chatRooms', 'chatUsers'])
-      .innerJoin('users', 'users.id', 'chatUsers.userId')
-      .select(['incidentId', 'users.id as authorId', 'role'])
+      .selectFrom('chatMembers')
+      .innerJoin('chatRooms', 'chatRooms.incidentId', 'chatMembers.incidentId')
+      .innerJoin('chatUsers', 'chatUsers.userId', 'chatMembers.userId')
+      .innerJoin('users', 'users.id', 'chatMembers.userId')
+      // The role that they had in the room: a message can be recovered after its author has left the staff.
+      .select(['chatMembers.incidentId', 'users.id as authorId', 'chatMembers.role'])
       .where('roomId', '=', roomId)
       .where('chatUserId', '=', chatUserId)
       .forKeyShare()

@@ -5,7 +5,7 @@ import { formatPhone } from '../../../domain/phone.js';
 import { anyOf } from '../../db/anyOf.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
-import { holdingVisibleTo } from '../lots/ownership.js';
+import { holdingVisibleTo, isOfLot } from '../lots/ownership.js';
 import { isPending } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -51,11 +51,16 @@ export function withPhotoUrls(row) {
   return { ...row, photoUrls, thumbnailUrls: photoUrls.map((url) => `${url}?size=thumbnail`) };
 }
 
-/** @template {{ id: string, photoIds: string[], reporterPhone: string | null }} Row @param {Row} row */
-const toIncident = (row) => ({
-  ...withPhotoUrls(row),
-  reporterDisplayPhone: row.reporterPhone && formatPhone(row.reporterPhone),
-});
+/**
+ * The number is the reporter's of today, and they may have left the lot since: only staff get it.
+ * @template {{ id: string, photoIds: string[], reporterPhone: string | null }} Row
+ * @param {SignedInUser} user
+ * @param {Row} row
+ */
+function toIncident(user, row) {
+  const reporterPhone = user.role === 'staff' ? row.reporterPhone : null;
+  return { ...withPhotoUrls(row), reporterPhone, reporterDisplayPhone: reporterPhone && formatPhone(reporterPhone) };
+}
 
 /**
  * A co-owner gets all of theirs. Staff get the queue: what is still to do, unless they ask for a status.
@@ -70,13 +75,13 @@ export async function listIncidents(db, user, { status, buildingId, lotId, ...pa
   if (isQueue) query = query.where(isPending);
   if (status) query = query.where('status', '=', sql.lit(status));
   if (buildingId) query = query.where('buildingId', '=', buildingId);
-  if (lotId) query = query.where('holdingId', 'in', db.selectFrom('holdings').select('id').where('lotId', '=', lotId));
+  if (lotId) query = query.where(isOfLot('holdingId', lotId));
 
   const staffOrder = isQueue ? ORDERS.urgentAndOldest : ORDERS.lastChanged;
   const { items, next } = await paginate(query, page, user.role === 'staff' ? staffOrder : ORDERS.unclosedAndNewest);
   const ids = items.map(({ id }) => id);
   const rows = await selectIncidents(db).where('incidents.id', '=', anyOf(ids)).execute();
-  return { items: sortBy(rows, ({ id }) => ids.indexOf(id)).map(toIncident), next };
+  return { items: sortBy(rows, ({ id }) => ids.indexOf(id)).map((row) => toIncident(user, row)), next };
 }
 
 /** @param {Db} db @param {SignedInUser} user @param {string} id */
@@ -86,7 +91,7 @@ export async function requireIncident(db, user, id) {
     .where(holdingVisibleTo(user, 'incidents.holdingId'))
     .executeTakeFirst();
   if (!row) throw notFound('incident');
-  return toIncident(row);
+  return toIncident(user, row);
 }
 
 /** Holds the incident until the transaction ends. @param {Db} trx @param {SignedInUser} user @param {string} id */

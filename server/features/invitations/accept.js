@@ -1,6 +1,7 @@
 import { anyOf } from '../../db/anyOf.js';
 import { ApiError } from '../../http/errors.js';
 import { linkOwners } from '../lots/owners.js';
+import { keepFromSale } from '../lots/ownership.js';
 
 /** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
@@ -11,20 +12,24 @@ import { linkOwners } from '../lots/owners.js';
  * @param {Db} trx
  * @param {{ verifiedEmail: string | null, linkToken: string | null, now: Date }} proof
  */
-export const findInvitationsToClaim = (trx, { verifiedEmail, linkToken, now }) =>
-  trx
+export async function findInvitationsToClaim(trx, { verifiedEmail, linkToken, now }) {
+  const claimed = trx
     .selectFrom('invitations')
-    .select(['id', 'email', 'role'])
+    .select('invitations.id')
     .where('status', '=', 'pending')
     .where((eb) =>
       eb.or([
         eb('email', '=', verifiedEmail),
         eb.and([eb('linkToken', '=', linkToken), eb('linkExpiresAt', '>', now)]),
       ]),
-    )
-    .orderBy('id')
-    .forUpdate()
-    .execute();
+    );
+  // A sale locks the holding and then its invitations: the same order avoids a deadlock.
+  await keepFromSale(
+    trx,
+    trx.selectFrom('invitationHoldings').select('holdingId').where('invitationId', 'in', claimed),
+  );
+  return claimed.select(['email', 'role']).orderBy('id').forUpdate().execute();
+}
 
 /**
  * An account has one role: staff hold no lots, and only someone with no lots becomes staff. An invitation that does not

@@ -2,21 +2,25 @@
 /** @import { Portal } from '../../portal.js' */
 
 /**
- * Also those that the person never accepted, under each address at which they were invited.
+ * Those sent to the account's proven address, whoever used their link, and those that it accepted or that still wait
+ * under any address at which it was invited.
  * @param {Db} trx
  * @param {Portal} _portal
  * @param {{ userId: string }} who
  */
 export async function erasePersonalData(trx, _portal, { userId }) {
-  const addresses = trx
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .union(trx.selectFrom('invitations').select('email').where('acceptedBy', '=', userId));
+  const address = trx.selectFrom('users').select('email').where('id', '=', userId);
+  const addresses = address.union(trx.selectFrom('invitations').select('email').where('acceptedBy', '=', userId));
   await trx
     .deleteFrom('invitations')
     .where('email', 'in', addresses)
-    .where((eb) => eb.or([eb('acceptedBy', 'is', null), eb('acceptedBy', '=', userId)]))
+    .where((eb) =>
+      eb.or([
+        eb('acceptedBy', 'is', null),
+        eb('acceptedBy', '=', userId),
+        eb('email', 'in', address.where('isEmailVerified', '=', true)),
+      ]),
+    )
     .execute();
 }
 

@@ -12,6 +12,14 @@ const ATTEMPTS_PER_SWEEP = 500;
 const ATTEMPTS_AT_ONCE = 5;
 
 /**
+ * After a sale, an unlinking or a deletion nobody can release the attempt, and its sheet must not pay a buyer's call.
+ * @type {import('kysely').RawBuilder<boolean>}
+ */
+const hasPayerLeft = sql`exists (
+  select from payments where payments.group_id = card_attempts.id and not exists (
+    select from holding_owners where holding_id = payments.holding_id and user_id = payments.user_id))`;
+
+/**
  * Settles what no webhook and no app reported: lost webhooks, apps killed with the sheet open, a crash during Pay.
  * @param {Portal} portal
  */
@@ -19,7 +27,7 @@ export async function sweepAttempts(portal) {
   const now = portal.now();
   const attempts = await portal.db
     .selectFrom('cardAttempts')
-    .select(['id', 'intentId', 'createdAt'])
+    .select(['id', 'intentId', 'createdAt', hasPayerLeft.as('hasPayerLeft')])
     .where('status', '=', sql.lit('open'))
     .where('createdAt', '<=', new Date(now.getTime() - GRACE_MS))
     .orderBy('checkedAt')
@@ -31,7 +39,8 @@ export async function sweepAttempts(portal) {
     // One that keeps failing goes to the back, rather than holding up the others.
     await portal.db.updateTable('cardAttempts').set({ checkedAt: now }).where('id', '=', attempt.id).execute();
     const isExpired = now.getTime() - attempt.createdAt.getTime() >= ATTEMPT_MINUTES * MINUTE_MS;
-    return isExpired || !attempt.intentId ? cancelAttempt(portal, attempt) : refreshAttempt(portal, attempt);
+    const isAbandoned = isExpired || attempt.hasPayerLeft || !attempt.intentId;
+    return isAbandoned ? cancelAttempt(portal, attempt) : refreshAttempt(portal, attempt);
   }
 
   const failures = [];
