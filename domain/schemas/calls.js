@@ -5,6 +5,8 @@ import { LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
+const Currency = OneOf(['EUR']);
+
 export const BreakdownLine = Type.Object({
   label: Type.String(),
   key: Type.String(),
@@ -37,7 +39,7 @@ export const Call = Type.Object({
   lotId: Id,
   label: Type.String(),
   amountCents: Type.Integer(),
-  currency: OneOf(['EUR']),
+  currency: Currency,
   dueDate: CalendarDate,
   status: OneOf(CALL_STATUSES),
   paidAt: Nullable(Instant),
@@ -75,6 +77,7 @@ export const NewCall = Type.Object({
   lotId: Id,
   label: Text(1000),
   amountCents: Type.Integer(),
+  currency: Type.Optional(Currency),
   dueDate: CalendarDate,
 });
 /** @typedef {Static<typeof NewCall>} NewCall */
@@ -102,7 +105,7 @@ export const BalanceQuery = Type.Object({ lotId: Type.Optional(Id) });
 const arrearsTotals = { totalCents: Type.Integer(), callCount: Type.Integer() };
 
 export const ArrearsRow = Type.Object({
-  id: Type.String({ description: "The building's id, or within a building the owner's name." }),
+  id: Type.String({ description: "The building's id, or within a building that of one of the owner's holdings." }),
   name: Type.String(),
   oldestDueDate: CalendarDate,
   lotNumbers: Type.Array(Type.String()),

@@ -11,14 +11,15 @@ import { CALENDAR_DATE_PATTERN } from '../dates.js';
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
-export const Id = Type.String({ pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' });
+export const ID_PATTERN = '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$';
+/** Keeps out leap seconds and offsets that the `date-time` format allows and `Date` cannot read. */
+export const INSTANT_PATTERN =
+  '^(19|20)\\d\\d-\\d\\d-\\d\\dT\\d\\d:\\d\\d:[0-5]\\d(\\.\\d{1,9})?(Z|[+-]\\d\\d:\\d\\d)$';
+
+export const Id = Type.String({ pattern: ID_PATTERN });
 export const IdParams = Type.Object({ id: Id });
 export const CalendarDate = Type.String({ format: 'date', pattern: CALENDAR_DATE_PATTERN });
-// The pattern keeps out leap seconds and offsets that the format allows and `Date` cannot read.
-export const Instant = Type.String({
-  format: 'date-time',
-  pattern: '^(19|20)\\d\\d-\\d\\d-\\d\\dT\\d\\d:\\d\\d:[0-5]\\d(\\.\\d{1,9})?(Z|[+-]\\d\\d:\\d\\d)$',
-});
+export const Instant = Type.String({ format: 'date-time', pattern: INSTANT_PATTERN });
 export const NoContent = Type.Null({ description: 'Done.' });
 
 /** @param {number} maxLength */

@@ -22,6 +22,6 @@ export const NotificationPage = Type.Object({ ...PageOf(Notification).properties
 
 export const PushToken = Type.Object({
   token: Type.String({ maxLength: 1024, pattern: '^[!-~]+$' }),
-  platform: OneOf(['android', 'ios']),
+  platform: Type.Optional(OneOf(['android', 'ios'])),
 });
 /** @typedef {Static<typeof PushToken>} PushToken */

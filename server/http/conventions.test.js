@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { startTestPortal } from '../../test/support/portal.js';
+import { createSession } from '../features/accounts/sessions.js';
 import { MAX_BODY_BYTES } from './input.js';
 
 const t = await startTestPortal({ rateLimits: { windowMs: 600_000, perAccount: 60, perAddress: 60 } });
@@ -46,6 +48,16 @@ test('bad input gets the error shape, naming its cause', async () => {
     assert.equal(typeof body.code, 'string');
     assert.match(body.message, cause);
   }
+});
+
+test('a write that collides with a deletion can be tried again, and is no fault of the server', async (context) => {
+  const owner = await t.createOwner();
+  // What the database says when the account was deleted after the request's session was read.
+  context.mock.method(t.portal.db, 'transaction', () => ({
+    execute: () => createSession(t.db, randomUUID(), new Date()),
+  }));
+  const { status, body } = await owner.post('/me/deletion-request');
+  assert.deepEqual([status, body.code], [503, 'unavailable']);
 });
 
 test('data is never cached, and pages run only their own scripts', async () => {

@@ -1,3 +1,5 @@
+import { CALENDAR_DATE_PATTERN } from '../../domain/dates.js';
+import { ID_PATTERN, INSTANT_PATTERN } from '../../domain/schemas/common.js';
 import { checkFields } from '../../domain/validation.js';
 import { isDatabaseUnavailable } from '../db/pool.js';
 import { MissingFileError, StorageFullError } from '../gateways/storage/errors.js';
@@ -53,37 +55,57 @@ const FIELD_CODE_BY_KEYWORD = {
   minimum: 'too_small',
 };
 
+const WORDS_BY_PATTERN = new Map([
+  [ID_PATTERN, 'a UUID'],
+  [CALENDAR_DATE_PATTERN, 'a day, as YYYY-MM-DD'],
+  [INSTANT_PATTERN, 'an instant with its zone, such as 2027-03-01T18:30:00Z'],
+]);
+
+/**
+ * What would have been accepted, where the validator's own message does not say it in words.
+ * @param {FastifySchemaValidationError['params']} params
+ */
+const expectationOf = ({ allowedValues, pattern }) =>
+  Array.isArray(allowedValues) ? `one of ${allowedValues.join(', ')}` : WORDS_BY_PATTERN.get(String(pattern));
+
 /**
  * @param {FastifySchemaValidationError} failure
- * @param {string} message
+ * @param {FastifyError} error
  */
-function fromSchemaFailure({ keyword, instancePath, params }, message) {
+function fromSchemaFailure({ keyword, instancePath, params }, { message, validationContext }) {
   const field = instancePath.split('/')[1] ?? params.missingProperty;
   const code = FIELD_CODE_BY_KEYWORD[keyword];
   const fieldCode = code ? [code, params.limit].filter((part) => part !== undefined).join(':') : 'invalid';
-  return new ApiError(400, 'invalid', message, field ? { [field]: fieldCode } : undefined);
+  const expectation = expectationOf(params);
+  const cause = expectation ? `${validationContext}${instancePath} must be ${expectation}` : message;
+  return new ApiError(400, 'invalid', cause, field ? { [field]: fieldCode } : undefined);
 }
 
 /** @param {FastifyError} error */
 function toRefusal(error) {
   if (error instanceof ApiError) return error;
-  if (error.validation) return fromSchemaFailure(error.validation[0], error.message);
+  if (error.validation) return fromSchemaFailure(error.validation[0], error);
   // Only Fastify's own errors speak of the request: an outside service's client also sets `statusCode`.
   const isAboutRequest = String(error.code).startsWith('FST_') && Number(error.statusCode) < 500;
   if (!isAboutRequest) return undefined;
-  return error.statusCode === 413
-    ? new ApiError(413, 'too_large', error.message)
-    : new ApiError(400, 'invalid', error.message);
+  if (error.statusCode === 413) return new ApiError(413, 'too_large', error.message);
+  const cause = error.statusCode === 415 ? 'Send a JSON body, or a file as a multipart form.' : error.message;
+  return new ApiError(400, 'invalid', cause);
 }
+
+/** A deadlock, or a row referred to that another request has just deleted. Either way the transaction is undone. */
+const COLLISION_CODES = ['40P01', '23503'];
 
 /**
  * What the caller is told of a fault on this side. The details go to the log alone.
- * @param {Error} error
+ * @param {FastifyError} error
  */
 function toFailure(error) {
   if (error instanceof StorageFullError) return new ApiError(507, 'storage_full', error.message);
   if (error instanceof MissingFileError) return notFound('file');
   if (isDatabaseUnavailable(error)) return new ApiError(503, 'unavailable', 'The database cannot be reached for now.');
+  if (COLLISION_CODES.includes(error.code))
+    return new ApiError(503, 'unavailable', 'Another change got in the way. Try again.');
   return new ApiError(500, 'internal', 'Something went wrong.');
 }
 

@@ -45,7 +45,7 @@ export async function up(db) {
       session_id uuid primary key references sessions on delete cascade,
       user_id uuid not null references users on delete cascade,
       token text not null unique,
-      platform text not null check (platform in ('android', 'ios'))
+      platform text check (platform in ('android', 'ios'))
     )
   `.execute(db);
   await sql`create index push_tokens_by_user on push_tokens (user_id)`.execute(db);

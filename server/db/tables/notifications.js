@@ -29,7 +29,7 @@
  * @property {string} sessionId
  * @property {string} userId
  * @property {string} token
- * @property {'android' | 'ios'} platform
+ * @property {'android' | 'ios' | null} platform
  */
 
 /**

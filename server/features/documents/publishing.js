@@ -1,4 +1,4 @@
-import { invalidFields, notFound } from '../../http/errors.js';
+import { ApiError, notFound } from '../../http/errors.js';
 import { requireHolding } from '../lots/ownership.js';
 import { requireBuilding } from '../lots/requireBuilding.js';
 import { notify, withdrawNotices } from '../notifications/notify.js';
@@ -20,10 +20,27 @@ import { receiveDocument } from './upload.js';
  */
 async function findDestination(db, user, { lotId, buildingId }) {
   if (lotId) return requireHolding(db, user, lotId);
-  if (!buildingId) throw invalidFields({ buildingId: 'required' });
+  if (!buildingId)
+    throw new ApiError(400, 'invalid', 'Give a buildingId or a lotId in the query string.', { buildingId: 'required' });
   await requireBuilding(db, user, buildingId);
   return { buildingId };
 }
+
+/**
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {{ id: string, title: string, to: import('../notifications/audience.js').Audience }} document
+ */
+export const announceDocument = (trx, portal, user, { id, title, to }) =>
+  notify(trx, portal, {
+    kind: 'documentPublished',
+    to,
+    exceptUserId: user.id,
+    targetType: 'document',
+    targetId: id,
+    params: { title },
+  });
 
 /**
  * Publishes the request's file, unasked, to a lot if one is named and otherwise to the whole building.
@@ -33,15 +50,9 @@ async function findDestination(db, user, { lotId, buildingId }) {
  */
 export async function publishDocument(portal, request, document) {
   const { buildingId, holdingId } = await findDestination(portal.db, request.user, document);
-  return receiveDocument(portal, request, { ...document, buildingId, holdingId }, (trx, { id, title }) =>
-    notify(trx, portal, {
-      kind: 'documentPublished',
-      to: holdingId ? { holdingIds: [holdingId] } : { buildingId },
-      exceptUserId: request.user.id,
-      targetType: 'document',
-      targetId: id,
-      params: { title },
-    }),
+  const to = holdingId ? { holdingIds: [holdingId] } : { buildingId };
+  return receiveDocument(portal, request, { ...document, buildingId, holdingId }, (trx, stored) =>
+    announceDocument(trx, portal, request.user, { ...stored, to }),
   );
 }
 

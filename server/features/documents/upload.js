@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { fileTypeFromStream } from 'file-type';
 import { DOCUMENT_FORMATS, documentRules, MAX_DOCUMENT_BYTES } from '../../../domain/documents.js';
+import { NewDocument } from '../../../domain/schemas/documents.js';
 import { blankToNull } from '../../../domain/text.js';
 import { isAlreadyCreated } from '../../http/createOnce.js';
-import { assertValid, invalidFields } from '../../http/errors.js';
+import { ApiError, assertValid, invalidFields } from '../../http/errors.js';
 import { openUpload } from '../../http/files.js';
 
 /** @import { FastifyRequest } from 'fastify' */
@@ -43,6 +44,15 @@ async function removeUnlessRecorded({ db, storage }, id, key) {
 }
 
 /**
+ * Ignoring a `lotId` in the form could give one owner's file to the whole building.
+ * @param {object} form
+ */
+function assertNoDetailsIn(form) {
+  const name = Object.keys(NewDocument.properties).find((detail) => detail in form);
+  if (name) throw new ApiError(400, 'invalid', `Give ${name} in the query string.`, { [name]: 'invalid' });
+}
+
+/**
  * Streams the request's file to storage and records it as a document. A refused or repeated upload leaves no file.
  * @param {Portal} portal
  * @param {FastifyRequest} request
@@ -53,9 +63,10 @@ async function removeUnlessRecorded({ db, storage }, id, key) {
 export async function receiveDocument(portal, request, details, onRecorded) {
   const { id = randomUUID(), kind = 'other', buildingId, holdingId, meetingId } = details;
   const userId = request.user.id;
-  const { fileName, stream } = await openUpload(request, { maxBytes: MAX_DOCUMENT_BYTES });
+  const { fileName, stream, readFields } = await openUpload(request, { maxBytes: MAX_DOCUMENT_BYTES });
   const { key, sizeBytes } = await portal.storage.save(stream);
   try {
+    assertNoDetailsIn(readFields());
     const { ext, mime } = await identify(portal.storage, key);
     const name = blankToNull(fileName.replace(KNOWN_EXTENSION, '')) ?? 'document';
     const title = blankToNull(details.title) ?? name;

@@ -1,9 +1,13 @@
-import { MAX_PHOTOS } from '../../../domain/incidents.js';
-import { ApiError, notFound } from '../../http/errors.js';
+import { randomUUID } from 'node:crypto';
+import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '../../../domain/incidents.js';
+import { ID_PATTERN } from '../../../domain/schemas/common.js';
+import { ApiError, invalidFields, notFound } from '../../http/errors.js';
+import { openUpload } from '../../http/files.js';
 import { holdingVisibleTo } from '../lots/ownership.js';
 import { preparePhoto } from './preparePhoto.js';
 import { lockIncident, requireIncident } from './queries.js';
 
+/** @import { FastifyRequest } from 'fastify' */
 /** @import { Db } from '../../db/database.js' */
 /** @import { SignedInUser } from '../../http/fastify.js' */
 /** @import { Portal } from '../../portal.js' */
@@ -12,25 +16,30 @@ import { lockIncident, requireIncident } from './queries.js';
  * False when the incident already has this photo. Throws when it cannot be added.
  * @param {{ userId: string | null, photoIds: string[] }} incident
  * @param {SignedInUser} user
- * @param {string} photoId
+ * @param {string | undefined} photoId Undefined while it is not known yet.
  */
 function needsPhoto({ userId, photoIds }, user, photoId) {
   if (userId !== user.id) throw new ApiError(409, 'not_reporter', 'Only whoever filed an incident adds photos to it.');
+  if (photoId === undefined) return true;
   if (photoIds.includes(photoId.toLowerCase())) return false;
   if (photoIds.length < MAX_PHOTOS) return true;
   throw new ApiError(409, 'too_many_photos', `An incident has at most ${MAX_PHOTOS} photos.`);
 }
 
 /**
- * Resolves to the incident with its photos. Sending the same `photoId` again adds nothing.
+ * Resolves to the incident with its photos. Sending the same id again, in the address or in the form, adds nothing.
  * @param {Portal} portal
- * @param {SignedInUser} user
- * @param {{ incidentId: string, photoId: string, openStream(): Promise<NodeJS.ReadableStream> }} upload
+ * @param {FastifyRequest} request
+ * @param {{ incidentId: string, id?: string }} address
  */
-export async function addPhoto({ db, storage }, user, { incidentId, photoId, openStream }) {
+export async function addPhoto({ db, storage }, request, { incidentId, id }) {
+  const { user } = request;
   const incident = await requireIncident(db, user, incidentId);
-  if (!needsPhoto(incident, user, photoId)) return incident;
-  const { full, thumbnail } = await preparePhoto(await openStream());
+  if (!needsPhoto(incident, user, id)) return incident;
+  const { stream, readFields } = await openUpload(request, { maxBytes: MAX_PHOTO_BYTES });
+  const { full, thumbnail } = await preparePhoto(stream);
+  const photoId = id ?? readFields().id ?? randomUUID();
+  if (!new RegExp(ID_PATTERN).test(photoId)) throw invalidFields({ id: 'invalid' });
 
   /** @type {string[]} */
   let unusedKeys = [];

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { MAX_PHOTO_BYTES } from '../../../domain/incidents.js';
 import { IdParams, PageOf } from '../../../domain/schemas/common.js';
 import {
   Incident,
@@ -10,7 +8,7 @@ import {
   PhotoParams,
   PhotoQuery,
 } from '../../../domain/schemas/incidents.js';
-import { openUpload, sendFile } from '../../http/files.js';
+import { sendFile } from '../../http/files.js';
 import { fileIncident, moveIncident } from './lifecycle.js';
 import { addPhoto, requirePhoto } from './photos.js';
 import { listIncidents, requireIncident } from './queries.js';
@@ -73,11 +71,7 @@ export function routes(app, portal) {
       },
     },
     async (request, reply) => {
-      const incident = await addPhoto(portal, request.user, {
-        incidentId: request.params.id,
-        photoId: request.query.id ?? randomUUID(),
-        openStream: async () => (await openUpload(request, { maxBytes: MAX_PHOTO_BYTES })).stream,
-      });
+      const incident = await addPhoto(portal, request, { incidentId: request.params.id, id: request.query.id });
       return reply.status(201).send(incident);
     },
   );

@@ -5,6 +5,7 @@ import { isMeetingOver, MAX_ATTACHMENTS, meetingRules } from '../../../domain/me
 import { blankToNull } from '../../../domain/text.js';
 import { isAlreadyCreated } from '../../http/createOnce.js';
 import { ApiError, assertValid } from '../../http/errors.js';
+import { announceDocument } from '../documents/publishing.js';
 import { receiveDocument } from '../documents/upload.js';
 import { requireBuilding } from '../lots/requireBuilding.js';
 import { notify } from '../notifications/notify.js';
@@ -133,15 +134,7 @@ export async function attachToMeeting(portal, request, meetingId, details) {
     if (documents.length > MAX_ATTACHMENTS) {
       throw new ApiError(409, 'too_many_attachments', `A meeting may have at most ${MAX_ATTACHMENTS} attachments.`);
     }
-    if (kind !== 'minutes') return;
-    await notify(trx, portal, {
-      kind: 'documentPublished',
-      to: { buildingId },
-      exceptUserId: user.id,
-      targetType: 'document',
-      targetId: id,
-      params: { title },
-    });
+    if (kind === 'minutes') await announceDocument(trx, portal, user, { id, title, to: { buildingId } });
   });
   return requireMeeting(portal.db, user, meetingId);
 }

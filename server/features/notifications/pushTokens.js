@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { waitForTurn } from '../../waitForTurn.js';
 
 /** @import { PushToken } from '../../../domain/schemas/notifications.js' */
 /** @import { Db } from '../../db/database.js' */
@@ -13,12 +14,12 @@ import { sql } from 'kysely';
  */
 export function savePushToken(db, { id: userId, sessionId }, { token, platform }) {
   return db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtext(${token}))`.execute(trx);
+    await waitForTurn(trx, token);
     await trx.deleteFrom('pushTokens').where('token', '=', token).where('sessionId', '<>', sessionId).execute();
     // Selected from the session, which a sign-out may be removing at this moment.
     await sql`
       insert into push_tokens (session_id, user_id, token, platform)
-      select id, ${userId}::uuid, ${token}, ${platform} from sessions where id = ${sessionId} for key share
+      select id, ${userId}::uuid, ${token}, ${platform ?? null} from sessions where id = ${sessionId} for key share
       on conflict (session_id) do update set token = excluded.token, platform = excluded.platform`.execute(trx);
   });
 }
