@@ -1,11 +1,11 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { dataOf, PendingState, StaleNotice, useRefreshOnReturn } from './QueryState';
 import { usePageColumn } from './Screen';
 import { SectionTitle } from './Section';
-import { space } from './theme';
+import { space, useIsWide } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** @import { ReactElement, ReactNode } from 'react' */
@@ -41,6 +41,19 @@ export function itemsOf(data) {
 
 const idOf = (/** @type {unknown} */ item) => /** @type {{ id: string }} */ (item).id;
 
+/** Memoised, because the list draws all its cells again each time that scrolling brings in a few more. */
+const Cell = memo(
+  /** @param {{ item: unknown, draw: (item: any) => ReactElement, title?: string, isFirst: boolean }} props */
+  function Entry({ item, draw, title, isFirst }) {
+    return (
+      <>
+        {!!title && <SectionTitle title={title} isSpaced={!isFirst} />}
+        {draw(item)}
+      </>
+    );
+  },
+);
+
 /**
  * A virtualised list with all its states, which loads more as it nears its end. It fills a `<Screen scrolls={false}>`.
  * @template Item
@@ -53,6 +66,8 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
   useRefreshOnReturn(query);
   const data = query && dataOf(query);
   const shown = useMemo(() => items ?? itemsOf(data), [items, data]);
+  // About what fits under a page's heading. The rest follows once that is on screen.
+  const rowsAtOnce = useIsWide() ? 14 : 5;
   const loadMore = () => query?.fetchNextPage?.();
 
   return (
@@ -62,13 +77,8 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
         const section = sectionOf?.(item);
-        const startsSection = section && (index === 0 || section !== sectionOf?.(shown[index - 1]));
-        return (
-          <>
-            {!!startsSection && <SectionTitle title={section} isSpaced={index > 0} />}
-            {renderItem(item)}
-          </>
-        );
+        const startsSection = index === 0 || section !== sectionOf?.(shown[index - 1]);
+        return <Cell item={item} draw={renderItem} title={startsSection ? section : undefined} isFirst={index === 0} />;
       }}
       ListHeaderComponent={
         <>
@@ -89,7 +99,8 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
         </View>
       }
       onEndReached={() => query?.hasNextPage && !query.isFetching && !query.error && loadMore()}
-      initialNumToRender={12}
+      initialNumToRender={rowsAtOnce}
+      maxToRenderPerBatch={rowsAtOnce}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

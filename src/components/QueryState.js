@@ -17,6 +17,9 @@ import { space, useColors } from './theme';
  * @typedef {{ currentData?: Data, error?: unknown, isFetching?: boolean, isUninitialized?: boolean, refetch: () => unknown }} Query
  */
 
+/** Asking redraws the page, which must not hold back the frame that answers the tap. */
+const REFRESH_DELAY_MS = 100;
+
 export function LoadingState() {
   const { t } = useTranslation();
   return (
@@ -93,7 +96,17 @@ export const dataOf = (query) => (statusOf(query.error) === 404 ? undefined : qu
 export function useRefreshOnReturn(query) {
   const navigation = useContext(NavigationContext);
   const refetch = query?.isUninitialized ? undefined : query?.refetch;
-  useEffect(() => refetch && navigation?.addListener('focus', () => refetch()), [navigation, refetch]);
+  useEffect(() => {
+    /** @type {ReturnType<typeof setTimeout> | undefined} */
+    let timer;
+    const stopListening = navigation?.addListener('focus', () => {
+      timer = setTimeout(() => refetch?.(), REFRESH_DELAY_MS);
+    });
+    return () => {
+      stopListening?.();
+      clearTimeout(timer);
+    };
+  }, [navigation, refetch]);
 }
 
 /**

@@ -1,5 +1,7 @@
 import { check, eventually } from '../../test/harness/check.js';
 
+const FIRST_ROWS = 5;
+
 // The real parts, each noting its name when it is drawn.
 jest.mock('../components/Row', () => mockCounted('../components/Row', 'Row'));
 jest.mock('../components/Labelled', () => mockCounted('../components/Labelled', 'Labelled'));
@@ -40,8 +42,8 @@ check('Home draws a screenful of 200 lots, each once, and a refresh redraws none
   const app = await openApp({ as: owner.user.email });
   await app.see('Mes lots');
   const lotRows = (await takeDrawn(app)).filter((name) => name.startsWith('Row Lot'));
-  expect(lotRows).toHaveLength(12);
-  expect(new Set(lotRows).size).toBe(12);
+  expect(lotRows).toHaveLength(FIRST_ROWS);
+  expect(new Set(lotRows).size).toBe(FIRST_ROWS);
 
   await owner.ok.patch('/me', { displayName: 'Zoé' });
   app.emit('appState:change', 'active');
@@ -64,9 +66,9 @@ check('a long payment history draws only its first screenful', async ({ server, 
   await app.tap('Historique');
   await app.see('Trimestre 60');
   const rows = (await takeDrawn(app)).filter((name) => name.includes('Trimestre'));
-  expect(new Set(rows).size).toBe(12);
+  expect(new Set(rows).size).toBe(FIRST_ROWS);
   // Once from the saved copy, and at most once each as its refresh starts and ends.
-  expect(rows.length).toBeLessThanOrEqual(3 * 12);
+  expect(rows.length).toBeLessThanOrEqual(3 * FIRST_ROWS);
 });
 
 check('typing in the incident form redraws that field alone', async ({ server, openApp }) => {
