@@ -1,5 +1,6 @@
 import { addDays, parisDateOf } from '../../domain/dates.js';
 import { check, eventually, expect } from '../harness/check.js';
+import { meetingFields } from '../support/records.js';
 
 check('Home adds up what is due, for all lots or for the chosen one', async ({ server, openApp }) => {
   const lots = [await server.createLot({ number: '7' }), await server.createLot({ number: '31', type: 'cellar' })];
@@ -14,6 +15,22 @@ check('Home adds up what is due, for all lots or for the chosen one', async ({ s
   await app.choose('Lot affiché', 'Lot 31');
   await app.see(/Total à régler 34,56 €/i);
   await app.notSee('1 200,00 €');
+});
+
+check('Home shows the next meeting of the chosen lot’s building only', async ({ server, openApp }) => {
+  const lots = [];
+  for (const number of ['7', '31'])
+    lots.push(await server.createLot({ number, buildingId: (await server.createBuilding()).id }));
+  const owner = await server.createOwner({ lots });
+  const startsAt = `${server.clock.now().getFullYear() + 1}-06-15T18:30:00+02:00`;
+  await server.staff.ok.post('/meetings', meetingFields(server, lots[0].buildingId, { startsAt }));
+
+  const app = await openApp({ as: owner.user.email });
+  await app.see('15 juin');
+  await app.choose('Lot affiché', 'Lot 31');
+  await app.see('Aucune date n’est fixée');
+  await app.choose('Lot affiché', 'Lot 7');
+  await app.see('15 juin');
 });
 
 check('Home says so when no lot is linked', async ({ server, openApp }) => {

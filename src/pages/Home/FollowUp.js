@@ -22,8 +22,8 @@ export const describeUnread = (/** @type {number} */ count) =>
  */
 export function FollowUp({ home, lot }) {
   const { t } = useTranslation();
-  const { nextMeeting: meeting, lots } = home;
-  const { openRequests, openIncidents } = lot ?? home;
+  const { lots } = home;
+  const { nextMeeting: meeting, openRequests, openIncidents } = lot ?? home;
   const describeOpen = (/** @type {number} */ count) => t(count > 0 ? 'home.open' : 'home.noneOpen', { count });
   const hasSeveralBuildings = lots.some(({ buildingId }) => buildingId !== lots[0].buildingId);
   const meetingBuilding =
