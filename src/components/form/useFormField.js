@@ -2,17 +2,28 @@ import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { describeFieldError } from '../../utils/errors';
 
-const SUBSCRIPTION = { value: true, touched: true, error: true, submitError: true, dirtySinceLastSubmit: true };
+const SUBSCRIPTION = {
+  value: true,
+  touched: true,
+  modified: true,
+  submitFailed: true,
+  error: true,
+  submitError: true,
+  dirtySinceLastSubmit: true,
+};
 const keep = (/** @type {unknown} */ value) => value;
 
 /**
- * Binds a control to the enclosing Form. Its error shows once the field was left or the form submitted.
+ * Binds a control to the enclosing Form. Its error shows once the field was edited and left, or the form
+ * submitted. Shown on merely leaving it, the error would move the button that the person is pressing.
  * @param {string} name
  */
 export function useFormField(name) {
   useTranslation();
   const { input, meta } = useField(name, { subscription: SUBSCRIPTION, parse: keep, format: keep, allowNull: true });
-  const code = (meta.touched && meta.error) || (!meta.dirtySinceLastSubmit && meta.submitError);
+  const code =
+    (meta.touched && (meta.modified || meta.submitFailed) && meta.error) ||
+    (!meta.dirtySinceLastSubmit && meta.submitError);
   return {
     value: input.value,
     onChange: (/** @type {unknown} */ value) => input.onChange(value),
