@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#FFFFFF',
@@ -86,7 +87,17 @@ export const typography = StyleSheet.create({
   overline: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18, letterSpacing: 1.6, textTransform: 'uppercase' },
 });
 
-export const useIsDark = () => useColorScheme() === 'dark';
+// One copy for the whole app. With `useColorScheme`, each component keeps its own, and in a browser some miss a change.
+let colorScheme = Appearance.getColorScheme();
+Appearance.addChangeListener((appearance) => (colorScheme = appearance.colorScheme));
+
+/** @param {() => void} onChange */
+function watchAppearance(onChange) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+export const useIsDark = () => useSyncExternalStore(watchAppearance, () => colorScheme === 'dark');
 
 export const useColors = () => (useIsDark() ? dark : light);
 
