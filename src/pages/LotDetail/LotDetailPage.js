@@ -79,8 +79,8 @@ export default function LotDetailPage({ route }) {
       <QueryState query={{ ...query, currentData: /** @type {ShownLot | undefined} */ (query.currentData ?? homeLot) }}>
         {(lot) => (
           <>
+            <Plate overline={formatLot(lot)} title={lot.building.name} detail={lot.building.address} />
             <View>
-              <Plate overline={formatLot(lot)} title={lot.building.name} detail={lot.building.address} />
               {homeLot && (
                 <Row
                   icon={CreditCard}

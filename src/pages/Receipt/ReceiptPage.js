@@ -29,15 +29,16 @@ function StatusBanner({ payment: { status, decline, isSurplus, reversal } }) {
   return isSurplus ? <Banner tone="waiting" message={t('payments.receipt.surplus')} /> : null;
 }
 
-/** @param {{ receipt: Receipt }} props */
-function ReceiptContent({ receipt: { payment, lines, totalCents } }) {
+/** @param {{ receipt: Receipt, isStaff: boolean }} props */
+function ReceiptContent({ receipt: { payment, lines, totalCents }, isStaff }) {
   const { t } = useTranslation();
   const { recording, reversal } = payment;
   const facts = {
     building: payment.buildingName,
     owner: payment.ownerName,
     method: t(`payments.methods.${payment.method}`),
-    reference: payment.reference,
+    // A card's is Stripe's id, which says nothing to a co-owner. The PDF has it.
+    reference: (isStaff || payment.method !== 'card') && payment.reference,
     recordedBy: recording?.by && t('moneyIn.byOn', { name: recording.by, date: formatDate(recording.at) }),
     note: recording?.reason,
     reversedBy: reversal?.by,
@@ -104,7 +105,7 @@ export default function ReceiptPage({ route }) {
       <QueryState query={query}>
         {(receipt) => (
           <>
-            <ReceiptContent receipt={receipt} />
+            <ReceiptContent receipt={receipt} isStaff={isStaff} />
             {isStaff && hasReceipt && <ReverseButton receipt={receipt} />}
           </>
         )}

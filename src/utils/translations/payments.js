@@ -159,7 +159,7 @@ export default {
       downloadNotice: 'Notice of the call (PDF)',
       noticeFile: 'Call for funds {{reference}}',
       callStatuses: {
-        open: 'Open',
+        open: 'To pay',
         processing: 'Processing',
         paid: 'Paid',
         failed: 'Failed',
