@@ -1,3 +1,4 @@
+import { OWN_TEXT_SCALE } from '../utils/textScale';
 import { Labelled } from './Labelled';
 import { fonts, radius, size, space, typography, useColors } from './theme';
 
@@ -29,7 +30,7 @@ export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels })
           background: colors.surface,
           color: colors.text,
           fontFamily: fonts.regular,
-          fontSize: typography.body.fontSize,
+          fontSize: typography.body.fontSize * OWN_TEXT_SCALE,
         }}
       />
     </Labelled>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OWN_TEXT_SCALE } from '../utils/textScale';
 import { Text } from './Text';
 import { makeStyles, radius, size, space, typography } from './theme';
 
@@ -75,5 +76,9 @@ export const useControlStyles = makeStyles((colors) => ({
   },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
   disabled: { borderColor: colors.hairline },
-  text: { fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize, color: colors.text },
+  text: {
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize * OWN_TEXT_SCALE,
+    color: colors.text,
+  },
 }));

@@ -1,6 +1,21 @@
-import { View } from 'react-native';
-import { OnPlateContext, Text } from './Text';
+import { useWindowDimensions, View } from 'react-native';
+import { getTextScale } from '../utils/textScale';
+import { OnPlateContext, sizeOf, Text } from './Text';
 import { makeStyles, radius, size, space } from './theme';
+
+const MARGINS_AROUND_LETTERING = 88;
+const FIGURE_WIDTH_IN_EMS = 0.43;
+
+/** A figure too long for one line, such as a phone number on a small screen, is set smaller. @param {{ text: string }} props */
+function Figure({ text }) {
+  const room = useWindowDimensions().width - MARGINS_AROUND_LETTERING;
+  const fits = text.length * FIGURE_WIDTH_IN_EMS * sizeOf('amount', getTextScale()).fontSize <= room;
+  return (
+    <Text variant={fits ? 'amount' : 'title'} align="center">
+      {text}
+    </Text>
+  );
+}
 
 /**
  * The enamel street plate: one a page, holding what the page is about. Text and buttons inside turn white.
@@ -24,11 +39,7 @@ export function Plate({ overline, title, amount, detail, isEmergency, children }
                 {overline}
               </Text>
             )}
-            {!!amount && (
-              <Text variant="amount" align="center">
-                {amount}
-              </Text>
-            )}
+            {!!amount && <Figure text={amount} />}
             {!!title && (
               <Text variant="title" align="center">
                 {title}

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
+import { getTextScale } from '../utils/textScale';
 import { Glyph } from './Glyph';
 import { Text, WordGap } from './Text';
 import { makeStyles, size, space } from './theme';
@@ -7,6 +8,8 @@ import { Touchable } from './Touchable';
 
 /** @import { ReactNode } from 'react' */
 /** @import { Icon } from './theme' */
+
+const LEAST_WORDS_WIDTH = 120;
 
 /**
  * One line of a list, ended by a hairline.
@@ -44,7 +47,7 @@ export function Row({
     <>
       {leading ?? (icon && <Glyph icon={icon} color="action" />)}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * getTextScale() }]}>
           {gap}
           <Text variant="strong">{title}</Text>
           {gap}
@@ -102,6 +105,6 @@ const useStyles = makeStyles((colors) => ({
   },
   // The figures drop under the words when large text leaves no room for both.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m, rowGap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   figures: { maxWidth: '100%', alignItems: 'flex-end', gap: space.xs },
 }));

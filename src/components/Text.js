@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
+import { OWN_TEXT_SCALE } from '../utils/textScale';
 import { typography, useColors } from './theme';
 
 /** @import { TextProps } from 'react-native' */
@@ -11,6 +12,13 @@ export const OnPlateContext = createContext(false);
 // Type that is already large grows less, so that an amount still fits a phone at the largest text setting.
 /** @type {Partial<Record<keyof typeof typography, number>>} */
 const MAX_GROWTH = { amount: 1.3, title: 1.5 };
+
+/** @param {keyof typeof typography} variant @param {number} growth */
+export function sizeOf(variant, growth) {
+  const { fontSize, lineHeight } = typography[variant];
+  const scale = Math.min(growth, MAX_GROWTH[variant] ?? growth);
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
 
 /**
  * @param {TextProps & import('react').RefAttributes<NativeText> & {
@@ -27,6 +35,7 @@ export function Text({ variant = 'body', color, align, headingLevel, style, ...p
       {...props}
       style={[
         typography[variant],
+        OWN_TEXT_SCALE > 1 && sizeOf(variant, Math.min(OWN_TEXT_SCALE, props.maxFontSizeMultiplier ?? Infinity)),
         { color: colors[color ?? (isOnPlate ? 'onPlate' : 'text')], textAlign: align },
         style,
       ]}

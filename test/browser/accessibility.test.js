@@ -33,6 +33,30 @@ function findLayoutProblems() {
   ];
 }
 
+/** Runs in the page: words of ordinary length that a line's end cuts in two, and a page left with no room to scroll. */
+function findCrampedText() {
+  const isShown = (element) =>
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true], [inert]');
+  const problems = [];
+  const texts = document.createTreeWalker(document.body, window.NodeFilter.SHOW_TEXT);
+  for (let node = texts.nextNode(); node; node = texts.nextNode()) {
+    if (!isShown(node.parentElement) || node.data.includes('@')) continue;
+    for (const { 0: word, index } of node.data.matchAll(/\p{L}+|\d[\d,\u00a0]*/gu)) {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lines.size > 1 && word.length <= 12) problems.push(`cut in two: "${word}" in "${node.data}"`);
+    }
+  }
+  const scrollers = [...document.querySelectorAll('div, main')].filter(
+    (element) => isShown(element) && /auto|scroll/.test(window.getComputedStyle(element).overflowY),
+  );
+  if (Math.max(...scrollers.map(({ clientHeight }) => clientHeight)) < window.innerHeight / 4)
+    problems.push('less than a quarter of the window scrolls');
+  return problems;
+}
+
 async function findProblems({ page, settle }, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await settle();
@@ -73,6 +97,18 @@ describe('accessibility', { concurrency: 2 }, () => {
       const problems = [...(await audit(screen, { width: 'phone' })), ...(await audit(screen, { width: 'desk' }))];
       if (problems.length > 0) throw new Error(problems.join('\n'));
     });
+  }
+
+  for (const screen of screens.filter(({ as }) => as !== 'manager')) {
+    test(`at 200% text: ${screen.name}`, () =>
+      showroom.show(screen, { locale: 'fr', width: 'phone', hasLargeText: true }, async ({ page }) => {
+        const titleSize = await page
+          .locator('h1')
+          .last()
+          .evaluate((title) => window.getComputedStyle(title).fontSize);
+        assert.equal(titleSize, '42px');
+        assert.deepEqual([...(await page.evaluate(findLayoutProblems)), ...(await page.evaluate(findCrampedText))], []);
+      }));
   }
 
   test('every screen of the app is in test/screens', async () => {

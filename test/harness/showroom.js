@@ -25,6 +25,13 @@ function watchTraffic(context) {
     });
 }
 
+/** Runs in the page, and does what the browser's font-size setting does. */
+function doubleFontSize() {
+  const sheet = new window.CSSStyleSheet();
+  sheet.replaceSync('html { font-size: 32px }');
+  document.adoptedStyleSheets = [sheet];
+}
+
 /** A fresh demo and a browser, in which any entry of test/screens can be put on show. */
 export async function openShowroom() {
   const browser = await launchChromium();
@@ -39,13 +46,14 @@ export async function openShowroom() {
   }
 
   /** `isFailing` makes the server answer the page's own requests with an error. */
-  async function show(screen, { locale, width, isFailing }, look) {
+  async function show(screen, { locale, width, isFailing, hasLargeText }, look) {
     const { token, path } = await locate(screen);
     // Every signed-in page but Home itself needs Home's answer to be shown at all.
     const spared = path === '' || !token ? /^\/app\// : /^\/(app\/|home$)/;
     let untilQuiet;
     async function prepare(context) {
       untilQuiet = watchTraffic(context);
+      if (hasLargeText) await context.addInitScript(doubleFontSize);
       if (token) await context.addCookies([{ name: 'copro_session', value: token, url }]);
       const isHit = ({ origin, pathname }) => origin === url && !spared.test(pathname);
       if (isFailing) await context.route(isHit, (route) => route.fulfill(SERVER_FAILURE));

@@ -19,6 +19,7 @@ program
   .addOption(choice('theme', ['light', 'dark']))
   .addOption(choice('state', ['normal', 'offline', 'error']))
   .option('--quick', 'French, light and normal only')
+  .option('--large-text', 'with text at 200%')
   .option('--window', 'capture what fits in the window, and not all that scrolls')
   .option('--no-build', 'use the web build as it is')
   .option('--out <folder>', 'where the pictures go', 'screenshots')
@@ -33,7 +34,7 @@ if (wanted.length === 0) program.error(`No screen matches. There are: ${screens.
 /** Pages scroll inside the window, so showing all of one takes a taller window. */
 async function unfold({ page, settle }) {
   const hidden = await page.evaluate(() => {
-    const scrollers = [...document.querySelectorAll('div')].filter(
+    const scrollers = [...document.querySelectorAll('div, main')].filter(
       (element) =>
         /auto|scroll/.test(window.getComputedStyle(element).overflowY) && !element.closest('[aria-hidden=true]'),
     );
@@ -61,13 +62,14 @@ async function shoot(view, { screen, locale, width }, state) {
 
 async function capture(showroom, sitting) {
   const { screen, locale, width } = sitting;
-  await showroom.show(screen, { locale, width }, async (view) => {
+  const setting = { locale, width, hasLargeText: options.largeText };
+  await showroom.show(screen, setting, async (view) => {
     await shoot(view, sitting, 'normal');
     await view.page.context().setOffline(true);
     await shoot(view, sitting, 'offline');
   });
   if (screen.steps || !options.state.includes('error')) return;
-  await showroom.show(screen, { locale, width, isFailing: true }, (view) => shoot(view, sitting, 'error'));
+  await showroom.show(screen, { ...setting, isFailing: true }, (view) => shoot(view, sitting, 'error'));
 }
 
 prepareBrowserRun({ build: options.build });

@@ -36,7 +36,7 @@ function ContactRow({ contact: { label, phone, displayPhone, buildingName, hours
       onPress={() => dial(phone).catch(showErrorToast)}
     >
       <Text variant="figure" color="action">
-        {t('contacts.callNumber', { number: displayPhone })}
+        {t('contacts.callNumber', { number: displayPhone.replaceAll(' ', '\u00a0') })}
       </Text>
     </Row>
   );
