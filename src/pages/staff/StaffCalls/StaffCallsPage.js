@@ -83,7 +83,7 @@ export default function StaffCallsPage({ route, navigation }) {
               })
             }
           />
-          {!!batchId && <WithdrawBatchButton batchId={batchId} onDone={() => setSelected(NO_CALLS)} />}
+          {!!batchId && query.data && <WithdrawBatchButton batchId={batchId} onDone={() => setSelected(NO_CALLS)} />}
         </Group>
       )}
     </>
