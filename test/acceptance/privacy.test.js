@@ -18,7 +18,7 @@ check(
     await app.see('Suppression demandée le');
     await app.tap('Se déconnecter');
     await app.signIn(server.staff.user.email);
-    await app.tap(/^Suppressions/);
+    await app.tap('1 Suppressions de données');
     await app.see(owner.user.email);
     await app.see('30 jours restants');
 

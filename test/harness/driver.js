@@ -48,17 +48,16 @@ export function createDriver(device) {
     return matches.at(nth) ?? fail(`There is no ${role ?? 'control'} named "${name}".`);
   }
 
-  const findWhen = (isDisabled, name, options) =>
-    eventually(async () => {
-      const control = await find(name, options);
-      if (control.isDisabled !== isDisabled) await fail(`"${name}" is ${isDisabled ? 'enabled' : 'disabled'}.`);
-      return control;
-    });
+  async function findAs(isDisabled, name, options) {
+    const control = await find(name, options);
+    if (control.isDisabled !== isDisabled) await fail(`"${name}" is ${isDisabled ? 'enabled' : 'disabled'}.`);
+    return control;
+  }
 
   /** Finding is tried again and again, but the action only once: a second tap could undo the first. */
   async function act(name, options, action) {
     const reachable = await eventually(async () => {
-      const control = await findWhen(false, name, options);
+      const control = await findAs(false, name, options);
       await control.reach?.();
       return control;
     });
@@ -80,8 +79,8 @@ export function createDriver(device) {
     see: (text) => eventually(async () => contains(await device.text(), text) || fail(`"${text}" is not shown.`)),
     /** Passes at once on a page still loading, so `see` something first. */
     notSee: (text) => eventually(async () => contains(await device.text(), text) && fail(`"${text}" is shown.`)),
-    seeEnabled: (name, options) => findWhen(false, name, options),
-    seeDisabled: (name, options) => findWhen(true, name, options),
+    seeEnabled: (name, options) => eventually(() => findAs(false, name, options)),
+    seeDisabled: (name, options) => eventually(() => findAs(true, name, options)),
     valueOf: (label) => eventually(async () => (await find(label, { role: 'textbox' })).value),
     text: async () => tidy(await device.text()),
 

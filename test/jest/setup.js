@@ -33,11 +33,11 @@ jest.mock('react-native/Libraries/Share/Share', () => {
   return { __esModule: true, default: { share } };
 });
 
-// React Navigation's stack reads a deprecated export, which would be reported at every start.
+// React Navigation's stack and the dropdown picker read deprecated exports, which would be reported at every start.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
   const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
   return {
     __esModule: true,
-    default: (key, message) => key.startsWith('interaction-manager') || warnOnce(key, message),
+    default: (key, message) => /^(interaction-manager|safe-area-view)/.test(key) || warnOnce(key, message),
   };
 });
