@@ -80,3 +80,17 @@ test('one account or address asking too fast does not lock out the neighbours', 
   assert.equal(disguised.status, 429);
   assert.equal((await neighbour.get('/me')).status, 200);
 });
+
+test('behind the proxy named in the settings, each visitor has their own limit and cannot claim another', async (context) => {
+  const rateLimits = { windowMs: 600_000, perAccount: 10, perAddress: 10 };
+  const proxied = await startTestPortal({ env: { TRUST_PROXY: 'loopback' }, rateLimits });
+  context.after(() => proxied.stop());
+  const ask = async (chain) =>
+    (await proxied.nobody.request('GET', '/config', { headers: { 'x-forwarded-for': chain } })).status;
+
+  for (let count = 0; count < 10; count += 1) assert.equal(await ask('192.0.2.1'), 200);
+  assert.deepEqual(
+    [await ask('192.0.2.1'), await ask('192.0.2.9, 192.0.2.1'), await ask('192.0.2.2')],
+    [429, 429, 200],
+  );
+});

@@ -5,7 +5,6 @@ import { IS_UNPAID } from './summary.js';
 
 /** @import { CalendarDate } from '../../../domain/dates.js' */
 /** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
 
 /**
  * @template {{ status: string, dueDate: CalendarDate }} UnpaidCall
@@ -38,19 +37,28 @@ export async function previewCallHandOver(db, holdingId, saleDate) {
 }
 
 /**
- * Call it once the seller's holding has been ended, so that no call can be issued to it in between.
+ * Locks the seller's unpaid calls, and gives those that pass to the buyer. Lock the holding first, so that no call can
+ * be issued to it in between.
  * @param {Db} trx
- * @param {Portal} _portal
- * @param {{ fromHoldingId: string, toHoldingId: string, saleDate: CalendarDate }} sale
+ * @param {string} holdingId
+ * @param {CalendarDate} saleDate
  */
-export async function handOverCalls(trx, _portal, { fromHoldingId, toHoldingId, saleDate }) {
-  const calls = await selectForChange(trx).where('holdingId', '=', fromHoldingId).where(IS_UNPAID).execute();
+export async function lockPassingCalls(trx, holdingId, saleDate) {
+  const calls = await selectForChange(trx).where('holdingId', '=', holdingId).where(IS_UNPAID).execute();
   const { passing, isProcessing } = divideAt(calls, saleDate);
   if (isProcessing) throw alreadyProcessing();
-  // Why the seller's card was declined is not the buyer's business.
-  await trx
-    .updateTable('calls')
-    .set({ holdingId: toHoldingId, status: 'open', decline: null })
-    .where('id', '=', anyOf(idsOf(passing)))
-    .execute();
+  return passing;
 }
+
+/**
+ * Why the seller's card was declined is not the buyer's business.
+ * @param {Db} trx
+ * @param {{ id: string }[]} calls
+ * @param {string} holdingId The buyer's.
+ */
+export const handOverCalls = (trx, calls, holdingId) =>
+  trx
+    .updateTable('calls')
+    .set({ holdingId, status: 'open', decline: null })
+    .where('id', '=', anyOf(idsOf(calls)))
+    .execute();

@@ -12,7 +12,7 @@ const ATTEMPTS_PER_SWEEP = 500;
 const ATTEMPTS_AT_ONCE = 5;
 
 /**
- * After a sale, an unlinking or a deletion nobody can release the attempt, and its sheet must not pay a buyer's call.
+ * After a sale, an unlinking or a deletion, nobody can release the attempt.
  * @type {import('kysely').RawBuilder<boolean>}
  */
 const hasPayerLeft = sql`exists (

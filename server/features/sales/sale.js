@@ -4,10 +4,11 @@ import { normalizeEmail } from '../../../domain/email.js';
 import { saleRules } from '../../../domain/sales.js';
 import { ApiError, assertValid } from '../../http/errors.js';
 import { lockLot, requireCurrentHolding } from '../buildings/lots.js';
-import { handOverCalls, previewCallHandOver } from '../calls/sale.js';
+import { handOverCalls, lockPassingCalls, previewCallHandOver } from '../calls/sale.js';
 import { syncRoomMembers } from '../chat/membership.js';
 import { findUsersByEmail, inviteOwners } from '../invitations/invite.js';
 import { revokeInvitationsOf } from '../invitations/revoke.js';
+import { withoutOpenAttempts } from '../payments/attempts.js';
 import { handOverTenants, previewTenantHandOver } from '../tenants/sale.js';
 
 /** @import { NewSale } from '../../../domain/schemas/sales.js' */
@@ -52,9 +53,11 @@ async function isAlreadyRecorded(trx, id, currentHoldingId) {
 export async function recordSale(portal, staffId, lotId, { id = randomUUID(), ...sale }) {
   const { saleDate } = sale;
   const email = normalizeEmail(sale.email ?? '');
-  await portal.db.transaction().execute(async (trx) => {
+
+  /** @param {Db} trx */
+  async function lock(trx) {
     const sold = await lockLot(trx, lotId);
-    if (await isAlreadyRecorded(trx, id, sold.id)) return;
+    if (await isAlreadyRecorded(trx, id, sold.id)) return [];
     assertValid(sale, saleRules({ today: parisDateOf(portal.now()), ownedSince: sold.startedOn }));
     if ((await findUsersByEmail(trx, [email])).some(({ role }) => role === 'staff')) {
       throw new ApiError(409, 'already_staff', "This address is a staff member's.");
@@ -62,15 +65,21 @@ export async function recordSale(portal, staffId, lotId, { id = randomUUID(), ..
 
     // Waits for whatever is being added to the holding this instant; a plain update would not.
     await trx.selectFrom('holdings').select('id').where('id', '=', sold.id).forUpdate().execute();
+    return lockPassingCalls(trx, sold.id, saleDate);
+  }
+
+  // A sheet that the seller left open after a decline could otherwise still pay the buyer's call.
+  await withoutOpenAttempts(portal, lock, async (trx, calls) => {
+    const sold = await requireCurrentHolding(trx, lotId);
+    if (await isAlreadyRecorded(trx, id, sold.id)) return;
     await trx.updateTable('holdings').set({ endedOn: saleDate }).where('id', '=', sold.id).execute();
     await trx
       .insertInto('holdings')
       .values({ id, lotId, ownerName: sale.ownerName.trim(), startedOn: saleDate })
       .execute();
 
-    const handOver = { fromHoldingId: sold.id, toHoldingId: id, saleDate };
-    await handOverCalls(trx, portal, handOver);
-    await handOverTenants(trx, portal, handOver);
+    await handOverCalls(trx, calls, id);
+    await handOverTenants(trx, portal, { fromHoldingId: sold.id, toHoldingId: id, saleDate });
     await trx.deleteFrom('holdingOwners').where('holdingId', '=', sold.id).execute();
     await revokeInvitationsOf(trx, [sold.id]);
     await syncRoomMembers(trx, portal, { holdingIds: [sold.id] });
