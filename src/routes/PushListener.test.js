@@ -63,7 +63,7 @@ check('a renewed token replaces the old one, and sign-out removes it', async (wo
 check(
   'with permission refused, Profile says so and leads to the settings, whose changes are followed',
   async (world) => {
-    const { app, token, expectTokens } = await signInOnPhone(world, ({ device }) =>
+    const { owner, app, token, expectTokens } = await signInOnPhone(world, ({ device }) =>
       device.refused.add('notifications'),
     );
     await app.tap('Profil');
@@ -77,8 +77,11 @@ check(
     await app.notSee('Les notifications sont désactivées');
 
     pushDevice().permission = 'denied';
-    app.emit('appState:change', 'active');
-    await expectTokens([]);
+    // A return to the app is passed over while the one before is still being answered.
+    await eventually(async () => {
+      app.emit('appState:change', 'active');
+      expect((await owner.ok.get('/me')).pushTokens).toEqual([]);
+    });
   },
 );
 

@@ -59,9 +59,12 @@ function openInViewer(path, { mimeType, isOverSheet }) {
  */
 export async function downloadFile(url, { fileName, isOverSheet, onProgress }) {
   const path = `${downloadsFolder()}/${newId()}/${fileName.replace(/[/\\:]/g, '-')}`;
-  const response = await BlobUtil.config({ path, timeout: TRANSFER_TIMEOUT_MS })
+  const transfer = BlobUtil.config({ path, timeout: TRANSFER_TIMEOUT_MS })
     .fetch('GET', url, getAuthHeaders())
     .progress(reportTo(onProgress));
+  // On Android, the library's own limit covers connecting but not reading.
+  const deadline = setTimeout(() => transfer.cancel(), TRANSFER_TIMEOUT_MS);
+  const response = await transfer.finally(() => clearTimeout(deadline));
   const { status, headers } = response.info();
   if (status !== 200) return { status, text: await BlobUtil.fs.readFile(path, 'utf8') };
 
