@@ -2,7 +2,7 @@ import { NAMED_LOTS } from '../../demo/sampleFirm/property.js';
 
 export default [
   { name: 'sign-in', path: '' },
-  { name: 'sign-in-invited', path: 'invitation/sample' },
+  { name: 'sign-in-invited', path: 'invitation/a-link-that-nobody-was-sent' },
   { name: 'not-linked', path: '', steps: (app) => app.signIn('stranger@example.com') },
   { name: 'home', as: 'owner', path: '' },
   { name: 'home-choose-lot', as: 'owner', path: '', steps: (app) => app.tap(/Lot affiché|Lot shown/) },
@@ -20,7 +20,7 @@ export default [
       await app.tap(/^(Enregistrer|Save)$/);
     },
   },
-  { name: 'invitation-link', as: 'owner', path: 'invitation/sample' },
+  { name: 'invitation-link', as: 'owner', path: 'invitation/a-link-that-nobody-was-sent' },
   {
     name: 'staff-menu',
     as: 'manager',
