@@ -1,6 +1,11 @@
 export function keepAppOffline() {
   // Browsers have no service workers outside https and localhost, and may refuse one: the app then works online only.
-  if (!__DEV__) navigator.serviceWorker?.register('/app/service-worker.js').catch(() => {});
+  if (__DEV__) return;
+  navigator.serviceWorker
+    ?.register('/app/service-worker.js')
+    // Left to itself, a browser may put off looking for a new version for as long as the app is in use.
+    .then((registration) => registration.update())
+    .catch(() => {});
 }
 
 /** @param {string} locale */

@@ -98,6 +98,7 @@ check('the app reopens offline at any address, and picks up a new version', asyn
   await app.restart();
   await eventually(async () => {
     await app.page().reload();
+    await app.see('Total à régler');
     expect(await app.page().locator('meta[name=release]').getAttribute('content', { timeout: 1000 })).toBe(release);
   });
   await app.see('Total à régler');
