@@ -5,9 +5,8 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Group } from '../../components/Group';
 import { OfflineNotice } from '../../components/OfflineNotice';
-import { QueryState } from '../../components/QueryState';
 import { RequestDetails } from '../../components/RequestDetails';
-import { Screen } from '../../components/Screen';
+import { RequestScreen } from '../../components/RequestScreen';
 import { showToast } from '../../components/Toast';
 import { useIsOnline } from '../../redux/connection';
 import { useMyRequest, useWithdrawRequestMutation } from '../../redux/documentRequests';
@@ -21,15 +20,10 @@ export default function DocumentRequestPage({ route, navigation }) {
   const query = useMyRequest(requestId);
   const [withdraw] = useWithdrawRequestMutation();
   const [isAsking, setIsAsking] = useState(false);
-  const type = query.currentData?.type;
 
   return (
-    <Screen
-      title={t(type ? `documents.kinds.${type}` : 'documents.requests.one')}
-      subtitle={type && t('documents.requests.one')}
-      onRefresh={query.refetch}
-    >
-      <QueryState query={query}>
+    <>
+      <RequestScreen query={query}>
         {(request) => (
           <>
             <RequestDetails request={request} />
@@ -54,7 +48,7 @@ export default function DocumentRequestPage({ route, navigation }) {
             )}
           </>
         )}
-      </QueryState>
+      </RequestScreen>
       <ConfirmSheet
         isOpen={isAsking}
         isDestructive
@@ -69,6 +63,6 @@ export default function DocumentRequestPage({ route, navigation }) {
         }}
         onClose={() => setIsAsking(false)}
       />
-    </Screen>
+    </>
   );
 }

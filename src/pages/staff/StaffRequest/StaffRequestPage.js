@@ -8,9 +8,8 @@ import { DocumentUploadForm } from '../../../components/DocumentUploadForm';
 import { Form } from '../../../components/form/Form';
 import { TextField } from '../../../components/form/TextField';
 import { Group } from '../../../components/Group';
-import { QueryState } from '../../../components/QueryState';
 import { RequestDetails } from '../../../components/RequestDetails';
-import { Screen } from '../../../components/Screen';
+import { RequestScreen } from '../../../components/RequestScreen';
 import { SectionTitle } from '../../../components/Section';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import { WithdrawDocumentButton } from '../../../components/WithdrawDocumentButton';
@@ -88,27 +87,19 @@ function Answer({ request }) {
 
 /** @param {import('../../../utils/navigation').PageProps<{ requestId: string }>} props */
 export default function StaffRequestPage({ route }) {
-  const { t } = useTranslation();
   const query = useGetRequestQuery(route.params.requestId);
-  const type = query.currentData?.type;
   return (
-    <Screen
-      title={t(type ? `documents.kinds.${type}` : 'documents.requests.one')}
-      subtitle={type && t('documents.requests.one')}
-      onRefresh={query.refetch}
-    >
-      <QueryState query={query}>
-        {(request) => (
-          <>
-            <RequestDetails
-              request={request}
-              documentActions={request.document && <WithdrawDocumentButton document={request.document} />}
-            />
-            {requestAllows(request, 'take') && <TakeButton request={request} />}
-            {requestAllows(request, 'deliver') && <Answer request={request} />}
-          </>
-        )}
-      </QueryState>
-    </Screen>
+    <RequestScreen query={query}>
+      {(request) => (
+        <>
+          <RequestDetails
+            request={request}
+            documentActions={request.document && <WithdrawDocumentButton document={request.document} />}
+          />
+          {requestAllows(request, 'take') && <TakeButton request={request} />}
+          {requestAllows(request, 'deliver') && <Answer request={request} />}
+        </>
+      )}
+    </RequestScreen>
   );
 }
