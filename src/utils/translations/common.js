@@ -2,7 +2,6 @@ export default {
   fr: {
     common: {
       add: 'Ajouter',
-      all: 'Tous',
       appName: 'Espace copropriétaire',
       back: 'Retour',
       cancel: 'Annuler',
@@ -24,7 +23,6 @@ export default {
       save: 'Enregistrer',
       saved: 'Modifications enregistrées',
       search: 'Rechercher',
-      send: 'Envoyer',
       showMore: 'Afficher la suite',
     },
     demo: { mark: 'Démonstration · données fictives' },
@@ -100,7 +98,6 @@ export default {
   en: {
     common: {
       add: 'Add',
-      all: 'All',
       appName: 'Co-owner portal',
       back: 'Back',
       cancel: 'Cancel',
@@ -122,7 +119,6 @@ export default {
       save: 'Save',
       saved: 'Changes saved',
       search: 'Search',
-      send: 'Send',
       showMore: 'Show more',
     },
     demo: { mark: 'Demo · sample data' },

@@ -1,4 +1,5 @@
 import account from './account';
+import buildings from './buildings';
 import callBatches from './callBatches';
 import contacts from './contacts';
 import desk from './desk';
@@ -16,6 +17,7 @@ import tenants from './tenants';
 
 export const onDemand = [
   account,
+  buildings,
   callBatches,
   contacts,
   desk,
