@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from './theme';
+import { forText, space } from './theme';
 
 /**
  * Sets its children side by side where there is room, and one under another where there is not.
@@ -16,5 +16,5 @@ export function Columns({ children }) {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl, rowGap: space.xl },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: space.xl },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: forText(340), gap: space.xl },
 });

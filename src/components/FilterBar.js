@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from './theme';
+import { forText, size, space } from './theme';
 
 /**
  * A list's filters: side by side where there is room, and otherwise one under another.
@@ -19,8 +19,8 @@ const styles = StyleSheet.create({
   filter: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 280,
-    maxWidth: 420,
+    flexBasis: forText(280),
+    maxWidth: forText(420),
     minHeight: size.control,
     justifyContent: 'center',
   },

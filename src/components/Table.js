@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { PagedList } from './PagedList';
 import { Text } from './Text';
-import { makeStyles, size, space, useIsWide } from './theme';
+import { forText, makeStyles, size, space, useIsWide } from './theme';
 import { Touchable } from './Touchable';
 
 /** @import { ReactElement, ReactNode } from 'react' */
@@ -47,6 +47,7 @@ function Cell({ content, isName, align }) {
 export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, renderNarrow, ...listProps }) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const actionsStyle = { width: forText(actionsWidth) };
   const cellStyle = (/** @type {Column<Item>} */ { flex = 1, align }) => [
     styles.cell,
     { flex },
@@ -87,9 +88,7 @@ export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, 
         ) : (
           <View style={cellsStyle}>{renderCells(item)}</View>
         )}
-        {renderActions && (
-          <View style={[styles.actions, isWide && { width: actionsWidth }]}>{renderActions(item)}</View>
-        )}
+        {renderActions && <View style={[styles.actions, isWide && actionsStyle]}>{renderActions(item)}</View>}
       </View>
     );
   };
@@ -105,7 +104,7 @@ export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, 
           </View>
         ))}
       </View>
-      {renderActions && <View style={{ width: actionsWidth }} />}
+      {renderActions && <View style={actionsStyle} />}
     </View>
   );
 

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { getTextScale } from '../utils/textScale';
 
 const light = {
   ground: '#FFFFFF',
@@ -71,7 +72,17 @@ export const tones = {
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, page: 20 };
 export const radius = { plate: 10, control: 6, badge: 4 };
 export const size = { control: 52, target: 44, icon: 22, smallIcon: 18, hairline: 1 };
-export const widths = { page: 680, table: 1200, sidebar: 256, sheet: 520, wideFrom: 900 };
+
+/** A width that must hold text, and so grows with it. */
+export const forText = (/** @type {number} */ width) => width * Math.max(1, getTextScale());
+
+export const widths = {
+  page: forText(680),
+  table: forText(1200),
+  sidebar: forText(256),
+  sheet: forText(520),
+  wideFrom: forText(900),
+};
 export const fonts = { regular: 'Barlow', strong: 'BarlowSemiBold', display: 'BarlowSemiCondensed' };
 
 export const typography = StyleSheet.create({
