@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { tooltipProps } from '../utils/pointer';
 import { CountBadge } from './CountBadge';
 import { Glyph } from './Glyph';
 import { radius, space } from './theme';
@@ -7,7 +8,7 @@ import { Touchable } from './Touchable';
 /**
  * @param {object} props
  * @param {import('./theme').Icon} props.icon
- * @param {string} props.label The spoken name, which should mention the count if there is one.
+ * @param {string} props.label The spoken name and the tooltip, which should mention the count if there is one.
  * @param {() => void} props.onPress
  * @param {import('./theme').ColorName} [props.color]
  * @param {number} [props.count]
@@ -15,7 +16,7 @@ import { Touchable } from './Touchable';
  */
 export function IconButton({ icon, label, onPress, color = 'action', count = 0, disabled }) {
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button} {...tooltipProps(label)}>
       <Glyph icon={icon} color={disabled ? 'fieldBorder' : color} size={space.xl} />
       <View style={styles.count}>
         <CountBadge count={count} />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CountBadge, shortCount } from '../components/CountBadge';
 import { Glyph } from '../components/Glyph';
 import { Text, WordGap } from '../components/Text';
-import { makeStyles, radius, space } from '../components/theme';
+import { makeStyles, radius, size, space } from '../components/theme';
 import { Touchable } from '../components/Touchable';
 import { useGetHomeQuery } from '../redux/home';
 import { navigationRef, openPage, TAB_NAMES } from '../utils/navigation';
@@ -20,8 +20,14 @@ function openFromMenu(/** @type {string} */ name) {
   return navigationRef.reset({ index: 1, routes: /** @type {any} */ ([routes[0], kept]) });
 }
 
-/** @param {{ role: string, current: string | undefined, onChosen?: () => void }} props */
-export function Menu({ role, current, onChosen }) {
+/**
+ * @param {object} props
+ * @param {string} props.role
+ * @param {string | undefined} props.current
+ * @param {boolean} [props.isDense] Rows for a mouse, so that a long menu fits a laptop's screen.
+ * @param {() => void} [props.onChosen]
+ */
+export function Menu({ role, current, isDense, onChosen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { unread } = useGetHomeQuery(undefined, {
@@ -30,11 +36,11 @@ export function Menu({ role, current, onChosen }) {
   });
 
   return (
-    <View role="navigation" aria-label={t('menu.title')} style={styles.menu}>
+    <View role="navigation" aria-label={t('menu.title')} style={isDense ? styles.denseMenu : styles.menu}>
       {MENUS[role].map(({ title, links }, index) => (
         <View key={index}>
           {!!title && (
-            <Text variant="caption" color="secondary" style={styles.groupTitle}>
+            <Text variant="caption" color="secondary" style={[styles.groupTitle, !isDense && styles.spacedTitle]}>
               {t(`menu.groups.${title}`)}
             </Text>
           )}
@@ -51,9 +57,9 @@ export function Menu({ role, current, onChosen }) {
                   onChosen?.();
                   openFromMenu(name);
                 }}
-                style={[styles.link, isCurrent && styles.current]}
+                style={[styles.link, isDense && styles.denseLink, isCurrent && styles.current]}
               >
-                <Glyph icon={icon} color={isCurrent ? 'onAction' : 'action'} size={20} />
+                <Glyph icon={icon} color={isCurrent ? 'onAction' : 'action'} size={isDense ? size.smallIcon : 20} />
                 <Text
                   variant={role === 'staff' ? 'label' : 'strong'}
                   color={isCurrent ? 'onAction' : 'text'}
@@ -74,7 +80,9 @@ export function Menu({ role, current, onChosen }) {
 
 const useStyles = makeStyles((colors) => ({
   menu: { gap: space.m },
-  groupTitle: { paddingHorizontal: space.m, paddingBottom: space.xs },
+  denseMenu: { gap: space.s },
+  groupTitle: { paddingHorizontal: space.m },
+  spacedTitle: { paddingBottom: space.xs },
   link: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,6 +90,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.m,
     borderRadius: radius.control,
   },
+  denseLink: { minHeight: 30 },
   current: { backgroundColor: colors.action },
   label: { flex: 1 },
 }));

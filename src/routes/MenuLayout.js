@@ -8,6 +8,7 @@ import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { makeStyles, size, space, useIsWide, widths } from '../components/theme';
 import { usePortal } from '../redux/session';
+import { HAS_MOUSE } from '../utils/pointer';
 import { Menu } from './Menu';
 import { currentEntry } from './menus';
 
@@ -24,14 +25,18 @@ export function MenuLayout({ role, state, children }) {
   const firmName = usePortal()?.firmName ?? t('common.appName');
   const [isOpen, setIsOpen] = useState(false);
   const current = currentEntry(role, state);
+  const isDense = role === 'staff' && HAS_MOUSE;
   const close = () => setIsOpen(false);
 
   return (
     <View style={[styles.fill, isWide && styles.beside]}>
       {isWide && (
-        <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
+        <ScrollView
+          style={styles.sidebar}
+          contentContainerStyle={[styles.sidebarContent, isDense && styles.denseContent]}
+        >
           <FirmPlate name={firmName} caption={t(`menu.${role}Area`)} />
-          <Menu role={role} current={current} />
+          <Menu role={role} current={current} isDense={isDense} />
         </ScrollView>
       )}
       {!isWide && role === 'staff' && (
@@ -57,6 +62,7 @@ const useStyles = makeStyles((colors) => ({
   beside: { flexDirection: 'row' },
   sidebar: { width: widths.sidebar, flexGrow: 0, flexShrink: 0, backgroundColor: colors.surface },
   sidebarContent: { gap: space.l, padding: space.m, paddingVertical: space.l },
+  denseContent: { gap: space.s, paddingVertical: space.s },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
