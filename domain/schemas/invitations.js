@@ -17,7 +17,11 @@ export const Invitation = Type.Object({
   createdBy: Nullable(Id),
   createdAt: Instant,
   status: InvitationStatus,
-  link: Nullable(Type.String({ description: "A pending co-owner invitation's link, until it expires." })),
+  link: Nullable(
+    Type.String({
+      description: "Your own copy of a pending co-owner invitation's link. It ends if you leave the staff.",
+    }),
+  ),
   linkExpiresAt: Nullable(Instant),
   acceptedBy: Nullable(Person),
   acceptedAt: Nullable(Instant),

@@ -2,6 +2,7 @@ import { anyOf } from '../../db/anyOf.js';
 import { ApiError } from '../../http/errors.js';
 import { linkOwners } from '../lots/owners.js';
 import { keepFromSale } from '../lots/ownership.js';
+import { resolveLinkToken } from './copiedLinks.js';
 
 /** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
@@ -13,6 +14,7 @@ import { keepFromSale } from '../lots/ownership.js';
  * @param {{ verifiedEmail: string | null, linkToken: string | null, now: Date }} proof
  */
 export async function findInvitationsToClaim(trx, { verifiedEmail, linkToken, now }) {
+  const storedToken = linkToken && (await resolveLinkToken(trx, linkToken));
   const claimed = trx
     .selectFrom('invitations')
     .select('invitations.id')
@@ -20,7 +22,7 @@ export async function findInvitationsToClaim(trx, { verifiedEmail, linkToken, no
     .where((eb) =>
       eb.or([
         eb('email', '=', verifiedEmail),
-        eb.and([eb('linkToken', '=', linkToken), eb('linkExpiresAt', '>', now)]),
+        eb.and([eb('linkToken', '=', storedToken), eb('linkExpiresAt', '>', now)]),
       ]),
     );
   // A sale locks the holding and then its invitations: the same order avoids a deadlock.

@@ -13,19 +13,24 @@ async function invite(email, lots) {
   const invitation = await t.staff.ok.post('/invitations', { email, lotIds });
   return { ...invitation, token: invitation.link?.split('/').at(-1) };
 }
+async function mailedTokenOf({ email }) {
+  await t.drain();
+  return /\/app\/invitation\/(\S+)/.exec(t.standIns.mail.messagesTo(email)[0].text)[1];
+}
 const reread = async ({ email }) => (await t.staff.ok.get(`/invitations?email=${email}`)).items[0];
 const lotIdsOf = async (owner) => (await owner.ok.get('/lots')).items.map(({ id }) => id).sort();
 
 test('a verified e-mail claims its invitation, whatever its case and spaces', async () => {
   const invitation = await invite('  Helene@Example.COM ');
-  await t.drain();
-  assert.ok(t.standIns.mail.messagesTo('helene@example.com')[0].text.includes(invitation.link));
+  const mailedToken = await mailedTokenOf(invitation);
 
   const owner = await t.as('HELENE@example.com');
   assert.deepEqual(await lotIdsOf(owner), invitation.lotIds);
   const { status, link, acceptedBy } = await reread(invitation);
   assert.deepEqual([status, link, acceptedBy.id], ['accepted', null, owner.user.id]);
-  await assert.rejects(t.as('late@example.com', { invitation: invitation.token }), { status: 403 });
+  for (const token of [invitation.token, mailedToken]) {
+    await assert.rejects(t.as('late@example.com', { invitation: token }), { status: 403 });
+  }
 });
 
 test('an unverified e-mail claims nothing, now or later', async () => {
@@ -55,6 +60,57 @@ test('a link opened by several people at once lets in one', async () => {
   const { token } = await invite('shared@example.com');
   const tries = await Promise.allSettled([1, 2, 3, 4].map((n) => t.as(`racer${n}@example.com`, { invitation: token })));
   assert.equal(tries.filter(({ status }) => status === 'fulfilled').length, 1);
+});
+
+const DEPARTURES = {
+  removed: ({ user }) => t.staff.ok.delete(`/staff/members/${user.id}`),
+  async deleted(leaver) {
+    await leaver.ok.post('/me/deletion-request');
+    await t.staff.ok.post(`/staff/deletion-requests/${leaver.user.id}/complete`);
+  },
+};
+for (const [how, leave] of Object.entries(DEPARTURES)) {
+  test(`no link shown to a ${how} staff member works, and invitees still get in every other way`, async () => {
+    await t.staff.ok.post('/invitations', { email: `${how}@example.com`, role: 'staff' });
+    const leaver = await t.as(`${how}@example.com`);
+    const [listed, resent] = [await invite(`listed.${how}@example.com`), await invite(`resent.${how}@example.com`)];
+    const lotIds = [(await t.createLot()).id];
+    const shown = [
+      (await leaver.ok.get(`/invitations?email=${listed.email}`)).items[0],
+      await leaver.ok.post(`/invitations/${resent.id}/resend`),
+      await leaver.ok.post('/invitations', { email: `made.${how}@example.com`, lotIds }),
+    ];
+    const mailedToken = await mailedTokenOf(listed);
+    assert.ok(!JSON.stringify(shown).includes(mailedToken));
+    await leave(leaver);
+
+    const accomplice = await t.createOwner();
+    for (const token of shown.map(({ link }) => link.split('/').at(-1))) {
+      await assert.rejects(t.as('stranger@example.com', { invitation: token }), { code: 'not_linked' });
+      assert.equal((await accomplice.post('/invitations/accept', { token })).body.code, 'invitation_link_invalid');
+      const returned = await t.as(leaver.user.email, { invitation: token }).catch(() => null);
+      assert.deepEqual(returned ? await lotIdsOf(returned) : [], []);
+    }
+    assert.deepEqual(await lotIdsOf(await t.as(`a.${how}@example.com`, { invitation: mailedToken })), listed.lotIds);
+    assert.deepEqual(await lotIdsOf(await t.as(`b.${how}@example.com`, { invitation: resent.token })), resent.lotIds);
+    assert.deepEqual(await lotIdsOf(await t.as(shown[2].email)), lotIds);
+  });
+}
+
+test('a copied link cannot be made to name another invitation or staff member', async () => {
+  await t.staff.ok.post('/invitations', { email: 'colleague@example.com', role: 'staff' });
+  const colleague = await t.as('colleague@example.com');
+  const [own, other] = [await invite('own@example.com'), await invite('other.lot@example.com')];
+  const owner = await t.createOwner();
+  const hex = Buffer.from(own.token, 'base64url').toString('hex');
+  for (const swap of [
+    [own.id, other.id],
+    [t.staff.user.id, colleague.user.id],
+  ]) {
+    const token = Buffer.from(hex.replace(...swap.map((id) => id.replaceAll('-', ''))), 'hex').toString('base64url');
+    assert.equal((await owner.post('/invitations/accept', { token })).status, 404);
+  }
+  await owner.ok.post('/invitations/accept', { token: own.token });
 });
 
 test('inviting an existing user adds the lots at once', async () => {

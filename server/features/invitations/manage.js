@@ -45,16 +45,17 @@ export async function createInvitation(portal, staff, input) {
     const invitations = [{ id, email, holdingIds: holdings.map((holding) => holding.id) }];
     return storeOwnerInvitations(trx, portal, { createdBy: staff.id, invitations });
   });
-  return getInvitation(portal, id);
+  return getInvitation(portal, staff, id);
 }
 
 /**
  * Mails it again and extends its link. A link that is still live stays the same, so that the first e-mail works too.
  * @param {Portal} portal
+ * @param {Viewer} staff
  * @param {string} id
  */
-export async function resendInvitation(portal, id) {
-  const { role, link } = await getInvitation(portal, id);
+export async function resendInvitation(portal, staff, id) {
+  const { role, link } = await getInvitation(portal, staff, id);
   const renewal = { linkExpiresAt: linkExpiryFrom(portal.now()), ...(!link && { linkToken: createSecret() }) };
   await portal.db.transaction().execute(async (trx) => {
     const { numUpdatedRows } = await trx
@@ -66,16 +67,17 @@ export async function resendInvitation(portal, id) {
     if (numUpdatedRows === 0n) throw notPending();
     await queueInvitationMails(trx, portal, [id]);
   });
-  return getInvitation(portal, id);
+  return getInvitation(portal, staff, id);
 }
 
 /**
  * @param {Portal} portal
+ * @param {Viewer} staff
  * @param {string} id
  */
-export async function revokeInvitation(portal, id) {
+export async function revokeInvitation(portal, staff, id) {
   await revokePending(portal.db).where('id', '=', id).execute();
-  const invitation = await getInvitation(portal, id);
+  const invitation = await getInvitation(portal, staff, id);
   if (invitation.status !== 'revoked') throw notPending();
   return invitation;
 }

@@ -2,12 +2,14 @@ import { sql } from 'kysely';
 import { normalizeEmail } from '../../../domain/email.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
+import { copiedTokenOf } from './copiedLinks.js';
 import { invitationLink } from './mail.js';
 
 /** @import { InferResult, RawBuilder } from 'kysely' */
 /** @import { Invitation, InvitationQuery } from '../../../domain/schemas/invitations.js' */
 /** @import { Db } from '../../db/database.js' */
 /** @import { Portal } from '../../portal.js' */
+/** @import { Viewer } from '../lots/ownership.js' */
 
 /** @type {RawBuilder<Invitation['lots']>} */
 const lotsJson = sql`(
@@ -34,32 +36,35 @@ const selectInvitations = (db) =>
 
 /**
  * @param {Portal} portal
+ * @param {Viewer} staff
  * @param {InferResult<ReturnType<typeof selectInvitations>>[number]} row
  */
-function present({ settings, now }, { linkToken, ...invitation }) {
+function present({ settings, now }, staff, { linkToken, ...invitation }) {
   const isLinkLive = linkToken && Number(invitation.linkExpiresAt) > Number(now());
   return {
     ...invitation,
     lotIds: invitation.lots.map(({ id }) => id),
-    link: isLinkLive ? invitationLink(settings, linkToken) : null,
+    link: isLinkLive ? invitationLink(settings, copiedTokenOf({ id: invitation.id, linkToken }, staff.id)) : null,
   };
 }
 
 /**
  * @param {Portal} portal
+ * @param {Viewer} staff
  * @param {string} id
  */
-export async function getInvitation(portal, id) {
+export async function getInvitation(portal, staff, id) {
   const row = await selectInvitations(portal.db).where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('invitation');
-  return present(portal, row);
+  return present(portal, staff, row);
 }
 
 /**
  * @param {Portal} portal
+ * @param {Viewer} staff
  * @param {InvitationQuery} filters
  */
-export async function listInvitations(portal, { status, role, lotId, email, ...page }) {
+export async function listInvitations(portal, staff, { status, role, lotId, email, ...page }) {
   let query = selectInvitations(portal.db);
   if (status) query = query.where('status', '=', status);
   if (role) query = query.where('role', '=', sql.lit(role));
@@ -75,5 +80,5 @@ export async function listInvitations(portal, { status, role, lotId, email, ...p
     );
   }
   const { items, next } = await paginate(query, page, { by: ['createdAt', 'id'], direction: 'desc' });
-  return { items: items.map((row) => present(portal, row)), next };
+  return { items: items.map((row) => present(portal, staff, row)), next };
 }

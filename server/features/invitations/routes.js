@@ -20,7 +20,7 @@ export function routes(app, portal) {
         response: { 200: PageOf(Invitation) },
       },
     },
-    ({ query }) => listInvitations(portal, query),
+    ({ user, query }) => listInvitations(portal, user, query),
   );
 
   app.post(
@@ -39,13 +39,13 @@ export function routes(app, portal) {
   app.post(
     '/invitations/:id/resend',
     { config, schema: { summary: 'Send an invitation again', params: IdParams, response: { 200: Invitation } } },
-    ({ params }) => resendInvitation(portal, params.id),
+    ({ user, params }) => resendInvitation(portal, user, params.id),
   );
 
   app.post(
     '/invitations/:id/revoke',
     { config, schema: { summary: 'Revoke a pending invitation', params: IdParams, response: { 200: Invitation } } },
-    ({ params }) => revokeInvitation(portal, params.id),
+    ({ user, params }) => revokeInvitation(portal, user, params.id),
   );
 
   app.post(
