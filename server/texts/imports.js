@@ -4,6 +4,8 @@ export const fr = {
     'Ce classeur est trop volumineux une fois décompressé. Copiez les lots dans un classeur neuf, ou enregistrez-les en CSV.',
   unreadableFile:
     'Ce fichier n’est ni un CSV, ni un texte tabulé, ni un classeur xlsx lisible. Enregistrez-le en xlsx ou en CSV, sans mot de passe.',
+  uncertainAccents:
+    'Les accents de ce fichier peuvent se lire de deux façons. Enregistrez-le en xlsx ou en « CSV UTF-8 ».',
   unclosedQuote: 'Un guillemet ouvert vers la ligne {{near}} n’est pas refermé. Supprimez-le ou refermez-le.',
   tooManyRows: 'Le fichier compte plus de {{max}} lignes. Scindez-le en plusieurs fichiers.',
   noLots: 'Le fichier ne contient aucun lot. Il faut une ligne d’en-têtes, puis une ligne par lot.',
@@ -43,7 +45,8 @@ export const fr = {
   badEmail: '« {{value}} » n’est pas une adresse e-mail valide. Corrigez-la, ou videz la cellule.',
   tooManyEmails: 'Un lot a au plus {{max}} adresses e-mail. Retirez-en.',
   ditto: '« {{value}} » renvoie à une autre ligne. Écrivez le nom en entier.',
-  garbledName: 'Les accents de « {{value}} » sont abîmés. Corrigez le nom, ou refaites l’export en UTF-8.',
+  garbled:
+    'Les accents de « {{value}} » sont abîmés. Enregistrez le fichier en xlsx ou en « CSV UTF-8 », et corrigez ce texte s’il le reste.',
   skippedRow: 'Cette ligne n’est pas un lot et a été laissée de côté : « {{value}} ».',
   failedFormulas: 'Des formules du classeur sont en erreur, et leurs cellules comptent pour vides : {{value}}.',
   takenAsTotal: 'Cette ligne sans numéro de lot est le total des précédentes et a été laissée de côté.',
@@ -66,6 +69,7 @@ export const en = {
   workbookTooLarge: 'This workbook is too large once unpacked. Copy the lots into a new workbook, or save them as CSV.',
   unreadableFile:
     'This file is not CSV, tab-separated text or a readable xlsx workbook. Save it as xlsx or CSV, with no password.',
+  uncertainAccents: 'This file’s accents can be read in two ways. Save it as xlsx or “CSV UTF-8”.',
   unclosedQuote: 'A quotation mark opened near row {{near}} is never closed. Remove it or close it.',
   tooManyRows: 'The file has more than {{max}} rows. Split it into several files.',
   noLots: 'The file holds no lot. It needs a row of headings, then one row a lot.',
@@ -101,7 +105,8 @@ export const en = {
   badEmail: '“{{value}}” is not a valid e-mail address. Correct it, or empty the cell.',
   tooManyEmails: 'A lot has at most {{max}} e-mail addresses. Remove some.',
   ditto: '“{{value}}” refers to another row. Write the name in full.',
-  garbledName: 'The accents in “{{value}}” are damaged. Correct the name, or export the file again as UTF-8.',
+  garbled:
+    'The accents in “{{value}}” are damaged. Save the file as xlsx or “CSV UTF-8”, and correct this text if they still are.',
   skippedRow: 'This row is not a lot and was left out: “{{value}}”.',
   failedFormulas: 'Some of the workbook’s formulas are in error, and their cells count as empty: {{value}}.',
   takenAsTotal: 'This row has no lot number and is the total of those above, so it was left out.',

@@ -8,7 +8,7 @@ const LONGEST_NOTHING = 60;
 
 /**
  * Removes what a spreadsheet hides or adds: odd spaces, control characters, rounding noise and the guards that keep
- * "007" as text.
+ * "007" as text. The controls past ASCII stay, since they are what is left of a misread accent.
  * @param {unknown} raw
  * @returns {Cell}
  */
@@ -19,7 +19,7 @@ export function tidyCell(raw) {
   return String(raw)
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\x00-\x1f\x7f]+/g, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d+-])/, '');

@@ -4,6 +4,7 @@ import { GENERAL_KEY } from '../../../../domain/shares.js';
 import { foldText } from '../../../../domain/words.js';
 import { isBlank, startsWithDigit, textOf } from './cells.js';
 import { finding } from './findings.js';
+import { isGarbled } from './garbled.js';
 import { keyNameOf, meaningOf, RANK } from './headings.js';
 import { readLotType } from './lotTypes.js';
 
@@ -123,6 +124,9 @@ function namesAKey(value) {
  * @returns {Finding[]}
  */
 export function checkColumns(columns) {
+  const garbled = columns.find(({ heading }) => isGarbled(heading));
+  if (garbled) return [finding('garbled', { column: garbled.heading, value: garbled.heading })];
+
   const problems = [];
   const list = (/** @type {Column[]} */ some) => some.map(({ heading }) => heading).join(' | ');
   for (const role of SINGLE_COLUMN_ROLES) {

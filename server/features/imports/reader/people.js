@@ -4,21 +4,20 @@ import { isEmail } from '../../../../domain/email.js';
 import { foldText } from '../../../../domain/words.js';
 import { textOf } from './cells.js';
 import { Unreadable } from './findings.js';
+import { isGarbled } from './garbled.js';
 
 /** @import { Cell } from './cells.js' */
 
 const MAX_EMAILS_LENGTH = 3000;
 const DITTO = /^(?:["”»〃]+|''|idem|id\.|ditto)$/i;
 const NO_EMAIL = /^(?:(?:pas d|sans|no|aucune?)[e' ’-]*(?:mail|courriel|adresse)|(?:par )?courrier|non|no|sans|0)$/;
-/** What a wrong character set leaves of "Hélène": "HÃ©lÃ¨ne", "HÈlËne", "H‚lŠne". */
-const GARBLED = /[\uFFFD√¬‚ƒ‡‰\u2500-\u259F]|Ã[\u00A0-\u00BF]|\p{Ll}[À-Þ]|\p{Lu}[À-Þ]\p{Ll}/u;
 const CONNECTORS = new Set(['et', 'ou', 'and', 'or', '&', '-', '+']);
 
 /** @param {Cell} cell */
 export function readName(cell) {
   const name = textOf(cell);
   if (DITTO.test(name)) throw new Unreadable('ditto');
-  if (GARBLED.test(name)) throw new Unreadable('garbledName');
+  if (isGarbled(name)) throw new Unreadable('garbled');
   return name;
 }
 

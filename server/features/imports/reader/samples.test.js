@@ -39,7 +39,7 @@ const english = String(await fixture('tilleuls.csv'));
 const SAVED_AS = {
   'UTF-8 with a byte-order mark': iconv.encode(french, 'utf-8', { addBOM: true }),
   "Excel's Unicode text": iconv.encode(english.replaceAll(',', '\t'), 'utf-16le', { addBOM: true }),
-  'an old Mac file': iconv.encode(english.replaceAll('\n', '\r'), 'macroman'),
+  'old Mac line ends': Buffer.from(english.replaceAll('\n', '\r')),
   'a DOS file with its end mark': iconv.encode(`${french}\x1a`, 'cp850'),
   'a row of units under the header': Buffer.from(english.replace('\n', '\n,,-,-,-,-,,\n')),
   'decomposed accents': Buffer.from(french.normalize('NFD')),

@@ -5,6 +5,7 @@ import maxBy from 'lodash/maxBy.js';
 import { IMPORT_LIMITS } from '../../../../domain/imports.js';
 import { tidyCell } from './cells.js';
 import { Unreadable } from './findings.js';
+import { isGarbled } from './garbled.js';
 import { findHeader, HEADER_SEARCH_ROWS } from './header.js';
 import { readWorkbook } from './workbook.js';
 
@@ -17,19 +18,13 @@ import { readWorkbook } from './workbook.js';
  * @property {Cell[][]} rows
  */
 
-/** What French offices save in: Unicode, Windows, DOS and old Macs. */
-const ENCODINGS = [
-  'utf-8',
-  'utf-8-sig',
-  'utf-16',
-  'utf-16-le',
-  'utf-16-be',
-  'utf-32',
-  'windows-1252',
-  'iso-8859-15',
-  'cp850',
-  'mac-roman',
-];
+/**
+ * What French offices save in: Unicode, Windows and DOS. Offered Mac Roman or Latin-9 as well, jschardet takes half of
+ * the Windows and DOS files written in capitals for one of them.
+ */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'windows-1252', 'cp850'];
+/** Between two scores closer than this, jschardet has no opinion. */
+const TIE = 1e-5;
 /** A zip, and Office's older container. jschardet can take either for UTF-16. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 const DELIMITERS = [';', '\t', ',', '|'];
@@ -86,6 +81,22 @@ function readText(text) {
   }
 }
 
+/** @param {Buffer} bytes */
+function decode(bytes) {
+  const [best, next] = chardet.detectAll(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: IMPORT_LIMITS.fileBytes,
+    ignoreThreshold: true,
+  });
+  if (!best.encoding) throw new Unreadable('unreadableFile');
+  // iconv-lite has no name for "UTF-8-SIG", and drops the byte-order mark by itself.
+  const text = iconv.decode(bytes, best.encoding.replace(/-sig$/i, ''));
+  // The same bytes are "IRÈNE" in DOS and "IRÔNE" in Windows. With nothing else to go by, refuse rather than guess.
+  const rival = next?.encoding && best.confidence - next.confidence < TIE ? iconv.decode(bytes, next.encoding) : text;
+  if (rival !== text && !isGarbled(rival)) throw new Unreadable('uncertainAccents');
+  return text;
+}
+
 /**
  * Turns a file into tables of cells. The file is judged by its content, never by its name.
  * @param {Buffer} bytes
@@ -100,8 +111,5 @@ export async function readSheets(bytes) {
       warnings,
     };
   }
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.fileBytes });
-  if (!encoding) throw new Unreadable('unreadableFile');
-  // iconv-lite has no name for "UTF-8-SIG", and drops the byte-order mark by itself.
-  return { sheets: [readText(iconv.decode(bytes, encoding.replace(/-sig$/i, '')))], warnings: [] };
+  return { sheets: [readText(decode(bytes))], warnings: [] };
 }

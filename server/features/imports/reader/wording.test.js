@@ -125,7 +125,7 @@ const VALUES = [
   ['E-mail', 'emails', [], 'aucun | pas d’e-mail | -'],
   ['E-mail', 'emails', 'badEmail', 'jean dupont@example.com | a@example,com | a@example.com b <c@example.com>'],
   ['Nom', 'ownerName', 'ditto', 'idem'],
-  ['Nom', 'ownerName', 'garbledName', 'HÃ©lÃ¨ne | HÈlËne | H‚lŠne'],
+  ['Nom', 'ownerName', 'garbled', 'HÃ©lÃ¨ne | HÈlËne | H‚lŠne'],
 ];
 for (const [heading, field, result, spellings] of VALUES) {
   test(`${heading} values that give ${JSON.stringify(result)}`, async () => {

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import iconv from 'iconv-lite';
+import { readLots } from './index.js';
+
+const NAMES = `Hélène Lefèvre, François Müller, Zoé Garçon, Émile Noël, Jérôme Benoît, Anaïs Châtelet, André Dupont,
+  SCI du Marché, Gaëlle Martin, José Muñoz, Loïc Côté, João Gonçalves, Irène Moreau, Michèle Roy, Côme Petit,
+  Paul Martin, Marie Roux, Indivision Leroy`.split(/,\s+/);
+const HEADERS = ['Lot;Tantièmes;Copropriétaire', 'N° lot;Tantiemes;Nom', 'Lot;Shares;Owner'];
+const REFUSALS = ['garbled', 'uncertainAccents'];
+
+/** The owners that a file gives, or the codes of its problems. */
+async function read(header, names, encoding) {
+  const text = [header, ...names.map((name, index) => `${index + 1};100;${name}`)].join('\r\n');
+  const { entries, problems } = await readLots(iconv.encode(text, encoding));
+  return { owners: entries.map(({ lot }) => lot.ownerName), codes: problems.map(({ code }) => code) };
+}
+
+const files = (names) =>
+  fc
+    .tuple(fc.constantFrom(...HEADERS), names, fc.boolean())
+    .map(([header, owners, isInCapitals]) =>
+      isInCapitals ? [header.toUpperCase(), owners.map((name) => name.toUpperCase())] : [header, owners],
+    );
+const tinyFiles = files(fc.shuffledSubarray(NAMES, { minLength: 1, maxLength: 3 }));
+const buildings = files(fc.shuffledSubarray(NAMES, { minLength: 12 }));
+const forAll = (arbitrary, check) => fc.assert(fc.asyncProperty(arbitrary, check), { seed: 1, numRuns: 150 });
+
+for (const encoding of ['utf-8', 'windows-1252', 'cp850']) {
+  test(`a building saved in ${encoding} keeps its names, in capitals too`, () =>
+    forAll(buildings, async ([header, names]) => {
+      assert.deepEqual(await read(header, names, encoding), { owners: names, codes: [] });
+    }));
+
+  test(`a tiny file in ${encoding} keeps its names, or is refused for its accents`, () =>
+    forAll(tinyFiles, async ([header, names]) => {
+      const { owners, codes } = await read(header, names, encoding);
+      if (codes.length === 0) assert.deepEqual(owners, names);
+      else assert.ok(encoding !== 'utf-8' && codes.every((code) => REFUSALS.includes(code)), codes.join());
+    }));
+}
+
+test('a building saved in Mac Roman is refused', () =>
+  forAll(buildings, async ([header, names]) => {
+    assert.notDeepEqual((await read(header, names, 'macroman')).codes, []);
+  }));
+
+test('bytes that spell one name in DOS and another in Windows are refused', async () => {
+  assert.deepEqual((await read('Lot;Shares;Owner', ['IRÈNE MOREAU'], 'cp850')).codes, ['uncertainAccents']);
+  assert.deepEqual((await read('Lot;Shares;Owner', ['ANDRÉ DUPONT'], 'windows-1252')).owners, ['ANDRÉ DUPONT']);
+});
+
+test('unusual names are not taken for garbled ones', async () => {
+  const names = `ANDRé DUPONT | d’Éon | D‘Arc | SCI « L’Étoile » – n°3 | Cœur-Lætitia | Šimon Žižek | STRAUß | Łukasz Wałęsa
+    | Nguyễn Văn Đức | Çağla Öztürk | McDonald | Succession Roy† | Иван Петров | 王伟 | JOÃO CONCEIÇÃO | Mª García`;
+  const list = names.split(/\s*\|\s*/);
+  assert.deepEqual(await read('Lot;Tantièmes‰;NomDuPropriétaire', list, 'utf-8'), { owners: list, codes: [] });
+});
