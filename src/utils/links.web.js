@@ -4,4 +4,7 @@ export function watchLinks(onLink) {
   return () => {};
 }
 
+/** In a browser, the navigator follows the address bar by itself. */
+export const linksFromNowOn = () => undefined;
+
 export const forgetLink = () => window.history.replaceState(null, '', '/app/');

@@ -76,6 +76,15 @@ check('a link opened while signed out is followed after sign-in', async ({ serve
   await app.see('Total à régler');
 });
 
+check('a link opened while the app is starting is followed', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email });
+  await app.see('Total à régler');
+  await app.restart();
+  await app.openLink(`lots/${owner.lot.id}`);
+  await app.see('Détail du lot');
+});
+
 check("a co-owner's link to a staff page, or to nowhere, opens Home", async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const app = await openApp({ as: owner.user.email, path: 'staff/deletions' });
