@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { formatDate, formatDateTime } from '../utils/format';
 import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
 import { Labelled, useControlStyles } from './Labelled';
@@ -18,14 +19,14 @@ import { Touchable } from './Touchable';
  * }} DateInputProps The value is what a wall calendar or clock shows, 'YYYY-MM-DD' or 'YYYY-MM-DDTHH:mm', in no time zone.
  */
 
-const FORMATS = { date: { value: 'YYYY-MM-DD', shown: 'LL' }, datetime: { value: 'YYYY-MM-DDTHH:mm', shown: 'LLL' } };
+const VALUE_FORMATS = { date: 'YYYY-MM-DD', datetime: 'YYYY-MM-DDTHH:mm' };
 
 /** @param {DateInputProps} props */
 export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels }) {
   const { t, i18n } = useTranslation();
   const control = useControlStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const shown = value ? moment.utc(value).locale(i18n.language).format(FORMATS[mode].shown) : undefined;
+  const shown = value ? (mode === 'date' ? formatDate : formatDateTime)(value) : undefined;
 
   const close = () => {
     setIsOpen(false);
@@ -33,7 +34,7 @@ export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels })
   };
   const confirm = (/** @type {Date} */ date) => {
     close();
-    onChange(moment(date).format(FORMATS[mode].value));
+    onChange(moment(date).format(VALUE_FORMATS[mode]));
   };
 
   return (

@@ -1,5 +1,9 @@
+import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate, formatDateTime } from '../utils/format';
 import { OWN_TEXT_SCALE } from '../utils/textScale';
 import { Labelled } from './Labelled';
+import { Text } from './Text';
 import { fonts, radius, size, space, typography, useColors } from './theme';
 
 // Without a maximum, browsers accept six-digit years.
@@ -8,15 +12,22 @@ const INPUTS = {
   datetime: { type: 'datetime-local', max: '9999-12-31T23:59' },
 };
 
-/** @param {import('./DateInput').DateInputProps} props */
+/**
+ * The field puts day and month in the order of the browser's language, whatever the app's, so the date is also written
+ * out in words.
+ * @param {import('./DateInput').DateInputProps} props
+ */
 export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels }) {
+  useTranslation();
   const colors = useColors();
+  const wordsId = useId();
   return (
     <Labelled {...labels}>
       <input
         {...INPUTS[mode]}
         aria-label={labels.label}
         aria-invalid={!!labels.error}
+        aria-describedby={value ? wordsId : undefined}
         value={value ?? ''}
         onChange={(event) => onChange(event.target.value || null)}
         onBlur={() => onBlur?.()}
@@ -33,6 +44,11 @@ export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels })
           fontSize: typography.body.fontSize * OWN_TEXT_SCALE,
         }}
       />
+      {!!value && (
+        <Text id={wordsId} variant="detail">
+          {(mode === 'date' ? formatDate : formatDateTime)(value)}
+        </Text>
+      )}
     </Labelled>
   );
 }

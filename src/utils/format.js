@@ -12,7 +12,7 @@ const PATTERNS = {
   fr: { date: 'Do MMMM YYYY', shortDate: 'DD/MM/YYYY', time: 'H[\u00a0h\u00a0]mm' },
   en: { date: 'D MMMM YYYY', shortDate: 'D MMM YYYY', time: 'HH:mm' },
 };
-const CALENDAR_DATE_LENGTH = 'YYYY-MM-DD'.length;
+const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const KILOBYTE = 1024;
 
 // Loading a locale makes it moment's default, which domain/ does not expect.
@@ -23,15 +23,15 @@ const language = () => (i18next.language === 'en' ? 'en' : 'fr');
 /** The narrow space that French puts between thousands all but vanishes in the app's typeface. */
 const widenGaps = (/** @type {string} */ figures) => figures.replaceAll('\u202f', '\u00a0');
 
-/** @typedef {string | Date} When A calendar date, which never shifts, or an instant. */
+/** @typedef {string | Date} When A calendar date or a wall clock's 'YYYY-MM-DDTHH:mm', which never shift, or an instant. */
 
 /**
  * @param {When} when
  * @param {string} pattern In moment's notation.
  */
 export function formatWhen(when, pattern) {
-  const isCalendarDate = typeof when === 'string' && when.length === CALENDAR_DATE_LENGTH;
-  return (isCalendarDate ? moment.utc(when) : inParis(when)).locale(language()).format(pattern);
+  const hasNoZone = typeof when === 'string' && when.length <= WALL_CLOCK_LENGTH;
+  return (hasNoZone ? moment.utc(when) : inParis(when)).locale(language()).format(pattern);
 }
 
 /** 5 janvier 2027 */

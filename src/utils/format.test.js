@@ -28,6 +28,11 @@ describe('in French', () => {
     expect(plain(formatDateTime('2027-07-05T16:30:00Z'))).toBe('5 juillet 2027 à 18 h 30');
   });
 
+  test('a time typed in a field is shown as typed, even one that Paris skips', () => {
+    expect(plain(formatDateTime('2027-07-05T23:30'))).toBe('5 juillet 2027 à 23 h 30');
+    expect(plain(formatDateTime('2027-03-28T02:30'))).toBe('28 mars 2027 à 2 h 30');
+  });
+
   test('a calendar date never shifts', () => {
     const days = fc.date({ min: new Date('1950-01-01'), max: new Date('2099-12-31'), noInvalidDate: true });
     const keepsItsDay = (day) => {

@@ -70,7 +70,8 @@ check('offline, a tenant cannot be saved, and what was typed waits for the conne
   await app.type('E-mail', `${'a'.repeat(198)}@!`);
   await app.see('Saisissez une adresse e-mail valide');
   await app.type('E-mail', 'zoe@example.com');
-  await app.setDate('Début du bail', '2090-01-01');
+  await app.setDate('Début du bail', '2090-04-01');
+  await app.see('1er avril 2090');
 
   await app.goOffline();
   await app.seeDisabled('Enregistrer');
