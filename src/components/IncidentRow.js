@@ -6,6 +6,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../utils/format';
+import { formatPlace } from '../utils/formatPlace';
 import { openPage } from '../utils/navigation';
 import { Group } from './Group';
 import { IncidentBadges } from './IncidentBadges';
@@ -26,12 +27,12 @@ export const CATEGORY_ICONS = {
 /** @param {{ incident: import('../../domain/schemas/incidents').Incident }} props */
 export function IncidentRow({ incident }) {
   const { t } = useTranslation();
-  const { id, category, description, buildingName, lotNumber, createdAt } = incident;
+  const { id, category, description, createdAt } = incident;
   return (
     <Row
       icon={CATEGORY_ICONS[category]}
       title={t(`incidents.categories.${category}`)}
-      detail={t('incidents.place', { lotNumber, buildingName })}
+      detail={formatPlace(incident)}
       onPress={() => openPage('Incident', { incidentId: id })}
     >
       {!!description && (

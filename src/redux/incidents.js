@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
 import { api, OFFLINE, pagedList } from './api';
+import { useListedMeanwhile } from './listed';
 
 /** @import { IncidentStatus } from '../../domain/incidents' */
 /** @import { Incident, IncidentQuery, Message, NewIncident, ThreadAccess } from '../../domain/schemas/incidents' */
@@ -85,9 +85,5 @@ export const moveIncident = (id, status) => async (dispatch) =>
  * @param {string} id
  * @param {{ skip?: boolean }} [options]
  */
-export function useIncident(id, options) {
-  const query = incidentsApi.useGetIncidentQuery(id, { ...WHILE_IN_VIEW, ...options });
-  const { data: list } = incidentsApi.endpoints.getMyIncidents.useInfiniteQueryState();
-  const listed = useMemo(() => list?.pages.flatMap((page) => page.items).find((item) => item.id === id), [list, id]);
-  return { ...query, currentData: query.currentData ?? listed };
-}
+export const useIncident = (id, options) =>
+  useListedMeanwhile(incidentsApi.useGetIncidentQuery(id, { ...WHILE_IN_VIEW, ...options }), 'getMyIncidents', id);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { dataOf, PendingState, useRefreshOnReturn } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useIncident } from '../../redux/incidents';
+import { formatPlace } from '../../utils/formatPlace';
 import { Composer } from './Composer';
 import { StatusBar } from './StatusBar';
 import { Thread } from './Thread';
@@ -20,12 +21,12 @@ export default function IncidentPage({ route }) {
       </Screen>
     );
   }
-  const { id, category, lotNumber, buildingName } = incident;
+  const { id, category } = incident;
   return (
     <Screen
       key={id}
       title={t(`incidents.categories.${category}`)}
-      subtitle={t('incidents.place', { lotNumber, buildingName })}
+      subtitle={formatPlace(incident)}
       scrolls={false}
       footer={<Composer incident={incident} />}
     >

@@ -5,6 +5,7 @@ import contacts from './contacts';
 import desk from './desk';
 import documents from './documents';
 import imports from './imports';
+import incidentReports from './incidentReports';
 import incidents from './incidents';
 import meetings from './meetings';
 import moneyIn from './moneyIn';
@@ -23,6 +24,7 @@ export const onDemand = [
   desk,
   documents,
   imports,
+  incidentReports,
   incidents,
   meetings,
   moneyIn,
