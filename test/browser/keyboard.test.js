@@ -39,6 +39,24 @@ check('a selector works from the keyboard, and keeps the focus', async ({ server
   }
 });
 
+check('Enter sends a form, and a refused one goes to its first error', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email, path: `lots/${owner.lot.id}/tenants/form` });
+  const page = app.page();
+  await app.type('Prénom', 'Zoé');
+  await app.setDate('Début du bail', '2025-04-01');
+  await tabTo(page, 'Note');
+  await page.keyboard.type('Deux\nlignes');
+  await tabTo(page, 'Enregistrer');
+  await page.keyboard.press('Enter');
+  await seeFocusOn(page, 'Nom');
+  await page.keyboard.type('Martin\n');
+  await seeFocusOn(page, 'E-mail');
+  await page.keyboard.type('zoe@example.com\n');
+  await app.see('Locataire ajouté');
+  expect((await owner.ok.get(`/lots/${owner.lot.id}/tenants`)).items).toMatchObject([{ note: 'Deux\nlignes' }]);
+});
+
 check('a form, a switch and a sheet work from the keyboard', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const saved = (values) => eventually(async () => expect(await owner.ok.get('/me')).toMatchObject(values));

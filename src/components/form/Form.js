@@ -1,14 +1,18 @@
 import { FORM_ERROR } from 'final-form';
 import isEqual from 'lodash/isEqual';
+import { createContext, useCallback, useRef } from 'react';
 import { Form as FinalForm, useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useIsOnline } from '../../redux/connection';
 import { fieldErrorsOf } from '../../utils/errors';
+import { focusFirstError } from '../../utils/formKeys';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ErrorBanner } from '../ErrorBanner';
 import { Group } from '../Group';
 import { OfflineNotice } from '../OfflineNotice';
+import { space } from '../theme';
 import { LeaveGuard } from './LeaveGuard';
 
 /**
@@ -21,31 +25,43 @@ import { LeaveGuard } from './LeaveGuard';
 
 const NO_SUBSCRIPTION = /** @type {import('final-form').FormSubscription} */ ({});
 
-/** @param {SubmitProps} props */
-function Submit({ submitLabel, submitIcon, isDestructive, worksOffline }) {
+/** Submits the enclosing form; undefined while it cannot be sent. */
+export const SubmitContext = createContext(/** @type {(() => void) | undefined} */ (undefined));
+
+/** @param {SubmitProps & { children: import('react').ReactNode }} props */
+function Body({ submitLabel, submitIcon, isDestructive, worksOffline, children }) {
   const { t } = useTranslation();
   const form = useForm();
-  const isOnline = useIsOnline();
+  const view = useRef(null);
+  const canSend = useIsOnline() || worksOffline;
   const { submitting, submitError, submitFailed, hasValidationErrors } = useFormState({
     subscription: { submitting: true, submitError: true, submitFailed: true, hasValidationErrors: true },
   });
+  const submit = useCallback(async () => {
+    await form.submit();
+    if (form.getState().submitFailed) focusFirstError(view.current);
+  }, [form]);
+
   return (
-    <Group>
-      {submitFailed && hasValidationErrors ? (
-        <Banner tone="danger" message={t('form.checkFields')} />
-      ) : (
-        <ErrorBanner error={submitError} />
-      )}
-      {!worksOffline && <OfflineNotice message={t('offline.formDisabled')} />}
-      <Button
-        variant={isDestructive ? 'danger' : 'primary'}
-        label={submitLabel}
-        icon={submitIcon}
-        isBusy={submitting}
-        disabled={!isOnline && !worksOffline}
-        onPress={form.submit}
-      />
-    </Group>
+    <View ref={view} style={{ gap: space.page }}>
+      <SubmitContext value={canSend ? submit : undefined}>{children}</SubmitContext>
+      <Group>
+        {submitFailed && hasValidationErrors ? (
+          <Banner tone="danger" message={t('form.checkFields')} />
+        ) : (
+          <ErrorBanner error={submitError} />
+        )}
+        {!worksOffline && <OfflineNotice message={t('offline.formDisabled')} />}
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={submitLabel}
+          icon={submitIcon}
+          isBusy={submitting}
+          disabled={!canSend}
+          onPress={submit}
+        />
+      </Group>
+    </View>
   );
 }
 
@@ -80,11 +96,10 @@ export function Form({ initialValues, validate, onSubmit, children, ...submitPro
       onSubmit={submit}
       subscription={NO_SUBSCRIPTION}
       render={() => (
-        <Group gap="page">
-          {children}
-          <Submit {...submitProps} />
+        <>
+          <Body {...submitProps}>{children}</Body>
           <LeaveGuard />
-        </Group>
+        </>
       )}
     />
   );

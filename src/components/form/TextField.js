@@ -1,8 +1,21 @@
+import { useContext } from 'react';
+import { submitOnEnter } from '../../utils/formKeys';
 import { Input } from '../Input';
+import { SubmitContext } from './Form';
 import { useFormField } from './useFormField';
 
 /** @param {import('../Input').InputProps & { name: string }} props */
 export function TextField({ name, ...props }) {
   const { value, onChange, onBlur, error } = useFormField(name);
-  return <Input {...props} value={String(value ?? '')} onChangeText={onChange} onBlur={onBlur} error={error} />;
+  const submit = useContext(SubmitContext);
+  return (
+    <Input
+      {...(!props.multiline && submitOnEnter(submit))}
+      {...props}
+      value={String(value ?? '')}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error}
+    />
+  );
 }
