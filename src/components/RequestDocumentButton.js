@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../redux/connection';
-import { useMyLots } from '../redux/home';
 import { openPage } from '../utils/navigation';
 import { Button } from './Button';
 
@@ -9,12 +8,11 @@ import { Button } from './Button';
 export function RequestDocumentButton({ lotId }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const hasLots = useMyLots().length > 0;
   return (
     <Button
       icon={Plus}
       label={t('documents.requests.ask')}
-      disabled={!isOnline || !hasLots}
+      disabled={!isOnline}
       onPress={() => openPage('DocumentRequestForm', { lotId })}
     />
   );

@@ -95,3 +95,20 @@ check('an owner edits a request, withdraws it, and is told of the limit of five'
   await app.tap('Envoyer la demande');
   await app.see('Ce lot a déjà 5 demandes en cours.');
 });
+
+check('no button offers a document that cannot be had: with no lot, or offline', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const { id } = await server.staff.ok.upload(`/documents?lotId=${owner.lot.id}&kind=other`, file);
+  const app = await openApp({ as: owner.user.email, path: `documents/${id}` });
+  await app.seeEnabled('Ouvrir le document');
+  await app.goOffline();
+  await app.seeDisabled('Ouvrir le document');
+
+  await server.staff.ok.delete(`/lots/${owner.lot.id}/owners/${owner.user.id}`);
+  await app.goOnline();
+  for (const path of ['documents', 'requests']) {
+    await app.openLink(path);
+    await app.see('dès qu’un lot sera rattaché');
+    await app.notSee('Demander un document');
+  }
+});

@@ -8,13 +8,15 @@ import { RequestRow } from '../../components/RequestRow';
 import { Screen } from '../../components/Screen';
 import { useIsOnline } from '../../redux/connection';
 import { useGetMyRequestsInfiniteQuery } from '../../redux/documentRequests';
+import { useMyLots } from '../../redux/home';
 import { openPage } from '../../utils/navigation';
 
 export default function DocumentRequestsPage() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const hasLots = useMyLots().length > 0;
   return (
-    <Screen title={t('documents.requests.mine')} scrolls={false} action={<RequestDocumentButton />}>
+    <Screen title={t('documents.requests.mine')} scrolls={false} action={hasLots && <RequestDocumentButton />}>
       <PagedList
         query={useGetMyRequestsInfiniteQuery()}
         renderItem={(request) => (
@@ -25,7 +27,7 @@ export default function DocumentRequestsPage() {
           <EmptyState
             icon={Inbox}
             title={t('documents.requests.emptyTitle')}
-            message={t('documents.requests.emptyMessage')}
+            message={t(hasLots ? 'documents.requests.emptyMessage' : 'documents.noLots')}
           />
         }
       />

@@ -11,6 +11,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useOpenFile } from '../../components/useOpenFile';
+import { useIsOnline } from '../../redux/connection';
 import { useDocument } from '../../redux/documents';
 import { formatDate } from '../../utils/format';
 import { formatPlace } from '../../utils/formatPlace';
@@ -22,6 +23,7 @@ import { openPage } from '../../utils/navigation';
  */
 export default function DocumentPage({ route }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { openFile, isOpening, progress } = useOpenFile();
   return (
     <Screen title={t('documents.one')}>
@@ -42,6 +44,7 @@ export default function DocumentPage({ route }) {
               icon={Download}
               label={t('documents.openThis')}
               isBusy={isOpening}
+              disabled={!isOnline}
               onPress={() => openFile({ path: document.fileUrl, fileName: document.fileName })}
             />
             {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}

@@ -27,35 +27,39 @@ export default function DocumentsPage({ route, navigation }) {
   const { t } = useTranslation();
   const [kind, setKind] = useState(/** @type {DocumentKind | undefined} */ (undefined));
   const query = useGetMyDocumentsInfiniteQuery({ lotId, kind });
-  const openRequests = sumBy(useMyLots(), 'openRequests');
+  const lots = useMyLots();
+  const hasLots = lots.length > 0;
+  const openRequests = sumBy(lots, 'openRequests');
 
   return (
-    <Screen title={t('menu.Documents')} scrolls={false} action={<RequestDocumentButton lotId={lotId} />}>
+    <Screen title={t('menu.Documents')} scrolls={false} action={hasLots && <RequestDocumentButton lotId={lotId} />}>
       <PagedList
         query={query}
         renderItem={(document) => (
           <DocumentRow document={document} detail={`${formatPlace(document)}\n${formatDate(document.publishedAt)}`} />
         )}
         header={
-          <>
-            <OfflineNotice message={t('documents.offline')} />
-            <Row
-              icon={Inbox}
-              title={t('documents.requests.mine')}
-              detail={openRequests > 0 ? t('documents.requests.openCount', { count: openRequests }) : null}
-              onPress={() => openPage('DocumentRequests')}
-            />
-            <Group gap="s">
-              <LotSelect value={lotId} onChange={(chosen) => navigation.setParams({ lotId: chosen })} />
-              <DocumentKindSelect isLabelHidden value={kind} onChange={setKind} />
-            </Group>
-          </>
+          hasLots && (
+            <>
+              <OfflineNotice message={t('documents.offline')} />
+              <Row
+                icon={Inbox}
+                title={t('documents.requests.mine')}
+                detail={openRequests > 0 ? t('documents.requests.openCount', { count: openRequests }) : null}
+                onPress={() => openPage('DocumentRequests')}
+              />
+              <Group gap="s">
+                <LotSelect value={lotId} onChange={(chosen) => navigation.setParams({ lotId: chosen })} />
+                <DocumentKindSelect isLabelHidden value={kind} onChange={setKind} />
+              </Group>
+            </>
+          )
         }
         empty={
           <EmptyState
             icon={FileText}
             title={t(kind ? 'documents.emptyOfKind' : 'documents.emptyTitle')}
-            message={t('documents.emptyMessage')}
+            message={t(hasLots ? 'documents.emptyMessage' : 'documents.noLots')}
           />
         }
       />

@@ -20,6 +20,7 @@ export default {
       emptyTitle: 'Aucun document',
       emptyOfKind: 'Aucun document de ce type',
       emptyMessage: 'Il vous en manque un ? Demandez-le au syndic : il apparaîtra ici.',
+      noLots: 'Vous pourrez consulter et demander des documents dès qu’un lot sera rattaché à votre compte.',
       offline: 'Ouvrir ou demander un document nécessite une connexion.',
       requests: {
         one: 'Demande de document',
@@ -138,6 +139,7 @@ export default {
       emptyTitle: 'No documents',
       emptyOfKind: 'No documents of this type',
       emptyMessage: 'Missing one? Ask the firm for it, and it will appear here.',
+      noLots: 'You can read and request documents as soon as a lot is linked to your account.',
       offline: 'Opening or requesting a document needs a connection.',
       requests: {
         one: 'Document request',
