@@ -6,7 +6,6 @@ import { Choice } from '../../components/Choice';
 import { Group } from '../../components/Group';
 import { PushBanner } from '../../components/PushBanner';
 import { SectionTitle } from '../../components/Section';
-import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/Toast';
 import { Toggle } from '../../components/Toggle';
 import { useUpdateProfileMutation } from '../../redux/accounts';
@@ -24,10 +23,16 @@ const LANGUAGES = [
   { value: 'en', label: 'English' },
 ];
 
+/** Staff are never told of meetings: they publish them. */
+const CATEGORIES_BY_ROLE = {
+  coowner: NOTIFICATION_CATEGORIES,
+  staff: NOTIFICATION_CATEGORIES.filter((category) => category !== 'meetings'),
+};
+
 /** @param {{ category: keyof NotifPrefs }} props */
 function CategoryToggle({ category }) {
   const { t } = useTranslation();
-  const { notifPrefs } = useUser();
+  const { notifPrefs, role } = useUser();
   const isOnline = useIsOnline();
   const [updateProfile] = useUpdateProfileMutation();
   const [wanted, setWanted] = useState(/** @type {boolean | null} */ (null));
@@ -43,7 +48,7 @@ function CategoryToggle({ category }) {
   return (
     <Toggle
       label={t(`profile.categories.${category}`)}
-      detail={t(`profile.categoryDetails.${category}`)}
+      detail={t(`profile.categoryDetails.${role}.${category}`)}
       value={wanted ?? notifPrefs[category]}
       disabled={!isOnline}
       onChange={change}
@@ -71,16 +76,11 @@ export function Preferences() {
       <Group>
         <View>
           <SectionTitle title={t('profile.notifications')} />
-          {NOTIFICATION_CATEGORIES.map((category) => (
+          {CATEGORIES_BY_ROLE[user.role].map((category) => (
             <CategoryToggle key={category} category={category} />
           ))}
         </View>
         <PushBanner />
-        {user.role === 'staff' && (
-          <Text variant="detail" color="secondary">
-            {t('profile.staffUrgent')}
-          </Text>
-        )}
       </Group>
     </>
   );
