@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../redux/connection';
-import { usePortal } from '../redux/session';
+import { usePortal, useUser } from '../redux/session';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 import { makeStyles, size, space } from './theme';
@@ -13,6 +13,7 @@ function OfflineBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isSignedIn = !!useUser();
   return (
     <View role="status" aria-live="polite">
       {!isOnline && (
@@ -21,9 +22,11 @@ function OfflineBanner() {
           <Text variant="label" color="waiting">
             {t('offline.banner')}
           </Text>
-          <Text variant="detail" color="waiting" maxFontSizeMultiplier={1.2}>
-            {t('offline.bannerDetail')}
-          </Text>
+          {isSignedIn && (
+            <Text variant="detail" color="waiting" maxFontSizeMultiplier={1.2}>
+              {t('offline.bannerDetail')}
+            </Text>
+          )}
         </View>
       )}
     </View>

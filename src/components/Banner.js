@@ -28,12 +28,14 @@ export function Banner({ message, title, tone = 'info', icon = ICONS[tone], chil
     >
       <Glyph icon={icon} color={ink} />
       <View style={styles.body}>
-        {!!title && (
-          <Text variant="strong" color={ink}>
-            {title}
-          </Text>
-        )}
-        <Text variant="detail">{message}</Text>
+        <View style={styles.words}>
+          {!!title && (
+            <Text variant="strong" color={ink}>
+              {title}
+            </Text>
+          )}
+          <Text variant="detail">{message}</Text>
+        </View>
         {children}
       </View>
     </View>
@@ -42,5 +44,6 @@ export function Banner({ message, title, tone = 'info', icon = ICONS[tone], chil
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: space.m, padding: space.m, borderRadius: radius.control },
-  body: { flex: 1, gap: space.xs },
+  body: { flex: 1, gap: space.s },
+  words: { gap: space.xs },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput, View } from 'react-native';
+import { formatNumber } from '../utils/format';
 import { Glyph } from './Glyph';
 import { Labelled, useControlStyles } from './Labelled';
 import { Text } from './Text';
@@ -43,7 +44,7 @@ export function Input({
 }) {
   const colors = useColors();
   const control = useControlStyles();
-  const counter = limit ? `${props.value?.length ?? 0} / ${limit}` : undefined;
+  const counter = limit ? [props.value?.length ?? 0, limit].map(formatNumber).join(' / ') : undefined;
   return (
     <Labelled {...{ label, isLabelHidden, isOptional, hint, error, counter }}>
       <View style={styles.frame}>

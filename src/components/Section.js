@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 import { Text } from './Text';
-import { makeStyles, space } from './theme';
+import { makeStyles, size, space } from './theme';
 
 /** @import { ReactNode } from 'react' */
+
+const RULE_WIDTH = 1.5;
 
 /**
  * A title over a firm rule. On its own, it heads a group inside a virtualised list.
@@ -35,12 +37,14 @@ export function Section({ title, action, children }) {
 
 const useStyles = makeStyles((colors) => ({
   head: {
+    // As tall with a button as without, so that the rules of sections side by side meet.
+    minHeight: size.target + RULE_WIDTH,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.m,
-    borderBottomWidth: 1.5,
+    borderBottomWidth: RULE_WIDTH,
     borderColor: colors.text,
   },
   spaced: { marginTop: space.xl },

@@ -107,7 +107,7 @@ check(
 
     await app.goOffline();
     await app.seeDisabled('Payer 450,00 € par carte');
-    await app.see('Cette action demande une connexion');
+    await app.see('Cette action sera possible dès le retour du réseau');
     await app.see(calls[0].reference);
   },
 );

@@ -48,8 +48,9 @@ export async function openShowroom() {
   /** `isFailing` makes the server answer the page's own requests with an error. */
   async function show(screen, { locale, width, isFailing, hasLargeText }, look) {
     const { token, path } = await locate(screen);
-    // Every signed-in page but Home itself needs Home's answer to be shown at all.
-    const spared = path === '' || !token ? /^\/app\// : /^\/(app\/|home$)/;
+    // No signed-in page is shown before Home's first answer, so Home itself can only fail on a later visit.
+    const isHome = !!token && path === '';
+    let spared = token ? /^\/(app\/|home$)/ : /^\/app\//;
     let untilQuiet;
     async function prepare(context) {
       untilQuiet = watchTraffic(context);
@@ -64,6 +65,11 @@ export async function openShowroom() {
     try {
       const app = createDriver(tab);
       await untilQuiet();
+      if (isFailing && isHome) {
+        spared = /^\/app\//;
+        await app.page().reload();
+        await untilQuiet();
+      }
       await screen.steps?.(app);
       const settle = async () => {
         await untilQuiet();

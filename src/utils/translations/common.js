@@ -11,7 +11,7 @@ export default {
       close: 'Fermer',
       confirm: 'Confirmer',
       copied: 'Copié',
-      dateAtTime: '{{date}} à {{time}}',
+      dateAtTime: '{{date}} à\u00a0{{time}}',
       delete: 'Supprimer',
       edit: 'Modifier',
       kilobytes: '{{size}} Ko',
@@ -36,7 +36,7 @@ export default {
       stay: 'Continuer la saisie',
     },
     offline: {
-      actionDisabled: 'Cette action demande une connexion. Elle sera de nouveau possible dès le retour du réseau.',
+      actionDisabled: 'Cette action sera possible dès le retour du réseau.',
       banner: 'Hors ligne',
       bannerDetail: 'Dernières données enregistrées',
       formDisabled:
@@ -132,7 +132,7 @@ export default {
       stay: 'Keep editing',
     },
     offline: {
-      actionDisabled: 'This needs a connection. It will be available again as soon as you are back online.',
+      actionDisabled: 'You can do this as soon as you are back online.',
       banner: 'Offline',
       bannerDetail: 'Showing the last saved data',
       formDisabled: 'Sending needs a connection. What you have typed stays on this page until you are back online.',
