@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { PagedList } from './PagedList';
 import { Text } from './Text';
-import { forText, makeStyles, size, space, useIsWide } from './theme';
+import { forText, makeStyles, size, space } from './theme';
 import { Touchable } from './Touchable';
 
 /** @import { ReactElement, ReactNode } from 'react' */
@@ -25,9 +25,12 @@ import { Touchable } from './Touchable';
  * @property {(item: Item) => ReactElement} [renderNarrow] A Row for phones; by default, the columns one under another.
  */
 
+/** In a narrower window, the sidebar leaves the columns too little room for a date or a status. */
+const TABLE_FROM = forText(1024);
+
 /** @param {{ content: ReactNode, isName?: boolean, align?: 'left' | 'right' }} props */
 function Cell({ content, isName, align }) {
-  if (typeof content === 'object' && content !== null) return <View>{content}</View>;
+  if (typeof content === 'object' && content !== null) return <View style={{ maxWidth: '100%' }}>{content}</View>;
   return (
     <Text
       variant={isName ? 'label' : 'detail'}
@@ -46,7 +49,7 @@ function Cell({ content, isName, align }) {
  */
 export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, renderNarrow, ...listProps }) {
   const styles = useStyles();
-  const isWide = useIsWide();
+  const isWide = useWindowDimensions().width >= TABLE_FROM;
   const actionsStyle = { width: forText(actionsWidth) };
   const cellStyle = (/** @type {Column<Item>} */ { flex = 1, align }) => [
     styles.cell,
@@ -113,11 +116,11 @@ export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, 
 
 const useStyles = makeStyles((colors) => ({
   heads: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
-  headCells: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  headCells: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   row: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
   wideRow: { flexDirection: 'row', alignItems: 'center' },
-  cells: { flex: 1, minHeight: size.control, flexDirection: 'row', alignItems: 'center' },
-  cell: { paddingHorizontal: space.m, paddingVertical: space.s },
+  cells: { flex: 1, minHeight: size.control, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  cell: { padding: space.s },
   right: { alignItems: 'flex-end' },
   pairs: { gap: space.xs, paddingVertical: space.m },
   pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.m },

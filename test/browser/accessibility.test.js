@@ -8,6 +8,8 @@ import { screens } from '../screens/index.js';
 
 const AREAS = new URL('../../src/routes/areas/', import.meta.url);
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** A laptop, and the narrowest window that has both sidebar and tables with text at 200%. */
+const STAFF_WINDOWS = [VIEWPORTS.desk, { width: 2048, height: 1152 }];
 
 /** Runs in the page. What axe cannot see: controls that Tab never reaches, and content past the window's edge. */
 function findLayoutProblems() {
@@ -40,7 +42,8 @@ function findCrampedText() {
   const problems = [];
   const texts = document.createTreeWalker(document.body, window.NodeFilter.SHOW_TEXT);
   for (let node = texts.nextNode(); node; node = texts.nextNode()) {
-    if (!isShown(node.parentElement) || node.data.includes('@')) continue;
+    // An address or a long code has to break somewhere.
+    if (!isShown(node.parentElement) || /@|\S{24}/.test(node.data)) continue;
     for (const { 0: word, index } of node.data.matchAll(/\p{L}+|\d[\d,\u00a0]*/gu)) {
       const range = document.createRange();
       range.setStart(node, index);
@@ -99,15 +102,21 @@ describe('accessibility', { concurrency: 2 }, () => {
     });
   }
 
-  for (const screen of screens.filter(({ as }) => as !== 'manager')) {
+  for (const screen of screens) {
     test(`at 200% text: ${screen.name}`, () =>
-      showroom.show(screen, { locale: 'fr', width: 'phone', hasLargeText: true }, async ({ page }) => {
+      showroom.show(screen, { locale: 'fr', width: 'phone', hasLargeText: true }, async ({ page, settle }) => {
         const titleSize = await page
           .locator('h1')
           .last()
           .evaluate((title) => window.getComputedStyle(title).fontSize);
         assert.equal(titleSize, '42px');
-        assert.deepEqual([...(await page.evaluate(findLayoutProblems)), ...(await page.evaluate(findCrampedText))], []);
+        const problems = [];
+        for (const viewport of [VIEWPORTS.phone, ...(screen.as === 'manager' ? STAFF_WINDOWS : [])]) {
+          if (viewport !== VIEWPORTS.phone) await page.setViewportSize(viewport).then(settle);
+          const found = [...(await page.evaluate(findLayoutProblems)), ...(await page.evaluate(findCrampedText))];
+          problems.push(...found.map((problem) => `[${viewport.width}] ${problem}`));
+        }
+        assert.deepEqual([...new Set(problems)], []);
       }));
   }
 
@@ -124,6 +133,17 @@ describe('accessibility', { concurrency: 2 }, () => {
   });
 
   const home = screens.find(({ name }) => name === 'home');
+
+  test('the staff’s whole sidebar is in view on a laptop, and icon buttons have a tooltip', () =>
+    showroom.show(
+      screens.find(({ name }) => name === 'building'),
+      { locale: 'fr', width: 'desk' },
+      async ({ page }) => {
+        const { y, height } = await page.getByRole('navigation').boundingBox();
+        assert.ok(y + height <= VIEWPORTS.desk.height, `The menu ends at ${y + height}.`);
+        assert.equal(await page.getByTitle('Modifier l’immeuble').count(), 1);
+      },
+    ));
 
   test('a page whose request failed', async () => {
     assert.deepEqual(await audit(home, { width: 'phone', isFailing: true }), []);

@@ -53,7 +53,7 @@ export default function StaffDeletionsPage() {
       flex: 1.1,
       render: (request) => formatShortDate(request.deletionRequestedAt),
     },
-    { title: t('desk.terms.dueDate'), render: (request) => formatShortDate(request.dueDate) },
+    { title: t('desk.terms.dueDate'), flex: 1.1, render: (request) => formatShortDate(request.dueDate) },
     { title: t('staffDeletions.timeLeft'), flex: 1.4, render: (request) => <Countdown daysLeft={request.daysLeft} /> },
   ];
 

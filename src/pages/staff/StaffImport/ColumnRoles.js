@@ -48,8 +48,8 @@ export function ColumnRoles({ columns, disabled, onChange }) {
       {edited && (
         <Sheet isOpen title={edited.heading} onClose={() => setEditedIndex(-1)}>
           <Choice
-            label={t('imports.columnHolds')}
-            hint={edited.samples.join(' · ')}
+            label={t('imports.columnRole')}
+            hint={edited.samples.length > 0 ? t('imports.samples', { samples: edited.samples.join(' · ') }) : undefined}
             options={COLUMN_ROLES.map((value) => ({ value, label: t(`imports.roles.${value}`) }))}
             value={edited.role}
             onChange={choose}

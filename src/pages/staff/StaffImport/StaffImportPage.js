@@ -1,15 +1,15 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Note } from '../../../components/Note';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { QueryState } from '../../../components/QueryState';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
 import { useGetBuildingQuery } from '../../../redux/buildings';
 import { useIsOnline } from '../../../redux/connection';
 import { Preview } from './Preview';
@@ -32,23 +32,21 @@ export default function StaffImportPage({ route, navigation }) {
             <ErrorBanner error={error} />
             {draft ? (
               <>
-                <Row
-                  icon={FileSpreadsheet}
+                <Section
                   title={draft.file.name}
-                  detail={t('imports.nothingSaved')}
-                  actions={
-                    <View>
-                      <Button
-                        isCompact
-                        variant="quiet"
-                        label={t('imports.change')}
-                        spokenLabel={t('imports.changeFile')}
-                        disabled={!isOnline}
-                        onPress={chooseFile}
-                      />
-                    </View>
+                  action={
+                    <Button
+                      isCompact
+                      variant="quiet"
+                      icon={FileUp}
+                      label={t('imports.changeFile')}
+                      disabled={!isOnline}
+                      onPress={chooseFile}
+                    />
                   }
-                />
+                >
+                  <Note text={t('imports.nothingSaved')} />
+                </Section>
                 <Preview
                   buildingId={buildingId}
                   draft={draft}
@@ -66,7 +64,9 @@ export default function StaffImportPage({ route, navigation }) {
                   disabled={!isOnline}
                   onPress={chooseFile}
                 />
-                <Note text={t('imports.limits')} />
+                <Text variant="detail" color="secondary" align="center">
+                  {t('imports.limits')}
+                </Text>
               </EmptyState>
             )}
           </>

@@ -17,6 +17,7 @@ import { Select } from '../../../components/Select';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Table } from '../../../components/Table';
 import { Text } from '../../../components/Text';
+import { size } from '../../../components/theme';
 import { useGetInvitationsInfiniteQuery } from '../../../redux/invitations';
 import { openPage } from '../../../utils/navigation';
 
@@ -24,7 +25,6 @@ import { openPage } from '../../../utils/navigation';
 
 const TONES = /** @type {const} */ ({ pending: 'waiting', accepted: 'success', revoked: 'neutral' });
 const ALL = 'all';
-const ACTIONS_WIDTH = 140;
 
 /** @param {Invitation} invitation */
 const lotsOf = ({ lots }) =>
@@ -78,12 +78,12 @@ export default function StaffInvitationsPage() {
           </FilterBar>
         }
         columns={[
-          { title: t('desk.invitations.email'), flex: 2, render: (invitation) => invitation.email },
-          { title: t('desk.terms.lots'), flex: 2.6, render: lotsOf },
-          { title: t('desk.terms.status'), render: badgeOf },
-          { title: t('desk.terms.followUp'), flex: 2, render: followUpOf },
+          { title: t('desk.invitations.email'), flex: 2.8, render: (invitation) => invitation.email },
+          { title: t('desk.terms.lots'), flex: 2.5, render: lotsOf },
+          { title: t('desk.terms.status'), flex: 1.3, render: badgeOf },
+          { title: t('desk.terms.followUp'), flex: 1.8, render: followUpOf },
         ]}
-        actionsWidth={ACTIONS_WIDTH}
+        actionsWidth={3 * size.target}
         renderActions={(invitation) => <InvitationActions invitation={invitation} />}
         renderNarrow={(invitation) => (
           <Row title={invitation.email} detail={lotsOf(invitation)}>
