@@ -3,7 +3,7 @@ import { Plate } from '../../../components/Plate';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { formatDate, formatNumber } from '../../../utils/format';
+import { formatNumber, formatShortDate } from '../../../utils/format';
 
 const PLATFORM_NAMES = { android: 'Android', ios: 'iOS', web: 'Web' };
 
@@ -15,9 +15,12 @@ const formatDuration = (ms) => (ms < 1000 ? `${ms}\u00a0ms` : `${formatNumber(Ma
 /** @param {import('../../../../domain/schemas/performance').PerformanceSummary} summary */
 export function PerformanceSummary({ startup, pages, devices, errors }) {
   const { t } = useTranslation();
-  // Pages outside the menu keep the name that a developer would look for.
+  // Another version of the app may report a page that this one has no name for.
   const pageName = (/** @type {string} */ page) =>
-    joined([page.startsWith('Staff') ? t('menu.staffArea') : null, t(`menu.${page}`, { defaultValue: page })]);
+    joined([
+      page.startsWith('Staff') ? t('menu.staffArea') : null,
+      t([`menu.${page}`, `performance.pageNames.${page}`], { defaultValue: page }),
+    ]);
   const spread = (/** @type {{ count: number, p90Ms: number }} */ { count, p90Ms }) =>
     t('performance.spread', { count, total: formatNumber(count), duration: formatDuration(p90Ms) });
 
@@ -35,7 +38,7 @@ export function PerformanceSummary({ startup, pages, devices, errors }) {
             detail={joined([
               PLATFORM_NAMES[error.platform],
               t('performance.version', { version: error.appVersion }),
-              t('performance.lastSeen', { date: formatDate(error.lastSeenOn) }),
+              t('performance.lastSeen', { date: formatShortDate(error.lastSeenOn) }),
             ])}
             value={t('performance.times', { total: formatNumber(error.count) })}
           >
