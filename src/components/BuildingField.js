@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { useGetBuildingQuery, useGetBuildingsInfiniteQuery } from '../redux/buildings';
 import { useFormField } from './form/useFormField';
-import { Matches, SearchPicker } from './SearchPicker';
+import { Matches, pendingName, SearchPicker } from './SearchPicker';
 
 /**
  * @typedef {Partial<import('./Labelled').LabelProps> & { noneLabel?: string, disabled?: boolean }} BuildingProps
@@ -37,12 +37,12 @@ function BuildingMatches({ text, value, noneLabel, onChoose }) {
  */
 export function BuildingSelect({ value, onChange, noneLabel, label, ...props }) {
   const { t } = useTranslation();
-  const { currentData: building } = useGetBuildingQuery(value || skipToken);
+  const query = useGetBuildingQuery(value || skipToken);
   return (
     <SearchPicker
       {...props}
       label={label ?? t('desk.terms.building')}
-      chosen={value ? (building?.name ?? '…') : noneLabel}
+      chosen={value ? (query.currentData?.name ?? pendingName(query)) : noneLabel}
       searchLabel={t('desk.buildings.search')}
       renderMatches={(text, close) => (
         <BuildingMatches

@@ -13,7 +13,7 @@ export function BuildingRow({ building: { id, name, address, lotCount } }) {
     <Row
       icon={Building}
       title={name}
-      detail={`${address} · ${t('desk.buildings.lotCount', { count: lotCount })}`}
+      detail={`${address}\n${t('desk.buildings.lotCount', { count: lotCount })}`}
       onPress={() => openPage('StaffBuilding', { buildingId: id })}
     />
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from './Text';
-import { makeStyles, radius, space } from './theme';
+import { makeStyles, radius, space, useIsWide } from './theme';
 
 /**
  * A few named values side by side, above a table.
@@ -8,10 +8,11 @@ import { makeStyles, radius, space } from './theme';
  */
 export function FactBand({ facts }) {
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
-    <View style={styles.band}>
+    <View style={[styles.band, isWide && styles.wideBand]}>
       {facts.map(({ label, value }) => (
-        <View key={label} style={styles.fact}>
+        <View key={label} style={[styles.fact, !isWide && styles.half]}>
           <Text variant="detail" color="secondary">
             {label}
           </Text>
@@ -28,11 +29,14 @@ const useStyles = makeStyles((colors) => ({
   band: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.xxl,
+    columnGap: space.l,
     rowGap: space.m,
     padding: space.l,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  wideBand: { columnGap: space.xxl },
   fact: { flexShrink: 1 },
+  // On a phone, short facts line up in two columns.
+  half: { minWidth: '47%' },
 }));

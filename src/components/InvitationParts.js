@@ -1,15 +1,14 @@
 import i18next from 'i18next';
 import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../redux/connection';
 import { useResendInvitationMutation, useRevokeInvitationMutation } from '../redux/invitations';
 import { formatShortDate } from '../utils/format';
-import { ConfirmSheet } from './ConfirmSheet';
 import { CopyButton } from './CopyButton';
 import { IconButton } from './IconButton';
+import { RemoveButton } from './RemoveButton';
 import { Row } from './Row';
 import { showErrorToast, showToast } from './Toast';
 
@@ -38,17 +37,12 @@ export function InvitationActions({ invitation: { id, email, link, status } }) {
   const isOnline = useIsOnline();
   const [resend, { isLoading: isResending }] = useResendInvitationMutation();
   const [revoke] = useRevokeInvitationMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
   if (status !== 'pending') return null;
 
   const sendAgain = () =>
     resend(id)
       .unwrap()
       .then(() => showToast(t('desk.invitations.resent')), showErrorToast);
-  const confirmRevoke = () =>
-    revoke(id)
-      .unwrap()
-      .then(() => showToast(t('desk.invitations.revoked')));
 
   return (
     <View style={{ flexDirection: 'row' }}>
@@ -59,21 +53,14 @@ export function InvitationActions({ invitation: { id, email, link, status } }) {
         disabled={!isOnline || isResending}
         onPress={sendAgain}
       />
-      <IconButton
+      <RemoveButton
         icon={X}
-        color="danger"
         label={t('desk.invitations.revokeSpoken', { email })}
-        disabled={!isOnline}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        isDestructive
         title={t('desk.invitations.revokeTitle')}
         message={t('desk.invitations.revokeMessage', { email })}
         confirmLabel={t('desk.invitations.revoke')}
-        onConfirm={confirmRevoke}
-        onClose={() => setIsConfirming(false)}
+        doneMessage={t('desk.invitations.revoked')}
+        onRemove={() => revoke(id).unwrap()}
       />
     </View>
   );

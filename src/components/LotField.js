@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 import { placeAndOwnerOf } from './LotRow';
 import { Note } from './Note';
 import { Row } from './Row';
-import { Matches, SearchPicker } from './SearchPicker';
+import { Matches, pendingName, SearchPicker } from './SearchPicker';
 
 /** @typedef {Partial<import('./Labelled').LabelProps> & { name: string, disabled?: boolean }} LotFieldProps */
 
@@ -69,8 +69,9 @@ function LotPicker({ label, chosen, chosenIds, onChoose, ...props }) {
  */
 export function LotField({ name, ...props }) {
   const { value, onChange, error } = useFormField(name);
-  const { currentData: lot } = useGetStaffLotQuery(value || skipToken);
-  const chosen = lot ? `${formatLot(lot)} · ${placeAndOwnerOf(lot)}` : '…';
+  const query = useGetStaffLotQuery(value || skipToken);
+  const lot = query.currentData;
+  const chosen = lot ? `${formatLot(lot)} · ${placeAndOwnerOf(lot)}` : pendingName(query);
   return (
     <LotPicker {...props} error={error} chosen={value ? chosen : undefined} chosenIds={[value]} onChoose={onChange} />
   );
@@ -79,8 +80,9 @@ export function LotField({ name, ...props }) {
 /** @param {{ lotId: string, onRemove: () => void }} props */
 function ChosenLot({ lotId, onRemove }) {
   const { t } = useTranslation();
-  const { currentData: lot } = useGetStaffLotQuery(lotId);
-  const title = lot ? formatLot(lot) : '…';
+  const query = useGetStaffLotQuery(lotId);
+  const lot = query.currentData;
+  const title = lot ? formatLot(lot) : pendingName(query);
   return (
     <Row
       title={title}

@@ -1,8 +1,9 @@
+import i18next from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Glyph } from './Glyph';
 import { Labelled, useControlStyles } from './Labelled';
 import { Note } from './Note';
@@ -11,7 +12,7 @@ import { Row } from './Row';
 import { SearchInput } from './SearchInput';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { makeStyles, space } from './theme';
+import { forText, makeStyles, space } from './theme';
 import { Touchable } from './Touchable';
 
 /** @import { ReactNode } from 'react' */
@@ -19,15 +20,27 @@ import { Touchable } from './Touchable';
 
 /** @typedef {{ value: string, title: string, detail?: string }} Match */
 
+const MATCHES_HEIGHT = forText(420);
+
 /**
+ * What stands for a chosen record until its name has come.
+ * @param {Query<unknown>} query
+ */
+export const pendingName = (query) => (query.error ? i18next.t('desk.picker.unavailable') : '…');
+
+/**
+ * The matches have a fixed height, so that the search box neither jumps as they come and go nor scrolls away.
  * @param {{ searchLabel: string, children: (text: string) => ReactNode }} props
  */
 function Search({ searchLabel, children }) {
   const [text, setText] = useState('');
+  const height = Math.min(MATCHES_HEIGHT, useWindowDimensions().height / 2);
   return (
     <>
       <SearchInput autoFocus label={searchLabel} onSearch={setText} />
-      <View style={useStyles().matches}>{children(text)}</View>
+      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={{ height }}>
+        {children(text)}
+      </ScrollView>
     </>
   );
 }
@@ -98,6 +111,4 @@ export function Matches({ query, matches, hasMore, chosenValues, onChoose }) {
 const useStyles = makeStyles(() => ({
   control: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   chosen: { flex: 1 },
-  // Keeps the sheet, and the search box at its top, from jumping as results come and go.
-  matches: { minHeight: 300 },
 }));

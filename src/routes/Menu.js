@@ -1,8 +1,10 @@
 import { StackActions } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge, shortCount } from '../components/CountBadge';
 import { Glyph } from '../components/Glyph';
+import { IconButton } from '../components/IconButton';
 import { Text, WordGap } from '../components/Text';
 import { makeStyles, radius, size, space } from '../components/theme';
 import { Touchable } from '../components/Touchable';
@@ -20,6 +22,23 @@ function openFromMenu(/** @type {string} */ name) {
   return navigationRef.reset({ index: 1, routes: /** @type {any} */ ([routes[0], kept]) });
 }
 
+const useUnreadCount = () =>
+  useGetHomeQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+    selectFromResult: ({ data }) => ({ unread: data?.unreadNotifications ?? 0 }),
+  }).unread;
+
+/** @param {string} name @param {number} count */
+const withCount = (name, count) => (count > 0 ? `${name} ${shortCount(count)}` : name);
+
+/** Keeps the unread count in view while the menu is in a closed sheet. */
+export function NotificationsBell() {
+  const { t } = useTranslation();
+  const count = useUnreadCount();
+  const label = withCount(t('menu.Notifications'), count);
+  return <IconButton icon={Bell} count={count} label={label} onPress={() => openPage('Notifications')} />;
+}
+
 /**
  * @param {object} props
  * @param {string} props.role
@@ -30,10 +49,7 @@ function openFromMenu(/** @type {string} */ name) {
 export function Menu({ role, current, isDense, onChosen }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { unread } = useGetHomeQuery(undefined, {
-    refetchOnMountOrArgChange: false,
-    selectFromResult: ({ data }) => ({ unread: data?.unreadNotifications ?? 0 }),
-  });
+  const unread = useUnreadCount();
 
   return (
     <View role="navigation" aria-label={t('menu.title')} style={isDense ? styles.denseMenu : styles.menu}>
@@ -50,7 +66,7 @@ export function Menu({ role, current, isDense, onChosen }) {
             return (
               <Touchable
                 key={name}
-                aria-label={[t(`menu.${name}`), count > 0 && shortCount(count)].filter(Boolean).join(' ')}
+                aria-label={withCount(t(`menu.${name}`), count)}
                 aria-current={isCurrent ? 'page' : undefined}
                 feedback="fade"
                 onPress={() => {
@@ -88,6 +104,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: space.m,
     paddingHorizontal: space.m,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
   },
   denseLink: { minHeight: 30 },

@@ -9,7 +9,7 @@ import { Text } from '../components/Text';
 import { makeStyles, size, space, useIsWide, widths } from '../components/theme';
 import { usePortal } from '../redux/session';
 import { HAS_MOUSE } from '../utils/pointer';
-import { Menu } from './Menu';
+import { Menu, NotificationsBell } from './Menu';
 import { currentEntry } from './menus';
 
 /** @import { NavigationState } from '@react-navigation/native' */
@@ -44,6 +44,7 @@ export function MenuLayout({ role, state, children }) {
           <Text variant="label" color="secondary" numberOfLines={1} style={styles.fill}>
             {firmName}
           </Text>
+          <NotificationsBell />
           <Button isCompact variant="quiet" icon={MenuIcon} label={t('menu.title')} onPress={() => setIsOpen(true)} />
           <Sheet isOpen={isOpen} title={t('menu.title')} onClose={close}>
             <Menu role={role} current={current} onChosen={close} />

@@ -58,6 +58,9 @@ export const MENUS = {
   ],
 };
 
+/** The entries of pages whose address does not say where they belong. @type {Record<string, string>} */
+const ENTRY_OF = { StaffBuildingForm: 'StaffBuildings', StaffLot: 'StaffBuildings', StaffSale: 'StaffBuildings' };
+
 /**
  * @param {string} role
  * @param {string} name
@@ -78,7 +81,7 @@ export function currentEntry(role, { routes }) {
     }
     if (isInMenu(role, name)) return name;
     const path = screens.find((screen) => screen.name === name)?.path;
-    return parents.find((parent) => path?.startsWith(`${parent.path}/`))?.name;
+    return ENTRY_OF[name] ?? parents.find((parent) => path?.startsWith(`${parent.path}/`))?.name;
   });
   return entries.reverse().find(Boolean);
 }

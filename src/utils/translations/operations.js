@@ -73,8 +73,8 @@ export default {
       since: 'Since {{date}}',
       retrying_one: '{{count}} will be tried again',
       retrying_other: '{{count}} will be tried again',
-      abandoned_one: '{{count}} given up',
-      abandoned_other: '{{count}} given up',
+      abandoned_one: '{{count}} abandoned',
+      abandoned_other: '{{count}} abandoned',
       retry: 'Try again',
       retryNamed: 'Try again: {{name}}',
       retried: 'Trying again now.',
@@ -100,7 +100,7 @@ export default {
         },
         chat: {
           name: 'Messages',
-          on: 'Each incident has its thread, on Rocket.Chat.',
+          on: 'Each incident has its own thread, on Rocket.Chat.',
           off: 'Incidents are received, but nobody can write in them.',
         },
         push: {

@@ -24,7 +24,8 @@ const PAGES = [
 export function BuildingSummary({ building }) {
   const { t } = useTranslation();
   const facts = [
-    { label: t('desk.building.manager'), value: `${building.managerName} · ${formatPhone(building.managerPhone)}` },
+    { label: t('desk.building.manager'), value: building.managerName },
+    { label: t('desk.building.phone'), value: formatPhone(building.managerPhone) },
     {
       label: t('desk.building.iban'),
       value: friendlyFormatIBAN(building.iban ?? undefined) ?? t('desk.building.noIban'),

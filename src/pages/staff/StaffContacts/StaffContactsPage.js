@@ -2,18 +2,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuildingFilter } from '../../../components/BuildingFilter';
 import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterBar } from '../../../components/FilterBar';
 import { IconButton } from '../../../components/IconButton';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Table } from '../../../components/Table';
-import { showToast } from '../../../components/Toast';
 import { useGetContactsInfiniteQuery, useRemoveContactMutation } from '../../../redux/contacts';
 import { openPage } from '../../../utils/navigation';
 
@@ -24,7 +22,6 @@ export default function StaffContactsPage({ route }) {
   const { buildingId } = route.params;
   const { t } = useTranslation();
   const [removeContact] = useRemoveContactMutation();
-  const [toRemove, setToRemove] = useState(/** @type {Contact | null} */ (null));
 
   const categoryOf = (/** @type {Contact} */ { category }) => t(`contacts.categories.${category}`);
   const buildingOf = (/** @type {Contact} */ { buildingName }) => buildingName ?? t('desk.terms.allBuildings');
@@ -35,11 +32,14 @@ export default function StaffContactsPage({ route }) {
         label={`${t('common.edit')} ${contact.label}`}
         onPress={() => openPage('StaffContactForm', { contactId: contact.id })}
       />
-      <IconButton
+      <RemoveButton
         icon={Trash}
-        color="danger"
         label={`${t('common.delete')} ${contact.label}`}
-        onPress={() => setToRemove(contact)}
+        title={t('contacts.staff.removeTitle')}
+        message={t('contacts.staff.removeMessage', { label: contact.label })}
+        confirmLabel={t('contacts.staff.remove')}
+        doneMessage={t('contacts.staff.removed')}
+        onRemove={() => removeContact(contact.id).unwrap()}
       />
     </>
   );
@@ -60,10 +60,10 @@ export default function StaffContactsPage({ route }) {
       <Table
         query={useGetContactsInfiniteQuery({ buildingId })}
         columns={[
-          { title: t('contacts.staff.label'), flex: 1.4, render: ({ label }) => label },
-          { title: t('contacts.staff.phone'), render: ({ displayPhone }) => displayPhone },
-          { title: t('contacts.staff.category'), render: categoryOf },
-          { title: t('desk.terms.building'), flex: 1.3, render: buildingOf },
+          { title: t('contacts.staff.label'), flex: 1.6, render: ({ label }) => label },
+          { title: t('contacts.staff.phone'), flex: 1.1, render: ({ displayPhone }) => displayPhone },
+          { title: t('contacts.staff.category'), flex: 1.4, render: categoryOf },
+          { title: t('desk.terms.building'), flex: 1.4, render: buildingOf },
           { title: t('contacts.staff.hours'), flex: 1.5, render: ({ hours }) => hours },
         ]}
         actionsWidth={100}
@@ -82,20 +82,6 @@ export default function StaffContactsPage({ route }) {
         }
         empty={<EmptyState icon={Phone} title={t('contacts.emptyTitle')} message={t('contacts.staff.emptyMessage')} />}
       />
-      {toRemove && (
-        <ConfirmSheet
-          isOpen
-          isDestructive
-          title={t('contacts.staff.removeTitle')}
-          message={t('contacts.staff.removeMessage', { label: toRemove.label })}
-          confirmLabel={t('contacts.staff.remove')}
-          onConfirm={async () => {
-            await removeContact(toRemove.id).unwrap();
-            showToast(t('contacts.staff.removed'));
-          }}
-          onClose={() => setToRemove(null)}
-        />
-      )}
     </Screen>
   );
 }

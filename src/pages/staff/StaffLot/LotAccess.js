@@ -1,18 +1,15 @@
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../../domain/phone';
 import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { IconButton } from '../../../components/IconButton';
 import { PendingInvitationRow } from '../../../components/InvitationParts';
 import { Note } from '../../../components/Note';
 import { itemsOf } from '../../../components/PagedList';
 import { StaleNotice } from '../../../components/QueryState';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
-import { showToast } from '../../../components/Toast';
 import { useUnlinkOwnerMutation } from '../../../redux/buildings';
 import { useGetInvitationsInfiniteQuery } from '../../../redux/invitations';
 import { openPage } from '../../../utils/navigation';
@@ -23,35 +20,22 @@ import { openPage } from '../../../utils/navigation';
 function OwnerRow({ lotId, owner: { id, displayName: name, email, phone } }) {
   const { t } = useTranslation();
   const [unlink] = useUnlinkOwnerMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const confirm = async () => {
-    await unlink({ lotId, userId: id }).unwrap();
-    showToast(t('desk.lot.unlinked'));
-  };
   return (
-    <>
-      <Row
-        title={name}
-        detail={phone ? `${email} · ${formatPhone(phone)}` : email}
-        actions={
-          <IconButton
-            icon={UserMinus}
-            color="danger"
-            label={t('desk.lot.unlinkSpoken', { name })}
-            onPress={() => setIsConfirming(true)}
-          />
-        }
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        isDestructive
-        title={t('desk.lot.unlinkTitle', { name })}
-        message={t('desk.lot.unlinkMessage')}
-        confirmLabel={t('desk.lot.unlink')}
-        onConfirm={confirm}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <Row
+      title={name}
+      detail={phone ? `${email} · ${formatPhone(phone)}` : email}
+      actions={
+        <RemoveButton
+          icon={UserMinus}
+          label={t('desk.lot.unlinkSpoken', { name })}
+          title={t('desk.lot.unlinkTitle', { name })}
+          message={t('desk.lot.unlinkMessage')}
+          confirmLabel={t('desk.lot.unlink')}
+          doneMessage={t('desk.lot.unlinked')}
+          onRemove={() => unlink({ lotId, userId: id }).unwrap()}
+        />
+      }
+    />
   );
 }
 

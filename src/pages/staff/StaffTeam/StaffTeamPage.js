@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { invitationRules } from '../../../../domain/invitations';
 import { checkFields } from '../../../../domain/validation';
 import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Form } from '../../../components/form/Form';
 import { TextField } from '../../../components/form/TextField';
-import { IconButton } from '../../../components/IconButton';
 import { PendingInvitationRow } from '../../../components/InvitationParts';
 import { itemsOf, PagedList } from '../../../components/PagedList';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
@@ -58,39 +57,26 @@ function ColleagueForm({ onDone }) {
 /** @param {{ member: import('../../../../domain/schemas/accounts').Person, isLast: boolean }} props */
 function MemberRow({ member: { id, displayName: name, email }, isLast }) {
   const { t } = useTranslation();
-  const user = useUser();
+  const isSelf = useUser().id === id;
   const [remove] = useRemoveStaffMemberMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const confirm = async () => {
-    await remove(id).unwrap();
-    showToast(t('desk.team.removed'));
-  };
   return (
-    <>
-      <Row
-        title={id === user.id ? t('desk.team.you', { name }) : name}
-        detail={email}
-        actions={
-          !isLast && (
-            <IconButton
-              icon={UserMinus}
-              color="danger"
-              label={t('desk.team.removeSpoken', { name })}
-              onPress={() => setIsConfirming(true)}
-            />
-          )
-        }
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        isDestructive
-        title={t('desk.team.removeTitle', { name })}
-        message={t('desk.team.removeMessage')}
-        confirmLabel={t('desk.team.remove')}
-        onConfirm={confirm}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <Row
+      title={isSelf ? t('desk.team.you', { name }) : name}
+      detail={email}
+      actions={
+        !isLast && (
+          <RemoveButton
+            icon={UserMinus}
+            label={t('desk.team.removeSpoken', { name })}
+            title={t(isSelf ? 'desk.team.leaveTitle' : 'desk.team.removeTitle', { name })}
+            message={t(isSelf ? 'desk.team.leaveMessage' : 'desk.team.removeMessage')}
+            confirmLabel={t(isSelf ? 'desk.team.leave' : 'desk.team.remove')}
+            doneMessage={t('desk.team.removed')}
+            onRemove={() => remove(id).unwrap()}
+          />
+        )
+      }
+    />
   );
 }
 
