@@ -63,14 +63,23 @@ export const CallQuery = PageQuery({
   lotId: Type.Optional(Id),
   buildingId: Type.Optional(Id),
   batchId: Type.Optional(Id),
+  ownerOf: Type.Optional(
+    Type.String({ ...Id, description: "A row of a building's arrears: that owner's calls there." }),
+  ),
   search: Type.Optional(
     Type.String({
       maxLength: 200,
-      description: "References; within a building or batch, also a lot or an owner's name.",
+      description: "References, or words of an owner's name; within a building or batch, also a lot.",
     }),
   ),
 });
 /** @typedef {Static<typeof CallQuery>} CallQuery */
+
+export const Calls = Type.Object({
+  ...PageOf(Call).properties,
+  isTooBroad: Type.Optional(Type.Boolean({ description: 'Too many lots have an owner of that name to list any.' })),
+});
+/** @typedef {Static<typeof Calls>} Calls */
 
 export const NewCall = Type.Object({
   id: Type.Optional(Id),

@@ -3,7 +3,7 @@ import { callReference } from '../../../domain/calls.js';
 import { daysBetween, parisDateOf } from '../../../domain/dates.js';
 import { anyOf } from '../../db/anyOf.js';
 import { paginate } from '../../http/paging.js';
-import { invitedAddressesOf } from '../invitations/summary.js';
+import { OWNER_IDENTITY } from './owners.js';
 import { dateCell, moneyCell, readAll, ROWS_PER_QUERY } from './spreadsheet.js';
 import { IS_UNPAID } from './summary.js';
 
@@ -31,15 +31,6 @@ const OLDEST = /** @type {RawBuilder<string>} */ (sql`min(calls.due_date)`).as('
 const withOwners = (late) =>
   late.innerJoin('holdings', 'holdings.id', 'calls.holdingId').innerJoin('lots', 'lots.id', 'holdings.lotId');
 
-/**
- * What tells namesakes apart: a holding's accounts, or else the addresses invited to it. A holding with no owner name
- * stands alone.
- */
-const ownerIdentity = sql`coalesce(
-  (select string_agg(user_id::text, ' ' order by user_id) from holding_owners where holding_id = holdings.id),
-  ${invitedAddressesOf(sql.ref('holdings.id'))},
-  case holdings.owner_name when '' then holdings.id::text end)`;
-
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const byOwner = (late) =>
   withOwners(late)
@@ -47,7 +38,7 @@ const byOwner = (late) =>
     .select(['holdings.ownerName as name', ...TOTALS, OLDEST])
     .select(/** @type {RawBuilder<string[]>} */ (sql`array_agg(distinct lots.number)`).as('lotNumbers'))
     .select(/** @type {RawBuilder<boolean>} */ (sql`bool_and(holdings.ended_on is not null)`).as('isFormerOwner'))
-    .groupBy(['holdings.ownerName', ownerIdentity]);
+    .groupBy(['holdings.ownerName', OWNER_IDENTITY]);
 
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const byBuilding = (late) =>

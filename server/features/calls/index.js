@@ -6,6 +6,7 @@ import {
   BalanceQuery,
   Call,
   CallQuery,
+  Calls,
   NewCall,
 } from '../../../domain/schemas/calls.js';
 import { IdParams, PageOf, PageQuery } from '../../../domain/schemas/common.js';
@@ -24,7 +25,7 @@ export default {
         schema: {
           summary: 'Calls for funds, the latest due first',
           querystring: CallQuery,
-          response: { 200: PageOf(Call) },
+          response: { 200: Calls },
         },
       },
       ({ user, query }) => listCalls(portal, user, query),

@@ -6,6 +6,8 @@ import { anyOf } from '../../db/anyOf.js';
 import { notFound } from '../../http/errors.js';
 import { paginate } from '../../http/paging.js';
 import { holdingVisibleTo, isOfLot } from '../lots/ownership.js';
+import { findHoldingsNamed, holdingsMatchingIn, holdingsOfSameOwner } from './owners.js';
+import { idsOf } from './status.js';
 import { BALANCE_COLUMNS, IS_UNPAID } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -80,20 +82,28 @@ export async function findCall(portal, user, id) {
   return (await describeCalls(portal, user, [call.id]))[0];
 }
 
+/** @param {RawBuilder<unknown>} holdingIds @returns {RawBuilder<boolean>} */
+const isOfHoldings = (holdingIds) => sql`calls.holding_id = any(${holdingIds})`;
+
 /**
- * Names are searched within a building or batch only, so that the cost does not grow with the firm.
- * @param {CallQuery} filters
- * @param {string} search
- * @returns {RawBuilder<boolean>}
+ * References come first, since a bank statement's wording holds other words too. Null when the name is too common.
+ * @param {Db} db
+ * @param {SignedInUser} user
+ * @param {CallQuery & { search: string }} filters
+ * @returns {Promise<RawBuilder<boolean> | null>}
  */
-function matchesSearch({ buildingId, batchId }, search) {
+async function matchSearch(db, user, { search, buildingId, batchId }) {
   const references = findReferences(search);
-  if (references.length > 0 || !(buildingId || batchId))
-    return sql`right(calls.id::text, 8) = any(${references}::text[])`;
-  return sql`calls.holding_id = any(array(
-    select holdings.id from lots join holdings on holdings.lot_id = lots.id
-    where lots.building_id = coalesce(${buildingId ?? null}::uuid, (select building_id from call_batches where id = ${batchId ?? null}))
-      and (lower(lots.number) = lower(${search}) or strpos(fold_text(holdings.owner_name), fold_text(${search})) > 0)))`;
+  if (references.length > 0) return sql`right(calls.id::text, 8) = any(${references}::text[])`;
+  if (buildingId || batchId) {
+    const building = buildingId
+      ? sql.val(buildingId)
+      : sql`(select building_id from call_batches where id = ${batchId})`;
+    return isOfHoldings(holdingsMatchingIn(building, search));
+  }
+  const holdingIds = await findHoldingsNamed(db, user, search);
+  // The subquery hides how many there are, lest the planner walk every call by date in the hope of early matches.
+  return holdingIds && isOfHoldings(sql`array(select unnest(${holdingIds}::uuid[]))`);
 }
 
 /**
@@ -117,24 +127,22 @@ function orderOf(user, { unpaid, buildingId, batchId }) {
  * @param {CallQuery} filters
  */
 export async function listCalls(portal, user, filters) {
-  const { unpaid, lotId, buildingId, batchId } = filters;
+  const { unpaid, lotId, buildingId, batchId, ownerOf } = filters;
   const search = filters.search?.trim();
   let query = selectVisible(portal.db, user).select('id');
   if (unpaid) query = query.where(IS_UNPAID);
   if (lotId) query = query.where(isOfLot('calls.holdingId', lotId));
   if (buildingId) query = query.where('buildingId', '=', buildingId);
   if (batchId) query = query.where('batchId', '=', batchId);
-  if (search) query = query.where(matchesSearch(filters, search));
+  if (ownerOf) query = query.where(isOfHoldings(holdingsOfSameOwner(ownerOf)));
+  if (search) {
+    const matches = await matchSearch(portal.db, user, { ...filters, search });
+    if (!matches) return { items: [], next: null, isTooBroad: true };
+    query = query.where(matches);
+  }
 
   const { items, next } = await paginate(query, filters, orderOf(user, filters));
-  return {
-    items: await describeCalls(
-      portal,
-      user,
-      items.map((call) => call.id),
-    ),
-    next,
-  };
+  return { items: await describeCalls(portal, user, idsOf(items)), next };
 }
 
 /**
@@ -179,7 +187,7 @@ export async function listBalances(portal, user, { lotId }) {
  */
 export async function findCallsForNotices(db, user, target) {
   const calls = await selectVisible(db, user)
-    .select(['id', 'label', 'dueDate', 'amountCents', 'breakdown', 'status', 'holdingId'])
+    .select(['id', 'label', 'dueDate', 'amountCents', 'breakdown', 'status', 'holdingId', 'createdAt'])
     .where((eb) => ('callId' in target ? eb('id', '=', target.callId) : eb('batchId', '=', target.batchId)))
     .execute();
   return calls.map((call) => ({ ...call, breakdown: call.breakdown ?? [], reference: callReference(call.id) }));
