@@ -34,6 +34,27 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
   /** @type {(font: keyof typeof FONTS, size: number, color?: string) => PDFKit.PDFDocument} */
   const style = (font, size, color = COLORS.text) => pdf.font(font).fontSize(size).fillColor(color);
 
+  let runningHead = title;
+
+  /** Goes on to a new page if need be. It says whose it is, since letters are printed by the hundred. @param {number} height */
+  function makeRoom(height) {
+    if (pdf.y + height <= pdf.page.maxY()) return;
+    pdf.addPage();
+    style('regular', 9, COLORS.secondary)
+      .text(textsIn(locale)('print.continued', { subject: runningHead }))
+      .moveDown();
+  }
+
+  /**
+   * @param {string} text
+   * @param {() => PDFKit.PDFDocument} setStyle
+   * @param {{ above: number, roomBelow?: number }} spacing
+   */
+  function block(text, setStyle, { above, roomBelow = 0 }) {
+    makeRoom(above + setStyle().heightOfString(text, { width: width() }) + roomBelow);
+    setStyle().text(text, MARGIN, pdf.y + above);
+  }
+
   /**
    * One row of cells under a hairline, moved whole to the next page if it does not fit.
    * @param {{ text: string, width: number, align?: 'left' | 'right', font?: keyof typeof FONTS, color?: string }[]} cells
@@ -43,7 +64,7 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
       style(cell.font ?? 'regular', 10).heightOfString(cell.text, { width: cell.width - 8 }),
     );
     const height = Math.max(...heights) + 12;
-    if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
+    makeRoom(height);
     const top = pdf.y;
     let left = MARGIN;
     for (const cell of cells) {
@@ -63,8 +84,9 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
   return {
     stream: /** @type {import('node:stream').Readable} */ (/** @type {unknown} */ (pdf)),
 
-    /** @param {string} heading */
-    addPage(heading) {
+    /** @param {string} heading @param {string} [subject] Heads the pages that this one runs on to. */
+    addPage(heading, subject = heading) {
+      runningHead = subject;
       pdf.addPage();
       style('bold', 13, COLORS.plate).text(firmName);
       if (isDemo) style('regular', 9, COLORS.danger).text(textsIn(locale)('print.demo'));
@@ -89,15 +111,19 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
       pdf.y = top + 88;
     },
 
-    /** @param {string} text */
-    section: (text) => void style('bold', 12).moveDown(1.2).text(text, MARGIN).moveDown(0.3),
+    /** Kept with its first rows. @param {string} text */
+    section(text) {
+      block(text, () => style('bold', 12), { above: 17, roomBelow: 60 });
+      pdf.moveDown(0.3);
+    },
 
     /** @param {string} text */
-    paragraph: (text) => void style('regular', 10, COLORS.secondary).moveDown(0.8).text(text, MARGIN),
+    paragraph: (text) => block(text, () => style('regular', 10, COLORS.secondary), { above: 9 }),
 
-    /** @param {[label: string, value: string][]} facts */
+    /** @param {[label: string, value: string | null][]} facts Those with no value are left out. */
     facts(facts) {
       for (const [label, value] of facts) {
+        if (!value) continue;
         row([
           { text: label, width: LABEL_WIDTH, color: COLORS.secondary },
           { text: value, width: width() - LABEL_WIDTH },

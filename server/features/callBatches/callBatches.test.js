@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { MAX_BATCH_LINES } from '../../../domain/callBatches.js';
 import { readPdf } from '../../../test/support/pdf.js';
 import { startTestPortal } from '../../../test/support/portal.js';
 
@@ -89,4 +90,20 @@ test('an owner downloads their notice, and staff print those that go by post', a
   assert.equal(byPost.length, 2);
   assert.ok(byPost.join().includes('Łucja Żółć'));
   assert.ok(!byPost.join().includes(call.reference));
+});
+
+test('a notice of any length names its call on every page', async () => {
+  const { lots, draft } = await createBuilding();
+  const owner = await t.createOwner({ lots: [lots[1]] });
+  const line = { label: 'Fonds de travaux', key: 'general', amountCents: 10_000 };
+  const pageCounts = new Set();
+  for (let count = 5; count <= MAX_BATCH_LINES; count += 1) {
+    const batch = await t.staff.ok.post('/call-batches', { ...draft, lines: Array(count).fill(line) });
+    const [call] = (await owner.ok.get(`/calls?batchId=${batch.id}`)).items;
+    const pages = await readPdf(await owner.ok.get(`/calls/${call.id}/notice`));
+    for (const page of pages.slice(1))
+      assert.ok(page.includes(`${call.reference}, lot ${call.lotNumber} (suite)`), page);
+    pageCounts.add(pages.length);
+  }
+  assert.deepEqual([...pageCounts], [1, 2]);
 });

@@ -4,6 +4,7 @@ import keyBy from 'lodash/keyBy.js';
 import uniq from 'lodash/uniq.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { isUnpaid } from '../../../domain/calls.js';
+import { parisDateOf } from '../../../domain/dates.js';
 import { formatMoney } from '../../../domain/money.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { GENERAL_KEY } from '../../../domain/shares.js';
@@ -59,12 +60,13 @@ function writeNotice(letter, notice, { locale, publicUrl }) {
   const t = (key, values) => textsIn(locale)(`callBatches.${key}`, { ...values });
   const date = formatDay(notice.dueDate, locale);
 
-  letter.addPage(t('title'));
+  letter.addPage(t('title'), t('subjectOfPages', { lot: notice.lotNumber, reference: notice.reference }));
   letter.facts([
     [t('owner'), notice.ownerName],
     [t('building'), `${notice.buildingName}\n${notice.address}`],
     [t('lot'), notice.lotNumber],
     [t('subject'), notice.label],
+    [t('issuedOn'), formatDay(parisDateOf(notice.createdAt), locale)],
     [t('dueDate'), date],
   ]);
   letter.plate(
@@ -72,7 +74,7 @@ function writeNotice(letter, notice, { locale, publicUrl }) {
     formatMoney(notice.amountCents, locale),
   );
 
-  if (notice.breakdown?.length) {
+  if (notice.breakdown.length > 0) {
     letter.section(t('breakdown'));
     letter.table(
       [
@@ -86,16 +88,16 @@ function writeNotice(letter, notice, { locale, publicUrl }) {
           .filter(Boolean)
           .join('\n'),
         formatMoney(line.totalCents, locale),
-        `${line.shares} / ${line.totalShares}`,
+        `${line.shares.toLocaleString(locale)} / ${line.totalShares.toLocaleString(locale)}`,
         formatMoney(line.amountCents, locale),
       ]),
     );
   }
   if (isUnpaid(notice.status)) {
     letter.section(t('howToPay'));
-    letter.facts([[t('payee'), t('syndicate', { name: notice.buildingName })]]);
-    if (notice.iban) letter.facts([[t('iban'), String(friendlyFormatIBAN(notice.iban))]]);
     letter.facts([
+      [t('payee'), t('syndicate', { name: notice.buildingName })],
+      [t('iban'), notice.iban && friendlyFormatIBAN(notice.iban)],
       [t('reference'), notice.reference],
       [t('online'), `${publicUrl}/app/`],
     ]);

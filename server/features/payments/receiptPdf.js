@@ -27,8 +27,8 @@ export async function printReceipt(portal, user, paymentId) {
     [t('payments.columns.owner'), uniq(paid.map((line) => line.ownerName)).join(', ')],
     [t('payments.columns.building'), `${payment.buildingName}\n${buildingAddress}`],
     [t('payments.columns.method'), t(`payments.methods.${payment.method}`)],
+    [t('payments.columns.paymentReference'), payment.reference],
   ]);
-  if (payment.reference) letter.facts([[t('payments.columns.paymentReference'), payment.reference]]);
   letter.section(t('payments.receipt.calls'));
   letter.table(
     [
