@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { DOCUMENT_KINDS, REQUEST_STATUSES } from '../documents.js';
-import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -59,6 +59,7 @@ export const DocumentRequest = Type.Object({
   buildingId: Id,
   buildingName: Type.String(),
   ownerName: Type.String(),
+  soldOn: Nullable(CalendarDate),
   userId: Nullable(Id),
   type: DocumentKind,
   note: Nullable(Type.String()),

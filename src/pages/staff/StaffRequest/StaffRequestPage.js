@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rejectionRules, requestAllows } from '../../../../domain/documents';
 import { checkFields } from '../../../../domain/validation';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Choice';
 import { DocumentUploadForm } from '../../../components/DocumentUploadForm';
@@ -13,6 +14,7 @@ import { RequestScreen } from '../../../components/RequestScreen';
 import { SectionTitle } from '../../../components/Section';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import { WithdrawDocumentButton } from '../../../components/WithdrawDocumentButton';
+import { useIsOnline } from '../../../redux/connection';
 import {
   useDeliverRequestMutation,
   useGetRequestQuery,
@@ -25,12 +27,14 @@ import {
 /** @param {RequestProps} props */
 function TakeButton({ request }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [take, { isLoading }] = useTakeRequestMutation();
   return (
     <Button
       variant="secondary"
       label={t('documents.queue.take')}
       isBusy={isLoading}
+      disabled={!isOnline}
       onPress={() => take(request.id).unwrap().catch(showErrorToast)}
     />
   );
@@ -46,14 +50,18 @@ function Answer({ request }) {
   return (
     <Group gap="page">
       <SectionTitle title={t('documents.queue.answer')} />
-      <Choice
-        label={t('documents.queue.answer')}
-        isLabelHidden
-        options={['deliver', 'reject'].map((value) => ({ value, label: t(`documents.queue.answers.${value}`) }))}
-        value={answer}
-        onChange={setAnswer}
-      />
-      {answer === 'deliver' ? (
+      {request.soldOn ? (
+        <Banner tone="waiting" message={t('errors.request_lot_sold')} />
+      ) : (
+        <Choice
+          label={t('documents.queue.answer')}
+          isLabelHidden
+          options={['deliver', 'reject'].map((value) => ({ value, label: t(`documents.queue.answers.${value}`) }))}
+          value={answer}
+          onChange={setAnswer}
+        />
+      )}
+      {answer === 'deliver' && !request.soldOn ? (
         <DocumentUploadForm
           initialValues={{ kind: request.type }}
           submitLabel={t('documents.queue.deliver')}

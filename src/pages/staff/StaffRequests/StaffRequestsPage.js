@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../../components/Choice';
 import { EmptyState } from '../../../components/EmptyState';
+import { ownerOf } from '../../../components/LotRow';
 import { RequestRow } from '../../../components/RequestRow';
 import { RequestStatusBadge } from '../../../components/RequestStatusBadge';
 import { Screen } from '../../../components/Screen';
@@ -27,8 +28,8 @@ export default function StaffRequestsPage() {
         query={useGetRequestQueueInfiniteQuery({ open: view === 'open' })}
         columns={[
           { title: t('documents.kind'), flex: 2, render: ({ type }) => t(`documents.kinds.${type}`) },
-          { title: t('lots.label'), flex: 2, render: (request) => formatPlace(request) },
-          { title: t('desk.terms.owner'), flex: 1.5, render: ({ ownerName }) => ownerName },
+          { title: t('lots.label'), flex: 2, render: formatPlace },
+          { title: t('desk.terms.owner'), flex: 1.5, render: ownerOf },
           { title: t('documents.requests.sentOn'), flex: 1.1, render: ({ createdAt }) => formatShortDate(createdAt) },
           {
             title: t('desk.terms.status'),
