@@ -16,6 +16,7 @@ import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { useCorrectMeetingMutation, useGetMeetingQuery, usePublishMeetingMutation } from '../../../redux/meetings';
 import { newId } from '../../../utils/ids';
+import { agendaOf } from './agendaOf';
 
 /** @import { Meeting, NewMeeting } from '../../../../domain/schemas/meetings' */
 
@@ -30,7 +31,7 @@ const instantOf = (/** @type {string} */ wallTime) => parisInstant(wallTime.slic
 const toFields = ({ startsAt, agenda = '', ...values }) => ({
   ...values,
   startsAt: startsAt && instantOf(startsAt),
-  agenda: agenda.split('\n').filter((line) => line.trim()),
+  agenda: agendaOf(agenda),
 });
 
 /** @type {(meeting: Meeting) => MeetingValues} */
