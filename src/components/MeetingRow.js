@@ -5,8 +5,13 @@ import { SmallPlate } from './Plate';
 import { Row } from './Row';
 import { StatusBadge } from './StatusBadge';
 
-/** @param {{ meeting: import('../../domain/schemas/meetings').Meeting, onPress: () => void }} props */
-export function MeetingRow({ meeting, onPress }) {
+/**
+ * @param {object} props
+ * @param {import('../../domain/schemas/meetings').Meeting} props.meeting
+ * @param {import('react').ReactNode} [props.badge] In place of the one that marks a cancelled meeting.
+ * @param {() => void} props.onPress
+ */
+export function MeetingRow({ meeting, badge, onPress }) {
   const { t } = useTranslation();
   const { startsAt, cancelledAt } = meeting;
   return (
@@ -22,7 +27,7 @@ export function MeetingRow({ meeting, onPress }) {
       detail={`${t(`meetings.kinds.${meeting.kind}`)}\n${formatDateTime(startsAt)}`}
       onPress={onPress}
     >
-      {!!cancelledAt && <StatusBadge tone="danger" label={t('meetings.cancelled')} />}
+      {badge ?? (!!cancelledAt && <StatusBadge tone="danger" label={t('meetings.cancelled')} />)}
     </Row>
   );
 }

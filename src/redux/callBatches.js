@@ -1,21 +1,22 @@
-import { api, pagedList } from './api';
+import { pagedList } from './api';
+import { callsApi, keptBriefly, MONEY_TAGS, post } from './calls';
 
 /** @import { BatchDraft, BatchPreview, CallBatch, NewCallBatch } from '../../domain/schemas/callBatches' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from './api' */
 
-const callBatchesApi = api.enhanceEndpoints({ addTagTypes: ['Calls'] }).injectEndpoints({
+const callBatchesApi = callsApi.injectEndpoints({
   endpoints: (build) => ({
     getCallBatches: /** @type {PagedEndpoint<CallBatch, { buildingId?: string }>} */ (
-      pagedList(build, { query: (params) => ({ url: '/call-batches', params }), providesTags: ['Calls'] })
+      pagedList(build, { query: (params) => ({ url: '/call-batches', params }), ...keptBriefly })
     ),
     getCallBatch: /** @type {QueryEndpoint<CallBatch, string>} */ (
-      build.query({ query: (id) => `/call-batches/${id}`, providesTags: ['Calls'] })
+      build.query({ query: (id) => `/call-batches/${encodeURIComponent(id)}`, ...keptBriefly })
     ),
     previewCallBatch: /** @type {MutationEndpoint<BatchPreview, BatchDraft>} */ (
-      build.mutation({ query: (body) => ({ url: '/call-batches/preview', method: 'POST', body }) })
+      build.mutation({ query: (body) => post('/call-batches/preview', body) })
     ),
     issueCallBatch: /** @type {MutationEndpoint<CallBatch, NewCallBatch>} */ (
-      build.mutation({ query: (body) => ({ url: '/call-batches', method: 'POST', body }), invalidatesTags: ['Calls'] })
+      build.mutation({ query: (body) => post('/call-batches', body), invalidatesTags: MONEY_TAGS })
     ),
   }),
 });

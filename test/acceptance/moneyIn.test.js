@@ -60,13 +60,48 @@ check('the money lists keep to the building that they were opened from, and say 
   }
 });
 
-check('an owner’s arrears name their lots in order', async ({ server, openApp }) => {
-  const { id: buildingId } = await server.createBuilding();
+check('arrears join an owner’s lots, in order, and keep a namesake’s calls apart', async ({ server, openApp }) => {
+  const { id: buildingId } = await server.createBuilding({ name: 'Les Lilas' });
   const dueDate = addDays(parisDateOf(server.clock.now()), -1);
-  for (const number of ['12', '2']) {
-    const lot = await server.createLot({ buildingId, number });
-    await server.staff.ok.post('/calls', { lotId: lot.id, label: 'Badge', amountCents: 1500, dueDate });
+  const lots = [];
+  for (const number of ['12', '2', '7']) {
+    const lot = await server.createLot({ buildingId, number, ownerName: 'Paul Exemple' });
+    await server.staff.ok.post('/calls', {
+      lotId: lot.id,
+      label: `Badge du lot ${number}`,
+      amountCents: 1500,
+      dueDate,
+    });
+    lots.push(lot);
   }
-  const app = await openApp({ as: server.staff.user.email, path: `staff/arrears?buildingId=${buildingId}` });
-  await app.see('Lots 2, 12');
+  await server.createOwner({ lots: lots.slice(0, 2) });
+  const app = await openApp({ as: server.staff.user.email, path: 'staff/arrears' });
+  await app.tap('Les Lilas');
+  await app.tap('Lots 2, 12');
+  await app.see('Badge du lot 12');
+  await app.see('Badge du lot 2');
+  await app.notSee('Badge du lot 7');
+  await app.tap('Retour');
+  await app.see('Lot 7');
+  await app.tap('Retour');
+  await app.see('Tous les immeubles');
+});
+
+check('a transfer that bears only a name is found without choosing a building', async ({ server, openApp }) => {
+  const call = await lateCall(server, { name: 'Les Lilas', ownerName: 'Zoé Témoin', label: 'Toiture' });
+  await lateCall(server, { name: 'Les Roses', ownerName: 'Paul Exemple', label: 'Ravalement' });
+  const app = await openApp({ as: server.staff.user.email, path: 'staff/calls' });
+  await app.see('Paul Exemple');
+  await app.type('Nom ou référence', 'TEMOIN ZOE');
+  await app.notSee('Paul Exemple');
+  await app.tap(/^Sélectionner : Zoé Témoin/);
+
+  await app.type('Nom ou référence', 'personne');
+  await app.see('Aucun résultat');
+  await app.tap('Saisir un règlement');
+  await app.see('Toiture');
+  await app.tap('Virement', { role: 'radio' });
+  await app.tap('Enregistrer 450,00 €');
+  await app.see('Règlement de 450,00 € enregistré');
+  expect((await server.staff.ok.get(`/calls/${call.id}`)).status).toBe('paid');
 });

@@ -159,7 +159,7 @@ check('staff see a refund made in Stripe, export the period, and withdraw a batc
     dueDate: addDays(calls[0].dueDate, 1),
     lines: [{ label: '', key: 'general', amountCents: 90_000 }],
   });
-  await app.openLink(`staff/calls?batchId=${batch.id}`);
+  await app.openLink(`staff/call-batches/${batch.id}`);
   await app.tap('Retirer toute cette émission');
   await app.type('Motif', 'Montant erroné');
   await app.tap('Retirer les appels');

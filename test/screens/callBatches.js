@@ -1,12 +1,14 @@
 import { sampleBatchId } from '../../demo/sampleFirm/calls.js';
 import { BUILDINGS } from '../../demo/sampleFirm/property.js';
 
+const batch = { as: 'manager', path: `staff/call-batches/${sampleBatchId('tilleuls', 0)}` };
 const form = { as: 'manager', path: `staff/call-batches/new?buildingId=${BUILDINGS.tilleuls.id}` };
 const seeSplit = (app) => app.tap(/Voir la répartition|See the split/);
 
 export default [
   { name: 'call-batches', as: 'manager', path: 'staff/call-batches' },
-  { name: 'call-batch', as: 'manager', path: `staff/call-batches/${sampleBatchId('tilleuls', 0)}` },
+  { name: 'call-batch', ...batch },
+  { name: 'call-batch-withdraw', ...batch, steps: (app) => app.tap(/Retirer toute|Withdraw this whole/) },
   { name: 'call-batch-form', ...form },
   { name: 'call-batch-form-errors', ...form, steps: seeSplit },
   {

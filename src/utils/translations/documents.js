@@ -77,7 +77,7 @@ export default {
       },
       upload: {
         file: 'Fichier',
-        fileHint: 'PDF, JPEG, PNG, Word, Excel ou OpenDocument, 50 Mo au plus.',
+        fileHint: 'PDF, JPEG, PNG, Word, Excel ou OpenDocument, 50\u00a0Mo au plus.',
         title: 'Titre',
         titleHint: 'Sans titre, le nom du fichier est repris.',
         sending: 'Envoi du fichier',
@@ -181,7 +181,7 @@ export default {
           answered: 'No answered requests',
         },
         emptyMessage: 'Co-owners’ requests arrive here.',
-        take: 'Take this request',
+        take: 'Mark as in progress',
         answer: 'Answer',
         answers: {
           deliver: 'Deliver a file',
@@ -196,21 +196,21 @@ export default {
       },
       upload: {
         file: 'File',
-        fileHint: 'PDF, JPEG, PNG, Word, Excel or OpenDocument, up to 50 MB.',
+        fileHint: 'PDF, JPEG, PNG, Word, Excel or OpenDocument, up to 50\u00a0MB.',
         title: 'Title',
-        titleHint: 'Left empty, it is the file’s name.',
+        titleHint: 'If left empty, the file’s name is used.',
         sending: 'Sending the file',
       },
       publish: {
         title: 'Publish a document',
-        audience: 'Who gets it',
+        audience: 'Recipients',
         audiences: {
           buildingId: 'A whole building',
           lotId: 'One lot',
         },
         audienceHints: {
-          buildingId: 'All its co-owners see it and are told.',
-          lotId: 'Only its present owners see it.',
+          buildingId: 'All its co-owners see it and are notified.',
+          lotId: 'Only its current owners see it.',
         },
         submit: 'Publish',
         done: 'Document published',

@@ -137,14 +137,14 @@ export default {
       move: {
         action: 'Change the status',
         title: 'Incident status',
-        message: 'The lot’s owners will be told.',
+        message: 'The lot’s owners will be notified.',
         newStatus: 'New status',
         confirm: 'Save',
         details: {
           acknowledged: 'The firm has read the report.',
           in_progress: 'A repair is planned or under way.',
-          resolved: 'It is mended; the owner can close it.',
-          closed: 'Nobody can write a message any more.',
+          resolved: 'The repair is done; the owner can close it.',
+          closed: 'No more messages can be sent.',
         },
       },
       queue: {

@@ -2,12 +2,13 @@ export default {
   fr: {
     moneyIn: {
       howTo: 'Cochez les appels que règle un virement ou un chèque.',
-      searchReference: 'Référence AF-…',
-      searchAny: 'Nom, lot ou référence',
+      search: 'Nom ou référence',
+      searchInBuilding: 'Nom, lot ou référence',
       seeWholeBuilding: 'Voir tout l’immeuble',
       shown: { label: 'Afficher', unpaid: 'À encaisser', all: 'Tous' },
       select: 'Sélectionner : {{call}}',
       deselect: 'Tout décocher',
+      seeLot: 'Voir le lot',
       seePayment: 'Voir le paiement',
       export: 'Exporter pour Excel',
       reason: 'Motif',
@@ -40,7 +41,7 @@ export default {
         openBatch: 'Retirer toute cette émission',
         batchTitle: 'Retirer les appels de tous les lots ?',
         batchMessage:
-          'Tous les appels non payés de cette émission sont retirés, définitivement. Les appels déjà payés restent payés.',
+          'Les appels non payés de cette émission, soit {{amount}}, seront retirés définitivement. Ceux déjà payés le restent.',
         confirmBatch: 'Retirer les appels',
         by: 'Retiré par',
         done_one: '{{count}} appel retiré',
@@ -84,7 +85,7 @@ export default {
         },
         from: 'Premier jour',
         to: 'Dernier jour',
-        total: 'Encaissé sur la période',
+        total: 'Encaissé du {{from}} au {{to}}',
         lessReversed: '{{received}} reçus, moins {{reversed}} annulés',
         receivedOn: 'Reçu le',
         file: 'Paiements reçus du {{from}} au {{to}}',
@@ -133,9 +134,14 @@ export default {
           title: 'Aucun résultat',
           message: 'Vérifiez le nom, le lot ou la référence, ou affichez aussi les appels soldés.',
         },
-        noReference: {
-          title: 'Référence introuvable',
-          message: 'Pour chercher par nom ou par lot, choisissez d’abord un immeuble.',
+        noMatchInFirm: {
+          title: 'Aucun résultat',
+          message:
+            'Essayez le nom de famille seul, ou affichez aussi les appels soldés. Pour un numéro de lot, choisissez l’immeuble.',
+        },
+        tooBroad: {
+          title: 'Trop de copropriétaires correspondent',
+          message: 'Complétez le nom, ou choisissez un immeuble.',
         },
         arrears: { title: 'Aucun impayé', message: 'Tous les appels échus sont réglés.' },
         period: {
@@ -158,19 +164,20 @@ export default {
   en: {
     moneyIn: {
       howTo: 'Tick the calls that a transfer or cheque pays.',
-      searchReference: 'Reference AF-…',
-      searchAny: 'Name, lot or reference',
+      search: 'Name or reference',
+      searchInBuilding: 'Name, lot or reference',
       seeWholeBuilding: 'See the whole building',
       shown: { label: 'Show', unpaid: 'Unpaid', all: 'All' },
       select: 'Select: {{call}}',
       deselect: 'Untick all',
+      seeLot: 'Open the lot',
       seePayment: 'See the payment',
       export: 'Export for Excel',
       reason: 'Reason',
-      staffOnly: 'Seen by the firm only.',
+      staffOnly: 'Only the firm sees this.',
       byOn: '{{name}}, on {{date}}',
       issue: {
-        intro: 'For a sum that concerns one lot, such as a key fob or reminder costs. Its owners are told at once.',
+        intro: 'For a charge on a single lot, such as a key fob or a reminder fee. Its owners are notified at once.',
         labelHint: 'As the co-owner will read it.',
         submit: 'Issue the call',
         done: 'Call of {{amount}} issued',
@@ -183,7 +190,7 @@ export default {
         cardUnderWay:
           'A card payment is under way. It will be cancelled first; if it has already gone through, this payment will be refused.',
         date: 'Date received',
-        reference: 'Cheque number or transfer wording',
+        reference: 'Cheque number or transfer reference',
         submit: 'Record {{amount}}',
         done: 'Payment of {{amount}} recorded',
       },
@@ -194,7 +201,8 @@ export default {
         confirm: 'Withdraw the call',
         openBatch: 'Withdraw this whole batch',
         batchTitle: 'Withdraw every lot’s call?',
-        batchMessage: 'Every unpaid call of this batch is withdrawn, for good. Calls already paid stay paid.',
+        batchMessage:
+          'This batch’s unpaid calls, {{amount}} in all, will be withdrawn for good. Those already paid stay paid.',
         confirmBatch: 'Withdraw the calls',
         by: 'Withdrawn by',
         done_one: '{{count}} call withdrawn',
@@ -213,7 +221,7 @@ export default {
         confirm: 'Confirm the reversal',
       },
       arrears: {
-        total: 'Arrears on {{date}}',
+        total: 'Arrears at {{date}}',
         lateCalls_one: '{{count}} call past due',
         lateCalls_other: '{{count}} calls past due',
         lots_one: 'Lot {{numbers}}',
@@ -222,7 +230,7 @@ export default {
         oldest: 'Oldest due date',
         calls: 'Calls',
         since: 'Since {{date}}',
-        file: 'Arrears on {{date}}',
+        file: 'Arrears at {{date}}',
       },
       period: {
         label: 'Period',
@@ -237,7 +245,7 @@ export default {
         },
         from: 'First day',
         to: 'Last day',
-        total: 'Collected in the period',
+        total: 'Collected from {{from}} to {{to}}',
         lessReversed: '{{received}} received, less {{reversed}} reversed',
         receivedOn: 'Received',
         file: 'Payments from {{from}} to {{to}}',
@@ -279,7 +287,11 @@ export default {
         unpaid: { title: 'Nothing to collect', message: 'No call is waiting for payment.' },
         all: { title: 'No calls for funds', message: 'Issued calls will appear here.' },
         noMatch: { title: 'No results', message: 'Check the name, lot or reference, or show settled calls too.' },
-        noReference: { title: 'Reference not found', message: 'To search by name or lot, choose a building first.' },
+        noMatchInFirm: {
+          title: 'No results',
+          message: 'Try the surname alone, or show settled calls too. For a lot number, choose the building.',
+        },
+        tooBroad: { title: 'Too many co-owners match', message: 'Type more of the name, or choose a building.' },
         arrears: { title: 'No arrears', message: 'Every call past its due date is paid.' },
         period: { title: 'No payments in this period', message: 'Choose another period or another building.' },
       },

@@ -1,10 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { parisDateOf } from '../../../../domain/dates';
-import { BuildingFilter } from '../../../components/BuildingFilter';
+import { BuildingFilterBar } from '../../../components/BuildingFilterBar';
 import { DownloadButton } from '../../../components/DownloadButton';
 import { EmptyState } from '../../../components/EmptyState';
-import { FilterBar } from '../../../components/FilterBar';
 import { ownerOf } from '../../../components/LotRow';
 import { Plate } from '../../../components/Plate';
 import { Row } from '../../../components/Row';
@@ -31,8 +30,8 @@ export default function StaffArrearsPage({ route, navigation }) {
   const nameOf = (/** @type {ArrearsRow} */ { name }) => ownerOf({ ownerName: name });
   const open = (/** @type {ArrearsRow} */ row) =>
     buildingId
-      ? openPage('StaffCalls', { buildingId, search: row.name || undefined })
-      : navigation.setParams({ buildingId: row.id });
+      ? openPage('StaffCalls', { buildingId, ownerOf: row.id })
+      : navigation.push('StaffArrears', { buildingId: row.id });
   /** @param {ArrearsRow} row */
   const lotsOf = ({ lotNumbers, isFormerOwner }) =>
     [
@@ -61,9 +60,7 @@ export default function StaffArrearsPage({ route, navigation }) {
         query={query}
         header={
           <>
-            <FilterBar>
-              <BuildingFilter buildingId={buildingId} />
-            </FilterBar>
+            <BuildingFilterBar buildingId={buildingId} />
             {!!totals?.callCount && (
               <Plate
                 overline={t('moneyIn.arrears.total', { date: formatDate(today) })}

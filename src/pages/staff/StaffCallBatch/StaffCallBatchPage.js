@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import Download from 'lucide-react-native/icons/download';
 import List from 'lucide-react-native/icons/list';
 import Mail from 'lucide-react-native/icons/mail';
@@ -9,23 +10,57 @@ import { QueryState } from '../../../components/QueryState';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
 import { useOpenFile } from '../../../components/useOpenFile';
 import { useGetCallBatchQuery } from '../../../redux/callBatches';
+import { useIsOnline } from '../../../redux/connection';
 import { formatDate, formatMoney } from '../../../utils/format';
 import { formatBatchLine } from '../../../utils/formatBatchLine';
 import { openPage } from '../../../utils/navigation';
+import { WithdrawBatch } from './WithdrawBatch';
 
-/** @param {{ batch: import('../../../../domain/schemas/callBatches').CallBatch }} props */
+/** @typedef {{ batch: import('../../../../domain/schemas/callBatches').CallBatch }} BatchProps */
+
+/** A phone refuses a file name of over 255 bytes. */
+const MAX_FILE_SUBJECT_LENGTH = 100;
+const NOTICES = [
+  { name: 'noticesByPost', icon: Mail, byPost: true },
+  { name: 'allNotices', icon: Printer, byPost: false },
+];
+
+/** @param {BatchProps} props */
+function Notices({ batch }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { openFile, isOpening } = useOpenFile();
+  const subject = truncate(`${batch.buildingName} – ${batch.label}`, { length: MAX_FILE_SUBJECT_LENGTH });
+  return (
+    <Section title={t('callBatches.notices')}>
+      {NOTICES.map(({ name, icon, byPost }) => (
+        <Row
+          key={name}
+          icon={icon}
+          title={t(`callBatches.${name}`)}
+          detail={t(`callBatches.${name}Detail`)}
+          trailingIcon={Download}
+          disabled={!isOnline}
+          onPress={() =>
+            isOpening ||
+            openFile({
+              path: `/call-batches/${batch.id}/notices?byPost=${byPost}`,
+              fileName: `${subject} – ${t(`callBatches.${name}`)}.pdf`,
+            })
+          }
+        />
+      ))}
+    </Section>
+  );
+}
+
+/** @param {BatchProps} props */
 function BatchDetails({ batch }) {
   const { t } = useTranslation();
-  const { openFile, isOpening } = useOpenFile();
   const withdrawnCents = batch.totalCents - batch.paidCents - batch.unpaidCents;
-  const print = (/** @type {boolean} */ byPost) => ({
-    trailingIcon: Download,
-    disabled: isOpening,
-    onPress: () =>
-      openFile({ path: `/call-batches/${batch.id}/notices?byPost=${byPost}`, fileName: `${batch.label}.pdf` }),
-  });
 
   return (
     <>
@@ -45,27 +80,19 @@ function BatchDetails({ batch }) {
           onPress={() => openPage('StaffCalls', { batchId: batch.id })}
         />
       </Section>
-      <Section title={t('callBatches.notices')}>
-        <Row
-          icon={Mail}
-          title={t('callBatches.noticesByPost')}
-          detail={t('callBatches.noticesByPostDetail')}
-          {...print(true)}
-        />
-        <Row
-          icon={Printer}
-          title={t('callBatches.allNotices')}
-          detail={t('callBatches.allNoticesDetail')}
-          {...print(false)}
-        />
-      </Section>
-      <Section title={t('callBatches.lines')}>
+      {withdrawnCents < batch.totalCents && <Notices batch={batch} />}
+      <Section title={t('callBatches.splitLines')}>
         {batch.lines.map((line, index) => (
           <Fact key={index} label={formatBatchLine(line)} value={formatMoney(line.amountCents)} />
         ))}
-        <Fact label={t('callBatches.issuedOn')} value={formatDate(batch.createdAt)} />
-        {!!batch.createdByName && <Fact label={t('callBatches.issuedBy')} value={batch.createdByName} />}
       </Section>
+      <Text variant="detail" color="secondary">
+        {t(batch.createdByName ? 'callBatches.issuedOnBy' : 'callBatches.issuedOn', {
+          date: formatDate(batch.createdAt),
+          name: batch.createdByName,
+        })}
+      </Text>
+      <WithdrawBatch batch={batch} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useForm, useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_BATCH_LINES } from '../../../../domain/callBatches';
@@ -24,10 +25,15 @@ export function LineFields() {
   const { t } = useTranslation();
   const form = useForm();
   const buildingId = useFormValue('buildingId');
-  const { currentData: building } = useGetBuildingQuery(buildingId || skipToken);
+  const { currentData: building, isError, refetch } = useGetBuildingQuery(buildingId || skipToken);
   const { length = 0 } = useField('lines', { subscription: { length: true } }).meta;
+  const [addedIndex, setAddedIndex] = useState(-1);
   const changeLines = (/** @type {(lines: LineValues[]) => LineValues[]} */ change) =>
     form.change('lines', change(form.getState().values.lines));
+  function addLine() {
+    setAddedIndex(length);
+    changeLines((lines) => [...lines, EMPTY_LINE]);
+  }
 
   if (building?.lotCount === 0) {
     return (
@@ -47,11 +53,20 @@ export function LineFields() {
   return (
     <Group gap="xl">
       <SectionTitle title={t('callBatches.lines')} />
+      {isError && !building && (
+        <Banner tone="waiting" message={t('callBatches.keysMissing')}>
+          <Button isCompact variant="secondary" label={t('common.retry')} onPress={refetch} />
+        </Banner>
+      )}
       {Array.from({ length }, (_, index) => {
         const number = index + 1;
         return (
           <Group key={index}>
-            <AmountField name={`lines[${index}].amountCents`} label={t('callBatches.lineAmount', { number })} />
+            <AmountField
+              name={`lines[${index}].amountCents`}
+              label={t('callBatches.lineAmount', { number })}
+              autoFocus={index === addedIndex}
+            />
             <ChoiceField name={`lines[${index}].key`} label={t('callBatches.lineKey', { number })} options={options} />
             <TextField
               isOptional
@@ -71,13 +86,7 @@ export function LineFields() {
         );
       })}
       {length < MAX_BATCH_LINES && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon={Plus}
-          label={t('callBatches.addLine')}
-          onPress={() => changeLines((lines) => [...lines, EMPTY_LINE])}
-        />
+        <Button isCompact variant="secondary" icon={Plus} label={t('callBatches.addLine')} onPress={addLine} />
       )}
     </Group>
   );

@@ -58,7 +58,7 @@ export function SplitPreview({ id, draft, preview, onEdit }) {
   const amountOf = (/** @type {LotDue} */ lot) =>
     lot.amountCents > 0 ? formatMoney(lot.amountCents) : t('callBatches.noCall');
   const lineColumns = draft.lines.map((line, index) => ({
-    title: formatBatchLine(line),
+    title: `${formatBatchLine(line)}\n${formatMoney(line.amountCents)}`,
     align: /** @type {const} */ ('right'),
     render: (/** @type {LotDue} */ lot) => formatMoney(lot.parts[index]),
   }));

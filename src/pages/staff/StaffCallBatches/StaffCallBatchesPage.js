@@ -1,10 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useTranslation } from 'react-i18next';
-import { BuildingFilter } from '../../../components/BuildingFilter';
+import { BuildingFilterBar } from '../../../components/BuildingFilterBar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { FilterBar } from '../../../components/FilterBar';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { StatusBadge } from '../../../components/StatusBadge';
@@ -51,11 +50,7 @@ export default function StaffCallBatchesPage({ route }) {
     >
       <Table
         query={query}
-        header={
-          <FilterBar>
-            <BuildingFilter buildingId={buildingId} />
-          </FilterBar>
-        }
+        header={<BuildingFilterBar buildingId={buildingId} />}
         empty={
           <EmptyState icon={ReceiptEuro} title={t('callBatches.emptyTitle')} message={t('callBatches.emptyMessage')} />
         }

@@ -2,17 +2,17 @@ import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isUnpaid } from '../../../../domain/calls';
 import { EmptyState } from '../../../components/EmptyState';
 import { Glyph } from '../../../components/Glyph';
 import { ownerOf } from '../../../components/LotRow';
 import { CallBadge } from '../../../components/MoneyBadges';
+import { moneyColumns } from '../../../components/moneyColumns';
 import { Row } from '../../../components/Row';
 import { Table } from '../../../components/Table';
 import { size } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { TwoLines } from '../../../components/TwoLines';
 import { formatMoney, formatShortDate } from '../../../utils/format';
 import { formatPlace } from '../../../utils/formatPlace';
 
@@ -28,7 +28,8 @@ export function CallsTable({ emptyText, selected, onToggle, onOpen, ...list }) {
 
   /** @param {Call} call */
   function renderTickBox(call) {
-    if (!isUnpaid(call.status)) return null;
+    // The empty place keeps the amounts under one another.
+    if (!isUnpaid(call.status)) return <View style={styles.tickBox} />;
     const isSelected = selected.some(({ id }) => id === call.id);
     // Each co-ownership has its own bank account, so one payment never covers two buildings.
     const isElsewhere = selected.length > 0 && selected[0].buildingId !== call.buildingId;
@@ -49,26 +50,11 @@ export function CallsTable({ emptyText, selected, onToggle, onOpen, ...list }) {
   return (
     <Table
       {...list}
-      columns={[
-        {
-          title: t('desk.terms.owner'),
-          flex: 3,
-          render: (call) => <TwoLines isName text={ownerOf(call)} detail={formatPlace(call)} />,
-        },
-        {
-          title: t('desk.terms.call'),
-          flex: 3,
-          render: (call) => <TwoLines text={call.label} detail={call.reference} />,
-        },
-        { title: t('desk.terms.dueDate'), flex: 1.3, render: (call) => formatShortDate(call.dueDate) },
-        {
-          title: t('desk.terms.amount'),
-          flex: 1.4,
-          align: 'right',
-          render: (call) => formatMoney(call.amountCents),
-        },
-        { title: t('desk.terms.status'), flex: 1.3, render: (call) => <CallBadge call={call} /> },
-      ]}
+      columns={moneyColumns(t, {
+        referenceOf: (/** @type {Call} */ call) => call.reference,
+        date: { title: t('desk.terms.dueDate'), flex: 1.3, render: (call) => formatShortDate(call.dueDate) },
+        renderStatus: (call) => <CallBadge call={call} />,
+      })}
       onPressRow={onOpen}
       renderActions={renderTickBox}
       actionsWidth={size.control}
@@ -94,4 +80,4 @@ export function CallsTable({ emptyText, selected, onToggle, onOpen, ...list }) {
   );
 }
 
-const styles = StyleSheet.create({ tickBox: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({ tickBox: { width: size.target, alignItems: 'center', justifyContent: 'center' } });

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,10 @@ import { newId } from '../../../utils/ids';
 /** @import { Call } from '../../../../domain/schemas/calls' */
 /** @typedef {Omit<import('../../../../domain/schemas/payments').RecordedPayment, 'callIds'>} Values */
 
-/** @param {{ calls: Call[], onRecorded: (calls: Call[]) => void, onClose: () => void }} props */
+/**
+ * Names every call, since one ticked before the last search may no longer be in view.
+ * @param {{ calls: Call[], onRecorded: (calls: Call[]) => void, onClose: () => void }} props
+ */
 export function RecordSheet({ calls, onRecorded, onClose }) {
   const { t } = useTranslation();
   const [id] = useState(newId);
@@ -42,11 +46,22 @@ export function RecordSheet({ calls, onRecorded, onClose }) {
     <Sheet isOpen title={t('moneyIn.record.title')} onClose={onClose}>
       <View>
         <Text variant="amount">{amount}</Text>
-        <Text variant="strong">{uniq(calls.map(ownerOf)).join(', ')}</Text>
         <Text variant="detail" color="secondary">
           {`${t('moneyIn.record.inFull', { count: calls.length })} · ${calls[0].buildingName}`}
         </Text>
       </View>
+      {Object.entries(groupBy(calls, 'lotId')).map(([lotId, ofLot]) => (
+        <View key={lotId}>
+          <Text variant="strong">
+            {`${uniq(ofLot.map(ownerOf)).join(', ')} · ${t('lots.number', { number: ofLot[0].lotNumber })}`}
+          </Text>
+          {ofLot.map((call) => (
+            <Text key={call.id} variant="detail" color="secondary">
+              {`${call.label} · ${formatMoney(call.amountCents)}`}
+            </Text>
+          ))}
+        </View>
+      ))}
       {calls.some((call) => call.status === 'processing') && (
         <Banner tone="waiting" message={t('moneyIn.record.cardUnderWay')} />
       )}

@@ -7,6 +7,7 @@ import { CallBreakdown, CallHeading } from '../../../components/CallDetails';
 import { Fact } from '../../../components/Fact';
 import { ownerOf } from '../../../components/LotRow';
 import { ReasonSheet } from '../../../components/ReasonSheet';
+import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/Toast';
 import { useGetCallQuery, useWithdrawCallMutation } from '../../../redux/calls';
@@ -58,6 +59,7 @@ export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
           />
         )}
         {!!withdrawal?.reason && <Fact label={t('moneyIn.reason')} value={withdrawal.reason} />}
+        <Row title={t('moneyIn.seeLot')} onPress={closeThen(() => openPage('StaffLot', { lotId: call.lotId }))} />
       </View>
       {isUnpaid(call.status) && <Button label={t('moneyIn.record.open')} onPress={closeThen(() => onRecord(call))} />}
       {!!paymentId && (

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Choice';
 import { FilterBar } from '../../../components/FilterBar';
 import { Group } from '../../../components/Group';
+import { ownerOf } from '../../../components/LotRow';
 import { itemsOf } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
@@ -18,48 +19,60 @@ import { openPage } from '../../../utils/navigation';
 import { CallsTable } from './CallsTable';
 import { RecordSheet } from './RecordSheet';
 import { StaffCallSheet } from './StaffCallSheet';
-import { WithdrawBatchButton } from './WithdrawBatchButton';
 
-/** @import { Call } from '../../../../domain/schemas/calls' */
+/** @import { Call, CallQuery, Calls } from '../../../../domain/schemas/calls' */
+/** @typedef {Pick<CallQuery, 'buildingId' | 'lotId' | 'batchId' | 'ownerOf'>} Scope */
 
 /** @type {Call[]} */
 const NO_CALLS = [];
 const SHOWN = /** @type {const} */ (['unpaid', 'all']);
 
-/** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string, lotId?: string, batchId?: string, search?: string }>} props */
+/** @param {import('../../../utils/navigation').PageProps<Scope>} props */
 export default function StaffCallsPage({ route, navigation }) {
   const { t } = useTranslation();
-  const { buildingId, lotId, batchId, search: ownerName } = route.params;
-  const isNarrowed = !!(lotId || batchId || ownerName);
-  const [typed, setTyped] = useState('');
+  const { buildingId, lotId, batchId, ownerOf: holdingId } = route.params;
+  const isNarrowed = !!(lotId || batchId || holdingId);
+  const isInBuilding = !!(buildingId || batchId);
+  const [search, setSearch] = useState('');
   const [shown, setShown] = useState(/** @type {(typeof SHOWN)[number]} */ (lotId || batchId ? 'all' : 'unpaid'));
   const [selected, setSelected] = useState(NO_CALLS);
   const [recording, setRecording] = useState(NO_CALLS);
   const [opened, setOpened] = useState(/** @type {Call | null} */ (null));
 
-  const search = ownerName ?? (typed || undefined);
   const query = useGetFirmCallsInfiniteQuery({
     buildingId,
     lotId,
     batchId,
-    search,
+    ownerOf: holdingId,
+    search: search || undefined,
     unpaid: shown === 'unpaid' || undefined,
   });
   const [first] = itemsOf(query.data);
-  const subject = first && (batchId ? first.label : lotId ? t('lots.number', { number: first.lotNumber }) : ownerName);
+  const isTooBroad = /** @type {Calls | undefined} */ (query.currentData?.pages[0])?.isTooBroad;
+  const noMatch = isInBuilding ? 'noMatch' : 'noMatchInFirm';
+  /** @param {Call} call */
+  function subjectOf(call) {
+    if (batchId) return call.label;
+    return lotId ? t('lots.number', { number: call.lotNumber }) : ownerOf(call);
+  }
   const deselect = (/** @type {Call[]} */ calls) =>
     setSelected(selected.filter(({ id }) => !calls.some((call) => call.id === id)));
 
+  const seeWholeBuilding = () =>
+    navigation.setParams({
+      buildingId: buildingId ?? first?.buildingId,
+      lotId: undefined,
+      batchId: undefined,
+      ownerOf: undefined,
+    });
+
   const header = (
-    <>
-      <FilterBar>
-        {!isNarrowed && <BuildingFilter buildingId={buildingId} />}
-        {!lotId && !ownerName && (
-          <SearchInput
-            label={t(buildingId || batchId ? 'moneyIn.searchAny' : 'moneyIn.searchReference')}
-            onSearch={setTyped}
-          />
-        )}
+    <FilterBar>
+      {!isNarrowed && <BuildingFilter buildingId={buildingId} />}
+      {!lotId && !holdingId && (
+        <SearchInput label={t(isInBuilding ? 'moneyIn.searchInBuilding' : 'moneyIn.search')} onSearch={setSearch} />
+      )}
+      <Group isInline gap="s">
         <Choice
           label={t('moneyIn.shown.label')}
           isLabelHidden
@@ -67,32 +80,17 @@ export default function StaffCallsPage({ route, navigation }) {
           value={shown}
           onChange={setShown}
         />
-      </FilterBar>
-      {isNarrowed && (
-        <Group isInline gap="xs" style={{ justifyContent: 'space-between' }}>
-          <Button
-            isCompact
-            variant="quiet"
-            label={t('moneyIn.seeWholeBuilding')}
-            onPress={() =>
-              navigation.setParams({
-                buildingId: buildingId ?? first?.buildingId,
-                lotId: undefined,
-                batchId: undefined,
-                search: undefined,
-              })
-            }
-          />
-          {!!batchId && query.data && <WithdrawBatchButton batchId={batchId} onDone={() => setSelected(NO_CALLS)} />}
-        </Group>
-      )}
-    </>
+        {isNarrowed && (
+          <Button isCompact variant="quiet" label={t('moneyIn.seeWholeBuilding')} onPress={seeWholeBuilding} />
+        )}
+      </Group>
+    </FilterBar>
   );
 
   const selection = selected.length > 0 && (
     <Group isInline>
-      <Text variant="strong" role="status" style={{ flexGrow: 1 }}>
-        {`${t('payments.callCount', { count: selected.length })} · ${formatMoney(totalOf(selected))}`}
+      <Text variant="strong" role="status" style={{ flexGrow: 1, flexShrink: 1 }}>
+        {`${t('payments.callCount', { count: selected.length })} · ${formatMoney(totalOf(selected))} · ${selected[0].buildingName}`}
       </Text>
       <Button isCompact variant="quiet" label={t('moneyIn.deselect')} onPress={() => setSelected(NO_CALLS)} />
     </Group>
@@ -103,7 +101,7 @@ export default function StaffCallsPage({ route, navigation }) {
       isFullWidth
       scrolls={false}
       title={t('menu.StaffCalls')}
-      subtitle={subject ? `${subject} · ${first.buildingName}` : t('moneyIn.howTo')}
+      subtitle={isNarrowed && first ? `${subjectOf(first)} · ${first.buildingName}` : t('moneyIn.howTo')}
       footer={selection}
       action={
         selection ? (
@@ -121,7 +119,7 @@ export default function StaffCallsPage({ route, navigation }) {
       <CallsTable
         query={query}
         header={header}
-        emptyText={search ? (buildingId || batchId ? 'noMatch' : 'noReference') : shown}
+        emptyText={isTooBroad ? 'tooBroad' : search ? noMatch : shown}
         selected={selected}
         onToggle={(call) => setSelected(xorBy(selected, [call], 'id'))}
         onOpen={setOpened}

@@ -69,7 +69,7 @@ export default function StaffDocumentsPage({ route }) {
           { title: t('documents.upload.title'), flex: 2.4, render: ({ title }) => title },
           { title: t('documents.kind'), flex: 1.8, render: (document) => t(`documents.kinds.${document.kind}`) },
           { title: t('documents.place'), flex: 2, render: (document) => formatPlace(document) },
-          { title: t('documents.publishedOn'), render: ({ publishedAt }) => formatShortDate(publishedAt) },
+          { title: t('documents.publishedOn'), flex: 1.2, render: ({ publishedAt }) => formatShortDate(publishedAt) },
         ]}
         actionsWidth={100}
         renderActions={(document) => (

@@ -1,9 +1,8 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { INCIDENT_STATUSES } from '../../../../domain/incidents';
-import { BuildingFilter } from '../../../components/BuildingFilter';
+import { BuildingFilterBar } from '../../../components/BuildingFilterBar';
 import { EmptyState } from '../../../components/EmptyState';
-import { FilterBar } from '../../../components/FilterBar';
 import { IncidentBadges } from '../../../components/IncidentBadges';
 import { IncidentRow } from '../../../components/IncidentRow';
 import { NoResults } from '../../../components/NoResults';
@@ -59,8 +58,7 @@ export default function StaffIncidentsPage({ route, navigation }) {
         onPressRow={({ id }) => openPage('Incident', { incidentId: id })}
         renderNarrow={(incident) => <IncidentRow incident={incident} />}
         header={
-          <FilterBar>
-            <BuildingFilter buildingId={buildingId} />
+          <BuildingFilterBar buildingId={buildingId}>
             <Select
               isLabelHidden
               label={t('desk.terms.status')}
@@ -71,7 +69,7 @@ export default function StaffIncidentsPage({ route, navigation }) {
               value={status ?? PENDING}
               onChange={(chosen) => navigation.setParams({ status: chosen === PENDING ? undefined : chosen })}
             />
-          </FilterBar>
+          </BuildingFilterBar>
         }
         empty={
           status || buildingId ? (

@@ -5,13 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { isMeetingOver } from '../../../../domain/meetings';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { DocumentRow } from '../../../components/DocumentRow';
 import { DocumentUploadForm } from '../../../components/DocumentUploadForm';
 import { Group } from '../../../components/Group';
-import { MeetingDetails } from '../../../components/MeetingDetails';
-import { QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
-import { Section } from '../../../components/Section';
+import { MeetingScreen } from '../../../components/MeetingScreen';
 import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/Toast';
 import { WithdrawDocumentButton } from '../../../components/WithdrawDocumentButton';
@@ -79,9 +75,9 @@ export default function StaffMeetingPage({ route }) {
   const query = useGetMeetingQuery(meetingId);
   const isEditable = query.currentData && !query.currentData.cancelledAt;
   return (
-    <Screen
-      title={t('meetings.one')}
-      onRefresh={query.refetch}
+    <MeetingScreen
+      query={query}
+      renderDocumentActions={(document) => <WithdrawDocumentButton document={document} />}
       action={
         isEditable && (
           <Button
@@ -93,30 +89,14 @@ export default function StaffMeetingPage({ route }) {
         )
       }
     >
-      <QueryState query={query}>
-        {(meeting) => (
-          <>
-            <MeetingDetails meeting={meeting} />
-            {meeting.documents.length > 0 && (
-              <Section title={t('meetings.attachments')}>
-                {meeting.documents.map((document) => (
-                  <DocumentRow
-                    key={document.id}
-                    document={document}
-                    actions={<WithdrawDocumentButton document={document} />}
-                  />
-                ))}
-              </Section>
-            )}
-            {isEditable && (
-              <Group gap="s">
-                <AttachButton meeting={meeting} />
-                {!isMeetingOver(meeting, new Date()) && <CancelButton meeting={meeting} />}
-              </Group>
-            )}
-          </>
-        )}
-      </QueryState>
-    </Screen>
+      {(meeting) =>
+        isEditable && (
+          <Group gap="s">
+            <AttachButton meeting={meeting} />
+            {!isMeetingOver(meeting, new Date()) && <CancelButton meeting={meeting} />}
+          </Group>
+        )
+      }
+    </MeetingScreen>
   );
 }

@@ -2,10 +2,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BuildingFilter } from '../../../components/BuildingFilter';
+import { BuildingFilterBar } from '../../../components/BuildingFilterBar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { FilterBar } from '../../../components/FilterBar';
 import { MeetingPeriodChoice } from '../../../components/MeetingPeriodChoice';
 import { MeetingRow } from '../../../components/MeetingRow';
 import { Screen } from '../../../components/Screen';
@@ -60,12 +59,17 @@ export default function StaffMeetingsPage({ route }) {
           { title: t('desk.terms.status'), render: (meeting) => <MeetingBadge meeting={meeting} when={when} /> },
         ]}
         onPressRow={open}
-        renderNarrow={(meeting) => <MeetingRow meeting={meeting} onPress={() => open(meeting)} />}
+        renderNarrow={(meeting) => (
+          <MeetingRow
+            meeting={meeting}
+            badge={when === 'past' ? <MeetingBadge meeting={meeting} when={when} /> : undefined}
+            onPress={() => open(meeting)}
+          />
+        )}
         header={
-          <FilterBar>
-            <BuildingFilter buildingId={buildingId} />
+          <BuildingFilterBar buildingId={buildingId}>
             <MeetingPeriodChoice value={when} onChange={setWhen} />
-          </FilterBar>
+          </BuildingFilterBar>
         }
         empty={
           <EmptyState

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DATE_FORMAT, inParis } from '../../../../domain/dates';
 import { periodRules } from '../../../../domain/payments';
 import { checkFields } from '../../../../domain/validation';
-import { BuildingFilter } from '../../../components/BuildingFilter';
+import { BuildingFilterBar } from '../../../components/BuildingFilterBar';
 import { DateInput } from '../../../components/DateInput';
 import { FilterBar } from '../../../components/FilterBar';
 import { Select } from '../../../components/Select';
@@ -50,8 +50,7 @@ export function PeriodFilter({ period, onChange }) {
 
   return (
     <>
-      <FilterBar>
-        <BuildingFilter buildingId={period.buildingId} />
+      <BuildingFilterBar buildingId={period.buildingId}>
         <Select
           label={t('moneyIn.period.label')}
           isLabelHidden
@@ -59,7 +58,7 @@ export function PeriodFilter({ period, onChange }) {
           value={choice}
           onChange={choose}
         />
-      </FilterBar>
+      </BuildingFilterBar>
       {choice === 'custom' && (
         <FilterBar>
           {

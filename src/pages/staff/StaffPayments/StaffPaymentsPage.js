@@ -5,6 +5,7 @@ import { DownloadButton } from '../../../components/DownloadButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { ownerOf } from '../../../components/LotRow';
 import { PaymentBadge } from '../../../components/MoneyBadges';
+import { moneyColumns } from '../../../components/moneyColumns';
 import { Plate } from '../../../components/Plate';
 import { useRefreshOnReturn } from '../../../components/QueryState';
 import { Row } from '../../../components/Row';
@@ -30,7 +31,7 @@ function TotalsPlate({ period }) {
   const parts = { received: formatMoney(receivedCents), reversed: formatMoney(reversedCents) };
   return (
     <Plate
-      overline={t('moneyIn.period.total')}
+      overline={t('moneyIn.period.total', { from: formatShortDate(period.from), to: formatShortDate(period.to) })}
       amount={formatMoney(receivedCents - reversedCents)}
       detail={reversedCents > 0 ? t('moneyIn.period.lessReversed', parts) : undefined}
     />
@@ -43,6 +44,7 @@ export default function StaffPaymentsPage({ route }) {
   const { buildingId } = route.params;
   const [{ from, to }, setDates] = useState(() => periodOf('thisMonth'));
   const period = { from, to, buildingId };
+  const query = useGetFirmPaymentsInfiniteQuery(period);
   const open = (/** @type {Payment} */ payment) => openPage('Receipt', { paymentId: payment.id });
   // The bank names a bounced cheque by its number.
   const methodOf = (/** @type {Payment} */ { method, reference }) =>
@@ -63,38 +65,23 @@ export default function StaffPaymentsPage({ route }) {
       }
     >
       <Table
-        query={useGetFirmPaymentsInfiniteQuery(period)}
+        query={query}
         header={
           <>
-            <Flags />
+            {query.data && <Flags />}
             <PeriodFilter period={period} onChange={setDates} />
             <TotalsPlate period={period} />
           </>
         }
-        columns={[
-          {
-            title: t('desk.terms.owner'),
-            flex: 3,
-            render: (payment) => <TwoLines isName text={ownerOf(payment)} detail={formatPlace(payment)} />,
-          },
-          {
-            title: t('desk.terms.call'),
-            flex: 3,
-            render: (payment) => <TwoLines text={payment.label} detail={payment.callReference} />,
-          },
-          {
+        columns={moneyColumns(t, {
+          referenceOf: (/** @type {Payment} */ payment) => payment.callReference,
+          date: {
             title: t('moneyIn.period.receivedOn'),
             flex: 2.2,
             render: (payment) => <TwoLines text={formatShortDate(payment.date)} detail={methodOf(payment)} />,
           },
-          {
-            title: t('desk.terms.amount'),
-            flex: 1.4,
-            align: 'right',
-            render: (payment) => formatMoney(payment.amountCents),
-          },
-          { title: t('desk.terms.status'), flex: 1.4, render: (payment) => <PaymentBadge payment={payment} /> },
-        ]}
+          renderStatus: (payment) => <PaymentBadge payment={payment} />,
+        })}
         onPressRow={open}
         renderNarrow={(payment) => (
           <Row

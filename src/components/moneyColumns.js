@@ -1,0 +1,29 @@
+import { formatMoney } from '../utils/format';
+import { formatPlace } from '../utils/formatPlace';
+import { ownerOf } from './LotRow';
+import { TwoLines } from './TwoLines';
+
+/** @import { Call } from '../../domain/schemas/calls' */
+/** @import { Column } from './Table' */
+
+/**
+ * The columns that the tables of calls and of payments have in common.
+ * @template {Pick<Call, 'ownerName' | 'lotNumber' | 'buildingName' | 'label' | 'amountCents'>} Item
+ * @param {import('i18next').TFunction} t
+ * @param {object} own
+ * @param {(item: Item) => string} own.referenceOf The call's.
+ * @param {Column<Item>} own.date
+ * @param {Column<Item>['render']} own.renderStatus
+ * @returns {Column<Item>[]}
+ */
+export const moneyColumns = (t, { referenceOf, date, renderStatus }) => [
+  {
+    title: t('desk.terms.owner'),
+    flex: 3,
+    render: (item) => <TwoLines isName text={ownerOf(item)} detail={formatPlace(item)} />,
+  },
+  { title: t('desk.terms.call'), flex: 3, render: (item) => <TwoLines text={item.label} detail={referenceOf(item)} /> },
+  date,
+  { title: t('desk.terms.amount'), flex: 1.4, align: 'right', render: (item) => formatMoney(item.amountCents) },
+  { title: t('desk.terms.status'), flex: 1.4, render: renderStatus },
+];
