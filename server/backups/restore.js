@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { isPortalData, listTables } from '../db/catalog.js';
 import { APPLICATION_NAME, connectDatabase, databaseFolderOf } from '../db/database.js';
 import { lockFolder } from '../db/embedded/folderLock.js';
+import { holdsPortalData } from '../db/installation.js';
 import { createJobQueue } from '../db/jobQueue.js';
 import { listCompletedDeletions, reopenDeletions } from '../features/privacy/completedDeletions.js';
 import { createStorage, filesFolderOf } from '../gateways/storage.js';
@@ -59,11 +59,7 @@ async function assertAlone({ db, isEmbedded }) {
  * @param {Manifest} manifest
  */
 async function inspectTarget(db, manifest) {
-  const tables = (await listTables(db)).filter(({ name }) => !name.startsWith('kysely_'));
-  if (tables.length === 0) return false;
-  if (!isPortalData(tables)) {
-    throw new OperatorError('This database holds another program’s tables. Give the portal a database of its own.');
-  }
+  if (!(await holdsPortalData(db))) return false;
   const current = await db.selectFrom('installation').select('isDemo').executeTakeFirst();
   if (current && current.isDemo !== manifest.isDemo) {
     throw new OperatorError('A demo’s data and a real firm’s cannot replace one another.');

@@ -2,9 +2,9 @@ import { existsSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { backUpThroughServer } from '../backups/live.js';
 import { backUpTo } from '../backups/write.js';
-import { isPortalData, listTables } from '../db/catalog.js';
 import { connectDatabase, databaseFolderOf } from '../db/database.js';
 import { FolderInUseError } from '../db/embedded/folderLock.js';
+import { holdsPortalData } from '../db/installation.js';
 import { createStorage } from '../gateways/storage.js';
 import { createLog } from '../log.js';
 import { OperatorError } from '../operatorError.js';
@@ -26,7 +26,7 @@ async function backUpDirectly(settings, path) {
   }
   const { db, close } = await connectDatabase({ ...settings, log: createLog({ logLevel: 'silent' }) });
   try {
-    if (!isPortalData(await listTables(db))) throw new OperatorError('This database holds no portal data.');
+    if (!(await holdsPortalData(db))) throw new OperatorError('This database holds no portal data.');
     return await backUpTo({ db, storage: createStorage(settings), now: () => new Date() }, path);
   } finally {
     await close();

@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
-import { isPortalData, listTables } from '../db/catalog.js';
 import { connectDatabase, databaseFolderOf } from '../db/database.js';
 import { FolderInUseError } from '../db/embedded/folderLock.js';
-import { assertOwnKind } from '../db/installation.js';
+import { assertOwnKind, holdsPortalData } from '../db/installation.js';
 import { checkWorkspace } from '../features/chat/setup.js';
 import { createChat } from '../gateways/chat.js';
 import { createMail } from '../gateways/mail.js';
@@ -39,7 +38,7 @@ async function assertSuitable(db) {
  */
 async function inspectData(db) {
   await assertSuitable(db);
-  if (!isPortalData(await listTables(db))) return false;
+  if (!(await holdsPortalData(db))) return false;
   await assertOwnKind(db, false);
   return Boolean(await db.selectFrom('users').select('id').where('role', '=', 'staff').executeTakeFirst());
 }

@@ -22,9 +22,6 @@ export async function listTables(db) {
   return (await query.execute(db)).rows;
 }
 
-/** @param {TableShape[]} tables */
-export const isPortalData = (tables) => tables.some(({ name }) => name === 'installation');
-
 /**
  * The key of every stored file that a row refers to, which is any column whose name ends in `file_key`.
  * @param {Db} db

@@ -4,7 +4,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { OperatorError } from '../operatorError.js';
 import { lockFolder } from './embedded/folderLock.js';
 import { scheduleUpkeep } from './embedded/upkeep.js';
-import { claimData } from './installation.js';
+import { assertOwnKind, claimData, holdsPortalData } from './installation.js';
 import { migrate } from './migrate.js';
 import { createPool, withConnection, withPreparedSelects } from './pool.js';
 
@@ -130,9 +130,14 @@ export const connectDatabase = ({ databaseUrl, dataDir, log }) =>
  */
 export async function openDatabase({ isDemo, ...options }) {
   const database = await connectDatabase(options);
+  const { db } = database;
   try {
-    await database.exclusively(() => migrate(database.db));
-    if (isDemo !== undefined) await claimData(database.db, isDemo);
+    await database.exclusively(async () => {
+      // Before migrating, so that data which is refused is left as it was.
+      if ((await holdsPortalData(db)) && isDemo !== undefined) await assertOwnKind(db, isDemo);
+      await migrate(db);
+    });
+    if (isDemo !== undefined) await claimData(db, isDemo);
     return database;
   } catch (error) {
     await database.close();

@@ -5,7 +5,9 @@ import { findFreePorts } from '../../scripts/scratch/programs.js';
 import { createTestInstallation } from '../../test/support/database.js';
 import { createLog } from '../log.js';
 import { readDataSettings } from '../settings.js';
-import { openDatabase } from './database.js';
+import { listTables } from './catalog.js';
+import { connectDatabase, openDatabase } from './database.js';
+import { migrate } from './migrate.js';
 import { MAX_PREPARED_STATEMENTS } from './pool.js';
 
 const installation = await createTestInstallation();
@@ -43,10 +45,34 @@ test('a select is prepared once, and only so many are', () =>
     }),
   ));
 
-test('the demo refuses a real firm’s data', async () => {
-  await withDatabase(async () => {});
-  await assert.rejects(openDatabase({ ...options, isDemo: true }), /real firm’s data/);
-});
+const FOREIGN_DATA = {
+  'another program’s tables': (db) => sql`create table invoices (id integer)`.execute(db),
+  async 'a real firm’s data'(db) {
+    await migrate(db, { target: '015-operations' });
+    await db.insertInto('installation').values({ isDemo: false }).execute();
+  },
+};
+for (const [content, fill] of Object.entries(FOREIGN_DATA)) {
+  test(`the demo refuses ${content}, and migrates nothing`, async (t) => {
+    const { env, remove } = await createTestInstallation();
+    t.after(remove);
+    const settings = { ...options, ...readDataSettings(env) };
+    async function shapeAfter(change) {
+      const { db, close } = await connectDatabase(settings);
+      await change?.(db);
+      const { rows } = await sql`select indexdef from pg_indexes where schemaname = 'public' order by 1`.execute(db);
+      return listTables(db)
+        .then((tables) => [tables, rows])
+        .finally(close);
+    }
+    const shape = await shapeAfter(async (db) => {
+      await sql`drop schema public cascade; create schema public`.execute(db);
+      await fill(db);
+    });
+    await assert.rejects(openDatabase({ ...settings, isDemo: true }), new RegExp(content));
+    assert.deepEqual(await shapeAfter(), shape);
+  });
+}
 
 test('a server that cannot be reached is named, without its password', async () => {
   const [port] = await findFreePorts(1);
