@@ -1,6 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
+import pick from 'lodash/pick.js';
 import { buildApp } from '../server/app.js';
 import { setUpWorkspace } from '../server/features/chat/setup.js';
 import { createLog } from '../server/log.js';
@@ -14,6 +15,9 @@ import { startStandIns } from './standIns/index.js';
 import { LOOPBACK } from './standIns/standInServer.js';
 
 /** @import { App } from '../server/http/fastify.js' */
+
+/** Any other setting may be a real firm's. In its bucket, the demo's sweep would take every new file for a stray one. */
+const HEEDED = ['DATABASE_URL', 'LOG_LEVEL', 'TRUST_PROXY'];
 
 /** The name by which another device reaches a server that listens on `host`. @param {string} host */
 function reachableName(host) {
@@ -57,7 +61,7 @@ export async function startDemo({ env = {}, host = LOOPBACK, port, dataDir }) {
 
     const address = { PUBLIC_URL: url, HOST: host, PORT: String(held.port), COPRO_DATA: dataDir };
     const defaults = { FIRM_NAME, LOG_LEVEL: 'warn' };
-    const settings = readSettings({ ...defaults, ...env, ...standIns.env, ...address }, { isDemo: true });
+    const settings = readSettings({ ...defaults, ...pick(env, HEEDED), ...standIns.env, ...address }, { isDemo: true });
     const portal = await openPortal(settings, { log: createLog(settings) });
     started.push(portal.close);
     if (portal.chat) await setUpWorkspace(portal.chat, settings);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { totalOf } from '../domain/calls.js';
 import { createClient } from '../test/support/client.js';
 import { createTestInstallation } from '../test/support/database.js';
 import { startTestPortal } from '../test/support/portal.js';
@@ -38,6 +39,23 @@ test('the demo starts with the sample firm, and keeps accounts and changes acros
   assert.deepEqual([again.user.displayName, again.lots], ['Hélène M.', home.lots]);
 });
 
+test('the demo reaches none of a real firm’s services, whatever the environment names', async (t) => {
+  const { env, remove } = await createTestInstallation();
+  const closedPort = '127.0.0.1:1';
+  const firm = {
+    S3_ENDPOINT: `http://${closedPort}`,
+    S3_BUCKET: 'firm',
+    S3_ACCESS_KEY_ID: 'id',
+    S3_SECRET_ACCESS_KEY: 'secret',
+    SMTP_URL: `smtp://${closedPort}`,
+    CHAT_URL: `http://${closedPort}`,
+    STAFF_EMAILS: 'boss@firm.example',
+  };
+  const demo = await startDemo({ env: { ...env, ...firm }, port: 0, dataDir: env.COPRO_DATA });
+  t.after(() => demo.stop().then(remove));
+  assert.doesNotMatch(JSON.stringify(demo.portal.settings), /127\.0\.0\.1:1\b|boss@/);
+});
+
 test('seeding that is cut short leaves nothing, and then runs once', async (t) => {
   const server = await startTestPortal();
   t.after(server.stop);
@@ -50,6 +68,9 @@ test('seeding that is cut short leaves nothing, and then runs once', async (t) =
   await seedSampleFirm(server.portal);
   const seeded = await dumpTables(server.db);
   assert.equal(seeded.lots.length, 37);
+  for (const { lines, totalCents } of await server.db.selectFrom('callBatches').selectAll().execute()) {
+    assert.equal(totalOf(lines), totalCents);
+  }
   await seedSampleFirm(server.portal);
   assert.deepEqual(await dumpTables(server.db), seeded);
 });

@@ -38,6 +38,10 @@ export const sampleMoneyId = (kind, lot, quartersAgo) => sampleId(`${kind} ${lot
 /** @param {keyof typeof BUILDINGS} building @param {number} quartersAgo */
 export const sampleBatchId = (building, quartersAgo) => sampleId(`batch ${building} ${quartersAgo}`);
 
+/** Each owner has a cheque book of their own. @param {string} ownerName @param {number} quartersAgo */
+const chequeNumberOf = (ownerName, quartersAgo) =>
+  String(4_100_000 + parseInt(sampleId(ownerName).slice(0, 5), 16) - quartersAgo * 3);
+
 /** @param {typeof LOTS} lots @param {Line[]} lines */
 function breakdownsOf(lots, lines) {
   const splits = lines.map(({ label, key, amountCents: totalCents }) => {
@@ -68,13 +72,12 @@ function quarterOf(building, quartersAgo, now) {
     createdAt: parisInstant(issuedOn, '10:30'),
   };
   const lines = QUARTERLY_BUDGETS[building];
-  const lots = LOTS.filter((lot) => lot.buildingId === buildingId);
+  // One owner is left with no calls, to show the empty pages.
+  const lots = LOTS.filter((lot) => lot.buildingId === buildingId && !lot.ownerIds.includes(USERS.nguyen.id));
   const batchId = sampleBatchId(building, quartersAgo);
 
-  const entries = breakdownsOf(lots, lines).flatMap((breakdown, index) => {
+  const entries = breakdownsOf(lots, lines).map((breakdown, index) => {
     const lot = lots[index];
-    // One owner is left with no calls, to show the empty pages.
-    if (lot.ownerIds.includes(USERS.nguyen.id)) return [];
     const owed = { holdingId: lot.holdingId, buildingId, amountCents: totalOf(breakdown) };
     const call = {
       ...shared,
@@ -98,7 +101,7 @@ function quarterOf(building, quartersAgo, now) {
       method: isCheque ? /** @type {const} */ ('cheque') : /** @type {const} */ ('transfer'),
       status: /** @type {const} */ ('succeeded'),
       date,
-      reference: isCheque ? String(4_100_000 + habit * 7919 - quartersAgo * 3) : null,
+      reference: isCheque ? chequeNumberOf(lot.ownerName, quartersAgo) : null,
       createdAt: paidAt,
       recordedBy: USERS.assistant.id,
     };

@@ -1,11 +1,13 @@
 import { addDays, parisDateOf, parisInstant } from '../../domain/dates.js';
+import { createSecret } from '../../server/features/accounts/secrets.js';
+import { linkExpiryFrom } from '../../server/features/invitations/invite.js';
 import { DEMO_ISSUER, subjectOf } from '../standIns/openId/identity.js';
-import { BUILDINGS, LOTS, USERS, sampleId } from './property.js';
+import { BUILDINGS, lotOf, LOTS, USERS, sampleId } from './property.js';
 
 /** @import { Seed } from './index.js' */
 
 /**
- * Accounts, buildings, lots and their owners, with the invitations that brought them in.
+ * Accounts, buildings, lots and their owners, with the invitations that brought them in and two that still wait.
  * @type {Seed}
  */
 export async function seed(trx, portal) {
@@ -44,4 +46,19 @@ export async function seed(trx, portal) {
   await trx.insertInto('holdingOwners').values(owners).execute();
   await trx.insertInto('invitations').values(invitations).execute();
   await trx.insertInto('invitationHoldings').values(invited).execute();
+
+  const id = sampleId('invitation pending');
+  const sent = { createdBy: USERS.manager.id, createdAt: parisInstant(addDays(today, -2), '10:30') };
+  const link = { linkToken: createSecret(), linkExpiresAt: linkExpiryFrom(sent.createdAt) };
+  await trx
+    .insertInto('invitations')
+    .values([
+      { ...sent, ...link, id, email: 'genevieve.lambert@example.com', role: 'coowner' },
+      { ...sent, email: 'camille.perrin@example.com', role: 'staff' },
+    ])
+    .execute();
+  await trx
+    .insertInto('invitationHoldings')
+    .values({ invitationId: id, holdingId: lotOf(BUILDINGS.tilleuls, 2).holdingId })
+    .execute();
 }
