@@ -66,4 +66,3 @@ export const ErrorReply = Type.Object({
   message: Type.String(),
   fields: Type.Optional(Type.Record(Type.String(), Type.String())),
 });
-/** @typedef {Static<typeof ErrorReply>} ErrorReply */

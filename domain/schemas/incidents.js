@@ -2,6 +2,7 @@ import { Type } from 'typebox';
 import { INCIDENT_CATEGORIES, INCIDENT_STATUSES, INCIDENT_URGENCIES, MAX_DESCRIPTION_LENGTH } from '../incidents.js';
 import { Role } from './accounts.js';
 import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { lotLabelFields } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -11,11 +12,7 @@ const Status = OneOf(INCIDENT_STATUSES);
 
 export const Incident = Type.Object({
   id: Id,
-  lotId: Id,
-  lotNumber: Type.String(),
-  buildingId: Id,
-  buildingName: Type.String(),
-  ownerName: Type.String(),
+  ...lotLabelFields,
   userId: Nullable(Id),
   reporterName: Nullable(Type.String()),
   reporterPhone: Nullable(Type.String({ description: 'For staff only.' })),

@@ -19,7 +19,6 @@ export const Building = Type.Object({
   iban: Nullable(Type.String()),
   cardPayee: CardPayee,
 });
-/** @typedef {Static<typeof Building>} Building */
 
 export const Lot = Type.Object({
   id: Id,
@@ -35,6 +34,15 @@ export const Lot = Type.Object({
   building: Building,
 });
 /** @typedef {Static<typeof Lot>} Lot */
+
+/** How a record names the lot that it is about. */
+export const lotLabelFields = {
+  lotId: Id,
+  lotNumber: Type.String(),
+  buildingId: Id,
+  buildingName: Type.String(),
+  ownerName: Type.String(),
+};
 
 export const LotDetail = Type.Object({
   ...Lot.properties,

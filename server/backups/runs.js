@@ -1,6 +1,6 @@
 /** @import { Db } from '../db/database.js' */
 
-export const HOLD_MS = 5 * 60_000;
+const HOLD_MS = 5 * 60_000;
 
 /**
  * Records a backup, and keeps stored files from being removed while it copies them.

@@ -17,7 +17,6 @@ import { dialectOf, signAppleSecret } from './openIdDialects.js';
  * @property {string} issuer
  * @property {string} subject
  * @property {string | null} verifiedEmail The only address that may claim an invitation.
- * @property {string | null} email
  * @property {string | null} name
  *
  * @typedef {ReturnType<typeof createOpenId>} OpenId
@@ -181,10 +180,9 @@ export function createOpenId({ publicUrl, openId: providers }, { fetch } = {}) {
       const claims = await readClaims(configuration, tokens);
       const subject = textOf(dialect.subjectOf(claims));
       if (!subject) throw new Error('The sign-in provider did not identify the account.');
-      const email = textOf(claims.email)?.toLowerCase() ?? null;
-      const verifiedEmail = dialect.isEmailProven(claims) ? email : null;
+      const verifiedEmail = dialect.isEmailProven(claims) ? (textOf(claims.email)?.toLowerCase() ?? null) : null;
       const issuer = claims.iss === issuerAlias ? configuration.serverMetadata().issuer : claims.iss;
-      return { issuer, subject, verifiedEmail, email, name: textOf(dialect.nameOf(claims, params)) };
+      return { issuer, subject, verifiedEmail, name: textOf(dialect.nameOf(claims, params)) };
     },
 
     async check() {

@@ -1,3 +1,6 @@
+import { DOCUMENT_KIND_NAMES } from '../../domain/names/documentKinds.js';
+import { INCIDENT_CATEGORY_NAMES } from '../../domain/names/incidentCategories.js';
+
 export const fr = {
   callIssued: {
     title: 'Nouvel appel de fonds',
@@ -50,7 +53,6 @@ export const fr = {
   },
   incidentStatusChanged: {
     title: 'Un incident a évolué',
-    title_open: 'Incident rouvert',
     title_acknowledged: 'Incident pris en compte',
     title_in_progress: 'Incident en cours de traitement',
     title_resolved: 'Incident résolu',
@@ -70,21 +72,8 @@ export const fr = {
     title: 'Suppression de données à effectuer',
     body: 'Le délai légal d’une demande prend fin le {{date}}.',
   },
-  type: {
-    statement: 'Relevé de compte',
-    minutes: 'Procès-verbal d’assemblée',
-    rules: 'Règlement de copropriété',
-    insurance: 'Attestation d’assurance',
-    other: 'Autre document',
-  },
-  category: {
-    leak: 'Fuite d’eau',
-    electrical: 'Électricité',
-    lift: 'Ascenseur',
-    access: 'Accès et serrures',
-    common_areas: 'Parties communes',
-    other: 'Autre incident',
-  },
+  type: DOCUMENT_KIND_NAMES.fr,
+  category: INCIDENT_CATEGORY_NAMES.fr,
   reason: {
     refund: 'Remboursement fait dans Stripe',
     refund_failed: 'Remboursement échoué',
@@ -152,7 +141,6 @@ export const en = {
   },
   incidentStatusChanged: {
     title: 'An incident has news',
-    title_open: 'Incident reopened',
     title_acknowledged: 'Incident acknowledged',
     title_in_progress: 'Incident in progress',
     title_resolved: 'Incident resolved',
@@ -172,21 +160,8 @@ export const en = {
     title: 'Data deletion to complete',
     body: 'The legal time limit for a request ends on {{date}}.',
   },
-  type: {
-    statement: 'Account statement',
-    minutes: 'Meeting minutes',
-    rules: 'Building rules',
-    insurance: 'Insurance certificate',
-    other: 'Other document',
-  },
-  category: {
-    leak: 'Leak',
-    electrical: 'Electrical',
-    lift: 'Lift',
-    access: 'Access and locks',
-    common_areas: 'Common areas',
-    other: 'Other incident',
-  },
+  type: DOCUMENT_KIND_NAMES.en,
+  category: INCIDENT_CATEGORY_NAMES.en,
   reason: {
     refund: 'Refund made in Stripe',
     refund_failed: 'Failed refund',

@@ -3,7 +3,7 @@ import { contactRules, parseContactPhone } from '../../../domain/contactRules.js
 import { blankToNull } from '../../../domain/text.js';
 import { isAlreadyCreated } from '../../http/createOnce.js';
 import { assertValid, notFound } from '../../http/errors.js';
-import { requireBuilding } from '../lots/requireBuilding.js';
+import { requireBuilding } from '../buildings/queries.js';
 import { requireContact } from './queries.js';
 
 /** @import { ContactChanges, ContactFields, NewContact } from '../../../domain/schemas/contacts.js' */
@@ -12,12 +12,11 @@ import { requireContact } from './queries.js';
 
 /**
  * @param {Db} trx
- * @param {Viewer} user
  * @param {ContactFields} fields
  */
-async function toColumns(trx, user, fields) {
+async function toColumns(trx, fields) {
   assertValid(fields, contactRules);
-  if (fields.buildingId) await requireBuilding(trx, user, fields.buildingId);
+  if (fields.buildingId) await requireBuilding(trx, fields.buildingId);
   return {
     buildingId: fields.buildingId ?? null,
     category: fields.category,
@@ -33,7 +32,7 @@ async function toColumns(trx, user, fields) {
  * @param {NewContact} contact
  */
 export async function addContact(trx, user, { id = randomUUID(), ...fields }) {
-  const columns = await toColumns(trx, user, fields);
+  const columns = await toColumns(trx, fields);
   if (!(await isAlreadyCreated(trx, { table: 'contacts', creatorColumn: 'createdBy', id, userId: user.id }))) {
     await trx
       .insertInto('contacts')
@@ -51,7 +50,7 @@ export async function addContact(trx, user, { id = randomUUID(), ...fields }) {
  */
 export async function changeContact(trx, user, id, changes) {
   const contact = await requireContact(trx, user, id, { lock: true });
-  const columns = await toColumns(trx, user, { ...contact, ...changes });
+  const columns = await toColumns(trx, { ...contact, ...changes });
   await trx.updateTable('contacts').set(columns).where('id', '=', id).execute();
   return requireContact(trx, user, id);
 }

@@ -1,6 +1,6 @@
 import { ApiError, notFound } from '../../http/errors.js';
+import { requireBuilding } from '../buildings/queries.js';
 import { requireHolding } from '../lots/ownership.js';
-import { requireBuilding } from '../lots/requireBuilding.js';
 import { notify, withdrawNotices } from '../notifications/notify.js';
 import { reopenRequestAnsweredBy } from './answering.js';
 import { receiveDocument } from './upload.js';
@@ -22,7 +22,7 @@ async function findDestination(db, user, { lotId, buildingId }) {
   if (lotId) return requireHolding(db, user, lotId);
   if (!buildingId)
     throw new ApiError(400, 'invalid', 'Give a buildingId or a lotId in the query string.', { buildingId: 'required' });
-  await requireBuilding(db, user, buildingId);
+  await requireBuilding(db, buildingId);
   return { buildingId };
 }
 

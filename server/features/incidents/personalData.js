@@ -1,5 +1,6 @@
 import { anyOf } from '../../db/anyOf.js';
 import { eraseChatData, exportMessages } from '../chat/personalData.js';
+import { REMOVE_JOB } from '../operations/storedFiles.js';
 import { photoIdsOfIncident, withPhotoUrls } from './queries.js';
 
 /** @import { Db } from '../../db/database.js' */
@@ -27,7 +28,7 @@ export async function erasePersonalData(trx, portal, { userId, soleHoldingIds })
     .returning(['fileKey', 'thumbnailFileKey'])
     .execute();
   const files = photos.flatMap(({ fileKey, thumbnailFileKey }) => [{ key: fileKey }, { key: thumbnailFileKey }]);
-  await portal.jobs.enqueueMany(trx, 'storage.remove', files);
+  await portal.jobs.enqueueMany(trx, REMOVE_JOB, files);
 
   await eraseChatData(trx, portal, { userId, soleHoldingIds, filedIds });
 }

@@ -5,9 +5,9 @@ import { isMeetingOver, MAX_ATTACHMENTS, meetingRules } from '../../../domain/me
 import { blankToNull } from '../../../domain/text.js';
 import { isAlreadyCreated } from '../../http/createOnce.js';
 import { ApiError, assertValid } from '../../http/errors.js';
+import { requireBuilding } from '../buildings/queries.js';
 import { announceDocument } from '../documents/publishing.js';
 import { receiveDocument } from '../documents/upload.js';
-import { requireBuilding } from '../lots/requireBuilding.js';
 import { notify } from '../notifications/notify.js';
 import { requireMeeting } from './queries.js';
 
@@ -75,7 +75,7 @@ export async function publishMeeting(trx, portal, user, { id = randomUUID(), ...
   }
   const { buildingId } = fields;
   assertValid(fields, meetingRules(portal.now()));
-  await requireBuilding(trx, user, buildingId);
+  await requireBuilding(trx, buildingId);
   await trx
     .insertInto('meetings')
     .values({ id, buildingId, ...toColumns(fields), publishedAt: portal.now(), publishedBy: user.id })

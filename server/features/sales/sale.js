@@ -79,7 +79,7 @@ export async function recordSale(portal, staffId, lotId, { id = randomUUID(), ..
       .execute();
 
     await handOverCalls(trx, calls, id);
-    await handOverTenants(trx, portal, { fromHoldingId: sold.id, toHoldingId: id, saleDate });
+    await handOverTenants(trx, { fromHoldingId: sold.id, toHoldingId: id, saleDate });
     await trx.deleteFrom('holdingOwners').where('holdingId', '=', sold.id).execute();
     await revokeInvitationsOf(trx, [sold.id]);
     await syncRoomMembers(trx, portal, { holdingIds: [sold.id] });

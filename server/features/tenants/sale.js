@@ -2,7 +2,6 @@
 /** @import { CalendarDate } from '../../../domain/dates.js' */
 /** @import { Tables } from '../../db/tables/tenants.js' */
 /** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
 
 /**
  * A lease binds the buyer unless it ended before the sale, so one that is signed but not begun passes too.
@@ -30,10 +29,9 @@ export const previewTenantHandOver = (db, holdingId, saleDate) =>
 /**
  * The buyer gets the tenants, but not the seller's private notes on them.
  * @param {Db} trx
- * @param {Portal} _portal
  * @param {{ fromHoldingId: string, toHoldingId: string, saleDate: CalendarDate }} sale
  */
-export async function handOverTenants(trx, _portal, { fromHoldingId, toHoldingId, saleDate }) {
+export async function handOverTenants(trx, { fromHoldingId, toHoldingId, saleDate }) {
   await trx
     .updateTable('tenants')
     .set({ holdingId: toHoldingId, note: null, noteAuthorId: null, createdBy: null })

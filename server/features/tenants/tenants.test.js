@@ -112,7 +112,7 @@ test("a sale passes on the leases that outlast it, without the seller's notes", 
     preview.map(({ id }) => id),
     [sitting.id, coming.id],
   );
-  await handOverTenants(t.db, t.portal, sale);
+  await handOverTenants(t.db, sale);
   assert.deepEqual(await list(seller), [past]);
   assert.deepEqual(
     (await list(buyer)).map(({ id, note, createdBy }) => [id, note, createdBy]),
