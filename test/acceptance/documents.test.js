@@ -12,7 +12,7 @@ check('check 7: a requested document is delivered, announced and opened', async 
   await app.choose('Type de document', 'Relevé de compte');
   await app.type('Précisions', AWKWARD_TEXT);
   await app.tap('Envoyer la demande');
-  await app.see('Envoyée');
+  await app.see('En attente');
 
   const [request] = (await server.staff.ok.get('/document-requests?open=true')).items;
   expect(request).toMatchObject({ lotId: owner.lot.id, type: 'statement', note: AWKWARD_TEXT });

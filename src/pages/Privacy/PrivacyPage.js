@@ -43,7 +43,7 @@ export default function PrivacyPage() {
         <Text>{t('privacy.rights')}</Text>
         <OfflineNotice />
         <DownloadDataButton />
-        <Button variant="quietDanger" label={t('deletion.request')} onPress={() => openPage('DataDeletion')} />
+        <Button variant="quietDanger" label={t('profile.deletion')} onPress={() => openPage('DataDeletion')} />
       </Group>
     </Screen>
   );

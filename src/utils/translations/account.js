@@ -30,7 +30,7 @@ export default {
       name: 'Nom',
       email: 'E-mail',
       phone: 'Téléphone',
-      emailHint: 'C’est l’adresse de votre compte de connexion ; elle ne se modifie pas ici.',
+      emailHint: 'C’est votre adresse de connexion. Elle ne peut pas être modifiée ici.',
       language: 'Langue',
       notifications: 'Me prévenir pour',
       categories: {
@@ -54,7 +54,7 @@ export default {
       },
       myData: 'Mes données',
       privacy: 'Données personnelles',
-      privacyDetail: 'Ce qui est collecté, et le téléchargement de vos données',
+      privacyDetail: 'Savoir ce qui est collecté, en obtenir une copie',
       deletion: 'Demander la suppression de mes données',
       deletionRequested: 'Suppression demandée le {{date}}',
       signOut: 'Se déconnecter',
@@ -74,7 +74,7 @@ export default {
       number: 'Lot number',
       type: 'Type',
       floor: 'Floor',
-      surface: 'Surface',
+      surface: 'Floor area',
       shares: 'Share (tantièmes)',
       keyShares: 'Share · {{key}}',
       owner: 'Owner',
@@ -88,7 +88,7 @@ export default {
     },
     invitationLink: {
       title: 'Invitation',
-      heading: 'Your management firm invites you',
+      heading: 'Your management firm has invited you',
       message: 'The lots in this invitation will be linked to the account {{email}}.',
       accept: 'Accept the invitation',
       accepted: 'Invitation accepted',
@@ -98,7 +98,7 @@ export default {
       name: 'Name',
       email: 'E-mail',
       phone: 'Phone',
-      emailHint: 'This is your sign-in account’s address; it cannot be changed here.',
+      emailHint: 'This is the address you sign in with. It cannot be changed here.',
       language: 'Language',
       notifications: 'Notify me about',
       categories: {
@@ -111,7 +111,7 @@ export default {
         coowner: {
           payments: 'Calls for funds and due-date reminders',
           meetings: 'Dates, changes and reminders',
-          requests: 'Request updates and new documents',
+          requests: 'Replies to your requests, and new documents',
           incidents: 'Updates and new messages',
         },
         staff: {
@@ -122,7 +122,7 @@ export default {
       },
       myData: 'My data',
       privacy: 'Personal data',
-      privacyDetail: 'What is collected, and a download of your data',
+      privacyDetail: 'See what is collected, and get a copy',
       deletion: 'Request data deletion',
       deletionRequested: 'Deletion requested on {{date}}',
       signOut: 'Sign out',

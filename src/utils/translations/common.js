@@ -54,7 +54,7 @@ export default {
     },
     menu: {
       title: 'Menu',
-      coownerArea: 'Copropriétaire',
+      coownerArea: 'Espace copropriétaire',
       staffArea: 'Gestion',
       groups: { queues: 'À traiter', property: 'Copropriétés', money: 'Finances', firm: 'Cabinet' },
       Home: 'Accueil',
@@ -141,7 +141,7 @@ export default {
       crashMessage: 'Your data is not affected. Check your connection, then try again.',
       crashTitle: 'This page could not be shown',
       errorTitle: 'Could not load',
-      missingMessage: 'It was removed, or your account has no access to it.',
+      missingMessage: 'It was removed, or you do not have access.',
       missingTitle: 'Item not found',
       offlineMessage: 'This page is not saved on this device. It will appear as soon as you are back online.',
       offlineTitle: 'No connection',
@@ -149,7 +149,7 @@ export default {
     },
     menu: {
       title: 'Menu',
-      coownerArea: 'Co-owner',
+      coownerArea: 'Co-owner portal',
       staffArea: 'Management',
       groups: { queues: 'To do', property: 'Properties', money: 'Money', firm: 'Firm' },
       Home: 'Home',

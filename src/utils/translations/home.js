@@ -44,7 +44,7 @@ export default {
       title: 'Welcome',
       intro: 'Pay your calls for funds, find your documents and reach your management firm.',
       invited: 'Your management firm has invited you. Sign in to see your lots.',
-      hint: 'Use the e-mail address that your invitation was sent to.',
+      hint: 'Use the address that received your invitation.',
       button: 'Sign in with {{provider}}',
       otherLanguage: 'Français',
     },

@@ -98,7 +98,7 @@ export default {
         urgency: 'Urgency',
         urgencyDetails: {
           normal: 'Can wait for office hours.',
-          urgent: 'A running leak, a serious breakdown, no way in.',
+          urgent: 'Active leak, major breakdown, no access.',
         },
         description: 'Description',
         descriptionHint: 'Where, and since when?',
@@ -121,24 +121,25 @@ export default {
         title: 'Your request',
         sent: 'Request sent',
         next: {
-          normal: 'Your manager has it. You can read their answer by following the request.',
+          normal: 'Your manager has received it, and will reply in its messages.',
           urgent: 'Your manager has been alerted. If it cannot wait, call this number too.',
         },
         manager: '{{name}}, building manager',
-        follow: 'Follow the request',
+        follow: 'Track the request',
       },
       draft: {
         sending: { badge: 'Sending', title: 'Sending', message: 'Your manager does not have your request yet.' },
         waiting: {
           badge: 'Waiting to be sent',
           title: 'Request not sent yet',
-          message: 'It is kept on this device and will go by itself when the connection returns, if the app is open.',
+          message:
+            'It is kept on this device and will be sent automatically when the connection returns, if the app is open.',
         },
         photosLeft: {
           badge: 'Sending photos',
           title: 'Your manager has your request',
-          message_one: 'One photo is left, and will go by itself.',
-          message_other: '{{count}} photos are left, and will go by themselves.',
+          message_one: 'One photo is left, and will be sent automatically.',
+          message_other: '{{count}} photos are left, and will be sent automatically.',
         },
         refused: { badge: 'Refused', title: 'This request could not be sent', message: '{{reason}}' },
         photoRefused: {

@@ -118,7 +118,7 @@ export default {
         past: 'No past meetings',
       },
       emptyHint: {
-        upcoming: 'The next one will appear here as soon as the firm publishes it.',
+        upcoming: 'The next one will appear here as soon as your manager publishes it.',
         past: 'Meetings that were held will be here, with their minutes.',
       },
       parisTime: '{{time}}, Paris time',
@@ -131,7 +131,7 @@ export default {
       cancelledTitle: 'This meeting is cancelled',
       cancelledMessage: 'If you added it to your calendar, remember to remove it.',
       notAConvocation:
-        'This announcement does not replace the formal notice of meeting, which the firm sends you separately.',
+        'This announcement does not replace the formal notice of meeting, which your manager sends you separately.',
       addToCalendar: 'Add to calendar',
       calendar: {
         added: 'The meeting was added to your calendar.',

@@ -20,7 +20,7 @@ export default {
   },
   en: {
     notifications: {
-      emptyMessage: 'You will be told here of calls for funds, meetings, documents and messages.',
+      emptyMessage: 'News of calls for funds, meetings, documents and messages will appear here.',
       emptyTitle: 'No notifications',
       manyUnread: '{{count}} or more unread',
       markAllRead: 'Mark all as read',
@@ -33,7 +33,7 @@ export default {
         failed: 'This phone could not turn on notifications',
         instead: 'You will find them on the app’s Notifications page.',
         refused: 'Notifications are turned off on this phone',
-        unsupported: 'This device gets no alerts. Everything is listed on the Notifications page.',
+        unsupported: 'This device does not receive alerts. Everything is listed on the Notifications page.',
       },
     },
   },

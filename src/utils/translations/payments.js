@@ -156,7 +156,7 @@ export default {
       declined: 'Payment declined',
       withdrawn: 'Your manager has withdrawn this call: there is nothing to pay.',
       seeReceipt: 'See the receipt',
-      downloadNotice: 'Notice of the call (PDF)',
+      downloadNotice: 'Download the notice (PDF)',
       noticeFile: 'Call for funds {{reference}}',
       callStatuses: {
         open: 'To pay',
@@ -176,7 +176,7 @@ export default {
       },
       methods: { card: 'Card', transfer: 'Transfer', cheque: 'Cheque' },
       breakdown: {
-        title: 'How the amount was reached',
+        title: 'How your share is calculated',
         share: '{{total}} × {{shares}} / {{totalShares}} shares',
       },
       transfer: {
@@ -261,10 +261,10 @@ export default {
     },
     errors: {
       above_card_maximum: 'This total is more than one card payment allows. Pay by transfer.',
-      already_paid: 'A call concerned is already paid.',
-      already_processing: 'A card payment is under way for a call concerned. Wait for its result.',
-      below_card_minimum: 'Cards are taken from €0.50. Pay by transfer, or together with another call.',
-      call_withdrawn: 'A call concerned has been withdrawn.',
+      already_paid: 'One of these calls is already paid.',
+      already_processing: 'A card payment is under way for one of these calls. Wait for its result.',
+      below_card_minimum: 'The minimum for a card payment is €0.50. Pay by transfer, or together with another call.',
+      call_withdrawn: 'One of these calls has been withdrawn.',
       card_service_unavailable: 'The card payment service is not answering. Try again in a few minutes.',
       card_sheet_failed: 'The card payment could not be completed. Try again, or pay by transfer.',
       no_receipt: 'This payment did not go through, or was reversed, so it has no receipt.',

@@ -41,8 +41,7 @@ export default {
     deletion: {
       title: 'Suppression des données',
       intro:
-        'Votre syndic a {{days}} jours pour supprimer votre compte et vos données. Vous restez copropriétaire, mais n’aurez plus accès à cet espace.',
-      request: 'Demander la suppression de mes données',
+        'À votre demande, le syndic supprime votre compte et vos données sous {{days}} jours. Vous restez copropriétaire, mais n’aurez plus accès à cet espace.',
       ask: 'Demander la suppression',
       confirmTitle: 'Demander la suppression ?',
       confirmMessage:
@@ -71,7 +70,7 @@ export default {
     staffDeletions: {
       subtitle: 'Chaque demande doit être traitée sous {{days}} jours',
       account: 'Compte',
-      requestedOn: 'Demande du',
+      requestedOn: 'Demandée le',
       timeLeft: 'Délai',
       daysLeft_one: '{{count}} jour restant',
       daysLeft_other: '{{count}} jours restants',
@@ -80,7 +79,7 @@ export default {
       late_other: '{{count}} jours de retard',
       lotCount_one: '{{count}} lot',
       lotCount_other: '{{count}} lots',
-      sharedLots: '{{lots}}, dont {{count}} à plusieurs',
+      sharedLots: '{{lots}}, dont {{count}} en indivision',
       noLots: 'Aucun lot',
       staffAccount: 'Membre du cabinet',
       complete: 'Supprimer les données',
@@ -133,8 +132,7 @@ export default {
     deletion: {
       title: 'Data deletion',
       intro:
-        'Your manager has {{days}} days to delete your account and data. You remain a co-owner, but will no longer have access to this portal.',
-      request: 'Request data deletion',
+        'If you ask, your manager will delete your account and data within {{days}} days. You remain a co-owner, but will no longer have access to this portal.',
       ask: 'Request deletion',
       confirmTitle: 'Request deletion?',
       confirmMessage:

@@ -58,7 +58,7 @@ export default {
       leaseStart: 'Lease start',
       leaseEnd: 'Lease end',
       note: 'Note',
-      noteHint: 'Seen by the lot’s other owners and by the firm.',
+      noteHint: 'Seen by the lot’s other owners and by your manager.',
       leaseBetween: '{{start}} to {{end}}',
       leaseFrom: 'From {{start}}',
       leaseSince: 'Since {{start}}',
