@@ -25,7 +25,7 @@ const LOOKS = {
  * @param {string} [props.spokenLabel] A fuller name for screen readers; it should contain the label.
  * @param {'primary' | 'secondary' | 'quiet' | 'danger' | 'quietDanger'} [props.variant]
  * @param {Icon} [props.icon]
- * @param {boolean} [props.isBusy] Shows a spinner and ignores further taps.
+ * @param {boolean} [props.isBusy] Shows a spinner and ignores further taps. Unlike `disabled`, it keeps the focus.
  * @param {boolean} [props.disabled]
  * @param {boolean} [props.isCompact] Only as wide as its label, for rows and tables.
  */
@@ -37,9 +37,9 @@ export function Button({ label, onPress, spokenLabel, variant = 'primary', icon,
     <Touchable
       aria-label={spokenLabel ?? label}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      disabled={disabled}
       feedback={look.fill === 'clear' ? 'tint' : 'fade'}
-      onPress={onPress}
+      onPress={isBusy ? undefined : onPress}
       style={[
         styles.button,
         isCompact && styles.compact,

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { rememberFocus } from '../utils/focus';
 import { IconButton } from './IconButton';
 import { OnPlateContext, Text } from './Text';
 import { makeStyles, radius, size, space, useIsWide, widths } from './theme';
@@ -24,6 +25,9 @@ export function Sheet({ isOpen, title, onClose, children }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [guards] = useState(() => /** @type {Set<CloseGuard>} */ (new Set()));
+  // Noted while drawing, since a field inside takes the focus before any effect runs.
+  const returnFocus = useMemo(() => (isOpen ? rememberFocus() : undefined), [isOpen]);
+  useEffect(() => returnFocus, [returnFocus]);
   if (!isOpen) return null;
 
   const dismiss = () => [...guards].some((holds) => holds(onClose)) || onClose();

@@ -3,3 +3,9 @@
  * @type {(title: unknown) => void}
  */
 export const focusTitle = () => {};
+
+/**
+ * Notes what has the focus, and gives the function that returns it there. A phone's sheets do so by themselves.
+ * @type {() => (() => void) | undefined}
+ */
+export const rememberFocus = () => undefined;

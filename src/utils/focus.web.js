@@ -12,3 +12,15 @@ export function focusTitle(title) {
     title.focus({ preventScroll: true });
   });
 }
+
+/** @type {typeof import('./focus').rememberFocus} */
+export function rememberFocus() {
+  const opener = document.activeElement;
+  const isLost = () => document.activeElement === document.body;
+  return () =>
+    requestAnimationFrame(() => {
+      if (isLost() && opener instanceof HTMLElement) opener.focus();
+      // What was done in the sheet may have removed the control that opened it.
+      if (isLost()) focusTitle(document.querySelector('h1:not([aria-hidden=true] *)'));
+    });
+}

@@ -91,3 +91,26 @@ check('a form, a switch and a sheet work from the keyboard', async ({ server, op
   await seeFocusOn(page, 'Retour');
   expect(await app.valueOf('Nom')).toBe('Pas enregistré');
 });
+
+check('the focus is never dropped: by a busy button, a sheet, or a control that goes', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email, path: 'data-deletion' });
+  const page = app.page();
+  await app.see('Ce qui sera supprimé');
+  await tabTo(page, 'Télécharger mes données');
+  await page.keyboard.press('Enter');
+  await eventually(async () => expect(await app.openedFiles()).toHaveLength(1));
+  await seeFocusOn(page, 'Télécharger mes données');
+
+  for (const name of ['Demander la suppression', 'Envoyer la demande']) {
+    await tabTo(page, name);
+    await page.keyboard.press('Enter');
+  }
+  await app.see('Demande enregistrée');
+  await eventually(async () => expect(await page.evaluate(() => document.activeElement.tagName)).toBe('H1'));
+
+  const staff = await openApp({ as: server.staff.user.email, path: 'staff/invitations/new' });
+  await staff.tap(/Ajouter un lot/);
+  await staff.page().keyboard.press('Escape');
+  await seeFocusOn(staff.page(), 'Ajouter un lot');
+});

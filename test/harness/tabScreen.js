@@ -21,7 +21,9 @@ function readPage(selector) {
     if (!dialog.contains(element) || !isPerceived(element)) return [];
     const name = element.ariaLabel ?? element.labels?.[0]?.textContent ?? textOf(element);
     const role = element.matches('input, textarea') ? 'textbox' : (element.role ?? 'button');
-    const isDisabled = Boolean(element.disabled || element.readOnly || element.ariaDisabled === 'true');
+    const isDisabled = Boolean(
+      element.disabled || element.readOnly || element.matches('[aria-disabled=true], [aria-busy=true]'),
+    );
     element.dataset.control ??= `${performance.now()}-${index}`;
     return [{ id: element.dataset.control, name, role, isDisabled, value: element.value }];
   });

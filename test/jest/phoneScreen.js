@@ -35,12 +35,13 @@ export function phoneScreen(current) {
   function controlOf(view) {
     const { library } = current();
     const { props } = view;
+    const { disabled, busy } = props.accessibilityState ?? {};
     const user = library.userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
     return {
       name: labelOf(view) ?? textOf(view),
       role: roleOf(view),
       value: props.value,
-      isDisabled: Boolean(props.accessibilityState?.disabled || props.readOnly || props.editable === false),
+      isDisabled: Boolean(disabled || busy || props.readOnly || props.editable === false),
       press: () => user.press(view),
       fill: (text) => user.paste(view, text),
       async setDate(value) {
