@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../redux/connection';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { Group } from './Group';
+import { OfflineNotice } from './OfflineNotice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -15,6 +17,7 @@ import { Text } from './Text';
  * @param {string} props.confirmLabel
  * @param {string} [props.cancelLabel]
  * @param {boolean} [props.isDestructive]
+ * @param {boolean} [props.worksOffline] Otherwise the button is disabled offline, with the reason.
  * @param {() => unknown} props.onConfirm
  * @param {() => void} props.onClose
  * @param {import('react').ReactNode} [props.children]
@@ -26,11 +29,13 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  worksOffline,
   onConfirm,
   onClose,
   children,
 }) {
   const { t } = useTranslation();
+  const canConfirm = useIsOnline() || worksOffline;
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState(/** @type {unknown} */ (null));
 
@@ -55,8 +60,15 @@ export function ConfirmSheet({
       {!!message && <Text>{message}</Text>}
       {children}
       <ErrorBanner error={error} />
+      {!worksOffline && <OfflineNotice />}
       <Group gap="s">
-        <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} isBusy={isBusy} onPress={confirm} />
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          isBusy={isBusy}
+          disabled={!canConfirm}
+          onPress={confirm}
+        />
         <Button variant="quiet" label={cancelLabel ?? t('common.cancel')} onPress={close} />
       </Group>
     </Sheet>

@@ -81,6 +81,9 @@ check('offline, a tenant cannot be saved, and what was typed waits for the conne
   await app.see('Bail à venir');
   await app.see('Zoé Martin');
 
+  await app.tap('Supprimer Zoé');
   await app.goOffline();
+  await app.seeDisabled('Supprimer le locataire');
+  await app.tap('Annuler');
   for (const name of ['Ajouter un locataire', 'Modifier Zoé', 'Supprimer Zoé']) await app.seeDisabled(name);
 });

@@ -42,6 +42,7 @@ export function LeaveGuard() {
     <ConfirmSheet
       isOpen={held !== null}
       isDestructive
+      worksOffline
       title={t('form.leaveTitle')}
       message={t('form.leaveMessage')}
       confirmLabel={t('form.leave')}

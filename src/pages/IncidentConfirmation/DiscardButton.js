@@ -31,6 +31,7 @@ export function DiscardButton({ draft }) {
       <ConfirmSheet
         isOpen={isAsking}
         isDestructive
+        worksOffline
         title={t(`incidents.draft.discard.${discarded}.title`)}
         message={t(`incidents.draft.discard.${discarded}.message`)}
         confirmLabel={t('common.delete')}

@@ -26,6 +26,7 @@ export function SignOutButton() {
       <ConfirmSheet
         isOpen={isAsking && unsentCount > 0}
         isDestructive
+        worksOffline
         title={t('profile.signOutTitle')}
         message={t('profile.unsent', { count: unsentCount })}
         confirmLabel={t('profile.signOutAnyway')}
