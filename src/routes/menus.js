@@ -58,8 +58,16 @@ export const MENUS = {
   ],
 };
 
-/** The entries of pages whose address does not say where they belong. @type {Record<string, string>} */
-const ENTRY_OF = { StaffBuildingForm: 'StaffBuildings', StaffLot: 'StaffBuildings', StaffSale: 'StaffBuildings' };
+/** Pages that belong under an entry although their address is not under its own. @type {Record<string, string[]>} */
+const ALSO_UNDER = {
+  Assistance: ['Incident', 'IncidentForm', 'IncidentConfirmation'],
+  Documents: ['DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
+  Payments: ['Receipt'],
+  Profile: ['Privacy', 'DataDeletion'],
+  StaffBuildings: ['StaffBuildingForm', 'StaffLot', 'StaffSale'],
+  StaffIncidents: ['Incident'],
+  StaffPayments: ['Receipt'],
+};
 
 /**
  * @param {string} role
@@ -68,7 +76,7 @@ const ENTRY_OF = { StaffBuildingForm: 'StaffBuildings', StaffLot: 'StaffBuilding
 export const isInMenu = (role, name) => MENUS[role].some(({ links }) => name in links);
 
 /**
- * The entry to mark: the page itself, or the one whose address it is under, or else the one it was opened from.
+ * The entry to mark: the page itself, or the one that it is under, or else the one it was opened from.
  * @param {string} role
  * @param {import('@react-navigation/native').NavigationState} state
  */
@@ -81,7 +89,8 @@ export function currentEntry(role, { routes }) {
     }
     if (isInMenu(role, name)) return name;
     const path = screens.find((screen) => screen.name === name)?.path;
-    return ENTRY_OF[name] ?? parents.find((parent) => path?.startsWith(`${parent.path}/`))?.name;
+    return parents.find((parent) => path?.startsWith(`${parent.path}/`) || ALSO_UNDER[parent.name]?.includes(name))
+      ?.name;
   });
   return entries.reverse().find(Boolean);
 }

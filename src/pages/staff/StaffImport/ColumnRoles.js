@@ -13,7 +13,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
  * How each column was understood. A tap corrects it.
  * @param {object} props
  * @param {import('../../../../domain/schemas/imports').ImportPreview['columns']} props.columns
- * @param {boolean} props.disabled
+ * @param {boolean} props.disabled Holds back the choice, not the rows: a disabled row could not take the focus back.
  * @param {(roles: ColumnRole[]) => void} props.onChange
  */
 export function ColumnRoles({ columns, disabled, onChange }) {
@@ -40,7 +40,6 @@ export function ColumnRoles({ columns, disabled, onChange }) {
             title={heading}
             detail={samples.join(' · ') || t('imports.emptyColumn')}
             badge={<StatusBadge label={meaning} tone={role === 'ignored' ? 'neutral' : 'info'} />}
-            disabled={disabled}
             onPress={() => setEditedIndex(index)}
           />
         );
@@ -52,6 +51,7 @@ export function ColumnRoles({ columns, disabled, onChange }) {
             hint={edited.samples.length > 0 ? t('imports.samples', { samples: edited.samples.join(' · ') }) : undefined}
             options={COLUMN_ROLES.map((value) => ({ value, label: t(`imports.roles.${value}`) }))}
             value={edited.role}
+            disabled={disabled}
             onChange={choose}
           />
         </Sheet>
