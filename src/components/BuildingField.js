@@ -44,17 +44,10 @@ export function BuildingSelect({ value, onChange, noneLabel, label, ...props }) 
       label={label ?? t('desk.terms.building')}
       chosen={value ? (query.currentData?.name ?? pendingName(query)) : noneLabel}
       searchLabel={t('desk.buildings.search')}
-      renderMatches={(text, close) => (
-        <BuildingMatches
-          text={text}
-          value={value ?? ''}
-          noneLabel={noneLabel}
-          onChoose={(id) => {
-            onChange(id);
-            close();
-          }}
-        />
+      renderMatches={(text, choose) => (
+        <BuildingMatches text={text} value={value ?? ''} noneLabel={noneLabel} onChoose={choose} />
       )}
+      onChoose={onChange}
     />
   );
 }

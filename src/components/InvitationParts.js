@@ -39,7 +39,9 @@ export function InvitationActions({ invitation: { id, email, link, status } }) {
   const [revoke] = useRevokeInvitationMutation();
   if (status !== 'pending') return null;
 
+  // Not disabled meanwhile, which would lose the keyboard's focus.
   const sendAgain = () =>
+    isResending ||
     resend(id)
       .unwrap()
       .then(() => showToast(t('desk.invitations.resent')), showErrorToast);
@@ -50,7 +52,7 @@ export function InvitationActions({ invitation: { id, email, link, status } }) {
       <IconButton
         icon={Send}
         label={t('desk.invitations.resend', { email })}
-        disabled={!isOnline || isResending}
+        disabled={!isOnline}
         onPress={sendAgain}
       />
       <RemoveButton

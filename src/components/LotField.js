@@ -41,24 +41,14 @@ function LotMatches({ text, chosenIds, onChoose }) {
  *   chosen?: string, placeholder?: string, disabled?: boolean, chosenIds: string[], onChoose: (lotId: string) => void,
  * }} props
  */
-function LotPicker({ label, chosen, chosenIds, onChoose, ...props }) {
+function LotPicker({ label, chosenIds, ...props }) {
   const { t } = useTranslation();
   return (
     <SearchPicker
       {...props}
       label={label ?? t('lots.label')}
-      chosen={chosen}
       searchLabel={t('desk.search.label')}
-      renderMatches={(text, close) => (
-        <LotMatches
-          text={text}
-          chosenIds={chosenIds}
-          onChoose={(lotId) => {
-            onChoose(lotId);
-            close();
-          }}
-        />
-      )}
+      renderMatches={(text, choose) => <LotMatches text={text} chosenIds={chosenIds} onChoose={choose} />}
     />
   );
 }

@@ -48,16 +48,20 @@ function Search({ searchLabel, children }) {
 /**
  * A selector for lists too long to load: it opens a sheet in which the server is searched.
  * @param {import('./Labelled').LabelProps & {
- *   chosen: string | undefined, placeholder?: string, searchLabel: string, disabled?: boolean,
- *   renderMatches: (text: string, close: () => void) => ReactNode,
+ *   chosen?: string, placeholder?: string, searchLabel: string, disabled?: boolean,
+ *   renderMatches: (text: string, choose: (value: string) => void) => ReactNode, onChoose: (value: string) => void,
  * }} props
  */
-export function SearchPicker({ chosen, placeholder, searchLabel, disabled, renderMatches, ...labels }) {
+export function SearchPicker({ chosen, placeholder, searchLabel, disabled, renderMatches, onChoose, ...labels }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const control = useControlStyles();
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
+  const choose = (/** @type {string} */ value) => {
+    onChoose(value);
+    close();
+  };
   const shown = chosen ?? placeholder ?? t('common.choose');
 
   return (
@@ -74,7 +78,7 @@ export function SearchPicker({ chosen, placeholder, searchLabel, disabled, rende
         {!disabled && <Glyph icon={ChevronDown} color="action" />}
       </Touchable>
       <Sheet isOpen={isOpen} title={labels.label} onClose={close}>
-        <Search searchLabel={searchLabel}>{(text) => renderMatches(text, close)}</Search>
+        <Search searchLabel={searchLabel}>{(text) => renderMatches(text, choose)}</Search>
       </Sheet>
     </Labelled>
   );

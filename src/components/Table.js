@@ -121,7 +121,7 @@ const useStyles = makeStyles((colors) => ({
   wideRow: { flexDirection: 'row', alignItems: 'center' },
   cells: { flex: 1, minHeight: size.control, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   cell: { padding: space.s },
-  right: { alignItems: 'flex-end' },
+  right: { alignItems: 'flex-end', paddingRight: space.l },
   pairs: { gap: space.xs, paddingVertical: space.m },
   pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.m },
   actions: {

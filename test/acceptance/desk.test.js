@@ -134,3 +134,37 @@ check('staff invite a colleague and remove them, and unlink an owner', async (wo
   await app.see('Personne n’a encore accès à ce lot.');
   expect((await owner.get(`/lots/${owner.lot.id}`)).status).toBe(404);
 });
+
+check('a member who removes themselves is told what it means, and cannot do it offline', async (world) => {
+  const { staff, as } = world.server;
+  await staff.ok.post('/invitations', { email: 'thomas@example.com', role: 'staff' });
+  await as('thomas@example.com');
+  const app = await openDesk(world, 'staff/team');
+  const leave = `Retirer ${staff.user.displayName}`;
+  await app.seeEnabled(leave);
+  await app.goOffline();
+  await app.seeDisabled(leave);
+  await app.goOnline();
+
+  await app.tap(leave);
+  await app.see('il faudra qu’un collègue vous invite');
+  await app.tap('Quitter l’équipe');
+  await app.seeEnabled('Démo');
+  expect((await staff.get('/staff/home')).status).toBe(401);
+});
+
+check('a form says so when the lot or building that it was opened for cannot be named', async (world) => {
+  const unknownId = '00000000-0000-4000-8000-000000000000';
+  const app = await openDesk(world, `staff/invitations/new?lotId=${unknownId}`);
+  await app.seeEnabled('Retirer : Nom indisponible');
+  await app.openLink(`staff/contacts/form?buildingId=${unknownId}`);
+  await app.seeEnabled('Immeuble : Nom indisponible');
+});
+
+check('staff see their unread notifications without opening the menu', async (world) => {
+  const owner = await world.server.createOwner();
+  await owner.ok.post('/me/deletion-request');
+  const app = await openDesk(world);
+  await app.tap('Notifications 1');
+  await app.see('Demande de suppression de données');
+});

@@ -95,8 +95,10 @@ export default {
         remove: 'Retirer',
         removeSpoken: 'Retirer {{name}}',
         removeTitle: 'Retirer {{name}} de l’équipe ?',
-        removeMessage: 'Cette personne est déconnectée aussitôt et perd tout accès à la gestion.',
+        removeMessage:
+          'Cette personne est déconnectée aussitôt et perd tout accès à la gestion. Les liens d’invitation qu’elle a copiés cessent de fonctionner.',
         removed: 'Membre retiré',
+        left: 'Vous avez quitté l’équipe',
         leave: 'Quitter l’équipe',
         leaveTitle: 'Quitter l’équipe ?',
         leaveMessage:
@@ -214,8 +216,10 @@ export default {
         remove: 'Remove',
         removeSpoken: 'Remove {{name}}',
         removeTitle: 'Remove {{name}} from the team?',
-        removeMessage: 'They are signed out at once and lose all staff access.',
+        removeMessage:
+          'They are signed out at once and lose all staff access. Any invitation links they copied stop working.',
         removed: 'Member removed',
+        left: 'You have left the team',
         leave: 'Leave the team',
         leaveTitle: 'Leave the team?',
         leaveMessage: 'You lose all staff access at once. To come back, you will need an invitation from a colleague.',

@@ -14,7 +14,8 @@ export default {
       unchanged: 'Lots inchangés',
       problems_one: '{{count, number}} problème empêche l’import',
       problems_other: '{{count, number}} problèmes empêchent l’import',
-      problemsMessage: 'Corrigez le fichier et choisissez-le de nouveau. Une colonne mal comprise se corrige ici même.',
+      problemsMessage:
+        'Corrigez le fichier et choisissez-le de nouveau. Une colonne mal comprise ou un type inconnu se corrige ici même.',
       toMend: 'À corriger',
       toCheck: 'À vérifier',
       row: 'Ligne {{row}}',
@@ -76,7 +77,8 @@ export default {
       unchanged: 'Unchanged lots',
       problems_one: '{{count, number}} problem is blocking the import',
       problems_other: '{{count, number}} problems are blocking the import',
-      problemsMessage: 'Correct the file and choose it again. If a column was misread, you can correct it here.',
+      problemsMessage:
+        'Correct the file and choose it again. A misread column or an unknown type can be corrected here.',
       toMend: 'To correct',
       toCheck: 'To check',
       row: 'Row {{row}}',

@@ -71,7 +71,7 @@ function MemberRow({ member: { id, displayName: name, email }, isLast }) {
             title={t(isSelf ? 'desk.team.leaveTitle' : 'desk.team.removeTitle', { name })}
             message={t(isSelf ? 'desk.team.leaveMessage' : 'desk.team.removeMessage')}
             confirmLabel={t(isSelf ? 'desk.team.leave' : 'desk.team.remove')}
-            doneMessage={t('desk.team.removed')}
+            doneMessage={t(isSelf ? 'desk.team.left' : 'desk.team.removed')}
             onRemove={() => remove(id).unwrap()}
           />
         )

@@ -1,0 +1,37 @@
+import { check, eventually, expect } from '../harness/check.js';
+
+/** Presses a control from the keyboard, as someone would who had tabbed to it. */
+const press = (app, name, role = 'button') => app.page().getByRole(role, { name }).press('Enter');
+
+const seeFocusOn = (app, name) =>
+  eventually(async () => {
+    const focused = app.page().getByRole('button', { name }).and(app.page().locator(':focus'));
+    expect(await focused.count()).toBe(1);
+  });
+
+check('the focus stays in place through a lot picker and an invitation sent again', async ({ server, openApp }) => {
+  await server.createLot({ number: '7', ownerName: 'Paul Témoin' });
+  const app = await openApp({ as: server.staff.user.email, width: 'desk', path: 'staff/invitations/new' });
+  await app.type('E-mail', 'paul@example.com');
+  await press(app, /Ajouter un lot/);
+  await app.see('Cherchez par nom');
+  await app.page().keyboard.type('temoin');
+  await press(app, /^Lot 7/);
+  await seeFocusOn(app, /Ajouter un lot/);
+
+  await press(app, 'Envoyer l’invitation');
+  await press(app, /^Renvoyer/);
+  await app.see('Invitation renvoyée');
+  await seeFocusOn(app, /^Renvoyer/);
+});
+
+check('the focus returns to an import’s column once its role is chosen', async ({ server, openApp }) => {
+  const { id } = await server.createBuilding();
+  const app = await openApp({ as: server.staff.user.email, width: 'desk', path: `staff/buildings/${id}/import` });
+  const buffer = Buffer.from('Lot;Nature;Poids\n1;Cave;600');
+  await app.pick('Choisir un fichier', [{ name: 'lots.csv', mimeType: 'text/csv', buffer }]);
+  await press(app, /^Poids/);
+  await press(app, 'Tantièmes généraux', 'radio');
+  await app.seeEnabled('Importer 1 lot');
+  await seeFocusOn(app, /^Poids/);
+});
