@@ -1,9 +1,10 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { rememberFocus } from '../utils/focus';
+import { focusTitle, rememberFocus } from '../utils/focus';
 import { IconButton } from './IconButton';
 import { OnPlateContext, Text } from './Text';
 import { makeStyles, radius, size, space, useIsWide, widths } from './theme';
@@ -28,9 +29,16 @@ export function Sheet({ isOpen, title, onClose, children }) {
   // Noted while drawing, since a field inside takes the focus before any effect runs.
   const returnFocus = useMemo(() => (isOpen ? rememberFocus() : undefined), [isOpen]);
   useEffect(() => returnFocus, [returnFocus]);
-  if (!isOpen) return null;
+  const titleRef = useRef(null);
+  // A new title means new content, which has taken away the control that had the focus.
+  useEffect(() => focusTitle(titleRef.current), [title]);
 
   const dismiss = () => [...guards].some((holds) => holds(onClose)) || onClose();
+  // A browser's Back, a link or a push changes the page, and the sheet would stay over the next one.
+  const navigation = useContext(NavigationContext);
+  const leaveWithPage = useEffectEvent(dismiss);
+  useEffect(() => (isOpen ? navigation?.addListener('blur', () => leaveWithPage()) : undefined), [isOpen, navigation]);
+  if (!isOpen) return null;
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
@@ -52,7 +60,7 @@ export function Sheet({ isOpen, title, onClose, children }) {
         >
           <OnPlateContext value={false}>
             <View style={styles.header}>
-              <Text variant="heading" headingLevel={2} style={styles.title}>
+              <Text ref={titleRef} variant="heading" headingLevel={2} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon={X} color="secondary" label={t('common.close')} onPress={dismiss} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { cardRefusal } from '../../../domain/payments';
@@ -17,11 +18,13 @@ import { TestCardForm } from './TestCardForm';
 /** @import { CardPayment } from './useCardPayment' */
 
 /**
- * A bottom sheet that gives way to the card sheet during a payment. Closing that one comes back to this.
+ * A bottom sheet that gives way to the card sheet during a payment. Closing that one comes back to this, unless the
+ * page was left.
  * @param {{ title: string, payment: CardPayment, onClose: () => void, children: import('react').ReactNode }} props
  */
 export function PaySheet({ title, payment, onClose, children }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const portal = usePortal();
   const { started, end, isBusy } = payment;
   if (!started || !portal?.cardPayments) {
@@ -34,9 +37,10 @@ export function PaySheet({ title, payment, onClose, children }) {
   }
 
   const { publishableKey, testSheetUrl } = portal.cardPayments;
+  const closeCardSheet = () => end('closed').then(() => navigation.isFocused() || onClose());
   const form = { started, publishableKey, onEnd: end };
   return (
-    <Sheet isOpen title={t('payments.card.title')} onClose={() => end('closed')}>
+    <Sheet isOpen title={t('payments.card.title')} onClose={closeCardSheet}>
       {testSheetUrl ? (
         <TestCardForm {...form} url={testSheetUrl} />
       ) : (
