@@ -95,7 +95,7 @@ check('check 9: an incident submitted offline is kept as a draft, then sent by i
   await app.see('01 99 00 12 12');
 
   await app.restart();
-  await app.tap('Assistance');
+  await app.tap('1 en attente d’envoi');
   await app.see('En attente d’envoi');
   await app.see(DESCRIPTION);
   expect((await world.server.staff.ok.get('/incidents')).items).toEqual([]);

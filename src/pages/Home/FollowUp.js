@@ -6,8 +6,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { MAX_COUNT } from '../../components/CountBadge';
 import { Row } from '../../components/Row';
+import { selectDrafts } from '../../redux/drafts';
 import { formatDateTime } from '../../utils/format';
 import { openPage } from '../../utils/navigation';
 
@@ -24,6 +26,7 @@ export function FollowUp({ home, lot }) {
   const { t } = useTranslation();
   const { lots } = home;
   const { nextMeeting: meeting, openRequests, openIncidents } = lot ?? home;
+  const unsent = useSelector(selectDrafts).filter(({ isFiled }) => !isFiled).length;
   const describeOpen = (/** @type {number} */ count) => t(count > 0 ? 'home.open' : 'home.noneOpen', { count });
   const hasSeveralBuildings = lots.some(({ buildingId }) => buildingId !== lots[0].buildingId);
   const meetingBuilding =
@@ -42,7 +45,7 @@ export function FollowUp({ home, lot }) {
       <Row
         icon={Wrench}
         title={t('home.incidents')}
-        detail={describeOpen(openIncidents)}
+        detail={unsent > 0 ? t('home.unsent', { count: unsent }) : describeOpen(openIncidents)}
         onPress={() => openPage('Assistance')}
       />
       <Row
