@@ -21,7 +21,10 @@ moment.locale('en');
 const language = () => (i18next.language === 'en' ? 'en' : 'fr');
 
 /** The narrow space that French puts between thousands all but vanishes in the app's typeface. */
-const widenGaps = (/** @type {string} */ figures) => figures.replaceAll('\u202f', '\u00a0');
+export const widenGaps = (/** @type {string} */ figures) => figures.replaceAll('\u202f', '\u00a0');
+
+/** Keeps a date or a phone number on one line. */
+export const unbroken = (/** @type {string} */ text) => text.replaceAll(' ', '\u00a0');
 
 /** @typedef {string | Date} When A calendar date or a wall clock's 'YYYY-MM-DDTHH:mm', which never shift, or an instant. */
 

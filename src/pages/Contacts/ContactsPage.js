@@ -12,6 +12,7 @@ import { showErrorToast } from '../../components/Toast';
 import { useGetMyContactsQuery } from '../../redux/contacts';
 import { useMyLots } from '../../redux/home';
 import { dial } from '../../utils/dialler';
+import { unbroken } from '../../utils/format';
 
 /** @import { Contact } from '../../../domain/schemas/contacts' */
 
@@ -36,7 +37,7 @@ function ContactRow({ contact: { label, phone, displayPhone, buildingName, hours
       onPress={() => dial(phone).catch(showErrorToast)}
     >
       <Text variant="figure" color="action">
-        {t('contacts.callNumber', { number: displayPhone.replaceAll(' ', '\u00a0') })}
+        {t('contacts.callNumber', { number: unbroken(displayPhone) })}
       </Text>
     </Row>
   );

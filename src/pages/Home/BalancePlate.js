@@ -3,7 +3,7 @@ import { parisDateOf } from '../../../domain/dates';
 import { Button } from '../../components/Button';
 import { Plate } from '../../components/Plate';
 import { Text } from '../../components/Text';
-import { formatDate, formatMoney } from '../../utils/format';
+import { formatDate, formatMoney, unbroken } from '../../utils/format';
 import { openPage } from '../../utils/navigation';
 
 /** @typedef {Pick<import('../../../domain/schemas/home').Home, 'balanceCents' | 'processingCents' | 'nextDueDate'>} Totals */
@@ -17,7 +17,7 @@ export function BalancePlate({ totals: { balanceCents, processingCents, nextDueD
   const deadline =
     nextDueDate &&
     t(isPast(nextDueDate) ? 'home.overdueSince' : 'home.dueBy', {
-      date: formatDate(nextDueDate).replaceAll(' ', '\u00a0'),
+      date: unbroken(formatDate(nextDueDate)),
     });
   return (
     <Plate

@@ -1,16 +1,12 @@
+import { DOCUMENT_KIND_NAMES } from '../../../domain/names/documentKinds';
+
 export default {
   fr: {
     documents: {
       one: 'Document',
       kind: 'Type de document',
       allKinds: 'Tous les types',
-      kinds: {
-        statement: 'Relevé de compte',
-        minutes: 'Procès-verbal d’assemblée',
-        rules: 'Règlement de copropriété',
-        insurance: 'Attestation d’assurance',
-        other: 'Autre document',
-      },
+      kinds: DOCUMENT_KIND_NAMES.fr,
       open: 'Ouvrir {{title}}',
       downloading: 'Téléchargement',
       place: 'Concerne',
@@ -123,13 +119,7 @@ export default {
       one: 'Document',
       kind: 'Document type',
       allKinds: 'All types',
-      kinds: {
-        statement: 'Account statement',
-        minutes: 'Meeting minutes',
-        rules: 'Building rules',
-        insurance: 'Insurance certificate',
-        other: 'Other document',
-      },
+      kinds: DOCUMENT_KIND_NAMES.en,
       open: 'Open {{title}}',
       downloading: 'Downloading',
       place: 'For',

@@ -1,4 +1,6 @@
 // Following an incident: its names, lists, thread and statuses.
+import { INCIDENT_CATEGORY_NAMES } from '../../../domain/names/incidentCategories';
+
 export default {
   fr: {
     incidents: {
@@ -7,14 +9,7 @@ export default {
       noLots: 'Vous pourrez signaler un incident dès qu’un lot sera rattaché à votre compte.',
       inDanger: 'Feu, odeur de gaz ou personne en danger : appelez d’abord le 112.',
       erased: 'Description effacée à la demande de son auteur.',
-      categories: {
-        leak: 'Fuite d’eau',
-        electrical: 'Électricité',
-        lift: 'Ascenseur',
-        access: 'Accès et serrures',
-        common_areas: 'Parties communes',
-        other: 'Autre incident',
-      },
+      categories: INCIDENT_CATEGORY_NAMES.fr,
       urgencies: { normal: 'Normal', urgent: 'Urgent' },
       statuses: {
         open: 'Signalé',
@@ -89,14 +84,7 @@ export default {
       noLots: 'You can report an incident as soon as a lot is linked to your account.',
       inDanger: 'Fire, a smell of gas or someone in danger: call 112 first.',
       erased: 'Description erased at its author’s request.',
-      categories: {
-        leak: 'Water leak',
-        electrical: 'Electrical',
-        lift: 'Lift',
-        access: 'Access and locks',
-        common_areas: 'Common areas',
-        other: 'Other incident',
-      },
+      categories: INCIDENT_CATEGORY_NAMES.en,
       urgencies: { normal: 'Normal', urgent: 'Urgent' },
       statuses: {
         open: 'Open',

@@ -1,13 +1,12 @@
+import { MEETING_KIND_NAMES } from '../../../domain/names/meetingKinds';
+
 export default {
   fr: {
     meetings: {
       title: 'Assemblées générales',
       one: 'Assemblée générale',
       next: 'Prochaine assemblée',
-      kinds: {
-        ordinary: 'Assemblée générale ordinaire',
-        extraordinary: 'Assemblée générale extraordinaire',
-      },
+      kinds: MEETING_KIND_NAMES.fr,
       shortKinds: {
         ordinary: 'Ordinaire',
         extraordinary: 'Extraordinaire',
@@ -100,10 +99,7 @@ export default {
       title: 'General meetings',
       one: 'General meeting',
       next: 'Next meeting',
-      kinds: {
-        ordinary: 'Annual general meeting',
-        extraordinary: 'Extraordinary general meeting',
-      },
+      kinds: MEETING_KIND_NAMES.en,
       shortKinds: {
         ordinary: 'Annual',
         extraordinary: 'Extraordinary',
