@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs, { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -43,6 +43,13 @@ function spawnWriter(dataDir, { fullAfter = Infinity } = {}) {
     }`;
   return spawn(process.execPath, ['--input-type=module', '-e', program, dataDir], { stdio: ['ignore', 'pipe', 2] });
 }
+
+test('in a data folder that others may enter, the database and the lock are closed to them', async (t) => {
+  const dataDir = join(scratch, 'shared');
+  await mkdir(dataDir, { mode: 0o755 });
+  t.after((await connectDatabase({ dataDir, log })).close);
+  for (const name of ['database', 'lock']) assert.equal((await stat(join(dataDir, name))).mode & 0o077, 0, name);
+});
 
 test('a second process is refused, and after kill -9 the folder opens by itself with every commit', async (t) => {
   const dataDir = join(scratch, 'killed');
