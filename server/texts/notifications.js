@@ -88,7 +88,7 @@ export const fr = {
   timeFormat: 'H [h] mm',
   mail: {
     subject: '{{title}} – {{firmName}}',
-    text: 'Bonjour,\n\n{{body}}\n\nOuvrir dans votre espace :\n{{link}}\n\n{{firmName}}\nMerci de ne pas répondre à cet e-mail. Vous choisissez vos notifications dans votre profil.\n',
+    text: 'Bonjour,\n\n{{title}}\n{{body}}\n\nOuvrir dans votre espace :\n{{link}}\n\n{{firmName}}\nMerci de ne pas répondre à cet e-mail. Vous choisissez vos notifications dans votre profil.\n',
   },
 };
 
@@ -176,6 +176,6 @@ export const en = {
   timeFormat: 'HH:mm',
   mail: {
     subject: '{{title}} – {{firmName}}',
-    text: 'Hello,\n\n{{body}}\n\nOpen it in the portal:\n{{link}}\n\n{{firmName}}\nPlease do not reply to this e-mail. You choose your notifications in your profile.\n',
+    text: 'Hello,\n\n{{title}}\n{{body}}\n\nOpen it in the portal:\n{{link}}\n\n{{firmName}}\nPlease do not reply to this e-mail. You choose your notifications in your profile.\n',
   },
 };
