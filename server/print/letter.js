@@ -58,13 +58,16 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
   /**
    * One row of cells under a hairline, moved whole to the next page if it does not fit.
    * @param {{ text: string, width: number, align?: 'left' | 'right', font?: keyof typeof FONTS, color?: string }[]} cells
+   * @param {() => void} [onNewPage]
    */
-  function row(cells) {
+  function row(cells, onNewPage) {
     const heights = cells.map((cell) =>
       style(cell.font ?? 'regular', 10).heightOfString(cell.text, { width: cell.width - 8 }),
     );
     const height = Math.max(...heights) + 12;
+    const { page } = pdf;
     makeRoom(height);
+    if (pdf.page !== page) onNewPage?.();
     const top = pdf.y;
     let left = MARGIN;
     for (const cell of cells) {
@@ -137,8 +140,12 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
      */
     table(columns, rows) {
       const boxes = columns.map(({ share, align }) => ({ width: share * width(), align }));
-      row(columns.map((column, index) => ({ ...boxes[index], text: column.title, font: 'bold' })));
-      for (const cells of rows) row(cells.map((text, index) => ({ ...boxes[index], text })));
+      const heads = () => row(columns.map((column, index) => ({ ...boxes[index], text: column.title, font: 'bold' })));
+      heads();
+      for (const texts of rows) {
+        const cells = texts.map((text, index) => ({ ...boxes[index], text }));
+        row(cells, heads);
+      }
     },
 
     finish() {

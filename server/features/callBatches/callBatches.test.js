@@ -103,6 +103,7 @@ test('a notice of any length names its call on every page', async () => {
     const pages = await readPdf(await owner.ok.get(`/calls/${call.id}/notice`));
     for (const page of pages.slice(1))
       assert.ok(page.includes(`${call.reference}, lot ${call.lotNumber} (suite)`), page);
+    for (const page of pages) assert.equal(page.includes('Vos tantièmes'), page.includes(line.label), page);
     pageCounts.add(pages.length);
   }
   assert.deepEqual([...pageCounts], [1, 2]);

@@ -24,7 +24,7 @@ export async function printReceipt(portal, user, paymentId) {
   letter.plate(t('payments.receipt.received'), formatMoney(totalCents, locale));
   letter.facts([
     [t('payments.columns.date'), formatDay(payment.date, locale)],
-    [t('payments.columns.owner'), uniq(paid.map((line) => line.ownerName)).join(', ')],
+    [t('payments.columns.owner'), uniq(paid.map((line) => line.ownerName).filter(Boolean)).join(', ')],
     [t('payments.columns.building'), `${payment.buildingName}\n${buildingAddress}`],
     [t('payments.columns.method'), t(`payments.methods.${payment.method}`)],
     [t('payments.columns.paymentReference'), payment.reference],
