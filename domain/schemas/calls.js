@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { CALL_STATUSES } from '../calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageOf, PageQuery, Text } from './common.js';
-import { LotType } from './lots.js';
+import { lotLabelFields, LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -25,7 +25,6 @@ export const Decline = Type.Object({
 
 /** Who did something, when and why. Owners are told only when. */
 export const StaffAction = Type.Object({ at: Instant, by: Nullable(Type.String()), reason: Nullable(Type.String()) });
-/** @typedef {Static<typeof StaffAction>} StaffAction */
 
 const payee = {
   buildingId: Id,
@@ -36,7 +35,7 @@ const payee = {
 
 export const Call = Type.Object({
   id: Id,
-  lotId: Id,
+  ...lotLabelFields,
   label: Type.String(),
   amountCents: Type.Integer(),
   currency: Currency,
@@ -51,9 +50,7 @@ export const Call = Type.Object({
   withdrawal: Nullable(StaffAction),
   canRelease: Type.Boolean({ description: 'The card payment under way is your own.' }),
   batchId: Nullable(Id),
-  lotNumber: Type.String(),
   lotType: LotType,
-  ownerName: Type.String(),
   ...payee,
 });
 /** @typedef {Static<typeof Call>} Call */

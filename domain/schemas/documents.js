@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
 import { DOCUMENT_KINDS, REQUEST_STATUSES } from '../documents.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { lotLabelFields } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -54,11 +55,7 @@ export const NewDocument = Type.Object({
 
 export const DocumentRequest = Type.Object({
   id: Id,
-  lotId: Id,
-  lotNumber: Type.String(),
-  buildingId: Id,
-  buildingName: Type.String(),
-  ownerName: Type.String(),
+  ...lotLabelFields,
   soldOn: Nullable(CalendarDate),
   userId: Nullable(Id),
   type: DocumentKind,

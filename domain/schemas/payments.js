@@ -2,6 +2,7 @@ import { Type } from 'typebox';
 import { FLAG_KINDS, MAX_CALLS_PER_PAYMENT, PAYMENT_METHODS, PAYMENT_STATUSES, RECORDED_METHODS } from '../payments.js';
 import { Decline, Reason, StaffAction } from './calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { lotLabelFields } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -22,11 +23,7 @@ export const Payment = Type.Object({
   reversal: Nullable(StaffAction),
   label: Type.String(),
   callReference: Type.String(),
-  lotId: Id,
-  lotNumber: Type.String(),
-  ownerName: Type.String(),
-  buildingId: Id,
-  buildingName: Type.String(),
+  ...lotLabelFields,
 });
 /** @typedef {Static<typeof Payment>} Payment */
 

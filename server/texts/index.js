@@ -4,12 +4,11 @@ import { LOCALES } from '../../domain/accounts.js';
 import * as callBatches from './callBatches.js';
 import * as imports from './imports.js';
 import * as invitations from './invitations.js';
-import * as meetings from './meetings.js';
 import * as notifications from './notifications.js';
 import * as payments from './payments.js';
 import * as print from './print.js';
 
-export const TEXTS = { callBatches, imports, invitations, meetings, notifications, payments, print };
+export const TEXTS = { callBatches, imports, invitations, notifications, payments, print };
 
 const translator = i18next.createInstance();
 translator.init({

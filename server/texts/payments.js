@@ -3,7 +3,11 @@ export const fr = {
   reference: 'Réf. {{reference}}',
   surplus: 'Reçu pour un appel déjà soldé',
   methods: { card: 'Carte bancaire', transfer: 'Virement', cheque: 'Chèque' },
-  files: { arrears: 'Impayés au {{date}}', period: 'Encaissements du {{from}} au {{to}}', receipt: 'Reçu du {{date}}' },
+  files: {
+    arrears: 'Impayés au {{date}}',
+    period: 'Paiements reçus du {{from}} au {{to}}',
+    receipt: 'Reçu du {{date}}',
+  },
   columns: {
     date: 'Date',
     building: 'Immeuble',
@@ -36,7 +40,7 @@ export const en = {
   reference: 'Ref. {{reference}}',
   surplus: 'Received for a call already settled',
   methods: { card: 'Card', transfer: 'Transfer', cheque: 'Cheque' },
-  files: { arrears: 'Arrears on {{date}}', period: 'Payments from {{from}} to {{to}}', receipt: 'Receipt of {{date}}' },
+  files: { arrears: 'Arrears at {{date}}', period: 'Payments from {{from}} to {{to}}', receipt: 'Receipt of {{date}}' },
   columns: {
     date: 'Date',
     building: 'Building',

@@ -2,6 +2,7 @@ import { ApiError, notFound } from '../../http/errors.js';
 import { requireBuilding } from '../buildings/queries.js';
 import { requireHolding } from '../lots/ownership.js';
 import { notify, withdrawNotices } from '../notifications/notify.js';
+import { REMOVE_JOB } from '../operations/storedFiles.js';
 import { reopenRequestAnsweredBy } from './answering.js';
 import { receiveDocument } from './upload.js';
 
@@ -71,5 +72,5 @@ export async function withdrawDocument(trx, portal, user, id) {
     .returning('fileKey')
     .executeTakeFirstOrThrow(() => notFound('document'));
   await withdrawNotices(trx, { targetType: 'document', targetId: id });
-  await portal.jobs.enqueue(trx, 'storage.remove', { key: fileKey });
+  await portal.jobs.enqueue(trx, REMOVE_JOB, { key: fileKey });
 }

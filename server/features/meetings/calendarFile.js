@@ -1,7 +1,7 @@
 import ical, { ICalEventStatus } from 'ical-generator';
 import { parisDateOf } from '../../../domain/dates.js';
 import { calendarEventOf } from '../../../domain/meetings.js';
-import { textsIn } from '../../texts/index.js';
+import { MEETING_KIND_NAMES } from '../../../domain/names/meetingKinds.js';
 
 /**
  * Times are in UTC, so they are right in any zone. The event keeps the meeting's id: a calendar that imports it again
@@ -11,7 +11,7 @@ import { textsIn } from '../../texts/index.js';
  * @param {import('../../../domain/schemas/accounts.js').Locale} locale
  */
 export function calendarFileOf(portal, meeting, locale) {
-  const kindName = textsIn(locale)(`meetings.${meeting.kind}`);
+  const kindName = MEETING_KIND_NAMES[locale][meeting.kind];
   const { title, start, end, location, notes } = calendarEventOf(meeting, kindName);
   const calendar = ical({ prodId: { company: 'copro', product: 'portal', language: locale.toUpperCase() } });
   calendar.createEvent({

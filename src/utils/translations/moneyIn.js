@@ -1,7 +1,7 @@
 export default {
   fr: {
     moneyIn: {
-      howTo: 'Cochez les appels que règle un virement ou un chèque.',
+      howTo: 'Cochez les appels qui ont été réglés.',
       search: 'Nom ou référence',
       searchInBuilding: 'Nom, lot ou référence',
       seeWholeBuilding: 'Voir tout l’immeuble',
@@ -163,7 +163,7 @@ export default {
   },
   en: {
     moneyIn: {
-      howTo: 'Tick the calls that a transfer or cheque pays.',
+      howTo: 'Tick the calls that have been paid.',
       search: 'Name or reference',
       searchInBuilding: 'Name, lot or reference',
       seeWholeBuilding: 'See the whole building',
