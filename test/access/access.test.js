@@ -6,8 +6,8 @@
 //            It runs afresh for each of them. `hidden` lists ids or words that no reply to other owners may hold.
 // The world is the test portal plus `owner`, `lot` (the owner's) and `caller` (who will send the request).
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { cases, send } from '../support/accessCases.js';
 import { startTestPortal } from '../support/portal.js';
 import { dumpTables } from '../support/tables.js';
 
@@ -25,12 +25,6 @@ const STATUSES = {
   staff: { nobody: 401, stranger: 403, neighbour: 403, owner: 403, staff: OK },
 };
 
-const caseFiles = readdirSync(import.meta.dirname).filter((name) => !name.endsWith('.test.js'));
-const cases = Object.assign(
-  {},
-  ...(await Promise.all(caseFiles.map(async (name) => (await import(`./${name}`)).default))),
-);
-
 const t = await startTestPortal();
 after(() => t.stop());
 const { paths } = await t.nobody.ok.get('/openapi.json');
@@ -43,9 +37,6 @@ async function createPeople() {
   const neighbour = await t.createOwner({ lots: [await t.createLot({ buildingId: owner.lot.buildingId })] });
   return { nobody: t.nobody, stranger: await t.createOwner(), neighbour, owner, staff: await t.as(t.staff.user.email) };
 }
-
-const send = (caller, method, { path, json, file, fields }) =>
-  file ? caller.upload(path, file, fields) : caller.request(method, path, { json });
 
 test('every case is for a route that exists, and no route is hidden from the document', () => {
   assert.deepEqual(

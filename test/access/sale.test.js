@@ -1,7 +1,8 @@
 // Tries every route after a sale, as the seller and as the buyer.
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { ID_PATTERN } from '../../domain/schemas/common.js';
+import { cases, send } from '../support/accessCases.js';
 import { createPhoto, fileIncident, joinThread } from '../support/incidents.js';
 import { moneySteps } from '../support/money.js';
 import { startTestPortal } from '../support/portal.js';
@@ -49,7 +50,7 @@ function addressesFor(ids, photoId) {
   return Object.entries(paths).flatMap(([path, { get }]) => {
     if (!get || path.startsWith('/auth/')) return [];
     const filters = (get.parameters ?? []).filter(
-      (parameter) => parameter.in === 'query' && /Id$/.test(parameter.name),
+      (parameter) => parameter.in === 'query' && parameter.schema.pattern === ID_PATTERN,
     );
     const bases = path.includes('{')
       ? ids.map((id) => path.replace('{photoId}', photoId).replace(/{\w+}/g, id))
@@ -95,20 +96,17 @@ test("no read shows the buyer anything of the seller's, or the seller anything o
   assert.deepEqual(await findSecrets(seller, ['/me/data'], ['Acheteuse', buyer.user.email, passingCall.id], []), {});
 });
 
-const caseFiles = readdirSync(import.meta.dirname).filter((name) => !name.endsWith('.test.js'));
-const cases = await Promise.all(caseFiles.map(async (name) => Object.entries((await import(`./${name}`)).default)));
 const NEVER_PASSES = /^\S+ \/(incidents|document-requests|documents|payments)\/\{id\}/;
 
-for (const [route, { allow, request }] of cases.flat()) {
+for (const [route, { allow, request }] of Object.entries(cases)) {
   // Releasing needs a payment under way, which a sale waits for.
   if (!['owner', 'ownerAndStaff', 'building'].includes(allow) || route.endsWith('/release')) continue;
   test(`after a sale: ${route}`, async () => {
     const seller = await t.createOwner();
-    const { path, json, file, fields } = await request({ ...t, owner: seller, lot: seller.lot, caller: seller });
+    const prepared = await request({ ...t, owner: seller, lot: seller.lot, caller: seller });
     const buyer = await sell(seller.lot);
     for (const caller of NEVER_PASSES.test(route) ? [seller, buyer] : [seller]) {
-      const reply = file ? caller.upload(path, file, fields) : caller.request(route.split(' ')[0], path, { json });
-      assert.equal((await reply).status, 404);
+      assert.equal((await send(caller, route.split(' ')[0], prepared)).status, 404);
     }
   });
 }

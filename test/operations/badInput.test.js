@@ -1,22 +1,15 @@
 // Seeded bad input to every route of the OpenAPI document, starting from its valid request in test/access/.
 // For a deeper search: BAD_INPUT_SEED=7 BAD_INPUT_PER_PLACE=100 node --test test/operations/badInput.test.js
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { inspect } from 'node:util';
 import pino from 'pino';
+import { cases, send } from '../support/accessCases.js';
 import { startTestPortal } from '../support/portal.js';
 import { generateSpoilers } from './badInput.js';
 
 const DEPTH = { seed: Number(process.env.BAD_INPUT_SEED ?? 1), perPlace: Number(process.env.BAD_INPUT_PER_PLACE ?? 5) };
 const HANG_MS = 120_000;
-
-const caseFolder = new URL('../access/', import.meta.url);
-const caseFiles = readdirSync(caseFolder).filter((name) => !name.endsWith('.test.js'));
-const cases = Object.assign(
-  {},
-  ...(await Promise.all(caseFiles.map(async (name) => (await import(new URL(name, caseFolder))).default))),
-);
 
 let lastError;
 const log = pino({ level: 'error' }, { write: (line) => (lastError = JSON.parse(line).err?.message) });
@@ -29,9 +22,6 @@ async function prepare({ allow, request }) {
   const caller = { staff: t.staff, public: t.nobody, proof: t.nobody }[allow] ?? owner;
   return { caller, valid: await request({ ...t, owner, lot: owner.lot, caller }) };
 }
-
-const send = (caller, method, { path, file, fields, ...content }) =>
-  file ? caller.upload(path, file, fields) : caller.request(method, path, content);
 
 for (const [template, operations] of Object.entries(paths)) {
   for (const [verb, operation] of Object.entries(operations)) {

@@ -3,8 +3,7 @@ import { sql } from 'kysely';
 /**
  * `dues` gives each owner one notice for all their calls, with their own total and link.
  * @typedef {import('kysely').Expression<{ holdingId: string, callId: string, amountCents: number }>} Dues A subquery.
- * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] }
- *   | { staff: true } | { dues: Dues }} Audience
+ * @typedef {{ holdingIds: string[] } | { buildingId: string } | { staff: true } | { dues: Dues }} Audience
  */
 
 const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
@@ -26,7 +25,7 @@ export function selectAudience(to) {
   }
   return sql`
     select id as user_id, null::uuid as holding_id, ${sameForAll} from users
-    where ${'userIds' in to ? sql`id = any(${to.userIds}::uuid[])` : sql`role = 'staff'`}
+    where role = 'staff'
     for key share`;
 }
 

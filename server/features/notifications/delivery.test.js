@@ -50,7 +50,7 @@ test('someone with no push token gets an e-mail that links to the notice', async
   const [message, ...others] = mailsTo(owner);
   assert.deepEqual(others, []);
   assert.equal(message.subject, 'New call for funds – Cabinet Exemple');
-  assert.match(message.text, /Roof Bcc: x@example.com: €450.00 due by/);
+  assert.match(message.text, /New call for funds\nRoof Bcc: x@example.com: €450.00 due by/);
   assert.ok(message.text.includes(`${t.url}/app/notifications?open=${id}`));
 });
 

@@ -89,7 +89,7 @@ test('a notice with a key is given once, and none outlives a rolled-back change'
   const owner = await t.createOwner();
   await Promise.all([1, 2, 3].map(() => sendTo(owner, { dedupeKey: 'once' })));
   const failing = t.db.transaction().execute(async (trx) => {
-    await notify(trx, t.portal, { ...callIssued, to: { userIds: [owner.user.id] }, targetId: randomUUID() });
+    await notify(trx, t.portal, { ...callIssued, to: { holdingIds: [owner.lot.holdingId] }, targetId: randomUUID() });
     throw new Error('Rolled back');
   });
   await assert.rejects(failing, /Rolled back/);
