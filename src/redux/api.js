@@ -24,15 +24,15 @@ export const OFFLINE = 'Offline';
 /** Each resource's file adds its endpoints, and declares its own tags with `enhanceEndpoints`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: /** @type {string[]} */ ([OFFLINE, 'Home', 'Lot']),
+  tagTypes: /** @type {string[]} */ ([OFFLINE, 'Home']),
   // Restored entries take this default, since their endpoints may not be loaded yet. Searches set a shorter one.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
-  extractRehydrationInfo: (action, { reducerPath }) =>
+  extractRehydrationInfo: (action) =>
     action.type === REHYDRATE
-      ? /** @type {Record<string, any> | undefined} */ (action.payload)?.[reducerPath]
+      ? /** @type {Record<string, any> | undefined} */ (action.payload)?.offlineCopy
       : undefined,
   endpoints: () => ({}),
 });

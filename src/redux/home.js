@@ -21,3 +21,7 @@ export const useMyLots = () =>
     refetchOnMountOrArgChange: false,
     selectFromResult: ({ data }) => ({ lots: data?.lots ?? NO_LOTS }),
   }).lots;
+
+/** Whether Home's one request is out of the way. */
+export const useHasHomeSettled = () =>
+  useGetHomeQuery(undefined, { selectFromResult: ({ data, error }) => ({ hasSettled: !!(data || error) }) }).hasSettled;

@@ -4,6 +4,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { api } from './api';
 import { connectionSlice } from './connection';
 import { createSessionListeners } from './listeners';
+import { updateOfflineCopy } from './offlineCopy';
 import { persistConfig } from './persistence';
 import { sessionEnded, sessionSlice, signedIn } from './session';
 import { shareUnsentWork } from './shareUnsentWork';
@@ -16,6 +17,7 @@ import { accountSlices } from './slices';
  * @property {ReturnType<typeof api.reducer>} api
  * @property {ReturnType<typeof connectionSlice.reducer>} connection
  * @property {import('./session').SessionState} session
+ * @property {import('./offlineCopy').OfflineCopy | null} offlineCopy What of `api` is saved on the device.
  * @property {Record<string, object>} parkedWork By user id, the unsent work of accounts whose session expired.
  *
  * @typedef {CoreState & Record<string, any>} State
@@ -33,6 +35,7 @@ const combined = /** @type {Reducer<State, UnknownAction, Partial<State>>} */ (
     api: api.reducer,
     connection: connectionSlice.reducer,
     session: sessionSlice.reducer,
+    offlineCopy: (copy = null) => copy,
     parkedWork: (parked = {}) => parked,
   })
 );
@@ -47,7 +50,7 @@ const unsentWorkOf = (state) =>
  * The store holds one account at a time, so no slice has to know whose data it has.
  * @type {Reducer<State>}
  */
-function rootReducer(state, action) {
+function accountReducer(state, action) {
   if (state && (sessionEnded.match(action) || signedIn.match(action))) {
     const { api: cache, connection, session } = state;
     const parkedWork = { ...state.parkedWork };
@@ -60,6 +63,13 @@ function rootReducer(state, action) {
     return combined({ ...returnedWork, api: cache, connection, session, parkedWork: stillParked }, action);
   }
   return combined(state, action);
+}
+
+/** @type {Reducer<State>} */
+function rootReducer(state, action) {
+  const next = accountReducer(state, action);
+  const offlineCopy = updateOfflineCopy(next.offlineCopy, next.api);
+  return offlineCopy === next.offlineCopy ? next : { ...next, offlineCopy };
 }
 
 /** Resolves once what was saved on the device is back in the store. */

@@ -88,6 +88,20 @@ describe('what is saved', () => {
     ]);
   });
 
+  test('a refresh writes to the device only if it brings something new', async () => {
+    const refresh = () => store.dispatch(endpoints.kept.initiate('list', { forceRefetch: true }));
+    answerJson({ word: 'first' });
+    await refresh();
+    await written();
+    device.storage.clear();
+
+    await refresh();
+    expect(await savedText()).toBeUndefined();
+    answerJson({ word: 'second' });
+    await refresh();
+    expect(await savedText()).toContain('second');
+  });
+
   test('another format drops the cache, and keeps the session and unsent work', async () => {
     answerJson({ word: 'kept' });
     await store.dispatch(endpoints.kept.initiate('list'));
