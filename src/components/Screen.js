@@ -76,7 +76,7 @@ export function Screen({ title, subtitle, tools, action, footer, scrolls = true,
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="detail" color="secondary" numberOfLines={2}>
+            <Text variant="detail" color="secondary" numberOfLines={3}>
               {subtitle}
             </Text>
           )}

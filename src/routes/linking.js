@@ -1,5 +1,6 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { APP_SIGN_IN_REDIRECT } from '../../domain/accounts';
+import { linksFromNowOn } from '../utils/links';
 import { TAB_NAMES, TABS_ROUTE } from '../utils/navigation';
 import { getServerUrl } from '../utils/server';
 import { screensOf } from './areas';
@@ -29,6 +30,7 @@ export function linkingFor(role, firstLink) {
     prefixes: ['copro://', getServerUrl()],
     filter: (url) => !url.startsWith(APP_SIGN_IN_REDIRECT),
     getInitialURL: () => firstLink,
+    subscribe: linksFromNowOn(),
     config:
       role === 'staff'
         ? { path: 'app', initialRouteName: STAFF_HOME, screens: pushed }
