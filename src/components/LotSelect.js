@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMyLots } from '../redux/home';
 import { formatLotInBuilding } from '../utils/format';
@@ -5,11 +7,14 @@ import { Select } from './Select';
 
 const ALL = 'all';
 
+/** Several pages have the same selector, and wording 200 lots takes longer than drawing one of them. */
+const wordLots = lruMemoize(
+  /** @param {import('../../domain/schemas/home').HomeLot[]} lots @param {string} _language */
+  (lots, _language) => lots.map((lot) => ({ value: lot.id, label: formatLotInBuilding(lot) })),
+);
+
 /** The co-owner's lots, as a selector's options. */
-export function useLotOptions() {
-  useTranslation();
-  return useMyLots().map((lot) => ({ value: lot.id, label: formatLotInBuilding(lot) }));
-}
+export const useLotOptions = () => wordLots(useMyLots(), useTranslation().i18n.language);
 
 /**
  * Narrows a page to one lot, or to all (`undefined`). An owner of a single lot has nothing to choose, and sees nothing.
@@ -18,12 +23,13 @@ export function useLotOptions() {
 export function LotSelect({ value, onChange }) {
   const { t } = useTranslation();
   const lotOptions = useLotOptions();
+  const options = useMemo(() => [{ value: ALL, label: t('lots.all') }, ...lotOptions], [lotOptions, t]);
   if (lotOptions.length < 2) return null;
   return (
     <Select
       label={t('home.lotSelector')}
       isLabelHidden
-      options={[{ value: ALL, label: t('lots.all') }, ...lotOptions]}
+      options={options}
       value={value ?? ALL}
       onChange={(chosen) => onChange(chosen === ALL ? undefined : chosen)}
     />

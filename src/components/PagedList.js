@@ -1,6 +1,7 @@
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { parisDateOf } from '../../domain/dates';
 import { Button } from './Button';
 import { dataOf, PendingState, StaleNotice, useRefreshOnReturn } from './QueryState';
 import { usePageColumn } from './Screen';
@@ -39,15 +40,28 @@ export function itemsOf(data) {
   return 'pages' in data ? data.pages.flatMap((page) => page.items) : data.items;
 }
 
+/** Without it, a FlatList draws every cell again whenever it is drawn. Its types leave this prop out. */
+export const KEEP_CELLS = { strictMode: true };
+
 const idOf = (/** @type {unknown} */ item) => /** @type {{ id: string }} */ (item).id;
 
-/** Memoised, because the list draws all its cells again each time that scrolling brings in a few more. */
+/**
+ * Memoised, because the list draws all its cells again at each refresh and each time that scrolling brings in a few
+ * more. A new `day` redraws it, since a row may say that something is overdue or past.
+ */
 const Cell = memo(
-  /** @param {{ item: unknown, draw: (item: any) => ReactElement, title?: string, isFirst: boolean }} props */
-  function Entry({ item, draw, title, isFirst }) {
+  /**
+   * @param {{
+   *   item: unknown, previous: unknown, draw: (item: any) => ReactElement, sectionOf?: (item: any) => string, day: string,
+   * }} props
+   */
+  function Entry({ item, previous, draw, sectionOf }) {
+    useTranslation();
+    const section = sectionOf?.(item);
+    const startsSection = !!section && (!previous || section !== sectionOf?.(previous));
     return (
       <>
-        {!!title && <SectionTitle title={title} isSpaced={!isFirst} />}
+        {startsSection && <SectionTitle title={section} isSpaced={!!previous} />}
         {draw(item)}
       </>
     );
@@ -56,6 +70,7 @@ const Cell = memo(
 
 /**
  * A virtualised list with all its states, which loads more as it nears its end. It fills a `<Screen scrolls={false}>`.
+ * While `renderItem` and `sectionOf` stay the same functions, a row is drawn again only if its item or the language changes.
  * @template Item
  * @param {ListProps<Item> & { renderItem: (item: Item) => ReactElement, columnHeads?: ReactNode }} props
  */
@@ -68,6 +83,13 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
   const shown = useMemo(() => items ?? itemsOf(data), [items, data]);
   // About what fits under a page's heading. The rest follows once that is on screen.
   const rowsAtOnce = useIsWide() ? 14 : 5;
+  const day = parisDateOf(new Date());
+  const renderCell = useCallback(
+    (/** @type {{ item: Item, index: number }} */ { item, index }) => (
+      <Cell item={item} previous={shown[index - 1]} draw={renderItem} sectionOf={sectionOf} day={day} />
+    ),
+    [shown, renderItem, sectionOf, day],
+  );
   const loadMore = () => query?.fetchNextPage?.();
 
   return (
@@ -75,11 +97,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
       tabIndex={0}
       data={shown}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => {
-        const section = sectionOf?.(item);
-        const startsSection = index === 0 || section !== sectionOf?.(shown[index - 1]);
-        return <Cell item={item} draw={renderItem} title={startsSection ? section : undefined} isFirst={index === 0} />;
-      }}
+      renderItem={renderCell}
       ListHeaderComponent={
         <>
           <View style={[styles.stack, !!header && styles.header]}>
@@ -102,6 +120,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
       initialNumToRender={rowsAtOnce}
       maxToRenderPerBatch={rowsAtOnce}
       windowSize={5}
+      {...KEEP_CELLS}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[column, styles.content]}

@@ -5,7 +5,7 @@ import DocumentsPrefetch from '../pages/Documents/DocumentsPrefetch';
 import OutboxSender from '../pages/Incident/OutboxSender';
 import MeetingsPrefetch from '../pages/Meetings/MeetingsPrefetch';
 import PaymentsWatcher from '../pages/Payments/PaymentsWatcher';
-import { useGetHomeQuery } from '../redux/home';
+import { useHasHomeSettled } from '../redux/home';
 import { keepAppOffline } from '../utils/appShell';
 import PerformanceReporter from './PerformanceReporter';
 import PushListener from './PushListener';
@@ -27,9 +27,7 @@ const FOR_COOWNERS = [
  */
 export function Background({ role }) {
   // This subscription also keeps the user and the portal's facts fresh on every page.
-  const { hasSettled } = useGetHomeQuery(undefined, {
-    selectFromResult: ({ data, error }) => ({ hasSettled: !!(data || error) }),
-  });
+  const hasSettled = useHasHomeSettled();
   useEffect(() => void (hasSettled && keepAppOffline()), [hasSettled]);
   return hasSettled && (role === 'staff' ? FOR_EVERYONE : FOR_COOWNERS).map((Worker, index) => <Worker key={index} />);
 }

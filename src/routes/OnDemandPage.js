@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { FailedPage } from '../components/ErrorBoundary';
 import { LoadingState } from '../components/QueryState';
 import { useIsOnline } from '../redux/connection';
@@ -21,9 +22,9 @@ async function fetchPage(load) {
 /**
  * A page whose code is fetched when it is first opened, and again when the connection returns if that failed.
  * React.lazy would remember the failure, and holds every first opening back by 300 ms.
- * @param {{ load: Load, route: object, navigation: object }} props
+ * @param {{ load: Load, route: { params?: object }, navigation: object }} props
  */
-export function OnDemandPage({ load, ...props }) {
+function LoadedPage({ load, ...props }) {
   const isOnline = useIsOnline();
   const [attempt, setAttempt] = useState(0);
   const [{ Page, error }, setOutcome] = useState(/** @type {Outcome} */ ({ Page: loaded.get(load) }));
@@ -31,7 +32,8 @@ export function OnDemandPage({ load, ...props }) {
   useEffect(() => {
     if (Page) return;
     fetchPage(load).then(
-      () => setOutcome({ Page: loaded.get(load) }),
+      // As a transition, drawing the page gives way to any tap.
+      () => startTransition(() => setOutcome({ Page: loaded.get(load) })),
       (failure) => setOutcome({ error: failure }),
     );
   }, [load, Page, isOnline, attempt]);
@@ -39,3 +41,6 @@ export function OnDemandPage({ load, ...props }) {
   if (Page) return <Page {...props} />;
   return error ? <FailedPage onRetry={() => setAttempt(attempt + 1)} /> : <LoadingState />;
 }
+
+/** Each return to a page gives it a new route, even with the same params. */
+export const OnDemandPage = memo(LoadedPage, (a, b) => shallowEqual(a.route.params, b.route.params));

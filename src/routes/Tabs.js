@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
@@ -7,6 +9,7 @@ import { Text } from '../components/Text';
 import { makeStyles, size, space, useIsWide } from '../components/theme';
 import { Touchable } from '../components/Touchable';
 import HomePage from '../pages/Home/HomePage';
+import { useHasHomeSettled } from '../redux/home';
 import { TAB_NAMES } from '../utils/navigation';
 import { screensOf } from './areas';
 import { TAB_ICONS } from './menus';
@@ -14,7 +17,6 @@ import { OnDemandPage } from './OnDemandPage';
 
 const Tab = createBottomTabNavigator();
 const NO_PARAMS = {};
-const SCREEN_OPTIONS = { headerShown: false };
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 function TabBar({ state, navigation, insets }) {
@@ -47,15 +49,31 @@ function TabBar({ state, navigation, insets }) {
   );
 }
 
+/**
+ * A browser would otherwise lay out and paint the tabs behind, and let the keyboard reach them.
+ * @param {import('react').PropsWithChildren} props
+ */
+function Scene({ children }) {
+  const styles = useStyles();
+  const isBehind = !useIsFocused();
+  return (
+    <View style={[styles.scene, isBehind && styles.behind]} {...{ inert: isBehind }}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </View>
+  );
+}
+
 const tabPages = screensOf('coowner')
   .filter(({ name }) => TAB_NAMES.includes(name))
   .sort((a, b) => TAB_NAMES.indexOf(a.name) - TAB_NAMES.indexOf(b.name));
 
 export function Tabs() {
+  // Once Home is shown, the other tabs are drawn behind it, so that a tap has only to bring one forward.
+  const isHomeShown = useDeferredValue(useHasHomeSettled(), false);
   return (
     <Tab.Navigator
-      screenOptions={SCREEN_OPTIONS}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenOptions={{ headerShown: false, lazy: !isHomeShown }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomePage} />
@@ -69,6 +87,8 @@ export function Tabs() {
 }
 
 const useStyles = makeStyles((colors) => ({
+  scene: { flex: 1 },
+  behind: /** @type {object} */ ({ contentVisibility: 'hidden' }),
   bar: {
     flexDirection: 'row',
     borderTopWidth: size.hairline,

@@ -1,3 +1,4 @@
+import { parisDateOf } from '../../domain/dates.js';
 import { check, eventually } from '../../test/harness/check.js';
 
 const FIRST_ROWS = 5;
@@ -66,9 +67,35 @@ check('a long payment history draws only its first screenful', async ({ server, 
   await app.tap('Historique');
   await app.see('Trimestre 60');
   const rows = (await takeDrawn(app)).filter((name) => name.includes('Trimestre'));
-  expect(new Set(rows).size).toBe(FIRST_ROWS);
-  // Once from the saved copy, and at most once each as its refresh starts and ends.
-  expect(rows.length).toBeLessThanOrEqual(3 * FIRST_ROWS);
+  expect(rows).toHaveLength(FIRST_ROWS);
+});
+
+check('a tab’s rows are drawn ahead, and again only for a new language or day', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const dueDate = parisDateOf(server.portal.now());
+  await server.staff.ok.post('/calls', { lotId: owner.lot.id, label: 'Ravalement', amountCents: 100, dueDate });
+  const app = await openApp({ as: owner.user.email });
+  await app.see('Total à régler');
+  const takeCallRows = async () => (await takeDrawn(app)).filter((name) => /^Row Lot \S+ · [^,]+$/.test(name));
+  await eventually(async () => expect(await takeCallRows()).toHaveLength(1));
+
+  await app.tap('Paiements', { role: 'tab' });
+  await app.see('Ravalement');
+  expect(await takeCallRows()).toEqual([]);
+
+  await app.tap('Accueil', { role: 'tab' });
+  await app.tap('Profil');
+  await app.tap('English');
+  await app.tap('Back');
+  await app.tap('Payments', { role: 'tab' });
+  await app.see('Apartment');
+  await app.notSee('Overdue');
+
+  await app.goOffline();
+  await app.tap('Home', { role: 'tab' });
+  jest.setSystemTime(Date.now() + 25 * 3600_000);
+  await app.tap('Payments', { role: 'tab' });
+  await app.see('Overdue');
 });
 
 check('typing in the incident form redraws that field alone', async ({ server, openApp }) => {

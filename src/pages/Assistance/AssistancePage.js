@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import Wrench from 'lucide-react-native/icons/wrench';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
@@ -17,6 +18,12 @@ import { useMyLots } from '../../redux/home';
 import { useGetMyIncidentsInfiniteQuery } from '../../redux/incidents';
 import { openPage } from '../../utils/navigation';
 import { DraftRow } from './DraftRow';
+
+/** @import { Incident } from '../../../domain/schemas/incidents' */
+
+const sectionOf = (/** @type {Incident} */ { status }) =>
+  i18next.t(status === 'closed' ? 'incidents.list.past' : 'incidents.list.current');
+const renderIncident = (/** @type {Incident} */ incident) => <IncidentRow incident={incident} />;
 
 export default function AssistancePage() {
   const { t } = useTranslation();
@@ -40,8 +47,8 @@ export default function AssistancePage() {
       <PagedList
         query={query}
         items={incidents}
-        sectionOf={({ status }) => t(status === 'closed' ? 'incidents.list.past' : 'incidents.list.current')}
-        renderItem={(incident) => <IncidentRow incident={incident} />}
+        sectionOf={sectionOf}
+        renderItem={renderIncident}
         header={
           <>
             <View>

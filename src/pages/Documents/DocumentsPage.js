@@ -19,7 +19,11 @@ import { formatDate } from '../../utils/format';
 import { formatPlace } from '../../utils/formatPlace';
 import { openPage } from '../../utils/navigation';
 
-/** @import { DocumentKind } from '../../../domain/schemas/documents' */
+/** @import { Document, DocumentKind } from '../../../domain/schemas/documents' */
+
+const renderDocument = (/** @type {Document} */ document) => (
+  <DocumentRow document={document} detail={`${formatPlace(document)}\n${formatDate(document.publishedAt)}`} />
+);
 
 /** @param {import('../../utils/navigation').PageProps<{ lotId?: string }>} props */
 export default function DocumentsPage({ route, navigation }) {
@@ -35,9 +39,7 @@ export default function DocumentsPage({ route, navigation }) {
     <Screen title={t('menu.Documents')} scrolls={false} action={hasLots && <RequestDocumentButton lotId={lotId} />}>
       <PagedList
         query={query}
-        renderItem={(document) => (
-          <DocumentRow document={document} detail={`${formatPlace(document)}\n${formatDate(document.publishedAt)}`} />
-        )}
+        renderItem={renderDocument}
         header={
           hasLots && (
             <>

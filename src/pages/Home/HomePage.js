@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import { memo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Group } from '../../components/Group';
@@ -20,7 +20,8 @@ import { describeUnread, FollowUp } from './FollowUp';
 
 /** @import { HomeLot } from '../../../domain/schemas/home' */
 
-const LotRow = memo(function Lot(/** @type {{ lot: HomeLot }} */ { lot }) {
+/** @param {{ lot: HomeLot }} props */
+function LotRow({ lot }) {
   const { t } = useTranslation();
   return (
     <Row
@@ -34,7 +35,9 @@ const LotRow = memo(function Lot(/** @type {{ lot: HomeLot }} */ { lot }) {
       onPress={() => openPage('LotDetail', { lotId: lot.id })}
     />
   );
-});
+}
+
+const renderLot = (/** @type {HomeLot} */ lot) => <LotRow lot={lot} />;
 
 export default function HomePage() {
   const { t } = useTranslation();
@@ -45,6 +48,7 @@ export default function HomePage() {
   const home = query.currentData;
   const chosenLot = home?.lots.find((lot) => lot.id === lotId);
   const lots = chosenLot ? [chosenLot] : (home?.lots ?? []);
+  const titleOfLots = useCallback(() => t('home.lots', { count: lots.length }), [t, lots.length]);
   const unread = home?.unreadNotifications ?? 0;
 
   return (
@@ -66,8 +70,8 @@ export default function HomePage() {
     >
       <PagedList
         query={{ ...query, currentData: home && { items: lots } }}
-        sectionOf={() => t('home.lots', { count: lots.length })}
-        renderItem={(lot) => <LotRow lot={lot} />}
+        sectionOf={titleOfLots}
+        renderItem={renderLot}
         header={
           home &&
           lots.length > 0 && (

@@ -1,4 +1,5 @@
 import Phone from 'lucide-react-native/icons/phone';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PENDING_STATUSES } from '../../../domain/incidents';
 import { Button } from '../../components/Button';
@@ -57,7 +58,7 @@ function EmergencyShortcut({ incident }) {
 }
 
 /** What was reported, at the head of the thread. @param {Props} props */
-export function Report({ incident }) {
+function Reported({ incident }) {
   const { t } = useTranslation();
   const isStaff = useUser().role === 'staff';
   const { description, reporterName, ownerName, createdAt, urgency, status } = incident;
@@ -77,3 +78,5 @@ export function Report({ incident }) {
     </Group>
   );
 }
+
+export const Report = memo(Reported);

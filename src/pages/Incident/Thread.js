@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
+import { KEEP_CELLS } from '../../components/PagedList';
 import { PendingState } from '../../components/QueryState';
 import { usePageColumn } from '../../components/Screen';
 import { SectionTitle } from '../../components/Section';
@@ -53,10 +54,10 @@ export function Thread({ incident }) {
       role="log"
       aria-label={t('incidents.thread.title')}
       data={entries}
-      keyExtractor={({ id }) => id}
       renderItem={renderEntry}
       initialNumToRender={30}
       maxToRenderPerBatch={30}
+      {...KEEP_CELLS}
       onScroll={noteScroll}
       scrollEventThrottle={100}
       onLayout={follow}

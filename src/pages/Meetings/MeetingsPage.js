@@ -11,6 +11,11 @@ import { Screen } from '../../components/Screen';
 import { useGetMyMeetingsInfiniteQuery } from '../../redux/meetings';
 import { openPage } from '../../utils/navigation';
 
+/** @param {import('../../../domain/schemas/meetings').Meeting} meeting */
+const renderMeeting = (meeting) => (
+  <MeetingRow meeting={meeting} onPress={() => openPage('Meeting', { meetingId: meeting.id })} />
+);
+
 export default function MeetingsPage() {
   const { t } = useTranslation();
   const [when, setWhen] = useState(
@@ -27,9 +32,7 @@ export default function MeetingsPage() {
     <Screen title={t('meetings.title')} scrolls={false}>
       <PagedList
         query={query}
-        renderItem={(meeting) => (
-          <MeetingRow meeting={meeting} onPress={() => openPage('Meeting', { meetingId: meeting.id })} />
-        )}
+        renderItem={renderMeeting}
         header={
           <>
             {next && <MeetingPlate key={`${next.id} ${next.revision}`} meeting={next} overline={t('meetings.next')} />}

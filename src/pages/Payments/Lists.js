@@ -1,5 +1,7 @@
+import i18next from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -17,6 +19,7 @@ import { openPage } from '../../utils/navigation';
 
 /** @import { ReactNode } from 'react' */
 /** @import { Balance, Call } from '../../../domain/schemas/calls' */
+/** @import { Payment } from '../../../domain/schemas/payments' */
 
 /** @param {{ balance: Balance, onPay: (balance: Balance) => void }} props */
 function BalanceRow({ balance, onPay }) {
@@ -58,6 +61,10 @@ const CallRow = ({ call, onOpen }) => (
   </Row>
 );
 
+const keyOf = (/** @type {Call | Balance} */ item) => ('id' in item ? item.id : item.buildingId);
+const sectionOf = (/** @type {Call | Balance} */ item) =>
+  'id' in item ? i18next.t('payments.dueOn', { date: formatDate(item.dueDate) }) : i18next.t('payments.byBuilding');
+
 /**
  * Calls under their due date. When several buildings are owed, each comes first with its own button.
  * @param {object} props
@@ -75,18 +82,19 @@ export function CallList({ lotId, header, isUnpaidOnly, balances = [], onOpen, o
   const owed = balances.filter((balance) => balance.dueCents > 0);
   const isByBuilding = isUnpaidOnly && owed.length > 1 && calls.length > 0;
   const emptyText = isUnpaidOnly ? 'nothingDue' : 'noCalls';
+  const renderItem = useCallback(
+    (/** @type {Call | Balance} */ item) =>
+      'id' in item ? <CallRow call={item} onOpen={onOpen} /> : <BalanceRow balance={item} onPay={onPay} />,
+    [onOpen, onPay],
+  );
 
   return (
     <PagedList
       query={query}
       items={/** @type {(Call | Balance)[]} */ (isByBuilding ? [...owed, ...calls] : calls)}
-      keyOf={(item) => ('id' in item ? item.id : item.buildingId)}
-      sectionOf={(item) =>
-        'id' in item ? t('payments.dueOn', { date: formatDate(item.dueDate) }) : t('payments.byBuilding')
-      }
-      renderItem={(item) =>
-        'id' in item ? <CallRow call={item} onOpen={onOpen} /> : <BalanceRow balance={item} onPay={onPay} />
-      }
+      keyOf={keyOf}
+      sectionOf={sectionOf}
+      renderItem={renderItem}
       header={header}
       empty={
         <EmptyState
@@ -99,27 +107,29 @@ export function CallList({ lotId, header, isUnpaidOnly, balances = [], onOpen, o
   );
 }
 
+const yearOf = (/** @type {Payment} */ payment) => formatWhen(payment.date, 'YYYY');
+const renderPayment = (/** @type {Payment} */ payment) => (
+  <Row
+    title={payment.label}
+    detail={`${i18next.t('lots.number', { number: payment.lotNumber })} · ${payment.buildingName}`}
+    value={formatMoney(payment.amountCents)}
+    badge={<PaymentBadge payment={payment} />}
+    onPress={() => openPage('Receipt', { paymentId: payment.id })}
+  >
+    <Text variant="detail" color="secondary">
+      {`${formatDate(payment.date)} · ${i18next.t(`payments.methods.${payment.method}`)}`}
+    </Text>
+  </Row>
+);
+
 /** @param {{ lotId: string | undefined, header: ReactNode }} props */
 export function PaymentList({ lotId, header }) {
   const { t } = useTranslation();
   return (
     <PagedList
       query={useGetMyPaymentsInfiniteQuery({ lotId })}
-      sectionOf={(payment) => formatWhen(payment.date, 'YYYY')}
-      renderItem={(payment) => (
-        <Row
-          title={payment.label}
-          detail={`${t('lots.number', { number: payment.lotNumber })} · ${payment.buildingName}`}
-          value={formatMoney(payment.amountCents)}
-          badge={<PaymentBadge payment={payment} />}
-          onPress={() => openPage('Receipt', { paymentId: payment.id })}
-        >
-          <Text
-            variant="detail"
-            color="secondary"
-          >{`${formatDate(payment.date)} · ${t(`payments.methods.${payment.method}`)}`}</Text>
-        </Row>
-      )}
+      sectionOf={yearOf}
+      renderItem={renderPayment}
       header={header}
       empty={
         <EmptyState

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../components/Choice';
 import { LotSelect } from '../../components/LotSelect';
@@ -25,14 +25,20 @@ export default function PaymentsPage({ route, navigation }) {
   useRefreshOnReturn(balancesQuery);
   const balances = dataOf(balancesQuery)?.items;
 
-  const openCall = (/** @type {Call} */ call) => {
-    setTappedCall(call);
-    navigation.setParams({ callId: call.id });
-  };
-  const payBalance = (/** @type {Balance} */ balance) =>
-    balance.payableCallIds.length === 1
-      ? navigation.setParams({ callId: balance.payableCallIds[0] })
-      : setBalanceToPay(balance);
+  const openCall = useCallback(
+    (/** @type {Call} */ call) => {
+      setTappedCall(call);
+      navigation.setParams({ callId: call.id });
+    },
+    [navigation],
+  );
+  const payBalance = useCallback(
+    (/** @type {Balance} */ balance) =>
+      balance.payableCallIds.length === 1
+        ? navigation.setParams({ callId: balance.payableCallIds[0] })
+        : setBalanceToPay(balance),
+    [navigation],
+  );
 
   const header = (
     <>
