@@ -2,6 +2,7 @@ import xorBy from 'lodash/xorBy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { totalOf } from '../../../../domain/calls';
 import { BuildingFilter } from '../../../components/BuildingFilter';
 import { Button } from '../../../components/Button';
@@ -89,9 +90,12 @@ export default function StaffCallsPage({ route, navigation }) {
 
   const selection = selected.length > 0 && (
     <Group isInline>
-      <Text variant="strong" role="status" style={{ flexGrow: 1, flexShrink: 1 }}>
-        {`${t('payments.callCount', { count: selected.length })} · ${formatMoney(totalOf(selected))} · ${selected[0].buildingName}`}
-      </Text>
+      <View role="status" style={{ flexGrow: 1, flexShrink: 1 }}>
+        <Text variant="strong">{`${t('payments.callCount', { count: selected.length })} · ${formatMoney(totalOf(selected))}`}</Text>
+        <Text variant="detail" color="secondary" numberOfLines={1}>
+          {selected[0].buildingName}
+        </Text>
+      </View>
       <Button isCompact variant="quiet" label={t('moneyIn.deselect')} onPress={() => setSelected(NO_CALLS)} />
     </Group>
   );
