@@ -72,6 +72,8 @@ export async function openShowroom() {
       }
       await screen.steps?.(app);
       const settle = async () => {
+        // On a busy machine, the network can fall quiet before anything is drawn.
+        await app.page().locator('h1:visible').first().waitFor();
         await untilQuiet();
         await app
           .page()
