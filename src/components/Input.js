@@ -23,7 +23,7 @@ const KINDS = {
 };
 
 /**
- * @typedef {import('./Labelled').LabelProps & TextInputProps & {
+ * @typedef {import('./Labelled').LabelProps & TextInputProps & import('react').RefAttributes<TextInput> & {
  *   kind?: keyof typeof KINDS, icon?: import('./theme').Icon, suffix?: string, limit?: number,
  * }} InputProps `kind` picks the keypad. `limit` shows a counter, and never cuts what was typed or pasted.
  */

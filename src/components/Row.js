@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 /** @import { Icon } from './theme' */
 
 const LEAST_WORDS_WIDTH = 120;
+const LARGE_TEXT = 1.5;
 
 /**
  * One line of a list, ended by a hairline.
@@ -60,7 +61,7 @@ export function Row({
           {children}
         </View>
         {!!(value || badge) && (
-          <View style={styles.figures}>
+          <View style={[styles.figures, getTextScale() >= LARGE_TEXT && styles.figuresInLine]}>
             {gap}
             {!!value && <Text variant="figure">{value}</Text>}
             {gap}
@@ -107,4 +108,5 @@ const useStyles = makeStyles((colors) => ({
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m, rowGap: space.xs },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   figures: { maxWidth: '100%', alignItems: 'flex-end', gap: space.xs },
+  figuresInLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
 }));

@@ -58,6 +58,7 @@ export function Composer({ incident }) {
   const [text, setText] = useTypedText(incident.id);
   // A double tap sends the same id twice, and so one message.
   const [messageId, setMessageId] = useState(newId);
+  const box = useRef(/** @type {import('react-native').TextInput | null} */ (null));
   const body = text.trim();
   const isTooLong = body.length > MAX_MESSAGE_LENGTH;
 
@@ -65,6 +66,8 @@ export function Composer({ incident }) {
     dispatch(postMessage({ id: messageId, incidentId: incident.id, body }));
     setMessageId(newId());
     setText('');
+    // The button is about to be disabled, which would drop the focus.
+    box.current?.focus();
   }
 
   return (
@@ -79,6 +82,7 @@ export function Composer({ incident }) {
         <View style={styles.line}>
           <View style={styles.box}>
             <Input
+              ref={box}
               isLabelHidden
               label={t('incidents.thread.yourMessage')}
               placeholder={t('incidents.thread.yourMessage')}

@@ -9,6 +9,7 @@ import { formatLotOf } from '../../components/CallDetails';
 import { EmptyState } from '../../components/EmptyState';
 import { CallBadge, PaymentBadge } from '../../components/MoneyBadges';
 import { itemsOf, PagedList } from '../../components/PagedList';
+import { dataOf } from '../../components/QueryState';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
@@ -20,6 +21,20 @@ import { openPage } from '../../utils/navigation';
 /** @import { ReactNode } from 'react' */
 /** @import { Balance, Call } from '../../../domain/schemas/calls' */
 /** @import { Payment } from '../../../domain/schemas/payments' */
+
+/** @typedef {import('../../components/QueryState').Query<{ items: Balance[] }>} BalancesQuery */
+
+/**
+ * The plate is part of the list: they are refreshed together, and a failure of either shows.
+ * @template {import('../../components/QueryState').Query<unknown>} ListQuery
+ * @param {ListQuery} query
+ * @param {BalancesQuery} balancesQuery
+ */
+function useWithBalances(query, { refetch: refetchBalances, error }) {
+  const refetchList = query.refetch;
+  const refetch = useCallback(() => Promise.all([refetchList(), refetchBalances()]), [refetchList, refetchBalances]);
+  return { ...query, refetch, error: query.error ?? error };
+}
 
 /** @param {{ balance: Balance, onPay: (balance: Balance) => void }} props */
 function BalanceRow({ balance, onPay }) {
@@ -71,15 +86,18 @@ const sectionOf = (/** @type {Call | Balance} */ item) =>
  * @param {string | undefined} props.lotId
  * @param {ReactNode} props.header
  * @param {boolean} props.isUnpaidOnly
- * @param {Balance[] | undefined} props.balances
+ * @param {BalancesQuery} props.balancesQuery
  * @param {(call: Call) => void} props.onOpen
  * @param {(balance: Balance) => void} props.onPay
  */
-export function CallList({ lotId, header, isUnpaidOnly, balances = [], onOpen, onPay }) {
+export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, onOpen, onPay }) {
   const { t } = useTranslation();
-  const query = useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined });
+  const query = useWithBalances(
+    useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined }),
+    balancesQuery,
+  );
   const calls = itemsOf(query.currentData);
-  const owed = balances.filter((balance) => balance.dueCents > 0);
+  const owed = itemsOf(dataOf(balancesQuery)).filter((balance) => balance.dueCents > 0);
   const isByBuilding = isUnpaidOnly && owed.length > 1 && calls.length > 0;
   const emptyText = isUnpaidOnly ? 'nothingDue' : 'noCalls';
   const renderItem = useCallback(
@@ -122,12 +140,13 @@ const renderPayment = (/** @type {Payment} */ payment) => (
   </Row>
 );
 
-/** @param {{ lotId: string | undefined, header: ReactNode }} props */
-export function PaymentList({ lotId, header }) {
+/** @param {{ lotId: string | undefined, header: ReactNode, balancesQuery: BalancesQuery }} props */
+export function PaymentList({ lotId, header, balancesQuery }) {
   const { t } = useTranslation();
+  const query = useWithBalances(useGetMyPaymentsInfiniteQuery({ lotId }), balancesQuery);
   return (
     <PagedList
-      query={useGetMyPaymentsInfiniteQuery({ lotId })}
+      query={query}
       sectionOf={yearOf}
       renderItem={renderPayment}
       header={header}

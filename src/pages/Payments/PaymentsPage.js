@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../components/Choice';
 import { LotSelect } from '../../components/LotSelect';
-import { dataOf, useRefreshOnReturn } from '../../components/QueryState';
+import { dataOf } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useGetBalancesQuery } from '../../redux/calls';
 import { BalanceSheet } from './BalanceSheet';
@@ -22,7 +22,6 @@ export default function PaymentsPage({ route, navigation }) {
   const [tappedCall, setTappedCall] = useState(/** @type {Call | null} */ (null));
   const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
   const balancesQuery = useGetBalancesQuery({ lotId });
-  useRefreshOnReturn(balancesQuery);
   const balances = dataOf(balancesQuery)?.items;
 
   const openCall = useCallback(
@@ -57,13 +56,13 @@ export default function PaymentsPage({ route, navigation }) {
   return (
     <Screen title={t('menu.Payments')} scrolls={false}>
       {view === 'history' ? (
-        <PaymentList lotId={lotId} header={header} />
+        <PaymentList lotId={lotId} header={header} balancesQuery={balancesQuery} />
       ) : (
         <CallList
           lotId={lotId}
           header={header}
           isUnpaidOnly={view === 'unpaid'}
-          balances={balances}
+          balancesQuery={balancesQuery}
           onOpen={openCall}
           onPay={payBalance}
         />
