@@ -131,5 +131,6 @@ export function useThreadConnection(incidentId, isWanted = true) {
  */
 export const postMessage = (message) => (dispatch) => {
   dispatch(messageQueued(message));
-  connections.get(message.incidentId)?.client.sendWaiting();
+  // After the frame that shows it.
+  setTimeout(() => connections.get(message.incidentId)?.client.sendWaiting());
 };

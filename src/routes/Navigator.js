@@ -39,7 +39,7 @@ function useNavigationTheme() {
   );
 }
 
-/** @param {{ role: string, screen: import('./areas').ScreenEntry, route: { params?: object }, navigation: object }} props */
+/** @param {{ role: string, screen: import('./areas').ScreenEntry, route: { params?: object }, navigation: { isFocused: () => boolean } }} props */
 function StackPage({ role, screen: { name, path, load }, ...props }) {
   const params = Object.entries(props.route.params ?? {});
   const isSidebarPage = useIsWide() && isInMenu(role, name) && params.length === 0;

@@ -22,23 +22,24 @@ async function fetchPage(load) {
 /**
  * A page whose code is fetched when it is first opened, and again when the connection returns if that failed.
  * React.lazy would remember the failure, and holds every first opening back by 300 ms.
- * @param {{ load: Load, route: { params?: object }, navigation: object }} props
+ * @param {{ load: Load, route: { params?: object }, navigation: { isFocused: () => boolean } }} props
  */
-function LoadedPage({ load, ...props }) {
+function LoadedPage({ load, route, navigation }) {
   const isOnline = useIsOnline();
   const [attempt, setAttempt] = useState(0);
   const [{ Page, error }, setOutcome] = useState(/** @type {Outcome} */ ({ Page: loaded.get(load) }));
 
   useEffect(() => {
     if (Page) return;
+    const show = () => setOutcome({ Page: loaded.get(load) });
     fetchPage(load).then(
-      // As a transition, drawing the page gives way to any tap.
-      () => startTransition(() => setOutcome({ Page: loaded.get(load) })),
+      // A page that is drawn ahead must give way to any tap.
+      () => (navigation.isFocused() ? show() : startTransition(show)),
       (failure) => setOutcome({ error: failure }),
     );
-  }, [load, Page, isOnline, attempt]);
+  }, [load, navigation, Page, isOnline, attempt]);
 
-  if (Page) return <Page {...props} />;
+  if (Page) return <Page route={route} navigation={navigation} />;
   return error ? <FailedPage onRetry={() => setAttempt(attempt + 1)} /> : <LoadingState />;
 }
 

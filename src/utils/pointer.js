@@ -6,3 +6,6 @@ export const HAS_MOUSE = false;
  * @type {(text: string) => object}
  */
 export const tooltipProps = () => ({});
+
+/** Around a button that leaves the focus, and so the keypad, where it is. A phone's buttons all do. */
+export const leaveFocusProps = {};

@@ -7,3 +7,5 @@ export const HAS_MOUSE = matchMedia('(pointer: fine)').matches;
 export const tooltipProps = (text) => ({
   ref: (/** @type {HTMLElement | null} */ element) => element?.setAttribute('title', text),
 });
+
+export const leaveFocusProps = { onMouseDown: (/** @type {Event} */ event) => event.preventDefault() };

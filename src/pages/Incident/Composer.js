@@ -15,6 +15,7 @@ import { postMessage, useThreadConnection } from '../../redux/threadConnections'
 import { selectThread, textLeftUnsent } from '../../redux/threads';
 import { describeError, describeFieldError } from '../../utils/errors';
 import { newId } from '../../utils/ids';
+import { leaveFocusProps } from '../../utils/pointer';
 import { guardUnload } from '../../utils/unload';
 
 /** @import { Incident } from '../../../domain/schemas/incidents' */
@@ -66,7 +67,7 @@ export function Composer({ incident }) {
     dispatch(postMessage({ id: messageId, incidentId: incident.id, body }));
     setMessageId(newId());
     setText('');
-    // The button is about to be disabled, which would drop the focus.
+    // From the keyboard, the focus is on the button, which is about to be disabled.
     box.current?.focus();
   }
 
@@ -94,12 +95,14 @@ export function Composer({ incident }) {
               style={styles.input}
             />
           </View>
-          <IconButton
-            icon={SendHorizontal}
-            label={t('incidents.thread.send')}
-            disabled={!!obstacle || body === '' || isTooLong}
-            onPress={send}
-          />
+          <View {...leaveFocusProps}>
+            <IconButton
+              icon={SendHorizontal}
+              label={t('incidents.thread.send')}
+              disabled={!!obstacle || body === '' || isTooLong}
+              onPress={send}
+            />
+          </View>
         </View>
       )}
     </>
