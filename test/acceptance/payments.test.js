@@ -175,3 +175,25 @@ check('a call’s notice opens from its sheet, over which iOS can show no previe
   expect(buffer.toString('latin1', 0, 5)).toBe('%PDF-');
   expect(isShared).toBe(app.platform === 'ios');
 });
+
+check('offline, the plate’s Pay opens the saved call, with what a transfer needs', async ({ server, openApp }) => {
+  const { owner, calls } = await ownerOwing(server);
+  const app = await openApp({ as: owner.user.email });
+  await app.tap('Paiements');
+  await app.see(LABEL);
+  await app.goOffline();
+  await app.tap(/^Payer$/);
+  await app.see(calls[0].reference);
+  await app.seeDisabled('Payer 450,00 € par carte');
+});
+
+check('the total and the list tell of a payment together, whichever view is chosen', async ({ server, openApp }) => {
+  const { owner, calls } = await ownerOwing(server, [45_000, 1250]);
+  const app = await openApp({ as: owner.user.email, path: 'payments' });
+  await app.see('462,50 €');
+  await app.see(LABEL);
+  await server.staff.ok.post('/payments', { callIds: [calls[1].id], method: 'transfer' });
+  await app.tap('Historique');
+  await app.see(/Virement ?12,50 € ?Payé/);
+  await app.notSee('462,50 €');
+});

@@ -5,9 +5,9 @@ import { Button } from '../../components/Button';
 import { CallBreakdown, CallHeading } from '../../components/CallDetails';
 import { DeclineBanner } from '../../components/DeclineBanner';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { PendingState } from '../../components/QueryState';
+import { dataOf, PendingState, StaleNotice } from '../../components/QueryState';
 import { useGetCallQuery } from '../../redux/calls';
-import { statusOf } from '../../utils/errors';
+import { useListedMeanwhile } from '../../redux/listed';
 import { openPage } from '../../utils/navigation';
 import { PayButton, PaySheet, TransferDetails } from './PaySheet';
 import { useCardPayment } from './useCardPayment';
@@ -30,17 +30,12 @@ function ProcessingBanner({ call, payment }) {
   );
 }
 
-/**
- * @param {object} props
- * @param {string} props.callId
- * @param {Call} [props.known] The list's copy, shown until a fresh one comes, and offline.
- * @param {() => void} props.onClose
- */
-export function CallSheet({ callId, known, onClose }) {
+/** @param {{ callId: string, onClose: () => void }} props */
+export function CallSheet({ callId, onClose }) {
   const { t } = useTranslation();
-  const query = useGetCallQuery(callId);
+  const query = useListedMeanwhile(useGetCallQuery(callId), 'getMyCalls', callId);
   const payment = useCardPayment([callId], onClose);
-  const call = statusOf(query.error) === 404 ? undefined : (query.currentData ?? known);
+  const call = dataOf(query);
   const paymentId = call?.paymentId;
 
   function openReceipt() {
@@ -52,6 +47,7 @@ export function CallSheet({ callId, known, onClose }) {
     <PaySheet title={call?.label ?? t('payments.call')} payment={payment} onClose={onClose}>
       {call ? (
         <>
+          <StaleNotice query={query} />
           <CallHeading call={call} />
           <DeclineBanner decline={call.decline} />
           {call.status === 'processing' && !payment.isBusy && !query.isFetching && (

@@ -19,18 +19,11 @@ export default function PaymentsPage({ route, navigation }) {
   const { t } = useTranslation();
   const { lotId, callId } = route.params;
   const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('unpaid'));
-  const [tappedCall, setTappedCall] = useState(/** @type {Call | null} */ (null));
   const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
   const balancesQuery = useGetBalancesQuery({ lotId });
   const balances = dataOf(balancesQuery)?.items;
 
-  const openCall = useCallback(
-    (/** @type {Call} */ call) => {
-      setTappedCall(call);
-      navigation.setParams({ callId: call.id });
-    },
-    [navigation],
-  );
+  const openCall = useCallback((/** @type {Call} */ call) => navigation.setParams({ callId: call.id }), [navigation]);
   const payBalance = useCallback(
     (/** @type {Balance} */ balance) =>
       balance.payableCallIds.length === 1
@@ -38,6 +31,11 @@ export default function PaymentsPage({ route, navigation }) {
         : setBalanceToPay(balance),
     [navigation],
   );
+  /** Each view asks for its list anew, and the plate must agree with it. @param {typeof view} chosen */
+  function changeView(chosen) {
+    setView(chosen);
+    balancesQuery.refetch();
+  }
 
   const header = (
     <>
@@ -48,7 +46,7 @@ export default function PaymentsPage({ route, navigation }) {
         isLabelHidden
         options={VIEWS.map((value) => ({ value, label: t(`payments.views.${value}`) }))}
         value={view}
-        onChange={setView}
+        onChange={changeView}
       />
     </>
   );
@@ -68,12 +66,7 @@ export default function PaymentsPage({ route, navigation }) {
         />
       )}
       {!!callId && (
-        <CallSheet
-          key={callId}
-          callId={callId}
-          known={tappedCall?.id === callId ? tappedCall : undefined}
-          onClose={() => navigation.setParams({ callId: undefined })}
-        />
+        <CallSheet key={callId} callId={callId} onClose={() => navigation.setParams({ callId: undefined })} />
       )}
       {balanceToPay && <BalanceSheet balance={balanceToPay} lotId={lotId} onClose={() => setBalanceToPay(null)} />}
     </Screen>

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { CallBreakdown, CallHeading } from '../../../components/CallDetails';
 import { Fact } from '../../../components/Fact';
 import { ownerOf } from '../../../components/LotRow';
+import { StaleNotice } from '../../../components/QueryState';
 import { ReasonSheet } from '../../../components/ReasonSheet';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
@@ -19,7 +20,8 @@ import { openPage } from '../../../utils/navigation';
 /** @param {{ known: Call, onRecord: (call: Call) => void, onWithdrawn: (call: Call) => void, onClose: () => void }} props */
 export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
   const { t } = useTranslation();
-  const call = useGetCallQuery(known.id).currentData ?? known;
+  const query = useGetCallQuery(known.id);
+  const call = query.currentData ?? known;
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const [withdrawCall] = useWithdrawCallMutation();
   const { withdrawal, paymentId } = call;
@@ -48,6 +50,7 @@ export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
 
   return (
     <Sheet isOpen title={call.label} onClose={onClose}>
+      <StaleNotice query={query} />
       <CallHeading call={call} />
       <View>
         <Fact label={t('desk.terms.owner')} value={ownerOf(call)} />

@@ -1,0 +1,26 @@
+import { check } from '../harness/check.js';
+
+async function issueCall(server) {
+  const owner = await server.createOwner();
+  const call = { lotId: owner.lot.id, label: 'Ravalement', amountCents: 45_000, dueDate: '2090-01-01' };
+  return { owner, call: await server.staff.ok.post('/calls', call) };
+}
+
+for (const role of ['owner', 'staff']) {
+  check(`a call’s sheet tells ${role} when it could not be refreshed`, async ({ server, openApp }) => {
+    const { owner, call } = await issueCall(server);
+    const [{ user }, path] = role === 'staff' ? [server.staff, 'staff/calls'] : [owner, 'payments'];
+    const app = await openApp({ as: user.email, path });
+    await app.see('Ravalement');
+    await app
+      .page()
+      .route(`**/calls/${call.id}`, (route) => route.fulfill({ status: 500, json: { code: 'internal' } }));
+    await server.staff.ok.post('/payments', { callIds: [call.id], method: 'transfer' });
+    await app.tap('Ravalement', { role: 'button' });
+    await app.seeEnabled('Réessayer');
+
+    await app.page().unroute(`**/calls/${call.id}`);
+    await app.tap('Réessayer');
+    await app.see('Payé le');
+  });
+}
