@@ -197,3 +197,21 @@ check('the total and the list tell of a payment together, whichever view is chos
   await app.see(/Virement ?12,50 € ?Payé/);
   await app.notSee('462,50 €');
 });
+
+check('a total is no longer offered once one of its calls is settled elsewhere', async ({ server, openApp }) => {
+  const { owner, calls } = await ownerOwing(server, [45_000, 1250, 800]);
+  const app = await openApp({ as: owner.user.email, path: 'payments' });
+  await app.tap('Tout payer');
+  await app.tap('Payer 470,50 € par carte');
+  await app.see('Carte de test');
+  await app.tap('Fermer');
+  await app.seeEnabled('Payer 470,50 € par carte');
+
+  await server.staff.ok.post('/payments', { callIds: [calls[0].id], method: 'cheque' });
+  await app.tap('Payer 470,50 € par carte');
+  await app.see('Ce total a changé');
+  await app.notSee('Payer par virement');
+  await app.tap('Voir le nouveau total');
+  await app.tap('Tout payer');
+  await app.seeEnabled('Payer 20,50 € par carte');
+});

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { transferReference } from '../../../domain/calls';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { formatLotOf } from '../../components/CallDetails';
 import { DeclineBanner } from '../../components/DeclineBanner';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -8,18 +10,33 @@ import { itemsOf } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useGetMyCallsInfiniteQuery } from '../../redux/calls';
+import { useGetBalancesQuery, useGetMyCallsInfiniteQuery } from '../../redux/calls';
 import { formatMoney } from '../../utils/format';
 import { PayButton, PaySheet, TransferDetails } from './PaySheet';
 import { useCardPayment } from './useCardPayment';
 
+/** @import { Balance } from '../../../domain/schemas/calls' */
+
 const MOST_LINES = 12;
+const AS_LOADED = { refetchOnMountOrArgChange: false };
+
+/**
+ * Whether one of a balance's calls has since been paid or withdrawn. A card payment under way may yet give them back.
+ * @param {Balance} balance
+ * @param {string | undefined} lotId
+ */
+function useIsOutdated({ buildingId, payableCallIds }, lotId) {
+  const { currentData } = useGetBalancesQuery({ lotId }, AS_LOADED);
+  const latest = currentData?.items.find((balance) => balance.buildingId === buildingId);
+  if (!currentData || latest?.processingCents) return false;
+  return payableCallIds.some((id) => !latest?.payableCallIds.includes(id));
+}
 
 /**
  * Pays all that is due in one building.
  * @param {object} props
- * @param {import('../../../domain/schemas/calls').Balance} props.balance As it was when tapped, so that what is charged
- *   is what is shown even if a new call arrives.
+ * @param {Balance} props.balance As it was when tapped, so that what is charged is what is shown even if a new call
+ *   arrives.
  * @param {string | undefined} props.lotId
  * @param {() => void} props.onClose
  */
@@ -27,10 +44,20 @@ export function BalanceSheet({ balance, lotId, onClose }) {
   const { t } = useTranslation();
   const { payableCallIds: callIds, payableCents } = balance;
   const payment = useCardPayment(callIds, onClose);
-  const { currentData } = useGetMyCallsInfiniteQuery({ lotId, unpaid: true }, { refetchOnMountOrArgChange: false });
+  const { currentData } = useGetMyCallsInfiniteQuery({ lotId, unpaid: true }, AS_LOADED);
   const lines = itemsOf(currentData)
     .filter((call) => callIds.includes(call.id))
     .slice(0, MOST_LINES);
+  const isOutdated = useIsOutdated(balance, lotId) && !payment.isBusy;
+
+  if (isOutdated) {
+    return (
+      <PaySheet title={balance.buildingName} payment={payment} onClose={onClose}>
+        <Banner tone="waiting" message={t('payments.totalChanged')} />
+        <Button label={t('payments.seeNewTotal')} onPress={onClose} />
+      </PaySheet>
+    );
+  }
 
   return (
     <PaySheet title={balance.buildingName} payment={payment} onClose={onClose}>
