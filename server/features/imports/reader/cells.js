@@ -5,10 +5,12 @@ import { foldText } from '../../../../domain/words.js';
 const NOTHING =
   /^(?:[-‐‑–—_=*./?+ ]*|n\.? ?\/?[acdr]\.?|s\/o|neant|aucune?|none|null|unknown|inconnue?|sans objet|non (?:renseigne|communique|concerne)e?)$/;
 const LONGEST_NOTHING = 60;
+/** Node's stripVTControlCharacters would also take \x9b, which here is a misread accent, with the letter after it. */
+const TERMINAL_CODE = /\x1b\[[0-?]*[ -/]*[@-~]/g;
 
 /**
- * Removes what a spreadsheet hides or adds: odd spaces, control characters, rounding noise and the guards that keep
- * "007" as text. The controls past ASCII stay, since they are what is left of a misread accent.
+ * Removes what a spreadsheet hides or adds: odd spaces, control characters, terminal colour codes, rounding noise and
+ * the guards that keep "007" as text. The controls past ASCII stay, since they are what is left of a misread accent.
  * @param {unknown} raw
  * @returns {Cell}
  */
@@ -17,6 +19,7 @@ export function tidyCell(raw) {
   if (raw instanceof Date) return raw;
   if (typeof raw === 'number') return Number(raw.toPrecision(12));
   return String(raw)
+    .replace(TERMINAL_CODE, '')
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[\s\x00-\x1f\x7f]+/g, ' ')

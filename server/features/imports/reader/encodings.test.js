@@ -57,3 +57,19 @@ test('unusual names are not taken for garbled ones', async () => {
   const list = names.split(/\s*\|\s*/);
   assert.deepEqual(await read('Lot;Tantièmes‰;NomDuPropriétaire', list, 'utf-8'), { owners: list, codes: [] });
 });
+
+test('terminal colour codes are dropped whole', async () => {
+  const names = ['\x1b[31mHélène Roy\x1b[0m', '"Paul \x1b[1;4mMar\x1b[mtin\x1b[K"'];
+  assert.deepEqual(await read(HEADERS[0], names, 'utf-8'), { owners: ['Hélène Roy', 'Paul Martin'], codes: [] });
+});
+
+test('no control character stays in a name: it becomes a space, or the row is refused', async () => {
+  const controls = Array.from({ length: 0xa0 }, (_, code) => String.fromCharCode(code)).filter((c) =>
+    /\p{Cc}/u.test(c),
+  );
+  for (const control of controls) {
+    const { owners, codes } = await read(HEADERS[0], [`"Hélène${control}Roy"`, 'Zoé Garçon'], 'utf-8');
+    if (codes.length === 0) assert.deepEqual(owners, ['Hélène Roy', 'Zoé Garçon']);
+    else assert.doesNotMatch(owners.join(), /\p{Cc}/u);
+  }
+});
