@@ -92,10 +92,21 @@ test('an upload that ends early keeps nothing, and can be sent again', async () 
   assert.equal((await upload(incident, photo.content, query)).body.photoUrls.length, 1);
 });
 
-test('a small file that unpacks to a huge picture is refused', async () => {
-  const content = await createPicture({ width: 4100, height: 4100 }).png().toBuffer();
-  assert.equal((await upload(await fileIncident(owner), content)).status, 413);
-});
+for (const [kind, encode] of Object.entries({
+  PNG: (picture) => picture.png(),
+  'interlaced 16-bit PNG': (picture) => picture.toColourspace('rgb16').png({ progressive: true }),
+  WebP: (picture) => picture.webp({ effort: 0 }),
+  'progressive JPEG': (picture) => picture.jpeg({ progressive: true }),
+})) {
+  test(`a small ${kind} that unpacks to too many pixels, or too long a side, is refused`, async () => {
+    const incident = await fileIncident(owner);
+    const statusOf = async (width, height) =>
+      (await upload(incident, await encode(createPicture({ width, height })).toBuffer())).status;
+
+    assert.deepEqual([await statusOf(2049, 2048), await statusOf(4097, 8), await statusOf(8, 4097)], [413, 413, 413]);
+    assert.equal(await statusOf(4096, 1024), 201);
+  });
+}
 
 test('of six photos sent at once, three are kept', async () => {
   const incident = await fileIncident(owner);

@@ -13,8 +13,14 @@ const THUMBNAIL_SIDE_PIXELS = 320;
 const DECODE_TIMEOUT_SECONDS = 20;
 const MAX_WAITING = 50;
 
-/** A plain JPEG is shrunk while it is read; any other picture may have to be held whole in memory. */
-const MAX_PIXELS = { plainJpeg: 110_000_000, other: 13_000_000 };
+/**
+ * A plain JPEG, which is all that the app sends, is shrunk while it is read. Any other picture may be held whole, at
+ * up to 10 bytes a pixel, and takes more memory the longer its rows are.
+ */
+const LARGEST = {
+  plainJpeg: { pixels: 110_000_000, side: 65_535 },
+  other: { pixels: PHOTO_SIDE_PIXELS ** 2, side: 2 * PHOTO_SIDE_PIXELS },
+};
 
 // One picture at a time, on one thread, leaves the other cores and most of the memory to the requests.
 const inTurn = pLimit(1);
@@ -35,12 +41,12 @@ async function encode(path) {
   const { format, width, height, isProgressive } = await sharp(path, { limitInputPixels: false })
     .metadata()
     .catch(() => Promise.reject(notAPhoto()));
-  const maxPixels = format === 'jpeg' && !isProgressive ? MAX_PIXELS.plainJpeg : MAX_PIXELS.other;
-  if (width * height > maxPixels)
-    throw new ApiError(413, 'too_large', `The picture has more than ${maxPixels} pixels.`);
+  const { pixels, side } = format === 'jpeg' && !isProgressive ? LARGEST.plainJpeg : LARGEST.other;
+  if (width * height > pixels || Math.max(width, height) > side)
+    throw new ApiError(413, 'too_large', `A picture of this kind has at most ${pixels} pixels, and ${side} a side.`);
 
   // sharp writes no metadata unless asked, so the place where the photo was taken goes.
-  const full = await sharp(path, { failOn: 'error', limitInputPixels: maxPixels })
+  const full = await sharp(path, { failOn: 'error', limitInputPixels: pixels })
     .timeout({ seconds: DECODE_TIMEOUT_SECONDS })
     .resize(PHOTO_SIDE_PIXELS, PHOTO_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .autoOrient()
