@@ -15,7 +15,12 @@ export function createSessionListeners() {
       startListening
     );
 
-  listen({ actionCreator: sessionRefused, effect: (_, { dispatch }) => dispatch(endSession('expired')) });
+  listen({
+    actionCreator: sessionRefused,
+    // The server keeps nothing that would tell a deleted account's token from any other that it does not know.
+    effect: (_, { dispatch, getState }) =>
+      dispatch(endSession(selectUser(getState())?.deletionRequestedAt ? 'deleted' : 'expired')),
+  });
 
   listen({
     actionCreator: connectionRestored,

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 /** @import { Locale, PortalFacts, User } from '../../domain/schemas/accounts' */
 
 /**
- * @typedef {'signedOut' | 'expired'} EndReason
+ * @typedef {'signedOut' | 'expired' | 'deleted'} EndReason
  *
  * @typedef {object} SessionState
  * @property {User | null} user

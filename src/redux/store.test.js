@@ -148,6 +148,15 @@ describe('the end of a session', () => {
     expect(await savedText()).not.toMatch(/private|leak|anne/);
   });
 
+  test('a refusal after asking for deletion leaves nothing either, not even unsent work', async () => {
+    store.dispatch(signedIn({ ...anne, deletionRequestedAt: '2027-01-05T08:00:00Z' }));
+    store.dispatch({ type: 'noted', note: 'leak' });
+    answerJson({ code: 'signed_out' }, 401);
+    await store.dispatch(endpoints.kept.initiate('list'));
+    expect(selectSession(store.getState())).toMatchObject({ user: null, endReason: 'deleted' });
+    expect(await savedText()).not.toMatch(/leak|anne/);
+  });
+
   test('several 401s cause one teardown', async () => {
     const cleanUp = jest.fn();
     const remove = onSessionEnd(cleanUp);

@@ -22,7 +22,7 @@ export function Gate({ signInError }) {
     () =>
       onSessionEnd(({ reason }) => {
         setStartError(null);
-        if (reason !== 'signedOut') return;
+        if (reason === 'expired') return;
         setLink(null);
         forgetLink();
       }),

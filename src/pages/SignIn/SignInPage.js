@@ -53,6 +53,7 @@ export default function SignInPage({ invitation, startError, onStart }) {
         {t(invitation ? 'signIn.invited' : 'signIn.intro')}
       </Text>
       {!error && endReason === 'expired' && <Banner message={t('errors.signed_out')} />}
+      {!error && endReason === 'deleted' && <Banner title={t('signIn.deletedTitle')} message={t('signIn.deleted')} />}
       <ErrorBanner error={error} />
       <QueryState query={config}>
         {({ providers }) => (

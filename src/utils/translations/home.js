@@ -7,6 +7,9 @@ export default {
       hint: 'Utilisez l’adresse e-mail à laquelle vous avez reçu votre invitation.',
       button: 'Se connecter avec {{provider}}',
       otherLanguage: 'English',
+      deletedTitle: 'Vous avez demandé la suppression de vos données',
+      deleted:
+        'Votre accès prend fin dès qu’elle est effectuée : vous n’avez rien d’autre à faire. Si vous souhaitez revenir, le syndic vous enverra une nouvelle invitation.',
     },
     notLinked: {
       title: 'Accès en attente',
@@ -48,6 +51,9 @@ export default {
       hint: 'Use the address that received your invitation.',
       button: 'Sign in with {{provider}}',
       otherLanguage: 'Français',
+      deletedTitle: 'You asked for your data to be deleted',
+      deleted:
+        'Your access ends as soon as that is done, and there is nothing more for you to do. Should you wish to come back, the firm can send you a new invitation.',
     },
     notLinked: {
       title: 'Access pending',
