@@ -26,7 +26,7 @@ export default function DraftSender() {
     () =>
       onSessionEnd(
         ({ reason, state }) =>
-          reason === 'signedOut' && forgetPhotos(selectDrafts(state).flatMap(({ photoIds }) => photoIds)),
+          reason !== 'expired' && forgetPhotos(selectDrafts(state).flatMap(({ photoIds }) => photoIds)),
       ),
     [],
   );
