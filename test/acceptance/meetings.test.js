@@ -92,3 +92,20 @@ check('staff publish a meeting in Paris time, correct it, attach a file and canc
     },
   ]);
 });
+
+check('the plate follows a change while past meetings are listed', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const year = nextYear(server);
+  const fields = meetingFields(server, owner.lot.buildingId, { startsAt: `${year}-06-15T18:30:00+02:00` });
+  const { id } = await server.staff.ok.post('/meetings', fields);
+  const app = await openApp({ as: owner.user.email });
+  await app.tap('Assemblées');
+  await app.tap('Passées');
+  await app.see('Aucune assemblée passée');
+  await app.tap('Assistance');
+  await app.see('Aucune demande');
+
+  await server.staff.ok.patch(`/meetings/${id}`, { startsAt: `${year}-11-02T19:00:00+01:00` });
+  await app.tap('Assemblées');
+  await app.see(`2 novembre ${year} 19 h 00`);
+});

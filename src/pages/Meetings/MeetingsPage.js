@@ -8,6 +8,7 @@ import { MeetingPlate } from '../../components/MeetingPlate';
 import { MeetingRow } from '../../components/MeetingRow';
 import { itemsOf, PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { useWithPlate } from '../../components/useWithPlate';
 import { useGetMyMeetingsInfiniteQuery } from '../../redux/meetings';
 import { openPage } from '../../utils/navigation';
 
@@ -21,8 +22,8 @@ export default function MeetingsPage() {
   const [when, setWhen] = useState(
     /** @type {import('../../components/MeetingPeriodChoice').MeetingPeriod} */ ('upcoming'),
   );
-  const query = useGetMyMeetingsInfiniteQuery({ when });
   const upcoming = useGetMyMeetingsInfiniteQuery({ when: 'upcoming' });
+  const query = useWithPlate(useGetMyMeetingsInfiniteQuery({ when }), upcoming);
   // A saved list may have aged since it was fetched.
   const next = itemsOf(upcoming.currentData).find(
     (meeting) => !meeting.cancelledAt && !isMeetingOver(meeting, new Date()),
