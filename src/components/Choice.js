@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { chooseWithArrows, tabStop } from '../utils/keyboard';
 import { Labelled } from './Labelled';
 import { Text } from './Text';
 import { makeStyles, radius, size, space } from './theme';
@@ -9,15 +10,21 @@ import { Touchable } from './Touchable';
  * @template {string} Value
  * @param {import('./Labelled').LabelProps & {
  *   options: { value: Value, label: string, detail?: string }[], value: Value | null | undefined,
- *   onChange: (value: Value) => void, disabled?: boolean,
- * }} props
+ *   onChange: (value: Value) => void, disabled?: boolean, isFinal?: boolean,
+ * }} props `isFinal` is for a choice that closes its sheet: the arrow keys then move without choosing.
  */
-export function Choice({ options, value, onChange, disabled, ...labels }) {
+export function Choice({ options, value, onChange, disabled, isFinal, ...labels }) {
   const styles = useStyles();
   const isStacked = options.some((option) => option.detail);
+  const stop = options.find((option) => option.value === value) ?? options[0];
   return (
     <Labelled {...labels}>
-      <View role="radiogroup" aria-label={labels.label} style={[styles.options, !isStacked && styles.inline]}>
+      <View
+        role="radiogroup"
+        aria-label={labels.label}
+        {...chooseWithArrows({ onlyMoves: isFinal })}
+        style={[styles.options, !isStacked && styles.inline]}
+      >
         {options.map((option) => {
           const isChosen = option.value === value;
           return (
@@ -28,6 +35,7 @@ export function Choice({ options, value, onChange, disabled, ...labels }) {
               aria-checked={isChosen}
               accessibilityHint={option.detail}
               disabled={disabled}
+              {...tabStop(option === stop)}
               feedback={isChosen ? 'fade' : 'tint'}
               onPress={() => onChange(option.value)}
               style={[

@@ -13,6 +13,7 @@ import { startSession } from '../redux/signIn';
 import { openStore } from '../redux/store';
 import { watchConnection } from '../redux/watchConnection';
 import { declareLanguage, followOtherTabs } from '../utils/appShell';
+import { catchDroppedFocus } from '../utils/focus';
 import { getDeviceLocale } from '../utils/i18n';
 import { Gate } from './Gate';
 
@@ -45,6 +46,7 @@ export function Root() {
   const [app, setApp] = useState(/** @type {Awaited<ReturnType<typeof startApp>> | null} */ (null));
 
   useEffect(() => void startApp().then(setApp), []);
+  useEffect(catchDroppedFocus, []);
   useEffect(() => (app ? watchConnection(app.store) : undefined), [app]);
 
   if (!app || !(areFontsLoaded || fontError)) return null;

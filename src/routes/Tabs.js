@@ -10,6 +10,7 @@ import { makeStyles, size, space, useIsWide } from '../components/theme';
 import { Touchable } from '../components/Touchable';
 import HomePage from '../pages/Home/HomePage';
 import { useHasHomeSettled } from '../redux/home';
+import { chooseWithArrows, tabStop } from '../utils/keyboard';
 import { TAB_NAMES } from '../utils/navigation';
 import { screensOf } from './areas';
 import { TAB_ICONS } from './menus';
@@ -24,7 +25,7 @@ function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   if (useIsWide()) return null;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" {...chooseWithArrows()} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const isCurrent = index === state.index;
         const color = isCurrent ? 'action' : 'secondary';
@@ -34,6 +35,7 @@ function TabBar({ state, navigation, insets }) {
             role="tab"
             aria-label={t(`menu.${name}`)}
             aria-selected={isCurrent}
+            {...tabStop(isCurrent)}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >

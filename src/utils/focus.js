@@ -9,3 +9,10 @@ export const focusTitle = () => {};
  * @type {() => (() => void) | undefined}
  */
 export const rememberFocus = () => undefined;
+
+/**
+ * Moves the focus on whenever what holds it is removed, and gives the function that stops doing so. Phones do this by
+ * themselves.
+ * @type {() => (() => void) | undefined}
+ */
+export const catchDroppedFocus = () => undefined;

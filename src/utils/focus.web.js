@@ -1,3 +1,16 @@
+const CONTROLS = ':is(input, textarea, [role][tabindex="0"], button):not(:disabled, [aria-disabled=true])';
+/** The scrolling part of a page or sheet. */
+const CONTENT = '[tabindex="0"]:not([role])';
+
+const isLost = () => document.activeElement === document.body;
+
+/** @param {unknown} element */
+function focusInPlace(element) {
+  if (!(element instanceof HTMLElement)) return;
+  if (element.tabIndex < 0) element.tabIndex = -1;
+  element.focus({ preventScroll: true });
+}
+
 /**
  * Without this, the focus would stay on a control of the page now hidden, and a screen reader would say nothing.
  * @param {unknown} title
@@ -7,20 +20,66 @@ export function focusTitle(title) {
   // The page is shown a frame after it gains the focus.
   requestAnimationFrame(() => {
     const isTaken = document.activeElement?.closest('input, textarea, [role=dialog], [role=tab]');
-    if (isTaken && !isTaken.closest('[aria-hidden=true]')) return;
-    title.tabIndex = -1;
-    title.focus({ preventScroll: true });
+    if (!isTaken || isTaken.closest('[aria-hidden=true]')) focusInPlace(title);
   });
+}
+
+/**
+ * Unless something has taken the focus, gives it to the control that follows the place where one was, or failing that
+ * to the title of its sheet or page.
+ * @param {Element} gone
+ * @param {Range} place When its element is removed, a range shrinks to the place where that was.
+ */
+function passFocusOn(gone, place) {
+  if (!isLost()) return;
+  const parent = /** @type {Element} */ (place.startContainer);
+  // A filter that swaps the list under it is drawn anew with that list.
+  const radios = gone.role === 'radio' ? [...parent.querySelectorAll('[role=radio][aria-checked=true]')] : [];
+  const controls = [...(parent.closest(CONTENT)?.querySelectorAll(CONTROLS) ?? [])];
+  const successors = [
+    radios.find((radio) => radio.ariaLabel === gone.ariaLabel),
+    controls.find((control) => place.comparePoint(control, 0) >= 0),
+    parent.closest('[role=dialog]')?.querySelector('h2'),
+    document.querySelector('h1:not([aria-hidden=true] *, [inert] *)'),
+  ];
+  for (const successor of successors) if (isLost()) focusInPlace(successor);
 }
 
 /** @type {typeof import('./focus').rememberFocus} */
 export function rememberFocus() {
   const opener = document.activeElement;
-  const isLost = () => document.activeElement === document.body;
+  if (!(opener instanceof HTMLElement)) return undefined;
+  const place = document.createRange();
+  place.selectNode(opener);
   return () =>
     requestAnimationFrame(() => {
-      if (isLost() && opener instanceof HTMLElement) opener.focus();
+      if (isLost()) opener.focus();
       // What was done in the sheet may have removed the control that opened it.
-      if (isLost()) focusTitle(document.querySelector('h1:not([aria-hidden=true] *)'));
+      passFocusOn(opener, place);
     });
+}
+
+/** @type {typeof import('./focus').catchDroppedFocus} */
+export function catchDroppedFocus() {
+  const place = document.createRange();
+  /** @type {Element | null} */
+  let holder = null;
+  function follow() {
+    holder = document.activeElement;
+    if (holder) place.selectNode(holder);
+  }
+  const observer = new MutationObserver(() => {
+    const gone = holder;
+    if (!gone || gone.isConnected) return;
+    holder = null;
+    // A sheet that closes gives the focus back by itself.
+    if (gone.closest('[role=dialog]')) return;
+    requestAnimationFrame(() => passFocusOn(gone, place));
+  });
+  document.addEventListener('focusin', follow);
+  observer.observe(document.body, { childList: true, subtree: true });
+  return () => {
+    document.removeEventListener('focusin', follow);
+    observer.disconnect();
+  };
 }

@@ -6,6 +6,18 @@
 export const pressOnSpace = () => ({});
 
 /**
+ * For a group of radios or tabs.
+ * @type {(options?: { onlyMoves?: boolean }) => object}
+ */
+export const chooseWithArrows = () => ({});
+
+/**
+ * For each of its members: Tab stops at only one of them.
+ * @type {(isStop: boolean) => object}
+ */
+export const tabStop = () => ({});
+
+/**
  * The picker's TouchableOpacity does not pass `role` on.
  * @type {(dropDown: DropDown) => object}
  */

@@ -13,6 +13,34 @@ export const pressOnSpace = (onPress) => ({
   },
 });
 
+/** @type {Partial<Record<string, (index: number) => number>>} */
+const MOVES = {
+  ArrowRight: (index) => index + 1,
+  ArrowDown: (index) => index + 1,
+  ArrowLeft: (index) => index - 1,
+  ArrowUp: (index) => index - 1,
+  Home: () => 0,
+  End: () => -1,
+};
+
+/** @type {typeof import('./keyboard').chooseWithArrows} */
+export const chooseWithArrows = ({ onlyMoves } = {}) => ({
+  onKeyDown(/** @type {KeyEvent} */ event) {
+    const move = MOVES[event.key];
+    // With a modifier, an arrow is the browser's Back or Forward.
+    if (!move || event.altKey || event.ctrlKey || event.metaKey) return;
+    event.preventDefault();
+    const members = [...event.currentTarget.children];
+    const next = members.at(move(members.findIndex((member) => member === event.target)) % members.length);
+    if (!(next instanceof HTMLElement) || next.ariaDisabled === 'true') return;
+    next.focus();
+    if (!onlyMoves) next.click();
+  },
+});
+
+/** @type {typeof import('./keyboard').tabStop} */
+export const tabStop = (isStop) => (isStop ? {} : { tabIndex: -1 });
+
 /**
  * @param {string} listId
  * @param {number} step

@@ -1,7 +1,10 @@
 import { check, eventually, expect } from '../harness/check.js';
+import { moneySteps } from '../support/money.js';
+import { tenantFields } from '../support/records.js';
 
 const focusedName = (page) => page.evaluate(() => document.activeElement.getAttribute('aria-label'));
 const seeFocusOn = (page, name) => eventually(async () => expect(await focusedName(page)).toContain(name));
+const seeFocusOnTitle = (page) => page.locator('h1:focus').waitFor();
 
 async function tabTo(page, name) {
   for (let presses = 0; presses < 60; presses += 1) {
@@ -107,10 +110,72 @@ check('the focus is never dropped: by a busy button, a sheet, or a control that 
     await page.keyboard.press('Enter');
   }
   await app.see('Demande enregistrée');
-  await eventually(async () => expect(await page.evaluate(() => document.activeElement.tagName)).toBe('H1'));
+  await seeFocusOnTitle(page);
 
   const staff = await openApp({ as: server.staff.user.email, path: 'staff/invitations/new' });
   await staff.tap(/Ajouter un lot/);
   await staff.page().keyboard.press('Escape');
   await seeFocusOn(staff.page(), 'Ajouter un lot');
+});
+
+check('the tab bar and a radio group are one stop each, and follow the arrow keys', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email });
+  const page = app.page();
+  async function pressFor(key, role, name) {
+    await page.keyboard.press(key);
+    await page.getByRole(role, { name, [role === 'tab' ? 'selected' : 'checked']: true }).waitFor();
+    await seeFocusOn(page, name);
+  }
+  await app.see('Total à régler');
+  await tabTo(page, 'Accueil');
+  await pressFor('ArrowLeft', 'tab', 'Assistance');
+  await pressFor('Home', 'tab', 'Accueil');
+  await pressFor('ArrowRight', 'tab', 'Paiements');
+
+  await tabTo(page, 'À payer');
+  await pressFor('ArrowDown', 'radio', 'Tous les appels');
+  await pressFor('End', 'radio', 'Historique');
+  await pressFor('ArrowRight', 'radio', 'À payer');
+  for (const role of ['tab', 'radio'])
+    expect(await page.getByRole(role).and(page.locator('[tabindex="0"]:not([inert] *)')).count()).toBe(1);
+});
+
+check('when a row is deleted, the focus goes to the next one, or else to the title', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  for (const firstName of ['Anne', 'Bruno', 'Chloé'])
+    await owner.ok.post(`/lots/${owner.lot.id}/tenants`, tenantFields({ firstName }));
+  const app = await openApp({ as: owner.user.email, path: `lots/${owner.lot.id}/tenants` });
+  const page = app.page();
+  await app.see('Anne');
+  const [, second, third] = (await owner.ok.get(`/lots/${owner.lot.id}/tenants`)).items.map((it) => it.firstName);
+  async function remove(firstName) {
+    for (const name of [`Supprimer ${firstName}`, 'Supprimer le locataire'])
+      await page.getByRole('button', { name }).press('Enter');
+    await app.notSee(firstName);
+  }
+
+  await remove(second);
+  await seeFocusOn(page, `Appeler ${third}`);
+  await remove(third);
+  await seeFocusOnTitle(page);
+});
+
+check('a button that its own action removes passes the focus on', async ({ server, openApp }) => {
+  const { ownerWithCalls, enterCard } = moneySteps(server);
+  const { owner, call, buildingId } = await ownerWithCalls();
+  const intent = await enterCard(await owner.ok.post(`/calls/${call.id}/pay`));
+  server.standIns.stripe.refund(intent.id);
+  await server.standIns.stripe.webhooks.settled();
+  const app = await openApp({ as: server.staff.user.email, width: 'desk', path: 'staff/payments' });
+  const page = app.page();
+  const handled = page.getByRole('button', { name: /traité/ });
+  await handled.press('Enter');
+  await handled.waitFor({ state: 'detached' });
+  await page.locator('[role=main] :focus').waitFor();
+
+  await app.openLink(`staff/buildings/${buildingId}/import`);
+  const buffer = Buffer.from('Lot;Nature;Poids\n901;Cave;600');
+  await app.pick('Choisir un fichier', [{ name: 'lots.csv', mimeType: 'text/csv', buffer }]);
+  await seeFocusOn(page, 'Changer de fichier');
 });

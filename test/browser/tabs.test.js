@@ -19,7 +19,7 @@ check('the keyboard never reaches a tab that is behind another', async (setting)
     await app.page().keyboard.press('Tab');
     reached.push(await app.page().evaluate(() => document.activeElement.ariaLabel));
   }
-  expect(reached).toContain('Historique');
+  expect(reached).toContain('À payer');
   expect(reached).not.toContain('Profil');
 });
 
