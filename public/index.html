@@ -41,6 +41,10 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--ground);
       }
+      /* Inside the red border, which it would otherwise hide. */
+      [aria-invalid='true']:focus-visible {
+        outline-offset: -5px;
+      }
       h1:focus-visible {
         outline: none !important;
       }

@@ -1,3 +1,4 @@
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OWN_TEXT_SCALE } from '../utils/textScale';
@@ -13,6 +14,9 @@ import { makeStyles, radius, size, space, typography } from './theme';
  * @property {string} [error]
  */
 
+/** The fields of the enclosing form. */
+export const FieldsContext = createContext(/** @type {Set<import('../utils/formKeys').Field> | null} */ (null));
+
 /**
  * The label, hint and error around a control.
  * @param {LabelProps & { counter?: string, children: import('react').ReactNode }} props
@@ -20,8 +24,17 @@ import { makeStyles, radius, size, space, typography } from './theme';
 export function Labelled({ label, isLabelHidden, isOptional, hint, error, counter, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fields = useContext(FieldsContext);
+  const view = useRef(null);
+  const errorText = useRef(null);
+  useEffect(() => {
+    const field = { view, errorText };
+    fields?.add(field);
+    return () => void fields?.delete(field);
+  }, [fields]);
+
   return (
-    <View style={styles.field}>
+    <View ref={view} style={styles.field}>
       {!isLabelHidden && (
         <View style={styles.line}>
           <Text variant="label" style={styles.words}>
@@ -36,7 +49,7 @@ export function Labelled({ label, isLabelHidden, isOptional, hint, error, counte
       )}
       {children}
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="label" color="danger">
+        <Text ref={errorText} role="alert" aria-live="polite" variant="label" color="danger">
           {error}
         </Text>
       )}

@@ -3,10 +3,11 @@ import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusTitle } from '../utils/focus';
 import { IconButton } from './IconButton';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { makeStyles, size, space, useIsWide, widths } from './theme';
 import { usePageTiming } from './usePageTiming';
@@ -86,14 +87,9 @@ export function Screen({ title, subtitle, tools, action, footer, scrolls = true,
       </View>
       <ColumnContext value={column}>
         {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={[column, styles.content]}
-          >
+          <Scroller refreshControl={refreshControl} contentContainerStyle={[column, styles.content]}>
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

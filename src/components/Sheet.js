@@ -2,10 +2,11 @@ import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusTitle, rememberFocus } from '../utils/focus';
 import { IconButton } from './IconButton';
+import { Scroller } from './Scroller';
 import { OnPlateContext, Text } from './Text';
 import { makeStyles, radius, size, space, useIsWide, widths } from './theme';
 
@@ -65,9 +66,9 @@ export function Sheet({ isOpen, title, onClose, children }) {
               </Text>
               <IconButton icon={X} color="secondary" label={t('common.close')} onPress={dismiss} />
             </View>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Scroller contentContainerStyle={styles.content}>
               <CloseGuardsContext value={guards}>{children}</CloseGuardsContext>
-            </ScrollView>
+            </Scroller>
           </OnPlateContext>
         </View>
       </KeyboardAvoidingView>

@@ -7,13 +7,10 @@ export const submitOnEnter = (submit) => ({ onSubmitEditing: submit, blurOnSubmi
  * Goes to the control beside the form's first error, which may be off screen.
  * @type {typeof import('./formKeys').focusFirstError}
  */
-export function focusFirstError(form) {
-  if (!(form instanceof HTMLElement)) return;
-  // The errors are drawn a frame after the form is refused.
-  requestAnimationFrame(() => {
-    const field = form.querySelector('[role=alert]')?.parentElement;
-    const control = field?.querySelector(CONTROLS);
-    if (control instanceof HTMLElement) control.focus({ preventScroll: true });
-    field?.scrollIntoView({ block: 'nearest' });
-  });
+export async function focusFirstError({ view }) {
+  if (!(view instanceof HTMLElement)) return;
+  const field = view.querySelector('[role=alert]')?.parentElement;
+  const control = field?.querySelector(CONTROLS);
+  if (control instanceof HTMLElement) control.focus({ preventScroll: true });
+  field?.scrollIntoView({ block: 'nearest' });
 }

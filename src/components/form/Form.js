@@ -1,6 +1,6 @@
 import { FORM_ERROR } from 'final-form';
 import isEqual from 'lodash/isEqual';
-import { createContext, useCallback, useRef } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { Form as FinalForm, useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,9 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ErrorBanner } from '../ErrorBanner';
 import { Group } from '../Group';
+import { FieldsContext } from '../Labelled';
 import { OfflineNotice } from '../OfflineNotice';
+import { ScrollerContext } from '../Scroller';
 import { space } from '../theme';
 import { LeaveGuard } from './LeaveGuard';
 
@@ -33,18 +35,27 @@ function Body({ submitLabel, submitIcon, isDestructive, worksOffline, children }
   const { t } = useTranslation();
   const form = useForm();
   const view = useRef(null);
+  const scroller = useContext(ScrollerContext);
+  const [fields] = useState(() => /** @type {Set<import('../../utils/formKeys').Field>} */ (new Set()));
+  const [refusals, setRefusals] = useState(0);
   const canSend = useIsOnline() || worksOffline;
   const { submitting, submitError, submitFailed, hasValidationErrors } = useFormState({
     subscription: { submitting: true, submitError: true, submitFailed: true, hasValidationErrors: true },
   });
   const submit = useCallback(async () => {
     await form.submit();
-    if (form.getState().submitFailed) focusFirstError(view.current);
+    if (form.getState().submitFailed) setRefusals((count) => count + 1);
   }, [form]);
+  // In an effect, so that the errors are drawn by then.
+  useEffect(() => {
+    if (refusals > 0) focusFirstError({ view: view.current, fields, scroller });
+  }, [refusals, fields, scroller]);
 
   return (
     <View ref={view} style={{ gap: space.page }}>
-      <SubmitContext value={canSend ? submit : undefined}>{children}</SubmitContext>
+      <SubmitContext value={canSend ? submit : undefined}>
+        <FieldsContext value={fields}>{children}</FieldsContext>
+      </SubmitContext>
       <Group>
         {submitFailed && hasValidationErrors ? (
           <Banner tone="danger" message={t('form.checkFields')} />
