@@ -79,3 +79,7 @@ export function formatFloor(/** @type {number} */ floor) {
 /** Charges générales, or a key as the firm named it: Ascenseur */
 export const formatShareKey = (/** @type {string} */ key) =>
   key === GENERAL_KEY ? i18next.t('lots.generalKey') : key.replace(/^./u, (first) => first.toUpperCase());
+
+/** In a sentence that the server wrote, no line ends between a day and its month, or between "lot" and its number. */
+export const keepNumbersAttached = (/** @type {string} */ text) =>
+  text.replace(/\b\d{1,2}(er)? (?=[^\s\d]+ \d{4})|\blot (?=\d)/g, unbroken);

@@ -2,7 +2,15 @@ import fc from 'fast-check';
 import i18next from 'i18next';
 import { parseAmount } from '../../domain/money';
 import { describeError, describeFieldError } from './errors';
-import { formatDate, formatDateTime, formatFileSize, formatFloor, formatMoney, formatShortDate } from './format';
+import {
+  formatDate,
+  formatDateTime,
+  formatFileSize,
+  formatFloor,
+  formatMoney,
+  formatShortDate,
+  keepNumbersAttached,
+} from './format';
 import './i18n';
 
 const plain = (text) => text.replaceAll('\u00a0', ' ');
@@ -76,3 +84,12 @@ describe('in English', () => {
     expect(describeFieldError('from_a_newer_server')).toBe('This value is not accepted.');
   });
 });
+
+test.each([
+  ['à régler pour le 1er avril 2027.', 'à régler pour le 1er~avril 2027.'],
+  ['your 3 lots, due by 23 February 2027', 'your 3 lots, due by 23~February 2027'],
+  ['Le Belvédère, lot 5.', 'Le Belvédère, lot~5.'],
+  ['un îlot central, 06 12 34 56 78', 'un îlot central, 06 12 34 56 78'],
+])('numbers stay with their word in "%s"', (text, expected) =>
+  expect(keepNumbersAttached(text).replaceAll('\u00a0', '~')).toBe(expected),
+);

@@ -33,11 +33,14 @@ check('Home shows the next meeting of the chosen lot’s building only', async (
   await app.see('15 juin');
 });
 
-check('Home says so when no lot is linked', async ({ server, openApp }) => {
+check('Home says so when no lot is linked, and leads to the firm’s numbers', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   await server.db.deleteFrom('holdingOwners').where('userId', '=', owner.user.id).execute();
+  await server.staff.ok.post('/contacts', { category: 'manager', label: 'Standard', phone: '01 99 00 10 00' });
   const app = await openApp({ as: owner.user.email });
   await app.see('Aucun lot rattaché pour le moment.');
+  await app.tap('Numéros utiles');
+  await app.see('01 99 00 10 00');
 });
 
 check('Lot detail shows every field as it was typed, and dials the manager', async ({ server, openApp }) => {

@@ -113,7 +113,7 @@ async function inviteTo(server, name) {
 
 check("an invitation's link lets in someone whose provider gives another address", async ({ server, openApp }) => {
   const app = await openApp({ path: await inviteTo(server, 'Cour des Invités') });
-  await app.see('Votre syndic vous a invité');
+  await app.see('Votre syndic vous invite');
   await app.signIn('relay@privaterelay.example.com');
   await app.see('Total à régler');
   await app.see('Cour des Invités');

@@ -1,6 +1,6 @@
 import { check, expect } from '../harness/check.js';
 
-const NOT_LINKED = 'Compte pas encore rattaché ; contactez votre gestionnaire.';
+const NOT_LINKED = 'Votre compte n’est pas encore rattaché. Contactez votre gestionnaire.';
 const LOT_A = 'Lot A12 · Appartement, Résidence des Lilas';
 
 const emailsKnownTo = async ({ db }) =>

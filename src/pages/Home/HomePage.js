@@ -1,8 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user';
+import Phone from 'lucide-react-native/icons/phone';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Group } from '../../components/Group';
 import { IconButton } from '../../components/IconButton';
@@ -82,7 +84,11 @@ export default function HomePage() {
             </Group>
           )
         }
-        empty={<EmptyState icon={Building} title={t('home.emptyTitle')} message={t('home.emptyMessage')} />}
+        empty={
+          <EmptyState icon={Building} title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+            <Button variant="secondary" icon={Phone} label={t('menu.Contacts')} onPress={() => openPage('Contacts')} />
+          </EmptyState>
+        }
       />
     </Screen>
   );

@@ -15,7 +15,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { makeStyles, radius, size } from '../../components/theme';
-import { formatDateTime, widenGaps } from '../../utils/format';
+import { formatDateTime, keepNumbersAttached, widenGaps } from '../../utils/format';
 
 /** @import { Notification } from '../../../domain/schemas/notifications' */
 /** @import { Icon } from '../../components/theme' */
@@ -46,7 +46,7 @@ export function NotificationRow({ notification, onOpen, onMarkRead, canMarkRead 
   return (
     <Row
       title={title}
-      detail={widenGaps(body)}
+      detail={keepNumbersAttached(widenGaps(body))}
       leading={
         <View style={[styles.tile, !read && unreadStyle]}>
           <Glyph icon={icon} color={read ? 'secondary' : 'onPlate'} />

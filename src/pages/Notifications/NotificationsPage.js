@@ -13,6 +13,7 @@ import {
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
 } from '../../redux/notifications';
+import { useUser } from '../../redux/session';
 import { NotificationRow } from './NotificationRow';
 
 /** @import { Notification, NotificationPage } from '../../../domain/schemas/notifications' */
@@ -20,6 +21,7 @@ import { NotificationRow } from './NotificationRow';
 /** @param {{ onOpen: (notification: Notification) => void }} props */
 export default function NotificationsPage({ onOpen }) {
   const { t } = useTranslation();
+  const { role } = useUser();
   const isOnline = useIsOnline();
   const query = useGetNotificationsInfiniteQuery();
   const [markRead] = useMarkNotificationReadMutation();
@@ -53,7 +55,11 @@ export default function NotificationsPage({ onOpen }) {
       <PagedList
         query={query}
         empty={
-          <EmptyState icon={Bell} title={t('notifications.emptyTitle')} message={t('notifications.emptyMessage')} />
+          <EmptyState
+            icon={Bell}
+            title={t('notifications.emptyTitle')}
+            message={t(`notifications.emptyMessage.${role}`)}
+          />
         }
         renderItem={(notification) => (
           <NotificationRow

@@ -58,7 +58,7 @@ export default function SignInPage({ invitation, startError, onStart }) {
       <QueryState query={config}>
         {({ providers }) => (
           <>
-            <OfflineNotice />
+            <OfflineNotice message={t('signIn.offline')} />
             {providers.map(({ id, label }, index) => (
               <Button
                 key={id}

@@ -13,7 +13,7 @@ export default {
         'Ce lien d’invitation a expiré ou a déjà servi. Demandez-en un autre à votre gestionnaire.',
       not_coowner: 'Cette action est réservée aux copropriétaires.',
       not_found: 'Cet élément n’existe plus, ou votre compte n’y a pas accès.',
-      not_linked: 'Compte pas encore rattaché ; contactez votre gestionnaire.',
+      not_linked: 'Votre compte n’est pas encore rattaché. Contactez votre gestionnaire.',
       not_staff: 'Cette action est réservée à l’équipe du cabinet.',
       offline: 'Pas de connexion. Réessayez dès le retour du réseau.',
       provider_failed: 'Le service de connexion ne répond pas. Réessayez dans un instant.',

@@ -3,9 +3,10 @@ export default {
     signIn: {
       title: 'Bienvenue',
       intro: 'Réglez vos appels de fonds, retrouvez vos documents et joignez votre syndic.',
-      invited: 'Votre syndic vous a invité. Connectez-vous pour retrouver vos lots.',
+      invited: 'Votre syndic vous invite. Connectez-vous pour retrouver vos lots.',
       hint: 'Utilisez l’adresse e-mail à laquelle vous avez reçu votre invitation.',
       button: 'Se connecter avec {{provider}}',
+      offline: 'Vous pourrez vous connecter dès le retour du réseau.',
       otherLanguage: 'English',
       deletedTitle: 'Vous avez demandé la suppression de vos données',
       deleted:
@@ -50,6 +51,7 @@ export default {
       invited: 'Your management firm has invited you. Sign in to see your lots.',
       hint: 'Use the address that received your invitation.',
       button: 'Sign in with {{provider}}',
+      offline: 'You can sign in as soon as you are back online.',
       otherLanguage: 'Français',
       deletedTitle: 'You asked for your data to be deleted',
       deleted:

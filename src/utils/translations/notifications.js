@@ -1,7 +1,10 @@
 export default {
   fr: {
     notifications: {
-      emptyMessage: 'Appels de fonds, assemblées, documents et messages vous seront signalés ici.',
+      emptyMessage: {
+        coowner: 'Appels de fonds, assemblées, documents et messages vous seront signalés ici.',
+        staff: 'Incidents, demandes, messages et paiements à vérifier vous seront signalés ici.',
+      },
       emptyTitle: 'Aucune notification',
       manyUnread: '{{count}} non lues ou plus',
       markAllRead: 'Tout marquer comme lu',
@@ -20,7 +23,10 @@ export default {
   },
   en: {
     notifications: {
-      emptyMessage: 'News of calls for funds, meetings, documents and messages will appear here.',
+      emptyMessage: {
+        coowner: 'News of calls for funds, meetings, documents and messages will appear here.',
+        staff: 'New incidents, requests, messages and payments to check will appear here.',
+      },
       emptyTitle: 'No notifications',
       manyUnread: '{{count}} or more unread',
       markAllRead: 'Mark all as read',
