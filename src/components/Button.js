@@ -16,6 +16,7 @@ const LOOKS = {
   quietDanger: { fill: 'clear', border: 'clear', ink: 'danger' },
   onPlate: { fill: 'onPlate', border: 'onPlate', ink: 'plate' },
   disabled: { fill: 'surface', border: 'hairline', ink: 'secondary' },
+  quietDisabled: { fill: 'clear', border: 'clear', ink: 'fieldBorder' },
 };
 
 /**
@@ -32,7 +33,8 @@ const LOOKS = {
 export function Button({ label, onPress, spokenLabel, variant = 'primary', icon, isBusy, disabled, isCompact }) {
   const colors = useColors();
   const isOnPlate = useContext(OnPlateContext);
-  const look = LOOKS[disabled ? 'disabled' : isOnPlate ? 'onPlate' : variant];
+  const usual = LOOKS[isOnPlate ? 'onPlate' : variant];
+  const look = disabled ? LOOKS[usual.border === 'clear' ? 'quietDisabled' : 'disabled'] : usual;
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
