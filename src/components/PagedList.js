@@ -10,6 +10,7 @@ import { space, useIsWide } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** @import { ReactElement, ReactNode } from 'react' */
+/** @import { ScrollViewProps } from 'react-native' */
 /** @import { Query } from './QueryState' */
 
 /**
@@ -43,7 +44,7 @@ export function itemsOf(data) {
 /** Without it, a FlatList draws every cell again whenever it is drawn. Its types leave this prop out. */
 export const KEEP_CELLS = { strictMode: true };
 
-const idOf = (/** @type {unknown} */ item) => /** @type {{ id: string }} */ (item).id;
+export const idOf = (/** @type {unknown} */ item) => /** @type {{ id: string }} */ (item).id;
 
 /**
  * Memoised, because the list draws all its cells again at each refresh and each time that scrolling brings in a few
@@ -72,9 +73,9 @@ const Cell = memo(
  * A virtualised list with all its states, which loads more as it nears its end. It fills a `<Screen scrolls={false}>`.
  * While `renderItem` and `sectionOf` stay the same functions, a row is drawn again only if its item or the language changes.
  * @template Item
- * @param {ListProps<Item> & { renderItem: (item: Item) => ReactElement, columnHeads?: ReactNode }} props
+ * @param {ListProps<Item> & { renderItem: (item: Item) => ReactElement, scrolling?: ScrollViewProps }} props
  */
-export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, header, columnHeads, footer, empty }) {
+export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, header, footer, empty, scrolling }) {
   const { t } = useTranslation();
   const column = usePageColumn();
   const refreshControl = usePullToRefresh(query?.isUninitialized ? undefined : query?.refetch);
@@ -99,13 +100,10 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
       keyExtractor={keyOf}
       renderItem={renderCell}
       ListHeaderComponent={
-        <>
-          <View style={[styles.stack, !!header && styles.header]}>
-            {query && data && <StaleNotice query={query} />}
-            {header}
-          </View>
-          {shown.length > 0 && columnHeads}
-        </>
+        <View style={[styles.stack, !!header && styles.header]}>
+          {query && data && <StaleNotice query={query} />}
+          {header}
+        </View>
       }
       ListEmptyComponent={<View>{query && !data ? <PendingState query={query} /> : empty}</View>}
       ListFooterComponent={
@@ -121,6 +119,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
       maxToRenderPerBatch={rowsAtOnce}
       windowSize={5}
       {...KEEP_CELLS}
+      {...scrolling}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[column, styles.content]}

@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { PagedList } from './PagedList';
+import { idOf, itemsOf, PagedList } from './PagedList';
+import { dataOf } from './QueryState';
 import { Text } from './Text';
 import { forText, makeStyles, size, space } from './theme';
 import { Touchable } from './Touchable';
@@ -28,6 +30,31 @@ import { Touchable } from './Touchable';
 /** In a narrower window, the sidebar leaves the columns too little room for a date or a status. */
 const TABLE_FROM = forText(1024);
 
+/** A list can pin one of its items but not a part of its header, so the column heads are its first item. */
+const HEADS = 'heads';
+const PINNED_HEADS = {
+  // The list's header counts as 0.
+  stickyHeaderIndices: [1],
+  // A browser then scrolls a row that takes the focus out from under the heads.
+  style: /** @type {import('react-native').ViewStyle} */ ({ scrollPaddingTop: forText(size.control) }),
+};
+
+const isBlank = (/** @type {ReactNode} */ content) => content === null || content === undefined || content === '';
+
+/**
+ * A column's name, unseen, for a screen reader to say before the cell. Table roles would not do: a row is a button,
+ * whose content is read as plain text, and phones have no such roles.
+ * @param {{ title: string }} props
+ */
+function SpokenTitle({ title }) {
+  const { t } = useTranslation();
+  return (
+    <Text numberOfLines={1} selectable={false} style={useStyles().unseen}>
+      {t('desk.spokenColumn', { title })}
+    </Text>
+  );
+}
+
 /** @param {{ content: ReactNode, isName?: boolean, align?: 'left' | 'right' }} props */
 function Cell({ content, isName, align }) {
   if (typeof content === 'object' && content !== null) return <View style={{ maxWidth: '100%' }}>{content}</View>;
@@ -43,9 +70,9 @@ function Cell({ content, isName, align }) {
 }
 
 /**
- * A list that is a table at a desk and rows on a phone. It takes all of PagedList's props.
+ * A list that is a table at a desk and rows on a phone. It takes PagedList's props, but has no sections.
  * @template Item
- * @param {import('./PagedList').ListProps<Item> & TableProps<Item>} props
+ * @param {Omit<import('./PagedList').ListProps<Item>, 'sectionOf'> & TableProps<Item>} props
  */
 export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, renderNarrow, ...listProps }) {
   const styles = useStyles();
@@ -63,11 +90,12 @@ export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, 
       if (isWide) {
         return (
           <View key={index} style={cellStyle(column)}>
+            {index > 0 && !isBlank(content) && <SpokenTitle title={column.title} />}
             <Cell content={content} isName={index === 0} align={column.align} />
           </View>
         );
       }
-      if (content === null || content === undefined || content === '') return null;
+      if (isBlank(content)) return null;
       return (
         <View key={index} style={styles.pair}>
           {index > 0 && (
@@ -96,6 +124,8 @@ export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, 
     );
   };
 
+  if (!isWide) return <PagedList {...listProps} renderItem={renderNarrow ?? renderRow} />;
+
   const heads = (
     <View style={styles.heads}>
       <View style={styles.headCells}>
@@ -111,7 +141,19 @@ export function Table({ columns, onPressRow, renderActions, actionsWidth = 200, 
     </View>
   );
 
-  return <PagedList {...listProps} columnHeads={isWide && heads} renderItem={(!isWide && renderNarrow) || renderRow} />;
+  const { query, items = itemsOf(query && dataOf(query)), keyOf = idOf } = listProps;
+  /** @type {(Item | typeof HEADS)[]} */
+  const rows = items.length > 0 ? [HEADS, ...items] : [];
+
+  return (
+    <PagedList
+      {...listProps}
+      items={rows}
+      keyOf={(row) => (row === HEADS ? HEADS : keyOf(row))}
+      renderItem={(row) => (row === HEADS ? heads : renderRow(row))}
+      scrolling={PINNED_HEADS}
+    />
+  );
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -121,6 +163,7 @@ const useStyles = makeStyles((colors) => ({
   wideRow: { flexDirection: 'row', alignItems: 'center' },
   cells: { flex: 1, minHeight: size.control, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   cell: { padding: space.s },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: colors.clear },
   right: { alignItems: 'flex-end', paddingRight: space.l },
   pairs: { gap: space.xs, paddingVertical: space.m },
   pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.m },

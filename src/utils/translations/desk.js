@@ -18,6 +18,7 @@ export default {
         status: 'Statut',
         total: 'Total',
       },
+      spokenColumn: '{{title}} :',
       access: { linked: 'Inscrit', invited: 'Invité', none: 'Non invité' },
       picker: {
         spoken: '{{label}} : {{chosen}}',
@@ -27,6 +28,7 @@ export default {
       },
       search: {
         label: 'Copropriétaire, lot ou immeuble',
+        clear: 'Effacer la recherche',
         examples: 'Cherchez par nom, e-mail, numéro de lot ou immeuble, par exemple « Tilleuls 12 ».',
         widen: 'Vérifiez l’orthographe, ou élargissez les filtres.',
         more: 'Il y a d’autres résultats : précisez votre recherche.',
@@ -66,8 +68,8 @@ export default {
         filters: { pending: 'En attente', accepted: 'Acceptées', revoked: 'Révoquées' },
         statuses: { pending: 'En attente', accepted: 'Acceptée', revoked: 'Révoquée' },
         email: 'E-mail',
-        lotsIn_one: '{{building}}, lot {{numbers}}',
-        lotsIn_other: '{{building}}, lots {{numbers}}',
+        lotsIn_one: '{{building}}, lot\u00a0{{numbers}}',
+        lotsIn_other: '{{building}}, lots\u00a0{{numbers}}',
         sentOn: 'Créée le {{date}}',
         linkExpired: 'Lien expiré : renvoyez-la',
         acceptedBy: 'Par {{name}}\nle {{date}}',
@@ -140,6 +142,7 @@ export default {
         status: 'Status',
         total: 'Total',
       },
+      spokenColumn: '{{title}}:',
       access: { linked: 'Signed up', invited: 'Invited', none: 'Not invited' },
       picker: {
         spoken: '{{label}}: {{chosen}}',
@@ -149,6 +152,7 @@ export default {
       },
       search: {
         label: 'Co-owner, lot or building',
+        clear: 'Clear the search',
         examples: 'Search by name, e-mail, lot number or building, such as “Tilleuls 12”.',
         widen: 'Check the spelling, or widen the filters.',
         more: 'There are more results: narrow your search.',
@@ -187,8 +191,8 @@ export default {
         filters: { pending: 'Pending', accepted: 'Accepted', revoked: 'Revoked' },
         statuses: { pending: 'Pending', accepted: 'Accepted', revoked: 'Revoked' },
         email: 'E-mail',
-        lotsIn_one: '{{building}}, lot {{numbers}}',
-        lotsIn_other: '{{building}}, lots {{numbers}}',
+        lotsIn_one: '{{building}}, lot\u00a0{{numbers}}',
+        lotsIn_other: '{{building}}, lots\u00a0{{numbers}}',
         sentOn: 'Created on {{date}}',
         linkExpired: 'Link expired: send it again',
         acceptedBy: 'By {{name}}\non {{date}}',
