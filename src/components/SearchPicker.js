@@ -20,7 +20,8 @@ import { Touchable } from './Touchable';
 
 /** @typedef {{ value: string, title: string, detail?: string }} Match */
 
-const MATCHES_HEIGHT = forText(420);
+/** Five rows and a half, so that a longer list is seen to go on. */
+const MATCHES_HEIGHT = forText(396);
 
 /**
  * What stands for a chosen record until its name has come.

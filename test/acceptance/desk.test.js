@@ -168,3 +168,14 @@ check('staff see their unread notifications without opening the menu', async (wo
   await app.tap('Notifications 1');
   await app.see('Demande de suppression de données');
 });
+
+check('one tap clears a search and brings the queues back', async (world) => {
+  await world.server.createLot();
+  const app = await openDesk(world);
+  await app.type(SEARCH, 'zzz');
+  await app.see('Aucun résultat');
+  await app.tap('Effacer la recherche');
+  await app.seeEnabled(/Demandes de documents/);
+  await app.notSee('Aucun résultat');
+  expect(await app.valueOf(SEARCH)).toBe('');
+});

@@ -11,7 +11,7 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** A laptop, and the narrowest window that has both sidebar and tables with text at 200%. */
 const STAFF_WINDOWS = [VIEWPORTS.desk, { width: 2048, height: 1152 }];
 
-/** Runs in the page. What axe cannot see: controls that Tab never reaches, and content past the window's edge. */
+/** Runs in the page. What axe cannot see: controls that Tab never reaches, and content past its window or its box. */
 function findLayoutProblems() {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
@@ -29,7 +29,16 @@ function findLayoutProblems() {
     const { left, right } = element.getBoundingClientRect();
     return left < -1 || right > window.innerWidth + 1;
   });
+  const pen = document.createElement('canvas').getContext('2d');
+  const overfull = shown('input[placeholder]').filter((input) => {
+    const { fontSize, fontFamily, paddingLeft, paddingRight } = window.getComputedStyle(input);
+    pen.font = `${fontSize} ${fontFamily}`;
+    return (
+      pen.measureText(input.placeholder).width > input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight)
+    );
+  });
   return [
+    ...overfull.map((input) => `placeholder cut short: ${input.placeholder}`),
     ...unreachable.map((element) => `out of the keyboard's reach: ${nameOf(element)}`),
     ...cutOff.map((element) => `past the window's edge: ${nameOf(element)}`),
   ];

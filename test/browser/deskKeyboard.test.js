@@ -35,3 +35,11 @@ check('the focus returns to an import’s column once its role is chosen', async
   await app.seeEnabled('Importer 1 lot');
   await seeFocusOn(app, /^Poids/);
 });
+
+check('clearing a search leaves the focus in its box', async ({ server, openApp }) => {
+  const app = await openApp({ as: server.staff.user.email, width: 'desk', path: 'staff/buildings' });
+  await app.type('Nom ou adresse', 'zzz');
+  await press(app, 'Effacer la recherche');
+  await app.page().keyboard.type('tilleuls');
+  expect(await app.valueOf('Nom ou adresse')).toBe('tilleuls');
+});
