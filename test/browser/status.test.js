@@ -18,3 +18,13 @@ check('staff see a task that keeps failing, and try it again once the service is
   await eventually(async () => expect(await server.drain()).toEqual([]));
   await app.see('Aucune tâche automatique n’est en échec');
 });
+
+check('a saved status does not say that all is well', async ({ server, openApp }) => {
+  const app = await openApp({ as: server.staff.user.email, path: 'staff/status' });
+  await app.see('Aucune tâche automatique n’est en échec');
+  await app.goOffline();
+  await app.notSee('Aucune tâche automatique n’est en échec');
+  await app.see('Dernière sauvegarde');
+  await app.goOnline();
+  await app.see('Aucune tâche automatique n’est en échec');
+});

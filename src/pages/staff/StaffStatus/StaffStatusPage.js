@@ -11,6 +11,7 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { StatusBadge } from '../../../components/StatusBadge';
+import { useIsOnline } from '../../../redux/connection';
 import { useGetStatusQuery } from '../../../redux/operations';
 import { formatDateTime } from '../../../utils/format';
 import { FailingJobRow } from './FailingJobRow';
@@ -25,13 +26,13 @@ const SERVICES = /** @type {const} */ ([
   ['mail', Mail],
 ]);
 
-/** @param {{ status: PortalStatus }} props */
-function Status({ status: { failingJobs, services, lastBackupAt, hasNightlyBackups, version } }) {
+/** @param {{ status: PortalStatus, isCurrent: boolean }} props A saved copy must not say that all is well. */
+function Status({ status: { failingJobs, services, lastBackupAt, hasNightlyBackups, version }, isCurrent }) {
   const { t } = useTranslation();
   return (
     <>
       {failingJobs.length === 0 ? (
-        <Banner tone="success" message={t('operations.allWell')} />
+        isCurrent && <Banner tone="success" message={t('operations.allWell')} />
       ) : (
         <>
           <Banner
@@ -78,9 +79,10 @@ function Status({ status: { failingJobs, services, lastBackupAt, hasNightlyBacku
 export default function StaffStatusPage() {
   const { t } = useTranslation();
   const query = useGetStatusQuery(undefined, { pollingInterval: useIsFocused() ? REFRESH_MS : 0 });
+  const isCurrent = useIsOnline() && !query.error;
   return (
     <Screen title={t('menu.StaffStatus')} onRefresh={query.refetch}>
-      <QueryState query={query}>{(status) => <Status status={status} />}</QueryState>
+      <QueryState query={query}>{(status) => <Status status={status} isCurrent={isCurrent} />}</QueryState>
     </Screen>
   );
 }

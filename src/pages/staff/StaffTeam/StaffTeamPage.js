@@ -9,6 +9,7 @@ import { Form } from '../../../components/form/Form';
 import { TextField } from '../../../components/form/TextField';
 import { PendingInvitationRow } from '../../../components/InvitationParts';
 import { itemsOf, PagedList } from '../../../components/PagedList';
+import { StaleNotice, useRefreshOnReturn } from '../../../components/QueryState';
 import { RemoveButton } from '../../../components/RemoveButton';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
@@ -83,7 +84,9 @@ function MemberRow({ member: { id, displayName: name, email }, isLast }) {
 export default function StaffTeamPage() {
   const { t } = useTranslation();
   const members = useGetStaffMembersInfiniteQuery();
-  const invitations = itemsOf(useGetInvitationsInfiniteQuery({ role: 'staff', status: 'pending' }).currentData);
+  const pending = useGetInvitationsInfiniteQuery({ role: 'staff', status: 'pending' });
+  useRefreshOnReturn(pending);
+  const invitations = itemsOf(pending.currentData);
   const [isInviting, setIsInviting] = useState(false);
   const isAlone = itemsOf(members.currentData).length === 1;
   const close = () => setIsInviting(false);
@@ -96,6 +99,7 @@ export default function StaffTeamPage() {
     >
       <PagedList
         query={members}
+        header={!!pending.error && !members.error && <StaleNotice query={pending} />}
         sectionOf={() => t('desk.team.members')}
         renderItem={(member) => <MemberRow member={member} isLast={isAlone} />}
         footer={
