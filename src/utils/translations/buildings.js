@@ -59,7 +59,7 @@ export default {
         number: 'Numéro de lot',
         type: 'Type',
         floor: 'Étage',
-        floorHint: '0 pour le rez-de-chaussée, -1 pour le premier sous-sol.',
+        floorHint: '0 pour le rez-de-chaussée, -1 pour le 1er sous-sol.',
         surface: 'Surface',
         squareMetres: '{{surface, number}} m²',
         shares: 'Tantièmes',

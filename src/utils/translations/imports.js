@@ -5,7 +5,7 @@ export default {
       startMessage:
         'Une ligne par lot, avec au moins son numéro et ses tantièmes. Vous vérifierez tout avant l’enregistrement.',
       limits:
-        'Excel (xlsx), CSV ou texte tabulé, jusqu’à 20 000 lignes et 10 Mo. Réimporter un fichier met les lots à jour sans créer de doublons.',
+        'Excel (xlsx), CSV ou texte tabulé, jusqu’à 20\u00a0000 lignes et 10\u00a0Mo. Réimporter un fichier met les lots à jour sans créer de doublons.',
       nothingSaved: 'Ceci est un aperçu : rien n’est encore enregistré.',
       changeFile: 'Changer de fichier',
       sheet: 'Feuille du classeur',
@@ -59,7 +59,7 @@ export default {
     },
     errors: {
       import_has_problems: 'Le fichier a changé depuis l’aperçu et rien n’a été importé. Choisissez-le de nouveau.',
-      import_too_large: 'Ce fichier dépasse 10 Mo. Ne gardez que les lots de cet immeuble.',
+      import_too_large: 'Ce fichier dépasse 10\u00a0Mo. Ne gardez que les lots de cet immeuble.',
     },
   },
   en: {
@@ -68,7 +68,7 @@ export default {
       startMessage:
         'One row per lot, with at least its number and its shares. You can check everything before it is saved.',
       limits:
-        'Excel (xlsx), CSV or tab-separated text, up to 20,000 rows and 10 MB. Importing a file again updates its lots without duplicating them.',
+        'Excel (xlsx), CSV or tab-separated text, up to 20,000 rows and 10\u00a0MB. Importing a file again updates its lots without duplicating them.',
       nothingSaved: 'This is a preview: nothing is saved yet.',
       changeFile: 'Change file',
       sheet: 'Worksheet',
@@ -122,7 +122,7 @@ export default {
     },
     errors: {
       import_has_problems: 'The file has changed since the preview, and nothing was imported. Choose it again.',
-      import_too_large: 'This file is larger than 10 MB. Keep only this building’s lots.',
+      import_too_large: 'This file is larger than 10\u00a0MB. Keep only this building’s lots.',
     },
   },
 };

@@ -2,11 +2,11 @@ export default {
   fr: {
     performance: {
       days: '{{days}} jours',
-      devices: 'Démarrage par appareil',
+      devices: 'Démarrage médian par appareil',
       emptyMessage: 'Les mesures arrivent dès que quelqu’un utilise l’application.',
       emptyTitle: 'Aucune mesure sur cette période',
       errors: 'Erreurs',
-      lastSeen: 'dernière le {{date}}',
+      lastSeen: 'dernière fois le {{date}}',
       noErrors: 'Aucune erreur sur cette période',
       pageNames: {
         DataDeletion: 'Suppression des données',
@@ -41,7 +41,7 @@ export default {
         TenantForm: 'Saisie d’un locataire',
         Tenants: 'Locataires',
       },
-      pages: 'Ouverture des pages',
+      pages: 'Ouverture des pages (médiane)',
       period: 'Période',
       spread_one: 'Une seule mesure',
       spread_other: '{{duration}} au plus, 9 fois sur 10 ({{total}}\u00a0mesures)',
@@ -54,11 +54,11 @@ export default {
   en: {
     performance: {
       days: '{{days}} days',
-      devices: 'Start-up by device',
+      devices: 'Median start-up by device',
       emptyMessage: 'Measurements come in as soon as someone uses the app.',
       emptyTitle: 'No measurements in this period',
       errors: 'Errors',
-      lastSeen: 'last on {{date}}',
+      lastSeen: 'last seen on {{date}}',
       noErrors: 'No errors in this period',
       pageNames: {
         DataDeletion: 'Data deletion',
@@ -93,7 +93,7 @@ export default {
         TenantForm: 'Tenant form',
         Tenants: 'Tenants',
       },
-      pages: 'Opening a page',
+      pages: 'Median time to open a page',
       period: 'Period',
       spread_one: 'One measurement only',
       spread_other: '9 in 10 within {{duration}} ({{total}}\u00a0measurements)',

@@ -17,7 +17,7 @@ import { Select } from '../../../components/Select';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Table } from '../../../components/Table';
 import { Text } from '../../../components/Text';
-import { size } from '../../../components/theme';
+import { forText, size, space } from '../../../components/theme';
 import { useGetInvitationsInfiniteQuery } from '../../../redux/invitations';
 import { openPage } from '../../../utils/navigation';
 
@@ -87,11 +87,11 @@ export default function StaffInvitationsPage() {
         renderActions={(invitation) => <InvitationActions invitation={invitation} />}
         renderNarrow={(invitation) => (
           <Row title={invitation.email} detail={lotsOf(invitation)}>
-            <Text variant="detail" color="secondary">
-              {followUpOf(invitation)}
-            </Text>
-            <Group isInline style={{ justifyContent: 'space-between' }}>
+            <Group isInline gap="s" style={{ marginTop: space.xs }}>
               <Group>{badgeOf(invitation)}</Group>
+              <Text variant="detail" color="secondary" style={{ flexGrow: 1, flexShrink: 1, flexBasis: forText(100) }}>
+                {followUpOf(invitation)}
+              </Text>
               <InvitationActions invitation={invitation} />
             </Group>
           </Row>
