@@ -30,7 +30,7 @@ export function RequestDetails({ request, documentActions }) {
         <Banner tone="neutral" title={t('documents.requests.staffMessage')} message={request.staffMessage} />
       )}
       <View>
-        <Fact label={t('lots.label')} value={formatPlace(request)} />
+        <Fact label={t('documents.place')} value={formatPlace(request)} />
         <Fact label={t('documents.requests.owner')} value={request.ownerName} />
         <Fact label={t('documents.requests.sentOn')} value={formatDate(request.createdAt)} />
       </View>

@@ -109,3 +109,15 @@ check('the plate follows a change while past meetings are listed', async ({ serv
   await app.tap('Assemblées');
   await app.see(`2 novembre ${year} 19 h 00`);
 });
+
+check('someone with no lot is not promised the next meeting', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email, path: 'meetings' });
+  await app.see('La prochaine apparaîtra ici');
+
+  await server.staff.ok.delete(`/lots/${owner.lot.id}/owners/${owner.user.id}`);
+  await app.restart();
+  await app.openLink('meetings');
+  await app.see('dès qu’un lot sera rattaché');
+  await app.notSee('La prochaine apparaîtra ici');
+});

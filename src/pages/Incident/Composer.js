@@ -1,4 +1,5 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -76,6 +77,7 @@ export function Composer({ incident }) {
       {!!obstacle && (
         <Banner
           tone={obstacle === 'thread_closed' ? 'neutral' : 'waiting'}
+          icon={obstacle === 'chat_offline' ? WifiOff : undefined}
           message={describeError({ code: obstacle })}
         />
       )}

@@ -9,6 +9,7 @@ import { MeetingRow } from '../../components/MeetingRow';
 import { itemsOf, PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useWithPlate } from '../../components/useWithPlate';
+import { useMyLots } from '../../redux/home';
 import { useGetMyMeetingsInfiniteQuery } from '../../redux/meetings';
 import { openPage } from '../../utils/navigation';
 
@@ -24,6 +25,7 @@ export default function MeetingsPage() {
   );
   const upcoming = useGetMyMeetingsInfiniteQuery({ when: 'upcoming' });
   const query = useWithPlate(useGetMyMeetingsInfiniteQuery({ when }), upcoming);
+  const hasLots = useMyLots().length > 0;
   // A saved list may have aged since it was fetched.
   const next = itemsOf(upcoming.currentData).find(
     (meeting) => !meeting.cancelledAt && !isMeetingOver(meeting, new Date()),
@@ -44,7 +46,7 @@ export default function MeetingsPage() {
           <EmptyState
             icon={CalendarDays}
             title={t(`meetings.empty.${when}`)}
-            message={t(`meetings.emptyHint.${when}`)}
+            message={t(hasLots ? `meetings.emptyHint.${when}` : 'meetings.noLots')}
           />
         }
       />

@@ -121,7 +121,7 @@ export default {
         title: 'Your request',
         sent: 'Request sent',
         next: {
-          normal: 'Your manager has received it, and will reply in its messages.',
+          normal: 'Your manager has received it. Track the request to read their reply.',
           urgent: 'Your manager has been alerted. If it cannot wait, call this number too.',
         },
         manager: '{{name}}, building manager',

@@ -24,6 +24,7 @@ export default {
         upcoming: 'La prochaine apparaîtra ici dès que le syndic la publiera.',
         past: 'Vous retrouverez ici les assemblées tenues et leurs procès-verbaux.',
       },
+      noLots: 'Vous verrez les assemblées de votre immeuble dès qu’un lot sera rattaché à votre compte.',
       parisTime: '{{time}}, heure de Paris',
       place: 'Lieu',
       video: 'Visioconférence',
@@ -64,11 +65,11 @@ export default {
         daysLeft_one: 'Il ne reste que {{count}} jour',
         daysLeft_other: 'Il ne reste que {{count}} jours',
         shortNotice:
-          'Sauf urgence, la convocation doit être notifiée au moins {{days}} jours avant l’assemblée. Vérifiez qu’elle est déjà partie.',
+          'Sauf urgence, la convocation doit être notifiée au moins {{days}}\u00a0jours avant l’assemblée. Vérifiez qu’elle est déjà partie.',
         publicationNote:
           'Le portail prévient les copropriétaires, mais ne remplace pas la convocation officielle. Vous pourrez joindre des documents juste après.',
         correctionNote:
-          'Les copropriétaires sont prévenus de tout changement à une assemblée à venir. Le portail ne remplace pas la convocation officielle.',
+          'Les copropriétaires sont prévenus de toute modification d’une assemblée à venir. Le portail ne remplace pas la convocation officielle.',
         attach: 'Joindre un document',
         attachMinutes: 'Joindre le procès-verbal',
         attachSubmit: 'Joindre',
@@ -117,6 +118,7 @@ export default {
         upcoming: 'The next one will appear here as soon as your manager publishes it.',
         past: 'Meetings that were held will be here, with their minutes.',
       },
+      noLots: 'You will see your building’s meetings as soon as a lot is linked to your account.',
       parisTime: '{{time}}, Paris time',
       place: 'Place',
       video: 'Video call',
@@ -156,7 +158,7 @@ export default {
         daysLeft_one: 'Only {{count}} day left',
         daysLeft_other: 'Only {{count}} days left',
         shortNotice:
-          'Except in an emergency, the law requires {{days}} days’ notice. Check that the formal notice has already gone out.',
+          'Except in an emergency, the law requires {{days}}\u00a0days’ notice. Check that the formal notice has already gone out.',
         publicationNote:
           'The portal tells the co-owners, but does not replace the formal notice of meeting. You can attach documents next.',
         correctionNote:

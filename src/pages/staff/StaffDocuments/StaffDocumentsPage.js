@@ -18,6 +18,7 @@ import { Table } from '../../../components/Table';
 import { useOpenFile } from '../../../components/useOpenFile';
 import { WithdrawDocumentButton } from '../../../components/WithdrawDocumentButton';
 import { useGetStaffLotQuery } from '../../../redux/buildings';
+import { useIsOnline } from '../../../redux/connection';
 import { useGetDocumentsInfiniteQuery } from '../../../redux/documents';
 import { formatShortDate } from '../../../utils/format';
 import { formatPlace } from '../../../utils/formatPlace';
@@ -28,13 +29,14 @@ import { openPage } from '../../../utils/navigation';
 /** @param {{ document: Document }} props */
 function OpenButton({ document: { title, fileUrl, fileName } }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { openFile, isOpening, progress } = useOpenFile();
   return (
     <View>
       <IconButton
         icon={Download}
         label={t('documents.open', { title })}
-        disabled={isOpening}
+        disabled={isOpening || !isOnline}
         onPress={() => openFile({ path: fileUrl, fileName })}
       />
       {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}
