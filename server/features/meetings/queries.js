@@ -9,17 +9,20 @@ import { upcomingAfter } from './summary.js';
 /** @import { Db } from '../../db/database.js' */
 /** @import { Viewer } from '../lots/ownership.js' */
 
-/** @param {Db} db */
-const fromMeetings = (db) => db.selectFrom('meetings').innerJoin('buildings', 'buildings.id', 'meetings.buildingId');
+/** Given a join, the planner expects many meetings and reads every building. */
+const buildingName = /** @type {import('kysely').RawBuilder<string>} */ (
+  sql`(select name from buildings where id = meetings.building_id)`
+).as('buildingName');
 
 /**
  * @param {Db} db
  * @param {Viewer} user
  */
 const selectMeetings = (db, user) =>
-  fromMeetings(db)
+  db
+    .selectFrom('meetings')
     .selectAll('meetings')
-    .select(['buildings.name as buildingName', attachmentsOf(sql.ref('meetings.id')).as('documents')])
+    .select([buildingName, attachmentsOf(sql.ref('meetings.id')).as('documents')])
     .where(buildingVisibleTo(user, 'meetings.buildingId'));
 
 /**
@@ -65,8 +68,9 @@ export async function requireMeeting(db, user, id) {
  * @param {Date} to
  */
 export const findMeetingsBetween = (db, from, to) =>
-  fromMeetings(db)
-    .select(['meetings.id', 'buildingId', 'buildings.name as buildingName', 'startsAt', 'publishedAt'])
+  db
+    .selectFrom('meetings')
+    .select(['meetings.id', 'buildingId', buildingName, 'startsAt', 'publishedAt'])
     .where('startsAt', '>=', from)
     .where('startsAt', '<', to)
     .where('cancelledAt', 'is', null)
