@@ -31,7 +31,10 @@ check('the focus returns to an import’s column once its role is chosen', async
   const buffer = Buffer.from('Lot;Nature;Poids\n1;Cave;600');
   await app.pick('Choisir un fichier', [{ name: 'lots.csv', mimeType: 'text/csv', buffer }]);
   await press(app, /^Poids/);
-  await press(app, 'Tantièmes généraux', 'radio');
+  // An arrow only moves here, since a choice closes the sheet.
+  await app.page().getByRole('radio', { name: 'Numéro de lot' }).press('ArrowRight');
+  await app.seeEnabled('Tantièmes généraux', { role: 'radio' });
+  await app.page().keyboard.press('Enter');
   await app.seeEnabled('Importer 1 lot');
   await seeFocusOn(app, /^Poids/);
 });

@@ -52,6 +52,7 @@ export function ColumnRoles({ columns, disabled, onChange }) {
             options={COLUMN_ROLES.map((value) => ({ value, label: t(`imports.roles.${value}`) }))}
             value={edited.role}
             disabled={disabled}
+            isFinal
             onChange={choose}
           />
         </Sheet>
