@@ -24,3 +24,22 @@ for (const role of ['owner', 'staff']) {
     await app.see('Payé le');
   });
 }
+
+check('a linked call never opens over another tab, however slowly its page loads', async ({ server, openApp }) => {
+  const { owner, call } = await issueCall(server);
+  const app = await openApp({ as: owner.user.email, profile: { serviceWorkers: 'block' } });
+  await app.see('Total à régler');
+  const page = app.page();
+  let letCodeArrive;
+  const mayArrive = new Promise((resolve) => (letCodeArrive = resolve));
+  await page.route('**/PaymentsPage-*', (route) => mayArrive.then(() => route.continue()));
+  await page.goto(`${server.url}/app/payments?callId=${call.id}`, { waitUntil: 'commit' });
+  await app.tap('Accueil', { role: 'tab' });
+
+  const asked = page.waitForResponse(`**/calls/${call.id}`);
+  letCodeArrive();
+  await asked;
+  await app.notSee('Payer par virement');
+  await app.tap('Paiements', { role: 'tab' });
+  await app.seeEnabled('Ravalement', { role: 'button' });
+});

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPayable, isUnpaid } from '../../../domain/calls';
 import { Banner } from '../../components/Banner';
@@ -37,6 +39,12 @@ export function CallSheet({ callId, onClose }) {
   const payment = useCardPayment([callId], onClose);
   const call = dataOf(query);
   const paymentId = call?.paymentId;
+
+  // A link's tab may be left before its code has come. The sheet must not then cover another tab.
+  const isFocused = useIsFocused();
+  const [wasInView, setWasInView] = useState(isFocused);
+  if (isFocused && !wasInView) setWasInView(true);
+  if (!wasInView) return null;
 
   function openReceipt() {
     onClose();
