@@ -15,7 +15,7 @@ export default [
     name: 'call-batch-preview',
     ...form,
     async steps(app) {
-      await app.type(/^(Libellé|Label)/, 'Ravalement de la façade');
+      await app.type(/^(Libellé|Description)/, 'Ravalement de la façade');
       await app.setDate(/^(Échéance|Due date)/, '2099-04-01');
       await app.type(/^(Montant|Amount) 1/, '12 345,67');
       await app.tap(/Ajouter un montant|Add an amount/);

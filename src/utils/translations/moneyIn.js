@@ -245,7 +245,7 @@ export default {
         },
         from: 'First day',
         to: 'Last day',
-        total: 'Collected from {{from}} to {{to}}',
+        total: 'Collected {{from}} – {{to}}',
         lessReversed: '{{received}} received, less {{reversed}} reversed',
         receivedOn: 'Received',
         file: 'Payments from {{from}} to {{to}}',

@@ -180,7 +180,7 @@ export default {
       },
       methods: { card: 'Card', transfer: 'Transfer', cheque: 'Cheque' },
       breakdown: {
-        title: 'How your share is calculated',
+        title: 'How the share is calculated',
         share: '{{total}} × {{shares}} / {{totalShares}} shares',
       },
       transfer: {
