@@ -13,6 +13,7 @@ import { dataOf } from '../../components/QueryState';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { useWithPlate } from '../../components/useWithPlate';
 import { useGetMyCallsInfiniteQuery } from '../../redux/calls';
 import { useGetMyPaymentsInfiniteQuery } from '../../redux/payments';
 import { formatDate, formatMoney, formatWhen } from '../../utils/format';
@@ -23,18 +24,6 @@ import { openPage } from '../../utils/navigation';
 /** @import { Payment } from '../../../domain/schemas/payments' */
 
 /** @typedef {import('../../components/QueryState').Query<{ items: Balance[] }>} BalancesQuery */
-
-/**
- * The plate is part of the list: they are refreshed together, and a failure of either shows.
- * @template {import('../../components/QueryState').Query<unknown>} ListQuery
- * @param {ListQuery} query
- * @param {BalancesQuery} balancesQuery
- */
-function useWithBalances(query, { refetch: refetchBalances, error }) {
-  const refetchList = query.refetch;
-  const refetch = useCallback(() => Promise.all([refetchList(), refetchBalances()]), [refetchList, refetchBalances]);
-  return { ...query, refetch, error: query.error ?? error };
-}
 
 /** @param {{ balance: Balance, onPay: (balance: Balance) => void }} props */
 function BalanceRow({ balance, onPay }) {
@@ -92,10 +81,7 @@ const sectionOf = (/** @type {Call | Balance} */ item) =>
  */
 export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, onOpen, onPay }) {
   const { t } = useTranslation();
-  const query = useWithBalances(
-    useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined }),
-    balancesQuery,
-  );
+  const query = useWithPlate(useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined }), balancesQuery);
   const calls = itemsOf(query.currentData);
   const owed = itemsOf(dataOf(balancesQuery)).filter((balance) => balance.dueCents > 0);
   const isByBuilding = isUnpaidOnly && owed.length > 1 && calls.length > 0;
@@ -143,7 +129,7 @@ const renderPayment = (/** @type {Payment} */ payment) => (
 /** @param {{ lotId: string | undefined, header: ReactNode, balancesQuery: BalancesQuery }} props */
 export function PaymentList({ lotId, header, balancesQuery }) {
   const { t } = useTranslation();
-  const query = useWithBalances(useGetMyPaymentsInfiniteQuery({ lotId }), balancesQuery);
+  const query = useWithPlate(useGetMyPaymentsInfiniteQuery({ lotId }), balancesQuery);
   return (
     <PagedList
       query={query}
