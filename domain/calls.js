@@ -45,6 +45,9 @@ export const totalOf = (items) => items.reduce((total, item) => total + item.amo
 /** What an owner writes on a transfer, and staff then search for. @param {string} callId */
 export const callReference = (callId) => `AF-${callId.slice(-8).toUpperCase()}`;
 
+/** Who a transfer is made out to, in any language. @param {string} buildingName */
+export const payeeName = (buildingName) => `Syndicat des copropriétaires – ${buildingName}`;
+
 const MAX_REFERENCES = 10;
 
 /** The reference of one payment for several calls, within the 140 characters of a SEPA transfer. @param {string[]} callIds */

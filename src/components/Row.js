@@ -50,7 +50,9 @@ export function Row({
       <View style={styles.body}>
         <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * getTextScale() }]}>
           {gap}
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong" color={disabled ? 'secondary' : undefined}>
+            {title}
+          </Text>
           {gap}
           {!!detail && (
             <Text variant="detail" color="secondary">
@@ -70,7 +72,7 @@ export function Row({
         )}
       </View>
       {onPress && trailingIcon && (
-        <Glyph icon={trailingIcon} color={trailingIcon === ChevronRight ? 'fieldBorder' : 'action'} />
+        <Glyph icon={trailingIcon} color={disabled || trailingIcon === ChevronRight ? 'fieldBorder' : 'action'} />
       )}
     </>
   );

@@ -79,6 +79,7 @@ check(
     const app = await openApp({ as: owner.user.email });
     await app.tap('Paiements');
     await app.tap('Tout payer');
+    await app.see('Syndicat des copropriétaires – ');
     await app.tap('Copier l’IBAN');
     await eventually(async () => expect(await app.clipboard()).toBe('FR7630006000011234567890189'));
 

@@ -3,7 +3,7 @@ import { friendlyFormatIBAN } from 'ibantools';
 import keyBy from 'lodash/keyBy.js';
 import uniq from 'lodash/uniq.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { isUnpaid } from '../../../domain/calls.js';
+import { isUnpaid, payeeName } from '../../../domain/calls.js';
 import { parisDateOf } from '../../../domain/dates.js';
 import { formatMoney } from '../../../domain/money.js';
 import { formatPhone } from '../../../domain/phone.js';
@@ -96,7 +96,7 @@ function writeNotice(letter, notice, { locale, publicUrl }) {
   if (isUnpaid(notice.status)) {
     letter.section(t('howToPay'));
     letter.facts([
-      [t('payee'), t('syndicate', { name: notice.buildingName })],
+      [t('payee'), payeeName(notice.buildingName)],
       [t('iban'), notice.iban && friendlyFormatIBAN(notice.iban)],
       [t('reference'), notice.reference],
       [t('online'), `${publicUrl}/app/`],

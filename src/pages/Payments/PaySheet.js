@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
+import { payeeName } from '../../../domain/calls';
 import { cardRefusal } from '../../../domain/payments';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -75,7 +76,7 @@ export function TransferDetails({ payee: { buildingName, iban }, reference }) {
   const { t } = useTranslation();
   return (
     <Section title={t('payments.transfer.title')}>
-      <Fact label={t('payments.transfer.payee')} value={buildingName} />
+      <Fact label={t('payments.transfer.payee')} value={payeeName(buildingName)} />
       <Fact
         label={t('payments.transfer.iban')}
         value={iban ? iban.replace(/.{4}(?=.)/g, '$& ') : t('payments.transfer.askIban')}

@@ -35,9 +35,9 @@ export default {
       seeCallsDetail: 'Pour saisir un règlement ou retirer un appel',
       notices: 'Avis à imprimer',
       noticesByPost: 'Avis des copropriétaires sans compte',
-      noticesByPostDetail: 'PDF, une page par lot, à envoyer par la poste',
+      noticesByPostDetail: 'PDF, un avis par lot, à envoyer par la poste',
       allNotices: 'Tous les avis',
-      allNoticesDetail: 'PDF, une page par lot',
+      allNoticesDetail: 'PDF, un avis par lot',
     },
     errors: {
       empty_share_key: 'Aucun lot de cet immeuble n’a de tantièmes dans l’une des clés choisies.',
@@ -82,9 +82,9 @@ export default {
       seeCallsDetail: 'To record a payment or withdraw a call',
       notices: 'Notices to print',
       noticesByPost: 'Notices for co-owners with no account',
-      noticesByPostDetail: 'PDF, one page per lot, to send by post',
+      noticesByPostDetail: 'PDF, one notice per lot, to send by post',
       allNotices: 'All notices',
-      allNoticesDetail: 'PDF, one page per lot',
+      allNoticesDetail: 'PDF, one notice per lot',
     },
     errors: {
       empty_share_key: 'No lot of this building has shares in one of the chosen cost keys.',
