@@ -10,6 +10,21 @@ import { selectPortal } from './session';
 
 const hasPush = (/** @type {unknown} */ state) => selectPortal(/** @type {CoreState} */ (state))?.hasPush !== false;
 
+/**
+ * @param {PushState} push
+ * @param {(request: { url: string, method: string, body?: object }) => unknown} send
+ * @returns {Promise<PushState['status']>}
+ */
+async function tellServer(push, send) {
+  if (push.status !== 'on' && push.status !== 'refused') return push.status;
+  const request = push.status === 'on' ? { method: 'PUT', body: push.device } : { method: 'DELETE' };
+  const { error } = /** @type {{ error?: unknown }} */ (await send({ url: '/me/push-tokens', ...request }));
+  // A return from the phone's settings starts no new query while this one runs.
+  const latest = await readPushState();
+  if (latest.status !== push.status) return tellServer(latest, send);
+  return push.status === 'on' && error && !isConnectionError(error) ? 'failed' : push.status;
+}
+
 const pushApi = api.enhanceEndpoints({ addTagTypes: ['Push'] }).injectEndpoints({
   endpoints: (build) => ({
     /**
@@ -19,12 +34,7 @@ const pushApi = api.enhanceEndpoints({ addTagTypes: ['Push'] }).injectEndpoints(
     syncPush: /** @type {QueryEndpoint<PushState['status']>} */ (
       build.query({
         async queryFn(_, { getState }, _options, send) {
-          const push = hasPush(getState()) ? await readPushState() : { status: /** @type {const} */ ('unsupported') };
-          const url = '/me/push-tokens';
-          if (push.status === 'refused') await send({ url, method: 'DELETE' });
-          if (push.status !== 'on') return { data: push.status };
-          const { error } = await send({ url, method: 'PUT', body: push.device });
-          return { data: error && !isConnectionError(error) ? 'failed' : 'on' };
+          return { data: hasPush(getState()) ? await tellServer(await readPushState(), send) : 'unsupported' };
         },
         providesTags: ['Push'],
       })

@@ -63,7 +63,7 @@ check('a renewed token replaces the old one, and sign-out removes it', async (wo
 check(
   'with permission refused, Profile says so and leads to the settings, whose changes are followed',
   async (world) => {
-    const { owner, app, token, expectTokens } = await signInOnPhone(world, ({ device }) =>
+    const { app, token, expectTokens } = await signInOnPhone(world, ({ device }) =>
       device.refused.add('notifications'),
     );
     await app.tap('Profil');
@@ -77,13 +77,27 @@ check(
     await app.notSee('Les notifications sont désactivées');
 
     pushDevice().permission = 'denied';
-    // A return to the app is passed over while the one before is still being answered.
-    await eventually(async () => {
-      app.emit('appState:change', 'active');
-      expect((await owner.ok.get('/me')).pushTokens).toEqual([]);
-    });
+    app.emit('appState:change', 'active');
+    await expectTokens([]);
   },
 );
+
+check('permission given while the server is still being told of the refusal is followed', async (world) => {
+  const { app, token, expectTokens } = await signInOnPhone(world, ({ device }) => device.refused.add('notifications'));
+  await app.tap('Profil');
+  await app.see('Les notifications sont désactivées sur ce téléphone');
+
+  const send = globalThis.fetch;
+  globalThis.fetch = (request, ...rest) => {
+    if (request.method === 'DELETE') pushDevice().permission = 'granted';
+    return send(request, ...rest);
+  };
+  await eventually(() => {
+    if (pushDevice().permission !== 'granted') app.emit('appState:change', 'active');
+    expect(pushDevice().permission).toBe('granted');
+  });
+  await expectTokens([token]);
+});
 
 check('with no token to be had, Profile says so and can try again', async (world) => {
   const { app, token, expectTokens } = await signInOnPhone(world, () => (pushDevice().fcmToken = null));
