@@ -17,10 +17,12 @@ function focusInPlace(element) {
  */
 export function focusTitle(title) {
   if (!(title instanceof HTMLElement)) return;
-  // The page is shown a frame after it gains the focus.
+  const before = document.activeElement;
+  // The page is shown a frame after it gains the focus. On a slow machine, its reader may have moved on by then.
   requestAnimationFrame(() => {
-    const isTaken = document.activeElement?.closest('input, textarea, [role=dialog], [role=tab]');
-    if (!isTaken || isTaken.closest('[aria-hidden=true]')) focusInPlace(title);
+    const now = document.activeElement;
+    const isTaken = (now !== before && !isLost()) || now?.closest('input, textarea, [role=dialog], [role=tab]');
+    if (!isTaken || now?.closest('[aria-hidden=true]')) focusInPlace(title);
   });
 }
 

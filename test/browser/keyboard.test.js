@@ -118,6 +118,24 @@ check('the focus is never dropped: by a busy button, a sheet, or a control that 
   await seeFocusOn(staff.page(), 'Ajouter un lot');
 });
 
+check('a page whose first frame is late leaves the focus where it has since been put', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email });
+  const page = app.page();
+  await app.see('Total à régler');
+  await tabTo(page, 'Profil');
+  await page.evaluate(() => {
+    window.lateFrames = [];
+    window.requestAnimationFrame = (callback) => window.lateFrames.push(callback);
+  });
+  await page.keyboard.press('Enter');
+  await app.seeEnabled('Se déconnecter');
+  await tabTo(page, 'Se déconnecter');
+
+  await page.evaluate(() => window.lateFrames.splice(0).forEach((callback) => callback(performance.now())));
+  expect(await focusedName(page)).toBe('Se déconnecter');
+});
+
 check('the tab bar and a radio group are one stop each, and follow the arrow keys', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const app = await openApp({ as: owner.user.email });
