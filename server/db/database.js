@@ -6,7 +6,6 @@ import { lockFolder } from './embedded/folderLock.js';
 import { scheduleUpkeep } from './embedded/upkeep.js';
 import { assertOwnKind, claimData, holdsPortalData } from './installation.js';
 import { migrate } from './migrate.js';
-import { PLANNER_PARAMETERS } from './planner.js';
 import { createPool, withConnection, withPreparedSelects } from './pool.js';
 
 /** @import { Logger } from 'pino' */
@@ -54,7 +53,8 @@ async function connectToServer(connectionString, log) {
     {
       connectionString,
       application_name: APPLICATION_NAME,
-      options: `${PLANNER_PARAMETERS.join(' ')} -c timezone=UTC -c datestyle=ISO`,
+      // Compiling costs more than any of these queries.
+      options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
       max: 10,
       idleTimeoutMillis: 300_000,
       connectionTimeoutMillis: 15_000,
