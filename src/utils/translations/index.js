@@ -9,6 +9,7 @@ import incidentReports from './incidentReports';
 import incidents from './incidents';
 import meetings from './meetings';
 import moneyIn from './moneyIn';
+import moneyReports from './moneyReports';
 import notifications from './notifications';
 import operations from './operations';
 import payments from './payments';
@@ -28,6 +29,7 @@ export const onDemand = [
   incidents,
   meetings,
   moneyIn,
+  moneyReports,
   notifications,
   operations,
   payments,
