@@ -68,6 +68,7 @@ function accountReducer(state, action) {
 /** @type {Reducer<State>} */
 function rootReducer(state, action) {
   const next = accountReducer(state, action);
+  if (next.offlineCopy && next.api === state?.api) return next;
   const offlineCopy = updateOfflineCopy(next.offlineCopy, next.api);
   return offlineCopy === next.offlineCopy ? next : { ...next, offlineCopy };
 }
