@@ -4,7 +4,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
-const FOLDERS = ['bench', 'demo', 'domain', 'server', 'test/access', 'test/operations'];
+const FOLDERS = ['bench', 'demo', 'domain', 'scripts', 'server', 'test/access', 'test/operations'];
 
 /** @param {string} path */
 const findTests = (path) =>

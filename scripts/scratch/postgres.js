@@ -5,7 +5,8 @@ import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
-import { endProcess, findFreePorts, findProgram, LOOPBACK, waitFor } from './programs.js';
+import { reservePort } from './ports.js';
+import { endProcess, findProgram, LOOPBACK, waitFor } from './programs.js';
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
 
@@ -39,7 +40,7 @@ export async function startScratchPostgres() {
   const setUp = ['-U', 'postgres', '--pwfile=password', '--auth=password', '-E', 'UTF8', '--no-locale', '--no-sync'];
   execFileSync(join(binaries, 'initdb'), ['-D', 'data', ...setUp], { ...options, stdio: 'pipe' });
 
-  const [port] = await findFreePorts(1);
+  const port = await reservePort();
   const url = `postgres://postgres:${password}@${LOOPBACK}:${port}/postgres`;
   // Without fsync a killed server still loses nothing; only a power cut would.
   const settings = {

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-import { holdPort } from '../../demo/holdPort.js';
 
 /** @import { ChildProcess } from 'node:child_process' */
 
@@ -14,13 +13,6 @@ export const LOOPBACK = '127.0.0.1';
  */
 export const findProgram = (name, otherFolders = []) =>
   [...(process.env.PATH ?? '').split(delimiter), ...otherFolders].map((folder) => join(folder, name)).find(existsSync);
-
-/** @param {number} count */
-export async function findFreePorts(count) {
-  const held = await Promise.all(Array.from({ length: count }, () => holdPort(LOOPBACK, 0)));
-  for (const { release } of held) release();
-  return held.map(({ port }) => port);
-}
 
 /** @param {ChildProcess} child */
 export const hasEnded = (child) => child.exitCode !== null || child.signalCode !== null;

@@ -3,7 +3,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { CreateBucketCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
-import { endProcess, findFreePorts, findProgram, LOOPBACK, waitFor } from './programs.js';
+import { reservePorts } from './ports.js';
+import { endProcess, findProgram, LOOPBACK, waitFor } from './programs.js';
 
 export const SCRATCH_CREDENTIALS = { accessKeyId: 'scratch', secretAccessKey: 'scratch-secret' };
 
@@ -29,7 +30,7 @@ export async function startScratchS3() {
   await writeFile(join(folder, 's3.json'), JSON.stringify({ identities: [identity] }));
 
   const portNames = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
-  const ports = await findFreePorts(portNames.length);
+  const ports = await reservePorts(portNames.length);
   const flags = {
     ...Object.fromEntries(portNames.map((name, index) => [name, ports[index]])),
     dir: folder,

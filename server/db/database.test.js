@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { findFreePorts } from '../../scripts/scratch/programs.js';
+import { reservePort } from '../../scripts/scratch/ports.js';
 import { createTestInstallation } from '../../test/support/database.js';
 import { createLog } from '../log.js';
 import { readDataSettings } from '../settings.js';
@@ -75,7 +75,7 @@ for (const [content, fill] of Object.entries(FOREIGN_DATA)) {
 }
 
 test('a server that cannot be reached is named, without its password', async () => {
-  const [port] = await findFreePorts(1);
+  const port = await reservePort();
   const databaseUrl = `postgres://copro:hunter2@127.0.0.1:${port}/copro`;
   await assert.rejects(openDatabase({ ...options, databaseUrl }), /^(?!.*hunter2).*Check DATABASE_URL/);
 });

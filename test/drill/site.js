@@ -3,7 +3,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startScratchPostgres } from '../../scripts/scratch/postgres.js';
-import { findFreePorts, waitFor } from '../../scripts/scratch/programs.js';
+import { reservePorts } from '../../scripts/scratch/ports.js';
+import { waitFor } from '../../scripts/scratch/programs.js';
 import { startBalancer } from '../support/balancer.js';
 import { prepareServices, READY, runCopro, spawnCopro } from '../support/copro.js';
 
@@ -42,7 +43,7 @@ export async function createSite({ isEmbedded }) {
     COPRO_DATA: join(folder, 'data'),
     ...(postgres && { DATABASE_URL: postgres.url }),
   };
-  const ports = await findFreePorts(isEmbedded ? 1 : 2);
+  const ports = await reservePorts(isEmbedded ? 1 : 2);
   const balancer = await startBalancer(Number(env.PORT), ports);
   const servers = ports.map((port) => createProcess(join(folder, `${port}.json`), { ...env, PORT: String(port) }));
   await runCopro(['setup-chat'], env);

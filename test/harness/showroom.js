@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startDemo } from '../../demo/launch.js';
 import { USERS } from '../../demo/sampleFirm/property.js';
+import { reservePort } from '../../scripts/scratch/ports.js';
 import { createSession } from '../../server/features/accounts/sessions.js';
 import { createClient } from '../support/client.js';
 import { createTestInstallation } from '../support/database.js';
@@ -36,7 +37,7 @@ function doubleFontSize() {
 export async function openShowroom() {
   const browser = await launchChromium();
   const { env, remove } = await createTestInstallation();
-  const demo = await startDemo({ env, port: 0, dataDir: env.COPRO_DATA });
+  const demo = await startDemo({ env, port: await reservePort(), dataDir: env.COPRO_DATA });
   const { url, portal } = demo;
 
   async function locate(screen) {

@@ -8,6 +8,7 @@ import { after, test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { startDemo } from '../../demo/launch.js';
+import { reservePort } from '../../scripts/scratch/ports.js';
 import { checkBackup } from '../../server/backups/read.js';
 import { restoreBackup } from '../../server/backups/restore.js';
 import { backUpTo, makeBackup, saveBackup } from '../../server/backups/write.js';
@@ -80,7 +81,7 @@ test('the commands back up a running server and restore identical rows, files an
 });
 
 test('the whole sample firm moves from the embedded database to the one under test', async (context) => {
-  const demo = await startDemo({ port: 0, dataDir: join(scratch, 'demo') });
+  const demo = await startDemo({ port: await reservePort(), dataDir: join(scratch, 'demo') });
   context.after(demo.stop);
   await demo.portal.jobs.stop();
   await backUpTo(demo.portal, join(scratch, 'demo.tar.gz'));

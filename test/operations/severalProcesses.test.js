@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signIn } from '../../demo/signIn.js';
 import { startScratchPostgres } from '../../scripts/scratch/postgres.js';
-import { findFreePorts, waitFor } from '../../scripts/scratch/programs.js';
+import { reservePorts } from '../../scripts/scratch/ports.js';
+import { waitFor } from '../../scripts/scratch/programs.js';
 import { startBalancer } from '../support/balancer.js';
 import { createTestBucket } from '../support/bucket.js';
 import { createClient } from '../support/client.js';
@@ -16,7 +17,7 @@ test('two processes on one database', { skip }, async (t) => {
   const postgres = await startScratchPostgres();
   const { url, env, standIns } = await prepareServices();
   const folder = await createTestInstallation();
-  const ports = await findFreePorts(2);
+  const ports = await reservePorts(2);
   const balancer = await startBalancer(Number(env.PORT), ports);
   const shared = { ...env, ...folder.env, ...(await createTestBucket()).env, DATABASE_URL: postgres.url };
   // Both migrate the empty database at the same moment.

@@ -3,7 +3,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { startStandIns } from '../../demo/standIns/index.js';
-import { endProcess, findFreePorts, hasEnded, waitFor } from '../../scripts/scratch/programs.js';
+import { reservePort } from '../../scripts/scratch/ports.js';
+import { endProcess, hasEnded, waitFor } from '../../scripts/scratch/programs.js';
 
 const COPRO = fileURLToPath(new URL('../../server/cli/copro.js', import.meta.url));
 export const STAFF_EMAIL = 'manager@example.com';
@@ -51,7 +52,7 @@ export async function serve(env, options) {
 
 /** Starts the stand-ins and gives all the settings that `copro serve` needs, except where its data is. */
 export async function prepareServices() {
-  const [port] = await findFreePorts(1);
+  const port = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const standIns = await startStandIns({ portalUrl: url });
   return { url, standIns, env: { PUBLIC_URL: url, PORT: String(port), STAFF_EMAILS: STAFF_EMAIL, ...standIns.env } };

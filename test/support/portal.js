@@ -1,7 +1,7 @@
 import pino from 'pino';
-import { holdPort } from '../../demo/holdPort.js';
 import { signIn } from '../../demo/signIn.js';
 import { startStandIns } from '../../demo/standIns/index.js';
+import { reservePort } from '../../scripts/scratch/ports.js';
 import { buildApp } from '../../server/app.js';
 import { setUpWorkspace } from '../../server/features/chat/setup.js';
 import { openPortal } from '../../server/portal.js';
@@ -38,7 +38,7 @@ function createClock() {
  * TEST_LOG=error (or another level) shows the server's log.
  */
 export async function startTestPortal({ env = {}, now, work = false, rateLimits = NO_RATE_LIMITS, log } = {}) {
-  const { port, release } = await holdPort('127.0.0.1', 0);
+  const port = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const [installation, standIns] = await Promise.all([createTestInstallation(), startStandIns({ portalUrl: url })]);
 
@@ -62,8 +62,6 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
   });
   if (portal.chat) await setUpWorkspace(portal.chat, settings);
   const app = await buildApp(portal, { rateLimits });
-  await app.ready();
-  await release();
   await app.listen({ port, host: '127.0.0.1' });
 
   /** Signs in through the real flow and resolves to a client, which also has `user` and `token`. */
