@@ -38,12 +38,13 @@ function useIsOutdated({ buildingId, payableCallIds }, lotId) {
  * @param {Balance} props.balance As it was when tapped, so that what is charged is what is shown even if a new call
  *   arrives.
  * @param {string | undefined} props.lotId
+ * @param {(isPaying: boolean) => void} props.onPaying
  * @param {() => void} props.onClose
  */
-export function BalanceSheet({ balance, lotId, onClose }) {
+export function BalanceSheet({ balance, lotId, onPaying, onClose }) {
   const { t } = useTranslation();
   const { payableCallIds: callIds, payableCents } = balance;
-  const payment = useCardPayment(callIds, onClose);
+  const payment = useCardPayment(callIds, onClose, onPaying);
   const { currentData } = useGetMyCallsInfiniteQuery({ lotId, unpaid: true }, AS_LOADED);
   const lines = itemsOf(currentData)
     .filter((call) => callIds.includes(call.id))

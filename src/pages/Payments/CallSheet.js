@@ -32,11 +32,11 @@ function ProcessingBanner({ call, payment }) {
   );
 }
 
-/** @param {{ callId: string, onClose: () => void }} props */
-export function CallSheet({ callId, onClose }) {
+/** @param {{ callId: string, onPaying: (isPaying: boolean) => void, onClose: () => void }} props */
+export function CallSheet({ callId, onPaying, onClose }) {
   const { t } = useTranslation();
   const query = useListedMeanwhile(useGetCallQuery(callId), 'getMyCalls', callId);
-  const payment = useCardPayment([callId], onClose);
+  const payment = useCardPayment([callId], onClose, onPaying);
   const call = dataOf(query);
   const paymentId = call?.paymentId;
 

@@ -17,7 +17,11 @@ const VIEWS = /** @type {const} */ (['unpaid', 'calls', 'history']);
 /** @param {import('../../utils/navigation').PageProps<{ lotId?: string, callId?: string }>} props */
 export default function PaymentsPage({ route, navigation }) {
   const { t } = useTranslation();
-  const { lotId, callId } = route.params;
+  // A link or a notification must not take the card sheet away: it is followed once the payment is over.
+  const [isPaying, setIsPaying] = useState(false);
+  const [params, setParams] = useState(route.params);
+  if (!isPaying && params !== route.params) setParams(route.params);
+  const { lotId, callId } = params;
   const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('unpaid'));
   const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
   const balancesQuery = useGetBalancesQuery({ lotId });
@@ -66,9 +70,21 @@ export default function PaymentsPage({ route, navigation }) {
         />
       )}
       {!!callId && (
-        <CallSheet key={callId} callId={callId} onClose={() => navigation.setParams({ callId: undefined })} />
+        <CallSheet
+          key={callId}
+          callId={callId}
+          onPaying={setIsPaying}
+          onClose={() => navigation.setParams({ callId: undefined })}
+        />
       )}
-      {balanceToPay && <BalanceSheet balance={balanceToPay} lotId={lotId} onClose={() => setBalanceToPay(null)} />}
+      {!callId && balanceToPay && (
+        <BalanceSheet
+          balance={balanceToPay}
+          lotId={lotId}
+          onPaying={setIsPaying}
+          onClose={() => setBalanceToPay(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { callsApi, MONEY_TAGS, useLazyGetCallQuery } from '../../redux/calls';
 import { useReleaseCallMutation, useStartPaymentMutation } from '../../redux/payments';
 import { useAppDispatch } from '../../redux/store';
@@ -14,8 +14,9 @@ import { openPage } from '../../utils/navigation';
  * One card payment, from Pay to the receipt. Whatever the card sheet says, the outcome shown is the server's.
  * @param {string[]} callIds
  * @param {() => void} onLeave Called before the receipt opens.
+ * @param {(isPaying: boolean) => void} onPaying Told when a payment starts, and when it is over.
  */
-export function useCardPayment(callIds, onLeave) {
+export function useCardPayment(callIds, onLeave, onPaying) {
   const [callId] = callIds;
   const dispatch = useAppDispatch();
   const [requestStart] = useStartPaymentMutation();
@@ -26,6 +27,12 @@ export function useCardPayment(callIds, onLeave) {
   const [result, setResult] = useState(/** @type {{ error?: unknown, decline?: Decline | null }} */ ({}));
   // The sheet may report its end after the user has closed it.
   const lastEnded = useRef(started);
+
+  const isPaying = isBusy || !!started;
+  useEffect(() => {
+    onPaying(isPaying);
+    return () => onPaying(false);
+  }, [isPaying, onPaying]);
 
   /** @param {() => Promise<typeof result>} step */
   async function run(step) {
