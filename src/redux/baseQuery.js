@@ -20,7 +20,10 @@ import { selectUser } from './session';
 const TIMEOUT_MS = 15_000;
 const PROXY_FAILURES = [502, 503, 504];
 
-/** The server answered 401 to the account that is signed in. */
+/**
+ * The server answered 401 to the account that is signed in.
+ * @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<Problem>}
+ */
 export const sessionRefused = createAction('session/refused');
 
 const fetchJson = fetchBaseQuery({ timeout: TIMEOUT_MS, responseHandler: 'text' });
@@ -83,6 +86,6 @@ export async function baseQuery(request, queryApi) {
   const isOnline = !isConnectionError(outcome.error);
   if (isOnline !== selectIsOnline(getState())) queryApi.dispatch(isOnline ? connectionRestored() : connectionLost());
   if (outcome.error?.status === 401 && senderId && senderId === selectUser(getState())?.id)
-    queryApi.dispatch(sessionRefused());
+    queryApi.dispatch(sessionRefused(outcome.error));
   return outcome;
 }

@@ -17,9 +17,8 @@ export function createSessionListeners() {
 
   listen({
     actionCreator: sessionRefused,
-    // The server keeps nothing that would tell a deleted account's token from any other that it does not know.
-    effect: (_, { dispatch, getState }) =>
-      dispatch(endSession(selectUser(getState())?.deletionRequestedAt ? 'deleted' : 'expired')),
+    effect: ({ payload }, { dispatch }) =>
+      dispatch(endSession(payload.code === 'account_deleted' ? 'deleted' : 'expired')),
   });
 
   listen({

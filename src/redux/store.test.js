@@ -148,10 +148,18 @@ describe('the end of a session', () => {
     expect(await savedText()).not.toMatch(/private|leak|anne/);
   });
 
-  test('a refusal after asking for deletion leaves nothing either, not even unsent work', async () => {
+  test('an expiry while a deletion is only requested keeps the unsent work', async () => {
     store.dispatch(signedIn({ ...anne, deletionRequestedAt: '2027-01-05T08:00:00Z' }));
     store.dispatch({ type: 'noted', note: 'leak' });
     answerJson({ code: 'signed_out' }, 401);
+    await store.dispatch(endpoints.kept.initiate('list'));
+    store.dispatch(signedIn(anne));
+    expect(store.getState().notes).toEqual(['leak']);
+  });
+
+  test('a completed deletion leaves nothing, not even unsent work', async () => {
+    store.dispatch({ type: 'noted', note: 'leak' });
+    answerJson({ code: 'account_deleted' }, 401);
     await store.dispatch(endpoints.kept.initiate('list'));
     expect(selectSession(store.getState())).toMatchObject({ user: null, endReason: 'deleted' });
     expect(await savedText()).not.toMatch(/leak|anne/);

@@ -68,14 +68,14 @@ check('an expired session returns to Sign-in', async ({ server, openApp }) => {
   await app.see('Villa des Premiers');
 });
 
-check('someone whose deletion was completed is not asked to sign in again', async ({ server, openApp }) => {
+check('a deleted account is told so, even on a device that never knew of the request', async ({ server, openApp }) => {
   const owner = await createOwnerIn(server, 'Villa des Premiers');
-  await owner.ok.post('/me/deletion-request');
   const app = await openApp({ as: owner.user.email });
   await app.see('Villa des Premiers');
+  await owner.ok.post('/me/deletion-request');
   await server.staff.ok.post(`/staff/deletion-requests/${owner.user.id}/complete`);
   await app.restart();
-  await app.see('Vous avez demandé la suppression de vos données');
+  await app.see('Votre compte a été supprimé');
   await app.notSee('Votre session a expiré');
   await app.notSee('Villa des Premiers');
 });

@@ -40,6 +40,12 @@
  * @property {Date} expiresAt
  */
 
-/** @typedef {{ users: UsersTable, sessions: SessionsTable, signIns: SignInsTable }} Tables */
+/**
+ * @typedef {object} Tables
+ * @property {UsersTable} users
+ * @property {SessionsTable} sessions
+ * @property {{ tokenHash: string, deletedAt: Date }} deletedSessions
+ * @property {SignInsTable} signIns
+ */
 
 export {};

@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/errors.js';
 import { assertOwnOrigin, readSessionCookie, setSessionCookie } from './sessionCookie.js';
-import { createSessionFinder } from './sessions.js';
+import { createSessionFinder, isOfDeletedAccount } from './sessions.js';
 
 /** @import { App } from '../../http/fastify.js' */
 /** @import { Portal } from '../../portal.js' */
@@ -29,6 +29,8 @@ export function guardRoutes(app, portal, { limitAccount, limitAddress }) {
     const session = token && (await findSession(token));
     if (!session) {
       await limitAddress(request, reply);
+      if (token && (await isOfDeletedAccount(portal.db, token)))
+        throw new ApiError(401, 'account_deleted', 'This account was deleted at its owner’s request.');
       throw new ApiError(401, 'signed_out', 'Sign in first.');
     }
     request.user = session.user;

@@ -1,3 +1,4 @@
+import { markSessionsDeleted } from './sessions.js';
 import { dismiss } from './team.js';
 import { getUser } from './users.js';
 
@@ -11,6 +12,7 @@ import { getUser } from './users.js';
  * @param {{ userId: string }} who
  */
 export async function erasePersonalData(trx, portal, { userId }) {
+  await markSessionsDeleted(trx, userId, portal.now());
   await dismiss(trx, portal, userId);
   await trx.deleteFrom('users').where('id', '=', userId).execute();
 }

@@ -62,6 +62,24 @@ export const endSessions = (db, which) =>
     .where((eb) => eb.and(which))
     .execute();
 
+/**
+ * Keeps the hashes of an account's tokens, and nothing else, so that its devices learn of its deletion.
+ * @param {Db} trx
+ * @param {string} userId
+ * @param {Date} now
+ */
+export const markSessionsDeleted = (trx, userId, now) =>
+  sql`
+    insert into deleted_sessions (token_hash, deleted_at)
+    select token_hash, ${now}::timestamptz from sessions where user_id = ${userId}`.execute(trx);
+
+/**
+ * @param {Db} db
+ * @param {string} token
+ */
+export const isOfDeletedAccount = (db, token) =>
+  db.selectFrom('deletedSessions').select('tokenHash').where('tokenHash', '=', hashSecret(token)).executeTakeFirst();
+
 /** @param {Portal} portal */
 export async function forgetExpiredSessions({ db, now }) {
   const since = (/** @type {number} */ idleMs) => new Date(now().getTime() - idleMs);
@@ -70,4 +88,5 @@ export async function forgetExpiredSessions({ db, now }) {
     where users.id = sessions.user_id and sessions.last_used_at < case users.role
       when 'staff' then ${since(SESSION_IDLE_MS.staff)}::timestamptz else ${since(SESSION_IDLE_MS.coowner)}::timestamptz
     end`.execute(db);
+  await db.deleteFrom('deletedSessions').where('deletedAt', '<', since(SESSION_IDLE_MS.coowner)).execute();
 }

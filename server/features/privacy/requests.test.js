@@ -80,3 +80,22 @@ test('an account that a restore brings back returns to the queue with its first 
   assert.equal((await complete(revived)).status, 204);
   assert.equal((await revived.get('/me')).status, 401);
 });
+
+test('a deleted account’s tokens say so for a year, and no other refused token does', async () => {
+  const [deleted, waiting] = [await t.createOwner(), await t.createOwner()];
+  const refusalOf = async (owner) => (await owner.get('/me')).body.code;
+  for (const owner of [deleted, waiting]) await owner.ok.post('/me/deletion-request');
+  await complete(deleted);
+  await waiting.ok.delete('/auth/session');
+  assert.equal(await refusalOf(waiting), 'signed_out');
+
+  const start = t.clock.now();
+  for (const [days, code] of [
+    [364, 'account_deleted'],
+    [366, 'signed_out'],
+  ]) {
+    t.clock.set(new Date(start.getTime() + days * 86_400_000));
+    await t.portal.jobs.run('accounts.forgetSessions');
+    assert.equal(await refusalOf(deleted), code);
+  }
+});

@@ -53,7 +53,9 @@ export default function SignInPage({ invitation, startError, onStart }) {
         {t(invitation ? 'signIn.invited' : 'signIn.intro')}
       </Text>
       {!error && endReason === 'expired' && <Banner message={t('errors.signed_out')} />}
-      {!error && endReason === 'deleted' && <Banner title={t('signIn.deletedTitle')} message={t('signIn.deleted')} />}
+      {!error && endReason === 'deleted' && (
+        <Banner title={t('errors.account_deleted')} message={t('signIn.deleted')} />
+      )}
       <ErrorBanner error={error} />
       <QueryState query={config}>
         {({ providers }) => (

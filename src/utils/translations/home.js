@@ -8,9 +8,8 @@ export default {
       button: 'Se connecter avec {{provider}}',
       offline: 'Vous pourrez vous connecter dès le retour du réseau.',
       otherLanguage: 'English',
-      deletedTitle: 'Vous avez demandé la suppression de vos données',
       deleted:
-        'Votre accès prend fin dès qu’elle est effectuée : vous n’avez rien d’autre à faire. Si vous souhaitez revenir, le syndic vous enverra une nouvelle invitation.',
+        'Vous n’avez rien d’autre à faire. Si vous souhaitez revenir, le syndic vous enverra une nouvelle invitation.',
     },
     notLinked: {
       title: 'Accès en attente',
@@ -53,9 +52,8 @@ export default {
       button: 'Sign in with {{provider}}',
       offline: 'You can sign in as soon as you are back online.',
       otherLanguage: 'Français',
-      deletedTitle: 'You asked for your data to be deleted',
       deleted:
-        'Your access ends as soon as that is done, and there is nothing more for you to do. Should you wish to come back, the firm can send you a new invitation.',
+        'There is nothing more for you to do. Should you wish to come back, the firm can send you a new invitation.',
     },
     notLinked: {
       title: 'Access pending',
