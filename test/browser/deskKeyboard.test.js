@@ -46,3 +46,16 @@ check('clearing a search leaves the focus in its box', async ({ server, openApp 
   await app.page().keyboard.type('tilleuls');
   expect(await app.valueOf('Nom ou adresse')).toBe('tilleuls');
 });
+
+check('Enter in a field does not record a sale, which cannot be undone', async ({ server, openApp }) => {
+  const lot = await server.createLot();
+  const app = await openApp({ as: server.staff.user.email, width: 'desk', path: `staff/lots/${lot.id}/sale` });
+  await app.type('Nom de l’acquéreur', 'Zoé Acheteuse');
+  await app.page().keyboard.press('Enter');
+  await app.type('E-mail de l’acquéreur', 'zoe@example.com');
+  await press(app, 'Enregistrer la vente');
+  await eventually(async () => {
+    const { items } = await server.staff.ok.get('/invitations');
+    expect(items.map(({ email }) => email)).toContain('zoe@example.com');
+  });
+});

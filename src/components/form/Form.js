@@ -21,13 +21,13 @@ import { LeaveGuard } from './LeaveGuard';
  * @typedef {object} SubmitProps
  * @property {string} submitLabel
  * @property {import('../theme').Icon} [submitIcon]
- * @property {boolean} [isDestructive]
+ * @property {boolean} [isDestructive] Only its button sends it, never Enter in a field.
  * @property {boolean} [worksOffline] Otherwise the button is disabled offline, with the reason.
  */
 
 const NO_SUBSCRIPTION = /** @type {import('final-form').FormSubscription} */ ({});
 
-/** Submits the enclosing form; undefined while it cannot be sent. */
+/** Submits the enclosing form from a field; undefined where that may not be done. */
 export const SubmitContext = createContext(/** @type {(() => void) | undefined} */ (undefined));
 
 /** @param {SubmitProps & { children: import('react').ReactNode }} props */
@@ -53,7 +53,7 @@ function Body({ submitLabel, submitIcon, isDestructive, worksOffline, children }
 
   return (
     <View ref={view} style={{ gap: space.page }}>
-      <SubmitContext value={canSend ? submit : undefined}>
+      <SubmitContext value={canSend && !isDestructive ? submit : undefined}>
         <FieldsContext value={fields}>{children}</FieldsContext>
       </SubmitContext>
       <Group>
