@@ -1,21 +1,19 @@
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusTitle, rememberFocus } from '../utils/focus';
+import { CloseGuardsContext, useCloseGuards } from './closeGuards';
 import { IconButton } from './IconButton';
 import { Scroller } from './Scroller';
 import { OnPlateContext, Text } from './Text';
 import { makeStyles, radius, size, space, useIsWide, widths } from './theme';
 
-/** @typedef {(close: () => void) => boolean} CloseGuard Answers true to keep the sheet open, and may close it later. */
+const IsInSheetContext = createContext(false);
 
-/** The guards of the enclosing sheet. */
-export const CloseGuardsContext = createContext(/** @type {Set<CloseGuard> | null} */ (null));
-
-export const useIsInSheet = () => useContext(CloseGuardsContext) !== null;
+export const useIsInSheet = () => useContext(IsInSheetContext);
 
 /**
  * A bottom sheet on a phone and a dialog at a desk. Focus stays inside it; Escape, Back or a tap outside closes it.
@@ -26,7 +24,7 @@ export function Sheet({ isOpen, title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const [guards] = useState(() => /** @type {Set<CloseGuard>} */ (new Set()));
+  const { guards, tryClosing } = useCloseGuards();
   // Noted while drawing, since a field inside takes the focus before any effect runs.
   const returnFocus = useMemo(() => (isOpen ? rememberFocus() : undefined), [isOpen]);
   useEffect(() => returnFocus, [returnFocus]);
@@ -34,7 +32,7 @@ export function Sheet({ isOpen, title, onClose, children }) {
   // A new title means new content, which has taken away the control that had the focus.
   useEffect(() => focusTitle(titleRef.current), [title]);
 
-  const dismiss = () => [...guards].some((holds) => holds(onClose)) || onClose();
+  const dismiss = () => tryClosing(onClose);
   // A browser's Back, a link or a push changes the page, and the sheet would stay over the next one.
   const navigation = useContext(NavigationContext);
   const leaveWithPage = useEffectEvent(dismiss);
@@ -67,7 +65,9 @@ export function Sheet({ isOpen, title, onClose, children }) {
               <IconButton icon={X} color="secondary" label={t('common.close')} onPress={dismiss} />
             </View>
             <Scroller contentContainerStyle={styles.content}>
-              <CloseGuardsContext value={guards}>{children}</CloseGuardsContext>
+              <IsInSheetContext value>
+                <CloseGuardsContext value={guards}>{children}</CloseGuardsContext>
+              </IsInSheetContext>
             </Scroller>
           </OnPlateContext>
         </View>

@@ -15,3 +15,18 @@ check('staff learn that a request’s lot was sold before they upload a file for
   await app.see('Demande refusée');
   expect((await server.staff.ok.get(`/document-requests/${request.id}`)).status).toBe('rejected');
 });
+
+check('changing the answer to a request asks before it drops what was typed', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const request = await owner.ok.post('/document-requests', { lotId: owner.lot.id, type: 'statement' });
+  const app = await openApp({ as: server.staff.user.email, path: `staff/requests/${request.id}` });
+  await app.tap('Refuser', { role: 'radio' });
+  await app.type('Motif du refus', 'Envoyé par courrier');
+  await app.tap('Transmettre un fichier', { role: 'radio' });
+  await app.tap('Continuer la saisie');
+  expect(await app.valueOf('Motif du refus')).toBe('Envoyé par courrier');
+
+  await app.tap('Transmettre un fichier', { role: 'radio' });
+  await app.tap('Quitter sans enregistrer');
+  await app.see('Choisir un fichier');
+});

@@ -3,8 +3,8 @@ import { useContext, useEffect, useState } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { guardUnload } from '../../utils/unload';
+import { CloseGuardsContext } from '../closeGuards';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { CloseGuardsContext } from '../Sheet';
 
 /** @param {import('final-form').FormApi} form */
 function hasUnsavedInput(form) {
@@ -12,12 +12,12 @@ function hasUnsavedInput(form) {
   return !submitting && !!(submitSucceeded ? dirtySinceLastSubmit : dirty);
 }
 
-/** Asks before a page is left, or a sheet closed, with something typed and not saved. */
+/** Asks before a page is left, or the form closed, with something typed and not saved. */
 export function LeaveGuard() {
   const { t } = useTranslation();
   const form = useForm();
   const navigation = useContext(NavigationContext);
-  const sheetGuards = useContext(CloseGuardsContext);
+  const closeGuards = useContext(CloseGuardsContext);
   const [held, setHeld] = useState(/** @type {{ leave: () => void } | null} */ (null));
 
   useEffect(() => guardUnload(() => hasUnsavedInput(form)), [form]);
@@ -28,15 +28,15 @@ export function LeaveGuard() {
       if (isUnsaved) setHeld({ leave });
       return isUnsaved;
     }
-    sheetGuards?.add(holds);
+    closeGuards?.add(holds);
     const stopListening = navigation?.addListener('beforeRemove', (event) => {
       if (holds(() => navigation.dispatch(event.data.action))) event.preventDefault();
     });
     return () => {
-      sheetGuards?.delete(holds);
+      closeGuards?.delete(holds);
       stopListening?.();
     };
-  }, [form, navigation, sheetGuards]);
+  }, [form, navigation, closeGuards]);
 
   return (
     <ConfirmSheet

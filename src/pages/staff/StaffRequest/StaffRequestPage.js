@@ -5,6 +5,7 @@ import { checkFields } from '../../../../domain/validation';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Choice';
+import { CloseGuardsContext, useCloseGuards } from '../../../components/closeGuards';
 import { DocumentUploadForm } from '../../../components/DocumentUploadForm';
 import { Form } from '../../../components/form/Form';
 import { TextField } from '../../../components/form/TextField';
@@ -41,11 +42,51 @@ function TakeButton({ request }) {
 }
 
 /** @param {RequestProps} props */
+function DeliveryForm({ request }) {
+  const { t } = useTranslation();
+  const [deliver] = useDeliverRequestMutation();
+  return (
+    <DocumentUploadForm
+      initialValues={{ kind: request.type }}
+      submitLabel={t('documents.queue.deliver')}
+      onSubmit={async (upload) => {
+        await deliver({ ...upload, requestId: request.id }).unwrap();
+        showToast(t('documents.queue.delivered'));
+      }}
+    />
+  );
+}
+
+/** @param {RequestProps} props */
+function RejectionForm({ request }) {
+  const { t } = useTranslation();
+  const [reject] = useRejectRequestMutation();
+  return (
+    <Form
+      validate={(values) => checkFields(values, rejectionRules)}
+      onSubmit={async ({ message }) => {
+        await reject({ id: request.id, message }).unwrap();
+        showToast(t('documents.queue.rejected'));
+      }}
+      submitLabel={t('documents.queue.reject')}
+      isDestructive
+    >
+      <TextField
+        name="message"
+        multiline
+        limit={rejectionRules.message.length?.maximum}
+        label={t('documents.queue.message')}
+        hint={t('documents.queue.messageHint')}
+      />
+    </Form>
+  );
+}
+
+/** @param {RequestProps} props */
 function Answer({ request }) {
   const { t } = useTranslation();
   const [answer, setAnswer] = useState('deliver');
-  const [deliver] = useDeliverRequestMutation();
-  const [reject] = useRejectRequestMutation();
+  const { guards, tryClosing } = useCloseGuards();
 
   return (
     <Group gap="page">
@@ -58,37 +99,16 @@ function Answer({ request }) {
           isLabelHidden
           options={['deliver', 'reject'].map((value) => ({ value, label: t(`documents.queue.answers.${value}`) }))}
           value={answer}
-          onChange={setAnswer}
+          onChange={(chosen) => chosen === answer || tryClosing(() => setAnswer(chosen))}
         />
       )}
-      {answer === 'deliver' && !request.soldOn ? (
-        <DocumentUploadForm
-          initialValues={{ kind: request.type }}
-          submitLabel={t('documents.queue.deliver')}
-          onSubmit={async (upload) => {
-            await deliver({ ...upload, requestId: request.id }).unwrap();
-            showToast(t('documents.queue.delivered'));
-          }}
-        />
-      ) : (
-        <Form
-          validate={(values) => checkFields(values, rejectionRules)}
-          onSubmit={async ({ message }) => {
-            await reject({ id: request.id, message }).unwrap();
-            showToast(t('documents.queue.rejected'));
-          }}
-          submitLabel={t('documents.queue.reject')}
-          isDestructive
-        >
-          <TextField
-            name="message"
-            multiline
-            limit={rejectionRules.message.length?.maximum}
-            label={t('documents.queue.message')}
-            hint={t('documents.queue.messageHint')}
-          />
-        </Form>
-      )}
+      <CloseGuardsContext value={guards}>
+        {answer === 'deliver' && !request.soldOn ? (
+          <DeliveryForm request={request} />
+        ) : (
+          <RejectionForm request={request} />
+        )}
+      </CloseGuardsContext>
     </Group>
   );
 }
