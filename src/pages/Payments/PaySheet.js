@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { payeeName } from '../../../domain/calls';
 import { cardRefusal } from '../../../domain/payments';
@@ -28,6 +29,11 @@ export function PaySheet({ title, payment, onClose, children }) {
   const navigation = useNavigation();
   const portal = usePortal();
   const { started, end, isBusy } = payment;
+  const closeCardSheet = () => end('closed').then(() => navigation.isFocused() || onClose());
+  // The page may have been left while Pay was on its way.
+  const closeIfLeft = useEffectEvent(() => navigation.isFocused() || closeCardSheet());
+  useEffect(() => void (started && closeIfLeft()), [started]);
+
   if (!started || !portal?.cardPayments) {
     // Leaving while Pay is on its way would leave the call processing, with no card sheet.
     return (
@@ -38,7 +44,6 @@ export function PaySheet({ title, payment, onClose, children }) {
   }
 
   const { publishableKey, testSheetUrl } = portal.cardPayments;
-  const closeCardSheet = () => end('closed').then(() => navigation.isFocused() || onClose());
   const form = { started, publishableKey, onEnd: end };
   return (
     <Sheet isOpen title={t('payments.card.title')} onClose={closeCardSheet}>
