@@ -166,7 +166,8 @@ check('a draft that the server refuses stays, with the reason, and can be correc
   await app.see('Ce lot n’est plus rattaché à votre compte.');
 
   await app.restart();
-  await app.tap('Assistance');
+  await app.openLink('');
+  await app.tap(/1 envoi refusé, à corriger/);
   await app.tap(/Envoi refusé/);
   await app.tap('Modifier');
   expect(await app.valueOf('Description')).toBe(DESCRIPTION);

@@ -26,7 +26,8 @@ export function FollowUp({ home, lot }) {
   const { t } = useTranslation();
   const { lots } = home;
   const { nextMeeting: meeting, openRequests, openIncidents } = lot ?? home;
-  const unsent = useSelector(selectDrafts).filter(({ isFiled }) => !isFiled).length;
+  const unsent = useSelector(selectDrafts).filter(({ isFiled }) => !isFiled);
+  const refused = unsent.filter(({ refusal }) => refusal);
   const describeOpen = (/** @type {number} */ count) => t(count > 0 ? 'home.open' : 'home.noneOpen', { count });
   const hasSeveralBuildings = lots.some(({ buildingId }) => buildingId !== lots[0].buildingId);
   const meetingBuilding =
@@ -45,7 +46,11 @@ export function FollowUp({ home, lot }) {
       <Row
         icon={Wrench}
         title={t('home.incidents')}
-        detail={unsent > 0 ? t('home.unsent', { count: unsent }) : describeOpen(openIncidents)}
+        detail={
+          (refused.length > 0 && t('home.refused', { count: refused.length })) ||
+          (unsent.length > 0 && t('home.unsent', { count: unsent.length })) ||
+          describeOpen(openIncidents)
+        }
         onPress={() => openPage('Assistance')}
       />
       <Row

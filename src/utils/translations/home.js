@@ -34,6 +34,8 @@ export default {
       open_other: '{{count}} en cours',
       noneOpen: 'Aucune en cours',
       unsent: '{{count}} en attente d’envoi',
+      refused_one: '{{count}} envoi refusé, à corriger',
+      refused_other: '{{count}} envois refusés, à corriger',
       unreadTitle_one: '{{count}} notification non lue',
       unreadTitle_other: '{{count}} notifications non lues',
       manyUnread: 'Plus de 99 notifications non lues',
@@ -53,7 +55,7 @@ export default {
       offline: 'You can sign in as soon as you are back online.',
       otherLanguage: 'Français',
       deleted:
-        'There is nothing more for you to do. Should you wish to come back, the firm can send you a new invitation.',
+        'There is nothing more for you to do. Should you wish to come back, your manager will send you a new invitation.',
     },
     notLinked: {
       title: 'Access pending',
@@ -78,6 +80,8 @@ export default {
       open_other: '{{count}} open',
       noneOpen: 'None open',
       unsent: '{{count}} waiting to be sent',
+      refused_one: '{{count}} refused, to be corrected',
+      refused_other: '{{count}} refused, to be corrected',
       unreadTitle_one: '{{count}} unread notification',
       unreadTitle_other: '{{count}} unread notifications',
       manyUnread: 'More than 99 unread notifications',
