@@ -106,8 +106,12 @@ check('no button offers a document that cannot be had: with no lot, or offline',
 
   await server.staff.ok.delete(`/lots/${owner.lot.id}/owners/${owner.user.id}`);
   await app.goOnline();
-  for (const path of ['documents', 'requests']) {
+  for (const [path, title] of [
+    ['documents', 'Documents'],
+    ['requests', 'Mes demandes'],
+  ]) {
     await app.openLink(path);
+    await app.see(title);
     await app.see('dès qu’un lot sera rattaché');
     await app.notSee('Demander un document');
   }

@@ -182,6 +182,7 @@ check('offline, the plate’s Pay opens the saved call, with what a transfer nee
   const app = await openApp({ as: owner.user.email });
   await app.tap('Paiements');
   await app.see(LABEL);
+  await app.seeEnabled(/^Payer$/);
   await app.goOffline();
   await app.tap(/^Payer$/);
   await app.see(calls[0].reference);

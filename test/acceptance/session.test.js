@@ -97,13 +97,12 @@ check('a link opened while the app is starting is followed', async ({ server, op
   await app.see('Détail du lot');
 });
 
-check("a co-owner's link to a staff page, or to nowhere, opens Home", async ({ server, openApp }) => {
-  const owner = await server.createOwner();
-  const app = await openApp({ as: owner.user.email, path: 'staff/deletions' });
-  await app.see('Total à régler');
-  await app.openLink('no/such/page');
-  await app.see('Total à régler');
-});
+for (const path of ['staff/deletions', 'no/such/page'])
+  check(`a co-owner's link to ${path} opens Home`, async ({ server, openApp }) => {
+    const owner = await server.createOwner();
+    const app = await openApp({ as: owner.user.email, path });
+    await app.see('Total à régler');
+  });
 
 async function inviteTo(server, name) {
   const lot = await server.createLot({ buildingId: (await server.createBuilding({ name })).id });

@@ -114,7 +114,10 @@ check('the focus is never dropped: by a busy button, a sheet, or a control that 
 
   const staff = await openApp({ as: server.staff.user.email, path: 'staff/invitations/new' });
   await staff.tap(/Ajouter un lot/);
+  const sheet = staff.page().getByRole('dialog');
+  await sheet.waitFor();
   await staff.page().keyboard.press('Escape');
+  await sheet.waitFor({ state: 'detached' });
   await seeFocusOn(staff.page(), 'Ajouter un lot');
 });
 
@@ -151,6 +154,7 @@ check('the tab bar and a radio group are one stop each, and follow the arrow key
   await pressFor('Home', 'tab', 'Accueil');
   await pressFor('ArrowRight', 'tab', 'Paiements');
 
+  await app.seeEnabled('À payer', { role: 'radio' });
   await tabTo(page, 'À payer');
   await pressFor('ArrowDown', 'radio', 'Tous les appels');
   await pressFor('End', 'radio', 'Historique');

@@ -1,10 +1,12 @@
+import { addDays, parisDateOf, parisInstant } from '../../domain/dates.js';
 import { createDriver } from './driver.js';
 
 export const CHECK_TIMEOUT_MS = 300_000;
 
 /** Gives a scenario a portal of its own and a way to open the app on new devices, then clears it all away. */
 export async function runScenario(scenario, { startPortal, openDevice }) {
-  const server = await startPortal();
+  // At noon, so that no check sees the day or the month change.
+  const server = await startPortal({ now: parisInstant(addDays(parisDateOf(new Date()), 1), '12:00').getTime() });
   const devices = [];
 
   async function openApp({ as: email, locale = 'fr', ...options } = {}) {

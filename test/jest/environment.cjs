@@ -8,7 +8,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     this.global.outside = {
       fetch,
       WebSocket,
-      startTestPortal: async () => (await import('../support/portal.js')).startTestPortal(),
+      startTestPortal: async (options) => (await import('../support/portal.js')).startTestPortal(options),
       walkSignInPages: async (...args) => (await import('../../demo/signIn.js')).walkSignInPages(...args),
     };
   }
