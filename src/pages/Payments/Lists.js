@@ -17,6 +17,7 @@ import { useWithPlate } from '../../components/useWithPlate';
 import { useGetMyCallsInfiniteQuery } from '../../redux/calls';
 import { useGetMyPaymentsInfiniteQuery } from '../../redux/payments';
 import { formatDate, formatMoney, formatWhen } from '../../utils/format';
+import { formatPlace } from '../../utils/formatPlace';
 import { openPage } from '../../utils/navigation';
 
 /** @import { ReactNode } from 'react' */
@@ -115,7 +116,7 @@ const yearOf = (/** @type {Payment} */ payment) => formatWhen(payment.date, 'YYY
 const renderPayment = (/** @type {Payment} */ payment) => (
   <Row
     title={payment.label}
-    detail={`${i18next.t('lots.number', { number: payment.lotNumber })} · ${payment.buildingName}`}
+    detail={formatPlace(payment)}
     value={formatMoney(payment.amountCents)}
     badge={<PaymentBadge payment={payment} />}
     onPress={() => openPage('Receipt', { paymentId: payment.id })}

@@ -205,7 +205,7 @@ export default {
         revokeMessage: '{{email}} will no longer be able to sign in with it.',
         revoked: 'Invitation revoked',
         empty: 'No invitations',
-        emptyMessage: 'Invite a co-owner, or a whole building’s by importing its lots.',
+        emptyMessage: 'Invite a co-owner, or all of a building’s co-owners by importing its lots.',
         emailHint: 'If they already have an account, the lots are added to it at once.',
         submit: 'Send the invitation',
         created: 'Invitation created',

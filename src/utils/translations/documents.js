@@ -135,7 +135,7 @@ export default {
         one: 'Document request',
         mine: 'My requests',
         statuses: {
-          submitted: 'Submitted',
+          submitted: 'Pending',
           in_progress: 'In progress',
           delivered: 'Delivered',
           rejected: 'Rejected',

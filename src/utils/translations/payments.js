@@ -265,10 +265,10 @@ export default {
     },
     errors: {
       above_card_maximum: 'This total is more than one card payment allows. Pay by transfer.',
-      already_paid: 'One of these calls is already paid.',
-      already_processing: 'A card payment is under way for one of these calls. Wait for its result.',
+      already_paid: 'A call in this payment is already paid.',
+      already_processing: 'A call in this payment is already being paid by card. Wait for the result.',
       below_card_minimum: 'The minimum for a card payment is €0.50. Pay by transfer, or together with another call.',
-      call_withdrawn: 'One of these calls has been withdrawn.',
+      call_withdrawn: 'A call in this payment has been withdrawn.',
       card_service_unavailable: 'The card payment service is not answering. Try again in a few minutes.',
       card_sheet_failed: 'The card payment could not be completed. Try again, or pay by transfer.',
       no_receipt: 'This payment did not go through, or was reversed, so it has no receipt.',

@@ -3,10 +3,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { BuildingFilter } from '../../../components/BuildingFilter';
+import { BuildingFilterBar } from '../../../components/BuildingFilterBar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { FilterBar } from '../../../components/FilterBar';
 import { IconButton } from '../../../components/IconButton';
 import { RemoveButton } from '../../../components/RemoveButton';
 import { Row } from '../../../components/Row';
@@ -75,11 +74,7 @@ export default function StaffContactsPage({ route }) {
             actions={actionsOf(contact)}
           />
         )}
-        header={
-          <FilterBar>
-            <BuildingFilter buildingId={buildingId} />
-          </FilterBar>
-        }
+        header={<BuildingFilterBar buildingId={buildingId} />}
         empty={<EmptyState icon={Phone} title={t('contacts.emptyTitle')} message={t('contacts.staff.emptyMessage')} />}
       />
     </Screen>

@@ -36,8 +36,8 @@ function OpenButton({ document: { title, fileUrl, fileName } }) {
       <IconButton
         icon={Download}
         label={t('documents.open', { title })}
-        disabled={isOpening || !isOnline}
-        onPress={() => openFile({ path: fileUrl, fileName })}
+        disabled={!isOnline}
+        onPress={() => isOpening || openFile({ path: fileUrl, fileName })}
       />
       {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}
     </View>
