@@ -117,7 +117,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, sectionOf, h
       onEndReached={() => query?.hasNextPage && !query.isFetching && !query.error && loadMore()}
       initialNumToRender={rowsAtOnce}
       maxToRenderPerBatch={rowsAtOnce}
-      windowSize={5}
+      windowSize={3}
       {...KEEP_CELLS}
       {...scrolling}
       keyboardShouldPersistTaps="handled"
