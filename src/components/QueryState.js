@@ -99,11 +99,16 @@ export function useRefreshOnReturn(query) {
   useEffect(() => {
     /** @type {ReturnType<typeof setTimeout> | undefined} */
     let timer;
-    const stopListening = navigation?.addListener('focus', () => {
-      timer = setTimeout(() => refetch?.(), REFRESH_DELAY_MS);
-    });
+    // A page that opens in view is also told that it has the focus, but has only just asked.
+    let hasBeenAway = !navigation?.isFocused();
+    const stopListening = [
+      navigation?.addListener('blur', () => (hasBeenAway = true)),
+      navigation?.addListener('focus', () => {
+        if (hasBeenAway) timer = setTimeout(() => refetch?.(), REFRESH_DELAY_MS);
+      }),
+    ];
     return () => {
-      stopListening?.();
+      for (const stop of stopListening) stop?.();
       clearTimeout(timer);
     };
   }, [navigation, refetch]);

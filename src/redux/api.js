@@ -21,6 +21,9 @@ import { baseQuery } from './baseQuery';
 /** A query that provides this tag is saved on the device. Never give it to one that holds a token. */
 export const OFFLINE = 'Offline';
 
+/** A hook's option, for a part that shows or keeps what another part asks for. It asks only if there is no copy. */
+export const AS_LOADED = { refetchOnMountOrArgChange: false };
+
 /** Each resource's file adds its endpoints, and declares its own tags with `enhanceEndpoints`. */
 export const api = createApi({
   baseQuery,

@@ -1,5 +1,5 @@
 import { pickEmergencyContact } from '../../domain/contacts';
-import { api, OFFLINE, pagedList } from './api';
+import { api, AS_LOADED, OFFLINE, pagedList } from './api';
 
 /** @import { Page } from '../../domain/schemas/common' */
 /** @import { Contact, ContactChanges, NewContact } from '../../domain/schemas/contacts' */
@@ -61,6 +61,6 @@ export const {
  * @param {string | null | undefined} buildingId
  */
 export function useEmergencyContact(buildingId) {
-  const { data } = useGetMyContactsQuery(undefined, { refetchOnMountOrArgChange: false });
+  const { data } = useGetMyContactsQuery(undefined, AS_LOADED);
   return pickEmergencyContact(data?.items ?? [], buildingId);
 }

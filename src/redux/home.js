@@ -1,4 +1,4 @@
-import { api, OFFLINE } from './api';
+import { api, AS_LOADED, OFFLINE } from './api';
 
 /** @import { Home, HomeLot } from '../../domain/schemas/home' */
 
@@ -12,16 +12,22 @@ export const homeApi = api.injectEndpoints({
 
 export const { useGetHomeQuery } = homeApi;
 
+/** Keeps Home, and with it the user and the portal's facts, fresh on every page. */
+export const useFreshHome = () => void homeApi.endpoints.getHome.useQuerySubscription();
+
 /** @type {HomeLot[]} */
 const NO_LOTS = [];
 
 /** All the co-owner's lots with their buildings, from Home's reply: no request of its own, and there offline. */
 export const useMyLots = () =>
   useGetHomeQuery(undefined, {
-    refetchOnMountOrArgChange: false,
+    ...AS_LOADED,
     selectFromResult: ({ data }) => ({ lots: data?.lots ?? NO_LOTS }),
   }).lots;
 
 /** Whether Home's one request is out of the way. */
 export const useHasHomeSettled = () =>
-  useGetHomeQuery(undefined, { selectFromResult: ({ data, error }) => ({ hasSettled: !!(data || error) }) }).hasSettled;
+  useGetHomeQuery(undefined, {
+    ...AS_LOADED,
+    selectFromResult: ({ data, error }) => ({ hasSettled: !!(data || error) }),
+  }).hasSettled;

@@ -26,7 +26,6 @@ const FOR_COOWNERS = [
  * @param {{ role: string }} props
  */
 export function Background({ role }) {
-  // This subscription also keeps the user and the portal's facts fresh on every page.
   const hasSettled = useHasHomeSettled();
   useEffect(() => void (hasSettled && keepAppOffline()), [hasSettled]);
   return hasSettled && (role === 'staff' ? FOR_EVERYONE : FOR_COOWNERS).map((Worker, index) => <Worker key={index} />);

@@ -8,6 +8,7 @@ import { IconButton } from '../components/IconButton';
 import { Text, WordGap } from '../components/Text';
 import { makeStyles, radius, size, space } from '../components/theme';
 import { Touchable } from '../components/Touchable';
+import { AS_LOADED } from '../redux/api';
 import { useGetHomeQuery } from '../redux/home';
 import { navigationRef, openPage, TAB_NAMES } from '../utils/navigation';
 import { STAFF_HOME } from './linking';
@@ -24,7 +25,7 @@ function openFromMenu(/** @type {string} */ name) {
 
 const useUnreadCount = () =>
   useGetHomeQuery(undefined, {
-    refetchOnMountOrArgChange: false,
+    ...AS_LOADED,
     selectFromResult: ({ data }) => ({ unread: data?.unreadNotifications ?? 0 }),
   }).unread;
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { IsPushedContext } from '../components/Screen';
 import { useColors, useIsDark, useIsWide } from '../components/theme';
+import { useFreshHome } from '../redux/home';
 import { usePortal } from '../redux/session';
 import { navigationRef, TAB_NAMES, TABS_ROUTE } from '../utils/navigation';
 import { screensOf } from './areas';
@@ -88,6 +89,7 @@ export function Navigator({ role, firstLink }) {
   const [linking] = useState(() => linkingFor(role, firstLink));
   const [isReady, setIsReady] = useState(false);
   const stack = useMemo(() => stackFor(role), [role]);
+  useFreshHome();
 
   return (
     <NavigationContainer

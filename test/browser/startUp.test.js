@@ -48,6 +48,26 @@ check('a cached Home waits for no request', async (setting) => {
   await app.see('Total à régler');
 });
 
+check('a start refreshes each saved list once', async (setting) => {
+  const app = await openHome(setting);
+  const page = app.page();
+  const lists = ['/balances', '/calls?unpaid=true', '/incidents', '/meetings?when=upcoming', '/home', '/payments'];
+  const saved = ['getBalances', 'getMyCalls', 'getMyIncidents', 'getMyMeetings', 'getMyPayments'];
+  await eventually(async () => {
+    const stored = await page.evaluate(() => JSON.stringify(localStorage));
+    expect(saved.filter((endpoint) => !stored.includes(endpoint))).toEqual([]);
+  });
+  const address = page.url();
+  await page.goto('about:blank');
+
+  const asked = [];
+  page.on('request', (request) => isApiCall(request) && asked.push(pathOf(request) + new URL(request.url()).search));
+  await page.goto(address);
+  await eventually(() => expect(asked).toEqual(expect.arrayContaining(lists)));
+  await page.waitForTimeout(VISIT_MS);
+  expect(asked.filter((path) => lists.includes(path)).sort()).toEqual(lists.sort());
+});
+
 check('pages have addresses and titles, and the browser’s Back and reload work', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const app = await openApp({ as: owner.user.email, width: 'desk' });

@@ -13,6 +13,7 @@ import { PagedList } from '../../components/PagedList';
 import { SmallPlate } from '../../components/Plate';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { AS_LOADED } from '../../redux/api';
 import { useGetHomeQuery } from '../../redux/home';
 import { useUser } from '../../redux/session';
 import { formatLot, formatMoney } from '../../utils/format';
@@ -44,7 +45,7 @@ const renderLot = (/** @type {HomeLot} */ lot) => <LotRow lot={lot} />;
 export default function HomePage() {
   const { t } = useTranslation();
   const user = useUser();
-  const query = useGetHomeQuery(undefined, { refetchOnMountOrArgChange: false });
+  const query = useGetHomeQuery(undefined, AS_LOADED);
   const [lotId, setLotId] = useState(/** @type {string | undefined} */ (undefined));
 
   const home = query.currentData;

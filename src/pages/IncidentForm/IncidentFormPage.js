@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Form } from '../../components/form/Form';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { AS_LOADED } from '../../redux/api';
 import { queueDraft } from '../../redux/draftActions';
 import { selectDraft } from '../../redux/drafts';
 import { useGetHomeQuery } from '../../redux/home';
@@ -80,7 +81,7 @@ function IncidentForm({ lots, lotId, refused }) {
 /** @param {import('../../utils/navigation').PageProps<{ lotId?: string, draftId?: string }>} props */
 export default function IncidentFormPage({ route: { params } }) {
   const { t } = useTranslation();
-  const home = useGetHomeQuery(undefined, { refetchOnMountOrArgChange: false });
+  const home = useGetHomeQuery(undefined, AS_LOADED);
   const draft = useSelector(selectDraft(params.draftId));
   // Only a refused draft can be edited: any other may already be with the server as it was.
   const [refused] = useState(draft?.refusal ? draft : undefined);

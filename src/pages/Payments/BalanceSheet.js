@@ -10,6 +10,7 @@ import { itemsOf } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { AS_LOADED } from '../../redux/api';
 import { useGetBalancesQuery, useGetMyCallsInfiniteQuery } from '../../redux/calls';
 import { formatMoney } from '../../utils/format';
 import { PayButton, PaySheet, TransferDetails } from './PaySheet';
@@ -18,7 +19,6 @@ import { useCardPayment } from './useCardPayment';
 /** @import { Balance } from '../../../domain/schemas/calls' */
 
 const MOST_LINES = 12;
-const AS_LOADED = { refetchOnMountOrArgChange: false };
 
 /**
  * Whether one of a balance's calls has since been paid or withdrawn. A card payment under way may yet give them back.
