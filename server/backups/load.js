@@ -32,12 +32,11 @@ async function liftForeignKeys(trx) {
 /**
  * Names and types come from the schema, never from the archive.
  * @param {Db} trx
- * @param {TableShape[]} tables
+ * @param {TableShape} table
  * @param {RowsPart} part
  */
-async function insertRows(trx, tables, part) {
-  const table = tables.find(({ name }) => name === part.table);
-  if (!table || table.columns.map(({ name }) => name).join() !== part.columns.join()) {
+async function insertRows(trx, table, part) {
+  if (table.columns.map(({ name }) => name).join() !== part.columns.join()) {
     throw new Error(`The backup’s table ${part.table} does not match this release’s.`);
   }
   const names = table.columns.map(({ name }) => sql.id(name));
@@ -52,6 +51,7 @@ async function insertRows(trx, tables, part) {
  * so rolling the transaction back undoes all that matters.
  * @param {Db} trx a connection on which a transaction has begun
  * @param {{ path: string, migration: string, storage: Storage, queue: JobQueue }} options
+ * @returns {Promise<string[]>} The tables left out, which someone had added to the portal's database.
  */
 export async function loadBackup(trx, { path, migration, storage, queue }) {
   await sql`drop schema public cascade; create schema public; delete from pgboss.job; delete from pgboss.archive`.execute(
@@ -63,15 +63,20 @@ export async function loadBackup(trx, { path, migration, storage, queue }) {
   // Some migrations add a first row.
   await sql`truncate ${sql.join(tables.map(({ name }) => sql.id(name)))}`.execute(trx);
 
+  /** @type {Set<string>} */
+  const foreignTables = new Set();
   for await (const item of readBackup(path)) {
     if ('key' in item) await storage.save(item.content, item.key);
     if (!('part' in item)) continue;
     const { part } = item;
-    if ('rows' in part) await insertRows(trx, tables, part);
-    else if ('jobs' in part) await queue.insert(trx, part.jobs);
+    if ('rows' in part) {
+      const table = tables.find(({ name }) => name === part.table);
+      if (table) await insertRows(trx, table, part);
+      else foreignTables.add(part.table);
+    } else if ('jobs' in part) await queue.insert(trx, part.jobs);
     else {
       await sql`
-        select setval(quote_ident(name), value)
+        select setval(to_regclass(quote_ident(name)), value)
         from json_to_recordset(${JSON.stringify(part.sequences)}) as sequence (name text, value bigint)`.execute(trx);
     }
   }
@@ -79,4 +84,5 @@ export async function loadBackup(trx, { path, migration, storage, queue }) {
   await putForeignKeysBack();
   await migrate(trx, { isInTransaction: true });
   await sql`analyze ${sql.join((await listTables(trx)).map(({ name }) => sql.id(name)))}`.execute(trx);
+  return [...foreignTables];
 }

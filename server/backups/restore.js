@@ -111,11 +111,11 @@ export async function restoreBackup(path, settings, { log, isDamaged = false }) 
       }
       const deletions = hasData ? await listCompletedDeletions(db) : undefined;
 
-      const deletionsToRepeat = await inPlainTransaction(db, async (trx) => {
-        await loadBackup(trx, { path, migration: manifest.migration, storage, queue });
-        return deletions && reopenDeletions(trx, deletions);
+      return inPlainTransaction(db, async (trx) => {
+        const foreignTables = await loadBackup(trx, { path, migration: manifest.migration, storage, queue });
+        const deletionsToRepeat = deletions && (await reopenDeletions(trx, deletions));
+        return { manifest, summary, replacedPath, foreignTables, deletionsToRepeat };
       });
-      return { manifest, summary, replacedPath, deletionsToRepeat };
     });
   } finally {
     await queue.boss.stop({ graceful: false });

@@ -34,7 +34,7 @@ export async function restore(env, file, { check, damaged }) {
   if (damaged && settings.databaseUrl) {
     throw new OperatorError('--damaged is for the embedded database. On PostgreSQL, restore into a new database.');
   }
-  const { manifest, summary, replacedPath, deletionsToRepeat } = await restoreBackup(path, settings, {
+  const { manifest, summary, replacedPath, foreignTables, deletionsToRepeat } = await restoreBackup(path, settings, {
     log: createLog({ logLevel: 'error' }),
     isDamaged: damaged,
   });
@@ -42,6 +42,7 @@ export async function restore(env, file, { check, damaged }) {
     [
       `Restored ${describeContents(summary)} from the backup of ${manifest.createdAt}.`,
       ...(summary.missingFiles.length > 0 ? [`${summary.missingFiles.length} files were already missing then.`] : []),
+      ...foreignTables.map((name) => `The table ${name} is not the portal’s: its rows stay in the archive only.`),
       ...(replacedPath ? [`What it replaced is kept in ${replacedPath}`] : []),
       ...describeDeletions(deletionsToRepeat),
     ].join('\n'),

@@ -182,6 +182,19 @@ test('a restore keeps what it replaces, and lists the deletions completed since'
   assert.deepEqual(await target.inspect(readContents), newerContents);
 });
 
+test('a table added beside the portal’s does not stop a restore, which names it', async (context) => {
+  await sql`create table notes (id serial, body text)`.execute(t.db);
+  await sql`insert into notes (body) values ('kept by an operator')`.execute(t.db);
+  const path = await backUp('foreign.tar.gz').finally(() => sql`drop table notes`.execute(t.db));
+
+  const target = await createTarget(context);
+  const { code, stdout, stderr } = await runCopro(['restore', path], target.env);
+  assert.equal(code, 0, stderr);
+  assert.match(stdout, /The table notes is not the portal’s/);
+  const countLots = async ({ db }) => (await db.selectFrom('lots').select('id').execute()).length;
+  assert.equal(await target.inspect(countLots), await countLots(t));
+});
+
 test('a database that holds something else is not replaced', async (context) => {
   const target = await createTarget(context);
   await target.inspect(({ db }) => sql`create table payroll (n int)`.execute(db));
