@@ -58,6 +58,19 @@ test('unusual names are not taken for garbled ones', async () => {
   assert.deepEqual(await read('Lot;Tantièmes‰;NomDuPropriétaire', list, 'utf-8'), { owners: list, codes: [] });
 });
 
+test('signs typed in headings are not taken for garbled ones', async () => {
+  const expected = { owners: ['Zoé Garçon'], codes: [] };
+  assert.deepEqual(await read('Lot;Tantièmes;Nom;N˚ de porte;Occupant·e·s', ['Zoé Garçon'], 'utf-8'), expected);
+});
+
+test('a lot number that holds an invisible character is refused', async () => {
+  const { problems } = await readLots(Buffer.from('Lot;Tantièmes\n11;100\n12\u0085;100'));
+  assert.deepEqual(
+    problems.map(({ code }) => code),
+    ['garbled'],
+  );
+});
+
 test('terminal colour codes are dropped whole', async () => {
   const names = ['\x1b[31mHélène Roy\x1b[0m', '"Paul \x1b[1;4mMar\x1b[mtin\x1b[K"'];
   assert.deepEqual(await read(HEADERS[0], names, 'utf-8'), { owners: ['Hélène Roy', 'Paul Martin'], codes: [] });

@@ -1,5 +1,5 @@
-/** Signs that people do write against a letter: apostrophes, quotes, dashes, "n°", "m²", the cross of an estate. */
-const STRAY = '[^\\p{L}\\p{M}\\s\\x00-\\x7f’‘´“”«»‐‑–—…°²³†®™]';
+/** Signs that people do write against a letter: apostrophes, quotes, dashes, "n°", "m²", "élu·e", the cross of an estate. */
+const STRAY = '[^\\p{L}\\p{M}\\s\\x00-\\x7f’‘´“”«»‐‑–—…°˚·²³†®™]';
 
 const SIGNS = [
   // Bytes that mean nothing in the character set that they were read in.

@@ -23,6 +23,7 @@ export function numberReader(values) {
   return (cell) => {
     const text = textOf(cell);
     if (text.length > LOT_LIMITS.number * 2) throw new Unreadable('tooLong', { max: LOT_LIMITS.number });
+    if (/\p{Cc}/u.test(text)) throw new Unreadable('garbled');
     if (cell instanceof Date || DATE.test(foldText(text))) throw new Unreadable('dateAsNumber');
     const number = text
       .replace(/^(?:lot\b\.? ?)?(?:(?:n[°º]|no\b\.?|#) ?)?(?=.*\d)/i, '')
