@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { totalOf } from '../domain/calls.js';
+import { reservePort } from '../scripts/scratch/ports.js';
 import { createClient } from '../test/support/client.js';
 import { createTestInstallation } from '../test/support/database.js';
 import { startTestPortal } from '../test/support/portal.js';
@@ -13,7 +14,7 @@ const clientOf = async ({ url }, email) => createClient(url, await signIn(url, e
 
 test('the demo starts with the sample firm, and keeps accounts and changes across a restart', async (t) => {
   const { env, remove } = await createTestInstallation();
-  const start = () => startDemo({ env, port: 0, dataDir: env.COPRO_DATA });
+  const start = async () => startDemo({ env, port: await reservePort(), dataDir: env.COPRO_DATA });
   let demo = await start();
   t.after(async () => {
     await demo.stop();
@@ -51,7 +52,7 @@ test('the demo reaches none of a real firm’s services, whatever the environmen
     CHAT_URL: `http://${closedPort}`,
     STAFF_EMAILS: 'boss@firm.example',
   };
-  const demo = await startDemo({ env: { ...env, ...firm }, port: 0, dataDir: env.COPRO_DATA });
+  const demo = await startDemo({ env: { ...env, ...firm }, port: await reservePort(), dataDir: env.COPRO_DATA });
   t.after(() => demo.stop().then(remove));
   assert.doesNotMatch(JSON.stringify(demo.portal.settings), /127\.0\.0\.1:1\b|boss@/);
 });

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { PassThrough, Readable } from 'node:stream';
 import { after, test } from 'node:test';
 import { signIn } from '../../demo/signIn.js';
+import { reservePort } from '../../scripts/scratch/ports.js';
 import { waitFor } from '../../scripts/scratch/programs.js';
 import { openDatabase } from '../../server/db/database.js';
 import { readDataSettings } from '../../server/settings.js';
@@ -115,7 +116,7 @@ test('doctor says what to mend, and passes once it is mended', async () => {
 
 test('the demo prints where and as whom to sign in, and Ctrl-C stops it', async (t) => {
   const data = await createTestInstallation();
-  const demo = spawnCopro(['demo'], { ...data.env, PORT: '0' });
+  const demo = spawnCopro(['demo'], { ...data.env, PORT: String(await reservePort()) });
   t.after(() => demo.stop('SIGKILL').then(data.remove));
   const [, demoUrl] = await demo.printed(/running at (http:\/\/127\.0\.0\.1:\d+)[^]+owner@example\.com[^]+Ctrl-C/);
   assert.equal((await signIn(demoUrl, 'owner@example.com')).user.role, 'coowner');

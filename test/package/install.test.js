@@ -9,6 +9,7 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { signIn } from '../../demo/signIn.js';
 import { ROOT } from '../../scripts/bootstrap.js';
+import { reservePort } from '../../scripts/scratch/ports.js';
 import { VERSION } from '../../server/version.js';
 import { createClient } from '../support/client.js';
 import { prepareServices, runCopro, serve, spawnCopro, STAFF_EMAIL } from '../support/copro.js';
@@ -57,7 +58,7 @@ for (const [source, locate] of Object.entries(SOURCES)) {
     });
 
     await t.test('copro demo runs, with the web app and PDFs', async (step) => {
-      const demo = spawnCopro(['demo'], { PORT: '0' }, installed);
+      const demo = spawnCopro(['demo'], { PORT: String(await reservePort()) }, installed);
       step.after(() => demo.stop());
       const [, url] = await demo.printed(/running at (\S+)\n/);
       await assertServesWebApp(url);

@@ -35,7 +35,8 @@ export function addRoomEndpoints(add, workspace, announce) {
 
   /** @param {Room} room @param {User} author @param {{ _id?: string, msg?: string, t?: string }} content */
   function post(room, author, { _id = randomId(), ...content }) {
-    const ts = new Date().toISOString();
+    // A real server is too slow to give a room two messages in one millisecond.
+    const ts = new Date(Math.max(Date.now(), Date.parse(room._updatedAt) + 1)).toISOString();
     const message = { _id, rid: room._id, ...content, ts, u: describeUser(author), _updatedAt: ts };
     workspace.messages.push(message);
     room._updatedAt = ts;

@@ -127,8 +127,8 @@ test('filing calls neither chat nor FCM, and the room and the push follow when t
   assert.deepEqual([await roomIdOf(incident), pushes()], [null, []]);
   assert.equal((await owner.post(`/incidents/${incident.id}/chat`)).body.code, 'chat_unavailable');
 
-  chat.faults.up();
-  push.faults.up();
+  chat.faults.clear();
+  push.faults.clear();
   await t.drain();
   assert.equal(await roomIdOf(incident), chat.workspace.rooms.at(-1)._id);
   assert.equal(pushes().length, 1);
