@@ -150,6 +150,7 @@ check('staff see a refund made in Stripe, export the period, and withdraw a batc
   await app.openLink('staff/payments');
   await app.see('Remboursement fait dans Stripe · 100,00 €');
   await app.tap('Marquer comme traité');
+  await app.tap('Clore l’alerte');
   await app.notSee('Remboursement fait dans Stripe');
   await app.tap('Exporter pour Excel');
   await eventually(async () => expect(String((await app.openedFiles())[0].buffer)).toContain('"450,00"'));

@@ -74,6 +74,9 @@ check('a message that the chat server refuses is kept, to try again', async (wor
   chat.faults.fail(400, { path: 'chat.sendMessage', times: 1 });
   await write(app, 'Des nouvelles');
   await app.see('Des nouvelles Non envoyé');
+  await app.tap('Supprimer');
+  await app.see('son texte sera perdu');
+  await app.tap('Annuler');
 
   await app.tap('Réessayer');
   await eventually(() => expect(written().slice(1)).toEqual(['Des nouvelles']));

@@ -193,6 +193,7 @@ check('a button that its own action removes passes the focus on', async ({ serve
   const page = app.page();
   const handled = page.getByRole('button', { name: /traité/ });
   await handled.press('Enter');
+  await page.getByRole('button', { name: 'Clore l’alerte' }).press('Enter');
   await handled.waitFor({ state: 'detached' });
   await page.locator('[role=main] :focus').waitFor();
 

@@ -1,18 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Group } from '../../components/Group';
 import { MessageBubble } from '../../components/MessageBubble';
-import { messageDiscarded } from '../../redux/outbox';
 import { useUser } from '../../redux/session';
-import { useAppDispatch } from '../../redux/store';
-import { postMessage } from '../../redux/threadConnections';
 import { formatDateTime } from '../../utils/format';
+import { RefusedActions } from './RefusedActions';
 
 /** @param {{ entry: import('./useThreadEntries').Entry }} props */
 function Entry({ entry }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const user = useUser();
   const me = t('incidents.thread.you');
 
@@ -37,17 +32,7 @@ function Entry({ entry }) {
       footnote={t(entry.isRefused ? 'incidents.thread.refused' : 'incidents.thread.waiting')}
       hasFailed={entry.isRefused}
     >
-      {entry.isRefused && (
-        <Group isInline gap="s">
-          <Button isCompact variant="quiet" label={t('common.retry')} onPress={() => dispatch(postMessage(entry))} />
-          <Button
-            isCompact
-            variant="quietDanger"
-            label={t('common.delete')}
-            onPress={() => dispatch(messageDiscarded(entry.id))}
-          />
-        </Group>
-      )}
+      {entry.isRefused && <RefusedActions message={entry} />}
     </MessageBubble>
   );
 }

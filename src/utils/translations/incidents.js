@@ -38,6 +38,11 @@ export default {
         fromFirm: '{{name}} · Syndic',
         waiting: 'En attente d’envoi…',
         refused: 'Non envoyé',
+        discard: {
+          title: 'Supprimer ce message ?',
+          message: 'Il n’a pas été envoyé, et son texte sera perdu.',
+          confirm: 'Supprimer le message',
+        },
         yourMessage: 'Votre message',
         send: 'Envoyer le message',
       },
@@ -113,6 +118,11 @@ export default {
         fromFirm: '{{name}} · Manager',
         waiting: 'Waiting to be sent…',
         refused: 'Not sent',
+        discard: {
+          title: 'Delete this message?',
+          message: 'It was not sent, and its text will be lost.',
+          confirm: 'Delete the message',
+        },
         yourMessage: 'Your message',
         send: 'Send the message',
       },

@@ -33,6 +33,8 @@ export default {
       },
       flags: {
         close: 'Marquer comme traité',
+        closeWarning: 'Une fois close, cette alerte ne sera plus affichée, ni pour vous ni pour vos collègues.',
+        confirmClose: 'Clore l’alerte',
         more: 'D’autres alertes suivront une fois celles-ci traitées.',
         refund: {
           title: 'Remboursement fait dans Stripe',
@@ -104,6 +106,8 @@ export default {
       },
       flags: {
         close: 'Mark as dealt with',
+        closeWarning: 'Once closed, this alert will not be shown again, to you or to your colleagues.',
+        confirmClose: 'Close the alert',
         more: 'More alerts will follow once these are dealt with.',
         refund: {
           title: 'Refund made in Stripe',

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Group } from '../../../components/Group';
 import { StaleNotice, useRefreshOnReturn } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
@@ -12,14 +13,12 @@ import { openPage } from '../../../utils/navigation';
 /** @param {{ flag: import('../../../../domain/schemas/payments').Flag }} props */
 function FlagBanner({ flag }) {
   const { t } = useTranslation();
-  const [closeFlag, { isLoading, error }] = useCloseFlagMutation();
+  const [closeFlag] = useCloseFlagMutation();
+  const [isAsking, setIsAsking] = useState(false);
   const { kind, paymentId } = flag;
+  const title = `${t(`moneyIn.flags.${kind}.title`)} · ${formatMoney(flag.amountCents)}`;
   return (
-    <Banner
-      tone="waiting"
-      title={`${t(`moneyIn.flags.${kind}.title`)} · ${formatMoney(flag.amountCents)}`}
-      message={t(`moneyIn.flags.${kind}.advice`)}
-    >
+    <Banner tone="waiting" title={title} message={t(`moneyIn.flags.${kind}.advice`)}>
       <Text variant="detail" selectable>
         {[flag.ownerName, flag.buildingName, formatDate(flag.raisedAt), flag.processorIntentId]
           .filter(Boolean)
@@ -34,15 +33,16 @@ function FlagBanner({ flag }) {
             onPress={() => openPage('Receipt', { paymentId })}
           />
         )}
-        <Button
-          isCompact
-          variant="quiet"
-          label={t('moneyIn.flags.close')}
-          isBusy={isLoading}
-          onPress={() => closeFlag(flag.id)}
-        />
+        <Button isCompact variant="quiet" label={t('moneyIn.flags.close')} onPress={() => setIsAsking(true)} />
       </Group>
-      <ErrorBanner error={error} />
+      <ConfirmSheet
+        isOpen={isAsking}
+        title={title}
+        message={t('moneyIn.flags.closeWarning')}
+        confirmLabel={t('moneyIn.flags.confirmClose')}
+        onConfirm={() => closeFlag(flag.id).unwrap()}
+        onClose={() => setIsAsking(false)}
+      />
     </Banner>
   );
 }
