@@ -74,7 +74,7 @@ export default function PaymentsPage({ route, navigation }) {
           key={callId}
           callId={callId}
           onPaying={setIsPaying}
-          onClose={() => navigation.setParams({ callId: undefined })}
+          onClose={() => route.params.callId === callId && navigation.setParams({ callId: undefined })}
         />
       )}
       {!callId && balanceToPay && (

@@ -26,6 +26,21 @@ for (const [way, payCalls, amount] of [
   });
 }
 
+check('a link held during a payment that succeeds is there after the receipt', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const paid = await issueCall(server, owner, 'Ravalement', 45_000);
+  const linked = await issueCall(server, owner, 'Badge', 1250);
+  const app = await openApp({ as: owner.user.email, path: `payments?callId=${paid.id}` });
+  await app.tap('Payer 450,00 € par carte');
+  await app.seeEnabled('Valider 450,00 €');
+  await app.openLink(`payments?callId=${linked.id}`);
+  await app.wait(1000);
+  await app.tap('Valider 450,00 €');
+  await app.see('Reçu de paiement');
+  await app.tap('Retour');
+  await app.seeEnabled('Payer 12,50 € par carte');
+});
+
 check('leaving while Pay is on its way frees the call, and opens no card sheet', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const call = await issueCall(server, owner, 'Ravalement', 45_000);
