@@ -10,6 +10,7 @@ import { Text } from './Text';
 
 /**
  * Asks before acting. It waits for `onConfirm`, closes once that succeeds, and shows the error if it throws.
+ * Meanwhile it cannot be closed, since that would cancel nothing.
  * @param {object} props
  * @param {boolean} props.isOpen
  * @param {string} props.title
@@ -56,7 +57,7 @@ export function ConfirmSheet({
   };
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={close}>
+    <Sheet isOpen={isOpen} title={title} onClose={() => isBusy || close()}>
       {!!message && <Text>{message}</Text>}
       {children}
       <ErrorBanner error={error} />
@@ -69,7 +70,7 @@ export function ConfirmSheet({
           disabled={!canConfirm}
           onPress={confirm}
         />
-        <Button variant="quiet" label={cancelLabel ?? t('common.cancel')} onPress={close} />
+        <Button variant="quiet" label={cancelLabel ?? t('common.cancel')} disabled={isBusy} onPress={close} />
       </Group>
     </Sheet>
   );

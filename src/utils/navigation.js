@@ -1,4 +1,4 @@
-import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef, useNavigation } from '@react-navigation/native';
 
 /** @typedef {Record<string, string | undefined>} Params */
 
@@ -31,13 +31,19 @@ export function openPage(name, params = {}) {
 }
 
 /**
- * Opens a page in place of the current one, so that Back skips a form that was sent.
- * @param {string} name
- * @param {Params} [params]
+ * The ways out of a page whose work is done. `replacePage` has Back skip it. They do nothing if it was left while the
+ * server answered, since they would then close some other page.
  */
-export function replacePage(name, params = {}) {
-  if (TAB_NAMES.includes(name)) openPage(name, params);
-  else navigationRef.dispatch(StackActions.replace(name, params));
+export function useExits() {
+  const navigation = /** @type {PageProps['navigation']} */ (useNavigation());
+  /** @type {<Args extends unknown[]>(leave: (...args: Args) => void) => (...args: Args) => void} */
+  const ifInView =
+    (leave) =>
+    (...args) =>
+      void (navigation.isFocused() && leave(...args));
+  return {
+    goBack: ifInView(navigation.goBack),
+    popTo: ifInView(navigation.popTo),
+    replacePage: ifInView(navigation.replace),
+  };
 }
-
-export const goBack = () => navigationRef.goBack();

@@ -179,3 +179,24 @@ check('one tap clears a search and brings the queues back', async (world) => {
   await app.notSee('Aucun résultat');
   expect(await app.valueOf(SEARCH)).toBe('');
 });
+
+check('saving a lot keeps a colleague’s change to its keys, unless a key was edited', async (world) => {
+  const { staff, createLot } = world.server;
+  const { id } = await createLot();
+  const setKeys = (...keys) => staff.ok.patch(`/lots/${id}`, { keys: keys.map((name) => ({ name, shares: 7 })) });
+  const keysNow = async () => (await staff.ok.get(`/staff/lots/${id}`)).keys;
+  await setKeys('Ascenseur');
+  const app = await openDesk(world, `staff/lots/${id}`);
+  await app.tap('Modifier le lot');
+  await app.type('Étage', '-1');
+  await setKeys('Ascenseur', 'Chauffage');
+  await app.tap('Enregistrer');
+  await app.see('1er sous-sol');
+  expect(await keysNow()).toEqual({ Ascenseur: 7, Chauffage: 7 });
+
+  await app.see('Chauffage');
+  await app.tap('Modifier le lot');
+  await app.type('Tantièmes : Ascenseur', '');
+  await app.tap('Enregistrer');
+  await eventually(async () => expect(await keysNow()).toEqual({ Chauffage: 7 }));
+});

@@ -15,6 +15,7 @@ import { FieldsContext } from '../Labelled';
 import { OfflineNotice } from '../OfflineNotice';
 import { ScrollerContext } from '../Scroller';
 import { space } from '../theme';
+import { showErrorToast } from '../Toast';
 import { LeaveGuard } from './LeaveGuard';
 
 /**
@@ -76,24 +77,45 @@ function Body({ submitLabel, submitIcon, isDestructive, worksOffline, children }
   );
 }
 
+/** @param {{ startsUnsaved?: boolean }} props */
+function FormLeaveGuard({ startsUnsaved }) {
+  const form = useForm();
+  /** @param {string} way */
+  function wouldLoseInput(way) {
+    const { dirty, submitting, submitSucceeded, dirtySinceLastSubmit } = form.getState();
+    // A save outlives its page, but not its browser tab.
+    if (submitting) return way === 'unload';
+    return !!(submitSucceeded ? dirtySinceLastSubmit : dirty || startsUnsaved);
+  }
+  return <LeaveGuard wouldLoseInput={wouldLoseInput} />;
+}
+
 /**
  * Fields, then the server's error, then the button. Typing redraws only the field typed in.
  * `validate` returns error codes by field. If `onSubmit` throws, the error is shown and what was typed stays.
  * @template {Record<string, any>} Values
  * @param {SubmitProps & {
  *   initialValues?: Partial<Values>,
+ *   startsUnsaved?: boolean,
  *   validate?: (values: Values) => Record<string, unknown> | undefined,
  *   onSubmit: (values: Values, form: import('final-form').FormApi<Values>) => unknown,
  *   children: import('react').ReactNode,
- * }} props
+ * }} props `startsUnsaved` is for initial values that were typed earlier.
  */
-export function Form({ initialValues, validate, onSubmit, children, ...submitProps }) {
+export function Form({ initialValues, startsUnsaved, validate, onSubmit, children, ...submitProps }) {
+  const isGone = useRef(false);
+  useEffect(() => {
+    isGone.current = false;
+    return () => void (isGone.current = true);
+  }, []);
+
   /** @type {import('final-form').Config<Values>['onSubmit']} */
   const submit = async (values, form) => {
     try {
       await onSubmit(values, form);
       return undefined;
     } catch (error) {
+      if (isGone.current) showErrorToast(error);
       return { ...fieldErrorsOf(error), [FORM_ERROR]: error };
     }
   };
@@ -109,7 +131,7 @@ export function Form({ initialValues, validate, onSubmit, children, ...submitPro
       render={() => (
         <>
           <Body {...submitProps}>{children}</Body>
-          <LeaveGuard />
+          <FormLeaveGuard startsUnsaved={startsUnsaved} />
         </>
       )}
     />

@@ -1,42 +1,39 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useState } from 'react';
-import { useForm } from 'react-final-form';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { guardUnload } from '../../utils/unload';
 import { CloseGuardsContext } from '../closeGuards';
 import { ConfirmSheet } from '../ConfirmSheet';
 
-/** @param {import('final-form').FormApi} form */
-function hasUnsavedInput(form) {
-  const { dirty, submitting, submitSucceeded, dirtySinceLastSubmit } = form.getState();
-  return !submitting && !!(submitSucceeded ? dirtySinceLastSubmit : dirty);
-}
-
-/** Asks before a page is left, or the form closed, with something typed and not saved. */
-export function LeaveGuard() {
+/**
+ * Asks before a page is left, or its form closed, with something typed and not saved.
+ * @param {{ wouldLoseInput: (way: string) => boolean }} props `way` is "unload", "close" or a navigation action's type.
+ */
+export function LeaveGuard({ wouldLoseInput }) {
   const { t } = useTranslation();
-  const form = useForm();
   const navigation = useContext(NavigationContext);
   const closeGuards = useContext(CloseGuardsContext);
   const [held, setHeld] = useState(/** @type {{ leave: () => void } | null} */ (null));
+  const isAtRisk = useEffectEvent(wouldLoseInput);
 
-  useEffect(() => guardUnload(() => hasUnsavedInput(form)), [form]);
+  useEffect(() => guardUnload(() => isAtRisk('unload')), []);
   useEffect(() => {
     /** @param {() => void} leave */
-    function holds(leave) {
-      const isUnsaved = hasUnsavedInput(form);
-      if (isUnsaved) setHeld({ leave });
-      return isUnsaved;
+    function holds(leave, way = 'close') {
+      const mustAsk = isAtRisk(way);
+      if (mustAsk) setHeld({ leave });
+      return mustAsk;
     }
     closeGuards?.add(holds);
     const stopListening = navigation?.addListener('beforeRemove', (event) => {
-      if (holds(() => navigation.dispatch(event.data.action))) event.preventDefault();
+      const { action } = event.data;
+      if (holds(() => navigation.dispatch(action), action.type)) event.preventDefault();
     });
     return () => {
       closeGuards?.delete(holds);
       stopListening?.();
     };
-  }, [form, navigation, closeGuards]);
+  }, [navigation, closeGuards]);
 
   return (
     <ConfirmSheet

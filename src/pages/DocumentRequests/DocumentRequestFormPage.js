@@ -16,6 +16,7 @@ import { showToast } from '../../components/Toast';
 import { useEditRequestMutation, useMyRequest, useSubmitRequestMutation } from '../../redux/documentRequests';
 import { useMyLots } from '../../redux/home';
 import { newId } from '../../utils/ids';
+import { useExits } from '../../utils/navigation';
 
 /** @import { DocumentRequest, NewDocumentRequest } from '../../../domain/schemas/documents' */
 
@@ -78,15 +79,16 @@ function ExistingRequestForm({ requestId, onSaved }) {
 }
 
 /** @param {import('../../utils/navigation').PageProps<{ lotId?: string, requestId?: string }>} props */
-export default function DocumentRequestFormPage({ route, navigation }) {
+export default function DocumentRequestFormPage({ route }) {
   const { lotId, requestId } = route.params;
   const { t } = useTranslation();
+  const { popTo } = useExits();
   return (
     <Screen title={t(requestId ? 'documents.requests.edit' : 'documents.requests.ask')}>
       {requestId ? (
-        <ExistingRequestForm requestId={requestId} onSaved={() => navigation.popTo('DocumentRequest', { requestId })} />
+        <ExistingRequestForm requestId={requestId} onSaved={() => popTo('DocumentRequest', { requestId })} />
       ) : (
-        <RequestForm lotId={lotId} onSaved={() => navigation.popTo('DocumentRequests', {})} />
+        <RequestForm lotId={lotId} onSaved={() => popTo('DocumentRequests', {})} />
       )}
     </Screen>
   );

@@ -10,12 +10,13 @@ import { RequestScreen } from '../../components/RequestScreen';
 import { showToast } from '../../components/Toast';
 import { useIsOnline } from '../../redux/connection';
 import { useMyRequest, useWithdrawRequestMutation } from '../../redux/documentRequests';
-import { openPage } from '../../utils/navigation';
+import { openPage, useExits } from '../../utils/navigation';
 
 /** @param {import('../../utils/navigation').PageProps<{ requestId: string }>} props */
-export default function DocumentRequestPage({ route, navigation }) {
+export default function DocumentRequestPage({ route }) {
   const { requestId } = route.params;
   const { t } = useTranslation();
+  const { popTo } = useExits();
   const isOnline = useIsOnline();
   const query = useMyRequest(requestId);
   const [withdraw] = useWithdrawRequestMutation();
@@ -59,7 +60,7 @@ export default function DocumentRequestPage({ route, navigation }) {
         onConfirm={async () => {
           await withdraw(requestId).unwrap();
           showToast(t('documents.requests.withdrawn'));
-          navigation.popTo('DocumentRequests', {});
+          popTo('DocumentRequests', {});
         }}
         onClose={() => setIsAsking(false)}
       />

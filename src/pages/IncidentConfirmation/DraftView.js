@@ -5,7 +5,7 @@ import { DraftThumbnail } from '../../components/DraftThumbnail';
 import { Group } from '../../components/Group';
 import { Text } from '../../components/Text';
 import { useDraftProgress } from '../../components/useDraftProgress';
-import { replacePage } from '../../utils/navigation';
+import { useExits } from '../../utils/navigation';
 import { DiscardButton } from './DiscardButton';
 import { EmergencyHelp } from './EmergencyHelp';
 import { ReportSummary } from './ReportSummary';
@@ -13,6 +13,7 @@ import { ReportSummary } from './ReportSummary';
 /** @param {{ draft: import('../../redux/drafts').Draft }} props */
 export function DraftView({ draft }) {
   const { t } = useTranslation();
+  const { replacePage } = useExits();
   const { stage, tone, title, message } = useDraftProgress(draft);
   const isUrgent = draft.report.urgency === 'urgent';
   const isStuck = stage === 'waiting' || !!draft.refusal;

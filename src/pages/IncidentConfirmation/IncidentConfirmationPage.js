@@ -7,7 +7,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { selectDraft } from '../../redux/drafts';
 import { useIncident } from '../../redux/incidents';
-import { replacePage } from '../../utils/navigation';
+import { useExits } from '../../utils/navigation';
 import { DraftView } from './DraftView';
 import { EmergencyHelp } from './EmergencyHelp';
 import { ReportSummary } from './ReportSummary';
@@ -18,6 +18,7 @@ import { ReportSummary } from './ReportSummary';
  */
 export default function IncidentConfirmationPage({ route }) {
   const { t } = useTranslation();
+  const { replacePage } = useExits();
   const { incidentId } = route.params;
   const draft = useSelector(selectDraft(incidentId));
   const query = useIncident(incidentId, { skip: !!draft });

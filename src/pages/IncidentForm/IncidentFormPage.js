@@ -14,7 +14,7 @@ import { queueDraft } from '../../redux/draftActions';
 import { selectDraft } from '../../redux/drafts';
 import { useGetHomeQuery } from '../../redux/home';
 import { useAppDispatch } from '../../redux/store';
-import { replacePage } from '../../utils/navigation';
+import { useExits } from '../../utils/navigation';
 import { PhotosField } from './PhotosField';
 import { ReportFields } from './ReportFields';
 
@@ -48,6 +48,7 @@ function initialValuesFor(lots, lotId, refused) {
 /** @param {{ lots: HomeLot[], lotId?: string, refused?: Draft }} props */
 function IncidentForm({ lots, lotId, refused }) {
   const { t } = useTranslation();
+  const { replacePage } = useExits();
   const dispatch = useAppDispatch();
   const [initialValues] = useState(() => initialValuesFor(lots, lotId, refused));
   const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);

@@ -14,6 +14,7 @@ import { useMyLots } from '../../redux/home';
 import { useAddTenantMutation, useChangeTenantMutation, useTenant } from '../../redux/tenants';
 import { formatLotInBuilding } from '../../utils/format';
 import { newId } from '../../utils/ids';
+import { useExits } from '../../utils/navigation';
 
 /** @import { Tenant, TenantFields } from '../../../domain/schemas/tenants' */
 
@@ -64,11 +65,12 @@ function ExistingTenantForm({ tenantId, ...props }) {
 }
 
 /** @param {import('../../utils/navigation').PageProps<{ lotId: string, tenantId?: string }>} props */
-export default function TenantFormPage({ route, navigation }) {
+export default function TenantFormPage({ route }) {
   const { lotId, tenantId } = route.params;
   const { t } = useTranslation();
+  const { popTo } = useExits();
   const lot = useMyLots().find(({ id }) => id === lotId);
-  const props = { lotId, onSaved: () => navigation.popTo('Tenants', { lotId }) };
+  const props = { lotId, onSaved: () => popTo('Tenants', { lotId }) };
   return (
     <Screen title={t(tenantId ? 'tenants.edit' : 'tenants.add')} subtitle={lot && formatLotInBuilding(lot)}>
       {tenantId ? <ExistingTenantForm {...props} tenantId={tenantId} /> : <TenantForm {...props} />}

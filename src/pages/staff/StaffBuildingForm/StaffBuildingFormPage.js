@@ -19,7 +19,7 @@ import { showToast } from '../../../components/Toast';
 import { useCreateBuildingMutation, useGetBuildingQuery, useUpdateBuildingMutation } from '../../../redux/buildings';
 import { usePortal, useUser } from '../../../redux/session';
 import { newId } from '../../../utils/ids';
-import { goBack, replacePage } from '../../../utils/navigation';
+import { useExits } from '../../../utils/navigation';
 
 /** @import { BuildingDetail, NewBuilding } from '../../../../domain/schemas/buildings' */
 
@@ -77,6 +77,7 @@ function Fields() {
 
 function NewBuildingForm() {
   const { t } = useTranslation();
+  const { replacePage } = useExits();
   const user = useUser();
   const [id] = useState(newId);
   const [create] = useCreateBuildingMutation();
@@ -95,6 +96,7 @@ function NewBuildingForm() {
 /** @param {{ building: BuildingDetail }} props */
 function EditBuildingForm({ building }) {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const [update] = useUpdateBuildingMutation();
   const initialValues = {
     ...pick(building, 'name', 'address', 'managerName', 'cardPayee', 'stripeAccountId'),

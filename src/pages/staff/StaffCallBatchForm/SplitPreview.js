@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parisDateOf } from '../../../../domain/dates';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
+import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { ownerOf } from '../../../components/LotRow';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Plate } from '../../../components/Plate';
@@ -17,7 +18,7 @@ import { useIssueCallBatchMutation } from '../../../redux/callBatches';
 import { useIsOnline } from '../../../redux/connection';
 import { formatDate, formatLot, formatMoney } from '../../../utils/format';
 import { formatBatchLine } from '../../../utils/formatBatchLine';
-import { replacePage } from '../../../utils/navigation';
+import { useExits } from '../../../utils/navigation';
 
 /** @import { BatchDraft, BatchPreview } from '../../../../domain/schemas/callBatches' */
 /** @typedef {BatchPreview['lots'][number]} LotDue */
@@ -31,11 +32,13 @@ const MAX_LINES_SHOWN = 5;
  */
 export function SplitPreview({ id, draft, preview, onEdit }) {
   const { t } = useTranslation();
+  const { replacePage } = useExits();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { currentData: building } = useGetBuildingQuery(draft.buildingId);
   const [issue, { error, isLoading }] = useIssueCallBatchMutation();
   const { lots, totalCents, callCount: count, hasTwin, fingerprint } = preview;
+  const isIssued = useRef(false);
 
   // Going back returns to the form, with what was typed.
   useEffect(
@@ -51,6 +54,7 @@ export function SplitPreview({ id, draft, preview, onEdit }) {
   async function confirm() {
     const { data } = await issue({ id, ...draft, fingerprint });
     if (!data) return;
+    isIssued.current = true;
     showToast(t('callBatches.issued'));
     replacePage('StaffCallBatch', { batchId: data.id });
   }
@@ -99,6 +103,7 @@ export function SplitPreview({ id, draft, preview, onEdit }) {
         ]}
         renderNarrow={(lot) => <Row title={formatLot(lot)} detail={ownerOf(lot)} value={amountOf(lot)} />}
       />
+      <LeaveGuard wouldLoseInput={(way) => way !== 'GO_BACK' && !isIssued.current} />
     </Screen>
   );
 }

@@ -37,7 +37,13 @@ export default function StaffCallBatchFormPage({ route }) {
 
   return (
     <Screen title={t('desk.terms.newCall')}>
-      <Form initialValues={values} validate={checkBatch} onSubmit={showPreview} submitLabel={t('callBatches.preview')}>
+      <Form
+        initialValues={values}
+        startsUnsaved={values.label !== ''}
+        validate={checkBatch}
+        onSubmit={showPreview}
+        submitLabel={t('callBatches.preview')}
+      >
         <BuildingField name="buildingId" label={t('desk.terms.building')} />
         <TextField name="label" label={t('desk.terms.label')} hint={t('callBatches.labelHint')} />
         <DateField name="dueDate" label={t('desk.terms.dueDate')} />

@@ -14,7 +14,7 @@ import { showToast } from '../../../components/Toast';
 import { useIssueCallMutation } from '../../../redux/calls';
 import { formatMoney } from '../../../utils/format';
 import { newId } from '../../../utils/ids';
-import { replacePage } from '../../../utils/navigation';
+import { useExits } from '../../../utils/navigation';
 
 /** @typedef {{ lotId: string, label: string, amountCents: string, dueDate: string }} Values */
 
@@ -24,6 +24,7 @@ const toCall = (values) => ({ ...values, amountCents: parseAmount(values.amountC
 /** @param {import('../../../utils/navigation').PageProps<{ lotId?: string }>} props */
 export default function StaffCallFormPage({ route }) {
   const { t } = useTranslation();
+  const { replacePage } = useExits();
   const [id] = useState(newId);
   const [issueCall] = useIssueCallMutation();
 

@@ -13,6 +13,7 @@ import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { useAddContactMutation, useChangeContactMutation, useGetContactQuery } from '../../../redux/contacts';
 import { newId } from '../../../utils/ids';
+import { useExits } from '../../../utils/navigation';
 
 /** @import { Contact, ContactFields } from '../../../../domain/schemas/contacts' */
 
@@ -63,10 +64,11 @@ function ExistingContactForm({ contactId, onSaved }) {
 }
 
 /** @param {import('../../../utils/navigation').PageProps<{ contactId?: string, buildingId?: string }>} props */
-export default function StaffContactFormPage({ route, navigation }) {
+export default function StaffContactFormPage({ route }) {
   const { contactId, buildingId } = route.params;
   const { t } = useTranslation();
-  const showList = () => navigation.popTo('StaffContacts', {}, { merge: true });
+  const { popTo } = useExits();
+  const showList = () => popTo('StaffContacts', {}, { merge: true });
   return (
     <Screen title={t(contactId ? 'contacts.staff.edit' : 'contacts.staff.add')}>
       {contactId ? (

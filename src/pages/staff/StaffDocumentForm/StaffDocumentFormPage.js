@@ -7,14 +7,16 @@ import { LotField } from '../../../components/LotField';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { usePublishDocumentMutation } from '../../../redux/documents';
+import { useExits } from '../../../utils/navigation';
 
 /** Who gets the document, by the field that names them. */
 const AUDIENCES = /** @type {const} */ (['buildingId', 'lotId']);
 
 /** @param {import('../../../utils/navigation').PageProps<{ buildingId?: string, lotId?: string }>} props */
-export default function StaffDocumentFormPage({ route, navigation }) {
+export default function StaffDocumentFormPage({ route }) {
   const { buildingId, lotId } = route.params;
   const { t } = useTranslation();
+  const { popTo } = useExits();
   const [audience, setAudience] = useState(AUDIENCES[lotId ? 1 : 0]);
   const [publish] = usePublishDocumentMutation();
 
@@ -27,7 +29,7 @@ export default function StaffDocumentFormPage({ route, navigation }) {
         onSubmit={async (upload) => {
           await publish({ ...upload, buildingId: undefined, lotId: undefined, [audience]: upload[audience] }).unwrap();
           showToast(t('documents.publish.done'));
-          navigation.popTo('StaffDocuments', {}, { merge: true });
+          popTo('StaffDocuments', {}, { merge: true });
         }}
       >
         <Choice

@@ -12,12 +12,14 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useGetBuildingQuery } from '../../../redux/buildings';
 import { useIsOnline } from '../../../redux/connection';
+import { useExits } from '../../../utils/navigation';
 import { Preview } from './Preview';
 import { useImport } from './useImport';
 
 /** @param {import('../../../utils/navigation').PageProps<{ buildingId: string }>} props */
-export default function StaffImportPage({ route, navigation }) {
+export default function StaffImportPage({ route }) {
   const { t } = useTranslation();
+  const { popTo } = useExits();
   const { buildingId } = route.params;
   const query = useGetBuildingQuery(buildingId);
   const isOnline = useIsOnline();
@@ -52,7 +54,7 @@ export default function StaffImportPage({ route, navigation }) {
                   draft={draft}
                   isBusy={isLoading}
                   onCorrect={correct}
-                  onDone={() => navigation.popTo('StaffBuilding', { buildingId })}
+                  onDone={() => popTo('StaffBuilding', { buildingId })}
                 />
               </>
             ) : (

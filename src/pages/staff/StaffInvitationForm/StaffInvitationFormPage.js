@@ -10,11 +10,12 @@ import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { useCreateInvitationMutation } from '../../../redux/invitations';
 import { newId } from '../../../utils/ids';
-import { goBack } from '../../../utils/navigation';
+import { useExits } from '../../../utils/navigation';
 
 /** @param {import('../../../utils/navigation').PageProps<{ lotId?: string }>} props */
-export default function StaffInvitationFormPage({ route, navigation }) {
+export default function StaffInvitationFormPage({ route }) {
   const { t } = useTranslation();
+  const { goBack, popTo } = useExits();
   const { lotId } = route.params;
   const [id] = useState(newId);
   const [create] = useCreateInvitationMutation();
@@ -24,7 +25,7 @@ export default function StaffInvitationFormPage({ route, navigation }) {
     showToast(t(status === 'accepted' ? 'desk.invitations.linked' : 'desk.invitations.created'));
     // Either page shows the new invitation, with its link to copy.
     if (lotId) goBack();
-    else navigation.popTo('StaffInvitations', {});
+    else popTo('StaffInvitations', {});
   };
 
   return (

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LOT_TYPES } from '../../../../domain/lots';
 import { Button } from '../../../components/Button';
+import { changesOf } from '../../../components/form/changesOf';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { Form } from '../../../components/form/Form';
 import { TextField } from '../../../components/form/TextField';
@@ -17,7 +18,7 @@ import {
   useUpdateLotMutation,
 } from '../../../redux/buildings';
 import { newId } from '../../../utils/ids';
-import { goBack, replacePage } from '../../../utils/navigation';
+import { useExits } from '../../../utils/navigation';
 import { keyField, toLot, validateLot, valuesOf } from './lotValues';
 
 /** @import { BuildingDetail, StaffLot } from '../../../../domain/schemas/buildings' */
@@ -42,6 +43,7 @@ function NewKeyFields() {
 /** @param {{ building: BuildingDetail, lot?: StaffLot }} props */
 function LotForm({ building, lot }) {
   const { t, i18n } = useTranslation();
+  const { goBack, replacePage } = useExits();
   const [id] = useState(newId);
   const [create] = useCreateLotMutation();
   const [update] = useUpdateLotMutation();
@@ -50,11 +52,12 @@ function LotForm({ building, lot }) {
     ...new Set([...building.keys.map(({ name }) => name), ...Object.keys(lot?.keys ?? {})]),
   ]);
 
-  const submit = async (/** @type {LotValues} */ values) => {
+  /** @type {(values: LotValues, form: import('final-form').FormApi<LotValues>) => Promise<void>} */
+  const submit = async (values, form) => {
     if (lot) {
-      const { ownerName, ...changes } = toLot(values, keyNames);
-      // An untouched name is left out: the lot may have been sold since this page opened.
-      await update({ ...changes, ...(ownerName !== lot.ownerName && { ownerName }), id: lot.id }).unwrap();
+      const { keys, ...fields } = toLot(values, keyNames);
+      const hasKeyChanges = Object.keys(form.getState().dirtyFields ?? {}).some((name) => !(name in fields));
+      await update({ ...changesOf(fields, form), ...(hasKeyChanges && { keys }), id: lot.id }).unwrap();
       showToast(t('common.saved'));
       goBack();
     } else {

@@ -16,6 +16,7 @@ import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { useCorrectMeetingMutation, useGetMeetingQuery, usePublishMeetingMutation } from '../../../redux/meetings';
 import { newId } from '../../../utils/ids';
+import { useExits } from '../../../utils/navigation';
 import { agendaOf } from './agendaOf';
 
 /** @import { Meeting, NewMeeting } from '../../../../domain/schemas/meetings' */
@@ -114,10 +115,11 @@ function ExistingMeetingForm({ meetingId, onSaved }) {
 }
 
 /** @param {import('../../../utils/navigation').PageProps<{ meetingId?: string, buildingId?: string }>} props */
-export default function StaffMeetingFormPage({ route, navigation }) {
+export default function StaffMeetingFormPage({ route }) {
   const { meetingId, buildingId } = route.params;
   const { t } = useTranslation();
-  const show = (/** @type {string} */ id) => navigation.popTo('StaffMeeting', { meetingId: id });
+  const { popTo } = useExits();
+  const show = (/** @type {string} */ id) => popTo('StaffMeeting', { meetingId: id });
   return (
     <Screen title={t(meetingId ? 'meetings.staff.edit' : 'meetings.staff.publish')}>
       {meetingId ? (

@@ -15,7 +15,7 @@ import { showToast } from '../../../components/Toast';
 import { useGetStaffLotQuery, useRecordSaleMutation } from '../../../redux/buildings';
 import { formatLot } from '../../../utils/format';
 import { newId } from '../../../utils/ids';
-import { goBack } from '../../../utils/navigation';
+import { useExits } from '../../../utils/navigation';
 import { SalePreview } from './SalePreview';
 
 /** @import { NewSale } from '../../../../domain/schemas/sales' */
@@ -23,6 +23,7 @@ import { SalePreview } from './SalePreview';
 /** @param {{ lot: import('../../../../domain/schemas/buildings').StaffLot }} props */
 function SaleForm({ lot }) {
   const { t } = useTranslation();
+  const { goBack } = useExits();
   const [id] = useState(newId);
   const [today] = useState(() => parisDateOf(new Date()));
   const [recordSale] = useRecordSaleMutation();
