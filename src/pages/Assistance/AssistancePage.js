@@ -13,6 +13,7 @@ import { itemsOf, PagedList } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useAskIfInView } from '../../components/useAskIfInView';
 import { selectDrafts } from '../../redux/drafts';
 import { useMyLots } from '../../redux/home';
 import { useGetMyIncidentsInfiniteQuery } from '../../redux/incidents';
@@ -27,7 +28,7 @@ const renderIncident = (/** @type {Incident} */ incident) => <IncidentRow incide
 
 export default function AssistancePage() {
   const { t } = useTranslation();
-  const query = useGetMyIncidentsInfiniteQuery();
+  const query = useGetMyIncidentsInfiniteQuery(undefined, useAskIfInView());
   const drafts = useSelector(selectDrafts);
   const hasLots = useMyLots().length > 0;
   // One whose photos are still on their way is listed once, as a draft.

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { AS_LOADED } from '../../redux/api';
 import { useIsOnline } from '../../redux/connection';
 import { keepSendingDraft } from '../../redux/draftActions';
 import { selectDrafts } from '../../redux/drafts';
@@ -21,7 +20,7 @@ export default function DraftSender() {
   const drafts = useSelector(selectDrafts);
   const isOnline = useIsOnline();
   // Also keeps the list on the device for when there is no network.
-  useGetMyIncidentsInfiniteQuery(undefined, AS_LOADED);
+  useGetMyIncidentsInfiniteQuery();
 
   useEffect(
     () =>

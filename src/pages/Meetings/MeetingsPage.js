@@ -8,6 +8,7 @@ import { MeetingPlate } from '../../components/MeetingPlate';
 import { MeetingRow } from '../../components/MeetingRow';
 import { itemsOf, PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { useAskIfInView } from '../../components/useAskIfInView';
 import { useWithPlate } from '../../components/useWithPlate';
 import { useMyLots } from '../../redux/home';
 import { useGetMyMeetingsInfiniteQuery } from '../../redux/meetings';
@@ -23,8 +24,9 @@ export default function MeetingsPage() {
   const [when, setWhen] = useState(
     /** @type {import('../../components/MeetingPeriodChoice').MeetingPeriod} */ ('upcoming'),
   );
-  const upcoming = useGetMyMeetingsInfiniteQuery({ when: 'upcoming' });
-  const query = useWithPlate(useGetMyMeetingsInfiniteQuery({ when }), upcoming);
+  const asking = useAskIfInView();
+  const upcoming = useGetMyMeetingsInfiniteQuery({ when: 'upcoming' }, asking);
+  const query = useWithPlate(useGetMyMeetingsInfiniteQuery({ when }, asking), upcoming);
   const hasLots = useMyLots().length > 0;
   // A saved list may have aged since it was fetched.
   const next = itemsOf(upcoming.currentData).find(

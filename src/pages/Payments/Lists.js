@@ -13,6 +13,7 @@ import { dataOf } from '../../components/QueryState';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { useAskIfInView } from '../../components/useAskIfInView';
 import { useWithPlate } from '../../components/useWithPlate';
 import { useGetMyCallsInfiniteQuery } from '../../redux/calls';
 import { useGetMyPaymentsInfiniteQuery } from '../../redux/payments';
@@ -82,7 +83,8 @@ const sectionOf = (/** @type {Call | Balance} */ item) =>
  */
 export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, onOpen, onPay }) {
   const { t } = useTranslation();
-  const query = useWithPlate(useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined }), balancesQuery);
+  const callsQuery = useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined }, useAskIfInView());
+  const query = useWithPlate(callsQuery, balancesQuery);
   const calls = itemsOf(query.currentData);
   const owed = itemsOf(dataOf(balancesQuery)).filter((balance) => balance.dueCents > 0);
   const isByBuilding = isUnpaidOnly && owed.length > 1 && calls.length > 0;

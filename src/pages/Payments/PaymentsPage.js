@@ -4,6 +4,7 @@ import { Choice } from '../../components/Choice';
 import { LotSelect } from '../../components/LotSelect';
 import { dataOf } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { useAskIfInView } from '../../components/useAskIfInView';
 import { useGetBalancesQuery } from '../../redux/calls';
 import { BalanceSheet } from './BalanceSheet';
 import { CallSheet } from './CallSheet';
@@ -24,7 +25,7 @@ export default function PaymentsPage({ route, navigation }) {
   const { lotId, callId } = params;
   const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('unpaid'));
   const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
-  const balancesQuery = useGetBalancesQuery({ lotId });
+  const balancesQuery = useGetBalancesQuery({ lotId }, useAskIfInView());
   const balances = dataOf(balancesQuery)?.items;
 
   const openCall = useCallback((/** @type {Call} */ call) => navigation.setParams({ callId: call.id }), [navigation]);

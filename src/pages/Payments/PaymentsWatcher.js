@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy';
 import { useEffect, useRef } from 'react';
-import { AS_LOADED } from '../../redux/api';
 import { callsApi, MONEY_TAGS, useGetBalancesQuery, useGetMyCallsInfiniteQuery } from '../../redux/calls';
 import { useGetMyPaymentsInfiniteQuery } from '../../redux/payments';
 import { useAppDispatch } from '../../redux/store';
@@ -10,10 +9,9 @@ const POLL_MS = 2000;
 /** Keeps the Payments tab ready for use offline, and follows a card payment until Stripe has given its answer. */
 export default function PaymentsWatcher() {
   const dispatch = useAppDispatch();
-  // The tab itself refreshes what it opens on.
-  useGetMyCallsInfiniteQuery({ unpaid: true }, AS_LOADED);
+  useGetMyCallsInfiniteQuery({ unpaid: true });
   useGetMyPaymentsInfiniteQuery({});
-  const processingCents = sumBy(useGetBalancesQuery({}, AS_LOADED).data?.items, 'processingCents');
+  const processingCents = sumBy(useGetBalancesQuery({}).data?.items, 'processingCents');
   callsApi.endpoints.getBalances.useQuerySubscription(
     {},
     { skip: processingCents === 0, pollingInterval: POLL_MS, skipPollingIfUnfocused: true },
