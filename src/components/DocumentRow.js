@@ -26,7 +26,7 @@ export function DocumentRow({ document, detail, actions }) {
       title={title}
       detail={[detail, describeFile(document)].filter(Boolean).join(' · ')}
       trailingIcon={Download}
-      onPress={() => isOpening || openFile({ path: fileUrl, fileName })}
+      onPress={() => openFile({ path: fileUrl, fileName })}
       actions={actions}
     >
       {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}

@@ -9,6 +9,8 @@ export function useOpenFile() {
 
   /** @param {{ path: string, fileName: string }} file */
   const openFile = async ({ path, fileName }) => {
+    // Its button is not disabled meanwhile, which would lose the keyboard's focus.
+    if (isLoading) return;
     setProgress(0);
     const { error } = await download({ path, fileName, onProgress: setProgress });
     if (error) showErrorToast(error);

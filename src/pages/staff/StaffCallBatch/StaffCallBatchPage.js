@@ -32,7 +32,7 @@ const NOTICES = [
 function Notices({ batch }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { openFile, isOpening } = useOpenFile();
+  const { openFile } = useOpenFile();
   const subject = truncate(`${batch.buildingName} – ${batch.label}`, { length: MAX_FILE_SUBJECT_LENGTH });
   return (
     <Section title={t('callBatches.notices')}>
@@ -45,7 +45,6 @@ function Notices({ batch }) {
           trailingIcon={Download}
           disabled={!isOnline}
           onPress={() =>
-            isOpening ||
             openFile({
               path: `/call-batches/${batch.id}/notices?byPost=${byPost}`,
               fileName: `${subject} – ${t(`callBatches.${name}`)}.pdf`,

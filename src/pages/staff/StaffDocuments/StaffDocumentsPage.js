@@ -37,7 +37,7 @@ function OpenButton({ document: { title, fileUrl, fileName } }) {
         icon={Download}
         label={t('documents.open', { title })}
         disabled={!isOnline}
-        onPress={() => isOpening || openFile({ path: fileUrl, fileName })}
+        onPress={() => openFile({ path: fileUrl, fileName })}
       />
       {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}
     </View>
