@@ -1,13 +1,8 @@
 import { check, eventually, expect } from '../harness/check.js';
+import { seeSaved } from '../harness/saved.js';
 import { AWKWARD_TEXT, contactFields, meetingFields } from '../support/records.js';
 
 const PAST_DEFAULT_CACHE_EXPIRY_MS = 5 * 60_000;
-
-/** All that the app has written to the device. */
-const savedBy = (app) =>
-  app.platform === 'web'
-    ? app.page().evaluate(() => Object.values(localStorage).join())
-    : [...app.device.storage.values()].join();
 
 check('check 10: offline after a restart, Contacts still lists the numbers and dials', async ({ server, openApp }) => {
   const owner = await server.createOwner();
@@ -18,7 +13,7 @@ check('check 10: offline after a restart, Contacts still lists the numbers and d
 
   // Neither Contacts nor Meetings is opened while there is a network.
   const app = await openApp({ as: owner.user.email });
-  await eventually(async () => expect(await savedBy(app)).toMatch(/^(?=.*Pompiers)(?=.*Vote du budget)/s));
+  await seeSaved(app, /^(?=.*Pompiers)(?=.*Vote du budget)/s);
   await app.goOffline();
   await app.restart();
   await app.see('Hors ligne');

@@ -1,4 +1,5 @@
 import { check, eventually, expect } from '../harness/check.js';
+import { seeSaved } from '../harness/saved.js';
 
 const rename = (server, { buildingId }, name) =>
   server.db.updateTable('buildings').set({ name }).where('id', '=', buildingId).execute();
@@ -10,6 +11,7 @@ check(
     await rename(server, owner.lot, 'Ancien Nom');
     const app = await openApp({ as: owner.user.email });
     await app.see('Ancien Nom');
+    await seeSaved(app, 'Ancien Nom');
     await app.goOffline();
     await app.restart();
     await app.see('Hors ligne');

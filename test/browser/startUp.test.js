@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { WEB_APP_DIRECTORY } from '../../server/http/webApp.js';
 import { check, eventually, expect } from '../harness/check.js';
+import { seeSaved } from '../harness/saved.js';
 
 const HOME_BUDGET_BYTES = 350_000;
 const VISIT_MS = 4000;
@@ -43,6 +44,7 @@ check('Home takes one request and at most 350 kB of JavaScript', async (setting)
 
 check('a cached Home waits for no request', async (setting) => {
   const app = await openHome(setting);
+  await seeSaved(app, 'getHome');
   await app.page().route('**/*', (route, request) => isApiCall(request) || route.continue());
   await app.page().reload();
   await app.see('Total à régler');
@@ -52,11 +54,8 @@ check('a start refreshes each saved list once', async (setting) => {
   const app = await openHome(setting);
   const page = app.page();
   const lists = ['/balances', '/calls?unpaid=true', '/incidents', '/meetings?when=upcoming', '/home', '/payments'];
-  const saved = ['getBalances', 'getMyCalls', 'getMyIncidents', 'getMyMeetings', 'getMyPayments'];
-  await eventually(async () => {
-    const stored = await page.evaluate(() => JSON.stringify(localStorage));
-    expect(saved.filter((endpoint) => !stored.includes(endpoint))).toEqual([]);
-  });
+  for (const endpoint of ['getBalances', 'getMyCalls', 'getMyIncidents', 'getMyMeetings', 'getMyPayments'])
+    await seeSaved(app, endpoint);
   const address = page.url();
   await page.goto('about:blank');
 
@@ -108,6 +107,7 @@ check('the app reopens offline at any address, and picks up a new version', asyn
   const owner = await server.createOwner();
   const app = await openApp({ as: owner.user.email });
   await app.see('Total à régler');
+  await seeSaved(app, 'getHome');
   await app.goOffline();
   await app.page().reload();
   await app.see('Total à régler');

@@ -1,0 +1,11 @@
+// By this path, Jest swaps in its own.
+import { eventually, expect } from '../harness/check.js';
+
+/** All that the app has written to the device. */
+export const savedBy = (app) =>
+  app.platform === 'web'
+    ? app.page().evaluate(() => JSON.stringify(localStorage))
+    : [...app.device.storage.values()].join();
+
+/** The app writes a moment after it draws, so a check waits for this before it restarts offline. */
+export const seeSaved = (app, text) => eventually(async () => expect(await savedBy(app)).toMatch(text));
