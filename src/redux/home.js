@@ -25,6 +25,13 @@ export const useMyLots = () =>
     selectFromResult: ({ data }) => ({ lots: data?.lots ?? NO_LOTS }),
   }).lots;
 
+/** False until Home's reply says so: lots that are still loading are not missing. */
+export const useHasNoLot = () =>
+  useGetHomeQuery(undefined, {
+    ...AS_LOADED,
+    selectFromResult: ({ data }) => ({ hasNoLot: data?.lots.length === 0 }),
+  }).hasNoLot;
+
 /** Whether Home's one request is out of the way. */
 export const useHasHomeSettled = () =>
   useGetHomeQuery(undefined, {

@@ -15,7 +15,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAskIfInView } from '../../components/useAskIfInView';
 import { selectDrafts } from '../../redux/drafts';
-import { useMyLots } from '../../redux/home';
+import { useHasNoLot } from '../../redux/home';
 import { useGetMyIncidentsInfiniteQuery } from '../../redux/incidents';
 import { openPage } from '../../utils/navigation';
 import { DraftRow } from './DraftRow';
@@ -30,7 +30,7 @@ export default function AssistancePage() {
   const { t } = useTranslation();
   const query = useGetMyIncidentsInfiniteQuery(undefined, useAskIfInView());
   const drafts = useSelector(selectDrafts);
-  const hasLots = useMyLots().length > 0;
+  const hasNoLot = useHasNoLot();
   // One whose photos are still on their way is listed once, as a draft.
   const incidents = useMemo(
     () => itemsOf(query.currentData).filter(({ id }) => !drafts.some((draft) => draft.id === id)),
@@ -42,7 +42,7 @@ export default function AssistancePage() {
       title={t('menu.Assistance')}
       scrolls={false}
       action={
-        hasLots && <Button icon={Plus} label={t('incidents.newRequest')} onPress={() => openPage('IncidentForm')} />
+        !hasNoLot && <Button icon={Plus} label={t('incidents.newRequest')} onPress={() => openPage('IncidentForm')} />
       }
     >
       <PagedList
@@ -74,7 +74,7 @@ export default function AssistancePage() {
             <EmptyState
               icon={Wrench}
               title={t('incidents.list.emptyTitle')}
-              message={t(hasLots ? 'incidents.list.emptyMessage' : 'incidents.noLots')}
+              message={t(hasNoLot ? 'incidents.noLots' : 'incidents.list.emptyMessage')}
             />
           )
         }

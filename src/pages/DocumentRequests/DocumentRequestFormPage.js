@@ -13,6 +13,7 @@ import { useLotOptions } from '../../components/LotSelect';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
+import { WithLots } from '../../components/WithLots';
 import { useEditRequestMutation, useMyRequest, useSubmitRequestMutation } from '../../redux/documentRequests';
 import { useMyLots } from '../../redux/home';
 import { newId } from '../../utils/ids';
@@ -88,7 +89,9 @@ export default function DocumentRequestFormPage({ route }) {
       {requestId ? (
         <ExistingRequestForm requestId={requestId} onSaved={() => popTo('DocumentRequest', { requestId })} />
       ) : (
-        <RequestForm lotId={lotId} onSaved={() => popTo('DocumentRequests', {})} />
+        <WithLots noLotMessage={t('documents.noLots')}>
+          {() => <RequestForm lotId={lotId} onSaved={() => popTo('DocumentRequests', {})} />}
+        </WithLots>
       )}
     </Screen>
   );

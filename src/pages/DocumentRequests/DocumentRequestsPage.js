@@ -8,15 +8,15 @@ import { RequestRow } from '../../components/RequestRow';
 import { Screen } from '../../components/Screen';
 import { useIsOnline } from '../../redux/connection';
 import { useGetMyRequestsInfiniteQuery } from '../../redux/documentRequests';
-import { useMyLots } from '../../redux/home';
+import { useHasNoLot } from '../../redux/home';
 import { openPage } from '../../utils/navigation';
 
 export default function DocumentRequestsPage() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const hasLots = useMyLots().length > 0;
+  const hasNoLot = useHasNoLot();
   return (
-    <Screen title={t('documents.requests.mine')} scrolls={false} action={hasLots && <RequestDocumentButton />}>
+    <Screen title={t('documents.requests.mine')} scrolls={false} action={!hasNoLot && <RequestDocumentButton />}>
       <PagedList
         query={useGetMyRequestsInfiniteQuery()}
         renderItem={(request) => (
@@ -27,7 +27,7 @@ export default function DocumentRequestsPage() {
           <EmptyState
             icon={Inbox}
             title={t('documents.requests.emptyTitle')}
-            message={t(hasLots ? 'documents.requests.emptyMessage' : 'documents.noLots')}
+            message={t(hasNoLot ? 'documents.noLots' : 'documents.requests.emptyMessage')}
           />
         }
       />

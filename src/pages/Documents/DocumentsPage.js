@@ -14,7 +14,7 @@ import { RequestDocumentButton } from '../../components/RequestDocumentButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useGetMyDocumentsInfiniteQuery } from '../../redux/documents';
-import { useMyLots } from '../../redux/home';
+import { useHasNoLot, useMyLots } from '../../redux/home';
 import { formatDate } from '../../utils/format';
 import { formatPlace } from '../../utils/formatPlace';
 import { openPage } from '../../utils/navigation';
@@ -31,17 +31,16 @@ export default function DocumentsPage({ route, navigation }) {
   const { t } = useTranslation();
   const [kind, setKind] = useState(/** @type {DocumentKind | undefined} */ (undefined));
   const query = useGetMyDocumentsInfiniteQuery({ lotId, kind });
-  const lots = useMyLots();
-  const hasLots = lots.length > 0;
-  const openRequests = sumBy(lots, 'openRequests');
+  const hasNoLot = useHasNoLot();
+  const openRequests = sumBy(useMyLots(), 'openRequests');
 
   return (
-    <Screen title={t('menu.Documents')} scrolls={false} action={hasLots && <RequestDocumentButton lotId={lotId} />}>
+    <Screen title={t('menu.Documents')} scrolls={false} action={!hasNoLot && <RequestDocumentButton lotId={lotId} />}>
       <PagedList
         query={query}
         renderItem={renderDocument}
         header={
-          hasLots && (
+          !hasNoLot && (
             <>
               <OfflineNotice message={t('documents.offline')} />
               <Row
@@ -61,7 +60,7 @@ export default function DocumentsPage({ route, navigation }) {
           <EmptyState
             icon={FileText}
             title={t(kind ? 'documents.emptyOfKind' : 'documents.emptyTitle')}
-            message={t(hasLots ? 'documents.emptyMessage' : 'documents.noLots')}
+            message={t(hasNoLot ? 'documents.noLots' : 'documents.emptyMessage')}
           />
         }
       />

@@ -1,18 +1,14 @@
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { incidentRules, MAX_PHOTOS } from '../../../domain/incidents';
 import { checkFields } from '../../../domain/validation';
 import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
 import { Form } from '../../components/form/Form';
-import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { AS_LOADED } from '../../redux/api';
+import { WithLots } from '../../components/WithLots';
 import { queueDraft } from '../../redux/draftActions';
 import { selectDraft } from '../../redux/drafts';
-import { useGetHomeQuery } from '../../redux/home';
 import { useAppDispatch } from '../../redux/store';
 import { useExits } from '../../utils/navigation';
 import { PhotosField } from './PhotosField';
@@ -82,22 +78,15 @@ function IncidentForm({ lots, lotId, refused }) {
 /** @param {import('../../utils/navigation').PageProps<{ lotId?: string, draftId?: string }>} props */
 export default function IncidentFormPage({ route: { params } }) {
   const { t } = useTranslation();
-  const home = useGetHomeQuery(undefined, AS_LOADED);
   const draft = useSelector(selectDraft(params.draftId));
   // Only a refused draft can be edited: any other may already be with the server as it was.
   const [refused] = useState(draft?.refusal ? draft : undefined);
 
   return (
     <Screen title={t(refused ? 'incidents.form.editTitle' : 'incidents.newRequest')}>
-      <QueryState query={home}>
-        {({ lots }) =>
-          lots.length > 0 ? (
-            <IncidentForm lots={lots} lotId={params.lotId} refused={refused} />
-          ) : (
-            <EmptyState icon={Wrench} title={t('incidents.form.noLotsTitle')} message={t('incidents.noLots')} />
-          )
-        }
-      </QueryState>
+      <WithLots noLotMessage={t('incidents.noLots')}>
+        {(lots) => <IncidentForm lots={lots} lotId={params.lotId} refused={refused} />}
+      </WithLots>
     </Screen>
   );
 }

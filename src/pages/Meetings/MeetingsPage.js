@@ -10,7 +10,7 @@ import { itemsOf, PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useAskIfInView } from '../../components/useAskIfInView';
 import { useWithPlate } from '../../components/useWithPlate';
-import { useMyLots } from '../../redux/home';
+import { useHasNoLot } from '../../redux/home';
 import { useGetMyMeetingsInfiniteQuery } from '../../redux/meetings';
 import { openPage } from '../../utils/navigation';
 
@@ -27,7 +27,7 @@ export default function MeetingsPage() {
   const asking = useAskIfInView();
   const upcoming = useGetMyMeetingsInfiniteQuery({ when: 'upcoming' }, asking);
   const query = useWithPlate(useGetMyMeetingsInfiniteQuery({ when }, asking), upcoming);
-  const hasLots = useMyLots().length > 0;
+  const hasNoLot = useHasNoLot();
   // A saved list may have aged since it was fetched.
   const next = itemsOf(upcoming.currentData).find(
     (meeting) => !meeting.cancelledAt && !isMeetingOver(meeting, new Date()),
@@ -48,7 +48,7 @@ export default function MeetingsPage() {
           <EmptyState
             icon={CalendarDays}
             title={t(`meetings.empty.${when}`)}
-            message={t(hasLots ? `meetings.emptyHint.${when}` : 'meetings.noLots')}
+            message={t(hasNoLot ? 'meetings.noLots' : `meetings.emptyHint.${when}`)}
           />
         }
       />

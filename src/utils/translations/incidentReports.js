@@ -4,7 +4,6 @@ export default {
     incidents: {
       form: {
         editTitle: 'Modifier la demande',
-        noLotsTitle: 'Aucun lot',
         category: 'Catégorie',
         urgency: 'Urgence',
         urgencyDetails: {
@@ -93,7 +92,6 @@ export default {
     incidents: {
       form: {
         editTitle: 'Edit the request',
-        noLotsTitle: 'No lots',
         category: 'Category',
         urgency: 'Urgency',
         urgencyDetails: {
