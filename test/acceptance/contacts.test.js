@@ -13,6 +13,7 @@ check('check 10: offline after a restart, Contacts still lists the numbers and d
 
   // Neither Contacts nor Meetings is opened while there is a network.
   const app = await openApp({ as: owner.user.email });
+  const seeDialled = (...urls) => eventually(async () => expect(await app.openedUrls()).toEqual(urls));
   await seeSaved(app, /^(?=.*Pompiers)(?=.*Vote du budget)/s);
   await app.goOffline();
   await app.restart();
@@ -23,8 +24,13 @@ check('check 10: offline after a restart, Contacts still lists the numbers and d
   await app.see(/Urgences.*Pompiers.*Gardien.*Loge de la gardienne.*01 99 00 12 34/);
   await app.see(AWKWARD_TEXT);
   await app.tap('Appeler le 01 99 00 12 34');
+  await seeDialled('tel:+33199001234');
+
+  // A browser stays behind its own question about the call.
+  await app.restart();
+  await app.tap('Numéros utiles');
   await app.tap('Appeler le 18');
-  await eventually(async () => expect(await app.openedUrls()).toEqual(['tel:+33199001234', 'tel:18']));
+  await seeDialled('tel:+33199001234', 'tel:18');
 
   await app.restart();
   await app.tap('Assemblées');

@@ -53,7 +53,7 @@ check('staff add a lot with a key, edit it, and change where the money goes', as
   await app.tap('Modifier le lot');
   await app.type('Étage', '-1');
   await app.tap('Enregistrer');
-  await app.see('1er sous-sol');
+  await app.see('Étage 1er sous-sol');
   const [lot] = (await staff.ok.get(`/buildings/${id}/lots`)).items;
   const { surfaceM2, shares, keys } = await staff.ok.get(`/staff/lots/${lot.id}`);
   expect([surfaceM2, shares, keys]).toEqual([6.5, 1480, { 'Esc. B': 7 }]);
@@ -191,7 +191,7 @@ check('saving a lot keeps a colleague’s change to its keys, unless a key was e
   await app.type('Étage', '-1');
   await setKeys('Ascenseur', 'Chauffage');
   await app.tap('Enregistrer');
-  await app.see('1er sous-sol');
+  await app.see('Étage 1er sous-sol');
   expect(await keysNow()).toEqual({ Ascenseur: 7, Chauffage: 7 });
 
   await app.see('Chauffage');

@@ -19,7 +19,7 @@ check('check 7: a requested document is delivered, announced and opened', async 
   await server.staff.ok.upload(`/document-requests/${request.id}/deliver`, file);
 
   await app.restart();
-  await app.tap(/^Notifications/);
+  await app.tap('1 notification non lue');
   await app.tap(/Relevé de compte/);
   await app.see(AWKWARD_TEXT);
   await app.tap(/Relevé d’été.*PDF/);

@@ -1,6 +1,5 @@
 import { addDays, parisDateOf } from '../../domain/dates.js';
 import { check, eventually, expect } from '../harness/check.js';
-import { seeSaved } from '../harness/saved.js';
 import { meetingFields } from '../support/records.js';
 
 check('Home adds up what is due, for all lots or for the chosen one', async ({ server, openApp }) => {
@@ -86,7 +85,6 @@ check(
     await app.tap('English');
     await app.tap('Back');
     await app.see('Hello Zoé Martin');
-    await seeSaved(app, 'Zoé Martin');
     await app.goOffline();
     await app.restart();
     await app.see('Hello Zoé Martin');

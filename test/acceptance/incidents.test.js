@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { check, eventually, expect } from '../harness/check.js';
+import { seeSaved } from '../harness/saved.js';
 
 const DESCRIPTION = 'De l’eau coule du plafond <b>de la "cuisine"</b> 💧';
 const PICTURE =
@@ -28,6 +29,7 @@ async function openAssistance({ server, openApp }, { lotCount = 1 } = {}) {
   const app = await openApp({ as: owner.user.email });
   await app.tap('Assistance');
   await app.see('Aucune demande');
+  await seeSaved(app, /^(?=.*getHome)(?=.*Plombier)/s);
   return { app, owner, lots };
 }
 
@@ -110,10 +112,10 @@ check('check 9: an incident submitted offline is kept as a draft, then sent by i
 check('check 9: the app is killed in the middle of an upload', async (world) => {
   const { app } = await openAssistance(world);
   await fillReport(app, { photoCount: 3 });
-  const firstPhoto = await app.loseReply('POST', /photos$/);
+  const firstPhoto = app.loseReply('POST', /photos$/);
+  const secondPhoto = app.hangRequest('POST', /photos$/);
   await submit(app);
   await firstPhoto.happened();
-  const secondPhoto = await app.hangRequest('POST', /photos$/);
   await secondPhoto.happened();
   await app.see('Il reste 2 photos');
 
@@ -124,7 +126,7 @@ check('check 9: the app is killed in the middle of an upload', async (world) => 
 check("check 9: the server's replies are lost", async (world) => {
   const { app } = await openAssistance(world);
   await fillReport(app, { photoCount: 2 });
-  const cuts = [await app.loseReply('POST', /incidents$/), await app.loseReply('POST', /photos$/)];
+  const cuts = [app.loseReply('POST', /incidents$/), app.loseReply('POST', /photos$/)];
   await submit(app);
 
   for (const cut of cuts) await cut.happened();

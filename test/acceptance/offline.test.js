@@ -1,5 +1,4 @@
 import { check, eventually, expect } from '../harness/check.js';
-import { seeSaved } from '../harness/saved.js';
 
 const rename = (server, { buildingId }, name) =>
   server.db.updateTable('buildings').set({ name }).where('id', '=', buildingId).execute();
@@ -11,7 +10,6 @@ check(
     await rename(server, owner.lot, 'Ancien Nom');
     const app = await openApp({ as: owner.user.email });
     await app.see('Ancien Nom');
-    await seeSaved(app, 'Ancien Nom');
     await app.goOffline();
     await app.restart();
     await app.see('Hors ligne');
@@ -33,8 +31,8 @@ check(
     const app = await openApp({ as: owner.user.email });
     await app.tap('Profil');
     await app.type('Nom', 'Zoé Patiente');
-    const saving = await app.hangRequest('PATCH', '/me');
-    await app.hangRequest('GET', '/health');
+    const saving = app.hangRequest('PATCH', '/me');
+    app.hangRequest('GET', '/health');
     await app.tap('Enregistrer');
     await saving.happened();
     await app.wait(16_000);

@@ -210,7 +210,11 @@ check('a total is no longer offered once one of its calls is settled elsewhere',
   await app.tap('Fermer');
   await app.seeEnabled('Payer 470,50 € par carte');
 
-  await server.staff.ok.post('/payments', { callIds: [calls[0].id], method: 'cheque' });
+  // At the last moment, so that no refresh can tell the app first.
+  server.intercept(
+    ({ url }) =>
+      url.endsWith('/pay') && server.staff.ok.post('/payments', { callIds: [calls[0].id], method: 'cheque' }),
+  );
   await app.tap('Payer 470,50 € par carte');
   await app.see('Ce total a changé');
   await app.notSee('Payer par virement');

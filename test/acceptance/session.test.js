@@ -1,5 +1,5 @@
 import { check, eventually, expect } from '../harness/check.js';
-import { savedBy, seeSaved } from '../harness/saved.js';
+import { savedBy } from '../harness/saved.js';
 
 const sessionsOf = (server, { user }) =>
   server.db.selectFrom('sessions').select('id').where('userId', '=', user.id).execute();
@@ -25,7 +25,6 @@ check('after sign-out, the next account on the device sees nothing of the last',
 
   await app.signIn(second.user.email);
   await app.see('Clos des Seconds');
-  await seeSaved(app, 'Clos des Seconds');
   await app.goOffline();
   await app.restart();
   await app.see('Clos des Seconds');
@@ -41,7 +40,6 @@ check('a sign-out made offline holds, and reaches the server later', async ({ se
   const owner = await createOwnerIn(server, 'Villa des Premiers');
   const app = await openApp({ as: owner.user.email });
   await app.see('Villa des Premiers');
-  await seeSaved(app, 'Villa des Premiers');
   await app.goOffline();
   await app.restart();
   await signOut(app);

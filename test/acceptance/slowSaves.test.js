@@ -41,7 +41,7 @@ check('a save that fails after its page was left says so', async (world) => {
 
 check('a confirmed deletion cannot be dismissed while it is on its way', async (world) => {
   const { app } = await openTenants(world);
-  const deleting = await app.hangRequest('DELETE', '/tenants/');
+  const deleting = app.hangRequest('DELETE', '/tenants/');
   await app.tap('Supprimer Léa Exemple');
   await app.tap('Supprimer le locataire');
   await deleting.happened();

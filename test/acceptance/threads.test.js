@@ -46,7 +46,7 @@ check('a reply from the firm arrives live, under its author’s name', async (wo
 
 check('a message whose reply is lost, or whose token has lapsed, is sent once', async (world) => {
   const { app, chat, written } = await openThread(world);
-  const cut = await app.loseReply('POST', 'chat.sendMessage');
+  const cut = app.loseReply('POST', 'chat.sendMessage');
   await write(app, 'Premier');
   await cut.happened();
   await app.notSee('En attente d’envoi');
@@ -60,7 +60,7 @@ check('a message whose reply is lost, or whose token has lapsed, is sent once', 
 
 check('a message shows at once, and goes after a restart without its page being opened', async (world) => {
   const { app, written } = await openThread(world);
-  const cut = await app.hangRequest('POST', 'chat.sendMessage');
+  const cut = app.hangRequest('POST', 'chat.sendMessage');
   await write(app, 'Toujours pas de plombier');
   await cut.happened();
   await app.see('Toujours pas de plombier En attente d’envoi');

@@ -12,14 +12,12 @@ for (const role of ['owner', 'staff']) {
     const [{ user }, path] = role === 'staff' ? [server.staff, 'staff/calls'] : [owner, 'payments'];
     const app = await openApp({ as: user.email, path });
     await app.see('Ravalement');
-    await app
-      .page()
-      .route(`**/calls/${call.id}`, (route) => route.fulfill({ status: 500, json: { code: 'internal' } }));
-    await server.staff.ok.post('/payments', { callIds: [call.id], method: 'transfer' });
+    const failure = app.failRequests(`/calls/${call.id}`);
     await app.tap('Ravalement', { role: 'button' });
     await app.seeEnabled('Réessayer');
 
-    await app.page().unroute(`**/calls/${call.id}`);
+    await server.staff.ok.post('/payments', { callIds: [call.id], method: 'transfer' });
+    failure.end();
     await app.tap('Réessayer');
     await app.see('Payé le');
   });

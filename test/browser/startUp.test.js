@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { WEB_APP_DIRECTORY } from '../../server/http/webApp.js';
 import { check, eventually, expect } from '../harness/check.js';
 import { seeSaved } from '../harness/saved.js';
+import { letAppSave } from '../harness/tab.js';
 
 const HOME_BUDGET_BYTES = 350_000;
 const VISIT_MS = 4000;
@@ -44,7 +45,7 @@ check('Home takes one request and at most 350 kB of JavaScript', async (setting)
 
 check('a cached Home waits for no request', async (setting) => {
   const app = await openHome(setting);
-  await seeSaved(app, 'getHome');
+  await letAppSave(app.page());
   await app.page().route('**/*', (route, request) => isApiCall(request) || route.continue());
   await app.page().reload();
   await app.see('Total à régler');
@@ -87,18 +88,16 @@ check('pages have addresses and titles, and the browser’s Back and reload work
 });
 
 /** Has this portal serve a changed page and the service worker that names it, as after an upgrade. */
-async function publishNewVersion({ app: { server } }) {
+async function publishNewVersion(server) {
   const release = 'nextRelease';
   const read = (name) => readFile(`${WEB_APP_DIRECTORY}/${name}`, 'utf8');
   const page = (await read('index.html')).replace('</head>', `<meta name="release" content="${release}"></head>`);
   const worker = (await read('service-worker.js')).replace(/("index\.html",revision:")\w+/, `$1${release}`);
   const replaced = { '/app/index.html': ['text/html', page], '/app/service-worker.js': ['text/javascript', worker] };
 
-  const [serve] = server.listeners('request');
-  server.off('request', serve).on('request', (request, response) => {
+  server.intercept((request, response) => {
     const [type, body] = replaced[request.url] ?? [];
     if (body) response.writeHead(200, { 'content-type': type, 'cache-control': 'no-cache' }).end(body);
-    else serve(request, response);
   });
   return release;
 }
@@ -107,7 +106,7 @@ check('the app reopens offline at any address, and picks up a new version', asyn
   const owner = await server.createOwner();
   const app = await openApp({ as: owner.user.email });
   await app.see('Total à régler');
-  await seeSaved(app, 'getHome');
+  await letAppSave(app.page());
   await app.goOffline();
   await app.page().reload();
   await app.see('Total à régler');

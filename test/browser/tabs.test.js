@@ -29,13 +29,13 @@ check('Payments says when its total could not be refreshed, and trying again men
   await app.see('450,00 €');
   await app.tap('Accueil');
 
-  await app.page().route('**/balances*', (route) => route.fulfill({ status: 500, json: { code: 'internal' } }));
+  const failure = app.failRequests('/balances');
   await setting.server.staff.ok.post('/calls', call);
   await app.tap('Paiements');
   await app.seeEnabled('Réessayer');
   await app.notSee('900,00 €');
 
-  await app.page().unroute('**/balances*');
+  failure.end();
   await app.tap('Réessayer');
   await app.see('900,00 €');
 });

@@ -1,10 +1,13 @@
 import { check, eventually, expect } from '../harness/check.js';
 import { createDriver } from '../harness/driver.js';
+import { seeSaved } from '../harness/saved.js';
+import { letAppSave } from '../harness/tab.js';
 import { tabScreen } from '../harness/tabScreen.js';
 import { fileIncident } from '../support/incidents.js';
 
-async function openSecondTab(app, url) {
+async function openSecondTab(app, url, prepare) {
   const page = await app.page().context().newPage();
+  await prepare?.(page);
   await page.goto(url);
   return createDriver({ ...tabScreen(() => page), actions: { page: () => page } });
 }
@@ -17,12 +20,11 @@ async function writeDraft(app, description) {
   await app.see('Demande pas encore envoyée');
 }
 
-const savedIn = (app) => app.page().evaluate(() => JSON.stringify(localStorage));
-
 check('each tab keeps the drafts written in the other, and drops those discarded', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const first = await openApp({ as: owner.user.email, path: 'assistance' });
   await first.see('Aucune demande');
+  await seeSaved(first, /^(?=.*getHome)(?=.*getMyIncidents)/s);
   await first.goOffline();
   const second = await openSecondTab(first, `${server.url}/app/assistance`);
   await second.see('Aucune demande');
@@ -32,7 +34,7 @@ check('each tab keeps the drafts written in the other, and drops those discarded
   await second.tap('Supprimer le brouillon');
   await second.tap('Supprimer');
   await writeDraft(second, 'Écrit dans le second onglet');
-  await eventually(async () => expect(await savedIn(first)).toContain('second onglet'));
+  await letAppSave(second.page());
   await second.page().close();
   await first.restart();
 
@@ -51,13 +53,14 @@ check('a message left unsent in a closed tab goes from the other, once', async (
   const incident = await fileIncident(owner);
   const first = await openApp({ as: owner.user.email });
   await first.see('Total à régler');
-  const second = await openSecondTab(first, `${server.url}/app/incidents/${incident.id}`);
+  const holdMessages = (page) => page.route('**/chat.sendMessage', () => {});
+  const second = await openSecondTab(first, `${server.url}/app/incidents/${incident.id}`, holdMessages);
   await second.seeEnabled('Votre message');
-  await second.page().route('**/chat.sendMessage', () => {});
 
   await second.type('Votre message', 'Toujours pas de plombier');
   await second.tap('Envoyer le message');
   await second.see('Toujours pas de plombier');
+  await letAppSave(second.page());
   await second.page().close();
 
   const written = () => server.standIns.chat.workspace.messages.filter(({ t }) => !t).map(({ msg }) => msg);

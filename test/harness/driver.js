@@ -1,10 +1,13 @@
 import { performance } from 'node:perf_hooks';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { pauseBeforeStep } from './pace.js';
 
 const PATIENCE_MS = Number(process.env.CHECK_PATIENCE_MS ?? 30_000);
 const POLL_MS = 50;
 /** With a cold cache, Jest stops everything to compile a page. That is not time that the app was given. */
 const LONGEST_COUNTED_PAUSE_MS = 2500;
+/** The app writes to the device a few timer ticks after it draws. A timer of its own this long always ends later. */
+export const SAVE_MS = 200;
 
 /** French amounts hold no-break spaces, which nobody should have to type in a check. */
 const tidy = (text) => text.replace(/\s+/g, ' ').trim();
@@ -14,6 +17,7 @@ const contains = (text, wanted) =>
 
 /** Resolves to what `attempt` gives as soon as it no longer throws. */
 export async function eventually(attempt) {
+  await pauseBeforeStep();
   for (let waitedMs = 0; ;) {
     const startedAt = performance.now();
     try {
@@ -94,10 +98,10 @@ export function createDriver(device) {
     hangRequest: (method, path) => cut('hang', method, path),
   };
 
-  async function cut(kind, method, path) {
+  function cut(kind, method, path) {
     const rule = { kind, isSpent: false };
     rule.matches = (request) => !rule.isSpent && request.method === method && contains(request.path, path);
-    await device.addCut(rule);
+    device.addCut(rule);
     return { happened: () => eventually(() => rule.hasHappened || fail(`The app sent no ${method} ${path}.`)) };
   }
 }

@@ -7,5 +7,5 @@ export const savedBy = (app) =>
     ? app.page().evaluate(() => JSON.stringify(localStorage))
     : [...app.device.storage.values()].join();
 
-/** The app writes a moment after it draws, so a check waits for this before it restarts offline. */
+/** For what the app fetches without showing it. */
 export const seeSaved = (app, text) => eventually(async () => expect(await savedBy(app)).toMatch(text));

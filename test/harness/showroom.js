@@ -8,9 +8,9 @@ import { createTestInstallation } from '../support/database.js';
 import { launchChromium } from './chromium.js';
 import { createDriver, eventually } from './driver.js';
 import { openTab } from './tab.js';
+import { SERVER_FAILURE } from './tabNetwork.js';
 
 const QUIET_MS = 300;
-const SERVER_FAILURE = { status: 500, json: { code: 'internal', message: 'Something went wrong.' } };
 
 /** Returns what waits until the tab has asked for nothing for a moment. */
 function watchTraffic(context) {
@@ -58,7 +58,7 @@ export async function openShowroom() {
       if (hasLargeText) await context.addInitScript(doubleFontSize);
       if (token) await context.addCookies([{ name: 'copro_session', value: token, url }]);
       const isHit = ({ origin, pathname }) => origin === url && !spared.test(pathname);
-      if (isFailing) await context.route(isHit, (route) => route.fulfill(SERVER_FAILURE));
+      if (isFailing) await context.route(isHit, (route) => route.fulfill({ status: 500, json: SERVER_FAILURE }));
     }
 
     const profile = { serviceWorkers: 'block', reducedMotion: 'reduce' };

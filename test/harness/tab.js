@@ -1,4 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { SAVE_MS } from './driver.js';
+import { cpuSlowdown } from './pace.js';
+import { tabNetwork } from './tabNetwork.js';
 import { tabScreen } from './tabScreen.js';
 
 export const VIEWPORTS = {
@@ -17,6 +20,8 @@ function eventOf({ buffer }) {
   return { title: field('SUMMARY'), startsAt: new Date(startsAt).toISOString(), location: field('LOCATION') };
 }
 
+export const letAppSave = (page) => page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), SAVE_MS);
+
 /**
  * The web build in a browser profile of its own, as a device for the driver.
  * `profile` adds to Playwright's context options, and `prepare(context)` runs before the first page opens.
@@ -34,34 +39,19 @@ export async function openTab(browser, { url, now, locale, width = 'phone', path
   const crashes = [];
   const openedUrls = [];
   const downloads = [];
-  const cuts = [];
+  const network = tabNetwork(context);
   let page;
-  let devTools;
-
-  async function onRequestPaused({ requestId, request, responseStatusCode }) {
-    const kind = responseStatusCode ? 'loseReply' : 'hang';
-    const asked = { method: request.method, path: new URL(request.url).pathname };
-    const cut = cuts.find((rule) => rule.kind === kind && rule.matches(asked));
-    if (!cut) return devTools.send('Fetch.continueRequest', { requestId });
-    cut.isSpent = true;
-    if (kind === 'loseReply') await devTools.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' });
-    cut.hasHappened = true;
-  }
-
-  const watchRequests = () =>
-    devTools.send('Fetch.enable', { patterns: [{ requestStage: 'Request' }, { requestStage: 'Response' }] });
 
   async function launch(startPath) {
     page = await context.newPage();
     page.on('pageerror', (error) => crashes.push(error));
     page.on('download', (download) => downloads.push(download));
-    devTools = await context.newCDPSession(page);
-    // A request may be abandoned while it is paused.
-    devTools.on('Fetch.requestPaused', (event) => onRequestPaused(event).catch(() => {}));
+    const devTools = await context.newCDPSession(page);
     devTools.on('Page.windowOpen', (event) => openedUrls.push(event.url));
     devTools.on('Page.frameRequestedNavigation', (event) => /^http/.test(event.url) || openedUrls.push(event.url));
     await devTools.send('Page.enable');
-    if (cuts.length > 0) await watchRequests();
+    if (cpuSlowdown) await devTools.send('Emulation.setCPUThrottlingRate', { rate: cpuSlowdown });
+    await network.watch(devTools);
     await page.goto(`${url}/app/${startPath}`);
   }
 
@@ -87,24 +77,26 @@ export async function openTab(browser, { url, now, locale, width = 'phone', path
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
       await chooser.setFiles(files);
     },
-    async addCut(rule) {
-      cuts.push(rule);
-      await watchRequests();
-    },
+    addCut: network.addCut,
 
     actions: {
       platform: 'web',
       page: () => page,
       async restart() {
+        await letAppSave(page);
         await page.close();
         await launch('');
       },
-      openLink: (linkPath) => page.goto(`${url}/app/${linkPath}`),
-      async goOffline() {
-        await page.evaluate(async () => void (await navigator.serviceWorker.ready));
-        await context.setOffline(true);
+      async openLink(linkPath) {
+        await letAppSave(page);
+        await page.goto(`${url}/app/${linkPath}`);
       },
-      goOnline: () => context.setOffline(false),
+      async goOffline() {
+        await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 0 });
+        await network.setOffline(true);
+      },
+      goOnline: () => network.setOffline(false),
+      failRequests: network.failRequests,
       wait: (ms) => context.clock.fastForward(ms),
       openedUrls: async () => [...openedUrls],
       openedFiles,

@@ -1,3 +1,4 @@
+import { lag } from '../harness/pace.js';
 import { device, emit } from './device.js';
 
 const { outside } = globalThis;
@@ -21,7 +22,9 @@ export function connectApp() {
       cut.hasHappened = true;
       await new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
     }
+    await lag();
     const response = await outside.fetch(request, { signal });
+    await lag();
     if (!cut) return response;
     await response.arrayBuffer();
     cut.hasHappened = true;

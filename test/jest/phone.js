@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { eventually } from '../harness/driver.js';
+import { eventually, SAVE_MS } from '../harness/driver.js';
 import { device, emit, resetDevice } from './device.js';
 import { connectApp } from './network.js';
 import { phoneScreen } from './phoneScreen.js';
@@ -62,6 +62,7 @@ export async function openPhone({ url, now, locale, path }) {
       device,
       emit,
       async restart() {
+        await jest.advanceTimersByTimeAsync(SAVE_MS);
         const time = Date.now();
         await kill(run);
         run = launch(time, null);

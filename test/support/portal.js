@@ -130,6 +130,14 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
     createBuilding,
     createLot,
     createOwner,
+    /** `handle(request, response)` sees each request first. The portal serves those that it leaves unanswered. */
+    intercept(handle) {
+      const [serve] = app.server.listeners('request');
+      app.server.off('request', serve).on('request', async (request, response) => {
+        await handle(request, response);
+        if (!response.headersSent) serve(request, response);
+      });
+    },
     drain: () => portal.jobs.drain(),
     async stop() {
       const closing = app.close();
