@@ -39,6 +39,18 @@ check('a save that fails after its page was left says so', async (world) => {
   await app.see('Cet élément n’existe plus');
 });
 
+check('nothing can be typed during a save, which would leave it out', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email, path: 'profile' });
+  await app.type('Nom', 'Zoé Patiente');
+  await server.db.transaction().execute(async (trx) => {
+    await trx.selectFrom('users').select('id').forUpdate().execute();
+    await app.tap('Enregistrer');
+    await app.seeDisabled('Téléphone');
+  });
+  await app.seeEnabled('Téléphone');
+});
+
 check('a confirmed deletion cannot be dismissed while it is on its way', async (world) => {
   const { app } = await openTenants(world);
   const deleting = app.hangRequest('DELETE', '/tenants/');

@@ -3,5 +3,6 @@ import { useFormField } from './useFormField';
 
 /** @param {import('../Labelled').LabelProps & { name: string, mode?: 'date' | 'datetime' }} props */
 export function DateField({ name, ...props }) {
-  return <DateInput {...props} {...useFormField(name)} />;
+  const { value, onChange, onBlur, error } = useFormField(name);
+  return <DateInput {...props} {...{ value, onChange, onBlur, error }} />;
 }

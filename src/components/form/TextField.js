@@ -6,12 +6,13 @@ import { useFormField } from './useFormField';
 
 /** @param {import('../Input').InputProps & { name: string }} props */
 export function TextField({ name, ...props }) {
-  const { value, onChange, onBlur, error } = useFormField(name);
+  const { value, onChange, onBlur, error, isSubmitting } = useFormField(name);
   const submit = useContext(SubmitContext);
   return (
     <Input
       {...(!props.multiline && submitOnEnter(submit))}
       {...props}
+      readOnly={props.readOnly || isSubmitting}
       value={String(value ?? '')}
       onChangeText={onChange}
       onBlur={onBlur}

@@ -6,6 +6,7 @@ const SUBSCRIPTION = {
   value: true,
   touched: true,
   modified: true,
+  submitting: true,
   submitFailed: true,
   error: true,
   submitError: true,
@@ -26,8 +27,12 @@ export function useFormField(name) {
     (!meta.dirtySinceLastSubmit && meta.submitError);
   return {
     value: input.value,
-    onChange: (/** @type {unknown} */ value) => input.onChange(value),
+    onChange(/** @type {unknown} */ value) {
+      // A change made during a save would be in neither the save nor the question before leaving.
+      if (!meta.submitting) input.onChange(value);
+    },
     onBlur: () => input.onBlur(),
+    isSubmitting: !!meta.submitting,
     error: code ? describeFieldError(code) : undefined,
   };
 }
