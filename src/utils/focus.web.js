@@ -29,22 +29,28 @@ export function focusTitle(title) {
 /**
  * Unless something has taken the focus, gives it to the control that follows the place where one was, or failing that
  * to the title of its sheet or page.
- * @param {Element} gone
  * @param {Range} place When its element is removed, a range shrinks to the place where that was.
  */
-function passFocusOn(gone, place) {
+function passFocusOn(place) {
   if (!isLost()) return;
   const parent = /** @type {Element} */ (place.startContainer);
-  // A filter that swaps the list under it is drawn anew with that list.
-  const radios = gone.role === 'radio' ? [...parent.querySelectorAll('[role=radio][aria-checked=true]')] : [];
   const controls = [...(parent.closest(CONTENT)?.querySelectorAll(CONTROLS) ?? [])];
   const successors = [
-    radios.find((radio) => radio.ariaLabel === gone.ariaLabel),
     controls.find((control) => place.comparePoint(control, 0) >= 0),
     parent.closest('[role=dialog]')?.querySelector('h2'),
     document.querySelector('h1:not([aria-hidden=true] *, [inert] *)'),
   ];
   for (const successor of successors) if (isLost()) focusInPlace(successor);
+}
+
+/**
+ * A filter that swaps the list under it is drawn anew with that list. The next key may come before the next frame.
+ * @param {Element} gone
+ * @param {Range} place
+ */
+function focusRedrawnRadio(gone, place) {
+  const chosen = /** @type {Element} */ (place.startContainer).querySelectorAll('[role=radio][aria-checked=true]');
+  if (isLost()) focusInPlace([...chosen].find((radio) => radio.ariaLabel === gone.ariaLabel));
 }
 
 /** @type {typeof import('./focus').rememberFocus} */
@@ -57,7 +63,7 @@ export function rememberFocus() {
     requestAnimationFrame(() => {
       if (isLost()) opener.focus();
       // What was done in the sheet may have removed the control that opened it.
-      passFocusOn(opener, place);
+      passFocusOn(place);
     });
 }
 
@@ -76,7 +82,8 @@ export function catchDroppedFocus() {
     holder = null;
     // A sheet that closes gives the focus back by itself.
     if (gone.closest('[role=dialog]')) return;
-    requestAnimationFrame(() => passFocusOn(gone, place));
+    if (gone.role === 'radio') focusRedrawnRadio(gone, place);
+    requestAnimationFrame(() => passFocusOn(place));
   });
   document.addEventListener('focusin', follow);
   observer.observe(document.body, { childList: true, subtree: true });

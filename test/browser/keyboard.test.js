@@ -6,6 +6,15 @@ const focusedName = (page) => page.evaluate(() => document.activeElement.getAttr
 const seeFocusOn = (page, name) => eventually(async () => expect(await focusedName(page)).toContain(name));
 const seeFocusOnTitle = (page) => page.locator('h1:focus').waitFor();
 
+/** Holds back the page's animation frames, as a busy machine does. Resolves to what lets them run. */
+async function holdFrames(page) {
+  await page.evaluate(() => {
+    window.lateFrames = [];
+    window.requestAnimationFrame = (callback) => window.lateFrames.push(callback);
+  });
+  return () => page.evaluate(() => window.lateFrames.splice(0).forEach((callback) => callback(performance.now())));
+}
+
 async function tabTo(page, name) {
   for (let presses = 0; presses < 60; presses += 1) {
     await page.keyboard.press('Tab');
@@ -127,16 +136,27 @@ check('a page whose first frame is late leaves the focus where it has since been
   const page = app.page();
   await app.see('Total à régler');
   await tabTo(page, 'Profil');
-  await page.evaluate(() => {
-    window.lateFrames = [];
-    window.requestAnimationFrame = (callback) => window.lateFrames.push(callback);
-  });
+  const runFrames = await holdFrames(page);
   await page.keyboard.press('Enter');
   await app.seeEnabled('Se déconnecter');
   await tabTo(page, 'Se déconnecter');
 
-  await page.evaluate(() => window.lateFrames.splice(0).forEach((callback) => callback(performance.now())));
+  await runFrames();
   expect(await focusedName(page)).toBe('Se déconnecter');
+});
+
+check('a filter that swaps its list keeps the focus, however late the frames', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email });
+  const page = app.page();
+  await app.see('Total à régler');
+  const runFrames = await holdFrames(page);
+  await app.tap('Paiements', { role: 'tab' });
+  await page.getByRole('radio', { name: 'À payer' }).press('End');
+  await page.getByRole('radio', { name: 'Historique', checked: true }).waitFor();
+
+  await runFrames();
+  expect(await focusedName(page)).toBe('Historique');
 });
 
 check('the tab bar and a radio group are one stop each, and follow the arrow keys', async ({ server, openApp }) => {
