@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { check, eventually, expect } from '../harness/check.js';
 
 const issueCall = ({ staff }, { lot }, label) =>
@@ -52,12 +53,15 @@ check('the link in an e-mail opens the item after sign-in', async ({ server, ope
 check('start-up and page timings reach the staff summary', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const app = await openApp({ as: owner.user.email });
+  await app.see('Total à régler');
   await app.tap('Profil');
   await app.tap('Données personnelles');
   await app.see('Ce qui est enregistré');
 
   await eventually(async () => {
     await app.wait(60_000);
+    // Skipping another minute at once would time out the report on its way.
+    await sleep(2000);
     const { startup, pages, devices } = await server.staff.ok.get('/staff/performance');
     expect(startup.count).toBe(1);
     expect(pages.map(({ page }) => page)).toContain('Privacy');

@@ -68,5 +68,6 @@ check(
     await app.tap('Valider 450,00 €');
     await app.see('Reçu de paiement');
     expect(server.standIns.stripe.charges()).toHaveLength(1);
+    await context.unrouteAll({ behavior: 'ignoreErrors' });
   },
 );

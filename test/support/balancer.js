@@ -15,6 +15,8 @@ export async function startBalancer(ownPort, ports) {
     outgoing.on('error', () => response.destroy());
     request.on('error', () => outgoing.destroy()).pipe(outgoing);
   });
+  // It passes on the portal's Keep-Alive header, so it must not close an idle connection sooner.
+  server.keepAliveTimeout = 0;
   await once(server.listen(ownPort, '127.0.0.1'), 'listening');
   return {
     requests,
