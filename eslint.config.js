@@ -5,22 +5,77 @@ import globals from 'globals';
 const TESTS = ['**/*.test.js', 'test/**'];
 const NODE_CODE = ['server/**', 'demo/**', 'bench/**', 'scripts/**', 'test/**', '*.config.js', 'domain/**/*.test.js'];
 
-/** Imports run one way: each folder names the folders that it may not import. */
-const FORBIDDEN_IMPORTS = {
-  domain: ['src', 'server', 'demo', 'bench', 'test'],
-  src: ['server', 'demo', 'bench', 'test'],
-  'src/pages': ['src/routes'],
-  'src/components': ['src/routes', 'src/pages'],
-  'src/redux': ['src/routes', 'src/pages', 'src/components'],
-  'src/utils': ['src/routes', 'src/pages', 'src/components', 'src/redux'],
-  server: ['src', 'bench', 'test'],
-  'server/!(cli)/**': ['demo', 'server/cli'],
-  'server/*.js': ['demo', 'server/cli'],
-  'server/cli/!(demo).js': ['demo'],
-  'server/http': ['server/features'],
-  'server/gateways': ['server/features', 'server/http'],
-  'server/db': ['server/features', 'server/http'],
-  demo: ['src', 'bench', 'test'],
+/** A feature may import the `index.js` of those before it, and nothing else of theirs. So there is no circle. */
+const FEATURES = [
+  'notifications',
+  'operations',
+  'buildings',
+  'tenants',
+  'documents',
+  'meetings',
+  'incidents',
+  'users',
+  'money',
+  'imports',
+  'sales',
+  'privacy',
+  'reminders',
+  'home',
+];
+
+const APP_LAYERS = ['utils', 'redux', 'components', 'pages', 'routes'];
+const SERVER_BASE = 'domain/|server/(?!cli/|features/)';
+
+/** Imports run one way. For each set of files, what it may import from the root; the last match holds. */
+const ALLOWED_IMPORTS = {
+  'domain/**': 'domain/',
+  ...Object.fromEntries(
+    APP_LAYERS.map((layer, rank) => [`src/${layer}/**`, `domain/|src/(${APP_LAYERS.slice(0, rank + 1).join('|')})/`]),
+  ),
+  'server/**': 'domain/|server/(?!cli/)',
+  'server/cli/**': 'domain/|server/',
+  'server/cli/demo.js': 'domain/|server/|demo/',
+  'server/http/**': SERVER_BASE,
+  'server/{db,gateways}/**': 'domain/|server/(?!cli/|features/|http/)',
+  'server/features/*/**': SERVER_BASE,
+  ...Object.fromEntries(
+    FEATURES.map((feature, rank) => [
+      `server/features/${feature}/**`,
+      `${SERVER_BASE}|server/features/(${feature}/|(${FEATURES.slice(0, rank).join('|')})/index\\.js)`,
+    ]),
+  ),
+  'demo/**': 'domain/|server/|demo/',
+};
+
+const NO_CLIMBING = {
+  regex: '^\\.\\./(?!.*(node_modules/|App\\.js))',
+  message: 'Import from the root, as in #domain/money.js.',
+};
+const NOT_IN_PAGES = [
+  { name: 'react-native', importNames: ['Platform', 'Alert'], message: 'Use an adapter or a Sheet.' },
+];
+
+const importRules = Object.entries(ALLOWED_IMPORTS).map(([files, allowed]) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: files === 'src/pages/**' ? NOT_IN_PAGES : [],
+        patterns: [
+          NO_CLIMBING,
+          { regex: `^#(?!${allowed})`, message: 'Imports run one way: see docs/architecture.md.' },
+        ],
+      },
+    ],
+  },
+}));
+
+/** These sit beside folders that they may not import, which `./` would reach unseen. */
+const besideTheCommand = {
+  files: ['server/*.js'],
+  rules: { 'no-restricted-syntax': ['error', 'ImportDeclaration[source.value=/^\\.\\Wcli/]'] },
 };
 
 export default defineConfig([
@@ -33,6 +88,7 @@ export default defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'no-shadow': 'error',
       'prefer-const': 'error',
+      'no-restricted-imports': ['error', { patterns: [NO_CLIMBING] }],
       // The type checker resolves every import, and knows package exports that this plugin does not.
       'import/no-unresolved': 'off',
       'import/namespace': 'off',
@@ -42,24 +98,8 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  {
-    ignores: TESTS,
-    rules: {
-      'import/no-restricted-paths': [
-        'error',
-        { zones: Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from })) },
-      ],
-    },
-  },
-  {
-    files: ['src/pages/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { name: 'react-native', importNames: ['Platform', 'Alert'], message: 'Use an adapter or a Sheet.' },
-      ],
-    },
-  },
+  ...importRules,
+  besideTheCommand,
   { files: NODE_CODE, languageOptions: { globals: globals.node } },
   { files: ['src/**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { OperatorError } from '../server/operatorError.js';
+import { OperatorError } from '#server/operatorError.js';
 
 /**
  * Takes a port until `release()`. The stand-ins must be told the portal's address before the portal can start.

@@ -2,19 +2,19 @@ import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import pick from 'lodash/pick.js';
-import { buildApp } from '../server/app.js';
-import { setUpWorkspace } from '../server/features/chat/setup.js';
-import { createLog } from '../server/log.js';
-import { openPortal } from '../server/portal.js';
-import { readSettings } from '../server/settings.js';
+import { buildApp } from '#server/app.js';
+import { setUpWorkspace } from '#server/features/incidents/chat/setup.js';
+import { createLog } from '#server/log.js';
+import { openPortal } from '#server/portal.js';
+import { readSettings } from '#server/settings.js';
 import { holdPort } from './holdPort.js';
-import { SAMPLE_ACCOUNTS } from './sampleFirm/accounts.js';
 import { seedSampleFirm } from './sampleFirm/index.js';
 import { FIRM_NAME } from './sampleFirm/property.js';
+import { SAMPLE_ACCOUNTS } from './sampleFirm/users.js';
 import { startStandIns } from './standIns/index.js';
 import { LOOPBACK } from './standIns/standInServer.js';
 
-/** @import { App } from '../server/http/fastify.js' */
+/** @import { App } from '#server/http/fastify.js' */
 
 /** Any other setting may be a real firm's. In its bucket, the demo's sweep would take every new file for a stray one. */
 const HEEDED = ['DATABASE_URL', 'LOG_LEVEL', 'TRUST_PROXY'];

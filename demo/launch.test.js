@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { totalOf } from '../domain/calls.js';
-import { reservePort } from '../scripts/scratch/ports.js';
-import { createClient } from '../test/support/client.js';
-import { createTestInstallation } from '../test/support/database.js';
-import { startTestPortal } from '../test/support/portal.js';
-import { dumpTables } from '../test/support/tables.js';
+import { totalOf } from '#domain/calls.js';
+import { reservePort } from '#scripts/scratch/ports.js';
+import { createClient } from '#test/support/client.js';
+import { createTestInstallation } from '#test/support/database.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { dumpTables } from '#test/support/tables.js';
 import { startDemo } from './launch.js';
 import { seedSampleFirm } from './sampleFirm/index.js';
 import { signIn } from './signIn.js';

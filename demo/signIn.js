@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { APP_SIGN_IN_REDIRECT } from '../domain/accounts.js';
+import { APP_SIGN_IN_REDIRECT } from '#domain/users.js';
 
-/** @import { User } from '../domain/schemas/accounts.js' */
+/** @import { User } from '#domain/schemas/users.js' */
 
 const MAX_STEPS = 10;
 

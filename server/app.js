@@ -2,8 +2,8 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
-import { guardRoutes } from './features/accounts/guard.js';
 import { features } from './features/index.js';
+import { guardRoutes } from './features/users/signIn/guard.js';
 import { notFound, replyWithError } from './http/errors.js';
 import { checkInput, MAX_BODY_BYTES } from './http/input.js';
 import { describeApi } from './http/openApi.js';
@@ -52,7 +52,10 @@ export async function buildApp(portal, { rateLimits = RATE_LIMITS } = {}) {
     guardRoutes(api, portal, await createRateLimits(api, rateLimits));
     checkInput(api);
     await describeApi(api);
-    for (const { routes } of features) await api.register(async (/** @type {App} */ scope) => routes?.(scope, portal));
+    // Each set of routes has a scope of its own, so that a body parser which it adds reaches no other.
+    for (const routes of features.flatMap((feature) => feature.routes ?? [])) {
+      await api.register(async (/** @type {App} */ scope) => routes(scope, portal));
+    }
   });
   return app;
 }

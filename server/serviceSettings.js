@@ -1,5 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
-import { isEmail } from '../domain/email.js';
+import { isEmail } from '#domain/email.js';
 
 /** @import { SettingsReader } from './settingsReader.js' */
 

@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
-import { isEmail, normalizeEmail } from '../domain/email.js';
+import { isEmail, normalizeEmail } from '#domain/email.js';
 import { readChat, readMail, readOpenId, readPush, readS3, readStripe } from './serviceSettings.js';
 import { createSettingsReader } from './settingsReader.js';
 

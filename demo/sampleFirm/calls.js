@@ -1,6 +1,6 @@
-import { totalOf } from '../../domain/calls.js';
-import { addDays, DATE_FORMAT, inParis, parisDateOf, parisInstant } from '../../domain/dates.js';
-import { splitByShares } from '../../domain/shares.js';
+import { totalOf } from '#domain/calls.js';
+import { addDays, DATE_FORMAT, inParis, parisDateOf, parisInstant } from '#domain/dates.js';
+import { splitByShares } from '#domain/shares.js';
 import { BUILDINGS, lotOf, LOTS, NAMED_LOTS, sampleId, USERS } from './property.js';
 
 /** @import { Seed } from './index.js' */

@@ -1,6 +1,6 @@
 import { BUILDINGS, sampleId, USERS } from './property.js';
 
-/** @import { ContactFields } from '../../domain/schemas/contacts.js' */
+/** @import { ContactFields } from '#domain/schemas/contacts.js' */
 /** @import { Seed } from './index.js' */
 
 const tilleuls = BUILDINGS.tilleuls.id;

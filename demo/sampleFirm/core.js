@@ -1,7 +1,7 @@
-import { addDays, parisDateOf, parisInstant } from '../../domain/dates.js';
-import { createSecret } from '../../server/features/accounts/secrets.js';
-import { linkExpiryFrom } from '../../server/features/invitations/invite.js';
-import { DEMO_ISSUER, subjectOf } from '../standIns/openId/identity.js';
+import { DEMO_ISSUER, subjectOf } from '#demo/standIns/openId/identity.js';
+import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
+import { linkExpiryFrom } from '#server/features/users/invitations/invite.js';
+import { createSecret } from '#server/features/users/secrets.js';
 import { BUILDINGS, lotOf, LOTS, USERS, sampleId } from './property.js';
 
 /** @import { Seed } from './index.js' */

@@ -1,12 +1,12 @@
 import { buffer } from 'node:stream/consumers';
-import { inParis } from '../../domain/dates.js';
-import { createLetter } from '../../server/print/letter.js';
+import { inParis } from '#domain/dates.js';
+import { createLetter } from '#server/print/letter.js';
 import { BUILDINGS, lotOf, NAMED_LOTS, sampleId, USERS } from './property.js';
 
-/** @import { RequestStatus } from '../../domain/documents.js' */
-/** @import { DocumentKind } from '../../domain/schemas/documents.js' */
-/** @import { Db } from '../../server/db/database.js' */
-/** @import { Portal } from '../../server/portal.js' */
+/** @import { RequestStatus } from '#domain/documents.js' */
+/** @import { DocumentKind } from '#domain/schemas/documents.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 /** @import { Seed } from './index.js' */
 
 const { ownerFlat, ownerStudio, neighbourFlat } = NAMED_LOTS;

@@ -9,7 +9,7 @@ import * as notifications from './notifications.js';
 import * as performance from './performance.js';
 import * as tenants from './tenants.js';
 
-/** @import { Portal } from '../../server/portal.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /**
  * Adds one subject's sample records, dated from `portal.now()`.

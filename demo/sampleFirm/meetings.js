@@ -1,8 +1,8 @@
-import { addDays, DATE_FORMAT, inParis, parisDateOf, parisInstant } from '../../domain/dates.js';
+import { addDays, DATE_FORMAT, inParis, parisDateOf, parisInstant } from '#domain/dates.js';
 import { addSampleDocument } from './documents.js';
 import { BUILDINGS, sampleId, USERS } from './property.js';
 
-/** @import { MeetingKind } from '../../domain/schemas/meetings.js' */
+/** @import { MeetingKind } from '#domain/schemas/meetings.js' */
 /** @import { Seed } from './index.js' */
 
 const TUESDAY = 2;

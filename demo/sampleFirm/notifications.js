@@ -1,10 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
-import { deletionDueDate } from '../../domain/privacy.js';
-import { selectDues } from '../../server/features/calls/queries.js';
-import { notify } from '../../server/features/notifications/notify.js';
+import { deletionDueDate } from '#domain/privacy.js';
+import { selectDues } from '#server/features/money/calls/queries.js';
+import { notify } from '#server/features/notifications/notify.js';
 import { USERS } from './property.js';
 
-/** @import { Db } from '../../server/db/database.js' */
+/** @import { Db } from '#server/db/database.js' */
 /** @import { Seed } from './index.js' */
 
 /** @typedef {(at: Date, notice: Parameters<typeof notify>[2]) => Promise<void>} Announce */

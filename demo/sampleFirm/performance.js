@@ -1,4 +1,4 @@
-import { addDays, parisDateOf } from '../../domain/dates.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
 
 /** @import { Seed } from './index.js' */
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { SAMPLE_ACCOUNTS } from './accounts.js';
+import { SAMPLE_ACCOUNTS } from './users.js';
 
-/** @import { CardPayee, LotType } from '../../domain/schemas/lots.js' */
+/** @import { CardPayee, LotType } from '#domain/schemas/lots.js' */
 
 // Every person, address and account here is made up. The phone numbers are in the ranges kept for fiction.
 

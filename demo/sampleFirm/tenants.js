@@ -1,4 +1,4 @@
-import { DATE_FORMAT, inParis } from '../../domain/dates.js';
+import { DATE_FORMAT, inParis } from '#domain/dates.js';
 import { NAMED_LOTS, sampleId } from './property.js';
 
 /** @import { Seed } from './index.js' */

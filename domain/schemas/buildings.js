@@ -1,8 +1,8 @@
 import { Type } from 'typebox';
-import { LOT_LIMITS } from '../buildings.js';
-import { Person } from './accounts.js';
+import { LOT_LIMITS } from '#domain/buildings.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { Building, CardPayee, LotType } from './lots.js';
+import { Person } from './users.js';
 
 /** @import { Static } from 'typebox' */
 

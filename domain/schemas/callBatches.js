@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { MAX_BATCH_LINES } from '../callBatches.js';
+import { MAX_BATCH_LINES } from '#domain/callBatches.js';
 import { CalendarDate, Id, Instant, Nullable, PageQuery, Text } from './common.js';
 import { LotType } from './lots.js';
 

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CALL_STATUSES } from '../calls.js';
+import { CALL_STATUSES } from '#domain/calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageOf, PageQuery, Text } from './common.js';
 import { lotLabelFields, LotType } from './lots.js';
 

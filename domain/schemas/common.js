@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CALENDAR_DATE_PATTERN } from '../dates.js';
+import { CALENDAR_DATE_PATTERN } from '#domain/dates.js';
 
 /** @import { Static, TProperties, TSchema, TUnsafe } from 'typebox' */
 

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CONTACT_CATEGORIES } from '../contacts.js';
+import { CONTACT_CATEGORIES } from '#domain/contacts.js';
 import { Id, Nullable, OneOf, PageQuery, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */

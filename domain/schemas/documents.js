@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { DOCUMENT_KINDS, REQUEST_STATUSES } from '../documents.js';
+import { DOCUMENT_KINDS, REQUEST_STATUSES } from '#domain/documents.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { lotLabelFields } from './lots.js';
 

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
-import { PortalFacts, User } from './accounts.js';
 import { CalendarDate, Id, Instant, Nullable } from './common.js';
 import { Lot } from './lots.js';
+import { PortalFacts, User } from './users.js';
 
 /** @import { Static } from 'typebox' */
 

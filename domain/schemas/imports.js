@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { COLUMN_ROLES, IMPORT_LIMITS } from '../imports.js';
+import { COLUMN_ROLES, IMPORT_LIMITS } from '#domain/imports.js';
 import { Nullable, OneOf, Text } from './common.js';
 import { LotType } from './lots.js';
 

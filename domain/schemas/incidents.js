@@ -1,8 +1,13 @@
 import { Type } from 'typebox';
-import { INCIDENT_CATEGORIES, INCIDENT_STATUSES, INCIDENT_URGENCIES, MAX_DESCRIPTION_LENGTH } from '../incidents.js';
-import { Role } from './accounts.js';
+import {
+  INCIDENT_CATEGORIES,
+  INCIDENT_STATUSES,
+  INCIDENT_URGENCIES,
+  MAX_DESCRIPTION_LENGTH,
+} from '#domain/incidents.js';
 import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { lotLabelFields } from './lots.js';
+import { Role } from './users.js';
 
 /** @import { Static } from 'typebox' */
 

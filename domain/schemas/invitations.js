@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
-import { INVITATION_STATUSES, MAX_LOTS_PER_INVITATION } from '../invitations.js';
-import { Person, Role } from './accounts.js';
+import { INVITATION_STATUSES, MAX_LOTS_PER_INVITATION } from '#domain/invitations.js';
 import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { Person, Role } from './users.js';
 
 /** @import { Static } from 'typebox' */
 

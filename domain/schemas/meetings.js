@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { MEETING_KINDS } from '../meetings.js';
+import { MEETING_KINDS } from '#domain/meetings.js';
 import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { DocumentFile } from './documents.js';
 

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { NOTIFICATION_KINDS, TARGET_TYPES } from '../notifications.js';
+import { NOTIFICATION_KINDS, TARGET_TYPES } from '#domain/notifications.js';
 import { Id, Instant, OneOf, PageOf } from './common.js';
 
 /** @import { Static } from 'typebox' */

@@ -1,5 +1,11 @@
 import { Type } from 'typebox';
-import { FLAG_KINDS, MAX_CALLS_PER_PAYMENT, PAYMENT_METHODS, PAYMENT_STATUSES, RECORDED_METHODS } from '../payments.js';
+import {
+  FLAG_KINDS,
+  MAX_CALLS_PER_PAYMENT,
+  PAYMENT_METHODS,
+  PAYMENT_STATUSES,
+  RECORDED_METHODS,
+} from '#domain/payments.js';
 import { Decline, Reason, StaffAction } from './calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { lotLabelFields } from './lots.js';

@@ -7,7 +7,7 @@ import {
   MAX_DURATION_MS,
   MAX_EVENTS_PER_REPORT,
   PERFORMANCE_DAYS_KEPT,
-} from '../performance.js';
+} from '#domain/performance.js';
 import { CalendarDate, Nullable, OneOf } from './common.js';
 
 /** @import { Static } from 'typebox' */

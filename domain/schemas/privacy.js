@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
-import { Person, Role } from './accounts.js';
 import { CalendarDate, Instant } from './common.js';
+import { Person, Role } from './users.js';
 
 /** @import { Static } from 'typebox' */
 

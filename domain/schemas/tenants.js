@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { TENANT_STATUSES } from '../tenants.js';
+import { TENANT_STATUSES } from '#domain/tenants.js';
 import { CalendarDate, Id, Nullable, OneOf, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */

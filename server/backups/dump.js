@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { listFileKeys, listTables } from '../db/catalog.js';
+import { listFileKeys, listTables } from '#server/db/catalog.js';
 import { LOCAL_TABLES } from './format.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { Db } from '../db/database.js' */
+/** @import { Db } from '#server/db/database.js' */
 /** @import { DumpPart, JobsPart, SequencesPart } from './format.js' */
 
 const ROWS_PER_PART = 2000;

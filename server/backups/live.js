@@ -1,10 +1,10 @@
 import { pipeline } from 'node:stream/promises';
-import { askHolder } from '../db/embedded/folderLock.js';
-import { hasCode } from '../disk.js';
-import { OperatorError } from '../operatorError.js';
+import { askHolder } from '#server/db/embedded/folderLock.js';
+import { hasCode } from '#server/disk.js';
+import { OperatorError } from '#server/operatorError.js';
 import { makeBackup, saveBackup } from './write.js';
 
-/** @import { Portal } from '../portal.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 const BACKUP_REQUEST = '/backup';
 

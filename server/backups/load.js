@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
-import { listTables } from '../db/catalog.js';
-import { migrate } from '../db/migrate.js';
+import { listTables } from '#server/db/catalog.js';
+import { migrate } from '#server/db/migrate.js';
 import { LOCAL_TABLES } from './format.js';
 import { readBackup } from './read.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { TableShape } from '../db/catalog.js' */
-/** @import { Db } from '../db/database.js' */
-/** @import { JobQueue } from '../db/jobQueue.js' */
-/** @import { Storage } from '../gateways/storage.js' */
+/** @import { TableShape } from '#server/db/catalog.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { JobQueue } from '#server/db/jobQueue.js' */
+/** @import { Storage } from '#server/gateways/storage.js' */
 /** @import { RowsPart } from './format.js' */
 
 /**

@@ -1,9 +1,9 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { inParis, parisDateOf } from '../../domain/dates.js';
+import { inParis, parisDateOf } from '#domain/dates.js';
 import { backUpTo, UNFINISHED } from './write.js';
 
-/** @import { Portal } from '../portal.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 export const NIGHTLY_BACKUPS_KEPT = 14;
 const FIRST_HOUR = 3;

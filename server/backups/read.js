@@ -4,10 +4,10 @@ import { json } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import tar from 'tar-stream';
-import { listMigrations } from '../db/migrate.js';
-import { hasCode } from '../disk.js';
-import { isStorageKey } from '../gateways/storage.js';
-import { OperatorError } from '../operatorError.js';
+import { listMigrations } from '#server/db/migrate.js';
+import { hasCode } from '#server/disk.js';
+import { isStorageKey } from '#server/gateways/storage.js';
+import { OperatorError } from '#server/operatorError.js';
 import { ENTRIES, FORMAT, FORMAT_VERSION } from './format.js';
 
 /** @import { DumpPart, Manifest, Summary } from './format.js' */

@@ -2,21 +2,21 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { APPLICATION_NAME, connectDatabase, databaseFolderOf } from '../db/database.js';
-import { lockFolder } from '../db/embedded/folderLock.js';
-import { holdsPortalData } from '../db/installation.js';
-import { createJobQueue } from '../db/jobQueue.js';
-import { listCompletedDeletions, reopenDeletions } from '../features/privacy/completedDeletions.js';
-import { createStorage, filesFolderOf } from '../gateways/storage.js';
-import { OperatorError } from '../operatorError.js';
+import { APPLICATION_NAME, connectDatabase, databaseFolderOf } from '#server/db/database.js';
+import { lockFolder } from '#server/db/embedded/folderLock.js';
+import { holdsPortalData } from '#server/db/installation.js';
+import { createJobQueue } from '#server/db/jobQueue.js';
+import { listCompletedDeletions, reopenDeletions } from '#server/features/privacy/completedDeletions.js';
+import { createStorage, filesFolderOf } from '#server/gateways/storage.js';
+import { OperatorError } from '#server/operatorError.js';
 import { loadBackup } from './load.js';
 import { backupsFolderOf } from './nightly.js';
 import { checkBackup } from './read.js';
 import { backUpTo } from './write.js';
 
 /** @import { Logger } from 'pino' */
-/** @import { Database, Db } from '../db/database.js' */
-/** @import { DataSettings } from '../settings.js' */
+/** @import { Database, Db } from '#server/db/database.js' */
+/** @import { DataSettings } from '#server/settings.js' */
 /** @import { Manifest } from './format.js' */
 
 /** @param {string} dataDir */

@@ -1,4 +1,4 @@
-/** @import { Db } from '../db/database.js' */
+/** @import { Db } from '#server/db/database.js' */
 
 const HOLD_MS = 5 * 60_000;
 

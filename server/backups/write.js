@@ -4,15 +4,15 @@ import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
-import { hasRoom, publish, RESERVED_BYTES, withScratchFile } from '../disk.js';
-import { OperatorError } from '../operatorError.js';
-import { VERSION } from '../version.js';
+import { hasRoom, publish, RESERVED_BYTES, withScratchFile } from '#server/disk.js';
+import { OperatorError } from '#server/operatorError.js';
+import { VERSION } from '#server/version.js';
 import { dumpDatabase } from './dump.js';
 import { ENTRIES, FORMAT, FORMAT_VERSION } from './format.js';
 import { checkBackup } from './read.js';
 import { recordingRun } from './runs.js';
 
-/** @import { Portal } from '../portal.js' */
+/** @import { Portal } from '#server/portal.js' */
 /** @import { Manifest, Summary } from './format.js' */
 
 /** @typedef {Pick<Portal, 'db' | 'storage' | 'now'>} BackupSource */

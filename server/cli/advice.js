@@ -1,6 +1,6 @@
 /**
  * What is allowed, but that whoever runs the portal should know.
- * @param {import('../settings.js').Settings} settings
+ * @param {import('#server/settings.js').Settings} settings
  */
 export function findAdvice({ stripe, chat, push, mail, trustProxy, publicUrl, databaseUrl, s3 }) {
   return [

@@ -1,18 +1,18 @@
 import { existsSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { backUpThroughServer } from '../backups/live.js';
-import { backUpTo } from '../backups/write.js';
-import { connectDatabase, databaseFolderOf } from '../db/database.js';
-import { FolderInUseError } from '../db/embedded/folderLock.js';
-import { holdsPortalData } from '../db/installation.js';
-import { createStorage } from '../gateways/storage.js';
-import { createLog } from '../log.js';
-import { OperatorError } from '../operatorError.js';
-import { readDataSettings } from '../settings.js';
+import { backUpThroughServer } from '#server/backups/live.js';
+import { backUpTo } from '#server/backups/write.js';
+import { connectDatabase, databaseFolderOf } from '#server/db/database.js';
+import { FolderInUseError } from '#server/db/embedded/folderLock.js';
+import { holdsPortalData } from '#server/db/installation.js';
+import { createStorage } from '#server/gateways/storage.js';
+import { createLog } from '#server/log.js';
+import { OperatorError } from '#server/operatorError.js';
+import { readDataSettings } from '#server/settings.js';
 
-/** @import { DataSettings } from '../settings.js' */
+/** @import { DataSettings } from '#server/settings.js' */
 
-/** @param {import('../backups/format.js').Summary} summary */
+/** @param {import('#server/backups/format.js').Summary} summary */
 export const describeContents = ({ rows, files }) => `${rows} rows and ${files} files`;
 
 /**
@@ -34,7 +34,7 @@ async function backUpDirectly(settings, path) {
 }
 
 /**
- * @param {import('../settingsReader.js').Environment} env
+ * @param {import('#server/settingsReader.js').Environment} env
  * @param {string} file
  */
 export async function backup(env, file) {

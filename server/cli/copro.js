@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';
-import { OperatorError } from '../operatorError.js';
-import { VERSION } from '../version.js';
+import { OperatorError } from '#server/operatorError.js';
+import { VERSION } from '#server/version.js';
 
 const { env } = process;
 

@@ -1,22 +1,22 @@
 import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
-import { connectDatabase, databaseFolderOf } from '../db/database.js';
-import { FolderInUseError } from '../db/embedded/folderLock.js';
-import { assertOwnKind, holdsPortalData } from '../db/installation.js';
-import { checkWorkspace } from '../features/chat/setup.js';
-import { createChat } from '../gateways/chat.js';
-import { createMail } from '../gateways/mail.js';
-import { createOpenId } from '../gateways/openId.js';
-import { createPush } from '../gateways/push.js';
-import { createStorage } from '../gateways/storage.js';
-import { createStripe } from '../gateways/stripe.js';
-import { WEB_APP_DIRECTORY } from '../http/webApp.js';
-import { createLog } from '../log.js';
-import { readSettings } from '../settings.js';
+import { connectDatabase, databaseFolderOf } from '#server/db/database.js';
+import { FolderInUseError } from '#server/db/embedded/folderLock.js';
+import { assertOwnKind, holdsPortalData } from '#server/db/installation.js';
+import { checkWorkspace } from '#server/features/incidents/chat/setup.js';
+import { createChat } from '#server/gateways/chat.js';
+import { createMail } from '#server/gateways/mail.js';
+import { createOpenId } from '#server/gateways/openId.js';
+import { createPush } from '#server/gateways/push.js';
+import { createStorage } from '#server/gateways/storage.js';
+import { createStripe } from '#server/gateways/stripe.js';
+import { WEB_APP_DIRECTORY } from '#server/http/webApp.js';
+import { createLog } from '#server/log.js';
+import { readSettings } from '#server/settings.js';
 import { findAdvice } from './advice.js';
 
-/** @import { Db } from '../db/database.js' */
-/** @import { Settings } from '../settings.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Settings } from '#server/settings.js' */
 
 const OLDEST_POSTGRES = 15;
 
@@ -81,7 +81,7 @@ function listChecks(settings) {
   };
 }
 
-/** @param {import('../settingsReader.js').Environment} env */
+/** @param {import('#server/settingsReader.js').Environment} env */
 export async function doctor(env) {
   const settings = readSettings(env);
   const results = await Promise.all(

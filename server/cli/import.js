@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { IMPORT_LIMITS } from '../../domain/imports.js';
-import { describeFindings } from '../features/imports/describe.js';
-import { readLots } from '../features/imports/reader/index.js';
+import { IMPORT_LIMITS } from '#domain/imports.js';
+import { describeFindings } from '#server/features/imports/describe.js';
+import { readLots } from '#server/features/imports/reader/index.js';
 
 /**
  * `copro import --check FILE`. Standard output holds only the JSON; what the preview would add goes to standard error.

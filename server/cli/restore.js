@@ -1,9 +1,9 @@
 import { resolve } from 'node:path';
-import { checkBackup } from '../backups/read.js';
-import { restoreBackup } from '../backups/restore.js';
-import { createLog } from '../log.js';
-import { OperatorError } from '../operatorError.js';
-import { readDataSettings } from '../settings.js';
+import { checkBackup } from '#server/backups/read.js';
+import { restoreBackup } from '#server/backups/restore.js';
+import { createLog } from '#server/log.js';
+import { OperatorError } from '#server/operatorError.js';
+import { readDataSettings } from '#server/settings.js';
 import { describeContents } from './backup.js';
 
 /** @param {Awaited<ReturnType<typeof restoreBackup>>['deletionsToRepeat']} deletions */
@@ -18,7 +18,7 @@ function describeDeletions(deletions) {
 }
 
 /**
- * @param {import('../settingsReader.js').Environment} env
+ * @param {import('#server/settingsReader.js').Environment} env
  * @param {string} file
  * @param {{ check?: boolean, damaged?: boolean }} options
  */

@@ -1,22 +1,22 @@
 import { existsSync } from 'node:fs';
-import { buildApp } from '../app.js';
-import { hasCode } from '../disk.js';
-import { WEB_APP_DIRECTORY } from '../http/webApp.js';
-import { createLog } from '../log.js';
-import { OperatorError } from '../operatorError.js';
-import { openPortal } from '../portal.js';
-import { readSettings } from '../settings.js';
-import { VERSION } from '../version.js';
+import { buildApp } from '#server/app.js';
+import { hasCode } from '#server/disk.js';
+import { WEB_APP_DIRECTORY } from '#server/http/webApp.js';
+import { createLog } from '#server/log.js';
+import { OperatorError } from '#server/operatorError.js';
+import { openPortal } from '#server/portal.js';
+import { readSettings } from '#server/settings.js';
+import { VERSION } from '#server/version.js';
 import { findAdvice } from './advice.js';
 import { stopOnSignal } from './shutdown.js';
 
-/** @import { Environment } from '../settingsReader.js' */
+/** @import { Environment } from '#server/settingsReader.js' */
 
 const REQUEST_GRACE_MS = 20_000;
 
 /**
  * Stops listening and lets the requests under way finish, for a while.
- * @param {import('../http/fastify.js').App} app
+ * @param {import('#server/http/fastify.js').App} app
  */
 async function finishRequests(app) {
   // A kept-alive connection would otherwise stay open after its last reply.

@@ -1,9 +1,9 @@
-import { checkWorkspace, setUpWorkspace } from '../features/chat/setup.js';
-import { createChat } from '../gateways/chat.js';
-import { OperatorError } from '../operatorError.js';
-import { readChatSettings } from '../settings.js';
+import { checkWorkspace, setUpWorkspace } from '#server/features/incidents/chat/setup.js';
+import { createChat } from '#server/gateways/chat.js';
+import { OperatorError } from '#server/operatorError.js';
+import { readChatSettings } from '#server/settings.js';
 
-/** @param {import('../settingsReader.js').Environment} env */
+/** @param {import('#server/settingsReader.js').Environment} env */
 export async function setupChat(env) {
   const settings = readChatSettings(env);
   if (!settings.chat) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { OperatorError } from '../operatorError.js';
+import { OperatorError } from '#server/operatorError.js';
 import { lockFolder } from './embedded/folderLock.js';
 import { scheduleUpkeep } from './embedded/upkeep.js';
 import { assertOwnKind, claimData, holdsPortalData } from './installation.js';

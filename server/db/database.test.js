@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { reservePort } from '../../scripts/scratch/ports.js';
-import { createTestInstallation } from '../../test/support/database.js';
-import { createLog } from '../log.js';
-import { readDataSettings } from '../settings.js';
+import { reservePort } from '#scripts/scratch/ports.js';
+import { createLog } from '#server/log.js';
+import { readDataSettings } from '#server/settings.js';
+import { createTestInstallation } from '#test/support/database.js';
 import { listTables } from './catalog.js';
 import { connectDatabase, openDatabase } from './database.js';
 import { migrate } from './migrate.js';

@@ -1,4 +1,4 @@
-import { OperatorError } from '../operatorError.js';
+import { OperatorError } from '#server/operatorError.js';
 import { listTables } from './catalog.js';
 
 /** @import { Db } from './database.js' */

@@ -1,6 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
-import { describeError } from '../log.js';
+import { describeError } from '#server/log.js';
 import { withConnection } from './pool.js';
 
 /** @import { Logger } from 'pino' */

@@ -3,7 +3,7 @@ import { LEASE_SECONDS } from './jobQueue.js';
 
 /** @import { Logger } from 'pino' */
 /** @import { Job } from 'pg-boss' */
-/** @import { Portal } from '../portal.js' */
+/** @import { Portal } from '#server/portal.js' */
 /** @import { JobQueue } from './jobQueue.js' */
 /** @import { JobDefinition } from './jobs.js' */
 

@@ -2,7 +2,7 @@ import { createJobQueue } from './jobQueue.js';
 import { createJobRunner } from './jobRunner.js';
 
 /** @import { Logger } from 'pino' */
-/** @import { Portal } from '../portal.js' */
+/** @import { Portal } from '#server/portal.js' */
 /** @import { Database, Db } from './database.js' */
 
 /**

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { waitFor } from '../../scripts/scratch/programs.js';
-import { createTestInstallation } from '../../test/support/database.js';
-import { createLog } from '../log.js';
-import { readDataSettings } from '../settings.js';
+import { waitFor } from '#scripts/scratch/programs.js';
+import { createLog } from '#server/log.js';
+import { readDataSettings } from '#server/settings.js';
+import { createTestInstallation } from '#test/support/database.js';
 import { openDatabase } from './database.js';
 import { createJobs } from './jobs.js';
 

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { Migrator } from 'kysely';
-import { OperatorError } from '../operatorError.js';
+import { OperatorError } from '#server/operatorError.js';
 
 /** @import { Db } from './database.js' */
 

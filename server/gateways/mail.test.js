@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
-import { startMailStandIn } from '../../demo/standIns/mail/index.js';
+import { startMailStandIn } from '#demo/standIns/mail/index.js';
 import { createMail } from './mail.js';
 
 let mailbox;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { walkSignInPages } from '../../demo/signIn.js';
-import { DEMO_ISSUER, subjectOf } from '../../demo/standIns/openId/identity.js';
-import { startOpenIdStandIn } from '../../demo/standIns/openId/index.js';
+import { walkSignInPages } from '#demo/signIn.js';
+import { DEMO_ISSUER, subjectOf } from '#demo/standIns/openId/identity.js';
+import { startOpenIdStandIn } from '#demo/standIns/openId/index.js';
 import { createOpenId } from './openId.js';
 
 const publicUrl = 'https://portal.example.com';

@@ -1,5 +1,5 @@
 import { importPKCS8, SignJWT } from 'jose';
-import { PUSH_CHANNEL_ID } from '../../domain/notifications.js';
+import { PUSH_CHANNEL_ID } from '#domain/notifications.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const TIMEOUT_MS = 10_000;

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { after, afterEach, before, test } from 'node:test';
 import fc from 'fast-check';
-import { startPushStandIn } from '../../demo/standIns/push/index.js';
-import { findViolation } from '../../demo/standIns/push/messageRules.js';
+import { startPushStandIn } from '#demo/standIns/push/index.js';
+import { findViolation } from '#demo/standIns/push/messageRules.js';
 import { createPush } from './push.js';
 
 const data = { notificationId: randomUUID(), targetType: 'incident', targetId: randomUUID() };

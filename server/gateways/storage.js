@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { createFolderStore } from './storage/folder.js';
 
-/** @import { Settings } from '../settings.js' */
+/** @import { Settings } from '#server/settings.js' */
 
 /**
  * @typedef {{ key: string, sizeBytes: number, savedAt: Date }} StoredFile

@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { after, describe, test } from 'node:test';
-import { createTestBucket } from '../../test/support/bucket.js';
-import { readDataSettings } from '../settings.js';
+import { readDataSettings } from '#server/settings.js';
+import { createTestBucket } from '#test/support/bucket.js';
 import { createStorage } from './storage.js';
 import { MissingFileError } from './storage/errors.js';
 

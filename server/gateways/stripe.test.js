@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { startStripeStandIn, TEST_CARDS } from '../../demo/standIns/stripe/index.js';
+import { startStripeStandIn, TEST_CARDS } from '#demo/standIns/stripe/index.js';
 import { createStripe } from './stripe.js';
 
 const standIn = await startStripeStandIn({ portalUrl: 'http://portal.invalid' });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { startTestPortal } from '../../test/support/portal.js';
-import { createSession } from '../features/accounts/sessions.js';
+import { createSession } from '#server/features/users/signIn/sessions.js';
+import { startTestPortal } from '#test/support/portal.js';
 import { MAX_BODY_BYTES } from './input.js';
 
 const t = await startTestPortal({ rateLimits: { windowMs: 600_000, perAccount: 60, perAddress: 60 } });

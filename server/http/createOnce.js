@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { waitForTurn } from '../waitForTurn.js';
+import { waitForTurn } from '#server/waitForTurn.js';
 import { ApiError } from './errors.js';
 
-/** @import { Db } from '../db/database.js' */
-/** @import { Tables } from '../db/tables/index.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Tables } from '#server/db/tables/index.js' */
 
 /**
  * Call it first in the transaction of a create. It waits for any other request with the same id, so that a double tap

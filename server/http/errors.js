@@ -1,11 +1,11 @@
-import { CALENDAR_DATE_PATTERN } from '../../domain/dates.js';
-import { ID_PATTERN, INSTANT_PATTERN } from '../../domain/schemas/common.js';
-import { checkFields } from '../../domain/validation.js';
-import { isDatabaseUnavailable } from '../db/pool.js';
-import { MissingFileError, StorageFullError } from '../gateways/storage/errors.js';
+import { CALENDAR_DATE_PATTERN } from '#domain/dates.js';
+import { ID_PATTERN, INSTANT_PATTERN } from '#domain/schemas/common.js';
+import { checkFields } from '#domain/validation.js';
+import { isDatabaseUnavailable } from '#server/db/pool.js';
+import { MissingFileError, StorageFullError } from '#server/gateways/storage/errors.js';
 
 /** @import { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify' */
-/** @import { FieldErrors, Rules, Values } from '../../domain/validation.js' */
+/** @import { FieldErrors, Rules, Values } from '#domain/validation.js' */
 
 /** A refusal. The app translates it by `code`; `message` is for whoever reads the API. */
 export class ApiError extends Error {

@@ -2,7 +2,7 @@
 import type { FastifyBaseLogger, FastifyInstance, FastifyTypeProvider } from 'fastify';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { Static, TSchema } from 'typebox';
-import type { Locale, Role } from '../../domain/schemas/accounts.js';
+import type { Locale, Role } from '#domain/schemas/users.js';
 
 export type SignedInUser = { id: string; role: Role; locale: Locale; sessionId: string };
 

@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
-import { ErrorReply } from '../../domain/schemas/common.js';
-import { VERSION } from '../version.js';
+import { ErrorReply } from '#domain/schemas/common.js';
+import { VERSION } from '#server/version.js';
 
 /** @import { App } from './fastify.js' */
 

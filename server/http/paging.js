@@ -1,6 +1,6 @@
 import { stringify } from 'node:querystring';
 import { sql } from 'kysely';
-import { DEFAULT_PAGE_SIZE } from '../../domain/schemas/common.js';
+import { DEFAULT_PAGE_SIZE } from '#domain/schemas/common.js';
 import { invalidFields } from './errors.js';
 
 /** @import { Expression, SelectQueryBuilder } from 'kysely' */

@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 
-/** @import { Settings } from '../settings.js' */
+/** @import { Settings } from '#server/settings.js' */
 /** @import { App } from './fastify.js' */
 
 const STRIPE_SCRIPTS = ['https://js.stripe.com', 'https://*.js.stripe.com'];

@@ -4,7 +4,7 @@ import staticFiles from '@fastify/static';
 import { notFound } from './errors.js';
 import { protectPages } from './securityHeaders.js';
 
-/** @import { Settings } from '../settings.js' */
+/** @import { Settings } from '#server/settings.js' */
 /** @import { App } from './fastify.js' */
 
 export const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../dist/web', import.meta.url));

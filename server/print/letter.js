@@ -1,8 +1,8 @@
 import { createRequire } from 'node:module';
-import { textsIn } from '../texts/index.js';
+import { textsIn } from '#server/texts/index.js';
 
-/** @import { Locale } from '../../domain/schemas/accounts.js' */
-/** @import { Settings } from '../settings.js' */
+/** @import { Locale } from '#domain/schemas/users.js' */
+/** @import { Settings } from '#server/settings.js' */
 
 const { resolve } = createRequire(import.meta.url);
 // PDF's built-in fonts lack most letters outside Western Europe, and the narrow space in French amounts.

@@ -1,6 +1,6 @@
-import { PARIS } from '../../domain/dates.js';
+import { PARIS } from '#domain/dates.js';
 
-/** @type {Record<import('../../domain/schemas/accounts.js').Locale, Intl.DateTimeFormat>} */
+/** @type {Record<import('#domain/schemas/users.js').Locale, Intl.DateTimeFormat>} */
 const DAY_FORMATS = {
   fr: new Intl.DateTimeFormat('fr-FR', { dateStyle: 'long', timeZone: PARIS }),
   en: new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: PARIS }),

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import mapValues from 'lodash/mapValues.js';
-import { LOCALES } from '../../domain/accounts.js';
+import { LOCALES } from '#domain/users.js';
 import * as callBatches from './callBatches.js';
 import * as imports from './imports.js';
 import * as invitations from './invitations.js';
@@ -22,6 +22,6 @@ translator.init({
 
 /**
  * The server's own words in one language. Keys start with their subject: `invitations.subject`.
- * @param {import('../../domain/schemas/accounts.js').Locale} locale
+ * @param {import('#domain/schemas/users.js').Locale} locale
  */
 export const textsIn = (locale) => translator.getFixedT(locale);

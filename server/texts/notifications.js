@@ -1,5 +1,5 @@
-import { DOCUMENT_KIND_NAMES } from '../../domain/names/documentKinds.js';
-import { INCIDENT_CATEGORY_NAMES } from '../../domain/names/incidentCategories.js';
+import { DOCUMENT_KIND_NAMES } from '#domain/names/documentKinds.js';
+import { INCIDENT_CATEGORY_NAMES } from '#domain/names/incidentCategories.js';
 
 export const fr = {
   callIssued: {

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
-import { getTextScale } from '../utils/textScale';
+import { getTextScale } from '#src/utils/device/input/textScale';
 
 const light = {
   ground: '#FFFFFF',

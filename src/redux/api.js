@@ -3,7 +3,7 @@ import { REHYDRATE } from 'redux-persist';
 import { baseQuery } from './baseQuery';
 
 /** @import { EndpointBuilder, InfiniteQueryDefinition, MutationDefinition, QueryDefinition, TagDescription } from '@reduxjs/toolkit/query' */
-/** @import { Page } from '../../domain/schemas/common' */
+/** @import { Page } from '#domain/schemas/common' */
 
 /**
  * @template Result, [Arg=void]

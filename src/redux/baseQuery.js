@@ -1,15 +1,15 @@
 import { createAction } from '@reduxjs/toolkit';
 import { fetchBaseQuery } from '@reduxjs/toolkit/query';
-import { codeOf, isConnectionError } from '../utils/errors';
-import { downloadFile, uploadFile } from '../utils/files';
-import { getAuthHeaders } from '../utils/keychain';
-import { getServerUrl } from '../utils/server';
-import { connectionLost, connectionRestored, selectIsOnline } from './connection';
-import { selectUser } from './session';
+import { downloadFile, uploadFile } from '#src/utils/device/files';
+import { getAuthHeaders } from '#src/utils/device/keychain';
+import { getServerUrl } from '#src/utils/device/runtime/server';
+import { codeOf, isConnectionError } from '#src/utils/errors';
+import { connectionLost, connectionRestored, selectIsOnline } from './offline/connection';
+import { selectUser } from './users/session';
 
 /** @import { BaseQueryApi, FetchArgs } from '@reduxjs/toolkit/query' */
-/** @import { Problem } from '../utils/errors' */
-/** @import { Download, Upload } from '../utils/files' */
+/** @import { Problem } from '#src/utils/errors' */
+/** @import { Download, Upload } from '#src/utils/device/files' */
 /** @import { CoreState } from './store' */
 
 /**

@@ -1,6 +1,6 @@
 import { api } from './api';
 
-/** @import { Download } from '../utils/files' */
+/** @import { Download } from '#src/utils/device/files' */
 
 export const { useOpenFileMutation } = api.injectEndpoints({
   endpoints: (build) => ({

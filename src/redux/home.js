@@ -1,6 +1,6 @@
 import { api, AS_LOADED, OFFLINE } from './api';
 
-/** @import { Home, HomeLot } from '../../domain/schemas/home' */
+/** @import { Home, HomeLot } from '#domain/schemas/home' */
 
 export const homeApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,10 +1,10 @@
 import { api, OFFLINE, pagedList } from './api';
-import { documentUploadTo } from './documents';
-import { useListedMeanwhile } from './listed';
+import { documentUploadTo } from './documents/documents';
+import { useListedMeanwhile } from './offline/listed';
 
-/** @import { Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '../../domain/schemas/meetings' */
+/** @import { Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '#domain/schemas/meetings' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from './api' */
-/** @import { DocumentUpload } from './documents' */
+/** @import { DocumentUpload } from './documents/documents' */
 
 const pathOf = (/** @type {string} */ id) => `/meetings/${encodeURIComponent(id)}`;
 

@@ -1,6 +1,6 @@
 import { api, OFFLINE, pagedList } from './api';
 
-/** @import { Notification } from '../../domain/schemas/notifications' */
+/** @import { Notification } from '#domain/schemas/notifications' */
 /** @import { MutationEndpoint, PagedEndpoint } from './api' */
 
 /** The first page is fetched at every start, to be there offline. */

@@ -1,6 +1,6 @@
 import { api } from './api';
 
-/** @import { PortalStatus } from '../../domain/schemas/operations' */
+/** @import { PortalStatus } from '#domain/schemas/operations' */
 /** @import { MutationEndpoint, QueryEndpoint } from './api' */
 
 const operationsApi = api.enhanceEndpoints({ addTagTypes: ['Status'] }).injectEndpoints({

@@ -1,9 +1,9 @@
-import { describeDevice } from '../utils/diagnostics';
-import { takeEvents } from '../utils/performanceLog';
+import { describeDevice } from '#src/utils/device/diagnostics';
+import { takeEvents } from '#src/utils/performanceLog';
 import { api } from './api';
-import { selectIsOnline } from './connection';
+import { selectIsOnline } from './offline/connection';
 
-/** @import { PerformanceReport, PerformanceSummary } from '../../domain/schemas/performance' */
+/** @import { PerformanceReport, PerformanceSummary } from '#domain/schemas/performance' */
 /** @import { MutationEndpoint, QueryEndpoint } from './api' */
 
 const performanceApi = api.injectEndpoints({

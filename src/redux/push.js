@@ -1,10 +1,10 @@
 import i18next from 'i18next';
-import { isConnectionError } from '../utils/errors';
-import { promptForPush, readPushState } from '../utils/push';
+import { promptForPush, readPushState } from '#src/utils/device/push';
+import { isConnectionError } from '#src/utils/errors';
 import { api } from './api';
-import { selectPortal } from './session';
+import { selectPortal } from './users/session';
 
-/** @import { PushState } from '../utils/push' */
+/** @import { PushState } from '#src/utils/device/push' */
 /** @import { MutationEndpoint, QueryEndpoint } from './api' */
 /** @import { CoreState } from './store' */
 

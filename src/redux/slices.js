@@ -1,6 +1,6 @@
-import { draftsSlice, selectDrafts } from './drafts';
-import { outboxSlice, selectOutbox } from './outbox';
-import { threadsSlice } from './threads';
+import { draftsSlice, selectDrafts } from './incidents/drafts';
+import { outboxSlice, selectOutbox } from './incidents/outbox';
+import { threadsSlice } from './incidents/threads';
 
 /**
  * State that belongs to the signed-in account, and goes with it.

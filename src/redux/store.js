@@ -2,13 +2,13 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { useDispatch } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from './api';
-import { connectionSlice } from './connection';
-import { createSessionListeners } from './listeners';
-import { updateOfflineCopy } from './offlineCopy';
-import { persistConfig } from './persistence';
-import { sessionEnded, sessionSlice, signedIn } from './session';
-import { shareUnsentWork } from './shareUnsentWork';
+import { connectionSlice } from './offline/connection';
+import { updateOfflineCopy } from './offline/offlineCopy';
+import { persistConfig } from './offline/persistence';
+import { shareUnsentWork } from './offline/shareUnsentWork';
 import { accountSlices } from './slices';
+import { sessionEnded, sessionSlice, signedIn } from './users/session';
+import { createSessionListeners } from './users/sessionListeners';
 
 /** @import { Reducer, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit' */
 
@@ -16,8 +16,8 @@ import { accountSlices } from './slices';
  * @typedef {object} CoreState
  * @property {ReturnType<typeof api.reducer>} api
  * @property {ReturnType<typeof connectionSlice.reducer>} connection
- * @property {import('./session').SessionState} session
- * @property {import('./offlineCopy').OfflineCopy | null} offlineCopy What of `api` is saved on the device.
+ * @property {import('./users/session').SessionState} session
+ * @property {import('./offline/offlineCopy').OfflineCopy | null} offlineCopy What of `api` is saved on the device.
  * @property {Record<string, object>} parkedWork By user id, the unsent work of accounts whose session expired.
  *
  * @typedef {CoreState & Record<string, any>} State

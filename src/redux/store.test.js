@@ -1,11 +1,11 @@
-import { device } from '../../test/jest/device';
+import { device } from '#test/jest/device';
 import { api, OFFLINE, pagedList } from './api';
-import { selectIsOnline } from './connection';
-import { FORMAT_VERSION } from './persistence';
-import { selectSession, selectUser, signedIn } from './session';
-import { endSession, onSessionEnd } from './signOut';
+import { selectIsOnline } from './offline/connection';
+import { FORMAT_VERSION } from './offline/persistence';
 import { selectUnsentCount } from './slices';
 import { openStore } from './store';
+import { selectSession, selectUser, signedIn } from './users/session';
+import { endSession, onSessionEnd } from './users/signOut';
 
 jest.mock('./slices', () => {
   const reducer = (notes = [], { type, note }) => (type === 'noted' ? [...notes, note] : notes);

@@ -1,7 +1,7 @@
 import { api, OFFLINE, pagedList } from './api';
-import { useListedMeanwhile } from './listed';
+import { useListedMeanwhile } from './offline/listed';
 
-/** @import { NewTenant, Tenant, TenantChanges } from '../../domain/schemas/tenants' */
+/** @import { NewTenant, Tenant, TenantChanges } from '#domain/schemas/tenants' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from './api' */
 
 const tenantsApi = api.enhanceEndpoints({ addTagTypes: ['Tenant'] }).injectEndpoints({

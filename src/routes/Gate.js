@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import SignInPage from '../pages/SignIn/SignInPage';
-import { selectUser } from '../redux/session';
-import { onSessionEnd } from '../redux/signOut';
-import { forgetLink, watchLinks } from '../utils/links';
+import SignInPage from '#src/pages/SignIn/SignInPage';
+import { selectUser } from '#src/redux/users/session';
+import { onSessionEnd } from '#src/redux/users/signOut';
+import { forgetLink, watchLinks } from '#src/utils/device/runtime/links';
 import { invitationIn } from './linking';
 import { Navigator } from './Navigator';
 

@@ -2,21 +2,21 @@ import { StackActions } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CountBadge, shortCount } from '../components/CountBadge';
-import { Glyph } from '../components/Glyph';
-import { IconButton } from '../components/IconButton';
-import { Text, WordGap } from '../components/Text';
-import { makeStyles, radius, size, space } from '../components/theme';
-import { Touchable } from '../components/Touchable';
-import { AS_LOADED } from '../redux/api';
-import { useGetHomeQuery } from '../redux/home';
-import { navigationRef, openPage, TAB_NAMES } from '../utils/navigation';
+import { CountBadge, shortCount } from '#src/components/basics/CountBadge';
+import { Glyph } from '#src/components/basics/Glyph';
+import { IconButton } from '#src/components/basics/IconButton';
+import { Text, WordGap } from '#src/components/basics/Text';
+import { Touchable } from '#src/components/basics/Touchable';
+import { makeStyles, radius, size, space } from '#src/components/theme';
+import { AS_LOADED } from '#src/redux/api';
+import { useGetHomeQuery } from '#src/redux/home';
+import { navigationRef, openPage, TAB_NAMES } from '#src/utils/navigation';
 import { STAFF_HOME } from './linking';
 import { MENUS } from './menus';
 
 /** A menu's page opens straight over the home page, so that pages do not pile up through a day's work. */
 function openFromMenu(/** @type {string} */ name) {
-  if (TAB_NAMES.includes(name)) return openPage(name);
+  if (TAB_NAMES.includes(name)) return openPage(/** @type {import('#src/utils/pageParams').PageName} */ (name));
   const routes = navigationRef.getRootState()?.routes ?? [];
   if (name === STAFF_HOME) return routes.length > 1 ? navigationRef.dispatch(StackActions.popToTop()) : undefined;
   const kept = routes[1]?.name === name && Object.keys(routes[1].params ?? {}).length === 0 ? routes[1] : { name };

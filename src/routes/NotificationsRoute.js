@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { showErrorToast } from '../components/Toast';
-import NotificationsPage from '../pages/Notifications/NotificationsPage';
-import { useMarkNotificationReadMutation } from '../redux/notifications';
-import { useUser } from '../redux/session';
+import { showErrorToast } from '#src/components/basics/Toast';
+import NotificationsPage from '#src/pages/Notifications/NotificationsPage';
+import { useMarkNotificationReadMutation } from '#src/redux/notifications';
+import { useUser } from '#src/redux/users/session';
 import { openNotificationTarget } from './notificationLinks';
 
 /**
  * The list, wired to the pages that it leads to. An e-mail's link names a notification in `open`.
- * @param {import('../utils/navigation').PageProps<{ open?: string }>} props
+ * @param {import('#src/utils/navigation').PageProps<'Notifications'>} props
  */
 export default function NotificationsRoute({ route, navigation }) {
   const { role } = useUser();

@@ -1,10 +1,10 @@
 import { memo, startTransition, useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { FailedPage } from '../components/ErrorBoundary';
-import { LoadingState } from '../components/QueryState';
-import { useIsOnline } from '../redux/connection';
-import { loadTranslations } from '../utils/i18n';
-import { loadSharedChunk } from '../utils/sharedChunk';
+import { FailedPage } from '#src/components/page/ErrorBoundary';
+import { LoadingState } from '#src/components/page/QueryState';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { loadSharedChunk } from '#src/utils/device/runtime/sharedChunk';
+import { loadTranslations } from '#src/utils/i18n';
 
 /** @import { ComponentType } from 'react' */
 /** @import { Load } from './areas' */

@@ -4,20 +4,20 @@ import i18next from 'i18next';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { AppFrame } from '../components/AppFrame';
-import { ErrorBoundary } from '../components/ErrorBoundary';
-import { fontFiles } from '../components/fontFiles';
-import { savedUserId, STORAGE_KEY } from '../redux/persistence';
-import { selectLocale, selectUser } from '../redux/session';
-import { startSession } from '../redux/signIn';
-import { openStore } from '../redux/store';
-import { watchConnection } from '../redux/watchConnection';
-import { declareLanguage, followOtherTabs } from '../utils/appShell';
-import { catchDroppedFocus } from '../utils/focus';
-import { getDeviceLocale } from '../utils/i18n';
+import { fontFiles } from '#src/components/fontFiles';
+import { AppFrame } from '#src/components/page/AppFrame';
+import { ErrorBoundary } from '#src/components/page/ErrorBoundary';
+import { savedUserId, STORAGE_KEY } from '#src/redux/offline/persistence';
+import { watchConnection } from '#src/redux/offline/watchConnection';
+import { openStore } from '#src/redux/store';
+import { selectLocale, selectUser } from '#src/redux/users/session';
+import { startSession } from '#src/redux/users/signIn';
+import { catchDroppedFocus } from '#src/utils/device/input/focus';
+import { declareLanguage, followOtherTabs } from '#src/utils/device/runtime/appShell';
+import { getDeviceLocale } from '#src/utils/i18n';
 import { Gate } from './Gate';
 
-/** @param {import('../redux/store').Store} store */
+/** @param {import('#src/redux/store').Store} store */
 function followLanguage(store) {
   const deviceLocale = getDeviceLocale();
   const apply = () => {

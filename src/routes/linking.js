@@ -1,8 +1,8 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
-import { APP_SIGN_IN_REDIRECT } from '../../domain/accounts';
-import { linksFromNowOn } from '../utils/links';
-import { TAB_NAMES, TABS_ROUTE } from '../utils/navigation';
-import { getServerUrl } from '../utils/server';
+import { APP_SIGN_IN_REDIRECT } from '#domain/users';
+import { linksFromNowOn } from '#src/utils/device/runtime/links';
+import { getServerUrl } from '#src/utils/device/runtime/server';
+import { TAB_NAMES, TABS_ROUTE } from '#src/utils/navigation';
 import { screensOf } from './areas';
 
 export const STAFF_HOME = 'StaffHome';

@@ -16,11 +16,11 @@ import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { TABS_ROUTE } from '../utils/navigation';
+import { TABS_ROUTE } from '#src/utils/navigation';
 import { screensOf } from './areas';
 import { STAFF_HOME } from './linking';
 
-/** @typedef {Record<string, import('../components/theme').Icon>} Links Icons by page name; the labels are `menu.<name>`. */
+/** @typedef {Record<string, import('#src/components/theme').Icon>} Links Icons by page name; the labels are `menu.<name>`. */
 
 /** @type {Links} */
 export const TAB_ICONS = { Home: House, Payments: CreditCard, Meetings: CalendarDays, Assistance: Wrench };

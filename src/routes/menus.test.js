@@ -1,4 +1,4 @@
-import { TABS_ROUTE } from '../utils/navigation';
+import { TABS_ROUTE } from '#src/utils/navigation';
 import { screensOf } from './areas';
 import { STAFF_HOME } from './linking';
 import { currentEntry } from './menus';

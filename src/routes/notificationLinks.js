@@ -1,8 +1,10 @@
-import { openPage } from '../utils/navigation';
+import { openPage } from '#src/utils/navigation';
 
-/** @import { Role } from '../../domain/schemas/accounts' */
+/** @import { Role } from '#domain/schemas/users' */
 
-/** @typedef {(id: string) => Parameters<typeof openPage>} Link */
+/** @import { PageLink, PageName } from '#src/utils/pageParams' */
+
+/** @typedef {(id: string) => { [Name in PageName]: PageLink<Name> }[PageName]} Link */
 
 /** @type {Record<Role, Record<string, Link | undefined>>} */
 const LINKS = {

@@ -1,5 +1,5 @@
-import { TARGET_TYPES } from '../../domain/notifications';
-import { navigationRef, TABS_ROUTE } from '../utils/navigation';
+import { TARGET_TYPES } from '#domain/notifications';
+import { navigationRef, TABS_ROUTE } from '#src/utils/navigation';
 import { screensOf } from './areas';
 import { openNotificationTarget } from './notificationLinks';
 

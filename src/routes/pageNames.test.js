@@ -1,5 +1,5 @@
-import common from '../utils/translations/common';
-import performance from '../utils/translations/performance';
+import common from '#src/utils/translations/common';
+import performance from '#src/utils/translations/performance';
 import { screensOf } from './areas';
 
 test('the performance page has a name for every page that it may list', () => {

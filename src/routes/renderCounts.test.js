@@ -1,13 +1,13 @@
-import { parisDateOf } from '../../domain/dates.js';
-import { check, eventually } from '../../test/harness/check.js';
+import { parisDateOf } from '#domain/dates.js';
+import { check, eventually } from '#test/harness/check.js';
 
 const FIRST_ROWS = 5;
 
 // The real parts, each noting its name when it is drawn.
-jest.mock('../components/Row', () => mockCounted('../components/Row', 'Row'));
-jest.mock('../components/Labelled', () => mockCounted('../components/Labelled', 'Labelled'));
-jest.mock('../components/Button', () => mockCounted('../components/Button', 'Button'));
-jest.mock('../components/Screen', () => mockCounted('../components/Screen', 'Screen'));
+jest.mock('#src/components/basics/Row', () => mockCounted('#src/components/basics/Row', 'Row'));
+jest.mock('#src/components/inputs/Labelled', () => mockCounted('#src/components/inputs/Labelled', 'Labelled'));
+jest.mock('#src/components/basics/Button', () => mockCounted('#src/components/basics/Button', 'Button'));
+jest.mock('#src/components/page/Screen', () => mockCounted('#src/components/page/Screen', 'Screen'));
 
 const mockDrawn = [];
 

@@ -2,9 +2,9 @@ import i18next from 'i18next';
 import moment from 'moment';
 // @ts-expect-error moment's locale files come without types.
 import 'moment/locale/fr';
-import { inParis } from '../../domain/dates';
-import { formatMoney as formatMoneyIn } from '../../domain/money';
-import { GENERAL_KEY } from '../../domain/shares';
+import { inParis } from '#domain/dates';
+import { formatMoney as formatMoneyIn } from '#domain/money';
+import { GENERAL_KEY } from '#domain/shares';
 
 // Everything here is in the current language, and in Paris time. Callers redraw on a change of language through `useTranslation`.
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import i18next from 'i18next';
-import { parseAmount } from '../../domain/money';
+import { parseAmount } from '#domain/money';
 import { describeError, describeFieldError } from './errors';
 import {
   formatDate,

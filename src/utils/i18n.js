@@ -1,4 +1,4 @@
-import './pluralRules';
+import './device/runtime/pluralRules';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

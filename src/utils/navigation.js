@@ -1,14 +1,12 @@
 import { CommonActions, createNavigationContainerRef, useNavigation } from '@react-navigation/native';
 
-/** @typedef {Record<string, string | undefined>} Params */
+/** @import { StackNavigationProp } from '@react-navigation/stack' */
+/** @import { PageLink, PageName, PageParams } from './pageParams' */
 
 /**
  * What every page is given.
- * @template {object} [PageParams=Params]
- * @typedef {{
- *   route: { params: PageParams },
- *   navigation: import('@react-navigation/stack').StackNavigationProp<import('@react-navigation/native').ParamListBase>,
- * }} PageProps
+ * @template {PageName} [Name=PageName]
+ * @typedef {{ route: { params: PageParams[Name] }, navigation: StackNavigationProp<PageParams, Name> }} PageProps
  */
 
 export const TABS_ROUTE = 'Tabs';
@@ -19,10 +17,11 @@ export const navigationRef = createNavigationContainerRef();
 
 /**
  * Opens a page or a tab by name, from anywhere.
- * @param {string} name
- * @param {Params} [params]
+ * @template {PageName} Name
+ * @param {PageLink<Name>} link
  */
-export function openPage(name, params = {}) {
+export function openPage(...[name, given]) {
+  const params = given ?? {};
   navigationRef.dispatch(
     TAB_NAMES.includes(name)
       ? CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true })
@@ -36,11 +35,9 @@ export function openPage(name, params = {}) {
  */
 export function useExits() {
   const navigation = /** @type {PageProps['navigation']} */ (useNavigation());
-  /** @type {<Args extends unknown[]>(leave: (...args: Args) => void) => (...args: Args) => void} */
-  const ifInView =
-    (leave) =>
-    (...args) =>
-      void (navigation.isFocused() && leave(...args));
+  /** @type {<Leave extends (...args: any[]) => void>(leave: Leave) => Leave} */
+  const ifInView = (leave) =>
+    /** @type {typeof leave} */ ((...args) => void (navigation.isFocused() && leave(...args)));
   return {
     goBack: ifInView(navigation.goBack),
     popTo: ifInView(navigation.popTo),

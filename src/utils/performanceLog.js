@@ -1,12 +1,7 @@
-import {
-  CODE_NAME_PATTERN,
-  CODE_PLACE_PATTERN,
-  MAX_DURATION_MS,
-  MAX_EVENTS_PER_REPORT,
-} from '../../domain/performance';
-import { LAUNCH_TIME } from './launchTime';
+import { CODE_NAME_PATTERN, CODE_PLACE_PATTERN, MAX_DURATION_MS, MAX_EVENTS_PER_REPORT } from '#domain/performance';
+import { LAUNCH_TIME } from './device/runtime/launchTime';
 
-/** @import { AppError, Timing } from '../../domain/schemas/performance' */
+/** @import { AppError, Timing } from '#domain/schemas/performance' */
 
 /** @type {Timing[]} */
 const timings = [];

@@ -1,4 +1,4 @@
-import { MAX_EVENTS_PER_REPORT } from '../../domain/performance';
+import { MAX_EVENTS_PER_REPORT } from '#domain/performance';
 import { recordError, recordPageRequested, recordPageShown, takeEvents } from './performanceLog';
 
 test('an error keeps its type and place, and none of its message', () => {

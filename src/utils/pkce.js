@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
-import { getServerUrl } from './server';
+import { getServerUrl } from './device/runtime/server';
 
 /**
  * @typedef {{ provider: string, invitation?: string }} SignInRequest

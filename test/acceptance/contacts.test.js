@@ -1,6 +1,6 @@
-import { check, eventually, expect } from '../harness/check.js';
-import { seeSaved } from '../harness/saved.js';
-import { AWKWARD_TEXT, contactFields, meetingFields } from '../support/records.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { seeSaved } from '#test/harness/saved.js';
+import { AWKWARD_TEXT, contactFields, meetingFields } from '#test/support/records.js';
 
 const PAST_DEFAULT_CACHE_EXPIRY_MS = 5 * 60_000;
 

@@ -1,5 +1,5 @@
-import { check, eventually, expect } from '../harness/check.js';
-import { AWKWARD_TEXT, pdfFile } from '../support/records.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { AWKWARD_TEXT, pdfFile } from '#test/support/records.js';
 
 const file = pdfFile('Relevé d’été.pdf');
 const picked = { name: file.name, mimeType: file.type, buffer: file.content };

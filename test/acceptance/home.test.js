@@ -1,6 +1,6 @@
-import { addDays, parisDateOf } from '../../domain/dates.js';
-import { check, eventually, expect } from '../harness/check.js';
-import { meetingFields } from '../support/records.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { meetingFields } from '#test/support/records.js';
 
 check('Home adds up what is due, for all lots or for the chosen one', async ({ server, openApp }) => {
   const lots = [await server.createLot({ number: '7' }), await server.createLot({ number: '31', type: 'cellar' })];

@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
-import { check, eventually, expect } from '../harness/check.js';
-import { seeSaved } from '../harness/saved.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { seeSaved } from '#test/harness/saved.js';
 
 const DESCRIPTION = 'De l’eau coule du plafond <b>de la "cuisine"</b> 💧';
 const PICTURE =

@@ -1,4 +1,4 @@
-import { check, expect } from '../harness/check.js';
+import { check, expect } from '#test/harness/check.js';
 
 /** Signs in on a page while Home's reply, which lists the lots, is kept waiting. */
 async function openBeforeHome({ server, openApp }, path) {

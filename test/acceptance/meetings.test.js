@@ -1,6 +1,6 @@
-import { addDays, parisDateOf } from '../../domain/dates.js';
-import { check, eventually, expect } from '../harness/check.js';
-import { AWKWARD_TEXT, meetingFields, pdfFile } from '../support/records.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { AWKWARD_TEXT, meetingFields, pdfFile } from '#test/support/records.js';
 
 const FAR_FROM_PARIS = { timezoneId: 'Pacific/Tahiti' };
 

@@ -1,5 +1,5 @@
-import { addDays, parisDateOf } from '../../domain/dates.js';
-import { check, expect } from '../harness/check.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
+import { check, expect } from '#test/harness/check.js';
 
 /** A building of one lot, with a call that fell due yesterday. */
 async function lateCall({ staff, clock, createBuilding, createLot }, { name, ownerName, label }) {

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { check, eventually, expect } from '../harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 const issueCall = ({ staff }, { lot }, label) =>
   staff.ok.post('/calls', { lotId: lot.id, label, amountCents: 45_000, dueDate: '2090-01-01' });

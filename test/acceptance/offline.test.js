@@ -1,4 +1,4 @@
-import { check, eventually, expect } from '../harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 const rename = (server, { buildingId }, name) =>
   server.db.updateTable('buildings').set({ name }).where('id', '=', buildingId).execute();

@@ -1,5 +1,5 @@
-import { addDays, parisDateOf } from '../../domain/dates.js';
-import { check, eventually, expect } from '../harness/check.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 const LABEL = 'Charges du trimestre';
 

@@ -1,4 +1,4 @@
-import { check, eventually, expect } from '../harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 check(
   'check 12: requesting data deletion from Profile makes the request appear in the staff queue',

@@ -1,5 +1,5 @@
-import { parisDateOf } from '../../domain/dates.js';
-import { check, expect } from '../harness/check.js';
+import { parisDateOf } from '#domain/dates.js';
+import { check, expect } from '#test/harness/check.js';
 
 check('staff learn that a request’s lot was sold before they upload a file for it', async ({ server, openApp }) => {
   const owner = await server.createOwner();

@@ -1,5 +1,5 @@
-import { check, eventually, expect } from '../harness/check.js';
-import { savedBy } from '../harness/saved.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { savedBy } from '#test/harness/saved.js';
 
 const sessionsOf = (server, { user }) =>
   server.db.selectFrom('sessions').select('id').where('userId', '=', user.id).execute();

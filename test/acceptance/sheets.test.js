@@ -1,4 +1,4 @@
-import { check, eventually, expect } from '../harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 check('closing a sheet asks first only if something was typed in its form', async ({ server, openApp }) => {
   const app = await openApp({ as: server.staff.user.email, path: 'staff/team' });

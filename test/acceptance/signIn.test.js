@@ -1,4 +1,4 @@
-import { check, expect } from '../harness/check.js';
+import { check, expect } from '#test/harness/check.js';
 
 const NOT_LINKED = 'Votre compte n’est pas encore rattaché. Contactez votre gestionnaire.';
 const LOT_A = 'Lot A12 · Appartement, Résidence des Lilas';

@@ -1,5 +1,5 @@
-import { check, expect } from '../harness/check.js';
-import { tenantFields } from '../support/records.js';
+import { check, expect } from '#test/harness/check.js';
+import { tenantFields } from '#test/support/records.js';
 
 async function openTenants({ server, openApp }) {
   const owner = await server.createOwner();

@@ -1,5 +1,5 @@
-import { check, expect } from '../harness/check.js';
-import { AWKWARD_TEXT, tenantFields } from '../support/records.js';
+import { check, expect } from '#test/harness/check.js';
+import { AWKWARD_TEXT, tenantFields } from '#test/support/records.js';
 
 const tenantsOf = async (owner) => (await owner.ok.get(`/lots/${owner.lot.id}/tenants`)).items;
 

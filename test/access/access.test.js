@@ -7,9 +7,9 @@
 // The world is the test portal plus `owner`, `lot` (the owner's) and `caller` (who will send the request).
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { cases, send } from '../support/accessCases.js';
-import { startTestPortal } from '../support/portal.js';
-import { dumpTables } from '../support/tables.js';
+import { cases, send } from '#test/support/accessCases.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { dumpTables } from '#test/support/tables.js';
 
 const OK = 'ok';
 const STATUSES = {

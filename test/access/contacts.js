@@ -1,4 +1,4 @@
-import { contactFields } from '../support/records.js';
+import { contactFields } from '#test/support/records.js';
 
 const addContact = ({ staff, lot }) => staff.ok.post('/contacts', contactFields({ buildingId: lot.buildingId }));
 const onContact = (allow, json) => ({

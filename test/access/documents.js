@@ -1,4 +1,4 @@
-import { pdfFile } from '../support/records.js';
+import { pdfFile } from '#test/support/records.js';
 
 const publish = ({ staff, lot }) => staff.ok.upload(`/documents?lotId=${lot.id}`, pdfFile());
 const ask = ({ owner, lot }) => owner.ok.post('/document-requests', { lotId: lot.id, type: 'statement' });

@@ -1,4 +1,4 @@
-import { createPhoto, fileIncident, newIncident } from '../support/incidents.js';
+import { createPhoto, fileIncident, newIncident } from '#test/support/incidents.js';
 
 /** A case on one of the owner's incidents. */
 const onIncident = (allow, prepare) => ({

@@ -2,13 +2,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { TEST_CARDS } from '../../demo/standIns/stripe/index.js';
-import { sweep } from '../../server/features/chat/sweep.js';
-import { revokeInvitationsOf } from '../../server/features/invitations/revoke.js';
-import { fileIncident, joinThread } from '../support/incidents.js';
-import { moneySteps } from '../support/money.js';
-import { startTestPortal } from '../support/portal.js';
-import { dumpTables } from '../support/tables.js';
+import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
+import { sweep } from '#server/features/incidents/chat/sweep.js';
+import { revokeInvitationsOf } from '#server/features/users/invitations/revoke.js';
+import { fileIncident, joinThread } from '#test/support/incidents.js';
+import { moneySteps } from '#test/support/money.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { dumpTables } from '#test/support/tables.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

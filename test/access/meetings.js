@@ -1,4 +1,4 @@
-import { meetingFields, pdfFile } from '../support/records.js';
+import { meetingFields, pdfFile } from '#test/support/records.js';
 
 const publish = (world) => world.staff.ok.post('/meetings', meetingFields(world, world.lot.buildingId));
 const onMeeting = (allow, suffix = '', content) => ({

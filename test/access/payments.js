@@ -1,4 +1,4 @@
-import { moneySteps } from '../support/money.js';
+import { moneySteps } from '#test/support/money.js';
 
 const reason = { reason: 'Erreur de saisie' };
 const PERIOD = 'from=2020-01-01&to=2099-12-31';

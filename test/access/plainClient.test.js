@@ -2,10 +2,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { createPhoto, fileIncident } from '../support/incidents.js';
-import { moneySteps } from '../support/money.js';
-import { startTestPortal } from '../support/portal.js';
-import { pdfFile } from '../support/records.js';
+import { createPhoto, fileIncident } from '#test/support/incidents.js';
+import { moneySteps } from '#test/support/money.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { pdfFile } from '#test/support/records.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

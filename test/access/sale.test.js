@@ -1,12 +1,12 @@
 // Tries every route after a sale, as the seller and as the buyer.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { ID_PATTERN } from '../../domain/schemas/common.js';
-import { cases, send } from '../support/accessCases.js';
-import { createPhoto, fileIncident, joinThread } from '../support/incidents.js';
-import { moneySteps } from '../support/money.js';
-import { startTestPortal } from '../support/portal.js';
-import { meetingFields, pdfFile, tenantFields } from '../support/records.js';
+import { ID_PATTERN } from '#domain/schemas/common.js';
+import { cases, send } from '#test/support/accessCases.js';
+import { createPhoto, fileIncident, joinThread } from '#test/support/incidents.js';
+import { moneySteps } from '#test/support/money.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { meetingFields, pdfFile, tenantFields } from '#test/support/records.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

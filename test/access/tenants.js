@@ -1,4 +1,4 @@
-import { tenantFields } from '../support/records.js';
+import { tenantFields } from '#test/support/records.js';
 
 const onTenant = (allow, json) => ({
   allow,

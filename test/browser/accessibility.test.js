@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { after, before, describe, test } from 'node:test';
 import axe from 'axe-core';
-import { openShowroom } from '../harness/showroom.js';
-import { VIEWPORTS } from '../harness/tab.js';
-import { screens } from '../screens/index.js';
+import { openShowroom } from '#test/harness/showroom.js';
+import { VIEWPORTS } from '#test/harness/tab.js';
+import { screens } from '#test/screens/index.js';
 
 const AREAS = new URL('../../src/routes/areas/', import.meta.url);
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];

@@ -1,4 +1,4 @@
-import { check, expect } from '../harness/check.js';
+import { check, expect } from '#test/harness/check.js';
 
 check('a previewed call is not dropped without a question', async ({ server, openApp }) => {
   const { buildingId } = await server.createLot();

@@ -1,4 +1,4 @@
-import { check, expect } from '../harness/check.js';
+import { check, expect } from '#test/harness/check.js';
 
 check('an amount added from the keyboard takes the focus', async ({ server, openApp }) => {
   const { buildingId } = await server.createLot();

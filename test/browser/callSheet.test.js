@@ -1,4 +1,4 @@
-import { check } from '../harness/check.js';
+import { check } from '#test/harness/check.js';
 
 async function issueCall(server) {
   const owner = await server.createOwner();

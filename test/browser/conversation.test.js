@@ -1,5 +1,5 @@
-import { check, eventually, expect } from '../harness/check.js';
-import { fileIncident, joinThread, noticesAbout } from '../support/incidents.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { fileIncident, joinThread, noticesAbout } from '#test/support/incidents.js';
 
 const numbersShown = async (app) =>
   [...(await app.text()).matchAll(/Message n°(\d+)/g)].map(([, number]) => Number(number));

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { addDays, parisDateOf } from '../../domain/dates.js';
-import { formatMoney } from '../../domain/money.js';
-import { check, eventually, expect } from '../harness/check.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
+import { formatMoney } from '#domain/money.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 const fixture = (name) => readFileSync(new URL(`../../server/features/imports/fixtures/${name}`, import.meta.url));
 const LOTS = JSON.parse(fixture('accounting-export.expected.json'));

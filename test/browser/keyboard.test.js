@@ -1,6 +1,6 @@
-import { check, eventually, expect } from '../harness/check.js';
-import { moneySteps } from '../support/money.js';
-import { tenantFields } from '../support/records.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { moneySteps } from '#test/support/money.js';
+import { tenantFields } from '#test/support/records.js';
 
 const focusedName = (page) => page.evaluate(() => document.activeElement.getAttribute('aria-label'));
 const seeFocusOn = (page, name) => eventually(async () => expect(await focusedName(page)).toContain(name));

@@ -1,7 +1,7 @@
 // Stripe.js loads from Stripe alone. The script below takes its place, following @stripe/stripe-js's types: it shows that
 // the page handles success, a decline and a failure to load, not that Stripe accepts the calls.
-import { check, expect } from '../harness/check.js';
-import { moneySteps } from '../support/money.js';
+import { check, expect } from '#test/harness/check.js';
+import { moneySteps } from '#test/support/money.js';
 
 function installStripeJs(standInUrl) {
   let mounts = 0;

@@ -3,7 +3,7 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { prepareBrowserRun } from '../harness/webBuild.js';
+import { prepareBrowserRun } from '#test/harness/webBuild.js';
 
 const args = process.argv.slice(2);
 const flags = args.filter((arg) => arg.startsWith('-') && arg !== '--no-build');

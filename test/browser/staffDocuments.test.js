@@ -1,5 +1,5 @@
-import { check } from '../harness/check.js';
-import { pdfFile } from '../support/records.js';
+import { check } from '#test/harness/check.js';
+import { pdfFile } from '#test/support/records.js';
 
 check('the table of documents offers no download while offline', async ({ server, openApp }) => {
   const lot = await server.createLot();

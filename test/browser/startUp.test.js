@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { WEB_APP_DIRECTORY } from '../../server/http/webApp.js';
-import { check, eventually, expect } from '../harness/check.js';
-import { seeSaved } from '../harness/saved.js';
-import { letAppSave } from '../harness/tab.js';
+import { WEB_APP_DIRECTORY } from '#server/http/webApp.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { seeSaved } from '#test/harness/saved.js';
+import { letAppSave } from '#test/harness/tab.js';
 
 const HOME_BUDGET_BYTES = 350_000;
 const VISIT_MS = 4000;

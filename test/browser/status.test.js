@@ -1,4 +1,4 @@
-import { check, eventually, expect } from '../harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 check('staff see a task that keeps failing, and try it again once the service is back', async ({ server, openApp }) => {
   const { mail } = server.portal;

@@ -1,4 +1,4 @@
-import { check, eventually, expect } from '../harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 const LOT_COUNT = 150;
 

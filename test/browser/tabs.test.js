@@ -1,4 +1,4 @@
-import { check, expect } from '../harness/check.js';
+import { check, expect } from '#test/harness/check.js';
 
 async function openHome({ server, openApp }) {
   const owner = await server.createOwner();

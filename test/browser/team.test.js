@@ -1,4 +1,4 @@
-import { check } from '../harness/check.js';
+import { check } from '#test/harness/check.js';
 
 check('the team’s page says so when its pending invitations could not be loaded', async ({ server, openApp }) => {
   await server.staff.ok.post('/invitations', { email: 'thomas@example.com', role: 'staff' });

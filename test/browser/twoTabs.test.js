@@ -1,9 +1,9 @@
-import { check, eventually, expect } from '../harness/check.js';
-import { createDriver } from '../harness/driver.js';
-import { seeSaved } from '../harness/saved.js';
-import { letAppSave } from '../harness/tab.js';
-import { tabScreen } from '../harness/tabScreen.js';
-import { fileIncident } from '../support/incidents.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { createDriver } from '#test/harness/driver.js';
+import { seeSaved } from '#test/harness/saved.js';
+import { letAppSave } from '#test/harness/tab.js';
+import { tabScreen } from '#test/harness/tabScreen.js';
+import { fileIncident } from '#test/support/incidents.js';
 
 async function openSecondTab(app, url, prepare) {
   const page = await app.page().context().newPage();

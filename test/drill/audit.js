@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import sumBy from 'lodash/sumBy.js';
-import { buildApp } from '../../server/app.js';
-import { createLog } from '../../server/log.js';
-import { openPortal } from '../../server/portal.js';
-import { readSettings } from '../../server/settings.js';
+import { buildApp } from '#server/app.js';
+import { createLog } from '#server/log.js';
+import { openPortal } from '#server/portal.js';
+import { readSettings } from '#server/settings.js';
 
 /** Past the time after which an abandoned card sheet is given up. */
 const LATER_MS = 35 * 60_000;

@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-import { waitFor } from '../../scripts/scratch/programs.js';
-import { checkBackup } from '../../server/backups/read.js';
-import { buildingFields } from '../support/copro.js';
-import { pdfFile } from '../support/records.js';
+import { waitFor } from '#scripts/scratch/programs.js';
+import { checkBackup } from '#server/backups/read.js';
+import { buildingFields } from '#test/support/copro.js';
+import { pdfFile } from '#test/support/records.js';
 
 const IMPORTED_LOTS = 500;
 const SERVICE_FAULT_MS = 1500;

@@ -1,13 +1,13 @@
 // Owners and a manager who keep working whatever happens, and note in a ledger all that the portal acknowledges.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
-import { addDays, parisDateOf } from '../../domain/dates.js';
-import { signIn } from '../../demo/signIn.js';
-import { TEST_CARDS } from '../../demo/standIns/stripe/index.js';
-import { createClient } from '../support/client.js';
-import { buildingFields, STAFF_EMAIL } from '../support/copro.js';
-import { createPhoto, joinThread, newIncident } from '../support/incidents.js';
-import { pdfFile } from '../support/records.js';
+import { signIn } from '#demo/signIn.js';
+import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
+import { createClient } from '#test/support/client.js';
+import { buildingFields, STAFF_EMAIL } from '#test/support/copro.js';
+import { createPhoto, joinThread, newIncident } from '#test/support/incidents.js';
+import { pdfFile } from '#test/support/records.js';
 import { createRandom } from './random.js';
 
 const OWNER_COUNT = 4;

@@ -2,11 +2,11 @@ import { renameSync, writeFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { startScratchPostgres } from '../../scripts/scratch/postgres.js';
-import { reservePorts } from '../../scripts/scratch/ports.js';
-import { waitFor } from '../../scripts/scratch/programs.js';
-import { startBalancer } from '../support/balancer.js';
-import { prepareServices, READY, runCopro, spawnCopro } from '../support/copro.js';
+import { reservePorts } from '#scripts/scratch/ports.js';
+import { startScratchPostgres } from '#scripts/scratch/postgres.js';
+import { waitFor } from '#scripts/scratch/programs.js';
+import { startBalancer } from '#test/support/balancer.js';
+import { prepareServices, READY, runCopro, spawnCopro } from '#test/support/copro.js';
 
 const SABOTEUR = new URL('saboteur.js', import.meta.url).href;
 

@@ -1,5 +1,5 @@
 import { after, test } from 'node:test';
-import { startTestPortal } from '../support/portal.js';
+import { startTestPortal } from '#test/support/portal.js';
 import { launchChromium } from './chromium.js';
 import { CHECK_TIMEOUT_MS, runScenario } from './scenario.js';
 import { openTab } from './tab.js';

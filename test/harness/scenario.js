@@ -1,4 +1,4 @@
-import { addDays, parisDateOf, parisInstant } from '../../domain/dates.js';
+import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
 import { createDriver } from './driver.js';
 
 export const CHECK_TIMEOUT_MS = 300_000;

@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { startDemo } from '../../demo/launch.js';
-import { USERS } from '../../demo/sampleFirm/property.js';
-import { reservePort } from '../../scripts/scratch/ports.js';
-import { createSession } from '../../server/features/accounts/sessions.js';
-import { createClient } from '../support/client.js';
-import { createTestInstallation } from '../support/database.js';
+import { startDemo } from '#demo/launch.js';
+import { USERS } from '#demo/sampleFirm/property.js';
+import { reservePort } from '#scripts/scratch/ports.js';
+import { createSession } from '#server/features/users/signIn/sessions.js';
+import { createClient } from '#test/support/client.js';
+import { createTestInstallation } from '#test/support/database.js';
 import { launchChromium } from './chromium.js';
 import { createDriver, eventually } from './driver.js';
 import { openTab } from './tab.js';

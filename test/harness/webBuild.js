@@ -1,4 +1,4 @@
-import { buildWebIfStale } from '../../scripts/bootstrap.js';
+import { buildWebIfStale } from '#scripts/bootstrap.js';
 import { findChromium } from './chromium.js';
 
 /** Ends the process with a plain message if there is no Chromium, and otherwise brings the web build up to date. */

@@ -1,7 +1,7 @@
-import { CHECK_TIMEOUT_MS, runScenario } from '../harness/scenario.js';
+import { CHECK_TIMEOUT_MS, runScenario } from '#test/harness/scenario.js';
 import { openPhone } from './phone.js';
 
-export { eventually } from '../harness/driver.js';
+export { eventually } from '#test/harness/driver.js';
 export const { expect } = globalThis;
 
 /** Runs a scenario under Jest's ios or android preset. It stands for test/harness/check.js, which uses Chromium. */

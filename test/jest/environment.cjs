@@ -8,8 +8,8 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     this.global.outside = {
       fetch,
       WebSocket,
-      startTestPortal: async (options) => (await import('../support/portal.js')).startTestPortal(options),
-      walkSignInPages: async (...args) => (await import('../../demo/signIn.js')).walkSignInPages(...args),
+      startTestPortal: async (options) => (await import('#test/support/portal.js')).startTestPortal(options),
+      walkSignInPages: async (...args) => (await import('#demo/signIn.js')).walkSignInPages(...args),
     };
   }
 };

@@ -1,4 +1,4 @@
-import { lag } from '../harness/pace.js';
+import { lag } from '#test/harness/pace.js';
 import { device, emit } from './device.js';
 
 const { outside } = globalThis;

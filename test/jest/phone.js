@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { eventually, SAVE_MS } from '../harness/driver.js';
+import { eventually, SAVE_MS } from '#test/harness/driver.js';
 import { device, emit, resetDevice } from './device.js';
 import { connectApp } from './network.js';
 import { phoneScreen } from './phoneScreen.js';

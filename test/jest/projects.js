@@ -47,6 +47,7 @@ function project(platform, testMatch) {
     ],
     moduleNameMapper: {
       '/harness/check\\.js$': '<rootDir>/test/jest/check.js',
+      '^#(.*)$': '<rootDir>/$1',
       ...Object.fromEntries(deviceMocks),
       ...preset.moduleNameMapper,
     },

@@ -4,8 +4,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { inspect } from 'node:util';
 import pino from 'pino';
-import { cases, send } from '../support/accessCases.js';
-import { startTestPortal } from '../support/portal.js';
+import { cases, send } from '#test/support/accessCases.js';
+import { startTestPortal } from '#test/support/portal.js';
 import { generateSpoilers } from './badInput.js';
 
 const DEPTH = { seed: Number(process.env.BAD_INPUT_SEED ?? 1), perPlace: Number(process.env.BAD_INPUT_PER_PLACE ?? 5) };

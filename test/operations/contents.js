@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { LOCAL_TABLES } from '../../server/backups/format.js';
-import { listFileKeys } from '../../server/db/catalog.js';
-import { dumpTables } from '../support/tables.js';
+import { LOCAL_TABLES } from '#server/backups/format.js';
+import { listFileKeys } from '#server/db/catalog.js';
+import { dumpTables } from '#test/support/tables.js';
 
 /** Every row, and a digest of every file that a row refers to. */
 export async function readContents({ db, storage }) {

@@ -6,11 +6,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { brotliDecompressSync } from 'node:zlib';
-import { VERSION } from '../../server/version.js';
-import { createClient } from '../support/client.js';
-import { runCopro } from '../support/copro.js';
-import { createTestInstallation } from '../support/database.js';
-import { startTestPortal } from '../support/portal.js';
+import { VERSION } from '#server/version.js';
+import { createClient } from '#test/support/client.js';
+import { runCopro } from '#test/support/copro.js';
+import { createTestInstallation } from '#test/support/database.js';
+import { startTestPortal } from '#test/support/portal.js';
 import { readLandmarks } from './landmarks.js';
 
 const FOLDER = join(import.meta.dirname, 'fixtures');

@@ -5,11 +5,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, constants } from 'node:zlib';
-import { startDemo } from '../../demo/launch.js';
-import { signIn } from '../../demo/signIn.js';
-import { backUpTo } from '../../server/backups/write.js';
-import { VERSION } from '../../server/version.js';
-import { createClient } from '../support/client.js';
+import { startDemo } from '#demo/launch.js';
+import { signIn } from '#demo/signIn.js';
+import { backUpTo } from '#server/backups/write.js';
+import { VERSION } from '#server/version.js';
+import { createClient } from '#test/support/client.js';
 import { readLandmarks } from './landmarks.js';
 
 const dataDir = await mkdtemp(join(tmpdir(), 'copro-fixture-'));

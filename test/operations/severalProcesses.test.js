@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signIn } from '../../demo/signIn.js';
-import { startScratchPostgres } from '../../scripts/scratch/postgres.js';
-import { reservePorts } from '../../scripts/scratch/ports.js';
-import { waitFor } from '../../scripts/scratch/programs.js';
-import { startBalancer } from '../support/balancer.js';
-import { createTestBucket } from '../support/bucket.js';
-import { createClient } from '../support/client.js';
-import { buildingFields, prepareServices, serve, STAFF_EMAIL } from '../support/copro.js';
-import { createTestInstallation } from '../support/database.js';
-import { pdfFile } from '../support/records.js';
+import { signIn } from '#demo/signIn.js';
+import { reservePorts } from '#scripts/scratch/ports.js';
+import { startScratchPostgres } from '#scripts/scratch/postgres.js';
+import { waitFor } from '#scripts/scratch/programs.js';
+import { startBalancer } from '#test/support/balancer.js';
+import { createTestBucket } from '#test/support/bucket.js';
+import { createClient } from '#test/support/client.js';
+import { buildingFields, prepareServices, serve, STAFF_EMAIL } from '#test/support/copro.js';
+import { createTestInstallation } from '#test/support/database.js';
+import { pdfFile } from '#test/support/records.js';
 
 const skip = !process.env.TEST_DATABASE_URL && 'needs PostgreSQL: npm run test:postgres';
 

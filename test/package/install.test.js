@@ -7,12 +7,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
-import { signIn } from '../../demo/signIn.js';
-import { ROOT } from '../../scripts/bootstrap.js';
-import { reservePort } from '../../scripts/scratch/ports.js';
-import { VERSION } from '../../server/version.js';
-import { createClient } from '../support/client.js';
-import { prepareServices, runCopro, serve, spawnCopro, STAFF_EMAIL } from '../support/copro.js';
+import { signIn } from '#demo/signIn.js';
+import { ROOT } from '#scripts/bootstrap.js';
+import { reservePort } from '#scripts/scratch/ports.js';
+import { VERSION } from '#server/version.js';
+import { createClient } from '#test/support/client.js';
+import { prepareServices, runCopro, serve, spawnCopro, STAFF_EMAIL } from '#test/support/copro.js';
 
 const npm = (args, cwd) => promisify(execFile)('npm', args, { cwd, maxBuffer: Infinity });
 

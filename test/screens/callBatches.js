@@ -1,5 +1,5 @@
-import { sampleBatchId } from '../../demo/sampleFirm/calls.js';
-import { BUILDINGS } from '../../demo/sampleFirm/property.js';
+import { sampleBatchId } from '#demo/sampleFirm/calls.js';
+import { BUILDINGS } from '#demo/sampleFirm/property.js';
 
 const batch = { as: 'manager', path: `staff/call-batches/${sampleBatchId('tilleuls', 0)}` };
 const form = { as: 'manager', path: `staff/call-batches/new?buildingId=${BUILDINGS.tilleuls.id}` };

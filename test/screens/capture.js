@@ -1,9 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { Option, program } from 'commander';
-import { openShowroom } from '../harness/showroom.js';
-import { VIEWPORTS } from '../harness/tab.js';
-import { prepareBrowserRun } from '../harness/webBuild.js';
+import { openShowroom } from '#test/harness/showroom.js';
+import { VIEWPORTS } from '#test/harness/tab.js';
+import { prepareBrowserRun } from '#test/harness/webBuild.js';
 import { screens } from './index.js';
 
 const TALLEST = 2600;

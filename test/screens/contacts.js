@@ -1,4 +1,4 @@
-import { sampleId } from '../../demo/sampleFirm/property.js';
+import { sampleId } from '#demo/sampleFirm/property.js';
 
 export default [
   { name: 'contacts', as: 'owner', path: 'contacts' },

@@ -1,4 +1,4 @@
-import { NAMED_LOTS } from '../../demo/sampleFirm/property.js';
+import { NAMED_LOTS } from '#demo/sampleFirm/property.js';
 
 export default [
   { name: 'sign-in', path: '' },

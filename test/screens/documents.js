@@ -1,4 +1,4 @@
-import { sampleId } from '../../demo/sampleFirm/property.js';
+import { sampleId } from '#demo/sampleFirm/property.js';
 
 const request = (name) => `requests/${sampleId(`request ${name}`)}`;
 

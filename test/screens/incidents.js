@@ -1,4 +1,4 @@
-import { NAMED_LOTS, sampleId } from '../../demo/sampleFirm/property.js';
+import { NAMED_LOTS, sampleId } from '#demo/sampleFirm/property.js';
 
 const leak = `incidents/${sampleId('incident leak')}`;
 const urgentLift = `incidents/${sampleId('incident lift')}`;

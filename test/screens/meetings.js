@@ -1,5 +1,5 @@
-import { sampleId } from '../../demo/sampleFirm/property.js';
-import { addDays, parisDateOf } from '../../domain/dates.js';
+import { sampleId } from '#demo/sampleFirm/property.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
 
 const meeting = (name) => `meetings/${sampleId(`meeting ${name}`)}`;
 

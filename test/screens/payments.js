@@ -1,5 +1,5 @@
-import { sampleBatchId, sampleMoneyId } from '../../demo/sampleFirm/calls.js';
-import { BUILDINGS, NAMED_LOTS } from '../../demo/sampleFirm/property.js';
+import { sampleBatchId, sampleMoneyId } from '#demo/sampleFirm/calls.js';
+import { BUILDINGS, NAMED_LOTS } from '#demo/sampleFirm/property.js';
 
 const { ownerFlat, neighbourShop } = NAMED_LOTS;
 const receipt = `receipts/${sampleMoneyId('payment', ownerFlat, 1)}`;

@@ -1,4 +1,4 @@
-import { NAMED_LOTS, sampleId } from '../../demo/sampleFirm/property.js';
+import { NAMED_LOTS, sampleId } from '#demo/sampleFirm/property.js';
 
 const path = `lots/${NAMED_LOTS.ownerStudio.id}/tenants`;
 

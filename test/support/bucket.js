@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 export async function createTestBucket(endpoint = process.env.TEST_S3_ENDPOINT) {
   if (!endpoint) return { env: {} };
   const { CreateBucketCommand } = await import('@aws-sdk/client-s3');
-  const { createScratchClient, SCRATCH_CREDENTIALS } = await import('../../scripts/scratch/seaweed.js');
+  const { createScratchClient, SCRATCH_CREDENTIALS } = await import('#scripts/scratch/seaweed.js');
 
   const bucket = `test-${randomUUID()}`;
   const client = createScratchClient(endpoint);

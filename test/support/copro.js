@@ -2,9 +2,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { startStandIns } from '../../demo/standIns/index.js';
-import { reservePort } from '../../scripts/scratch/ports.js';
-import { endProcess, hasEnded, waitFor } from '../../scripts/scratch/programs.js';
+import { startStandIns } from '#demo/standIns/index.js';
+import { reservePort } from '#scripts/scratch/ports.js';
+import { endProcess, hasEnded, waitFor } from '#scripts/scratch/programs.js';
 
 const COPRO = fileURLToPath(new URL('../../server/cli/copro.js', import.meta.url));
 export const STAFF_EMAIL = 'manager@example.com';

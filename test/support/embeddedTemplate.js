@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import { databaseFolderOf } from '../../server/db/database.js';
+import { databaseFolderOf } from '#server/db/database.js';
 
 const { dependencies } = createRequire(import.meta.url)('../../package.json');
 const CACHE = fileURLToPath(new URL('../../.cache/', import.meta.url));

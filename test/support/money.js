@@ -1,5 +1,5 @@
-import { addDays, parisDateOf } from '../../domain/dates.js';
-import { sweepAttempts } from '../../server/features/payments/sweep.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
+import { sweepAttempts } from '#server/features/money/cards/sweep.js';
 
 const MINUTE_MS = 60_000;
 

@@ -1,11 +1,11 @@
 import pino from 'pino';
-import { signIn } from '../../demo/signIn.js';
-import { startStandIns } from '../../demo/standIns/index.js';
-import { reservePort } from '../../scripts/scratch/ports.js';
-import { buildApp } from '../../server/app.js';
-import { setUpWorkspace } from '../../server/features/chat/setup.js';
-import { openPortal } from '../../server/portal.js';
-import { readSettings } from '../../server/settings.js';
+import { signIn } from '#demo/signIn.js';
+import { startStandIns } from '#demo/standIns/index.js';
+import { reservePort } from '#scripts/scratch/ports.js';
+import { buildApp } from '#server/app.js';
+import { setUpWorkspace } from '#server/features/incidents/chat/setup.js';
+import { openPortal } from '#server/portal.js';
+import { readSettings } from '#server/settings.js';
 import { createClient } from './client.js';
 import { createTestInstallation } from './database.js';
 

@@ -1,4 +1,4 @@
-import { createStandInServer } from '../standInServer.js';
+import { createStandInServer } from '#demo/standIns/standInServer.js';
 import { addAdminEndpoints } from './adminEndpoints.js';
 import { startRealtime } from './realtime.js';
 import { createRestApi, tooManyRequests } from './restApi.js';
@@ -7,7 +7,7 @@ import { addUserEndpoints } from './userEndpoints.js';
 import { createOutgoingWebhooks } from './webhooks.js';
 import { createWorkspace } from './workspace.js';
 
-/** @import { StandInOptions } from '../standInServer.js' */
+/** @import { StandInOptions } from '#demo/standIns/standInServer.js' */
 
 /**
  * A Rocket.Chat workspace over REST and WebSocket. It starts as open as a new real one: `setUpWorkspace` locks it down.

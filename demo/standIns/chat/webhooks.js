@@ -1,4 +1,4 @@
-import { createWebhookOutbox } from '../standInServer.js';
+import { createWebhookOutbox } from '#demo/standIns/standInServer.js';
 
 /** @import { Integration, Message, Room, Workspace } from './workspace.js' */
 

@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-import { HTML, languageOf } from '../demoPage.js';
-import { LOOPBACK, createStandInServer } from '../standInServer.js';
+import { HTML, languageOf } from '#demo/standIns/demoPage.js';
+import { LOOPBACK, createStandInServer } from '#demo/standIns/standInServer.js';
 import { mailboxPage } from './page.js';
 
 /** @import { AddressInfo } from 'node:net' */
-/** @import { StandInOptions } from '../standInServer.js' */
+/** @import { StandInOptions } from '#demo/standIns/standInServer.js' */
 
 /** @typedef {{ to: string, from: string, subject: string, text: string, receivedAt: string }} ReceivedMail */
 

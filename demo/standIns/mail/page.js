@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
-import { demoPage } from '../demoPage.js';
+import { demoPage } from '#demo/standIns/demoPage.js';
 
-/** @import { Language } from '../demoPage.js' */
+/** @import { Language } from '#demo/standIns/demoPage.js' */
 /** @import { ReceivedMail } from './index.js' */
 
 const SHOWN_MESSAGES = 100;

@@ -1,14 +1,14 @@
 import formBody from '@fastify/formbody';
-import { SAMPLE_ACCOUNTS } from '../../sampleFirm/accounts.js';
-import { HTML, languageOf } from '../demoPage.js';
-import { createStandInServer } from '../standInServer.js';
+import { SAMPLE_ACCOUNTS } from '#demo/sampleFirm/users.js';
+import { HTML, languageOf } from '#demo/standIns/demoPage.js';
+import { createStandInServer } from '#demo/standIns/standInServer.js';
 import { subjectOf } from './identity.js';
 import { failurePage, signInPage } from './pages.js';
 import { CLIENT, SESSION_COOKIE, createProvider } from './provider.js';
 
 /** @import { FastifyInstance } from 'fastify' */
 /** @import { AccountClaims, Provider } from 'oidc-provider' */
-/** @import { StandInOptions } from '../standInServer.js' */
+/** @import { StandInOptions } from '#demo/standIns/standInServer.js' */
 
 /** jeanne.martin@… is Jeanne Martin. @param {string} email */
 function nameOf(email) {

@@ -1,7 +1,7 @@
-import { SAMPLE_ACCOUNTS } from '../../sampleFirm/accounts.js';
-import { demoPage } from '../demoPage.js';
+import { SAMPLE_ACCOUNTS } from '#demo/sampleFirm/users.js';
+import { demoPage } from '#demo/standIns/demoPage.js';
 
-/** @import { Language } from '../demoPage.js' */
+/** @import { Language } from '#demo/standIns/demoPage.js' */
 
 const TEXTS = {
   fr: {

@@ -3,7 +3,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { createMemoryAdapter } from 'oidc-provider/lib/adapters/memory_adapter.js';
 // @ts-expect-error The package's main file has the types, but also prints a warning on Node 20 at every start.
 import { Provider } from 'oidc-provider/lib/provider.js';
-import { languageOf } from '../demoPage.js';
+import { languageOf } from '#demo/standIns/demoPage.js';
 import { DEMO_ISSUER } from './identity.js';
 import { failurePage } from './pages.js';
 

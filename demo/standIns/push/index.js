@@ -2,11 +2,11 @@ import { createPublicKey, generateKeyPair, randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 import formbody from '@fastify/formbody';
 import { jwtVerify } from 'jose';
-import { createStandInServer } from '../standInServer.js';
+import { createStandInServer } from '#demo/standIns/standInServer.js';
 import { findViolation } from './messageRules.js';
 
 /** @import { FastifyReply } from 'fastify' */
-/** @import { StandInOptions } from '../standInServer.js' */
+/** @import { StandInOptions } from '#demo/standIns/standInServer.js' */
 /** @import { FcmMessage } from './messageRules.js' */
 
 const PROJECT_ID = 'copro-demo';

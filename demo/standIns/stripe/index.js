@@ -1,11 +1,11 @@
 import Stripe from 'stripe';
-import { createStandInServer, createWebhookOutbox } from '../standInServer.js';
+import { createStandInServer, createWebhookOutbox } from '#demo/standIns/standInServer.js';
 import { createAccount, newId, unixTime } from './account.js';
 import { forcedFailure, Refusal } from './errors.js';
 import { addRoutes } from './routes.js';
 import { TEST_CARDS } from './testCards.js';
 
-/** @import { StandInOptions } from '../standInServer.js' */
+/** @import { StandInOptions } from '#demo/standIns/standInServer.js' */
 /** @import { AccountState, PaymentIntent } from './account.js' */
 /** @import { ApiState } from './routes.js' */
 

@@ -4,8 +4,8 @@ import { mkdir, mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
 import { createServer, get } from 'node:http';
 import { connect } from 'node:net';
 import { join, resolve } from 'node:path';
-import { hasCode } from '../../disk.js';
-import { OperatorError } from '../../operatorError.js';
+import { hasCode } from '#server/disk.js';
+import { OperatorError } from '#server/operatorError.js';
 
 /** @import { IncomingMessage, RequestListener } from 'node:http' */
 

@@ -8,11 +8,11 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { endProcess, waitFor } from '../../../scripts/scratch/programs.js';
-import { copyEmptyDatabase } from '../../../test/support/embeddedTemplate.js';
-import { createLog } from '../../log.js';
-import { connectDatabase } from '../database.js';
-import { withConnection } from '../pool.js';
+import { endProcess, waitFor } from '#scripts/scratch/programs.js';
+import { connectDatabase } from '#server/db/database.js';
+import { withConnection } from '#server/db/pool.js';
+import { createLog } from '#server/log.js';
+import { copyEmptyDatabase } from '#test/support/embeddedTemplate.js';
 import { FolderInUseError, lockFolder } from './folderLock.js';
 import { tidyUp, UPKEEP_INTERVAL_MS } from './upkeep.js';
 

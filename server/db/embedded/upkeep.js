@@ -2,7 +2,7 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 /** @import { Logger } from 'pino' */
-/** @import { Db } from '../database.js' */
+/** @import { Db } from '#server/db/database.js' */
 
 export const UPKEEP_INTERVAL_MS = 60_000;
 

@@ -6,7 +6,7 @@
  * @property {string} buildingId
  * @property {string} label
  * @property {string} dueDate
- * @property {JSONColumnType<import('../../../domain/schemas/callBatches.js').BatchLine[]>} lines
+ * @property {JSONColumnType<import('#domain/schemas/callBatches.js').BatchLine[]>} lines
  * @property {number} totalCents
  * @property {number} callCount
  * @property {string | null} createdBy

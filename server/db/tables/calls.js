@@ -1,7 +1,7 @@
 /** @import { Generated, JSONColumnType } from 'kysely' */
-/** @import { StoredCallStatus } from '../../../domain/calls.js' */
-/** @import { FlagKind, PaymentMethod, PaymentStatus } from '../../../domain/payments.js' */
-/** @import { BreakdownLine, Decline } from '../../../domain/schemas/calls.js' */
+/** @import { StoredCallStatus } from '#domain/calls.js' */
+/** @import { FlagKind, PaymentMethod, PaymentStatus } from '#domain/payments.js' */
+/** @import { BreakdownLine, Decline } from '#domain/schemas/calls.js' */
 
 /**
  * @typedef {object} CardAttemptsTable

@@ -1,5 +1,5 @@
 /** @import { Generated } from 'kysely' */
-/** @import { ContactCategory } from '../../../domain/schemas/contacts.js' */
+/** @import { ContactCategory } from '#domain/schemas/contacts.js' */
 
 /**
  * @typedef {object} ContactsTable

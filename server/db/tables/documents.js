@@ -1,5 +1,5 @@
-/** @import { RequestStatus } from '../../../domain/documents.js' */
-/** @import { DocumentKind } from '../../../domain/schemas/documents.js' */
+/** @import { RequestStatus } from '#domain/documents.js' */
+/** @import { DocumentKind } from '#domain/schemas/documents.js' */
 
 /**
  * @typedef {object} DocumentsTable

@@ -1,6 +1,6 @@
 /** @import { Generated } from 'kysely' */
-/** @import { IncidentCategory, IncidentStatus, IncidentUrgency } from '../../../domain/incidents.js' */
-/** @import { Role } from '../../../domain/schemas/accounts.js' */
+/** @import { IncidentCategory, IncidentStatus, IncidentUrgency } from '#domain/incidents.js' */
+/** @import { Role } from '#domain/schemas/users.js' */
 
 /**
  * @typedef {object} IncidentsTable

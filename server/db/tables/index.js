@@ -1,10 +1,10 @@
 /**
  * Every table, by its name in camel case.
- * @typedef {import('./accounts.js').Tables
+ * @typedef {import('./users.js').Tables
  *   & import('./callBatches.js').Tables
  *   & import('./calls.js').Tables
  *   & import('./contacts.js').Tables
- *   & import('./desk.js').Tables
+ *   & import('./payeeChanges.js').Tables
  *   & import('./documents.js').Tables
  *   & import('./incidents.js').Tables
  *   & import('./invitations.js').Tables

@@ -4,8 +4,8 @@
  * @typedef {object} InvitationsTable
  * @property {Generated<string>} id
  * @property {string} email
- * @property {import('../../../domain/schemas/accounts.js').Role} role
- * @property {Generated<import('../../../domain/schemas/invitations.js').InvitationStatus>} status
+ * @property {import('#domain/schemas/users.js').Role} role
+ * @property {Generated<import('#domain/schemas/invitations.js').InvitationStatus>} status
  * @property {string | null} linkToken
  * @property {Date | null} linkExpiresAt
  * @property {string | null} createdBy

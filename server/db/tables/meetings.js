@@ -1,5 +1,5 @@
 /** @import { Generated } from 'kysely' */
-/** @import { MeetingKind } from '../../../domain/schemas/meetings.js' */
+/** @import { MeetingKind } from '#domain/schemas/meetings.js' */
 
 /**
  * @typedef {object} MeetingsTable

@@ -1,5 +1,5 @@
 /** @import { Generated } from 'kysely' */
-/** @import { NotificationKind, TargetType } from '../../../domain/notifications.js' */
+/** @import { NotificationKind, TargetType } from '#domain/notifications.js' */
 
 /**
  * @typedef {object} NotificationsTable

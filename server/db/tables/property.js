@@ -1,5 +1,5 @@
 /** @import { Generated } from 'kysely' */
-/** @import { CardPayee, LotType } from '../../../domain/schemas/lots.js' */
+/** @import { CardPayee, LotType } from '#domain/schemas/lots.js' */
 
 /**
  * @typedef {object} BuildingsTable

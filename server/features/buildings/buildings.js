@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
-import { buildingRules, normalizeIban } from '../../../domain/buildings.js';
-import { parsePhone } from '../../../domain/phone.js';
-import { isAlreadyCreated } from '../../http/createOnce.js';
-import { assertValid } from '../../http/errors.js';
-import { notify } from '../notifications/notify.js';
+import { buildingRules, normalizeIban } from '#domain/buildings.js';
+import { parsePhone } from '#domain/phone.js';
+import { notify } from '#server/features/notifications/index.js';
+import { isAlreadyCreated } from '#server/http/createOnce.js';
+import { assertValid } from '#server/http/errors.js';
 import { requireBuilding } from './queries.js';
 
-/** @import { BuildingChanges, NewBuilding, Payee } from '../../../domain/schemas/buildings.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { BuildingChanges, NewBuilding, Payee } from '#domain/schemas/buildings.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /** @param {Omit<NewBuilding, 'id'>} values */
 function toColumns(values) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { startTestPortal } from '../../../test/support/portal.js';
+import { startTestPortal } from '#test/support/portal.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

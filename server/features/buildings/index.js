@@ -1,3 +1,35 @@
-import { routes } from './routes.js';
+import { contactRoutes } from './contacts/routes.js';
+import { lotRoutes } from './lots/routes.js';
+import { buildingRoutes } from './routes.js';
 
-export default { routes };
+export { linkOwners } from './lots/access.js';
+export { lockLot, requireCurrentHolding } from './lots/changes.js';
+export { findHeldLots, insertLots, keySpeller, updateLots } from './lots/lotStore.js';
+export {
+  buildingVisibleTo,
+  holdingsOwnedBy,
+  holdingVisibleTo,
+  isOfLot,
+  isUnshared,
+  lockAgainstSale,
+  requireHolding,
+  selectHeldLots,
+} from './lots/ownership.js';
+export { lotFields } from './lots/queries.js';
+export {
+  accountMatches,
+  BUILDING_ORDER,
+  buildingMatches,
+  EMAIL_ORDER,
+  emailStartsWith,
+  LOT_NUMBER_ORDER,
+  lotNumberIs,
+  ownerNameMatches,
+} from './matching.js';
+export { fromHeldLots, getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from './queries.js';
+
+/** @typedef {import('./lots/lotStore.js').HeldLot} HeldLot */
+/** @typedef {import('./lots/ownership.js').Viewer} Viewer */
+
+/** @type {import('#server/features/index.js').Feature} */
+export default { routes: [buildingRoutes, lotRoutes, contactRoutes] };

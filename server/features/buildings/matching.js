@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 /** @import { Expression, SqlBool } from 'kysely' */
 
-// Each expression here is that of an index in the desk migration, and must stay so.
+// Each expression here is that of an index in migration 014, and must stay so.
 
 /**
  * @param {Expression<unknown>} text

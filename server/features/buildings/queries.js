@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
-import { notFound } from '../../http/errors.js';
-import { paginate } from '../../http/paging.js';
-import { hasPendingInvitation } from '../invitations/summary.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
 import { BUILDING_ORDER, buildingMatches, lotNumberIs, ownerNameMatches } from './matching.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { BuildingDetail, LotRow, SearchedPageQuery, StaffLot } from '../../../domain/schemas/buildings.js' */
-/** @import { Db } from '../../db/database.js' */
+/** @import { BuildingDetail, LotRow, SearchedPageQuery, StaffLot } from '#domain/schemas/buildings.js' */
+/** @import { Db } from '#server/db/database.js' */
 
 const PAYEE_CHANGES_SHOWN = 20;
 
@@ -16,7 +15,9 @@ const lotCount = sql`(select count(*) from lots where lots.building_id = buildin
 /** @type {RawBuilder<LotRow['access']>} */
 const access = sql`case
   when (select true from holding_owners where holding_id = holdings.id limit 1) then 'linked'
-  when ${hasPendingInvitation(sql`holdings.id`)} then 'invited'
+  when exists (
+    select from invitation_holdings where holding_id = holdings.id
+      and (select status from invitations where id = invitation_id) = 'pending') then 'invited'
   else 'none' end`;
 
 /** @param {Db} db */

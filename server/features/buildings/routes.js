@@ -6,19 +6,18 @@ import {
   LotRow,
   NewBuilding,
   NewLot,
-  OwnerParams,
   SearchedPageQuery,
   StaffLot,
-} from '../../../domain/schemas/buildings.js';
-import { IdParams, NoContent, PageOf } from '../../../domain/schemas/common.js';
+} from '#domain/schemas/buildings.js';
+import { IdParams, PageOf } from '#domain/schemas/common.js';
 import { createBuilding, updateBuilding } from './buildings.js';
-import { createLot, unlinkOwner, updateLot } from './lots.js';
+import { createLot, updateLot } from './lots/changes.js';
 import { getBuilding, getStaffLot, listBuildings, listLotsOf } from './queries.js';
 
 const config = /** @type {const} */ ({ access: 'staff' });
 
-/** @type {import('../index.js').Routes} */
-export function routes(app, portal) {
+/** @type {import('#server/features/index.js').Routes} */
+export function buildingRoutes(app, portal) {
   const { db } = portal;
 
   app.get(
@@ -107,22 +106,6 @@ export function routes(app, portal) {
     async ({ params, body }) => {
       await updateLot(portal, params.id, body);
       return getStaffLot(db, params.id);
-    },
-  );
-
-  app.delete(
-    '/lots/:id/owners/:userId',
-    {
-      config,
-      schema: {
-        summary: 'Unlink an owner; an invitation links one',
-        params: OwnerParams,
-        response: { 204: NoContent },
-      },
-    },
-    async ({ params }, reply) => {
-      await unlinkOwner(portal, params.id, params.userId);
-      return reply.status(204).send(null);
     },
   );
 }

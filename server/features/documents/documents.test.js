@@ -4,9 +4,9 @@ import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
-import { MAX_DOCUMENT_BYTES } from '../../../domain/documents.js';
-import { startTestPortal } from '../../../test/support/portal.js';
-import { AWKWARD_TEXT, noticesAbout, pdfFile, readAllPages } from '../../../test/support/records.js';
+import { MAX_DOCUMENT_BYTES } from '#domain/documents.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { AWKWARD_TEXT, noticesAbout, pdfFile, readAllPages } from '#test/support/records.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

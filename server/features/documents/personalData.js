@@ -1,7 +1,7 @@
-import { isUnshared } from '../lots/ownership.js';
+import { isUnshared } from '#server/features/buildings/index.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /**
  * Removes the requests that no other owner shares, and the user's own notes on the others. Delivered documents stay:

@@ -1,16 +1,15 @@
-import { ApiError, notFound } from '../../http/errors.js';
-import { requireBuilding } from '../buildings/queries.js';
-import { requireHolding } from '../lots/ownership.js';
-import { notify, withdrawNotices } from '../notifications/notify.js';
-import { REMOVE_JOB } from '../operations/storedFiles.js';
-import { reopenRequestAnsweredBy } from './answering.js';
+import { requireBuilding, requireHolding } from '#server/features/buildings/index.js';
+import { notify, withdrawNotices } from '#server/features/notifications/index.js';
+import { REMOVE_JOB } from '#server/features/operations/index.js';
+import { ApiError, notFound } from '#server/http/errors.js';
+import { reopenRequestAnsweredBy } from './requests/answering.js';
 import { receiveDocument } from './upload.js';
 
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { NewDocument } from '../../../domain/schemas/documents.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { Viewer } from '../lots/ownership.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { NewDocument } from '#domain/schemas/documents.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Portal } from '#server/portal.js' */
 /** @import { Destination } from './upload.js' */
 
 /**
@@ -31,7 +30,7 @@ async function findDestination(db, user, { lotId, buildingId }) {
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
- * @param {{ id: string, title: string, to: import('../notifications/audience.js').Audience }} document
+ * @param {{ id: string, title: string, to: import('#server/features/notifications/index.js').Audience }} document
  */
 export const announceDocument = (trx, portal, user, { id, title, to }) =>
   notify(trx, portal, {

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import { notFound } from '../../http/errors.js';
-import { paginate } from '../../http/paging.js';
-import { buildingVisibleTo, holdingVisibleTo, requireHolding } from '../lots/ownership.js';
+import { buildingVisibleTo, holdingVisibleTo, requireHolding } from '#server/features/buildings/index.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
-/** @import { DocumentFile, DocumentQuery } from '../../../domain/schemas/documents.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { Viewer } from '../lots/ownership.js' */
+/** @import { DocumentFile, DocumentQuery } from '#domain/schemas/documents.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/index.js' */
 
 /** @type {RawBuilder<string>} */
 const fileUrl = sql`'/documents/' || documents.id || '/file'`;

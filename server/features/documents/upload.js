@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { fileTypeFromStream } from 'file-type';
-import { DOCUMENT_FORMATS, documentRules, MAX_DOCUMENT_BYTES } from '../../../domain/documents.js';
-import { NewDocument } from '../../../domain/schemas/documents.js';
-import { blankToNull } from '../../../domain/text.js';
-import { isAlreadyCreated } from '../../http/createOnce.js';
-import { ApiError, assertValid, invalidFields } from '../../http/errors.js';
-import { openUpload } from '../../http/files.js';
+import { DOCUMENT_FORMATS, documentRules, MAX_DOCUMENT_BYTES } from '#domain/documents.js';
+import { NewDocument } from '#domain/schemas/documents.js';
+import { blankToNull } from '#domain/text.js';
+import { isAlreadyCreated } from '#server/http/createOnce.js';
+import { ApiError, assertValid, invalidFields } from '#server/http/errors.js';
+import { openUpload } from '#server/http/files.js';
 
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { DocumentKind, UploadDetails } from '../../../domain/schemas/documents.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { DocumentKind, UploadDetails } from '#domain/schemas/documents.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /**
  * @typedef {{ buildingId: string, holdingId?: string, meetingId?: string }} Destination

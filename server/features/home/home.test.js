@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { Value } from 'typebox/value';
-import { Home } from '../../../domain/schemas/home.js';
-import { startTestPortal } from '../../../test/support/portal.js';
+import { Home } from '#domain/schemas/home.js';
+import { startTestPortal } from '#test/support/portal.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

@@ -1,15 +1,14 @@
 import { sql } from 'kysely';
-import { userJson } from '../accounts/users.js';
-import { balanceOfHolding } from '../calls/summary.js';
-import { openRequestCountOf } from '../documents/summary.js';
-import { openIncidentCountOf } from '../incidents/summary.js';
-import { holdingsOwnedBy } from '../lots/ownership.js';
-import { lotFields } from '../lots/queries.js';
-import { nextMeetingOf } from '../meetings/summary.js';
-import { unreadCountOf } from '../notifications/summary.js';
+import { holdingsOwnedBy, lotFields } from '#server/features/buildings/index.js';
+import { openRequestCountOf } from '#server/features/documents/index.js';
+import { openIncidentCountOf } from '#server/features/incidents/index.js';
+import { nextMeetingOf } from '#server/features/meetings/index.js';
+import { balanceOfHolding } from '#server/features/money/index.js';
+import { unreadCountOf } from '#server/features/notifications/index.js';
+import { userJson } from '#server/features/users/index.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { PortalFacts } from '../../../domain/schemas/accounts.js' */
+/** @import { PortalFacts } from '#domain/schemas/users.js' */
 
 const holdingId = sql.ref('holdings.id');
 

@@ -1,9 +1,9 @@
-import { textsIn } from '../../texts/index.js';
+import { textsIn } from '#server/texts/index.js';
 
 /**
  * Puts findings into words that name the value and the fix.
  * @param {import('./reader/findings.js').Finding[]} findings
- * @param {import('../../../domain/schemas/accounts.js').Locale} locale
+ * @param {import('#domain/schemas/users.js').Locale} locale
  */
 export function describeFindings(findings, locale) {
   const t = textsIn(locale);

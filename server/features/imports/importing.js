@@ -1,20 +1,24 @@
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { ApiError, invalidFields } from '../../http/errors.js';
-import { findHeldLots, insertLots, updateLots } from '../buildings/lotStore.js';
-import { fromHeldLots, requireBuilding } from '../buildings/queries.js';
-import { inviteOwners } from '../invitations/invite.js';
-import { findInvitedEmails } from '../invitations/summary.js';
+import {
+  findHeldLots,
+  fromHeldLots,
+  insertLots,
+  requireBuilding,
+  updateLots,
+} from '#server/features/buildings/index.js';
+import { findInvitedEmails, inviteOwners } from '#server/features/users/index.js';
+import { ApiError, invalidFields } from '#server/http/errors.js';
 import { describeFindings } from './describe.js';
 import { planImport } from './plan.js';
 import { textOf } from './reader/cells.js';
 import { finding } from './reader/findings.js';
 import { readLots } from './reader/index.js';
 
-/** @import { ImportOptions } from '../../../domain/schemas/imports.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { SignedInUser } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { ImportOptions } from '#domain/schemas/imports.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
 /** @import { Reading } from './reader/index.js' */
 
 /** @typedef {{ buildingId: string, content: Buffer, options: ImportOptions }} Upload */

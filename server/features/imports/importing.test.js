@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
-import { parisDateOf } from '../../../domain/dates.js';
-import { IMPORT_LIMITS } from '../../../domain/imports.js';
-import { startTestPortal } from '../../../test/support/portal.js';
-import { dumpTables } from '../../../test/support/tables.js';
+import { parisDateOf } from '#domain/dates.js';
+import { IMPORT_LIMITS } from '#domain/imports.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { dumpTables } from '#test/support/tables.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

@@ -1,3 +1,4 @@
 import { routes } from './routes.js';
 
-export default { routes };
+/** @type {import('#server/features/index.js').Feature} */
+export default { routes: [routes] };

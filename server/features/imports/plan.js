@@ -3,13 +3,13 @@ import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import mapKeys from 'lodash/mapKeys.js';
 import memoize from 'lodash/memoize.js';
-import { lotNumberKey } from '../../../domain/buildings.js';
-import { wordsOf } from '../../../domain/words.js';
-import { keySpeller } from '../buildings/lotStore.js';
+import { lotNumberKey } from '#domain/buildings.js';
+import { wordsOf } from '#domain/words.js';
+import { keySpeller } from '#server/features/buildings/index.js';
 import { finding } from './reader/findings.js';
 
-/** @import { LotType } from '../../../domain/schemas/lots.js' */
-/** @import { HeldLot } from '../buildings/lotStore.js' */
+/** @import { LotType } from '#domain/schemas/lots.js' */
+/** @import { HeldLot } from '#server/features/buildings/index.js' */
 /** @import { Finding } from './reader/findings.js' */
 /** @import { ImportedLot } from './reader/lotReader.js' */
 

@@ -1,9 +1,9 @@
 import { Value } from 'typebox/value';
-import { IMPORT_LIMITS } from '../../../domain/imports.js';
-import { IdParams } from '../../../domain/schemas/common.js';
-import { ImportOptions, ImportPreview, ImportResult } from '../../../domain/schemas/imports.js';
-import { invalidFields } from '../../http/errors.js';
-import { readUpload } from '../../http/files.js';
+import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IdParams } from '#domain/schemas/common.js';
+import { ImportOptions, ImportPreview, ImportResult } from '#domain/schemas/imports.js';
+import { invalidFields } from '#server/http/errors.js';
+import { readUpload } from '#server/http/files.js';
 import { commitImport, previewImport } from './importing.js';
 
 /** @import { FastifyRequest } from 'fastify' */
@@ -30,7 +30,7 @@ async function uploadOf(request, buildingId) {
   return { buildingId, content, options: parseOptions(fields.options ?? '{}') };
 }
 
-/** @type {import('../index.js').Routes} */
+/** @type {import('#server/features/index.js').Routes} */
 export function routes(app, portal) {
   app.post(
     '/buildings/:id/import/preview',

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { fileIncident, newIncident, noticesAbout } from '../../../test/support/incidents.js';
-import { startTestPortal } from '../../../test/support/portal.js';
+import { fileIncident, newIncident, noticesAbout } from '#test/support/incidents.js';
+import { startTestPortal } from '#test/support/portal.js';
 import { countOpenIncidents } from './summary.js';
 
 const t = await startTestPortal();

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { incidentRules, nextStatuses } from '../../../domain/incidents.js';
-import { isAlreadyCreated } from '../../http/createOnce.js';
-import { ApiError, assertValid } from '../../http/errors.js';
-import { requestRoom } from '../chat/rooms.js';
-import { requireHolding } from '../lots/ownership.js';
-import { notify } from '../notifications/notify.js';
+import { incidentRules, nextStatuses } from '#domain/incidents.js';
+import { requireHolding } from '#server/features/buildings/index.js';
+import { notify } from '#server/features/notifications/index.js';
+import { isAlreadyCreated } from '#server/http/createOnce.js';
+import { ApiError, assertValid } from '#server/http/errors.js';
+import { requestRoom } from './chat/rooms.js';
 import { notifyOtherSide } from './notices.js';
 import { lockIncident, requireIncident } from './queries.js';
 
-/** @import { IncidentStatus } from '../../../domain/incidents.js' */
-/** @import { NewIncident } from '../../../domain/schemas/incidents.js' */
-/** @import { SignedInUser } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { IncidentStatus } from '#domain/incidents.js' */
+/** @import { NewIncident } from '#domain/schemas/incidents.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /**
  * Needs the database alone: the chat room and the pushes follow from the job queue.

@@ -1,8 +1,8 @@
-import { notify } from '../notifications/notify.js';
+import { notify } from '#server/features/notifications/index.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
-/** @import { ParamsByKind } from '../notifications/kinds.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
+/** @import { ParamsByKind } from '#server/features/notifications/index.js' */
 
 /**
  * Tells the other side what someone did: the holding's other owners always, and staff when a co-owner did it.

@@ -1,10 +1,10 @@
-import { anyOf } from '../../db/anyOf.js';
-import { eraseChatData, exportMessages } from '../chat/personalData.js';
-import { REMOVE_JOB } from '../operations/storedFiles.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { REMOVE_JOB } from '#server/features/operations/index.js';
+import { eraseChatData, exportMessages } from './chat/personalData.js';
 import { photoIdsOfIncident, withPhotoUrls } from './queries.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /**
  * Removes the user's descriptions, photos and part in the threads. The incidents stay, as the building's record of

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '../../../domain/incidents.js';
-import { ID_PATTERN } from '../../../domain/schemas/common.js';
-import { ApiError, invalidFields, notFound } from '../../http/errors.js';
-import { openUpload } from '../../http/files.js';
-import { holdingVisibleTo } from '../lots/ownership.js';
+import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '#domain/incidents.js';
+import { ID_PATTERN } from '#domain/schemas/common.js';
+import { holdingVisibleTo } from '#server/features/buildings/index.js';
+import { ApiError, invalidFields, notFound } from '#server/http/errors.js';
+import { openUpload } from '#server/http/files.js';
 import { preparePhoto } from './preparePhoto.js';
 import { lockIncident, requireIncident } from './queries.js';
 
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { SignedInUser } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /**
  * False when the incident already has this photo. Throws when it cannot be added.

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
-import { MAX_PHOTO_BYTES } from '../../../domain/incidents.js';
-import { createPhoto, createPicture, fileIncident } from '../../../test/support/incidents.js';
-import { startTestPortal } from '../../../test/support/portal.js';
+import { MAX_PHOTO_BYTES } from '#domain/incidents.js';
+import { createPhoto, createPicture, fileIncident } from '#test/support/incidents.js';
+import { startTestPortal } from '#test/support/portal.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

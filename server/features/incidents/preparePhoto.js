@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
-import { PHOTO_SIDE_PIXELS } from '../../../domain/incidents.js';
-import { ApiError } from '../../http/errors.js';
+import { PHOTO_SIDE_PIXELS } from '#domain/incidents.js';
+import { ApiError } from '#server/http/errors.js';
 
 const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const THUMBNAIL_SIDE_PIXELS = 320;

@@ -1,17 +1,17 @@
 import { sql } from 'kysely';
 import sortBy from 'lodash/sortBy.js';
-import { PENDING_STATUSES } from '../../../domain/incidents.js';
-import { formatPhone } from '../../../domain/phone.js';
-import { anyOf } from '../../db/anyOf.js';
-import { notFound } from '../../http/errors.js';
-import { paginate } from '../../http/paging.js';
-import { holdingVisibleTo, isOfLot } from '../lots/ownership.js';
+import { PENDING_STATUSES } from '#domain/incidents.js';
+import { formatPhone } from '#domain/phone.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { holdingVisibleTo, isOfLot } from '#server/features/buildings/index.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
 import { isPending } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { IncidentQuery } from '../../../domain/schemas/incidents.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { SignedInUser } from '../../http/fastify.js' */
+/** @import { IncidentQuery } from '#domain/schemas/incidents.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
 
 /** @type {RawBuilder<string[]>} */
 export const photoIdsOfIncident = sql`array(select id::text from incident_photos where incident_id = incidents.id order by position)`;

@@ -1,4 +1,4 @@
-import { IdParams, PageOf } from '../../../domain/schemas/common.js';
+import { IdParams, PageOf } from '#domain/schemas/common.js';
 import {
   Incident,
   IncidentChanges,
@@ -7,17 +7,17 @@ import {
   NewPhoto,
   PhotoParams,
   PhotoQuery,
-} from '../../../domain/schemas/incidents.js';
-import { sendFile } from '../../http/files.js';
+} from '#domain/schemas/incidents.js';
+import { sendFile } from '#server/http/files.js';
 import { fileIncident, moveIncident } from './lifecycle.js';
 import { addPhoto, requirePhoto } from './photos.js';
 import { listIncidents, requireIncident } from './queries.js';
 
-/** @import { App } from '../../http/fastify.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { App } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /** @param {App} app @param {Portal} portal */
-export function routes(app, portal) {
+export function incidentRoutes(app, portal) {
   app.get(
     '/incidents',
     {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { PENDING_STATUSES } from '../../../domain/incidents.js';
+import { PENDING_STATUSES } from '#domain/incidents.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
-/** @import { Db } from '../../db/database.js' */
+/** @import { Db } from '#server/db/database.js' */
 
 /**
  * Spelt out rather than bound, so that prepared statements still use the partial indexes.

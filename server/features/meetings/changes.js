@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
-import { isMeetingOver, MAX_ATTACHMENTS, meetingRules } from '../../../domain/meetings.js';
-import { blankToNull } from '../../../domain/text.js';
-import { isAlreadyCreated } from '../../http/createOnce.js';
-import { ApiError, assertValid } from '../../http/errors.js';
-import { requireBuilding } from '../buildings/queries.js';
-import { announceDocument } from '../documents/publishing.js';
-import { receiveDocument } from '../documents/upload.js';
-import { notify } from '../notifications/notify.js';
+import { isMeetingOver, MAX_ATTACHMENTS, meetingRules } from '#domain/meetings.js';
+import { blankToNull } from '#domain/text.js';
+import { requireBuilding } from '#server/features/buildings/index.js';
+import { announceDocument, receiveDocument } from '#server/features/documents/index.js';
+import { notify } from '#server/features/notifications/index.js';
+import { isAlreadyCreated } from '#server/http/createOnce.js';
+import { ApiError, assertValid } from '#server/http/errors.js';
 import { requireMeeting } from './queries.js';
 
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { UploadDetails } from '../../../domain/schemas/documents.js' */
-/** @import { MeetingChanges, MeetingFields, NewMeeting } from '../../../domain/schemas/meetings.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { Viewer } from '../lots/ownership.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { UploadDetails } from '#domain/schemas/documents.js' */
+/** @import { MeetingChanges, MeetingFields, NewMeeting } from '#domain/schemas/meetings.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /** @param {MeetingFields} fields */
 const toColumns = ({ kind, startsAt, location, videoUrl, agenda }) => ({

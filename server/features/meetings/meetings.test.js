@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
-import { MAX_ATTACHMENTS } from '../../../domain/meetings.js';
-import { readCalendarEvent } from '../../../test/support/calendarFile.js';
-import { startTestPortal } from '../../../test/support/portal.js';
-import { AWKWARD_TEXT, meetingFields, noticesAbout, pdfFile, readAllPages } from '../../../test/support/records.js';
+import { MAX_ATTACHMENTS } from '#domain/meetings.js';
+import { readCalendarEvent } from '#test/support/calendarFile.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { AWKWARD_TEXT, meetingFields, noticesAbout, pdfFile, readAllPages } from '#test/support/records.js';
 import { findMeetingsBetween } from './queries.js';
 
 process.env.TZ = 'America/Martinique';

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
-import { notFound } from '../../http/errors.js';
-import { paginate } from '../../http/paging.js';
-import { attachmentsOf } from '../documents/queries.js';
-import { buildingVisibleTo } from '../lots/ownership.js';
+import { buildingVisibleTo } from '#server/features/buildings/index.js';
+import { attachmentsOf } from '#server/features/documents/index.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
 import { upcomingAfter } from './summary.js';
 
-/** @import { MeetingQuery } from '../../../domain/schemas/meetings.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { Viewer } from '../lots/ownership.js' */
+/** @import { MeetingQuery } from '#domain/schemas/meetings.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/index.js' */
 
 /** Given a join, the planner expects many meetings and reads every building. */
 const buildingName = /** @type {import('kysely').RawBuilder<string>} */ (

@@ -1,12 +1,12 @@
-import { IdParams, PageOf } from '../../../domain/schemas/common.js';
-import { UploadDetails } from '../../../domain/schemas/documents.js';
-import { Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '../../../domain/schemas/meetings.js';
-import { sendFile } from '../../http/files.js';
+import { IdParams, PageOf } from '#domain/schemas/common.js';
+import { UploadDetails } from '#domain/schemas/documents.js';
+import { Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '#domain/schemas/meetings.js';
+import { sendFile } from '#server/http/files.js';
 import { calendarFileOf } from './calendarFile.js';
 import { attachToMeeting, cancelMeeting, correctMeeting, publishMeeting } from './changes.js';
 import { listMeetings, requireMeeting } from './queries.js';
 
-/** @type {import('../index.js').Routes} */
+/** @type {import('#server/features/index.js').Routes} */
 export function routes(app, portal) {
   const { db } = portal;
   const oneMeeting = { params: IdParams, response: { 200: Meeting } };

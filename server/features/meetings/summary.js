@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { MEETING_DURATION_MS } from '../../../domain/meetings.js';
-import { instantJson } from '../../db/instantJson.js';
+import { MEETING_DURATION_MS } from '#domain/meetings.js';
+import { instantJson } from '#server/db/instantJson.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
 

@@ -1,12 +1,12 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
-import { anyOf } from '../../db/anyOf.js';
-import { PushError } from '../../gateways/push.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { PushError } from '#server/gateways/push.js';
 import { writeMail, writeNotice } from './wording.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 const PUSHES_AT_ONCE = 10;
 const MAILS_AT_ONCE = 4;

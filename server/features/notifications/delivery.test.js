@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { sql } from 'kysely';
-import { fileIncident } from '../../../test/support/incidents.js';
-import { moneySteps } from '../../../test/support/money.js';
-import { startTestPortal } from '../../../test/support/portal.js';
+import { fileIncident } from '#test/support/incidents.js';
+import { moneySteps } from '#test/support/money.js';
+import { startTestPortal } from '#test/support/portal.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

@@ -2,9 +2,17 @@ import { deliverNotices } from './delivery.js';
 import { BULK_DELIVERY_JOB, DELIVERY_JOB } from './notify.js';
 import { routes } from './routes.js';
 
-/** @type {import('../index.js').Feature} */
+export { notify, withdrawNotices } from './notify.js';
+export * as notificationData from './personalData.js';
+export { removeStaffNotices } from './queries.js';
+export { pushTokensOf, unreadCountOf } from './summary.js';
+
+/** @typedef {import('./audience.js').Audience} Audience */
+/** @typedef {import('./kinds.js').ParamsByKind} ParamsByKind */
+
+/** @type {import('#server/features/index.js').Feature} */
 export default {
-  routes,
+  routes: [routes],
   jobs: [
     { name: DELIVERY_JOB, run: deliverNotices },
     { name: BULK_DELIVERY_JOB, run: deliverNotices, concurrency: 1 },

@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import mapValues from 'lodash/mapValues.js';
 import truncate from 'lodash/truncate.js';
-import { NOTIFICATION_CATEGORY_BY_KIND } from '../../../domain/notifications.js';
+import { NOTIFICATION_CATEGORY_BY_KIND } from '#domain/notifications.js';
 import { selectAudience } from './audience.js';
 
-/** @import { NotificationKind, TargetType } from '../../../domain/notifications.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { NotificationKind, TargetType } from '#domain/notifications.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 /** @import { Audience } from './audience.js' */
 /** @import { ParamsByKind } from './kinds.js' */
 

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { parisDateOf } from '../../../domain/dates.js';
-import { startTestPortal } from '../../../test/support/portal.js';
-import { AWKWARD_TEXT, noticesAbout, readAllPages } from '../../../test/support/records.js';
+import { parisDateOf } from '#domain/dates.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { AWKWARD_TEXT, noticesAbout, readAllPages } from '#test/support/records.js';
 import { notify } from './notify.js';
 
 const t = await startTestPortal();

@@ -1,6 +1,6 @@
 import { writeNotice } from './wording.js';
 
-/** @import { Db } from '../../db/database.js' */
+/** @import { Db } from '#server/db/database.js' */
 
 // There is nothing to erase here: a user's notices and tokens, and the notices that quote them,
 // go with the account by foreign key.

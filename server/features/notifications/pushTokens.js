@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { waitForTurn } from '../../waitForTurn.js';
+import { waitForTurn } from '#server/waitForTurn.js';
 
-/** @import { PushToken } from '../../../domain/schemas/notifications.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { SignedInUser } from '../../http/fastify.js' */
+/** @import { PushToken } from '#domain/schemas/notifications.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
 
 /**
  * Ties a device's token to the session it is signed in with, so that it goes at sign-out. Whoever

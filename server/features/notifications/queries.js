@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { notFound } from '../../http/errors.js';
-import { paginate } from '../../http/paging.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
 import { unreadCountOf } from './summary.js';
 import { writeNotice } from './wording.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { SignedInUser } from '../../http/fastify.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
 
 const COLUMNS = /** @type {const} */ ([
   'id',

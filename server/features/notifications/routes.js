@@ -1,9 +1,9 @@
-import { IdParams, NoContent, PageQuery } from '../../../domain/schemas/common.js';
-import { Notification, NotificationPage, PushToken } from '../../../domain/schemas/notifications.js';
+import { IdParams, NoContent, PageQuery } from '#domain/schemas/common.js';
+import { Notification, NotificationPage, PushToken } from '#domain/schemas/notifications.js';
 import { removePushToken, savePushToken } from './pushTokens.js';
 import { listNotifications, markAllRead, markRead } from './queries.js';
 
-/** @type {import('../index.js').Routes} */
+/** @type {import('#server/features/index.js').Routes} */
 export function routes(app, { db }) {
   app.get(
     '/notifications',

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { UNREAD_COUNT_LIMIT } from '../../../domain/notifications.js';
+import { UNREAD_COUNT_LIMIT } from '#domain/notifications.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
 

@@ -1,11 +1,11 @@
-import { inParis } from '../../../domain/dates.js';
-import { formatMoney } from '../../../domain/money.js';
-import { formatDay } from '../../texts/dates.js';
-import { textsIn } from '../../texts/index.js';
+import { inParis } from '#domain/dates.js';
+import { formatMoney } from '#domain/money.js';
+import { formatDay } from '#server/texts/dates.js';
+import { textsIn } from '#server/texts/index.js';
 
-/** @import { Locale } from '../../../domain/schemas/accounts.js' */
-/** @import { NotificationsTable } from '../../db/tables/notifications.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Locale } from '#domain/schemas/users.js' */
+/** @import { NotificationsTable } from '#server/db/tables/notifications.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /** @typedef {Pick<NotificationsTable, 'kind' | 'params'>} Notice */
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
-import { startTestPortal } from '../../../test/support/portal.js';
-import { pdfFile } from '../../../test/support/records.js';
-import { backUpNightly, backupsFolderOf, NIGHTLY_BACKUPS_KEPT } from '../../backups/nightly.js';
-import { listFileKeys } from '../../db/catalog.js';
+import { backUpNightly, backupsFolderOf, NIGHTLY_BACKUPS_KEPT } from '#server/backups/nightly.js';
+import { listFileKeys } from '#server/db/catalog.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { pdfFile } from '#test/support/records.js';
 
 const DAY_MS = 86_400_000;
 const t = await startTestPortal({ env: { FCM_SERVICE_ACCOUNT: undefined } });

@@ -1,14 +1,14 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { NoContent } from '../../../domain/schemas/common.js';
-import { Health, JobParams, PortalStatus } from '../../../domain/schemas/operations.js';
-import { offerBackups } from '../../backups/live.js';
-import { hasNightlyBackups } from '../../backups/nightly.js';
-import { findLastBackupTime } from '../../backups/runs.js';
-import { ApiError } from '../../http/errors.js';
-import { VERSION } from '../../version.js';
+import { NoContent } from '#domain/schemas/common.js';
+import { Health, JobParams, PortalStatus } from '#domain/schemas/operations.js';
+import { offerBackups } from '#server/backups/live.js';
+import { hasNightlyBackups } from '#server/backups/nightly.js';
+import { findLastBackupTime } from '#server/backups/runs.js';
+import { ApiError } from '#server/http/errors.js';
+import { VERSION } from '#server/version.js';
 
-/** @import { Portal } from '../../portal.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 const HEALTH_TIMEOUT_MS = 3000;
 
@@ -38,8 +38,8 @@ async function readStatus(portal) {
   };
 }
 
-/** @type {import('../index.js').Routes} */
-export function routes(app, portal) {
+/** @type {import('#server/features/index.js').Routes} */
+export function statusRoutes(app, portal) {
   const config = /** @type {const} */ ({ access: 'staff' });
   const isHealthy = createHealthCheck(portal.db);
   app.addHook('onReady', async () => offerBackups(portal));

@@ -1,7 +1,7 @@
-import { areFilesHeld } from '../../backups/runs.js';
-import { listFileKeys } from '../../db/catalog.js';
+import { areFilesHeld } from '#server/backups/runs.js';
+import { listFileKeys } from '#server/db/catalog.js';
 
-/** @import { Portal } from '../../portal.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 export const REMOVE_JOB = 'storage.remove';
 const WAIT_FOR_BACKUP_MS = 60_000;

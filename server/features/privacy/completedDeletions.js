@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { CompletedDeletionsTable } from '../../db/tables/privacy.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { CompletedDeletionsTable } from '#server/db/tables/privacy.js' */
 
 /**
  * To be read from the data that a restore is about to replace.

@@ -1,4 +1,7 @@
 import { routes } from './routes.js';
 
-/** @type {import('../index.js').Feature} */
-export default { routes };
+export { findDeletionRequestsDueBy } from './requests.js';
+export { countDeletionRequests } from './summary.js';
+
+/** @type {import('#server/features/index.js').Feature} */
+export default { routes: [routes] };

@@ -1,17 +1,16 @@
-import { notFound } from '../../http/errors.js';
-import * as accounts from '../accounts/personalData.js';
-import * as documents from '../documents/personalData.js';
-import * as incidents from '../incidents/personalData.js';
-import * as invitations from '../invitations/personalData.js';
-import * as notifications from '../notifications/personalData.js';
-import * as payments from '../payments/personalData.js';
-import * as tenants from '../tenants/personalData.js';
+import { documentData } from '#server/features/documents/index.js';
+import { incidentData } from '#server/features/incidents/index.js';
+import { paymentData } from '#server/features/money/index.js';
+import { notificationData } from '#server/features/notifications/index.js';
+import { tenantData } from '#server/features/tenants/index.js';
+import { invitationData, userData } from '#server/features/users/index.js';
+import { notFound } from '#server/http/errors.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /** The account comes last, because the others find their rows through it. */
-const ERASED_IN_ORDER = [incidents, documents, tenants, payments, invitations, accounts];
+const ERASED_IN_ORDER = [incidentData, documentData, tenantData, paymentData, invitationData, userData];
 
 /**
  * Erases an account that asked for it, all or nothing. Files and the chat server follow through
@@ -82,14 +81,14 @@ export async function exportOwnData({ db, settings, now }, userId) {
   return {
     exportedAt: now(),
     firmName: settings.firmName,
-    account: await accounts.exportPersonalData(db, userId),
-    invitations: await invitations.exportPersonalData(db, userId),
+    account: await userData.exportPersonalData(db, userId),
+    invitations: await invitationData.exportPersonalData(db, userId),
     lots: await findOwnedLots(db, userId),
-    ...(await payments.exportPersonalData(db, userId)),
-    ...(await tenants.exportPersonalData(db, userId)),
-    ...(await documents.exportPersonalData(db, userId)),
-    ...(await incidents.exportPersonalData(db, userId)),
-    ...(await notifications.exportPersonalData(db, userId)),
+    ...(await paymentData.exportPersonalData(db, userId)),
+    ...(await tenantData.exportPersonalData(db, userId)),
+    ...(await documentData.exportPersonalData(db, userId)),
+    ...(await incidentData.exportPersonalData(db, userId)),
+    ...(await notificationData.exportPersonalData(db, userId)),
   };
 }
 

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { parisDateOf } from '../../../domain/dates.js';
-import { createPhoto, fileIncident, joinThread } from '../../../test/support/incidents.js';
-import { moneySteps } from '../../../test/support/money.js';
-import { startTestPortal } from '../../../test/support/portal.js';
-import { meetingFields, pdfFile, tenantFields } from '../../../test/support/records.js';
+import { parisDateOf } from '#domain/dates.js';
+import { createPhoto, fileIncident, joinThread } from '#test/support/incidents.js';
+import { moneySteps } from '#test/support/money.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { meetingFields, pdfFile, tenantFields } from '#test/support/records.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

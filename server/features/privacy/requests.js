@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import { addDays, daysBetween, parisDateOf, parisInstant } from '../../../domain/dates.js';
-import { DELETION_DAYS, deletionDueDate } from '../../../domain/privacy.js';
-import { notFound } from '../../http/errors.js';
-import { paginate } from '../../http/paging.js';
-import { notify } from '../notifications/notify.js';
+import { addDays, daysBetween, parisDateOf, parisInstant } from '#domain/dates.js';
+import { DELETION_DAYS, deletionDueDate } from '#domain/privacy.js';
+import { notify } from '#server/features/notifications/index.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /**
  * Asking again changes nothing: the first deadline stands.

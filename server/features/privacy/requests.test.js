@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { STAFF_EMAIL, startTestPortal } from '../../../test/support/portal.js';
-import { noticesAbout, readAllPages } from '../../../test/support/records.js';
+import { STAFF_EMAIL, startTestPortal } from '#test/support/portal.js';
+import { noticesAbout, readAllPages } from '#test/support/records.js';
 import { listCompletedDeletions, reopenDeletions } from './completedDeletions.js';
 
 // Already 2 March in Paris.

@@ -1,11 +1,11 @@
-import { parisDateOf } from '../../../domain/dates.js';
-import { IdParams, NoContent, PageOf, PageQuery } from '../../../domain/schemas/common.js';
-import { DeletionRequest, OwnDeletionRequest } from '../../../domain/schemas/privacy.js';
-import { sendFile } from '../../http/files.js';
+import { parisDateOf } from '#domain/dates.js';
+import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
+import { DeletionRequest, OwnDeletionRequest } from '#domain/schemas/privacy.js';
+import { sendFile } from '#server/http/files.js';
 import { completeDeletion, exportOwnData } from './personalData.js';
 import { listDeletionRequests, requestDeletion, withdrawDeletionRequest } from './requests.js';
 
-/** @type {import('../index.js').Routes} */
+/** @type {import('#server/features/index.js').Routes} */
 export function routes(app, portal) {
   app.get('/me/data', { schema: { summary: 'Download your own data, as a JSON file' } }, async ({ user }, reply) =>
     sendFile(reply, {

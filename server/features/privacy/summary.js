@@ -1,4 +1,4 @@
-/** @import { Db } from '../../db/database.js' */
+/** @import { Db } from '#server/db/database.js' */
 
 /** @param {Db} db */
 export async function countDeletionRequests(db) {

@@ -1,14 +1,14 @@
 import max from 'lodash/max.js';
-import { addDays, parisDateOf, parisInstant } from '../../../domain/dates.js';
-import { DELETION_REMINDER_DAYS } from '../../../domain/privacy.js';
-import { waitForTurn } from '../../waitForTurn.js';
-import { selectUnpaidDues } from '../calls/queries.js';
-import { findMeetingsBetween } from '../meetings/queries.js';
-import { notify } from '../notifications/notify.js';
-import { findDeletionRequestsDueBy } from '../privacy/requests.js';
+import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
+import { DELETION_REMINDER_DAYS } from '#domain/privacy.js';
+import { findMeetingsBetween } from '#server/features/meetings/index.js';
+import { selectUnpaidDues } from '#server/features/money/index.js';
+import { notify } from '#server/features/notifications/index.js';
+import { findDeletionRequestsDueBy } from '#server/features/privacy/index.js';
+import { waitForTurn } from '#server/waitForTurn.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 const ROUND_TIME = '09:00';
 const DAYS_BEFORE_CALL = [7, 1];

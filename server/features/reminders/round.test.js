@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, inParis, parisInstant } from '../../../domain/dates.js';
-import { moneySteps } from '../../../test/support/money.js';
-import { STAFF_EMAIL, startTestPortal } from '../../../test/support/portal.js';
-import { meetingFields } from '../../../test/support/records.js';
+import { addDays, inParis, parisInstant } from '#domain/dates.js';
+import { moneySteps } from '#test/support/money.js';
+import { STAFF_EMAIL, startTestPortal } from '#test/support/portal.js';
+import { meetingFields } from '#test/support/records.js';
 import { sendReminders } from './round.js';
 
 // Far from Paris, and with clock changes of its own.

@@ -1,10 +1,10 @@
-import { StaffLot } from '../../../domain/schemas/buildings.js';
-import { IdParams } from '../../../domain/schemas/common.js';
-import { NewSale, SalePreview, SalePreviewQuery } from '../../../domain/schemas/sales.js';
-import { getStaffLot } from '../buildings/queries.js';
+import { StaffLot } from '#domain/schemas/buildings.js';
+import { IdParams } from '#domain/schemas/common.js';
+import { NewSale, SalePreview, SalePreviewQuery } from '#domain/schemas/sales.js';
+import { getStaffLot } from '#server/features/buildings/index.js';
 import { previewSale, recordSale } from './sale.js';
 
-/** @type {import('../index.js').Routes} */
+/** @type {import('#server/features/index.js').Routes} */
 export function routes(app, portal) {
   app.get(
     '/lots/:id/sale-preview',

@@ -1,19 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { parisDateOf } from '../../../domain/dates.js';
-import { normalizeEmail } from '../../../domain/email.js';
-import { saleRules } from '../../../domain/sales.js';
-import { ApiError, assertValid } from '../../http/errors.js';
-import { lockLot, requireCurrentHolding } from '../buildings/lots.js';
-import { handOverCalls, lockPassingCalls, previewCallHandOver } from '../calls/sale.js';
-import { syncRoomMembers } from '../chat/membership.js';
-import { findUsersByEmail, inviteOwners } from '../invitations/invite.js';
-import { revokeInvitationsOf } from '../invitations/revoke.js';
-import { withoutOpenAttempts } from '../payments/attempts.js';
-import { handOverTenants, previewTenantHandOver } from '../tenants/sale.js';
+import { parisDateOf } from '#domain/dates.js';
+import { normalizeEmail } from '#domain/email.js';
+import { saleRules } from '#domain/sales.js';
+import { lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
+import { syncRoomMembers } from '#server/features/incidents/index.js';
+import {
+  handOverCalls,
+  lockPassingCalls,
+  previewCallHandOver,
+  withoutOpenAttempts,
+} from '#server/features/money/index.js';
+import { handOverTenants, previewTenantHandOver } from '#server/features/tenants/index.js';
+import { findUsersByEmail, inviteOwners, revokeInvitationsOf } from '#server/features/users/index.js';
+import { ApiError, assertValid } from '#server/http/errors.js';
 
-/** @import { NewSale } from '../../../domain/schemas/sales.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { Portal } from '../../portal.js' */
+/** @import { NewSale } from '#domain/schemas/sales.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /**
  * @param {Db} db

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { fileIncident, joinThread } from '../../../test/support/incidents.js';
-import { moneySteps } from '../../../test/support/money.js';
-import { startTestPortal } from '../../../test/support/portal.js';
-import { tenantFields } from '../../../test/support/records.js';
+import { fileIncident, joinThread } from '#test/support/incidents.js';
+import { moneySteps } from '#test/support/money.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { tenantFields } from '#test/support/records.js';
 
 const t = await startTestPortal();
 after(() => t.stop());

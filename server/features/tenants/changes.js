@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { parsePhone } from '../../../domain/phone.js';
-import { tenantRules } from '../../../domain/tenants.js';
-import { blankToNull } from '../../../domain/text.js';
-import { isAlreadyCreated } from '../../http/createOnce.js';
-import { assertValid } from '../../http/errors.js';
-import { requireHolding } from '../lots/ownership.js';
+import { parsePhone } from '#domain/phone.js';
+import { tenantRules } from '#domain/tenants.js';
+import { blankToNull } from '#domain/text.js';
+import { requireHolding } from '#server/features/buildings/index.js';
+import { isAlreadyCreated } from '#server/http/createOnce.js';
+import { assertValid } from '#server/http/errors.js';
 import { requireTenant } from './queries.js';
 
-/** @import { NewTenant, TenantChanges, TenantFields } from '../../../domain/schemas/tenants.js' */
-/** @import { Db } from '../../db/database.js' */
-/** @import { Viewer } from '../lots/ownership.js' */
+/** @import { NewTenant, TenantChanges, TenantFields } from '#domain/schemas/tenants.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/index.js' */
 
 /** @param {TenantFields} fields */
 function toColumns(fields) {

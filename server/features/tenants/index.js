@@ -1,4 +1,7 @@
 import { routes } from './routes.js';
 
-/** @type {import('../index.js').Feature} */
-export default { routes };
+export * as tenantData from './personalData.js';
+export { handOverTenants, previewTenantHandOver } from './sale.js';
+
+/** @type {import('#server/features/index.js').Feature} */
+export default { routes: [routes] };

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { notFound } from '../../http/errors.js';
-import { paginate } from '../../http/paging.js';
-import { holdingVisibleTo } from '../lots/ownership.js';
+import { holdingVisibleTo } from '#server/features/buildings/index.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
 
-/** @import { Db } from '../../db/database.js' */
-/** @import { Viewer } from '../lots/ownership.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/index.js' */
 
 /** @param {Db} db */
 const selectTenants = (db) =>

@@ -1,12 +1,12 @@
-import { parisDateOf } from '../../../domain/dates.js';
-import { IdParams, NoContent, PageOf, PageQuery } from '../../../domain/schemas/common.js';
-import { NewTenant, Tenant, TenantChanges } from '../../../domain/schemas/tenants.js';
-import { tenantStatusOn } from '../../../domain/tenants.js';
-import { requireHolding } from '../lots/ownership.js';
+import { parisDateOf } from '#domain/dates.js';
+import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
+import { NewTenant, Tenant, TenantChanges } from '#domain/schemas/tenants.js';
+import { tenantStatusOn } from '#domain/tenants.js';
+import { requireHolding } from '#server/features/buildings/index.js';
 import { addTenant, changeTenant, removeTenant } from './changes.js';
 import { listTenants, requireTenant } from './queries.js';
 
-/** @type {import('../index.js').Routes} */
+/** @type {import('#server/features/index.js').Routes} */
 export function routes(app, portal) {
   const { db } = portal;
   /** @param {Omit<Tenant, 'status'>} tenant */

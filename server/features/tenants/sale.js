@@ -1,7 +1,7 @@
 /** @import { ExpressionBuilder } from 'kysely' */
-/** @import { CalendarDate } from '../../../domain/dates.js' */
-/** @import { Tables } from '../../db/tables/tenants.js' */
-/** @import { Db } from '../../db/database.js' */
+/** @import { CalendarDate } from '#domain/dates.js' */
+/** @import { Tables } from '#server/db/tables/tenants.js' */
+/** @import { Db } from '#server/db/database.js' */
 
 /**
  * A lease binds the buyer unless it ended before the sale, so one that is signed but not begun passes too.

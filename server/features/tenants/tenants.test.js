@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { startTestPortal } from '../../../test/support/portal.js';
-import { AWKWARD_TEXT, readAllPages, tenantFields } from '../../../test/support/records.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { AWKWARD_TEXT, readAllPages, tenantFields } from '#test/support/records.js';
 import { erasePersonalData, exportPersonalData } from './personalData.js';
 import { handOverTenants, previewTenantHandOver } from './sale.js';
 

@@ -8,10 +8,10 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 import noop from 'lodash/noop.js';
-import { hasCode, withScratchFile } from '../../disk.js';
+import { hasCode, withScratchFile } from '#server/disk.js';
 import { MissingFileError, StorageFullError } from './errors.js';
 
-/** @import { S3Settings } from '../../settings.js' */
+/** @import { S3Settings } from '#server/settings.js' */
 
 const TIME_OUTS = { connectionTimeout: 5000, socketTimeout: 30_000 };
 const INSUFFICIENT_STORAGE = 507;
@@ -24,7 +24,7 @@ function isFull(error) {
 
 /**
  * @param {S3Settings} settings
- * @returns {import('../storage.js').Store}
+ * @returns {import('#server/gateways/storage.js').Store}
  */
 export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyId, secretAccessKey }) {
   const client = new S3Client({

@@ -1,6 +1,6 @@
 import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { hasCode, hasRoom, publish } from '../../disk.js';
+import { hasCode, hasRoom, publish } from '#server/disk.js';
 import { MissingFileError, StorageFullError } from './errors.js';
 
 const ABANDONED_AFTER_MS = 86_400_000;
@@ -8,7 +8,7 @@ const UNFINISHED = '.unfinished';
 
 /**
  * @param {string} folder
- * @returns {import('../storage.js').Store}
+ * @returns {import('#server/gateways/storage.js').Store}
  */
 export function createFolderStore(folder) {
   const prepare = () => mkdir(folder, { recursive: true, mode: 0o700 });

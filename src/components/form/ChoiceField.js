@@ -1,4 +1,4 @@
-import { Choice } from '../Choice';
+import { Choice } from '#src/components/inputs/Choice';
 import { useFormField } from './useFormField';
 
 /** @param {Omit<Parameters<typeof Choice<string>>[0], 'value' | 'onChange'> & { name: string }} props */

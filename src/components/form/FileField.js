@@ -1,17 +1,17 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
-import { pickFile } from '../../utils/filePicker';
-import { formatFileSize } from '../../utils/format';
-import { Button } from '../Button';
-import { Labelled } from '../Labelled';
-import { Row } from '../Row';
-import { showErrorToast } from '../Toast';
+import { Button } from '#src/components/basics/Button';
+import { Row } from '#src/components/basics/Row';
+import { showErrorToast } from '#src/components/basics/Toast';
+import { Labelled } from '#src/components/inputs/Labelled';
+import { pickFile } from '#src/utils/device/filePicker';
+import { formatFileSize } from '#src/utils/format';
 import { useFormField } from './useFormField';
 
 /**
  * Holds a PickedFile, ready for a request's `upload`.
- * @param {import('../Labelled').LabelProps & { name: string, types?: string[] }} props
+ * @param {import('#src/components/inputs/Labelled').LabelProps & { name: string, types?: string[] }} props
  */
 export function FileField({ name, types, ...labels }) {
   const { t } = useTranslation();

@@ -4,24 +4,24 @@ import { createContext, useCallback, useContext, useEffect, useRef, useState } f
 import { Form as FinalForm, useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsOnline } from '../../redux/connection';
-import { fieldErrorsOf } from '../../utils/errors';
-import { focusFirstError } from '../../utils/formKeys';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { ErrorBanner } from '../ErrorBanner';
-import { Group } from '../Group';
-import { FieldsContext } from '../Labelled';
-import { OfflineNotice } from '../OfflineNotice';
-import { ScrollerContext } from '../Scroller';
-import { space } from '../theme';
-import { showErrorToast } from '../Toast';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { showErrorToast } from '#src/components/basics/Toast';
+import { FieldsContext } from '#src/components/inputs/Labelled';
+import { ErrorBanner } from '#src/components/page/ErrorBanner';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { ScrollerContext } from '#src/components/page/Scroller';
+import { space } from '#src/components/theme';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { focusFirstError } from '#src/utils/device/input/formKeys';
+import { fieldErrorsOf } from '#src/utils/errors';
 import { LeaveGuard } from './LeaveGuard';
 
 /**
  * @typedef {object} SubmitProps
  * @property {string} submitLabel
- * @property {import('../theme').Icon} [submitIcon]
+ * @property {import('#src/components/theme').Icon} [submitIcon]
  * @property {boolean} [isDestructive] Only its button sends it, never Enter in a field.
  * @property {boolean} [worksOffline] Otherwise the button is disabled offline, with the reason.
  */
@@ -37,7 +37,7 @@ function Body({ submitLabel, submitIcon, isDestructive, worksOffline, children }
   const form = useForm();
   const view = useRef(null);
   const scroller = useContext(ScrollerContext);
-  const [fields] = useState(() => /** @type {Set<import('../../utils/formKeys').Field>} */ (new Set()));
+  const [fields] = useState(() => /** @type {Set<import('#src/utils/device/input/formKeys').Field>} */ (new Set()));
   const [refusals, setRefusals] = useState(0);
   const canSend = useIsOnline() || worksOffline;
   const { submitting, submitError, submitFailed, hasValidationErrors } = useFormState({

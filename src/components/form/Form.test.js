@@ -1,4 +1,4 @@
-import { check, eventually } from '../../../test/harness/check.js';
+import { check, eventually } from '#test/harness/check.js';
 
 const FIELD_TOPS = { Prénom: 4, Nom: 100, Téléphone: 200, 'E-mail': 320, 'Début du bail': 420 };
 

@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { guardUnload } from '../../utils/unload';
-import { CloseGuardsContext } from '../closeGuards';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { CloseGuardsContext } from '#src/components/sheets/closeGuards';
+import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { guardUnload } from '#src/utils/device/runtime/unload';
 
 /**
  * Asks before a page is left, or its form closed, with something typed and not saved.

@@ -1,4 +1,4 @@
-import { Select } from '../Select';
+import { Select } from '#src/components/inputs/Select';
 import { useFormField } from './useFormField';
 
 /** @param {Omit<Parameters<typeof Select<string>>[0], 'value' | 'onChange'> & { name: string }} props */

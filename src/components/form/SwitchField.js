@@ -1,4 +1,4 @@
-import { Toggle } from '../Toggle';
+import { Toggle } from '#src/components/inputs/Toggle';
 import { useFormField } from './useFormField';
 
 /** @param {Omit<Parameters<typeof Toggle>[0], 'value' | 'onChange'> & { name: string }} props */

@@ -1,10 +1,10 @@
 import { useContext } from 'react';
-import { submitOnEnter } from '../../utils/formKeys';
-import { Input } from '../Input';
+import { Input } from '#src/components/inputs/Input';
+import { submitOnEnter } from '#src/utils/device/input/formKeys';
 import { SubmitContext } from './Form';
 import { useFormField } from './useFormField';
 
-/** @param {import('../Input').InputProps & { name: string }} props */
+/** @param {import('#src/components/inputs/Input').InputProps & { name: string }} props */
 export function TextField({ name, ...props }) {
   const { value, onChange, onBlur, error, isSubmitting } = useFormField(name);
   const submit = useContext(SubmitContext);

@@ -1,6 +1,6 @@
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { describeFieldError } from '../../utils/errors';
+import { describeFieldError } from '#src/utils/errors';
 
 const SUBSCRIPTION = {
   value: true,

@@ -6,21 +6,21 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { IncidentRow } from '../../components/IncidentRow';
-import { itemsOf, PagedList } from '../../components/PagedList';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { useAskIfInView } from '../../components/useAskIfInView';
-import { selectDrafts } from '../../redux/drafts';
-import { useHasNoLot } from '../../redux/home';
-import { useGetMyIncidentsInfiniteQuery } from '../../redux/incidents';
-import { openPage } from '../../utils/navigation';
+import { Button } from '#src/components/basics/Button';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { IncidentRow } from '#src/components/incidents/IncidentRow';
+import { itemsOf, PagedList } from '#src/components/lists/PagedList';
+import { Screen } from '#src/components/page/Screen';
+import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
+import { useHasNoLot } from '#src/redux/home';
+import { selectDrafts } from '#src/redux/incidents/drafts';
+import { useGetMyIncidentsInfiniteQuery } from '#src/redux/incidents/incidents';
+import { openPage } from '#src/utils/navigation';
 import { DraftRow } from './DraftRow';
 
-/** @import { Incident } from '../../../domain/schemas/incidents' */
+/** @import { Incident } from '#domain/schemas/incidents' */
 
 const sectionOf = (/** @type {Incident} */ { status }) =>
   i18next.t(status === 'closed' ? 'incidents.list.past' : 'incidents.list.current');
@@ -28,7 +28,7 @@ const renderIncident = (/** @type {Incident} */ incident) => <IncidentRow incide
 
 export default function AssistancePage() {
   const { t } = useTranslation();
-  const query = useGetMyIncidentsInfiniteQuery(undefined, useAskIfInView());
+  const query = useGetMyIncidentsInfiniteQuery(undefined, useRefetchIfFocused());
   const drafts = useSelector(selectDrafts);
   const hasNoLot = useHasNoLot();
   // One whose photos are still on their way is listed once, as a draft.

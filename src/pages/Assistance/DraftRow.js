@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Group } from '../../components/Group';
-import { CATEGORY_ICONS } from '../../components/IncidentRow';
-import { Row } from '../../components/Row';
-import { StatusBadge } from '../../components/StatusBadge';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { useDraftProgress } from '../../components/useDraftProgress';
-import { openPage } from '../../utils/navigation';
+import { Group } from '#src/components/basics/Group';
+import { Row } from '#src/components/basics/Row';
+import { StatusBadge } from '#src/components/basics/StatusBadge';
+import { Text } from '#src/components/basics/Text';
+import { CATEGORY_ICONS } from '#src/components/incidents/IncidentRow';
+import { useDraftProgress } from '#src/components/incidents/useDraftProgress';
+import { space } from '#src/components/theme';
+import { openPage } from '#src/utils/navigation';
 
-/** @param {{ draft: import('../../redux/drafts').Draft }} props */
+/** @param {{ draft: import('#src/redux/incidents/drafts').Draft }} props */
 export function DraftRow({ draft }) {
   const { t } = useTranslation();
   const { tone, badge } = useDraftProgress(draft);

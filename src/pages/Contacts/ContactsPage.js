@@ -1,20 +1,20 @@
 import groupBy from 'lodash/groupBy';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { CONTACT_CATEGORIES, pickEmergencyContact } from '../../../domain/contacts';
-import { EmergencyPlate } from '../../components/EmergencyPlate';
-import { EmptyState } from '../../components/EmptyState';
-import { itemsOf, PagedList } from '../../components/PagedList';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { showErrorToast } from '../../components/Toast';
-import { useGetMyContactsQuery } from '../../redux/contacts';
-import { useMyLots } from '../../redux/home';
-import { dial } from '../../utils/dialler';
-import { unbroken } from '../../utils/format';
+import { CONTACT_CATEGORIES, pickEmergencyContact } from '#domain/contacts';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { Row } from '#src/components/basics/Row';
+import { Text } from '#src/components/basics/Text';
+import { showErrorToast } from '#src/components/basics/Toast';
+import { EmergencyPlate } from '#src/components/buildings/EmergencyPlate';
+import { itemsOf, PagedList } from '#src/components/lists/PagedList';
+import { Screen } from '#src/components/page/Screen';
+import { useGetMyContactsQuery } from '#src/redux/buildings/contacts';
+import { useMyLots } from '#src/redux/home';
+import { dial } from '#src/utils/device/dialler';
+import { unbroken } from '#src/utils/format';
 
-/** @import { Contact } from '../../../domain/schemas/contacts' */
+/** @import { Contact } from '#domain/schemas/contacts' */
 
 /**
  * The plate must be right for every building that the person owns in, so the firm's number stands in when they differ.

@@ -2,22 +2,22 @@ import Archive from 'lucide-react-native/icons/archive';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DELETION_DAYS, deletionDueDate } from '../../../domain/privacy';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { DownloadDataButton } from '../../components/DownloadDataButton';
-import { Group } from '../../components/Group';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { Plate } from '../../components/Plate';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { showErrorToast, showToast } from '../../components/Toast';
-import { useIsOnline } from '../../redux/connection';
-import { useRequestDeletionMutation, useWithdrawDeletionMutation } from '../../redux/privacy';
-import { useUser } from '../../redux/session';
-import { formatDate } from '../../utils/format';
+import { DELETION_DAYS, deletionDueDate } from '#domain/privacy';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { Plate } from '#src/components/basics/Plate';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { Text } from '#src/components/basics/Text';
+import { showErrorToast, showToast } from '#src/components/basics/Toast';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { Screen } from '#src/components/page/Screen';
+import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { DownloadDataButton } from '#src/components/users/DownloadDataButton';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { useRequestDeletionMutation, useWithdrawDeletionMutation } from '#src/redux/users/privacy';
+import { useUser } from '#src/redux/users/session';
+import { formatDate } from '#src/utils/format';
 
 const SECTIONS = [
   { name: 'erased', icon: Eraser, topics: ['account', 'words', 'tenants'] },

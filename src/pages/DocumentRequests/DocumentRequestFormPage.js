@@ -1,25 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_OPEN_REQUESTS, MAX_REQUEST_NOTE_LENGTH, requestRules } from '../../../domain/documents';
-import { checkFields } from '../../../domain/validation';
-import { Banner } from '../../components/Banner';
-import { useDocumentKindOptions } from '../../components/DocumentKindSelect';
-import { changesOf } from '../../components/form/changesOf';
-import { Form } from '../../components/form/Form';
-import { SelectField } from '../../components/form/SelectField';
-import { TextField } from '../../components/form/TextField';
-import { useFormValue } from '../../components/form/useFormField';
-import { useLotOptions } from '../../components/LotSelect';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/Toast';
-import { WithLots } from '../../components/WithLots';
-import { useEditRequestMutation, useMyRequest, useSubmitRequestMutation } from '../../redux/documentRequests';
-import { useMyLots } from '../../redux/home';
-import { newId } from '../../utils/ids';
-import { useExits } from '../../utils/navigation';
+import { MAX_OPEN_REQUESTS, MAX_REQUEST_NOTE_LENGTH, requestRules } from '#domain/documents';
+import { checkFields } from '#domain/validation';
+import { Banner } from '#src/components/basics/Banner';
+import { showToast } from '#src/components/basics/Toast';
+import { useLotOptions } from '#src/components/buildings/LotSelect';
+import { WithLots } from '#src/components/buildings/WithLots';
+import { useDocumentKindOptions } from '#src/components/documents/DocumentKindSelect';
+import { changesOf } from '#src/components/form/changesOf';
+import { Form } from '#src/components/form/Form';
+import { SelectField } from '#src/components/form/SelectField';
+import { TextField } from '#src/components/form/TextField';
+import { useFormValue } from '#src/components/form/useFormField';
+import { QueryState } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { useEditRequestMutation, useMyRequest, useSubmitRequestMutation } from '#src/redux/documents/documentRequests';
+import { useMyLots } from '#src/redux/home';
+import { newId } from '#src/utils/ids';
+import { useExits } from '#src/utils/navigation';
 
-/** @import { DocumentRequest, NewDocumentRequest } from '../../../domain/schemas/documents' */
+/** @import { DocumentRequest, NewDocumentRequest } from '#domain/schemas/documents' */
 
 /** Says before anything is typed that the chosen lot can take no more requests. */
 function QuotaWarning() {
@@ -79,7 +79,7 @@ function ExistingRequestForm({ requestId, onSaved }) {
   );
 }
 
-/** @param {import('../../utils/navigation').PageProps<{ lotId?: string, requestId?: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'DocumentRequestForm'>} props */
 export default function DocumentRequestFormPage({ route }) {
   const { lotId, requestId } = route.params;
   const { t } = useTranslation();

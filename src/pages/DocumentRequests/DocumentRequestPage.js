@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestAllows } from '../../../domain/documents';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Group } from '../../components/Group';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { RequestDetails } from '../../components/RequestDetails';
-import { RequestScreen } from '../../components/RequestScreen';
-import { showToast } from '../../components/Toast';
-import { useIsOnline } from '../../redux/connection';
-import { useMyRequest, useWithdrawRequestMutation } from '../../redux/documentRequests';
-import { openPage, useExits } from '../../utils/navigation';
+import { requestAllows } from '#domain/documents';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { showToast } from '#src/components/basics/Toast';
+import { RequestDetails } from '#src/components/documents/RequestDetails';
+import { RequestScreen } from '#src/components/documents/RequestScreen';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { useMyRequest, useWithdrawRequestMutation } from '#src/redux/documents/documentRequests';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { openPage, useExits } from '#src/utils/navigation';
 
-/** @param {import('../../utils/navigation').PageProps<{ requestId: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'DocumentRequest'>} props */
 export default function DocumentRequestPage({ route }) {
   const { requestId } = route.params;
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { PagedList } from '../../components/PagedList';
-import { RequestDocumentButton } from '../../components/RequestDocumentButton';
-import { RequestRow } from '../../components/RequestRow';
-import { Screen } from '../../components/Screen';
-import { useIsOnline } from '../../redux/connection';
-import { useGetMyRequestsInfiniteQuery } from '../../redux/documentRequests';
-import { useHasNoLot } from '../../redux/home';
-import { openPage } from '../../utils/navigation';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { RequestDocumentButton } from '#src/components/documents/RequestDocumentButton';
+import { RequestRow } from '#src/components/documents/RequestRow';
+import { PagedList } from '#src/components/lists/PagedList';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { Screen } from '#src/components/page/Screen';
+import { useGetMyRequestsInfiniteQuery } from '#src/redux/documents/documentRequests';
+import { useHasNoLot } from '#src/redux/home';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { openPage } from '#src/utils/navigation';
 
 export default function DocumentRequestsPage() {
   const { t } = useTranslation();

@@ -1,25 +1,25 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { describeFile } from '../../components/DocumentRow';
-import { Fact } from '../../components/Fact';
-import { Group } from '../../components/Group';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { ProgressBar } from '../../components/ProgressBar';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useOpenFile } from '../../components/useOpenFile';
-import { useIsOnline } from '../../redux/connection';
-import { useDocument } from '../../redux/documents';
-import { formatDate } from '../../utils/format';
-import { formatPlace } from '../../utils/formatPlace';
-import { openPage } from '../../utils/navigation';
+import { Button } from '#src/components/basics/Button';
+import { Fact } from '#src/components/basics/Fact';
+import { Group } from '#src/components/basics/Group';
+import { ProgressBar } from '#src/components/basics/ProgressBar';
+import { Text } from '#src/components/basics/Text';
+import { describeFile } from '#src/components/documents/DocumentRow';
+import { useOpenFile } from '#src/components/files/useOpenFile';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { QueryState } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { useDocument } from '#src/redux/documents/documents';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { formatDate } from '#src/utils/format';
+import { formatPlace } from '#src/utils/formatPlace';
+import { openPage } from '#src/utils/navigation';
 
 /**
  * Where the notice of a new document leads.
- * @param {import('../../utils/navigation').PageProps<{ documentId: string }>} props
+ * @param {import('#src/utils/navigation').PageProps<'Document'>} props
  */
 export default function DocumentPage({ route }) {
   const { t } = useTranslation();

@@ -3,29 +3,29 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DocumentKindSelect } from '../../components/DocumentKindSelect';
-import { DocumentRow } from '../../components/DocumentRow';
-import { EmptyState } from '../../components/EmptyState';
-import { Group } from '../../components/Group';
-import { LotSelect } from '../../components/LotSelect';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { PagedList } from '../../components/PagedList';
-import { RequestDocumentButton } from '../../components/RequestDocumentButton';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { useGetMyDocumentsInfiniteQuery } from '../../redux/documents';
-import { useHasNoLot, useMyLots } from '../../redux/home';
-import { formatDate } from '../../utils/format';
-import { formatPlace } from '../../utils/formatPlace';
-import { openPage } from '../../utils/navigation';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { Group } from '#src/components/basics/Group';
+import { Row } from '#src/components/basics/Row';
+import { LotSelect } from '#src/components/buildings/LotSelect';
+import { DocumentKindSelect } from '#src/components/documents/DocumentKindSelect';
+import { DocumentRow } from '#src/components/documents/DocumentRow';
+import { RequestDocumentButton } from '#src/components/documents/RequestDocumentButton';
+import { PagedList } from '#src/components/lists/PagedList';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { Screen } from '#src/components/page/Screen';
+import { useGetMyDocumentsInfiniteQuery } from '#src/redux/documents/documents';
+import { useHasNoLot, useMyLots } from '#src/redux/home';
+import { formatDate } from '#src/utils/format';
+import { formatPlace } from '#src/utils/formatPlace';
+import { openPage } from '#src/utils/navigation';
 
-/** @import { Document, DocumentKind } from '../../../domain/schemas/documents' */
+/** @import { Document, DocumentKind } from '#domain/schemas/documents' */
 
 const renderDocument = (/** @type {Document} */ document) => (
   <DocumentRow document={document} detail={`${formatPlace(document)}\n${formatDate(document.publishedAt)}`} />
 );
 
-/** @param {import('../../utils/navigation').PageProps<{ lotId?: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'Documents'>} props */
 export default function DocumentsPage({ route, navigation }) {
   const { lotId } = route.params;
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { parisDateOf } from '../../../domain/dates';
-import { Button } from '../../components/Button';
-import { Plate } from '../../components/Plate';
-import { Text } from '../../components/Text';
-import { formatDate, formatMoney, unbroken } from '../../utils/format';
-import { openPage } from '../../utils/navigation';
+import { parisDateOf } from '#domain/dates';
+import { Button } from '#src/components/basics/Button';
+import { Plate } from '#src/components/basics/Plate';
+import { Text } from '#src/components/basics/Text';
+import { formatDate, formatMoney, unbroken } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 
-/** @typedef {Pick<import('../../../domain/schemas/home').Home, 'balanceCents' | 'processingCents' | 'nextDueDate'>} Totals */
+/** @typedef {Pick<import('#domain/schemas/home').Home, 'balanceCents' | 'processingCents' | 'nextDueDate'>} Totals */
 
 const isPast = (/** @type {string} */ date) => date < parisDateOf(new Date());
 

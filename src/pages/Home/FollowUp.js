@@ -7,13 +7,13 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { MAX_COUNT } from '../../components/CountBadge';
-import { Row } from '../../components/Row';
-import { selectDrafts } from '../../redux/drafts';
-import { formatDateTime } from '../../utils/format';
-import { openPage } from '../../utils/navigation';
+import { MAX_COUNT } from '#src/components/basics/CountBadge';
+import { Row } from '#src/components/basics/Row';
+import { selectDrafts } from '#src/redux/incidents/drafts';
+import { formatDateTime } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 
-/** @import { Home, HomeLot } from '../../../domain/schemas/home' */
+/** @import { Home, HomeLot } from '#domain/schemas/home' */
 
 export const describeUnread = (/** @type {number} */ count) =>
   i18next.t(count > MAX_COUNT ? 'home.manyUnread' : 'home.unreadTitle', { count });

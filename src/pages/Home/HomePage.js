@@ -4,24 +4,24 @@ import CircleUser from 'lucide-react-native/icons/circle-user';
 import Phone from 'lucide-react-native/icons/phone';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Group } from '../../components/Group';
-import { IconButton } from '../../components/IconButton';
-import { LotSelect } from '../../components/LotSelect';
-import { PagedList } from '../../components/PagedList';
-import { SmallPlate } from '../../components/Plate';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { AS_LOADED } from '../../redux/api';
-import { useGetHomeQuery } from '../../redux/home';
-import { useUser } from '../../redux/session';
-import { formatLot, formatMoney } from '../../utils/format';
-import { openPage } from '../../utils/navigation';
+import { Button } from '#src/components/basics/Button';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { Group } from '#src/components/basics/Group';
+import { IconButton } from '#src/components/basics/IconButton';
+import { SmallPlate } from '#src/components/basics/Plate';
+import { Row } from '#src/components/basics/Row';
+import { LotSelect } from '#src/components/buildings/LotSelect';
+import { PagedList } from '#src/components/lists/PagedList';
+import { Screen } from '#src/components/page/Screen';
+import { AS_LOADED } from '#src/redux/api';
+import { useGetHomeQuery } from '#src/redux/home';
+import { useUser } from '#src/redux/users/session';
+import { formatLot, formatMoney } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 import { BalancePlate } from './BalancePlate';
 import { describeUnread, FollowUp } from './FollowUp';
 
-/** @import { HomeLot } from '../../../domain/schemas/home' */
+/** @import { HomeLot } from '#domain/schemas/home' */
 
 /** @param {{ lot: HomeLot }} props */
 function LotRow({ lot }) {

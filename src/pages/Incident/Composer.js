@@ -4,23 +4,23 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { MAX_MESSAGE_LENGTH } from '../../../domain/incidents';
-import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/IconButton';
-import { Input } from '../../components/Input';
-import { size, space } from '../../components/theme';
-import { useIsOnline } from '../../redux/connection';
-import { usePortal } from '../../redux/session';
-import { useAppDispatch } from '../../redux/store';
-import { postMessage, useThreadConnection } from '../../redux/threadConnections';
-import { selectThread, textLeftUnsent } from '../../redux/threads';
-import { describeError, describeFieldError } from '../../utils/errors';
-import { newId } from '../../utils/ids';
-import { leaveFocusProps } from '../../utils/pointer';
-import { guardUnload } from '../../utils/unload';
+import { MAX_MESSAGE_LENGTH } from '#domain/incidents';
+import { Banner } from '#src/components/basics/Banner';
+import { IconButton } from '#src/components/basics/IconButton';
+import { Input } from '#src/components/inputs/Input';
+import { size, space } from '#src/components/theme';
+import { postMessage, useThreadConnection } from '#src/redux/incidents/threadConnections';
+import { selectThread, textLeftUnsent } from '#src/redux/incidents/threads';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { useAppDispatch } from '#src/redux/store';
+import { usePortal } from '#src/redux/users/session';
+import { leaveFocusProps } from '#src/utils/device/input/pointer';
+import { guardUnload } from '#src/utils/device/runtime/unload';
+import { describeError, describeFieldError } from '#src/utils/errors';
+import { newId } from '#src/utils/ids';
 
-/** @import { Incident } from '../../../domain/schemas/incidents' */
-/** @import { State } from '../../redux/store' */
+/** @import { Incident } from '#domain/schemas/incidents' */
+/** @import { State } from '#src/redux/store' */
 
 /**
  * Connects the thread while the app is in front, and gives the code of whatever prevents sending.

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { dataOf, PendingState, useRefreshOnReturn } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { useIncident } from '../../redux/incidents';
-import { formatPlace } from '../../utils/formatPlace';
+import { dataOf, PendingState, useRefreshOnReturn } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { useIncident } from '#src/redux/incidents/incidents';
+import { formatPlace } from '#src/utils/formatPlace';
 import { Composer } from './Composer';
 import { StatusBar } from './StatusBar';
 import { Thread } from './Thread';
 
-/** @param {import('../../utils/navigation').PageProps<{ incidentId: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'Incident'>} props */
 export default function IncidentPage({ route }) {
   const { t } = useTranslation();
   const query = useIncident(route.params.incidentId);

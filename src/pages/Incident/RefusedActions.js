@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Group } from '../../components/Group';
-import { messageDiscarded } from '../../redux/outbox';
-import { useAppDispatch } from '../../redux/store';
-import { postMessage } from '../../redux/threadConnections';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { messageDiscarded } from '#src/redux/incidents/outbox';
+import { postMessage } from '#src/redux/incidents/threadConnections';
+import { useAppDispatch } from '#src/redux/store';
 
-/** @param {{ message: import('../../redux/outbox').Outgoing }} props */
+/** @param {{ message: import('#src/redux/incidents/outbox').Outgoing }} props */
 export function RefusedActions({ message }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -1,19 +1,19 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PENDING_STATUSES } from '../../../domain/incidents';
-import { Button } from '../../components/Button';
-import { Group } from '../../components/Group';
-import { IncidentPhotos } from '../../components/IncidentPhotos';
-import { Text } from '../../components/Text';
-import { showErrorToast } from '../../components/Toast';
-import { useEmergencyContact } from '../../redux/contacts';
-import { useUser } from '../../redux/session';
-import { dial } from '../../utils/dialler';
-import { formatDateTime } from '../../utils/format';
-import { openPage } from '../../utils/navigation';
+import { PENDING_STATUSES } from '#domain/incidents';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { Text } from '#src/components/basics/Text';
+import { showErrorToast } from '#src/components/basics/Toast';
+import { IncidentPhotos } from '#src/components/incidents/IncidentPhotos';
+import { useEmergencyContact } from '#src/redux/buildings/contacts';
+import { useUser } from '#src/redux/users/session';
+import { dial } from '#src/utils/device/dialler';
+import { formatDateTime } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 
-/** @typedef {{ incident: import('../../../domain/schemas/incidents').Incident }} Props */
+/** @typedef {{ incident: import('#domain/schemas/incidents').Incident }} Props */
 
 /** @param {{ phone: string, label: string }} props */
 function CallButton({ phone, label }) {

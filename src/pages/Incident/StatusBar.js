@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { nextStatuses } from '../../../domain/incidents';
-import { Button } from '../../components/Button';
-import { Choice } from '../../components/Choice';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Group } from '../../components/Group';
-import { IncidentBadges } from '../../components/IncidentBadges';
-import { usePageColumn } from '../../components/Screen';
-import { makeStyles, size, space } from '../../components/theme';
-import { useIsOnline } from '../../redux/connection';
-import { moveIncident } from '../../redux/incidents';
-import { useUser } from '../../redux/session';
-import { useAppDispatch } from '../../redux/store';
+import { nextStatuses } from '#domain/incidents';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { IncidentBadges } from '#src/components/incidents/IncidentBadges';
+import { Choice } from '#src/components/inputs/Choice';
+import { usePageColumn } from '#src/components/page/Screen';
+import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { makeStyles, size, space } from '#src/components/theme';
+import { moveIncident } from '#src/redux/incidents/incidents';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { useAppDispatch } from '#src/redux/store';
+import { useUser } from '#src/redux/users/session';
 
-/** @import { IncidentStatus } from '../../../domain/incidents' */
+/** @import { IncidentStatus } from '#domain/incidents' */
 
 /**
  * Stays in view above the thread, with the moves that this user can make.
- * @param {{ incident: import('../../../domain/schemas/incidents').Incident }} props
+ * @param {{ incident: import('#domain/schemas/incidents').Incident }} props
  */
 export function StatusBar({ incident }) {
   const { t } = useTranslation();

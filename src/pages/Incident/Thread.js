@@ -1,14 +1,14 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Group } from '../../components/Group';
-import { KEEP_CELLS } from '../../components/PagedList';
-import { PendingState } from '../../components/QueryState';
-import { usePageColumn } from '../../components/Screen';
-import { SectionTitle } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { SectionTitle } from '#src/components/basics/Section';
+import { Text } from '#src/components/basics/Text';
+import { KEEP_CELLS } from '#src/components/lists/PagedList';
+import { PendingState } from '#src/components/page/QueryState';
+import { usePageColumn } from '#src/components/page/Screen';
+import { space } from '#src/components/theme';
 import { Report } from './Report';
 import { ThreadEntry } from './ThreadEntry';
 import { useThreadEntries } from './useThreadEntries';
@@ -22,7 +22,7 @@ const renderEntry = (/** @type {{ item: Entry }} */ { item }) => <ThreadEntry en
 
 /**
  * Opens on the last message and follows new ones, unless the reader has scrolled back.
- * @param {{ incident: import('../../../domain/schemas/incidents').Incident }} props
+ * @param {{ incident: import('#domain/schemas/incidents').Incident }} props
  */
 export function Thread({ incident }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageBubble } from '../../components/MessageBubble';
-import { useUser } from '../../redux/session';
-import { formatDateTime } from '../../utils/format';
+import { useUser } from '#src/redux/users/session';
+import { formatDateTime } from '#src/utils/format';
+import { MessageBubble } from './MessageBubble';
 import { RefusedActions } from './RefusedActions';
 
 /** @param {{ entry: import('./useThreadEntries').Entry }} props */

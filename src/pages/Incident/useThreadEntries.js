@@ -2,12 +2,12 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { itemsOf } from '../../components/PagedList';
-import { useGetMessagesInfiniteQuery } from '../../redux/incidents';
-import { selectOutbox } from '../../redux/outbox';
-import { selectThread } from '../../redux/threads';
+import { itemsOf } from '#src/components/lists/PagedList';
+import { useGetMessagesInfiniteQuery } from '#src/redux/incidents/incidents';
+import { selectOutbox } from '#src/redux/incidents/outbox';
+import { selectThread } from '#src/redux/incidents/threads';
 
-/** @typedef {import('../../../domain/schemas/incidents').Message | import('../../redux/outbox').Outgoing} Entry */
+/** @typedef {import('#domain/schemas/incidents').Message | import('#src/redux/incidents/outbox').Outgoing} Entry */
 
 /**
  * A thread in order, each message once: the portal's copy, what Rocket.Chat has given, then what is still to be sent.
@@ -16,7 +16,7 @@ import { selectThread } from '../../redux/threads';
 export function useThreadEntries(incidentId) {
   const stored = useGetMessagesInfiniteQuery(incidentId);
   const live = useSelector(
-    (/** @type {import('../../redux/store').State} */ state) => selectThread(state, incidentId).messages,
+    (/** @type {import('#src/redux/store').State} */ state) => selectThread(state, incidentId).messages,
   );
   const outbox = useSelector(selectOutbox);
 

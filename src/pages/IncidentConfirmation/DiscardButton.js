@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { discardDraft } from '../../redux/draftActions';
-import { useAppDispatch } from '../../redux/store';
-import { openPage } from '../../utils/navigation';
+import { Button } from '#src/components/basics/Button';
+import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { discardDraft } from '#src/redux/incidents/draftActions';
+import { useAppDispatch } from '#src/redux/store';
+import { openPage } from '#src/utils/navigation';
 
 /**
  * Gives up a draft, or only its remaining photos if the server already has the report.
- * @param {{ draft: import('../../redux/drafts').Draft }} props
+ * @param {{ draft: import('#src/redux/incidents/drafts').Draft }} props
  */
 export function DiscardButton({ draft }) {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { DraftThumbnail } from '../../components/DraftThumbnail';
-import { Group } from '../../components/Group';
-import { Text } from '../../components/Text';
-import { useDraftProgress } from '../../components/useDraftProgress';
-import { useExits } from '../../utils/navigation';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { Text } from '#src/components/basics/Text';
+import { DraftThumbnail } from '#src/components/incidents/DraftThumbnail';
+import { useDraftProgress } from '#src/components/incidents/useDraftProgress';
+import { useExits } from '#src/utils/navigation';
 import { DiscardButton } from './DiscardButton';
 import { EmergencyHelp } from './EmergencyHelp';
 import { ReportSummary } from './ReportSummary';
 
-/** @param {{ draft: import('../../redux/drafts').Draft }} props */
+/** @param {{ draft: import('#src/redux/incidents/drafts').Draft }} props */
 export function DraftView({ draft }) {
   const { t } = useTranslation();
   const { replacePage } = useExits();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '../../../domain/phone';
-import { EmergencyPlate } from '../../components/EmergencyPlate';
-import { Group } from '../../components/Group';
-import { Text } from '../../components/Text';
-import { useEmergencyContact } from '../../redux/contacts';
-import { useMyLots } from '../../redux/home';
+import { formatPhone } from '#domain/phone';
+import { Group } from '#src/components/basics/Group';
+import { Text } from '#src/components/basics/Text';
+import { EmergencyPlate } from '#src/components/buildings/EmergencyPlate';
+import { useEmergencyContact } from '#src/redux/buildings/contacts';
+import { useMyLots } from '#src/redux/home';
 
 /**
  * Who to call, from what is saved on the device. A firm that lists no emergency number is reached through the

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { IncidentPhotos } from '../../components/IncidentPhotos';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { selectDraft } from '../../redux/drafts';
-import { useIncident } from '../../redux/incidents';
-import { useExits } from '../../utils/navigation';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { IncidentPhotos } from '#src/components/incidents/IncidentPhotos';
+import { QueryState } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { selectDraft } from '#src/redux/incidents/drafts';
+import { useIncident } from '#src/redux/incidents/incidents';
+import { useExits } from '#src/utils/navigation';
 import { DraftView } from './DraftView';
 import { EmergencyHelp } from './EmergencyHelp';
 import { ReportSummary } from './ReportSummary';
 
 /**
  * Says truthfully how far a report has got, from the moment it is submitted. It is also a draft's own page.
- * @param {import('../../utils/navigation').PageProps<{ incidentId: string }>} props
+ * @param {import('#src/utils/navigation').PageProps<'IncidentConfirmation'>} props
  */
 export default function IncidentConfirmationPage({ route }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Group } from '../../components/Group';
-import { SectionTitle } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { useMyLots } from '../../redux/home';
-import { formatLotInBuilding } from '../../utils/format';
+import { Group } from '#src/components/basics/Group';
+import { SectionTitle } from '#src/components/basics/Section';
+import { Text } from '#src/components/basics/Text';
+import { useMyLots } from '#src/redux/home';
+import { formatLotInBuilding } from '#src/utils/format';
 
 /**
  * @param {object} props

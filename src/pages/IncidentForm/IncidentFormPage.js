@@ -1,22 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { incidentRules, MAX_PHOTOS } from '../../../domain/incidents';
-import { checkFields } from '../../../domain/validation';
-import { Banner } from '../../components/Banner';
-import { Form } from '../../components/form/Form';
-import { Screen } from '../../components/Screen';
-import { WithLots } from '../../components/WithLots';
-import { queueDraft } from '../../redux/draftActions';
-import { selectDraft } from '../../redux/drafts';
-import { useAppDispatch } from '../../redux/store';
-import { useExits } from '../../utils/navigation';
+import { incidentRules, MAX_PHOTOS } from '#domain/incidents';
+import { checkFields } from '#domain/validation';
+import { Banner } from '#src/components/basics/Banner';
+import { WithLots } from '#src/components/buildings/WithLots';
+import { Form } from '#src/components/form/Form';
+import { Screen } from '#src/components/page/Screen';
+import { queueDraft } from '#src/redux/incidents/draftActions';
+import { selectDraft } from '#src/redux/incidents/drafts';
+import { useAppDispatch } from '#src/redux/store';
+import { useExits } from '#src/utils/navigation';
 import { PhotosField } from './PhotosField';
 import { ReportFields } from './ReportFields';
 
-/** @import { HomeLot } from '../../../domain/schemas/home' */
-/** @import { DraftPhoto } from '../../redux/draftActions' */
-/** @import { Draft } from '../../redux/drafts' */
+/** @import { HomeLot } from '#domain/schemas/home' */
+/** @import { DraftPhoto } from '#src/redux/incidents/draftActions' */
+/** @import { Draft } from '#src/redux/incidents/drafts' */
 
 /** @typedef {Draft['report'] & { photos: DraftPhoto[] }} Values */
 
@@ -75,7 +75,7 @@ function IncidentForm({ lots, lotId, refused }) {
   );
 }
 
-/** @param {import('../../utils/navigation').PageProps<{ lotId?: string, draftId?: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'IncidentForm'>} props */
 export default function IncidentFormPage({ route: { params } }) {
   const { t } = useTranslation();
   const draft = useSelector(selectDraft(params.draftId));

@@ -3,22 +3,22 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { DraftThumbnail } from '../../components/DraftThumbnail';
-import { useFormField } from '../../components/form/useFormField';
-import { Group } from '../../components/Group';
-import { Labelled } from '../../components/Labelled';
-import { describeError } from '../../utils/errors';
-import { newId } from '../../utils/ids';
-import { choosePhotos, takePhoto } from '../../utils/photoPicker';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { useFormField } from '#src/components/form/useFormField';
+import { DraftThumbnail } from '#src/components/incidents/DraftThumbnail';
+import { Labelled } from '#src/components/inputs/Labelled';
+import { choosePhotos, takePhoto } from '#src/utils/device/photoPicker';
+import { describeError } from '#src/utils/errors';
+import { newId } from '#src/utils/ids';
 
 /** @param {{ limit: number, isBusy: boolean, onBusyChange: (isBusy: boolean) => void }} props */
 export function PhotosField({ limit, isBusy, onBusyChange }) {
   const { t } = useTranslation();
   const field = useFormField('photos');
   const [problem, setProblem] = useState(/** @type {unknown} */ (null));
-  /** @type {import('../../redux/draftActions').DraftPhoto[]} */
+  /** @type {import('#src/redux/incidents/draftActions').DraftPhoto[]} */
   const photos = field.value;
   const room = limit - photos.length;
 

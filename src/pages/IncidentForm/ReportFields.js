@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { INCIDENT_CATEGORIES, INCIDENT_URGENCIES, MAX_DESCRIPTION_LENGTH } from '../../../domain/incidents';
-import { Banner } from '../../components/Banner';
-import { ChoiceField } from '../../components/form/ChoiceField';
-import { SelectField } from '../../components/form/SelectField';
-import { TextField } from '../../components/form/TextField';
-import { useFormValue } from '../../components/form/useFormField';
-import { useLotOptions } from '../../components/LotSelect';
+import { INCIDENT_CATEGORIES, INCIDENT_URGENCIES, MAX_DESCRIPTION_LENGTH } from '#domain/incidents';
+import { Banner } from '#src/components/basics/Banner';
+import { useLotOptions } from '#src/components/buildings/LotSelect';
+import { ChoiceField } from '#src/components/form/ChoiceField';
+import { SelectField } from '#src/components/form/SelectField';
+import { TextField } from '#src/components/form/TextField';
+import { useFormValue } from '#src/components/form/useFormField';
 
 function DangerNotice() {
   const { t } = useTranslation();

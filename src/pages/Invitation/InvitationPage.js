@@ -1,19 +1,19 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/Toast';
-import { useAcceptInvitationMutation } from '../../redux/accounts';
-import { useIsOnline } from '../../redux/connection';
-import { useUser } from '../../redux/session';
-import { openPage } from '../../utils/navigation';
+import { Button } from '#src/components/basics/Button';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { showToast } from '#src/components/basics/Toast';
+import { ErrorBanner } from '#src/components/page/ErrorBanner';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { Screen } from '#src/components/page/Screen';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { useAcceptInvitationMutation } from '#src/redux/users/profile';
+import { useUser } from '#src/redux/users/session';
+import { openPage } from '#src/utils/navigation';
 
 /**
  * An invitation's link, opened by someone already signed in. It asks first, since the link may be meant for someone else.
- * @param {import('../../utils/navigation').PageProps<{ token: string }>} props
+ * @param {import('#src/utils/navigation').PageProps<'Invitation'>} props
  */
 export default function InvitationPage({ route }) {
   const { t } = useTranslation();

@@ -5,21 +5,21 @@ import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatPhone } from '../../../domain/phone';
-import { Fact } from '../../components/Fact';
-import { Plate } from '../../components/Plate';
-import { QueryState } from '../../components/QueryState';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { showErrorToast } from '../../components/Toast';
-import { useMyLots } from '../../redux/home';
-import { useGetLotQuery } from '../../redux/lots';
-import { dial } from '../../utils/dialler';
-import { formatFloor, formatLot, formatMoney, formatNumber, formatShareKey } from '../../utils/format';
-import { openPage } from '../../utils/navigation';
+import { formatPhone } from '#domain/phone';
+import { Fact } from '#src/components/basics/Fact';
+import { Plate } from '#src/components/basics/Plate';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { showErrorToast } from '#src/components/basics/Toast';
+import { QueryState } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { useGetLotQuery } from '#src/redux/buildings/lots';
+import { useMyLots } from '#src/redux/home';
+import { dial } from '#src/utils/device/dialler';
+import { formatFloor, formatLot, formatMoney, formatNumber, formatShareKey } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 
-/** @typedef {import('../../../domain/schemas/lots').Lot & { totalShares?: number }} ShownLot */
+/** @typedef {import('#domain/schemas/lots').Lot & { totalShares?: number }} ShownLot */
 
 /** @param {{ lot: ShownLot }} props */
 function Description({ lot }) {
@@ -66,7 +66,7 @@ function Manager({ building: { managerName, managerPhone } }) {
   );
 }
 
-/** @param {import('../../utils/navigation').PageProps<{ lotId: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'LotDetail'>} props */
 export default function LotDetailPage({ route }) {
   const { t } = useTranslation();
   const { lotId } = route.params;

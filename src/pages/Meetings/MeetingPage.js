@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { isMeetingOver } from '../../../domain/meetings';
-import { MeetingScreen } from '../../components/MeetingScreen';
-import { Text } from '../../components/Text';
-import { useMyMeeting } from '../../redux/meetings';
+import { isMeetingOver } from '#domain/meetings';
+import { Text } from '#src/components/basics/Text';
+import { MeetingScreen } from '#src/components/meetings/MeetingScreen';
+import { useMyMeeting } from '#src/redux/meetings';
 
-/** @param {import('../../utils/navigation').PageProps<{ meetingId: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'Meeting'>} props */
 export default function MeetingPage({ route }) {
   const { t } = useTranslation();
   return (

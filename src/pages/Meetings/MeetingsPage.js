@@ -1,20 +1,20 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isMeetingOver } from '../../../domain/meetings';
-import { EmptyState } from '../../components/EmptyState';
-import { MeetingPeriodChoice } from '../../components/MeetingPeriodChoice';
-import { MeetingPlate } from '../../components/MeetingPlate';
-import { MeetingRow } from '../../components/MeetingRow';
-import { itemsOf, PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { useAskIfInView } from '../../components/useAskIfInView';
-import { useWithPlate } from '../../components/useWithPlate';
-import { useHasNoLot } from '../../redux/home';
-import { useGetMyMeetingsInfiniteQuery } from '../../redux/meetings';
-import { openPage } from '../../utils/navigation';
+import { isMeetingOver } from '#domain/meetings';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { itemsOf, PagedList } from '#src/components/lists/PagedList';
+import { MeetingPeriodChoice } from '#src/components/meetings/MeetingPeriodChoice';
+import { MeetingPlate } from '#src/components/meetings/MeetingPlate';
+import { MeetingRow } from '#src/components/meetings/MeetingRow';
+import { Screen } from '#src/components/page/Screen';
+import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
+import { useWithPlate } from '#src/components/page/useWithPlate';
+import { useHasNoLot } from '#src/redux/home';
+import { useGetMyMeetingsInfiniteQuery } from '#src/redux/meetings';
+import { openPage } from '#src/utils/navigation';
 
-/** @param {import('../../../domain/schemas/meetings').Meeting} meeting */
+/** @param {import('#domain/schemas/meetings').Meeting} meeting */
 const renderMeeting = (meeting) => (
   <MeetingRow meeting={meeting} onPress={() => openPage('Meeting', { meetingId: meeting.id })} />
 );
@@ -22,9 +22,9 @@ const renderMeeting = (meeting) => (
 export default function MeetingsPage() {
   const { t } = useTranslation();
   const [when, setWhen] = useState(
-    /** @type {import('../../components/MeetingPeriodChoice').MeetingPeriod} */ ('upcoming'),
+    /** @type {import('#src/components/meetings/MeetingPeriodChoice').MeetingPeriod} */ ('upcoming'),
   );
-  const asking = useAskIfInView();
+  const asking = useRefetchIfFocused();
   const upcoming = useGetMyMeetingsInfiniteQuery({ when: 'upcoming' }, asking);
   const query = useWithPlate(useGetMyMeetingsInfiniteQuery({ when }, asking), upcoming);
   const hasNoLot = useHasNoLot();

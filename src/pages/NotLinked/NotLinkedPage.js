@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Doorway } from '../../components/Doorway';
-import { Text } from '../../components/Text';
+import { Button } from '#src/components/basics/Button';
+import { Text } from '#src/components/basics/Text';
+import { SignedOutScreen } from '#src/components/page/SignedOutScreen';
 
 /** @param {{ onUseAnotherAccount: () => void }} props */
 export default function NotLinkedPage({ onUseAnotherAccount }) {
   const { t } = useTranslation();
   return (
-    <Doorway title={t('notLinked.title')}>
+    <SignedOutScreen title={t('notLinked.title')}>
       <Text role="alert" variant="strong" align="center">
         {t('errors.not_linked')}
       </Text>
@@ -15,6 +15,6 @@ export default function NotLinkedPage({ onUseAnotherAccount }) {
         {t('notLinked.help')}
       </Text>
       <Button variant="secondary" label={t('notLinked.otherAccount')} onPress={onUseAnotherAccount} />
-    </Doorway>
+    </SignedOutScreen>
   );
 }

@@ -10,15 +10,15 @@ import UserX from 'lucide-react-native/icons/user-x';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Glyph } from '../../components/Glyph';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { makeStyles, radius, size } from '../../components/theme';
-import { formatDateTime, keepNumbersAttached, widenGaps } from '../../utils/format';
+import { Glyph } from '#src/components/basics/Glyph';
+import { IconButton } from '#src/components/basics/IconButton';
+import { Row } from '#src/components/basics/Row';
+import { Text } from '#src/components/basics/Text';
+import { makeStyles, radius, size } from '#src/components/theme';
+import { formatDateTime, keepNumbersAttached, widenGaps } from '#src/utils/format';
 
-/** @import { Notification } from '../../../domain/schemas/notifications' */
-/** @import { Icon } from '../../components/theme' */
+/** @import { Notification } from '#domain/schemas/notifications' */
+/** @import { Icon } from '#src/components/theme' */
 
 /** @type {Partial<Record<Notification['kind'], Icon>>} */
 const ICON_BY_KIND = { messageReceived: MessageSquare, urgentIncidentReported: Siren };

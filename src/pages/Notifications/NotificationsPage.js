@@ -1,22 +1,22 @@
 import Bell from 'lucide-react-native/icons/bell';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
-import { UNREAD_COUNT_LIMIT } from '../../../domain/notifications';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { showErrorToast } from '../../components/Toast';
-import { useIsOnline } from '../../redux/connection';
+import { UNREAD_COUNT_LIMIT } from '#domain/notifications';
+import { Button } from '#src/components/basics/Button';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { showErrorToast } from '#src/components/basics/Toast';
+import { PagedList } from '#src/components/lists/PagedList';
+import { Screen } from '#src/components/page/Screen';
 import {
   useGetNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
-} from '../../redux/notifications';
-import { useUser } from '../../redux/session';
+} from '#src/redux/notifications';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { useUser } from '#src/redux/users/session';
 import { NotificationRow } from './NotificationRow';
 
-/** @import { Notification, NotificationPage } from '../../../domain/schemas/notifications' */
+/** @import { Notification, NotificationPage } from '#domain/schemas/notifications' */
 
 /** @param {{ onOpen: (notification: Notification) => void }} props */
 export default function NotificationsPage({ onOpen }) {

@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { transferReference } from '../../../domain/calls';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { formatLotOf } from '../../components/CallDetails';
-import { DeclineBanner } from '../../components/DeclineBanner';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { itemsOf } from '../../components/PagedList';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { AS_LOADED } from '../../redux/api';
-import { useGetBalancesQuery, useGetMyCallsInfiniteQuery } from '../../redux/calls';
-import { formatMoney } from '../../utils/format';
+import { transferReference } from '#domain/calls';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { Text } from '#src/components/basics/Text';
+import { itemsOf } from '#src/components/lists/PagedList';
+import { formatLotOf } from '#src/components/money/CallDetails';
+import { DeclineBanner } from '#src/components/money/DeclineBanner';
+import { ErrorBanner } from '#src/components/page/ErrorBanner';
+import { AS_LOADED } from '#src/redux/api';
+import { useGetBalancesQuery, useGetMyCallsInfiniteQuery } from '#src/redux/money/calls';
+import { formatMoney } from '#src/utils/format';
 import { PayButton, PaySheet, TransferDetails } from './PaySheet';
 import { useCardPayment } from './useCardPayment';
 
-/** @import { Balance } from '../../../domain/schemas/calls' */
+/** @import { Balance } from '#domain/schemas/calls' */
 
 const MOST_LINES = 12;
 

@@ -1,20 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isPayable, isUnpaid } from '../../../domain/calls';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { CallBreakdown, CallHeading } from '../../components/CallDetails';
-import { DeclineBanner } from '../../components/DeclineBanner';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { dataOf, PendingState, StaleNotice } from '../../components/QueryState';
-import { useGetCallQuery } from '../../redux/calls';
-import { useListedMeanwhile } from '../../redux/listed';
-import { openPage } from '../../utils/navigation';
+import { isPayable, isUnpaid } from '#domain/calls';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { CallBreakdown, CallHeading } from '#src/components/money/CallDetails';
+import { DeclineBanner } from '#src/components/money/DeclineBanner';
+import { ErrorBanner } from '#src/components/page/ErrorBanner';
+import { dataOf, PendingState, StaleNotice } from '#src/components/page/QueryState';
+import { useGetCallQuery } from '#src/redux/money/calls';
+import { useListedMeanwhile } from '#src/redux/offline/listed';
+import { openPage } from '#src/utils/navigation';
 import { PayButton, PaySheet, TransferDetails } from './PaySheet';
 import { useCardPayment } from './useCardPayment';
 
-/** @import { Call } from '../../../domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/calls' */
 /** @import { CardPayment } from './useCardPayment' */
 
 /** @param {{ call: Call, payment: CardPayment }} props */
@@ -48,7 +48,7 @@ export function CallSheet({ callId, onPaying, onClose }) {
 
   function openReceipt() {
     onClose();
-    openPage('Receipt', { paymentId: paymentId ?? undefined });
+    if (paymentId) openPage('Receipt', { paymentId });
   }
 
   return (

@@ -1,11 +1,11 @@
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Plate } from '../../components/Plate';
-import { Text } from '../../components/Text';
-import { formatMoney } from '../../utils/format';
+import { Button } from '#src/components/basics/Button';
+import { Plate } from '#src/components/basics/Plate';
+import { Text } from '#src/components/basics/Text';
+import { formatMoney } from '#src/utils/format';
 
-/** @import { Balance } from '../../../domain/schemas/calls' */
+/** @import { Balance } from '#domain/schemas/calls' */
 
 /**
  * What is due. It has a button only when one payment can settle it all, since each building is paid separately.

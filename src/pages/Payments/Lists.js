@@ -4,28 +4,28 @@ import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { formatLotOf } from '../../components/CallDetails';
-import { EmptyState } from '../../components/EmptyState';
-import { CallBadge, PaymentBadge } from '../../components/MoneyBadges';
-import { itemsOf, PagedList } from '../../components/PagedList';
-import { dataOf } from '../../components/QueryState';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { useAskIfInView } from '../../components/useAskIfInView';
-import { useWithPlate } from '../../components/useWithPlate';
-import { useGetMyCallsInfiniteQuery } from '../../redux/calls';
-import { useGetMyPaymentsInfiniteQuery } from '../../redux/payments';
-import { formatDate, formatMoney, formatWhen } from '../../utils/format';
-import { formatPlace } from '../../utils/formatPlace';
-import { openPage } from '../../utils/navigation';
+import { Button } from '#src/components/basics/Button';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { Row } from '#src/components/basics/Row';
+import { Text } from '#src/components/basics/Text';
+import { itemsOf, PagedList } from '#src/components/lists/PagedList';
+import { formatLotOf } from '#src/components/money/CallDetails';
+import { CallBadge, PaymentBadge } from '#src/components/money/MoneyBadges';
+import { dataOf } from '#src/components/page/QueryState';
+import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
+import { useWithPlate } from '#src/components/page/useWithPlate';
+import { space } from '#src/components/theme';
+import { useGetMyCallsInfiniteQuery } from '#src/redux/money/calls';
+import { useGetMyPaymentsInfiniteQuery } from '#src/redux/money/payments';
+import { formatDate, formatMoney, formatWhen } from '#src/utils/format';
+import { formatPlace } from '#src/utils/formatPlace';
+import { openPage } from '#src/utils/navigation';
 
 /** @import { ReactNode } from 'react' */
-/** @import { Balance, Call } from '../../../domain/schemas/calls' */
-/** @import { Payment } from '../../../domain/schemas/payments' */
+/** @import { Balance, Call } from '#domain/schemas/calls' */
+/** @import { Payment } from '#domain/schemas/payments' */
 
-/** @typedef {import('../../components/QueryState').Query<{ items: Balance[] }>} BalancesQuery */
+/** @typedef {import('#src/components/page/QueryState').Query<{ items: Balance[] }>} BalancesQuery */
 
 /** @param {{ balance: Balance, onPay: (balance: Balance) => void }} props */
 function BalanceRow({ balance, onPay }) {
@@ -83,7 +83,7 @@ const sectionOf = (/** @type {Call | Balance} */ item) =>
  */
 export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, onOpen, onPay }) {
   const { t } = useTranslation();
-  const callsQuery = useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined }, useAskIfInView());
+  const callsQuery = useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined }, useRefetchIfFocused());
   const query = useWithPlate(callsQuery, balancesQuery);
   const calls = itemsOf(query.currentData);
   const owed = itemsOf(dataOf(balancesQuery)).filter((balance) => balance.dueCents > 0);

@@ -1,21 +1,21 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '../../components/Choice';
-import { LotSelect } from '../../components/LotSelect';
-import { dataOf } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { useAskIfInView } from '../../components/useAskIfInView';
-import { useGetBalancesQuery } from '../../redux/calls';
+import { LotSelect } from '#src/components/buildings/LotSelect';
+import { Choice } from '#src/components/inputs/Choice';
+import { dataOf } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
+import { useGetBalancesQuery } from '#src/redux/money/calls';
 import { BalanceSheet } from './BalanceSheet';
 import { CallSheet } from './CallSheet';
 import { DuePlate } from './DuePlate';
 import { CallList, PaymentList } from './Lists';
 
-/** @import { Balance, Call } from '../../../domain/schemas/calls' */
+/** @import { Balance, Call } from '#domain/schemas/calls' */
 
 const VIEWS = /** @type {const} */ (['unpaid', 'calls', 'history']);
 
-/** @param {import('../../utils/navigation').PageProps<{ lotId?: string, callId?: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'Payments'>} props */
 export default function PaymentsPage({ route, navigation }) {
   const { t } = useTranslation();
   // A link or a notification must not take the card sheet away: it is followed once the payment is over.
@@ -25,7 +25,7 @@ export default function PaymentsPage({ route, navigation }) {
   const { lotId, callId } = params;
   const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('unpaid'));
   const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
-  const balancesQuery = useGetBalancesQuery({ lotId }, useAskIfInView());
+  const balancesQuery = useGetBalancesQuery({ lotId }, useRefetchIfFocused());
   const balances = dataOf(balancesQuery)?.items;
 
   const openCall = useCallback((/** @type {Call} */ call) => navigation.setParams({ callId: call.id }), [navigation]);

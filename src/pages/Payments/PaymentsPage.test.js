@@ -1,5 +1,5 @@
 // Under Jest alone: in a browser, a link loads the app anew.
-import { check, eventually, expect } from '../../../test/harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 
 const issueCall = (server, { lot }, label, amountCents) =>
   server.staff.ok.post('/calls', { lotId: lot.id, label, amountCents, dueDate: '2090-01-01' });

@@ -1,20 +1,20 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { DeclineBanner } from '../../components/DeclineBanner';
-import { LoadingState } from '../../components/QueryState';
-import { Text } from '../../components/Text';
-import { useColors } from '../../components/theme';
-import { HAS_OWN_BUTTON, prepareCardSheet } from '../../utils/cardSheet';
-import { formatMoney } from '../../utils/format';
+import { Button } from '#src/components/basics/Button';
+import { Text } from '#src/components/basics/Text';
+import { DeclineBanner } from '#src/components/money/DeclineBanner';
+import { LoadingState } from '#src/components/page/QueryState';
+import { useColors } from '#src/components/theme';
+import { HAS_OWN_BUTTON, prepareCardSheet } from '#src/utils/device/cardSheet';
+import { formatMoney } from '#src/utils/format';
 
-/** @import { Decline } from '../../../domain/schemas/calls' */
-/** @import { CardSheet } from '../../utils/cardSheet' */
+/** @import { Decline } from '#domain/schemas/calls' */
+/** @import { CardSheet } from '#src/utils/device/cardSheet' */
 
 /**
  * @typedef {object} CardFormProps
- * @property {import('../../../domain/schemas/payments').StartedPayment} started
+ * @property {import('#domain/schemas/payments').StartedPayment} started
  * @property {string} publishableKey
  * @property {(ending: import('./useCardPayment').Ending) => void} onEnd
  */

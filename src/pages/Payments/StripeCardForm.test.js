@@ -1,6 +1,6 @@
 import { render, waitFor } from '@testing-library/react-native';
-import { device } from '../../../test/jest/device';
-import '../../utils/i18n';
+import { device } from '#test/jest/device';
+import '#src/utils/i18n';
 import { StripeCardForm } from './StripeCardForm';
 
 async function endingOf(clientSecret, errorCode) {

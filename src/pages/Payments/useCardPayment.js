@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { callsApi, MONEY_TAGS, useLazyGetCallQuery } from '../../redux/calls';
-import { useReleaseCallMutation, useStartPaymentMutation } from '../../redux/payments';
-import { useAppDispatch } from '../../redux/store';
-import { openPage } from '../../utils/navigation';
+import { callsApi, MONEY_TAGS, useLazyGetCallQuery } from '#src/redux/money/calls';
+import { useReleaseCallMutation, useStartPaymentMutation } from '#src/redux/money/payments';
+import { useAppDispatch } from '#src/redux/store';
+import { openPage } from '#src/utils/navigation';
 
-/** @import { Decline } from '../../../domain/schemas/calls' */
-/** @import { StartedPayment } from '../../../domain/schemas/payments' */
+/** @import { Decline } from '#domain/schemas/calls' */
+/** @import { StartedPayment } from '#domain/schemas/payments' */
 
 /** @typedef {'completed' | 'closed' | 'broken'} Ending How the card sheet ended. */
 /** @typedef {ReturnType<typeof useCardPayment>} CardPayment */

@@ -6,15 +6,15 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { DownloadDataButton } from '../../components/DownloadDataButton';
-import { Group } from '../../components/Group';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section, SectionTitle } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { openPage } from '../../utils/navigation';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { Row } from '#src/components/basics/Row';
+import { Section, SectionTitle } from '#src/components/basics/Section';
+import { Text } from '#src/components/basics/Text';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { Screen } from '#src/components/page/Screen';
+import { DownloadDataButton } from '#src/components/users/DownloadDataButton';
+import { openPage } from '#src/utils/navigation';
 
 const TOPICS = {
   collected: { identity: UserRound, payments: Euro, messages: MessageSquare, performance: Activity },

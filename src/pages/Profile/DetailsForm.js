@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { profileRules } from '../../../domain/accounts';
-import { formatPhone } from '../../../domain/phone';
-import { checkFields } from '../../../domain/validation';
-import { Form } from '../../components/form/Form';
-import { TextField } from '../../components/form/TextField';
-import { Group } from '../../components/Group';
-import { Input } from '../../components/Input';
-import { SectionTitle } from '../../components/Section';
-import { showToast } from '../../components/Toast';
-import { useUpdateProfileMutation } from '../../redux/accounts';
-import { useUser } from '../../redux/session';
+import { formatPhone } from '#domain/phone';
+import { profileRules } from '#domain/users';
+import { checkFields } from '#domain/validation';
+import { Group } from '#src/components/basics/Group';
+import { SectionTitle } from '#src/components/basics/Section';
+import { showToast } from '#src/components/basics/Toast';
+import { Form } from '#src/components/form/Form';
+import { TextField } from '#src/components/form/TextField';
+import { Input } from '#src/components/inputs/Input';
+import { useUpdateProfileMutation } from '#src/redux/users/profile';
+import { useUser } from '#src/redux/users/session';
 
 /** @typedef {{ displayName: string, phone: string }} Details */
 

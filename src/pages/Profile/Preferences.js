@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NOTIFICATION_CATEGORIES } from '../../../domain/accounts';
-import { Choice } from '../../components/Choice';
-import { Group } from '../../components/Group';
-import { PushBanner } from '../../components/PushBanner';
-import { SectionTitle } from '../../components/Section';
-import { showErrorToast } from '../../components/Toast';
-import { Toggle } from '../../components/Toggle';
-import { useUpdateProfileMutation } from '../../redux/accounts';
-import { useIsOnline } from '../../redux/connection';
-import { useUser } from '../../redux/session';
+import { NOTIFICATION_CATEGORIES } from '#domain/users';
+import { Group } from '#src/components/basics/Group';
+import { SectionTitle } from '#src/components/basics/Section';
+import { showErrorToast } from '#src/components/basics/Toast';
+import { Choice } from '#src/components/inputs/Choice';
+import { Toggle } from '#src/components/inputs/Toggle';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { useUpdateProfileMutation } from '#src/redux/users/profile';
+import { useUser } from '#src/redux/users/session';
+import { PushBanner } from './PushBanner';
 
-/** @import { Locale, NotifPrefs } from '../../../domain/schemas/accounts' */
+/** @import { Locale, NotifPrefs } from '#domain/schemas/users' */
 
 /**
  * Each language is named in itself, so that it can be found by someone who cannot read the other.

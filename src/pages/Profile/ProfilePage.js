@@ -1,12 +1,12 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { useUser } from '../../redux/session';
-import { formatDate } from '../../utils/format';
-import { openPage } from '../../utils/navigation';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { Screen } from '#src/components/page/Screen';
+import { useUser } from '#src/redux/users/session';
+import { formatDate } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 import { DetailsForm } from './DetailsForm';
 import { Preferences } from './Preferences';
 import { SignOutButton } from './SignOutButton';

@@ -2,11 +2,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { endSession } from '../../redux/signOut';
-import { selectUnsentCount } from '../../redux/slices';
-import { useAppDispatch } from '../../redux/store';
+import { Button } from '#src/components/basics/Button';
+import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { selectUnsentCount } from '#src/redux/slices';
+import { useAppDispatch } from '#src/redux/store';
+import { endSession } from '#src/redux/users/signOut';
 
 export function SignOutButton() {
   const { t } = useTranslation();

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { DeclineBanner } from '../../components/DeclineBanner';
-import { DownloadButton } from '../../components/DownloadButton';
-import { Fact } from '../../components/Fact';
-import { PaymentBadge } from '../../components/MoneyBadges';
-import { Plate } from '../../components/Plate';
-import { QueryState } from '../../components/QueryState';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { paymentsApi, useGetReceiptQuery } from '../../redux/payments';
-import { useUser } from '../../redux/session';
-import { formatDate, formatMoney } from '../../utils/format';
+import { Banner } from '#src/components/basics/Banner';
+import { Fact } from '#src/components/basics/Fact';
+import { Plate } from '#src/components/basics/Plate';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { DownloadButton } from '#src/components/files/DownloadButton';
+import { DeclineBanner } from '#src/components/money/DeclineBanner';
+import { PaymentBadge } from '#src/components/money/MoneyBadges';
+import { QueryState } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { paymentsApi, useGetReceiptQuery } from '#src/redux/money/payments';
+import { useUser } from '#src/redux/users/session';
+import { formatDate, formatMoney } from '#src/utils/format';
 import { ReverseButton } from './ReverseButton';
 
-/** @import { Payment, Receipt } from '../../../domain/schemas/payments' */
+/** @import { Payment, Receipt } from '#domain/schemas/payments' */
 
 const POLL_MS = 1500;
 
@@ -73,7 +73,7 @@ function ReceiptContent({ receipt: { payment, lines, totalCents }, isStaff }) {
   );
 }
 
-/** @param {import('../../utils/navigation').PageProps<{ paymentId: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'Receipt'>} props */
 export default function ReceiptPage({ route }) {
   const { t } = useTranslation();
   const { paymentId } = route.params;

@@ -1,13 +1,13 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { SwitchField } from '../../components/form/SwitchField';
-import { ReasonSheet } from '../../components/ReasonSheet';
-import { useReversePaymentMutation } from '../../redux/payments';
-import { formatMoney } from '../../utils/format';
+import { Button } from '#src/components/basics/Button';
+import { SwitchField } from '#src/components/form/SwitchField';
+import { ReasonSheet } from '#src/components/sheets/ReasonSheet';
+import { useReversePaymentMutation } from '#src/redux/money/payments';
+import { formatMoney } from '#src/utils/format';
 
-/** @param {{ receipt: import('../../../domain/schemas/payments').Receipt }} props */
+/** @param {{ receipt: import('#domain/schemas/payments').Receipt }} props */
 export function ReverseButton({ receipt: { payment, totalCents } }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);

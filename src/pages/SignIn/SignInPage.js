@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Doorway } from '../../components/Doorway';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { QueryState } from '../../components/QueryState';
-import { Text } from '../../components/Text';
-import { useGetConfigQuery } from '../../redux/accounts';
-import { useIsOnline } from '../../redux/connection';
-import { selectSession } from '../../redux/session';
-import { signIn } from '../../redux/signIn';
-import { useAppDispatch } from '../../redux/store';
-import { codeOf } from '../../utils/errors';
-import NotLinkedPage from '../NotLinked/NotLinkedPage';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { Text } from '#src/components/basics/Text';
+import { ErrorBanner } from '#src/components/page/ErrorBanner';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { QueryState } from '#src/components/page/QueryState';
+import { SignedOutScreen } from '#src/components/page/SignedOutScreen';
+import NotLinkedPage from '#src/pages/NotLinked/NotLinkedPage';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { useAppDispatch } from '#src/redux/store';
+import { useGetConfigQuery } from '#src/redux/users/profile';
+import { selectSession } from '#src/redux/users/session';
+import { signIn } from '#src/redux/users/signIn';
+import { codeOf } from '#src/utils/errors';
 
 /**
  * @param {object} props
@@ -48,7 +48,7 @@ export default function SignInPage({ invitation, startError, onStart }) {
 
   if (codeOf(error) === 'not_linked') return <NotLinkedPage onUseAnotherAccount={tryAnotherAccount} />;
   return (
-    <Doorway title={t('signIn.title')}>
+    <SignedOutScreen title={t('signIn.title')}>
       <Text color="secondary" align="center">
         {t(invitation ? 'signIn.invited' : 'signIn.intro')}
       </Text>
@@ -79,6 +79,6 @@ export default function SignInPage({ invitation, startError, onStart }) {
           </>
         )}
       </QueryState>
-    </Doorway>
+    </SignedOutScreen>
   );
 }

@@ -1,22 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '../../../domain/phone';
-import { tenantRules } from '../../../domain/tenants';
-import { checkFields } from '../../../domain/validation';
-import { changesOf } from '../../components/form/changesOf';
-import { DateField } from '../../components/form/DateField';
-import { Form } from '../../components/form/Form';
-import { TextField } from '../../components/form/TextField';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/Toast';
-import { useMyLots } from '../../redux/home';
-import { useAddTenantMutation, useChangeTenantMutation, useTenant } from '../../redux/tenants';
-import { formatLotInBuilding } from '../../utils/format';
-import { newId } from '../../utils/ids';
-import { useExits } from '../../utils/navigation';
+import { formatPhone } from '#domain/phone';
+import { tenantRules } from '#domain/tenants';
+import { checkFields } from '#domain/validation';
+import { showToast } from '#src/components/basics/Toast';
+import { changesOf } from '#src/components/form/changesOf';
+import { DateField } from '#src/components/form/DateField';
+import { Form } from '#src/components/form/Form';
+import { TextField } from '#src/components/form/TextField';
+import { QueryState } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { useMyLots } from '#src/redux/home';
+import { useAddTenantMutation, useChangeTenantMutation, useTenant } from '#src/redux/tenants';
+import { formatLotInBuilding } from '#src/utils/format';
+import { newId } from '#src/utils/ids';
+import { useExits } from '#src/utils/navigation';
 
-/** @import { Tenant, TenantFields } from '../../../domain/schemas/tenants' */
+/** @import { Tenant, TenantFields } from '#domain/schemas/tenants' */
 
 /** @param {{ lotId: string, tenant?: Tenant, onSaved: () => void }} props */
 function TenantForm({ lotId, tenant, onSaved }) {
@@ -64,7 +64,7 @@ function ExistingTenantForm({ tenantId, ...props }) {
   return <QueryState query={useTenant(tenantId)}>{(tenant) => <TenantForm {...props} tenant={tenant} />}</QueryState>;
 }
 
-/** @param {import('../../utils/navigation').PageProps<{ lotId: string, tenantId?: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'TenantForm'>} props */
 export default function TenantFormPage({ route }) {
   const { lotId, tenantId } = route.params;
   const { t } = useTranslation();

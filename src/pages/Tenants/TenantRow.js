@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '../../../domain/phone';
-import { Button } from '../../components/Button';
-import { Group } from '../../components/Group';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
-import { showErrorToast } from '../../components/Toast';
-import { useIsOnline } from '../../redux/connection';
-import { dial } from '../../utils/dialler';
-import { formatDate } from '../../utils/format';
-import { openPage } from '../../utils/navigation';
+import { formatPhone } from '#domain/phone';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { Row } from '#src/components/basics/Row';
+import { Text } from '#src/components/basics/Text';
+import { showErrorToast } from '#src/components/basics/Toast';
+import { space } from '#src/components/theme';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { dial } from '#src/utils/device/dialler';
+import { formatDate } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 
-/** @import { Tenant } from '../../../domain/schemas/tenants' */
+/** @import { Tenant } from '#domain/schemas/tenants' */
 
 export const nameOf = (/** @type {Tenant} */ { firstName, lastName }) => `${firstName} ${lastName}`;
 

@@ -3,25 +3,25 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TENANT_STATUSES } from '../../../domain/tenants';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { EmptyState } from '../../components/EmptyState';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { itemsOf, PagedList } from '../../components/PagedList';
-import { dataOf } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/Toast';
-import { useIsOnline } from '../../redux/connection';
-import { useMyLots } from '../../redux/home';
-import { useGetTenantsInfiniteQuery, useRemoveTenantMutation } from '../../redux/tenants';
-import { formatLotInBuilding } from '../../utils/format';
-import { openPage } from '../../utils/navigation';
+import { TENANT_STATUSES } from '#domain/tenants';
+import { Button } from '#src/components/basics/Button';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { showToast } from '#src/components/basics/Toast';
+import { itemsOf, PagedList } from '#src/components/lists/PagedList';
+import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { dataOf } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { useMyLots } from '#src/redux/home';
+import { useIsOnline } from '#src/redux/offline/connection';
+import { useGetTenantsInfiniteQuery, useRemoveTenantMutation } from '#src/redux/tenants';
+import { formatLotInBuilding } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 import { nameOf, TenantRow } from './TenantRow';
 
-/** @import { Tenant } from '../../../domain/schemas/tenants' */
+/** @import { Tenant } from '#domain/schemas/tenants' */
 
-/** @param {import('../../utils/navigation').PageProps<{ lotId: string }>} props */
+/** @param {import('#src/utils/navigation').PageProps<'Tenants'>} props */
 export default function TenantsPage({ route }) {
   const { lotId } = route.params;
   const { t } = useTranslation();

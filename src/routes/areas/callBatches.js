@@ -5,19 +5,19 @@ export default {
       name: 'StaffCallBatches',
       path: 'staff/call-batches',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffCallBatches/StaffCallBatchesPage'),
+      load: () => import('#src/pages/staff/money/StaffCallBatches/StaffCallBatchesPage'),
     },
     {
       name: 'StaffCallBatchForm',
       path: 'staff/call-batches/new',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffCallBatchForm/StaffCallBatchFormPage'),
+      load: () => import('#src/pages/staff/money/StaffCallBatchForm/StaffCallBatchFormPage'),
     },
     {
       name: 'StaffCallBatch',
       path: 'staff/call-batches/:batchId',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffCallBatch/StaffCallBatchPage'),
+      load: () => import('#src/pages/staff/money/StaffCallBatch/StaffCallBatchPage'),
     },
   ],
 };

@@ -1,7 +1,5 @@
-import account from './account';
 import callBatches from './callBatches';
 import contacts from './contacts';
-import desk from './desk';
 import documents from './documents';
 import incidents from './incidents';
 import meetings from './meetings';
@@ -10,13 +8,15 @@ import operations from './operations';
 import payments from './payments';
 import performance from './performance';
 import privacy from './privacy';
+import profile from './profile';
+import staff from './staff';
 import tenants from './tenants';
 
 /**
  * @typedef {() => Promise<{ default: import('react').ComponentType<any> }>} Load
  *
  * @typedef {object} ScreenEntry
- * @property {string} name
+ * @property {import('#src/utils/pageParams').PageName} name
  * @property {string} path Its address under /app/, with `:name` for a required param. Other params go in the query.
  * @property {'coowner' | 'staff' | 'both'} role Who may open it. For anyone else it does not exist.
  * @property {Load} load
@@ -25,10 +25,10 @@ import tenants from './tenants';
  */
 
 const areas = [
-  account,
+  profile,
   callBatches,
   contacts,
-  desk,
+  staff,
   documents,
   incidents,
   meetings,

@@ -1,6 +1,11 @@
 /** @type {import('.').Area} */
 export default {
   screens: [
-    { name: 'Notifications', path: 'notifications', role: 'both', load: () => import('../NotificationsRoute') },
+    {
+      name: 'Notifications',
+      path: 'notifications',
+      role: 'both',
+      load: () => import('#src/routes/NotificationsRoute'),
+    },
   ],
 };

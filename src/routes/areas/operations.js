@@ -5,7 +5,7 @@ export default {
       name: 'StaffStatus',
       path: 'staff/status',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffStatus/StaffStatusPage'),
+      load: () => import('#src/pages/staff/firm/StaffStatus/StaffStatusPage'),
     },
   ],
 };

@@ -1,36 +1,36 @@
 /** @type {import('.').Area} */
 export default {
   screens: [
-    { name: 'Payments', path: 'payments', role: 'coowner', load: () => import('../../pages/Payments/PaymentsPage') },
+    { name: 'Payments', path: 'payments', role: 'coowner', load: () => import('#src/pages/Payments/PaymentsPage') },
     {
       name: 'Receipt',
       path: 'receipts/:paymentId',
       role: 'both',
-      load: () => import('../../pages/Receipt/ReceiptPage'),
+      load: () => import('#src/pages/Receipt/ReceiptPage'),
     },
     {
       name: 'StaffCalls',
       path: 'staff/calls',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffCalls/StaffCallsPage'),
+      load: () => import('#src/pages/staff/money/StaffCalls/StaffCallsPage'),
     },
     {
       name: 'StaffCallForm',
       path: 'staff/calls/new',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffCallForm/StaffCallFormPage'),
+      load: () => import('#src/pages/staff/money/StaffCallForm/StaffCallFormPage'),
     },
     {
       name: 'StaffArrears',
       path: 'staff/arrears',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffArrears/StaffArrearsPage'),
+      load: () => import('#src/pages/staff/money/StaffArrears/StaffArrearsPage'),
     },
     {
       name: 'StaffPayments',
       path: 'staff/payments',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffPayments/StaffPaymentsPage'),
+      load: () => import('#src/pages/staff/money/StaffPayments/StaffPaymentsPage'),
     },
   ],
 };

@@ -5,7 +5,7 @@ export default {
       name: 'StaffPerformance',
       path: 'staff/performance',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffPerformance/StaffPerformancePage'),
+      load: () => import('#src/pages/staff/firm/StaffPerformance/StaffPerformancePage'),
     },
   ],
 };

@@ -1,18 +1,18 @@
 /** @type {import('.').Area} */
 export default {
   screens: [
-    { name: 'Privacy', path: 'privacy', role: 'both', load: () => import('../../pages/Privacy/PrivacyPage') },
+    { name: 'Privacy', path: 'privacy', role: 'both', load: () => import('#src/pages/Privacy/PrivacyPage') },
     {
       name: 'DataDeletion',
       path: 'data-deletion',
       role: 'both',
-      load: () => import('../../pages/DataDeletion/DataDeletionPage'),
+      load: () => import('#src/pages/DataDeletion/DataDeletionPage'),
     },
     {
       name: 'StaffDeletions',
       path: 'staff/deletions',
       role: 'staff',
-      load: () => import('../../pages/staff/StaffDeletions/StaffDeletionsPage'),
+      load: () => import('#src/pages/staff/owners/StaffDeletions/StaffDeletionsPage'),
     },
   ],
 };

@@ -5,13 +5,13 @@ export default {
       name: 'Tenants',
       path: 'lots/:lotId/tenants',
       role: 'coowner',
-      load: () => import('../../pages/Tenants/TenantsPage'),
+      load: () => import('#src/pages/Tenants/TenantsPage'),
     },
     {
       name: 'TenantForm',
       path: 'lots/:lotId/tenants/form',
       role: 'coowner',
-      load: () => import('../../pages/Tenants/TenantFormPage'),
+      load: () => import('#src/pages/Tenants/TenantFormPage'),
     },
   ],
 };

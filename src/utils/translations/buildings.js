@@ -1,6 +1,6 @@
 export default {
   fr: {
-    desk: {
+    staff: {
       buildings: {
         add: 'Ajouter un immeuble',
         search: 'Nom ou adresse de l’immeuble',
@@ -110,7 +110,7 @@ export default {
     },
   },
   en: {
-    desk: {
+    staff: {
       buildings: {
         add: 'Add a building',
         search: 'Building name or address',

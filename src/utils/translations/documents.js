@@ -1,4 +1,4 @@
-import { DOCUMENT_KIND_NAMES } from '../../../domain/names/documentKinds';
+import { DOCUMENT_KIND_NAMES } from '#domain/names/documentKinds';
 
 export default {
   fr: {

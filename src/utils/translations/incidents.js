@@ -1,5 +1,5 @@
 // Following an incident: its names, lists, thread and statuses.
-import { INCIDENT_CATEGORY_NAMES } from '../../../domain/names/incidentCategories';
+import { INCIDENT_CATEGORY_NAMES } from '#domain/names/incidentCategories';
 
 export default {
   fr: {

@@ -1,8 +1,6 @@
-import account from './account';
 import buildings from './buildings';
 import callBatches from './callBatches';
 import contacts from './contacts';
-import desk from './desk';
 import documents from './documents';
 import imports from './imports';
 import incidentReports from './incidentReports';
@@ -15,14 +13,16 @@ import operations from './operations';
 import payments from './payments';
 import performance from './performance';
 import privacy from './privacy';
+import profile from './profile';
+import staff from './staff';
 import tenants from './tenants';
 
 export const onDemand = [
-  account,
+  profile,
   buildings,
   callBatches,
   contacts,
-  desk,
+  staff,
   documents,
   imports,
   incidentReports,

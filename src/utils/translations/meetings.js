@@ -1,4 +1,4 @@
-import { MEETING_KIND_NAMES } from '../../../domain/names/meetingKinds';
+import { MEETING_KIND_NAMES } from '#domain/names/meetingKinds';
 
 export default {
   fr: {

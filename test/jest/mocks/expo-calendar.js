@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { device } from '../device.js';
+import { device } from '#test/jest/device.js';
 
 export const EntityTypes = { EVENT: 'event', REMINDER: 'reminder' };
 

@@ -1,4 +1,4 @@
-import { device } from '../device.js';
+import { device } from '#test/jest/device.js';
 
 export const ExecutionEnvironment = { Bare: 'bare', Standalone: 'standalone', StoreClient: 'storeClient' };
 

@@ -1,4 +1,4 @@
-import { takePickedFiles } from '../device.js';
+import { takePickedFiles } from '#test/jest/device.js';
 
 export async function getDocumentAsync() {
   const assets = takePickedFiles();

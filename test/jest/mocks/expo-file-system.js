@@ -1,4 +1,4 @@
-import { device, pathOf } from '../device.js';
+import { device, pathOf } from '#test/jest/device.js';
 
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
 

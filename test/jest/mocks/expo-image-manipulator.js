@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { device, pathOf } from '../device.js';
+import { device, pathOf } from '#test/jest/device.js';
 
 export const SaveFormat = { JPEG: 'jpeg' };
 

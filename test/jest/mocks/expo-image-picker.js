@@ -1,4 +1,4 @@
-import { device, takePickedFiles } from '../device.js';
+import { device, takePickedFiles } from '#test/jest/device.js';
 
 function pick() {
   const assets = takePickedFiles().map(({ uri, name, mimeType }) => ({

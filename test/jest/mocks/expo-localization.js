@@ -1,3 +1,3 @@
-import { device } from '../device.js';
+import { device } from '#test/jest/device.js';
 
 export const getLocales = () => [{ languageCode: device.locale, languageTag: device.locale }];

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { device, emit, listen } from '../device.js';
-import { pushDevice, requireFcmToken } from '../pushDevice.js';
+import { device, emit, listen } from '#test/jest/device.js';
+import { pushDevice, requireFcmToken } from '#test/jest/pushDevice.js';
 
 const APNS_TOKEN = 'a1'.repeat(32);
 const isIos = Platform.OS === 'ios';

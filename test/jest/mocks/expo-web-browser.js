@@ -1,4 +1,4 @@
-import { device } from '../device.js';
+import { device } from '#test/jest/device.js';
 
 /** The system browser, in which `device.person` goes through the real sign-in pages. */
 export async function openAuthSessionAsync(url, redirectUrl) {

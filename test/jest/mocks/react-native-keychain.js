@@ -1,4 +1,4 @@
-import { device } from '../device.js';
+import { device } from '#test/jest/device.js';
 
 export const ACCESSIBLE = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly',

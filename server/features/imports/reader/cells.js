@@ -1,4 +1,4 @@
-import { foldText } from '../../../../domain/words.js';
+import { foldText } from '#domain/words.js';
 
 /** @typedef {string | number | Date} Cell An empty cell is the empty string. */
 

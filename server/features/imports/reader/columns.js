@@ -1,7 +1,7 @@
-import { LOT_LIMITS } from '../../../../domain/buildings.js';
-import { columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '../../../../domain/imports.js';
-import { GENERAL_KEY } from '../../../../domain/shares.js';
-import { foldText } from '../../../../domain/words.js';
+import { LOT_LIMITS } from '#domain/buildings.js';
+import { columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '#domain/imports.js';
+import { GENERAL_KEY } from '#domain/shares.js';
+import { foldText } from '#domain/words.js';
 import { isBlank, startsWithDigit, textOf } from './cells.js';
 import { finding } from './findings.js';
 import { isGarbled } from './garbled.js';
@@ -9,7 +9,7 @@ import { keyNameOf, meaningOf, RANK } from './headings.js';
 import { readLotType } from './lotTypes.js';
 
 /**
- * @import { ColumnRole } from '../../../../domain/imports.js'
+ * @import { ColumnRole } from '#domain/imports.js'
  * @import { Cell } from './cells.js'
  * @import { Finding } from './findings.js'
  */

@@ -1,5 +1,5 @@
-import { LOT_LIMITS } from '../../../../domain/buildings.js';
-import { foldText } from '../../../../domain/words.js';
+import { LOT_LIMITS } from '#domain/buildings.js';
+import { foldText } from '#domain/words.js';
 import { Unreadable } from './findings.js';
 
 /** @import { Cell } from './cells.js' */

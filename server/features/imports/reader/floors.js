@@ -1,5 +1,5 @@
-import { LOT_LIMITS } from '../../../../domain/buildings.js';
-import { foldText } from '../../../../domain/words.js';
+import { LOT_LIMITS } from '#domain/buildings.js';
+import { foldText } from '#domain/words.js';
 import { textOf } from './cells.js';
 import { Unreadable } from './findings.js';
 

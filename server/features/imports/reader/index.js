@@ -6,8 +6,8 @@ import { readLotRows } from './lotRows.js';
 import { readSheets } from './sheets.js';
 
 /**
- * @import { LotType } from '../../../../domain/schemas/lots.js'
- * @import { ColumnRole } from '../../../../domain/imports.js'
+ * @import { LotType } from '#domain/schemas/lots.js'
+ * @import { ColumnRole } from '#domain/imports.js'
  * @import { Column } from './columns.js'
  */
 

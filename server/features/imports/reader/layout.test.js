@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { strToU8, zipSync } from 'fflate';
-import { IMPORT_LIMITS } from '../../../../domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/imports.js';
 import { readLots } from './index.js';
 
 const read = (rows, corrections) => readLots(Buffer.from(rows.join('\n')), corrections);

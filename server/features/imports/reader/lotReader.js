@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
-import { LOT_LIMITS } from '../../../../domain/buildings.js';
+import { LOT_LIMITS } from '#domain/buildings.js';
 import { isBlank, textOf } from './cells.js';
 import { sharesReader, surfaceReader } from './figures.js';
 import { finding, Unreadable } from './findings.js';
@@ -11,7 +11,7 @@ import { readLotType } from './lotTypes.js';
 import { joinOwnerNames, readEmails, readName } from './people.js';
 
 /**
- * @import { LotType } from '../../../../domain/schemas/lots.js'
+ * @import { LotType } from '#domain/schemas/lots.js'
  * @import { Cell } from './cells.js'
  * @import { Column } from './columns.js'
  * @import { Finding } from './findings.js'

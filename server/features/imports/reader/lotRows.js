@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
-import { lotNumberKey } from '../../../../domain/buildings.js';
-import { IMPORT_LIMITS } from '../../../../domain/imports.js';
+import { lotNumberKey } from '#domain/buildings.js';
+import { IMPORT_LIMITS } from '#domain/imports.js';
 import { textOf } from './cells.js';
 import { finding, Unreadable } from './findings.js';
 import { namesABuilding } from './headings.js';
@@ -9,7 +9,7 @@ import { createLotReader } from './lotReader.js';
 import { kindOfRow } from './rowKinds.js';
 
 /**
- * @import { LotType } from '../../../../domain/schemas/lots.js'
+ * @import { LotType } from '#domain/schemas/lots.js'
  * @import { Cell } from './cells.js'
  * @import { Column } from './columns.js'
  * @import { Header } from './header.js'

@@ -1,6 +1,6 @@
-import { wordsOf } from '../../../../domain/words.js';
+import { wordsOf } from '#domain/words.js';
 
-/** @import { LotType } from '../../../../domain/schemas/lots.js' */
+/** @import { LotType } from '#domain/schemas/lots.js' */
 
 /** @type {Record<LotType, string>} */
 const NAMES = {

@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq.js';
-import { LOT_LIMITS } from '../../../../domain/buildings.js';
-import { isEmail } from '../../../../domain/email.js';
-import { foldText } from '../../../../domain/words.js';
+import { LOT_LIMITS } from '#domain/buildings.js';
+import { isEmail } from '#domain/email.js';
+import { foldText } from '#domain/words.js';
 import { textOf } from './cells.js';
 import { Unreadable } from './findings.js';
 import { isGarbled } from './garbled.js';

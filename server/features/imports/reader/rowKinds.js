@@ -1,8 +1,8 @@
-import { foldText } from '../../../../domain/words.js';
+import { foldText } from '#domain/words.js';
 import { isBlank, startsWithDigit, textOf } from './cells.js';
 
 /**
- * @import { ColumnRole } from '../../../../domain/imports.js'
+ * @import { ColumnRole } from '#domain/imports.js'
  * @import { Cell } from './cells.js'
  * @import { Column } from './columns.js'
  */

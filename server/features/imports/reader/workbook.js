@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import readExcelFile from 'read-excel-file/universal';
 import yauzl from 'yauzl';
-import { IMPORT_LIMITS } from '../../../../domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/imports.js';
 import { finding, Unreadable } from './findings.js';
 
 const MAX_PARTS = 2000;

@@ -1,17 +1,17 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Glyph } from '../../../components/Glyph';
-import { Plate } from '../../../components/Plate';
-import { Text } from '../../../components/Text';
-import { space, useIsWide } from '../../../components/theme';
-import { Touchable } from '../../../components/Touchable';
-import { formatNumber } from '../../../utils/format';
-import { openPage } from '../../../utils/navigation';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { Glyph } from '#src/components/basics/Glyph';
+import { Plate } from '#src/components/basics/Plate';
+import { Text } from '#src/components/basics/Text';
+import { Touchable } from '#src/components/basics/Touchable';
+import { space, useIsWide } from '#src/components/theme';
+import { formatNumber } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 
-/** @param {{ page: string, count: number }} props */
+/** @param {{ page: import('#src/utils/pageParams').PageName, count: number }} props */
 function Queue({ page, count }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -31,18 +31,18 @@ function Queue({ page, count }) {
   );
 }
 
-/** @param {{ counts: import('../../../../domain/schemas/desk').DeskCounts }} props */
+/** @param {{ counts: import('#domain/schemas/staffHome').StaffCounts }} props */
 export function Queues({ counts }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   return (
     <>
       {counts.urgentIncidents > 0 && (
-        <Banner tone="danger" message={t('desk.home.urgent', { count: counts.urgentIncidents })}>
+        <Banner tone="danger" message={t('staff.home.urgent', { count: counts.urgentIncidents })}>
           <Button
             isCompact
             variant="danger"
-            label={t('desk.home.seeIncidents')}
+            label={t('staff.home.seeIncidents')}
             onPress={() => openPage('StaffIncidents')}
           />
         </Banner>
@@ -57,13 +57,13 @@ export function Queues({ counts }) {
       {counts.paymentFlags > 0 && (
         <Banner
           tone="waiting"
-          title={t('desk.home.flags', { count: counts.paymentFlags })}
-          message={t('desk.home.flagsMessage')}
+          title={t('staff.home.flags', { count: counts.paymentFlags })}
+          message={t('staff.home.flagsMessage')}
         >
           <Button
             isCompact
             variant="secondary"
-            label={t('desk.home.seeFlags')}
+            label={t('staff.home.seeFlags')}
             onPress={() => openPage('StaffPayments')}
           />
         </Banner>

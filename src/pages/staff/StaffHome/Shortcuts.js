@@ -8,31 +8,36 @@ import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Phone from 'lucide-react-native/icons/phone';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useTranslation } from 'react-i18next';
-import { Columns } from '../../../components/Columns';
-import { Row } from '../../../components/Row';
-import { Section } from '../../../components/Section';
-import { openPage } from '../../../utils/navigation';
+import { Columns } from '#src/components/basics/Columns';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { openPage } from '#src/utils/navigation';
 
-const FORMS = [
+const FORMS = /** @type {const} */ ([
   { page: 'StaffCallBatchForm', label: 'buildingCall', icon: ReceiptEuro },
   { page: 'StaffCallForm', label: 'lotCall', icon: Euro },
   { page: 'StaffInvitationForm', label: 'invitation', icon: MailPlus },
   { page: 'StaffMeetingForm', label: 'meeting', icon: CalendarPlus },
   { page: 'StaffContactForm', label: 'contact', icon: Phone },
-];
-const LISTS = { StaffBuildings: Building, StaffCalls: Banknote, StaffArrears: ClockAlert, StaffInvitations: Mail };
+]);
+const LISTS = /** @type {const} */ ([
+  ['StaffBuildings', Building],
+  ['StaffCalls', Banknote],
+  ['StaffArrears', ClockAlert],
+  ['StaffInvitations', Mail],
+]);
 
 export function Shortcuts() {
   const { t } = useTranslation();
   return (
     <Columns>
-      <Section title={t('desk.home.create')}>
+      <Section title={t('staff.home.create')}>
         {FORMS.map(({ page, label, icon }) => (
-          <Row key={page} icon={icon} title={t(`desk.home.${label}`)} onPress={() => openPage(page)} />
+          <Row key={page} icon={icon} title={t(`staff.home.${label}`)} onPress={() => openPage(page)} />
         ))}
       </Section>
-      <Section title={t('desk.home.browse')}>
-        {Object.entries(LISTS).map(([page, icon]) => (
+      <Section title={t('staff.home.browse')}>
+        {LISTS.map(([page, icon]) => (
           <Row key={page} icon={icon} title={t(`menu.${page}`)} onPress={() => openPage(page)} />
         ))}
       </Section>

@@ -1,22 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
-import { SearchInput } from '../../../components/SearchInput';
-import { StatusNotice } from '../../../components/StatusNotice';
-import { useGetDeskCountsQuery } from '../../../redux/desk';
-import { useUser } from '../../../redux/session';
+import { SearchInput } from '#src/components/lists/SearchInput';
+import { QueryState } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { useGetStaffCountsQuery } from '#src/redux/staffHome';
+import { useUser } from '#src/redux/users/session';
 import { FirstBuildingGuide } from './FirstBuildingGuide';
 import { Queues } from './Queues';
 import { SearchResults } from './SearchResults';
 import { Shortcuts } from './Shortcuts';
+import { StatusNotice } from './StatusNotice';
 
 const REFRESH_MS = 60_000;
 
 export default function StaffHomePage() {
   const { t } = useTranslation();
   const user = useUser();
-  const query = useGetDeskCountsQuery(undefined, { pollingInterval: REFRESH_MS, skipPollingIfUnfocused: true });
+  const query = useGetStaffCountsQuery(undefined, { pollingInterval: REFRESH_MS, skipPollingIfUnfocused: true });
   const [text, setText] = useState('');
   const isEmptyPortal = query.currentData?.hasBuildings === false;
 
@@ -34,7 +34,7 @@ export default function StaffHomePage() {
             <FirstBuildingGuide />
           ) : (
             <>
-              <SearchInput label={t('desk.search.label')} onSearch={setText} />
+              <SearchInput label={t('staff.search.label')} onSearch={setText} />
               {text ? (
                 <SearchResults text={text} />
               ) : (

@@ -1,4 +1,4 @@
-import { device } from '../../device.js';
+import { device } from '#test/jest/device.js';
 
 export default {
   getItem: async (key) => device.storage.get(key) ?? null,

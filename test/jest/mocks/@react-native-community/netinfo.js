@@ -1,4 +1,4 @@
-import { device, listen } from '../../device.js';
+import { device, listen } from '#test/jest/device.js';
 
 const state = () => ({
   type: device.isOnline ? 'wifi' : 'none',

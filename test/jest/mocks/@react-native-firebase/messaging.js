@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { listen } from '../../device.js';
-import { pushDevice, requireFcmToken } from '../../pushDevice.js';
+import { listen } from '#test/jest/device.js';
+import { pushDevice, requireFcmToken } from '#test/jest/pushDevice.js';
 
 if (Platform.OS !== 'ios') throw new Error('This module is linked for iOS only.');
 

@@ -1,0 +1,23 @@
+import { Type } from 'typebox';
+import { BuildingRow, LotRow, SearchText } from './buildings.js';
+
+/** @import { Static } from 'typebox' */
+
+export const StaffCounts = Type.Object({
+  hasBuildings: Type.Boolean(),
+  openRequests: Type.Integer(),
+  openIncidents: Type.Integer(),
+  urgentIncidents: Type.Integer(),
+  deletionRequests: Type.Integer(),
+  paymentFlags: Type.Integer(),
+});
+/** @typedef {Static<typeof StaffCounts>} StaffCounts */
+
+export const SearchQuery = Type.Object({ q: SearchText });
+
+export const SearchResults = Type.Object({
+  buildings: Type.Array(BuildingRow),
+  lots: Type.Array(LotRow),
+  hasMore: Type.Boolean({ description: 'More match than are listed: add a word.' }),
+});
+/** @typedef {Static<typeof SearchResults>} SearchResults */

@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { foldText } from '#domain/words.js';
+import { fromHeldLots } from '#server/features/buildings/queries.js';
+
+/** @import { LotType } from '#domain/schemas/lots.js' */
+/** @import { Db } from '#server/db/database.js' */
+
+/**
+ * A lot with its current holding.
+ * @typedef {object} HeldLot
+ * @property {string} id
+ * @property {string} holdingId
+ * @property {string} number
+ * @property {LotType} type
+ * @property {number | null} floor
+ * @property {number | null} surfaceM2
+ * @property {number} shares
+ * @property {Record<string, number>} keys
+ * @property {string} ownerName
+ */
+
+/**
+ * All the lots of a building, in order.
+ * @param {Db} db
+ * @param {string} buildingId
+ */
+export const findHeldLots = (db, buildingId) =>
+  fromHeldLots(db)
+    .select(['lots.id', 'holdings.id as holdingId', 'number', 'type', 'floor', 'surfaceM2', 'shares', 'keys'])
+    .select(['ownerName', 'startedOn'])
+    .where('buildingId', '=', buildingId)
+    .orderBy('position')
+    .execute();
+
+/**
+ * Gives a key the spelling that the building already has, so that "ascenseur" and "Ascenseur" stay one key.
+ * @param {{ keys: Record<string, number> }[]} lots
+ * @returns {(name: string) => string}
+ */
+export function keySpeller(lots) {
+  const names = new Set(lots.flatMap(({ keys }) => Object.keys(keys)));
+  const spellings = new Map([...names].map((name) => [foldText(name), name]));
+  return (name) => spellings.get(foldText(name)) ?? name;
+}
+
+/** @param {HeldLot[]} lots */
+const asRows = (lots) => sql`
+  select * from rows from (jsonb_to_recordset(${JSON.stringify(lots)}::jsonb) as (
+    id uuid, "holdingId" uuid, number text, type text, floor integer, "surfaceM2" double precision, shares integer,
+    keys jsonb, "ownerName" text)) with ordinality`;
+
+/**
+ * Adds lots at the end of a building, each with its first holding. The caller holds the building's lock.
+ * @param {Db} trx
+ * @param {{ buildingId: string, createdBy: string, lots: HeldLot[] }} addition
+ */
+export async function insertLots(trx, { buildingId, createdBy, lots }) {
+  await sql`
+    with given as (${asRows(lots)}),
+    new_lots as (
+      insert into lots (id, building_id, number, position, type, floor, surface_m2, shares, keys, created_by)
+      select id, ${buildingId}, number,
+        (select coalesce(max(position), 0) from lots where building_id = ${buildingId}) + ordinality,
+        type, floor, "surfaceM2", shares, keys, ${createdBy}
+      from given)
+    insert into holdings (id, lot_id, owner_name) select "holdingId", id, "ownerName" from given`.execute(trx);
+}
+
+/**
+ * @param {Db} trx
+ * @param {HeldLot[]} lots
+ */
+export async function updateLots(trx, lots) {
+  await sql`
+    with given as (${asRows(lots)}),
+    changed_lots as (
+      update lots set number = given.number, type = given.type, floor = given.floor, surface_m2 = given."surfaceM2",
+        shares = given.shares, keys = given.keys
+      from given where lots.id = given.id)
+    update holdings set owner_name = given."ownerName"
+    from given where holdings.id = given."holdingId" and owner_name <> given."ownerName"`.execute(trx);
+}

@@ -1,3 +1,0 @@
-import { routes } from './routes.js';
-
-export default { routes };

@@ -1,0 +1,100 @@
+import { rejectionRules } from '#domain/documents.js';
+import { receiveDocument } from '#server/features/documents/upload.js';
+import { notify } from '#server/features/notifications/index.js';
+import { ApiError, assertValid } from '#server/http/errors.js';
+import { assertRequestAllows, lockRequestFor, requireRequest } from './queries.js';
+
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { RequestStatus } from '#domain/documents.js' */
+/** @import { UploadDetails } from '#domain/schemas/documents.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/**
+ * Every change of status goes through here, so that the lot's owners hear of each.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {{ id: string, status: RequestStatus, documentId?: string | null, staffMessage?: string }} change
+ */
+async function changeStatus(trx, portal, user, { id, ...change }) {
+  const { holdingId, type } = await trx
+    .updateTable('documentRequests')
+    .set({ ...change, updatedAt: portal.now() })
+    .where('id', '=', id)
+    .returning(['holdingId', 'type'])
+    .executeTakeFirstOrThrow();
+  await notify(trx, portal, {
+    kind: 'requestStatusChanged',
+    to: { holdingIds: [holdingId] },
+    exceptUserId: user.id,
+    targetType: 'documentRequest',
+    targetId: id,
+    params: { type, status: change.status },
+  });
+}
+
+/**
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {string} id
+ */
+export async function takeRequest(trx, portal, user, id) {
+  await lockRequestFor(trx, user, id, 'take');
+  await changeStatus(trx, portal, user, { id, status: 'in_progress' });
+  return requireRequest(trx, user, id);
+}
+
+/**
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {{ id: string, message: string }} rejection
+ */
+export async function rejectRequest(trx, portal, user, { id, message }) {
+  assertValid({ message }, rejectionRules);
+  await lockRequestFor(trx, user, id, 'reject');
+  await changeStatus(trx, portal, user, { id, status: 'rejected', staffMessage: message });
+  return requireRequest(trx, user, id);
+}
+
+/**
+ * The status is checked before the upload, to spare it, and again after, since a colleague may have answered meanwhile.
+ * @param {Portal} portal
+ * @param {FastifyRequest} upload
+ * @param {string} id
+ * @param {UploadDetails} details
+ */
+export async function deliverRequest(portal, upload, id, details) {
+  const { user } = upload;
+  const request = await requireRequest(portal.db, user, id);
+  const isRepeat = request.documentId === details.id?.toLowerCase();
+  if (!isRepeat) assertRequestAllows(request, 'deliver');
+  if (request.soldOn) throw new ApiError(409, 'request_lot_sold', 'The lot was sold: nobody would see the file.');
+
+  const { buildingId, holdingId, type } = request;
+  await receiveDocument(portal, upload, { kind: type, ...details, buildingId, holdingId }, async (trx, document) => {
+    await lockRequestFor(trx, user, id, 'deliver');
+    await changeStatus(trx, portal, user, { id, status: 'delivered', documentId: document.id });
+  });
+  return requireRequest(portal.db, user, id);
+}
+
+/**
+ * Puts a request back in the queue when its answer is withdrawn. The quota does not apply: it bounds what owners ask.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {string} documentId
+ */
+export async function reopenRequestAnsweredBy(trx, portal, user, documentId) {
+  const request = await trx
+    .selectFrom('documentRequests')
+    .select('id')
+    .where('documentId', '=', documentId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (request) await changeStatus(trx, portal, user, { id: request.id, status: 'in_progress', documentId: null });
+}

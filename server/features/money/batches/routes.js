@@ -1,0 +1,67 @@
+import {
+  BatchDraft,
+  BatchPreview,
+  CallBatch,
+  CallBatchQuery,
+  NewCallBatch,
+  NoticesQuery,
+} from '#domain/schemas/callBatches.js';
+import { IdParams, PageOf } from '#domain/schemas/common.js';
+import { sendFile } from '#server/http/files.js';
+import { getBatch, issueBatch, listBatches, previewBatch } from './batches.js';
+import { printBatchNotices, printCallNotice } from './notices.js';
+
+/** @type {import('#server/features/index.js').Routes} */
+export function batchRoutes(app, portal) {
+  const config = /** @type {const} */ ({ access: 'staff' });
+
+  app.post(
+    '/call-batches/preview',
+    {
+      config,
+      schema: { summary: 'What each lot would be asked for', body: BatchDraft, response: { 200: BatchPreview } },
+    },
+    ({ body }) => previewBatch(portal.db, body),
+  );
+
+  app.post(
+    '/call-batches',
+    {
+      config,
+      schema: { summary: 'Call for funds from a whole building', body: NewCallBatch, response: { 201: CallBatch } },
+    },
+    async ({ user, body }, reply) => reply.status(201).send(await issueBatch(portal, user, body)),
+  );
+
+  app.get(
+    '/call-batches',
+    {
+      config,
+      schema: {
+        summary: "Buildings' calls, newest first",
+        querystring: CallBatchQuery,
+        response: { 200: PageOf(CallBatch) },
+      },
+    },
+    ({ query }) => listBatches(portal.db, query),
+  );
+
+  app.get(
+    '/call-batches/:id',
+    { config, schema: { summary: "One building's call", params: IdParams, response: { 200: CallBatch } } },
+    ({ params }) => getBatch(portal.db, params.id),
+  );
+
+  app.get(
+    '/call-batches/:id/notices',
+    { config, schema: { summary: "A building's notices as one PDF", params: IdParams, querystring: NoticesQuery } },
+    async ({ user, params, query }, reply) =>
+      sendFile(reply, await printBatchNotices(portal, user, { batchId: params.id, ...query })),
+  );
+
+  app.get(
+    '/calls/:id/notice',
+    { schema: { summary: "A call's notice as a PDF", params: IdParams } },
+    async ({ user, params }, reply) => sendFile(reply, await printCallNotice(portal, user, params.id)),
+  );
+}

@@ -1,0 +1,86 @@
+import { parisDateOf } from '#domain/dates.js';
+import {
+  Arrears,
+  ArrearsFilter,
+  Balance,
+  BalanceQuery,
+  Call,
+  CallQuery,
+  Calls,
+  NewCall,
+} from '#domain/schemas/calls.js';
+import { IdParams, PageOf, PageQuery } from '#domain/schemas/common.js';
+import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';
+import { textsIn } from '#server/texts/index.js';
+import { arrearsRows, listArrears } from './arrears.js';
+import { issueCall } from './issue.js';
+import { findCall, listBalances, listCalls } from './queries.js';
+
+/** @type {import('#server/features/index.js').Routes} */
+export function callRoutes(app, portal) {
+  app.get(
+    '/calls',
+    {
+      schema: {
+        summary: 'Calls for funds, the latest due first',
+        querystring: CallQuery,
+        response: { 200: Calls },
+      },
+    },
+    ({ user, query }) => listCalls(portal, user, query),
+  );
+
+  app.get(
+    '/calls/:id',
+    { schema: { summary: 'One call for funds', params: IdParams, response: { 200: Call } } },
+    ({ user, params }) => findCall(portal, user, params.id),
+  );
+
+  app.post(
+    '/calls',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'Issue a call to one lot', body: NewCall, response: { 201: Call } },
+    },
+    async ({ user, body }, reply) => reply.status(201).send(await issueCall(portal, user, body)),
+  );
+
+  app.get(
+    '/balances',
+    {
+      config: { access: 'coowner' },
+      schema: {
+        summary: 'What is left to pay in each building',
+        querystring: BalanceQuery,
+        response: { 200: PageOf(Balance) },
+      },
+    },
+    ({ user, query }) => listBalances(portal, user, query),
+  );
+
+  app.get(
+    '/staff/arrears',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "The firm's arrears by building, or a building's by owner",
+        querystring: PageQuery(ArrearsFilter.properties),
+        response: { 200: Arrears },
+      },
+    },
+    ({ query }) => listArrears(portal, query),
+  );
+
+  app.get(
+    '/staff/arrears/export',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'Every late call, as CSV for French Excel', querystring: ArrearsFilter },
+    },
+    ({ user, query }, reply) => {
+      const t = textsIn(user.locale);
+      const name = t('payments.files.arrears', { date: parisDateOf(portal.now()) });
+      return sendSpreadsheet(reply, name, arrearsRows(portal, t, query.buildingId));
+    },
+  );
+}

@@ -1,0 +1,101 @@
+import { sql } from 'kysely';
+import { isPayable, statusesLeadingTo } from '#domain/calls.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { holdingVisibleTo, lockAgainstSale } from '#server/features/buildings/index.js';
+import { ApiError, notFound } from '#server/http/errors.js';
+
+/** @import { Updateable } from 'kysely' */
+/** @import { StoredCallStatus } from '#domain/calls.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { CallsTable } from '#server/db/tables/calls.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+
+/** @typedef {Awaited<ReturnType<typeof lockCalls>>[number]} LockedCall */
+
+/** @param {{ id: string }[]} rows */
+export const idsOf = (rows) => rows.map((row) => row.id);
+
+/**
+ * Every change of a call's status starts by locking it through this query. One order for all rules out deadlocks.
+ * @param {Db} trx
+ */
+export const selectForChange = (trx) =>
+  trx
+    .selectFrom('calls')
+    .select(['id', 'holdingId', 'buildingId', 'amountCents', 'dueDate', 'status', 'attemptId'])
+    .orderBy('id')
+    .forNoKeyUpdate();
+
+/** @param {Db} trx @param {string[]} ids */
+export const lockCalls = (trx, ids) => selectForChange(trx).where('id', '=', anyOf(ids)).execute();
+
+/**
+ * Locks the calls that a request names, and refuses it unless the user may see every one.
+ * @param {Db} trx
+ * @param {SignedInUser} user
+ * @param {string[]} ids
+ */
+export async function lockVisibleCalls(trx, user, ids) {
+  // A sale locks the holding and then its calls, and a new payment refers to both: the same order avoids a deadlock.
+  await lockAgainstSale(trx, trx.selectFrom('calls').select('holdingId').where('id', '=', anyOf(ids)));
+  const calls = await selectForChange(trx)
+    .where('id', '=', anyOf(ids))
+    .where(holdingVisibleTo(user, 'calls.holdingId'))
+    .execute();
+  if (calls.length < new Set(ids.map((id) => id.toLowerCase())).size) throw notFound('call');
+  return calls;
+}
+
+/**
+ * Moves those of the locked calls that the status table allows, and resolves to their ids.
+ * @param {Db} trx
+ * @param {string[]} ids
+ * @param {StoredCallStatus} status
+ * @param {Updateable<CallsTable>} [changes]
+ */
+export async function moveCalls(trx, ids, status, changes) {
+  const moved = await trx
+    .updateTable('calls')
+    .set({ status, decline: null, paidAt: null, ...changes })
+    .where('id', '=', anyOf(ids))
+    .where('status', '=', anyOf(statusesLeadingTo(status)))
+    .returning('id')
+    .execute();
+  return idsOf(moved);
+}
+
+/**
+ * Frees the locked calls from an attempt that can no longer be charged. A declined call keeps its status and reason.
+ * @param {Db} trx
+ * @param {string} attemptId
+ */
+export const detachAttempt = (trx, attemptId) =>
+  trx
+    .updateTable('calls')
+    .set({ attemptId: null, status: sql`case status when 'processing' then 'open' else status end` })
+    .where('attemptId', '=', attemptId)
+    .execute();
+
+export const alreadyProcessing = () =>
+  new ApiError(409, 'already_processing', 'A card payment is under way for this call.');
+
+/** @param {LockedCall[]} calls */
+export function assertUnsettled(calls) {
+  if (calls.some((call) => call.status === 'paid'))
+    throw new ApiError(409, 'already_paid', 'This call is already paid.');
+  if (calls.some((call) => call.status === 'cancelled'))
+    throw new ApiError(409, 'call_withdrawn', 'This call was withdrawn.');
+}
+
+/** @param {LockedCall[]} calls */
+export function assertPayable(calls) {
+  assertUnsettled(calls);
+  if (!calls.every((call) => isPayable(call.status))) throw alreadyProcessing();
+}
+
+/** Each co-ownership has its own bank account. @param {LockedCall[]} calls */
+export function assertOneBuilding(calls) {
+  if (calls.some((call) => call.buildingId !== calls[0].buildingId)) {
+    throw new ApiError(400, 'several_buildings', 'One payment settles calls of one building only.');
+  }
+}

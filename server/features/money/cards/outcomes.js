@@ -1,0 +1,124 @@
+// What Stripe says of an intent becomes the status of calls and payments here, and nowhere else. Each step looks at the
+// attempt's stored status under a lock, so that hearing a thing twice, late or out of order changes nothing.
+import { sql } from 'kysely';
+import { totalOf } from '#domain/calls.js';
+import { parisDateOf } from '#domain/dates.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { detachAttempt, idsOf, lockCalls, moveCalls } from '#server/features/money/calls/status.js';
+import { raiseFlag } from './flags.js';
+
+/** @import { Selectable } from 'kysely' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { CardAttemptsTable } from '#server/db/tables/calls.js' */
+/** @import { Decline, Intent } from '#server/gateways/stripe.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/** @typedef {NonNullable<Awaited<ReturnType<typeof lockAttempt>>>} LockedAttempt */
+
+/**
+ * An attempt is always locked before its calls.
+ * @param {Db} trx
+ * @param {'id' | 'intentId'} column
+ * @param {string} value
+ */
+async function lockAttempt(trx, column, value) {
+  const attempt = await trx
+    .selectFrom('cardAttempts')
+    .selectAll()
+    .where(column, '=', value)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!attempt) return undefined;
+  const payments = await trx
+    .selectFrom('payments')
+    .select(['id', 'callId', 'amountCents'])
+    .where('groupId', '=', attempt.id)
+    .orderBy('callId')
+    .execute();
+  const calls = await lockCalls(
+    trx,
+    payments.map((payment) => payment.callId),
+  );
+  return { ...attempt, payments, calls };
+}
+
+/** @param {Db} trx @param {LockedAttempt} attempt @param {'succeeded' | 'cancelled'} status */
+async function close(trx, { id }, status) {
+  await trx.updateTable('cardAttempts').set({ status }).where('id', '=', id).execute();
+  await trx
+    .updateTable('payments')
+    .set({ status: 'cancelled' })
+    .where('groupId', '=', id)
+    .where('status', '=', 'pending')
+    .execute();
+  await detachAttempt(trx, id);
+}
+
+/** @param {Db} trx @param {LockedAttempt} attempt @param {Decline} decline */
+async function recordDecline(trx, { id, calls }, decline) {
+  await trx.updateTable('payments').set({ status: 'failed', decline }).where('groupId', '=', id).execute();
+  await moveCalls(trx, idsOf(calls.filter((call) => call.attemptId === id)), 'failed', { decline });
+}
+
+/** @param {Db} trx @param {Portal} portal @param {LockedAttempt} attempt @param {Intent} intent */
+async function recordSuccess(trx, portal, attempt, intent) {
+  const source = { stripeId: intent.id, intentId: intent.id };
+  await close(trx, attempt, 'succeeded');
+  if (intent.receivedCents !== attempt.amountCents || intent.currency !== 'eur') {
+    const paymentId = attempt.payments[0].id;
+    return raiseFlag(trx, portal, { ...source, kind: 'unmatched', amountCents: intent.receivedCents, paymentId });
+  }
+
+  const paidAt = portal.now();
+  const paidIds = await moveCalls(trx, idsOf(attempt.calls), 'paid', { paidAt });
+  await trx
+    .updateTable('payments')
+    .set({
+      status: 'succeeded',
+      decline: null,
+      date: parisDateOf(paidAt),
+      isSurplus: sql`not call_id = ${anyOf(paidIds)}`,
+    })
+    .where('groupId', '=', attempt.id)
+    .execute();
+
+  const surplus = attempt.payments.filter((payment) => !paidIds.includes(payment.callId));
+  if (surplus.length === 0) return;
+  await raiseFlag(trx, portal, { ...source, kind: 'surplus', amountCents: totalOf(surplus), paymentId: surplus[0].id });
+}
+
+/**
+ * @param {Portal} portal
+ * @param {Intent} intent From a signed webhook, or read from Stripe.
+ */
+export const applyIntent = (portal, intent) =>
+  portal.db.transaction().execute(async (trx) => {
+    const attempt = await lockAttempt(trx, 'intentId', intent.id);
+    if (!attempt) {
+      // Ours, yet unknown: the database was restored to a time before this payment.
+      if (intent.status !== 'succeeded' || !intent.attemptId) return;
+      const flag = { stripeId: intent.id, intentId: intent.id, amountCents: intent.receivedCents, paymentId: null };
+      return raiseFlag(trx, portal, { ...flag, kind: 'unmatched' });
+    }
+    if (intent.status === 'succeeded' && attempt.status !== 'succeeded')
+      return recordSuccess(trx, portal, attempt, intent);
+    if (attempt.status !== 'open') return;
+    if (intent.decline) await recordDecline(trx, attempt, intent.decline);
+    if (intent.status === 'cancelled') await close(trx, attempt, 'cancelled');
+  });
+
+/**
+ * Closes an attempt that Stripe has no say in. Without an intent that is safe, since no client secret was given out.
+ * With one that this Stripe account does not know, staff are asked to check.
+ * @param {Portal} portal
+ * @param {Pick<Selectable<CardAttemptsTable>, 'id' | 'intentId'>} seen Nothing is done if it has gained an intent since.
+ */
+export const giveUpAttempt = (portal, { id, intentId }) =>
+  portal.db.transaction().execute(async (trx) => {
+    const attempt = await lockAttempt(trx, 'id', id);
+    if (attempt?.status !== 'open' || attempt.intentId !== intentId) return;
+    await close(trx, attempt, 'cancelled');
+    if (!intentId) return;
+    const flag = { stripeId: intentId, intentId, amountCents: attempt.amountCents, paymentId: attempt.payments[0].id };
+    await raiseFlag(trx, portal, { ...flag, kind: 'unverified' });
+  });

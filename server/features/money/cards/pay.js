@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { totalOf, transferReference } from '#domain/calls.js';
+import { parisDateOf } from '#domain/dates.js';
+import { cardRefusal } from '#domain/payments.js';
+import { acceptsCards, findCall } from '#server/features/money/calls/queries.js';
+import {
+  assertOneBuilding,
+  assertPayable,
+  idsOf,
+  lockVisibleCalls,
+  moveCalls,
+} from '#server/features/money/calls/status.js';
+import { ApiError } from '#server/http/errors.js';
+import { asRefusal, cancelAttempts, withoutOpenAttempts } from './attempts.js';
+import { giveUpAttempt } from './outcomes.js';
+
+/** @import { Db } from '#server/db/database.js' */
+/** @import { StripeGateway } from '#server/gateways/stripe.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
+/** @import { LockedCall } from '#server/features/money/calls/status.js' */
+
+const CARD_REFUSALS = {
+  transfer_only: 'This building takes no card payments. Pay by transfer.',
+  below_card_minimum: 'The total is below the least that can be paid by card. Pay by transfer.',
+  above_card_maximum: 'The total is above the most that can be paid by card at once.',
+};
+
+/** @param {Db} db @param {LockedCall[]} calls */
+const findPayee = (db, [{ buildingId }]) =>
+  db
+    .selectFrom('buildings')
+    .select(['name', 'cardPayee', 'stripeAccountId'])
+    .where('id', '=', buildingId)
+    .executeTakeFirstOrThrow();
+
+/** The part of a payment row that comes from its call. @param {LockedCall} call */
+export const paymentOf = ({ id, holdingId, buildingId, amountCents }) => ({
+  callId: id,
+  holdingId,
+  buildingId,
+  amountCents,
+});
+
+/**
+ * Reserves the calls for a new attempt. Of several simultaneous requests, one gets through.
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {string[]} callIds
+ */
+function claimCalls(portal, user, callIds) {
+  /** @param {Db} trx */
+  async function lock(trx) {
+    const calls = await lockVisibleCalls(trx, user, callIds);
+    assertOneBuilding(calls);
+    assertPayable(calls);
+    const payee = await findPayee(trx, calls);
+    const refusal = cardRefusal({ acceptsCards: acceptsCards(portal, payee), amountCents: totalOf(calls) });
+    if (refusal) throw new ApiError(409, refusal, CARD_REFUSALS[refusal]);
+    return calls;
+  }
+
+  return withoutOpenAttempts(portal, lock, async (trx, calls) => {
+    const createdAt = portal.now();
+    const attempt = { id: randomUUID(), userId: user.id, amountCents: totalOf(calls), createdAt, checkedAt: createdAt };
+    await trx.insertInto('cardAttempts').values(attempt).execute();
+    await moveCalls(trx, idsOf(calls), 'processing', { attemptId: attempt.id });
+
+    const shared = { groupId: attempt.id, userId: user.id, date: parisDateOf(createdAt), createdAt };
+    const payments = await trx
+      .insertInto('payments')
+      .values(calls.map((call) => ({ ...paymentOf(call), ...shared, method: 'card', status: 'pending' })))
+      .returning(['id', 'callId'])
+      .execute();
+    return { attempt, payments, payee: await findPayee(trx, calls) };
+  });
+}
+
+/** Resolves to false if the attempt was closed while Stripe was answering. @param {Db} db @param {string} attemptId @param {string} intentId */
+const attachIntent = (db, attemptId, intentId) =>
+  db.transaction().execute(async (trx) => {
+    const attached = await trx
+      .updateTable('cardAttempts')
+      .set({ intentId })
+      .where('id', '=', attemptId)
+      .where('status', '=', 'open')
+      .returning('id')
+      .executeTakeFirst();
+    if (attached)
+      await trx.updateTable('payments').set({ reference: intentId }).where('groupId', '=', attemptId).execute();
+    return attached !== undefined;
+  });
+
+/**
+ * The client secret leaves only once its intent is stored on an open attempt. So whatever crashes, an intent that the
+ * database does not know can never be charged.
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {string[]} requestedIds The first is the call whose payment is named in the reply.
+ */
+export async function startCardPayment(portal, user, requestedIds) {
+  const { attempt, payments, payee } = await claimCalls(portal, user, requestedIds);
+  const stripe = /** @type {StripeGateway} */ (portal.stripe);
+  const callIds = payments.map((payment) => payment.callId);
+
+  const intent = await stripe
+    .createIntent({
+      attemptId: attempt.id,
+      amountCents: attempt.amountCents,
+      description: `${payee.name} · ${transferReference(callIds)}`,
+      connectedAccountId: payee.stripeAccountId,
+    })
+    .catch(async (error) => {
+      await giveUpAttempt(portal, { id: attempt.id, intentId: null });
+      throw asRefusal(portal, error);
+    });
+
+  if (!(await attachIntent(portal.db, attempt.id, intent.id))) {
+    // Only to keep Stripe's dashboard tidy: nobody holds this intent's secret.
+    await stripe.cancelIntent(intent.id).catch((error) => asRefusal(portal, error));
+    throw new ApiError(409, 'payment_interrupted', 'The call changed while the payment was starting.');
+  }
+  const paymentId = payments[callIds.indexOf(requestedIds[0].toLowerCase())].id;
+  return { clientSecret: intent.clientSecret, paymentId, amountCents: attempt.amountCents, callIds };
+}
+
+/**
+ * The owner closed the card sheet. Stripe, not the app, says whether the call ends up paid, declined or open again.
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {string} callId
+ * @param {string | undefined} paymentId Which attempt is meant, so that a late request leaves a newer one alone.
+ */
+export async function releaseCall(portal, user, callId, paymentId) {
+  const call = await findCall(portal, user, callId);
+  if (!call.attemptId) return call;
+  if (call.payerId !== user.id) {
+    if (call.status !== 'processing') return call;
+    throw new ApiError(409, 'paid_by_joint_owner', 'Another owner of this lot is paying this call.');
+  }
+  if (paymentId) {
+    const meant = portal.db
+      .selectFrom('payments')
+      .select('id')
+      .where('id', '=', paymentId)
+      .where('groupId', '=', call.attemptId);
+    if (!(await meant.executeTakeFirst())) return call;
+  }
+  await cancelAttempts(portal, [call.attemptId]);
+  return findCall(portal, user, callId);
+}

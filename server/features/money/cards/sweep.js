@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import chunk from 'lodash/chunk.js';
+import { ATTEMPT_MINUTES } from '#domain/payments.js';
+import { asRefusal, cancelAttempt, refreshAttempt } from './attempts.js';
+
+/** @import { Portal } from '#server/portal.js' */
+
+const MINUTE_MS = 60_000;
+/** Time for a webhook to come, and for Pay to hear back from Stripe. */
+const GRACE_MS = 30_000;
+const ATTEMPTS_PER_SWEEP = 500;
+const ATTEMPTS_AT_ONCE = 5;
+
+/**
+ * After a sale, an unlinking or a deletion, nobody can release the attempt.
+ * @type {import('kysely').RawBuilder<boolean>}
+ */
+const hasPayerLeft = sql`exists (
+  select from payments where payments.group_id = card_attempts.id and not exists (
+    select from holding_owners where holding_id = payments.holding_id and user_id = payments.user_id))`;
+
+/**
+ * Settles what no webhook and no app reported: lost webhooks, apps killed with the sheet open, a crash during Pay.
+ * @param {Portal} portal
+ */
+export async function sweepAttempts(portal) {
+  const now = portal.now();
+  const attempts = await portal.db
+    .selectFrom('cardAttempts')
+    .select(['id', 'intentId', 'createdAt', hasPayerLeft.as('hasPayerLeft')])
+    .where('status', '=', sql.lit('open'))
+    .where('createdAt', '<=', new Date(now.getTime() - GRACE_MS))
+    .orderBy('checkedAt')
+    .limit(ATTEMPTS_PER_SWEEP)
+    .execute();
+
+  /** @param {(typeof attempts)[number]} attempt */
+  async function settle(attempt) {
+    // One that keeps failing goes to the back, rather than holding up the others.
+    await portal.db.updateTable('cardAttempts').set({ checkedAt: now }).where('id', '=', attempt.id).execute();
+    const isExpired = now.getTime() - attempt.createdAt.getTime() >= ATTEMPT_MINUTES * MINUTE_MS;
+    const isAbandoned = isExpired || attempt.hasPayerLeft || !attempt.intentId;
+    return isAbandoned ? cancelAttempt(portal, attempt) : refreshAttempt(portal, attempt);
+  }
+
+  const failures = [];
+  for (const group of chunk(attempts, ATTEMPTS_AT_ONCE)) {
+    const results = await Promise.allSettled(group.map(settle));
+    const reasons = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+    failures.push(...reasons);
+    const isStripeDown = reasons.length === ATTEMPTS_AT_ONCE;
+    if (isStripeDown) break;
+  }
+  if (failures.length > 0) throw asRefusal(portal, failures[0]);
+}

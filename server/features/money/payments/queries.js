@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { callReference, totalOf } from '#domain/calls.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { holdingVisibleTo, isOfLot } from '#server/features/buildings/index.js';
+import { staffActionFor, staffName } from '#server/features/money/calls/queries.js';
+import { idsOf } from '#server/features/money/calls/status.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
+
+/** @import { InferResult, RawBuilder } from 'kysely' */
+/** @import { PaymentQuery } from '#domain/schemas/payments.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/** Money that arrived, even if it has been reversed since. */
+export const WAS_RECEIVED = /** @type {RawBuilder<boolean>} */ (sql`payments.status in ('succeeded', 'reversed')`);
+export const IN_ORDER = ['payments.date', 'payments.createdAt', 'payments.id'];
+
+/** @param {Db} db */
+export const selectDetails = (db) =>
+  db
+    .selectFrom('payments')
+    .innerJoin('calls', 'calls.id', 'payments.callId')
+    .innerJoin('holdings', 'holdings.id', 'payments.holdingId')
+    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .innerJoin('buildings', 'buildings.id', 'payments.buildingId')
+    .selectAll('payments')
+    .select([
+      staffName('payments.recordedBy').as('recordedByName'),
+      staffName('payments.reversedBy').as('reversedByName'),
+    ])
+    .select(['calls.label', 'holdings.lotId', 'holdings.ownerName', 'lots.number as lotNumber'])
+    .select(['buildings.name as buildingName', 'buildings.address as buildingAddress']);
+
+/** @param {SignedInUser} user @param {InferResult<ReturnType<typeof selectDetails>>[number]} row */
+function toPayment(user, row) {
+  const isCard = row.method === 'card';
+  return {
+    ...row,
+    processorIntentId: isCard ? row.reference : null,
+    callReference: callReference(row.callId),
+    recording: staffActionFor(user, { at: isCard ? null : row.createdAt, by: row.recordedByName, reason: row.note }),
+    reversal: staffActionFor(user, { at: row.reversedAt, by: row.reversedByName, reason: row.reversalReason }),
+  };
+}
+
+/**
+ * Staff see the money that arrived. An owner also sees what is pending or was declined, but not sheets closed unused.
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {PaymentQuery} filters
+ */
+export async function listPayments({ db }, user, filters) {
+  const { lotId, buildingId, from, to } = filters;
+  let query = db.selectFrom('payments').select('id').where(holdingVisibleTo(user, 'payments.holdingId'));
+  query = user.role === 'staff' ? query.where(WAS_RECEIVED) : query.where('status', '<>', sql.lit('cancelled'));
+  if (lotId) query = query.where(isOfLot('payments.holdingId', lotId));
+  if (buildingId) query = query.where('buildingId', '=', buildingId);
+  if (from) query = query.where('date', '>=', from);
+  if (to) query = query.where('date', '<=', to);
+
+  const { items, next } = await paginate(query, filters, { by: IN_ORDER, direction: 'desc' });
+  const rows = await selectDetails(db)
+    .where('payments.id', '=', anyOf(idsOf(items)))
+    .orderBy(sql`array_position(${idsOf(items)}::uuid[], payments.id)`)
+    .execute();
+  return { items: rows.map((row) => toPayment(user, row)), next };
+}
+
+/** @param {Portal} portal @param {SignedInUser} user @param {string} id */
+export async function findReceipt({ db }, user, id) {
+  const rows = await selectDetails(db)
+    .where('payments.groupId', '=', db.selectFrom('payments').select('groupId').where('id', '=', id))
+    .where(holdingVisibleTo(user, 'payments.holdingId'))
+    .orderBy('lots.position')
+    .orderBy('calls.dueDate')
+    .execute();
+  const lines = rows.map((row) => toPayment(user, row));
+  const payment = lines.find((line) => line.id === id.toLowerCase());
+  if (!payment) throw notFound('payment');
+  const totalCents = totalOf(lines.filter((line) => line.status === payment.status));
+  return { payment, lines, totalCents, buildingAddress: payment.buildingAddress };
+}

@@ -1,0 +1,74 @@
+import { Call } from '#domain/schemas/calls.js';
+import { IdParams, PageOf } from '#domain/schemas/common.js';
+import {
+  Payment,
+  PaymentQuery,
+  PayRequest,
+  Receipt,
+  ReleaseRequest,
+  StartedPayment,
+} from '#domain/schemas/payments.js';
+import { releaseCall, startCardPayment } from '#server/features/money/cards/pay.js';
+import { sendFile } from '#server/http/files.js';
+import { findReceipt, listPayments } from './queries.js';
+import { printReceipt } from './receiptPdf.js';
+
+/** @import { App } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/** @param {App} app @param {Portal} portal */
+export function ownerRoutes(app, portal) {
+  app.post(
+    '/calls/:id/pay',
+    {
+      config: { access: 'coowner' },
+      schema: {
+        summary: 'Start a card payment',
+        params: IdParams,
+        body: PayRequest,
+        response: { 200: StartedPayment },
+      },
+    },
+    ({ user, params, body }) => startCardPayment(portal, user, [params.id, ...(body.callIds ?? [])]),
+  );
+
+  app.post(
+    '/calls/:id/release',
+    {
+      config: { access: 'coowner' },
+      schema: {
+        summary: 'Say that the card sheet was closed',
+        params: IdParams,
+        body: ReleaseRequest,
+        response: { 200: Call },
+      },
+    },
+    ({ user, params, body }) => releaseCall(portal, user, params.id, body.paymentId),
+  );
+
+  app.get(
+    '/payments',
+    {
+      schema: { summary: 'Payments, the latest first', querystring: PaymentQuery, response: { 200: PageOf(Payment) } },
+    },
+    ({ user, query }) => listPayments(portal, user, query),
+  );
+
+  app.get(
+    '/payments/:id',
+    {
+      schema: {
+        summary: 'A payment, with the others made together with it',
+        params: IdParams,
+        response: { 200: Receipt },
+      },
+    },
+    ({ user, params }) => findReceipt(portal, user, params.id),
+  );
+
+  app.get(
+    '/payments/:id/receipt',
+    { schema: { summary: "A payment's receipt, as a PDF", params: IdParams } },
+    async ({ user, params }, reply) => sendFile(reply, await printReceipt(portal, user, params.id)),
+  );
+}

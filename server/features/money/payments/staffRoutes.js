@@ -1,0 +1,99 @@
+import { periodRules } from '#domain/payments.js';
+import { BatchWithdrawal, Call, Reason } from '#domain/schemas/calls.js';
+import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
+import { Flag, Period, PeriodTotals, Receipt, RecordedPayment, Reversal } from '#domain/schemas/payments.js';
+import { closeFlag, listOpenFlags } from '#server/features/money/cards/flags.js';
+import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';
+import { assertValid } from '#server/http/errors.js';
+import { textsIn } from '#server/texts/index.js';
+import { recordPayment, reversePayment, withdrawBatch, withdrawCall } from './moneyIn.js';
+import { periodRows, sumPeriod } from './period.js';
+
+/** @import { App } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+const config = /** @type {const} */ ({ access: 'staff' });
+
+/** @param {App} app @param {Portal} portal */
+export function staffRoutes(app, portal) {
+  app.post(
+    '/payments',
+    { config, schema: { summary: 'Record a transfer or cheque', body: RecordedPayment, response: { 201: Receipt } } },
+    async ({ user, body }, reply) => reply.status(201).send(await recordPayment(portal, user, body)),
+  );
+
+  app.post(
+    '/payments/:id/reverse',
+    { config, schema: { summary: 'Reverse a payment', params: IdParams, body: Reversal, response: { 200: Receipt } } },
+    ({ user, params, body }) => reversePayment(portal, user, params.id, body),
+  );
+
+  app.post(
+    '/calls/:id/withdraw',
+    { config, schema: { summary: 'Withdraw an unpaid call', params: IdParams, body: Reason, response: { 200: Call } } },
+    ({ user, params, body }) => withdrawCall(portal, user, params.id, body),
+  );
+
+  app.post(
+    '/call-batches/:id/withdraw',
+    {
+      config,
+      schema: {
+        summary: "Withdraw a batch's unpaid calls",
+        params: IdParams,
+        body: Reason,
+        response: { 200: BatchWithdrawal },
+      },
+    },
+    ({ user, params, body }) => withdrawBatch(portal, user, params.id, body),
+  );
+
+  app.get(
+    '/staff/payments/totals',
+    {
+      config,
+      schema: {
+        summary: 'What was received and reversed in a period',
+        querystring: Period,
+        response: { 200: PeriodTotals },
+      },
+    },
+    async ({ query }) => {
+      assertValid(query, periodRules);
+      return sumPeriod(portal.db, query);
+    },
+  );
+
+  app.get(
+    '/staff/payments/export',
+    { config, schema: { summary: "A period's payments and reversals, as CSV for French Excel", querystring: Period } },
+    async ({ user, query }, reply) => {
+      assertValid(query, periodRules);
+      const t = textsIn(user.locale);
+      const name = t('payments.files.period', { from: query.from, to: query.to });
+      return sendSpreadsheet(reply, name, periodRows(portal.db, t, query));
+    },
+  );
+
+  app.get(
+    '/staff/payment-flags',
+    {
+      config,
+      schema: {
+        summary: 'Refunds, disputes and stray money to look at',
+        querystring: PageQuery({}),
+        response: { 200: PageOf(Flag) },
+      },
+    },
+    ({ query }) => listOpenFlags(portal.db, query),
+  );
+
+  app.post(
+    '/staff/payment-flags/:id/close',
+    { config, schema: { summary: 'Mark a flag as dealt with', params: IdParams, response: { 204: NoContent } } },
+    async ({ user, params }, reply) => {
+      await closeFlag(portal, user, params.id);
+      return reply.status(204).send(null);
+    },
+  );
+}

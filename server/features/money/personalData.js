@@ -1,0 +1,44 @@
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/**
+ * The law keeps a payment's amount, date and reference. Who paid, and why a card was declined, go.
+ * @param {Db} trx
+ * @param {Portal} _portal
+ * @param {{ userId: string, soleHoldingIds: string[] }} account
+ */
+export async function erasePersonalData(trx, _portal, { userId }) {
+  await trx.updateTable('cardAttempts').set({ userId: null }).where('userId', '=', userId).execute();
+  const declined = trx
+    .selectFrom('payments')
+    .select('callId')
+    .where('userId', '=', userId)
+    .where('status', '=', 'failed');
+  await trx.updateTable('calls').set({ decline: null }).where('id', 'in', declined).execute();
+  await trx.updateTable('payments').set({ userId: null, decline: null }).where('userId', '=', userId).execute();
+}
+
+/**
+ * The calls and payments of the user's lots, and the payments that they made for lots since sold.
+ * @param {Db} db
+ * @param {string} userId
+ */
+export async function exportPersonalData(db, userId) {
+  const holdings = db.selectFrom('holdingOwners').select('holdingId').where('userId', '=', userId);
+  const calls = await db
+    .selectFrom('calls')
+    .innerJoin('holdings', 'holdings.id', 'calls.holdingId')
+    .select(['calls.id', 'lotId', 'label', 'amountCents', 'dueDate', 'status', 'paidAt'])
+    .where('holdingId', 'in', holdings)
+    .orderBy('dueDate')
+    .execute();
+  const selectPayments = db
+    .selectFrom('payments')
+    .select(['id', 'callId', 'amountCents', 'method', 'status', 'date', 'reference', 'decline']);
+  const payments = await selectPayments
+    .where('holdingId', 'in', holdings)
+    .union(selectPayments.where('userId', '=', userId))
+    .orderBy('date')
+    .execute();
+  return { calls, payments };
+}

@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import fc from 'fast-check';
+import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
+import { moneySteps } from '#test/support/money.js';
+import { startTestPortal } from '#test/support/portal.js';
+
+const t = await startTestPortal();
+const { stripe } = t.standIns;
+const { issue, read, intentsOf, sweepAfter, recordCheque, flagsOf, calmStripe } = moneySteps(t);
+after(() => t.stop());
+
+const owner = await t.createOwner();
+const spouse = await t.createOwner({ lots: owner.lots });
+
+/** Everything that can happen to two calls. `pick` chooses among the calls, or among the sheets ever opened. */
+const STEPS = {
+  async pay({ calls, sheets }, pick) {
+    const callIds = pick === 2 ? calls.map((call) => call.id) : [];
+    const reply = await (pick === 3 ? spouse : owner).post(`/calls/${calls[pick % 2].id}/pay`, { callIds });
+    if (reply.status === 200) sheets.unshift(reply.body.clientSecret);
+    return reply;
+  },
+  closeSheet: ({ calls }, pick) => owner.post(`/calls/${calls[pick % 2].id}/release`),
+  goodCard: (world, pick) => inSheet(world, pick, (secret) => stripe.confirm(secret, TEST_CARDS.succeeds)),
+  badCard: (world, pick) => inSheet(world, pick, (secret) => stripe.confirm(secret, TEST_CARDS.declined)),
+  secureCard: (world, pick) => inSheet(world, pick, (secret) => stripe.confirm(secret, TEST_CARDS.authenticates)),
+  bankAnswers: (world, pick) => inSheet(world, pick, (secret) => stripe.authenticate(secret, pick % 2 === 0)),
+  cheque: ({ calls }, pick) => recordCheque(pick === 2 ? calls : [calls[pick % 2]]),
+  withdraw: ({ calls }, pick) => t.staff.post(`/calls/${calls[pick % 2].id}/withdraw`, { reason: 'Erreur' }),
+  sweep: (_world, pick) => sweepAfter(pick < 2 ? 1 : 31).catch((error) => error),
+  loseWebhook: () => stripe.webhooks.drop(1),
+  holdWebhooks: () => stripe.webhooks.hold(),
+  reorderWebhooks: () => stripe.webhooks.reorder(),
+  repeatWebhook: (_world, pick) =>
+    stripe.webhooks.sent.length > pick && stripe.webhooks.resend(stripe.webhooks.sent.at(-1 - pick)),
+  stripeRefuses: (_world, pick) => stripe.faults.fail(429, { times: 1, path: pick < 2 ? /cancel/ : /intents$/ }),
+};
+
+async function inSheet({ sheets }, pick, act) {
+  // Lets a request of the same round get part of the way first.
+  for (let turn = 0; turn < pick; turn += 1) await t.nobody.get('/config');
+  if (sheets.length > 0) act(sheets[Math.floor(pick / 2) % sheets.length]);
+}
+
+const COMMON_STEPS = ['pay', 'pay', 'pay', 'goodCard', 'badCard', 'badCard', 'closeSheet'];
+const step = fc.tuple(fc.constantFrom(...COMMON_STEPS, ...Object.keys(STEPS)), fc.integer({ min: 0, max: 3 }));
+/** The steps of one round run at the same time. */
+const rounds = fc.array(fc.array(step, { minLength: 1, maxLength: 3 }), { minLength: 3, maxLength: 8 });
+
+async function assertSettledOnce(call) {
+  const intents = intentsOf(call);
+  const charged = intents.filter((intent) => intent.status === 'succeeded').map((intent) => intent.id);
+  const { items } = await owner.ok.get('/payments');
+  const received = items.filter((payment) => payment.callId === call.id && payment.status === 'succeeded');
+  const { status } = await read(call);
+
+  assert.ok(charged.length <= 1, 'charged twice');
+  assert.ok(received.length <= 1, 'paid twice');
+  assert.deepEqual(
+    received.flatMap((payment) => payment.processorIntentId ?? []),
+    charged,
+    'differs from Stripe',
+  );
+  assert.equal(status === 'paid', received.length === 1, `${status} with ${received.length} payments`);
+  assert.notEqual(status, 'processing');
+  for (const intent of intents) assert.deepEqual(await flagsOf(intent.id), []);
+  return charged.length > 0 ? 'charged' : status;
+}
+
+test('whatever the sequence: never two charges for a call, never money taken with the call left unpaid', async () => {
+  const endings = new Set();
+  const property = fc.asyncProperty(rounds, async (sequence) => {
+    const world = { calls: [await issue(owner.lot), await issue(owner.lot, { amountCents: 1250 })], sheets: [] };
+    for (const round of [[['pay', sequence[0][0][1]]], ...sequence]) {
+      const replies = await Promise.all(round.map(([name, pick]) => STEPS[name](world, pick)));
+      for (const reply of replies) {
+        assert.ok(!(reply instanceof Error) || reply.status === 503, reply);
+        assert.notEqual(reply?.status, 500);
+      }
+    }
+    await calmStripe();
+    await sweepAfter(31);
+    // No sheet, however old, may still take money.
+    for (const secret of world.sheets) stripe.confirm(secret);
+    await stripe.webhooks.settled();
+    for (const call of world.calls) endings.add(await assertSettledOnce(call));
+  });
+
+  await fc.assert(property, { seed: Number(process.env.TEST_SEED ?? 450), numRuns: 80 });
+  assert.deepEqual([...endings].sort(), ['cancelled', 'charged', 'failed', 'open', 'paid']);
+});

@@ -1,0 +1,24 @@
+import { MAIL_JOB, mailInvitation } from './invitations/mail.js';
+import { invitationRoutes } from './invitations/routes.js';
+import { userRoutes } from './routes.js';
+import { signInRoutes } from './signIn/routes.js';
+import { forgetExpiredSessions } from './signIn/sessions.js';
+import { forgetExpiredSignIns } from './signIn/signIn.js';
+
+export { findUsersByEmail, inviteOwners } from './invitations/invite.js';
+export * as invitationData from './invitations/personalData.js';
+export { revokeInvitationsOf } from './invitations/revoke.js';
+export { findInvitedEmails, invitedAddressesOf } from './invitations/summary.js';
+export * as userData from './personalData.js';
+export { portalFactsOf } from './portalFacts.js';
+export { userJson } from './users.js';
+
+/** @type {import('#server/features/index.js').Feature} */
+export default {
+  routes: [signInRoutes, userRoutes, invitationRoutes],
+  jobs: [
+    { name: 'accounts.forgetSignIns', cron: '*/15 * * * *', run: forgetExpiredSignIns },
+    { name: 'accounts.forgetSessions', cron: '10 4 * * *', run: forgetExpiredSessions },
+    { name: MAIL_JOB, run: mailInvitation },
+  ],
+};

@@ -1,0 +1,56 @@
+import { OwnerParams } from '#domain/schemas/buildings.js';
+import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
+import { Person, ProfileChanges, User } from '#domain/schemas/users.js';
+import { unlinkOwner } from './lotAccess.js';
+import { listStaff, removeStaff } from './team.js';
+import { getUser, updateProfile } from './users.js';
+
+/** @type {import('#server/features/index.js').Routes} */
+export function userRoutes(app, portal) {
+  app.get('/me', { schema: { summary: 'The signed-in user', response: { 200: User } } }, ({ user }) =>
+    getUser(portal.db, user.id),
+  );
+
+  app.patch(
+    '/me',
+    { schema: { summary: "Change one's profile", body: ProfileChanges, response: { 200: User } } },
+    ({ user, body }) => updateProfile(portal.db, user.id, body),
+  );
+
+  app.get(
+    '/staff/members',
+    {
+      config: { access: 'staff' },
+      schema: { summary: "The firm's staff", querystring: PageQuery({}), response: { 200: PageOf(Person) } },
+    },
+    ({ query }) => listStaff(portal.db, query),
+  );
+
+  app.delete(
+    '/staff/members/:id',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'Remove a staff member', params: IdParams, response: { 204: NoContent } },
+    },
+    async ({ params }, reply) => {
+      await removeStaff(portal, params.id);
+      return reply.status(204).send(null);
+    },
+  );
+
+  app.delete(
+    '/lots/:id/owners/:userId',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Unlink an owner; an invitation links one',
+        params: OwnerParams,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ params }, reply) => {
+      await unlinkOwner(portal, params.id, params.userId);
+      return reply.status(204).send(null);
+    },
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { statusOn } from '#domain/calls';
+import { parisDateOf } from '#domain/dates';
+import { StatusBadge } from '#src/components/basics/StatusBadge';
+
+/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Payment } from '#domain/schemas/payments' */
+/** @import { Tone } from '#src/components/theme' */
+
+/** @type {Record<Call['status'], Tone>} */
+const CALL_TONES = {
+  open: 'info',
+  processing: 'waiting',
+  paid: 'success',
+  failed: 'danger',
+  overdue: 'danger',
+  cancelled: 'neutral',
+};
+
+/** @type {Record<Payment['status'] | 'surplus', Tone>} */
+const PAYMENT_TONES = {
+  pending: 'waiting',
+  succeeded: 'success',
+  surplus: 'waiting',
+  failed: 'danger',
+  cancelled: 'neutral',
+  reversed: 'neutral',
+};
+
+/** A call saved on the device turns overdue too. @param {{ call: Call }} props */
+export function CallBadge({ call }) {
+  const { t } = useTranslation();
+  const status = statusOn(call, parisDateOf(new Date()));
+  return <StatusBadge label={t(`payments.callStatuses.${status}`)} tone={CALL_TONES[status]} />;
+}
+
+/** @param {{ payment: Payment }} props */
+export function PaymentBadge({ payment }) {
+  const { t } = useTranslation();
+  const status = payment.isSurplus && payment.status === 'succeeded' ? 'surplus' : payment.status;
+  return <StatusBadge label={t(`payments.statuses.${status}`)} tone={PAYMENT_TONES[status]} />;
+}

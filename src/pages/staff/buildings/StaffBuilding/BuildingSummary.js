@@ -1,0 +1,66 @@
+import { friendlyFormatIBAN } from 'ibantools';
+import { useTranslation } from 'react-i18next';
+import { formatPhone } from '#domain/phone';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { FactBand } from '#src/components/basics/FactBand';
+import { Group } from '#src/components/basics/Group';
+import { formatNumber } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
+import { PayeeChanges } from './PayeeChanges';
+
+const PAGES = /** @type {const} */ ([
+  'StaffCallBatches',
+  'StaffCalls',
+  'StaffArrears',
+  'StaffPayments',
+  'StaffMeetings',
+  'StaffDocuments',
+  'StaffIncidents',
+  'StaffContacts',
+]);
+
+/** @param {{ building: import('#domain/schemas/buildings').BuildingDetail }} props */
+export function BuildingSummary({ building }) {
+  const { t } = useTranslation();
+  const facts = [
+    { label: t('staff.building.manager'), value: building.managerName },
+    { label: t('staff.building.phone'), value: formatPhone(building.managerPhone) },
+    {
+      label: t('staff.building.iban'),
+      value: friendlyFormatIBAN(building.iban ?? undefined) ?? t('staff.building.noIban'),
+    },
+    { label: t('staff.building.cardPayee'), value: t(`staff.building.payees.${building.cardPayee}`) },
+  ];
+  const totals = [
+    { label: t('staff.lot.generalShares'), value: formatNumber(building.totalShares) },
+    ...building.keys.map(({ name, totalShares }) => ({
+      label: t('staff.lot.keyShares', { name }),
+      value: formatNumber(totalShares),
+    })),
+    {
+      label: t('staff.building.linkedLots'),
+      value: t('staff.building.outOf', { part: building.linkedLotCount, total: building.lotCount }),
+    },
+  ];
+
+  return (
+    <>
+      {!building.iban && <Banner tone="waiting" message={t('staff.building.noIbanWarning')} />}
+      <FactBand facts={building.lotCount > 0 ? [...facts, ...totals] : facts} />
+      <PayeeChanges changes={building.payeeChanges} />
+      <Group isInline gap="s">
+        {PAGES.map((page) => (
+          <Button
+            key={page}
+            isCompact
+            variant="secondary"
+            label={t(`menu.${page}`)}
+            spokenLabel={`${t(`menu.${page}`)}, ${building.name}`}
+            onPress={() => openPage(page, { buildingId: building.id })}
+          />
+        ))}
+      </Group>
+    </>
+  );
+}

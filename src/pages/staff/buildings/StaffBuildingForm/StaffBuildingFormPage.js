@@ -1,0 +1,138 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { friendlyFormatIBAN } from 'ibantools';
+import pick from 'lodash/pick';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildingRules } from '#domain/buildings';
+import { CARD_PAYEES } from '#domain/lots';
+import { formatPhone } from '#domain/phone';
+import { checkFields } from '#domain/validation';
+import { Banner } from '#src/components/basics/Banner';
+import { showToast } from '#src/components/basics/Toast';
+import { changesOf } from '#src/components/form/changesOf';
+import { ChoiceField } from '#src/components/form/ChoiceField';
+import { Form } from '#src/components/form/Form';
+import { TextField } from '#src/components/form/TextField';
+import { useFormValue } from '#src/components/form/useFormField';
+import { QueryState } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import {
+  useCreateBuildingMutation,
+  useGetBuildingQuery,
+  useUpdateBuildingMutation,
+} from '#src/redux/buildings/buildings';
+import { usePortal, useUser } from '#src/redux/users/session';
+import { newId } from '#src/utils/ids';
+import { useExits } from '#src/utils/navigation';
+
+/** @import { BuildingDetail, NewBuilding } from '#domain/schemas/buildings' */
+
+const validate = (/** @type {NewBuilding} */ values) => checkFields(values, buildingRules);
+
+function CardPayeeFields() {
+  const { t } = useTranslation();
+  const payee = useFormValue('cardPayee');
+  const isStripeOff = usePortal()?.cardPayments === null;
+  const options = [...CARD_PAYEES].reverse().map((value) => ({
+    value,
+    label: t(`staff.building.payees.${value}`),
+    detail: t(`staff.building.payeeDetails.${value}`),
+  }));
+  return (
+    <>
+      <ChoiceField
+        name="cardPayee"
+        label={t('staff.building.cardPayee')}
+        options={options}
+        hint={isStripeOff ? t('staff.building.stripeOff') : undefined}
+      />
+      {payee === 'connected' && (
+        <TextField
+          name="stripeAccountId"
+          label={t('staff.building.stripeAccountId')}
+          hint={t('staff.building.stripeAccountHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+    </>
+  );
+}
+
+function Fields() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField name="name" kind="name" label={t('staff.building.name')} />
+      <TextField name="address" label={t('staff.building.address')} />
+      <TextField name="managerName" kind="name" label={t('staff.building.manager')} />
+      <TextField name="managerPhone" kind="phone" label={t('staff.building.managerPhone')} />
+      <TextField
+        name="iban"
+        kind="code"
+        label={t('staff.building.iban')}
+        hint={t('staff.building.ibanHint')}
+        isOptional
+      />
+      <CardPayeeFields />
+    </>
+  );
+}
+
+function NewBuildingForm() {
+  const { t } = useTranslation();
+  const { replacePage } = useExits();
+  const user = useUser();
+  const [id] = useState(newId);
+  const [create] = useCreateBuildingMutation();
+  const submit = async (/** @type {NewBuilding} */ values) => {
+    await create({ ...values, id }).unwrap();
+    replacePage('StaffBuilding', { buildingId: id });
+  };
+  const initialValues = { managerName: user.displayName, managerPhone: user.phone ? formatPhone(user.phone) : '' };
+  return (
+    <Form initialValues={initialValues} validate={validate} onSubmit={submit} submitLabel={t('common.save')}>
+      <Fields />
+    </Form>
+  );
+}
+
+/** @param {{ building: BuildingDetail }} props */
+function EditBuildingForm({ building }) {
+  const { t } = useTranslation();
+  const { goBack } = useExits();
+  const [update] = useUpdateBuildingMutation();
+  const initialValues = {
+    ...pick(building, 'name', 'address', 'managerName', 'cardPayee', 'stripeAccountId'),
+    managerPhone: formatPhone(building.managerPhone),
+    iban: friendlyFormatIBAN(building.iban ?? undefined),
+  };
+  /** @type {(values: NewBuilding, form: import('final-form').FormApi<NewBuilding>) => Promise<void>} */
+  const submit = async (values, form) => {
+    await update({ ...changesOf(values, form), id: building.id }).unwrap();
+    showToast(t('common.saved'));
+    goBack();
+  };
+  return (
+    <Form initialValues={initialValues} validate={validate} onSubmit={submit} submitLabel={t('common.save')}>
+      <Fields />
+      <Banner message={t('staff.building.payeeNotice')} />
+    </Form>
+  );
+}
+
+/** @param {import('#src/utils/navigation').PageProps<'StaffBuildingForm'>} props */
+export default function StaffBuildingFormPage({ route }) {
+  const { t } = useTranslation();
+  const { buildingId } = route.params;
+  const query = useGetBuildingQuery(buildingId ?? skipToken);
+  return (
+    <Screen title={t(buildingId ? 'staff.building.editTitle' : 'staff.building.newTitle')}>
+      {buildingId ? (
+        <QueryState query={query}>{(building) => <EditBuildingForm building={building} />}</QueryState>
+      ) : (
+        <NewBuildingForm />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { keyNameRules, lotRules, sharesRules } from '#domain/buildings';
+import { checkFields } from '#domain/validation';
+import { foldText } from '#domain/words';
+
+/** @import { NewLot, StaffLot } from '#domain/schemas/buildings' */
+
+/** @typedef {Record<string, string | undefined>} LotValues The form's fields, as typed. */
+
+/** A key's name may hold dots and brackets, which a field's name may not. */
+export const keyField = (/** @type {number} */ index) => `key${index}`;
+
+/** @param {string | undefined} text */
+function toNumber(text) {
+  const figure = text?.replace(/\s/g, '').replace(',', '.').replace('−', '-');
+  return figure ? Number(figure) : null;
+}
+
+/**
+ * @param {StaffLot} lot
+ * @param {string[]} keyNames The building's.
+ * @param {string} language
+ * @returns {LotValues}
+ */
+export function valuesOf(lot, keyNames, language) {
+  const write = (/** @type {number | null | undefined} */ figure) =>
+    figure?.toLocaleString(language, { useGrouping: false });
+  return {
+    number: lot.number,
+    type: lot.type,
+    ownerName: lot.ownerName,
+    floor: write(lot.floor),
+    surfaceM2: write(lot.surfaceM2),
+    shares: write(lot.shares),
+    ...Object.fromEntries(keyNames.map((name, index) => [keyField(index), write(lot.keys[name])])),
+  };
+}
+
+/**
+ * @param {LotValues} values
+ * @param {string[]} keyNames
+ */
+export function toLot(values, keyNames) {
+  const keys = [
+    ...keyNames.map((name, index) => ({ name, shares: toNumber(values[keyField(index)]) })),
+    { name: values.newKeyName, shares: toNumber(values.newKeyShares) },
+  ];
+  return /** @type {NewLot} */ ({
+    number: values.number,
+    type: values.type,
+    ownerName: values.ownerName ?? '',
+    floor: toNumber(values.floor),
+    surfaceM2: toNumber(values.surfaceM2),
+    shares: toNumber(values.shares),
+    keys: keys.filter(({ shares }) => shares !== null),
+  });
+}
+
+/**
+ * @param {LotValues} values
+ * @param {string[]} keyNames
+ */
+export function validateLot(values, keyNames) {
+  const { newKeyName } = values;
+  const newKeyShares = toNumber(values.newKeyShares);
+  const filledKeys = keyNames.map((_, index) => keyField(index)).filter((field) => toNumber(values[field]) !== null);
+  const isRepeated = keyNames.some((name) => foldText(name) === foldText(newKeyName?.trim() ?? ''));
+  const newKeyRules = {
+    newKeyName: isRepeated ? { custom: { test: () => 'repeated_key' } } : keyNameRules,
+    newKeyShares: sharesRules,
+  };
+  return checkFields(
+    {
+      ...toLot(values, keyNames),
+      ...Object.fromEntries(filledKeys.map((field) => [field, toNumber(values[field])])),
+      newKeyName,
+      newKeyShares,
+    },
+    {
+      ...lotRules,
+      ...Object.fromEntries(filledKeys.map((field) => [field, sharesRules])),
+      ...((newKeyName || newKeyShares !== null) && newKeyRules),
+    },
+  );
+}

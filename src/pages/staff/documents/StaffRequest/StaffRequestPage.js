@@ -1,0 +1,133 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { rejectionRules, requestAllows } from '#domain/documents';
+import { checkFields } from '#domain/validation';
+import { Banner } from '#src/components/basics/Banner';
+import { Button } from '#src/components/basics/Button';
+import { Group } from '#src/components/basics/Group';
+import { SectionTitle } from '#src/components/basics/Section';
+import { showErrorToast, showToast } from '#src/components/basics/Toast';
+import { DocumentUploadForm } from '#src/components/documents/DocumentUploadForm';
+import { RequestDetails } from '#src/components/documents/RequestDetails';
+import { RequestScreen } from '#src/components/documents/RequestScreen';
+import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocumentButton';
+import { Form } from '#src/components/form/Form';
+import { TextField } from '#src/components/form/TextField';
+import { Choice } from '#src/components/inputs/Choice';
+import { CloseGuardsContext, useCloseGuards } from '#src/components/sheets/closeGuards';
+import {
+  useDeliverRequestMutation,
+  useGetRequestQuery,
+  useRejectRequestMutation,
+  useTakeRequestMutation,
+} from '#src/redux/documents/documentRequests';
+import { useIsOnline } from '#src/redux/offline/connection';
+
+/** @typedef {{ request: import('#domain/schemas/documents').DocumentRequest }} RequestProps */
+
+/** @param {RequestProps} props */
+function TakeButton({ request }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [take, { isLoading }] = useTakeRequestMutation();
+  return (
+    <Button
+      variant="secondary"
+      label={t('documents.queue.take')}
+      isBusy={isLoading}
+      disabled={!isOnline}
+      onPress={() => take(request.id).unwrap().catch(showErrorToast)}
+    />
+  );
+}
+
+/** @param {RequestProps} props */
+function DeliveryForm({ request }) {
+  const { t } = useTranslation();
+  const [deliver] = useDeliverRequestMutation();
+  return (
+    <DocumentUploadForm
+      initialValues={{ kind: request.type }}
+      submitLabel={t('documents.queue.deliver')}
+      onSubmit={async (upload) => {
+        await deliver({ ...upload, requestId: request.id }).unwrap();
+        showToast(t('documents.queue.delivered'));
+      }}
+    />
+  );
+}
+
+/** @param {RequestProps} props */
+function RejectionForm({ request }) {
+  const { t } = useTranslation();
+  const [reject] = useRejectRequestMutation();
+  return (
+    <Form
+      validate={(values) => checkFields(values, rejectionRules)}
+      onSubmit={async ({ message }) => {
+        await reject({ id: request.id, message }).unwrap();
+        showToast(t('documents.queue.rejected'));
+      }}
+      submitLabel={t('documents.queue.reject')}
+      isDestructive
+    >
+      <TextField
+        name="message"
+        multiline
+        limit={rejectionRules.message.length?.maximum}
+        label={t('documents.queue.message')}
+        hint={t('documents.queue.messageHint')}
+      />
+    </Form>
+  );
+}
+
+/** @param {RequestProps} props */
+function Answer({ request }) {
+  const { t } = useTranslation();
+  const [answer, setAnswer] = useState('deliver');
+  const { guards, tryClosing } = useCloseGuards();
+
+  return (
+    <Group gap="page">
+      <SectionTitle title={t('documents.queue.answer')} />
+      {request.soldOn ? (
+        <Banner tone="waiting" message={t('errors.request_lot_sold')} />
+      ) : (
+        <Choice
+          label={t('documents.queue.answer')}
+          isLabelHidden
+          options={['deliver', 'reject'].map((value) => ({ value, label: t(`documents.queue.answers.${value}`) }))}
+          value={answer}
+          onChange={(chosen) => chosen === answer || tryClosing(() => setAnswer(chosen))}
+        />
+      )}
+      <CloseGuardsContext value={guards}>
+        {answer === 'deliver' && !request.soldOn ? (
+          <DeliveryForm request={request} />
+        ) : (
+          <RejectionForm request={request} />
+        )}
+      </CloseGuardsContext>
+    </Group>
+  );
+}
+
+/** @param {import('#src/utils/navigation').PageProps<'StaffRequest'>} props */
+export default function StaffRequestPage({ route }) {
+  const query = useGetRequestQuery(route.params.requestId);
+  return (
+    <RequestScreen query={query}>
+      {(request) => (
+        <>
+          <RequestDetails
+            request={request}
+            documentActions={request.document && <WithdrawDocumentButton document={request.document} />}
+          />
+          {requestAllows(request, 'take') && <TakeButton request={request} />}
+          {requestAllows(request, 'deliver') && <Answer request={request} />}
+        </>
+      )}
+    </RequestScreen>
+  );
+}

@@ -1,0 +1,120 @@
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { invitationRules } from '#domain/invitations';
+import { checkFields } from '#domain/validation';
+import { Button } from '#src/components/basics/Button';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { showToast } from '#src/components/basics/Toast';
+import { Form } from '#src/components/form/Form';
+import { TextField } from '#src/components/form/TextField';
+import { itemsOf, PagedList } from '#src/components/lists/PagedList';
+import { StaleNotice, useRefreshOnReturn } from '#src/components/page/QueryState';
+import { Screen } from '#src/components/page/Screen';
+import { RemoveButton } from '#src/components/sheets/RemoveButton';
+import { Sheet } from '#src/components/sheets/Sheet';
+import { PendingInvitationRow } from '#src/components/users/InvitationParts';
+import {
+  useCreateInvitationMutation,
+  useGetInvitationsInfiniteQuery,
+  useGetStaffMembersInfiniteQuery,
+  useRemoveStaffMemberMutation,
+} from '#src/redux/users/invitations';
+import { useUser } from '#src/redux/users/session';
+import { newId } from '#src/utils/ids';
+
+/** @import { NewInvitation } from '#domain/schemas/invitations' */
+
+/** @param {{ onDone: () => void }} props */
+function ColleagueForm({ onDone }) {
+  const { t } = useTranslation();
+  const [id] = useState(newId);
+  const [create] = useCreateInvitationMutation();
+  const submit = async (/** @type {NewInvitation} */ values) => {
+    await create({ ...values, id }).unwrap();
+    showToast(t('staff.invitations.created'));
+    onDone();
+  };
+  return (
+    <Form
+      initialValues={{ role: 'staff' }}
+      validate={(values) => checkFields(values, invitationRules)}
+      onSubmit={submit}
+      submitLabel={t('staff.invitations.submit')}
+    >
+      <TextField
+        name="email"
+        kind="email"
+        autoFocus
+        label={t('staff.invitations.email')}
+        hint={t('staff.team.emailHint')}
+      />
+    </Form>
+  );
+}
+
+/** @param {{ member: import('#domain/schemas/users').Person, isLast: boolean }} props */
+function MemberRow({ member: { id, displayName: name, email }, isLast }) {
+  const { t } = useTranslation();
+  const isSelf = useUser().id === id;
+  const [remove] = useRemoveStaffMemberMutation();
+  return (
+    <Row
+      title={isSelf ? t('staff.team.you', { name }) : name}
+      detail={email}
+      actions={
+        !isLast && (
+          <RemoveButton
+            icon={UserMinus}
+            label={t('staff.team.removeSpoken', { name })}
+            title={t(isSelf ? 'staff.team.leaveTitle' : 'staff.team.removeTitle', { name })}
+            message={t(isSelf ? 'staff.team.leaveMessage' : 'staff.team.removeMessage')}
+            confirmLabel={t(isSelf ? 'staff.team.leave' : 'staff.team.remove')}
+            doneMessage={t(isSelf ? 'staff.team.left' : 'staff.team.removed')}
+            onRemove={() => remove(id).unwrap()}
+          />
+        )
+      }
+    />
+  );
+}
+
+export default function StaffTeamPage() {
+  const { t } = useTranslation();
+  const members = useGetStaffMembersInfiniteQuery();
+  const pending = useGetInvitationsInfiniteQuery({ role: 'staff', status: 'pending' });
+  useRefreshOnReturn(pending);
+  const invitations = itemsOf(pending.currentData);
+  const [isInviting, setIsInviting] = useState(false);
+  const isAlone = itemsOf(members.currentData).length === 1;
+  const close = () => setIsInviting(false);
+
+  return (
+    <Screen
+      title={t('menu.StaffTeam')}
+      scrolls={false}
+      action={<Button icon={UserPlus} label={t('staff.team.add')} onPress={() => setIsInviting(true)} />}
+    >
+      <PagedList
+        query={members}
+        header={!!pending.error && !members.error && <StaleNotice query={pending} />}
+        sectionOf={() => t('staff.team.members')}
+        renderItem={(member) => <MemberRow member={member} isLast={isAlone} />}
+        footer={
+          invitations.length > 0 && (
+            <Section title={t('staff.team.invited')}>
+              {invitations.map((invitation) => (
+                <PendingInvitationRow key={invitation.id} invitation={invitation} />
+              ))}
+            </Section>
+          )
+        }
+      />
+      <Sheet isOpen={isInviting} title={t('staff.team.add')} onClose={close}>
+        <ColleagueForm onDone={close} />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { parisDateOf } from '#domain/dates';
+import { EmptyState } from '#src/components/basics/EmptyState';
+import { Plate } from '#src/components/basics/Plate';
+import { Row } from '#src/components/basics/Row';
+import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
+import { ownerOf } from '#src/components/buildings/LotRow';
+import { DownloadButton } from '#src/components/files/DownloadButton';
+import { Table } from '#src/components/lists/Table';
+import { TwoLines } from '#src/components/lists/TwoLines';
+import { Screen } from '#src/components/page/Screen';
+import { useGetArrearsInfiniteQuery } from '#src/redux/money/calls';
+import { formatDate, formatMoney, formatNumber, formatShortDate } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
+
+/** @import { Arrears, ArrearsRow } from '#domain/schemas/calls' */
+
+/** Lot 2 comes before lot 12. @param {string[]} numbers */
+const listInOrder = (numbers) => [...numbers].sort((a, b) => a.localeCompare(b, 'fr', { numeric: true })).join(', ');
+
+/** @param {import('#src/utils/navigation').PageProps<'StaffArrears'>} props */
+export default function StaffArrearsPage({ route, navigation }) {
+  const { t } = useTranslation();
+  const { buildingId } = route.params;
+  const query = useGetArrearsInfiniteQuery({ buildingId });
+  const totals = /** @type {Arrears | undefined} */ (query.currentData?.pages[0]);
+  const today = parisDateOf(new Date());
+
+  const nameOf = (/** @type {ArrearsRow} */ { name }) => ownerOf({ ownerName: name });
+  const open = (/** @type {ArrearsRow} */ row) =>
+    buildingId
+      ? openPage('StaffCalls', { buildingId, ownerOf: row.id })
+      : navigation.push('StaffArrears', { buildingId: row.id });
+  /** @param {ArrearsRow} row */
+  const lotsOf = ({ lotNumbers, isFormerOwner }) =>
+    [
+      lotNumbers.length > 0 &&
+        t('moneyIn.arrears.lots', { count: lotNumbers.length, numbers: listInOrder(lotNumbers) }),
+      isFormerOwner && t('moneyIn.arrears.formerOwner'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <Screen
+      isFullWidth
+      scrolls={false}
+      title={t('menu.StaffArrears')}
+      action={
+        <DownloadButton
+          variant="primary"
+          label={t('moneyIn.export')}
+          path={`/staff/arrears/export?${new URLSearchParams(buildingId ? { buildingId } : {})}`}
+          fileName={`${t('moneyIn.arrears.file', { date: today })}.csv`}
+        />
+      }
+    >
+      <Table
+        query={query}
+        header={
+          <>
+            <BuildingFilterBar buildingId={buildingId} />
+            {!!totals?.callCount && (
+              <Plate
+                overline={t('moneyIn.arrears.total', { date: formatDate(today) })}
+                amount={formatMoney(totals.totalCents)}
+                detail={t('moneyIn.arrears.lateCalls', { count: totals.callCount })}
+              />
+            )}
+          </>
+        }
+        columns={[
+          {
+            title: t(buildingId ? 'staff.terms.owner' : 'staff.terms.building'),
+            flex: 3,
+            render: (row) => <TwoLines isName text={nameOf(row)} detail={lotsOf(row)} />,
+          },
+          { title: t('moneyIn.arrears.oldest'), flex: 1.5, render: (row) => formatShortDate(row.oldestDueDate) },
+          { title: t('moneyIn.arrears.calls'), align: 'right', render: (row) => formatNumber(row.callCount) },
+          {
+            title: t('staff.terms.amount'),
+            flex: 1.5,
+            align: 'right',
+            render: (row) => formatMoney(row.totalCents),
+          },
+        ]}
+        onPressRow={open}
+        renderNarrow={(row) => (
+          <Row
+            title={nameOf(row)}
+            detail={[lotsOf(row), t('moneyIn.arrears.since', { date: formatDate(row.oldestDueDate) })]
+              .filter(Boolean)
+              .join('\n')}
+            value={formatMoney(row.totalCents)}
+            onPress={() => open(row)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={CircleCheck}
+            title={t('moneyIn.empty.arrears.title')}
+            message={t('moneyIn.empty.arrears.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

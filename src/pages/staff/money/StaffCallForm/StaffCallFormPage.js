@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callRules, MAX_CALL_LABEL_LENGTH } from '#domain/calls';
+import { parseAmount } from '#domain/money';
+import { checkFields } from '#domain/validation';
+import { Text } from '#src/components/basics/Text';
+import { showToast } from '#src/components/basics/Toast';
+import { LotField } from '#src/components/buildings/LotField';
+import { AmountField } from '#src/components/form/AmountField';
+import { DateField } from '#src/components/form/DateField';
+import { Form } from '#src/components/form/Form';
+import { TextField } from '#src/components/form/TextField';
+import { Screen } from '#src/components/page/Screen';
+import { useIssueCallMutation } from '#src/redux/money/calls';
+import { formatMoney } from '#src/utils/format';
+import { newId } from '#src/utils/ids';
+import { useExits } from '#src/utils/navigation';
+
+/** @typedef {{ lotId: string, label: string, amountCents: string, dueDate: string }} Values */
+
+/** An amount that cannot be read counts as zero, which the rules refuse. @param {Values} values */
+const toCall = (values) => ({ ...values, amountCents: parseAmount(values.amountCents ?? '') ?? 0 });
+
+/** @param {import('#src/utils/navigation').PageProps<'StaffCallForm'>} props */
+export default function StaffCallFormPage({ route }) {
+  const { t } = useTranslation();
+  const { replacePage } = useExits();
+  const [id] = useState(newId);
+  const [issueCall] = useIssueCallMutation();
+
+  /** @param {Values} values */
+  async function submit(values) {
+    const call = await issueCall({ id, ...toCall(values) }).unwrap();
+    showToast(t('moneyIn.issue.done', { amount: formatMoney(call.amountCents) }));
+    replacePage('StaffCalls', { lotId: call.lotId });
+  }
+
+  return (
+    <Screen title={t('staff.terms.lotCall')}>
+      <Text color="secondary">{t('moneyIn.issue.intro')}</Text>
+      <Form
+        initialValues={{ lotId: route.params.lotId }}
+        validate={(/** @type {Values} */ values) => checkFields(toCall(values), callRules)}
+        onSubmit={submit}
+        submitLabel={t('moneyIn.issue.submit')}
+      >
+        <LotField name="lotId" />
+        <TextField
+          name="label"
+          label={t('staff.terms.label')}
+          hint={t('moneyIn.issue.labelHint')}
+          limit={MAX_CALL_LABEL_LENGTH}
+        />
+        <AmountField name="amountCents" label={t('staff.terms.amount')} />
+        <DateField name="dueDate" label={t('staff.terms.dueDate')} />
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { api, OFFLINE, pagedList } from '#src/redux/api';
+import { useListedMeanwhile } from '#src/redux/offline/listed';
+
+/** @import { IncidentStatus } from '#domain/incidents' */
+/** @import { Incident, IncidentQuery, Message, NewIncident, ThreadAccess } from '#domain/schemas/incidents' */
+/** @import { PickedFile } from '#src/utils/device/filePicker' */
+/** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
+
+/** Someone else can file or move an incident while a page that shows it stays open. */
+export const WHILE_IN_VIEW = { pollingInterval: 30_000, skipPollingIfUnfocused: true };
+
+/** Enough for a shrunken photo on a very slow line. After that, trying again is quicker than waiting. */
+const PHOTO_TIMEOUT_MS = 3 * 60_000;
+
+const pathOf = (/** @type {string} */ id) => `/incidents/${encodeURIComponent(id)}`;
+
+export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents'] }).injectEndpoints({
+  endpoints: (build) => ({
+    getMyIncidents: /** @type {PagedEndpoint<Incident>} */ (
+      pagedList(build, { query: () => ({ url: '/incidents' }), providesTags: [OFFLINE, 'Incidents'] })
+    ),
+    getIncidentQueue: /** @type {PagedEndpoint<Incident, IncidentQuery>} */ (
+      pagedList(build, { query: (params) => ({ url: '/incidents', params }), providesTags: ['Incidents'] })
+    ),
+    getIncident: /** @type {QueryEndpoint<Incident, string>} */ (
+      build.query({ query: pathOf, providesTags: [OFFLINE] })
+    ),
+    getMessages: /** @type {PagedEndpoint<Message, string>} */ (
+      pagedList(build, { query: (id) => ({ url: `${pathOf(id)}/messages` }), providesTags: [OFFLINE] })
+    ),
+    fileIncident: /** @type {MutationEndpoint<Incident, NewIncident>} */ (
+      build.mutation({ query: (body) => ({ url: '/incidents', method: 'POST', body }) })
+    ),
+    addIncidentPhoto: /** @type {MutationEndpoint<Incident, { id: string, photoId: string, file: PickedFile }>} */ (
+      build.mutation({
+        query: ({ id, photoId, file }) => ({
+          url: `${pathOf(id)}/photos?id=${photoId}`,
+          method: 'POST',
+          upload: { file, timeoutMs: PHOTO_TIMEOUT_MS },
+        }),
+      })
+    ),
+    moveIncident: /** @type {MutationEndpoint<Incident, { id: string, status: IncidentStatus }>} */ (
+      build.mutation({ query: ({ id, status }) => ({ url: pathOf(id), method: 'PATCH', body: { status } }) })
+    ),
+    joinThread: /** @type {MutationEndpoint<ThreadAccess, { id: string, hasToken: boolean }>} */ (
+      build.mutation({
+        query: ({ id, hasToken }) => ({ url: `${pathOf(id)}/chat`, method: 'POST', body: { hasToken } }),
+      })
+    ),
+  }),
+});
+
+export const { useGetMyIncidentsInfiniteQuery, useGetIncidentQueueInfiniteQuery, useGetMessagesInfiniteQuery } =
+  incidentsApi;
+
+/**
+ * Shows the server's answer to a write wherever the incident appears.
+ * @param {Incident} incident
+ * @returns {import('#src/redux/store').Thunk}
+ */
+export const incidentChanged = (incident) => (dispatch) => {
+  dispatch(incidentsApi.util.upsertQueryEntries([{ endpointName: 'getIncident', arg: incident.id, value: incident }]));
+  // The list is patched as well as refreshed, since the connection may be gone again before it reloads.
+  dispatch(
+    incidentsApi.util.updateQueryData('getMyIncidents', undefined, ({ pages }) => {
+      const listed = pages.flatMap((page) => page.items).find(({ id }) => id === incident.id);
+      if (listed) Object.assign(listed, incident);
+      else pages[0].items.unshift(incident);
+    }),
+  );
+  dispatch(incidentsApi.util.invalidateTags(['Incidents', 'Home']));
+};
+
+/**
+ * @param {string} id
+ * @param {IncidentStatus} status
+ * @returns {import('#src/redux/store').Thunk<Promise<void>>}
+ */
+export const moveIncident = (id, status) => async (dispatch) =>
+  dispatch(incidentChanged(await dispatch(incidentsApi.endpoints.moveIncident.initiate({ id, status })).unwrap()));
+
+/**
+ * One incident, kept fresh. Until it is loaded, the list's copy stands in: at once, and offline too.
+ * @param {string} id
+ * @param {{ skip?: boolean }} [options]
+ */
+export const useIncident = (id, options) =>
+  useListedMeanwhile(incidentsApi.useGetIncidentQuery(id, { ...WHILE_IN_VIEW, ...options }), 'getMyIncidents', id);

@@ -1,0 +1,64 @@
+import { pagedList } from '#src/redux/api';
+import { callsApi, keptBriefly, MONEY_TAGS, post, savedOnDevice } from './calls';
+
+/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Page } from '#domain/schemas/common' */
+/** @import { Flag, Payment, PaymentQuery, Period, PeriodTotals, Receipt, RecordedPayment, Reversal, StartedPayment } from '#domain/schemas/payments' */
+/** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
+
+/** @param {PaymentQuery} params */
+const paymentsRequest = (params) => ({ url: '/payments', params });
+
+export const paymentsApi = callsApi.injectEndpoints({
+  endpoints: (build) => ({
+    getMyPayments: /** @type {PagedEndpoint<Payment, PaymentQuery>} */ (
+      pagedList(build, { query: paymentsRequest, ...savedOnDevice })
+    ),
+    getFirmPayments: /** @type {PagedEndpoint<Payment, PaymentQuery>} */ (
+      pagedList(build, { query: paymentsRequest, ...keptBriefly })
+    ),
+    getReceipt: /** @type {QueryEndpoint<Receipt, string>} */ (
+      build.query({ query: (id) => `/payments/${encodeURIComponent(id)}`, ...keptBriefly })
+    ),
+    getPeriodTotals: /** @type {QueryEndpoint<PeriodTotals, Period>} */ (
+      build.query({ query: (params) => ({ url: '/staff/payments/totals', params }), ...keptBriefly })
+    ),
+    getFlags: /** @type {QueryEndpoint<Page<Flag>>} */ (
+      build.query({ query: () => '/staff/payment-flags?limit=5', ...keptBriefly })
+    ),
+    startPayment: /** @type {MutationEndpoint<StartedPayment, string[]>} */ (
+      build.mutation({
+        query: ([id, ...callIds]) => post(`/calls/${id}/pay`, { callIds }),
+        invalidatesTags: MONEY_TAGS,
+      })
+    ),
+    releaseCall: /** @type {MutationEndpoint<Call, { id: string, paymentId?: string }>} */ (
+      build.mutation({
+        query: ({ id, paymentId }) => post(`/calls/${id}/release`, { paymentId }),
+        invalidatesTags: MONEY_TAGS,
+      })
+    ),
+    recordPayment: /** @type {MutationEndpoint<Receipt, RecordedPayment>} */ (
+      build.mutation({ query: (body) => post('/payments', body), invalidatesTags: MONEY_TAGS })
+    ),
+    reversePayment: /** @type {MutationEndpoint<Receipt, Reversal & { id: string }>} */ (
+      build.mutation({ query: ({ id, ...body }) => post(`/payments/${id}/reverse`, body), invalidatesTags: MONEY_TAGS })
+    ),
+    closeFlag: /** @type {MutationEndpoint<null, string>} */ (
+      build.mutation({ query: (id) => post(`/staff/payment-flags/${id}/close`), invalidatesTags: MONEY_TAGS })
+    ),
+  }),
+});
+
+export const {
+  useGetMyPaymentsInfiniteQuery,
+  useGetFirmPaymentsInfiniteQuery,
+  useGetReceiptQuery,
+  useGetPeriodTotalsQuery,
+  useGetFlagsQuery,
+  useStartPaymentMutation,
+  useReleaseCallMutation,
+  useRecordPaymentMutation,
+  useReversePaymentMutation,
+  useCloseFlagMutation,
+} = paymentsApi;

@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { KEY_PREFIX } from 'redux-persist';
+import { accountSlices } from '#src/redux/slices';
+
+/** @import { PersistConfig, PersistedState } from 'redux-persist' */
+
+/** Raise it when a saved reply changes shape: the offline copy is then dropped, while the session and drafts stay. */
+export const FORMAT_VERSION = 2;
+
+const LASTING_KEYS = [
+  'session',
+  'parkedWork',
+  ...accountSlices.filter(({ isSaved }) => isSaved).map(({ slice }) => slice.reducerPath),
+];
+
+/** @type {PersistConfig<any>} */
+export const persistConfig = {
+  key: 'copro',
+  version: FORMAT_VERSION,
+  storage: AsyncStorage,
+  whitelist: [...LASTING_KEYS, 'offlineCopy'],
+  async migrate(saved) {
+    if (!saved || saved._persist.version === FORMAT_VERSION) return saved;
+    const lasting = Object.entries(saved).filter(([key]) => LASTING_KEYS.includes(key));
+    return /** @type {PersistedState} */ (Object.fromEntries(lasting));
+  },
+  // By default, storage that takes over five seconds to read is taken as empty, then overwritten.
+  timeout: 0,
+};
+
+export const STORAGE_KEY = KEY_PREFIX + persistConfig.key;
+
+/**
+ * @param {string} saved What is stored under STORAGE_KEY.
+ * @returns {string | undefined}
+ */
+export const savedUserId = (saved) => JSON.parse(JSON.parse(saved).session).user?.id;

@@ -1,0 +1,59 @@
+import i18next from 'i18next';
+import { homeApi } from '#src/redux/home';
+import { openSignIn, resumeSignIn } from '#src/utils/device/browserSignIn';
+import { loadToken, saveToken } from '#src/utils/device/keychain';
+import { statusOf } from '#src/utils/errors';
+import { accountsApi } from './profile';
+import { selectSession, signedIn } from './session';
+import { endSession, revokeSession } from './signOut';
+
+/** @import { Thunk } from '#src/redux/store' */
+
+/**
+ * @param {import('#src/utils/device/browserSignIn').Proof} proof
+ * @returns {Thunk<Promise<void>>}
+ */
+const openSession = (proof) => async (dispatch) => {
+  await dispatch(revokeSession());
+  const request = {
+    ...proof,
+    locale: i18next.language === 'en' ? /** @type {const} */ ('en') : /** @type {const} */ ('fr'),
+  };
+  // Untracked, so that the token never enters the store.
+  const { token, user } = await dispatch(
+    accountsApi.endpoints.createSession.initiate(request, { track: false }),
+  ).unwrap();
+  await saveToken(token);
+  dispatch(signedIn(user));
+};
+
+/**
+ * Rejects with the problem when sign-in fails; `not_linked` is one.
+ * @param {import('#src/utils/pkce').SignInRequest} request
+ * @param {{ asksAgain: boolean }} options
+ * @returns {Thunk<Promise<void>>}
+ */
+export const signIn = (request, options) => async (dispatch) => {
+  const proof = await openSignIn(request, options);
+  if (proof) await dispatch(openSession(proof));
+};
+
+/**
+ * Works out at start-up who is signed in. A saved account opens at once, with no request.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const startSession = () => async (dispatch, getState) => {
+  const mayHaveSession = await loadToken();
+  const proof = resumeSignIn();
+  const { user, isRevocationOwed } = selectSession(getState());
+
+  if (proof || !mayHaveSession) await dispatch(endSession('expired'));
+  if (proof) return dispatch(openSession(proof));
+  if (isRevocationOwed) return void dispatch(revokeSession());
+  if (user || !mayHaveSession) return undefined;
+
+  // The cookie or the keychain can outlive what the app saved.
+  const { data, error } = await dispatch(homeApi.endpoints.getHome.initiate(undefined, { subscribe: false }));
+  if (data && !statusOf(error)) dispatch(signedIn(data.user));
+  return undefined;
+};

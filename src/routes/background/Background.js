@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { useHasHomeSettled } from '#src/redux/home';
+import { keepAppOffline } from '#src/utils/device/runtime/appShell';
+import ContactsPrefetch from './ContactsPrefetch';
+import DocumentsPrefetch from './DocumentsPrefetch';
+import DraftSender from './DraftSender';
+import MeetingsPrefetch from './MeetingsPrefetch';
+import OutboxSender from './OutboxSender';
+import PaymentsWatcher from './PaymentsWatcher';
+import PerformanceReporter from './PerformanceReporter';
+import PushListener from './PushListener';
+
+const FOR_EVERYONE = [OutboxSender, PushListener, PerformanceReporter];
+const FOR_COOWNERS = [
+  ContactsPrefetch,
+  MeetingsPrefetch,
+  PaymentsWatcher,
+  DocumentsPrefetch,
+  DraftSender,
+  ...FOR_EVERYONE,
+];
+
+/**
+ * Starts what runs beside the pages (offline copies, drafts, push) once Home's one request is out of the way.
+ * All of it loads with Home, so that no code has to be fetched before a draft is sent or the contacts are saved.
+ * @param {{ role: string }} props
+ */
+export function Background({ role }) {
+  const hasSettled = useHasHomeSettled();
+  useEffect(() => void (hasSettled && keepAppOffline()), [hasSettled]);
+  return hasSettled && (role === 'staff' ? FOR_EVERYONE : FOR_COOWNERS).map((Worker, index) => <Worker key={index} />);
+}

@@ -1,0 +1,38 @@
+/** @import { CardSheet, CardSheetOptions } from './cardSheet' */
+import { declineOf } from '#domain/payments';
+
+/** The Payment Element is only the card fields: the page around it has the button. */
+export const HAS_OWN_BUTTON = false;
+
+/** @param {CardSheetOptions} options @returns {Promise<CardSheet>} */
+export async function prepareCardSheet({ publishableKey, clientSecret, locale, colors, host }) {
+  // Stripe's script is fetched at the first Pay, and not for someone who only reads their balance.
+  const { loadStripe } = await import('@stripe/stripe-js/pure');
+  const stripe = await loadStripe(publishableKey, { locale: locale === 'en' ? 'en' : 'fr' });
+  if (!stripe) throw new Error('Stripe.js did not load.');
+
+  const variables = {
+    colorPrimary: colors.action,
+    colorBackground: colors.ground,
+    colorText: colors.text,
+    colorDanger: colors.danger,
+  };
+  const elements = stripe.elements({ clientSecret, appearance: { variables } });
+  const fields = elements.create('payment');
+  await new Promise((resolve, reject) => {
+    fields.on('ready', resolve).on('loaderror', ({ error }) => reject(error));
+    fields.mount(/** @type {HTMLElement} */ (host));
+  });
+
+  return {
+    async confirm() {
+      const confirmParams = { return_url: window.location.href };
+      const { error } = await stripe.confirmPayment({ elements, confirmParams, redirect: 'if_required' });
+      if (!error) return { status: 'completed' };
+      // The intent was cancelled or paid from elsewhere, and only the server can say which.
+      if (error.code === 'payment_intent_unexpected_state') return { status: 'closed' };
+      return { status: 'declined', decline: declineOf(error) };
+    },
+    dispose: () => fields.destroy(),
+  };
+}

@@ -1,0 +1,70 @@
+/** @typedef {Record<string, never>} None */
+
+/**
+ * Every page by name, with the parameters that it takes. Its address and role are in src/routes/areas.
+ * @typedef {object} PageParams
+ * @property {None} Assistance
+ * @property {None} Contacts
+ * @property {None} DataDeletion
+ * @property {{ documentId: string }} Document
+ * @property {{ requestId: string }} DocumentRequest
+ * @property {{ lotId?: string, requestId?: string }} DocumentRequestForm
+ * @property {None} DocumentRequests
+ * @property {{ lotId?: string }} Documents
+ * @property {None} Home
+ * @property {{ incidentId: string }} Incident
+ * @property {{ incidentId: string }} IncidentConfirmation
+ * @property {{ lotId?: string, draftId?: string }} IncidentForm
+ * @property {{ token: string }} Invitation
+ * @property {{ lotId: string }} LotDetail
+ * @property {{ meetingId: string }} Meeting
+ * @property {None} Meetings
+ * @property {{ open?: string }} Notifications
+ * @property {{ lotId?: string, callId?: string }} Payments
+ * @property {None} Privacy
+ * @property {None} Profile
+ * @property {{ paymentId: string }} Receipt
+ * @property {{ buildingId?: string }} StaffArrears
+ * @property {{ buildingId: string }} StaffBuilding
+ * @property {{ buildingId?: string }} StaffBuildingForm
+ * @property {None} StaffBuildings
+ * @property {{ batchId: string }} StaffCallBatch
+ * @property {{ buildingId?: string }} StaffCallBatchForm
+ * @property {{ buildingId?: string }} StaffCallBatches
+ * @property {{ lotId?: string }} StaffCallForm
+ * @property {{ buildingId?: string, lotId?: string, batchId?: string, ownerOf?: string }} StaffCalls
+ * @property {{ contactId?: string, buildingId?: string }} StaffContactForm
+ * @property {{ buildingId?: string }} StaffContacts
+ * @property {None} StaffDeletions
+ * @property {{ buildingId?: string, lotId?: string }} StaffDocumentForm
+ * @property {{ buildingId?: string, lotId?: string }} StaffDocuments
+ * @property {None} StaffHome
+ * @property {{ buildingId: string }} StaffImport
+ * @property {{ buildingId?: string, status?: string }} StaffIncidents
+ * @property {{ lotId?: string }} StaffInvitationForm
+ * @property {None} StaffInvitations
+ * @property {{ lotId: string }} StaffLot
+ * @property {{ buildingId: string, lotId?: string }} StaffLotForm
+ * @property {{ meetingId: string }} StaffMeeting
+ * @property {{ meetingId?: string, buildingId?: string }} StaffMeetingForm
+ * @property {{ buildingId?: string }} StaffMeetings
+ * @property {{ buildingId?: string }} StaffPayments
+ * @property {None} StaffPerformance
+ * @property {{ requestId: string }} StaffRequest
+ * @property {None} StaffRequests
+ * @property {{ lotId: string }} StaffSale
+ * @property {None} StaffStatus
+ * @property {None} StaffTeam
+ * @property {{ lotId: string, tenantId?: string }} TenantForm
+ * @property {{ lotId: string }} Tenants
+ */
+
+/** @typedef {keyof PageParams} PageName */
+
+/**
+ * A page's name and its parameters, which may be left out where none is required.
+ * @template {PageName} Name
+ * @typedef {{} extends PageParams[Name] ? [name: Name, params?: PageParams[Name]] : [name: Name, params: PageParams[Name]]} PageLink
+ */
+
+export {};
