@@ -4,7 +4,7 @@ import isEqual from 'lodash/isEqual.js';
 import mapKeys from 'lodash/mapKeys.js';
 import memoize from 'lodash/memoize.js';
 import { lotNumberKey } from '#domain/buildings.js';
-import { wordsOf } from '#domain/words.js';
+import { ownerNameKey } from '#domain/owners.js';
 import { keySpeller } from '#server/features/buildings/index.js';
 import { finding } from './reader/findings.js';
 
@@ -12,22 +12,6 @@ import { finding } from './reader/findings.js';
 /** @import { HeldLot } from '#server/features/buildings/index.js' */
 /** @import { Finding } from './reader/findings.js' */
 /** @import { ImportedLot } from './reader/lotReader.js' */
-
-const COURTESIES = new Set('m mr mme mlle monsieur madame mademoiselle mrs ms miss'.split(' '));
-
-/**
- * "M. Paul Témoin" and "TEMOIN Paul (Monsieur)" are one owner. With no first name, "M. Témoin" and "Mme Témoin" are two.
- * @param {string} first
- * @param {string} second
- */
-function isSameOwner(first, second) {
-  const [one, other] = [first, second].map((name) => {
-    const words = wordsOf(name).sort();
-    const bare = words.filter((word) => !COURTESIES.has(word));
-    return bare.length > 1 ? bare : words;
-  });
-  return isEqual(one, other);
-}
 
 /**
  * Works out what an import would do, from the file's lots and the building's. A blank never erases what is known.
@@ -86,7 +70,7 @@ export function planImport({ entries, existing, knownEmails, defaultType }) {
     const { number, holdingId } = current;
     const known = (knownByHolding[holdingId] ?? []).map(({ email }) => email);
     const newEmails = emails.filter((email) => !known.includes(email));
-    if (lot.ownerName && !isSameOwner(lot.ownerName, merged.ownerName)) {
+    if (lot.ownerName && ownerNameKey(lot.ownerName) !== ownerNameKey(merged.ownerName)) {
       warnings.push(
         finding('ownerChanged', { row, value: lot.ownerName, params: { number, current: merged.ownerName } }),
       );
