@@ -36,7 +36,7 @@ function doubleFontSize() {
 /** A fresh demo and a browser, in which any entry of test/screens can be put on show. */
 export async function openShowroom() {
   const browser = await launchChromium();
-  const { env, remove } = await createTestInstallation();
+  const { env, remove } = await createTestInstallation({ isMigrated: true });
   const demo = await startDemo({ env, port: await reservePort(), dataDir: env.COPRO_DATA });
   const { url, portal } = demo;
 

@@ -29,10 +29,8 @@ const deviceMocks = readdirSync(mocksDir, { recursive: true })
 
 function project(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [scripts, [babelJest, { caller }]] = Object.entries(preset.transform).find(
-    ([, use]) => use[0] === 'babel-jest',
-  );
-  const babelOptions = { caller, presets: ['babel-preset-expo'], plugins: ['dynamic-import-node'], configFile: false };
+  const [scripts, [, { caller }]] = Object.entries(preset.transform).find(([, use]) => use[0] === 'babel-jest');
+  const babel = ['<rootDir>/test/jest/transformer.cjs', { caller }];
   return {
     ...preset,
     rootDir,
@@ -40,7 +38,7 @@ function project(platform, testMatch) {
     testMatch,
     testEnvironment: '<rootDir>/test/jest/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
-    transform: { ...preset.transform, [scripts]: [babelJest, babelOptions], '\\.mjs$': [babelJest, babelOptions] },
+    transform: { ...preset.transform, [scripts]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),

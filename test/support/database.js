@@ -1,33 +1,51 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, statfsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setFlagsFromString } from 'node:v8';
 import pg from 'pg';
 import { createTestBucket } from './bucket.js';
-import { copyEmptyDatabase } from './embeddedTemplate.js';
+import { copyEmbedded, copyOnServer, emptyTemplate, migratedTemplate } from './templates.js';
 
 const serverUrl = process.env.TEST_DATABASE_URL;
 
-async function runOnServer(statement) {
-  const client = new pg.Client(serverUrl);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
+// A test's embedded database is gone before optimising its code has paid off, so only the hottest part is optimised.
+setFlagsFromString('--wasm-tiering-budget=200000000');
+
+/** In memory where there is room (a container has little), so that no commit waits for the disk. */
+function findScratchFolder() {
+  const { bavail = 0, bsize = 0 } = existsSync('/dev/shm') ? statfsSync('/dev/shm') : {};
+  return bavail * bsize > 4e9 ? '/dev/shm' : tmpdir();
 }
 
-/** The settings for a scratch installation: on PostgreSQL when TEST_DATABASE_URL names a server, else embedded. */
-export async function createTestInstallation() {
-  const dataDir = await mkdtemp(join(tmpdir(), 'copro-test-'));
+async function onServer(work) {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await work(client).finally(() => client.end());
+}
+
+/**
+ * The settings for a scratch installation: on PostgreSQL when TEST_DATABASE_URL names a server, else embedded.
+ * Its database is empty, unless `isMigrated`.
+ */
+export async function createTestInstallation({ isMigrated = false } = {}) {
+  const dataDir = await mkdtemp(join(findScratchFolder(), 'copro-test-'));
   const env = { COPRO_DATA: dataDir, ...(await createTestBucket()).env };
   const removeFolder = () => rm(dataDir, { recursive: true, force: true });
+  const template = isMigrated ? await migratedTemplate() : emptyTemplate();
   if (!serverUrl) {
-    await copyEmptyDatabase(dataDir);
+    await copyEmbedded(template, dataDir);
     return { env, remove: removeFolder };
   }
 
   const name = `copro_test_${randomUUID().replaceAll('-', '')}`;
-  await runOnServer(`create database ${name}`);
+  await onServer((client) =>
+    isMigrated ? copyOnServer(template, name, { client, serverUrl }) : client.query(`create database ${name}`),
+  );
+  const dropDatabase = () => onServer((client) => client.query(`drop database ${name} with (force)`));
   return {
     env: { ...env, DATABASE_URL: new URL(`/${name}`, serverUrl).href },
-    remove: () => Promise.all([removeFolder(), runOnServer(`drop database ${name} with (force)`)]),
+    remove: () => Promise.all([removeFolder(), dropDatabase()]),
   };
 }

@@ -40,7 +40,10 @@ function createClock() {
 export async function startTestPortal({ env = {}, now, work = false, rateLimits = NO_RATE_LIMITS, log } = {}) {
   const port = await reservePort();
   const url = `http://127.0.0.1:${port}`;
-  const [installation, standIns] = await Promise.all([createTestInstallation(), startStandIns({ portalUrl: url })]);
+  const [installation, standIns] = await Promise.all([
+    createTestInstallation({ isMigrated: true }),
+    startStandIns({ portalUrl: url }),
+  ]);
 
   const clock = createClock();
   if (now) clock.set(now);

@@ -2,6 +2,7 @@ import { createPublicKey, generateKeyPair, randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 import formbody from '@fastify/formbody';
 import { jwtVerify } from 'jose';
+import once from 'lodash/once.js';
 import { createStandInServer } from '#demo/standIns/standInServer.js';
 import { findViolation } from './messageRules.js';
 
@@ -13,6 +14,8 @@ const PROJECT_ID = 'copro-demo';
 const CLIENT_EMAIL = `portal@${PROJECT_ID}.iam.gserviceaccount.com`;
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const HOUR_SECONDS = 3600;
+/** An RSA key is slow to make, and tests start this stand-in many times. */
+const makePrivateKeyOnce = once(makePrivateKey);
 
 const ERRORS = {
   INVALID_ARGUMENT: { code: 400, status: 'INVALID_ARGUMENT' },
@@ -41,7 +44,7 @@ export async function startPushStandIn(options) {
     },
     errorBody: (status) => errorBody(status === 429 ? 'QUOTA_EXCEEDED' : status === 500 ? 'INTERNAL' : 'UNAVAILABLE'),
   });
-  state.privateKey ||= await makePrivateKey();
+  state.privateKey ||= await makePrivateKeyOnce();
   /** @type {Map<string, number>} */
   const accessTokenExpiries = new Map();
   /** @type {FcmMessage[]} */

@@ -12,7 +12,7 @@ import { endProcess, waitFor } from '#scripts/scratch/programs.js';
 import { connectDatabase } from '#server/db/database.js';
 import { withConnection } from '#server/db/pool.js';
 import { createLog } from '#server/log.js';
-import { copyEmptyDatabase } from '#test/support/embeddedTemplate.js';
+import { copyEmbedded, emptyTemplate } from '#test/support/templates.js';
 import { FolderInUseError, lockFolder } from './folderLock.js';
 import { tidyUp, UPKEEP_INTERVAL_MS } from './upkeep.js';
 
@@ -22,7 +22,7 @@ after(() => rm(scratch, { recursive: true }));
 
 async function openFresh(t) {
   const dataDir = await mkdtemp(join(scratch, 'data-'));
-  await copyEmptyDatabase(dataDir);
+  await copyEmbedded(emptyTemplate(), dataDir);
   const database = await connectDatabase({ dataDir, log });
   t.after(() => database.close());
   return database;
@@ -53,7 +53,7 @@ test('in a data folder that others may enter, the database and the lock are clos
 
 test('a second process is refused, and after kill -9 the folder opens by itself with every commit', async (t) => {
   const dataDir = join(scratch, 'killed');
-  await copyEmptyDatabase(dataDir);
+  await copyEmbedded(emptyTemplate(), dataDir);
   const writer = spawnWriter(dataDir);
   t.after(() => endProcess(writer, 'SIGKILL'));
   let printed = '';
@@ -73,7 +73,7 @@ test('a second process is refused, and after kill -9 the folder opens by itself 
 
 test('on a full disk the process ends rather than acknowledge a commit, and the folder opens again', async (t) => {
   const dataDir = join(scratch, 'full');
-  await copyEmptyDatabase(dataDir);
+  await copyEmbedded(emptyTemplate(), dataDir);
   const writer = spawnWriter(dataDir, { fullAfter: 3 });
   t.after(() => endProcess(writer, 'SIGKILL'));
   assert.match(await text(writer.stdout), /^1\n2\n3\ncould not write .* No space left on device$/);

@@ -1,0 +1,78 @@
+// Databases made once and then copied, which is much quicker than initialising and migrating one for each test.
+import { createHash } from 'node:crypto';
+import { copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import pino from 'pino';
+import { ROOT } from '#scripts/bootstrap.js';
+import { connectDatabase, databaseFolderOf } from '#server/db/database.js';
+import { createJobQueue } from '#server/db/jobQueue.js';
+import { migrate } from '#server/db/migrate.js';
+
+const CACHE = join(ROOT, '.cache/databases');
+const MIGRATIONS = join(ROOT, 'server/db/migrations');
+const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+const log = pino({ level: 'silent' });
+
+/** A template's `key` changes with all that its content depends on. */
+export const emptyTemplate = () => ({ key: `empty_${dependencies['@electric-sql/pglite']}`, fill: async () => {} });
+
+/** As a server leaves it at its first start, but not yet marked as a demo's or a firm's. */
+export async function migratedTemplate() {
+  const { features } = await import('#server/features/index.js');
+  const queues = features.flatMap(({ jobs = [] }) => jobs.map(({ name }) => name));
+  const sources = readdirSync(MIGRATIONS).map((name) => [name, readFileSync(join(MIGRATIONS, name), 'utf8')]);
+  const content = JSON.stringify([dependencies, sources, queues]);
+  return {
+    key: `migrated_${createHash('sha256').update(content).digest('hex').slice(0, 16)}`,
+    async fill(database) {
+      await migrate(database.db);
+      const queue = createJobQueue({ database, log, isWorking: false });
+      await queue.start(queues);
+      await queue.boss.stop({ graceful: false });
+    },
+  };
+}
+
+async function build({ fill }, place) {
+  const database = await connectDatabase({ ...place, log });
+  await fill(database).finally(database.close);
+}
+
+/** Takes a fifth of the time of `fs.cp`, which checks each of the thousand files several times. */
+function copyFolder(from, to) {
+  mkdirSync(to, { recursive: true });
+  for (const entry of readdirSync(from, { withFileTypes: true }))
+    (entry.isDirectory() ? copyFolder : copyFileSync)(join(from, entry.name), join(to, entry.name));
+}
+
+/** Puts an embedded database in a data folder. */
+export async function copyEmbedded(template, dataDir) {
+  const folder = join(CACHE, template.key);
+  if (!existsSync(folder)) {
+    await mkdir(CACHE, { recursive: true });
+    const scratch = await mkdtemp(`${folder}-`);
+    try {
+      await build(template, { dataDir: scratch });
+      // Another test file may have got there first.
+      await rename(databaseFolderOf(scratch), folder).catch((error) => existsSync(folder) || Promise.reject(error));
+    } finally {
+      await rm(scratch, { recursive: true });
+    }
+  }
+  copyFolder(folder, databaseFolderOf(dataDir));
+}
+
+/** Creates the database `name` on the PostgreSQL server at `serverUrl`, to which `client` is connected. */
+export async function copyOnServer(template, name, { client, serverUrl }) {
+  const source = `copro_${template.key}`;
+  await client.query('select pg_advisory_lock(hashtext($1))', [source]);
+  if ((await client.query('select from pg_database where datname = $1', [source])).rowCount === 0) {
+    await client.query(`drop database if exists ${source}_draft with (force)`);
+    await client.query(`create database ${source}_draft`);
+    await build(template, { databaseUrl: new URL(`/${source}_draft`, serverUrl).href });
+    await client.query(`alter database ${source}_draft rename to ${source}`);
+  }
+  await client.query('select pg_advisory_unlock_all()');
+  await client.query(`create database ${name} template ${source}`);
+}
