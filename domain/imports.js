@@ -1,7 +1,9 @@
 export const IMPORT_LIMITS = {
   fileBytes: 10 * 1024 * 1024,
-  unpackedBytes: 60 * 1024 * 1024,
+  unpackedBytes: 256 * 1024 * 1024,
   rows: 20_000,
+  /** Leaves room for titles, subtotals and further rows of a lot around the largest list. */
+  records: 100_000,
   columns: 200,
 };
 

@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { IMPORT_LIMITS } from '#domain/imports.js';
-import { describeFindings } from '#server/features/imports/describe.js';
 import { readLots } from '#server/features/imports/reader/index.js';
+import { describeFindings } from '#server/tables/describe.js';
 
 /**
  * `copro import --check FILE`. Standard output holds only the JSON; what the preview would add goes to standard error.
@@ -13,11 +13,11 @@ export async function checkImport(file) {
   const bytes = await buffer(createReadStream(file, { end: IMPORT_LIMITS.fileBytes }));
   const { entries, columns, problems, warnings } = await readLots(bytes);
   const lots = entries.map(({ lot }) => lot);
-  console.log(JSON.stringify({ lots, problems: describeFindings(problems, 'en') }, null, 2));
+  console.log(JSON.stringify({ lots, problems: describeFindings(problems, 'en', 'imports') }, null, 2));
 
-  const ignored = columns.filter(({ role, values }) => role === 'ignored' && values.length > 0);
+  const ignored = columns.filter(({ role, samples }) => role === 'ignored' && samples.length > 0);
   if (ignored.length > 0) console.error(`Ignored columns: ${ignored.map(({ heading }) => heading).join(', ')}`);
-  for (const { row, message } of describeFindings(warnings, 'en')) {
+  for (const { row, message } of describeFindings(warnings, 'en', 'imports')) {
     console.error(row === null ? `Warning: ${message}` : `Warning, row ${row}: ${message}`);
   }
   if (problems.length > 0) process.exitCode = 1;

@@ -1,13 +1,4 @@
 export const fr = {
-  fileTooLarge: 'Le fichier dépasse 10 Mo. Ne gardez que les lots de cet immeuble.',
-  workbookTooLarge:
-    'Ce classeur est trop volumineux une fois décompressé. Copiez les lots dans un classeur neuf, ou enregistrez-les en CSV.',
-  unreadableFile:
-    'Ce fichier n’est ni un CSV, ni un texte tabulé, ni un classeur xlsx lisible. Enregistrez-le en xlsx ou en CSV, sans mot de passe.',
-  uncertainAccents:
-    'Les accents de ce fichier peuvent se lire de deux façons. Enregistrez-le en xlsx ou en « CSV UTF-8 ».',
-  unclosedQuote: 'Un guillemet ouvert vers la ligne {{near}} n’est pas refermé. Supprimez-le ou refermez-le.',
-  tooManyRows: 'Le fichier compte plus de {{max}} lignes. Scindez-le en plusieurs fichiers.',
   noLots: 'Le fichier ne contient aucun lot. Il faut une ligne d’en-têtes, puis une ligne par lot.',
   severalSheets:
     'Plusieurs feuilles contiennent des lots ({{sheets}}). Choisissez-en une dans l’aperçu, ou ne gardez qu’elle.',
@@ -22,8 +13,6 @@ export const fr = {
   keyNameTooLong: 'Le nom de cette clé dépasse {{max}} caractères. Raccourcissez l’en-tête.',
   keysInRows:
     'Le fichier a une ligne par lot et par clé. Donnez une seule ligne à chaque lot, et une colonne à chaque clé.',
-  shiftedRow:
-    'Cette ligne a plus de valeurs que d’en-têtes. Mettez entre guillemets toute valeur qui contient « {{delimiter}} ».',
   noNumber: 'Il manque le numéro du lot. Ajoutez-le, ou supprimez la ligne.',
   dateAsNumber: 'Le tableur a changé ce numéro de lot en date ({{value}}). Mettez la colonne au format texte.',
   severalLots: '« {{value}} » désigne plusieurs lots. Donnez une ligne à chacun.',
@@ -45,10 +34,7 @@ export const fr = {
   badEmail: '« {{value}} » n’est pas une adresse e-mail valide. Corrigez-la, ou videz la cellule.',
   tooManyEmails: 'Un lot a au plus {{max}} adresses e-mail. Retirez-en.',
   ditto: '« {{value}} » renvoie à une autre ligne. Écrivez le nom en entier.',
-  garbled:
-    'Les accents de « {{value}} » sont abîmés. Enregistrez le fichier en xlsx ou en « CSV UTF-8 », et corrigez ce texte s’il le reste.',
   skippedRow: 'Cette ligne n’est pas un lot et a été laissée de côté : « {{value}} ».',
-  failedFormulas: 'Des formules du classeur sont en erreur, et leurs cellules comptent pour vides : {{value}}.',
   takenAsTotal: 'Cette ligne sans numéro de lot est le total des précédentes et a été laissée de côté.',
   unnumberedFloor: '« {{value}} » n’a pas de numéro d’étage : l’étage restera vide.',
   totalDiffers: 'Le fichier annonce un total de {{stated}}, mais les lots lus jusque-là font {{sum}}.',
@@ -65,13 +51,6 @@ export const fr = {
 };
 
 export const en = {
-  fileTooLarge: 'The file is larger than 10 MB. Keep only this building’s lots.',
-  workbookTooLarge: 'This workbook is too large once unpacked. Copy the lots into a new workbook, or save them as CSV.',
-  unreadableFile:
-    'This file is not CSV, tab-separated text or a readable xlsx workbook. Save it as xlsx or CSV, with no password.',
-  uncertainAccents: 'This file’s accents can be read in two ways. Save it as xlsx or “CSV UTF-8”.',
-  unclosedQuote: 'A quotation mark opened near row {{near}} is never closed. Remove it or close it.',
-  tooManyRows: 'The file has more than {{max}} rows. Split it into several files.',
   noLots: 'The file holds no lot. It needs a row of headings, then one row a lot.',
   severalSheets: 'Several sheets hold lots ({{sheets}}). Choose one in the preview, or keep only that one.',
   noNumberColumn: 'No column gives the lot number among: {{headings}}. Point it out in the preview, or head it “Lot”.',
@@ -83,8 +62,6 @@ export const en = {
   repeatedKey: 'Two columns bear this key’s name. Rename or ignore one of them.',
   keyNameTooLong: 'This key’s name is longer than {{max}} characters. Shorten the heading.',
   keysInRows: 'The file has a row for each lot and key. Give each lot one row, and each key its own column.',
-  shiftedRow:
-    'This row has more values than there are headings. Put quotes around any value that holds “{{delimiter}}”.',
   noNumber: 'The lot number is missing. Add it, or remove the row.',
   dateAsNumber: 'The spreadsheet turned this lot number into a date ({{value}}). Format the column as text.',
   severalLots: '“{{value}}” names several lots. Give each its own row.',
@@ -105,10 +82,7 @@ export const en = {
   badEmail: '“{{value}}” is not a valid e-mail address. Correct it, or empty the cell.',
   tooManyEmails: 'A lot has at most {{max}} e-mail addresses. Remove some.',
   ditto: '“{{value}}” refers to another row. Write the name in full.',
-  garbled:
-    'The accents in “{{value}}” are damaged. Save the file as xlsx or “CSV UTF-8”, and correct this text if they still are.',
   skippedRow: 'This row is not a lot and was left out: “{{value}}”.',
-  failedFormulas: 'Some of the workbook’s formulas are in error, and their cells count as empty: {{value}}.',
   takenAsTotal: 'This row has no lot number and is the total of those above, so it was left out.',
   unnumberedFloor: '“{{value}}” has no floor number: the floor stays empty.',
   totalDiffers: 'The file states a total of {{stated}}, but the lots read so far add up to {{sum}}.',

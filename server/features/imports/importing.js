@@ -9,24 +9,21 @@ import {
 } from '#server/features/buildings/index.js';
 import { findInvitedEmails, inviteOwners } from '#server/features/users/index.js';
 import { ApiError, invalidFields } from '#server/http/errors.js';
-import { describeFindings } from './describe.js';
+import { describeFindings } from '#server/tables/describe.js';
+import { finding } from '#server/tables/findings.js';
 import { planImport } from './plan.js';
-import { textOf } from './reader/cells.js';
-import { finding } from './reader/findings.js';
 import { readLots } from './reader/index.js';
 
 /** @import { ImportOptions } from '#domain/schemas/imports.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
-/** @import { Reading } from './reader/index.js' */
+/** @import { Reading } from './reader/reading.js' */
 
 /** @typedef {{ buildingId: string, content: Buffer, options: ImportOptions }} Upload */
 
 const FINDINGS_SHOWN = 1000;
 const LOTS_SHOWN = 5;
-const SAMPLES_SHOWN = 3;
-const SAMPLE_LENGTH = 60;
 const UNKNOWN_TYPES_SHOWN = 20;
 const ABSENT_LOTS_NAMED = 10;
 
@@ -80,22 +77,15 @@ export async function previewImport({ db }, { locale }, upload) {
     ...plan.counts,
     sheets,
     sheet,
-    columns: columns.map(({ heading, role, keyName, values }) => ({
-      heading,
-      role,
-      keyName,
-      samples: uniq(values)
-        .slice(0, SAMPLES_SHOWN)
-        .map((cell) => textOf(cell).slice(0, SAMPLE_LENGTH)),
-    })),
+    columns,
     totals,
     firstLots: entries.slice(0, LOTS_SHOWN).map(({ lot }) => lot),
     untypedCount: plan.untypedCount,
     unknownTypes: unknownTypes.slice(0, UNKNOWN_TYPES_SHOWN),
     problemCount: problems.length,
-    problems: describeFindings(problems.slice(0, FINDINGS_SHOWN), locale),
+    problems: describeFindings(problems.slice(0, FINDINGS_SHOWN), locale, 'imports'),
     warningCount: warnings.length,
-    warnings: describeFindings(warnings.slice(0, FINDINGS_SHOWN), locale),
+    warnings: describeFindings(warnings.slice(0, FINDINGS_SHOWN), locale, 'imports'),
   };
 }
 
@@ -110,7 +100,7 @@ export async function commitImport(portal, user, upload) {
   await requireBuilding(portal.db, buildingId);
   const reading = await readLots(content, options);
   if (reading.problems.length > 0) {
-    const [{ row, message }] = describeFindings(reading.problems.slice(0, 1), 'en');
+    const [{ row, message }] = describeFindings(reading.problems.slice(0, 1), 'en', 'imports');
     const cause = row === null ? message : `Row ${row}: ${message}`;
     throw new ApiError(400, 'import_has_problems', `Nothing was imported. ${cause} The preview lists every problem.`);
   }

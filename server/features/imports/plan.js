@@ -6,11 +6,11 @@ import memoize from 'lodash/memoize.js';
 import { lotNumberKey } from '#domain/buildings.js';
 import { ownerNameKey } from '#domain/owners.js';
 import { keySpeller } from '#server/features/buildings/index.js';
-import { finding } from './reader/findings.js';
+import { finding } from '#server/tables/findings.js';
 
 /** @import { LotType } from '#domain/schemas/lots.js' */
 /** @import { HeldLot } from '#server/features/buildings/index.js' */
-/** @import { Finding } from './reader/findings.js' */
+/** @import { Finding } from '#server/tables/findings.js' */
 /** @import { ImportedLot } from './reader/lotReader.js' */
 
 /**

@@ -2,16 +2,16 @@ import { LOT_LIMITS } from '#domain/buildings.js';
 import { columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '#domain/imports.js';
 import { GENERAL_KEY } from '#domain/shares.js';
 import { foldText } from '#domain/words.js';
-import { isBlank, startsWithDigit, textOf } from './cells.js';
-import { finding } from './findings.js';
-import { isGarbled } from './garbled.js';
+import { isBlank, startsWithDigit, textOf } from '#server/tables/cells.js';
+import { finding } from '#server/tables/findings.js';
+import { isGarbled } from '#server/tables/garbled.js';
 import { keyNameOf, meaningOf, RANK } from './headings.js';
 import { readLotType } from './lotTypes.js';
 
 /**
  * @import { ColumnRole } from '#domain/imports.js'
- * @import { Cell } from './cells.js'
- * @import { Finding } from './findings.js'
+ * @import { Cell } from '#server/tables/cells.js'
+ * @import { Finding } from '#server/tables/findings.js'
  */
 
 /**

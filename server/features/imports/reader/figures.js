@@ -1,8 +1,8 @@
 import { LOT_LIMITS } from '#domain/buildings.js';
 import { foldText } from '#domain/words.js';
-import { Unreadable } from './findings.js';
+import { Unreadable } from '#server/tables/findings.js';
 
-/** @import { Cell } from './cells.js' */
+/** @import { Cell } from '#server/tables/cells.js' */
 
 const MAX_FIGURE_LENGTH = 60;
 /** "1.480" and "1,480" are 1480 in one country and 1.48 in the next. */

@@ -1,9 +1,9 @@
 import { LOT_LIMITS } from '#domain/buildings.js';
 import { foldText } from '#domain/words.js';
-import { textOf } from './cells.js';
-import { Unreadable } from './findings.js';
+import { textOf } from '#server/tables/cells.js';
+import { Unreadable } from '#server/tables/findings.js';
 
-/** @import { Cell } from './cells.js' */
+/** @import { Cell } from '#server/tables/cells.js' */
 
 const MAX_FLOOR_LENGTH = 60;
 const ORDINALS = [

@@ -1,23 +1,8 @@
-import { IMPORT_LIMITS } from '#domain/imports.js';
-import { startsWithDigit, textOf } from './cells.js';
+import { startsWithDigit } from '#server/tables/cells.js';
+import { headingsOf } from '#server/tables/header.js';
 import { meaningOf } from './headings.js';
 
-/** @import { Cell } from './cells.js' */
-
-/**
- * @typedef {object} Header
- * @property {string[]} headings Empty when the file has no header.
- * @property {number} firstLotIndex Index of the first row under the header.
- * @property {number} score How many kinds of column it names.
- * @property {boolean} listsLots Whether it names both lot numbers and shares.
- */
-
-export const HEADER_SEARCH_ROWS = 100;
-const MAX_HEADING_LENGTH = 200;
-
-/** @param {Cell[]} row */
-const headingsOf = (row) =>
-  row.slice(0, IMPORT_LIMITS.columns).map((cell) => textOf(cell).slice(0, MAX_HEADING_LENGTH));
+/** @import { Cell } from '#server/tables/cells.js' */
 
 /** @param {string[]} headings */
 const rolesOf = (headings) => headings.map((heading) => meaningOf(heading)?.role);
@@ -61,32 +46,13 @@ function joinWithGroupAbove(headings, rowAbove) {
   );
 }
 
-/**
- * Finds the header among the titles and notes that open a sheet.
- * @param {Cell[][]} rows
- * @returns {Header}
- */
-export function findHeader(rows) {
-  const opening = rows.slice(0, HEADER_SEARCH_ROWS);
-  /** @type {Header} */
-  let best = { headings: [], firstLotIndex: 0, score: 0, listsLots: false };
-  for (const [index, row] of opening.entries()) {
-    const own = headingsOf(row);
-    if (own.filter(Boolean).length < 2) continue;
-    const joined = joinWithSubheadings(own, rows[index + 1] ?? []);
-    const headings = joined ?? joinWithGroupAbove(own, rows[index - 1] ?? []);
-    const roles = new Set(rolesOf(headings).filter((role) => role && role !== 'ignored'));
-    const listsLots = roles.has('number') && (roles.has('shares') || roles.has('key'));
-    const hasFigures = row.some(startsWithDigit);
-    const score = hasFigures && !listsLots ? 0 : roles.size;
-    const header = { headings, firstLotIndex: index + (joined ? 2 : 1), score, listsLots };
-    if (listsLots && !hasFigures) return header;
-    if (score > best.score) best = header;
-  }
-  if (best.score > 0) return best;
-
-  // No heading is known. A first row without figures is still a header, for staff to explain in the preview.
-  const index = opening.findIndex((row) => row.filter((cell) => cell !== '').length > 1);
-  if (index < 0 || rows[index].some(startsWithDigit)) return best;
-  return { ...best, headings: headingsOf(rows[index]), firstLotIndex: index + 1 };
-}
+/** @type {import('#server/tables/header.js').Vocabulary} */
+export const LIST_OF_LOTS = {
+  roleOf(heading) {
+    const role = meaningOf(heading)?.role;
+    return role === 'ignored' ? null : role;
+  },
+  isComplete: (roles) => roles.has('number') && (roles.has('shares') || roles.has('key')),
+  joinBelow: joinWithSubheadings,
+  joinAbove: joinWithGroupAbove,
+};

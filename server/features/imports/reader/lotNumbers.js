@@ -1,9 +1,9 @@
 import { LOT_LIMITS } from '#domain/buildings.js';
 import { foldText } from '#domain/words.js';
-import { textOf } from './cells.js';
-import { Unreadable } from './findings.js';
+import { textOf } from '#server/tables/cells.js';
+import { Unreadable } from '#server/tables/findings.js';
 
-/** @import { Cell } from './cells.js' */
+/** @import { Cell } from '#server/tables/cells.js' */
 
 /** What a spreadsheet saves once it has taken "1-2" for a date: "01-févr", "2-Jan", "01/02/2027". */
 const DATE =

@@ -2,9 +2,9 @@ import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
 import { LOT_LIMITS } from '#domain/buildings.js';
-import { isBlank, textOf } from './cells.js';
+import { isBlank, isSpreadsheetError, textOf } from '#server/tables/cells.js';
 import { sharesReader, surfaceReader } from './figures.js';
-import { finding, Unreadable } from './findings.js';
+import { finding, Unreadable } from '#server/tables/findings.js';
 import { readFloor } from './floors.js';
 import { numberReader } from './lotNumbers.js';
 import { readLotType } from './lotTypes.js';
@@ -12,9 +12,9 @@ import { joinOwnerNames, readEmails, readName } from './people.js';
 
 /**
  * @import { LotType } from '#domain/schemas/lots.js'
- * @import { Cell } from './cells.js'
+ * @import { Cell } from '#server/tables/cells.js'
  * @import { Column } from './columns.js'
- * @import { Finding } from './findings.js'
+ * @import { Finding } from '#server/tables/findings.js'
  */
 
 /**
@@ -30,6 +30,8 @@ import { joinOwnerNames, readEmails, readName } from './people.js';
  */
 
 const MAX_TYPE_LENGTH = 80;
+/** A failed formula cannot pass for an empty cell in these. */
+const VITAL_ROLES = ['number', 'shares', 'key'];
 
 /**
  * Reads rows as lots, and keeps what it has to say about them.
@@ -81,6 +83,12 @@ export function createLotReader(columns, chosenTypes) {
      */
     const take = (column, read, codeIfBlank) => {
       const cell = column ? (cells[column.index] ?? '') : '';
+      if (column && isSpreadsheetError(cell)) {
+        const isVital = VITAL_ROLES.includes(column.role);
+        const details = { row, column: column.heading, value: textOf(cell) };
+        (isVital ? problems : warnings).push(finding(isVital ? 'errorCell' : 'emptiedErrorCell', details));
+        return null;
+      }
       try {
         if (!isBlank(cell)) return read(cell);
         if (codeIfBlank) throw new Unreadable(codeIfBlank);

@@ -2,19 +2,17 @@ import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { lotNumberKey } from '#domain/buildings.js';
 import { IMPORT_LIMITS } from '#domain/imports.js';
-import { textOf } from './cells.js';
-import { finding, Unreadable } from './findings.js';
+import { textOf } from '#server/tables/cells.js';
+import { finding, Unreadable } from '#server/tables/findings.js';
 import { namesABuilding } from './headings.js';
 import { createLotReader } from './lotReader.js';
-import { kindOfRow } from './rowKinds.js';
+import { isStray, kindOfRow } from './rowKinds.js';
 
 /**
  * @import { LotType } from '#domain/schemas/lots.js'
- * @import { Cell } from './cells.js'
  * @import { Column } from './columns.js'
- * @import { Header } from './header.js'
  * @import { ImportedLot } from './lotReader.js'
- * @import { Sheet } from './sheets.js'
+ * @import { Table } from '#server/tables/index.js'
  */
 
 /**
@@ -24,30 +22,13 @@ import { kindOfRow } from './rowKinds.js';
 const sharesIn = (lot, { keyName }) => (keyName === null ? lot.shares : lot.keys[keyName]);
 
 /**
- * A delimiter left unquoted in a value, such as the comma of 84,5, pushes every later value one column along.
- * @param {Sheet} sheet
- * @param {Header} header
- * @returns {(cells: Cell[]) => boolean}
- */
-function shiftDetector({ rows, delimiter }, { headings, firstLotIndex }) {
-  if (delimiter === null || headings.length === 0) return () => false;
-  const width = Math.max(headings.length, rows[firstLotIndex - 1].length);
-  const body = rows.slice(firstLotIndex).filter((cells) => cells.length > 1);
-  const isPadded = body.every((cells) => cells.length > width && cells.at(-1) === '');
-  return (cells) =>
-    cells.slice(width).some((cell) => cell !== '') || (delimiter === ',' && !isPadded && cells.length > width);
-}
-
-/**
  * Reads the rows under the header, and checks the lots against the totals that the file itself states.
- * @param {Sheet} sheet
- * @param {Header} header
+ * @param {Table} table
  * @param {Column[]} columns
  * @param {Map<string, LotType>} chosenTypes
  */
-export function readLotRows(sheet, header, columns, chosenTypes) {
+export function readLotRows(table, columns, chosenTypes) {
   const { readLot, readTotal, shareColumns, bases, problems, warnings } = createLotReader(columns, chosenTypes);
-  const isShifted = shiftDetector(sheet, header);
   /** @type {{ row: number, lot: ImportedLot }[]} */
   const entries = [];
   /** @type {Map<string, number>} */
@@ -57,10 +38,8 @@ export function readLotRows(sheet, header, columns, chosenTypes) {
   const totalWarnings = [];
   const lotRows = [];
 
-  for (let index = header.firstLotIndex; index < sheet.rows.length; index += 1) {
-    const cells = sheet.rows[index];
-    const row = index + 1;
-    const kind = kindOfRow(cells, columns);
+  for (const [index, { number: row, cells, isShifted }] of table.rows.entries()) {
+    const kind = isStray(table.rows[index], table.rows[index - 1]) ? 'note' : kindOfRow(cells, columns);
     if (kind === 'blank') continue;
     if (kind === 'note') {
       warnings.push(finding('skippedRow', { row, value: cells.map(textOf).filter(Boolean).join(' ') }));
@@ -81,8 +60,8 @@ export function readLotRows(sheet, header, columns, chosenTypes) {
     }
 
     if (lotRows.push(cells) > IMPORT_LIMITS.rows) throw new Unreadable('tooManyRows', { max: IMPORT_LIMITS.rows });
-    if (isShifted(cells)) {
-      problems.push(finding('shiftedRow', { row, params: { delimiter: sheet.delimiter ?? '' } }));
+    if (isShifted) {
+      problems.push(finding('shiftedRow', { row, params: { delimiter: table.delimiter ?? '' } }));
       continue;
     }
     const { lot, isSound } = readLot(cells, row);

@@ -2,11 +2,11 @@ import uniq from 'lodash/uniq.js';
 import { LOT_LIMITS } from '#domain/buildings.js';
 import { isEmail } from '#domain/email.js';
 import { foldText } from '#domain/words.js';
-import { textOf } from './cells.js';
-import { Unreadable } from './findings.js';
-import { isGarbled } from './garbled.js';
+import { textOf } from '#server/tables/cells.js';
+import { Unreadable } from '#server/tables/findings.js';
+import { isGarbled } from '#server/tables/garbled.js';
 
-/** @import { Cell } from './cells.js' */
+/** @import { Cell } from '#server/tables/cells.js' */
 
 const MAX_EMAILS_LENGTH = 3000;
 const DITTO = /^(?:["”»〃]+|''|idem|id\.|ditto)$/i;

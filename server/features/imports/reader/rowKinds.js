@@ -1,9 +1,9 @@
 import { foldText } from '#domain/words.js';
-import { isBlank, startsWithDigit, textOf } from './cells.js';
+import { isBlank, startsWithDigit, textOf } from '#server/tables/cells.js';
 
 /**
  * @import { ColumnRole } from '#domain/imports.js'
- * @import { Cell } from './cells.js'
+ * @import { Cell, Row } from '#server/tables/cells.js'
  * @import { Column } from './columns.js'
  */
 
@@ -13,6 +13,15 @@ const BARE_TOTAL = /^(?:sous[ -]|sub)?tota(?:l|ux)(?: general)? ?:?$/;
 const LOT_NUMBER = /^(?:lot )?(?:n[°o] ?)?[a-z]{0,3}[ .-]?\d[\w ./-]{0,8}$/;
 const FOOTER = /^(?:page \d|(?:edite|imprime|genere|exporte|printed|exported|generated|source)e?\b)/;
 const SECTION = /^(?:bat|esc)\b|etage|sous-sol|floor|\d\d[/.-]\d\d[/.-]\d\d/;
+const STRAY_DISTANCE = 100;
+
+/**
+ * A lone value far below the table, typed there by accident.
+ * @param {Row} row
+ * @param {Row} [above]
+ */
+export const isStray = ({ number, cells }, above) =>
+  above !== undefined && number - above.number > STRAY_DISTANCE && cells.filter((cell) => !isBlank(cell)).length === 1;
 
 /**
  * Tells lots from what surrounds them. When in doubt a row is a lot, so that it is either read or reported.

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import iconv from 'iconv-lite';
-import { readLots } from './index.js';
+import { understandLots } from './understand.js';
 
 const fixture = (name) => readFile(new URL(`../fixtures/${name}`, import.meta.url));
 const expected = async (name) => JSON.parse(await fixture(`${name}.expected.json`));
 
 async function assertReads(bytes, lots) {
-  const { entries, problems, warnings } = await readLots(bytes);
+  const { entries, problems, warnings } = await understandLots(bytes);
   assert.deepEqual({ lots: entries.map(({ lot }) => lot), problems, warnings }, { lots, problems: [], warnings: [] });
 }
 
@@ -22,7 +22,7 @@ for (const [file, result] of [
 }
 
 test('each bad row of mistakes.csv has one problem, with its value', async () => {
-  const { problems } = await readLots(await fixture('mistakes.csv'));
+  const { problems } = await understandLots(await fixture('mistakes.csv'));
   assert.deepEqual(
     problems.map(({ row, code, value }) => [row, code, value]),
     [

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { readLots } from './index.js';
+import { understandLots } from './understand.js';
 
-const read = (...rows) => readLots(Buffer.from(rows.join('\r\n')));
+const read = (...rows) => understandLots(Buffer.from(rows.join('\r\n')));
 
 /** Reads one column of values, and gives each row's field or its problem's code. */
 async function readColumn(heading, field, values) {

@@ -1,7 +1,7 @@
 /**
  * Something to tell staff about a file. A problem stops the import and a warning does not.
  * @typedef {object} Finding
- * @property {string} code Names its text in server/texts/imports.js.
+ * @property {string} code Names its text in server/texts/tables.js, or in the texts of the subject that found it.
  * @property {number | null} row As a spreadsheet numbers it; null when the whole file is meant.
  * @property {string | null} column
  * @property {string | null} value

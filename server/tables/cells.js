@@ -1,9 +1,11 @@
 import { foldText } from '#domain/words.js';
 
 /** @typedef {string | number | Date} Cell An empty cell is the empty string. */
+/** @typedef {{ number: number, cells: Cell[] }} Row Its number is the one that a spreadsheet shows. */
 
 const NOTHING =
   /^(?:[-‐‑–—_=*./?+ ]*|n\.? ?\/?[acdr]\.?|s\/o|neant|aucune?|none|null|unknown|inconnue?|sans objet|non (?:renseigne|communique|concerne)e?)$/;
+const SPREADSHEET_ERROR = /^(?:#[\p{L}/0_ ]{2,20}[!?]|#N\/[AD]|#{3,}|Err ?: ?\d{3})$/iu;
 const LONGEST_NOTHING = 60;
 /** Node's stripVTControlCharacters would also take \x9b, which here is a misread accent, with the letter after it. */
 const TERMINAL_CODE = /\x1b\[[0-?]*[ -/]*[@-~]/g;
@@ -39,6 +41,14 @@ export function textOf(cell) {
  */
 export function isBlank(cell) {
   return cell === '' || (typeof cell === 'string' && cell.length <= LONGEST_NOTHING && NOTHING.test(foldText(cell)));
+}
+
+/**
+ * True for what a spreadsheet shows in place of a formula that failed, such as "#REF!", or of a figure too wide.
+ * @param {Cell} cell
+ */
+export function isSpreadsheetError(cell) {
+  return typeof cell === 'string' && SPREADSHEET_ERROR.test(cell);
 }
 
 /** @param {Cell} cell */
