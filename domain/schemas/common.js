@@ -61,8 +61,34 @@ export const PageQuery = (filters) =>
     limit: Type.Optional(Type.Integer({ minimum: 1, maximum: MAX_PAGE_SIZE })),
   });
 
+/**
+ * A write's `seen`: fields of the record, as the API gave them, on which the write depends.
+ * @template {TProperties} Fields
+ * @template {keyof Fields & string} Name
+ * @param {{ properties: Fields }} record
+ * @param {Name[]} names
+ */
+export function Seen({ properties }, names) {
+  const fields = /** @type {Pick<Fields, Name>} */ (Object.fromEntries(names.map((name) => [name, properties[name]])));
+  return Type.Optional(Type.Partial(Type.Object(fields), { description: 'The write is 409 if one has changed.' }));
+}
+
+/**
+ * The body of a PATCH: any of the fields, and what was seen of them.
+ * @template {TProperties} Fields
+ * @param {{ properties: Fields }} fields
+ * @param {{ properties: TProperties }} record
+ */
+export const ChangesTo = (fields, record) =>
+  Type.Object({
+    ...Type.Partial(Type.Object(fields.properties)).properties,
+    seen: Seen(record, Object.keys(fields.properties)),
+  });
+
 export const ErrorReply = Type.Object({
   code: Type.String(),
   message: Type.String(),
   fields: Type.Optional(Type.Record(Type.String(), Type.String())),
+  saved: Type.Optional(Type.Unknown({ description: 'The record that this id already made, with other content.' })),
+  current: Type.Optional(Type.Unknown({ description: 'The fields that are no longer as seen, as they are now.' })),
 });

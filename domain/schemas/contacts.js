@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { CONTACT_CATEGORIES } from '#domain/contacts.js';
-import { Id, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { ChangesTo, Id, Nullable, OneOf, PageQuery, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -31,7 +31,7 @@ const ContactFields = Type.Object({
 export const NewContact = Type.Object({ id: Type.Optional(Id), ...ContactFields.properties });
 /** @typedef {Static<typeof NewContact>} NewContact */
 
-export const ContactChanges = Type.Partial(ContactFields);
+export const ContactChanges = ChangesTo(ContactFields, Contact);
 /** @typedef {Static<typeof ContactChanges>} ContactChanges */
 
 export const ContactQuery = PageQuery({ buildingId: Type.Optional(Id) });

@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { TENANT_STATUSES } from '#domain/tenants.js';
-import { CalendarDate, Id, Nullable, OneOf, Text } from './common.js';
+import { CalendarDate, ChangesTo, Id, Nullable, OneOf, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -33,5 +33,5 @@ const TenantFields = Type.Object({
 export const NewTenant = Type.Object({ id: Type.Optional(Id), ...TenantFields.properties });
 /** @typedef {Static<typeof NewTenant>} NewTenant */
 
-export const TenantChanges = Type.Partial(TenantFields);
+export const TenantChanges = ChangesTo(TenantFields, Tenant);
 /** @typedef {Static<typeof TenantChanges>} TenantChanges */

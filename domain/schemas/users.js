@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { LOCALES, ROLES } from '#domain/users.js';
-import { Id, Instant, Nullable, OneOf, Text } from './common.js';
+import { Id, Instant, Nullable, OneOf, Seen, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -39,6 +39,7 @@ export const ProfileChanges = Type.Partial(
     phone: Nullable(Text(100)),
     locale: Locale,
     notifPrefs: Type.Partial(NotifPrefs),
+    seen: Seen(User, ['displayName', 'phone']),
   }),
 );
 /** @typedef {Static<typeof ProfileChanges>} ProfileChanges */

@@ -45,7 +45,8 @@ function readReply(status, text) {
   }
   if (status < 400) return { data: body };
   if (!body?.code && PROXY_FAILURES.includes(status)) return { error: { code: 'offline' } };
-  return { error: { status, code: body?.code ?? 'unknown', fields: body?.fields } };
+  const { code = 'unknown', fields, saved, current } = body ?? {};
+  return { error: { status, code, fields, saved, current } };
 }
 
 /**

@@ -2,7 +2,8 @@ import i18next from 'i18next';
 
 /**
  * How every request fails: the server's `{code, fields}` and status, or `offline` or `timeout` with no status.
- * @typedef {{ code: string, status?: number, fields?: Record<string, string> }} Problem
+ * A 409 may bring the record that was already `saved`, or the `current` value of what has changed since it was seen.
+ * @typedef {{ code: string, status?: number, fields?: Record<string, string>, saved?: any, current?: object }} Problem
  */
 
 /** @type {Record<number, string>} */
@@ -13,6 +14,8 @@ const asProblem = (/** @type {unknown} */ error) => /** @type {Partial<Problem>}
 export const codeOf = (/** @type {unknown} */ error) => asProblem(error).code;
 export const statusOf = (/** @type {unknown} */ error) => asProblem(error).status;
 export const fieldErrorsOf = (/** @type {unknown} */ error) => asProblem(error).fields;
+export const savedOf = (/** @type {unknown} */ error) => asProblem(error).saved;
+export const currentOf = (/** @type {unknown} */ error) => asProblem(error).current;
 export const isConnectionError = (/** @type {unknown} */ error) =>
   codeOf(error) === 'offline' || codeOf(error) === 'timeout';
 

@@ -27,6 +27,7 @@
  * @property {RequestStatus} status
  * @property {string | null} documentId
  * @property {string | null} staffMessage
+ * @property {import('kysely').Generated<number>} revision
  * @property {Date} createdAt
  * @property {Date} updatedAt
  */

@@ -5,6 +5,7 @@ import { notificationData } from '#server/features/notifications/index.js';
 import { tenantData } from '#server/features/tenants/index.js';
 import { invitationData, userData } from '#server/features/users/index.js';
 import { notFound } from '#server/http/errors.js';
+import { forgetCreations } from './creations.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -31,6 +32,7 @@ export function completeDeletion(portal, userId) {
     if (!user?.deletionRequestedAt) throw notFound('deletion request');
 
     for (const feature of ERASED_IN_ORDER) await feature.erasePersonalData(trx, portal, { userId, soleHoldingIds });
+    await forgetCreations(trx, userId);
     const dates = { requestedAt: user.deletionRequestedAt, completedAt: portal.now() };
     await trx
       .insertInto('completedDeletions')

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { parisDateOf } from '#domain/dates.js';
 import { parsePhone } from '#domain/phone.js';
-import { tenantRules } from '#domain/tenants.js';
+import { tenantRules, tenantStatusOn } from '#domain/tenants.js';
 import { blankToNull } from '#domain/text.js';
 import { requireHolding } from '#server/features/buildings/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 import { requireTenant } from './queries.js';
 
 /** @import { NewTenant, TenantChanges, TenantFields } from '#domain/schemas/tenants.js' */
@@ -34,13 +36,18 @@ function toColumns(fields) {
 export async function addTenant(trx, user, lotId, { id = randomUUID(), ...fields }) {
   const { holdingId } = await requireHolding(trx, user, lotId);
   const columns = toColumns(fields);
-  if (!(await isAlreadyCreated(trx, { table: 'tenants', creatorColumn: 'createdBy', id, userId: user.id }))) {
+  const read = async () => {
+    const tenant = await requireTenant(trx, user, id);
+    return { ...tenant, status: tenantStatusOn(tenant, parisDateOf(new Date())) };
+  };
+  const creation = { id, userId: user.id, content: { lotId, ...columns }, read };
+  if (!(await isAlreadyCreated(trx, { table: 'tenants', creatorColumn: 'createdBy', ...creation }))) {
     await trx
       .insertInto('tenants')
       .values({ id, holdingId, ...columns, noteAuthorId: columns.note && user.id, createdBy: user.id })
       .execute();
   }
-  return requireTenant(trx, user, id);
+  return read();
 }
 
 /**
@@ -50,9 +57,10 @@ export async function addTenant(trx, user, lotId, { id = randomUUID(), ...fields
  * @param {string} id
  * @param {TenantChanges} changes
  */
-export async function changeTenant(trx, user, id, changes) {
+export async function changeTenant(trx, user, id, { seen, ...changes }) {
   const tenant = await requireTenant(trx, user, id, { lock: true });
   const columns = toColumns({ ...tenant, ...changes });
+  assertAsSeen(tenant, seen, { wanted: columns });
   const noteAuthorId = columns.note === tenant.note ? tenant.noteAuthorId : columns.note && user.id;
   await trx
     .updateTable('tenants')

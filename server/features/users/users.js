@@ -4,6 +4,7 @@ import { profileRules } from '#domain/users.js';
 import { instantJson } from '#server/db/instantJson.js';
 import { pushTokensOf } from '#server/features/notifications/index.js';
 import { assertValid } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { ProfileChanges, User } from '#domain/schemas/users.js' */
@@ -33,17 +34,17 @@ export async function getUser(db, id) {
  * @param {string} id
  * @param {ProfileChanges} changes
  */
-export async function updateProfile(db, id, { displayName, phone, locale, notifPrefs = {} }) {
-  assertValid({ ...(await getUser(db, id)), ...(displayName !== undefined && { displayName }), phone }, profileRules);
-  await db
-    .updateTable('users')
-    .set({
-      displayName: displayName?.trim(),
-      phone: typeof phone === 'string' ? parsePhone(phone) : phone,
-      locale,
-      notifPrefs: sql`notif_prefs || ${JSON.stringify(notifPrefs)}::jsonb`,
-    })
-    .where('id', '=', id)
-    .execute();
-  return getUser(db, id);
-}
+export const updateProfile = (db, id, { displayName, phone, locale, notifPrefs = {}, seen }) =>
+  db.transaction().execute(async (trx) => {
+    await trx.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+    const user = await getUser(trx, id);
+    assertValid({ ...user, ...(displayName !== undefined && { displayName }), phone }, profileRules);
+    const wanted = { displayName: displayName?.trim(), phone: typeof phone === 'string' ? parsePhone(phone) : phone };
+    assertAsSeen(user, seen, { wanted });
+    await trx
+      .updateTable('users')
+      .set({ ...wanted, locale, notifPrefs: sql`notif_prefs || ${JSON.stringify(notifPrefs)}::jsonb` })
+      .where('id', '=', id)
+      .execute();
+    return getUser(trx, id);
+  });

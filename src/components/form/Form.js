@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
-import { showErrorToast } from '#src/components/basics/Toast';
 import { FieldsContext } from '#src/components/inputs/Labelled';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { ScrollerContext } from '#src/components/page/Scroller';
+import { useLastingRefusal } from '#src/components/page/useLastingRefusal';
 import { space } from '#src/components/theme';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { focusFirstError } from '#src/utils/device/input/formKeys';
@@ -24,6 +24,7 @@ import { LeaveGuard } from './LeaveGuard';
  * @property {import('#src/components/theme').Icon} [submitIcon]
  * @property {boolean} [isDestructive] Only its button sends it, never Enter in a field.
  * @property {boolean} [worksOffline] Otherwise the button is disabled offline, with the reason.
+ * @property {import('#src/components/page/ErrorBanner').DescribeSaved} [describeSaved] For a form that creates a record.
  */
 
 const NO_SUBSCRIPTION = /** @type {import('final-form').FormSubscription} */ ({});
@@ -32,7 +33,7 @@ const NO_SUBSCRIPTION = /** @type {import('final-form').FormSubscription} */ ({}
 export const SubmitContext = createContext(/** @type {(() => void) | undefined} */ (undefined));
 
 /** @param {SubmitProps & { children: import('react').ReactNode }} props */
-function Body({ submitLabel, submitIcon, isDestructive, worksOffline, children }) {
+function Body({ submitLabel, submitIcon, isDestructive, worksOffline, describeSaved, children }) {
   const { t } = useTranslation();
   const form = useForm();
   const view = useRef(null);
@@ -61,7 +62,7 @@ function Body({ submitLabel, submitIcon, isDestructive, worksOffline, children }
         {submitFailed && hasValidationErrors ? (
           <Banner tone="danger" message={t('form.checkFields')} />
         ) : (
-          <ErrorBanner error={submitError} />
+          <ErrorBanner error={submitError} describeSaved={describeSaved} />
         )}
         {!worksOffline && <OfflineNotice message={t('offline.formDisabled')} />}
         <Button
@@ -77,11 +78,12 @@ function Body({ submitLabel, submitIcon, isDestructive, worksOffline, children }
   );
 }
 
-/** @param {{ startsUnsaved?: boolean }} props */
-function FormLeaveGuard({ startsUnsaved }) {
+/** @param {{ startsUnsaved?: boolean, onLeaving: () => void }} props */
+function FormLeaveGuard({ startsUnsaved, onLeaving }) {
   const form = useForm();
   /** @param {string} way */
   function wouldLoseInput(way) {
+    onLeaving();
     const { dirty, submitting, submitSucceeded, dirtySinceLastSubmit } = form.getState();
     // A save outlives its page, but not its browser tab.
     if (submitting) return way === 'unload';
@@ -103,19 +105,16 @@ function FormLeaveGuard({ startsUnsaved }) {
  * }} props `startsUnsaved` is for initial values that were typed earlier.
  */
 export function Form({ initialValues, startsUnsaved, validate, onSubmit, children, ...submitProps }) {
-  const isGone = useRef(false);
-  useEffect(() => {
-    isGone.current = false;
-    return () => void (isGone.current = true);
-  }, []);
+  const refusal = useLastingRefusal();
 
   /** @type {import('final-form').Config<Values>['onSubmit']} */
   const submit = async (values, form) => {
+    refusal.forget();
     try {
       await onSubmit(values, form);
       return undefined;
     } catch (error) {
-      if (isGone.current) showErrorToast(error);
+      refusal.keep(error);
       return { ...fieldErrorsOf(error), [FORM_ERROR]: error };
     }
   };
@@ -131,7 +130,7 @@ export function Form({ initialValues, startsUnsaved, validate, onSubmit, childre
       render={() => (
         <>
           <Body {...submitProps}>{children}</Body>
-          <FormLeaveGuard startsUnsaved={startsUnsaved} />
+          <FormLeaveGuard startsUnsaved={startsUnsaved} onLeaving={refusal.forget} />
         </>
       )}
     />

@@ -1,9 +1,11 @@
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { describeFieldError } from '#src/utils/errors';
+import { formatDate } from '#src/utils/format';
 
 const SUBSCRIPTION = {
   value: true,
+  initial: true,
   touched: true,
   modified: true,
   submitting: true,
@@ -14,17 +16,28 @@ const SUBSCRIPTION = {
 };
 const keep = (/** @type {unknown} */ value) => value;
 
+/** Text as it is, and a date field's day in words. */
+const plainWords = (/** @type {unknown} */ value) =>
+  String(value ?? '').replace(/^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d))?$/, (_, day, time) =>
+    [formatDate(day), time].filter(Boolean).join(', '),
+  );
+
 /**
  * Binds a control to the enclosing Form. Its error shows once the field was edited and left, or the form
  * submitted. Shown on merely leaving it, the error would move the button that the person is pressing.
  * @param {string} name
+ * @param {(value: any) => string | undefined} [inWords] Names the value that the server has, after a conflict.
  */
-export function useFormField(name) {
-  useTranslation();
+export function useFormField(name, inWords = plainWords) {
+  const { t } = useTranslation();
   const { input, meta } = useField(name, { subscription: SUBSCRIPTION, parse: keep, format: keep, allowNull: true });
   const code =
     (meta.touched && (meta.modified || meta.submitFailed) && meta.error) ||
     (!meta.dirtySinceLastSubmit && meta.submitError);
+  const describe = () =>
+    code === 'saved_otherwise'
+      ? t('conflicts.savedValue', { value: inWords(meta.initial) || t('conflicts.noValue') })
+      : describeFieldError(code);
   return {
     value: input.value,
     onChange(/** @type {unknown} */ value) {
@@ -33,7 +46,7 @@ export function useFormField(name) {
     },
     onBlur: () => input.onBlur(),
     isSubmitting: !!meta.submitting,
-    error: code ? describeFieldError(code) : undefined,
+    error: code ? describe() : undefined,
   };
 }
 

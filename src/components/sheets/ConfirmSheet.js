@@ -5,6 +5,7 @@ import { Group } from '#src/components/basics/Group';
 import { Text } from '#src/components/basics/Text';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { useLastingRefusal } from '#src/components/page/useLastingRefusal';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { Sheet } from './Sheet';
 
@@ -39,8 +40,10 @@ export function ConfirmSheet({
   const canConfirm = useIsOnline() || worksOffline;
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState(/** @type {unknown} */ (null));
+  const refusal = useLastingRefusal();
 
   const close = () => {
+    refusal.forget();
     setError(null);
     onClose();
   };
@@ -51,6 +54,7 @@ export function ConfirmSheet({
       close();
     } catch (failure) {
       setError(failure);
+      refusal.keep(failure);
     } finally {
       setIsBusy(false);
     }

@@ -5,7 +5,7 @@ import { checkFields } from '#domain/validation';
 import { Group } from '#src/components/basics/Group';
 import { SectionTitle } from '#src/components/basics/Section';
 import { showToast } from '#src/components/basics/Toast';
-import { Form } from '#src/components/form/Form';
+import { RecordForm } from '#src/components/form/RecordForm';
 import { TextField } from '#src/components/form/TextField';
 import { Input } from '#src/components/inputs/Input';
 import { useUpdateProfileMutation } from '#src/redux/users/profile';
@@ -18,24 +18,22 @@ export function DetailsForm() {
   const user = useUser();
   const [updateProfile] = useUpdateProfileMutation();
 
-  const save = async (/** @type {Details} */ { displayName, phone }) => {
-    await updateProfile({ displayName, phone: phone.trim() || null }).unwrap();
-    showToast(t('common.saved'));
-  };
-
   return (
     <Group gap="l">
       <SectionTitle title={t('profile.details')} />
-      <Form
-        initialValues={{ displayName: user.displayName, phone: user.phone ? formatPhone(user.phone) : '' }}
+      <RecordForm
+        record={user}
+        toValues={({ displayName, phone }) => ({ displayName, phone: phone ? formatPhone(phone) : '' })}
+        toFields={({ displayName, phone }) => ({ displayName, phone: phone.trim() || null })}
         validate={(/** @type {Details} */ values) => checkFields(values, profileRules)}
-        onSubmit={save}
+        onChange={({ id: _id, ...changes }) => updateProfile(changes).unwrap()}
+        onSaved={() => showToast(t('common.saved'))}
         submitLabel={t('common.save')}
       >
         <TextField name="displayName" kind="name" autoComplete="name" label={t('profile.name')} />
         <Input readOnly label={t('profile.email')} value={user.email} hint={t('profile.emailHint')} />
         <TextField name="phone" kind="phone" autoComplete="tel" isOptional label={t('profile.phone')} />
-      </Form>
+      </RecordForm>
     </Group>
   );
 }

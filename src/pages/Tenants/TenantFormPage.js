@@ -1,44 +1,48 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#domain/phone';
 import { tenantRules } from '#domain/tenants';
 import { checkFields } from '#domain/validation';
 import { showToast } from '#src/components/basics/Toast';
-import { changesOf } from '#src/components/form/changesOf';
 import { DateField } from '#src/components/form/DateField';
-import { Form } from '#src/components/form/Form';
+import { RecordForm } from '#src/components/form/RecordForm';
 import { TextField } from '#src/components/form/TextField';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useMyLots } from '#src/redux/home';
 import { useAddTenantMutation, useChangeTenantMutation, useTenant } from '#src/redux/tenants';
 import { formatLotInBuilding } from '#src/utils/format';
-import { newId } from '#src/utils/ids';
 import { useExits } from '#src/utils/navigation';
 
 /** @import { Tenant, TenantFields } from '#domain/schemas/tenants' */
 
+/** @type {(tenant: Tenant) => TenantFields} */
+const toValues = ({ firstName, lastName, phone, email, leaseStart, leaseEnd, note }) => ({
+  firstName,
+  lastName,
+  phone: phone && formatPhone(phone),
+  email,
+  leaseStart,
+  leaseEnd,
+  note,
+});
+
 /** @param {{ lotId: string, tenant?: Tenant, onSaved: () => void }} props */
 function TenantForm({ lotId, tenant, onSaved }) {
   const { t } = useTranslation();
-  const [id] = useState(newId);
   const [addTenant] = useAddTenantMutation();
   const [changeTenant] = useChangeTenantMutation();
 
-  /** @type {(values: TenantFields, form: import('final-form').FormApi<TenantFields>) => Promise<void>} */
-  const save = async (values, form) => {
-    await (
-      tenant ? changeTenant({ ...changesOf(values, form), id: tenant.id }) : addTenant({ ...values, id, lotId })
-    ).unwrap();
-    showToast(t(tenant ? 'common.saved' : 'tenants.added'));
-    onSaved();
-  };
-
   return (
-    <Form
-      initialValues={tenant && { ...tenant, phone: tenant.phone && formatPhone(tenant.phone) }}
+    <RecordForm
+      record={tenant}
+      toValues={toValues}
       validate={(values) => checkFields(values, tenantRules)}
-      onSubmit={save}
+      onCreate={(fields) => addTenant({ ...fields, lotId }).unwrap()}
+      onChange={(changes) => changeTenant(changes).unwrap()}
+      onSaved={() => {
+        showToast(t(tenant ? 'common.saved' : 'tenants.added'));
+        onSaved();
+      }}
       submitLabel={t('common.save')}
     >
       <TextField name="firstName" kind="name" label={t('tenants.firstName')} />
@@ -55,7 +59,7 @@ function TenantForm({ lotId, tenant, onSaved }) {
         label={t('tenants.note')}
         hint={t('tenants.noteHint')}
       />
-    </Form>
+    </RecordForm>
   );
 }
 

@@ -1,5 +1,6 @@
 import buildings from './buildings';
 import callBatches from './callBatches';
+import conflicts from './conflicts';
 import contacts from './contacts';
 import documents from './documents';
 import imports from './imports';
@@ -21,6 +22,7 @@ export const onDemand = [
   profile,
   buildings,
   callBatches,
+  conflicts,
   contacts,
   staff,
   documents,

@@ -4,6 +4,7 @@ import { blankToNull } from '#domain/text.js';
 import { requireBuilding } from '#server/features/buildings/queries.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid, notFound } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 import { requireContact } from './queries.js';
 
 /** @import { ContactChanges, ContactFields, NewContact } from '#domain/schemas/contacts.js' */
@@ -33,13 +34,15 @@ async function toColumns(trx, fields) {
  */
 export async function addContact(trx, user, { id = randomUUID(), ...fields }) {
   const columns = await toColumns(trx, fields);
-  if (!(await isAlreadyCreated(trx, { table: 'contacts', creatorColumn: 'createdBy', id, userId: user.id }))) {
+  const read = () => requireContact(trx, user, id);
+  const creation = { id, userId: user.id, content: columns, read };
+  if (!(await isAlreadyCreated(trx, { table: 'contacts', creatorColumn: 'createdBy', ...creation }))) {
     await trx
       .insertInto('contacts')
       .values({ id, ...columns, createdBy: user.id })
       .execute();
   }
-  return requireContact(trx, user, id);
+  return read();
 }
 
 /**
@@ -48,9 +51,10 @@ export async function addContact(trx, user, { id = randomUUID(), ...fields }) {
  * @param {string} id
  * @param {ContactChanges} changes
  */
-export async function changeContact(trx, user, id, changes) {
+export async function changeContact(trx, user, id, { seen, ...changes }) {
   const contact = await requireContact(trx, user, id, { lock: true });
   const columns = await toColumns(trx, { ...contact, ...changes });
+  assertAsSeen(contact, seen, { wanted: columns });
   await trx.updateTable('contacts').set(columns).where('id', '=', id).execute();
   return requireContact(trx, user, id);
 }

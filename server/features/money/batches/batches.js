@@ -82,7 +82,8 @@ export async function previewBatch(db, draft) {
  */
 export async function issueBatch(portal, staff, { id = randomUUID(), fingerprint, ...draft }) {
   await portal.db.transaction().execute(async (trx) => {
-    if (await isAlreadyCreated(trx, { table: 'callBatches', creatorColumn: 'createdBy', id, userId: staff.id })) return;
+    const creation = { id, userId: staff.id, content: draft, read: () => getBatch(trx, id) };
+    if (await isAlreadyCreated(trx, { table: 'callBatches', creatorColumn: 'createdBy', ...creation })) return;
     const split = await splitDraft(trx, draft);
     if (fingerprint && fingerprint !== split.fingerprint) {
       throw new ApiError(409, 'preview_outdated', "The building's lots have changed since the preview.");

@@ -71,7 +71,9 @@ export async function issueCall(portal, user, values) {
   assertValid(values, callRules);
   const { id = randomUUID(), lotId, label, amountCents, dueDate } = values;
   await portal.db.transaction().execute(async (trx) => {
-    if (await isAlreadyCreated(trx, { table: 'calls', creatorColumn: 'issuedBy', id, userId: user.id })) return;
+    const read = () => findCall({ ...portal, db: trx }, user, id);
+    const creation = { id, userId: user.id, content: { lotId, label, amountCents, dueDate }, read };
+    if (await isAlreadyCreated(trx, { table: 'calls', creatorColumn: 'issuedBy', ...creation })) return;
     const { holdingId } = await requireHolding(trx, user, lotId);
     const terms = { label: label.trim(), dueDate, issuedBy: user.id };
     await issueCalls(trx, portal, { id, ...terms, holdingIds: [holdingId], amounts: [amountCents] });

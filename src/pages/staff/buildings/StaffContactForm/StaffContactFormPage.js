@@ -1,44 +1,48 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { contactRules } from '#domain/contactRules';
 import { CONTACT_CATEGORIES } from '#domain/contacts';
+import { formatPhone } from '#domain/phone';
 import { checkFields } from '#domain/validation';
 import { showToast } from '#src/components/basics/Toast';
 import { BuildingField } from '#src/components/buildings/BuildingField';
-import { changesOf } from '#src/components/form/changesOf';
-import { Form } from '#src/components/form/Form';
+import { RecordForm } from '#src/components/form/RecordForm';
 import { SelectField } from '#src/components/form/SelectField';
 import { TextField } from '#src/components/form/TextField';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useAddContactMutation, useChangeContactMutation, useGetContactQuery } from '#src/redux/buildings/contacts';
-import { newId } from '#src/utils/ids';
 import { useExits } from '#src/utils/navigation';
 
 /** @import { Contact, ContactFields } from '#domain/schemas/contacts' */
 
+/** @type {(contact: Contact) => ContactFields} */
+const toValues = ({ buildingId, category, label, phone, hours }) => ({
+  buildingId,
+  category,
+  label,
+  phone: formatPhone(phone),
+  hours,
+});
+
 /** @param {{ buildingId?: string, contact?: Contact, onSaved: () => void }} props */
 function ContactForm({ buildingId, contact, onSaved }) {
   const { t } = useTranslation();
-  const [id] = useState(newId);
   const [addContact] = useAddContactMutation();
   const [changeContact] = useChangeContactMutation();
 
-  /** @type {(values: ContactFields, form: import('final-form').FormApi<ContactFields>) => Promise<void>} */
-  const save = async (values, form) => {
-    const fields = { ...values, buildingId: values.buildingId || null };
-    await (
-      contact ? changeContact({ ...changesOf(fields, form), id: contact.id }) : addContact({ ...fields, id })
-    ).unwrap();
-    showToast(t(contact ? 'common.saved' : 'contacts.staff.added'));
-    onSaved();
-  };
-
   return (
-    <Form
-      initialValues={contact ? { ...contact, phone: contact.displayPhone } : { buildingId }}
+    <RecordForm
+      record={contact}
+      initialValues={{ buildingId }}
+      toValues={toValues}
+      toFields={(values) => ({ ...values, buildingId: values.buildingId || null })}
       validate={(values) => checkFields(values, contactRules)}
-      onSubmit={save}
+      onCreate={(fields) => addContact(fields).unwrap()}
+      onChange={(changes) => changeContact(changes).unwrap()}
+      onSaved={() => {
+        showToast(t(contact ? 'common.saved' : 'contacts.staff.added'));
+        onSaved();
+      }}
       submitLabel={t('common.save')}
     >
       <TextField name="label" label={t('contacts.staff.label')} hint={t('contacts.staff.labelHint')} />
@@ -50,7 +54,7 @@ function ContactForm({ buildingId, contact, onSaved }) {
       />
       <BuildingField name="buildingId" noneLabel={t('staff.terms.allBuildings')} />
       <TextField name="hours" isOptional label={t('contacts.staff.hours')} />
-    </Form>
+    </RecordForm>
   );
 }
 

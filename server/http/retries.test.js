@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import pick from 'lodash/pick.js';
+import { completeDeletion } from '#server/features/privacy/personalData.js';
+import { startTestPortal } from '#test/support/portal.js';
+import { contactFields, tenantFields } from '#test/support/records.js';
+
+const t = await startTestPortal();
+after(() => t.stop());
+const { staff } = t;
+
+const dueDate = '2030-01-01';
+
+/** For each create: who sends what where, and a correction of it. */
+const CREATES = {
+  tenant: (owner) => [owner, `/lots/${owner.lot.id}/tenants`, tenantFields(), { firstName: 'Zoé' }],
+  contact: () => [staff, '/contacts', contactFields(), { label: 'Loge' }],
+  call: ({ lot }) => [staff, '/calls', { lotId: lot.id, label: 'Clé', amountCents: 900, dueDate }, { amountCents: 90 }],
+  batch: ({ lot: { buildingId } }) => [
+    staff,
+    '/call-batches',
+    { buildingId, label: 'Toiture', dueDate, lines: [{ label: 'Toiture', key: 'general', amountCents: 9_000_000 }] },
+    { lines: [{ label: 'Toiture', key: 'general', amountCents: 900_000 }] },
+  ],
+};
+
+for (const [name, arrange] of Object.entries(CREATES)) {
+  test(`a new ${name} sent again is the first one, and is refused if it was corrected`, async () => {
+    const [client, path, fields, correction] = await arrange(await t.createOwner());
+    const id = randomUUID();
+    const first = await client.ok.post(path, { ...fields, id });
+    const reordered = Object.fromEntries(Object.entries(fields).reverse());
+    assert.deepEqual(await client.ok.post(path, { id: id.toUpperCase(), ...reordered }), first);
+    const { status, body } = await client.post(path, { ...fields, ...correction, id });
+    assert.deepEqual([status, body.code, body.saved], [409, 'already_saved', first]);
+  });
+}
+
+test('a create is compared with what was first sent, not with the record as edited since', async () => {
+  const owner = await t.createOwner();
+  const [path, tenant] = [`/lots/${owner.lot.id}/tenants`, tenantFields({ id: randomUUID() })];
+  await owner.ok.post(path, tenant);
+  const edited = await owner.ok.patch(`/tenants/${tenant.id}`, { firstName: 'Zoé' });
+  assert.deepEqual(await owner.ok.post(path, { ...tenant, note: null, email: '' }), edited);
+  assert.equal((await owner.post(path, { ...tenant, firstName: 'Zoé' })).body.code, 'already_saved');
+
+  const other = await t.createOwner();
+  const { body } = await other.post(`/lots/${other.lot.id}/tenants`, tenant);
+  assert.deepEqual([body.code, body.saved], ['id_taken', undefined]);
+});
+
+test('a record made by 1.0.0, which kept no content, is still returned to its creator alone', async () => {
+  const [owner, other] = [await t.createOwner(), await t.createOwner()];
+  const tenant = tenantFields({ id: randomUUID() });
+  const first = await owner.ok.post(`/lots/${owner.lot.id}/tenants`, tenant);
+  await t.db.deleteFrom('creations').where('id', '=', tenant.id).execute();
+  assert.deepEqual(await owner.ok.post(`/lots/${owner.lot.id}/tenants`, tenant), first);
+  assert.equal((await other.post(`/lots/${other.lot.id}/tenants`, tenant)).body.code, 'id_taken');
+});
+
+test("an erasure leaves no digest of the person's content, and keeps the others", async () => {
+  const owner = await t.createOwner();
+  const jointOwner = await t.createOwner({ lots: [owner.lot] });
+  const path = `/lots/${owner.lot.id}/tenants`;
+  const [own, annotated, untouched] = [
+    await owner.ok.post(path, tenantFields()),
+    await jointOwner.ok.post(path, tenantFields()),
+    await jointOwner.ok.post(path, tenantFields()),
+  ].map(({ id }) => id);
+  await owner.ok.patch(`/tenants/${annotated}`, { note: 'Mon neveu' });
+  const { id: gone } = await staff.ok.post('/contacts', contactFields());
+  await staff.ok.delete(`/contacts/${gone}`);
+
+  await owner.ok.post('/me/deletion-request');
+  await completeDeletion(t.portal, owner.user.id);
+  const kept = await t.db
+    .selectFrom('creations')
+    .select('id')
+    .where('id', 'in', [own, annotated, untouched, gone])
+    .execute();
+  assert.deepEqual(kept, [{ id: untouched }]);
+});
+
+/** For each edit: who edits which record, two changes of one field, and a change of another. */
+const EDITS = {
+  profile: (owner) => [owner, '/me', { phone: '06 12 34 56 78' }, { phone: '06 99 99 99 99' }, { displayName: 'Zoé' }],
+  async tenant(owner) {
+    const { id } = await owner.ok.post(`/lots/${owner.lot.id}/tenants`, tenantFields());
+    return [owner, `/tenants/${id}`, { leaseEnd: '2030-01-01' }, { leaseEnd: '2031-01-01' }, { firstName: 'Zoé' }];
+  },
+  async contact() {
+    const { id } = await staff.ok.post('/contacts', contactFields());
+    return [staff, `/contacts/${id}`, { phone: '01 99 00 00 01' }, { phone: '18' }, { label: 'Loge' }];
+  },
+};
+
+for (const [name, arrange] of Object.entries(EDITS)) {
+  test(`an edit of a ${name} is refused only where it would undo a change that was not seen`, async () => {
+    const [client, path, mine, theirs, unrelated, readPath = path] = await arrange(await t.createOwner());
+    const before = await client.ok.get(readPath);
+    const asSeen = (changes) => ({ ...changes, seen: pick(before, Object.keys(changes)) });
+
+    const saved = await client.ok.patch(path, asSeen(mine));
+    const current = pick(saved, Object.keys(mine));
+    await client.ok.patch(path, asSeen(mine));
+    const { status, body } = await client.patch(path, asSeen(theirs));
+    assert.deepEqual([status, body.code, body.current], [409, 'changed_meanwhile', current]);
+    assert.deepEqual(pick(await client.ok.patch(path, asSeen(unrelated)), Object.keys(mine)), current);
+    assert.notDeepEqual(pick(await client.ok.patch(path, { ...theirs, seen: current }), Object.keys(mine)), current);
+  });
+}

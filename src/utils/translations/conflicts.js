@@ -1,0 +1,76 @@
+export default {
+  fr: {
+    errors: {
+      already_saved: 'Votre premier envoi avait été enregistré, sans vos dernières modifications.',
+      changed_meanwhile:
+        'Des informations ont changé entre-temps : elles sont indiquées sous leur champ. Votre saisie n’a pas été enregistrée. Enregistrez à nouveau pour les remplacer.',
+      incident_moved: 'Le statut a changé entre-temps. Votre choix n’a pas été enregistré.',
+      lot_sold_meanwhile:
+        'Une vente de ce lot a été enregistrée entre-temps : son nouveau propriétaire est indiqué ci-dessus. La vôtre n’a pas été enregistrée.',
+      meeting_changed:
+        'Cette assemblée a été modifiée entre-temps, et n’a pas été annulée. Relisez-la avant de confirmer.',
+      request_edited:
+        'Le copropriétaire a modifié sa demande entre-temps. Rien n’a été envoyé : relisez-la ci-dessus avant de répondre.',
+      saved_before_correction:
+        'Votre premier envoi avait été enregistré, avec les valeurs indiquées sous les champs. Validez à nouveau pour le corriger.',
+    },
+    conflicts: {
+      closeMessage: 'Fermer ce message',
+      noValue: 'rien',
+      openSaved: 'Voir ce qui est enregistré',
+      savedValue: 'Actuellement enregistré : {{value}}',
+      answered: 'Cette demande a reçu la réponse indiquée ci-dessus, et ne peut pas en recevoir d’autre.',
+      currentStatus: 'Statut actuel',
+      due: '{{label}} : {{amount}}, à régler le {{date}}',
+      sale: 'Vendu à {{name}} le {{date}}.',
+      advice: {
+        attachment: 'Pour le corriger, fermez ce formulaire, retirez ce document et joignez le bon.',
+        call: 'Pour le corriger, retirez cet appel, puis revenez ici émettre le bon.',
+        delivery: 'Pour le corriger, retirez ce document ci-dessus, puis envoyez le bon.',
+        document: 'Pour le corriger, retirez ce document, puis revenez ici publier le bon.',
+        invitation: 'Pour la corriger, révoquez cette invitation, puis envoyez-en une nouvelle.',
+        meeting: 'Pour changer d’immeuble, annulez cette assemblée, puis revenez ici publier la bonne.',
+        payment: 'Pour le corriger, annulez ce paiement, puis enregistrez le bon.',
+        request: 'Pour changer de lot, retirez cette demande, puis revenez ici envoyer la bonne.',
+        sale: 'Une vente ne s’annule pas. Le nom de l’acquéreur et son invitation se corrigent sur la page du lot.',
+      },
+    },
+  },
+  en: {
+    errors: {
+      already_saved: 'What you first sent had been saved, without your latest changes.',
+      changed_meanwhile:
+        'Some details have changed in the meantime: each is shown under its field. What you typed was not saved. Save again to replace them.',
+      incident_moved: 'The status has changed in the meantime. Your choice was not saved.',
+      lot_sold_meanwhile:
+        'A sale of this lot was recorded in the meantime: its new owner is shown above. Yours was not recorded.',
+      meeting_changed:
+        'This meeting was changed in the meantime, and has not been cancelled. Read it again before confirming.',
+      request_edited:
+        'The co-owner has edited their request in the meantime. Nothing was sent: read it again above before answering.',
+      saved_before_correction:
+        'What you first sent had been saved, with the values shown under the fields. Submit again to correct it.',
+    },
+    conflicts: {
+      closeMessage: 'Close this message',
+      noValue: 'nothing',
+      openSaved: 'See what was saved',
+      savedValue: 'Currently saved: {{value}}',
+      answered: 'This request has had the answer shown above, and cannot take another.',
+      currentStatus: 'Current status',
+      due: '{{label}}: {{amount}}, due on {{date}}',
+      sale: 'Sold to {{name}} on {{date}}.',
+      advice: {
+        attachment: 'To correct it, close this form, withdraw that document and attach the right one.',
+        call: 'To correct it, withdraw that call, then come back here to issue the right one.',
+        delivery: 'To correct it, withdraw that document above, then send the right one.',
+        document: 'To correct it, withdraw that document, then come back here to publish the right one.',
+        invitation: 'To correct it, revoke that invitation, then send a new one.',
+        meeting: 'To change the building, cancel that meeting, then come back here to publish the right one.',
+        payment: 'To correct it, reverse that payment, then record the right one.',
+        request: 'To change the lot, withdraw that request, then come back here to send the right one.',
+        sale: 'A sale cannot be undone. The buyer’s name and invitation can be corrected on the lot’s page.',
+      },
+    },
+  },
+};
