@@ -2,6 +2,8 @@
 export const NOTIFICATION_CATEGORY_BY_KIND = /** @type {const} */ ({
   callIssued: 'payments',
   callReminder: 'payments',
+  callWithdrawn: 'payments',
+  paymentReversed: 'payments',
   paymentFlagged: 'payments',
   meetingPublished: 'meetings',
   meetingChanged: 'meetings',
@@ -25,6 +27,7 @@ export const NOTIFICATION_KINDS = /** @type {NotificationKind[]} */ (Object.keys
 
 export const TARGET_TYPES = /** @type {const} */ ([
   'call',
+  /** @type {never} */ ('callGroup'),
   'payment',
   'meeting',
   'documentRequest',

@@ -36,6 +36,9 @@ const MAX_PAYMENT_REFERENCE_LENGTH = 140;
 /** How long a card sheet may stay open before its attempt is given up. */
 export const ATTEMPT_MINUTES = 30;
 
+/** @param {Date} startedAt @param {Date} now */
+export const isAttemptExpired = (startedAt, now) => now.getTime() - startedAt.getTime() >= ATTEMPT_MINUTES * 60_000;
+
 /**
  * Why an amount cannot go to Stripe, as an error code.
  * @param {{ acceptsCards: boolean, amountCents: number }} payment

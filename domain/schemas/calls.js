@@ -17,10 +17,13 @@ export const BreakdownLine = Type.Object({
 });
 /** @typedef {Static<typeof BreakdownLine>} BreakdownLine */
 
-export const Decline = Type.Object({
-  code: Type.String({ description: "Stripe's decline code, or else its error code." }),
-  message: Nullable(Type.String()),
-});
+export const Decline = Type.Object(
+  {
+    code: Type.String({ description: "Stripe's decline code, or else its error code." }),
+    message: Nullable(Type.String()),
+  },
+  { description: 'Given to the payer alone.' },
+);
 /** @typedef {Static<typeof Decline>} Decline */
 
 /** Who did something, when and why. Owners are told only when. */
@@ -55,11 +58,14 @@ export const Call = Type.Object({
 });
 /** @typedef {Static<typeof Call>} Call */
 
+const groupId = Type.Optional(Type.String({ ...Id, description: 'The target of a notification about several calls.' }));
+
 export const CallQuery = PageQuery({
   unpaid: Type.Optional(Type.Boolean({ description: 'Only calls still to be paid, the earliest due first.' })),
   lotId: Type.Optional(Id),
   buildingId: Type.Optional(Id),
   batchId: Type.Optional(Id),
+  groupId,
   ownerOf: Type.Optional(
     Type.String({ ...Id, description: "A row of a building's arrears: that owner's calls there." }),
   ),
@@ -100,13 +106,15 @@ export const Balance = Type.Object({
   ...payee,
   dueCents: Type.Integer(),
   processingCents: Type.Integer(),
+  attemptedCents: Type.Integer({ description: 'What a card may yet be charged for, a declined try included.' }),
   nextDueDate: Nullable(CalendarDate),
   payableCallIds: Type.Array(Id, { description: 'As many as one payment can settle, the earliest due first.' }),
   payableCents: Type.Integer({ description: 'The total of those calls.' }),
 });
 /** @typedef {Static<typeof Balance>} Balance */
 
-export const BalanceQuery = Type.Object({ lotId: Type.Optional(Id) });
+export const BalanceQuery = Type.Object({ lotId: Type.Optional(Id), groupId });
+/** @typedef {Static<typeof BalanceQuery>} BalanceQuery */
 
 const arrearsTotals = { totalCents: Type.Integer(), callCount: Type.Integer() };
 

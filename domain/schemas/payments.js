@@ -24,6 +24,7 @@ export const Payment = Type.Object({
   date: CalendarDate,
   reference: Nullable(Type.String()),
   decline: Nullable(Decline),
+  isUnderWay: Type.Boolean({ description: 'The card may yet be charged, even after a declined try.' }),
   isSurplus: Type.Boolean({ description: 'The money arrived for a call that was already settled.' }),
   recording: Nullable(StaffAction),
   reversal: Nullable(StaffAction),
@@ -45,6 +46,8 @@ export const Receipt = Type.Object({
   payment: Payment,
   lines: Type.Array(Payment, { description: 'Every call settled by the same card payment, transfer or cheque.' }),
   totalCents: Type.Integer({ description: 'Of the lines that have the same status as this payment.' }),
+  dueCents: Type.Integer({ description: 'What is still unpaid of those calls, by whatever means.' }),
+  hasExpired: Type.Boolean({ description: 'The card sheet stayed open too long, and the card was not charged.' }),
   buildingAddress: Type.String(),
 });
 /** @typedef {Static<typeof Receipt>} Receipt */

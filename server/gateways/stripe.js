@@ -28,7 +28,7 @@ const RETRIES = 1;
  * @property {string} intentId
  * @property {number} amountCents
  *
- * @typedef {{ intent?: Intent, movement?: Movement }} StripeNews
+ * @typedef {{ intent?: Intent, movement?: Movement, isThin?: boolean }} StripeNews A thin event has ids alone.
  * @typedef {ReturnType<typeof createStripe>} StripeGateway
  */
 
@@ -159,8 +159,16 @@ export function createStripe({ secretKey, webhookSecret, apiUrl }) {
       }
     },
 
-    /** Throws unless the body is signed by Stripe and recent. @param {Buffer} rawBody @param {string} signature */
-    readWebhook: (rawBody, signature) => readEvent(client.webhooks.constructEvent(rawBody, signature, webhookSecret)),
+    /** Throws unless the body is signed by Stripe and recent. @param {Buffer} rawBody @param {string} signature @returns {StripeNews} */
+    readWebhook(rawBody, signature) {
+      try {
+        return readEvent(client.webhooks.constructEvent(rawBody, signature, webhookSecret));
+      } catch {
+        // Each of the two readers checks the signature, and refuses the other's kind of event.
+        client.parseEventNotification(rawBody, signature, webhookSecret, client.webhooks.DEFAULT_TOLERANCE);
+        return { isThin: true };
+      }
+    },
 
     async check() {
       try {

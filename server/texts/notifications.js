@@ -1,18 +1,37 @@
 import { DOCUMENT_KIND_NAMES } from '#domain/names/documentKinds.js';
 import { INCIDENT_CATEGORY_NAMES } from '#domain/names/incidentCategories.js';
+import { FLAG_KIND_NAMES } from '#domain/names/payments.js';
 
 export const fr = {
   callIssued: {
     title: 'Nouvel appel de fonds',
-    body_one: '{{label}} : {{amount}} à régler pour le {{date}}.',
-    body_other: '{{label}} : {{amount}} au total pour vos {{count}} lots, à régler pour le {{date}}.',
+    title_withdrawn: 'Ancien appel de fonds',
+    body_one: '{{label}} : {{amount}} à régler pour le {{date}} ({{buildingName}}).',
+    body_other:
+      '{{label}} : {{amount}} au total pour vos {{count}} lots, à régler pour le {{date}} ({{buildingName}}).',
+    body_withdrawn: '{{label}}, {{buildingName}} : le syndic a retiré cet appel depuis.',
   },
   callReminder: {
     title: 'Votre échéance approche',
-    body_one: 'Un appel de fonds de {{amount}} est à régler pour le {{date}}.',
-    body_other: '{{count}} appels de fonds, soit {{amount}}, sont à régler pour le {{date}}.',
+    title_withdrawn: 'Ancien rappel d’échéance',
+    body_one: '{{buildingName}} : un appel de fonds de {{amount}} est à régler pour le {{date}}.',
+    body_other: '{{buildingName}} : {{count}} appels de fonds, soit {{amount}}, sont à régler pour le {{date}}.',
+    body_withdrawn: '{{buildingName}} : ce rappel pour le {{date}} est sans objet, après le retrait d’un appel.',
   },
-  paymentFlagged: { title: 'Paiement à vérifier', body: '{{reason}} : {{amount}}.' },
+  callWithdrawn: {
+    title: 'Appel de fonds retiré',
+    body_one: '{{label}}, {{buildingName}} : le syndic a retiré cet appel de {{amount}}. Ne le payez pas.',
+    body_other: '{{label}}, {{buildingName}} : le syndic a retiré {{count}} appels, soit {{amount}}. Ne les payez pas.',
+  },
+  paymentReversed: {
+    title: 'Paiement annulé',
+    body: '{{buildingName}} : le syndic a annulé un paiement de {{amount}}. Il ne compte plus dans votre solde.',
+  },
+  paymentFlagged: {
+    title: 'Paiement à vérifier',
+    body: '{{reason}} : {{amount}}.',
+    body_placed: '{{reason}} : {{amount}}. {{buildingName}}, lot {{lotNumber}}.',
+  },
   meetingPublished: {
     title: 'Nouvelle assemblée générale',
     body: '{{buildingName}} : le {{moment}}.',
@@ -74,16 +93,7 @@ export const fr = {
   },
   type: DOCUMENT_KIND_NAMES.fr,
   category: INCIDENT_CATEGORY_NAMES.fr,
-  reason: {
-    refund: 'Remboursement fait dans Stripe',
-    refund_failed: 'Remboursement échoué',
-    dispute: 'Paiement contesté',
-    dispute_lost: 'Contestation perdue',
-    dispute_won: 'Contestation close sans perte',
-    unmatched: 'Paiement non rapproché',
-    unverified: 'Paiement à vérifier dans Stripe',
-    surplus: 'Somme reçue pour un appel déjà soldé',
-  },
+  reason: FLAG_KIND_NAMES.fr,
   moment: '{{date}} à {{time}}',
   timeFormat: 'H [h] mm',
   mail: {
@@ -95,15 +105,33 @@ export const fr = {
 export const en = {
   callIssued: {
     title: 'New call for funds',
-    body_one: '{{label}}: {{amount}} due by {{date}}.',
-    body_other: '{{label}}: {{amount}} in all for your {{count}} lots, due by {{date}}.',
+    title_withdrawn: 'Former call for funds',
+    body_one: '{{label}}: {{amount}} due by {{date}} ({{buildingName}}).',
+    body_other: '{{label}}: {{amount}} in all for your {{count}} lots, due by {{date}} ({{buildingName}}).',
+    body_withdrawn: '{{label}}, {{buildingName}}: your manager has since withdrawn this call.',
   },
   callReminder: {
     title: 'A payment is due soon',
-    body_one: 'A call for funds of {{amount}} is due by {{date}}.',
-    body_other: '{{count}} calls for funds, {{amount}} in all, are due by {{date}}.',
+    title_withdrawn: 'Former payment reminder',
+    body_one: '{{buildingName}}: a call for funds of {{amount}} is due by {{date}}.',
+    body_other: '{{buildingName}}: {{count}} calls for funds, {{amount}} in all, are due by {{date}}.',
+    body_withdrawn: '{{buildingName}}: this reminder for {{date}} no longer applies, as a call was withdrawn.',
   },
-  paymentFlagged: { title: 'Payment to check', body: '{{reason}}: {{amount}}.' },
+  callWithdrawn: {
+    title: 'Call for funds withdrawn',
+    body_one: '{{label}}, {{buildingName}}: your manager has withdrawn this call of {{amount}}. Do not pay it.',
+    body_other:
+      '{{label}}, {{buildingName}}: your manager has withdrawn {{count}} calls, {{amount}} in all. Do not pay them.',
+  },
+  paymentReversed: {
+    title: 'Payment reversed',
+    body: '{{buildingName}}: your manager has reversed a payment of {{amount}}. It no longer counts towards your balance.',
+  },
+  paymentFlagged: {
+    title: 'Payment to check',
+    body: '{{reason}}: {{amount}}.',
+    body_placed: '{{reason}}: {{amount}}. {{buildingName}}, lot {{lotNumber}}.',
+  },
   meetingPublished: { title: 'New general meeting', body: '{{buildingName}}: {{moment}}.' },
   meetingChanged: {
     title: 'General meeting changed',
@@ -162,16 +190,7 @@ export const en = {
   },
   type: DOCUMENT_KIND_NAMES.en,
   category: INCIDENT_CATEGORY_NAMES.en,
-  reason: {
-    refund: 'Refund made in Stripe',
-    refund_failed: 'Failed refund',
-    dispute: 'Disputed payment',
-    dispute_lost: 'Dispute lost',
-    dispute_won: 'Dispute closed without loss',
-    unmatched: 'Unmatched payment',
-    unverified: 'Payment to check in Stripe',
-    surplus: 'Money received for a call already settled',
-  },
+  reason: FLAG_KIND_NAMES.en,
   moment: '{{date}} at {{time}} (Paris time)',
   timeFormat: 'HH:mm',
   mail: {

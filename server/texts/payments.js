@@ -1,8 +1,10 @@
+import { PAYMENT_METHOD_NAMES } from '#domain/names/payments.js';
+
 export const fr = {
   lot: 'Lot {{number}}',
   reference: 'Réf. {{reference}}',
   surplus: 'Reçu pour un appel déjà soldé',
-  methods: { card: 'Carte bancaire', transfer: 'Virement', cheque: 'Chèque' },
+  methods: PAYMENT_METHOD_NAMES.fr,
   files: {
     arrears: 'Impayés au {{date}}',
     period: 'Paiements reçus du {{from}} au {{to}}',
@@ -39,7 +41,7 @@ export const en = {
   lot: 'Lot {{number}}',
   reference: 'Ref. {{reference}}',
   surplus: 'Received for a call already settled',
-  methods: { card: 'Card', transfer: 'Transfer', cheque: 'Cheque' },
+  methods: PAYMENT_METHOD_NAMES.en,
   files: { arrears: 'Arrears at {{date}}', period: 'Payments from {{from}} to {{to}}', receipt: 'Receipt of {{date}}' },
   columns: {
     date: 'Date',

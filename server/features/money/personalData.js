@@ -1,3 +1,7 @@
+import { anyOf } from '#server/db/anyOf.js';
+import { DECLINED_PAYER } from './calls/queries.js';
+import { lockCalls } from './calls/status.js';
+
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 
@@ -8,13 +12,21 @@
  * @param {{ userId: string, soleHoldingIds: string[] }} account
  */
 export async function erasePersonalData(trx, _portal, { userId }) {
-  await trx.updateTable('cardAttempts').set({ userId: null }).where('userId', '=', userId).execute();
-  const declined = trx
+  const unsettled = await trx
     .selectFrom('payments')
     .select('callId')
     .where('userId', '=', userId)
-    .where('status', '=', 'failed');
-  await trx.updateTable('calls').set({ decline: null }).where('id', 'in', declined).execute();
+    .where('status', 'in', ['pending', 'failed'])
+    .execute();
+  const callIds = unsettled.map((payment) => payment.callId);
+  await lockCalls(trx, callIds);
+  await trx.updateTable('cardAttempts').set({ userId: null }).where('userId', '=', userId).execute();
+  await trx
+    .updateTable('calls')
+    .set({ decline: null })
+    .where('id', '=', anyOf(callIds))
+    .where(DECLINED_PAYER, '=', userId)
+    .execute();
   await trx.updateTable('payments').set({ userId: null, decline: null }).where('userId', '=', userId).execute();
 }
 
@@ -34,7 +46,8 @@ export async function exportPersonalData(db, userId) {
     .execute();
   const selectPayments = db
     .selectFrom('payments')
-    .select(['id', 'callId', 'amountCents', 'method', 'status', 'date', 'reference', 'decline']);
+    .select(['id', 'callId', 'amountCents', 'method', 'status', 'date', 'reference'])
+    .select((eb) => eb.case().when('userId', '=', userId).then(eb.ref('decline')).end().as('decline'));
   const payments = await selectPayments
     .where('holdingId', 'in', holdings)
     .union(selectPayments.where('userId', '=', userId))

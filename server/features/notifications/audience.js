@@ -38,18 +38,27 @@ function selectOwners(holdingIds) {
     ) as owners`;
 }
 
-/** @param {Dues} dues */
+/**
+ * Several calls get an id as a group, by which the notice opens them all.
+ * @param {Dues} dues
+ */
 function selectDebtors(dues) {
   return sql`
     select
       user_id,
       (array_agg(holding_id order by amount_cents desc, call_id))[1] as holding_id,
-      (array_agg(call_id order by amount_cents desc, call_id))[1] as target_id,
-      jsonb_build_object('count', count(*), 'amountCents', sum(amount_cents)) as params
+      case count(*) when 1 then (array_agg(call_id))[1] else gen_random_uuid() end as target_id,
+      jsonb_build_object(
+        'count', count(*), 'amountCents', sum(amount_cents), 'callIds', jsonb_agg(call_id),
+        'buildingName', string_agg(distinct building_name, ', ')
+      ) as params
     from (
-      select holding_owners.user_id, due.*
+      select holding_owners.user_id, due.*, buildings.name as building_name
       from ${dues} as due
       join holding_owners using (holding_id)
+      join holdings on holdings.id = due.holding_id
+      join lots on lots.id = holdings.lot_id
+      join buildings on buildings.id = lots.building_id
       for key share of holding_owners
     ) as owed
     group by user_id`;

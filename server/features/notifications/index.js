@@ -2,6 +2,7 @@ import { deliverNotices } from './delivery.js';
 import { BULK_DELIVERY_JOB, DELIVERY_JOB } from './notify.js';
 import { routes } from './routes.js';
 
+export { callIdsOfGroup, reviseDues } from './dues.js';
 export { notify, withdrawNotices } from './notify.js';
 export * as notificationData from './personalData.js';
 export { removeStaffNotices } from './queries.js';

@@ -8,7 +8,9 @@
  * @typedef {object} ParamsByKind
  * @property {{ label: string, dueDate: string }} callIssued
  * @property {{ dueDate: string }} callReminder
- * @property {{ reason: string, amountCents: number }} paymentFlagged
+ * @property {{ label: string }} callWithdrawn
+ * @property {Record<string, never>} paymentReversed
+ * @property {{ reason: string, amountCents: number, status?: 'placed', buildingName?: string, lotNumber?: string }} paymentFlagged
  * @property {MeetingParams} meetingPublished
  * @property {MeetingParams} meetingChanged
  * @property {MeetingParams} meetingCancelled

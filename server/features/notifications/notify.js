@@ -45,7 +45,8 @@ export async function notify(trx, portal, notice) {
     insert into notifications
       (user_id, holding_id, quoted_user_id, kind, target_type, target_id, params, dedupe_key, created_at)
     select
-      audience.user_id, audience.holding_id, ${quotedUserId}::uuid, ${kind}, ${targetType},
+      audience.user_id, audience.holding_id, ${quotedUserId}::uuid, ${kind},
+      case when audience.params -> 'callIds' -> 1 is null then ${targetType} else 'callGroup' end,
       coalesce(audience.target_id, ${targetId}::uuid), ${JSON.stringify(params)}::jsonb || audience.params,
       ${dedupeKey}, ${portal.now()}::timestamptz
     from (${selectAudience(to)}) as audience

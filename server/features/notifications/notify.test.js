@@ -59,11 +59,18 @@ test('an owner of five lots gets one notice, with their own total', async () => 
   }));
 
   await send(owing(dues), callIssued);
-  const summary = async (owner) => (await listOf(owner)).items.map(({ targetId, body }) => [targetId, plain(body)]);
+  const summary = async (owner) =>
+    (await listOf(owner)).items.map(({ targetType, targetId, body }) => [
+      targetType === 'call' ? targetId : targetType,
+      plain(body),
+    ]);
+  const { name } = await t.staff.ok.get(`/buildings/${buildingId}`);
   assert.deepEqual(await summary(large), [
-    [dues[4].callId, 'Travaux : 1 500,15 € au total pour vos 5 lots, à régler pour le 1er avril 2031.'],
+    ['callGroup', `Travaux : 1 500,15 € au total pour vos 5 lots, à régler pour le 1er avril 2031 (${name}).`],
   ]);
-  assert.deepEqual(await summary(small), [[dues[5].callId, 'Travaux : 600,06 € à régler pour le 1er avril 2031.']]);
+  assert.deepEqual(await summary(small), [
+    [dues[5].callId, `Travaux : 600,06 € à régler pour le 1er avril 2031 (${name}).`],
+  ]);
   assert.equal((await noticesAbout(large, await send({ buildingId }))).length, 1);
 });
 

@@ -69,5 +69,5 @@ test('a meeting is given in Paris time', () => {
 
 test('a typed value that looks like a placeholder takes the place of no other', () => {
   const { body } = writeNotice({ kind: 'callIssued', params: { ...params, label: '{{amount}}' } }, 'en');
-  assert.equal(body, '{{amount}}: €1,234.56 due by 5 January 2027.');
+  assert.equal(body, '{{amount}}: €1,234.56 due by 5 January 2027 (Les Lilas).');
 });

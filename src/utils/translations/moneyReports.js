@@ -1,3 +1,5 @@
+import { FLAG_KIND_NAMES } from '#domain/names/payments';
+
 export default {
   fr: {
     moneyIn: {
@@ -36,38 +38,17 @@ export default {
         closeWarning: 'Une fois close, cette alerte ne sera plus affichée, ni pour vous ni pour vos collègues.',
         confirmClose: 'Clore l’alerte',
         more: 'D’autres alertes suivront une fois celles-ci traitées.',
-        refund: {
-          title: 'Remboursement fait dans Stripe',
-          advice: 'L’appel reste payé ici. Annulez le paiement s’il redevient dû.',
-        },
-        refund_failed: {
-          title: 'Remboursement échoué',
-          advice: 'La somme est revenue sur le compte Stripe. Remboursez autrement.',
-        },
-        dispute: {
-          title: 'Paiement contesté',
-          advice: 'Répondez dans Stripe avant la date limite qui y est indiquée.',
-        },
-        dispute_lost: {
-          title: 'Contestation perdue',
-          advice: 'La banque a repris la somme. Annulez le paiement pour rendre l’appel dû.',
-        },
-        dispute_won: {
-          title: 'Contestation close sans perte',
-          advice: 'La somme reste acquise. Vérifiez que l’appel figure comme payé.',
-        },
-        surplus: {
-          title: 'Somme reçue pour un appel déjà soldé',
-          advice: 'Remboursez-la dans Stripe, puis annulez ce paiement.',
-        },
-        unmatched: {
-          title: 'Paiement non rapproché',
-          advice:
+        names: FLAG_KIND_NAMES.fr,
+        advice: {
+          refund: 'L’appel reste payé ici. Annulez le paiement s’il redevient dû.',
+          refund_failed: 'La somme est revenue sur le compte Stripe. Remboursez autrement.',
+          dispute: 'Répondez dans Stripe avant la date limite qui y est indiquée.',
+          dispute_lost: 'La banque a repris la somme. Annulez le paiement pour rendre l’appel dû.',
+          dispute_won: 'La somme reste acquise. Vérifiez que l’appel figure comme payé.',
+          surplus: 'Remboursez-la dans Stripe, puis annulez ce paiement.',
+          unmatched:
             'Stripe a encaissé cette somme sans qu’un appel soit soldé. Retrouvez-la dans Stripe, puis saisissez le règlement.',
-        },
-        unverified: {
-          title: 'Paiement à vérifier dans Stripe',
-          advice: 'Stripe n’a pas pu confirmer l’abandon de ce paiement. Vérifiez qu’il n’a pas abouti.',
+          unverified: 'Stripe n’a pas pu confirmer l’abandon de ce paiement. Vérifiez qu’il n’a pas abouti.',
         },
       },
     },
@@ -109,34 +90,16 @@ export default {
         closeWarning: 'Once closed, this alert will not be shown again, to you or to your colleagues.',
         confirmClose: 'Close the alert',
         more: 'More alerts will follow once these are dealt with.',
-        refund: {
-          title: 'Refund made in Stripe',
-          advice: 'The call stays paid here. Reverse the payment if it is due again.',
-        },
-        refund_failed: {
-          title: 'Failed refund',
-          advice: 'The money is back in the Stripe account. Refund it another way.',
-        },
-        dispute: { title: 'Payment disputed', advice: 'Answer in Stripe before the deadline shown there.' },
-        dispute_lost: {
-          title: 'Dispute lost',
-          advice: 'The bank took the money back. Reverse the payment to make the call due.',
-        },
-        dispute_won: {
-          title: 'Dispute closed without loss',
-          advice: 'The money is kept. Check that the call shows as paid.',
-        },
-        surplus: {
-          title: 'Money for a call already settled',
-          advice: 'Refund it in Stripe, then reverse this payment.',
-        },
-        unmatched: {
-          title: 'Unmatched payment',
-          advice: 'Stripe took this money, but it paid no call. Find it in Stripe, then record the payment.',
-        },
-        unverified: {
-          title: 'Payment to check in Stripe',
-          advice: 'Stripe could not confirm that this payment was abandoned. Check that it did not go through.',
+        names: FLAG_KIND_NAMES.en,
+        advice: {
+          refund: 'The call stays paid here. Reverse the payment if it is due again.',
+          refund_failed: 'The money is back in the Stripe account. Refund it another way.',
+          dispute: 'Answer in Stripe before the deadline shown there.',
+          dispute_lost: 'The bank took the money back. Reverse the payment to make the call due.',
+          dispute_won: 'The money is kept. Check that the call shows as paid.',
+          surplus: 'Refund it in Stripe, then reverse this payment.',
+          unmatched: 'Stripe took this money, but it paid no call. Find it in Stripe, then record the payment.',
+          unverified: 'Stripe could not confirm that this payment was abandoned. Check that it did not go through.',
         },
       },
     },

@@ -1,3 +1,5 @@
+import { PAYMENT_METHOD_NAMES } from '#domain/names/payments';
+
 export default {
   fr: {
     payments: {
@@ -39,7 +41,7 @@ export default {
         cancelled: 'Abandonné',
         reversed: 'Annulé',
       },
-      methods: { card: 'Carte bancaire', transfer: 'Virement', cheque: 'Chèque' },
+      methods: PAYMENT_METHOD_NAMES.fr,
       breakdown: {
         title: 'Calcul de la quote-part',
         share: '{{total}} × {{shares}} / {{totalShares}} tantièmes',
@@ -178,7 +180,7 @@ export default {
         cancelled: 'Abandoned',
         reversed: 'Reversed',
       },
-      methods: { card: 'Card', transfer: 'Transfer', cheque: 'Cheque' },
+      methods: PAYMENT_METHOD_NAMES.en,
       breakdown: {
         title: 'How the share is calculated',
         share: '{{total}} × {{shares}} / {{totalShares}} shares',

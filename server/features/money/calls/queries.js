@@ -4,6 +4,7 @@ import { parisDateOf } from '#domain/dates.js';
 import { MAX_CALLS_PER_PAYMENT } from '#domain/payments.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { holdingVisibleTo, isOfLot } from '#server/features/buildings/index.js';
+import { callIdsOfGroup } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { findHoldingsNamed, holdingsMatchingIn, holdingsOfSameOwner } from './owners.js';
@@ -12,7 +13,7 @@ import { BALANCE_COLUMNS, IS_UNPAID } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { CalendarDate } from '#domain/dates.js' */
-/** @import { CallQuery } from '#domain/schemas/calls.js' */
+/** @import { BalanceQuery, CallQuery } from '#domain/schemas/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -27,6 +28,12 @@ export const staffActionFor = (user, { at, by, reason }) =>
 
 /** @param {string} column @returns {RawBuilder<string | null>} */
 export const staffName = (column) => sql`(select display_name from users where id = ${sql.ref(column)})`;
+
+/** Whose card a call's decline is about: nobody else may read its reason. @type {RawBuilder<string | null>} */
+export const DECLINED_PAYER = sql`case when calls.decline is not null then (
+  select declined.user_id from payments as declined
+  where declined.holding_id = calls.holding_id and declined.call_id = calls.id and declined.status = 'failed'
+  order by declined.created_at desc limit 1) end`;
 
 /** @param {Db} db @param {SignedInUser} user */
 const selectVisible = (db, user) => db.selectFrom('calls').where(holdingVisibleTo(user, 'calls.holdingId'));
@@ -52,6 +59,7 @@ async function describeCalls(portal, user, ids) {
     )
     .selectAll('calls')
     .select(staffName('calls.withdrawnBy').as('withdrawnByName'))
+    .select(DECLINED_PAYER.as('declinedPayerId'))
     .select(['holdings.lotId', 'holdings.ownerName', 'lots.number as lotNumber', 'lots.type as lotType'])
     .select(['buildings.name as buildingName', 'buildings.iban', 'buildings.cardPayee'])
     .select(['payments.id as paymentId', 'payments.reference as paymentRef', 'cardAttempts.userId as payerId'])
@@ -67,7 +75,8 @@ async function describeCalls(portal, user, ids) {
     reference: callReference(row.id),
     breakdown: row.breakdown ?? [],
     acceptsCards: acceptsCards(portal, row),
-    canRelease: row.status === 'processing' && row.payerId === user.id,
+    decline: row.declinedPayerId === user.id ? row.decline : null,
+    canRelease: row.payerId === user.id,
     withdrawal: staffActionFor(user, { at: row.withdrawnAt, by: row.withdrawnByName, reason: row.withdrawalReason }),
   }));
 }
@@ -84,6 +93,9 @@ export async function findCall(portal, user, id) {
 
 /** @param {RawBuilder<unknown>} holdingIds @returns {RawBuilder<boolean>} */
 const isOfHoldings = (holdingIds) => sql`calls.holding_id = any(${holdingIds})`;
+
+/** @param {SignedInUser} user @param {string} groupId @returns {RawBuilder<boolean>} */
+const isOfGroup = (user, groupId) => sql`calls.id = any(${callIdsOfGroup(user.id, groupId)})`;
 
 /**
  * References come first, since a bank statement's wording holds other words too. Null when the name is too common.
@@ -127,13 +139,14 @@ function orderOf(user, { unpaid, buildingId, batchId }) {
  * @param {CallQuery} filters
  */
 export async function listCalls(portal, user, filters) {
-  const { unpaid, lotId, buildingId, batchId, ownerOf } = filters;
+  const { unpaid, lotId, buildingId, batchId, groupId, ownerOf } = filters;
   const search = filters.search?.trim();
   let query = selectVisible(portal.db, user).select('id');
   if (unpaid) query = query.where(IS_UNPAID);
   if (lotId) query = query.where(isOfLot('calls.holdingId', lotId));
   if (buildingId) query = query.where('buildingId', '=', buildingId);
   if (batchId) query = query.where('batchId', '=', batchId);
+  if (groupId) query = query.where(isOfGroup(user, groupId));
   if (ownerOf) query = query.where(isOfHoldings(holdingsOfSameOwner(ownerOf)));
   if (search) {
     const matches = await matchSearch(portal.db, user, { ...filters, search });
@@ -149,19 +162,21 @@ export async function listCalls(portal, user, filters) {
  * What an owner has left to pay in each building.
  * @param {Portal} portal
  * @param {SignedInUser} user
- * @param {{ lotId?: string }} filters
+ * @param {BalanceQuery} filters
  */
-export async function listBalances(portal, user, { lotId }) {
-  /** @type {RawBuilder<{ buildingId: string, buildingName: string, iban: string | null, cardPayee: string, dueCents: number, processingCents: number, nextDueDate: string | null, payable: { id: string, amountCents: number }[] | null }>} */
+export async function listBalances(portal, user, { lotId, groupId }) {
+  /** @type {RawBuilder<{ buildingId: string, buildingName: string, iban: string | null, cardPayee: string, dueCents: number, processingCents: number, attemptedCents: number, nextDueDate: string | null, payable: { id: string, amountCents: number }[] | null }>} */
   const query = sql`
     select balances.*, buildings.name as building_name, buildings.iban, buildings.card_payee
     from (
       select calls.building_id, ${BALANCE_COLUMNS},
+        coalesce(sum(calls.amount_cents) filter (where calls.attempt_id is not null), 0) as attempted_cents,
         json_agg(json_build_object('id', calls.id, 'amountCents', calls.amount_cents) order by calls.due_date, calls.id)
           filter (where calls.status <> 'processing') as payable
       from calls
       where ${holdingVisibleTo(user, 'calls.holdingId')} and ${IS_UNPAID}
         and ${lotId ? isOfLot('calls.holdingId', lotId) : sql.lit(true)}
+        and ${groupId ? isOfGroup(user, groupId) : sql.lit(true)}
       group by calls.building_id
     ) as balances
     join buildings on buildings.id = balances.building_id

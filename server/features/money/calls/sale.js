@@ -1,6 +1,6 @@
 import { totalOf } from '#domain/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { alreadyProcessing, idsOf, selectForChange } from './status.js';
+import { alreadyProcessing, idsOf, lockCallsWhere } from './status.js';
 import { IS_UNPAID } from './summary.js';
 
 /** @import { CalendarDate } from '#domain/dates.js' */
@@ -44,7 +44,7 @@ export async function previewCallHandOver(db, holdingId, saleDate) {
  * @param {CalendarDate} saleDate
  */
 export async function lockPassingCalls(trx, holdingId, saleDate) {
-  const calls = await selectForChange(trx).where('holdingId', '=', holdingId).where(IS_UNPAID).execute();
+  const calls = await lockCallsWhere(trx, (eb) => eb.and([eb('holdingId', '=', holdingId), IS_UNPAID]));
   const { passing, isProcessing } = divideAt(calls, saleDate);
   if (isProcessing) throw alreadyProcessing();
   return passing;

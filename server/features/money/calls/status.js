@@ -1,33 +1,63 @@
 import { sql } from 'kysely';
 import { isPayable, statusesLeadingTo } from '#domain/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingVisibleTo, lockAgainstSale } from '#server/features/buildings/index.js';
+import { holdingVisibleTo } from '#server/features/buildings/index.js';
 import { ApiError, notFound } from '#server/http/errors.js';
 
-/** @import { Updateable } from 'kysely' */
+/** @import { ExpressionOrFactory, SqlBool, Updateable } from 'kysely' */
 /** @import { StoredCallStatus } from '#domain/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { CallsTable } from '#server/db/tables/calls.js' */
+/** @import { Tables } from '#server/db/tables/index.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 
+/** @typedef {ExpressionOrFactory<Tables, 'calls', SqlBool>} CallFilter */
 /** @typedef {Awaited<ReturnType<typeof lockCalls>>[number]} LockedCall */
 
 /** @param {{ id: string }[]} rows */
 export const idsOf = (rows) => rows.map((row) => row.id);
 
 /**
- * Every change of a call's status starts by locking it through this query. One order for all rules out deadlocks.
+ * Waits for any sale or account deletion that touches the calls' holdings, and keeps the next one waiting.
  * @param {Db} trx
+ * @param {CallFilter} which
  */
-export const selectForChange = (trx) =>
-  trx
+async function lockHoldingsOf(trx, which) {
+  const endedIds = new Set();
+  let knownCount;
+  // A sale that was waited for has passed calls to a new holding, which must be locked too.
+  do {
+    knownCount = endedIds.size;
+    const holdings = await trx
+      .selectFrom('holdings')
+      .select(['id', 'endedOn'])
+      .where('id', 'in', trx.selectFrom('calls').select('holdingId').where(which))
+      .orderBy('id')
+      .forShare()
+      .execute();
+    for (const { id, endedOn } of holdings) if (endedOn) endedIds.add(id);
+  } while (endedIds.size > knownCount);
+}
+
+/**
+ * Every change of a call or a payment starts here. One order for all rules out deadlocks: holdings, then calls, each by
+ * id, then a card attempt. Holdings come first even if none changes, since a foreign key's check locks them too.
+ * @param {Db} trx
+ * @param {CallFilter} which
+ */
+export async function lockCallsWhere(trx, which) {
+  await lockHoldingsOf(trx, which);
+  return trx
     .selectFrom('calls')
-    .select(['id', 'holdingId', 'buildingId', 'amountCents', 'dueDate', 'status', 'attemptId'])
+    .select(['id', 'holdingId', 'buildingId', 'label', 'amountCents', 'dueDate', 'status', 'attemptId'])
+    .where(which)
     .orderBy('id')
-    .forNoKeyUpdate();
+    .forNoKeyUpdate()
+    .execute();
+}
 
 /** @param {Db} trx @param {string[]} ids */
-export const lockCalls = (trx, ids) => selectForChange(trx).where('id', '=', anyOf(ids)).execute();
+export const lockCalls = (trx, ids) => lockCallsWhere(trx, (eb) => eb('calls.id', '=', anyOf(ids)));
 
 /**
  * Locks the calls that a request names, and refuses it unless the user may see every one.
@@ -36,12 +66,9 @@ export const lockCalls = (trx, ids) => selectForChange(trx).where('id', '=', any
  * @param {string[]} ids
  */
 export async function lockVisibleCalls(trx, user, ids) {
-  // A sale locks the holding and then its calls, and a new payment refers to both: the same order avoids a deadlock.
-  await lockAgainstSale(trx, trx.selectFrom('calls').select('holdingId').where('id', '=', anyOf(ids)));
-  const calls = await selectForChange(trx)
-    .where('id', '=', anyOf(ids))
-    .where(holdingVisibleTo(user, 'calls.holdingId'))
-    .execute();
+  const calls = await lockCallsWhere(trx, (eb) =>
+    eb.and([eb('calls.id', '=', anyOf(ids)), holdingVisibleTo(user, 'calls.holdingId')]),
+  );
   if (calls.length < new Set(ids.map((id) => id.toLowerCase())).size) throw notFound('call');
   return calls;
 }

@@ -29,12 +29,20 @@ export async function raiseFlag(trx, portal, flag) {
     .returning('id')
     .executeTakeFirst();
   if (!raised) return;
+  const place = await trx
+    .selectFrom('payments')
+    .innerJoin('holdings', 'holdings.id', 'payments.holdingId')
+    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .innerJoin('buildings', 'buildings.id', 'payments.buildingId')
+    .select(['buildings.name as buildingName', 'lots.number as lotNumber'])
+    .where('payments.id', '=', paymentId)
+    .executeTakeFirst();
   await notify(trx, portal, {
     kind: 'paymentFlagged',
     to: { staff: true },
     targetType: 'payment',
     targetId: paymentId ?? raised.id,
-    params: { reason: kind, amountCents },
+    params: { reason: kind, amountCents, ...(place && { ...place, status: 'placed' }) },
   });
 }
 

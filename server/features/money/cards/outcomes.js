@@ -16,29 +16,25 @@ import { raiseFlag } from './flags.js';
 /** @typedef {NonNullable<Awaited<ReturnType<typeof lockAttempt>>>} LockedAttempt */
 
 /**
- * An attempt is always locked before its calls.
+ * An attempt's payments and their calls never change, so they can be read before the calls are locked.
  * @param {Db} trx
  * @param {'id' | 'intentId'} column
  * @param {string} value
  */
 async function lockAttempt(trx, column, value) {
-  const attempt = await trx
-    .selectFrom('cardAttempts')
-    .selectAll()
-    .where(column, '=', value)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!attempt) return undefined;
+  const named = trx.selectFrom('cardAttempts').where(column, '=', value);
   const payments = await trx
     .selectFrom('payments')
     .select(['id', 'callId', 'amountCents'])
-    .where('groupId', '=', attempt.id)
+    .where('groupId', '=', named.select('id'))
     .orderBy('callId')
     .execute();
+  if (payments.length === 0) return undefined;
   const calls = await lockCalls(
     trx,
     payments.map((payment) => payment.callId),
   );
+  const attempt = await named.selectAll().forNoKeyUpdate().executeTakeFirstOrThrow();
   return { ...attempt, payments, calls };
 }
 
@@ -63,8 +59,8 @@ async function recordDecline(trx, { id, calls }, decline) {
 /** @param {Db} trx @param {Portal} portal @param {LockedAttempt} attempt @param {Intent} intent */
 async function recordSuccess(trx, portal, attempt, intent) {
   const source = { stripeId: intent.id, intentId: intent.id };
-  await close(trx, attempt, 'succeeded');
   if (intent.receivedCents !== attempt.amountCents || intent.currency !== 'eur') {
+    await close(trx, attempt, 'succeeded');
     const paymentId = attempt.payments[0].id;
     return raiseFlag(trx, portal, { ...source, kind: 'unmatched', amountCents: intent.receivedCents, paymentId });
   }
@@ -81,6 +77,8 @@ async function recordSuccess(trx, portal, attempt, intent) {
     })
     .where('groupId', '=', attempt.id)
     .execute();
+  // Last, so that no payment is written twice: that would lock its payer, whose deletion may be waiting for this.
+  await close(trx, attempt, 'succeeded');
 
   const surplus = attempt.payments.filter((payment) => !paidIds.includes(payment.callId));
   if (surplus.length === 0) return;

@@ -134,10 +134,6 @@ export async function startCardPayment(portal, user, requestedIds) {
 export async function releaseCall(portal, user, callId, paymentId) {
   const call = await findCall(portal, user, callId);
   if (!call.attemptId) return call;
-  if (call.payerId !== user.id) {
-    if (call.status !== 'processing') return call;
-    throw new ApiError(409, 'paid_by_joint_owner', 'Another owner of this lot is paying this call.');
-  }
   if (paymentId) {
     const meant = portal.db
       .selectFrom('payments')
@@ -145,6 +141,10 @@ export async function releaseCall(portal, user, callId, paymentId) {
       .where('id', '=', paymentId)
       .where('groupId', '=', call.attemptId);
     if (!(await meant.executeTakeFirst())) return call;
+  }
+  if (call.payerId !== user.id) {
+    if (call.status !== 'processing') return call;
+    throw new ApiError(409, 'paid_by_joint_owner', 'Another owner of this lot is paying this call.');
   }
   await cancelAttempts(portal, [call.attemptId]);
   return findCall(portal, user, callId);

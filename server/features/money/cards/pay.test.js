@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
+import { exportPersonalData } from '#server/features/money/personalData.js';
 import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';
 
@@ -69,9 +70,12 @@ test('declined twice then accepted in the same sheet: paid, once', async () => {
   const { owner, call } = await ownerWithCalls();
   const started = await pay(owner, call);
   await enterCard(started, TEST_CARDS.declined);
-  assert.deepEqual((await read(call)).decline, { code: 'generic_decline', message: 'Your card was declined.' });
+  assert.deepEqual((await owner.ok.get(`/calls/${call.id}`)).decline, {
+    code: 'generic_decline',
+    message: 'Your card was declined.',
+  });
   await enterCard(started, TEST_CARDS.insufficientFunds);
-  const declined = await read(call);
+  const declined = await owner.ok.get(`/calls/${call.id}`);
   assert.deepEqual([declined.status, declined.decline.code], ['failed', 'insufficient_funds']);
 
   await enterCard(started);
@@ -221,4 +225,50 @@ test('once Stripe is no longer configured, owners pay by transfer and no call st
   const { status, acceptsCards, iban } = await read(call);
   assert.deepEqual([status, acceptsCards, iban], ['open', false, 'FR7630006000011234567890189']);
   assert.deepEqual(refusalOf(await owner.post(`/calls/${call.id}/pay`)), [409, 'transfer_only']);
+});
+
+test('only the payer reads why a card was declined', async () => {
+  const { owner, call } = await ownerWithCalls();
+  const spouse = await t.createOwner({ lots: owner.lots });
+  const reasonsFor = async (person) =>
+    JSON.stringify([
+      await person.ok.get(`/calls/${call.id}`),
+      await person.ok.get(`/payments/${paymentId}`),
+      await person.ok.get(`/payments?lotId=${call.lotId}`),
+    ]).match(/insufficient_funds|generic_decline/g) ?? [];
+  const started = await pay(owner, call);
+  const { paymentId } = started;
+  await enterCard(started, TEST_CARDS.insufficientFunds);
+  assert.deepEqual([await reasonsFor(spouse), await reasonsFor(t.staff)], [[], []]);
+  assert.deepEqual(
+    (await exportPersonalData(t.db, spouse.user.id)).payments.map(({ decline }) => decline),
+    [null],
+  );
+
+  t.clock.advance(1000);
+  await enterCard(await pay(spouse, call), TEST_CARDS.declined);
+  assert.deepEqual(await reasonsFor(owner), Array(3).fill('insufficient_funds'));
+  assert.deepEqual(await reasonsFor(spouse), Array(2).fill('generic_decline'));
+});
+
+test('a receipt says whether the card may yet be charged, whether it timed out, and what is still due', async () => {
+  const { owner, call, calls } = await ownerWithCalls([45_000, 1250]);
+  const spouse = await t.createOwner({ lots: owner.lots });
+  async function resultOf({ paymentId }) {
+    const { payment, dueCents, hasExpired } = await owner.ok.get(`/payments/${paymentId}`);
+    return [payment.status, payment.isUnderWay, dueCents, hasExpired];
+  }
+  const both = await pay(owner, call, { callIds: [calls[1].id] });
+  await enterCard(both, TEST_CARDS.declined);
+  assert.deepEqual(await resultOf(both), ['failed', true, 46_250, false]);
+  assert.equal((await owner.ok.get('/balances')).items[0].attemptedCents, 46_250);
+
+  const spouses = await pay(spouse, call);
+  assert.equal((await release(owner, call, { paymentId: both.paymentId })).status, 'processing');
+  await enterCard(spouses);
+  assert.deepEqual(await resultOf(both), ['failed', false, 1250, false]);
+
+  const left = await pay(owner, calls[1]);
+  await sweepAfter(30);
+  assert.deepEqual(await resultOf(left), ['cancelled', false, 1250, true]);
 });

@@ -9,6 +9,8 @@ import { applyIntent } from './outcomes.js';
 /** @import { App } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
 
+const THIN_EVENT = 'Stripe sent a thin event. Make the webhook endpoint again in Stripe, with snapshot payloads.';
+
 /** @param {StripeGateway} stripe @param {FastifyRequest} request */
 function verify(stripe, { body, headers }) {
   try {
@@ -46,7 +48,11 @@ export function webhookRoute(app, portal) {
     async (request) => {
       const { stripe } = portal;
       if (!stripe) throw notFound('route');
-      const { intent, movement } = verify(stripe, request);
+      const { intent, movement, isThin } = verify(stripe, request);
+      if (isThin) {
+        portal.log.error(THIN_EVENT);
+        throw new ApiError(400, 'thin_event', THIN_EVENT);
+      }
       try {
         if (intent) await applyIntent(portal, await latestOf(stripe, intent));
         if (movement) await flagMovement(portal, movement);

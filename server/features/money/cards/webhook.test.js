@@ -61,16 +61,16 @@ test('the sweep makes up for a lost success and a lost decline', async () => {
   await t.drain();
   assert.equal(await statusOf(paid.call), 'paid');
   await sweepAfter(30);
-  assert.equal((await read(declined.call)).decline.code, 'insufficient_funds');
+  assert.equal((await declined.owner.ok.get(`/calls/${declined.call.id}`)).decline.code, 'insufficient_funds');
 });
 
 test('declines heard in the wrong order leave the last reason, and none undoes a success', async () => {
-  const { call, started } = await startPayment();
+  const { owner, call, started } = await startPayment();
   stripe.webhooks.hold();
   await enterCard(started, TEST_CARDS.declined);
   await enterCard(started, TEST_CARDS.insufficientFunds);
   await stripe.webhooks.reorder();
-  assert.equal((await read(call)).decline.code, 'insufficient_funds');
+  assert.equal((await owner.ok.get(`/calls/${call.id}`)).decline.code, 'insufficient_funds');
 
   stripe.webhooks.hold();
   await enterCard(started, TEST_CARDS.declined);
@@ -160,4 +160,16 @@ test('a success for another amount, or for an attempt that the database has lost
 test('payments that other software takes on the same Stripe account are ignored', async () => {
   const reply = await post(successOf({ id: 'pi_shop', amount: 900, currency: 'eur', metadata: {} }));
   assert.deepEqual([reply.status, await summaryOf('pi_shop')], [200, []]);
+});
+
+test('a thin event is named as such if it is well signed, and as forged if not', async () => {
+  const thin = { id: 'evt_1', object: 'v2.core.event', type: 'v1.payment_intent.succeeded' };
+  const replies = [await post(thin), await post(thin, { secret: 'whsec_guessed' })];
+  assert.deepEqual(
+    replies.map(({ status, body }) => [status, body.code]),
+    [
+      [400, 'thin_event'],
+      [400, 'invalid_signature'],
+    ],
+  );
 });

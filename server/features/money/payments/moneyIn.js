@@ -4,18 +4,20 @@ import { isUnpaid, reasonRules } from '#domain/calls.js';
 import { parisDateOf, parisInstant } from '#domain/dates.js';
 import { recordedPaymentRules } from '#domain/payments.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { findCall } from '#server/features/money/calls/queries.js';
+import { findCall, selectDues } from '#server/features/money/calls/queries.js';
 import {
   assertOneBuilding,
   assertUnsettled,
   idsOf,
   lockCalls,
+  lockCallsWhere,
   lockVisibleCalls,
   moveCalls,
-  selectForChange,
 } from '#server/features/money/calls/status.js';
+import { IS_UNPAID } from '#server/features/money/calls/summary.js';
 import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
 import { paymentOf } from '#server/features/money/cards/pay.js';
+import { notify, reviseDues } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, notFound } from '#server/http/errors.js';
 import { findReceipt } from './queries.js';
@@ -141,6 +143,11 @@ export async function reversePayment(portal, user, id, values) {
     }
     const dueAgain = reversed.filter((payment) => !payment.isSurplus).map((payment) => payment.callId);
     await applySurplus(trx, portal, await moveCalls(trx, dueAgain, 'open'));
+    const dues = trx
+      .selectFrom('payments')
+      .select(['callId', 'holdingId', 'amountCents'])
+      .where('id', '=', anyOf(idsOf(reversed)));
+    await notify(trx, portal, { kind: 'paymentReversed', to: { dues }, targetType: 'call', params: {} });
   });
   return findReceipt(portal, user, id);
 }
@@ -158,6 +165,14 @@ function withdraw(portal, user, values, lock) {
       withdrawnAt: portal.now(),
       withdrawnBy: user.id,
       withdrawalReason: values.reason.trim(),
+    });
+    const dues = selectDues(trx).where('id', '=', anyOf(withdrawn));
+    await reviseDues(trx, { withdrawn: dues, unpaid: selectDues(trx).where(IS_UNPAID) });
+    await notify(trx, portal, {
+      kind: 'callWithdrawn',
+      to: { dues },
+      targetType: 'call',
+      params: { label: calls[0].label },
     });
     return { withdrawnCount: withdrawn.length, paidCount: calls.filter((call) => call.status === 'paid').length };
   });
@@ -182,7 +197,7 @@ export async function withdrawCall(portal, user, id, values) {
  */
 export const withdrawBatch = (portal, user, batchId, values) =>
   withdraw(portal, user, values, async (trx) => {
-    const calls = await selectForChange(trx).where('batchId', '=', batchId).execute();
+    const calls = await lockCallsWhere(trx, (eb) => eb('batchId', '=', batchId));
     if (calls.length === 0) throw notFound('batch');
     if (!calls.some((call) => isUnpaid(call.status))) {
       throw new ApiError(409, 'nothing_to_withdraw', 'Every call of this batch is already paid or withdrawn.');

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { callReference, totalOf } from '#domain/calls.js';
+import { callReference, isUnpaid, totalOf } from '#domain/calls.js';
+import { isAttemptExpired } from '#domain/payments.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { holdingVisibleTo, isOfLot } from '#server/features/buildings/index.js';
 import { staffActionFor, staffName } from '#server/features/money/calls/queries.js';
@@ -25,7 +26,10 @@ export const selectDetails = (db) =>
     .innerJoin('holdings', 'holdings.id', 'payments.holdingId')
     .innerJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'payments.buildingId')
+    .leftJoin('cardAttempts', 'cardAttempts.id', 'payments.groupId')
     .selectAll('payments')
+    .select(['cardAttempts.status as attemptStatus', 'cardAttempts.checkedAt'])
+    .select(['calls.status as callStatus', 'calls.holdingId as callHoldingId'])
     .select([
       staffName('payments.recordedBy').as('recordedByName'),
       staffName('payments.reversedBy').as('reversedByName'),
@@ -39,6 +43,8 @@ function toPayment(user, row) {
   return {
     ...row,
     processorIntentId: isCard ? row.reference : null,
+    decline: row.userId === user.id ? row.decline : null,
+    isUnderWay: row.attemptStatus === 'open',
     callReference: callReference(row.callId),
     recording: staffActionFor(user, { at: isCard ? null : row.createdAt, by: row.recordedByName, reason: row.note }),
     reversal: staffActionFor(user, { at: row.reversedAt, by: row.reversedByName, reason: row.reversalReason }),
@@ -80,5 +86,9 @@ export async function findReceipt({ db }, user, id) {
   const payment = lines.find((line) => line.id === id.toLowerCase());
   if (!payment) throw notFound('payment');
   const totalCents = totalOf(lines.filter((line) => line.status === payment.status));
-  return { payment, lines, totalCents, buildingAddress: payment.buildingAddress };
+  // A call that a sale has passed on is the buyer's to pay.
+  const dueCents = totalOf(lines.filter((line) => isUnpaid(line.callStatus) && line.callHoldingId === line.holdingId));
+  const { attemptStatus, createdAt, checkedAt } = payment;
+  const hasExpired = attemptStatus === 'cancelled' && !!checkedAt && isAttemptExpired(createdAt, checkedAt);
+  return { payment, lines, totalCents, dueCents, hasExpired, buildingAddress: payment.buildingAddress };
 }

@@ -16,9 +16,9 @@ function FlagBanner({ flag }) {
   const [closeFlag] = useCloseFlagMutation();
   const [isAsking, setIsAsking] = useState(false);
   const { kind, paymentId } = flag;
-  const title = `${t(`moneyIn.flags.${kind}.title`)} · ${formatMoney(flag.amountCents)}`;
+  const title = `${t(`moneyIn.flags.names.${kind}`)} · ${formatMoney(flag.amountCents)}`;
   return (
-    <Banner tone="waiting" title={title} message={t(`moneyIn.flags.${kind}.advice`)}>
+    <Banner tone="waiting" title={title} message={t(`moneyIn.flags.advice.${kind}`)}>
       <Text variant="detail" selectable>
         {[flag.ownerName, flag.buildingName, formatDate(flag.raisedAt), flag.processorIntentId]
           .filter(Boolean)
