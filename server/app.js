@@ -10,6 +10,7 @@ import { describeApi } from './http/openApi.js';
 import { createRateLimits, RATE_LIMITS } from './http/rateLimits.js';
 import { RequestLog } from './http/requestLog.js';
 import { protectApi } from './http/securityHeaders.js';
+import { discardUnreadUploads } from './http/unreadUploads.js';
 import { serveWebApp } from './http/webApp.js';
 
 /** @import { App } from './http/fastify.js' */
@@ -35,6 +36,7 @@ export async function buildApp(portal, { rateLimits = RATE_LIMITS } = {}) {
     frameworkErrors: replyWithError,
   });
   app.setErrorHandler(replyWithError);
+  discardUnreadUploads(app);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
 
   app.get('/', (_request, reply) => reply.redirect('/app/'));

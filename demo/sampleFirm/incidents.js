@@ -135,7 +135,10 @@ export async function seed(trx, portal) {
     }
   }
 
-  const { full, thumbnail } = await preparePhoto(Readable.from(await sharp(Buffer.from(CEILING)).jpeg().toBuffer()));
+  const { full, thumbnail } = await preparePhoto(
+    portal.storage,
+    Readable.from(await sharp(Buffer.from(CEILING)).jpeg().toBuffer()),
+  );
   await trx
     .insertInto('incidentPhotos')
     .values({

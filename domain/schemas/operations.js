@@ -3,7 +3,13 @@ import { Instant, Nullable, OneOf, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
-export const Health = Type.Object({ status: OneOf(/** @type {const} */ (['ok'])) });
+const ServerProblem = OneOf(/** @type {const} */ (['scheduler_silent', 'disk_full']));
+/** @typedef {Static<typeof ServerProblem>} ServerProblem */
+
+export const Health = Type.Object({
+  status: OneOf(/** @type {const} */ (['ok', 'degraded'])),
+  problems: Type.Optional(Type.Array(ServerProblem)),
+});
 
 export const FailingJob = Type.Object({
   name: Type.String(),
@@ -20,6 +26,7 @@ export const PortalStatus = Type.Object({
     { stripe: Type.Boolean(), chat: Type.Boolean(), push: Type.Boolean(), mail: Type.Boolean() },
     { description: 'Whether each is configured.' },
   ),
+  problems: Type.Array(ServerProblem),
   failingJobs: Type.Array(FailingJob),
   hasNightlyBackups: Type.Boolean(),
   lastBackupAt: Nullable(Instant),

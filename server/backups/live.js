@@ -13,8 +13,7 @@ const BACKUP_REQUEST = '/backup';
  * @param {Portal} portal
  */
 export function offerBackups(portal) {
-  portal.database.answerCommands((request, response) => {
-    if (request.url !== BACKUP_REQUEST) return void response.writeHead(404).end();
+  portal.database.answerCommands(BACKUP_REQUEST, (_request, response) => {
     makeBackup(portal, (content) => pipeline(content, response)).catch((err) => {
       portal.log.error({ err }, 'backup failed');
       response.destroy();

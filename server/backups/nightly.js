@@ -1,6 +1,7 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { inParis, parisDateOf } from '#domain/dates.js';
+import partition from 'lodash/partition.js';
+import { addDays, inParis, parisDateOf } from '#domain/dates.js';
 import { backUpTo, UNFINISHED } from './write.js';
 
 /** @import { Portal } from '#server/portal.js' */
@@ -24,7 +25,8 @@ export async function backUpNightly(portal) {
   const folder = backupsFolderOf(portal.settings.dataDir);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const names = await readdir(folder);
-  const today = `nightly-${parisDateOf(portal.now())}.tar.gz`;
+  const date = parisDateOf(portal.now());
+  const [today, tomorrow] = [date, addDays(date, 1)].map((day) => `nightly-${day}.tar.gz`);
   if (names.includes(today)) return;
 
   const remove = (/** @type {string[]} */ list) => Promise.all(list.map((name) => rm(join(folder, name))));
@@ -33,6 +35,8 @@ export async function backUpNightly(portal) {
   portal.log[missingFiles.length > 0 ? 'error' : 'info']({ rows, files, missingFiles }, 'nightly backup made');
 
   // Only now, so that a run of failures cannot leave the folder empty.
-  const earlier = names.filter((name) => NIGHTLY_NAME.test(name)).sort();
-  await remove(earlier.slice(0, 1 - NIGHTLY_BACKUPS_KEPT));
+  const earlier = names.filter((name) => NIGHTLY_NAME.test(name) && name !== tomorrow).sort();
+  // Those named by a clock that ran ahead go first, and none may pass for tomorrow's.
+  const misdatedFirst = partition(earlier, (name) => name > today).flat();
+  await remove([...misdatedFirst.slice(0, 1 - NIGHTLY_BACKUPS_KEPT), ...names.filter((name) => name === tomorrow)]);
 }

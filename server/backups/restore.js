@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { APPLICATION_NAME, connectDatabase, databaseFolderOf } from '#server/db/database.js';
+import { connectDatabase, databaseFolderOf, isInUseElsewhere } from '#server/db/database.js';
 import { lockFolder } from '#server/db/embedded/folderLock.js';
 import { holdsPortalData } from '#server/db/installation.js';
 import { createJobQueue } from '#server/db/jobQueue.js';
@@ -44,13 +44,10 @@ async function setAside(dataDir) {
 }
 
 /** @param {Database} database */
-async function assertAlone({ db, isEmbedded }) {
-  if (isEmbedded) return;
-  const { rows } = await sql`
-    select from pg_stat_activity
-    where datname = current_database() and application_name like 'copro %' and application_name <> ${APPLICATION_NAME}
-  `.execute(db);
-  if (rows.length > 0) throw new OperatorError('Another copro process is using this database. Stop every one first.');
+async function assertAlone(database) {
+  if (await isInUseElsewhere(database)) {
+    throw new OperatorError('Another copro process is using this database. Stop every one first.');
+  }
 }
 
 /**

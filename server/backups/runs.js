@@ -25,15 +25,29 @@ export async function recordingRun({ db, now }, work) {
   }
 }
 
-/** @param {{ db: Db, now: () => Date }} context */
-export const areFilesHeld = async ({ db, now }) =>
-  Boolean(await db.selectFrom('backupRuns').select('id').where('holdsFilesUntil', '>', now()).executeTakeFirst());
+/**
+ * A mark beyond this was made by a clock that ran ahead.
+ * @param {Date} now
+ */
+const latestBelievable = (now) => new Date(now.getTime() + 2 * HOLD_MS);
 
-/** @param {Db} db */
-export async function findLastBackupTime(db) {
+/** @param {{ db: Db, now: () => Date }} context */
+export async function areFilesHeld({ db, now }) {
+  const hold = await db
+    .selectFrom('backupRuns')
+    .select('id')
+    .where('holdsFilesUntil', '>', now())
+    .where('holdsFilesUntil', '<', latestBelievable(now()))
+    .executeTakeFirst();
+  return Boolean(hold);
+}
+
+/** @param {{ db: Db, now: () => Date }} context */
+export async function findLastBackupTime({ db, now }) {
   const { finishedAt } = await db
     .selectFrom('backupRuns')
     .select(({ fn }) => fn.max('finishedAt').as('finishedAt'))
+    .where('finishedAt', '<', latestBelievable(now()))
     .executeTakeFirstOrThrow();
   return finishedAt;
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
-import { hasRoom, publish, RESERVED_BYTES, withScratchFile } from '#server/disk.js';
+import { isDiskFull, publish, sparingReserve, withScratchFile } from '#server/disk.js';
 import { OperatorError } from '#server/operatorError.js';
 import { VERSION } from '#server/version.js';
 import { dumpDatabase } from './dump.js';
@@ -75,22 +76,6 @@ export const makeBackup = (source, deliver) =>
   });
 
 /**
- * @param {AsyncIterable<Buffer>} chunks
- * @param {string} folder
- */
-async function* stoppingShortOfFull(chunks, folder) {
-  let bytesUntilCheck = 0;
-  for await (const chunk of chunks) {
-    bytesUntilCheck -= chunk.length;
-    if (bytesUntilCheck < 0) {
-      if (!(await hasRoom(folder))) throw new OperatorError(`There is no room for the backup in ${folder}.`);
-      bytesUntilCheck = RESERVED_BYTES / 8;
-    }
-    yield chunk;
-  }
-}
-
-/**
  * The file gets its name only once it has been read back whole, so it never replaces a good backup with a bad one.
  * @param {AsyncIterable<Buffer>} content
  * @param {string} path
@@ -98,10 +83,14 @@ async function* stoppingShortOfFull(chunks, folder) {
 export async function saveBackup(content, path) {
   const unfinished = `${path}.${randomUUID()}${UNFINISHED}`;
   try {
-    await writeFile(unfinished, stoppingShortOfFull(content, dirname(path)), { mode: 0o600 });
+    await writeFile(unfinished, sparingReserve(content, dirname(path)), { mode: 0o600 });
     const { summary } = await checkBackup(unfinished);
     await publish(unfinished, path);
     return summary;
+  } catch (cause) {
+    if (!isDiskFull(cause)) throw cause;
+    const folders = `${dirname(path)}, or for its rows in ${tmpdir()}`;
+    throw new OperatorError(`There is no room for the backup in ${folders}.`, { cause });
   } finally {
     await rm(unfinished, { force: true });
   }

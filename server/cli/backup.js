@@ -9,6 +9,7 @@ import { createStorage } from '#server/gateways/storage.js';
 import { createLog } from '#server/log.js';
 import { OperatorError } from '#server/operatorError.js';
 import { readDataSettings } from '#server/settings.js';
+import { leaveDataToItsOwner } from './dataOwner.js';
 
 /** @import { DataSettings } from '#server/settings.js' */
 
@@ -39,6 +40,7 @@ async function backUpDirectly(settings, path) {
  */
 export async function backup(env, file) {
   const settings = readDataSettings(env);
+  leaveDataToItsOwner(settings.dataDir);
   const path = resolve(file);
   if (!existsSync(dirname(path))) throw new OperatorError(`There is no folder ${dirname(path)}.`);
   if (statSync(path, { throwIfNoEntry: false })?.isFile() === false) {

@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
-import { connectDatabase, databaseFolderOf } from '#server/db/database.js';
+import { connectDatabase, databaseFolderOf, isInUseElsewhere } from '#server/db/database.js';
 import { FolderInUseError } from '#server/db/embedded/folderLock.js';
 import { assertOwnKind, holdsPortalData } from '#server/db/installation.js';
 import { checkWorkspace } from '#server/features/incidents/chat/setup.js';
+import { askForProblems, findProblems } from '#server/features/operations/problems.js';
 import { createChat } from '#server/gateways/chat.js';
 import { createMail } from '#server/gateways/mail.js';
 import { createOpenId } from '#server/gateways/openId.js';
@@ -14,9 +15,13 @@ import { WEB_APP_DIRECTORY } from '#server/http/webApp.js';
 import { createLog } from '#server/log.js';
 import { readSettings } from '#server/settings.js';
 import { findAdvice } from './advice.js';
+import { leaveDataToItsOwner } from './dataOwner.js';
 
+/** @import { ServerProblem } from '#domain/schemas/operations.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Settings } from '#server/settings.js' */
+
+/** @typedef {Awaited<ReturnType<typeof inspectInstallation>>} Installation */
 
 const OLDEST_POSTGRES = 15;
 
@@ -43,20 +48,44 @@ async function inspectData(db) {
   return Boolean(await db.selectFrom('users').select('id').where('role', '=', 'staff').executeTakeFirst());
 }
 
-/** @param {Settings} settings */
-async function checkDatabase(settings) {
-  let hasStaff = false;
-  if (settings.databaseUrl || existsSync(databaseFolderOf(settings.dataDir))) {
-    const database = await connectDatabase({ ...settings, log: createLog({ logLevel: 'silent' }) }).catch((error) => {
-      if (!(error instanceof FolderInUseError)) throw error;
-    });
-    if (!database) return 'in use by the running server';
-    hasStaff = await inspectData(database.db).finally(database.close);
+/**
+ * @param {Settings} settings
+ * @returns {Promise<{ hasStaff?: boolean, problems?: ServerProblem[] }>} `problems` only while a server runs, and
+ *   nothing else if it holds the embedded database.
+ */
+async function inspectInstallation(settings) {
+  if (!settings.databaseUrl && !existsSync(databaseFolderOf(settings.dataDir))) return { hasStaff: false };
+  const database = await connectDatabase({ ...settings, log: createLog({ logLevel: 'silent' }) }).catch((error) => {
+    if (!(error instanceof FolderInUseError)) throw error;
+  });
+  if (!database) return { problems: await askForProblems(settings.dataDir) };
+  try {
+    const { db } = database;
+    const hasStaff = await inspectData(db);
+    const isServing = (await holdsPortalData(db)) && (await isInUseElsewhere(database));
+    return { hasStaff, problems: isServing ? await findProblems({ db, settings }) : undefined };
+  } finally {
+    await database.close();
   }
+}
+
+/**
+ * @param {Settings} settings
+ * @param {Installation} installation
+ */
+function checkDatabase(settings, { hasStaff }) {
+  if (hasStaff === undefined) return 'in use by the running server';
   if (!hasStaff && settings.staffEmails.length === 0) {
     throw new Error('There is no staff member yet. Set STAFF_EMAILS to invite the first.');
   }
   return undefined;
+}
+
+/** @param {Installation} installation */
+function checkScheduler({ problems }) {
+  if (!problems) return 'no server is running';
+  if (!problems.includes('scheduler_silent')) return undefined;
+  throw new Error('No scheduled job has run for 5 minutes. Check the clock and the log, then restart the server.');
 }
 
 async function checkWebApp() {
@@ -69,8 +98,10 @@ async function checkWebApp() {
  */
 function listChecks(settings) {
   const { mail, stripe, chat, push } = settings;
+  const installation = inspectInstallation(settings);
   return {
-    Database: () => checkDatabase(settings),
+    Database: async () => checkDatabase(settings, await installation),
+    Scheduler: () => installation.then(checkScheduler, () => Promise.reject(new Error('Mend the database first.'))),
     Files: () => createStorage(settings).check(),
     'Web app': checkWebApp,
     'Sign-in': () => createOpenId(settings).check(),
@@ -84,6 +115,7 @@ function listChecks(settings) {
 /** @param {import('#server/settingsReader.js').Environment} env */
 export async function doctor(env) {
   const settings = readSettings(env);
+  leaveDataToItsOwner(settings.dataDir);
   const results = await Promise.all(
     Object.entries(listChecks(settings)).map(async ([name, check]) => {
       if (!check) return { state: 'off', line: name };

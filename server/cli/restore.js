@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { checkBackup } from '#server/backups/read.js';
 import { restoreBackup } from '#server/backups/restore.js';
@@ -5,6 +6,7 @@ import { createLog } from '#server/log.js';
 import { OperatorError } from '#server/operatorError.js';
 import { readDataSettings } from '#server/settings.js';
 import { describeContents } from './backup.js';
+import { leaveDataToItsOwner } from './dataOwner.js';
 
 /** @param {Awaited<ReturnType<typeof restoreBackup>>['deletionsToRepeat']} deletions */
 function describeDeletions(deletions) {
@@ -16,6 +18,12 @@ function describeDeletions(deletions) {
     'Have staff complete each deletion again.',
   ];
 }
+
+/** A folder that root has just made gives no hint of the server's user. @param {string} dataDir */
+const describeOwner = (dataDir) =>
+  statSync(dataDir, { throwIfNoEntry: false })?.uid === 0
+    ? [`${dataDir} belongs to root. If the server runs as another user: chown -R USER: ${dataDir}`]
+    : [];
 
 /**
  * @param {import('#server/settingsReader.js').Environment} env
@@ -31,6 +39,7 @@ export async function restore(env, file, { check, damaged }) {
   }
 
   const settings = readDataSettings(env);
+  leaveDataToItsOwner(settings.dataDir);
   if (damaged && settings.databaseUrl) {
     throw new OperatorError('--damaged is for the embedded database. On PostgreSQL, restore into a new database.');
   }
@@ -45,6 +54,7 @@ export async function restore(env, file, { check, damaged }) {
       ...foreignTables.map((name) => `The table ${name} is not the portal’s: its rows stay in the archive only.`),
       ...(replacedPath ? [`What it replaced is kept in ${replacedPath}`] : []),
       ...describeDeletions(deletionsToRepeat),
+      ...describeOwner(resolve(settings.dataDir)),
     ].join('\n'),
   );
 }

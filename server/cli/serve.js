@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { buildApp } from '#server/app.js';
 import { hasCode } from '#server/disk.js';
 import { WEB_APP_DIRECTORY } from '#server/http/webApp.js';
@@ -8,6 +9,7 @@ import { openPortal } from '#server/portal.js';
 import { readSettings } from '#server/settings.js';
 import { VERSION } from '#server/version.js';
 import { findAdvice } from './advice.js';
+import { leaveDataToItsOwner } from './dataOwner.js';
 import { stopOnSignal } from './shutdown.js';
 
 /** @import { Environment } from '#server/settingsReader.js' */
@@ -39,6 +41,10 @@ export async function serve(env) {
     process.exit(1);
   });
 
+  const dataDir = resolve(settings.dataDir);
+  const places = { database: settings.databaseUrl ? 'PostgreSQL' : 'embedded', files: settings.s3 ? 'S3' : 'folder' };
+  log.info({ dataDir, ...places }, 'starting');
+  leaveDataToItsOwner(dataDir, { handlesSignals: true });
   const portal = await openPortal(settings, { log });
   const app = await buildApp(portal);
   await app.listen({ host, port }).catch(async (cause) => {

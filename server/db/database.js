@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { OperatorError } from '#server/operatorError.js';
 import { lockFolder } from './embedded/folderLock.js';
 import { scheduleUpkeep } from './embedded/upkeep.js';
@@ -20,14 +20,14 @@ import { createPool, withConnection, withPreparedSelects } from './pool.js';
  * @property {Pool} pool Borrow from it with `withConnection`.
  * @property {boolean} isEmbedded
  * @property {<T>(work: () => Promise<T>) => Promise<T>} exclusively Runs set-up work in one process at a time.
- * @property {(listener: import('node:http').RequestListener) => void} answerCommands See `askHolder`.
+ * @property {(path: string, listener: import('node:http').RequestListener) => void} answerCommands See `askHolder`.
  * @property {() => Promise<void>} close
  *
  * @typedef {{ databaseUrl?: string | null, dataDir: string, log: Logger }} DatabaseOptions
  */
 
 /** How PostgreSQL lists this program's connections. */
-export const APPLICATION_NAME = `copro ${randomUUID()}`;
+const APPLICATION_NAME = `copro ${randomUUID()}`;
 const SET_UP_LOCK = 0x636f70726f;
 
 /** @param {string} dataDir */
@@ -123,6 +123,19 @@ async function startEmbedded(dataDir, log) {
  */
 export const connectDatabase = ({ databaseUrl, dataDir, log }) =>
   databaseUrl ? connectToServer(databaseUrl, log) : startEmbedded(dataDir, log);
+
+/**
+ * Whether another copro process is connected. None can be, to an embedded database that this one has opened.
+ * @param {Database} database
+ */
+export async function isInUseElsewhere({ db, isEmbedded }) {
+  if (isEmbedded) return false;
+  const { rows } = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and application_name like 'copro %' and application_name <> ${APPLICATION_NAME}
+  `.execute(db);
+  return rows.length > 0;
+}
 
 /**
  * Connects and migrates. Given `isDemo`, it also refuses data of the other kind.

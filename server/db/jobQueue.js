@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import { describeError } from '#server/log.js';
 import { withConnection } from './pool.js';
@@ -12,6 +12,21 @@ import { withConnection } from './pool.js';
 export const LEASE_SECONDS = 30;
 const LONGEST_BACK_OFF_SECONDS = 15 * 60;
 const DAY_SECONDS = 86_400;
+/** Later than any mark that a transaction beside this one could have made. */
+const FUTURE = `now() + interval '10s'`;
+
+/**
+ * Whether five minutes have passed with no scheduled round, though one is due each minute. A schedule is dated when a
+ * server starts and at each of its rounds.
+ * @param {Db} db
+ */
+export async function isSchedulerSilent(db) {
+  /** @type {import('kysely').RawBuilder<{ isSilent: boolean | null }>} */
+  const query = sql`
+    select bool_and(updated_on not between now() - interval '5 min' and now() + interval '5 min') as is_silent
+    from pgboss.schedule`;
+  return Boolean((await query.execute(db)).rows[0].isSilent);
+}
 
 /**
  * pg-boss, and the few statements on its tables that its interface lacks.
@@ -28,6 +43,7 @@ export function createJobQueue({ database, log, isWorking }) {
     maintenanceIntervalSeconds: 15,
     cronMonitorIntervalSeconds: 20,
     cronWorkerIntervalSeconds: 5,
+    clockMonitorIntervalSeconds: 60,
     expireInSeconds: LEASE_SECONDS,
     retryDelay: 2,
     retryBackoff: true,
@@ -69,6 +85,32 @@ export function createJobQueue({ database, log, isWorking }) {
 
     /** For when no other process can be running them. */
     requeueInterrupted: () => executeSql(`update pgboss.job set state = 'retry' where state = 'active'`),
+
+    /**
+     * Once a clock that ran ahead is put right, its marks would hold back every schedule, retry and lease until their
+     * date came round again. A job keeps the delay that it was given.
+     * @returns {Promise<boolean>} whether there were any
+     */
+    async rewindFutureMarks() {
+      const { rows } = await executeSql(`
+        with timers as (
+          update pgboss.version set cron_on = null, maintained_on = null
+          where greatest(cron_on, maintained_on) > ${FUTURE} returning true
+        ), rounds as (
+          delete from pgboss.job where state = 'completed' and completed_on > ${FUTURE} returning true
+        ), jobs as (
+          update pgboss.job
+          set start_after = start_after - (greatest(created_on, started_on) - now()),
+            created_on = least(created_on, now()),
+            started_on = case when started_on > now() then now() else started_on end
+          where state <> 'completed' and greatest(created_on, started_on) > ${FUTURE} returning true
+        )
+        select from timers union select from rounds union select from jobs`);
+      return rows.length > 0;
+    },
+
+    /** See `isSchedulerSilent`. @param {string} name */
+    noteRound: (name) => executeSql(`update pgboss.schedule set updated_on = now() where name = $1`, [name]),
 
     makeAllDue: () =>
       executeSql(`update pgboss.job set start_after = now() where state < 'active' and start_after > now()`),

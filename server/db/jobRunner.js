@@ -11,6 +11,7 @@ const POLL_INTERVAL_MS = 1000;
 /** Long enough for most transactions that queued a job to commit. */
 const WAKE_DELAY_MS = 50;
 const DEFAULT_CONCURRENCY = 4;
+const CLOCK_CHECK_INTERVAL_MS = 15_000;
 const STOP_WAIT_MS = 15_000;
 const DRAIN_RETRY_DELAY_SECONDS = 3600;
 
@@ -41,6 +42,7 @@ export function createJobRunner({ queue, portal, definitions, log }) {
   async function attempt({ name, cron, run }, job, leastDelaySeconds) {
     runningIds.add(job.id);
     try {
+      if (cron) await queue.noteRound(name);
       await run(portal, job.data ?? {});
     } catch (err) {
       log.warn({ err, job: name, jobId: job.id }, 'job failed');
@@ -87,9 +89,19 @@ export function createJobRunner({ queue, portal, definitions, log }) {
     if (runningIds.size > 0) queue.renewLeases([...runningIds]).catch(warn);
   }
 
+  async function checkClock() {
+    if (await queue.rewindFutureMarks().catch(warn)) log.warn('the clock was set back: jobs were rescheduled');
+  }
+
   return {
-    work() {
-      intervals.push(setInterval(poll, POLL_INTERVAL_MS), setInterval(renewLeases, (LEASE_SECONDS * 1000) / 4));
+    async work() {
+      await checkClock();
+      // Timers count elapsed time, whatever the clock says.
+      intervals.push(
+        setInterval(poll, POLL_INTERVAL_MS),
+        setInterval(renewLeases, (LEASE_SECONDS * 1000) / 4),
+        setInterval(checkClock, CLOCK_CHECK_INTERVAL_MS),
+      );
       poll();
     },
 

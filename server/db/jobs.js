@@ -89,7 +89,7 @@ export function createJobs({ database, log }) {
         if (work) await declareSchedules(queue.boss, definitions);
       });
       if (database.isEmbedded) await queue.requeueInterrupted();
-      if (work) started.runner.work();
+      if (work) await started.runner.work();
     },
 
     drain: () => started.runner.drain(),

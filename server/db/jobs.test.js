@@ -144,3 +144,30 @@ test('two workers share the jobs and run each scheduled round once', async (t) =
   const minutesTouched = Math.floor(Date.now() / 60_000) - Math.floor(now.getTime() / 60_000) + 1;
   assert.ok(rounds <= minutesTouched);
 });
+
+test('schedules, queued jobs and retries go on once a clock that ran ahead is put right', async (t) => {
+  const seen = new Set();
+  const run = (_portal, { id = 'round' }) => seen.add(id);
+  const definitions = [
+    { name: 'misdated', run },
+    { name: 'everyMinute', cron: '* * * * *', run },
+  ];
+  const before = await startJobs(t, definitions);
+  await before.enqueueMany(db, 'misdated', [{ id: 'queued' }, { id: 'retry' }, { id: 'delayed' }]);
+  await sql`
+    update pgboss.version set cron_on = now() + interval '10 days', maintained_on = now() + interval '10 days';
+    update pgboss.job set start_after = now() + interval '10 days';
+    update pgboss.job set created_on = start_after where data->>'id' <> 'retry';
+    update pgboss.job set started_on = start_after, state = 'retry' where data->>'id' = 'retry';
+    update pgboss.job set start_after = start_after + interval '1 hour' where data->>'id' = 'delayed'`.execute(db);
+
+  await startJobs(t, definitions, { work: true });
+  await waitFor(
+    'the jobs and a round',
+    async () => seen.size === 3 && (await readQueued('misdated')).length === 1,
+    60_000,
+  );
+  assert.deepEqual([...seen].sort(), ['queued', 'retry', 'round']);
+  const [{ waitSeconds }] = await readQueued('misdated');
+  assert.ok(waitSeconds > 3400 && waitSeconds <= 3600);
+});

@@ -68,12 +68,12 @@ export function createPush({ serviceAccount, apiUrl }) {
         `Google refused the key in FCM_SERVICE_ACCOUNT (${body?.error ?? response.status}). Check that it is not revoked and that this server's clock is right.`,
       );
     }
-    renewAt = Date.now() + (body.expires_in - 60) * 1000;
+    renewAt = performance.now() + (body.expires_in - 60) * 1000;
     return body.access_token;
   }
 
   function getAccessToken() {
-    if (accessToken && Date.now() < renewAt) return accessToken;
+    if (accessToken && performance.now() < renewAt) return accessToken;
     renewAt = Infinity;
     accessToken = requestAccessToken().catch((error) => {
       accessToken = null;

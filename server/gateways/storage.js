@@ -4,6 +4,7 @@ import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { createFolderStore } from './storage/folder.js';
 
+/** @import { FileHandle } from 'node:fs/promises' */
 /** @import { Settings } from '#server/settings.js' */
 
 /**
@@ -12,6 +13,8 @@ import { createFolderStore } from './storage/folder.js';
  *
  * @typedef {object} Store
  * @property {(key: string, content: AsyncIterable<Uint8Array>) => Promise<number>} put Whole or not at all, and durable.
+ * @property {<T>(content: AsyncIterable<Uint8Array>, work: (file: FileHandle) => Promise<T>) => Promise<T>} hold Keeps
+ *   content on disk while it is worked on, in a file with no name.
  * @property {(key: string) => Promise<Readable>} get Rejects with MissingFileError.
  * @property {(key: string) => Promise<void>} remove
  * @property {() => AsyncIterable<StoredFile>} list
@@ -58,6 +61,8 @@ export function createStorage({ dataDir, s3 }) {
   return {
     save,
     read,
+    /** @type {Store['hold']} */
+    hold: async (content, work) => (await store).hold(content, work),
     /** Removing a file that is already gone succeeds. */
     remove,
 

@@ -2,6 +2,7 @@ import { CALENDAR_DATE_PATTERN } from '#domain/dates.js';
 import { ID_PATTERN, INSTANT_PATTERN } from '#domain/schemas/common.js';
 import { checkFields } from '#domain/validation.js';
 import { isDatabaseUnavailable } from '#server/db/pool.js';
+import { hasCode, isDiskFull } from '#server/disk.js';
 import { MissingFileError, StorageFullError } from '#server/gateways/storage/errors.js';
 
 /** @import { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify' */
@@ -95,6 +96,7 @@ function toRefusal(error) {
 
 /** A deadlock, or a row referred to that another request has just deleted. Either way the transaction is undone. */
 const COLLISION_CODES = ['40P01', '23503'];
+const DATABASE_DISK_FULL_CODE = '53100';
 
 /**
  * What the caller is told of a fault on this side. The details go to the log alone.
@@ -102,6 +104,8 @@ const COLLISION_CODES = ['40P01', '23503'];
  */
 function toFailure(error) {
   if (error instanceof StorageFullError) return new ApiError(507, 'storage_full', error.message);
+  if (isDiskFull(error) || hasCode(error, DATABASE_DISK_FULL_CODE))
+    return new ApiError(507, 'storage_full', 'The server’s disk is full.');
   if (error instanceof MissingFileError) return notFound('file');
   if (isDatabaseUnavailable(error)) return new ApiError(503, 'unavailable', 'The database cannot be reached for now.');
   if (COLLISION_CODES.includes(error.code))

@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { ApiError } from './errors.js';
 
 /** @import { FastifyReply, FastifyRequest } from 'fastify' */
@@ -12,15 +12,24 @@ export const RATE_LIMITS = { windowMs: 10_000, perAccount: 300, perAddress: 600 
 const CALLERS_REMEMBERED = 100_000;
 
 /**
+ * By how many minutes the clock has been moved since the process began. Counts are kept apart by it: a window opened
+ * by a clock that ran ahead would not close until that date came round again.
+ */
+const clockShift = () => Math.round((Date.now() - performance.timeOrigin - performance.now()) / 60_000);
+
+/**
  * @param {App} app
  * @param {typeof RATE_LIMITS} limits
  */
 export async function createRateLimits(app, { windowMs, perAccount, perAddress }) {
   await app.register(rateLimit, { global: false, timeWindow: windowMs, cache: CALLERS_REMEMBERED });
 
-  /** @param {import('@fastify/rate-limit').CreateRateLimitOptions} options */
-  function createLimit(options) {
-    const count = app.createRateLimit(options);
+  /**
+   * @param {number} max
+   * @param {(request: FastifyRequest) => string} callerOf
+   */
+  function createLimit(max, callerOf) {
+    const count = app.createRateLimit({ max, keyGenerator: (request) => `${clockShift()} ${callerOf(request)}` });
     return async (/** @type {FastifyRequest} */ request, /** @type {FastifyReply} */ reply) => {
       const usage = await count(request);
       if (usage.isAllowed || !usage.isExceeded) return;
@@ -30,7 +39,7 @@ export async function createRateLimits(app, { windowMs, perAccount, perAddress }
   }
 
   return {
-    limitAccount: createLimit({ max: perAccount, keyGenerator: (request) => request.user.id }),
-    limitAddress: createLimit({ max: perAddress }),
+    limitAccount: createLimit(perAccount, (request) => request.user.id),
+    limitAddress: createLimit(perAddress, (request) => normalizeIP(request.ip)),
   };
 }

@@ -70,9 +70,11 @@ export async function lockFolder(dataDir) {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const name = `${randomBytes(6).toString('hex')}.sock`;
 
+  /** @type {Map<string | undefined, RequestListener>} */
+  const answers = new Map();
   /** @type {RequestListener} */
-  let answer = (_request, response) => void response.writeHead(503).end();
-  const server = createServer((request, response) => answer(request, response)).unref();
+  const refuse = (_request, response) => void response.writeHead(503).end();
+  const server = createServer((request, response) => (answers.get(request.url) ?? refuse)(request, response)).unref();
 
   async function release() {
     server.close();
@@ -93,8 +95,12 @@ export async function lockFolder(dataDir) {
   }
   return {
     release,
-    /** Lets commands that find the folder locked ask this process to work for them. */
-    answerWith: (/** @type {RequestListener} */ listener) => void (answer = listener),
+    /**
+     * Lets commands that find the folder locked ask this process to work for them.
+     * @param {string} path
+     * @param {RequestListener} listener
+     */
+    answerWith: (path, listener) => void answers.set(path, listener),
   };
 }
 

@@ -37,7 +37,7 @@ export async function addPhoto({ db, storage }, request, { incidentId, id }) {
   const incident = await requireIncident(db, user, incidentId);
   if (!needsPhoto(incident, user, id)) return incident;
   const { stream, readFields } = await openUpload(request, { maxBytes: MAX_PHOTO_BYTES });
-  const { full, thumbnail } = await preparePhoto(stream);
+  const { full, thumbnail } = await preparePhoto(storage, stream);
   const photoId = id ?? readFields().id ?? randomUUID();
   if (!new RegExp(ID_PATTERN).test(photoId)) throw invalidFields({ id: 'invalid' });
 

@@ -1,14 +1,11 @@
-import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
 import { PHOTO_SIDE_PIXELS } from '#domain/incidents.js';
+import { readWhole } from '#server/disk.js';
 import { ApiError } from '#server/http/errors.js';
 
-const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+/** JPEG, PNG and WebP. libvips would also read formats whose cost no count of pixels limits, such as SVG. */
+const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+const SIGNATURE_BYTES = 12;
 const THUMBNAIL_SIDE_PIXELS = 320;
 const DECODE_TIMEOUT_SECONDS = 20;
 const MAX_WAITING = 50;
@@ -35,10 +32,10 @@ async function loadSharp() {
   return sharp;
 }
 
-/** @param {string} path */
-async function encode(path) {
+/** libvips does the work, off the event loop. @param {Buffer} picture */
+async function encode(picture) {
   const sharp = await loadSharp();
-  const { format, width, height, isProgressive } = await sharp(path, { limitInputPixels: false })
+  const { format, width, height, isProgressive } = await sharp(picture, { limitInputPixels: false })
     .metadata()
     .catch(() => Promise.reject(notAPhoto()));
   const { pixels, side } = format === 'jpeg' && !isProgressive ? LARGEST.plainJpeg : LARGEST.other;
@@ -46,7 +43,7 @@ async function encode(path) {
     throw new ApiError(413, 'too_large', `A picture of this kind has at most ${pixels} pixels, and ${side} a side.`);
 
   // sharp writes no metadata unless asked, so the place where the photo was taken goes.
-  const full = await sharp(path, { failOn: 'error', limitInputPixels: pixels })
+  const full = await sharp(picture, { failOn: 'error', limitInputPixels: pixels })
     .timeout({ seconds: DECODE_TIMEOUT_SECONDS })
     .resize(PHOTO_SIDE_PIXELS, PHOTO_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .autoOrient()
@@ -60,20 +57,15 @@ async function encode(path) {
 }
 
 /**
- * Turns an upload into an upright JPEG with no metadata, and its thumbnail.
- * @param {NodeJS.ReadableStream} upload
+ * Turns an upload into an upright JPEG with no metadata, and its thumbnail. On disk, a slow upload or one that awaits
+ * its turn holds no memory.
+ * @param {import('#server/gateways/storage.js').Storage} storage
+ * @param {AsyncIterable<Uint8Array>} upload
  */
-export async function preparePhoto(upload) {
-  // On disk, a slow upload or one that awaits its turn holds no memory.
-  const folder = await mkdtemp(join(tmpdir(), 'copro-photo-'));
-  const path = join(folder, 'upload');
-  try {
-    await pipeline(upload, createWriteStream(path));
-    const type = await fileTypeFromFile(path).catch(() => undefined);
-    if (!type || !ACCEPTED_TYPES.includes(type.mime)) throw notAPhoto();
+export const preparePhoto = (storage, upload) =>
+  storage.hold(upload, async (file) => {
+    const { buffer: head } = await file.read(Buffer.alloc(SIGNATURE_BYTES), { position: 0 });
+    if (!ACCEPTED_SIGNATURE.test(head.toString('latin1'))) throw notAPhoto();
     if (inTurn.pendingCount >= MAX_WAITING) throw new ApiError(429, 'too_fast', 'Too many photos are waiting.');
-    return await inTurn(() => encode(path));
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
-}
+    return inTurn(async () => encode(await readWhole(file)));
+  });

@@ -1,5 +1,4 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { NoContent } from '#domain/schemas/common.js';
 import { Health, JobParams, PortalStatus } from '#domain/schemas/operations.js';
 import { offerBackups } from '#server/backups/live.js';
@@ -7,52 +6,64 @@ import { hasNightlyBackups } from '#server/backups/nightly.js';
 import { findLastBackupTime } from '#server/backups/runs.js';
 import { ApiError } from '#server/http/errors.js';
 import { VERSION } from '#server/version.js';
+import { findProblems, offerProblems } from './problems.js';
 
+/** @import { Static } from 'typebox' */
+/** @import { ServerProblem } from '#domain/schemas/operations.js' */
 /** @import { Portal } from '#server/portal.js' */
 
 const HEALTH_TIMEOUT_MS = 3000;
 
 /**
  * Callers at the same moment share one query, so that this open route cannot use up the database's connections.
- * @param {Portal['db']} db
+ * The answer is null if the database gives none.
+ * @param {Portal} portal
  */
-function createHealthCheck(db) {
-  /** @type {Promise<boolean> | undefined} */
+function createHealthCheck(portal) {
+  /** @type {Promise<ServerProblem[] | null> | undefined} */
   let answer;
-  const ask = () => sql`select 1`.execute(db).then(Boolean, () => false);
+  const ask = () => findProblems(portal).catch(() => null);
   return () =>
-    (answer ??= Promise.race([ask(), delay(HEALTH_TIMEOUT_MS, false, { ref: false })]).finally(() => {
+    (answer ??= Promise.race([ask(), delay(HEALTH_TIMEOUT_MS, null, { ref: false })]).finally(() => {
       answer = undefined;
     }));
 }
 
 /** @param {Portal} portal */
 async function readStatus(portal) {
-  const { db, jobs, stripe, chat, push, mail } = portal;
+  const { jobs, stripe, chat, push, mail } = portal;
   return {
     version: VERSION,
     services: { stripe: Boolean(stripe), chat: Boolean(chat), push: Boolean(push), mail: Boolean(mail) },
+    problems: await findProblems(portal),
     failingJobs: await jobs.listFailing(),
     hasNightlyBackups: hasNightlyBackups(portal),
-    lastBackupAt: await findLastBackupTime(db),
+    lastBackupAt: await findLastBackupTime(portal),
   };
 }
 
 /** @type {import('#server/features/index.js').Routes} */
 export function statusRoutes(app, portal) {
   const config = /** @type {const} */ ({ access: 'staff' });
-  const isHealthy = createHealthCheck(portal.db);
-  app.addHook('onReady', async () => offerBackups(portal));
+  const checkHealth = createHealthCheck(portal);
+  app.addHook('onReady', async () => {
+    offerBackups(portal);
+    offerProblems(portal);
+  });
 
   app.get(
     '/health',
     {
       config: { access: 'public', rateLimit: false },
-      schema: { summary: 'Whether the server can reach its database (503 if not)', response: { 200: Health } },
+      schema: { summary: 'Whether all is well; 503 if the database cannot be reached', response: { 200: Health } },
     },
     async () => {
-      if (!(await isHealthy())) throw new ApiError(503, 'unavailable', 'The database does not answer.');
-      return /** @type {const} */ ({ status: 'ok' });
+      const problems = await checkHealth();
+      if (!problems) throw new ApiError(503, 'unavailable', 'The database does not answer.');
+      // Still 200: a balancer, or the app, would cut everyone off from a server that can record their payments.
+      return /** @type {Static<typeof Health>} */ (
+        problems.length > 0 ? { status: 'degraded', problems } : { status: 'ok' }
+      );
     },
   );
 
@@ -61,7 +72,7 @@ export function statusRoutes(app, portal) {
     {
       config,
       schema: {
-        summary: 'Services that are off, jobs that keep failing, last backup',
+        summary: 'Problems, services that are off, jobs that keep failing, last backup',
         response: { 200: PortalStatus },
       },
     },

@@ -31,7 +31,7 @@ export async function sendReminders(portal) {
   const last = now >= parisInstant(today, ROUND_TIME) ? today : addDays(today, -1);
 
   await portal.db.transaction().execute(async (trx) => {
-    const days = await claimDaysUpTo(trx, last);
+    const days = await claimDaysUpTo(trx, last, today);
     if (!days) return;
     await remindOfCalls(trx, portal, days);
     await remindOfMeetings(trx, portal, days);
@@ -40,19 +40,24 @@ export async function sendReminders(portal) {
 }
 
 /**
+ * A round dated after today was made by a clock that ran ahead, and does not stand for the real one.
  * @param {Db} trx
  * @param {string} last
+ * @param {string} today
  * @returns {Promise<Days | null>}
  */
-async function claimDaysUpTo(trx, last) {
+async function claimDaysUpTo(trx, last, today) {
   await waitForTurn(trx, 'reminder rounds');
   const previous = await trx
     .selectFrom('reminderRounds')
     .select('day')
+    .where('day', '<=', today)
     .orderBy('day', 'desc')
     .limit(1)
     .executeTakeFirst();
   if (previous && previous.day >= last) return null;
+  // Only now, or a process whose clock is still ahead would repeat its round every few minutes.
+  await trx.deleteFrom('reminderRounds').where('day', '>', today).execute();
   await trx.insertInto('reminderRounds').values({ day: last }).execute();
   return { first: previous ? addDays(previous.day, 1) : last, last };
 }

@@ -8,7 +8,7 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 import noop from 'lodash/noop.js';
-import { hasCode, withScratchFile } from '#server/disk.js';
+import { isDiskFull, withScratchFile } from '#server/disk.js';
 import { MissingFileError, StorageFullError } from './errors.js';
 
 /** @import { S3Settings } from '#server/settings.js' */
@@ -19,7 +19,7 @@ const INSUFFICIENT_STORAGE = 507;
 /** @param {unknown} error */
 function isFull(error) {
   const { $metadata, name } = Object(error);
-  return hasCode(error, 'ENOSPC') || $metadata?.httpStatusCode === INSUFFICIENT_STORAGE || name === 'QuotaExceeded';
+  return isDiskFull(error) || $metadata?.httpStatusCode === INSUFFICIENT_STORAGE || name === 'QuotaExceeded';
 }
 
 /**
@@ -40,11 +40,19 @@ export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyI
     logger: { debug: noop, info: noop, warn: noop, error: noop },
   });
 
+  /** @type {import('#server/gateways/storage.js').Store['hold']} */
+  const hold = (content, work) =>
+    withScratchFile(async (file) => {
+      await writeFile(file, content);
+      return work(file);
+    });
+
   return {
+    hold,
+
     /** S3 wants the length first, so an upload waits on disk rather than in memory. */
     put: (Key, content) =>
-      withScratchFile(async (file) => {
-        await writeFile(file, content);
+      hold(content, async (file) => {
         const { size } = await file.stat();
         await client.send(
           new PutObjectCommand({ Bucket, Key, Body: file.createReadStream({ start: 0 }), ContentLength: size }),

@@ -6,7 +6,7 @@ export class MissingFileError extends Error {
 }
 
 export class StorageFullError extends Error {
-  /** @param {unknown} [cause] */
+  /** @param {unknown} cause */
   constructor(cause) {
     super('The file storage is full.', { cause });
   }

@@ -1,6 +1,6 @@
 import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { hasCode, hasRoom, publish } from '#server/disk.js';
+import { hasCode, isDiskFull, publish, sparingReserve, withScratchFile } from '#server/disk.js';
 import { MissingFileError, StorageFullError } from './errors.js';
 
 const ABANDONED_AFTER_MS = 86_400_000;
@@ -18,15 +18,22 @@ export function createFolderStore(folder) {
       const unfinished = join(folder, key + UNFINISHED);
       try {
         await prepare();
-        if (!(await hasRoom(folder))) throw new StorageFullError();
-        await writeFile(unfinished, content, { mode: 0o600 });
+        await writeFile(unfinished, sparingReserve(content, folder), { mode: 0o600 });
         const { size } = await stat(unfinished);
         await publish(unfinished, join(folder, key));
         return size;
       } catch (error) {
         await rm(unfinished, { force: true });
-        throw hasCode(error, 'ENOSPC', 'EDQUOT', 'EFBIG') ? new StorageFullError(error) : error;
+        throw isDiskFull(error) ? new StorageFullError(error) : error;
       }
+    },
+
+    async hold(content, work) {
+      await prepare();
+      return withScratchFile(async (file) => {
+        await writeFile(file, sparingReserve(content, folder));
+        return work(file);
+      }, folder);
     },
 
     async get(key) {

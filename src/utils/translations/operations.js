@@ -5,6 +5,18 @@ export default {
       failing_one: 'Une tâche automatique échoue',
       failing_other: '{{count}} tâches automatiques échouent',
       failingAdvice: 'Si cela dure, transmettez cette page à votre informaticien.',
+      problems: {
+        scheduler_silent: {
+          title: 'Les tâches automatiques sont à l’arrêt',
+          advice:
+            'Rappels, suivi des paiements par carte et sauvegardes ne se font plus. Demandez à votre informaticien de vérifier l’horloge du serveur, puis de le redémarrer.',
+        },
+        disk_full: {
+          title: 'Le disque du serveur est plein',
+          advice:
+            'Documents, photos et sauvegardes ne sont plus enregistrés. Demandez sans attendre à votre informaticien de libérer de la place.',
+        },
+      },
       someOff: 'Services désactivés : {{names}}.',
       open: 'Voir l’état du service',
       jobsTitle: 'Tâches en échec',
@@ -67,6 +79,18 @@ export default {
       failing_one: 'A background task keeps failing',
       failing_other: '{{count}} background tasks keep failing',
       failingAdvice: 'If it goes on, show this page to whoever runs your server.',
+      problems: {
+        scheduler_silent: {
+          title: 'Background tasks have stopped',
+          advice:
+            'Reminders, card payment checks and backups are not running. Ask whoever runs your server to check its clock, then restart it.',
+        },
+        disk_full: {
+          title: 'The server’s disk is full',
+          advice:
+            'Documents, photos and backups can no longer be saved. Ask whoever runs your server to free some space now.',
+        },
+      },
       someOff: 'Services that are off: {{names}}.',
       open: 'See service status',
       jobsTitle: 'Failing tasks',

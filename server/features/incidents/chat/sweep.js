@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
+import min from 'lodash/min.js';
 import { storeMessage } from './messages.js';
 import { makeRoom } from './rooms.js';
 
@@ -7,18 +8,25 @@ import { makeRoom } from './rooms.js';
 
 /** Rocket.Chat lets a sender date a message up to a minute back. */
 const OVERLAP_MS = 2 * 60_000;
+/** For a mark left by a clock that ran ahead, which says nothing of what was read. */
+const LOOK_BACK_MS = 86_400_000;
 const ROOMS_PER_SWEEP = 200;
 
 /** Reads only the rooms that changed since the last sweep. @param {Portal} portal @param {Chat} chat */
 async function recoverLostMessages(portal, chat) {
   const { readUntil } = await portal.db.selectFrom('chatSweep').selectAll().executeTakeFirstOrThrow();
-  const since = new Date(readUntil.getTime() - OVERLAP_MS);
+  const now = portal.now();
+  const since = new Date(readUntil > now ? now.getTime() - LOOK_BACK_MS : readUntil.getTime() - OVERLAP_MS);
   const rooms = await chat.listRoomsChangedSince(since);
   for (const room of rooms) {
     for (const message of await chat.readMessagesSince(room.id, since)) await storeMessage(portal, message);
   }
   const latest = maxBy(rooms, 'changedAt');
-  if (latest) await portal.db.updateTable('chatSweep').set({ readUntil: latest.changedAt }).execute();
+  if (latest)
+    await portal.db
+      .updateTable('chatSweep')
+      .set({ readUntil: min([latest.changedAt, now]) })
+      .execute();
 }
 
 /** @param {Portal} portal @param {Chat} chat */

@@ -20,11 +20,22 @@ const hasPayerLeft = sql`exists (
     select from holding_owners where holding_id = payments.holding_id and user_id = payments.user_id))`;
 
 /**
+ * An attempt dated by a clock that ran ahead would not be swept, nor expire, until that date came round again.
+ * @param {Portal['db']} db
+ * @param {Date} now
+ */
+const rewindFutureMarks = (db, now) =>
+  sql`
+    update card_attempts set created_at = least(created_at, ${now}), checked_at = least(checked_at, ${now})
+    where status = 'open' and greatest(created_at, checked_at) > ${new Date(now.getTime() + GRACE_MS)}`.execute(db);
+
+/**
  * Settles what no webhook and no app reported: lost webhooks, apps killed with the sheet open, a crash during Pay.
  * @param {Portal} portal
  */
 export async function sweepAttempts(portal) {
   const now = portal.now();
+  await rewindFutureMarks(portal.db, now);
   const attempts = await portal.db
     .selectFrom('cardAttempts')
     .select(['id', 'intentId', 'createdAt', hasPayerLeft.as('hasPayerLeft')])

@@ -46,7 +46,8 @@ export function createSessionFinder({ db, now }) {
     const { id, role, locale, sessionId, lastUsedAt } = session;
     const idleMs = now().getTime() - lastUsedAt.getTime();
     if (idleMs > SESSION_IDLE_MS[role]) return undefined;
-    const isRenewed = idleMs > HOUR_MS;
+    // A use noted by a clock that ran ahead is put right too.
+    const isRenewed = Math.abs(idleMs) > HOUR_MS;
     if (isRenewed) await db.updateTable('sessions').set({ lastUsedAt: now() }).where('id', '=', sessionId).execute();
     return { user: { id, role, locale, sessionId }, isRenewed };
   };

@@ -27,12 +27,21 @@ const SERVICES = /** @type {const} */ ([
 ]);
 
 /** @param {{ status: PortalStatus, isCurrent: boolean }} props A saved copy must not say that all is well. */
-function Status({ status: { failingJobs, services, lastBackupAt, hasNightlyBackups, version }, isCurrent }) {
+function Status({ status, isCurrent }) {
+  const { problems = [], failingJobs, services, lastBackupAt, hasNightlyBackups, version } = status;
   const { t } = useTranslation();
   return (
     <>
+      {problems.map((problem) => (
+        <Banner
+          key={problem}
+          tone="danger"
+          title={t(`operations.problems.${problem}.title`)}
+          message={t(`operations.problems.${problem}.advice`)}
+        />
+      ))}
       {failingJobs.length === 0 ? (
-        isCurrent && <Banner tone="success" message={t('operations.allWell')} />
+        isCurrent && problems.length === 0 && <Banner tone="success" message={t('operations.allWell')} />
       ) : (
         <>
           <Banner
