@@ -57,8 +57,9 @@ export function readMail(read) {
   if (!read.hasAny('SMTP_URL', 'MAIL_FROM')) return null;
   read.required('SMTP_URL', 'the mail server, such as smtps://user:password@mail.example.com');
   const from = read.required('MAIL_FROM', 'the sender of the portal’s e-mails');
-  read.check('MAIL_FROM', isEmail(/<([^<>]*)>$/.exec(from)?.[1] ?? from), 'must be an e-mail, or Name <e-mail>.');
-  return { url: read.url('SMTP_URL', ['smtp', 'smtps']) ?? '', from };
+  const address = /<([^<>]*)>$/.exec(from)?.[1].trim() ?? from;
+  read.check('MAIL_FROM', isEmail(address), 'must be an e-mail, or Name <e-mail>.');
+  return { url: read.url('SMTP_URL', ['smtp', 'smtps']) ?? '', from, address };
 }
 
 /** @param {SettingsReader} read */

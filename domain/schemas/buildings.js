@@ -65,7 +65,7 @@ export const LotRow = Type.Object({
   floor: Nullable(Type.Integer()),
   shares: Type.Integer(),
   ownerName: Type.String({ description: 'Empty while the owner is unknown.' }),
-  access: OneOf(/** @type {const} */ (['linked', 'invited', 'none'])),
+  access: OneOf(/** @type {const} */ (['linked', 'invited', 'refused', 'delayed', 'none'])),
 });
 /** @typedef {Static<typeof LotRow>} LotRow */
 

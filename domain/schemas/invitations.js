@@ -8,6 +8,9 @@ import { Person, Role } from './users.js';
 export const InvitationStatus = OneOf(INVITATION_STATUSES);
 /** @typedef {Static<typeof InvitationStatus>} InvitationStatus */
 
+/** The mail server refused the address, or has not taken the e-mail yet and is being asked again. */
+const MailProblem = OneOf(/** @type {const} */ (['refused', 'delayed']));
+
 export const Invitation = Type.Object({
   id: Id,
   email: Type.String(),
@@ -23,6 +26,7 @@ export const Invitation = Type.Object({
     }),
   ),
   linkExpiresAt: Nullable(Instant),
+  mailProblem: Nullable(MailProblem),
   acceptedBy: Nullable(Person),
   acceptedAt: Nullable(Instant),
 });
@@ -33,6 +37,7 @@ export const NewInvitation = Type.Object({
   email: Text(1000),
   role: Type.Optional(Role),
   lotIds: Type.Optional(Type.Array(Id, { maxItems: MAX_LOTS_PER_INVITATION })),
+  replaces: Type.Optional({ ...Id, description: 'A pending invitation to revoke, such as one to a mistyped address.' }),
 });
 /** @typedef {Static<typeof NewInvitation>} NewInvitation */
 
@@ -40,6 +45,7 @@ export const InvitationQuery = PageQuery({
   status: Type.Optional(InvitationStatus),
   role: Type.Optional(Role),
   lotId: Type.Optional(Id),
+  mailProblem: Type.Optional(MailProblem),
   email: Type.Optional(Type.String({ maxLength: 254, description: 'The start of an address.' })),
 });
 /** @typedef {Static<typeof InvitationQuery>} InvitationQuery */

@@ -9,7 +9,7 @@ import { mailboxPage } from './page.js';
 /** @import { AddressInfo } from 'node:net' */
 /** @import { StandInOptions } from '#demo/standIns/standInServer.js' */
 
-/** @typedef {{ to: string, from: string, subject: string, text: string, receivedAt: string }} ReceivedMail */
+/** @typedef {{ messageId: string, to: string, from: string, subject: string, text: string, receivedAt: string }} ReceivedMail */
 
 const KEPT_MESSAGES = 1000;
 
@@ -23,15 +23,17 @@ export async function startMailStandIn(options) {
   const { messages } = web.state;
   web.app.get('/', (request, reply) => reply.type(HTML).send(mailboxPage(languageOf(request.headers), messages)));
 
-  /** @type {number | null} */
-  let refusalCode = null;
+  /** @type {{ code: number, text?: string } | null} */
+  let refusal = null;
+  /** @type {() => unknown} */
+  let beforeAcknowledging = () => {};
   let isDown = false;
 
   /** @param {NodeJS.ReadableStream} stream @param {string[]} recipients */
   async function keep(stream, recipients) {
-    const { from, subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    const { messageId = '', from, subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
     const receivedAt = new Date().toISOString();
-    messages.push(...recipients.map((to) => ({ to, from: from?.address ?? '', subject, text, receivedAt })));
+    messages.push(...recipients.map((to) => ({ messageId, to, from: from?.address ?? '', subject, text, receivedAt })));
     messages.splice(0, messages.length - KEPT_MESSAGES);
     web.save();
   }
@@ -42,10 +44,12 @@ export async function startMailStandIn(options) {
     closeTimeout: 100,
     onConnect: (_session, done) => done(isDown ? Object.assign(new Error('Closed'), { responseCode: 421 }) : null),
     onRcptTo: ({ address }, _session, done) =>
-      done(refusalCode ? Object.assign(new Error(`<${address}> refused`), { responseCode: refusalCode }) : null),
+      done(refusal && Object.assign(new Error(refusal.text ?? `<${address}> refused`), { responseCode: refusal.code })),
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      keep(stream, recipients).then(() => done(), done);
+      keep(stream, recipients)
+        .then(beforeAcknowledging)
+        .then(() => done(), done);
     },
   });
   // A sender that dies mid-message is an error event, and no reason to stop.
@@ -61,12 +65,18 @@ export async function startMailStandIn(options) {
     /** @param {string} address */
     messagesTo: (address) => messages.filter(({ to }) => to.toLowerCase() === address.toLowerCase()),
     faults: {
-      /** Refuses every recipient with this SMTP code: 451 for now, 550 for good. @param {number} code */
-      fail: (code) => void (refusalCode = code),
+      /**
+       * Refuses every recipient with this SMTP reply: 451 for now, 550 for good.
+       * @type {(code: number, text?: string) => void}
+       */
+      fail: (code, text) => void (refusal = { code, text }),
+      /** Keeps each message, then acknowledges it once `wait` resolves, or fails if it rejects. @param {() => unknown} wait */
+      acknowledgeAfter: (wait) => void (beforeAcknowledging = wait),
       down: () => void (isDown = true),
       up: () => void (isDown = false),
       clear() {
-        refusalCode = null;
+        refusal = null;
+        beforeAcknowledging = () => {};
         isDown = false;
       },
     },

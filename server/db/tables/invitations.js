@@ -8,6 +8,7 @@
  * @property {Generated<import('#domain/schemas/invitations.js').InvitationStatus>} status
  * @property {string | null} linkToken
  * @property {Date | null} linkExpiresAt
+ * @property {import('#domain/schemas/invitations.js').Invitation['mailProblem']} mailProblem
  * @property {string | null} createdBy
  * @property {Date} createdAt
  * @property {string | null} acceptedBy
@@ -18,6 +19,7 @@
  * @typedef {object} Tables
  * @property {InvitationsTable} invitations
  * @property {{ invitationId: string, holdingId: string }} invitationHoldings
+ * @property {{ emailHash: string }} erasedAddresses
  */
 
 export {};

@@ -15,10 +15,12 @@ const lotCount = sql`(select count(*) from lots where lots.building_id = buildin
 /** @type {RawBuilder<LotRow['access']>} */
 const access = sql`case
   when (select true from holding_owners where holding_id = holdings.id limit 1) then 'linked'
-  when exists (
-    select from invitation_holdings where holding_id = holdings.id
-      and (select status from invitations where id = invitation_id) = 'pending') then 'invited'
-  else 'none' end`;
+  else coalesce((
+    select case when bool_or(mail_problem = 'refused') then 'refused' when bool_or(mail_problem = 'delayed') then 'delayed'
+      when count(*) > 0 then 'invited' end
+    from invitation_holdings,
+      lateral (select status, mail_problem from invitations where id = invitation_id limit 1) as invitation
+    where holding_id = holdings.id and status = 'pending'), 'none') end`;
 
 /** @param {Db} db */
 export const selectBuildingRows = (db) =>

@@ -108,8 +108,7 @@ async function pushOrMail(portal, notice) {
  * @param {Undelivered} notice
  */
 async function mail(portal, notice) {
-  await portal.mail?.send({ to: notice.email, ...writeMail(notice, notice.locale, portal.settings) }).catch((error) => {
-    if (!error.isPermanent) throw error;
-    portal.log.warn({ err: error, notificationId: notice.id }, 'e-mail refused');
-  });
+  const { id, email, locale } = notice;
+  const outcome = await portal.mail?.send({ id, to: email, ...writeMail(notice, locale, portal.settings) });
+  if (outcome === 'addressRefused') portal.log.warn({ notificationId: id }, 'the mail server refused an address');
 }

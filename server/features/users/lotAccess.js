@@ -1,6 +1,7 @@
 import { lockLot } from '#server/features/buildings/index.js';
 import { syncRoomMembers } from '#server/features/incidents/index.js';
 import { notFound } from '#server/http/errors.js';
+import { revokeWayBack } from './invitations/revoke.js';
 
 /** @import { Portal } from '#server/portal.js' */
 
@@ -19,6 +20,7 @@ export async function unlinkOwner(portal, lotId, userId) {
       .where('userId', '=', userId)
       .executeTakeFirst();
     if (!numDeletedRows) throw notFound('owner of this lot');
+    await revokeWayBack(trx, { userId, holdingId: holding.id });
     await syncRoomMembers(trx, portal, { holdingIds: [holding.id] });
   });
 }

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { normalizeEmail } from '#domain/email.js';
 
 export const createSecret = () => randomBytes(32).toString('base64url');
 
@@ -7,3 +8,9 @@ export const createSecret = () => randomBytes(32).toString('base64url');
  * @param {string} secret
  */
 export const hashSecret = (secret) => hash('sha256', secret, 'base64url');
+
+/**
+ * Recognises an address that is not to be kept.
+ * @param {string} email
+ */
+export const hashEmail = (email) => hashSecret(normalizeEmail(email));

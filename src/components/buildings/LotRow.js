@@ -8,7 +8,13 @@ import { openPage } from '#src/utils/navigation';
 
 /** @typedef {import('#domain/schemas/buildings').LotRow} Lot */
 
-const ACCESS_TONES = /** @type {const} */ ({ linked: 'success', invited: 'waiting', none: 'neutral' });
+const ACCESS_TONES = /** @type {const} */ ({
+  linked: 'success',
+  invited: 'waiting',
+  refused: 'danger',
+  delayed: 'danger',
+  none: 'neutral',
+});
 
 /** @param {{ ownerName: string | null }} lot */
 export const ownerOf = ({ ownerName }) => ownerName || i18next.t('staff.lot.unknownOwner');

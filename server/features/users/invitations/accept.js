@@ -2,6 +2,7 @@ import { anyOf } from '#server/db/anyOf.js';
 import { linkOwners, lockAgainstSale } from '#server/features/buildings/index.js';
 import { ApiError } from '#server/http/errors.js';
 import { resolveLinkToken } from './copiedLinks.js';
+import { SPENT } from './revoke.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -49,7 +50,7 @@ export async function acceptInvitations(trx, portal, user, invitations) {
 
   await trx
     .updateTable('invitations')
-    .set({ status: 'accepted', acceptedBy: user.id, acceptedAt: portal.now(), linkToken: null, linkExpiresAt: null })
+    .set({ status: 'accepted', acceptedBy: user.id, acceptedAt: portal.now(), ...SPENT })
     .where('id', '=', anyOf(ids))
     .execute();
   const holdings = await trx

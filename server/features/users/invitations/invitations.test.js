@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import sortBy from 'lodash/sortBy.js';
 import { startTestPortal } from '#test/support/portal.js';
 import { inviteOwners } from './invite.js';
 import { revokeInvitationsOf } from './revoke.js';
@@ -127,6 +128,36 @@ test('a revoked invitation opens nothing and is not mailed', async () => {
   assert.deepEqual(t.standIns.mail.messagesTo(email), []);
   await assert.rejects(t.as(email, { invitation: token }), { status: 403 });
   assert.equal((await t.staff.post(`/invitations/${id}/resend`)).status, 409);
+});
+
+test('a second invitation to a lot replaces the first, so that no spare link undoes a revocation', async () => {
+  const [lot, other] = [await t.createLot(), await t.createLot()];
+  const wide = await invite('spare@example.com', [lot, other]);
+  const racers = await Promise.all([1, 2, 3].map(() => invite('spare@example.com', [lot])));
+  const { items: live } = await t.staff.ok.get(`/invitations?status=pending&lotId=${lot.id}`);
+  assert.equal(live.length, 1);
+  const [oldest] = sortBy(
+    racers.filter(({ id }) => id !== live[0].id),
+    'createdAt',
+  );
+  assert.equal((await t.staff.post(`/invitations/${oldest.id}/revoke`)).body.code, 'invitation_replaced');
+  await t.staff.ok.post(`/invitations/${live[0].id}/revoke`);
+  for (const { token } of racers) await assert.rejects(t.as('s1@example.com', { invitation: token }), { status: 403 });
+  assert.deepEqual(await lotIdsOf(await t.as('s2@example.com', { invitation: wide.token })), [other.id]);
+
+  const inviteColleague = () => t.staff.ok.post('/invitations', { email: 'spare.staff@example.com', role: 'staff' });
+  await inviteColleague();
+  await t.staff.ok.post(`/invitations/${(await inviteColleague()).id}/revoke`);
+  await assert.rejects(t.as('spare.staff@example.com'), { status: 403 });
+});
+
+test('removing access also ends the invitation that would give it back, and no other', async () => {
+  const lot = await t.createLot();
+  const owner = await t.as('hidden@example.com', { invitation: (await invite('back@example.com', [lot])).token });
+  const [again, other] = [await invite('back@example.com', [lot]), await invite('stays@example.com', [lot])];
+  await t.staff.ok.delete(`/lots/${lot.id}/owners/${owner.user.id}`);
+  assert.equal((await owner.post('/invitations/accept', { token: again.token })).status, 404);
+  assert.equal((await reread(other)).status, 'pending');
 });
 
 test('a sold lot leaves pending invitations, which end if it was their only one', async () => {

@@ -7,7 +7,9 @@ import { INVITATION_LINK_DAYS } from '#domain/invitations.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { linkOwners } from '#server/features/buildings/index.js';
 import { createSecret } from '#server/features/users/secrets.js';
+import { forgetErasedAddresses } from './erasedAddresses.js';
 import { queueInvitationMails } from './mail.js';
+import { revokeEarlierInvitations } from './revoke.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -37,10 +39,13 @@ export const findUsersByEmail = (db, emails) =>
  */
 export async function storeOwnerInvitations(trx, portal, { createdBy, invitations }) {
   const now = portal.now();
-  const users = await findUsersByEmail(
+  const emails = invitations.map(({ email }) => email);
+  await revokeEarlierInvitations(
     trx,
-    invitations.map(({ email }) => email),
+    invitations.flatMap(({ email, holdingIds }) => holdingIds.map((holdingId) => ({ email, holdingId }))),
   );
+  await forgetErasedAddresses(trx, emails);
+  const users = await findUsersByEmail(trx, emails);
   const ownersByEmail = groupBy(
     users.filter(({ role }) => role === 'coowner'),
     'email',

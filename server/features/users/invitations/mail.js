@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { LOCALES } from '#domain/users.js';
 import { formatDay } from '#server/texts/dates.js';
 import { textsIn } from '#server/texts/index.js';
 
+/** @import { Invitation } from '#domain/schemas/invitations.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 
@@ -23,15 +25,15 @@ export async function queueInvitationMails(trx, { mail, jobs }, ids) {
     await jobs.enqueueMany(
       trx,
       MAIL_JOB,
-      ids.map((id) => ({ id })),
+      ids.map((id) => ({ id, messageId: randomUUID() })),
     );
 }
 
 /**
  * @param {Portal} portal
- * @param {{ id: string }} job
+ * @param {{ id: string, messageId?: string }} job
  */
-export async function mailInvitation({ db, mail, settings, log }, { id }) {
+export async function mailInvitation({ db, mail, settings }, { id, messageId = id }) {
   const invitation = await db
     .selectFrom('invitations')
     .leftJoin('users', 'users.id', 'invitations.acceptedBy')
@@ -57,8 +59,13 @@ export async function mailInvitation({ db, mail, settings, log }, { id }) {
     return { subject: t(`${key}.subject`, values), body: t(`${key}.body`, values) };
   });
   const text = versions.map(({ body }) => body).join('\n\n* * *\n\n');
-  await mail.send({ to: email, subject: versions[0].subject, text }).catch((error) => {
-    if (!error.isPermanent) throw error;
-    log.warn({ invitationId: id }, 'the mail server refused the address of an invitation');
-  });
+  const note = (/** @type {Invitation['mailProblem']} */ mailProblem) =>
+    db.updateTable('invitations').set({ mailProblem }).where('id', '=', id).where('status', '=', 'pending').execute();
+  const outcome = await mail
+    .send({ id: messageId, to: email, subject: versions[0].subject, text })
+    .catch(async (error) => {
+      await note('delayed');
+      throw error;
+    });
+  await note(outcome === 'addressRefused' ? 'refused' : null);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { normalizeEmail } from '#domain/email.js';
 import { invitationRules } from '#domain/invitations.js';
 import { anyOf } from '#server/db/anyOf.js';
@@ -8,16 +9,35 @@ import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, notFound } from '#server/http/errors.js';
 import { findUsersByEmail, linkExpiryFrom, storeOwnerInvitations } from './invite.js';
 import { queueInvitationMails } from './mail.js';
-import { getInvitation } from './queries.js';
+import { getInvitation, hasSuccessor } from './queries.js';
 import { revokePending } from './revoke.js';
 import { inviteStaff } from './staff.js';
 
 /** @import { NewInvitation } from '#domain/schemas/invitations.js' */
+/** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 
 const notPending = () =>
   new ApiError(409, 'invitation_not_pending', 'This invitation was already accepted or revoked.');
+
+/**
+ * @param {Db} trx
+ * @param {NewInvitation} input
+ * @param {string[]} [holdingIds] The new invitation's, which must all be the old one's: a lot may have been sold since.
+ */
+async function revokeReplaced(trx, { replaces }, holdingIds = []) {
+  if (!replaces) return;
+  const { numUpdatedRows } = await revokePending(trx)
+    .where('id', '=', replaces)
+    .where(
+      sql`array(select holding_id from invitation_holdings where invitation_id = invitations.id)`,
+      '@>',
+      sql`${holdingIds}::uuid[]`,
+    )
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) throw notPending();
+}
 
 /**
  * @param {Portal} portal
@@ -34,16 +54,21 @@ export async function createInvitation(portal, staff, input) {
     if ((await findUsersByEmail(trx, [email])).some((user) => user.role === 'staff')) {
       throw new ApiError(409, 'already_staff', "This address is a staff member's.");
     }
-    if (role === 'staff') return inviteStaff(trx, portal, { id, email, createdBy: staff.id });
+    if (role === 'staff') {
+      await revokeReplaced(trx, input);
+      return inviteStaff(trx, portal, { id, email, createdBy: staff.id });
+    }
 
     const holdings = await selectHeldLots(trx, staff)
       .select('holdings.id')
       .where('lots.id', '=', anyOf(lotIds))
-      .forKeyShare('holdings')
+      .orderBy('holdings.id')
+      .forNoKeyUpdate('holdings')
       .execute();
     if (holdings.length !== new Set(lotIds).size) throw notFound('lot');
-    const invitations = [{ id, email, holdingIds: holdings.map((holding) => holding.id) }];
-    return storeOwnerInvitations(trx, portal, { createdBy: staff.id, invitations });
+    const holdingIds = holdings.map((holding) => holding.id);
+    await revokeReplaced(trx, input, holdingIds);
+    return storeOwnerInvitations(trx, portal, { createdBy: staff.id, invitations: [{ id, email, holdingIds }] });
   });
   return getInvitation(portal, staff, id);
 }
@@ -60,7 +85,7 @@ export async function resendInvitation(portal, staff, id) {
   await portal.db.transaction().execute(async (trx) => {
     const { numUpdatedRows } = await trx
       .updateTable('invitations')
-      .set(role === 'staff' ? { linkToken: null } : renewal)
+      .set({ mailProblem: null, ...(role === 'coowner' && renewal) })
       .where('id', '=', id)
       .where('status', '=', 'pending')
       .executeTakeFirst();
@@ -79,5 +104,9 @@ export async function revokeInvitation(portal, staff, id) {
   await revokePending(portal.db).where('id', '=', id).execute();
   const invitation = await getInvitation(portal, staff, id);
   if (invitation.status !== 'revoked') throw notPending();
+  // "Revoked" would be read as "can no longer get in".
+  if (await hasSuccessor(portal.db, id)) {
+    throw new ApiError(409, 'invitation_replaced', 'A newer invitation to this address has replaced this one.');
+  }
   return invitation;
 }

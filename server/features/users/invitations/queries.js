@@ -32,7 +32,7 @@ const selectInvitations = (db) =>
   db
     .selectFrom('invitations')
     .select(['id', 'email', 'role', 'status', 'createdBy', 'createdAt', 'acceptedAt', 'linkToken', 'linkExpiresAt'])
-    .select([lotsJson.as('lots'), acceptedByJson.as('acceptedBy')]);
+    .select(['mailProblem', lotsJson.as('lots'), acceptedByJson.as('acceptedBy')]);
 
 /**
  * @param {Portal} portal
@@ -64,10 +64,11 @@ export async function getInvitation(portal, staff, id) {
  * @param {Viewer} staff
  * @param {InvitationQuery} filters
  */
-export async function listInvitations(portal, staff, { status, role, lotId, email, ...page }) {
+export async function listInvitations(portal, staff, { status, role, lotId, email, mailProblem, ...page }) {
   let query = selectInvitations(portal.db);
   if (status) query = query.where('status', '=', status);
   if (role) query = query.where('role', '=', sql.lit(role));
+  if (mailProblem) query = query.where('mailProblem', '=', mailProblem);
   if (email) query = query.where('email', '^@', normalizeEmail(email));
   if (lotId) {
     query = query.where('id', 'in', (eb) =>
@@ -81,4 +82,19 @@ export async function listInvitations(portal, staff, { status, role, lotId, emai
   }
   const { items, next } = await paginate(query, page, { by: ['createdAt', 'id'], direction: 'desc' });
   return { items: items.map((row) => present(portal, staff, row)), next };
+}
+
+/**
+ * Whether a later invitation, not revoked, gives the same address the staff role or one of the same lots.
+ * @param {Db} db
+ * @param {string} id
+ */
+export async function hasSuccessor(db, id) {
+  const { rows } = await sql`
+    select later.id from invitations as own join invitations as later using (email, role)
+    where own.id = ${id} and later.id <> own.id and later.created_at >= own.created_at and later.status <> 'revoked'
+      and (role = 'staff' or exists (
+        select holding_id from invitation_holdings where invitation_id = own.id
+        intersect select holding_id from invitation_holdings where invitation_id = later.id))`.execute(db);
+  return rows.length > 0;
 }

@@ -1,6 +1,12 @@
 import { sql } from 'kysely';
+import uniq from 'lodash/uniq.js';
+import { anyOf } from '#server/db/anyOf.js';
 
+/** @import { RawBuilder, SqlBool } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
+
+/** What an invitation loses when it stops being pending. */
+export const SPENT = { linkToken: null, linkExpiresAt: null, mailProblem: null };
 
 /**
  * An update that ends pending invitations. The caller says which.
@@ -9,26 +15,80 @@ import { sql } from 'kysely';
 export const revokePending = (db) =>
   db
     .updateTable('invitations')
-    .set({ status: 'revoked', linkToken: null, linkExpiresAt: null })
+    .set({ status: 'revoked', ...SPENT })
     .where('status', '=', 'pending');
 
 /**
- * Takes sold lots out of pending invitations, and ends those that have no other lot.
+ * Takes lots out of pending invitations, and ends those that have no other lot.
  * @param {Db} trx
  * @param {string[]} holdingIds
+ * @param {RawBuilder<SqlBool>} [isConcerned] Narrows it down, by `email` and `holding_id`.
  */
-export async function revokeInvitationsOf(trx, holdingIds) {
-  /** @type {import('kysely').RawBuilder<boolean>} */
-  const hasOnlyThese = sql`
-    id in (select invitation_id from invitation_holdings where holding_id = any(${holdingIds}))
-    and not exists (select from invitation_holdings where invitation_id = invitations.id and holding_id <> all(${holdingIds}))`;
-  await revokePending(trx).where(hasOnlyThese).execute();
+export async function revokeInvitationsOf(trx, holdingIds, isConcerned = sql`true`) {
+  const links = await trx
+    .selectFrom('invitationHoldings')
+    .innerJoin('invitations', 'invitations.id', 'invitationId')
+    .select(['invitationId', 'holdingId'])
+    .where('holdingId', '=', anyOf(holdingIds))
+    .where('status', '=', 'pending')
+    .where(isConcerned)
+    .orderBy('invitationId')
+    .forUpdate('invitations')
+    .execute();
+  if (links.length === 0) return;
+
+  const ids = links.map((link) => link.invitationId);
+  const taken = sql`select * from unnest(${ids}::uuid[], ${links.map((link) => link.holdingId)}::uuid[])`;
+  /** @type {RawBuilder<SqlBool>} */
+  const hasNoOtherLot = sql`id not in (
+    select invitation_id from (
+      select invitation_id, holding_id from invitation_holdings where invitation_id = any(${ids}) except ${taken}
+    ) as kept)`;
+  await revokePending(trx)
+    .where('id', '=', anyOf(uniq(ids)))
+    .where(hasNoOtherLot)
+    .execute();
   await sql`
     delete from invitation_holdings using invitations
-    where invitations.id = invitation_id and invitations.status = 'pending' and holding_id = any(${holdingIds})`.execute(
+    where invitations.id = invitation_id and status = 'pending' and (invitation_id, holding_id) in (${taken})`.execute(
     trx,
   );
 }
+
+/**
+ * An address has one live invitation to a lot: a spare link would undo a revocation. Call it before storing new ones.
+ * @param {Db} trx
+ * @param {{ email: string, holdingId: string }[]} pairs
+ */
+export async function revokeEarlierInvitations(trx, pairs) {
+  const [emails, holdingIds] = [pairs.map(({ email }) => email), pairs.map(({ holdingId }) => holdingId)];
+  // Two colleagues who invite at once take turns.
+  await trx
+    .selectFrom('holdings')
+    .select('id')
+    .where('id', '=', anyOf(holdingIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await revokeInvitationsOf(
+    trx,
+    holdingIds,
+    sql`(email, holding_id) in (select * from unnest(${emails}::text[], ${holdingIds}::uuid[]))`,
+  );
+}
+
+/**
+ * Someone who loses a lot must not come back through an invitation that waits at one of their addresses.
+ * @param {Db} trx
+ * @param {{ userId: string, holdingId: string }} access
+ */
+export const revokeWayBack = (trx, { userId, holdingId }) =>
+  revokeInvitationsOf(
+    trx,
+    [holdingId],
+    sql`email in (
+      select email from users where id = ${userId} union select email from invitations where accepted_by = ${userId})`,
+  );
 
 /**
  * Someone removed from the staff must not come back through an invitation that they sent.

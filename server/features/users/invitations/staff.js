@@ -26,6 +26,8 @@ export async function inviteStaff(trx, portal, invitation) {
   if (owner && invitation.createdBy) {
     throw new ApiError(409, 'already_coowner', "This address is a co-owner's. Staff need an address of their own.");
   }
+  await waitForTurn(trx, `staff invitation ${invitation.email}`);
+  await revokePending(trx).where('role', '=', 'staff').where('email', '=', invitation.email).execute();
   const { id } = await trx
     .insertInto('invitations')
     .values({ ...invitation, role: 'staff', createdAt: portal.now() })

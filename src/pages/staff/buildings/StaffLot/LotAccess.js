@@ -9,7 +9,7 @@ import { Section } from '#src/components/basics/Section';
 import { itemsOf } from '#src/components/lists/PagedList';
 import { StaleNotice } from '#src/components/page/QueryState';
 import { RemoveButton } from '#src/components/sheets/RemoveButton';
-import { PendingInvitationRow } from '#src/components/users/InvitationParts';
+import { InvitationRow } from '#src/components/users/InvitationParts';
 import { useUnlinkOwnerMutation } from '#src/redux/buildings/buildings';
 import { useGetInvitationsInfiniteQuery } from '#src/redux/users/invitations';
 import { openPage } from '#src/utils/navigation';
@@ -58,7 +58,7 @@ export function LotAccess({ lot }) {
       ))}
       <StaleNotice query={invitations} />
       {itemsOf(invitations.currentData).map((invitation) => (
-        <PendingInvitationRow key={invitation.id} invitation={invitation} />
+        <InvitationRow key={invitation.id} invitation={invitation} />
       ))}
     </Section>
   );

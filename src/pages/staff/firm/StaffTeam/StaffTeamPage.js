@@ -15,7 +15,7 @@ import { StaleNotice, useRefreshOnReturn } from '#src/components/page/QueryState
 import { Screen } from '#src/components/page/Screen';
 import { RemoveButton } from '#src/components/sheets/RemoveButton';
 import { Sheet } from '#src/components/sheets/Sheet';
-import { PendingInvitationRow } from '#src/components/users/InvitationParts';
+import { InvitationRow } from '#src/components/users/InvitationParts';
 import {
   useCreateInvitationMutation,
   useGetInvitationsInfiniteQuery,
@@ -106,7 +106,7 @@ export default function StaffTeamPage() {
           invitations.length > 0 && (
             <Section title={t('staff.team.invited')}>
               {invitations.map((invitation) => (
-                <PendingInvitationRow key={invitation.id} invitation={invitation} />
+                <InvitationRow key={invitation.id} invitation={invitation} />
               ))}
             </Section>
           )
