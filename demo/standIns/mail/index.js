@@ -26,7 +26,7 @@ export async function startMailStandIn(options) {
   /** @type {{ code: number, text?: string } | null} */
   let refusal = null;
   /** @type {() => unknown} */
-  let beforeAcknowledging = () => {};
+  let beforeAcknowledging = () => undefined;
   let isDown = false;
 
   /** @param {NodeJS.ReadableStream} stream @param {string[]} recipients */
