@@ -20,7 +20,7 @@ import { openPage } from '#src/utils/navigation';
 /** @import { Invitation, InvitationStatus } from '#domain/schemas/invitations' */
 
 const ALL = 'all';
-const REFUSED = 'refused';
+const REFUSED = /** @type {const} */ ('refused');
 
 /** @param {Invitation} invitation */
 const lotsOf = ({ lots }) =>
