@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import configPlugins from 'expo/config-plugins.js';
 import packageJson from './package.json' with { type: 'json' };
 
 const PLATE = '#12336E';
@@ -19,6 +20,7 @@ const permissionTexts = {
     NSCameraUsageDescription: 'L’appareil photo sert à joindre des photos à une demande d’assistance.',
     NSPhotoLibraryUsageDescription:
       'Vos photos ne servent qu’à illustrer une demande d’assistance, quand vous les choisissez.',
+    NSPhotoLibraryAddUsageDescription: 'Une image n’est ajoutée à vos photos que si vous choisissez de l’enregistrer.',
     NSCalendarsUsageDescription: 'Votre calendrier sert à y ajouter les assemblées générales que vous choisissez.',
     NSCalendarsFullAccessUsageDescription:
       'Votre calendrier sert à y ajouter les assemblées générales que vous choisissez.',
@@ -27,10 +29,30 @@ const permissionTexts = {
     NSCameraUsageDescription: 'The camera is used to attach photos to an assistance request.',
     NSPhotoLibraryUsageDescription:
       'Your photos are used only to illustrate an assistance request, when you choose them.',
+    NSPhotoLibraryAddUsageDescription: 'An image is added to your photos only when you choose to save it.',
     NSCalendarsUsageDescription: 'Your calendar is used to add the general meetings that you choose.',
     NSCalendarsFullAccessUsageDescription: 'Your calendar is used to add the general meetings that you choose.',
   },
 };
+
+const KEEP_LAST_INTENT = `
+  override fun onNewIntent(intent: android.content.Intent) {
+    setIntent(intent)
+    super.onNewIntent(intent)
+  }
+`;
+
+/**
+ * Android brings a killed app back with the intent that first opened it, and sends the new one, such as a sign-in's
+ * return, before React Native can listen. Kept as the activity's own, it is what `Linking.getInitialURL` gives.
+ */
+const withLastIntent = (config) =>
+  configPlugins.withMainActivity(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!contents.includes(KEEP_LAST_INTENT))
+      mod.modResults.contents = contents.replace(/\}\s*$/, `${KEEP_LAST_INTENT}}\n`);
+    return mod;
+  });
 
 export default {
   name: process.env.COPRO_APP_NAME ?? 'Ma copropriété',
@@ -46,7 +68,12 @@ export default {
     supportsTablet: true,
     googleServicesFile: iosFirebase,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'fr', CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'fr',
+      CFBundleAllowMixedLocalizations: true,
+      // For "Save Image" in the share sheet, which otherwise ends the app.
+      NSPhotoLibraryAddUsageDescription: permissionTexts.fr.NSPhotoLibraryAddUsageDescription,
+    },
   },
   android: {
     package: appId,
@@ -80,7 +107,18 @@ export default {
     ],
     ['expo-notifications', { defaultChannel: 'notices', color: PLATE, icon: './assets/notification-icon.png' }],
     ['@stripe/stripe-react-native', { enableGooglePay: false }],
-    ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBMessaging'] } }],
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          useFrameworks: 'static',
+          forceStaticLinking: ['RNFBApp', 'RNFBMessaging'],
+          // Built with Xcode 27, an app with no scene crashes at launch.
+          enableSceneSupport: true,
+        },
+      },
+    ],
+    withLastIntent,
     ...(iosFirebase ? ['@react-native-firebase/app'] : []),
   ],
   extra: { serverUrl: serverUrl.origin, eas: { projectId: process.env.EAS_PROJECT_ID } },

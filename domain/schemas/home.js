@@ -24,6 +24,9 @@ export const Home = Type.Object({
   user: User,
   portal: PortalFacts,
   lots: Type.Array(HomeLot),
+  grants: Type.Array(Type.String(), {
+    description: 'One opaque entry for each right that opens records to this account. When one goes, drop every copy.',
+  }),
   ...summary,
   unreadNotifications: Type.Integer(),
 });

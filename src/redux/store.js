@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from './api';
 import { connectionSlice } from './offline/connection';
+import { withoutLostReplies } from './offline/lostAccess';
 import { updateOfflineCopy } from './offline/offlineCopy';
 import { persistConfig } from './offline/persistence';
 import { shareUnsentWork } from './offline/shareUnsentWork';
@@ -32,7 +33,8 @@ import { createSessionListeners } from './users/sessionListeners';
 const combined = /** @type {Reducer<State, UnknownAction, Partial<State>>} */ (
   combineReducers({
     ...Object.fromEntries(accountSlices.map(({ slice }) => [slice.reducerPath, slice.reducer])),
-    api: api.reducer,
+    api: (/** @type {CoreState['api'] | undefined} */ cache, /** @type {UnknownAction} */ action) =>
+      withoutLostReplies(api.reducer(cache, action), action),
     connection: connectionSlice.reducer,
     session: sessionSlice.reducer,
     offlineCopy: (copy = null) => copy,

@@ -56,13 +56,16 @@ describe('what is saved', () => {
     expect(dataIn(next, endpoints.kept, 'list')).toEqual({ word: 'kept' });
   });
 
-  test('a failed refresh keeps the last reply, and a 404 drops it', async () => {
+  test('a failed refresh keeps the last reply, and a 404 drops it for good', async () => {
     answerJson({ word: 'kept' });
     await Promise.all(['failing', 'gone'].map((name) => store.dispatch(endpoints.kept.initiate(name))));
     answer(({ url }) => new Response('{"code":"x"}', { status: url.endsWith('gone') ? 404 : 500 }));
     await Promise.all(
       ['failing', 'gone'].map((name) => store.dispatch(endpoints.kept.initiate(name, { forceRefetch: true }))),
     );
+
+    answer(() => Promise.reject(new Error('offline')));
+    await store.dispatch(endpoints.kept.initiate('gone', { forceRefetch: true }));
 
     const next = await restart();
     expect(dataIn(next, endpoints.kept, 'failing')).toEqual({ word: 'kept' });

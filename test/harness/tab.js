@@ -82,10 +82,13 @@ export async function openTab(browser, { url, now, locale, width = 'phone', path
     actions: {
       platform: 'web',
       page: () => page,
-      async restart() {
+      async restart({ afterMs = 0, at = '', saved } = {}) {
         await letAppSave(page);
+        const time = await page.evaluate(() => Date.now());
+        if (saved) await page.evaluate((text) => localStorage.setItem('persist:copro', text), saved);
         await page.close();
-        await launch('');
+        if (afterMs) await context.clock.setSystemTime(time + afterMs);
+        await launch(at);
       },
       async openLink(linkPath) {
         await letAppSave(page);

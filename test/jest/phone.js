@@ -61,11 +61,12 @@ export async function openPhone({ url, now, locale, path }) {
       platform: run.reactNative.Platform.OS,
       device,
       emit,
-      async restart() {
+      async restart({ afterMs = 0, at, saved } = {}) {
         await jest.advanceTimersByTimeAsync(SAVE_MS);
         const time = Date.now();
         await kill(run);
-        run = launch(time, null);
+        if (saved) device.storage.set('persist:copro', saved);
+        run = launch(time + afterMs, at ? `copro://${at}` : null);
       },
       openLink: async (linkPath) => emit('url', { url: `copro://${linkPath}` }),
       goOffline: async () => run.network.setOnline(false),

@@ -13,6 +13,12 @@ import { userJson } from '#server/features/users/index.js';
 const holdingId = sql.ref('holdings.id');
 
 /**
+ * Every right that opens records to a co-owner must be listed, since a device drops its copies only when one goes.
+ * @param {RawBuilder<unknown>} userId
+ */
+const grantsOf = (userId) => sql`${holdingsOwnedBy(userId)}::text[]`;
+
+/**
  * All of Home in one statement, as JSON text that the server passes on without parsing.
  * @param {RawBuilder<string>} userId
  * @param {RawBuilder<Date>} now
@@ -24,6 +30,7 @@ export const selectHome = (userId, now, portalFacts) => sql`
     'user', ${userJson},
     'portal', ${JSON.stringify(portalFacts)}::json,
     'lots', coalesce(owned.lots, '[]'),
+    'grants', ${grantsOf(sql.ref('users.id'))},
     'balanceCents', coalesce(owned.due_cents, 0),
     'processingCents', coalesce(owned.processing_cents, 0),
     'nextDueDate', owned.next_due_date,

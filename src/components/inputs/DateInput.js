@@ -25,11 +25,12 @@ const VALUE_FORMATS = { date: 'YYYY-MM-DD', datetime: 'YYYY-MM-DDTHH:mm' };
 export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels }) {
   const { t, i18n } = useTranslation();
   const control = useControlStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  // Given no date, the iOS picker shows the day on which its code was loaded.
+  const [openedAt, setOpenedAt] = useState(/** @type {Date | undefined} */ (undefined));
   const shown = value ? (mode === 'date' ? formatDate : formatDateTime)(value) : undefined;
 
   const close = () => {
-    setIsOpen(false);
+    setOpenedAt(undefined);
     onBlur?.();
   };
   const confirm = (/** @type {Date} */ date) => {
@@ -43,7 +44,7 @@ export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels })
         <Touchable
           aria-label={labels.label}
           accessibilityValue={{ text: shown }}
-          onPress={() => setIsOpen(true)}
+          onPress={() => setOpenedAt(new Date())}
           style={[control.box, styles.line, styles.fill, !!labels.error && control.invalid]}
         >
           <Text color={shown ? 'text' : 'secondary'} style={styles.fill}>
@@ -56,9 +57,9 @@ export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels })
         )}
       </View>
       <DateTimePickerModal
-        isVisible={isOpen}
+        isVisible={!!openedAt}
         mode={mode}
-        date={value ? moment(value).toDate() : undefined}
+        date={value ? moment(value).toDate() : openedAt}
         locale={i18n.language}
         confirmTextIOS={t('common.confirm')}
         cancelTextIOS={t('common.cancel')}

@@ -5,6 +5,7 @@ import { fonts, radius, size, space, typography, useColors } from '#src/componen
 import { OWN_TEXT_SCALE } from '#src/utils/device/input/textScale';
 import { formatDate, formatDateTime } from '#src/utils/format';
 import { Labelled } from './Labelled';
+import { UNREADABLE_DATE } from './unreadableDate';
 
 // Without a maximum, browsers accept six-digit years.
 const INPUTS = {
@@ -21,16 +22,28 @@ export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels })
   useTranslation();
   const colors = useColors();
   const wordsId = useId();
+  const date = value === UNREADABLE_DATE ? null : value;
+
+  /** A browser gives an impossible date as an empty one, and tells of no change between the two. */
+  function read(/** @type {{ currentTarget: HTMLInputElement }} */ { currentTarget: input }) {
+    const typed = input.validity.badInput ? UNREADABLE_DATE : input.value || null;
+    if (typed !== (value || null)) onChange(typed);
+  }
+
   return (
     <Labelled {...labels}>
       <input
         {...INPUTS[mode]}
         aria-label={labels.label}
         aria-invalid={!!labels.error}
-        aria-describedby={value ? wordsId : undefined}
-        value={value ?? ''}
-        onChange={(event) => onChange(event.target.value || null)}
-        onBlur={() => onBlur?.()}
+        aria-describedby={date ? wordsId : undefined}
+        value={date ?? ''}
+        onChange={read}
+        onKeyUp={read}
+        onBlur={(event) => {
+          read(event);
+          onBlur?.();
+        }}
         style={{
           boxSizing: 'border-box',
           width: '100%',
@@ -44,9 +57,9 @@ export function DateInput({ mode = 'date', value, onChange, onBlur, ...labels })
           fontSize: typography.body.fontSize * OWN_TEXT_SCALE,
         }}
       />
-      {!!value && (
+      {!!date && (
         <Text id={wordsId} variant="detail">
-          {(mode === 'date' ? formatDate : formatDateTime)(value)}
+          {(mode === 'date' ? formatDate : formatDateTime)(date)}
         </Text>
       )}
     </Labelled>

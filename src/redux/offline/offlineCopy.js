@@ -1,5 +1,4 @@
 import { OFFLINE } from '#src/redux/api';
-import { statusOf } from '#src/utils/errors';
 
 /** @typedef {ReturnType<typeof import('#src/redux/api').api.reducer>} ApiState */
 /** @typedef {{ queries: Record<string, Record<string, unknown>>, mutations: {}, provided: { keys: Record<string, unknown> } }} OfflineCopy */
@@ -39,7 +38,7 @@ function copyForOffline({ queries, provided }) {
 
   for (const [key, entry] of newestFirst) {
     const tags = provided.keys[/** @type {keyof typeof provided.keys} */ (key)];
-    if (!entry?.data || statusOf(entry.error) === 404 || !tags?.some((tag) => tag.type === OFFLINE)) continue;
+    if (!entry?.data || !tags?.some((tag) => tag.type === OFFLINE)) continue;
     const { data, size } = trim(entry.data);
     if (size > room) continue;
     room -= size;

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { api } from '#src/redux/api';
 import { accountsApi } from '#src/redux/users/profile';
+import { endLapsedSession } from '#src/redux/users/signIn';
 import { getServerUrl } from '#src/utils/device/runtime/server';
 import { connectionLost, selectIsOnline } from './connection';
 
@@ -42,6 +43,7 @@ export function watchConnection({ dispatch, getState, subscribe }) {
 
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return void dispatch(api.internalActions.onFocusLost());
+    dispatch(endLapsedSession());
     dispatch(api.internalActions.onFocus());
     return void probe();
   });

@@ -3,8 +3,19 @@ import { api } from '#src/redux/api';
 import { sessionRefused } from '#src/redux/baseQuery';
 import { homeApi } from '#src/redux/home';
 import { connectionRestored } from '#src/redux/offline/connection';
+import { accessLost, isNewlyMissing } from '#src/redux/offline/lostAccess';
+import { clearDownloads } from '#src/utils/device/files';
+import { forgetLink } from '#src/utils/device/runtime/links';
 import { accountsApi } from './profile';
-import { portalDescribed, selectUser, signedIn, userRefreshed } from './session';
+import {
+  grantsListed,
+  portalDescribed,
+  selectSession,
+  selectUser,
+  sessionUsed,
+  signedIn,
+  userRefreshed,
+} from './session';
 import { endSession, revokeSession } from './signOut';
 
 /** What the session does in answer to the server's replies. */
@@ -40,14 +51,48 @@ export function createSessionListeners() {
   });
 
   listen({
+    actionCreator: signedIn,
+    effect({ payload: user }, { dispatch, getOriginalState }) {
+      const { expiredUserId } = selectSession(getOriginalState());
+      if (expiredUserId && expiredUserId !== user.id) forgetLink();
+      dispatch(sessionUsed(Date.now()));
+    },
+  });
+
+  listen({
     matcher: homeApi.endpoints.getHome.matchFulfilled,
-    async effect({ payload: { user, portal } }, { dispatch, getState }) {
+    async effect({ payload: { user, portal, grants } }, { dispatch, getState }) {
       dispatch(portalDescribed(portal));
       const known = selectUser(getState());
-      if (!known || known.id === user.id) return void dispatch(userRefreshed(user));
-      // Another tab of this browser has signed in as someone else, and the cookie is now theirs.
-      await dispatch(endSession('expired'));
-      return void dispatch(signedIn(user));
+      if (known && known.id !== user.id) {
+        // Another tab of this browser has signed in as someone else, and the cookie is now theirs.
+        await dispatch(endSession('expired'));
+        return void dispatch(signedIn(user));
+      }
+      const kept = new Set(grants);
+      const hasLostAccess = selectSession(getState()).grants.some((grant) => !kept.has(grant));
+      if (hasLostAccess) dispatch(accessLost());
+      dispatch(grantsListed(grants));
+      dispatch(userRefreshed(user));
+      return void dispatch(sessionUsed(Date.now()));
+    },
+  });
+
+  listen({
+    actionCreator: accessLost,
+    async effect(_, { dispatch }) {
+      // Asks again for everything in use, as after a spell offline.
+      dispatch(api.internalActions.onOnline());
+      await clearDownloads();
+    },
+  });
+
+  // A record that has gone may be the first sign of a lost right.
+  listen({
+    predicate: (action, _state, before) => isNewlyMissing(action, before.api),
+    async effect(_, { dispatch }) {
+      dispatch(api.util.invalidateTags(['Home']));
+      await clearDownloads();
     },
   });
 

@@ -1,10 +1,11 @@
 import i18next from 'i18next';
 import { homeApi } from '#src/redux/home';
 import { openSignIn, resumeSignIn } from '#src/utils/device/browserSignIn';
+import { clearDownloads } from '#src/utils/device/files';
 import { loadToken, saveToken } from '#src/utils/device/keychain';
 import { statusOf } from '#src/utils/errors';
 import { accountsApi } from './profile';
-import { selectSession, signedIn } from './session';
+import { mayHaveLapsed, selectSession, signedIn } from './session';
 import { endSession, revokeSession } from './signOut';
 
 /** @import { Thunk } from '#src/redux/store' */
@@ -39,21 +40,39 @@ export const signIn = (request, options) => async (dispatch) => {
 };
 
 /**
+ * The cookie or the keychain can outlive what the app saved.
+ * @returns {Thunk<Promise<void>>}
+ */
+const askWhoIsSignedIn = () => async (dispatch) => {
+  const { data, error } = await dispatch(homeApi.endpoints.getHome.initiate(undefined, { subscribe: false }));
+  if (data && !statusOf(error)) dispatch(signedIn(data.user));
+};
+
+/**
+ * Takes off the device an account left unused for a session's lifetime. The device's clock may be wrong, so the
+ * account comes back if the server still accepts it.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const endLapsedSession = () => async (dispatch, getState) => {
+  if (!mayHaveLapsed(selectSession(getState()), Date.now())) return;
+  await dispatch(endSession('expired', { keepsToken: true }));
+  await dispatch(askWhoIsSignedIn());
+};
+
+/**
  * Works out at start-up who is signed in. A saved account opens at once, with no request.
  * @returns {Thunk<Promise<void>>}
  */
 export const startSession = () => async (dispatch, getState) => {
+  // Each opening downloads a file anew, so an earlier run's could only outlive the right to read them.
+  clearDownloads().catch(() => {});
   const mayHaveSession = await loadToken();
-  const proof = resumeSignIn();
+  const proof = await resumeSignIn();
   const { user, isRevocationOwed } = selectSession(getState());
 
   if (proof || !mayHaveSession) await dispatch(endSession('expired'));
   if (proof) return dispatch(openSession(proof));
   if (isRevocationOwed) return void dispatch(revokeSession());
-  if (user || !mayHaveSession) return undefined;
-
-  // The cookie or the keychain can outlive what the app saved.
-  const { data, error } = await dispatch(homeApi.endpoints.getHome.initiate(undefined, { subscribe: false }));
-  if (data && !statusOf(error)) dispatch(signedIn(data.user));
-  return undefined;
+  if (!mayHaveSession) return undefined;
+  return dispatch(user ? endLapsedSession() : askWhoIsSignedIn());
 };

@@ -45,15 +45,21 @@ export const revokeSession = () => (dispatch, getState) => {
 /**
  * Takes the account off the device at once, without waiting for the network. A second call does nothing.
  * @param {EndReason} reason
+ * @param {{ keepsToken?: boolean }} [options] `keepsToken` leaves the server the last word on the session.
  * @returns {Thunk<Promise<void>>}
  */
-export const endSession = (reason) => async (dispatch, getState) => {
-  const state = getState();
-  const user = selectUser(state);
-  if (!user) return;
+export const endSession =
+  (reason, { keepsToken } = {}) =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const user = selectUser(state);
+    if (!user) return;
 
-  const steps = [...cleanUps].map(async (cleanUp) => cleanUp({ reason, userId: user.id, state }));
-  dispatch(sessionEnded(reason));
-  dispatch(api.util.resetApiState());
-  await Promise.allSettled([...steps, reason === 'signedOut' ? dispatch(revokeSession()) : forgetToken()]);
-};
+    const steps = [...cleanUps].map(async (cleanUp) => cleanUp({ reason, userId: user.id, state }));
+    dispatch(sessionEnded(reason));
+    dispatch(api.util.resetApiState());
+    await Promise.allSettled([
+      ...steps,
+      reason === 'signedOut' ? dispatch(revokeSession()) : keepsToken || forgetToken(),
+    ]);
+  };

@@ -1,6 +1,8 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
 import { APP_SIGN_IN_REDIRECT } from '#domain/users';
 import { prepareSignIn, readSignInReturn } from '#src/utils/pkce';
+import { saveSignInSecrets, takeSignInSecrets } from './keychain';
 
 /** @typedef {import('#src/utils/pkce').SignInProof & { cookie?: boolean }} Proof */
 
@@ -12,12 +14,21 @@ import { prepareSignIn, readSignInReturn } from '#src/utils/pkce';
  */
 export async function openSignIn(request, { asksAgain }) {
   const { url, secrets } = await prepareSignIn(request, APP_SIGN_IN_REDIRECT);
-  const result = await openAuthSessionAsync(url, APP_SIGN_IN_REDIRECT, { preferEphemeralSession: asksAgain });
+  await saveSignInSecrets(secrets);
+  const result = await openAuthSessionAsync(url, APP_SIGN_IN_REDIRECT, { preferEphemeralSession: asksAgain }).finally(
+    takeSignInSecrets,
+  );
   return result.type === 'success' ? readSignInReturn(result.url, secrets) : null;
 }
 
 /**
- * A phone stays running while its browser is open, so it never starts up in the middle of a sign-in.
- * @returns {Proof | null}
+ * Android may kill the app while the browser is open. The browser's return then starts it again.
+ * @returns {Promise<Proof | null>}
  */
-export const resumeSignIn = () => null;
+export async function resumeSignIn() {
+  const url = await Linking.getInitialURL();
+  if (!url?.startsWith(APP_SIGN_IN_REDIRECT)) return null;
+  // Reopened from the recent apps, the app is given the same address again, with nothing left to finish.
+  const secrets = await takeSignInSecrets();
+  return secrets && readSignInReturn(url, secrets);
+}

@@ -22,7 +22,8 @@ export const recover = () => window.location.reload();
  */
 export function followOtherTabs(storageKey, isOutdatedBy) {
   window.addEventListener('storage', ({ key, newValue }) => {
-    if (key === storageKey && newValue && isOutdatedBy(newValue)) window.location.reload();
+    // At Home, since this tab's page was somebody else's.
+    if (key === storageKey && newValue && isOutdatedBy(newValue)) window.location.replace('/app/');
   });
 }
 

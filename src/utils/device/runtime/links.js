@@ -16,13 +16,21 @@ function listen(onLink) {
 let lastOpened = null;
 listen((url) => (lastOpened = { url }));
 
+/** @type {Set<(url: null) => void>} */
+const watchers = new Set();
+
 /**
- * Calls back with the last link opened so far, or null, and with each one opened later.
+ * Calls back with the last link opened so far, or null, with each one opened later, and with null once it is forgotten.
  * @param {(url: string | null) => void} onLink
  */
 export function watchLinks(onLink) {
   Linking.getInitialURL().then((url) => onLink(lastOpened?.url ?? (isPage(url) ? url : null)));
-  return listen(onLink);
+  watchers.add(onLink);
+  const stopListening = listen(onLink);
+  return () => {
+    watchers.delete(onLink);
+    stopListening();
+  };
 }
 
 /**
@@ -38,4 +46,7 @@ export function linksFromNowOn() {
 }
 
 /** Leaves no trace of the last page for whoever signs in next. */
-export const forgetLink = () => void (lastOpened = null);
+export function forgetLink() {
+  lastOpened = null;
+  for (const onLink of watchers) onLink(null);
+}
