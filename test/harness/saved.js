@@ -1,5 +1,5 @@
 // By this path, Jest swaps in its own.
-import { eventually, expect } from './check.js';
+import { eventually, expect } from '#test/harness/check.js';
 
 /** All that the app has written to the device. */
 export const savedBy = (app) =>
