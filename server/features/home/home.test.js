@@ -36,7 +36,8 @@ test("Home gives one's own lots and totals, and nobody else's", async () => {
   const later = await publish(flat, '2099-06-01T16:00:00.000Z');
   const meeting = await publish(shop, '2099-05-01T16:00:00.000Z');
 
-  const { user, portal, lots, nextMeeting, ...totals } = await readHome(owner);
+  const { user, portal, lots, grants, nextMeeting, ...totals } = await readHome(owner);
+  assert.deepEqual(grants.toSorted(), owner.lots.map(({ holdingId }) => holdingId).sort());
   assert.deepEqual(user, await owner.ok.get('/me'));
   assert.deepEqual(portal, (await t.nobody.ok.get('/config')).portal);
   assert.deepEqual(totals, {
