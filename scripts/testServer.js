@@ -1,23 +1,14 @@
-// Runs the tests written for Node. Arguments are files or folders, and flags of `node --test` written as --flag=value.
+// Runs the tests written for Node. Arguments are files or folders, --races for those of `findRaceTests`, and flags of
+// `node --test` written as --flag=value.
 import { spawnSync } from 'node:child_process';
-import { readdirSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
-
-const FOLDERS = ['bench', 'demo', 'domain', 'scripts', 'server', 'test/access', 'test/operations'];
-
-/** @param {string} path */
-const findTests = (path) =>
-  statSync(path).isFile()
-    ? [path]
-    : readdirSync(path, { recursive: true, encoding: 'utf8' })
-        .filter((name) => name.endsWith('.test.js'))
-        .map((name) => join(path, name));
+import { findRaceTests, findTests, SYSTEM_FOLDERS, UNIT_FOLDERS } from './suites.js';
 
 const args = process.argv.slice(2);
-const flags = args.filter((arg) => arg.startsWith('-'));
+const flags = args.filter((arg) => arg.startsWith('-') && arg !== '--races');
 const paths = args.filter((arg) => !arg.startsWith('-'));
-const files = (paths.length > 0 ? paths : FOLDERS).flatMap(findTests);
+if (args.includes('--races')) paths.push(...findRaceTests());
+const files = findTests(paths.length > 0 ? paths : [...UNIT_FOLDERS, ...SYSTEM_FOLDERS]);
 
 const defaults = ['--test-reporter=spec', `--test-concurrency=${availableParallelism()}`, '--test-timeout=600000'];
 const { status } = spawnSync(process.execPath, ['--test', ...defaults, ...flags, ...files], { stdio: 'inherit' });

@@ -10,6 +10,8 @@ const AREAS = new URL('../../src/routes/areas/', import.meta.url);
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** A laptop, and the narrowest window that has both sidebar and tables with text at 200%. */
 const STAFF_WINDOWS = [VIEWPORTS.desk, { width: 2048, height: 1152 }];
+/** Each view in one window and one theme, where a release looks at them all. */
+const IS_ONCE_A_VIEW = process.env.AUDIT === 'once';
 
 /** Runs in the page. What axe cannot see: controls that Tab never reaches, and content past its window or its box. */
 function findLayoutProblems() {
@@ -69,9 +71,7 @@ function findCrampedText() {
   return problems;
 }
 
-async function findProblems({ page, settle }, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  await settle();
+async function findProblems(page) {
   const { violations } = await page.evaluate(
     (runOnly) => window.axe.run({ runOnly, resultTypes: ['violations'] }),
     WCAG_22_AA,
@@ -87,17 +87,19 @@ describe('accessibility', { concurrency: 2 }, () => {
   before(async () => (showroom = await openShowroom()));
   after(() => showroom.close());
 
-  async function audit(screen, options) {
+  async function audit(screen, { isOnce = false, ...options }) {
     const problems = new Set();
-    await showroom.show(screen, { locale: 'fr', ...options }, async (view) => {
-      const look = async (theme) => (await findProblems(view, theme)).forEach((problem) => problems.add(problem));
-      await view.page.evaluate(axe.source);
-      await look('light');
-      await look('dark');
+    await showroom.show(screen, { locale: 'fr', ...options }, async ({ page, settle }) => {
+      const look = async () => (await findProblems(page)).forEach((problem) => problems.add(problem));
+      const lookIn = (colorScheme) => page.emulateMedia({ colorScheme }).then(settle).then(look);
+      await page.evaluate(axe.source);
+      await look();
+      if (isOnce) return;
+      await lookIn('dark');
       if (options.width !== 'phone') return;
-      await view.page.setViewportSize(VIEWPORTS.narrow);
-      await view.page.context().setOffline(true);
-      await look('light');
+      await page.setViewportSize(VIEWPORTS.narrow);
+      await page.context().setOffline(true);
+      await lookIn('light');
     });
     return [...problems].map(
       (problem) => `[${options.width}] ${problem.replace(/ (class|style)=".*?"/g, '').replace(/\s+/g, ' ')}`,
@@ -106,12 +108,17 @@ describe('accessibility', { concurrency: 2 }, () => {
 
   for (const screen of screens) {
     test(`${screen.subject}: ${screen.name}`, async () => {
-      const problems = [...(await audit(screen, { width: 'phone' })), ...(await audit(screen, { width: 'desk' }))];
+      const usualWidth = screen.as === 'manager' ? 'desk' : 'phone';
+      const problems = [];
+      for (const width of IS_ONCE_A_VIEW ? [usualWidth] : ['phone', 'desk'])
+        problems.push(...(await audit(screen, { width, isOnce: IS_ONCE_A_VIEW })));
       if (problems.length > 0) throw new Error(problems.join('\n'));
     });
   }
 
-  for (const screen of screens) {
+  const home = screens.find(({ name }) => name === 'home');
+
+  for (const screen of IS_ONCE_A_VIEW ? [home] : screens) {
     test(`at 200% text: ${screen.name}`, () =>
       showroom.show(screen, { locale: 'fr', width: 'phone', hasLargeText: true }, async ({ page, settle }) => {
         const titleSize = await page
@@ -140,8 +147,6 @@ describe('accessibility', { concurrency: 2 }, () => {
       [],
     );
   });
-
-  const home = screens.find(({ name }) => name === 'home');
 
   test('the staff’s whole sidebar is in view on a laptop, and icon buttons have a tooltip', () =>
     showroom.show(

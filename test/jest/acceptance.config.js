@@ -1,3 +1,3 @@
 import { onBothPhones } from './projects.js';
 
-export default { ...onBothPhones('test/acceptance/*.test.js'), verbose: true };
+export default { ...onBothPhones(['test/acceptance/**/*.test.js']), verbose: true };

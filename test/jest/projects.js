@@ -27,7 +27,7 @@ const deviceMocks = readdirSync(mocksDir, { recursive: true })
   .filter((file) => file.endsWith('.js'))
   .map((file) => [`^${file.slice(0, -3).replaceAll(sep, '/')}$`, join(mocksDir, file)]);
 
-function project(platform, testMatch) {
+function project(platform, patterns, globals) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [scripts, [, { caller }]] = Object.entries(preset.transform).find(([, use]) => use[0] === 'babel-jest');
   const babel = ['<rootDir>/test/jest/transformer.cjs', { caller }];
@@ -35,7 +35,8 @@ function project(platform, testMatch) {
     ...preset,
     rootDir,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch,
+    testMatch: patterns.map((pattern) => `<rootDir>/${pattern}`),
+    globals,
     testEnvironment: '<rootDir>/test/jest/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
     transform: { ...preset.transform, [scripts]: babel, '\\.mjs$': babel },
@@ -53,8 +54,8 @@ function project(platform, testMatch) {
 }
 
 /** Runs the matching tests twice, under jest-expo's ios and android presets. */
-export const onBothPhones = (pattern) => ({
+export const onBothPhones = (patterns, globals = {}) => ({
   rootDir,
   testTimeout: 60_000,
-  projects: ['ios', 'android'].map((platform) => project(platform, [`<rootDir>/${pattern}`])),
+  projects: ['ios', 'android'].map((platform) => project(platform, patterns, globals)),
 });

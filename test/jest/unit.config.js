@@ -1,3 +1,3 @@
 import { onBothPhones } from './projects.js';
 
-export default onBothPhones('src/**/*.test.js');
+export default onBothPhones(['src/**/*.test.js']);
