@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { LOT_LIMITS } from '#domain/buildings.js';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { Building, CardPayee, LotType } from './lots.js';
 import { Person } from './users.js';
 
@@ -53,7 +53,7 @@ const buildingFields = {
 };
 export const NewBuilding = Type.Object({ id: Type.Optional(Id), ...buildingFields });
 /** @typedef {Static<typeof NewBuilding>} NewBuilding */
-export const BuildingChanges = Type.Partial(Type.Object(buildingFields));
+export const BuildingChanges = ChangesTo(Type.Object(buildingFields), BuildingDetail);
 /** @typedef {Static<typeof BuildingChanges>} BuildingChanges */
 
 export const LotRow = Type.Object({
@@ -73,6 +73,7 @@ export const StaffLot = Type.Object({
   ...LotRow.properties,
   surfaceM2: Nullable(Type.Number()),
   keys: Type.Record(Type.String(), Type.Integer()),
+  holdingId: Id,
   ownedSince: Nullable(CalendarDate),
   owners: Type.Array(Type.Object({ ...Person.properties, phone: Nullable(Type.String()) })),
   pastOwners: Type.Array(Type.Object({ id: Id, ownerName: Type.String(), endedOn: CalendarDate })),
@@ -95,7 +96,7 @@ const lotFields = {
 };
 export const NewLot = Type.Object({ id: Type.Optional(Id), ...lotFields });
 /** @typedef {Static<typeof NewLot>} NewLot */
-export const LotChanges = Type.Partial(Type.Object(lotFields));
+export const LotChanges = ChangesTo(Type.Object(lotFields), StaffLot);
 /** @typedef {Static<typeof LotChanges>} LotChanges */
 
 export const OwnerParams = Type.Object({ id: Id, userId: Id });

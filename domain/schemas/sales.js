@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
-import { CalendarDate, Id, Nullable, Text } from './common.js';
+import { StaffLot } from './buildings.js';
+import { CalendarDate, Id, Nullable, Seen, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -22,5 +23,6 @@ export const NewSale = Type.Object({
   saleDate: CalendarDate,
   ownerName: Text(1000),
   email: Type.Optional(Nullable(Text(1000))),
+  seen: Seen(StaffLot, ['holdingId']),
 });
 /** @typedef {Static<typeof NewSale>} NewSale */

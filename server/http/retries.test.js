@@ -4,17 +4,38 @@ import { after, test } from 'node:test';
 import pick from 'lodash/pick.js';
 import { completeDeletion } from '#server/features/privacy/personalData.js';
 import { startTestPortal } from '#test/support/portal.js';
-import { contactFields, tenantFields } from '#test/support/records.js';
+import { contactFields, pdfFile, tenantFields } from '#test/support/records.js';
 
 const t = await startTestPortal();
 after(() => t.stop());
 const { staff } = t;
 
 const dueDate = '2030-01-01';
+const SALE = { saleDate: '2026-01-01', ownerName: 'Zoé Exemple' };
+const BUILDING = {
+  name: 'Les Lilas',
+  address: '1 rue des Lilas',
+  managerName: 'Anne',
+  managerPhone: '01 99 00 12 34',
+  cardPayee: 'none',
+};
 
 /** For each create: who sends what where, and a correction of it. */
 const CREATES = {
   tenant: (owner) => [owner, `/lots/${owner.lot.id}/tenants`, tenantFields(), { firstName: 'Zoé' }],
+  building: () => [staff, '/buildings', BUILDING, { address: '2 rue des Lilas' }],
+  lot: ({ lot }) => [
+    staff,
+    `/buildings/${lot.buildingId}/lots`,
+    { number: 'Z9', type: 'cellar', shares: 10 },
+    { shares: 1 },
+  ],
+  sale: ({ lot }) => [
+    staff,
+    `/lots/${lot.id}/sales`,
+    { ...SALE, email: 'faute@example.com' },
+    { email: 'zoe@example.com' },
+  ],
   contact: () => [staff, '/contacts', contactFields(), { label: 'Loge' }],
   call: ({ lot }) => [staff, '/calls', { lotId: lot.id, label: 'Clé', amountCents: 900, dueDate }, { amountCents: 90 }],
   batch: ({ lot: { buildingId } }) => [
@@ -36,6 +57,21 @@ for (const [name, arrange] of Object.entries(CREATES)) {
     assert.deepEqual([status, body.code, body.saved], [409, 'already_saved', first]);
   });
 }
+
+test("an upload's bytes and destination are its content", async () => {
+  const [{ lot }, other] = [await t.createOwner(), await t.createOwner()];
+  const id = randomUUID();
+  const first = await staff.ok.upload(`/documents?id=${id}&lotId=${lot.id}`, pdfFile());
+  assert.deepEqual(await staff.ok.upload(`/documents?id=${id}&lotId=${lot.id}`, pdfFile()), first);
+  for (const [to, file] of [
+    [`lotId=${lot.id}`, pdfFile(undefined, 'simple')],
+    [`lotId=${other.lot.id}`, pdfFile()],
+    [`buildingId=${lot.buildingId}`, pdfFile()],
+  ]) {
+    const { status, body } = await staff.upload(`/documents?id=${id}&${to}`, file);
+    assert.deepEqual([status, body.saved], [409, first]);
+  }
+});
 
 test('a create is compared with what was first sent, not with the record as edited since', async () => {
   const owner = await t.createOwner();
@@ -89,6 +125,11 @@ const EDITS = {
     const { id } = await owner.ok.post(`/lots/${owner.lot.id}/tenants`, tenantFields());
     return [owner, `/tenants/${id}`, { leaseEnd: '2030-01-01' }, { leaseEnd: '2031-01-01' }, { firstName: 'Zoé' }];
   },
+  building: ({ lot }) => [staff, `/buildings/${lot.buildingId}`, { name: 'Un' }, { name: 'Deux' }, { address: 'Ici' }],
+  lot({ lot }) {
+    const [mine, theirs] = ['Ascenseur', 'Chauffage'].map((name) => ({ keys: [{ name, shares: 10 }] }));
+    return [staff, `/lots/${lot.id}`, mine, theirs, { floor: 7 }, `/staff/lots/${lot.id}`];
+  },
   async contact() {
     const { id } = await staff.ok.post('/contacts', contactFields());
     return [staff, `/contacts/${id}`, { phone: '01 99 00 00 01' }, { phone: '18' }, { label: 'Loge' }];
@@ -110,3 +151,11 @@ for (const [name, arrange] of Object.entries(EDITS)) {
     assert.notDeepEqual(pick(await client.ok.patch(path, { ...theirs, seen: current }), Object.keys(mine)), current);
   });
 }
+
+test('of two colleagues who record the same sale, one is refused', async () => {
+  const { id } = await t.createLot();
+  const sale = { ...SALE, seen: pick(await staff.ok.get(`/staff/lots/${id}`), 'holdingId') };
+  const replies = await Promise.all([1, 2].map(() => staff.post(`/lots/${id}/sales`, { ...sale, id: randomUUID() })));
+  assert.deepEqual(replies.map(({ body }) => body.code).sort(), ['lot_sold_meanwhile', undefined]);
+  assert.equal((await staff.ok.get(`/staff/lots/${id}`)).pastOwners.length, 1);
+});

@@ -5,7 +5,8 @@ import { parsePhone } from '#domain/phone.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid } from '#server/http/errors.js';
-import { requireBuilding } from './queries.js';
+import { assertAsSeen } from '#server/http/seen.js';
+import { getBuilding, requireBuilding } from './queries.js';
 
 /** @import { BuildingChanges, NewBuilding, Payee } from '#domain/schemas/buildings.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -35,7 +36,8 @@ const payeeOf = ({ iban, cardPayee, stripeAccountId }) => ({ iban, cardPayee, st
 export async function createBuilding(portal, userId, { id = randomUUID(), ...values }) {
   const columns = toColumns(values);
   await portal.db.transaction().execute(async (trx) => {
-    if (await isAlreadyCreated(trx, { table: 'buildings', creatorColumn: 'createdBy', id, userId })) return;
+    const creation = { id, userId, content: columns, read: () => getBuilding(trx, id) };
+    if (await isAlreadyCreated(trx, { table: 'buildings', creatorColumn: 'createdBy', ...creation })) return;
     await trx
       .insertInto('buildings')
       .values({ id, ...columns, createdBy: userId })
@@ -50,10 +52,11 @@ export async function createBuilding(portal, userId, { id = randomUUID(), ...val
  * @param {string} id
  * @param {BuildingChanges} changes
  */
-export async function updateBuilding(portal, userId, id, changes) {
+export async function updateBuilding(portal, userId, id, { seen, ...changes }) {
   await portal.db.transaction().execute(async (trx) => {
     const building = await requireBuilding(trx, id, { lock: true });
     const columns = toColumns({ ...building, ...changes });
+    assertAsSeen(building, seen, { wanted: columns });
     await trx.updateTable('buildings').set(columns).where('id', '=', id).execute();
 
     const [before, after] = [payeeOf(building), payeeOf(columns)];

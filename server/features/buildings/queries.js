@@ -137,6 +137,7 @@ export async function getStaffLot(db, id) {
 
   const lot = await selectLotRows(db)
     .select(['surfaceM2', 'keys', 'holdings.startedOn as ownedSince', owners.as('owners'), pastOwners.as('pastOwners')])
+    .select('holdings.id as holdingId')
     .where('lots.id', '=', id)
     .executeTakeFirst();
   if (!lot) throw notFound('lot');

@@ -1,4 +1,5 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { fileTypeFromStream } from 'file-type';
 import { DOCUMENT_FORMATS, documentRules, MAX_DOCUMENT_BYTES } from '#domain/documents.js';
 import { NewDocument } from '#domain/schemas/documents.js';
@@ -6,6 +7,7 @@ import { blankToNull } from '#domain/text.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, invalidFields } from '#server/http/errors.js';
 import { openUpload } from '#server/http/files.js';
+import { requireDocument } from './queries.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { DocumentKind, UploadDetails } from '#domain/schemas/documents.js' */
@@ -13,7 +15,7 @@ import { openUpload } from '#server/http/files.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * @typedef {{ buildingId: string, holdingId?: string, meetingId?: string }} Destination
+ * @typedef {{ buildingId: string, holdingId?: string, meetingId?: string, lotId?: string, requestId?: string }} Destination
  * @typedef {{ id: string, title: string, kind: DocumentKind }} StoredDocument
  */
 
@@ -53,18 +55,31 @@ function assertNoDetailsIn(form) {
 }
 
 /**
+ * @param {AsyncIterable<Buffer>} chunks
+ * @param {import('node:crypto').Hash} hash
+ */
+async function* hashing(chunks, hash) {
+  for await (const chunk of chunks) {
+    hash.update(chunk);
+    yield chunk;
+  }
+}
+
+/**
  * Streams the request's file to storage and records it as a document. A refused or repeated upload leaves no file.
  * @param {Portal} portal
  * @param {FastifyRequest} request
- * @param {UploadDetails & Destination} details
+ * @param {UploadDetails & Destination & { read?: (trx: Db) => Promise<object> }} details `read` gives the
+ *   route's reply, if that is not the document.
  * @param {(trx: Db, document: StoredDocument) => Promise<unknown>} onRecorded Runs in the same transaction, once.
  * @returns {Promise<string>} The document's id.
  */
 export async function receiveDocument(portal, request, details, onRecorded) {
-  const { id = randomUUID(), kind = 'other', buildingId, holdingId, meetingId } = details;
+  const { id = randomUUID(), kind = 'other', buildingId, holdingId, meetingId, lotId, requestId } = details;
   const userId = request.user.id;
   const { fileName, stream, readFields } = await openUpload(request, { maxBytes: MAX_DOCUMENT_BYTES });
-  const { key, sizeBytes } = await portal.storage.save(stream);
+  const hash = createHash('sha256');
+  const { key, sizeBytes } = await portal.storage.save(Readable.from(hashing(stream, hash), { objectMode: false }));
   try {
     assertNoDetailsIn(readFields());
     const { ext, mime } = await identify(portal.storage, key);
@@ -73,9 +88,12 @@ export async function receiveDocument(portal, request, details, onRecorded) {
     assertValid({ title }, documentRules);
     // The content decides the extension, so that no device opens the file as something else.
     const file = { fileKey: key, fileName: `${name}.${ext}`, contentType: mime, sizeBytes };
+    const content = { title, kind, to: requestId ?? meetingId ?? lotId ?? buildingId, bytes: hash.digest('hex') };
 
     await portal.db.transaction().execute(async (trx) => {
-      if (await isAlreadyCreated(trx, { table: 'documents', creatorColumn: 'publishedBy', id, userId })) return;
+      const read = () => details.read?.(trx) ?? requireDocument(trx, request.user, id);
+      const creation = { id, userId, content, read };
+      if (await isAlreadyCreated(trx, { table: 'documents', creatorColumn: 'publishedBy', ...creation })) return;
       await trx
         .insertInto('documents')
         .values({

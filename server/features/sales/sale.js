@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { parisDateOf } from '#domain/dates.js';
 import { normalizeEmail } from '#domain/email.js';
 import { saleRules } from '#domain/sales.js';
-import { lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
+import { getStaffLot, lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
 import { syncRoomMembers } from '#server/features/incidents/index.js';
 import {
   handOverCalls,
@@ -12,7 +12,9 @@ import {
 } from '#server/features/money/index.js';
 import { handOverTenants, previewTenantHandOver } from '#server/features/tenants/index.js';
 import { findUsersByEmail, inviteOwners, revokeInvitationsOf } from '#server/features/users/index.js';
+import { idTaken, isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 
 /** @import { NewSale } from '#domain/schemas/sales.js' */
 /** @import { Db } from '#server/db/database.js' */
@@ -34,15 +36,18 @@ export async function previewSale(db, lotId, saleDate) {
 /**
  * A sale's id is that of the holding which it starts.
  * @param {Db} trx
- * @param {string} id
- * @param {string} currentHoldingId
+ * @param {{ id: string, userId: string, content: { lotId: string } }} sale
  */
-async function isAlreadyRecorded(trx, id, currentHoldingId) {
-  const holding = await trx.selectFrom('holdings').select(['id', 'startedOn']).where('id', '=', id).executeTakeFirst();
-  if (holding && (holding.id !== currentHoldingId || !holding.startedOn)) {
-    throw new ApiError(409, 'id_taken', 'This id is already in use.');
-  }
-  return holding !== undefined;
+async function isAlreadyRecorded(trx, sale) {
+  const { lotId } = sale.content;
+  if (!(await isAlreadyCreated(trx, { table: 'holdings', ...sale, read: () => getStaffLot(trx, lotId) }))) return false;
+  // A lot's first holding, or one that 1.0.0 made, has no content to compare with.
+  await trx
+    .selectFrom('holdings')
+    .select('id')
+    .where((eb) => eb.and({ id: sale.id, lotId }).and('startedOn', 'is not', null))
+    .executeTakeFirstOrThrow(idTaken);
+  return true;
 }
 
 /**
@@ -53,14 +58,16 @@ async function isAlreadyRecorded(trx, id, currentHoldingId) {
  * @param {string} lotId
  * @param {NewSale} sale
  */
-export async function recordSale(portal, staffId, lotId, { id = randomUUID(), ...sale }) {
+export async function recordSale(portal, staffId, lotId, { id = randomUUID(), seen, ...sale }) {
   const { saleDate } = sale;
   const email = normalizeEmail(sale.email ?? '');
+  const creation = { id, userId: staffId, content: { ...sale, email, lotId } };
 
   /** @param {Db} trx */
   async function lock(trx) {
     const sold = await lockLot(trx, lotId);
-    if (await isAlreadyRecorded(trx, id, sold.id)) return [];
+    if (await isAlreadyRecorded(trx, creation)) return [];
+    assertAsSeen({ holdingId: sold.id }, seen, { code: 'lot_sold_meanwhile' });
     assertValid(sale, saleRules({ today: parisDateOf(portal.now()), ownedSince: sold.startedOn }));
     if ((await findUsersByEmail(trx, [email])).some(({ role }) => role === 'staff')) {
       throw new ApiError(409, 'already_staff', "This address is a staff member's.");
@@ -74,7 +81,7 @@ export async function recordSale(portal, staffId, lotId, { id = randomUUID(), ..
   // A sheet that the seller left open after a decline could otherwise still pay the buyer's call.
   await withoutOpenAttempts(portal, lock, async (trx, calls) => {
     const sold = await requireCurrentHolding(trx, lotId);
-    if (await isAlreadyRecorded(trx, id, sold.id)) return;
+    if (await isAlreadyRecorded(trx, creation)) return;
     await trx.updateTable('holdings').set({ endedOn: saleDate }).where('id', '=', sold.id).execute();
     await trx
       .insertInto('holdings')

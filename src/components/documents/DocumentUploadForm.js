@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,8 @@ import { FileField } from '#src/components/form/FileField';
 import { Form } from '#src/components/form/Form';
 import { SelectField } from '#src/components/form/SelectField';
 import { TextField } from '#src/components/form/TextField';
-import { newId } from '#src/utils/ids';
+import { useCreation } from '#src/components/form/useCreation';
+import { formatFileSize } from '#src/utils/format';
 import { useDocumentKindOptions } from './DocumentKindSelect';
 
 /** @import { Rules } from '#domain/validation' */
@@ -21,19 +23,24 @@ const fileRules = {
   file: { presence: true, custom: { test: (file) => file?.size > MAX_DOCUMENT_BYTES && 'document_too_large' } },
 };
 
+/** @param {import('#domain/schemas/documents').DocumentFile} document */
+export const describeDocument = ({ title, kind, fileName, sizeBytes }) =>
+  `${title} · ${i18next.t(`documents.kinds.${kind}`)} · ${fileName} (${formatFileSize(sizeBytes)})`;
+
 /**
  * Picks a file, names it and sends it with its progress, wherever it is going.
  * @param {object} props
  * @param {Partial<DocumentUpload>} props.initialValues
  * @param {string} props.submitLabel
  * @param {(upload: DocumentUpload) => Promise<unknown>} props.onSubmit
+ * @param {import('#src/components/form/useCreation').SavedWords} props.wordsForSaved
  * @param {Rules} [props.rules] For the fields in `children`.
  * @param {import('react').ReactNode} [props.children] Fields that come first.
  */
-export function DocumentUploadForm({ initialValues, submitLabel, onSubmit, rules, children }) {
+export function DocumentUploadForm({ initialValues, submitLabel, onSubmit, wordsForSaved, rules, children }) {
   const { t } = useTranslation();
   const kindOptions = useDocumentKindOptions();
-  const [id] = useState(newId);
+  const { id, describeSaved } = useCreation(wordsForSaved);
   const [progress, setProgress] = useState(/** @type {number | null} */ (null));
 
   const send = (/** @type {DocumentUpload} */ values) => {
@@ -46,6 +53,7 @@ export function DocumentUploadForm({ initialValues, submitLabel, onSubmit, rules
       initialValues={initialValues}
       validate={(values) => checkFields(values, { ...documentRules, ...fileRules, ...rules })}
       onSubmit={send}
+      describeSaved={describeSaved}
       submitLabel={submitLabel}
       submitIcon={Upload}
     >

@@ -133,7 +133,7 @@ export function RecordForm({
       describeSaved={describeSaved}
       onSubmit={submit}
     >
-      <WhileUntouched record={record} onRefreshed={() => setShown(record)} />
+      <WhileUntouched record={record} onRefreshed={() => unanswered.length === 0 && setShown(record)} />
       {children}
     </Form>
   );

@@ -6,7 +6,7 @@ import { openPage } from '#src/utils/navigation';
 
 /**
  * What an earlier sending saved, how to correct it, and the page where that is done.
- * @typedef {(saved: any) => { summary: string, advice: string, page?: { [Name in PageName]: PageLink<Name> }[PageName] }} SavedWords
+ * @typedef {(saved: any, id: string) => { summary: string, advice: string, page?: { [Name in PageName]: PageLink<Name> }[PageName] }} SavedWords
  */
 
 /**
@@ -20,7 +20,7 @@ export function useCreation(wordsFor) {
   const describeSaved =
     wordsFor &&
     ((saved) => {
-      const { page, ...words } = wordsFor(saved);
+      const { page, ...words } = wordsFor(saved, id);
       const open = () => {
         setId(newId());
         openPage(.../** @type {PageLink<'Home'>} */ (page));

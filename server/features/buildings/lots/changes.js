@@ -3,9 +3,10 @@ import uniqBy from 'lodash/uniqBy.js';
 import { keyNameRules, lotNumberKey, lotRules, sharesRules } from '#domain/buildings.js';
 import { checkFields } from '#domain/validation.js';
 import { foldText } from '#domain/words.js';
-import { fromHeldLots, requireBuilding } from '#server/features/buildings/queries.js';
+import { fromHeldLots, getStaffLot, requireBuilding } from '#server/features/buildings/queries.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, invalidFields, notFound } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 import { findHeldLots, insertLots, keySpeller, updateLots } from './lotStore.js';
 
 /** @import { LotChanges, NewLot } from '#domain/schemas/buildings.js' */
@@ -77,7 +78,8 @@ export async function lockLot(trx, lotId) {
  */
 export async function createLot(portal, userId, buildingId, { id = randomUUID(), keys = [], ...values }) {
   await portal.db.transaction().execute(async (trx) => {
-    if (await isAlreadyCreated(trx, { table: 'lots', creatorColumn: 'createdBy', id, userId })) return;
+    const creation = { id, userId, content: { buildingId, keys, ...values }, read: () => getStaffLot(trx, id) };
+    if (await isAlreadyCreated(trx, { table: 'lots', creatorColumn: 'createdBy', ...creation })) return;
     await requireBuilding(trx, buildingId, { lock: true });
     const neighbours = await findHeldLots(trx, buildingId);
     const blank = { id, holdingId: randomUUID(), floor: null, surfaceM2: null, ownerName: '' };
@@ -93,13 +95,15 @@ export async function createLot(portal, userId, buildingId, { id = randomUUID(),
  * @param {string} lotId
  * @param {LotChanges} changes
  */
-export async function updateLot(portal, lotId, { keys, ...changes }) {
+export async function updateLot(portal, lotId, { keys, seen, ...changes }) {
   await portal.db.transaction().execute(async (trx) => {
     const holding = await lockLot(trx, lotId);
     const lots = await findHeldLots(trx, holding.buildingId);
     const [lot] = lots.filter(({ holdingId }) => holdingId === holding.id);
     const neighbours = lots.filter((other) => other !== lot);
     const changed = { ...lot, ...changes, keys: keys ? toKeys(keys, neighbours) : lot.keys };
-    await updateLots(trx, [checked(changed, neighbours)]);
+    const wanted = checked(changed, neighbours);
+    assertAsSeen(lot, seen, { wanted });
+    await updateLots(trx, [wanted]);
   });
 }

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { friendlyFormatIBAN } from 'ibantools';
 import pick from 'lodash/pick';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildingRules } from '#domain/buildings';
 import { CARD_PAYEES } from '#domain/lots';
@@ -9,9 +8,8 @@ import { formatPhone } from '#domain/phone';
 import { checkFields } from '#domain/validation';
 import { Banner } from '#src/components/basics/Banner';
 import { showToast } from '#src/components/basics/Toast';
-import { changesOf } from '#src/components/form/changesOf';
 import { ChoiceField } from '#src/components/form/ChoiceField';
-import { Form } from '#src/components/form/Form';
+import { RecordForm } from '#src/components/form/RecordForm';
 import { TextField } from '#src/components/form/TextField';
 import { useFormValue } from '#src/components/form/useFormField';
 import { QueryState } from '#src/components/page/QueryState';
@@ -22,7 +20,6 @@ import {
   useUpdateBuildingMutation,
 } from '#src/redux/buildings/buildings';
 import { usePortal, useUser } from '#src/redux/users/session';
-import { newId } from '#src/utils/ids';
 import { useExits } from '#src/utils/navigation';
 
 /** @import { BuildingDetail, NewBuilding } from '#domain/schemas/buildings' */
@@ -79,45 +76,38 @@ function Fields() {
   );
 }
 
-function NewBuildingForm() {
-  const { t } = useTranslation();
-  const { replacePage } = useExits();
-  const user = useUser();
-  const [id] = useState(newId);
-  const [create] = useCreateBuildingMutation();
-  const submit = async (/** @type {NewBuilding} */ values) => {
-    await create({ ...values, id }).unwrap();
-    replacePage('StaffBuilding', { buildingId: id });
-  };
-  const initialValues = { managerName: user.displayName, managerPhone: user.phone ? formatPhone(user.phone) : '' };
-  return (
-    <Form initialValues={initialValues} validate={validate} onSubmit={submit} submitLabel={t('common.save')}>
-      <Fields />
-    </Form>
-  );
-}
+/** @type {(building: BuildingDetail) => NewBuilding} */
+const toValues = (building) => ({
+  ...pick(building, 'name', 'address', 'managerName', 'cardPayee', 'stripeAccountId'),
+  managerPhone: formatPhone(building.managerPhone),
+  iban: friendlyFormatIBAN(building.iban ?? undefined),
+});
 
-/** @param {{ building: BuildingDetail }} props */
-function EditBuildingForm({ building }) {
+/** @param {{ building?: BuildingDetail }} props */
+function BuildingForm({ building }) {
   const { t } = useTranslation();
-  const { goBack } = useExits();
+  const { goBack, replacePage } = useExits();
+  const user = useUser();
+  const [create] = useCreateBuildingMutation();
   const [update] = useUpdateBuildingMutation();
-  const initialValues = {
-    ...pick(building, 'name', 'address', 'managerName', 'cardPayee', 'stripeAccountId'),
-    managerPhone: formatPhone(building.managerPhone),
-    iban: friendlyFormatIBAN(building.iban ?? undefined),
-  };
-  /** @type {(values: NewBuilding, form: import('final-form').FormApi<NewBuilding>) => Promise<void>} */
-  const submit = async (values, form) => {
-    await update({ ...changesOf(values, form), id: building.id }).unwrap();
-    showToast(t('common.saved'));
-    goBack();
-  };
   return (
-    <Form initialValues={initialValues} validate={validate} onSubmit={submit} submitLabel={t('common.save')}>
+    <RecordForm
+      record={building}
+      initialValues={{ managerName: user.displayName, managerPhone: user.phone ? formatPhone(user.phone) : '' }}
+      toValues={toValues}
+      validate={validate}
+      onCreate={(fields) => create(fields).unwrap()}
+      onChange={(changes) => update(changes).unwrap()}
+      onSaved={({ id }) => {
+        if (!building) return replacePage('StaffBuilding', { buildingId: id });
+        showToast(t('common.saved'));
+        return goBack();
+      }}
+      submitLabel={t('common.save')}
+    >
       <Fields />
-      <Banner message={t('staff.building.payeeNotice')} />
-    </Form>
+      {building && <Banner message={t('staff.building.payeeNotice')} />}
+    </RecordForm>
   );
 }
 
@@ -129,9 +119,9 @@ export default function StaffBuildingFormPage({ route }) {
   return (
     <Screen title={t(buildingId ? 'staff.building.editTitle' : 'staff.building.newTitle')}>
       {buildingId ? (
-        <QueryState query={query}>{(building) => <EditBuildingForm building={building} />}</QueryState>
+        <QueryState query={query}>{(building) => <BuildingForm building={building} />}</QueryState>
       ) : (
-        <NewBuildingForm />
+        <BuildingForm />
       )}
     </Screen>
   );

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { LOT_TYPES } from '#domain/lots';
 import { Button } from '#src/components/basics/Button';
 import { showToast } from '#src/components/basics/Toast';
-import { changesOf } from '#src/components/form/changesOf';
 import { ChoiceField } from '#src/components/form/ChoiceField';
-import { Form } from '#src/components/form/Form';
+import { RecordForm } from '#src/components/form/RecordForm';
 import { TextField } from '#src/components/form/TextField';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
@@ -17,12 +16,10 @@ import {
   useGetStaffLotQuery,
   useUpdateLotMutation,
 } from '#src/redux/buildings/buildings';
-import { newId } from '#src/utils/ids';
 import { useExits } from '#src/utils/navigation';
 import { keyField, toLot, validateLot, valuesOf } from './lotValues';
 
 /** @import { BuildingDetail, StaffLot } from '#domain/schemas/buildings' */
-/** @import { LotValues } from './lotValues' */
 
 function NewKeyFields() {
   const { t } = useTranslation();
@@ -44,7 +41,6 @@ function NewKeyFields() {
 function LotForm({ building, lot }) {
   const { t, i18n } = useTranslation();
   const { goBack, replacePage } = useExits();
-  const [id] = useState(newId);
   const [create] = useCreateLotMutation();
   const [update] = useUpdateLotMutation();
   // Fields are numbered after the keys, so a key that a colleague adds meanwhile must not move them.
@@ -52,25 +48,19 @@ function LotForm({ building, lot }) {
     ...new Set([...building.keys.map(({ name }) => name), ...Object.keys(lot?.keys ?? {})]),
   ]);
 
-  /** @type {(values: LotValues, form: import('final-form').FormApi<LotValues>) => Promise<void>} */
-  const submit = async (values, form) => {
-    if (lot) {
-      const { keys, ...fields } = toLot(values, keyNames);
-      const hasKeyChanges = Object.keys(form.getState().dirtyFields ?? {}).some((name) => !(name in fields));
-      await update({ ...changesOf(fields, form), ...(hasKeyChanges && { keys }), id: lot.id }).unwrap();
-      showToast(t('common.saved'));
-      goBack();
-    } else {
-      await create({ ...toLot(values, keyNames), id, buildingId: building.id }).unwrap();
-      replacePage('StaffLot', { lotId: id });
-    }
-  };
-
   return (
-    <Form
-      initialValues={lot && valuesOf(lot, keyNames, i18n.language)}
+    <RecordForm
+      record={lot}
+      toValues={(saved) => valuesOf(saved, keyNames, i18n.language)}
+      toFields={(values) => toLot(values, keyNames)}
       validate={(values) => validateLot(values, keyNames)}
-      onSubmit={submit}
+      onCreate={(fields) => create({ ...fields, buildingId: building.id }).unwrap()}
+      onChange={(changes) => update(changes).unwrap()}
+      onSaved={({ id }) => {
+        if (!lot) return replacePage('StaffLot', { lotId: id });
+        showToast(t('common.saved'));
+        return goBack();
+      }}
       submitLabel={t('common.save')}
     >
       <TextField name="number" kind="code" label={t('staff.lot.number')} />
@@ -105,7 +95,7 @@ function LotForm({ building, lot }) {
         />
       ))}
       <NewKeyFields />
-    </Form>
+    </RecordForm>
   );
 }
 

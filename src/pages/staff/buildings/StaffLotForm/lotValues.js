@@ -4,7 +4,7 @@ import { foldText } from '#domain/words';
 
 /** @import { NewLot, StaffLot } from '#domain/schemas/buildings' */
 
-/** @typedef {Record<string, string | undefined>} LotValues The form's fields, as typed. */
+/** @typedef {Record<string, any>} LotValues The form's fields as typed, and `otherKeys`, which were added since it opened. */
 
 /** A key's name may hold dots and brackets, which a field's name may not. */
 export const keyField = (/** @type {number} */ index) => `key${index}`;
@@ -32,6 +32,7 @@ export function valuesOf(lot, keyNames, language) {
     surfaceM2: write(lot.surfaceM2),
     shares: write(lot.shares),
     ...Object.fromEntries(keyNames.map((name, index) => [keyField(index), write(lot.keys[name])])),
+    otherKeys: Object.entries(lot.keys).flatMap(([name, shares]) => (keyNames.includes(name) ? [] : { name, shares })),
   };
 }
 
@@ -42,6 +43,9 @@ export function valuesOf(lot, keyNames, language) {
 export function toLot(values, keyNames) {
   const keys = [
     ...keyNames.map((name, index) => ({ name, shares: toNumber(values[keyField(index)]) })),
+    ...(values.otherKeys ?? []).filter(
+      (/** @type {{ name: string }} */ { name }) => foldText(name) !== foldText(values.newKeyName?.trim() ?? ''),
+    ),
     { name: values.newKeyName, shares: toNumber(values.newKeyShares) },
   ];
   return /** @type {NewLot} */ ({

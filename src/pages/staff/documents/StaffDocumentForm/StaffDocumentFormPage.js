@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '#src/components/basics/Toast';
 import { BuildingField } from '#src/components/buildings/BuildingField';
 import { LotField } from '#src/components/buildings/LotField';
-import { DocumentUploadForm } from '#src/components/documents/DocumentUploadForm';
+import { describeDocument, DocumentUploadForm } from '#src/components/documents/DocumentUploadForm';
 import { Choice } from '#src/components/inputs/Choice';
 import { Screen } from '#src/components/page/Screen';
 import { usePublishDocumentMutation } from '#src/redux/documents/documents';
+import { formatPlace } from '#src/utils/formatPlace';
 import { useExits } from '#src/utils/navigation';
 
 /** Who gets the document, by the field that names them. */
@@ -26,6 +27,11 @@ export default function StaffDocumentFormPage({ route }) {
         initialValues={{ buildingId, lotId, kind: 'other' }}
         rules={{ [audience]: { presence: true } }}
         submitLabel={t('documents.publish.submit')}
+        wordsForSaved={(document) => ({
+          summary: `${describeDocument(document)}\n${formatPlace(document)}`,
+          advice: t('conflicts.advice.document'),
+          page: ['StaffDocuments', { buildingId: document.buildingId, lotId: document.lotId ?? undefined }],
+        })}
         onSubmit={async (upload) => {
           await publish({ ...upload, buildingId: undefined, lotId: undefined, [audience]: upload[audience] }).unwrap();
           showToast(t('documents.publish.done'));

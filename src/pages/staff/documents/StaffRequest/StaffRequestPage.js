@@ -7,7 +7,7 @@ import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
 import { SectionTitle } from '#src/components/basics/Section';
 import { showErrorToast, showToast } from '#src/components/basics/Toast';
-import { DocumentUploadForm } from '#src/components/documents/DocumentUploadForm';
+import { describeDocument, DocumentUploadForm } from '#src/components/documents/DocumentUploadForm';
 import { RequestDetails } from '#src/components/documents/RequestDetails';
 import { RequestScreen } from '#src/components/documents/RequestScreen';
 import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocumentButton';
@@ -49,6 +49,10 @@ function DeliveryForm({ request }) {
     <DocumentUploadForm
       initialValues={{ kind: request.type }}
       submitLabel={t('documents.queue.deliver')}
+      wordsForSaved={({ document }) => ({
+        summary: describeDocument(document),
+        advice: t('conflicts.advice.delivery'),
+      })}
       onSubmit={async (upload) => {
         await deliver({ ...upload, requestId: request.id }).unwrap();
         showToast(t('documents.queue.delivered'));

@@ -6,7 +6,7 @@ import { isMeetingOver } from '#domain/meetings';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
 import { showToast } from '#src/components/basics/Toast';
-import { DocumentUploadForm } from '#src/components/documents/DocumentUploadForm';
+import { describeDocument, DocumentUploadForm } from '#src/components/documents/DocumentUploadForm';
 import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocumentButton';
 import { MeetingScreen } from '#src/components/meetings/MeetingScreen';
 import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
@@ -35,6 +35,13 @@ function AttachButton({ meeting }) {
         <DocumentUploadForm
           initialValues={{ kind: needsMinutes ? 'minutes' : 'other' }}
           submitLabel={t('meetings.staff.attachSubmit')}
+          wordsForSaved={(/** @type {MeetingProps['meeting']} */ { documents }, id) => ({
+            summary: documents
+              .filter((document) => document.id === id)
+              .map(describeDocument)
+              .join(),
+            advice: t('conflicts.advice.attachment'),
+          })}
           onSubmit={async (upload) => {
             await attach({ ...upload, meetingId: meeting.id }).unwrap();
             setIsOpen(false);

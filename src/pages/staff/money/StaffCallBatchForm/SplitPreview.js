@@ -28,9 +28,9 @@ const MAX_LINES_SHOWN = 5;
 
 /**
  * What each lot will be asked for, and the button that asks.
- * @param {{ id: string, draft: BatchDraft, preview: BatchPreview, onEdit: () => void }} props
+ * @param {ReturnType<typeof import('#src/components/form/useCreation').useCreation> & { draft: BatchDraft, preview: BatchPreview, onEdit: () => void }} props
  */
-export function SplitPreview({ id, draft, preview, onEdit }) {
+export function SplitPreview({ id, describeSaved, draft, preview, onEdit }) {
   const { t } = useTranslation();
   const { replacePage } = useExits();
   const navigation = useNavigation();
@@ -84,7 +84,7 @@ export function SplitPreview({ id, draft, preview, onEdit }) {
         items={lots}
         header={
           <>
-            <ErrorBanner error={error} />
+            <ErrorBanner error={error} describeSaved={describeSaved} />
             <OfflineNotice />
             <Plate
               overline={draft.label}

@@ -4,9 +4,10 @@ import { BuildingField } from '#src/components/buildings/BuildingField';
 import { DateField } from '#src/components/form/DateField';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
+import { useCreation } from '#src/components/form/useCreation';
 import { Screen } from '#src/components/page/Screen';
 import { usePreviewCallBatchMutation } from '#src/redux/money/callBatches';
-import { newId } from '#src/utils/ids';
+import { formatDate, formatMoney } from '#src/utils/format';
 import { checkBatch, EMPTY_LINE, toDraft } from './batchValues';
 import { LineFields } from './LineFields';
 import { SplitPreview } from './SplitPreview';
@@ -16,7 +17,11 @@ import { SplitPreview } from './SplitPreview';
 /** @param {import('#src/utils/navigation').PageProps<'StaffCallBatchForm'>} props */
 export default function StaffCallBatchFormPage({ route }) {
   const { t } = useTranslation();
-  const [id] = useState(newId);
+  const creation = useCreation((batch) => ({
+    summary: `${batch.buildingName} · ${t('conflicts.due', { label: batch.label, amount: formatMoney(batch.totalCents), date: formatDate(batch.dueDate) })}`,
+    advice: t('conflicts.advice.call'),
+    page: ['StaffCallBatch', { batchId: batch.id }],
+  }));
   const [values, setValues] = useState(
     /** @type {BatchValues} */ ({
       buildingId: route.params.buildingId ?? '',
@@ -27,7 +32,7 @@ export default function StaffCallBatchFormPage({ route }) {
   );
   const [requestPreview, { data: preview, reset }] = usePreviewCallBatchMutation();
 
-  if (preview) return <SplitPreview id={id} draft={toDraft(values)} preview={preview} onEdit={reset} />;
+  if (preview) return <SplitPreview {...creation} draft={toDraft(values)} preview={preview} onEdit={reset} />;
 
   /** @param {BatchValues} typed */
   async function showPreview(typed) {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callRules, MAX_CALL_LABEL_LENGTH } from '#domain/calls';
 import { parseAmount } from '#domain/money';
@@ -10,10 +9,11 @@ import { AmountField } from '#src/components/form/AmountField';
 import { DateField } from '#src/components/form/DateField';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
+import { useCreation } from '#src/components/form/useCreation';
 import { Screen } from '#src/components/page/Screen';
 import { useIssueCallMutation } from '#src/redux/money/calls';
-import { formatMoney } from '#src/utils/format';
-import { newId } from '#src/utils/ids';
+import { formatDate, formatMoney } from '#src/utils/format';
+import { formatPlace } from '#src/utils/formatPlace';
 import { useExits } from '#src/utils/navigation';
 
 /** @typedef {{ lotId: string, label: string, amountCents: string, dueDate: string }} Values */
@@ -25,7 +25,11 @@ const toCall = (values) => ({ ...values, amountCents: parseAmount(values.amountC
 export default function StaffCallFormPage({ route }) {
   const { t } = useTranslation();
   const { replacePage } = useExits();
-  const [id] = useState(newId);
+  const { id, describeSaved } = useCreation((call) => ({
+    summary: `${formatPlace(call)} · ${t('conflicts.due', { label: call.label, amount: formatMoney(call.amountCents), date: formatDate(call.dueDate) })}`,
+    advice: t('conflicts.advice.call'),
+    page: ['StaffCalls', { lotId: call.lotId }],
+  }));
   const [issueCall] = useIssueCallMutation();
 
   /** @param {Values} values */
@@ -42,6 +46,7 @@ export default function StaffCallFormPage({ route }) {
         initialValues={{ lotId: route.params.lotId }}
         validate={(/** @type {Values} */ values) => checkFields(toCall(values), callRules)}
         onSubmit={submit}
+        describeSaved={describeSaved}
         submitLabel={t('moneyIn.issue.submit')}
       >
         <LotField name="lotId" />

@@ -15,10 +15,10 @@ import { ChoiceField } from '#src/components/form/ChoiceField';
 import { DateField } from '#src/components/form/DateField';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
+import { useCreation } from '#src/components/form/useCreation';
 import { Sheet } from '#src/components/sheets/Sheet';
 import { useRecordPaymentMutation } from '#src/redux/money/payments';
-import { formatMoney } from '#src/utils/format';
-import { newId } from '#src/utils/ids';
+import { formatDate, formatMoney } from '#src/utils/format';
 
 /** @import { Call } from '#domain/schemas/calls' */
 /** @typedef {Omit<import('#domain/schemas/payments').RecordedPayment, 'callIds'>} Values */
@@ -29,7 +29,18 @@ import { newId } from '#src/utils/ids';
  */
 export function RecordSheet({ calls, onRecorded, onClose }) {
   const { t } = useTranslation();
-  const [id] = useState(newId);
+  const { id, describeSaved } = useCreation(({ payment, totalCents }) => ({
+    summary: [
+      formatMoney(totalCents),
+      t(`payments.methods.${payment.method}`),
+      formatDate(payment.date),
+      payment.reference,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    advice: t('conflicts.advice.payment'),
+    page: ['Receipt', { paymentId: payment.id }],
+  }));
   const [today] = useState(() => parisDateOf(new Date()));
   const [recordPayment] = useRecordPaymentMutation();
   const amount = formatMoney(totalOf(calls));
@@ -69,6 +80,7 @@ export function RecordSheet({ calls, onRecorded, onClose }) {
         initialValues={{ date: today }}
         validate={(/** @type {Values} */ values) => checkFields(values, recordedPaymentRules(today))}
         onSubmit={submit}
+        describeSaved={describeSaved}
         submitLabel={t('moneyIn.record.submit', { amount })}
       >
         <ChoiceField

@@ -1,5 +1,4 @@
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { invitationRules } from '#domain/invitations';
 import { checkFields } from '#domain/validation';
@@ -7,9 +6,10 @@ import { showToast } from '#src/components/basics/Toast';
 import { LotsField } from '#src/components/buildings/LotField';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
+import { useCreation } from '#src/components/form/useCreation';
 import { Screen } from '#src/components/page/Screen';
 import { useCreateInvitationMutation } from '#src/redux/users/invitations';
-import { newId } from '#src/utils/ids';
+import { formatPlace } from '#src/utils/formatPlace';
 import { useExits } from '#src/utils/navigation';
 
 /** @param {import('#src/utils/navigation').PageProps<'StaffInvitationForm'>} props */
@@ -17,7 +17,16 @@ export default function StaffInvitationFormPage({ route }) {
   const { t } = useTranslation();
   const { goBack, popTo } = useExits();
   const { lotId } = route.params;
-  const [id] = useState(newId);
+  const { id, describeSaved } = useCreation(
+    (/** @type {import('#domain/schemas/invitations').Invitation} */ { email, lots }) => ({
+      summary: [
+        email,
+        ...lots.map(({ number, buildingName }) => formatPlace({ lotNumber: number, buildingName })),
+      ].join('\n'),
+      advice: t('conflicts.advice.invitation'),
+      page: ['StaffInvitations'],
+    }),
+  );
   const [create] = useCreateInvitationMutation();
 
   const submit = async (/** @type {{ email: string, lotIds: string[] }} */ values) => {
@@ -34,6 +43,7 @@ export default function StaffInvitationFormPage({ route }) {
         initialValues={{ lotIds: lotId ? [lotId] : [] }}
         validate={(values) => checkFields(values, invitationRules)}
         onSubmit={submit}
+        describeSaved={describeSaved}
         submitLabel={t('staff.invitations.submit')}
         submitIcon={Send}
       >

@@ -10,11 +10,11 @@ import { ownerOf } from '#src/components/buildings/LotRow';
 import { DateField } from '#src/components/form/DateField';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
+import { useCreation } from '#src/components/form/useCreation';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetStaffLotQuery, useRecordSaleMutation } from '#src/redux/buildings/buildings';
-import { formatLot } from '#src/utils/format';
-import { newId } from '#src/utils/ids';
+import { formatDate, formatLot } from '#src/utils/format';
 import { useExits } from '#src/utils/navigation';
 import { SalePreview } from './SalePreview';
 
@@ -24,11 +24,18 @@ import { SalePreview } from './SalePreview';
 function SaleForm({ lot }) {
   const { t } = useTranslation();
   const { goBack } = useExits();
-  const [id] = useState(newId);
+  const { id, describeSaved } = useCreation((sold) => ({
+    summary: t('conflicts.sale', { name: sold.ownerName, date: formatDate(sold.ownedSince) }),
+    advice: t('conflicts.advice.sale'),
+    page: ['StaffLot', { lotId: sold.id }],
+  }));
+  // Even after a refusal: sent again, this form would have the buyer sell to themselves.
+  const [seen] = useState({ holdingId: lot.holdingId });
+  const [ownedSince] = useState(lot.ownedSince);
   const [today] = useState(() => parisDateOf(new Date()));
   const [recordSale] = useRecordSaleMutation();
   const submit = async (/** @type {NewSale} */ values) => {
-    await recordSale({ ...values, id, lotId: lot.id }).unwrap();
+    await recordSale({ ...values, id, seen, lotId: lot.id }).unwrap();
     showToast(t('staff.sale.done'));
     goBack();
   };
@@ -36,8 +43,9 @@ function SaleForm({ lot }) {
   return (
     <Form
       initialValues={{ saleDate: today }}
-      validate={(values) => checkFields(values, saleRules({ today, ownedSince: lot.ownedSince }))}
+      validate={(values) => checkFields(values, saleRules({ today, ownedSince }))}
       onSubmit={submit}
+      describeSaved={describeSaved}
       submitLabel={t('staff.sale.submit')}
       isDestructive
     >
