@@ -1,14 +1,22 @@
 import { createRequire } from 'node:module';
 import { textsIn } from '#server/texts/index.js';
+import { hasMixedScripts, layOutMixed } from './mixedScripts.js';
 
 /** @import { Locale } from '#domain/schemas/users.js' */
 /** @import { Settings } from '#server/settings.js' */
+
+/** @typedef {{ width: number, align?: 'left' | 'center' | 'right' }} Box */
 
 const { resolve } = createRequire(import.meta.url);
 // PDF's built-in fonts lack most letters outside Western Europe, and the narrow space in French amounts.
 const FONTS = {
   regular: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
   bold: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
+};
+/** 10 MB each. PDFKit opens a font at its first use, and embeds only the characters used. */
+const CHINESE_FONTS = {
+  regular: resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
+  bold: resolve('@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf'),
 };
 const COLORS = { text: '#111B2E', secondary: '#4C586D', plate: '#12336E', hairline: '#D8DDE6', danger: '#A8201A' };
 const MARGIN = 56;
@@ -28,11 +36,31 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
     lang: locale,
     info: { Title: title },
   });
-  for (const [name, file] of Object.entries(FONTS)) pdf.registerFont(name, file);
 
   const width = () => pdf.page.width - 2 * MARGIN;
-  /** @type {(font: keyof typeof FONTS, size: number, color?: string) => PDFKit.PDFDocument} */
-  const style = (font, size, color = COLORS.text) => pdf.font(font).fontSize(size).fillColor(color);
+
+  /**
+   * Every text goes through here, since any of them may hold a name.
+   * @param {keyof typeof FONTS} font
+   * @param {number} size
+   * @param {string} [color]
+   */
+  function style(font, size, color = COLORS.text) {
+    pdf.font(FONTS[font]).fontSize(size).fillColor(color);
+    const fonts = { main: FONTS[font], chinese: CHINESE_FONTS[font] };
+    return {
+      /** @type {(text: string, box: Box) => number} */
+      heightOfString: (text, box) =>
+        hasMixedScripts(text) ? layOutMixed(pdf, text, { ...box, fonts }).height : pdf.heightOfString(text, box),
+
+      /** @type {(text: string, left?: number, top?: number, box?: Box) => PDFKit.PDFDocument} */
+      text(text, left = MARGIN, top = pdf.y, box = { width: width() }) {
+        if (!hasMixedScripts(text)) return pdf.text(text, left, top, box);
+        layOutMixed(pdf, text, { ...box, fonts }).draw(left, top);
+        return pdf;
+      },
+    };
+  }
 
   let runningHead = title;
 
@@ -47,7 +75,7 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
 
   /**
    * @param {string} text
-   * @param {() => PDFKit.PDFDocument} setStyle
+   * @param {() => ReturnType<typeof style>} setStyle
    * @param {{ above: number, roomBelow?: number }} spacing
    */
   function block(text, setStyle, { above, roomBelow = 0 }) {
@@ -93,7 +121,9 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
       pdf.addPage();
       style('bold', 13, COLORS.plate).text(firmName);
       if (isDemo) style('regular', 9, COLORS.danger).text(textsIn(locale)('print.demo'));
-      style('bold', 22).moveDown(0.8).text(heading).moveDown(0.4);
+      style('bold', 22)
+        .text(heading, MARGIN, pdf.y + 0.8 * pdf.currentLineHeight(true))
+        .moveDown(0.4);
     },
 
     /**
