@@ -7,17 +7,20 @@ import { createClient } from '#test/support/client.js';
 import { createTestInstallation } from '#test/support/database.js';
 import { launchChromium } from './chromium.js';
 import { createDriver, eventually } from './driver.js';
-import { openTab } from './tab.js';
+import { openTab, VIEWPORTS } from './tab.js';
 import { SERVER_FAILURE } from './tabNetwork.js';
 
 const QUIET_MS = 300;
+/** An address of the app's own that runs nothing. */
+const BLANK = 'favicon.svg';
+const REQUEST_ENDS = ['requestfinished', 'requestfailed'];
 
 /** Returns what waits until the tab has asked for nothing for a moment. */
-function watchTraffic(context) {
+function watchTraffic(page) {
   const pending = new Set();
   let changes = 0;
-  context.on('request', (request) => (changes += pending.add(request).size));
-  for (const end of ['requestfinished', 'requestfailed']) context.on(end, (request) => pending.delete(request));
+  page.on('request', (request) => (changes += pending.add(request).size));
+  for (const end of REQUEST_ENDS) page.on(end, (request) => pending.delete(request));
   return () =>
     eventually(async () => {
       const before = changes;
@@ -33,6 +36,22 @@ function doubleFontSize() {
   document.adoptedStyleSheets = [sheet];
 }
 
+/** Leaves a tab as a new one is, with nothing stored and nobody signed in. */
+async function wipe(page, url, width) {
+  const context = page.context();
+  for (const event of ['request', ...REQUEST_ENDS]) page.removeAllListeners(event);
+  await context.setOffline(false);
+  await page.goto(`${url}/app/${BLANK}`);
+  await context.clearCookies();
+  await page.evaluate(() => sessionStorage.clear());
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', { origin: url, storageTypes: 'all' });
+  await devTools.detach();
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(VIEWPORTS[width]);
+  await page.mouse.move(-1, -1);
+}
+
 /** A fresh demo and a browser, in which any entry of test/screens can be put on show. */
 export async function openShowroom() {
   const browser = await launchChromium();
@@ -46,25 +65,42 @@ export async function openShowroom() {
     return { token, path };
   }
 
+  /** Tabs between two views, by their settings. A used tab has the app's code compiled already. */
+  const idleTabs = new Map();
+
+  /** A tab that needs `intercept(context)` is a new one: Chromium sometimes ignores an interception begun late. */
+  async function takeTab({ locale, width, hasLargeText }, intercept) {
+    const key = [locale, width, !!hasLargeText].join();
+    if (!idleTabs.has(key)) idleTabs.set(key, []);
+    const idle = idleTabs.get(key);
+    async function prepare(context) {
+      if (hasLargeText) await context.addInitScript(doubleFontSize);
+      if (intercept) await intercept(context);
+    }
+    const profile = { serviceWorkers: 'block', reducedMotion: 'reduce' };
+    const tab =
+      (!intercept && idle.pop()) || (await openTab(browser, { url, locale, width, path: BLANK, profile, prepare }));
+    return { tab, giveBack: () => wipe(tab.actions.page(), url, width).then(() => idle.push(tab)) };
+  }
+
   /** `isFailing` makes the server answer the page's own requests with an error. */
-  async function show(screen, { locale, width, isFailing, hasLargeText }, look) {
+  async function show(screen, { isFailing, ...setting }, look) {
     const { token, path } = await locate(screen);
     // No signed-in page is shown before Home's first answer, so Home itself can only fail on a later visit.
     const isHome = !!token && path === '';
     let spared = token ? /^\/(app\/|home$)/ : /^\/app\//;
-    let untilQuiet;
-    async function prepare(context) {
-      untilQuiet = watchTraffic(context);
-      if (hasLargeText) await context.addInitScript(doubleFontSize);
-      if (token) await context.addCookies([{ name: 'copro_session', value: token, url }]);
-      const isHit = ({ origin, pathname }) => origin === url && !spared.test(pathname);
-      if (isFailing) await context.route(isHit, (route) => route.fulfill({ status: 500, json: SERVER_FAILURE }));
-    }
-
-    const profile = { serviceWorkers: 'block', reducedMotion: 'reduce' };
-    const tab = await openTab(browser, { url, locale, width, path, profile, prepare });
+    const isHit = ({ origin, pathname }) => origin === url && !spared.test(pathname);
+    const fail = (context) => context.route(isHit, (route) => route.fulfill({ status: 500, json: SERVER_FAILURE }));
+    const { tab, giveBack } = await takeTab(setting, isFailing && fail);
     try {
       const app = createDriver(tab);
+      const untilQuiet = watchTraffic(app.page());
+      if (token)
+        await app
+          .page()
+          .context()
+          .addCookies([{ name: 'copro_session', value: token, url }]);
+      await app.page().goto(`${url}/app/${path}`);
       await untilQuiet();
       if (isFailing && isHome) {
         spared = /^\/app\//;
@@ -86,9 +122,11 @@ export async function openShowroom() {
       await settle();
       await look({ page: app.page(), path, settle });
       if (tab.crashes.length > 0) throw tab.crashes[0];
-    } finally {
+    } catch (error) {
       await tab.close();
+      throw error;
     }
+    await (isFailing ? tab.close() : giveBack());
   }
 
   return {
