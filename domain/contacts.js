@@ -5,7 +5,7 @@ export const CONTACT_CATEGORIES = /** @type {const} */ (['emergency', 'manager',
 const PUBLIC_SERVICE_NUMBER = /^1\d+$/;
 
 /**
- * The number to give for an urgent incident: the building's own, else the firm's, else a public service.
+ * The number to give for an urgent incident: the building's own, else the firm's. Never a public service.
  * @template {{ buildingId: string | null, category: string, phone: string }} Contact
  * @param {readonly Contact[]} contacts Oldest first.
  * @param {string | null | undefined} buildingId
@@ -17,5 +17,5 @@ export function pickEmergencyContact(contacts, buildingId) {
     ...emergency.filter((contact) => contact.buildingId !== null && contact.buildingId === buildingId),
     ...emergency.filter((contact) => contact.buildingId === null),
   ];
-  return candidates.find(({ phone }) => !PUBLIC_SERVICE_NUMBER.test(phone)) ?? candidates[0] ?? null;
+  return candidates.find(({ phone }) => !PUBLIC_SERVICE_NUMBER.test(phone)) ?? null;
 }

@@ -25,6 +25,7 @@ export const MAX_PHOTOS = 3;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 /** The longest side of a stored photo. The app shrinks to it before sending. */
 export const PHOTO_SIDE_PIXELS = 2048;
+export const PHOTO_QUALITY = 0.7;
 /** Rocket.Chat's own limit, in UTF-16 units. */
 export const MAX_MESSAGE_LENGTH = 5000;
 

@@ -29,6 +29,22 @@ export const isMeetingOver = (meeting, now) => meetingEndOf(meeting) <= now;
 export const noticeDaysLeft = (startsAt, now) => daysBetween(parisDateOf(now), parisDateOf(startsAt));
 
 /**
+ * Which way a meeting's date was last moved, if it was.
+ * @param {{ startsAt: Date | string, formerStartsAt: Date | string | null }} meeting
+ */
+export function meetingMoveOf({ startsAt, formerStartsAt }) {
+  if (!formerStartsAt) return null;
+  return new Date(startsAt) > new Date(formerStartsAt) ? 'postponed' : 'advanced';
+}
+
+/**
+ * A calendar's text may hold no control character but the tab and the line break (RFC 5545, 3.3.11). Word's own line
+ * and page breaks come along with a paste.
+ * @param {string} text
+ */
+const toCalendarText = (text) => text.replace(/\r\n|[\r\v\f\u0085]/g, '\n').replace(/[^\P{Cc}\t\n]/gu, '');
+
+/**
  * What a meeting looks like in a calendar, on a phone and in an .ics file alike.
  * @param {Pick<Meeting, 'location' | 'videoUrl' | 'agenda' | 'buildingName'> & { startsAt: Date | string }} meeting
  * @param {string} kindName In the reader's language.
@@ -36,11 +52,11 @@ export const noticeDaysLeft = (startsAt, now) => daysBetween(parisDateOf(now), p
 export function calendarEventOf(meeting, kindName) {
   const agenda = meeting.agenda.map((item, index) => `${index + 1}. ${item}`).join('\n');
   return {
-    title: `${kindName} – ${meeting.buildingName}`,
+    title: toCalendarText(`${kindName} – ${meeting.buildingName}`),
     start: new Date(meeting.startsAt),
     end: meetingEndOf(meeting),
-    location: meeting.location ?? meeting.videoUrl ?? '',
-    notes: [meeting.videoUrl, agenda].filter(Boolean).join('\n\n'),
+    location: toCalendarText(meeting.location ?? meeting.videoUrl ?? ''),
+    notes: toCalendarText([meeting.videoUrl, agenda].filter(Boolean).join('\n\n')),
   };
 }
 

@@ -1,4 +1,4 @@
-/** Each kind of notice, with the Profile toggle that silences it; `null` is always sent. */
+/** Each kind of notice, with the Profile toggle that silences it; `null` is always sent, as is an urgent incident to staff. */
 export const NOTIFICATION_CATEGORY_BY_KIND = /** @type {const} */ ({
   callIssued: 'payments',
   callReminder: 'payments',
@@ -11,11 +11,13 @@ export const NOTIFICATION_CATEGORY_BY_KIND = /** @type {const} */ ({
   meetingReminder: 'meetings',
   requestSubmitted: 'requests',
   requestStatusChanged: 'requests',
+  requestWithdrawn: 'requests',
   documentPublished: 'requests',
+  documentWithdrawn: 'requests',
   incidentReported: 'incidents',
   incidentStatusChanged: 'incidents',
   messageReceived: 'incidents',
-  urgentIncidentReported: null,
+  urgentIncidentReported: 'incidents',
   payeeChanged: null,
   deletionRequested: null,
   deletionReminder: null,
@@ -32,6 +34,8 @@ export const TARGET_TYPES = /** @type {const} */ ([
   'meeting',
   'documentRequest',
   'document',
+  'documentList',
+  'requestList',
   'incident',
   'building',
   'deletionRequest',

@@ -79,14 +79,22 @@ async function announceMeetings(trx, announce) {
 
 /** @param {Db} trx @param {Announce} announce */
 async function announceRequests(trx, announce) {
-  const requests = await trx.selectFrom('documentRequests').selectAll().where('status', '<>', 'submitted').execute();
-  for (const { id, holdingId, type, status, updatedAt } of requests) {
+  const requests = await trx
+    .selectFrom('documentRequests')
+    .innerJoin('holdings', 'holdings.id', 'holdingId')
+    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .innerJoin('buildings', 'buildings.id', 'lots.buildingId')
+    .selectAll('documentRequests')
+    .select(['buildings.name', 'number'])
+    .where('status', '<>', 'submitted')
+    .execute();
+  for (const { id, holdingId, type, status, updatedAt, name, number } of requests) {
     await announce(updatedAt, {
       kind: 'requestStatusChanged',
       to: { holdingIds: [holdingId] },
       targetType: 'documentRequest',
       targetId: id,
-      params: { type, status },
+      params: { type, status, buildingName: name, lotNumber: number },
     });
   }
 }
@@ -98,19 +106,20 @@ async function announceIncidents(trx, announce) {
     .innerJoin('holdings', 'holdings.id', 'holdingId')
     .innerJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'lots.buildingId')
-    .select(['incidents.id', 'holdingId', 'category', 'urgency', 'createdAt', 'name', 'number'])
+    .select(['incidents.id', 'holdingId', 'userId', 'category', 'urgency', 'createdAt', 'name', 'number'])
     .execute();
   const messages = groupBy(await trx.selectFrom('messages').selectAll().execute(), 'incidentId');
-  for (const { id, holdingId, category, urgency, createdAt, name, number } of incidents) {
+  for (const { id, holdingId, userId, category, urgency, createdAt, name, number } of incidents) {
     const target = /** @type {const} */ ({ targetType: 'incident', targetId: id });
     await announce(createdAt, {
       ...target,
       kind: urgency === 'urgent' ? 'urgentIncidentReported' : 'incidentReported',
       to: { staff: true },
+      senderId: userId,
       params: { category, buildingName: name, lotNumber: number },
     });
     for (const { authorId, body, sentAt } of messages[id] ?? []) {
-      const params = { category, excerpt: body };
+      const params = { category, buildingName: name, lotNumber: number, excerpt: body, sentAt };
       await announce(sentAt, {
         ...target,
         kind: 'messageReceived',

@@ -28,6 +28,7 @@ export const Incident = Type.Object({
   photoUrls: Type.Array(Type.String(), { description: 'Paths on this server. They need the session, like any other.' }),
   thumbnailUrls: Type.Array(Type.String()),
   status: Status,
+  isUnanswered: Type.Boolean({ description: 'It is in the queue, and a co-owner wrote the last message.' }),
   createdAt: Instant,
   updatedAt: Instant,
 });
@@ -71,6 +72,8 @@ export const ThreadRequest = Type.Object({
     Type.Boolean({ description: 'True when the device still holds a token from an earlier call.' }),
   ),
 });
+
+export const ThreadReading = Type.Object({ lastMessageAt: Type.Optional(Instant) });
 
 const Participant = Type.Object({ chatUserId: Type.String(), userId: Id, name: Type.String(), role: Role });
 /** @typedef {Static<typeof Participant>} Participant */

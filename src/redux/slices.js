@@ -1,6 +1,7 @@
 import { draftsSlice, selectDrafts } from './incidents/drafts';
 import { outboxSlice, selectOutbox } from './incidents/outbox';
 import { threadsSlice } from './incidents/threads';
+import { noticesReadSlice } from './noticesRead';
 
 /**
  * State that belongs to the signed-in account, and goes with it.
@@ -16,6 +17,7 @@ export const accountSlices = [
   { slice: draftsSlice, isSaved: true, countUnsent: (state) => selectDrafts(state).length },
   { slice: outboxSlice, isSaved: true, countUnsent: (state) => selectOutbox(state).length },
   { slice: threadsSlice },
+  { slice: noticesReadSlice, isSaved: true },
 ];
 
 /** @param {unknown} state */

@@ -11,6 +11,7 @@ const LINKS = {
   coowner: {
     call: (callId) => ['Payments', { callId }],
     document: (documentId) => ['Document', { documentId }],
+    documentList: () => ['Documents'],
     documentRequest: (requestId) => ['DocumentRequest', { requestId }],
     incident: (incidentId) => ['Incident', { incidentId }],
     meeting: (meetingId) => ['Meeting', { meetingId }],
@@ -22,6 +23,7 @@ const LINKS = {
     incident: (incidentId) => ['Incident', { incidentId }],
     meeting: (meetingId) => ['StaffMeeting', { meetingId }],
     payment: () => ['StaffPayments'],
+    requestList: () => ['StaffRequests'],
   },
 };
 

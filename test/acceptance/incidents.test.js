@@ -5,6 +5,8 @@ import { seeSaved } from '#test/harness/saved.js';
 const DESCRIPTION = 'De l’eau coule du plafond <b>de la "cuisine"</b> 💧';
 const PICTURE =
   'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAGCAIAAABxZ0isAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAEElEQVQImWNgaGjAjgZSAgD5WTAB5jQfiAAAAABJRU5ErkJggg==';
+const TRANSPARENT_PICTURE =
+  'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAGCAYAAAD+Bd/7AAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWNgGA4AAADGAAGVHepQAAAAAElFTkSuQmCC';
 
 const photos = (count) =>
   Array.from({ length: count }, (_, index) => ({
@@ -270,11 +272,45 @@ check('a report needs a category and ten characters, but no photo', async (world
     await app.see('ne sont pas accessibles');
   } else {
     await app.pick('Choisir des photos', [{ name: 'faux.png', mimeType: 'image/png', buffer: Buffer.from('texte') }]);
-    await app.see('Ce fichier n’est pas une photo lisible.');
+    await app.see('Un fichier n’est pas une photo lisible');
   }
   await app.see('Vous pouvez envoyer la demande sans photo.');
   await app.choose('Catégorie', 'Fuite d’eau');
   await app.type('Description', DESCRIPTION);
   await submit(app);
   await expectOneIncident(world.server, 0);
+});
+
+check('photos that are left out are counted, the others kept, and the manager stands in for 18', async (world) => {
+  const { server, openApp } = world;
+  const owner = await server.createOwner();
+  for (const phone of ['18', '112'])
+    await server.staff.ok.post('/contacts', { category: 'emergency', label: 'Pompiers', phone });
+  const app = await openApp({ as: owner.user.email });
+  await seeSaved(app, /Pompiers/);
+  await app.tap('Assistance');
+  await fillReport(app, { isUrgent: true });
+  const unreadable = { name: 'devis.pdf', mimeType: 'application/pdf', buffer: Buffer.from('texte') };
+  const transparent = { name: 'plan.png', mimeType: 'image/png', buffer: Buffer.from(TRANSPARENT_PICTURE, 'base64') };
+  await app.pick('Choisir des photos', [transparent, unreadable, ...photos(3)]);
+  await app.see(
+    'Un fichier n’est pas une photo lisible : il n’a pas été ajouté. Une photo de trop n’a pas été ajoutée.',
+  );
+  await submit(app);
+  await app.see('gestionnaire de l’immeuble');
+  await app.notSee('Pompiers');
+  await expectOneIncident(server, 3);
+
+  if (app.device) {
+    const shrunk = [...app.device.files.keys()].filter((path) => path.includes('ImageManipulator'));
+    expect(shrunk.map((path) => path.split('.').pop())).toEqual(['webp', 'webp', 'webp']);
+  } else {
+    const [{ photoUrls }] = (await owner.ok.get('/incidents')).items;
+    const brightness = await app.page().evaluate(async (url) => {
+      const context = new globalThis.OffscreenCanvas(1, 1).getContext('2d');
+      context.drawImage(await globalThis.createImageBitmap(await (await fetch(url)).blob()), 0, 0);
+      return [...context.getImageData(0, 0, 1, 1).data];
+    }, photoUrls[0]);
+    expect(brightness).toEqual([255, 255, 255, 255]);
+  }
 });

@@ -37,6 +37,7 @@ check('check 11: "Add to calendar" creates one event, at the right time', async 
   await server.staff.ok.patch(`/meetings/${meeting.id}`, { startsAt: `${year}-11-02T19:00:00+01:00` });
   await app.tap('Assemblée générale ordinaire');
   await app.see(`2 novembre ${year} 19 h 00`);
+  await app.see(`Assemblée reportée Elle était prévue le 15 juin ${year}`);
   await app.see(AWKWARD_TEXT);
   await app.tap('Ajouter au calendrier');
   await app.see('mise à jour dans votre calendrier');
@@ -66,7 +67,8 @@ check('staff publish a meeting in Paris time, correct it, attach a file and canc
   await app.type('Lien de visioconférence', 'javascript:alert(1)');
   await app.see('Saisissez un lien complet');
   await app.type('Lien de visioconférence', 'https://visio.example.com/ag');
-  await app.type('Ordre du jour', 'Comptes\n\nBudget\n');
+  await app.type('Ordre du jour', '1. Comptes\n\n2. Travaux\n- toiture\n3. Budget\n');
+  await app.see('Ce que liront les copropriétaires 1 Comptes 2 Travaux – toiture 3 Budget');
   await app.tap('Publier');
 
   await app.tap('Modifier');
@@ -86,7 +88,7 @@ check('staff publish a meeting in Paris time, correct it, attach a file and canc
       startsAt: `${year}-06-15T16:30:00.000Z`,
       location: 'Salle des fêtes',
       videoUrl: 'https://visio.example.com/ag',
-      agenda: ['Comptes', 'Budget'],
+      agenda: ['Comptes', 'Travaux\n- toiture', 'Budget'],
       documents: [{ title: 'Devis' }],
       cancelledAt: expect.any(String),
     },

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { check, eventually, expect } from '#test/harness/check.js';
+import { seeSaved } from '#test/harness/saved.js';
 
 const issueCall = ({ staff }, { lot }, label) =>
   staff.ok.post('/calls', { lotId: lot.id, label, amountCents: 45_000, dueDate: '2090-01-01' });
@@ -36,6 +37,28 @@ check(
     await app.notSee(/non lue/i);
   },
 );
+
+check('with no push, the bell moves by itself; a notice opened offline is read', async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  const app = await openApp({ as: owner.user.email });
+  await app.see('Total à régler');
+  await seeSaved(app, /getNotifications/);
+  await publishMeeting(server, owner);
+  await app.wait(10_000);
+  await app.tap(/1 .*non lue/);
+  await seeSaved(app, /^(?=.*Vote du budget)(?=.*meetingPublished)/s);
+
+  await app.goOffline();
+  await app.tap(/^Nouvelle assemblée générale/);
+  await app.see('Vote du budget');
+  await app.tap('Retour');
+  await app.notSee(/non lue/i);
+  await seeSaved(app, /noticesRead\W+[\da-f]{8}-/);
+  await app.restart();
+  expect((await owner.ok.get('/notifications')).unreadCount).toBe(1);
+  await app.goOnline();
+  await eventually(async () => expect((await owner.ok.get('/notifications')).unreadCount).toBe(0));
+});
 
 check('the link in an e-mail opens the item after sign-in', async ({ server, openApp }) => {
   const owner = await server.createOwner();

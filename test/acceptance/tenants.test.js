@@ -87,3 +87,15 @@ check('offline, a tenant cannot be saved, and what was typed waits for the conne
   await app.tap('Annuler');
   for (const name of ['Ajouter un locataire', 'Modifier Zoé', 'Supprimer Zoé']) await app.seeDisabled(name);
 });
+
+check("staff read a lot's tenants on its page, and cannot change them", async ({ server, openApp }) => {
+  const owner = await server.createOwner();
+  await owner.ok.post(
+    `/lots/${owner.lot.id}/tenants`,
+    tenantFields({ firstName: 'Zoé', lastName: 'Martin', phone: '0612345678' }),
+  );
+  const app = await openApp({ as: server.staff.user.email, path: `staff/lots/${owner.lot.id}` });
+  await app.see('06 12 34 56 78');
+  await app.seeEnabled('Appeler Zoé Martin');
+  await app.notSee('Supprimer');
+});

@@ -1,4 +1,8 @@
+import { Buffer } from 'node:buffer';
 import { check, eventually, expect } from '#test/harness/check.js';
+
+const PICTURE =
+  'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAGCAYAAAD+Bd/7AAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWNgGA4AAADGAAGVHepQAAAAAElFTkSuQmCC';
 
 const report = (owner) => ({
   lotId: owner.lot.id,
@@ -10,6 +14,14 @@ const report = (owner) => ({
 async function write(app, text) {
   await app.type('Votre message', text);
   await app.tap('Envoyer le message');
+}
+
+async function reply({ staff, nobody }, incident, msg) {
+  const { url, roomId, chatUserId, token } = await staff.ok.post(`/incidents/${incident.id}/chat`);
+  await nobody.ok.request('POST', `${url}/api/v1/chat.sendMessage`, {
+    json: { message: { rid: roomId, msg } },
+    headers: { 'x-user-id': chatUserId, 'x-auth-token': token },
+  });
 }
 
 const timesShown = async (app, text) => (await app.text()).split(text).length - 1;
@@ -27,18 +39,15 @@ async function openThread({ server, openApp }) {
   const written = () => chat.workspace.messages.filter(({ t }) => !t).map(({ msg }) => msg);
   await eventually(() => expect(written()).toEqual(['Bonjour <à tous> 💧']));
   await app.notSee('En attente d’envoi');
+  await chat.webhooks.settled();
   return { app, owner, incident, chat, written };
 }
 
 check('a reply from the firm arrives live, under its author’s name', async (world) => {
   const { app, incident } = await openThread(world);
-  const { staff, nobody } = world.server;
-  const { url, roomId, chatUserId, token } = await staff.ok.post(`/incidents/${incident.id}/chat`);
+  const { staff } = world.server;
   world.server.standIns.chat.webhooks.drop();
-  await nobody.ok.request('POST', `${url}/api/v1/chat.sendMessage`, {
-    json: { message: { rid: roomId, msg: 'Le plombier arrive.' } },
-    headers: { 'x-user-id': chatUserId, 'x-auth-token': token },
-  });
+  await reply(world.server, incident, 'Le plombier arrive.');
 
   await app.see(`${staff.user.displayName} · Syndic Le plombier arrive.`);
   expect(await timesShown(app, 'Bonjour <à tous> 💧')).toBe(1);
@@ -117,4 +126,27 @@ check('an owner closes their incident once it is resolved', async (world) => {
   expect((await owner.ok.get(`/incidents/${incident.id}`)).status).toBe('closed');
   await app.tap('Retour');
   await app.see('Demandes closes');
+});
+
+check('an open thread follows its status and photos, is read live, and is reopened by a message', async (world) => {
+  const { server } = world;
+  const { app, owner, incident, chat } = await openThread(world);
+  const path = `/incidents/${incident.id}`;
+  await app.see('Attend une réponse');
+  await reply(server, incident, 'C’est réparé.');
+  await app.see('C’est réparé.');
+  await chat.webhooks.settled();
+  await server.staff.ok.patch(path, { status: 'resolved' });
+  await owner.ok.upload(`${path}/photos`, { name: 'plafond.png', content: Buffer.from(PICTURE, 'base64') });
+  await app.see('votre message rouvre la demande');
+  await app.seeEnabled('Agrandir la photo 1');
+  await app.notSee('Attend une réponse');
+  await eventually(async () =>
+    expect((await owner.ok.get('/notifications')).items.map(({ read }) => read)).toEqual([true, true]),
+  );
+
+  await write(app, 'Ça fuit toujours !');
+  await app.notSee('Résolu');
+  await app.tap('Retour');
+  await app.see('Signalé Attend une réponse');
 });

@@ -27,6 +27,7 @@ export default {
   }),
   'POST /incidents/{id}/chat': onIncident('ownerAndStaff', (path) => ({ path: `${path}/chat`, json: {} })),
   'GET /incidents/{id}/messages': onIncident('ownerAndStaff', (path) => ({ path: `${path}/messages` })),
+  'POST /incidents/{id}/read': onIncident('ownerAndStaff', (path) => ({ path: `${path}/read`, json: {} })),
   'POST /webhooks/chat': {
     allow: 'proof',
     request: () => ({

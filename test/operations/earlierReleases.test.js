@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { brotliDecompressSync } from 'node:zlib';
+import { senderName, writeNotice } from '#server/features/notifications/wording.js';
 import { VERSION } from '#server/version.js';
 import { createClient } from '#test/support/client.js';
 import { runCopro } from '#test/support/copro.js';
@@ -17,6 +18,17 @@ const FOLDER = join(import.meta.dirname, 'fixtures');
 const EMBEDDED = Object.fromEntries(
   ['DATABASE_URL', 'S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'].map((name) => [name, '']),
 );
+
+async function assertNoticesReadWell(db) {
+  const buildings = await db.selectFrom('buildings').select('name').execute();
+  const notices = await db.selectFrom('notifications').select(['kind', 'params', 'targetType', senderName]).execute();
+  assert.ok(notices.some((notice) => notice.senderName));
+  for (const notice of notices) {
+    const { title, body } = writeNotice(notice, 'fr');
+    assert.doesNotMatch(title + body, /\{\{|undefined/);
+    assert.ok(notice.targetType === 'deletionRequest' || buildings.some(({ name }) => body.includes(name)), body);
+  }
+}
 
 test('this release has left its own data folder', () => {
   assert.ok(readdirSync(FOLDER).includes(`${VERSION}.tar.br`), 'Run "npm run fixture".');
@@ -35,6 +47,7 @@ for (const name of readdirSync(FOLDER)) {
         const owner = createClient(server.url, { token });
         await owner.ok.get('/home');
         assert.deepEqual(await readLandmarks(owner), landmarks);
+        await assertNoticesReadWell(server.db);
       } finally {
         await server.stop();
       }

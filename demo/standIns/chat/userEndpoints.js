@@ -1,4 +1,4 @@
-import { failure, forbidden, pageOf } from './restApi.js';
+import { failure, pageOf } from './restApi.js';
 import { isAllowed, randomId } from './workspace.js';
 
 /** @import { AddEndpoint } from './restApi.js' */
@@ -75,11 +75,10 @@ export function addUserEndpoints(add, workspace, realtime) {
     return { user: describeUser(user) };
   });
 
-  add('GET', 'users.list', { permission: 'view-d-room' }, (caller, /** @type {{ count?: string }} */ query) => {
-    const isRestricted = settings['API_Apply_permission_view-outside-room_on_users-list'];
-    if (isRestricted && !isAllowed(workspace, caller, 'view-outside-room')) throw forbidden();
-    return { users: pageOf(workspace.users, query).map(describeUser), total: workspace.users.length };
-  });
+  add('GET', 'users.list', { permission: 'view-d-room' }, (_caller, /** @type {{ count?: string }} */ query) => ({
+    users: pageOf(workspace.users, query).map(describeUser),
+    total: workspace.users.length,
+  }));
 
   add('GET', 'users.presence', {}, () => ({
     users: settings.Presence_broadcast_disabled ? [] : realtime.listOnlineUsers().map(describeUser),

@@ -94,7 +94,6 @@ export function createWorkspace() {
     },
     /** @type {Record<string, string | number | boolean>} */
     settings: {
-      'API_Apply_permission_view-outside-room_on_users-list': false,
       API_CORS_Origin: '*',
       API_Embed: true,
       API_Enable_CORS: false,

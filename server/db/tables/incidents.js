@@ -22,7 +22,7 @@
  * @property {{ incidentId: string, id: string, position: number, fileKey: string, thumbnailFileKey: string }} incidentPhotos
  * @property {{ userId: string, chatUserId: string }} chatUsers
  * @property {{ incidentId: string, holdingId: string, name: Generated<string>, roomId: string | null }} chatRooms
- * @property {{ incidentId: string, userId: string, role: Role }} chatMembers
+ * @property {{ incidentId: string, userId: string, role: Role, readUntil: Date | null }} chatMembers
  * @property {{ id: string, incidentId: string, authorId: string, authorRole: Role, body: string, sentAt: Date }} messages
  * @property {{ readUntil: Date }} chatSweep
  */

@@ -7,6 +7,7 @@
  * @property {string} buildingId
  * @property {MeetingKind} kind
  * @property {Date} startsAt
+ * @property {Date | null} formerStartsAt
  * @property {string | null} location
  * @property {string | null} videoUrl
  * @property {string[]} agenda

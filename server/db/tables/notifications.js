@@ -7,6 +7,7 @@
  * @property {string} userId
  * @property {string | null} holdingId
  * @property {string | null} quotedUserId
+ * @property {string | null} senderId
  * @property {NotificationKind} kind
  * @property {TargetType} targetType
  * @property {string} targetId
@@ -21,7 +22,7 @@
 /**
  * The values a notice's text is made from. Each kind uses a few of them.
  * @typedef {Record<string, string | number> & { count?: number, amountCents?: number,
- *   dueDate?: string, startsAt?: string, status?: string }} NoticeValues
+ *   dueDate?: string, startsAt?: string, formerStartsAt?: string, publishedAt?: string, status?: string }} NoticeValues
  */
 
 /**

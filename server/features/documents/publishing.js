@@ -26,20 +26,24 @@ async function findDestination(db, user, { lotId, buildingId }) {
   return { buildingId };
 }
 
+/** @param {Db} db @param {string} id */
+const buildingNameOf = async (db, id) =>
+  (await db.selectFrom('buildings').select('name').where('id', '=', id).executeTakeFirstOrThrow()).name;
+
 /**
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
- * @param {{ id: string, title: string, to: import('#server/features/notifications/index.js').Audience }} document
+ * @param {{ id: string, title: string, buildingId: string, holdingId?: string | null }} document
  */
-export const announceDocument = (trx, portal, user, { id, title, to }) =>
+export const announceDocument = async (trx, portal, user, { id, title, buildingId, holdingId }) =>
   notify(trx, portal, {
     kind: 'documentPublished',
-    to,
+    to: holdingId ? { holdingIds: [holdingId] } : { buildingId },
     exceptUserId: user.id,
     targetType: 'document',
     targetId: id,
-    params: { title },
+    params: { title, buildingName: await buildingNameOf(trx, buildingId) },
   });
 
 /**
@@ -50,14 +54,13 @@ export const announceDocument = (trx, portal, user, { id, title, to }) =>
  */
 export async function publishDocument(portal, request, document) {
   const { buildingId, holdingId } = await findDestination(portal.db, request.user, document);
-  const to = holdingId ? { holdingIds: [holdingId] } : { buildingId };
   return receiveDocument(portal, request, { ...document, buildingId, holdingId }, (trx, stored) =>
-    announceDocument(trx, portal, request.user, { ...stored, to }),
+    announceDocument(trx, portal, request.user, { ...stored, buildingId, holdingId }),
   );
 }
 
 /**
- * Leaves no trace for those who should not have had it, not even its title in a notice.
+ * Tells those who were told of it, by its date and kind: they may not have been meant to read even its title.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
@@ -65,11 +68,19 @@ export async function publishDocument(portal, request, document) {
  */
 export async function withdrawDocument(trx, portal, user, id) {
   await reopenRequestAnsweredBy(trx, portal, user, id);
-  const { fileKey } = await trx
+  const { fileKey, buildingId, kind, publishedAt } = await trx
     .deleteFrom('documents')
     .where('id', '=', id)
-    .returning('fileKey')
+    .returning(['fileKey', 'buildingId', 'kind', 'publishedAt'])
     .executeTakeFirstOrThrow(() => notFound('document'));
-  await withdrawNotices(trx, { targetType: 'document', targetId: id });
+  const target = /** @type {const} */ ({ targetType: 'document', targetId: id });
+  await notify(trx, portal, {
+    kind: 'documentWithdrawn',
+    to: { toldOf: target },
+    targetType: 'documentList',
+    targetId: buildingId,
+    params: { type: kind, publishedAt, buildingName: await buildingNameOf(trx, buildingId) },
+  });
+  await withdrawNotices(trx, target);
   await portal.jobs.enqueue(trx, REMOVE_JOB, { key: fileKey });
 }

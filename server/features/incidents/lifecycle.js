@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { incidentRules, nextStatuses } from '#domain/incidents.js';
 import { requireHolding } from '#server/features/buildings/index.js';
-import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
 import { requestRoom } from './chat/rooms.js';
@@ -46,13 +45,8 @@ export function fileIncident(portal, user, report) {
       .execute();
     const incident = await requireIncident(trx, user, id);
     await requestRoom(trx, portal, incident);
-    await notify(trx, portal, {
-      kind: urgency === 'urgent' ? 'urgentIncidentReported' : 'incidentReported',
-      to: { staff: true },
-      targetType: 'incident',
-      targetId: id,
-      params: { category, buildingName: incident.buildingName, lotNumber: incident.lotNumber },
-    });
+    const kind = urgency === 'urgent' ? 'urgentIncidentReported' : 'incidentReported';
+    await notifyOtherSide(trx, portal, incident, { kind, actor: user });
     return incident;
   });
 }
@@ -74,8 +68,7 @@ export function moveIncident(portal, user, id, status) {
     }
     const changes = { status, updatedAt: portal.now() };
     await trx.updateTable('incidents').set(changes).where('id', '=', id).execute();
-    const params = { category: incident.category, status };
-    await notifyOtherSide(trx, portal, incident, { kind: 'incidentStatusChanged', params, actor: user });
-    return { ...incident, ...changes };
+    await notifyOtherSide(trx, portal, incident, { kind: 'incidentStatusChanged', details: { status }, actor: user });
+    return requireIncident(trx, user, id);
   });
 }

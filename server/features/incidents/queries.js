@@ -16,6 +16,11 @@ import { isPending } from './summary.js';
 /** @type {RawBuilder<string[]>} */
 export const photoIdsOfIncident = sql`array(select id::text from incident_photos where incident_id = incidents.id order by position)`;
 
+/** @type {RawBuilder<boolean>} */
+const isUnanswered = sql`(${isPending} and coalesce((
+  select author_role = 'coowner' from messages where incident_id = incidents.id order by sent_at desc, id desc limit 1
+), false))`;
+
 const ORDERS = /** @satisfies {Record<string, Parameters<typeof paginate>[2]>} */ ({
   urgentAndOldest: { by: [sql`(incidents.urgency = 'normal')`, 'incidents.createdAt', 'incidents.id'] },
   lastChanged: { by: ['incidents.updatedAt', 'incidents.id'], direction: 'desc' },
@@ -42,6 +47,7 @@ function selectIncidents(db) {
       'reporters.displayName as reporterName',
       'reporters.phone as reporterPhone',
       photoIdsOfIncident.as('photoIds'),
+      isUnanswered.as('isUnanswered'),
     ]);
 }
 
@@ -100,6 +106,9 @@ export async function lockIncident(trx, user, id) {
   return requireIncident(trx, user, id);
 }
 
-/** What a notice about the incident needs. @param {Db} db @param {string} id */
-export const findIncidentSubject = (db, id) =>
-  db.selectFrom('incidents').select(['holdingId', 'category']).where('id', '=', id).executeTakeFirstOrThrow();
+/** Holds the incident of a chat room, if it has one, until the transaction ends. @param {Db} trx @param {string} roomId */
+export const lockIncidentOfRoom = (trx, roomId) =>
+  selectIncidents(trx)
+    .where('incidents.id', '=', trx.selectFrom('chatRooms').select('incidentId').where('roomId', '=', roomId))
+    .forNoKeyUpdate('incidents')
+    .executeTakeFirst();

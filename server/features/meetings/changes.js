@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
-import { isMeetingOver, MAX_ATTACHMENTS, meetingRules } from '#domain/meetings.js';
+import { isMeetingOver, MAX_ATTACHMENTS, meetingMoveOf, meetingRules } from '#domain/meetings.js';
 import { blankToNull } from '#domain/text.js';
 import { requireBuilding } from '#server/features/buildings/index.js';
 import { announceDocument, receiveDocument } from '#server/features/documents/index.js';
@@ -31,11 +31,11 @@ const toColumns = ({ kind, startsAt, location, videoUrl, agenda }) => ({
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
- * @param {{ id: string, kind: 'meetingPublished' | 'meetingChanged' | 'meetingCancelled' }} news
+ * @param {{ id: string, kind: 'meetingPublished' | 'meetingChanged' | 'meetingCancelled', isMoved?: boolean }} news
  */
-async function announce(trx, portal, user, { id, kind }) {
+async function announce(trx, portal, user, { id, kind, isMoved }) {
   const meeting = await requireMeeting(trx, user, id);
-  const { buildingId, buildingName, startsAt } = meeting;
+  const { buildingId, buildingName, startsAt, formerStartsAt } = meeting;
   // Putting the record of a past meeting right is not news.
   if (isMeetingOver(meeting, portal.now())) return meeting;
   await notify(trx, portal, {
@@ -44,7 +44,7 @@ async function announce(trx, portal, user, { id, kind }) {
     exceptUserId: user.id,
     targetType: 'meeting',
     targetId: id,
-    params: { buildingName, startsAt },
+    params: { buildingName, startsAt, ...(isMoved && { formerStartsAt, status: meetingMoveOf(meeting) }) },
   });
   return meeting;
 }
@@ -94,12 +94,13 @@ export async function correctMeeting(trx, portal, user, { id, ...changes }) {
   assertValid(fields, meetingRules(portal.now(), meeting.startsAt));
   const columns = toColumns(fields);
   if (isEqual(columns, pick(meeting, Object.keys(columns)))) return meeting;
+  const isMoved = !isEqual(columns.startsAt, meeting.startsAt);
   await trx
     .updateTable('meetings')
-    .set({ ...columns, revision: meeting.revision + 1 })
+    .set({ ...columns, ...(isMoved && { formerStartsAt: meeting.startsAt }), revision: meeting.revision + 1 })
     .where('id', '=', id)
     .execute();
-  return announce(trx, portal, user, { id, kind: 'meetingChanged' });
+  return announce(trx, portal, user, { id, kind: 'meetingChanged', isMoved });
 }
 
 /**
@@ -133,7 +134,7 @@ export async function attachToMeeting(portal, request, meetingId, details) {
     if (documents.length > MAX_ATTACHMENTS) {
       throw new ApiError(409, 'too_many_attachments', `A meeting may have at most ${MAX_ATTACHMENTS} attachments.`);
     }
-    if (kind === 'minutes') await announceDocument(trx, portal, user, { id, title, to: { buildingId } });
+    if (kind === 'minutes') await announceDocument(trx, portal, user, { id, title, buildingId });
   });
   return requireMeeting(portal.db, user, meetingId);
 }

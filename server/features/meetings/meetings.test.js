@@ -138,3 +138,42 @@ test('the calendar file gives the right instant and the text as typed, and updat
   const { UID, SEQUENCE, STATUS } = await download();
   assert.deepEqual([UID, event.SEQUENCE, SEQUENCE, STATUS], [event.UID, '0', '1', 'CANCELLED']);
 });
+
+test('a moved meeting keeps its former date, and its notice gives both', async () => {
+  const owner = await t.createOwner();
+  const { id, buildingName, formerStartsAt } = await publish(owner, { startsAt: '2027-06-15T16:30:00.000Z' });
+  assert.equal(formerStartsAt, null);
+  for (const change of [
+    { startsAt: '2027-06-22T16:00:00Z' },
+    { startsAt: '2027-06-18T16:00:00Z' },
+    { location: 'Cour' },
+  ]) {
+    t.clock.advance(1000);
+    await t.staff.ok.patch(`/meetings/${id}`, change);
+  }
+  assert.equal((await owner.ok.get(`/meetings/${id}`)).formerStartsAt, '2027-06-22T16:00:00.000Z');
+  assert.deepEqual(
+    (await noticesAbout(owner, id)).slice(1).map(({ body }) => body.replace(/\s/g, ' ').replace(buildingName, '')),
+    [
+      ' : l’assemblée du 15 juin 2027 à 18 h 30 est reportée au 22 juin 2027 à 18 h 00.',
+      ' : l’assemblée du 22 juin 2027 à 18 h 00 est avancée au 18 juin 2027 à 18 h 00.',
+      ' : consultez les changements pour l’assemblée du 18 juin 2027 à 18 h 00.',
+    ],
+  );
+});
+
+test('no control character reaches the calendar file', async () => {
+  const owner = await t.createOwner();
+  const controls = Array.from({ length: 0x9f }, (_, code) => String.fromCharCode(code + 1))
+    .join('')
+    .replace(/\P{Cc}/gu, '');
+  const { id } = await publish(owner, {
+    location: 'Salle\u0007 B\u001b',
+    agenda: ['Travaux\vtoiture', `a${controls}b`],
+  });
+  const file = await owner.ok.get(`/meetings/${id}/calendar`);
+  assert.doesNotMatch(String(file).replaceAll('\r\n', ''), /[^\P{Cc}\t]/u);
+  const { LOCATION, DESCRIPTION } = readCalendarEvent(file);
+  assert.equal(LOCATION, 'Salle B');
+  assert.match(DESCRIPTION, /1\. Travaux\ntoiture\n2\. a\s+b$/);
+});

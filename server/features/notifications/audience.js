@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 /**
  * `dues` gives each owner one notice for all their calls, with their own total and link.
  * @typedef {import('kysely').Expression<{ holdingId: string, callId: string, amountCents: number }>} Dues A subquery.
- * @typedef {{ holdingIds: string[] } | { buildingId: string } | { staff: true } | { dues: Dues }} Audience
+ * @typedef {{ targetType: 'document' | 'documentRequest', targetId: string }} Target
+ * @typedef {{ holdingIds: string[] } | { buildingId: string } | { staff: true } | { dues: Dues } | { toldOf: Target }} Audience
  */
 
 const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
@@ -16,6 +17,7 @@ const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
  */
 export function selectAudience(to) {
   if ('dues' in to) return selectDebtors(to.dues);
+  if ('toldOf' in to) return selectTold(to.toldOf);
   if ('holdingIds' in to) return selectOwners(sql`${to.holdingIds}::uuid[]`);
   if ('buildingId' in to) {
     return selectOwners(sql`array(
@@ -27,6 +29,19 @@ export function selectAudience(to) {
     select id as user_id, null::uuid as holding_id, ${sameForAll} from users
     where role = 'staff'
     for key share`;
+}
+
+/** Those who have a notice of it. @param {Target} target */
+function selectTold({ targetType, targetId }) {
+  return sql`
+    select distinct on (user_id) user_id, holding_id, ${sameForAll}
+    from (
+      select user_id, holding_id from notifications
+      where target_type = ${sql.lit(targetType)} and target_id = ${targetId}
+    ) as told
+    where holding_id is null or exists (
+      select from holding_owners where (holding_id, user_id) = (told.holding_id, told.user_id) for key share
+    )`;
 }
 
 /** @param {import('kysely').RawBuilder<unknown>} holdingIds */

@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { PushError } from '#server/gateways/push.js';
-import { writeMail, writeNotice } from './wording.js';
+import { senderName, writeMail, writeNotice } from './wording.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -39,6 +39,7 @@ function findUndelivered(db, ids) {
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'notifications.userId')
     .select(['notifications.id', 'kind', 'targetType', 'targetId', 'params', 'pushedTo', 'email', 'locale'])
+    .select(senderName)
     .select((eb) =>
       jsonArrayFrom(
         eb

@@ -5,7 +5,7 @@ import { routes } from './routes.js';
 export { callIdsOfGroup, reviseDues } from './dues.js';
 export { notify, withdrawNotices } from './notify.js';
 export * as notificationData from './personalData.js';
-export { removeStaffNotices } from './queries.js';
+export { markReadAbout, removeStaffNotices } from './queries.js';
 export { pushTokensOf, unreadCountOf } from './summary.js';
 
 /** @typedef {import('./audience.js').Audience} Audience */

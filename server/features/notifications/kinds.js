@@ -3,7 +3,9 @@
  * formatted when read, in the reader's language of the day. None may hold a person's name.
  *
  * @typedef {{ buildingName: string, startsAt: Date | string }} MeetingParams
- * @typedef {{ category: string, buildingName: string, lotNumber: string }} ReportParams
+ * @typedef {{ buildingName: string, lotNumber: string }} Place
+ * @typedef {Place & { category: string }} ReportParams
+ * @typedef {Place & { type: string }} RequestParams
  *
  * @typedef {object} ParamsByKind
  * @property {{ label: string, dueDate: string }} callIssued
@@ -12,16 +14,18 @@
  * @property {Record<string, never>} paymentReversed
  * @property {{ reason: string, amountCents: number, status?: 'placed', buildingName?: string, lotNumber?: string }} paymentFlagged
  * @property {MeetingParams} meetingPublished
- * @property {MeetingParams} meetingChanged
+ * @property {MeetingParams & { formerStartsAt?: Date, status?: 'postponed' | 'advanced' | null }} meetingChanged
  * @property {MeetingParams} meetingCancelled
  * @property {MeetingParams} meetingReminder
- * @property {{ type: string, buildingName: string, lotNumber: string }} requestSubmitted
- * @property {{ type: string, status: string }} requestStatusChanged
- * @property {{ title: string }} documentPublished
+ * @property {RequestParams} requestSubmitted
+ * @property {RequestParams} requestWithdrawn
+ * @property {RequestParams & { status: string }} requestStatusChanged
+ * @property {{ title: string, buildingName: string }} documentPublished
+ * @property {{ type: string, buildingName: string, publishedAt: Date }} documentWithdrawn
  * @property {ReportParams} incidentReported
  * @property {ReportParams} urgentIncidentReported
- * @property {{ category: string, status: string }} incidentStatusChanged
- * @property {{ category: string, excerpt: string }} messageReceived
+ * @property {ReportParams & { status: string }} incidentStatusChanged
+ * @property {ReportParams & { excerpt: string, sentAt: Date, status?: 'reopened' }} messageReceived
  * @property {{ buildingName: string }} payeeChanged
  * @property {{ dueDate: string }} deletionRequested
  * @property {{ dueDate: string }} deletionReminder

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import mapValues from 'lodash/mapValues.js';
+import partition from 'lodash/partition.js';
 import truncate from 'lodash/truncate.js';
 import { NOTIFICATION_CATEGORY_BY_KIND } from '#domain/notifications.js';
 import { selectAudience } from './audience.js';
@@ -15,6 +16,8 @@ export const DELIVERY_JOB = 'notifications.deliver';
 /** Mailings have their own queue, so that an urgent incident never waits behind one. */
 export const BULK_DELIVERY_JOB = 'notifications.deliverBulk';
 
+/** The e-mail about a message waits this long, and does not go if the message is read meanwhile. */
+const TIME_TO_READ_MS = 2 * 60_000;
 const NOTICES_PER_JOB = 200;
 const LONGEST_VALUE = 200;
 
@@ -29,23 +32,24 @@ const LONGEST_VALUE = 200;
  * @param {Kind} notice.kind
  * @param {Audience} notice.to
  * @param {string | null} [notice.exceptUserId] Who acted; the author, if `params` has an excerpt.
+ * @param {string | null} [notice.senderId] A co-owner whom the text names.
  * @param {TargetType} notice.targetType
  * @param {string} [notice.targetId] Not needed with `dues`.
  * @param {ParamsByKind[Kind]} notice.params
  * @param {string} [notice.dedupeKey] Nobody gets two notices of one kind with the same key.
  */
 export async function notify(trx, portal, notice) {
-  const { kind, to, exceptUserId = null, targetType, targetId = null, dedupeKey = null } = notice;
-  const category = NOTIFICATION_CATEGORY_BY_KIND[kind];
+  const { kind, to, exceptUserId = null, senderId = null, targetType, targetId = null, dedupeKey = null } = notice;
+  const category = kind === 'urgentIncidentReported' && 'staff' in to ? null : NOTIFICATION_CATEGORY_BY_KIND[kind];
   const params = mapValues(notice.params, shorten);
   const quotedUserId = 'excerpt' in params ? exceptUserId : null;
 
-  /** @type {import('kysely').RawBuilder<{ id: string }>} */
+  /** @type {import('kysely').RawBuilder<{ id: string, hasPhone: boolean }>} */
   const insert = sql`
     insert into notifications
-      (user_id, holding_id, quoted_user_id, kind, target_type, target_id, params, dedupe_key, created_at)
+      (user_id, holding_id, quoted_user_id, sender_id, kind, target_type, target_id, params, dedupe_key, created_at)
     select
-      audience.user_id, audience.holding_id, ${quotedUserId}::uuid, ${kind},
+      audience.user_id, audience.holding_id, ${quotedUserId}::uuid, ${senderId}::uuid, ${kind},
       case when audience.params -> 'callIds' -> 1 is null then ${targetType} else 'callGroup' end,
       coalesce(audience.target_id, ${targetId}::uuid), ${JSON.stringify(params)}::jsonb || audience.params,
       ${dedupeKey}, ${portal.now()}::timestamptz
@@ -54,28 +58,35 @@ export async function notify(trx, portal, notice) {
     where users.id is distinct from ${exceptUserId}::uuid
       and coalesce((users.notif_prefs ->> ${category}::text)::boolean, true)
     on conflict do nothing
-    returning id`;
+    returning id, exists (select from push_tokens where push_tokens.user_id = notifications.user_id) as has_phone`;
   const { rows } = await insert.execute(trx);
   if (rows.length === 0 || !(portal.push || portal.mail)) return;
 
   const isMailing = rows.length > NOTICES_PER_JOB || kind === 'callReminder' || kind === 'meetingReminder';
-  await portal.jobs.enqueueMany(
-    trx,
-    isMailing ? BULK_DELIVERY_JOB : DELIVERY_JOB,
-    chunk(rows, NOTICES_PER_JOB).map((batch) => ({ ids: batch.map((row) => row.id) })),
-  );
+  const deliver = (/** @type {typeof rows} */ notices, /** @type {Date | undefined} */ startAfter) =>
+    portal.jobs.enqueueMany(
+      trx,
+      isMailing ? BULK_DELIVERY_JOB : DELIVERY_JOB,
+      chunk(notices, NOTICES_PER_JOB).map((batch) => ({ ids: batch.map((row) => row.id) })),
+      { startAfter },
+    );
+  const [toHold, toSend] = partition(rows, (row) => kind === 'messageReceived' && !(portal.push && row.hasPhone));
+  await deliver(toSend, undefined);
+  await deliver(toHold, new Date(portal.now().getTime() + TIME_TO_READ_MS));
 }
 
 /**
  * Takes back the notices about something that no longer exists.
  * @param {Db} trx
- * @param {{ targetType: 'document' | 'documentRequest', targetId: string }} target
+ * @param {import('./audience.js').Target} target
+ * @param {string} [status] Only those that announced this status.
  */
-export async function withdrawNotices(trx, { targetType, targetId }) {
+export async function withdrawNotices(trx, { targetType, targetId }, status) {
   await trx
     .deleteFrom('notifications')
     .where('targetType', '=', sql.lit(targetType))
     .where('targetId', '=', targetId)
+    .$if(!!status, (notices) => notices.where(sql`params ->> 'status'`, '=', status))
     .execute();
 }
 

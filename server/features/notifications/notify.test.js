@@ -12,7 +12,12 @@ after(() => t.stop());
 
 async function send(to, notice) {
   const targetId = randomUUID();
-  const defaults = { kind: 'documentPublished', targetType: 'document', targetId, params: { title: 'Budget' } };
+  const defaults = {
+    kind: 'documentPublished',
+    targetType: 'document',
+    targetId,
+    params: { title: 'Budget', buildingName: 'Lilas' },
+  };
   await t.db.transaction().execute((trx) => notify(trx, t.portal, { to, ...defaults, ...notice }));
   return targetId;
 }
@@ -105,7 +110,10 @@ test('a notice with a key is given once, and none outlives a rolled-back change'
 
 test('what people type stays text, on one line and cut to a length', async () => {
   const owner = await t.createOwner();
-  const bodyFor = async (title) => (await noticesAbout(owner, await sendTo(owner, { params: { title } })))[0].body;
+  async function bodyFor(title) {
+    const [{ body }] = await noticesAbout(owner, await sendTo(owner, { params: { title, buildingName: 'Lilas' } }));
+    return body.replace(/^Lilas\s: /, '');
+  }
   assert.equal(await bodyFor(AWKWARD_TEXT), AWKWARD_TEXT.replace('\n', ' '));
   for (const title of ['$t(notifications.moment)', '{{title}} $& $1']) assert.equal(await bodyFor(title), title);
   assert.equal(await bodyFor('🏠'.repeat(5000)), `${'🏠'.repeat(199)}…`);

@@ -1,4 +1,4 @@
-import { writeNotice } from './wording.js';
+import { senderName, writeNotice } from './wording.js';
 
 /** @import { Db } from '#server/db/database.js' */
 
@@ -13,7 +13,7 @@ export async function exportPersonalData(db, userId) {
   const notices = await db
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'notifications.userId')
-    .select(['kind', 'params', 'read', 'createdAt', 'locale'])
+    .select(['kind', 'params', 'read', 'createdAt', 'locale', senderName])
     .where('userId', '=', userId)
     .orderBy('createdAt')
     .execute();

@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { unreadCountOf } from './summary.js';
-import { writeNotice } from './wording.js';
+import { senderName, writeNotice } from './wording.js';
 
+/** @import { NotificationKind } from '#domain/notifications.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 
@@ -16,6 +17,7 @@ const COLUMNS = /** @type {const} */ ([
   'params',
   'read',
   'createdAt',
+  senderName,
 ]);
 
 /**
@@ -59,6 +61,24 @@ export async function markAllRead(db, user) {
     .where('userId', '=', user.id)
     .where((eb) => eb.not(eb.ref('read')))
     .execute();
+}
+
+/**
+ * Marks what the user was told of something that they have on screen. A message later than the last they saw stays unread.
+ * @param {Db} db
+ * @param {string} userId
+ * @param {{ targetId: string, lastMessageAt?: Date | string, kind?: NotificationKind }} seen
+ */
+export async function markReadAbout(db, userId, { targetId, lastMessageAt, kind }) {
+  let unread = db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('userId', '=', userId)
+    .where((eb) => eb.not(eb.ref('read')))
+    .where('targetId', '=', targetId)
+    .where(sql`coalesce((params ->> 'sentAt')::timestamptz, '-infinity')`, '<=', lastMessageAt ?? new Date(0));
+  if (kind) unread = unread.where('kind', '=', kind);
+  await unread.execute();
 }
 
 /**

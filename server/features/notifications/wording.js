@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { inParis } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
 import { formatDay } from '#server/texts/dates.js';
@@ -7,7 +8,12 @@ import { textsIn } from '#server/texts/index.js';
 /** @import { NotificationsTable } from '#server/db/tables/notifications.js' */
 /** @import { Portal } from '#server/portal.js' */
 
-/** @typedef {Pick<NotificationsTable, 'kind' | 'params'>} Notice */
+/** @typedef {Pick<NotificationsTable, 'kind' | 'params'> & { senderName?: string | null }} Notice */
+
+/** To select with a notice. Looked up each time, so that it goes with the sender's account. */
+export const senderName = /** @type {import('kysely').RawBuilder<string | null>} */ (
+  sql`(select display_name from users as senders where senders.id = notifications.sender_id)`
+).as('senderName');
 
 /** Parameters that hold a code, which has its words under the parameter's name. */
 const CODED_PARAMS = ['type', 'category', 'reason'];
@@ -16,9 +22,16 @@ const CODED_PARAMS = ['type', 'category', 'reason'];
  * @param {Notice} notice
  * @param {Locale} locale
  */
-export function writeNotice({ kind, params }, locale) {
+export function writeNotice({ kind, params, senderName: sender }, locale) {
   const t = textsIn(locale);
-  const { amountCents, dueDate, startsAt, count, status } = params;
+  const { amountCents, dueDate, startsAt, formerStartsAt, publishedAt, buildingName, lotNumber, count, status } =
+    params;
+  const momentOf = (/** @type {string} */ instant) =>
+    t('notifications.moment', {
+      date: formatDay(instant, locale),
+      time: inParis(instant).format(t('notifications.timeFormat')),
+    });
+  const place = lotNumber ? t('notifications.place', { replace: params }) : buildingName;
   const words = CODED_PARAMS.filter((name) => name in params).map((name) => [
     name,
     t(`notifications.${name}.${params[name]}`),
@@ -28,12 +41,10 @@ export function writeNotice({ kind, params }, locale) {
     ...Object.fromEntries(words),
     amount: amountCents !== undefined && formatMoney(amountCents, locale),
     date: dueDate && formatDay(dueDate, locale),
-    moment:
-      startsAt &&
-      t('notifications.moment', {
-        date: formatDay(startsAt, locale),
-        time: inParis(startsAt).format(t('notifications.timeFormat')),
-      }),
+    moment: startsAt && momentOf(startsAt),
+    publicationMoment: publishedAt && momentOf(publishedAt),
+    formerMoment: formerStartsAt && momentOf(formerStartsAt),
+    origin: [place, sender].filter(Boolean).join(' · '),
   };
   const options = { count, context: status, replace };
   return { title: t(`notifications.${kind}.title`, options), body: t(`notifications.${kind}.body`, options) };

@@ -17,12 +17,15 @@ const params = {
   amountCents: 123_456,
   dueDate: '2027-01-05',
   startsAt: '2027-07-01T22:30:00.000Z',
+  formerStartsAt: '2027-06-01T16:00:00.000Z',
+  publishedAt: '2027-01-05T09:00:00.000Z',
   type: 'minutes',
   category: 'leak',
   reason: 'refund',
 };
 const variants = [
   { count: 3 },
+  ...['postponed', 'advanced', 'reopened'].map((status) => ({ status })),
   ...DOCUMENT_KINDS.map((type) => ({ type })),
   ...INCIDENT_CATEGORIES.map((category) => ({ category })),
   ...FLAG_KINDS.map((reason) => ({ reason })),
@@ -47,7 +50,7 @@ test('every kind has words for every code, in both languages', () => {
 test('each status has a title of its own', () => {
   const statusesByKind = {
     incidentStatusChanged: INCIDENT_STATUSES,
-    requestStatusChanged: ['submitted', 'in_progress', 'delivered', 'rejected'],
+    requestStatusChanged: ['submitted', 'in_progress', 'delivered', 'rejected', 'reopened'],
   };
   for (const [kind, statuses] of Object.entries(statusesByKind)) {
     for (const locale of LOCALES) {

@@ -2,14 +2,12 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { isMeetingOver } from '#domain/meetings';
 import { Banner } from '#src/components/basics/Banner';
 import { Row } from '#src/components/basics/Row';
-import { Section } from '#src/components/basics/Section';
-import { Text } from '#src/components/basics/Text';
 import { showErrorToast } from '#src/components/basics/Toast';
-import { space } from '#src/components/theme';
+import { Agenda } from './Agenda';
 import { MeetingPlate } from './MeetingPlate';
 
 /** @import { Meeting } from '#domain/schemas/meetings' */
@@ -40,26 +38,7 @@ export function MeetingDetails({ meeting }) {
           />
         )}
       </View>
-      <Section title={t('meetings.agenda')}>
-        <View role="list">
-          {agenda.map((item, index) => (
-            <View key={index} role="listitem" style={styles.item}>
-              <Text variant="strong" color="action" style={styles.number}>
-                {index + 1}
-              </Text>
-              <Text selectable style={styles.words}>
-                {item}
-              </Text>
-            </View>
-          ))}
-        </View>
-      </Section>
+      <Agenda title={t('meetings.agenda')} items={agenda} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { flexDirection: 'row', gap: space.m, paddingTop: space.m },
-  number: { minWidth: space.page, fontVariant: ['tabular-nums'] },
-  words: { flex: 1 },
-});

@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parisDateOf } from '#domain/dates';
-import { calendarEventOf, isMeetingOver } from '#domain/meetings';
+import { calendarEventOf, isMeetingOver, meetingMoveOf } from '#domain/meetings';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
@@ -11,7 +11,7 @@ import { Plate } from '#src/components/basics/Plate';
 import { showErrorToast } from '#src/components/basics/Toast';
 import { useOpenFileMutation } from '#src/redux/files';
 import { addToCalendar } from '#src/utils/device/calendar';
-import { formatDate, formatTime, formatWhen } from '#src/utils/format';
+import { formatDate, formatDateTime, formatTime, formatWhen } from '#src/utils/format';
 
 /** @import { Meeting } from '#domain/schemas/meetings' */
 /** @import { CalendarOutcome } from '#src/utils/device/calendar' */
@@ -45,7 +45,7 @@ function useAddToCalendar(meeting) {
 export function MeetingPlate({ meeting, overline }) {
   const { t } = useTranslation();
   const { add, isAdding, outcome } = useAddToCalendar(meeting);
-  const { startsAt, buildingName } = meeting;
+  const { startsAt, formerStartsAt, buildingName } = meeting;
   const isComing = !meeting.cancelledAt && !isMeetingOver(meeting, new Date());
   return (
     <Group>
@@ -56,6 +56,13 @@ export function MeetingPlate({ meeting, overline }) {
       >
         {isComing && <Button icon={CalendarPlus} label={t('meetings.addToCalendar')} isBusy={isAdding} onPress={add} />}
       </Plate>
+      {isComing && !!formerStartsAt && (
+        <Banner
+          tone="waiting"
+          title={t(`meetings.moved.${meetingMoveOf(meeting)}`)}
+          message={t('meetings.formerDate', { when: formatDateTime(formerStartsAt) })}
+        />
+      )}
       {outcome && (
         <Banner
           tone={outcome === 'refused' || outcome === 'noCalendar' ? 'waiting' : 'success'}

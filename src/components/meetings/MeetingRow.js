@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { isMeetingOver } from '#domain/meetings';
+import { isMeetingOver, meetingMoveOf } from '#domain/meetings';
 import { SmallPlate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
+import { Text } from '#src/components/basics/Text';
 import { formatDateTime, formatWhen } from '#src/utils/format';
 
 /**
@@ -13,7 +14,7 @@ import { formatDateTime, formatWhen } from '#src/utils/format';
  */
 export function MeetingRow({ meeting, badge, onPress }) {
   const { t } = useTranslation();
-  const { startsAt, cancelledAt } = meeting;
+  const { startsAt, formerStartsAt, cancelledAt } = meeting;
   return (
     <Row
       leading={
@@ -27,6 +28,11 @@ export function MeetingRow({ meeting, badge, onPress }) {
       detail={`${t(`meetings.kinds.${meeting.kind}`)}\n${formatDateTime(startsAt)}`}
       onPress={onPress}
     >
+      {!!formerStartsAt && !cancelledAt && (
+        <Text variant="detail" color="secondary">
+          {t(`meetings.movedFrom.${meetingMoveOf(meeting)}`, { when: formatDateTime(formerStartsAt) })}
+        </Text>
+      )}
       {badge ?? (!!cancelledAt && <StatusBadge tone="danger" label={t('meetings.cancelled')} />)}
     </Row>
   );

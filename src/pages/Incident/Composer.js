@@ -7,13 +7,14 @@ import { useSelector } from 'react-redux';
 import { MAX_MESSAGE_LENGTH } from '#domain/incidents';
 import { Banner } from '#src/components/basics/Banner';
 import { IconButton } from '#src/components/basics/IconButton';
+import { Text } from '#src/components/basics/Text';
 import { Input } from '#src/components/inputs/Input';
 import { size, space } from '#src/components/theme';
 import { postMessage, useThreadConnection } from '#src/redux/incidents/threadConnections';
 import { selectThread, textLeftUnsent } from '#src/redux/incidents/threads';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useAppDispatch } from '#src/redux/store';
-import { usePortal } from '#src/redux/users/session';
+import { usePortal, useUser } from '#src/redux/users/session';
 import { leaveFocusProps } from '#src/utils/device/input/pointer';
 import { guardUnload } from '#src/utils/device/runtime/unload';
 import { describeError, describeFieldError } from '#src/utils/errors';
@@ -57,6 +58,7 @@ export function Composer({ incident }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const obstacle = useObstacle(incident);
+  const reopens = useUser().role === 'coowner' && incident.status === 'resolved' && !obstacle;
   const [text, setText] = useTypedText(incident.id);
   // A double tap sends the same id twice, and so one message.
   const [messageId, setMessageId] = useState(newId);
@@ -80,6 +82,11 @@ export function Composer({ incident }) {
           icon={obstacle === 'chat_offline' ? WifiOff : undefined}
           message={describeError({ code: obstacle })}
         />
+      )}
+      {reopens && (
+        <Text variant="detail" color="secondary">
+          {t('incidents.thread.reopens')}
+        </Text>
       )}
       {(obstacle !== 'thread_closed' || body !== '') && (
         <View style={styles.line}>

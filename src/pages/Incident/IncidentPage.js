@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { dataOf, PendingState, useRefreshOnReturn } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
@@ -10,7 +11,7 @@ import { Thread } from './Thread';
 /** @param {import('#src/utils/navigation').PageProps<'Incident'>} props */
 export default function IncidentPage({ route }) {
   const { t } = useTranslation();
-  const query = useIncident(route.params.incidentId);
+  const query = useIncident(route.params.incidentId, { isTalking: useIsFocused() });
   const incident = dataOf(query);
   useRefreshOnReturn(query);
 

@@ -7,7 +7,7 @@ import { Group } from '#src/components/basics/Group';
 import { Text } from '#src/components/basics/Text';
 import { showErrorToast } from '#src/components/basics/Toast';
 import { IncidentPhotos } from '#src/components/incidents/IncidentPhotos';
-import { useEmergencyContact } from '#src/redux/buildings/contacts';
+import { useEmergencyContact } from '#src/components/incidents/useEmergencyContact';
 import { useUser } from '#src/redux/users/session';
 import { dial } from '#src/utils/device/dialler';
 import { formatDateTime } from '#src/utils/format';

@@ -11,6 +11,7 @@ import { usePageColumn } from '#src/components/page/Screen';
 import { space } from '#src/components/theme';
 import { Report } from './Report';
 import { ThreadEntry } from './ThreadEntry';
+import { useMarkThreadRead } from './useMarkThreadRead';
 import { useThreadEntries } from './useThreadEntries';
 
 /** @import { NativeScrollEvent, NativeSyntheticEvent } from 'react-native' */
@@ -27,6 +28,7 @@ const renderEntry = (/** @type {{ item: Entry }} */ { item }) => <ThreadEntry en
 export function Thread({ incident }) {
   const { t } = useTranslation();
   const { entries, stored } = useThreadEntries(incident.id);
+  useMarkThreadRead(incident, entries);
   const list = useRef(/** @type {FlatList<Entry> | null} */ (null));
   const view = useRef({ offset: 0, contentHeight: 0, isFollowing: true, lastId: '' });
 

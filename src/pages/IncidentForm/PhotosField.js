@@ -17,19 +17,24 @@ import { newId } from '#src/utils/ids';
 export function PhotosField({ limit, isBusy, onBusyChange }) {
   const { t } = useTranslation();
   const field = useFormField('photos');
-  const [problem, setProblem] = useState(/** @type {unknown} */ (null));
+  const [problems, setProblems] = useState(/** @type {string[]} */ ([]));
   /** @type {import('#src/redux/incidents/draftActions').DraftPhoto[]} */
   const photos = field.value;
   const room = limit - photos.length;
 
-  /** @param {() => Promise<string[]>} pick */
+  /** @param {() => Promise<import('#src/utils/device/photoPicker').PickedPhotos>} pick */
   async function add(pick) {
-    setProblem(null);
+    setProblems([]);
     onBusyChange(true);
     try {
-      field.onChange([...photos, ...(await pick()).map((uri) => ({ id: newId(), uri }))]);
+      const { uris, unreadable, surplus } = await pick();
+      field.onChange([...photos, ...uris.map((uri) => ({ id: newId(), uri }))]);
+      setProblems([
+        ...(unreadable > 0 ? [t('incidents.photos.unreadable', { count: unreadable })] : []),
+        ...(surplus > 0 ? [t('incidents.photos.surplus', { count: surplus })] : []),
+      ]);
     } catch (error) {
-      setProblem(error);
+      setProblems([describeError(error)]);
     } finally {
       onBusyChange(false);
     }
@@ -72,7 +77,12 @@ export function PhotosField({ limit, isBusy, onBusyChange }) {
           />
         </Group>
       )}
-      {!!problem && <Banner tone="waiting" message={`${describeError(problem)} ${t('incidents.photos.notNeeded')}`} />}
+      {problems.length > 0 && (
+        <Banner
+          tone="waiting"
+          message={[...problems, ...(photos.length === 0 ? [t('incidents.photos.notNeeded')] : [])].join(' ')}
+        />
+      )}
     </Labelled>
   );
 }

@@ -29,14 +29,16 @@ const ICON_BY_TARGET = {
   call: Euro,
   deletionRequest: UserX,
   document: FileText,
+  documentList: FileText,
   documentRequest: FileText,
   incident: Wrench,
   meeting: CalendarDays,
   payment: Euro,
+  requestList: FileText,
 };
 
-/** @param {{ notification: Notification, onOpen: () => void, onMarkRead: () => void, canMarkRead: boolean }} props */
-export function NotificationRow({ notification, onOpen, onMarkRead, canMarkRead }) {
+/** @param {{ notification: Notification, onOpen: () => void, onMarkRead: () => void }} props */
+export function NotificationRow({ notification, onOpen, onMarkRead }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { kind, targetType, title, body, read, createdAt } = notification;
@@ -55,14 +57,7 @@ export function NotificationRow({ notification, onOpen, onMarkRead, canMarkRead 
       trailingIcon={read ? undefined : null}
       onPress={onOpen}
       actions={
-        !read && (
-          <IconButton
-            icon={MailOpen}
-            label={t('notifications.markRead', { title })}
-            disabled={!canMarkRead}
-            onPress={onMarkRead}
-          />
-        )
+        !read && <IconButton icon={MailOpen} label={t('notifications.markRead', { title })} onPress={onMarkRead} />
       }
     >
       <Text variant={read ? 'detail' : 'label'} color={read ? 'secondary' : 'action'}>

@@ -8,11 +8,12 @@ import { showErrorToast } from '#src/components/basics/Toast';
 import { PagedList } from '#src/components/lists/PagedList';
 import { Screen } from '#src/components/page/Screen';
 import {
+  readNotice,
   useGetNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
-  useMarkNotificationReadMutation,
 } from '#src/redux/notifications';
 import { useIsOnline } from '#src/redux/offline/connection';
+import { useAppDispatch } from '#src/redux/store';
 import { useUser } from '#src/redux/users/session';
 import { NotificationRow } from './NotificationRow';
 
@@ -24,13 +25,13 @@ export default function NotificationsPage({ onOpen }) {
   const { role } = useUser();
   const isOnline = useIsOnline();
   const query = useGetNotificationsInfiniteQuery();
-  const [markRead] = useMarkNotificationReadMutation();
+  const dispatch = useAppDispatch();
   const [markAllRead, { isLoading: isMarkingAll }] = useMarkAllNotificationsReadMutation();
   const count = /** @type {NotificationPage | undefined} */ (query.data?.pages[0])?.unreadCount ?? 0;
   const countText = t(count < UNREAD_COUNT_LIMIT ? 'notifications.unreadCount' : 'notifications.manyUnread', { count });
 
   const open = (/** @type {Notification} */ notification) => {
-    if (!notification.read) markRead(notification.id);
+    if (!notification.read) dispatch(readNotice(notification.id));
     onOpen(notification);
   };
 
@@ -64,9 +65,8 @@ export default function NotificationsPage({ onOpen }) {
         renderItem={(notification) => (
           <NotificationRow
             notification={notification}
-            canMarkRead={isOnline}
             onOpen={() => open(notification)}
-            onMarkRead={() => markRead(notification.id).unwrap().catch(showErrorToast)}
+            onMarkRead={() => dispatch(readNotice(notification.id))}
           />
         )}
       />

@@ -12,12 +12,12 @@ import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { dataOf } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { nameOf, TenantRow } from '#src/components/tenants/TenantRow';
 import { useMyLots } from '#src/redux/home';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useGetTenantsInfiniteQuery, useRemoveTenantMutation } from '#src/redux/tenants';
 import { formatLotInBuilding } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
-import { nameOf, TenantRow } from './TenantRow';
 
 /** @import { Tenant } from '#domain/schemas/tenants' */
 

@@ -1,5 +1,4 @@
-import { pickEmergencyContact } from '#domain/contacts';
-import { api, AS_LOADED, OFFLINE, pagedList } from '#src/redux/api';
+import { api, OFFLINE, pagedList } from '#src/redux/api';
 
 /** @import { Page } from '#domain/schemas/common' */
 /** @import { Contact, ContactChanges, NewContact } from '#domain/schemas/contacts' */
@@ -55,12 +54,3 @@ export const {
     ),
   }),
 });
-
-/**
- * The number to give for an urgent incident in a building. It is there offline too.
- * @param {string | null | undefined} buildingId
- */
-export function useEmergencyContact(buildingId) {
-  const { data } = useGetMyContactsQuery(undefined, AS_LOADED);
-  return pickEmergencyContact(data?.items ?? [], buildingId);
-}

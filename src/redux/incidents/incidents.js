@@ -9,6 +9,9 @@ import { useListedMeanwhile } from '#src/redux/offline/listed';
 /** Someone else can file or move an incident while a page that shows it stays open. */
 export const WHILE_IN_VIEW = { pollingInterval: 30_000, skipPollingIfUnfocused: true };
 
+/** Rocket.Chat's stream carries the messages alone: the status and the photos have to be asked for. */
+const WHILE_TALKING = { ...WHILE_IN_VIEW, pollingInterval: 3000 };
+
 /** Enough for a shrunken photo on a very slow line. After that, trying again is quicker than waiting. */
 const PHOTO_TIMEOUT_MS = 3 * 60_000;
 
@@ -42,6 +45,9 @@ export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents'] })
     ),
     moveIncident: /** @type {MutationEndpoint<Incident, { id: string, status: IncidentStatus }>} */ (
       build.mutation({ query: ({ id, status }) => ({ url: pathOf(id), method: 'PATCH', body: { status } }) })
+    ),
+    readThread: /** @type {MutationEndpoint<null, { id: string, lastMessageAt?: string }>} */ (
+      build.mutation({ query: ({ id, ...body }) => ({ url: `${pathOf(id)}/read`, method: 'POST', body }) })
     ),
     joinThread: /** @type {MutationEndpoint<ThreadAccess, { id: string, hasToken: boolean }>} */ (
       build.mutation({
@@ -83,7 +89,11 @@ export const moveIncident = (id, status) => async (dispatch) =>
 /**
  * One incident, kept fresh. Until it is loaded, the list's copy stands in: at once, and offline too.
  * @param {string} id
- * @param {{ skip?: boolean }} [options]
+ * @param {{ skip?: boolean, isTalking?: boolean }} [options] `isTalking` while its thread is on screen.
  */
-export const useIncident = (id, options) =>
-  useListedMeanwhile(incidentsApi.useGetIncidentQuery(id, { ...WHILE_IN_VIEW, ...options }), 'getMyIncidents', id);
+export const useIncident = (id, { skip, isTalking } = {}) =>
+  useListedMeanwhile(
+    incidentsApi.useGetIncidentQuery(id, { ...(isTalking ? WHILE_TALKING : WHILE_IN_VIEW), skip }),
+    'getMyIncidents',
+    id,
+  );

@@ -5,12 +5,13 @@ import ContactsPrefetch from './ContactsPrefetch';
 import DocumentsPrefetch from './DocumentsPrefetch';
 import DraftSender from './DraftSender';
 import MeetingsPrefetch from './MeetingsPrefetch';
+import NoticeWatcher from './NoticeWatcher';
 import OutboxSender from './OutboxSender';
 import PaymentsWatcher from './PaymentsWatcher';
 import PerformanceReporter from './PerformanceReporter';
 import PushListener from './PushListener';
 
-const FOR_EVERYONE = [OutboxSender, PushListener, PerformanceReporter];
+const FOR_EVERYONE = [OutboxSender, PushListener, NoticeWatcher, PerformanceReporter];
 const FOR_COOWNERS = [
   ContactsPrefetch,
   MeetingsPrefetch,

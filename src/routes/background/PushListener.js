@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { api } from '#src/redux/api';
-import { useGetNotificationsInfiniteQuery, useMarkNotificationReadMutation } from '#src/redux/notifications';
+import { readNotice } from '#src/redux/notifications';
 import { usePromptForPushMutation, useSyncPushQuery } from '#src/redux/push';
 import { useAppDispatch } from '#src/redux/store';
 import { useUser } from '#src/redux/users/session';
@@ -8,14 +8,12 @@ import { onSessionEnd } from '#src/redux/users/signOut';
 import { openNotificationTarget } from '#src/routes/notificationLinks';
 import { forgetPushToken, listenToPushes } from '#src/utils/device/push';
 
-/** While someone is signed in: registers the device, follows tapped pushes, and keeps the list saved for offline. */
+/** While someone is signed in: registers the device and follows tapped pushes. */
 export default function PushListener() {
   const dispatch = useAppDispatch();
   const { role } = useUser();
   const [prompt] = usePromptForPushMutation();
-  const [markRead] = useMarkNotificationReadMutation();
   useSyncPushQuery();
-  useGetNotificationsInfiniteQuery();
 
   useEffect(() => void prompt(), [prompt]);
   useEffect(() => onSessionEnd(forgetPushToken), []);
@@ -24,14 +22,14 @@ export default function PushListener() {
     () =>
       listenToPushes({
         onTap(push) {
-          markRead(push.notificationId);
+          dispatch(readNotice(push.notificationId));
           openNotificationTarget(role, push);
         },
         // Any page on show may be out of date, as after a spell in the background.
         onReceive: () => dispatch(api.internalActions.onFocus()),
         onNewToken: () => dispatch(api.util.invalidateTags(['Push'])),
       }),
-    [dispatch, markRead, role],
+    [dispatch, role],
   );
 
   return null;

@@ -25,6 +25,10 @@ export default {
         removeSpoken: 'Retirer la photo {{number}}',
         enlarge: 'Agrandir la photo {{number}}',
         download: 'Télécharger la photo',
+        unreadable_one: 'Un fichier n’est pas une photo lisible : il n’a pas été ajouté.',
+        unreadable_other: '{{count}} fichiers ne sont pas des photos lisibles : ils n’ont pas été ajoutés.',
+        surplus_one: 'Une photo de trop n’a pas été ajoutée.',
+        surplus_other: '{{count}} photos de trop n’ont pas été ajoutées.',
         notNeeded: 'Vous pouvez envoyer la demande sans photo.',
       },
       confirmation: {
@@ -113,6 +117,10 @@ export default {
         removeSpoken: 'Remove photo {{number}}',
         enlarge: 'Enlarge photo {{number}}',
         download: 'Download the photo',
+        unreadable_one: 'One file is not a readable photo, and was not added.',
+        unreadable_other: '{{count}} files are not readable photos, and were not added.',
+        surplus_one: 'One photo over the limit was not added.',
+        surplus_other: '{{count}} photos over the limit were not added.',
         notNeeded: 'You can send the request without photos.',
       },
       confirmation: {

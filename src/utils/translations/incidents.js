@@ -9,6 +9,7 @@ export default {
       noLots: 'Vous pourrez signaler un incident dès qu’un lot sera rattaché à votre compte.',
       inDanger: 'Feu, odeur de gaz ou personne en danger : appelez d’abord le 112.',
       erased: 'Description effacée à la demande de son auteur.',
+      unanswered: 'Attend une réponse',
       categories: INCIDENT_CATEGORY_NAMES.fr,
       urgencies: { normal: 'Normal', urgent: 'Urgent' },
       statuses: {
@@ -43,6 +44,7 @@ export default {
           message: 'Il n’a pas été envoyé, et son texte sera perdu.',
           confirm: 'Supprimer le message',
         },
+        reopens: 'Le problème persiste ? Écrivez-le ici : votre message rouvre la demande.',
         yourMessage: 'Votre message',
         send: 'Envoyer le message',
       },
@@ -89,6 +91,7 @@ export default {
       noLots: 'You can report an incident as soon as a lot is linked to your account.',
       inDanger: 'Fire, a smell of gas or someone in danger: call 112 first.',
       erased: 'Description erased at its author’s request.',
+      unanswered: 'Awaiting a reply',
       categories: INCIDENT_CATEGORY_NAMES.en,
       urgencies: { normal: 'Normal', urgent: 'Urgent' },
       statuses: {
@@ -123,6 +126,7 @@ export default {
           message: 'It was not sent, and its text will be lost.',
           confirm: 'Delete the message',
         },
+        reopens: 'Still not fixed? Say so here: your message reopens the request.',
         yourMessage: 'Your message',
         send: 'Send the message',
       },

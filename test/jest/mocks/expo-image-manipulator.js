@@ -1,16 +1,22 @@
+import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { device, pathOf } from '#test/jest/device.js';
 
-export const SaveFormat = { JPEG: 'jpeg' };
+export const SaveFormat = { JPEG: 'jpeg', WEBP: 'webp' };
 
-/** Saves the picture to the cache as it is. */
+/** Saves the picture to the cache as it is, under the format's extension. Plain text is no picture. */
 export const ImageManipulator = {
   manipulate(uri) {
-    async function saveAsync() {
-      const path = `/cache/ImageManipulator/${randomUUID()}.jpg`;
-      device.files.set(path, device.files.get(pathOf(uri)));
+    const content = device.files.get(pathOf(uri));
+    async function saveAsync({ format }) {
+      const path = `/cache/ImageManipulator/${randomUUID()}.${format}`;
+      device.files.set(path, content);
       return { uri: `file://${path}` };
     }
-    return { resize() {}, release() {}, renderAsync: async () => ({ saveAsync, release() {} }) };
+    async function renderAsync() {
+      if (Buffer.from(content).every((byte) => byte < 0x80)) throw new Error('Could not load the image');
+      return { saveAsync, release() {} };
+    }
+    return { resize() {}, release() {}, renderAsync };
   },
 };

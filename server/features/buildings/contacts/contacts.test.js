@@ -57,14 +57,15 @@ test('a repeated create makes one contact', async () => {
   assert.equal((await readAllPages(t.staff, '/contacts')).length, 1);
 });
 
-test("the emergency number is the building's, else the firm's, and a public service only as a last resort", async () => {
+test("the emergency number is the building's, else the firm's, and never a public service", async () => {
   const { id: buildingId } = await t.createBuilding();
   const pick = async () => pickEmergencyContact((await t.staff.ok.get('/contacts')).items, buildingId);
   await add({ category: 'emergency', buildingId: (await t.createBuilding()).id });
   await add({ category: 'manager', buildingId });
+  for (const phone of ['18', '112']) await add({ category: 'emergency', phone, buildingId });
   assert.equal(await pick(), null);
 
-  for (const better of [{ phone: '18' }, {}, { buildingId }]) {
+  for (const better of [{}, { buildingId }]) {
     const contact = await add({ category: 'emergency', ...better });
     assert.deepEqual(await pick(), contact);
   }

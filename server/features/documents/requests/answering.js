@@ -1,6 +1,6 @@
 import { rejectionRules } from '#domain/documents.js';
 import { receiveDocument } from '#server/features/documents/upload.js';
-import { notify } from '#server/features/notifications/index.js';
+import { notify, withdrawNotices } from '#server/features/notifications/index.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
 import { assertRequestAllows, lockRequestFor, requireRequest } from './queries.js';
 
@@ -19,19 +19,21 @@ import { assertRequestAllows, lockRequestFor, requireRequest } from './queries.j
  * @param {{ id: string, status: RequestStatus, documentId?: string | null, staffMessage?: string }} change
  */
 async function changeStatus(trx, portal, user, { id, ...change }) {
-  const { holdingId, type } = await trx
+  await trx
     .updateTable('documentRequests')
     .set({ ...change, updatedAt: portal.now() })
     .where('id', '=', id)
-    .returning(['holdingId', 'type'])
-    .executeTakeFirstOrThrow();
+    .execute();
+  const { holdingId, type, buildingName, lotNumber } = await requireRequest(trx, user, id);
+  const isAnswerWithdrawn = change.documentId === null;
+  if (isAnswerWithdrawn) await withdrawNotices(trx, { targetType: 'documentRequest', targetId: id }, 'delivered');
   await notify(trx, portal, {
     kind: 'requestStatusChanged',
     to: { holdingIds: [holdingId] },
     exceptUserId: user.id,
     targetType: 'documentRequest',
     targetId: id,
-    params: { type, status: change.status },
+    params: { type, buildingName, lotNumber, status: isAnswerWithdrawn ? 'reopened' : change.status },
   });
 }
 

@@ -59,6 +59,7 @@ export async function submitRequest(trx, portal, user, { id = randomUUID(), lotI
   await notify(trx, portal, {
     kind: 'requestSubmitted',
     to: { staff: true },
+    senderId: user.id,
     targetType: 'documentRequest',
     targetId: id,
     params: { type, buildingName: request.buildingName, lotNumber: request.lotNumber },
@@ -86,11 +87,22 @@ export async function editRequest(trx, portal, user, id, changes) {
 
 /**
  * @param {Db} trx
+ * @param {Portal} portal
  * @param {Viewer} user
  * @param {string} id
  */
-export async function withdrawRequest(trx, user, id) {
-  await lockRequestFor(trx, user, id, 'withdraw');
+export async function withdrawRequest(trx, portal, user, id) {
+  const { type, buildingId, buildingName, lotNumber } = await lockRequestFor(trx, user, id, 'withdraw');
   await trx.deleteFrom('documentRequests').where('id', '=', id).execute();
-  await withdrawNotices(trx, { targetType: 'documentRequest', targetId: id });
+  const target = /** @type {const} */ ({ targetType: 'documentRequest', targetId: id });
+  await notify(trx, portal, {
+    kind: 'requestWithdrawn',
+    to: { toldOf: target },
+    exceptUserId: user.id,
+    senderId: user.id,
+    targetType: 'requestList',
+    targetId: buildingId,
+    params: { type, buildingName, lotNumber },
+  });
+  await withdrawNotices(trx, target);
 }

@@ -60,7 +60,7 @@ export function requestRoutes(app, portal) {
       schema: { summary: 'Withdraw an open request', params: IdParams, response: { 204: NoContent } },
     },
     async ({ user, params }, reply) => {
-      await db.transaction().execute((trx) => withdrawRequest(trx, user, params.id));
+      await db.transaction().execute((trx) => withdrawRequest(trx, portal, user, params.id));
       return reply.status(204).send(null);
     },
   );

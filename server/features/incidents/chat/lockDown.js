@@ -1,7 +1,10 @@
 /** @import { Chat } from '#server/gateways/chat.js' */
 /** @import { Permission, SettingValue } from '#server/gateways/chatWorkspace.js' */
 
-/** All that the `user` role keeps. Naming what stays also covers the permissions that later versions add. */
+/**
+ * All that the `user` role keeps. Naming what stays also covers the permissions that later versions add.
+ * Without `view-d-room`, the list of users is refused whatever the settings.
+ */
 const USER_PERMISSIONS = ['view-p-room', 'view-history'];
 
 /** No role has it by default, and taking a seller out of a room needs it. */
@@ -15,7 +18,6 @@ const PRESENCE_SETTING = 'Presence_broadcast_disabled';
  * @type {Record<string, SettingValue>}
  */
 const LOCKED_SETTINGS = {
-  'API_Apply_permission_view-outside-room_on_users-list': true,
   [PRESENCE_SETTING]: true,
   Accounts_RegistrationForm: 'Disabled',
   Accounts_PasswordReset: false,

@@ -1,10 +1,10 @@
 import { Type } from 'typebox';
-import { IdParams, Instant, PageOf, PageQuery, Text } from '#domain/schemas/common.js';
-import { Message, ThreadAccess, ThreadRequest } from '#domain/schemas/incidents.js';
+import { IdParams, Instant, NoContent, PageOf, PageQuery, Text } from '#domain/schemas/common.js';
+import { Message, ThreadAccess, ThreadReading, ThreadRequest } from '#domain/schemas/incidents.js';
 import { requireIncident } from '#server/features/incidents/queries.js';
 import { ApiError } from '#server/http/errors.js';
 import { joinThread } from './joinThread.js';
-import { listMessages, storeMessage } from './messages.js';
+import { listMessages, readThread, storeMessage } from './messages.js';
 import { isFromChat } from './webhook.js';
 
 /** @import { App } from '#server/http/fastify.js' */
@@ -47,6 +47,22 @@ export function chatRoutes(app, portal) {
     async ({ user, params, query }) => {
       await requireIncident(portal.db, user, params.id);
       return listMessages(portal.db, params.id, query);
+    },
+  );
+
+  app.post(
+    '/incidents/:id/read',
+    {
+      schema: {
+        summary: 'Mark your notifications of an incident as read, up to the last message that you saw',
+        params: IdParams,
+        body: ThreadReading,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ user, params, body }, reply) => {
+      await portal.db.transaction().execute((trx) => readThread(trx, user, { ...body, incidentId: params.id }));
+      return reply.status(204).send(null);
     },
   );
 

@@ -14,6 +14,7 @@ import { Section } from '#src/components/basics/Section';
 import { ownerOf } from '#src/components/buildings/LotRow';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
+import { LotTenants } from '#src/components/tenants/LotTenants';
 import { useGetStaffLotQuery } from '#src/redux/buildings/buildings';
 import { formatDate, formatFloor, formatLot, formatNumber } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
@@ -85,6 +86,7 @@ export default function StaffLotPage({ route }) {
               </>
               <>
                 <LotLinks lot={lot} />
+                <LotTenants lotId={lot.id} />
                 {lot.pastOwners.length > 0 && (
                   <Section title={t('staff.lot.pastOwners')}>
                     {lot.pastOwners.map((past) => (

@@ -12,17 +12,18 @@ import { DateField } from '#src/components/form/DateField';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
 import { useFormValue } from '#src/components/form/useFormField';
+import { Agenda } from '#src/components/meetings/Agenda';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useCorrectMeetingMutation, useGetMeetingQuery, usePublishMeetingMutation } from '#src/redux/meetings';
 import { newId } from '#src/utils/ids';
 import { useExits } from '#src/utils/navigation';
-import { agendaOf } from './agendaOf';
+import { agendaOf, textOfAgenda } from './agendaOf';
 
 /** @import { Meeting, NewMeeting } from '#domain/schemas/meetings' */
 
 /**
- * In the form, the start is what Paris clocks show, and the agenda has one item a line.
+ * In the form, the start is what Paris clocks show, and the agenda is one text.
  * @typedef {Omit<NewMeeting, 'agenda'> & { agenda?: string }} MeetingValues
  */
 
@@ -42,7 +43,7 @@ const toValues = ({ buildingId, kind, startsAt, location, videoUrl, agenda }) =>
   location,
   videoUrl,
   startsAt: inParis(startsAt).format('YYYY-MM-DDTHH:mm'),
-  agenda: agenda.join('\n'),
+  agenda: textOfAgenda(agenda),
 });
 
 function ShortNoticeWarning() {
@@ -60,6 +61,12 @@ function ShortNoticeWarning() {
       />
     )
   );
+}
+
+function AgendaPreview() {
+  const { t } = useTranslation();
+  const agenda = agendaOf(useFormValue('agenda') ?? '');
+  return agenda.length > 0 && <Agenda title={t('meetings.staff.agendaPreview')} items={agenda} />;
 }
 
 /** @param {{ buildingId?: string, meeting?: Meeting, onSaved: (meetingId: string) => void }} props */
@@ -100,6 +107,7 @@ function MeetingForm({ buildingId, meeting, onSaved }) {
       <TextField name="location" label={t('meetings.place')} hint={t('meetings.staff.placeHint')} />
       <TextField name="videoUrl" kind="url" isOptional label={t('meetings.staff.videoUrl')} />
       <TextField name="agenda" multiline label={t('meetings.agenda')} hint={t('meetings.staff.agendaHint')} />
+      <AgendaPreview />
       <Banner message={t(meeting ? 'meetings.staff.correctionNote' : 'meetings.staff.publicationNote')} />
     </Form>
   );

@@ -15,7 +15,7 @@ import { openPage } from '#src/utils/navigation';
 
 export const nameOf = (/** @type {Tenant} */ { firstName, lastName }) => `${firstName} ${lastName}`;
 
-/** @param {{ tenant: Tenant, onRemove: () => void }} props */
+/** @param {{ tenant: Tenant, onRemove?: () => void }} props Without `onRemove`, the tenant can only be read and called. */
 export function TenantRow({ tenant, onRemove }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -43,20 +43,24 @@ export function TenantRow({ tenant, onRemove }) {
             onPress={() => dial(phone).catch(showErrorToast)}
           />
         )}
-        <Button
-          isCompact
-          variant="secondary"
-          {...labels(t('common.edit'))}
-          disabled={!isOnline}
-          onPress={() => openPage('TenantForm', { lotId, tenantId: id })}
-        />
-        <Button
-          isCompact
-          variant="quietDanger"
-          {...labels(t('common.delete'))}
-          disabled={!isOnline}
-          onPress={onRemove}
-        />
+        {onRemove && (
+          <>
+            <Button
+              isCompact
+              variant="secondary"
+              {...labels(t('common.edit'))}
+              disabled={!isOnline}
+              onPress={() => openPage('TenantForm', { lotId, tenantId: id })}
+            />
+            <Button
+              isCompact
+              variant="quietDanger"
+              {...labels(t('common.delete'))}
+              disabled={!isOnline}
+              onPress={onRemove}
+            />
+          </>
+        )}
       </Group>
     </Row>
   );
