@@ -3,8 +3,7 @@ import { sql } from 'kysely';
 import isPlainObject from 'lodash/isPlainObject.js';
 import { ID_PATTERN } from '#domain/schemas/common.js';
 import { waitForTurn } from '#server/waitForTurn.js';
-import { Conflict } from './conflict.js';
-import { ApiError } from './errors.js';
+import { ApiError, Conflict } from './errors.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Tables } from '#server/db/tables/index.js' */

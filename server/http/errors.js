@@ -24,6 +24,19 @@ export class ApiError extends Error {
   }
 }
 
+/** A 409 that says what the server has, so that the person can be shown it. */
+export class Conflict extends ApiError {
+  /**
+   * @param {string} code
+   * @param {string} message
+   * @param {{ saved?: object, current?: object }} state `saved` is what the route would have answered.
+   */
+  constructor(code, message, state) {
+    super(409, code, message);
+    this.state = state;
+  }
+}
+
 /**
  * Also the answer for someone else's record, which must look the same as a missing one.
  * @param {string} subject
@@ -114,6 +127,16 @@ function toFailure(error) {
 }
 
 /**
+ * A saved record goes through the route's own schema, which drops the columns that the API does not show.
+ * @param {Conflict} conflict
+ * @param {FastifyReply} reply
+ */
+function stateOf({ state: { saved, current } }, reply) {
+  const [success] = Object.keys(reply.routeOptions.schema?.response ?? {});
+  return { saved: saved && JSON.parse(String(reply.serializeInput({ ...saved }, success))), current };
+}
+
+/**
  * @param {FastifyError} error
  * @param {FastifyRequest} request
  * @param {FastifyReply} reply
@@ -126,5 +149,5 @@ export function replyWithError(error, request, reply) {
     .status(status)
     .type('application/json')
     .removeHeader('content-disposition')
-    .send({ code, message, fields });
+    .send({ code, message, fields, ...(error instanceof Conflict && stateOf(error, reply)) });
 }

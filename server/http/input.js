@@ -1,6 +1,5 @@
 import { Ajv } from 'ajv';
 import addFormats from 'ajv-formats';
-import { replyWithConflict } from './conflict.js';
 import { ApiError } from './errors.js';
 
 /** @import { App } from './fastify.js' */
@@ -37,8 +36,6 @@ export function checkInput(app) {
   const bodies = createAjv(false);
   const addresses = createAjv(true);
   app.setValidatorCompiler(({ schema, httpPart }) => (httpPart === 'body' ? bodies : addresses).compile(schema));
-
-  app.setErrorHandler(replyWithConflict);
 
   // Many clients name a content type even when they send no body.
   app.addHook('onRequest', ({ headers }, _reply, done) => {

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import pick from 'lodash/pick.js';
 import { completeDeletion } from '#server/features/privacy/personalData.js';
+import { createPhoto, fileIncident } from '#test/support/incidents.js';
+import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';
 import { contactFields, pdfFile, tenantFields } from '#test/support/records.js';
 
@@ -36,6 +38,16 @@ const CREATES = {
     { ...SALE, email: 'faute@example.com' },
     { email: 'zoe@example.com' },
   ],
+  invitation: ({ lot }) => [
+    staff,
+    '/invitations',
+    { email: 'leo@exemple.fr', lotIds: [lot.id] },
+    { email: 'lea@exemple.fr' },
+  ],
+  async payment({ lot }) {
+    const { id } = await moneySteps(t).issue(lot);
+    return [staff, '/payments', { callIds: [id], method: 'transfer' }, { method: 'cheque' }];
+  },
   contact: () => [staff, '/contacts', contactFields(), { label: 'Loge' }],
   call: ({ lot }) => [staff, '/calls', { lotId: lot.id, label: 'Clé', amountCents: 900, dueDate }, { amountCents: 90 }],
   batch: ({ lot: { buildingId } }) => [
@@ -71,6 +83,15 @@ test("an upload's bytes and destination are its content", async () => {
     const { status, body } = await staff.upload(`/documents?id=${id}&${to}`, file);
     assert.deepEqual([status, body.saved], [409, first]);
   }
+});
+
+test("a photo's id stands for one picture", async () => {
+  const owner = await t.createOwner();
+  const path = `/incidents/${(await fileIncident(owner)).id}/photos?id=${randomUUID()}`;
+  const first = await owner.ok.upload(path, await createPhoto());
+  assert.deepEqual(await owner.ok.upload(path, await createPhoto()), first);
+  const { status, body } = await owner.upload(path, await createPhoto({ background: 'red' }));
+  assert.deepEqual([status, body.saved], [409, first]);
 });
 
 test('a create is compared with what was first sent, not with the record as edited since', async () => {

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
-import { Conflict } from './conflict.js';
+import { Conflict } from './errors.js';
 
 /** @returns {Record<string, unknown>} */
 const asShown = (/** @type {object} */ record) => JSON.parse(JSON.stringify(record));

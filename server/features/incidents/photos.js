@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '#domain/incidents.js';
 import { ID_PATTERN } from '#domain/schemas/common.js';
 import { holdingVisibleTo } from '#server/features/buildings/index.js';
+import { idTaken, isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, invalidFields, notFound } from '#server/http/errors.js';
 import { openUpload } from '#server/http/files.js';
 import { preparePhoto } from './preparePhoto.js';
@@ -13,29 +14,25 @@ import { lockIncident, requireIncident } from './queries.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * False when the incident already has this photo. Throws when it cannot be added.
  * @param {{ userId: string | null, photoIds: string[] }} incident
  * @param {SignedInUser} user
  * @param {string | undefined} photoId Undefined while it is not known yet.
  */
-function needsPhoto({ userId, photoIds }, user, photoId) {
+function assertTakesPhoto({ userId, photoIds }, user, photoId) {
   if (userId !== user.id) throw new ApiError(409, 'not_reporter', 'Only whoever filed an incident adds photos to it.');
-  if (photoId === undefined) return true;
-  if (photoIds.includes(photoId.toLowerCase())) return false;
-  if (photoIds.length < MAX_PHOTOS) return true;
+  if (photoId === undefined || photoIds.includes(photoId.toLowerCase()) || photoIds.length < MAX_PHOTOS) return;
   throw new ApiError(409, 'too_many_photos', `An incident has at most ${MAX_PHOTOS} photos.`);
 }
 
 /**
- * Resolves to the incident with its photos. Sending the same id again, in the address or in the form, adds nothing.
+ * Resolves to the incident with its photos. The photo's id comes in the address or in the form.
  * @param {Portal} portal
  * @param {FastifyRequest} request
  * @param {{ incidentId: string, id?: string }} address
  */
 export async function addPhoto({ db, storage }, request, { incidentId, id }) {
   const { user } = request;
-  const incident = await requireIncident(db, user, incidentId);
-  if (!needsPhoto(incident, user, id)) return incident;
+  assertTakesPhoto(await requireIncident(db, user, incidentId), user, id);
   const { stream, readFields } = await openUpload(request, { maxBytes: MAX_PHOTO_BYTES });
   const { full, thumbnail } = await preparePhoto(storage, stream);
   const photoId = id ?? readFields().id ?? randomUUID();
@@ -48,7 +45,13 @@ export async function addPhoto({ db, storage }, request, { incidentId, id }) {
     return await db.transaction().execute(async (trx) => {
       // Another upload may have finished while this one was on its way.
       const current = await lockIncident(trx, user, incidentId);
-      if (!needsPhoto(current, user, photoId)) return current;
+      assertTakesPhoto(current, user, photoId);
+      const content = { incidentId, picture: createHash('sha256').update(full).digest('hex') };
+      const creation = { id: photoId, userId: user.id, content, read: async () => current };
+      if (await isAlreadyCreated(trx, { table: 'incidentPhotos', ...creation })) {
+        if (current.photoIds.includes(photoId.toLowerCase())) return current;
+        throw idTaken();
+      }
       const [fileKey, thumbnailFileKey] = unusedKeys;
       await trx
         .insertInto('incidentPhotos')

@@ -1,7 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '#src/components/form/useFormField';
 import { Matches, pendingName, SearchPicker } from '#src/components/inputs/SearchPicker';
+import { AS_LOADED } from '#src/redux/api';
 import { useGetBuildingQuery, useGetBuildingsInfiniteQuery } from '#src/redux/buildings/buildings';
 
 /**
@@ -57,6 +59,9 @@ export function BuildingSelect({ value, onChange, noneLabel, label, ...props }) 
  * @param {BuildingProps & { name: string }} props
  */
 export function BuildingField({ name, ...props }) {
-  const { value, onChange, error } = useFormField(name);
+  const { initial } = useField(name, { subscription: { initial: true } }).meta;
+  const saved = useGetBuildingQuery(initial || skipToken, AS_LOADED);
+  const savedName = initial ? (saved.currentData?.name ?? pendingName(saved)) : props.noneLabel;
+  const { value, onChange, error } = useFormField(name, () => savedName);
   return <BuildingSelect {...props} value={value} onChange={onChange} error={error} />;
 }

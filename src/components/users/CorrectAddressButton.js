@@ -10,14 +10,14 @@ import { TextField } from '#src/components/form/TextField';
 import { Sheet } from '#src/components/sheets/Sheet';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useCreateInvitationMutation } from '#src/redux/users/invitations';
-import { newId } from '#src/utils/ids';
+import { useInvitationCreation } from './useInvitationCreation';
 
 /** @import { Invitation, NewInvitation } from '#domain/schemas/invitations' */
 
 /** @param {{ invitation: Invitation, onDone: () => void }} props */
 function AddressForm({ invitation: { id: replaces, email, role, lotIds }, onDone }) {
   const { t } = useTranslation();
-  const [id] = useState(newId);
+  const { id, describeSaved } = useInvitationCreation();
   const [create] = useCreateInvitationMutation();
 
   const submit = async (/** @type {NewInvitation} */ values) => {
@@ -31,6 +31,7 @@ function AddressForm({ invitation: { id: replaces, email, role, lotIds }, onDone
       initialValues={{ email, role, lotIds }}
       validate={(values) => checkFields(values, invitationRules)}
       onSubmit={submit}
+      describeSaved={describeSaved}
       submitLabel={t('staff.invitations.submit')}
     >
       <TextField

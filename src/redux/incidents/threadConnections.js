@@ -74,6 +74,11 @@ const openConnection = (incidentId) => (dispatch, getState) => {
   const client = connectThread({
     join,
     nextToSend: () => listWaiting()[0],
+    async isClosed() {
+      const afresh = { forceRefetch: true, subscribe: false };
+      const { data } = await dispatch(incidentsApi.endpoints.getIncident.initiate(incidentId, afresh));
+      return data?.status === 'closed';
+    },
     onRefused: (id) => dispatch(messageRefused(id)),
 
     onHistory(history) {

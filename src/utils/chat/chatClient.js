@@ -8,6 +8,7 @@ import { listenToRoom } from './chatStream';
  * @typedef {object} ThreadHost What the client needs from the app.
  * @property {(options: { needsNewToken: boolean }) => Promise<RoomAccess>} join
  * @property {() => { id: string, body: string } | undefined} nextToSend The oldest message still to be sent.
+ * @property {() => Promise<boolean>} isClosed Asked before each message, since Rocket.Chat knows nothing of incidents.
  * @property {(messages: ChatMessage[]) => void} onHistory The whole thread, after each connection.
  * @property {(message: ChatMessage) => void} onMessage
  * @property {(id: string) => void} onRefused
@@ -52,7 +53,7 @@ export function connectThread(host) {
     current.isSending = true;
     try {
       for (let next = host.nextToSend(); next; next = host.nextToSend()) {
-        const stored = await sendMessage(current.access, next);
+        const stored = (await host.isClosed()) ? null : await sendMessage(current.access, next);
         if (current !== attempt) return;
         if (stored) host.onMessage(stored);
         else host.onRefused(next.id);

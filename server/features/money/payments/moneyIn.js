@@ -39,10 +39,12 @@ export async function recordPayment(portal, user, values) {
   const today = parisDateOf(createdAt);
   const { id = randomUUID(), callIds, method, date = today, reference, note } = values;
   assertValid({ ...values, date }, recordedPaymentRules(today));
+  const content = { callIds: callIds.toSorted(), method, date: values.date, reference, note };
 
   /** @param {Db} trx */
   async function lock(trx) {
-    if (await isAlreadyCreated(trx, { table: 'payments', creatorColumn: 'recordedBy', id, userId: user.id })) return [];
+    const creation = { id, userId: user.id, content, read: () => findReceipt({ ...portal, db: trx }, user, id) };
+    if (await isAlreadyCreated(trx, { table: 'payments', creatorColumn: 'recordedBy', ...creation })) return [];
     const calls = await lockVisibleCalls(trx, user, callIds);
     assertOneBuilding(calls);
     assertUnsettled(calls);

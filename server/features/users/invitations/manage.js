@@ -50,7 +50,9 @@ export async function createInvitation(portal, staff, input) {
   const email = normalizeEmail(input.email);
 
   await portal.db.transaction().execute(async (trx) => {
-    if (await isAlreadyCreated(trx, { table: 'invitations', creatorColumn: 'createdBy', id, userId: staff.id })) return;
+    const content = { email, role, lotIds: lotIds.toSorted(), replaces: input.replaces };
+    const creation = { id, userId: staff.id, content, read: () => getInvitation({ ...portal, db: trx }, staff, id) };
+    if (await isAlreadyCreated(trx, { table: 'invitations', creatorColumn: 'createdBy', ...creation })) return;
     if ((await findUsersByEmail(trx, [email])).some((user) => user.role === 'staff')) {
       throw new ApiError(409, 'already_staff', "This address is a staff member's.");
     }

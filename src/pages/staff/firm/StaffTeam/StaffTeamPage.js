@@ -16,6 +16,7 @@ import { Screen } from '#src/components/page/Screen';
 import { RemoveButton } from '#src/components/sheets/RemoveButton';
 import { Sheet } from '#src/components/sheets/Sheet';
 import { InvitationRow } from '#src/components/users/InvitationParts';
+import { useInvitationCreation } from '#src/components/users/useInvitationCreation';
 import {
   useCreateInvitationMutation,
   useGetInvitationsInfiniteQuery,
@@ -23,14 +24,13 @@ import {
   useRemoveStaffMemberMutation,
 } from '#src/redux/users/invitations';
 import { useUser } from '#src/redux/users/session';
-import { newId } from '#src/utils/ids';
 
 /** @import { NewInvitation } from '#domain/schemas/invitations' */
 
 /** @param {{ onDone: () => void }} props */
 function ColleagueForm({ onDone }) {
   const { t } = useTranslation();
-  const [id] = useState(newId);
+  const { id, describeSaved } = useInvitationCreation();
   const [create] = useCreateInvitationMutation();
   const submit = async (/** @type {NewInvitation} */ values) => {
     await create({ ...values, id }).unwrap();
@@ -42,6 +42,7 @@ function ColleagueForm({ onDone }) {
       initialValues={{ role: 'staff' }}
       validate={(values) => checkFields(values, invitationRules)}
       onSubmit={submit}
+      describeSaved={describeSaved}
       submitLabel={t('staff.invitations.submit')}
     >
       <TextField

@@ -6,10 +6,9 @@ import { showToast } from '#src/components/basics/Toast';
 import { LotsField } from '#src/components/buildings/LotField';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
-import { useCreation } from '#src/components/form/useCreation';
 import { Screen } from '#src/components/page/Screen';
+import { useInvitationCreation } from '#src/components/users/useInvitationCreation';
 import { useCreateInvitationMutation } from '#src/redux/users/invitations';
-import { formatPlace } from '#src/utils/formatPlace';
 import { useExits } from '#src/utils/navigation';
 
 /** @param {import('#src/utils/navigation').PageProps<'StaffInvitationForm'>} props */
@@ -17,16 +16,7 @@ export default function StaffInvitationFormPage({ route }) {
   const { t } = useTranslation();
   const { goBack, popTo } = useExits();
   const { lotId } = route.params;
-  const { id, describeSaved } = useCreation(
-    (/** @type {import('#domain/schemas/invitations').Invitation} */ { email, lots }) => ({
-      summary: [
-        email,
-        ...lots.map(({ number, buildingName }) => formatPlace({ lotNumber: number, buildingName })),
-      ].join('\n'),
-      advice: t('conflicts.advice.invitation'),
-      page: ['StaffInvitations'],
-    }),
-  );
+  const { id, describeSaved } = useInvitationCreation(['StaffInvitations']);
   const [create] = useCreateInvitationMutation();
 
   const submit = async (/** @type {{ email: string, lotIds: string[] }} */ values) => {
