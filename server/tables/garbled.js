@@ -12,6 +12,8 @@ const SIGNS = [
   '\\p{Ll}(?![A-ZÉ])\\p{Lu}|\\p{Lu}[À-ÞŠŽŸ]\\p{Ll}',
   // "MšLLER", "RENâ". Older programs leave the commonest accents small among capitals: "ANDRé".
   '(?:\\p{Lu}{2}|(?<!\\p{Ll})(?=.\\p{Lu}))(?![a-zéèêëçîïôüßºª])\\p{Ll}',
+  // "GAÓLLE", "LOØC": the capitals with a diaeresis of DOS, read in Windows.
+  '[AO][ÓØ]',
 ];
 const GARBLED = new RegExp(SIGNS.join('|'), 'u');
 
