@@ -3,19 +3,21 @@
 import { spawnSync } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { findTests } from '#scripts/suites.js';
+import { holdsCore } from '#test/harness/selection.js';
 import { prepareBrowserRun } from '#test/harness/webBuild.js';
 
 const args = process.argv.slice(2);
 const flags = args.filter((arg) => arg.startsWith('-') && arg !== '--no-build');
 const paths = args.filter((arg) => !arg.startsWith('-'));
-const files = findTests(paths.length > 0 ? paths : ['test/acceptance', 'test/browser']);
+const found = findTests(paths.length > 0 ? paths : ['test/acceptance', 'test/browser']);
+const files = process.env.CHECKS === 'core' ? found.filter(holdsCore) : found;
 
 prepareBrowserRun({ build: !args.includes('--no-build') });
-// A check keeps more than one core busy: the browser's, and the server's.
+// A check keeps two cores busy: the browser's, and the server's.
 const command = [
   '--test',
   '--test-reporter=spec',
-  `--test-concurrency=${Math.ceil(availableParallelism() * 0.75)}`,
+  `--test-concurrency=${Math.ceil(availableParallelism() / 2)}`,
   ...flags,
 ];
 process.exitCode = spawnSync(process.execPath, [...command, ...files], { stdio: 'inherit' }).status ?? 1;

@@ -1,9 +1,8 @@
-// The app's tests in `npm test`: those in src/, and the acceptance checks that are about the phones.
-import { readFileSync } from 'node:fs';
+// The app's tests in `npm test`: those in src/, and the core acceptance scenarios.
 import { findTests } from '#scripts/suites.js';
-import { isAboutPhones } from './aboutPhones.js';
+import { holdsCore } from '#test/harness/selection.js';
 import { onBothPhones } from './projects.js';
 
-const acceptance = findTests(['test/acceptance']).filter((file) => isAboutPhones(readFileSync(file, 'utf8')));
+process.env.CHECKS = 'core';
 
-export default onBothPhones(['src/**/*.test.js', ...acceptance], { leavesOthersToChromium: true });
+export default onBothPhones(['src/**/*.test.js', ...findTests(['test/acceptance']).filter(holdsCore)]);

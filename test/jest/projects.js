@@ -27,7 +27,7 @@ const deviceMocks = readdirSync(mocksDir, { recursive: true })
   .filter((file) => file.endsWith('.js'))
   .map((file) => [`^${file.slice(0, -3).replaceAll(sep, '/')}$`, join(mocksDir, file)]);
 
-function project(platform, patterns, globals) {
+function project(platform, patterns) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [scripts, [, { caller }]] = Object.entries(preset.transform).find(([, use]) => use[0] === 'babel-jest');
   const babel = ['<rootDir>/test/jest/transformer.cjs', { caller }];
@@ -36,7 +36,6 @@ function project(platform, patterns, globals) {
     rootDir,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: patterns.map((pattern) => `<rootDir>/${pattern}`),
-    globals,
     testEnvironment: '<rootDir>/test/jest/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
     transform: { ...preset.transform, [scripts]: babel, '\\.mjs$': babel },
@@ -54,8 +53,8 @@ function project(platform, patterns, globals) {
 }
 
 /** Runs the matching tests twice, under jest-expo's ios and android presets. */
-export const onBothPhones = (patterns, globals = {}) => ({
+export const onBothPhones = (patterns) => ({
   rootDir,
   testTimeout: 60_000,
-  projects: ['ios', 'android'].map((platform) => project(platform, patterns, globals)),
+  projects: ['ios', 'android'].map((platform) => project(platform, patterns)),
 });
