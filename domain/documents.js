@@ -15,6 +15,8 @@ export const DOCUMENT_FORMATS = /** @type {const} */ ({
   pdf: 'application/pdf',
   jpg: 'image/jpeg',
   png: 'image/png',
+  doc: 'application/msword',
+  xls: 'application/vnd.ms-excel',
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   odt: 'application/vnd.oasis.opendocument.text',

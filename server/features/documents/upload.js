@@ -1,12 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { fileTypeFromStream } from 'file-type';
 import { DOCUMENT_FORMATS, documentRules, MAX_DOCUMENT_BYTES } from '#domain/documents.js';
 import { NewDocument } from '#domain/schemas/documents.js';
 import { blankToNull } from '#domain/text.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
-import { ApiError, assertValid, invalidFields } from '#server/http/errors.js';
+import { ApiError, assertValid } from '#server/http/errors.js';
 import { openUpload } from '#server/http/files.js';
+import { identify } from './formats/identify.js';
 import { requireDocument } from './queries.js';
 
 /** @import { FastifyRequest } from 'fastify' */
@@ -21,18 +21,6 @@ import { requireDocument } from './queries.js';
 
 /** The accepted extensions, which a file's name need not repeat. */
 const KNOWN_EXTENSION = new RegExp(`\\.(${Object.keys(DOCUMENT_FORMATS).join('|')}|jpeg)$`, 'i');
-
-/**
- * Reads the stored copy, since an office file may say what it is only at its end.
- * @param {Portal['storage']} storage
- * @param {string} key
- */
-async function identify(storage, key) {
-  const stream = await storage.read(key);
-  const format = await fileTypeFromStream(stream).finally(() => stream.destroy());
-  if (!format || !(format.ext in DOCUMENT_FORMATS)) throw invalidFields({ file: 'unsupported_document' });
-  return format;
-}
 
 /**
  * Asks the database, because a commit can succeed and still be reported as failed.
@@ -82,7 +70,7 @@ export async function receiveDocument(portal, request, details, onRecorded) {
   const { key, sizeBytes } = await portal.storage.save(Readable.from(hashing(stream, hash), { objectMode: false }));
   try {
     assertNoDetailsIn(readFields());
-    const { ext, mime } = await identify(portal.storage, key);
+    const { ext, mime } = await identify(portal.storage, { key, sizeBytes });
     const name = blankToNull(fileName.replace(KNOWN_EXTENSION, '')) ?? 'document';
     const title = blankToNull(details.title) ?? name;
     assertValid({ title }, documentRules);
