@@ -1,0 +1,25 @@
+// `npm run unused` finds dead files, exports and dependencies. Named here is only what no import shows.
+export default {
+  entry: [
+    '**/*.test.js',
+    // Their folders are read.
+    'server/db/migrations/*.js',
+    'bench/features/*.js',
+    'test/{access,screens}/*.js',
+    'test/jest/mocks/**',
+    // Named by Jest's and Metro's configurations.
+    'test/jest/{*.config.js,*.cjs,check.js,setup.js}',
+    'src/utils/webEntries/*.js',
+    // Run by the benchmark, and by hand.
+    'bench/quietServer.js',
+    'scripts/drawIcons.js',
+  ],
+  // This plugin would report the packages that jest-expo's preset maps and the app never imports.
+  jest: false,
+  // Fonts found by path, and a Babel plugin named by a string.
+  ignoreDependencies: ['dejavu-fonts-ttf', '@expo-google-fonts/noto-sans-sc', 'babel-plugin-dynamic-import-node'],
+  ignoreBinaries: ['glewlwyd', 'sqlite3'],
+  ignoreExportsUsedInFile: { interface: true },
+  // The privacy feature calls these through a list of namespaces.
+  ignoreIssues: { 'server/features/**/personalData.js': ['exports'] },
+};
