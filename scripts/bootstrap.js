@@ -30,7 +30,7 @@ const readJson = (path) => JSON.parse(readFileSync(join(ROOT, path), 'utf8'));
  * @param {string} command
  * @param {string[]} args
  */
-export function runStep(title, command, args) {
+function runStep(title, command, args) {
   // Standard error, because `npm pack` passes a script's standard output off as its own.
   console.error(`\n▸ ${title}`);
   const { status, signal, error } = spawnSync(command, args, { cwd: ROOT, stdio: ['inherit', 2, 2] });
