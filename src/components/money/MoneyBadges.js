@@ -27,16 +27,21 @@ const PAYMENT_TONES = {
   reversed: 'neutral',
 };
 
-/** A call saved on the device turns overdue too. @param {{ call: Call }} props */
+/** A call saved on the device turns overdue too, and a decline does not hide it. @param {{ call: Call }} props */
 export function CallBadge({ call }) {
   const { t } = useTranslation();
-  const status = statusOn(call, parisDateOf(new Date()));
-  return <StatusBadge label={t(`payments.callStatuses.${status}`)} tone={CALL_TONES[status]} />;
+  const today = parisDateOf(new Date());
+  const status = statusOn(call, today);
+  const label = status === 'failed' && call.dueDate < today ? 'failedAndOverdue' : status;
+  return <StatusBadge label={t(`payments.callStatuses.${label}`)} tone={CALL_TONES[status]} />;
 }
+
+/** After a decline, another card in the same sheet may yet be charged. @param {Payment} payment */
+export const shownStatusOf = ({ status, isUnderWay }) => (isUnderWay ? 'pending' : status);
 
 /** @param {{ payment: Payment }} props */
 export function PaymentBadge({ payment }) {
   const { t } = useTranslation();
-  const status = payment.isSurplus && payment.status === 'succeeded' ? 'surplus' : payment.status;
+  const status = payment.isSurplus && payment.status === 'succeeded' ? 'surplus' : shownStatusOf(payment);
   return <StatusBadge label={t(`payments.statuses.${status}`)} tone={PAYMENT_TONES[status]} />;
 }

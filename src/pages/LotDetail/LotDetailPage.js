@@ -85,7 +85,12 @@ export default function LotDetailPage({ route }) {
                 <Row
                   icon={CreditCard}
                   title={t('lotDetail.balance')}
-                  value={formatMoney(homeLot.balanceCents)}
+                  detail={
+                    homeLot.processingCents > 0
+                      ? t('payments.ofWhichProcessing', { amount: formatMoney(homeLot.processingCents) })
+                      : undefined
+                  }
+                  value={formatMoney(homeLot.balanceCents + homeLot.processingCents)}
                   onPress={() => openPage('Payments', { lotId })}
                 />
               )}

@@ -57,10 +57,11 @@ export function CallSheet({ callId, onPaying, onClose }) {
         <>
           <StaleNotice query={query} />
           <CallHeading call={call} />
-          <DeclineBanner decline={call.decline} />
-          {call.status === 'processing' && !payment.isBusy && !query.isFetching && (
-            <ProcessingBanner call={call} payment={payment} />
-          )}
+          {!call.canRelease && <DeclineBanner decline={call.decline} />}
+          {(call.status === 'processing' || call.canRelease) &&
+            !payment.isBusy &&
+            !payment.isChecking &&
+            !query.isFetching && <ProcessingBanner call={call} payment={payment} />}
           {call.status === 'cancelled' && <Banner tone="neutral" message={t('payments.withdrawn')} />}
           <ErrorBanner error={payment.error} />
           {isUnpaid(call.status) && (
@@ -72,7 +73,7 @@ export function CallSheet({ callId, onPaying, onClose }) {
             />
           )}
           {!!paymentId && <Button label={t('payments.seeReceipt')} onPress={openReceipt} />}
-          {isPayable(call.status) && <TransferDetails payee={call} reference={call.reference} />}
+          {isPayable(call.status) && !call.canRelease && <TransferDetails payee={call} reference={call.reference} />}
           <CallBreakdown call={call} />
         </>
       ) : (

@@ -9,6 +9,7 @@ import { Button } from '#src/components/basics/Button';
 import { CopyButton } from '#src/components/basics/CopyButton';
 import { Fact } from '#src/components/basics/Fact';
 import { Section } from '#src/components/basics/Section';
+import { UnchargedBanner } from '#src/components/money/UnchargedBanner';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { Sheet } from '#src/components/sheets/Sheet';
 import { useIsOnline } from '#src/redux/offline/connection';
@@ -38,6 +39,8 @@ export function PaySheet({ title, payment, onClose, children }) {
     // Leaving while Pay is on its way would leave the call processing, with no card sheet.
     return (
       <Sheet isOpen title={title} onClose={() => isBusy || onClose()}>
+        {payment.isChecking && <Banner tone="waiting" message={t('payments.checking')} />}
+        {payment.uncharged && <UnchargedBanner {...payment.uncharged} />}
         {children}
       </Sheet>
     );
@@ -69,7 +72,7 @@ export function PayButton({ payment, amountCents, acceptsCards, isBlocked }) {
         icon={CreditCard}
         label={t('payments.payByCard', { amount: formatMoney(amountCents) })}
         isBusy={payment.isBusy}
-        disabled={!isOnline || (isBlocked && !payment.isBusy)}
+        disabled={!isOnline || payment.isChecking || (isBlocked && !payment.isBusy)}
         onPress={payment.start}
       />
     </>

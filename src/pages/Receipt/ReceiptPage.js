@@ -7,7 +7,8 @@ import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { DownloadButton } from '#src/components/files/DownloadButton';
 import { DeclineBanner } from '#src/components/money/DeclineBanner';
-import { PaymentBadge } from '#src/components/money/MoneyBadges';
+import { PaymentBadge, shownStatusOf } from '#src/components/money/MoneyBadges';
+import { UnchargedBanner } from '#src/components/money/UnchargedBanner';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { paymentsApi, useGetReceiptQuery } from '#src/redux/money/payments';
@@ -15,23 +16,35 @@ import { useUser } from '#src/redux/users/session';
 import { formatDate, formatMoney } from '#src/utils/format';
 import { ReverseButton } from './ReverseButton';
 
-/** @import { Payment, Receipt } from '#domain/schemas/payments' */
+/** @import { Receipt } from '#domain/schemas/payments' */
 
 const POLL_MS = 1500;
 
-/** @param {{ payment: Payment }} props */
-function StatusBanner({ payment: { status, decline, isSurplus, reversal } }) {
+/** @param {{ receipt: Receipt }} props */
+function StatusBanner({ receipt }) {
   const { t } = useTranslation();
-  if (status === 'pending') return <Banner tone="waiting" message={t('payments.receipt.pending')} />;
-  if (status === 'failed') return <DeclineBanner decline={decline} />;
+  const { status, isUnderWay, decline, isSurplus, reversal } = receipt.payment;
+  if (isUnderWay)
+    return (
+      <Banner tone="waiting" message={t(status === 'failed' ? 'payments.checking' : 'payments.receipt.pending')} />
+    );
+  if (status === 'failed' || status === 'cancelled') {
+    return (
+      <>
+        <UnchargedBanner receipt={receipt} />
+        {receipt.dueCents > 0 && <DeclineBanner decline={decline} />}
+      </>
+    );
+  }
   if (reversal)
     return <Banner tone="neutral" message={t('payments.receipt.reversed', { date: formatDate(reversal.at) })} />;
   return isSurplus ? <Banner tone="waiting" message={t('payments.receipt.surplus')} /> : null;
 }
 
 /** @param {{ receipt: Receipt, isStaff: boolean }} props */
-function ReceiptContent({ receipt: { payment, lines, totalCents }, isStaff }) {
+function ReceiptContent({ receipt, isStaff }) {
   const { t } = useTranslation();
+  const { payment, lines, totalCents } = receipt;
   const { recording, reversal } = payment;
   const facts = {
     building: payment.buildingName,
@@ -48,11 +61,11 @@ function ReceiptContent({ receipt: { payment, lines, totalCents }, isStaff }) {
   return (
     <>
       <Plate
-        overline={t(`payments.receipt.headings.${payment.status}`)}
+        overline={t(`payments.receipt.headings.${shownStatusOf(payment)}`)}
         amount={formatMoney(totalCents)}
         detail={formatDate(payment.date)}
       />
-      <StatusBanner payment={payment} />
+      <StatusBanner receipt={receipt} />
       <View>
         {Object.entries(facts).map(
           ([name, value]) => !!value && <Fact key={name} label={t(`payments.receipt.facts.${name}`)} value={value} />,
@@ -81,7 +94,7 @@ export default function ReceiptPage({ route }) {
   const query = useGetReceiptQuery(paymentId);
   const payment = query.currentData?.payment;
   paymentsApi.endpoints.getReceipt.useQuerySubscription(paymentId, {
-    skip: payment?.status !== 'pending',
+    skip: !payment?.isUnderWay,
     pollingInterval: POLL_MS,
     skipPollingIfUnfocused: true,
   });

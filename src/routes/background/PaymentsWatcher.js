@@ -11,16 +11,19 @@ export default function PaymentsWatcher() {
   const dispatch = useAppDispatch();
   useGetMyCallsInfiniteQuery({ unpaid: true });
   useGetMyPaymentsInfiniteQuery({});
-  const processingCents = sumBy(useGetBalancesQuery({}).data?.items, 'processingCents');
+  const balances = useGetBalancesQuery({}).data?.items;
+  const attemptedCents = sumBy(balances, 'attemptedCents');
   callsApi.endpoints.getBalances.useQuerySubscription(
     {},
-    { skip: processingCents === 0, pollingInterval: POLL_MS, skipPollingIfUnfocused: true },
+    { skip: !attemptedCents, pollingInterval: POLL_MS, skipPollingIfUnfocused: true },
   );
 
-  const previousCents = useRef(processingCents);
+  // A decline lowers the first, and the end of an attempt the second.
+  const awaitedCents = sumBy(balances, 'processingCents') + attemptedCents;
+  const previousCents = useRef(awaitedCents);
   useEffect(() => {
-    if (processingCents < previousCents.current) dispatch(callsApi.util.invalidateTags(MONEY_TAGS));
-    previousCents.current = processingCents;
-  }, [dispatch, processingCents]);
+    if (awaitedCents < previousCents.current) dispatch(callsApi.util.invalidateTags(MONEY_TAGS));
+    previousCents.current = awaitedCents;
+  }, [dispatch, awaitedCents]);
   return null;
 }

@@ -31,7 +31,12 @@ export async function prepareCardSheet({ publishableKey, clientSecret, locale, c
       if (!error) return { status: 'completed' };
       // The intent was cancelled or paid from elsewhere, and only the server can say which.
       if (error.code === 'payment_intent_unexpected_state') return { status: 'closed' };
-      return { status: 'declined', decline: declineOf(error) };
+      // The fields show what is missing, and nothing was sent.
+      if (error.type === 'validation_error') return { status: 'declined' };
+      if (error.type === 'card_error' || error.code === 'payment_intent_authentication_failure')
+        return { status: 'declined', decline: declineOf(error) };
+      // After a lost answer or a fault at Stripe, the card may have been charged.
+      throw error;
     },
     dispose: () => fields.destroy(),
   };

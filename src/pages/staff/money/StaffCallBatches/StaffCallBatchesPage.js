@@ -18,11 +18,13 @@ import { openPage } from '#src/utils/navigation';
 const openBatch = ({ id }) => openPage('StaffCallBatch', { batchId: id });
 
 /** @param {{ batch: CallBatch }} props */
-function Progress({ batch: { paidCents, unpaidCents } }) {
+function Progress({ batch: { totalCents, paidCents, unpaidCents } }) {
   const { t } = useTranslation();
   if (unpaidCents > 0)
     return <StatusBadge tone="waiting" label={t('callBatches.unpaidAmount', { amount: formatMoney(unpaidCents) })} />;
-  if (paidCents > 0) return <StatusBadge tone="success" label={t('callBatches.settled')} />;
+  if (paidCents === totalCents) return <StatusBadge tone="success" label={t('callBatches.settled')} />;
+  if (paidCents > 0)
+    return <StatusBadge tone="neutral" label={t('callBatches.withdrawnBut', { amount: formatMoney(paidCents) })} />;
   return <StatusBadge tone="neutral" label={t('callBatches.withdrawn')} />;
 }
 
