@@ -1,5 +1,6 @@
 import { addDays, parisDateOf } from '#domain/dates.js';
 import { check, eventually, expect } from '#test/harness/check.js';
+import { moneySteps } from '#test/support/money.js';
 
 const LABEL = 'Charges du trimestre';
 
@@ -61,6 +62,7 @@ check(
 
     await app.seeEnabled('Payer 450,00 € par carte');
     await app.see('Refusé');
+    await app.see('Votre carte n’a pas été débitée');
     await app.see('La provision de votre compte est insuffisante');
     expect(await statuses()).toEqual(['failed']);
 
@@ -221,4 +223,54 @@ check('a total is no longer offered once one of its calls is settled elsewhere',
   await app.tap('Voir le nouveau total');
   await app.tap('Tout payer');
   await app.seeEnabled('Payer 20,50 € par carte');
+});
+
+check('what is said of a card payment lasts only as long as it is true', async ({ server, openApp }) => {
+  const { issue, dayFromNow, enterCard } = moneySteps(server);
+  const owner = await server.createOwner();
+  const spouse = await server.createOwner({ lots: owner.lots });
+  const call = await issue(owner.lot, { label: LABEL, dueDate: dayFromNow(-3) });
+  const app = await openCall(openApp, owner);
+  await app.seeEnabled('Payer 450,00 € par carte');
+
+  // At the last moment, so that no refresh can tell the app first.
+  let spouses;
+  server.intercept(({ url }) => {
+    if (!url.endsWith('/pay') || spouses) return;
+    return (spouses = spouse.ok.post(`/calls/${call.id}/pay`));
+  });
+  await app.tap('Payer 450,00 € par carte');
+  await app.see('Un paiement par carte est en cours');
+  await enterCard(await spouses, '4000000000009995');
+  await spouse.ok.post(`/calls/${call.id}/release`);
+  await app.see('Refusé, en retard');
+  await app.notSee('Un paiement par carte est en cours');
+  await app.notSee('insuffisante');
+
+  await app.tap('Payer 450,00 € par carte');
+  await app.seeEnabled('Valider 450,00 €');
+  await app.goOffline();
+  await app.tap('Fermer');
+  await app.see('Nous vérifions si votre carte a été débitée');
+  await app.goOnline();
+  await app.see('Votre carte n’a pas été débitée');
+  await app.notSee('Pas de connexion');
+  await app.seeEnabled('Payer 450,00 € par carte');
+
+  await owner.ok.post(`/calls/${call.id}/pay`);
+  await app.tap('Fermer');
+  await app.restart();
+  await app.openLink(`lots/${owner.lot.id}`);
+  await app.see(/Reste à régler ?Dont 450,00 € en attente de confirmation ?450,00 €/);
+});
+
+check('a withdrawn batch that keeps a paid call does not read as settled', async ({ server, openApp }) => {
+  const { issueBatch, recordCheque } = moneySteps(server);
+  const owner = await server.createOwner();
+  const batchId = await issueBatch([owner.lot, await server.createLot({ buildingId: owner.lot.buildingId })]);
+  await recordCheque((await owner.ok.get('/calls')).items);
+  await server.staff.ok.post(`/call-batches/${batchId}/withdraw`, { reason: 'Erreur' });
+  const app = await openApp({ as: server.staff.user.email, path: 'staff/call-batches' });
+  await app.see('Retiré, sauf 100,00 € payés');
+  await app.notSee('Soldé');
 });

@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
-import { ATTEMPT_MINUTES } from '#domain/payments.js';
+import { isAttemptExpired } from '#domain/payments.js';
 import { asRefusal, cancelAttempt, refreshAttempt } from './attempts.js';
 
 /** @import { Portal } from '#server/portal.js' */
 
-const MINUTE_MS = 60_000;
 /** Time for a webhook to come, and for Pay to hear back from Stripe. */
 const GRACE_MS = 30_000;
 const ATTEMPTS_PER_SWEEP = 500;
@@ -49,8 +48,7 @@ export async function sweepAttempts(portal) {
   async function settle(attempt) {
     // One that keeps failing goes to the back, rather than holding up the others.
     await portal.db.updateTable('cardAttempts').set({ checkedAt: now }).where('id', '=', attempt.id).execute();
-    const isExpired = now.getTime() - attempt.createdAt.getTime() >= ATTEMPT_MINUTES * MINUTE_MS;
-    const isAbandoned = isExpired || attempt.hasPayerLeft || !attempt.intentId;
+    const isAbandoned = isAttemptExpired(attempt.createdAt, now) || attempt.hasPayerLeft || !attempt.intentId;
     return isAbandoned ? cancelAttempt(portal, attempt) : refreshAttempt(portal, attempt);
   }
 
