@@ -1,10 +1,17 @@
-import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
+import { TEST_CARDS } from '#demo/standIns/stripe/testCards.js';
 import { eventually, expect } from '#test/harness/check.js';
 import { moneySteps } from './money.js';
 
 /** The app then shows Stripe's own sheet, while the server still talks to the stand-in. */
-export function showStripesSheet({ portal }) {
-  portal.settings.stripe.apiUrl = null;
+export function showStripesSheet(server) {
+  const setting = /"testSheetUrl" ?: ?"[^"]*"/;
+  const erase = (body) => String(body).replace(setting, (found) => '"testSheetUrl":null'.padEnd(found.length));
+  server.intercept((request, response) => {
+    if (!/^\/(home|config)\b/.test(request.url)) return;
+    delete request.headers['accept-encoding'];
+    const end = response.end.bind(response);
+    response.end = (body, ...rest) => end(body && erase(body), ...rest);
+  });
 }
 
 /**
@@ -12,7 +19,7 @@ export function showStripesSheet({ portal }) {
  * `inSheet(app, amount, act)` presses Pay, runs `act(enterCard)` while the sheet is open, and lets the sheet end.
  */
 export async function runCardOutcomes({ server, openApp }, inSheet) {
-  const { ownerWithCalls, statusOf, recordCheque, sweepAfter } = moneySteps(server);
+  const { ownerWithCalls, statusOf, recordCheque } = moneySteps(server);
   const { stripe } = server.standIns;
   const { owner, calls } = await ownerWithCalls([45_000, 1250]);
   const app = await openApp({ as: owner.user.email, path: 'payments' });
@@ -29,7 +36,9 @@ export async function runCardOutcomes({ server, openApp }, inSheet) {
 
   await app.tap(/^Payer$/);
   await inSheet(app, '12,50 €', async (enterCard) => {
-    await sweepAfter(31);
+    server.clock.advance(31 * 60_000);
+    await server.portal.jobs.enqueue(server.db, 'payments.sweep', {});
+    await server.drain();
     await enterCard(TEST_CARDS.succeeds);
   });
   await app.see('Le paiement est resté ouvert trop longtemps et a expiré. Il reste 12,50 € à régler');

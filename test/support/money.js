@@ -1,5 +1,4 @@
 import { addDays, parisDateOf } from '#domain/dates.js';
-import { sweepAttempts } from '#server/features/money/cards/sweep.js';
 
 const MINUTE_MS = 60_000;
 
@@ -49,7 +48,9 @@ export function moneySteps(t) {
 
     intentsOf: (call) => t.standIns.stripe.intents().filter((intent) => intent.description.includes(call.reference)),
 
-    sweepAfter(minutes) {
+    async sweepAfter(minutes) {
+      // Loaded here, so that the other steps also serve under Jest, which cannot load the server's code.
+      const { sweepAttempts } = await import('#server/features/money/cards/sweep.js');
       t.clock.advance(minutes * MINUTE_MS);
       return sweepAttempts(t.portal);
     },
