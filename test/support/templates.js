@@ -12,6 +12,8 @@ import { migrate } from '#server/db/migrate.js';
 const CACHE = join(ROOT, '.cache/databases');
 const MIGRATIONS = join(ROOT, 'server/db/migrations');
 const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+/** Clearing the default 128 MB takes a third of a start. */
+const SMALL_CACHE = `alter system set shared_buffers = '16MB'`;
 const log = pino({ level: 'silent' });
 
 /** A template's `key` changes with all that its content depends on. */
@@ -22,10 +24,17 @@ export async function migratedTemplate() {
   const { features } = await import('#server/features/index.js');
   const queues = features.flatMap(({ jobs = [] }) => jobs.map(({ name }) => name));
   const sources = readdirSync(MIGRATIONS).map((name) => [name, readFileSync(join(MIGRATIONS, name), 'utf8')]);
-  const content = JSON.stringify([dependencies, sources, queues]);
+  const content = JSON.stringify([
+    dependencies['@electric-sql/pglite'],
+    dependencies['pg-boss'],
+    sources,
+    queues,
+    SMALL_CACHE,
+  ]);
   return {
     key: `migrated_${createHash('sha256').update(content).digest('hex').slice(0, 16)}`,
     async fill(database) {
+      if (database.isEmbedded) await database.pool.query(SMALL_CACHE);
       await migrate(database.db);
       const queue = createJobQueue({ database, log, isWorking: false });
       await queue.start(queues);
