@@ -19,7 +19,7 @@ const ANNUAL_AGENDA = [
 /**
  * Each is held on a Tuesday evening, so many weeks from now.
  * @type {{ name: string, building: { id: string }, weeks: number, kind?: MeetingKind, location?: string,
- *   videoUrl?: string, agenda?: string[], papers?: string[], isCancelled?: boolean }[]}
+ *   videoUrl?: string, agenda?: string[], papers?: string[], isCancelled?: boolean, isPostponed?: boolean }[]}
  */
 const MEETINGS = [
   {
@@ -28,7 +28,11 @@ const MEETINGS = [
     weeks: 4,
     location: HALL,
     videoUrl: 'https://visio.example.com/tilleuls',
-    agenda: ANNUAL_AGENDA.toSpliced(4, 0, 'Ravalement de la façade sur cour : choix de l’entreprise'),
+    agenda: ANNUAL_AGENDA.toSpliced(
+      4,
+      0,
+      'Ravalement de la façade sur cour : choix de l’entreprise\n- examen des trois devis\n- calendrier des appels de fonds',
+    ),
     papers: ['Budget prévisionnel', 'Devis de ravalement'],
   },
   {
@@ -36,6 +40,7 @@ const MEETINGS = [
     building: BUILDINGS.belvedere,
     weeks: 7,
     kind: 'extraordinary',
+    isPostponed: true,
     videoUrl: 'https://visio.example.com/belvedere',
     agenda: ['Remplacement du portail du parking', 'Installation de bornes de recharge'],
   },
@@ -47,7 +52,7 @@ const MEETINGS = [
 
 /** @type {Seed} */
 export async function seed(trx, portal) {
-  for (const { name, building, weeks, papers = [], isCancelled, ...fields } of MEETINGS) {
+  for (const { name, building, weeks, papers = [], isCancelled, isPostponed, ...fields } of MEETINGS) {
     const date = inParis(portal.now()).add(weeks, 'weeks').isoWeekday(TUESDAY).format(DATE_FORMAT);
     const publishedAt = parisInstant(weeks > 0 ? addDays(parisDateOf(portal.now()), -2) : addDays(date, -30), '10:00');
     const meeting = { id: sampleId(`meeting ${name}`), buildingId: building.id, publishedAt };
@@ -59,6 +64,7 @@ export async function seed(trx, portal) {
         ...fields,
         ...meeting,
         startsAt: parisInstant(date, '18:30'),
+        formerStartsAt: isPostponed ? parisInstant(addDays(date, -7), '18:30') : null,
         publishedBy: USERS.manager.id,
         cancelledAt: isCancelled ? parisInstant(addDays(date, -10), '10:00') : null,
       })

@@ -10,6 +10,7 @@ import { noticeRead, readingSent, selectNoticesRead } from './noticesRead';
 
 /** The first page is fetched at every start, to be there offline. */
 const PAGE_SIZE = 20;
+const NO_SUCH_NOTICE = [400, 404];
 
 const notificationsApi = api.enhanceEndpoints({ addTagTypes: ['Notification'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -53,7 +54,7 @@ const { getNotifications, markNotificationRead, peekNotifications } = notificati
 export const sendReadings = () => async (dispatch, getState) => {
   for (const id of selectNoticesRead(getState())) {
     const { error } = await dispatch(markNotificationRead.initiate(id, { track: false }));
-    if (error && statusOf(error) !== 404) return;
+    if (error && !NO_SUCH_NOTICE.includes(statusOf(error) ?? 0)) return;
     dispatch(readingSent(id));
   }
 };
