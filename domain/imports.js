@@ -12,20 +12,52 @@ export const COLUMN_ROLES = /** @type {const} */ ([
   'number',
   'shares',
   'key',
+  'keyName',
   'type',
   'description',
   'floor',
   'surfaceM2',
+  'ownerCode',
+  'ownerTitle',
   'ownerName',
   'ownerFirstName',
+  'capacity',
   'email',
+  'phone',
+  'address',
+  'postcode',
+  'city',
+  'country',
+  'delivery',
+  'balance',
+  'balanceSide',
+  'debit',
+  'credit',
   'ignored',
 ]);
 
 /** @typedef {(typeof COLUMN_ROLES)[number]} ColumnRole */
 
+/** @type {ColumnRole[]} A `debit` is owed, a `credit` is not, and a `balance` says which by a sign or its `balanceSide`. */
+export const BALANCE_ROLES = ['balance', 'debit', 'credit'];
+
 /** @type {ColumnRole[]} The roles that only one column can have. */
-export const SINGLE_COLUMN_ROLES = ['number', 'shares', 'type', 'floor', 'surfaceM2'];
+export const SINGLE_COLUMN_ROLES = [
+  'number',
+  'shares',
+  'type',
+  'floor',
+  'surfaceM2',
+  'keyName',
+  'ownerCode',
+  'capacity',
+  'postcode',
+  'city',
+  'country',
+  'delivery',
+  'balanceSide',
+  ...BALANCE_ROLES,
+];
 
 /**
  * A column's name in a spreadsheet: A, B… Z, AA.

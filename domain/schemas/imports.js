@@ -14,6 +14,10 @@ export const ImportOptions = Type.Partial(
     roles: Type.Array(ColumnRole, { maxItems: IMPORT_LIMITS.columns }),
     types: Type.Array(Type.Object({ value: Text(200), type: LotType }), { maxItems: 200 }),
     defaultType: LotType,
+    carryNames: Type.Boolean(),
+    jointRows: Type.Boolean(),
+    positiveBalance: OneOf(/** @type {const} */ (['owed', 'credit'])),
+    balancesPerLot: Type.Boolean(),
     invite: Type.Boolean(),
   }),
 );
@@ -48,14 +52,14 @@ export const ImportPreview = Type.Object({
       samples: Type.Array(Type.String()),
     }),
   ),
-  totals: Type.Array(Type.Object({ key: Nullable(Type.String()), total: Type.Integer() })),
+  totals: Type.Array(Type.Object({ key: Nullable(Type.String()), total: Type.Number() })),
   firstLots: Type.Array(
     Type.Object({
       number: Type.String(),
       type: Nullable(LotType),
       floor: Nullable(Type.Integer()),
       surfaceM2: Nullable(Type.Number()),
-      shares: Type.Integer(),
+      shares: Type.Number(),
       ownerName: Nullable(Type.String()),
       emails: Type.Array(Type.String()),
     }),

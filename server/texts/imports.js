@@ -11,8 +11,6 @@ export const fr = {
   tooManyKeys: 'Un immeuble a au plus {{max}} clés de répartition. Ignorez les colonnes inutiles.',
   repeatedKey: 'Deux colonnes portent le nom de cette clé. Renommez ou ignorez l’une d’elles.',
   keyNameTooLong: 'Le nom de cette clé dépasse {{max}} caractères. Raccourcissez l’en-tête.',
-  keysInRows:
-    'Le fichier a une ligne par lot et par clé. Donnez une seule ligne à chaque lot, et une colonne à chaque clé.',
   noNumber: 'Il manque le numéro du lot. Ajoutez-le, ou supprimez la ligne.',
   dateAsNumber: 'Le tableur a changé ce numéro de lot en date ({{value}}). Mettez la colonne au format texte.',
   severalLots: '« {{value}} » désigne plusieurs lots. Donnez une ligne à chacun.',
@@ -21,10 +19,6 @@ export const fr = {
   badShares: '« {{value}} » n’est pas un nombre de tantièmes. Écrivez par exemple 760 ou 760/10000.',
   percentShares:
     '« {{value}} » est un pourcentage. Écrivez les tantièmes du règlement de copropriété : 1480 pour 14,8 % de 10000.',
-  fractionalShares:
-    '« {{value}} » n’est pas un nombre entier de tantièmes. S’ils ont des décimales, multipliez toute la colonne par 10, 100 ou 1000.',
-  ambiguousFigure:
-    '« {{value}} » peut se lire avec des milliers ou des décimales. Écrivez-le sans séparateur de milliers ni zéros inutiles.',
   mixedBases: '« {{value}} » n’est pas sur {{base}}, comme les lignes précédentes. Gardez une seule base par colonne.',
   tooLarge: '« {{value}} » dépasse {{max}}. Corrigez la valeur.',
   tooLong: '« {{value}} » dépasse {{max}} caractères. Raccourcissez ce texte.',
@@ -34,6 +28,34 @@ export const fr = {
   badEmail: '« {{value}} » n’est pas une adresse e-mail valide. Corrigez-la, ou videz la cellule.',
   tooManyEmails: 'Un lot a au plus {{max}} adresses e-mail. Retirez-en.',
   ditto: '« {{value}} » renvoie à une autre ligne. Écrivez le nom en entier.',
+  ambiguousFigure:
+    '« {{value}} » peut se lire avec des milliers ou des décimales. Écrivez les milliers sans séparateur (1480), et les décimales sur deux ou quatre chiffres (1,48 ou 1,4850).',
+  tooManyDecimals: '« {{value}} » a plus de {{max}} décimales. Écrivez les tantièmes du règlement de copropriété.',
+  noGeneralKey: 'Aucune de ces clés n’est la clé générale : {{keys}}. Nommez-la « Charges générales ».',
+  tooManyFindings: 'Presque rien n’est lisible dans ce fichier. Vérifiez le rôle de chaque colonne.',
+  tooManyOwners: 'Un lot a au plus {{max}} lignes de copropriétaires. Vérifiez qu’il ne manque pas de numéros de lot.',
+  jointOrRepeated:
+    'Le lot {{value}} figure déjà à la ligne {{firstRow}}, sous un autre nom. Confirmez qu’ils le possèdent ensemble, ou corrigez le numéro.',
+  balanceSign:
+    'Le fichier ne dit pas si « {{value}} » est dû ou au crédit du copropriétaire. Indiquez ce que signifie un solde positif, ou ignorez la colonne.',
+  negativeBalance:
+    '« {{value}} » est négatif là où le sens du solde est déjà donné. Retirez le signe, ou changez le montant de colonne.',
+  balancesDiffer:
+    'Les lots de « {{value}} » n’ont pas le même solde. Confirmez que les soldes sont par lot et s’additionnent, ou corrigez-les.',
+  jointBalances:
+    '« {{value}} » ont des soldes ou des comptes distincts pour un même lot. Donnez-leur un seul compte et un seul solde.',
+  ownerlessBalance: 'Ce lot a un solde, mais pas de copropriétaire. Écrivez son nom, ou reportez celui du dessus.',
+  namesToCarry:
+    'Ces lots n’ont pas de nom de copropriétaire ({{total}}) : {{value}}. S’ils sont à la personne nommée au-dessus, reportez les noms vers le bas.',
+  takenAsJoint: '« {{value}} » est compté parmi les propriétaires du lot {{number}}.',
+  namesakes:
+    'Plusieurs lignes portent le nom « {{value}} » avec des coordonnées différentes : ce lot va à un copropriétaire distinct. Donnez un même code aux lots d’une même personne.',
+  codeShared:
+    '« {{value}} » a le même code qu’un autre nom, à la ligne {{firstRow}} : ils forment un seul copropriétaire. Corrigez le code si ce n’est pas le cas.',
+  badPhone: '« {{value}} » n’est pas un numéro de téléphone valide et a été laissé de côté.',
+  unknownCapacity:
+    '« {{value}} » n’est pas une qualité connue (propriétaire, indivisaire, usufruitier, nu-propriétaire, représentant) : elle restera vide.',
+  unknownDelivery: '« {{value}} » ne désigne ni le courrier ni l’e-mail : le mode d’envoi restera vide.',
   skippedRow: 'Cette ligne n’est pas un lot et a été laissée de côté : « {{value}} ».',
   takenAsTotal: 'Cette ligne sans numéro de lot est le total des précédentes et a été laissée de côté.',
   unnumberedFloor: '« {{value}} » n’a pas de numéro d’étage : l’étage restera vide.',
@@ -61,7 +83,6 @@ export const en = {
   tooManyKeys: 'A building has at most {{max}} keys. Ignore the columns that are not needed.',
   repeatedKey: 'Two columns bear this key’s name. Rename or ignore one of them.',
   keyNameTooLong: 'This key’s name is longer than {{max}} characters. Shorten the heading.',
-  keysInRows: 'The file has a row for each lot and key. Give each lot one row, and each key its own column.',
   noNumber: 'The lot number is missing. Add it, or remove the row.',
   dateAsNumber: 'The spreadsheet turned this lot number into a date ({{value}}). Format the column as text.',
   severalLots: '“{{value}}” names several lots. Give each its own row.',
@@ -69,10 +90,6 @@ export const en = {
   noShares: 'The shares are missing. Enter them, or 0 if the lot has none.',
   badShares: '“{{value}}” is not a number of shares. Write 760 or 760/10000, for example.',
   percentShares: '“{{value}}” is a percentage. Write the shares from the building’s rules: 1480 for 14.8% of 10000.',
-  fractionalShares:
-    '“{{value}}” is not a whole number of shares. If they have decimals, multiply the whole column by 10, 100 or 1000.',
-  ambiguousFigure:
-    '“{{value}}” could have thousands or decimals. Write it with no thousands separator and no trailing zeros.',
   mixedBases: '“{{value}}” is not out of {{base}}, as the rows above are. Keep one base a column.',
   tooLarge: '“{{value}}” is more than {{max}}. Correct the value.',
   tooLong: '“{{value}}” is longer than {{max}} characters. Shorten it.',
@@ -82,6 +99,33 @@ export const en = {
   badEmail: '“{{value}}” is not a valid e-mail address. Correct it, or empty the cell.',
   tooManyEmails: 'A lot has at most {{max}} e-mail addresses. Remove some.',
   ditto: '“{{value}}” refers to another row. Write the name in full.',
+  ambiguousFigure:
+    '“{{value}}” could have thousands or decimals. Write thousands with no separator (1480), and decimals with two or four digits (1.48 or 1.4850).',
+  tooManyDecimals: '“{{value}}” has more than {{max}} decimals. Write the shares from the building’s rules.',
+  noGeneralKey: 'None of these keys is the general one: {{keys}}. Name it “General shares”.',
+  tooManyFindings: 'Almost nothing in this file can be read. Check each column’s role.',
+  tooManyOwners: 'A lot has at most {{max}} rows of owners. Check that no lot numbers are missing.',
+  jointOrRepeated:
+    'Lot {{value}} is already on row {{firstRow}}, under another name. Confirm that they own it together, or correct the number.',
+  balanceSign:
+    'The file does not say whether “{{value}}” is owed or in the owner’s favour. Say what a positive balance means, or ignore the column.',
+  negativeBalance:
+    '“{{value}}” is negative where the balance’s side is already given. Remove the sign, or move the amount to the other column.',
+  balancesDiffer:
+    'The lots of “{{value}}” have different balances. Confirm that balances are by lot and add up, or correct them.',
+  jointBalances: '“{{value}}” have separate balances or accounts for one lot. Give them one account and one balance.',
+  ownerlessBalance: 'This lot has a balance but no owner. Write their name, or carry down the one above.',
+  namesToCarry:
+    'These lots have no owner’s name ({{total}}): {{value}}. If they belong to the person named above, carry the names down.',
+  takenAsJoint: '“{{value}}” was taken as another owner of lot {{number}}.',
+  namesakes:
+    'Several rows bear the name “{{value}}” with different details, so this lot goes to a separate owner. Give one code to the lots of one person.',
+  codeShared:
+    '“{{value}}” has the same code as another name, on row {{firstRow}}, so they are one owner. Correct the code if they are not.',
+  badPhone: '“{{value}}” is not a valid phone number and was left out.',
+  unknownCapacity:
+    '“{{value}}” is not a known capacity (owner, joint owner, usufructuary, bare owner, representative), so it stays empty.',
+  unknownDelivery: '“{{value}}” names neither post nor e-mail, so the choice stays empty.',
   skippedRow: 'This row is not a lot and was left out: “{{value}}”.',
   takenAsTotal: 'This row has no lot number and is the total of those above, so it was left out.',
   unnumberedFloor: '“{{value}}” has no floor number: the floor stays empty.',

@@ -31,7 +31,7 @@ test('a preview explains the columns and the totals, and stores nothing', async 
 
   assert.deepEqual(
     body.columns.filter(({ role }) => role === 'ignored').map(({ heading }) => heading),
-    ['N° cop', 'Escalier', 'Porte cave', 'N° plan'],
+    ['Escalier', 'Porte cave', 'N° plan'],
   );
   const expected = JSON.parse(fixture('accounting-export.expected.json'));
   const sum = (pick) => expected.reduce((total, lot) => total + pick(lot), 0);

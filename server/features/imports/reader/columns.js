@@ -1,12 +1,16 @@
+import uniq from 'lodash/uniq.js';
 import { LOT_LIMITS } from '#domain/buildings.js';
-import { columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '#domain/imports.js';
+import { BALANCE_ROLES, columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '#domain/imports.js';
 import { GENERAL_KEY } from '#domain/shares.js';
 import { foldText } from '#domain/words.js';
 import { isBlank, startsWithDigit, textOf } from '#server/tables/cells.js';
 import { finding } from '#server/tables/findings.js';
 import { isGarbled } from '#server/tables/garbled.js';
-import { keyNameOf, meaningOf, RANK } from './headings.js';
+import { keyNameOf, meaningOf } from './headings.js';
 import { readLotType } from './lotTypes.js';
+import { capacityNamedBy } from './owners/details.js';
+import { courtesiesOf } from './owners/people.js';
+import { RANK } from './vocabulary.js';
 
 /**
  * @import { ColumnRole } from '#domain/imports.js'
@@ -37,6 +41,12 @@ const YES_OR_NO = /^(?:oui|non|o|n|x|yes|no|y|true|false|vrai|faux)$/i;
  */
 const mostly = (values, test) => values.filter(test).length > values.length / 2;
 
+/** "Clé" or "Libellé de la clé", as against the heading of one key. */
+const namesKeys = (/** @type {string} */ heading) =>
+  /^(?:(?:cles?|clefs?|keys?|cost|repartition|grille|charges?|libelle|lib|nom|name|intitule|de|la)(?:[^a-z]+|$))+$/.test(
+    foldText(heading),
+  );
+
 /**
  * The heading proposes and the values confirm: "Ascenseur" over oui and non is no key, nor "Copropriétaire" over
  * account numbers a name.
@@ -47,14 +57,34 @@ const mostly = (values, test) => values.filter(test).length > values.length / 2;
 function guessRole(heading, values) {
   const ignored = /** @type {const} */ ({ role: 'ignored', rank: 0 });
   const meaning = meaningOf(heading);
+  const opening = values.slice(0, VALUES_SAMPLED).map((value) => textOf(value).slice(0, SAMPLE_LENGTH));
   if (!meaning) {
-    const opening = values.slice(0, VALUES_SAMPLED).map((value) => textOf(value).slice(0, SAMPLE_LENGTH));
     if (mostly(opening, (text) => text.includes('@'))) return { role: 'email', rank: 0 };
     return mostly(opening, (text) => readLotType(text, []) !== null) ? { role: 'description', rank: 0 } : ignored;
   }
   const { role, rank } = meaning;
   if (role === 'email' && mostly(values, (value) => YES_OR_NO.test(textOf(value)))) return ignored;
-  if (role === 'ownerName' && mostly(values, (value) => /^\p{L}{0,2}[\d -]+$/u.test(textOf(value)))) return ignored;
+  const opensWith = (/** @type {(text: string) => unknown} */ test) => mostly(opening, (text) => Boolean(test(text)));
+  const instead = (/** @type {ColumnRole} */ other) => ({ role: other, rank: RANK.guess });
+  if (role === 'ownerName' && mostly(values, (value) => /^\p{L}{0,2}[\d -]+$/u.test(textOf(value))))
+    return instead('ownerCode');
+  if (role === 'ownerCode' && opensWith((text) => /^\D+ \D+$/.test(text))) return { role: 'ownerName', rank: 0 };
+  if (role === 'address' && opensWith((text) => text.includes('@'))) return instead('email');
+  if (role === 'capacity' && values.length > 0 && !opening.some(capacityNamedBy)) {
+    return opensWith((text) => courtesiesOf(text).length) ? instead('ownerTitle') : ignored;
+  }
+  if (
+    role === 'key' &&
+    namesKeys(heading) &&
+    opensWith(
+      (text) =>
+        /^[\d .:–-]*\p{L}{3}/u.test(text) &&
+        !/^\d+ ?(?:mill|tant|[èe]me|sur|part|share|out)/i.test(text) &&
+        !YES_OR_NO.test(text),
+    )
+  ) {
+    return { role: 'keyName', rank };
+  }
   if (rank === RANK.lastResort && !mostly(values, (value) => /\d/.test(textOf(value)))) return ignored;
   if (role === 'key' && rank === RANK.guess && !mostly(values, startsWithDigit)) return ignored;
   return meaning;
@@ -67,17 +97,43 @@ function guessRole(heading, values) {
 const holdTheSame = (first, second) => first.values.join('\n') === second.values.join('\n');
 
 /**
- * Leaves one column to each role that takes one. Rivals for a required role both keep it, which is then reported.
+ * Ignores the columns whose heading misleads, as the other columns show.
+ * @param {Column[]} columns
+ */
+function dropFalseLeads(columns) {
+  const filled = (/** @type {ColumnRole[]} */ ...roles) =>
+    columns.filter(({ role, values }) => roles.includes(role) && values.length > 0);
+  const ignore = (/** @type {Column[]} */ some) => some.forEach((column) => (column.role = 'ignored'));
+  // Beside the keys' names, "Code clé" is no key.
+  if (filled('keyName').length > 0) ignore(filled('key'));
+  // One code for everybody is the building's, or the ledger's 450.
+  if (filled('ownerName').some(({ values }) => uniq(values).length > 1)) {
+    const isForAll = (/** @type {Column} */ { values, rank }) =>
+      uniq(values).length === 1 &&
+      (rank === RANK.guess ||
+        filled('ownerName').some((names) => uniq(names.values).length > 2 && values.length >= names.values.length));
+    ignore(filled('ownerCode').filter(isForAll));
+  }
+  if (filled('balance').length > 0) {
+    const sided = filled('debit', 'credit');
+    const areBalances = sided.length > 1 && sided.every(({ rank }) => rank === RANK.certain);
+    ignore(areBalances ? filled('balance') : sided);
+  }
+}
+
+/**
+ * Leaves one column to each role that takes one. Rivals for a required role or a balance both keep it, which is then reported.
  * @param {Column[]} columns
  */
 function settleRivals(columns) {
+  dropFalseLeads(columns);
   for (const role of SINGLE_COLUMN_ROLES) {
     const [winner, ...rivals] = columns
       .filter((column) => column.role === role)
       .sort((a, b) => Math.sign(b.values.length) - Math.sign(a.values.length) || b.rank - a.rank);
     for (const rival of rivals) {
       const isSerious = rival.rank === winner.rank && rival.values.length > 0 && !holdTheSame(rival, winner);
-      if (isSerious && REQUIRED_ROLES.includes(role)) continue;
+      if (isSerious && [...REQUIRED_ROLES, ...BALANCE_ROLES].includes(role)) continue;
       rival.role = role === 'type' ? 'description' : 'ignored';
     }
   }
@@ -112,12 +168,6 @@ export function understandColumns(headings, rows, chosenRoles) {
   return columns.map((column) => ({ ...column, keyName: column.role === 'key' ? keyNameOf(column.heading) : null }));
 }
 
-/** @param {Cell} value */
-function namesAKey(value) {
-  const role = meaningOf(textOf(value).slice(0, SAMPLE_LENGTH))?.role;
-  return !startsWithDigit(value) && (role === 'shares' || role === 'key');
-}
-
 /**
  * What stops these columns from being read at all.
  * @param {Column[]} columns
@@ -141,8 +191,7 @@ export function checkColumns(columns) {
   const keys = columns.filter(({ role }) => role === 'key');
   if (keys.length > LOT_LIMITS.keys) problems.push(finding('tooManyKeys', { params: { max: LOT_LIMITS.keys } }));
   const names = new Set([GENERAL_KEY]);
-  for (const { heading, keyName, values } of keys) {
-    if (mostly(values.slice(0, VALUES_SAMPLED), namesAKey)) problems.push(finding('keysInRows', { column: heading }));
+  for (const { heading, keyName } of keys) {
     const name = foldText(keyName ?? '');
     if (names.has(name)) problems.push(finding('repeatedKey', { column: heading }));
     if (name.length > LOT_LIMITS.keyName) {

@@ -4,6 +4,8 @@ import { meaningOf } from './headings.js';
 
 /** @import { Cell } from '#server/tables/cells.js' */
 
+const SPANNING_ROLES = ['shares', 'key', 'balance'];
+
 /** @param {string[]} headings */
 const rolesOf = (headings) => headings.map((heading) => meaningOf(heading)?.role);
 
@@ -17,8 +19,8 @@ function joinWithSubheadings(upper, nextRow) {
   // A unit or a dash under a heading adds nothing to it.
   const lower = headingsOf(nextRow).map((heading) => (/\p{L}{3}/u.test(heading) ? heading : ''));
   const roles = rolesOf(upper);
-  const isUnderShares = roles.some((role, index) => (role === 'shares' || role === 'key') && lower[index]);
-  if (!isUnderShares || lower[roles.indexOf('number')] || nextRow.some(startsWithDigit)) return null;
+  const isUnderAGroup = roles.some((role, index) => role && SPANNING_ROLES.includes(role) && lower[index]);
+  if (!isUnderAGroup || lower[roles.indexOf('number')] || nextRow.some(startsWithDigit)) return null;
   let group = '';
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
     group = upper[index] || (lower[index] ? group : '');

@@ -1,20 +1,9 @@
 import { foldText } from '#domain/words.js';
+import { ownerMeaning } from './owners/headings.js';
+import { meaning, NUMBER, OWNER, RANK, splitCamelCase, vocabularyOf, words } from './vocabulary.js';
 
-/** @import { ColumnRole } from '#domain/imports.js' */
+/** @import { Meaning, Words } from './vocabulary.js' */
 
-/**
- * @typedef {object} Meaning
- * @property {ColumnRole} role
- * @property {number} rank Decides between columns that claim one role.
- */
-
-export const RANK = { lastResort: 0, guess: 1, likely: 2, certain: 3 };
-
-/** @param {string} list */
-const words = (list) => new Set(list.trim().split(/\s+/));
-
-const FILLER = words('de du des d l la le les en au aux dans a of the in et and ou or s nouveau nouveaux nouvelle new');
-const NUMBER = words('n no nr num numero numeros number ref reference code id identifiant');
 const DWELLING = words('apt appt appartement apartment flat logement local');
 const LOT = words('lot lots unit units unite');
 const OF_A_LOT = words('lot lots unit bien biens local locaux logement property');
@@ -33,8 +22,6 @@ const MONEY = words('montant solde budget appel appels provision provisions eur 
 const OTHER_PARTY = words(`locataire locataires occupant occupants tenant tenants gerant gerance gestionnaire agence
   mandataire syndic manager agent notaire ancien anciens ancienne anciennes old previous former vendeur`);
 const EMAIL = words('mail mails email emails courriel courriels mel electronique');
-const OWNER = words(`coproprietaire coproprietaires proprietaire proprietaires proprio coprop copropr coproprietai
-  owner owners coowner coowners titulaire titulaires landlord proprietor proprietors leaseholder leaseholders`);
 const NAME = words('nom noms name names surname lastname fullname raison denomination patronyme identite');
 const FIRST_NAME = words('prenom prenoms firstname first given forename');
 const OF_A_NAME = words('co last family famille full complet usage sociale societe copro principal actuel client');
@@ -46,44 +33,9 @@ const OTHER_SURFACE = words('terrasse balcon jardin annexe annexes terrain loggi
 /** "Escalier B" over figures is that staircase's key, whereas "Escalier" says where a lot is. */
 const WING = /^(?:bat(?:iment)?|esc(?:alier)?|cage|block|building|stair(?:case|s)?)\.? (?:[a-z]|\d{1,2})$/;
 
-/** @param {string} heading */
-const splitCamelCase = (heading) => heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
-
-/**
- * Splits "N°Lot", "lot_number", "NumLot" and "Clé2" alike.
- * @param {string} heading
- */
-function tokensOf(heading) {
-  const spaced = splitCamelCase(heading).replace(/[°º#№]/g, ' no ');
-  const folded = foldText(spaced)
-    .replace(/\bq\.? ?p\b/, 'qp')
-    .replace(/\b(?:common|undivided) interest\b/, 'shares')
-    .replace(/\b(n[ou]m?|type|code)(lot|copro\w*)\b/, '$1 $2');
-  return folded.replace(/‰/g, ' milliemes ').match(/m2\b|\p{L}+|\d+/gu) ?? [];
-}
-
-/**
- * @param {ColumnRole} role
- * @param {number} [rank]
- * @returns {Meaning}
- */
-const meaning = (role, rank = RANK.certain) => ({ role, rank });
-
-/** @param {string} heading */
-function vocabularyOf(heading) {
-  const all = tokensOf(heading);
-  const tokens = all.filter((token) => (all.length === 1 || !FILLER.has(token)) && !/^\d+$/.test(token));
-  return {
-    isEmpty: tokens.length === 0,
-    has: (/** @type {Set<string>} */ set) => tokens.some((token) => set.has(token)),
-    hasOnly: (/** @type {Set<string>[]} */ ...sets) => tokens.every((token) => sets.some((set) => set.has(token))),
-    says: (/** @type {RegExp} */ pattern) => pattern.test(tokens.join(' ')),
-  };
-}
-
 /**
  * @param {string} heading
- * @param {ReturnType<typeof vocabularyOf>} vocabulary
+ * @param {Words} vocabulary
  * @returns {Meaning | null}
  */
 function sharesMeaning(heading, { has, hasOnly, says }) {
@@ -111,7 +63,9 @@ export function meaningOf(heading) {
   const { isEmpty, has, hasOnly, says } = vocabulary;
   if (isEmpty) return null;
   if (has(OTHER_PARTY)) return has(SHARES) && has(GENERAL) ? null : meaning('ignored');
-  if (has(EMAIL)) return meaning('email');
+  const aboutTheOwner = ownerMeaning(heading, vocabulary);
+  if (has(EMAIL) && aboutTheOwner?.role !== 'delivery') return meaning('email');
+  if (aboutTheOwner) return aboutTheOwner;
   if (has(LOT) && hasOnly(LOT, NUMBER, DEEDS)) {
     // An id, a code or a reference may be the software's own, so it never outranks a plain "Lot".
     if (says(/\bid(?:entifiant)?\b/)) return meaning('number', RANK.guess);

@@ -1,101 +1,157 @@
-import sumBy from 'lodash/sumBy.js';
-import uniq from 'lodash/uniq.js';
 import { lotNumberKey } from '#domain/buildings.js';
 import { IMPORT_LIMITS } from '#domain/imports.js';
 import { textOf } from '#server/tables/cells.js';
 import { finding, Unreadable } from '#server/tables/findings.js';
-import { namesABuilding } from './headings.js';
 import { createLotReader } from './lotReader.js';
+import { readHolder } from './owners/holders.js';
+import { kindOfRepeat } from './owners/jointRows.js';
 import { isStray, kindOfRow } from './rowKinds.js';
+import { rowReaders } from './rowReader.js';
+import { createTotals } from './totals.js';
 
 /**
- * @import { LotType } from '#domain/schemas/lots.js'
  * @import { Column } from './columns.js'
- * @import { ImportedLot } from './lotReader.js'
- * @import { Table } from '#server/tables/index.js'
+ * @import { ListRow } from './keyRows.js'
+ * @import { Premises } from './lotReader.js'
+ * @import { Holder } from './owners/holders.js'
+ * @import { Corrections } from './reading.js'
+ * @import { Notes, RowReader } from './rowReader.js'
  */
 
 /**
- * @param {ImportedLot} lot
- * @param {Column} column
+ * @typedef {object} ListedLot
+ * @property {number} row
+ * @property {Premises} lot
+ * @property {Holder[]} holders What its own row, and the further ones, say about its owners.
+ * @property {Holder[]} [heading] The owners named on rows of their own just above it; none after a total.
  */
-const sharesIn = (lot, { keyName }) => (keyName === null ? lot.shares : lot.keys[keyName]);
+
+/** Keeps a reading small, whatever the file. */
+const MAX_FINDINGS = 50_000;
+const MAX_OWNER_ROWS = 50;
 
 /**
- * Reads the rows under the header, and checks the lots against the totals that the file itself states.
- * @param {Table} table
- * @param {Column[]} columns
- * @param {Map<string, LotType>} chosenTypes
+ * Reads the rows under the header as lots, and checks them against the totals that the file itself states.
+ * @param {{ rows: ListRow[], columns: Column[], delimiter: string | null }} list
+ * @param {Notes} notes
+ * @param {Corrections} corrections
  */
-export function readLotRows(table, columns, chosenTypes) {
-  const { readLot, readTotal, shareColumns, bases, problems, warnings } = createLotReader(columns, chosenTypes);
-  /** @type {{ row: number, lot: ImportedLot }[]} */
-  const entries = [];
-  /** @type {Map<string, number>} */
-  const rowOfNumber = new Map();
-  // A subtotal closes the lots since some earlier total, so every earlier stopping point is kept.
-  const sums = shareColumns.map((column) => ({ column, sum: 0, stops: new Set([0]) }));
+export function readLotRows({ rows, columns, delimiter }, notes, corrections) {
+  const { problems, warnings, questions } = notes;
+  const readerOf = rowReaders(columns, notes);
+  const lotReader = createLotReader(columns, corrections);
+  const totals = createTotals(lotReader);
+  /** @type {ListedLot[]} */
+  const listed = [];
+  /** @type {Map<string, ListedLot>} */
+  const byNumber = new Map();
   const totalWarnings = [];
-  const lotRows = [];
+  let lotCount = 0;
+  /** @type {ListedLot | undefined} The lot that a row about an owner alone would continue. */
+  let open;
+  /** @type {Holder[] | undefined} */
+  let heading;
 
-  for (const [index, { number: row, cells, isShifted }] of table.rows.entries()) {
-    const kind = isStray(table.rows[index], table.rows[index - 1]) ? 'note' : kindOfRow(cells, columns);
+  /**
+   * @param {Holder[]} holders
+   * @param {Holder} holder
+   */
+  function addHolder(holders, holder) {
+    if (holders.length < MAX_OWNER_ROWS) holders.push(holder);
+    else problems.push(finding('tooManyOwners', { row: holder.row, params: { max: MAX_OWNER_ROWS } }));
+  }
+
+  /**
+   * @param {ListedLot} first
+   * @param {Premises} lot
+   * @param {Holder} holder
+   */
+  function takeRepeat(first, lot, holder) {
+    const kind = kindOfRepeat(first, lot, holder);
+    const details = { row: holder.row, value: lot.number, params: { firstRow: first.row } };
+    if (kind === 'perhapsJoint' && !questions.includes('jointRows')) questions.push('jointRows');
+    if (kind === 'repeated') problems.push(finding('repeatedLot', details));
+    else if (kind === 'perhapsJoint' && !corrections.jointRows) problems.push(finding('jointOrRepeated', details));
+    else addHolder(first.holders, holder);
+    if (kind === 'likelyJoint')
+      warnings.push(
+        finding('takenAsJoint', { ...details, value: holder.names.join(' / '), params: { number: lot.number } }),
+      );
+  }
+
+  /** @param {RowReader} reader */
+  function takeLot(reader) {
+    const isKnown = (/** @type {string} */ number) => byNumber.has(lotNumberKey(number));
+    const problemsBefore = problems.length;
+    const lot = lotReader.readLot(reader, isKnown);
+    const holder = readHolder(reader, corrections);
+    // An open question holds back the import, but not the lot from the preview.
+    const isSound = problems.slice(problemsBefore).every(({ code }) => code === 'balanceSign');
+    const first = byNumber.get(lotNumberKey(lot.number));
+    open = first ?? { row: reader.row, lot, holders: [holder], heading };
+    heading = undefined;
+    if (first) return takeRepeat(first, lot, holder);
+    if (lot.number) byNumber.set(lotNumberKey(lot.number), open);
+    if (!isSound) return;
+    listed.push(open);
+    totals.add(lot);
+  }
+
+  /**
+   * Under a lot that has an owner, such a row names another. Otherwise it heads the lots that follow.
+   * @param {RowReader} reader
+   * @param {boolean} isBareName
+   */
+  function takeOwner(reader, isBareName) {
+    const holder = readHolder(reader, corrections);
+    const lot = open?.holders[0].names.length || holder.names.length === 0 ? open : undefined;
+    addHolder(lot?.holders ?? (heading ??= []), holder);
+    if (lot && isBareName) {
+      warnings.push(
+        finding('takenAsJoint', {
+          row: reader.row,
+          value: holder.names.join(' / '),
+          params: { number: lot.lot.number },
+        }),
+      );
+    }
+  }
+
+  for (const [index, listRow] of rows.entries()) {
+    if (problems.length + warnings.length > MAX_FINDINGS) throw new Unreadable('tooManyFindings');
+    const { number: row, cells, isShifted } = listRow;
+    const kind = isStray(listRow, rows[index - 1]) ? 'note' : kindOfRow(cells, columns);
     if (kind === 'blank') continue;
-    if (kind === 'note') {
+    // A name alone, set apart from the lot above, is more likely a title than one of its owners.
+    const isApart = kind === 'name' && open?.holders[0].names.length && rows[index - 1].number < row - 1;
+    if (kind === 'note' || isApart) {
       warnings.push(finding('skippedRow', { row, value: cells.map(textOf).filter(Boolean).join(' ') }));
+      open = undefined;
       continue;
     }
-    if (kind !== 'lot') {
-      const mismatches = sums.flatMap(({ column, sum, stops }) => {
-        const stated = readTotal(cells, column);
-        if (stated === null || stops.has(sum - stated)) return [];
-        return finding('totalDiffers', { row, column: column.heading, params: { stated, sum } });
-      });
+    if (kind === 'total' || kind === 'figures') {
+      const mismatches = totals.mismatchesIn(cells, row);
       if (kind === 'total' || mismatches.length === 0 || problems.length > 0) {
         totalWarnings.push(...mismatches);
-        sums.forEach(({ sum, stops }) => stops.add(sum));
+        totals.close();
+        [open, heading] = [undefined, []];
         if (kind === 'figures') warnings.push(finding('takenAsTotal', { row }));
         continue;
       }
     }
 
-    if (lotRows.push(cells) > IMPORT_LIMITS.rows) throw new Unreadable('tooManyRows', { max: IMPORT_LIMITS.rows });
-    if (isShifted) {
-      problems.push(finding('shiftedRow', { row, params: { delimiter: table.delimiter ?? '' } }));
-      continue;
-    }
-    const { lot, isSound } = readLot(cells, row);
-    const numberKey = lotNumberKey(lot.number);
-    const firstRow = rowOfNumber.get(numberKey);
-    if (firstRow) problems.push(finding('repeatedLot', { row, value: lot.number, params: { firstRow } }));
-    else if (lot.number) rowOfNumber.set(numberKey, row);
-    if (firstRow || !isSound) continue;
-    entries.push({ row, lot });
-    for (const running of sums) running.sum += sharesIn(lot, running.column);
+    const isOwner = kind === 'name' || kind === 'owner';
+    if (!isOwner) lotCount += 1;
+    if (isShifted) problems.push(finding('shiftedRow', { row, params: { delimiter: delimiter ?? '' } }));
+    else if (isOwner) takeOwner(readerOf(listRow), kind === 'name');
+    else takeLot(readerOf(listRow));
+    if (byNumber.size > IMPORT_LIMITS.rows) throw new Unreadable('tooManyRows', { max: IMPORT_LIMITS.rows });
   }
 
-  if (lotRows.length === 0) problems.push(finding('noLots'));
-  const totals = shareColumns.map((column) => ({
-    key: column.keyName,
-    total: sumBy(entries, ({ lot }) => sharesIn(lot, column)),
-    base: bases.get(column) ?? null,
-  }));
+  if (lotCount === 0) problems.push(finding('noLots'));
+  for (const { row, names, emails } of heading ?? [])
+    warnings.push(finding('skippedRow', { row, value: [...names, ...emails].join(' ') }));
   // Rows with problems are missing from the sums, which would make every total look wrong.
-  if (problems.length === 0) {
-    warnings.push(...totalWarnings);
-    for (const [index, { total, base }] of totals.entries()) {
-      if (base === null || base === total) continue;
-      warnings.push(finding('baseDiffers', { column: shareColumns[index].heading, params: { base, sum: total } }));
-    }
-  }
-  // A name written once over several rows, as in merged cells, is not handed down: the lot may be someone else's.
-  const unnamed = entries.filter(({ lot }) => lot.ownerName === null).map(({ lot }) => lot.number);
-  if (unnamed.length > 0 && unnamed.length < entries.length) {
-    warnings.push(finding('unnamedLots', { value: unnamed.join(', '), params: { total: unnamed.length } }));
-  }
-  for (const { index, heading } of columns.filter((column) => namesABuilding(column.heading))) {
-    const names = uniq(lotRows.map((cells) => textOf(cells[index] ?? '')).filter(Boolean));
-    if (names.length > 1) warnings.push(finding('severalBuildings', { column: heading, value: names.join(', ') }));
-  }
-  return { entries, totals, problems, warnings };
+  if (problems.length === 0) warnings.push(...totalWarnings, ...totals.baseMismatches());
+  return { listed, totals: totals.list() };
 }

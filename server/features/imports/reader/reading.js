@@ -2,8 +2,40 @@
  * @import { ColumnRole } from '#domain/imports.js'
  * @import { LotType } from '#domain/schemas/lots.js'
  * @import { Finding } from '#server/tables/findings.js'
- * @import { ImportedLot } from './lotReader.js'
+ * @import { CAPACITIES, DELIVERIES } from '#domain/owners.js'
  */
+
+/** @typedef {(typeof CAPACITIES)[number]} Capacity */
+/** @typedef {(typeof DELIVERIES)[number]} Delivery */
+/** @typedef {{ lines: string[], postcode: string | null, city: string | null, country: string | null }} Address */
+/** @typedef {{ name: string, capacity: Capacity | null, email: string | null, phone: string | null }} Person */
+
+/**
+ * @typedef {object} ImportedLot
+ * @property {string} number
+ * @property {LotType | null} type
+ * @property {number | null} floor
+ * @property {number | null} surfaceM2
+ * @property {number} shares
+ * @property {Record<string, number>} keys
+ * @property {string | null} ownerName
+ * @property {string[]} emails Those on this lot's own rows, which are all that may be given access to it.
+ */
+
+/**
+ * @typedef {object} ImportedOwner
+ * @property {string | null} code
+ * @property {string | null} name With its title. Null when the file gives only a code or an e-mail.
+ * @property {Person[]} people
+ * @property {Address | null} address
+ * @property {string | null} email
+ * @property {string | null} phone E.164.
+ * @property {Delivery | null} delivery
+ * @property {number | null} balanceCents Owed is positive. Null when the file has no balances, or their sign is asked.
+ * @property {string[]} lotNumbers
+ */
+
+/** @typedef {'carryNames' | 'jointRows' | 'positiveBalance' | 'balancesPerLot'} Question */
 
 /**
  * What staff corrected or answered in the preview.
@@ -11,6 +43,10 @@
  * @property {number} [sheet]
  * @property {ColumnRole[]} [roles]
  * @property {{ value: string, type: LotType }[]} [types]
+ * @property {boolean} [carryNames] A lot with no owner is the owner's above it.
+ * @property {boolean} [jointRows] A lot repeated under another name has both owners.
+ * @property {'owed' | 'credit'} [positiveBalance] What a balance with no minus is.
+ * @property {boolean} [balancesPerLot] An owner's balance is the sum of their lots'.
  */
 
 /**
@@ -20,6 +56,8 @@
  * @property {{ heading: string, role: ColumnRole, keyName: string | null, samples: string[] }[]} columns
  * @property {{ row: number, lot: ImportedLot }[]} entries
  * @property {{ key: string | null, total: number, base: number | null }[]} totals The general key is null.
+ * @property {ImportedOwner[]} owners
+ * @property {Question[]} questions The corrections that this file calls for, answered or not.
  * @property {Finding[]} problems
  * @property {Finding[]} warnings
  */
@@ -31,6 +69,8 @@ export const emptyReading = () => ({
   columns: [],
   entries: [],
   totals: [],
+  owners: [],
+  questions: [],
   problems: [],
   warnings: [],
 });

@@ -13,6 +13,12 @@ const BARE_TOTAL = /^(?:sous[ -]|sub)?tota(?:l|ux)(?: general)? ?:?$/;
 const LOT_NUMBER = /^(?:lot )?(?:n[°o] ?)?[a-z]{0,3}[ .-]?\d[\w ./-]{0,8}$/;
 const FOOTER = /^(?:page \d|(?:edite|imprime|genere|exporte|printed|exported|generated|source)e?\b)/;
 const SECTION = /^(?:bat|esc)\b|etage|sous-sol|floor|\d\d[/.-]\d\d[/.-]\d\d/;
+const NO_NAME =
+  /[\d:*]|^(?:batiment|escalier|residence|immeuble|liste|fin|end|notes?|nb|lots?|caves|parkings|appartements)\b/;
+/** @type {ColumnRole[]} */
+const LOT_ROLES = ['number', 'shares', 'key', 'keyName', 'type', 'floor', 'surfaceM2'];
+/** @type {ColumnRole[]} */
+const FIGURE_ROLES = ['shares', 'key', 'surfaceM2', 'balance', 'debit', 'credit'];
 const STRAY_DISTANCE = 100;
 
 /**
@@ -27,7 +33,8 @@ export const isStray = ({ number, cells }, above) =>
  * Tells lots from what surrounds them. When in doubt a row is a lot, so that it is either read or reported.
  * @param {Cell[]} row
  * @param {Column[]} columns
- * @returns {'blank' | 'total' | 'figures' | 'note' | 'lot'} 'figures' is a row of nothing else: perhaps a total.
+ * @returns {'blank' | 'total' | 'figures' | 'note' | 'name' | 'owner' | 'lot'} 'figures' is a row of nothing else:
+ *   perhaps a total. 'owner' has a person's details and no lot's, and 'name' has a name alone.
  */
 export function kindOfRow(row, columns) {
   if (row.every(isBlank)) return 'blank';
@@ -48,8 +55,18 @@ export function kindOfRow(row, columns) {
   const hasEmail = row.some((cell) => textOf(cell).includes('@'));
   const describesALot = hasEmail || cellOf('floor') !== undefined;
   if (!number && !describesALot && row.some((cell) => TOTAL.test(folded(cell)))) return 'total';
-  if (!number && filled.every(({ role }) => ['shares', 'key', 'surfaceM2', 'ignored'].includes(role))) {
-    return filled.some(({ role, index }) => role !== 'ignored' && startsWithDigit(row[index])) ? 'figures' : 'note';
+  const read = filled.filter(({ role }) => role !== 'ignored');
+  if (
+    !read.some(({ role }) => LOT_ROLES.includes(role)) &&
+    (hasEmail || cellOf('ownerName') !== undefined || cellOf('ownerFirstName') !== undefined)
+  ) {
+    if (filled.some(({ index }) => FOOTER.test(folded(row[index])))) return 'note';
+    if (read.length > 1 || cellOf('email') !== undefined) return 'owner';
+    const name = folded(cellOf('ownerName') ?? cellOf('ownerFirstName') ?? '');
+    return !name || NO_NAME.test(name) || SECTION.test(name) ? 'note' : 'name';
+  }
+  if (!number && read.every(({ role }) => FIGURE_ROLES.includes(role))) {
+    return read.some(({ role, index }) => LOT_ROLES.includes(role) && startsWithDigit(row[index])) ? 'figures' : 'note';
   }
   if (startsWithDigit(cellOf('shares') ?? '') || (hasEmail && cellOf('email') !== undefined)) return 'lot';
   return filled.length === 1 || row.some((cell) => FOOTER.test(folded(cell))) ? 'note' : 'lot';

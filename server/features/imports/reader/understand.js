@@ -1,17 +1,25 @@
 import maxBy from 'lodash/maxBy.js';
+import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { textOf } from '#server/tables/cells.js';
 import { finding, Unreadable } from '#server/tables/findings.js';
 import { readTables } from '#server/tables/index.js';
 import { checkColumns, understandColumns } from './columns.js';
 import { LIST_OF_LOTS } from './header.js';
+import { namesABuilding } from './headings.js';
+import { spreadKeyRows } from './keyRows.js';
 import { readLotRows } from './lotRows.js';
+import { understandOwners } from './owners/index.js';
 import { emptyReading } from './reading.js';
+import { createNotes } from './rowReader.js';
+
+/** @import { Column } from './columns.js' */
+/** @import { Corrections, Reading } from './reading.js' */
 
 const SAMPLES_SHOWN = 3;
 const SAMPLE_LENGTH = 60;
 
-/** @param {import('./columns.js').Column} column */
+/** @param {Column} column */
 const describeColumn = ({ heading, role, keyName, values }) => ({
   heading,
   role,
@@ -22,10 +30,32 @@ const describeColumn = ({ heading, role, keyName, values }) => ({
 });
 
 /**
+ * @param {import('#server/tables/index.js').Table} table
+ * @param {Column[]} written The columns as the file has them.
+ * @param {Corrections} corrections
+ */
+function readList({ rows, delimiter }, written, corrections) {
+  const list = { ...spreadKeyRows(rows, written), delimiter };
+  const keyProblems = checkColumns(list.columns);
+  if (keyProblems.length > 0) return { problems: keyProblems };
+
+  const notes = createNotes(corrections);
+  const { listed, totals } = readLotRows(list, notes, corrections);
+  const { entries, owners } = understandOwners(listed, list.columns, notes, corrections);
+  const { problems, warnings, questions } = notes;
+  const lotRows = new Set(listed.map(({ row }) => row));
+  for (const { index, heading } of written.filter((column) => namesABuilding(column.heading))) {
+    const names = uniq(rows.flatMap(({ number, cells }) => (lotRows.has(number) && textOf(cells[index] ?? '')) || []));
+    if (names.length > 1) warnings.push(finding('severalBuildings', { column: heading, value: names.join(', ') }));
+  }
+  return { entries, owners, totals, questions, problems: sortBy(problems, 'row'), warnings };
+}
+
+/**
  * What `readLots` runs in its worker.
  * @param {Uint8Array} bytes
- * @param {import('./reading.js').Corrections} [corrections]
- * @returns {Promise<import('./reading.js').Reading>}
+ * @param {Corrections} [corrections]
+ * @returns {Promise<Reading>}
  */
 export async function understandLots(bytes, corrections = {}) {
   const reading = emptyReading();
@@ -46,10 +76,9 @@ export async function understandLots(bytes, corrections = {}) {
     if (lists.length > 1 && corrections.sheet === undefined) {
       throw new Unreadable('severalSheets', { sheets: lists.map(({ name }) => name).join(', ') });
     }
-    const problems = checkColumns(columns);
-    if (problems.length > 0) return { ...reading, problems };
-    const chosenTypes = new Map(corrections.types?.map(({ value, type }) => [value, type]));
-    return { ...reading, ...readLotRows(table, columns, chosenTypes) };
+    const columnProblems = checkColumns(columns);
+    if (columnProblems.length > 0) return { ...reading, problems: columnProblems };
+    return { ...reading, ...readList(table, columns, corrections) };
   } catch (error) {
     if (!(error instanceof Unreadable)) throw error;
     return { ...reading, problems: [finding(error.code, { params: error.params })] };

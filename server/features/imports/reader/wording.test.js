@@ -34,11 +34,29 @@ const HEADINGS = {
     | Co-owner | ownerName | Titulaire | Proprietor | Leaseholder | Intitulé du compte`,
   ownerFirstName: 'Prénom | First name | Prénom du propriétaire',
   email: 'E-mail | Mail 2 | Courriel | Adresse e-mail | Mél | Email(s) | Owner email | Adresse électronique',
-  ignored: `N° cop | N° plan | Code copropriétaire | Ancien lot | Anciens tantièmes | Nb de lots | Escalier | Bâtiment | Porte cave | Téléphone
-    | Locataire | E-mail locataire | Adresse du propriétaire | Solde | Montant des charges | Charges (€) | Type de chauffage
+  ownerCode: 'N° cop | Code copropriétaire | Compte | N° de compte | Réf. client | Code tiers | Owner ID | Account no.',
+  ownerTitle: 'Civilité | Civ. | Titre | Title',
+  capacity: 'Qualité | Type de droit | Nature du droit | Capacity | Type de propriété',
+  phone: 'Téléphone | Tél. | Tél. portable | Mobile | N° de téléphone | Tel domicile | Phone 2',
+  address: 'Adresse du propriétaire | Adresse 2 | Adresse postale | Complément d’adresse | Rue | Address line 1 | ADR1',
+  postcode: 'CP | C.P. | Code postal | Postcode | Zip code | Code postal du copropriétaire',
+  city: 'Ville | Commune | Localité | CP Ville | Code postal et ville | Town',
+  country: 'Pays | Code pays | Country',
+  delivery: 'Mode d’envoi | Envoi par mail | Envoi des appels | Dématérialisation | Delivery method',
+  balance: 'Solde | Solde au 31/12/2026 | Solde (€) | Balance | Solde débiteur/créditeur | Solde (négatif = dû)',
+  debit: 'Solde débiteur | Solde dû | Reste à payer | Impayés | Débit | Amount due | SOLDE DU',
+  credit: 'Solde créditeur | Crédit',
+  ignored: `N° plan | Adresse du lot | Tél. locataire | Fax | Solde fonds travaux | Ancien lot | Anciens tantièmes | Nb de lots | Escalier | Bâtiment | Porte cave
+    | Locataire | E-mail locataire | Montant des charges | Charges (€) | Type de chauffage
     | Surface terrasse | Area (sq ft) | Total tantièmes | Nom de l’immeuble`,
 };
-const SAMPLE_VALUES = { ownerName: 'Exemple', ownerFirstName: 'Zoé', email: 'zoe@example.com', type: 'Cave' };
+const SAMPLE_VALUES = {
+  capacity: 'Usufruitier',
+  ownerName: 'Exemple',
+  ownerFirstName: 'Zoé',
+  email: 'zoe@example.com',
+  type: 'Cave',
+};
 
 for (const [role, headings] of Object.entries(HEADINGS)) {
   test(`headings that mean ${role}`, async () => {
@@ -109,7 +127,8 @@ const VALUES = [
   ],
   ['Tantièmes', 'shares', 'badShares', 'beaucoup | -5 | 12 34 | 10000/760 | 120 €'],
   ['Tantièmes', 'shares', 'percentShares', '14,8 % | 25%'],
-  ['Tantièmes', 'shares', 'fractionalShares', '14,8 | 0,148 | 1,485'],
+  ['Tantièmes', 'shares', 'tooManyDecimals', '14,81234'],
+  ['Tantièmes', 'shares', 245.5, '245,5 | 245,50 | 245.5 | 245,5/1000'],
   ['Tantièmes', 'shares', 'ambiguousFigure', '76.000 | 148.000'],
   ['Surface', 'surfaceM2', 84.5, '84,5 | 84,50 m² | 84,5m2 | 84,500'],
   ['Surface', 'surfaceM2', 1234.5, '1 234,5 | 1.234,50 | 1,234.5'],
@@ -138,6 +157,25 @@ for (const [heading, field, result, spellings] of VALUES) {
   });
 }
 
+test('a figure that could have thousands or decimals is settled by its column, or refused', async () => {
+  const doubt = 'ambiguousFigure';
+  for (const [written, shares] of [
+    ['1.000', [doubt]],
+    ['1.000 | 760', [1000, 760]],
+    ['1.000 | 245.5', [doubt, 245.5]],
+    ['1.000 | 245,5', [1000, 245.5]],
+    ['1.000 | 0.125', [1, 0.125]],
+    ['1,485 | 760', [doubt, 760]],
+    ['1,485 | 14,8', [1.485, 14.8]],
+    ['9.245 | 755', [9245, 755]],
+    ['245,125 | 254,875 | 500', [245.125, 254.875, 500]],
+    ['600,000/1000 | 400,000/1000', [600, 400]],
+    ['600.000 | 400.000', [doubt, doubt]],
+  ]) {
+    assert.deepEqual(await readColumn('Tantièmes', 'shares', split(written)), shares, written);
+  }
+});
+
 test('shares come back exactly, whatever the grouping and the denominator', async () => {
   const style = fc.record({
     locale: fc.constantFrom('fr-FR', 'en-GB', 'de-DE', 'de-CH'),
@@ -145,7 +183,7 @@ test('shares come back exactly, whatever the grouping and the denominator', asyn
   });
   await fc.assert(
     fc.asyncProperty(fc.array(fc.nat(9_999_999)), style, async (others, { locale, base }) => {
-      const shares = [25, ...others];
+      const shares = [25, 1480, ...others];
       const written = shares.map((value) => value.toLocaleString(locale) + base);
       assert.deepEqual(await readColumn('Tantièmes', 'shares', written), shares);
     }),
