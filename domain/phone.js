@@ -5,6 +5,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 const OVERSEAS_REGIONS = /** @type {const} */ (['GP', 'MQ', 'GF', 'RE', 'YT', 'PM']);
 /** Service numbers (08, 09) are shared with the mainland, and keep its prefix. */
 const LINE_NUMBER = /^[1-7]\d{8}$/;
+/** Set aside by the French regulator for fiction, so samples use it. The library's metadata leaves it out. */
+const SAMPLE_MOBILE = /^\+3363998\d{4}$/;
 // Phones wrap a copied number in invisible direction marks.
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
@@ -18,7 +20,7 @@ export function parsePhone(text) {
   const number = parsePhoneNumberFromString(typed, { defaultCountry: 'FR', extract: false });
   if (!number || number.ext) return null;
   const overseas = number.countryCallingCode === '33' ? findOverseasLine(number.nationalNumber) : undefined;
-  return overseas?.number ?? (number.isValid() ? number.number : null);
+  return overseas?.number ?? (number.isValid() || SAMPLE_MOBILE.test(number.number) ? number.number : null);
 }
 
 /** @param {string} digits What follows the leading 0. */

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { setFlagsFromString } from 'node:v8';
-import { program } from 'commander';
+import { program, Option } from 'commander';
 import { OperatorError } from '#server/operatorError.js';
 import { VERSION } from '#server/version.js';
 
@@ -61,9 +61,13 @@ program
 
 program
   .command('import')
-  .description('read a spreadsheet of lots as the import page would, and print its lots and problems')
+  .description('read a spreadsheet of lots as the import page would, and print its lots, owners and problems')
   .requiredOption('--check <file>', 'a CSV, tab-separated or xlsx file; nothing is saved')
-  .action(async ({ check }) => void (await (await import('./import.js')).checkImport(check)));
+  .option('--carry-names', 'a lot with no owner belongs to the one named above it')
+  .option('--joint-rows', 'a lot repeated under another name has both owners')
+  .addOption(new Option('--positive-balance <meaning>', 'what a balance with no minus is').choices(['owed', 'credit']))
+  .option('--balances-per-lot', "an owner's balance is the sum of their lots'")
+  .action(async ({ check, ...answers }) => void (await (await import('./import.js')).checkImport(check, answers)));
 
 program
   .command('setup-chat')

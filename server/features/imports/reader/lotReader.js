@@ -7,10 +7,23 @@ import { numberReader } from './lotNumbers.js';
 import { readLotType } from './lotTypes.js';
 
 /**
+ * @import { LotType } from '#domain/schemas/lots.js'
  * @import { Cell } from '#server/tables/cells.js'
  * @import { Column } from './columns.js'
- * @import { Corrections, ImportedLot } from './reading.js'
+ * @import { Corrections } from './reading.js'
  * @import { RowReader } from './rowReader.js'
+ */
+
+/**
+ * @typedef {object} ImportedLot
+ * @property {string} number
+ * @property {LotType | null} type
+ * @property {number | null} floor
+ * @property {number | null} surfaceM2
+ * @property {number} shares
+ * @property {Record<string, number>} keys
+ * @property {string | null} ownerName
+ * @property {string[]} emails Those on this lot's own rows, which are all that may be given access to it.
  */
 
 /** @typedef {Omit<ImportedLot, 'ownerName' | 'emails'>} Premises */

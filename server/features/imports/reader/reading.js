@@ -3,24 +3,13 @@
  * @import { LotType } from '#domain/schemas/lots.js'
  * @import { Finding } from '#server/tables/findings.js'
  * @import { CAPACITIES, DELIVERIES } from '#domain/owners.js'
+ * @import { ImportedLot } from './lotReader.js'
  */
 
 /** @typedef {(typeof CAPACITIES)[number]} Capacity */
 /** @typedef {(typeof DELIVERIES)[number]} Delivery */
 /** @typedef {{ lines: string[], postcode: string | null, city: string | null, country: string | null }} Address */
 /** @typedef {{ name: string, capacity: Capacity | null, email: string | null, phone: string | null }} Person */
-
-/**
- * @typedef {object} ImportedLot
- * @property {string} number
- * @property {LotType | null} type
- * @property {number | null} floor
- * @property {number | null} surfaceM2
- * @property {number} shares
- * @property {Record<string, number>} keys
- * @property {string | null} ownerName
- * @property {string[]} emails Those on this lot's own rows, which are all that may be given access to it.
- */
 
 /**
  * @typedef {object} ImportedOwner
