@@ -25,6 +25,7 @@ export function tidyCell(raw) {
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[\s\x00-\x1f\x7f]+/g, ' ')
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d+-])/, '');
@@ -49,6 +50,16 @@ export function isBlank(cell) {
  */
 export function isSpreadsheetError(cell) {
   return typeof cell === 'string' && SPREADSHEET_ERROR.test(cell);
+}
+
+/**
+ * Gives back a code that a spreadsheet has formatted as a figure: "450 001", "1050.0", "1E+01".
+ * @param {string} text
+ */
+export function withoutNumberFormat(text) {
+  if (/^\d(?:[.,]\d+)?E\+0\d$/.test(text)) return String(Number(text.replace(',', '.')));
+  const whole = text.replace(/(?<=^[\d .,]*\d)[.,]0{1,2}$/, '');
+  return /^[1-9]\d{0,2}([ .,])\d{3}(?:\1\d{3})*$/.test(whole) ? whole.replace(/\D/g, '') : whole;
 }
 
 /** @param {Cell} cell */

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import { LOT_LIMITS, lotNumberKey } from '#domain/buildings.js';
-import { foldText } from '#domain/words.js';
+import { foldText, wordsOf } from '#domain/words.js';
 import { isBlank, textOf } from '#server/tables/cells.js';
 import { Unreadable } from '#server/tables/findings.js';
 import { keyNameOf, meaningOf } from './headings.js';
@@ -13,6 +13,8 @@ import { kindOfRow } from './rowKinds.js';
 
 const MAX_LABEL_LENGTH = 200;
 const MAX_ROWS_OF_A_LOT = 50;
+
+const bare = (/** @type {import('#server/tables/cells.js').Cell} */ cell) => wordsOf(textOf(cell)).join(' ');
 
 /**
  * Rewrites a list that has a row for each lot and key as the usual one, which has a column for each key.
@@ -63,7 +65,8 @@ export function spreadKeyRows(rows, columns) {
     const siblings = number ? (rowsOfLot.get(number) ?? []) : [];
     const agrees = (/** @type {ListRow} */ { cells }) =>
       compared.every(
-        ({ index }) => isBlank(row.cells[index] ?? '') || !cells[index] || cells[index] === row.cells[index],
+        ({ index }) =>
+          isBlank(row.cells[index] ?? '') || !cells[index] || bare(cells[index]) === bare(row.cells[index]),
       );
     let target = key && !row.isShifted && siblings.findLast((other) => !other.origins?.[key.index] && agrees(other));
     if (!target) {

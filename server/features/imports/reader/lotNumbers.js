@@ -1,6 +1,6 @@
 import { LOT_LIMITS } from '#domain/buildings.js';
 import { foldText } from '#domain/words.js';
-import { textOf } from '#server/tables/cells.js';
+import { textOf, withoutNumberFormat } from '#server/tables/cells.js';
 import { Unreadable } from '#server/tables/findings.js';
 
 /** @import { Cell } from '#server/tables/cells.js' */
@@ -25,7 +25,7 @@ export function numberReader(values) {
     if (text.length > LOT_LIMITS.number * 2) throw new Unreadable('tooLong', { max: LOT_LIMITS.number });
     if (/\p{Cc}/u.test(text)) throw new Unreadable('garbled');
     if (cell instanceof Date || DATE.test(foldText(text))) throw new Unreadable('dateAsNumber');
-    const number = text
+    const number = (text.includes('E+') ? withoutNumberFormat(text) : text)
       .replace(/^(?:lot\b\.? ?)?(?:(?:n[°º]|no\b\.?|#) ?)?(?=.*\d)/i, '')
       .replace(/^(\d{1,3}) (\d{3})\b/, '$1$2')
       .replace(/^(\d+)[.,]0{1,2}$/, '$1');

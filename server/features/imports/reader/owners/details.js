@@ -1,6 +1,6 @@
 import { parsePhone } from '#domain/phone.js';
 import { foldText, wordsOf } from '#domain/words.js';
-import { textOf } from '#server/tables/cells.js';
+import { textOf, withoutNumberFormat } from '#server/tables/cells.js';
 import { Unreadable } from '#server/tables/findings.js';
 import { isGarbled } from '#server/tables/garbled.js';
 
@@ -29,6 +29,9 @@ export function readDetail(cell) {
   if (isGarbled(text)) throw new Unreadable('garbled');
   return text;
 }
+
+/** @param {Cell} cell */
+export const readCode = (cell) => withoutNumberFormat(readDetail(cell));
 
 const plainWords = (/** @type {Cell} */ cell) => wordsOf(textOf(cell).slice(0, MAX_DETAIL_LENGTH)).join(' ');
 
@@ -91,7 +94,6 @@ export function toAddress(parts) {
   if (lines.length === 0 && !postcode && !city) return null;
   // Belgian and Swiss postcodes do have four digits; a French one has lost its first 0.
   const isFrench = !country || /^(?:france|fra?|f)$/.test(foldText(country));
-  if (isFrench && postcode)
-    postcode = postcode.replace(/^(\d\d?)[ .,]?(\d{3})(?:[.,]0+)?$/, '$1$2').replace(/^(?=\d{4}$)/, '0');
+  if (isFrench && postcode) postcode = postcode.replace(/^(0\d) (?=\d{3}$)/, '$1').replace(/^(?=\d{4}$)/, '0');
   return { lines, postcode, city, country };
 }

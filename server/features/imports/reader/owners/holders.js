@@ -1,9 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { textOf } from '#server/tables/cells.js';
 import { readBalance } from './balances.js';
-import { readCapacity, readDelivery, readDetail, readPhone, toAddress } from './details.js';
+import { readCapacity, readCode, readDelivery, readDetail, readPhone, toAddress } from './details.js';
 import { readEmails, readName, splitEmails, withTitle } from './people.js';
 
 /**
@@ -57,22 +56,18 @@ export function readHolder(reader, corrections) {
     phone: place === 0 ? phone : null,
   }));
 
+  const addressColumns = sortBy(columnsOf('address'), ({ heading }) => /\d$/.exec(heading)?.[0] ?? '1');
+
   return {
     row,
-    code: one('ownerCode', (cell) =>
-      readDetail(
-        textOf(cell)
-          .replace(/^(\d+)[.,]0{1,2}$/, '$1')
-          .replace(/(?<=^\d{1,3}) (?=\d{3}$)/, ''),
-      ),
-    ),
+    code: one('ownerCode', readCode),
     names: named.map(({ name }) => name),
     people,
     emails,
     phone,
     address: toAddress({
-      lines: each('address', readDetail).map((line) => line ?? ''),
-      postcode: one('postcode', readDetail),
+      lines: addressColumns.map((column) => take(column, readDetail) ?? ''),
+      postcode: one('postcode', readCode),
       city: one('city', readDetail),
       country: one('country', readDetail),
     }),

@@ -245,3 +245,16 @@ test("balances that differ between an owner's lots add up only if staff say so",
   assert.deepEqual(codesOf((await read(rows)).problems), [[2, 'balancesDiffer']]);
   assert.deepEqual(pick(await read(rows, { balancesPerLot: true }), 'balanceCents'), [1500, 1400]);
 });
+
+test("a spreadsheet's number formats, and the order of the columns, change no owner", async () => {
+  const { owners } = await read([
+    'Lot;Tantièmes;Compte;Nom;Adresse 2;Adresse 1;CP',
+    '1E+01;5;450.001;Ana Témoin;3 rue A;Bât. B;1000.0',
+    '２;5;450001;Ana Témoin;;;',
+  ]);
+  const [{ code, address, lotNumbers }] = owners;
+  assert.deepEqual(
+    [code, address.lines, address.postcode, lotNumbers],
+    ['450001', ['Bât. B', '3 rue A'], '01000', ['10', '2']],
+  );
+});

@@ -1,4 +1,5 @@
 import { keyNameRules, lotRules, sharesRules } from '#domain/buildings';
+import { doubtfulMarkOf, parseFigure, writeFigure } from '#domain/figures';
 import { checkFields } from '#domain/validation';
 import { foldText } from '#domain/words';
 
@@ -11,8 +12,9 @@ export const keyField = (/** @type {number} */ index) => `key${index}`;
 
 /** @param {string | undefined} text */
 function toNumber(text) {
-  const figure = text?.replace(/\s/g, '').replace(',', '.').replace('−', '-');
-  return figure ? Number(figure) : null;
+  if (!text?.trim()) return null;
+  const figure = text.replace(/^\s*[-−]/, '');
+  return figure === text ? parseFigure(figure) : -parseFigure(figure);
 }
 
 /**
@@ -23,7 +25,7 @@ function toNumber(text) {
  */
 export function valuesOf(lot, keyNames, language) {
   const write = (/** @type {number | null | undefined} */ figure) =>
-    figure?.toLocaleString(language, { useGrouping: false });
+    typeof figure === 'number' ? writeFigure(figure, language) : undefined;
   return {
     number: lot.number,
     type: lot.type,
@@ -72,6 +74,9 @@ export function validateLot(values, keyNames) {
     newKeyName: isRepeated ? { custom: { test: () => 'repeated_key' } } : keyNameRules,
     newKeyShares: sharesRules,
   };
+  const doubtful = ['shares', 'surfaceM2', 'newKeyShares', ...filledKeys].filter((field) =>
+    doubtfulMarkOf(values[field] ?? ''),
+  );
   return checkFields(
     {
       ...toLot(values, keyNames),
@@ -83,6 +88,7 @@ export function validateLot(values, keyNames) {
       ...lotRules,
       ...Object.fromEntries(filledKeys.map((field) => [field, sharesRules])),
       ...((newKeyName || newKeyShares !== null) && newKeyRules),
+      ...Object.fromEntries(doubtful.map((field) => [field, { custom: { test: () => 'ambiguous_figure' } }])),
     },
   );
 }
