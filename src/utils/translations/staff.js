@@ -135,6 +135,7 @@ export default {
       lot_number_taken: 'Cet immeuble a déjà un lot de ce numéro.',
     },
     fieldErrors: {
+      ambiguous_figure: 'Milliers ou décimales ? Écrivez par exemple 1000, ou quatre décimales : 1,1250.',
       invalid_iban: 'Cet IBAN n’est pas valide. Comparez-le au relevé d’identité bancaire.',
       invalid_stripe_account: 'Saisissez un identifiant qui commence par « acct_ ».',
       lot_number_taken: 'Ce numéro est déjà pris.',
@@ -274,6 +275,7 @@ export default {
       lot_number_taken: 'This building already has a lot with this number.',
     },
     fieldErrors: {
+      ambiguous_figure: 'Thousands or decimals? Write 1000, for example, or four decimals: 1.1250.',
       invalid_iban: 'This IBAN is not valid. Check it against the bank details (RIB).',
       invalid_stripe_account: 'Enter an ID that starts with “acct_”.',
       lot_number_taken: 'This number is taken.',
