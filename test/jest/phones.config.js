@@ -1,8 +1,9 @@
-// The app's tests in `npm test`: those in src/, and the core acceptance scenarios.
+// The app's unit tests and core scenarios, which `npm test` runs. CHECKS chooses other scenarios.
 import { findTests } from '#scripts/suites.js';
-import { holdsCore } from '#test/harness/selection.js';
+import { holdsCore, holdsScenarios } from '#test/harness/selection.js';
 import { onBothPhones } from './projects.js';
 
-process.env.CHECKS = 'core';
+process.env.CHECKS ??= 'core';
+const isNeeded = process.env.CHECKS === 'core' ? holdsCore : holdsScenarios;
 
-export default onBothPhones(['src/**/*.test.js', ...findTests(['test/acceptance']).filter(holdsCore)]);
+export default onBothPhones(findTests(['src', 'test/acceptance']).filter(isNeeded));
