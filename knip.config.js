@@ -16,8 +16,13 @@ export default {
   ],
   // This plugin would report the packages that jest-expo's preset maps and the app never imports.
   jest: false,
-  // Fonts found by path, and a Babel plugin named by a string.
-  ignoreDependencies: ['dejavu-fonts-ttf', '@expo-google-fonts/noto-sans-sc', 'babel-plugin-dynamic-import-node'],
+  // Fonts and type definitions that are read by path, and a Babel plugin named by a string.
+  ignoreDependencies: [
+    'dejavu-fonts-ttf',
+    '@expo-google-fonts/noto-sans-sc',
+    '@rocket.chat/rest-typings',
+    'babel-plugin-dynamic-import-node',
+  ],
   ignoreBinaries: ['glewlwyd', 'sqlite3'],
   ignoreExportsUsedInFile: { interface: true },
   // The privacy feature calls these through a list of namespaces.

@@ -34,7 +34,7 @@ const MIN_CARD_CENTS = 50;
 export const MAX_CALLS_PER_PAYMENT = 500;
 const MAX_PAYMENT_REFERENCE_LENGTH = 140;
 /** How long a card sheet may stay open before its attempt is given up. */
-export const ATTEMPT_MINUTES = 30;
+const ATTEMPT_MINUTES = 30;
 
 /** @param {Date} startedAt @param {Date} now */
 export const isAttemptExpired = (startedAt, now) => now.getTime() - startedAt.getTime() >= ATTEMPT_MINUTES * 60_000;

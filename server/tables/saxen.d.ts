@@ -1,3 +1,4 @@
+/* eslint-disable no-unused-vars -- The rule takes the parameters of a type for variables. */
 declare module 'saxen' {
   type Decode = (text: string) => string;
 

@@ -7,7 +7,7 @@ const RATE_WINDOW_MS = 60_000;
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 100;
 
-export class Refusal extends Error {
+class Refusal extends Error {
   /** @param {number} status @param {object} body */
   constructor(status, body) {
     super('Refused');
