@@ -12,6 +12,9 @@ import { withConnection } from './pool.js';
 export const LEASE_SECONDS = 30;
 const LONGEST_BACK_OFF_SECONDS = 15 * 60;
 const DAY_SECONDS = 86_400;
+/** Where pg-boss puts a round that is due, before passing it to the job's own queue. */
+const ROUNDS_QUEUE = '__pgboss__send-it';
+const ROUNDS_POLL_SECONDS = 5;
 /** Later than any mark that a transaction beside this one could have made. */
 const FUTURE = `now() + interval '10s'`;
 
@@ -42,7 +45,7 @@ export function createJobQueue({ database, log, isWorking }) {
     supervise: isWorking,
     maintenanceIntervalSeconds: 15,
     cronMonitorIntervalSeconds: 20,
-    cronWorkerIntervalSeconds: 5,
+    cronWorkerIntervalSeconds: ROUNDS_POLL_SECONDS,
     clockMonitorIntervalSeconds: 60,
     expireInSeconds: LEASE_SECONDS,
     retryDelay: 2,
@@ -107,6 +110,14 @@ export function createJobQueue({ database, log, isWorking }) {
         )
         select from timers union select from rounds union select from jobs`);
       return rows.length > 0;
+    },
+
+    /** pg-boss's worker for rounds sleeps for as long as the clock was set back, if that happens during a poll. */
+    async restartRoundRelay() {
+      await boss.offWork(ROUNDS_QUEUE);
+      await boss.work(ROUNDS_QUEUE, { pollingIntervalSeconds: ROUNDS_POLL_SECONDS, batchSize: 50 }, (rounds) =>
+        boss.insert(rounds.map(({ data }) => /** @type {PgBoss.JobInsert} */ (data))),
+      );
     },
 
     /** See `isSchedulerSilent`. @param {string} name */

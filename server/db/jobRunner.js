@@ -90,7 +90,9 @@ export function createJobRunner({ queue, portal, definitions, log }) {
   }
 
   async function checkClock() {
-    if (await queue.rewindFutureMarks().catch(warn)) log.warn('the clock was set back: jobs were rescheduled');
+    if (!(await queue.rewindFutureMarks()) || isStopped) return;
+    log.warn('the clock was set back: jobs were rescheduled');
+    await queue.restartRoundRelay();
   }
 
   return {
@@ -100,7 +102,7 @@ export function createJobRunner({ queue, portal, definitions, log }) {
       intervals.push(
         setInterval(poll, POLL_INTERVAL_MS),
         setInterval(renewLeases, (LEASE_SECONDS * 1000) / 4),
-        setInterval(checkClock, CLOCK_CHECK_INTERVAL_MS),
+        setInterval(() => checkClock().catch(warn), CLOCK_CHECK_INTERVAL_MS),
       );
       poll();
     },
