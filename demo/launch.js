@@ -60,7 +60,7 @@ export async function startDemo({ env = {}, host = LOOPBACK, port, dataDir }) {
     started.push(standIns.stop);
 
     const address = { PUBLIC_URL: url, HOST: host, PORT: String(held.port), COPRO_DATA: dataDir };
-    const defaults = { FIRM_NAME, LOG_LEVEL: 'warn' };
+    const defaults = { FIRM_NAME, FIRM_PHONE: '01 99 00 10 00', FIRM_EMAIL: 'accueil@example.com', LOG_LEVEL: 'warn' };
     const settings = readSettings({ ...defaults, ...pick(env, HEEDED), ...standIns.env, ...address }, { isDemo: true });
     const portal = await openPortal(settings, { log: createLog(settings) });
     started.push(portal.close);

@@ -32,7 +32,8 @@ function readAppleKey(read, prefix) {
 
 /** @param {SettingsReader} read */
 export function readOpenId(read) {
-  read.required('OIDC_PROVIDERS', 'at least one sign-in provider, such as "google" (see docs/sign-in.md)');
+  if (!read.hasAny('OIDC_PROVIDERS') && read.hasAny('SMTP_URL')) return [];
+  read.required('OIDC_PROVIDERS', 'a sign-in provider such as "google", or else SMTP_URL for codes (docs/sign-in.md)');
   const ids = [...new Set(read.list('OIDC_PROVIDERS').map((id) => id.toLowerCase()))];
   const areIdsPlain = ids.length > 0 && ids.every((id) => /^[a-z][a-z\d_]{0,29}$/.test(id));
   read.check('OIDC_PROVIDERS', areIdsPlain, 'must list short names of letters and digits, separated by commas.');

@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { isEmail, normalizeEmail } from '#domain/email.js';
+import { formatPhone, parsePhone } from '#domain/phone.js';
 import { readChat, readMail, readOpenId, readPush, readS3, readStripe } from './serviceSettings.js';
 import { createSettingsReader } from './settingsReader.js';
 
@@ -49,6 +50,19 @@ function readTrustProxy(read) {
   const proxies = read.list('TRUST_PROXY');
   read.check('TRUST_PROXY', proxies.every(isNetwork), 'must list the proxy’s addresses or ranges, or "loopback".');
   return proxies.length > 0 && proxies;
+}
+
+/**
+ * How someone with no account reaches the firm. Invitees already know the address that mail comes from.
+ * @param {SettingsReader} read
+ * @param {{ address: string } | null} mail
+ */
+function readFirmContact(read, mail) {
+  const [phone, email] = [read.optional('FIRM_PHONE'), read.optional('FIRM_EMAIL')];
+  const number = phone && parsePhone(phone);
+  read.check('FIRM_PHONE', !phone || number, 'must be a phone number, such as 01 99 00 12 34.');
+  read.check('FIRM_EMAIL', !email || isEmail(email), 'must be an e-mail address.');
+  return { phone: number && formatPhone(number), email: email ?? mail?.address ?? null };
 }
 
 /** @param {SettingsReader} read */
@@ -110,6 +124,7 @@ export function readSettings(env, { isDemo = false } = {}) {
     chat: readChat(read),
     push: readPush(read),
   };
+  const firmContact = readFirmContact(read, settings.mail);
   read.throwProblems();
-  return settings;
+  return { ...settings, firmContact };
 }

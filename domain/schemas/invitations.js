@@ -51,3 +51,5 @@ export const InvitationQuery = PageQuery({
 /** @typedef {Static<typeof InvitationQuery>} InvitationQuery */
 
 export const InvitationLink = Type.Object({ token: Text(100) });
+
+export const LinkState = Type.Object({ isLive: Type.Boolean() });

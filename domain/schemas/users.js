@@ -56,6 +56,8 @@ export const PortalFacts = Type.Object({
 
 export const Config = Type.Object({
   providers: Type.Array(Type.Object({ id: Type.String(), label: Type.String() })),
+  hasEmailCodes: Type.Boolean(),
+  firmContact: Type.Object({ phone: Nullable(Type.String()), email: Nullable(Type.String()) }),
   portal: PortalFacts,
 });
 /** @typedef {Static<typeof Config>} Config */
@@ -68,9 +70,19 @@ export const SignInStart = Type.Object({
   invitation: Type.Optional(Text(100)),
 });
 
+export const CodeRequest = Type.Object({
+  email: Text(1000),
+  invitation: Type.Optional(Text(100)),
+  locale: Type.Optional(Locale),
+});
+/** @typedef {Static<typeof CodeRequest>} CodeRequest */
+
+/** A provider's code comes with its `verifier`; one sent by e-mail, with its `email` and any link's `invitation`. */
 export const NewSession = Type.Object({
   code: Text(100),
-  verifier: Text(128),
+  verifier: Type.Optional(Text(128)),
+  email: Type.Optional(Text(1000)),
+  invitation: Type.Optional(Text(100)),
   locale: Type.Optional(Locale),
   cookie: Type.Optional(Type.Boolean({ description: 'Put the token in an HttpOnly cookie instead of the reply.' })),
 });

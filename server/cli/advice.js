@@ -2,12 +2,15 @@
  * What is allowed, but that whoever runs the portal should know.
  * @param {import('#server/settings.js').Settings} settings
  */
-export function findAdvice({ stripe, chat, push, mail, trustProxy, publicUrl, databaseUrl, s3 }) {
+export function findAdvice({ stripe, chat, push, mail, firmContact, trustProxy, publicUrl, databaseUrl, s3 }) {
   return [
     !stripe && 'Stripe is off: owners see the transfer details only.',
     !chat && 'Rocket.Chat is off: incidents are filed, but have no thread.',
     !push && 'Push is off: phones get no notifications.',
-    !mail && 'Mail is off: staff must pass on invitation links themselves.',
+    !mail && 'Mail is off: staff must pass on invitation links themselves, and nobody can sign in by code.',
+    !firmContact.phone &&
+      !firmContact.email &&
+      'Set FIRM_PHONE or FIRM_EMAIL: people with no account cannot reach the firm.',
     !trustProxy &&
       publicUrl.startsWith('https:') &&
       'TRUST_PROXY is not set: everyone behind the proxy shares one sign-in rate limit.',

@@ -104,7 +104,7 @@ function listChecks(settings) {
     Scheduler: () => installation.then(checkScheduler, () => Promise.reject(new Error('Mend the database first.'))),
     Files: () => createStorage(settings).check(),
     'Web app': checkWebApp,
-    'Sign-in': () => createOpenId(settings).check(),
+    'Sign-in': async () => (settings.openId.length > 0 ? createOpenId(settings).check() : 'by e-mail code only'),
     Mail: mail && (() => createMail(mail).check()),
     Stripe: stripe && (() => createStripe(stripe).check()),
     'Rocket.Chat': chat && (() => checkWorkspace(createChat(chat), settings)),

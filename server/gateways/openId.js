@@ -18,6 +18,7 @@ import { dialectOf, signAppleSecret } from './openIdDialects.js';
  * @property {string} subject
  * @property {string | null} verifiedEmail The only address that may claim an invitation.
  * @property {string | null} name
+ * @property {string} [tokenToRevoke] To keep until the account is deleted, and then give to `revoke`.
  *
  * @typedef {ReturnType<typeof createOpenId>} OpenId
  */
@@ -182,7 +183,17 @@ export function createOpenId({ publicUrl, openId: providers }, { fetch } = {}) {
       if (!subject) throw new Error('The sign-in provider did not identify the account.');
       const verifiedEmail = dialect.isEmailProven(claims) ? (textOf(claims.email)?.toLowerCase() ?? null) : null;
       const issuer = claims.iss === issuerAlias ? configuration.serverMetadata().issuer : claims.iss;
-      return { issuer, subject, verifiedEmail, name: textOf(dialect.nameOf(claims, params)) };
+      const identity = { issuer, subject, verifiedEmail, name: textOf(dialect.nameOf(claims, params)) };
+      return dialect.wantsRevocation ? { ...identity, tokenToRevoke: tokens.refresh_token } : identity;
+    },
+
+    /**
+     * @param {string} providerId
+     * @param {string} token
+     */
+    async revoke(providerId, token) {
+      const { configuration } = await open(providerId);
+      await client.tokenRevocation(configuration, token, { token_type_hint: 'refresh_token' });
     },
 
     async check() {

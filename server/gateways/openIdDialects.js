@@ -7,6 +7,7 @@ import { SignJWT, importPKCS8 } from 'jose';
  * @typedef {object} Dialect
  * @property {Record<string, string>} parameters Added to the authorization request.
  * @property {boolean} usesPkce
+ * @property {boolean} [wantsRevocation] Its refresh token must be revoked when the account is deleted.
  * @property {string} [issuerAlias] Another spelling of the issuer that an ID token may carry.
  * @property {(claims: IDToken) => boolean} isEmailProven Whether the person is known to control the address today.
  * @property {(claims: IDToken) => unknown} subjectOf
@@ -15,8 +16,8 @@ import { SignJWT, importPKCS8 } from 'jose';
 
 const APPLE = 'https://appleid.apple.com';
 
-/** Some providers send booleans as text, and "false" is truthy. @param {unknown} claim */
-const isTrue = (claim) => claim === true || claim === 'true';
+/** Some providers send booleans as text or digits, and "false" is truthy. @param {unknown} claim */
+const isTrue = (claim) => ['true', '1'].includes(String(claim).toLowerCase());
 
 /** @type {Dialect} */
 const standard = {
@@ -53,6 +54,7 @@ const apple = {
   ...standard,
   parameters: { scope: 'openid email name', response_mode: 'form_post' },
   usesPkce: false,
+  wantsRevocation: true,
   // The name comes once, unsigned, beside the first code.
   nameOf(_claims, callback) {
     try {

@@ -26,9 +26,11 @@ async function signInAt({ issuer, announcedIssuer = issuer, apple }, claims, { c
       issuer: announcedIssuer,
       authorization_endpoint: `${issuer}/authorize`,
       token_endpoint: `${issuer}/token`,
+      revocation_endpoint: `${issuer}/revoke`,
       jwks_uri: `${issuer}/keys`,
       token_endpoint_auth_methods_supported: ['client_secret_post'],
     }),
+    revoke: ({ body }) => (seen.revocation = body),
     keys: async () => ({ keys: [await exportJWK(providerKey.publicKey)] }),
     async token({ body }) {
       assert.equal(seen.tokenRequest, undefined, 'A code works once.');
@@ -44,7 +46,7 @@ async function signInAt({ issuer, announcedIssuer = issuer, apple }, claims, { c
       };
       const idToken = new SignJWT({ ...usual, ...claims }).setProtectedHeader({ alg: 'RS256' });
       const id_token = await idToken.sign(signingKey ?? providerKey.privateKey);
-      return { access_token: 'unused', token_type: 'bearer', id_token };
+      return { access_token: 'unused', refresh_token: 'refresh', token_type: 'bearer', id_token };
     },
   };
   const provider = { id: 'p', label: 'P', issuer, clientId: 'portal', clientSecret: apple ? null : 'secret', apple };
@@ -53,6 +55,7 @@ async function signInAt({ issuer, announcedIssuer = issuer, apple }, claims, { c
   const { url, checks } = await openId.begin('p', 'state');
   seen.query = new URL(url).searchParams;
   const identity = await openId.finish('p', new URLSearchParams({ code: 'code', state: 'state', ...callback }), checks);
+  if (identity.tokenToRevoke) await openId.revoke('p', identity.tokenToRevoke);
   return { ...identity, ...seen };
 }
 
@@ -62,6 +65,8 @@ for (const [title, provider, claims, isProven] of [
   ['Google, an outside address', GOOGLE, { email: 'a@notgmail.com', email_verified: true }, false],
   ['Google, unverified', GOOGLE, { email: 'a@gmail.com', email_verified: false }, false],
   ['Microsoft, a domain of the tenant', MICROSOFT, { ...microsoftAccount, email: 'a@firm.fr', xms_edov: true }, true],
+  ['Microsoft, "1"', MICROSOFT, { ...microsoftAccount, email: 'a@firm.fr', xms_edov: '1' }, true],
+  ['Microsoft, "0"', MICROSOFT, { ...microsoftAccount, email: 'a@firm.fr', xms_edov: '0' }, false],
   ['Microsoft, another domain', MICROSOFT, { ...microsoftAccount, email: 'a@firm.fr', xms_edov: false }, false],
   ['Microsoft, no xms_edov', MICROSOFT, { ...microsoftAccount, email: 'a@firm.fr', email_verified: true }, false],
   ['Apple, "true" as text', APPLE, { email: 'a@icloud.com', email_verified: 'true' }, true],
@@ -103,6 +108,13 @@ test('Apple is asked for a form post, gets a signed secret, and gives the name b
   const { protectedHeader } = await jwtVerify(tokenRequest.get('client_secret'), appleKey.publicKey, expected);
   assert.equal(protectedHeader.kid, 'KEY');
   assert.equal((await signInAt(APPLE, claims, { callback: { user: '{' } })).name, null);
+});
+
+test('Apple’s refresh token, and no other provider’s, is kept and revoked with a signed secret', async () => {
+  const { client_secret: secret, ...form } = Object.fromEntries((await signInAt(APPLE, {})).revocation);
+  assert.deepEqual(form, { client_id: 'portal', token: 'refresh', token_type_hint: 'refresh_token' });
+  await jwtVerify(secret, appleKey.publicKey, { subject: 'portal', audience: APPLE.issuer });
+  assert.equal((await signInAt(KEYCLOAK, {})).tokenToRevoke, undefined);
 });
 
 test('an ID token is refused if expired, from another issuer, for another client or signed by another key', async () => {

@@ -24,5 +24,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Left out, it is any signed-in user. */
     access?: 'public' | 'user' | 'coowner' | 'staff';
+    /** It makes the server write an e-mail for someone who is not signed in, and so has a tighter limit. */
+    sendsMail?: boolean;
   }
 }

@@ -9,6 +9,9 @@ import { ApiError } from './errors.js';
  * once (four requests a person); past sign-in, only the account counts.
  */
 export const RATE_LIMITS = { windowMs: 10_000, perAccount: 300, perAddress: 600 };
+/** Requests that send an e-mail get an address's allowance once in this many windows: an hour. */
+const MAIL_WINDOWS = 360;
+
 const CALLERS_REMEMBERED = 100_000;
 
 /**
@@ -28,8 +31,12 @@ export async function createRateLimits(app, { windowMs, perAccount, perAddress }
    * @param {number} max
    * @param {(request: FastifyRequest) => string} callerOf
    */
-  function createLimit(max, callerOf) {
-    const count = app.createRateLimit({ max, keyGenerator: (request) => `${clockShift()} ${callerOf(request)}` });
+  function createLimit(max, callerOf, timeWindow = windowMs) {
+    const count = app.createRateLimit({
+      max,
+      timeWindow,
+      keyGenerator: (request) => `${clockShift()} ${callerOf(request)}`,
+    });
     return async (/** @type {FastifyRequest} */ request, /** @type {FastifyReply} */ reply) => {
       const usage = await count(request);
       if (usage.isAllowed || !usage.isExceeded) return;
@@ -41,5 +48,6 @@ export async function createRateLimits(app, { windowMs, perAccount, perAddress }
   return {
     limitAccount: createLimit(perAccount, (request) => request.user.id),
     limitAddress: createLimit(perAddress, (request) => normalizeIP(request.ip)),
+    limitMail: createLimit(perAddress, (request) => normalizeIP(request.ip), MAIL_WINDOWS * windowMs),
   };
 }

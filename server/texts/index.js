@@ -7,9 +7,10 @@ import * as invitations from './invitations.js';
 import * as notifications from './notifications.js';
 import * as payments from './payments.js';
 import * as print from './print.js';
+import * as signIn from './signIn.js';
 import * as tables from './tables.js';
 
-export const TEXTS = { callBatches, imports, invitations, notifications, payments, print, tables };
+export const TEXTS = { callBatches, imports, invitations, notifications, payments, print, signIn, tables };
 
 const translator = i18next.createInstance();
 translator.init({

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import SignInPage from '#src/pages/SignIn/SignInPage';
-import { selectUser } from '#src/redux/users/session';
+import { selectSession, selectUser } from '#src/redux/users/session';
 import { onSessionEnd } from '#src/redux/users/signOut';
 import { forgetLink, watchLinks } from '#src/utils/device/runtime/links';
-import { invitationIn } from './linking';
+import { invitationIn, isPrivacyLink } from './linking';
 import { Navigator } from './Navigator';
+import { SignedOut } from './SignedOut';
+
+/** @import { CoreState } from '#src/redux/store' */
 
 /**
  * Sign-in for nobody, the account's own pages for somebody. A link opened while signed out is followed after sign-in.
@@ -16,27 +18,38 @@ export function Gate({ signInError }) {
   const [link, setLink] = useState(/** @type {string | null | undefined} */ (undefined));
   const [startError, setStartError] = useState(signInError);
   const [spentInvitation, setSpentInvitation] = useState(/** @type {string | undefined} */ (undefined));
+  const expiredUserId = useSelector((/** @type {CoreState} */ state) => selectSession(state).expiredUserId);
+  const [leftOpen, setLeftOpen] = useState(/** @type {{ by?: string, link?: string | null }} */ ({}));
 
   useEffect(() => watchLinks(setLink), []);
   useEffect(
     () =>
       onSessionEnd(({ reason }) => {
         setStartError(null);
-        if (reason === 'expired') return;
+        // The policy would take the place of Sign-in, and of its word on why the session ended.
+        if (reason === 'expired') return setLink((last) => (isPrivacyLink(last ?? null) ? null : last));
         setLink(null);
-        forgetLink();
+        return forgetLink();
       }),
     [],
   );
 
   if (link === undefined) return null;
+  if (expiredUserId && expiredUserId !== leftOpen.by) setLeftOpen({ by: expiredUserId, link });
   const invitation = invitationIn(link);
   if (!user)
     return (
-      <SignInPage invitation={invitation} startError={startError} onStart={() => setSpentInvitation(invitation)} />
+      <SignedOut
+        link={link}
+        startError={startError}
+        onStart={() => setSpentInvitation(invitation)}
+        onLinkRead={() => setLink(null)}
+      />
     );
 
   // The sign-in that carried an invitation has already accepted it.
-  const firstLink = invitation && invitation === spentInvitation ? null : link;
+  const isSpent = invitation && invitation === spentInvitation;
+  const isSomeoneElses = link === leftOpen.link && user.id !== leftOpen.by;
+  const firstLink = isSpent || isSomeoneElses ? null : link;
   return <Navigator key={`${user.id} ${user.role}`} role={user.role} firstLink={firstLink} />;
 }

@@ -22,9 +22,11 @@ async function fetchPage(load) {
 /**
  * A page whose code is fetched when it is first opened, and again when the connection returns if that failed.
  * React.lazy would remember the failure, and holds every first opening back by 300 ms.
- * @param {{ load: Load, route: { params?: object }, navigation: { isFocused: () => boolean } }} props
+ * @param {{ load: Load, route?: { params?: object }, navigation?: { isFocused: () => boolean }, [prop: string]: unknown }} props
+ *   The page is given all but `load`.
  */
-function LoadedPage({ load, route, navigation }) {
+export function LoadedPage({ load, ...props }) {
+  const { navigation } = props;
   const isOnline = useIsOnline();
   const [attempt, setAttempt] = useState(0);
   const [{ Page, error }, setOutcome] = useState(/** @type {Outcome} */ ({ Page: loaded.get(load) }));
@@ -34,14 +36,14 @@ function LoadedPage({ load, route, navigation }) {
     const show = () => setOutcome({ Page: loaded.get(load) });
     fetchPage(load).then(
       // A page that is drawn ahead must give way to any tap.
-      () => (navigation.isFocused() ? show() : startTransition(show)),
+      () => (navigation?.isFocused() === false ? startTransition(show) : show()),
       (failure) => setOutcome({ error: failure }),
     );
   }, [load, navigation, Page, isOnline, attempt]);
 
-  if (Page) return <Page route={route} navigation={navigation} />;
+  if (Page) return <Page {...props} />;
   return error ? <FailedPage onRetry={() => setAttempt(attempt + 1)} /> : <LoadingState />;
 }
 
 /** Each return to a page gives it a new route, even with the same params. */
-export const OnDemandPage = memo(LoadedPage, (a, b) => shallowEqual(a.route.params, b.route.params));
+export const OnDemandPage = memo(LoadedPage, (a, b) => shallowEqual(a.route?.params, b.route?.params));

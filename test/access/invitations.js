@@ -13,6 +13,13 @@ export default {
   'POST /invitations': { allow: 'staff', request: ({ lot }) => ({ path: '/invitations', json: newInvitation(lot) }) },
   'POST /invitations/{id}/resend': action('resend'),
   'POST /invitations/{id}/revoke': action('revoke'),
+  'POST /invitations/check': {
+    allow: 'public',
+    async request({ staff, lot }) {
+      const { link, email } = await staff.ok.post('/invitations', newInvitation(lot));
+      return { path: '/invitations/check', json: { token: link.split('/').at(-1) }, hidden: [email] };
+    },
+  },
   'POST /invitations/accept': {
     allow: 'coowners',
     async request({ staff, createLot }) {

@@ -14,6 +14,10 @@ export default {
   'GET /auth/start': { allow: 'public', request: at(`/auth/start?${start}`) },
   'GET /auth/callback': { allow: 'public', request: at('/auth/callback?state=unknown') },
   'POST /auth/callback': { allow: 'public', request: at('/auth/callback') },
+  'POST /auth/email-codes': {
+    allow: 'public',
+    request: ({ owner }) => ({ path: '/auth/email-codes', json: { email: owner.user.email } }),
+  },
   'POST /auth/session': { allow: 'proof', request: at('/auth/session', { code: 'guess', verifier: 'guess' }) },
   'DELETE /auth/session': { allow: 'signedIn', request: at('/auth/session') },
   'GET /me': { allow: 'signedIn', request: at('/me') },

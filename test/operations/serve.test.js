@@ -12,6 +12,7 @@ import { VERSION } from '#server/version.js';
 import { createClient } from '#test/support/client.js';
 import { prepareServices, runCopro, serve, spawnCopro, STAFF_EMAIL } from '#test/support/copro.js';
 import { createTestInstallation } from '#test/support/database.js';
+import { codesMailedTo } from '#test/support/emailCodes.js';
 
 const services = await prepareServices();
 const installation = await createTestInstallation();
@@ -60,6 +61,19 @@ test('with only sign-in configured it runs, loads nothing of the demo, and says 
   assert.deepEqual(await staff.ok.get('/health'), { status: 'ok' });
   assert.deepEqual(Object.values((await staff.ok.get('/staff/status')).services), [false, false, false, false]);
   assert.match(server.stdout, /Stripe is off/);
+});
+
+test('with mail alone it runs, and the first staff member signs in by code', async (t) => {
+  const fresh = await createTestInstallation();
+  const server = await serve({ ...without(/^(OIDC|STRIPE|CHAT|FCM)_/), ...fresh.env });
+  t.after(() => server.stop('SIGKILL').then(fresh.remove));
+  const nobody = createClient(url);
+  const { providers, hasEmailCodes } = await nobody.ok.get('/config');
+  assert.deepEqual([providers, hasEmailCodes], [[], true]);
+
+  await nobody.ok.post('/auth/email-codes', { email: STAFF_EMAIL });
+  const code = await waitFor('the code', () => codesMailedTo(services.standIns.mail, STAFF_EMAIL)[0]);
+  await createClient(url, await nobody.ok.post('/auth/session', { email: STAFF_EMAIL, code })).ok.get('/staff/status');
 });
 
 test('on SIGTERM a request under way is finished, and the log is JSON with no token or personal data', async (t) => {
@@ -111,7 +125,8 @@ test('doctor says what to mend, and passes once it is mended', async () => {
   assert.match(stdout, /^off +Push$/m);
 
   standIns.push.faults.down();
-  assert.match((await runCopro(['doctor'], env)).stdout, /^FAILED +Push/m);
+  standIns.mail.faults.fail(554, '5.7.1 Relay access denied');
+  assert.match((await runCopro(['doctor'], env)).stdout, /^FAILED +Mail: .*Relay access denied[^]+^FAILED +Push/m);
 });
 
 test('the demo prints where and as whom to sign in, and Ctrl-C stops it', async (t) => {

@@ -1,5 +1,6 @@
 export default [
   { name: 'privacy', as: 'owner', path: 'privacy' },
+  { name: 'privacy-public', path: 'privacy' },
   { name: 'data-deletion', as: 'owner', path: 'data-deletion' },
   {
     name: 'data-deletion-confirm',

@@ -22,6 +22,7 @@
  * @property {string} tokenHash
  * @property {string} userId
  * @property {Date} lastUsedAt
+ * @property {Generated<boolean>} isByCode
  */
 
 /**
@@ -41,11 +42,25 @@
  */
 
 /**
+ * @typedef {object} EmailCodesTable
+ * @property {Generated<string>} id
+ * @property {string} emailHash
+ * @property {string | null} email
+ * @property {Locale} locale
+ * @property {string | null} invitationId
+ * @property {string | null} codeHash
+ * @property {number} triesLeft
+ * @property {Date} createdAt
+ */
+
+/**
  * @typedef {object} Tables
  * @property {UsersTable} users
  * @property {SessionsTable} sessions
- * @property {{ tokenHash: string, deletedAt: Date }} deletedSessions
+ * @property {{ tokenHash: string, deletedAt: Date, reason: 'deleted' | 'removed' }} deletedSessions
  * @property {SignInsTable} signIns
+ * @property {EmailCodesTable} emailCodes
+ * @property {{ id: Generated<string>, userId: string | null, provider: string, token: string }} providerTokens
  */
 
 export {};

@@ -7,7 +7,7 @@ import {
   requireBuilding,
   updateLots,
 } from '#server/features/buildings/index.js';
-import { findInvitedEmails, inviteOwners } from '#server/features/users/index.js';
+import { findInvitedEmails, invitationData, inviteOwners } from '#server/features/users/index.js';
 import { ApiError, invalidFields } from '#server/http/errors.js';
 import { describeFindings } from '#server/tables/describe.js';
 import { finding } from '#server/tables/findings.js';
@@ -43,13 +43,14 @@ async function planFor(db, { buildingId, options }, { entries }) {
   const holdingIds = existing.map(({ holdingId }) => holdingId);
   const knownEmails = [...linked, ...(await findInvitedEmails(db, holdingIds))];
   const plan = planImport({ entries, existing, knownEmails, defaultType: options.defaultType });
+  const invitations = await invitationData.withoutErasedAddresses(db, plan.invitations);
   const counts = {
     created: plan.created.length,
     updated: plan.updated.length,
     unchanged: entries.length - plan.created.length - plan.updated.length,
-    invitations: plan.invitations.length,
+    invitations: invitations.length,
   };
-  return { ...plan, counts };
+  return { ...plan, invitations, counts };
 }
 
 /** @param {string[]} numbers */

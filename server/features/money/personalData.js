@@ -6,12 +6,12 @@ import { lockCalls } from './calls/status.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * The law keeps a payment's amount, date and reference. Who paid, and why a card was declined, go.
+ * The law keeps a payment's amount, date and reference. Who paid, why a card was declined and staff's notes go.
  * @param {Db} trx
  * @param {Portal} _portal
- * @param {{ userId: string, soleHoldingIds: string[] }} account
+ * @param {{ userId: string, pastAndPresentHoldingIds: string[] }} account
  */
-export async function erasePersonalData(trx, _portal, { userId }) {
+export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHoldingIds }) {
   const unsettled = await trx
     .selectFrom('payments')
     .select('callId')
@@ -26,6 +26,15 @@ export async function erasePersonalData(trx, _portal, { userId }) {
     .set({ decline: null })
     .where('id', '=', anyOf(callIds))
     .where(DECLINED_PAYER, '=', userId)
+    .execute();
+  // A cheque or a transfer names no account, so any of them on the person's lots may be theirs.
+  await trx
+    .updateTable('payments')
+    .set({ note: null, reversalReason: null })
+    .where((eb) =>
+      eb('userId', '=', userId).or(eb('userId', 'is', null).and('holdingId', '=', anyOf(pastAndPresentHoldingIds))),
+    )
+    .where((eb) => eb('note', 'is not', null).or('reversalReason', 'is not', null))
     .execute();
   await trx.updateTable('payments').set({ userId: null, decline: null }).where('userId', '=', userId).execute();
 }

@@ -1,7 +1,8 @@
+import { userData } from '#server/features/users/index.js';
 import { routes } from './routes.js';
 
 export { findDeletionRequestsDueBy } from './requests.js';
 export { countDeletionRequests } from './summary.js';
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [routes] };
+export default { routes: [routes], jobs: userData.signInJobs };

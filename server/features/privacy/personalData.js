@@ -6,6 +6,7 @@ import { tenantData } from '#server/features/tenants/index.js';
 import { invitationData, userData } from '#server/features/users/index.js';
 import { notFound } from '#server/http/errors.js';
 import { forgetCreations } from './creations.js';
+import { findHoldingsEverOwned, IS_SHARED } from './holdings.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -31,7 +32,8 @@ export function completeDeletion(portal, userId) {
     if (!user && (await wasDeleted(trx, userId))) return;
     if (!user?.deletionRequestedAt) throw notFound('deletion request');
 
-    for (const feature of ERASED_IN_ORDER) await feature.erasePersonalData(trx, portal, { userId, soleHoldingIds });
+    const account = { userId, soleHoldingIds, pastAndPresentHoldingIds: await findHoldingsEverOwned(trx, userId) };
+    for (const feature of ERASED_IN_ORDER) await feature.erasePersonalData(trx, portal, account);
     await forgetCreations(trx, userId);
     const dates = { requestedAt: user.deletionRequestedAt, completedAt: portal.now() };
     await trx
@@ -52,17 +54,7 @@ export function completeDeletion(portal, userId) {
 async function lockHoldings(trx, userId) {
   const owned = trx.selectFrom('holdingOwners').select('holdingId').where('userId', '=', userId);
   await trx.selectFrom('holdings').select('id').where('id', 'in', owned).orderBy('id').forNoKeyUpdate().execute();
-  const holdings = await owned
-    .select(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('holdingOwners as others')
-          .select('others.userId')
-          .whereRef('others.holdingId', '=', 'holdingOwners.holdingId')
-          .where('others.userId', '<>', userId),
-      ).as('isShared'),
-    )
-    .forUpdate()
-    .execute();
+  const holdings = await owned.select(IS_SHARED.as('isShared')).forUpdate().execute();
   return holdings.filter(({ isShared }) => !isShared).map(({ holdingId }) => holdingId);
 }
 

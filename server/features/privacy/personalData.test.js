@@ -189,10 +189,10 @@ test('the download holds the user’s own data, and not a joint owner’s words'
     'documentRequests',
     'incidents',
     'messages',
-    'notifications',
   ]) {
     assert.equal(body[list].length, 1, list);
   }
+  assert.equal(body.notifications.length, 2, 'the call, and the joint owner’s report');
   assert.equal(body.messages[0].body, 'Un message à moi');
   for (const secret of ['Les mots d’un autre', partner.user.email, owner.token])
     assert.ok(!JSON.stringify(body).includes(secret));

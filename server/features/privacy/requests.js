@@ -4,6 +4,7 @@ import { DELETION_DAYS, deletionDueDate } from '#domain/privacy.js';
 import { notify } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
+import { IS_SHARED } from './holdings.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -59,12 +60,7 @@ function selectRequests(db) {
 /** @type {import('kysely').RawBuilder<number>} */
 const lotCount = sql`(select count(*)::int from holding_owners where user_id = users.id)`;
 /** @type {import('kysely').RawBuilder<number>} */
-const sharedLotCount = sql`(
-  select count(distinct own.holding_id)::int
-  from holding_owners as own
-  join holding_owners as other on other.holding_id = own.holding_id and other.user_id <> own.user_id
-  where own.user_id = users.id
-)`;
+const sharedLotCount = sql`(select count(*)::int from holding_owners where user_id = users.id and ${IS_SHARED})`;
 
 /**
  * The staff queue, nearest deadline first.

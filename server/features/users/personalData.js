@@ -1,6 +1,10 @@
-import { markSessionsDeleted } from './signIn/sessions.js';
+import { hashEmail } from './secrets.js';
+import { queueRevocation } from './signIn/providerTokens.js';
+import { markSessionsEnded } from './signIn/sessions.js';
 import { dismiss } from './team.js';
 import { getUser } from './users.js';
+
+export { signInJobs } from './signIn/jobs.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -12,9 +16,11 @@ import { getUser } from './users.js';
  * @param {{ userId: string }} who
  */
 export async function erasePersonalData(trx, portal, { userId }) {
-  await markSessionsDeleted(trx, userId, portal.now());
+  await markSessionsEnded(trx, userId, { reason: 'deleted', now: portal.now() });
   await dismiss(trx, portal, userId);
-  await trx.deleteFrom('users').where('id', '=', userId).execute();
+  await queueRevocation(trx, portal, userId);
+  const { email } = await trx.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirstOrThrow();
+  await trx.deleteFrom('emailCodes').where('emailHash', '=', hashEmail(email)).execute();
 }
 
 /**

@@ -3,7 +3,7 @@ import { removeStaffNotices } from '#server/features/notifications/index.js';
 import { ApiError, notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { revokeStaffInvitationsFrom } from './invitations/revoke.js';
-import { endSessions } from './signIn/sessions.js';
+import { endSessions, markSessionsEnded } from './signIn/sessions.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -31,6 +31,7 @@ export async function dismiss(trx, portal, userId) {
   if (staff.length === 1) throw new ApiError(409, 'last_staff', 'The last staff member cannot be removed.');
 
   await trx.updateTable('users').set({ role: 'coowner' }).where('id', '=', userId).execute();
+  await markSessionsEnded(trx, userId, { reason: 'removed', now: portal.now() });
   await endSessions(trx, { userId });
   await revokeStaffInvitationsFrom(trx, userId);
   await removeStaffNotices(trx, userId);

@@ -1,6 +1,6 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { Button } from '#src/components/basics/Button';
@@ -9,37 +9,46 @@ import { Text } from '#src/components/basics/Text';
 import { space } from '#src/components/theme';
 import { localeChosen, usePortal } from '#src/redux/users/session';
 import { BuildingDrawing } from './BuildingDrawing';
+import { Scroller } from './Scroller';
 import { usePageTiming } from './usePageTiming';
+
+export function LanguageButton() {
+  const { t, i18n } = useTranslation();
+  const dispatch = useDispatch();
+  return (
+    <Button
+      variant="quiet"
+      icon={Languages}
+      label={t('signIn.otherLanguage')}
+      onPress={() => dispatch(localeChosen(i18n.language === 'fr' ? 'en' : 'fr'))}
+    />
+  );
+}
 
 /**
  * The frame of the pages seen from outside: the building, the firm's plate, and the choice of language.
- * @param {{ title: string, children: import('react').ReactNode }} props
+ * @param {{ title: string, isCompact?: boolean, children: import('react').ReactNode }} props `isCompact` leaves the
+ *   building out, to make room for a keyboard.
  */
-export function SignedOutScreen({ title, children }) {
-  const { t, i18n } = useTranslation();
-  const dispatch = useDispatch();
+export function SignedOutScreen({ title, isCompact, children }) {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const firmName = usePortal()?.firmName;
   usePageTiming();
   return (
-    <ScrollView role="main" contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + space.l }]}>
+    <Scroller role="main" contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + space.l }]}>
       <View style={styles.column}>
         <View>
-          <BuildingDrawing />
+          {!isCompact && <BuildingDrawing />}
           <Plate overline={firmName && t('common.appName')} title={firmName ?? t('common.appName')} />
         </View>
         <Text variant="title" headingLevel={1} align="center" style={styles.title}>
           {title}
         </Text>
         {children}
-        <Button
-          variant="quiet"
-          icon={Languages}
-          label={t('signIn.otherLanguage')}
-          onPress={() => dispatch(localeChosen(i18n.language === 'fr' ? 'en' : 'fr'))}
-        />
+        <LanguageButton />
       </View>
-    </ScrollView>
+    </Scroller>
   );
 }
 

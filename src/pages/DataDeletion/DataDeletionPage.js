@@ -1,28 +1,20 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DELETION_DAYS, deletionDueDate } from '#domain/privacy';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
 import { Plate } from '#src/components/basics/Plate';
-import { Row } from '#src/components/basics/Row';
-import { Section } from '#src/components/basics/Section';
 import { Text } from '#src/components/basics/Text';
 import { showErrorToast, showToast } from '#src/components/basics/Toast';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { Screen } from '#src/components/page/Screen';
 import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
+import { DeletionTopics } from '#src/components/users/DeletionTopics';
 import { DownloadDataButton } from '#src/components/users/DownloadDataButton';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useRequestDeletionMutation, useWithdrawDeletionMutation } from '#src/redux/users/privacy';
 import { useUser } from '#src/redux/users/session';
 import { formatDate } from '#src/utils/format';
-
-const SECTIONS = [
-  { name: 'erased', icon: Eraser, topics: ['account', 'words', 'tenants'] },
-  { name: 'kept', icon: Archive, topics: ['payments', 'ownership'] },
-];
 
 export default function DataDeletionPage() {
   const { t } = useTranslation();
@@ -49,18 +41,7 @@ export default function DataDeletionPage() {
         ) : (
           <Text>{t('deletion.intro', { days: DELETION_DAYS })}</Text>
         )}
-        {SECTIONS.map(({ name, icon, topics }) => (
-          <Section key={name} title={t(`deletion.sections.${name}`)}>
-            {topics.map((topic) => (
-              <Row
-                key={topic}
-                icon={icon}
-                title={t(`deletion.topics.${topic}.title`)}
-                detail={t(`deletion.topics.${topic}.detail`)}
-              />
-            ))}
-          </Section>
-        ))}
+        <DeletionTopics />
         <Group>
           <OfflineNotice />
           <DownloadDataButton />

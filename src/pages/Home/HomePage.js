@@ -57,7 +57,7 @@ export default function HomePage() {
   return (
     <Screen
       title={t('menu.Home')}
-      subtitle={t('home.greeting', { name: user.displayName })}
+      subtitle={t('home.greeting', { name: user.displayName === user.email ? '' : user.displayName })}
       scrolls={false}
       tools={
         <>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/basics/Button';
 import { Text } from '#src/components/basics/Text';
 import { SignedOutScreen } from '#src/components/page/SignedOutScreen';
+import { FirmContact } from '#src/components/users/FirmContact';
 
 /** @param {{ onUseAnotherAccount: () => void }} props */
 export default function NotLinkedPage({ onUseAnotherAccount }) {
@@ -15,6 +16,7 @@ export default function NotLinkedPage({ onUseAnotherAccount }) {
         {t('notLinked.help')}
       </Text>
       <Button variant="secondary" label={t('notLinked.otherAccount')} onPress={onUseAnotherAccount} />
+      <FirmContact />
     </SignedOutScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -8,10 +9,11 @@ import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { QueryState } from '#src/components/page/QueryState';
 import { SignedOutScreen } from '#src/components/page/SignedOutScreen';
+import { FirmContact } from '#src/components/users/FirmContact';
 import NotLinkedPage from '#src/pages/NotLinked/NotLinkedPage';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useAppDispatch } from '#src/redux/store';
-import { useGetConfigQuery } from '#src/redux/users/profile';
+import { useCheckInvitationQuery, useGetConfigQuery } from '#src/redux/users/profile';
 import { selectSession } from '#src/redux/users/session';
 import { signIn } from '#src/redux/users/signIn';
 import { codeOf } from '#src/utils/errors';
@@ -21,11 +23,13 @@ import { codeOf } from '#src/utils/errors';
  * @param {string} [props.invitation] The token of the invitation link that led here.
  * @param {unknown} props.startError How the sign-in that a browser has just come back from failed.
  * @param {() => void} props.onStart
+ * @param {(page: 'code' | 'privacy') => void} props.onOpen
  */
-export default function SignInPage({ invitation, startError, onStart }) {
+export default function SignInPage({ invitation, startError, onStart, onOpen }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const config = useGetConfigQuery();
+  const isLinkDead = useCheckInvitationQuery(invitation ?? skipToken).currentData?.isLive === false;
   const isOnline = useIsOnline();
   const { endReason } = useSelector(selectSession);
   const [error, setError] = useState(startError);
@@ -50,15 +54,17 @@ export default function SignInPage({ invitation, startError, onStart }) {
   return (
     <SignedOutScreen title={t('signIn.title')}>
       <Text color="secondary" align="center">
-        {t(invitation ? 'signIn.invited' : 'signIn.intro')}
+        {t(invitation && !isLinkDead ? 'signIn.invited' : 'signIn.intro')}
       </Text>
+      {isLinkDead && <Banner tone="waiting" title={t('signIn.deadLink')} message={t('signIn.deadLinkHelp')} />}
       {!error && endReason === 'expired' && <Banner message={t('errors.signed_out')} />}
       {!error && endReason === 'deleted' && (
         <Banner title={t('errors.account_deleted')} message={t('signIn.deleted')} />
       )}
+      {!error && endReason === 'removed' && <Banner message={t('errors.staff_removed')} />}
       <ErrorBanner error={error} />
       <QueryState query={config}>
-        {({ providers }) => (
+        {({ providers, hasEmailCodes }) => (
           <>
             <OfflineNotice message={t('signIn.offline')} />
             {providers.map(({ id, label }, index) => (
@@ -71,6 +77,14 @@ export default function SignInPage({ invitation, startError, onStart }) {
                 onPress={() => start(id)}
               />
             ))}
+            {hasEmailCodes && (
+              <Button
+                variant={providers.length === 0 ? 'primary' : 'secondary'}
+                label={t('signIn.byCode')}
+                disabled={!isOnline}
+                onPress={() => onOpen('code')}
+              />
+            )}
             {!invitation && (
               <Text variant="detail" color="secondary" align="center">
                 {t('signIn.hint')}
@@ -79,6 +93,8 @@ export default function SignInPage({ invitation, startError, onStart }) {
           </>
         )}
       </QueryState>
+      {isLinkDead && <FirmContact />}
+      <Button variant="quiet" label={t('signIn.privacy')} onPress={() => onOpen('privacy')} />
     </SignedOutScreen>
   );
 }

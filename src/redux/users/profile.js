@@ -1,11 +1,17 @@
 import { api, OFFLINE } from '#src/redux/api';
 
-/** @import { Config, NewSession, ProfileChanges, Session, User } from '#domain/schemas/users' */
+/** @import { CodeRequest, Config, NewSession, ProfileChanges, Session, User } from '#domain/schemas/users' */
 /** @import { MutationEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 export const accountsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getConfig: /** @type {QueryEndpoint<Config>} */ (build.query({ query: () => '/config', providesTags: [OFFLINE] })),
+    checkInvitation: /** @type {QueryEndpoint<{ isLive: boolean }, string>} */ (
+      build.query({ query: (token) => ({ url: '/invitations/check', method: 'POST', body: { token } }) })
+    ),
+    requestCode: /** @type {MutationEndpoint<null, CodeRequest>} */ (
+      build.mutation({ query: (body) => ({ url: '/auth/email-codes', method: 'POST', body }) })
+    ),
     createSession: /** @type {MutationEndpoint<Session, NewSession>} */ (
       build.mutation({ query: (body) => ({ url: '/auth/session', method: 'POST', body }) })
     ),
@@ -25,4 +31,5 @@ export const accountsApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetConfigQuery, useUpdateProfileMutation, useAcceptInvitationMutation } = accountsApi;
+export const { useGetConfigQuery, useCheckInvitationQuery, useUpdateProfileMutation, useAcceptInvitationMutation } =
+  accountsApi;

@@ -6,7 +6,7 @@ import { SESSION_IDLE_MS, SESSION_RENEWAL_MS } from '#domain/users';
 /** @import { Locale, PortalFacts, User } from '#domain/schemas/users' */
 
 /**
- * @typedef {'signedOut' | 'expired' | 'deleted'} EndReason
+ * @typedef {'signedOut' | 'expired' | 'deleted' | 'removed'} EndReason
  *
  * @typedef {object} SessionState
  * @property {User | null} user

@@ -18,6 +18,9 @@ import {
 } from './session';
 import { endSession, revokeSession } from './signOut';
 
+/** @type {Record<string, import('./session').EndReason>} */
+const END_REASONS = { account_deleted: 'deleted', staff_removed: 'removed' };
+
 /** What the session does in answer to the server's replies. */
 export function createSessionListeners() {
   const { middleware, startListening } = createListenerMiddleware();
@@ -28,8 +31,7 @@ export function createSessionListeners() {
 
   listen({
     actionCreator: sessionRefused,
-    effect: ({ payload }, { dispatch }) =>
-      dispatch(endSession(payload.code === 'account_deleted' ? 'deleted' : 'expired')),
+    effect: ({ payload }, { dispatch }) => dispatch(endSession(END_REASONS[payload.code] ?? 'expired')),
   });
 
   listen({

@@ -2,7 +2,7 @@ import i18next from 'i18next';
 import { homeApi } from '#src/redux/home';
 import { openSignIn, resumeSignIn } from '#src/utils/device/browserSignIn';
 import { clearDownloads } from '#src/utils/device/files';
-import { loadToken, saveToken } from '#src/utils/device/keychain';
+import { loadToken, saveToken, USES_COOKIE } from '#src/utils/device/keychain';
 import { statusOf } from '#src/utils/errors';
 import { accountsApi } from './profile';
 import { mayHaveLapsed, selectSession, signedIn } from './session';
@@ -10,19 +10,20 @@ import { endSession, revokeSession } from './signOut';
 
 /** @import { Thunk } from '#src/redux/store' */
 
+const getLocale = () => (i18next.language === 'en' ? 'en' : 'fr');
+
 /**
- * @param {import('#src/utils/device/browserSignIn').Proof} proof
+ * @param {import('#domain/schemas/users').NewSession} proof
  * @returns {Thunk<Promise<void>>}
  */
 const openSession = (proof) => async (dispatch) => {
   await dispatch(revokeSession());
-  const request = {
-    ...proof,
-    locale: i18next.language === 'en' ? /** @type {const} */ ('en') : /** @type {const} */ ('fr'),
-  };
   // Untracked, so that the token never enters the store.
   const { token, user } = await dispatch(
-    accountsApi.endpoints.createSession.initiate(request, { track: false }),
+    accountsApi.endpoints.createSession.initiate(
+      { ...proof, locale: getLocale(), cookie: USES_COOKIE },
+      { track: false },
+    ),
   ).unwrap();
   await saveToken(token);
   dispatch(signedIn(user));
@@ -38,6 +39,16 @@ export const signIn = (request, options) => async (dispatch) => {
   const proof = await openSignIn(request, options);
   if (proof) await dispatch(openSession(proof));
 };
+
+/**
+ * @param {{ email: string, invitation?: string }} request
+ * @returns {Thunk<Promise<unknown>>}
+ */
+export const requestCode = (request) => (dispatch) =>
+  dispatch(accountsApi.endpoints.requestCode.initiate({ ...request, locale: getLocale() }, { track: false })).unwrap();
+
+/** @param {{ email: string, code: string, invitation?: string }} proof */
+export const signInByCode = (proof) => openSession(proof);
 
 /**
  * The cookie or the keychain can outlive what the app saved.

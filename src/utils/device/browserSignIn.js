@@ -4,7 +4,7 @@ import { APP_SIGN_IN_REDIRECT } from '#domain/users';
 import { prepareSignIn, readSignInReturn } from '#src/utils/pkce';
 import { saveSignInSecrets, takeSignInSecrets } from './keychain';
 
-/** @typedef {import('#src/utils/pkce').SignInProof & { cookie?: boolean }} Proof */
+/** @typedef {import('#src/utils/pkce').SignInProof} Proof */
 
 /**
  * Signs in through the system browser. Null when the person closed it.

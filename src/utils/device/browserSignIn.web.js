@@ -28,5 +28,5 @@ export function resumeSignIn() {
   window.history.replaceState(null, '', saved?.startPath ?? HOME_PATH);
   const proof = readSignInReturn(href, saved);
   window.history.replaceState(null, '', saved.wantedPath);
-  return { ...proof, cookie: true };
+  return proof;
 }

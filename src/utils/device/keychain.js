@@ -16,6 +16,9 @@ const keep = (service, secret) =>
     accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
 
+/** The token comes in the reply, and not in a cookie. */
+export const USES_COOKIE = /** @type {boolean} */ (false);
+
 /** @type {string | null} */
 let token = null;
 

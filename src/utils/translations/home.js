@@ -6,6 +6,12 @@ export default {
       invited: 'Votre syndic vous invite. Connectez-vous pour retrouver vos lots.',
       hint: 'Utilisez l’adresse e-mail à laquelle vous avez reçu votre invitation.',
       button: 'Se connecter avec {{provider}}',
+      byCode: 'Recevoir un code par e-mail',
+      privacy: 'Politique de confidentialité',
+      contact: 'Joindre votre syndic',
+      deadLink: 'Ce lien d’invitation n’est plus valable',
+      deadLinkHelp:
+        'Il a expiré, a déjà servi ou a été annulé. Connectez-vous comme d’habitude ou avec l’adresse qui l’a reçu ; sinon, demandez-en un autre à votre syndic.',
       offline: 'Vous pourrez vous connecter dès le retour du réseau.',
       otherLanguage: 'English',
       deleted:
@@ -52,6 +58,12 @@ export default {
       invited: 'Your management firm has invited you. Sign in to see your lots.',
       hint: 'Use the address that received your invitation.',
       button: 'Sign in with {{provider}}',
+      byCode: 'Get a code by e-mail',
+      privacy: 'Privacy policy',
+      contact: 'Reach your management firm',
+      deadLink: 'This invitation link no longer works',
+      deadLinkHelp:
+        'It has expired, was already used or was cancelled. Sign in as usual or with the address that received it, or else ask your manager for another.',
       offline: 'You can sign in as soon as you are back online.',
       otherLanguage: 'Français',
       deleted:

@@ -4,11 +4,21 @@ export default {
       title: 'Données personnelles',
       intro:
         'Votre syndic utilise ces données pour gérer votre copropriété. L’application ne contient ni publicité ni traceur publicitaire.',
+      controller: '{{firmName}}, votre syndic, est responsable des données de cet espace.',
+      howToDelete:
+        'Connectez-vous, ouvrez Profil, puis « Demander la suppression de mes données ». Si vous ne pouvez plus vous connecter, contactez votre syndic. Il supprime votre compte sous {{days}} jours, et met fin à la connexion avec Apple si vous l’utilisiez.',
+      retention:
+        'Vos données sont conservées tant que votre compte existe, puis dans les sauvegardes jusqu’à leur renouvellement. Une empreinte de votre adresse reste, pour ne pas vous réinviter automatiquement.',
       download: 'Télécharger mes données',
       fileName: 'mes-donnees.json',
       rights:
         'Vous pouvez obtenir une copie de vos données, les corriger depuis votre profil ou en demander la suppression. Pour toute question, contactez votre syndic ; vous pouvez aussi saisir la CNIL.',
-      sections: { collected: 'Ce qui est enregistré', shared: 'Ce qui est transmis', rights: 'Vos droits' },
+      sections: {
+        collected: 'Ce qui est enregistré',
+        shared: 'Ce qui est transmis',
+        rights: 'Vos droits',
+        deletion: 'Supprimer votre compte',
+      },
       topics: {
         identity: {
           title: 'Vos coordonnées',
@@ -31,6 +41,11 @@ export default {
         chat: {
           title: 'À Rocket.Chat, pour les messages',
           detail: 'Ce service porte vos échanges sur un incident, sans connaître votre nom ni votre e-mail.',
+        },
+        signIn: {
+          title: 'Aux services de connexion et d’e-mail',
+          detail:
+            'Le compte choisi pour vous connecter sait que vous venez ici. Le service d’e-mail du syndic achemine invitations, codes et avis.',
         },
         push: {
           title: 'À Google et Apple, pour les notifications',
@@ -99,11 +114,21 @@ export default {
       title: 'Personal data',
       intro:
         'Your manager uses this data to run your building. The app has no advertising and no advertising trackers.',
+      controller: '{{firmName}}, your management firm, is responsible for the data in this portal.',
+      howToDelete:
+        'Sign in, open Profile, then “Request data deletion”. If you can no longer sign in, contact your manager. Your account is deleted within {{days}} days, and Sign in with Apple is ended if you used it.',
+      retention:
+        'Your data is kept as long as your account exists, then in backups until they are replaced. A fingerprint of your address stays, so that you are not invited again automatically.',
       download: 'Download my data',
       fileName: 'my-data.json',
       rights:
         'You may get a copy of your data, correct it from your profile or ask for it to be deleted. For any question, contact your manager; you may also complain to the CNIL.',
-      sections: { collected: 'What is recorded', shared: 'What is passed on', rights: 'Your rights' },
+      sections: {
+        collected: 'What is recorded',
+        shared: 'What is passed on',
+        rights: 'Your rights',
+        deletion: 'Deleting your account',
+      },
       topics: {
         identity: { title: 'Your details', detail: 'Name, e-mail, phone, your lots and the tenants that you record.' },
         payments: { title: 'Your payments', detail: 'Amounts, dates and references. Never your card number.' },
@@ -122,6 +147,11 @@ export default {
         chat: {
           title: 'To Rocket.Chat, for messages',
           detail: 'This service carries your conversation about an incident, without knowing your name or e-mail.',
+        },
+        signIn: {
+          title: 'To the sign-in and mail services',
+          detail:
+            'The account that you sign in with knows that you come here. The firm’s mail service carries invitations, codes and notices.',
         },
         push: {
           title: 'To Google and Apple, for notifications',

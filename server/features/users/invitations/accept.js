@@ -9,6 +9,18 @@ import { SPENT } from './revoke.js';
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 
 /**
+ * @param {Portal} portal
+ * @param {string} linkToken
+ */
+export const findLiveLink = async ({ db, now }, linkToken) =>
+  db
+    .selectFrom('invitations')
+    .select('id')
+    .where('linkToken', '=', await resolveLinkToken(db, linkToken))
+    .where('linkExpiresAt', '>', now())
+    .executeTakeFirst();
+
+/**
  * The pending invitations that an address or a link claims, locked so that only one account takes each.
  * @param {Db} trx
  * @param {{ verifiedEmail: string | null, linkToken: string | null, now: Date }} proof

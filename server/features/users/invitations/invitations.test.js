@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import sortBy from 'lodash/sortBy.js';
 import { startTestPortal } from '#test/support/portal.js';
 import { inviteOwners } from './invite.js';
 import { revokeInvitationsOf } from './revoke.js';
@@ -84,6 +83,7 @@ for (const [how, leave] of Object.entries(DEPARTURES)) {
     const mailedToken = await mailedTokenOf(listed);
     assert.ok(!JSON.stringify(shown).includes(mailedToken));
     await leave(leaver);
+    assert.equal((await leaver.get('/me')).body.code, how === 'removed' ? 'staff_removed' : 'account_deleted');
 
     const accomplice = await t.createOwner();
     for (const token of shown.map(({ link }) => link.split('/').at(-1))) {
@@ -133,16 +133,16 @@ test('a revoked invitation opens nothing and is not mailed', async () => {
 test('a second invitation to a lot replaces the first, so that no spare link undoes a revocation', async () => {
   const [lot, other] = [await t.createLot(), await t.createLot()];
   const wide = await invite('spare@example.com', [lot, other]);
+  const oldest = await invite('spare@example.com', [lot]);
   const racers = await Promise.all([1, 2, 3].map(() => invite('spare@example.com', [lot])));
   const { items: live } = await t.staff.ok.get(`/invitations?status=pending&lotId=${lot.id}`);
   assert.equal(live.length, 1);
-  const [oldest] = sortBy(
-    racers.filter(({ id }) => id !== live[0].id),
-    'createdAt',
-  );
   assert.equal((await t.staff.post(`/invitations/${oldest.id}/revoke`)).body.code, 'invitation_replaced');
   await t.staff.ok.post(`/invitations/${live[0].id}/revoke`);
-  for (const { token } of racers) await assert.rejects(t.as('s1@example.com', { invitation: token }), { status: 403 });
+  for (const { token } of [oldest, ...racers])
+    await assert.rejects(t.as('s1@example.com', { invitation: token }), { status: 403 });
+  const isLive = async ({ token }) => (await t.nobody.ok.post('/invitations/check', { token })).isLive;
+  assert.deepEqual([await isLive(oldest), await isLive(wide)], [false, true]);
   assert.deepEqual(await lotIdsOf(await t.as('s2@example.com', { invitation: wide.token })), [other.id]);
 
   const inviteColleague = () => t.staff.ok.post('/invitations', { email: 'spare.staff@example.com', role: 'staff' });
@@ -194,6 +194,7 @@ test('a bulk invitation is one per person, and none the second time', async () =
 test('a link expires after 30 days, and resending makes a new one', async () => {
   const { id, token } = await invite('slow@example.com');
   t.clock.advance(31 * 86_400_000);
+  assert.deepEqual(await t.nobody.ok.post('/invitations/check', { token }), { isLive: false });
   await assert.rejects(t.as('other@example.com', { invitation: token }), { status: 403 });
   const { link } = await (await t.as(t.staff.user.email)).ok.post(`/invitations/${id}/resend`);
   assert.ok(!link.endsWith(token));

@@ -19,7 +19,7 @@ import { revokeEarlierInvitations } from './revoke.js';
 export const linkExpiryFrom = (now) => new Date(now.getTime() + INVITATION_LINK_DAYS * 86_400_000);
 
 /**
- * The accounts whose provider vouched for these addresses.
+ * The accounts that have proved these addresses. Two providers can each make one: that with more lots comes first.
  * @param {Db} db
  * @param {string[]} emails
  */
@@ -29,6 +29,8 @@ export const findUsersByEmail = (db, emails) =>
     .select(['id', 'email', 'role'])
     .where('email', '=', anyOf(emails))
     .where('isEmailVerified', '=', true)
+    .orderBy(sql`(select count(*) from holding_owners where user_id = users.id)`, 'desc')
+    .orderBy('id')
     .execute();
 
 /**

@@ -1,6 +1,6 @@
 import { IdParams, NoContent, PageOf } from '#domain/schemas/common.js';
-import { Invitation, InvitationLink, InvitationQuery, NewInvitation } from '#domain/schemas/invitations.js';
-import { acceptLink } from './accept.js';
+import { Invitation, InvitationLink, InvitationQuery, LinkState, NewInvitation } from '#domain/schemas/invitations.js';
+import { acceptLink, findLiveLink } from './accept.js';
 import { createInvitation, resendInvitation, revokeInvitation } from './manage.js';
 import { listInvitations } from './queries.js';
 import { inviteFirstStaff } from './staff.js';
@@ -46,6 +46,20 @@ export function invitationRoutes(app, portal) {
     '/invitations/:id/revoke',
     { config, schema: { summary: 'Revoke a pending invitation', params: IdParams, response: { 200: Invitation } } },
     ({ user, params }) => revokeInvitation(portal, user, params.id),
+  );
+
+  // A POST, so that the token stays out of proxies' logs.
+  app.post(
+    '/invitations/check',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "Whether an invitation's link still works",
+        body: InvitationLink,
+        response: { 200: LinkState },
+      },
+    },
+    async ({ body }) => ({ isLive: Boolean(await findLiveLink(portal, body.token)) }),
   );
 
   app.post(

@@ -2,9 +2,10 @@ import formBody from '@fastify/formbody';
 import isString from 'lodash/isString.js';
 import pickBy from 'lodash/pickBy.js';
 import { NoContent } from '#domain/schemas/common.js';
-import { Config, NewSession, Session, SignInStart } from '#domain/schemas/users.js';
+import { CodeRequest, Config, NewSession, Session, SignInStart } from '#domain/schemas/users.js';
 import { revokeChatTokens } from '#server/features/incidents/index.js';
 import { portalFactsOf } from '#server/features/users/portalFacts.js';
+import { requestCode } from './emailCodes.js';
 import { assertOwnOrigin, clearSessionCookie, setSessionCookie } from './sessionCookie.js';
 import { endSessions } from './sessions.js';
 import { beginSignIn, finishSignIn, redeemCode } from './signIn.js';
@@ -19,7 +20,12 @@ export function signInRoutes(app, portal) {
   app.get(
     '/config',
     { config, schema: { summary: 'The sign-in providers and what is switched on', response: { 200: Config } } },
-    async () => ({ providers: portal.openId.providers, portal: portalFactsOf(settings) }),
+    async () => ({
+      providers: portal.openId.providers,
+      hasEmailCodes: portal.mail !== null,
+      firmContact: settings.firmContact,
+      portal: portalFactsOf(settings),
+    }),
   );
 
   app.get(
@@ -41,6 +47,22 @@ export function signInRoutes(app, portal) {
       return reply.redirect(await finishSignIn(portal, answer), 303);
     },
   });
+
+  app.post(
+    '/auth/email-codes',
+    {
+      config: { ...config, sendsMail: true },
+      schema: {
+        summary: 'Mail a sign-in code to an address, if it is known. The reply is the same if it is not',
+        body: CodeRequest,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ body }, reply) => {
+      await requestCode(portal, body);
+      return reply.status(204).send(null);
+    },
+  );
 
   app.post(
     '/auth/session',

@@ -40,6 +40,11 @@ export const clearSessionCookie = (reply, settings) => reply.clearCookie(COOKIE_
  * @param {Settings} settings
  */
 export function assertOwnOrigin({ method, headers }, { publicUrl }) {
-  if (method === 'GET' || method === 'HEAD' || headers.origin === new URL(publicUrl).origin) return;
+  // Some browsers leave Origin out. No page can forge Sec-Fetch-Site.
+  const isOwn =
+    headers.origin === undefined
+      ? headers['sec-fetch-site'] === 'same-origin'
+      : headers.origin === new URL(publicUrl).origin;
+  if (method === 'GET' || method === 'HEAD' || isOwn) return;
   throw new ApiError(403, 'wrong_origin', `Open the portal at ${publicUrl}.`);
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { createSharedRead } from '#server/db/sharedRead.js';
 import { createSecret, hashSecret } from '#server/features/users/secrets.js';
+import { staffMayUseCodes } from './admit.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
@@ -15,20 +16,21 @@ export const SESSION_IDLE_MS = { coowner: 365 * DAY_MS, staff: 14 * DAY_MS };
  * @param {Db} db
  * @param {string} userId
  * @param {Date} now
+ * @param {{ isByCode?: boolean }} [proof]
  * @returns {Promise<string>} The bearer token, which is not stored.
  */
-export async function createSession(db, userId, now) {
+export async function createSession(db, userId, now, { isByCode = false } = {}) {
   const token = createSecret();
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hashSecret(token), userId, lastUsedAt: now })
+    .values({ tokenHash: hashSecret(token), userId, lastUsedAt: now, isByCode })
     .execute();
   return token;
 }
 
-/** @type {(tokenHash: RawBuilder<string>) => RawBuilder<SignedInUser & { lastUsedAt: Date }>} */
+/** @type {(tokenHash: RawBuilder<string>) => RawBuilder<SignedInUser & { lastUsedAt: Date, isByCode: boolean }>} */
 const selectSession = (tokenHash) => sql`
-  select users.id, users.role, users.locale, sessions.id as session_id, sessions.last_used_at
+  select users.id, users.role, users.locale, sessions.id as session_id, sessions.last_used_at, sessions.is_by_code
   from sessions join users on users.id = sessions.user_id
   where sessions.token_hash = ${tokenHash}`;
 
@@ -38,12 +40,15 @@ const selectSession = (tokenHash) => sql`
  * @param {Portal} portal
  * @returns {(token: string) => Promise<{ user: SignedInUser, isRenewed: boolean } | undefined>}
  */
-export function createSessionFinder({ db, now }) {
+export function createSessionFinder(portal) {
+  const { db, now } = portal;
   const readSession = createSharedRead({ db, now }, selectSession);
   return async (token) => {
     const session = await readSession(hashSecret(token));
     if (!session) return undefined;
-    const { id, role, locale, sessionId, lastUsedAt } = session;
+    const { id, role, locale, sessionId, lastUsedAt, isByCode } = session;
+    // The account has joined the staff since, or the firm has set up a provider.
+    if (isByCode && role === 'staff' && !staffMayUseCodes(portal)) return undefined;
     const idleMs = now().getTime() - lastUsedAt.getTime();
     if (idleMs > SESSION_IDLE_MS[role]) return undefined;
     // A use noted by a clock that ran ahead is put right too.
@@ -64,22 +69,24 @@ export const endSessions = (db, which) =>
     .execute();
 
 /**
- * Keeps the hashes of an account's tokens, and nothing else, so that its devices learn of its deletion.
+ * Keeps the hashes of an account's tokens, and nothing else, so that its devices learn why they were signed out. The
+ * first reason given stands.
  * @param {Db} trx
  * @param {string} userId
- * @param {Date} now
+ * @param {{ reason: 'deleted' | 'removed', now: Date }} ending
  */
-export const markSessionsDeleted = (trx, userId, now) =>
+export const markSessionsEnded = (trx, userId, { reason, now }) =>
   sql`
-    insert into deleted_sessions (token_hash, deleted_at)
-    select token_hash, ${now}::timestamptz from sessions where user_id = ${userId}`.execute(trx);
+    insert into deleted_sessions (token_hash, deleted_at, reason)
+    select token_hash, ${now}::timestamptz, ${reason} from sessions where user_id = ${userId}
+    on conflict do nothing`.execute(trx);
 
 /**
  * @param {Db} db
  * @param {string} token
  */
-export const isOfDeletedAccount = (db, token) =>
-  db.selectFrom('deletedSessions').select('tokenHash').where('tokenHash', '=', hashSecret(token)).executeTakeFirst();
+export const findEnding = (db, token) =>
+  db.selectFrom('deletedSessions').select('reason').where('tokenHash', '=', hashSecret(token)).executeTakeFirst();
 
 /** @param {Portal} portal */
 export async function forgetExpiredSessions({ db, now }) {

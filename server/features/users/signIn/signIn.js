@@ -3,6 +3,8 @@ import { createSecret, hashSecret } from '#server/features/users/secrets.js';
 import { getUser } from '#server/features/users/users.js';
 import { ApiError, invalidFields } from '#server/http/errors.js';
 import { admit } from './admit.js';
+import { redeemEmailCode } from './emailCodes.js';
+import { keepProviderToken } from './providerTokens.js';
 import { createSession } from './sessions.js';
 
 /** @import { NewSession, SignInStart } from '#domain/schemas/users.js' */
@@ -85,6 +87,8 @@ export async function finishSignIn(portal, answer) {
   const code = createSecret();
   await portal.db.transaction().execute(async (trx) => {
     const account = await admit(trx, portal, identity, signIn.invitationToken);
+    const token = identity.tokenToRevoke;
+    if (account && token) await keepProviderToken(trx, { userId: account.userId, provider, token });
     await trx
       .updateTable('signIns')
       .set({ ...account, codeHash: hashSecret(code), expiresAt: after(portal, CODE_TIME_MS) })
@@ -95,11 +99,11 @@ export async function finishSignIn(portal, answer) {
 }
 
 /**
- * Step 3: trades the code and the app's verifier for a session.
  * @param {Portal} portal
  * @param {NewSession} request
  */
-export async function redeemCode({ db, now }, { code, verifier, locale }) {
+async function redeemProviderCode({ db, now }, { code, verifier }) {
+  if (!verifier) throw invalidFields({ verifier: 'required' });
   const signIn = await db
     .deleteFrom('signIns')
     .where('codeHash', '=', hashSecret(code))
@@ -108,11 +112,24 @@ export async function redeemCode({ db, now }, { code, verifier, locale }) {
   if (!signIn || signIn.expiresAt < now() || signIn.appChallenge !== hashSecret(verifier)) {
     throw new ApiError(400, 'sign_in_expired', 'This sign-in code is wrong, used or expired.');
   }
-  const { userId, isNewUser } = signIn;
-  if (!userId) throw new ApiError(403, 'not_linked', 'Account not yet linked; contact your manager.');
+  return signIn;
+}
+
+/**
+ * Step 3: trades the code and the app's verifier for a session. A code sent by e-mail comes with its address instead.
+ * @param {Portal} portal
+ * @param {NewSession} request
+ */
+export async function redeemCode(portal, request) {
+  const { db, now } = portal;
+  const { email, locale } = request;
+  const account = await (email ? redeemEmailCode(portal, { ...request, email }) : redeemProviderCode(portal, request));
+  if (!account?.userId) throw new ApiError(403, 'not_linked', 'Account not yet linked; contact your manager.');
+  const { userId, isNewUser } = account;
 
   if (isNewUser && locale) await db.updateTable('users').set({ locale }).where('id', '=', userId).execute();
-  return { token: await createSession(db, userId, now()), user: await getUser(db, userId) };
+  const token = await createSession(db, userId, now(), { isByCode: Boolean(email) });
+  return { token, user: await getUser(db, userId) };
 }
 
 /** @param {Portal} portal */

@@ -71,6 +71,10 @@ test("on the web the token stays in an HttpOnly cookie, which writes only from t
     [await write({ origin: t.url }), await write({ origin: 'https://example.com' }), await write()],
     [200, 403, 403],
   );
+  const from = (site, more) => write({ 'sec-fetch-site': site, ...more });
+  assert.equal(await from('same-origin'), 200);
+  for (const site of ['same-site', 'cross-site', 'none']) assert.equal(await from(site), 403);
+  for (const origin of ['https://example.com', 'null']) assert.equal(await from('same-origin', { origin }), 403);
 });
 
 test("a newcomer gets the app's language, and keeps their own choice after", async () => {

@@ -23,7 +23,7 @@ export default function StaffHomePage() {
   return (
     <Screen
       title={t('menu.StaffHome')}
-      subtitle={t('home.greeting', { name: user.displayName })}
+      subtitle={t('home.greeting', { name: user.displayName === user.email ? '' : user.displayName })}
       isFullWidth={!isEmptyPortal}
       onRefresh={query.refetch}
     >
