@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { DOCUMENT_KINDS, REQUEST_STATUSES } from '#domain/documents.js';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
 import { lotLabelFields } from './lots.js';
 
 /** @import { Static } from 'typebox' */
@@ -64,6 +64,7 @@ export const DocumentRequest = Type.Object({
   documentId: Nullable(Id),
   document: Nullable(DocumentFile),
   staffMessage: Nullable(Type.String({ description: 'Why the request was rejected.' })),
+  revision: Type.Integer({ description: 'Grows with each edit by a co-owner.' }),
   createdAt: Instant,
   updatedAt: Instant,
 });
@@ -74,7 +75,7 @@ const RequestFields = Type.Object({ type: DocumentKind, note: Type.Optional(Null
 export const NewDocumentRequest = Type.Object({ id: Type.Optional(Id), lotId: Id, ...RequestFields.properties });
 /** @typedef {Static<typeof NewDocumentRequest>} NewDocumentRequest */
 
-export const DocumentRequestChanges = Type.Partial(RequestFields);
+export const DocumentRequestChanges = ChangesTo(RequestFields, DocumentRequest);
 /** @typedef {Static<typeof DocumentRequestChanges>} DocumentRequestChanges */
 
 export const DocumentRequestQuery = PageQuery({
@@ -83,4 +84,11 @@ export const DocumentRequestQuery = PageQuery({
 });
 /** @typedef {Static<typeof DocumentRequestQuery>} DocumentRequestQuery */
 
-export const Rejection = Type.Object({ message: Text(5000) });
+export const Taking = Type.Object({ seen: Seen(DocumentRequest, ['revision']) });
+/** @typedef {Static<typeof Taking>} Taking */
+
+export const Rejection = Type.Object({ ...Taking.properties, message: Text(5000) });
+/** @typedef {Static<typeof Rejection>} Rejection */
+
+export const Delivery = Type.Object({ ...UploadDetails.properties, seenRevision: Type.Optional(Type.Integer()) });
+/** @typedef {Static<typeof Delivery>} Delivery */

@@ -5,7 +5,7 @@ import {
   INCIDENT_URGENCIES,
   MAX_DESCRIPTION_LENGTH,
 } from '#domain/incidents.js';
-import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
 import { lotLabelFields } from './lots.js';
 import { Role } from './users.js';
 
@@ -43,7 +43,8 @@ export const NewIncident = Type.Object({
 });
 /** @typedef {Static<typeof NewIncident>} NewIncident */
 
-export const IncidentChanges = Type.Object({ status: Status });
+export const IncidentChanges = Type.Object({ status: Status, seen: Seen(Incident, ['status']) });
+/** @typedef {Static<typeof IncidentChanges>} IncidentChanges */
 
 export const IncidentQuery = PageQuery({
   status: Type.Optional(Status),

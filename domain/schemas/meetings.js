@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { MEETING_KINDS } from '#domain/meetings.js';
-import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { ChangesTo, Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
 import { DocumentFile } from './documents.js';
 
 /** @import { Static } from 'typebox' */
@@ -38,8 +38,11 @@ const MeetingFields = Type.Object({
 export const NewMeeting = Type.Object({ id: Type.Optional(Id), buildingId: Id, ...MeetingFields.properties });
 /** @typedef {Static<typeof NewMeeting>} NewMeeting */
 
-export const MeetingChanges = Type.Partial(MeetingFields);
+export const MeetingChanges = ChangesTo(MeetingFields, Meeting);
 /** @typedef {Static<typeof MeetingChanges>} MeetingChanges */
+
+export const Cancellation = Type.Object({ seen: Seen(Meeting, ['revision']) });
+/** @typedef {Static<typeof Cancellation>} Cancellation */
 
 export const MeetingQuery = PageQuery({
   when: Type.Optional(OneOf(['upcoming', 'past'])),

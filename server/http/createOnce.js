@@ -14,8 +14,8 @@ import { ApiError, Conflict } from './errors.js';
  * @property {string} [creatorColumn] Says whose a record is when its creation was not kept, as in release 1.0.0.
  * @property {string} id
  * @property {string} userId
- * @property {object} [content] All that was asked for, the ids in the path included. Sort a list whose order is free.
- * @property {() => Promise<object>} [read] Gives the route's reply for the record, through the same transaction.
+ * @property {object} content All that was asked for, the ids in the path included. Sort a list whose order is free.
+ * @property {() => Promise<object>} read Gives the route's reply for the record, through the same transaction.
  */
 
 const ID = new RegExp(ID_PATTERN);
@@ -65,5 +65,5 @@ export async function isAlreadyCreated(trx, { table: tableName, creatorColumn, i
   }
   if (first.creator !== userId) throw idTaken();
   if (first.digest === null || first.digest === digest) return true;
-  throw new Conflict('already_saved', 'This id was already saved, with other content.', { saved: await read?.() });
+  throw new Conflict('already_saved', 'This id was already saved, with other content.', { saved: await read() });
 }

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import pick from 'lodash/pick.js';
 import { completeDeletion } from '#server/features/privacy/personalData.js';
-import { createPhoto, fileIncident } from '#test/support/incidents.js';
+import { createPhoto, fileIncident, newIncident } from '#test/support/incidents.js';
 import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';
-import { contactFields, pdfFile, tenantFields } from '#test/support/records.js';
+import { contactFields, meetingFields, pdfFile, tenantFields } from '#test/support/records.js';
 
 const t = await startTestPortal();
 after(() => t.stop());
@@ -21,6 +21,9 @@ const BUILDING = {
   managerPhone: '01 99 00 12 34',
   cardPayee: 'none',
 };
+
+const ask = (owner) => owner.ok.post('/document-requests', { lotId: owner.lot.id, type: 'minutes' });
+const refusalOf = ({ status, body }) => [status, body.code, body.current];
 
 /** For each create: who sends what where, and a correction of it. */
 const CREATES = {
@@ -48,6 +51,9 @@ const CREATES = {
     const { id } = await moneySteps(t).issue(lot);
     return [staff, '/payments', { callIds: [id], method: 'transfer' }, { method: 'cheque' }];
   },
+  meeting: ({ lot }) => [staff, '/meetings', meetingFields(t, lot.buildingId), { location: 'Mairie' }],
+  request: (owner) => [owner, '/document-requests', { lotId: owner.lot.id, type: 'minutes' }, { note: 'De 2025' }],
+  incident: (owner) => [owner, '/incidents', newIncident(owner), { urgency: 'urgent' }],
   contact: () => [staff, '/contacts', contactFields(), { label: 'Loge' }],
   call: ({ lot }) => [staff, '/calls', { lotId: lot.id, label: 'Clé', amountCents: 900, dueDate }, { amountCents: 90 }],
   batch: ({ lot: { buildingId } }) => [
@@ -151,6 +157,15 @@ const EDITS = {
     const [mine, theirs] = ['Ascenseur', 'Chauffage'].map((name) => ({ keys: [{ name, shares: 10 }] }));
     return [staff, `/lots/${lot.id}`, mine, theirs, { floor: 7 }, `/staff/lots/${lot.id}`];
   },
+  async meeting({ lot }) {
+    const { id } = await staff.ok.post('/meetings', meetingFields(t, lot.buildingId));
+    const [mine, theirs] = ['2040-01-01', '2040-02-01'].map((day) => ({ startsAt: `${day}T18:00:00+01:00` }));
+    return [staff, `/meetings/${id}`, mine, theirs, { agenda: ['Toiture'] }];
+  },
+  async request(owner) {
+    const { id } = await ask(owner);
+    return [owner, `/document-requests/${id}`, { note: 'Un' }, { note: 'Deux' }, { type: 'other' }];
+  },
   async contact() {
     const { id } = await staff.ok.post('/contacts', contactFields());
     return [staff, `/contacts/${id}`, { phone: '01 99 00 00 01' }, { phone: '18' }, { label: 'Loge' }];
@@ -179,4 +194,51 @@ test('of two colleagues who record the same sale, one is refused', async () => {
   const replies = await Promise.all([1, 2].map(() => staff.post(`/lots/${id}/sales`, { ...sale, id: randomUUID() })));
   assert.deepEqual(replies.map(({ body }) => body.code).sort(), ['lot_sold_meanwhile', undefined]);
   assert.equal((await staff.ok.get(`/staff/lots/${id}`)).pastOwners.length, 1);
+});
+
+test('no answer goes to a request that was edited since it was read, and each can be sent again', async () => {
+  const owner = await t.createOwner();
+  const [path, otherPath] = [await ask(owner), await ask(owner)].map(({ id }) => `/document-requests/${id}`);
+  await owner.ok.patch(path, { note: 'Plutôt celui de 2024' });
+  for (const reply of [
+    await staff.post(`${path}/take`, { seen: { revision: 0 } }),
+    await staff.post(`${path}/reject`, { message: 'Non', seen: { revision: 0 } }),
+    await staff.upload(`${path}/deliver?seenRevision=0`, pdfFile()),
+  ]) {
+    assert.deepEqual(refusalOf(reply), [409, 'request_edited', { revision: 1 }]);
+  }
+
+  const delivery = `deliver?seenRevision=1&id=${randomUUID()}`;
+  for (const send of [
+    () => staff.ok.post(`${path}/take`, { seen: { revision: 1 } }),
+    () => staff.ok.upload(`${path}/${delivery}`, pdfFile()),
+    () => staff.ok.post(`${otherPath}/reject`, { message: 'Non', seen: { revision: 0 } }),
+  ]) {
+    assert.deepEqual(await send(), await send());
+  }
+  const { body } = await staff.upload(`${path}/${delivery}`, pdfFile('Autre.pdf', 'other'));
+  assert.deepEqual(body.saved, await staff.ok.get(path));
+  const late = await staff.post(`${otherPath}/reject`, { message: 'Jamais', seen: { revision: 0 } });
+  assert.equal(late.body.code, 'request_moved_on');
+});
+
+test('a stale page does not reopen the incident that its owner closed', async () => {
+  const owner = await t.createOwner();
+  const path = `/incidents/${(await fileIncident(owner)).id}`;
+  const resolve = () => staff.ok.patch(path, { status: 'resolved', seen: { status: 'open' } });
+  assert.deepEqual(await resolve(), await resolve());
+  await owner.ok.patch(path, { status: 'closed', seen: { status: 'resolved' } });
+  const reply = await staff.patch(path, { status: 'in_progress', seen: { status: 'resolved' } });
+  assert.deepEqual(refusalOf(reply), [409, 'incident_moved', { status: 'closed' }]);
+});
+
+test('a meeting keeps its first attachment, and is not cancelled once it has been moved', async () => {
+  const { id, revision } = await staff.ok.post('/meetings', meetingFields(t, (await t.createBuilding()).id));
+  const attachment = `/meetings/${id}/documents?id=${randomUUID()}`;
+  const first = await staff.ok.upload(attachment, pdfFile());
+  assert.deepEqual((await staff.upload(attachment, pdfFile(undefined, 'other'))).body.saved, first);
+
+  await staff.ok.patch(`/meetings/${id}`, { startsAt: '2040-01-01T18:00:00Z' });
+  const reply = await staff.post(`/meetings/${id}/cancel`, { seen: { revision } });
+  assert.deepEqual(refusalOf(reply), [409, 'meeting_changed', { revision: revision + 1 }]);
 });

@@ -1,4 +1,5 @@
-import { check, expect } from '#test/harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
+import { pdfFile } from '#test/support/records.js';
 
 check('a corrected retry and a stale edit each show what is saved, and keep what was typed', async (world) => {
   const owner = await world.server.createOwner();
@@ -40,3 +41,78 @@ async function saveUnanswered(app, method, path, button = 'Enregistrer') {
   await app.tap(button);
   await lost.happened();
 }
+
+check('a corrected batch, a second sale and a late answer are refused, and the refusal stays', async (world) => {
+  const { staff } = world.server;
+  const owner = await world.server.createOwner();
+  const { id: lotId, buildingId } = owner.lot;
+  const request = await owner.ok.post('/document-requests', { lotId, type: 'minutes' });
+  const path = `/document-requests/${request.id}`;
+  const app = await world.openApp({ as: staff.user.email, path: `staff/requests/${request.id}` });
+
+  await app.tap('Refuser', { role: 'radio' });
+  await app.type('Motif du refus', 'Il est déjà en ligne.');
+  await owner.ok.patch(path, { note: 'Plutôt celui de 2024' });
+  await app.tap('Refuser la demande');
+  await app.see('a modifié sa demande entre-temps');
+  await app.see('Plutôt celui de 2024');
+  await staff.ok.upload(`${path}/deliver`, pdfFile());
+  await app.tap('Refuser la demande');
+  await app.see('ne peut pas en recevoir d’autre');
+  await app.see('a changé d’état entre-temps');
+  expect(await app.valueOf('Motif')).toBe('Il est déjà en ligne.');
+
+  await app.openLink(`staff/call-batches/new?buildingId=${buildingId}`);
+  await app.type('Libellé', 'Toiture');
+  await app.setDate('Échéance', '2040-01-01');
+  await app.type('Montant', '90000');
+  await app.tap('Voir la répartition');
+  await saveUnanswered(app, 'POST', /call-batches$/, /^Émettre/);
+  await app.tap('Modifier');
+  await app.type('Montant', '9000');
+  await app.tap('Voir la répartition');
+  await app.tap(/^Émettre/);
+  await app.see('Toiture : 90 000,00 €');
+  await app.see('retirez cet appel');
+
+  await app.openLink(`staff/lots/${lotId}/sale`);
+  await app.type('Nom de l’acquéreur', 'Zoé Exemple');
+  await staff.ok.post(`/lots/${lotId}/sales`, { saleDate: '2026-01-01', ownerName: 'Zoé Exemple' });
+  await app.tap('Enregistrer la vente');
+  await app.see('Une vente de ce lot a été enregistrée entre-temps');
+  await app.see('Vendeur Zoé Exemple');
+});
+
+check('a page that is out of date neither reopens a closed incident nor writes in it', async (world) => {
+  const { staff, standIns } = world.server;
+  const owner = await world.server.createOwner();
+  const report = { lotId: owner.lot.id, category: 'leak', urgency: 'normal', description: 'Le plafond goutte.' };
+  const { id } = await owner.ok.post('/incidents', report);
+  const setStatus = (status) => staff.ok.patch(`/incidents/${id}`, { status });
+  await setStatus('resolved');
+  const app = await world.openApp({ as: staff.user.email, path: `incidents/${id}` });
+
+  await app.tap('Changer le statut');
+  await app.see('Statut actuel Résolu');
+  await app.tap('En cours', { role: 'radio' });
+  await setStatus('closed');
+  await app.tap('Enregistrer');
+  await app.see('Votre choix n’a pas été enregistré');
+  await app.see('Statut actuel Clos');
+  await app.tap('Annuler');
+
+  await setStatus('in_progress');
+  await app.type('Votre message', 'Premier');
+  await app.tap('Envoyer le message');
+  const written = () => standIns.chat.workspace.messages.filter(({ t }) => !t).map(({ msg }) => msg);
+  await eventually(() => expect(written()).toEqual(['Premier']));
+  await app.type('Votre message', 'Trop tard');
+  // The page's own refresh must not be what tells it.
+  const refresh = app.hangRequest('GET', new RegExp(`/incidents/${id}$`));
+  await refresh.happened();
+  await setStatus('closed');
+  await app.tap('Envoyer le message');
+  await app.see('Non envoyé');
+  await app.see('Cet incident est clos');
+  expect(written()).toEqual(['Premier']);
+});

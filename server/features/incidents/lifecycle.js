@@ -3,12 +3,12 @@ import { incidentRules, nextStatuses } from '#domain/incidents.js';
 import { requireHolding } from '#server/features/buildings/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 import { requestRoom } from './chat/rooms.js';
 import { notifyOtherSide } from './notices.js';
 import { lockIncident, requireIncident } from './queries.js';
 
-/** @import { IncidentStatus } from '#domain/incidents.js' */
-/** @import { NewIncident } from '#domain/schemas/incidents.js' */
+/** @import { IncidentChanges, NewIncident } from '#domain/schemas/incidents.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
 
@@ -23,9 +23,9 @@ export function fileIncident(portal, user, report) {
   const { id = randomUUID(), lotId, category, urgency, description } = report;
 
   return portal.db.transaction().execute(async (trx) => {
-    if (await isAlreadyCreated(trx, { table: 'incidents', creatorColumn: 'userId', id, userId: user.id })) {
-      return requireIncident(trx, user, id);
-    }
+    const read = () => requireIncident(trx, user, id);
+    const creation = { id, userId: user.id, content: { lotId, category, urgency, description }, read };
+    if (await isAlreadyCreated(trx, { table: 'incidents', creatorColumn: 'userId', ...creation })) return read();
     const { holdingId, buildingId } = await requireHolding(trx, user, lotId);
     const now = portal.now();
     await trx
@@ -55,13 +55,14 @@ export function fileIncident(portal, user, report) {
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {string} id
- * @param {IncidentStatus} status
+ * @param {IncidentChanges} move
  */
-export function moveIncident(portal, user, id, status) {
+export function moveIncident(portal, user, id, { status, seen }) {
   return portal.db.transaction().execute(async (trx) => {
     const incident = await lockIncident(trx, user, id);
     // A second tap, or a retry after a lost reply.
     if (incident.status === status && (user.role === 'staff' || status === 'closed')) return incident;
+    assertAsSeen(incident, seen, { code: 'incident_moved' });
     if (!nextStatuses(incident, user).includes(status)) {
       const rule = user.role === 'staff' ? '' : ' A co-owner can only close their own resolved incident.';
       throw new ApiError(409, 'incident_move_refused', `Cannot go from ${incident.status} to ${status}.${rule}`);

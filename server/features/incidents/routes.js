@@ -55,7 +55,7 @@ export function incidentRoutes(app, portal) {
         response: { 200: Incident },
       },
     },
-    ({ user, params, body }) => moveIncident(portal, user, params.id, body.status),
+    ({ user, params, body }) => moveIncident(portal, user, params.id, body),
   );
 
   app.post(

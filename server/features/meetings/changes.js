@@ -8,11 +8,12 @@ import { announceDocument, receiveDocument } from '#server/features/documents/in
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 import { requireMeeting } from './queries.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { UploadDetails } from '#domain/schemas/documents.js' */
-/** @import { MeetingChanges, MeetingFields, NewMeeting } from '#domain/schemas/meetings.js' */
+/** @import { Cancellation, MeetingChanges, MeetingFields, NewMeeting } from '#domain/schemas/meetings.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -69,9 +70,9 @@ async function lockMeeting(trx, user, id) {
  * @param {NewMeeting} meeting
  */
 export async function publishMeeting(trx, portal, user, { id = randomUUID(), ...fields }) {
-  if (await isAlreadyCreated(trx, { table: 'meetings', creatorColumn: 'publishedBy', id, userId: user.id })) {
-    return requireMeeting(trx, user, id);
-  }
+  const read = () => requireMeeting(trx, user, id);
+  const creation = { id, userId: user.id, content: { ...fields, startsAt: new Date(fields.startsAt) }, read };
+  if (await isAlreadyCreated(trx, { table: 'meetings', creatorColumn: 'publishedBy', ...creation })) return read();
   const { buildingId } = fields;
   assertValid(fields, meetingRules(portal.now()));
   await requireBuilding(trx, buildingId);
@@ -88,11 +89,12 @@ export async function publishMeeting(trx, portal, user, { id = randomUUID(), ...
  * @param {Viewer} user
  * @param {{ id: string } & MeetingChanges} correction
  */
-export async function correctMeeting(trx, portal, user, { id, ...changes }) {
+export async function correctMeeting(trx, portal, user, { id, seen, ...changes }) {
   const meeting = await lockMeeting(trx, user, id);
   const fields = { ...meeting, startsAt: meeting.startsAt.toISOString(), ...changes };
   assertValid(fields, meetingRules(portal.now(), meeting.startsAt));
   const columns = toColumns(fields);
+  assertAsSeen(meeting, seen, { wanted: columns });
   if (isEqual(columns, pick(meeting, Object.keys(columns)))) return meeting;
   const isMoved = !isEqual(columns.startsAt, meeting.startsAt);
   await trx
@@ -107,10 +109,11 @@ export async function correctMeeting(trx, portal, user, { id, ...changes }) {
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
- * @param {string} id
+ * @param {{ id: string } & Cancellation} cancellation
  */
-export async function cancelMeeting(trx, portal, user, id) {
+export async function cancelMeeting(trx, portal, user, { id, seen }) {
   const { revision } = await lockMeeting(trx, user, id);
+  assertAsSeen({ revision }, seen, { code: 'meeting_changed' });
   await trx
     .updateTable('meetings')
     .set({ cancelledAt: portal.now(), revision: revision + 1 })
@@ -129,7 +132,9 @@ export async function cancelMeeting(trx, portal, user, id) {
 export async function attachToMeeting(portal, request, meetingId, details) {
   const { user } = request;
   const { buildingId } = await requireMeeting(portal.db, user, meetingId);
-  await receiveDocument(portal, request, { ...details, buildingId, meetingId }, async (trx, { id, title, kind }) => {
+  const read = (/** @type {Db} */ db) => requireMeeting(db, user, meetingId);
+  const attachment = { ...details, buildingId, meetingId, read };
+  await receiveDocument(portal, request, attachment, async (trx, { id, title, kind }) => {
     const { documents } = await lockMeeting(trx, user, meetingId);
     if (documents.length > MAX_ATTACHMENTS) {
       throw new ApiError(409, 'too_many_attachments', `A meeting may have at most ${MAX_ATTACHMENTS} attachments.`);

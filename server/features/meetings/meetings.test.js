@@ -20,7 +20,8 @@ test('owners hear once of a meeting published, changed or cancelled, however man
   const lot = await t.createLot();
   const owner = await t.createOwner({ lots: [lot, await t.createLot({ buildingId: lot.buildingId })] });
   const id = randomUUID();
-  const [meeting] = await Promise.all([publish(owner, { id }), publish(owner, { id })]);
+  const fields = meetingFields(t, lot.buildingId, { id });
+  const [meeting] = await Promise.all([publish(owner, fields), publish(owner, fields)]);
   const path = `/meetings/${id}`;
 
   assert.deepEqual(await t.staff.ok.patch(path, { agenda: meeting.agenda, startsAt: meeting.startsAt }), meeting);

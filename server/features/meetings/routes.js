@@ -1,6 +1,6 @@
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import { UploadDetails } from '#domain/schemas/documents.js';
-import { Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '#domain/schemas/meetings.js';
+import { Cancellation, Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '#domain/schemas/meetings.js';
 import { sendFile } from '#server/http/files.js';
 import { calendarFileOf } from './calendarFile.js';
 import { attachToMeeting, cancelMeeting, correctMeeting, publishMeeting } from './changes.js';
@@ -50,8 +50,9 @@ export function routes(app, portal) {
 
   app.post(
     '/meetings/:id/cancel',
-    { config: { access: 'staff' }, schema: { summary: 'Cancel a meeting', ...oneMeeting } },
-    ({ user, params }) => db.transaction().execute((trx) => cancelMeeting(trx, portal, user, params.id)),
+    { config: { access: 'staff' }, schema: { summary: 'Cancel a meeting', body: Cancellation, ...oneMeeting } },
+    ({ user, params, body }) =>
+      db.transaction().execute((trx) => cancelMeeting(trx, portal, user, { ...body, id: params.id })),
   );
 
   app.post(

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_OPEN_REQUESTS, MAX_REQUEST_NOTE_LENGTH, requestRules } from '#domain/documents';
 import { checkFields } from '#domain/validation';
@@ -7,8 +6,7 @@ import { showToast } from '#src/components/basics/Toast';
 import { useLotOptions } from '#src/components/buildings/LotSelect';
 import { WithLots } from '#src/components/buildings/WithLots';
 import { useDocumentKindOptions } from '#src/components/documents/DocumentKindSelect';
-import { changesOf } from '#src/components/form/changesOf';
-import { Form } from '#src/components/form/Form';
+import { RecordForm } from '#src/components/form/RecordForm';
 import { SelectField } from '#src/components/form/SelectField';
 import { TextField } from '#src/components/form/TextField';
 import { useFormValue } from '#src/components/form/useFormField';
@@ -16,10 +14,13 @@ import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useEditRequestMutation, useMyRequest, useSubmitRequestMutation } from '#src/redux/documents/documentRequests';
 import { useMyLots } from '#src/redux/home';
-import { newId } from '#src/utils/ids';
+import { formatPlace } from '#src/utils/formatPlace';
 import { useExits } from '#src/utils/navigation';
 
 /** @import { DocumentRequest, NewDocumentRequest } from '#domain/schemas/documents' */
+
+/** @type {(request: DocumentRequest) => NewDocumentRequest} */
+const toValues = ({ lotId, type, note }) => ({ lotId, type, note });
 
 /** Says before anything is typed that the chosen lot can take no more requests. */
 function QuotaWarning() {
@@ -34,25 +35,28 @@ function RequestForm({ lotId, request, onSaved }) {
   const { t } = useTranslation();
   const lotOptions = useLotOptions();
   const kindOptions = useDocumentKindOptions();
-  const [id] = useState(newId);
   const [submitRequest] = useSubmitRequestMutation();
   const [editRequest] = useEditRequestMutation();
   const onlyLotId = lotOptions.length === 1 ? lotOptions[0].value : undefined;
 
-  /** @type {(values: NewDocumentRequest, form: import('final-form').FormApi<NewDocumentRequest>) => Promise<void>} */
-  const save = async (values, form) => {
-    await (
-      request ? editRequest({ ...changesOf(values, form), id: request.id }) : submitRequest({ ...values, id })
-    ).unwrap();
-    showToast(t(request ? 'common.saved' : 'documents.requests.sent'));
-    onSaved();
-  };
-
   return (
-    <Form
-      initialValues={request ?? { lotId: lotId ?? onlyLotId }}
+    <RecordForm
+      record={request}
+      initialValues={{ lotId: lotId ?? onlyLotId }}
+      toValues={toValues}
+      fixedFields={['lotId']}
+      wordsForSaved={(saved) => ({
+        summary: `${t(`documents.kinds.${saved.type}`)} · ${formatPlace(saved)}`,
+        advice: t('conflicts.advice.request'),
+        page: ['DocumentRequest', { requestId: saved.id }],
+      })}
       validate={(values) => checkFields(values, requestRules)}
-      onSubmit={save}
+      onCreate={(fields) => submitRequest(fields).unwrap()}
+      onChange={(changes) => editRequest(changes).unwrap()}
+      onSaved={() => {
+        showToast(t(request ? 'common.saved' : 'documents.requests.sent'));
+        onSaved();
+      }}
       submitLabel={t(request ? 'common.save' : 'documents.requests.send')}
     >
       <SelectField name="type" label={t('documents.kind')} options={kindOptions} />
@@ -66,7 +70,7 @@ function RequestForm({ lotId, request, onSaved }) {
         label={t('documents.requests.note')}
         hint={t('documents.requests.noteHint')}
       />
-    </Form>
+    </RecordForm>
   );
 }
 

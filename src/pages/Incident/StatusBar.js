@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { nextStatuses } from '#domain/incidents';
 import { Button } from '#src/components/basics/Button';
+import { Fact } from '#src/components/basics/Fact';
 import { Group } from '#src/components/basics/Group';
+import { useSeen } from '#src/components/form/useSeen';
 import { IncidentBadges } from '#src/components/incidents/IncidentBadges';
 import { Choice } from '#src/components/inputs/Choice';
 import { usePageColumn } from '#src/components/page/Screen';
@@ -14,19 +16,52 @@ import { useIsOnline } from '#src/redux/offline/connection';
 import { useAppDispatch } from '#src/redux/store';
 import { useUser } from '#src/redux/users/session';
 
-/** @import { IncidentStatus } from '#domain/incidents' */
+/** @import { Incident } from '#domain/schemas/incidents' */
+
+/** @param {{ incident: Incident, words: string, onClose: () => void }} props */
+function MoveSheet({ incident, words, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const asSeen = useSeen({ status: incident.status });
+  const moves = nextStatuses(incident, user);
+  const [status, setStatus] = useState(moves[0]);
+  return (
+    <ConfirmSheet
+      isOpen
+      title={t(`${words}.title`)}
+      message={t(`${words}.message`)}
+      confirmLabel={t(`${words}.confirm`)}
+      onConfirm={() => asSeen((seen) => dispatch(moveIncident(incident.id, { status, seen })))}
+      onClose={onClose}
+    >
+      <Fact label={t('conflicts.currentStatus')} value={t(`incidents.statuses.${incident.status}`)} />
+      {user.role === 'staff' && (
+        <Choice
+          label={t('incidents.move.newStatus')}
+          options={moves.map((value) => ({
+            value,
+            label: t(`incidents.statuses.${value}`),
+            detail: t(`incidents.move.details.${value}`),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}
 
 /**
  * Stays in view above the thread, with the moves that this user can make.
- * @param {{ incident: import('#domain/schemas/incidents').Incident }} props
+ * @param {{ incident: Incident }} props
  */
 export function StatusBar({ incident }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const user = useUser();
   const isOnline = useIsOnline();
-  const [chosen, setChosen] = useState(/** @type {IncidentStatus | null} */ (null));
+  const [isMoving, setIsMoving] = useState(false);
   const moves = nextStatuses(incident, user);
   const words = user.role === 'staff' ? 'incidents.move' : 'incidents.close';
 
@@ -40,31 +75,11 @@ export function StatusBar({ incident }) {
             variant="secondary"
             label={t(`${words}.action`)}
             disabled={!isOnline}
-            onPress={() => setChosen(moves[0])}
+            onPress={() => setIsMoving(true)}
           />
         )}
       </Group>
-      <ConfirmSheet
-        isOpen={chosen !== null}
-        title={t(`${words}.title`)}
-        message={t(`${words}.message`)}
-        confirmLabel={t(`${words}.confirm`)}
-        onConfirm={() => chosen && dispatch(moveIncident(incident.id, chosen))}
-        onClose={() => setChosen(null)}
-      >
-        {user.role === 'staff' && (
-          <Choice
-            label={t('incidents.move.newStatus')}
-            options={moves.map((value) => ({
-              value,
-              label: t(`incidents.statuses.${value}`),
-              detail: t(`incidents.move.details.${value}`),
-            }))}
-            value={chosen}
-            onChange={setChosen}
-          />
-        )}
-      </ConfirmSheet>
+      {isMoving && <MoveSheet incident={incident} words={words} onClose={() => setIsMoving(false)} />}
     </View>
   );
 }

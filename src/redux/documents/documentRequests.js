@@ -2,7 +2,7 @@ import { api, OFFLINE, pagedList } from '#src/redux/api';
 import { useListedMeanwhile } from '#src/redux/offline/listed';
 import { documentUploadTo } from './documents';
 
-/** @import { DocumentRequest, DocumentRequestChanges, DocumentRequestQuery, NewDocumentRequest } from '#domain/schemas/documents' */
+/** @import { DocumentRequest, DocumentRequestChanges, DocumentRequestQuery, NewDocumentRequest, Rejection, Taking } from '#domain/schemas/documents' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 /** @import { DocumentUpload } from './documents' */
 
@@ -40,19 +40,20 @@ const requestsApi = api.enhanceEndpoints({ addTagTypes: ['DocumentRequest', 'Doc
         invalidatesTags: ['DocumentRequest', 'Home'],
       })
     ),
-    takeRequest: /** @type {MutationEndpoint<DocumentRequest, string>} */ (
+    takeRequest: /** @type {MutationEndpoint<DocumentRequest, { id: string } & Taking>} */ (
       build.mutation({
-        query: (id) => ({ url: `${pathOf(id)}/take`, method: 'POST' }),
+        query: ({ id, ...body }) => ({ url: `${pathOf(id)}/take`, method: 'POST', body }),
         invalidatesTags: ['DocumentRequest'],
       })
     ),
-    deliverRequest: /** @type {MutationEndpoint<DocumentRequest, { requestId: string } & DocumentUpload>} */ (
-      build.mutation({
-        query: ({ requestId, ...upload }) => documentUploadTo(`${pathOf(requestId)}/deliver`, upload),
-        invalidatesTags: ['DocumentRequest', 'Document'],
-      })
-    ),
-    rejectRequest: /** @type {MutationEndpoint<DocumentRequest, { id: string, message: string }>} */ (
+    deliverRequest:
+      /** @type {MutationEndpoint<DocumentRequest, { requestId: string, seenRevision: string } & DocumentUpload>} */ (
+        build.mutation({
+          query: ({ requestId, ...upload }) => documentUploadTo(`${pathOf(requestId)}/deliver`, upload),
+          invalidatesTags: ['DocumentRequest', 'Document'],
+        })
+      ),
+    rejectRequest: /** @type {MutationEndpoint<DocumentRequest, { id: string } & Rejection>} */ (
       build.mutation({
         query: ({ id, ...body }) => ({ url: `${pathOf(id)}/reject`, method: 'POST', body }),
         invalidatesTags: ['DocumentRequest'],

@@ -1,8 +1,8 @@
 import { api, OFFLINE, pagedList } from '#src/redux/api';
 import { useListedMeanwhile } from '#src/redux/offline/listed';
+import { currentOf } from '#src/utils/errors';
 
-/** @import { IncidentStatus } from '#domain/incidents' */
-/** @import { Incident, IncidentQuery, Message, NewIncident, ThreadAccess } from '#domain/schemas/incidents' */
+/** @import { Incident, IncidentChanges, IncidentQuery, Message, NewIncident, ThreadAccess } from '#domain/schemas/incidents' */
 /** @import { PickedFile } from '#src/utils/device/filePicker' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
@@ -43,12 +43,14 @@ export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents'] })
         }),
       })
     ),
-    moveIncident: /** @type {MutationEndpoint<Incident, { id: string, status: IncidentStatus }>} */ (
-      build.mutation({ query: ({ id, status }) => ({ url: pathOf(id), method: 'PATCH', body: { status } }) })
+    moveIncident: /** @type {MutationEndpoint<Incident, { id: string } & IncidentChanges>} */ (
+      build.mutation({ query: ({ id, ...body }) => ({ url: pathOf(id), method: 'PATCH', body }) })
     ),
     readThread: /** @type {MutationEndpoint<null, { id: string, lastMessageAt?: string }>} */ (
       build.mutation({ query: ({ id, ...body }) => ({ url: `${pathOf(id)}/read`, method: 'POST', body }) })
     ),
+    // Not a query, which would share the answer of a refresh that began earlier.
+    rereadIncident: /** @type {MutationEndpoint<Incident, string>} */ (build.mutation({ query: pathOf })),
     joinThread: /** @type {MutationEndpoint<ThreadAccess, { id: string, hasToken: boolean }>} */ (
       build.mutation({
         query: ({ id, hasToken }) => ({ url: `${pathOf(id)}/chat`, method: 'POST', body: { hasToken } }),
@@ -80,11 +82,15 @@ export const incidentChanged = (incident) => (dispatch) => {
 
 /**
  * @param {string} id
- * @param {IncidentStatus} status
+ * @param {IncidentChanges} move
  * @returns {import('#src/redux/store').Thunk<Promise<void>>}
  */
-export const moveIncident = (id, status) => async (dispatch) =>
-  dispatch(incidentChanged(await dispatch(incidentsApi.endpoints.moveIncident.initiate({ id, status })).unwrap()));
+export const moveIncident = (id, move) => async (dispatch) => {
+  const { data, error } = await dispatch(incidentsApi.endpoints.moveIncident.initiate({ id, ...move }));
+  if (data) return dispatch(incidentChanged(data));
+  dispatch(incidentsApi.util.updateQueryData('getIncident', id, (incident) => ({ ...incident, ...currentOf(error) })));
+  throw error;
+};
 
 /**
  * One incident, kept fresh. Until it is loaded, the list's copy stands in: at once, and offline too.

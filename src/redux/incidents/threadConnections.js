@@ -4,7 +4,7 @@ import { useAppDispatch } from '#src/redux/store';
 import { selectUser } from '#src/redux/users/session';
 import { connectThread } from '#src/utils/chat/chatClient';
 import { codeOf, statusOf } from '#src/utils/errors';
-import { incidentsApi } from './incidents';
+import { incidentChanged, incidentsApi } from './incidents';
 import { messageQueued, messageRefused, selectWaitingMessages } from './outbox';
 import { historyRead, messageHeard, outageChanged } from './threads';
 
@@ -75,9 +75,10 @@ const openConnection = (incidentId) => (dispatch, getState) => {
     join,
     nextToSend: () => listWaiting()[0],
     async isClosed() {
-      const afresh = { forceRefetch: true, subscribe: false };
-      const { data } = await dispatch(incidentsApi.endpoints.getIncident.initiate(incidentId, afresh));
-      return data?.status === 'closed';
+      const { data } = await dispatch(incidentsApi.endpoints.rereadIncident.initiate(incidentId, { track: false }));
+      if (data?.status !== 'closed') return false;
+      dispatch(incidentChanged(data));
+      return true;
     },
     onRefused: (id) => dispatch(messageRefused(id)),
 

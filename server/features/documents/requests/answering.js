@@ -2,14 +2,25 @@ import { rejectionRules } from '#domain/documents.js';
 import { receiveDocument } from '#server/features/documents/upload.js';
 import { notify, withdrawNotices } from '#server/features/notifications/index.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
-import { assertRequestAllows, lockRequestFor, requireRequest } from './queries.js';
+import { assertAsSeen } from '#server/http/seen.js';
+import { assertRequestAllows, requireRequest } from './queries.js';
 
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { RequestStatus } from '#domain/documents.js' */
-/** @import { UploadDetails } from '#domain/schemas/documents.js' */
+/** @import { RequestAction, RequestStatus } from '#domain/documents.js' */
+/** @import { Delivery, Rejection, Taking } from '#domain/schemas/documents.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */
+
+/**
+ * @param {{ status: RequestStatus }} request
+ * @param {RequestAction} action
+ * @param {Taking['seen']} seen
+ */
+function assertAnswerable(request, action, seen) {
+  assertRequestAllows(request, action);
+  assertAsSeen(request, seen, { code: 'request_edited' });
+}
 
 /**
  * Every change of status goes through here, so that the lot's owners hear of each.
@@ -41,10 +52,12 @@ async function changeStatus(trx, portal, user, { id, ...change }) {
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
- * @param {string} id
+ * @param {{ id: string } & Taking} taking
  */
-export async function takeRequest(trx, portal, user, id) {
-  await lockRequestFor(trx, user, id, 'take');
+export async function takeRequest(trx, portal, user, { id, seen }) {
+  const request = await requireRequest(trx, user, id, { lock: true });
+  if (seen?.revision === request.revision && request.status === 'in_progress') return request;
+  assertAnswerable(request, 'take', seen);
   await changeStatus(trx, portal, user, { id, status: 'in_progress' });
   return requireRequest(trx, user, id);
 }
@@ -53,32 +66,38 @@ export async function takeRequest(trx, portal, user, id) {
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
- * @param {{ id: string, message: string }} rejection
+ * @param {{ id: string } & Rejection} rejection
  */
-export async function rejectRequest(trx, portal, user, { id, message }) {
+export async function rejectRequest(trx, portal, user, { id, message, seen }) {
   assertValid({ message }, rejectionRules);
-  await lockRequestFor(trx, user, id, 'reject');
+  const request = await requireRequest(trx, user, id, { lock: true });
+  // Sent again after a lost reply.
+  if (seen && request.status === 'rejected' && request.staffMessage === message) return request;
+  assertAnswerable(request, 'reject', seen);
   await changeStatus(trx, portal, user, { id, status: 'rejected', staffMessage: message });
   return requireRequest(trx, user, id);
 }
 
 /**
- * The status is checked before the upload, to spare it, and again after, since a colleague may have answered meanwhile.
+ * The request is checked before the upload, to spare it, and again after, since it may have changed meanwhile.
  * @param {Portal} portal
  * @param {FastifyRequest} upload
  * @param {string} id
- * @param {UploadDetails} details
+ * @param {Delivery} details
  */
-export async function deliverRequest(portal, upload, id, details) {
+export async function deliverRequest(portal, upload, id, { seenRevision, ...details }) {
+  const seen = { revision: seenRevision };
   const { user } = upload;
   const request = await requireRequest(portal.db, user, id);
   const isRepeat = request.documentId === details.id?.toLowerCase();
-  if (!isRepeat) assertRequestAllows(request, 'deliver');
+  if (!isRepeat) assertAnswerable(request, 'deliver', seen);
   if (request.soldOn) throw new ApiError(409, 'request_lot_sold', 'The lot was sold: nobody would see the file.');
 
   const { buildingId, holdingId, type } = request;
-  await receiveDocument(portal, upload, { kind: type, ...details, buildingId, holdingId }, async (trx, document) => {
-    await lockRequestFor(trx, user, id, 'deliver');
+  const read = (/** @type {Db} */ db) => requireRequest(db, user, id);
+  const delivery = { kind: type, ...details, buildingId, holdingId, requestId: id, read };
+  await receiveDocument(portal, upload, delivery, async (trx, document) => {
+    assertAnswerable(await requireRequest(trx, user, id, { lock: true }), 'deliver', seen);
     await changeStatus(trx, portal, user, { id, status: 'delivered', documentId: document.id });
   });
   return requireRequest(portal.db, user, id);

@@ -6,6 +6,7 @@ import { requireHolding } from '#server/features/buildings/index.js';
 import { notify, withdrawNotices } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 import { lockRequestFor, requireRequest } from './queries.js';
 import { openRequestCountOf } from './summary.js';
 
@@ -36,9 +37,9 @@ async function assertRoomForRequest(trx, holdingId) {
 export async function submitRequest(trx, portal, user, { id = randomUUID(), lotId, type, note }) {
   const { holdingId } = await requireHolding(trx, user, lotId);
   assertValid({ type, note }, requestDetailRules);
-  if (await isAlreadyCreated(trx, { table: 'documentRequests', creatorColumn: 'userId', id, userId: user.id })) {
-    return requireRequest(trx, user, id);
-  }
+  const read = () => requireRequest(trx, user, id);
+  const creation = { id, userId: user.id, content: { lotId, type, note }, read };
+  if (await isAlreadyCreated(trx, { table: 'documentRequests', creatorColumn: 'userId', ...creation })) return read();
   await assertRoomForRequest(trx, holdingId);
   const now = portal.now();
   await trx
@@ -75,12 +76,15 @@ export async function submitRequest(trx, portal, user, { id = randomUUID(), lotI
  * @param {string} id
  * @param {DocumentRequestChanges} changes
  */
-export async function editRequest(trx, portal, user, id, changes) {
+export async function editRequest(trx, portal, user, id, { seen, ...changes }) {
   const request = await lockRequestFor(trx, user, id, 'edit');
   const { type, note } = { ...request, ...changes };
   assertValid({ type, note }, requestDetailRules);
+  const wanted = { type, note: blankToNull(note) };
+  assertAsSeen(request, seen, { wanted });
+  if (wanted.type === request.type && wanted.note === request.note) return request;
   const userId = note === request.note ? request.userId : user.id;
-  const columns = { type, note: blankToNull(note), userId, updatedAt: portal.now() };
+  const columns = { ...wanted, userId, revision: request.revision + 1, updatedAt: portal.now() };
   await trx.updateTable('documentRequests').set(columns).where('id', '=', id).execute();
   return { ...request, ...columns };
 }

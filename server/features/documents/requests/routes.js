@@ -1,11 +1,12 @@
 import { IdParams, NoContent, PageOf } from '#domain/schemas/common.js';
 import {
+  Delivery,
   DocumentRequest,
   DocumentRequestChanges,
   DocumentRequestQuery,
   NewDocumentRequest,
   Rejection,
-  UploadDetails,
+  Taking,
 } from '#domain/schemas/documents.js';
 import { deliverRequest, rejectRequest, takeRequest } from './answering.js';
 import { editRequest, submitRequest, withdrawRequest } from './asking.js';
@@ -67,8 +68,9 @@ export function requestRoutes(app, portal) {
 
   app.post(
     '/document-requests/:id/take',
-    { config: { access: 'staff' }, schema: { summary: 'Start work on a request', ...oneRequest } },
-    ({ user, params }) => db.transaction().execute((trx) => takeRequest(trx, portal, user, params.id)),
+    { config: { access: 'staff' }, schema: { summary: 'Start work on a request', body: Taking, ...oneRequest } },
+    ({ user, params, body }) =>
+      db.transaction().execute((trx) => takeRequest(trx, portal, user, { ...body, id: params.id })),
   );
 
   app.post(
@@ -78,7 +80,7 @@ export function requestRoutes(app, portal) {
       schema: {
         summary: 'Answer a request with a file',
         consumes: ['multipart/form-data'],
-        querystring: UploadDetails,
+        querystring: Delivery,
         ...oneRequest,
       },
     },
@@ -92,6 +94,6 @@ export function requestRoutes(app, portal) {
       schema: { summary: 'Reject a request, saying why', body: Rejection, ...oneRequest },
     },
     ({ user, params, body }) =>
-      db.transaction().execute((trx) => rejectRequest(trx, portal, user, { id: params.id, message: body.message })),
+      db.transaction().execute((trx) => rejectRequest(trx, portal, user, { ...body, id: params.id })),
   );
 }

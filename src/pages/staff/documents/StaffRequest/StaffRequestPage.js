@@ -13,6 +13,7 @@ import { RequestScreen } from '#src/components/documents/RequestScreen';
 import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocumentButton';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
+import { useSeen } from '#src/components/form/useSeen';
 import { Choice } from '#src/components/inputs/Choice';
 import { CloseGuardsContext, useCloseGuards } from '#src/components/sheets/closeGuards';
 import {
@@ -23,10 +24,12 @@ import {
 } from '#src/redux/documents/documentRequests';
 import { useIsOnline } from '#src/redux/offline/connection';
 
-/** @typedef {{ request: import('#domain/schemas/documents').DocumentRequest }} RequestProps */
+/** @import { DocumentRequest } from '#domain/schemas/documents' */
+
+/** @typedef {{ request: DocumentRequest, asSeen: (write: (seen: { revision: number }) => Promise<unknown>) => Promise<unknown> }} RequestProps */
 
 /** @param {RequestProps} props */
-function TakeButton({ request }) {
+function TakeButton({ request, asSeen }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [take, { isLoading }] = useTakeRequestMutation();
@@ -36,13 +39,13 @@ function TakeButton({ request }) {
       label={t('documents.queue.take')}
       isBusy={isLoading}
       disabled={!isOnline}
-      onPress={() => take(request.id).unwrap().catch(showErrorToast)}
+      onPress={() => asSeen((seen) => take({ id: request.id, seen }).unwrap()).catch(showErrorToast)}
     />
   );
 }
 
 /** @param {RequestProps} props */
-function DeliveryForm({ request }) {
+function DeliveryForm({ request, asSeen }) {
   const { t } = useTranslation();
   const [deliver] = useDeliverRequestMutation();
   return (
@@ -54,7 +57,9 @@ function DeliveryForm({ request }) {
         advice: t('conflicts.advice.delivery'),
       })}
       onSubmit={async (upload) => {
-        await deliver({ ...upload, requestId: request.id }).unwrap();
+        await asSeen(({ revision }) =>
+          deliver({ ...upload, requestId: request.id, seenRevision: String(revision) }).unwrap(),
+        );
         showToast(t('documents.queue.delivered'));
       }}
     />
@@ -62,14 +67,14 @@ function DeliveryForm({ request }) {
 }
 
 /** @param {RequestProps} props */
-function RejectionForm({ request }) {
+function RejectionForm({ request, asSeen }) {
   const { t } = useTranslation();
   const [reject] = useRejectRequestMutation();
   return (
     <Form
       validate={(values) => checkFields(values, rejectionRules)}
       onSubmit={async ({ message }) => {
-        await reject({ id: request.id, message }).unwrap();
+        await asSeen((seen) => reject({ id: request.id, message, seen }).unwrap());
         showToast(t('documents.queue.rejected'));
       }}
       submitLabel={t('documents.queue.reject')}
@@ -87,7 +92,7 @@ function RejectionForm({ request }) {
 }
 
 /** @param {RequestProps} props */
-function Answer({ request }) {
+function Answer({ request, asSeen }) {
   const { t } = useTranslation();
   const [answer, setAnswer] = useState('deliver');
   const { guards, tryClosing } = useCloseGuards();
@@ -95,7 +100,9 @@ function Answer({ request }) {
   return (
     <Group gap="page">
       <SectionTitle title={t('documents.queue.answer')} />
-      {request.soldOn ? (
+      {!requestAllows(request, 'deliver') ? (
+        <Banner tone="waiting" message={t('conflicts.answered')} />
+      ) : request.soldOn ? (
         <Banner tone="waiting" message={t('errors.request_lot_sold')} />
       ) : (
         <Choice
@@ -108,12 +115,35 @@ function Answer({ request }) {
       )}
       <CloseGuardsContext value={guards}>
         {answer === 'deliver' && !request.soldOn ? (
-          <DeliveryForm request={request} />
+          <DeliveryForm request={request} asSeen={asSeen} />
         ) : (
-          <RejectionForm request={request} />
+          <RejectionForm request={request} asSeen={asSeen} />
         )}
       </CloseGuardsContext>
     </Group>
+  );
+}
+
+/**
+ * The answer's form outlasts a colleague's answer: it holds what was typed, and says why that was not sent.
+ * @param {{ request: DocumentRequest }} props
+ */
+function Actions({ request }) {
+  const asSeen = useSeen({ revision: request.revision });
+  const isOpen = requestAllows(request, 'deliver');
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [isOwnAnswer, setIsOwnAnswer] = useState(false);
+  if (isOpen && !wasOpen) {
+    setWasOpen(true);
+    setIsOwnAnswer(false);
+  }
+  if (!isOpen && wasOpen && isOwnAnswer) setWasOpen(false);
+
+  return (
+    <>
+      {requestAllows(request, 'take') && <TakeButton request={request} asSeen={asSeen} />}
+      {wasOpen && <Answer request={request} asSeen={(write) => asSeen(write).then(() => setIsOwnAnswer(true))} />}
+    </>
   );
 }
 
@@ -128,8 +158,7 @@ export default function StaffRequestPage({ route }) {
             request={request}
             documentActions={request.document && <WithdrawDocumentButton document={request.document} />}
           />
-          {requestAllows(request, 'take') && <TakeButton request={request} />}
-          {requestAllows(request, 'deliver') && <Answer request={request} />}
+          <Actions key={request.id} request={request} />
         </>
       )}
     </RequestScreen>

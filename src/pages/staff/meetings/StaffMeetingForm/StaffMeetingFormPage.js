@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inParis, parisInstant } from '#domain/dates';
 import { LEGAL_NOTICE_DAYS, MEETING_KINDS, meetingRules, noticeDaysLeft } from '#domain/meetings';
@@ -6,17 +5,16 @@ import { checkFields } from '#domain/validation';
 import { Banner } from '#src/components/basics/Banner';
 import { showToast } from '#src/components/basics/Toast';
 import { BuildingField } from '#src/components/buildings/BuildingField';
-import { changesOf } from '#src/components/form/changesOf';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 import { DateField } from '#src/components/form/DateField';
-import { Form } from '#src/components/form/Form';
+import { RecordForm } from '#src/components/form/RecordForm';
 import { TextField } from '#src/components/form/TextField';
 import { useFormValue } from '#src/components/form/useFormField';
 import { Agenda } from '#src/components/meetings/Agenda';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useCorrectMeetingMutation, useGetMeetingQuery, usePublishMeetingMutation } from '#src/redux/meetings';
-import { newId } from '#src/utils/ids';
+import { formatDateTime } from '#src/utils/format';
 import { useExits } from '#src/utils/navigation';
 import { agendaOf, textOfAgenda } from './agendaOf';
 
@@ -72,28 +70,29 @@ function AgendaPreview() {
 /** @param {{ buildingId?: string, meeting?: Meeting, onSaved: (meetingId: string) => void }} props */
 function MeetingForm({ buildingId, meeting, onSaved }) {
   const { t } = useTranslation();
-  const [id] = useState(newId);
   const [publish] = usePublishMeetingMutation();
   const [correct] = useCorrectMeetingMutation();
-  /** @type {Partial<MeetingValues>} */
-  const initialValues = meeting ? toValues(meeting) : { buildingId, kind: 'ordinary' };
-  const shownStart = initialValues.startsAt && instantOf(initialValues.startsAt);
-
-  /** @type {(values: MeetingValues, form: import('final-form').FormApi<MeetingValues>) => Promise<void>} */
-  const save = async (values, form) => {
-    const fields = toFields(values);
-    const saved = await (
-      meeting ? correct({ ...changesOf(fields, form), id: meeting.id }) : publish({ ...fields, id })
-    ).unwrap();
-    showToast(t(meeting ? 'common.saved' : 'meetings.staff.publishedToast'));
-    onSaved(saved.id);
-  };
+  const shownStart = meeting && instantOf(toValues(meeting).startsAt);
 
   return (
-    <Form
-      initialValues={initialValues}
+    <RecordForm
+      record={meeting}
+      initialValues={{ buildingId, kind: 'ordinary' }}
+      toValues={toValues}
+      toFields={toFields}
+      fixedFields={['buildingId']}
+      wordsForSaved={(saved) => ({
+        summary: `${saved.buildingName} · ${formatDateTime(saved.startsAt)}`,
+        advice: t('conflicts.advice.meeting'),
+        page: ['StaffMeeting', { meetingId: saved.id }],
+      })}
       validate={(values) => checkFields(toFields(values), meetingRules(new Date(), shownStart))}
-      onSubmit={save}
+      onCreate={(fields) => publish(fields).unwrap()}
+      onChange={(changes) => correct(changes).unwrap()}
+      onSaved={({ id }) => {
+        showToast(t(meeting ? 'common.saved' : 'meetings.staff.publishedToast'));
+        onSaved(id);
+      }}
       submitLabel={t(meeting ? 'common.save' : 'meetings.staff.publishSubmit')}
     >
       <BuildingField name="buildingId" disabled={!!meeting} />
@@ -109,7 +108,7 @@ function MeetingForm({ buildingId, meeting, onSaved }) {
       <TextField name="agenda" multiline label={t('meetings.agenda')} hint={t('meetings.staff.agendaHint')} />
       <AgendaPreview />
       <Banner message={t(meeting ? 'meetings.staff.correctionNote' : 'meetings.staff.publicationNote')} />
-    </Form>
+    </RecordForm>
   );
 }
 
