@@ -56,11 +56,11 @@ async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*.{js,html,ttf,svg}'],
-    globIgnores: [],
+    globIgnores: ['*-worker.js'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     swDest: join(folder, 'service-worker.js'),
-    navigateFallback: `${BASE_URL}/index.html`,
+    importScripts: ['page-worker.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',

@@ -26,6 +26,7 @@ export async function serveWebApp(app, { settings }) {
   app.addHook('onSend', async (request, reply) => {
     const isImmutable = reply.statusCode < 400 && HASHED_NAME.test(request.url);
     reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+    if (request.url === '/app/root-worker.js') reply.header('service-worker-allowed', '/');
   });
 
   // Any other address is one of the app's pages, unless it names a file.

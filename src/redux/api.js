@@ -46,7 +46,7 @@ export const api = createApi({
  * @param {EndpointBuilder<typeof baseQuery, string, 'api'>} build
  * @param {object} list
  * @param {(arg: Arg) => { url: string, params?: object | void }} list.query
- * @param {TagDescription<string>[]} [list.providesTags]
+ * @param {TagDescription<string>[] | ((reply: unknown, error: unknown, arg: Arg) => TagDescription<string>[])} [list.providesTags]
  * @param {number} [list.keepUnusedDataFor]
  * @returns {PagedEndpoint<Item, Arg>}
  */

@@ -1,3 +1,4 @@
+import { isMeetingOver } from '#domain/meetings';
 import { api, OFFLINE, pagedList } from './api';
 import { documentUploadTo } from './documents/documents';
 import { useListedMeanwhile } from './offline/listed';
@@ -49,6 +50,21 @@ export const {
   useCancelMeetingMutation,
   useAttachToMeetingMutation,
 } = meetingsApi;
+
+/** @param {{ pages: { items: Meeting[] }[] } | undefined} list */
+const meetingsIn = (list) => list?.pages.flatMap((page) => page.items) ?? [];
+
+/** The saved list of upcoming meetings, some of which may have been held since it was fetched. */
+export function useListedAsUpcoming() {
+  const listed = meetingsIn(
+    meetingsApi.endpoints.getMyMeetings.useInfiniteQueryState({ when: 'upcoming' }).currentData,
+  );
+  const now = new Date();
+  return {
+    held: listed.filter((meeting) => isMeetingOver(meeting, now)),
+    toCome: listed.filter((meeting) => !isMeetingOver(meeting, now)),
+  };
+}
 
 /** @param {string} id */
 export const useMyMeeting = (id) => useListedMeanwhile(useGetMeetingQuery(id), 'getMyMeetings', id);

@@ -1,4 +1,7 @@
+import { addDays, parisDateOf } from '#domain/dates.js';
 import { check, eventually, expect } from '#test/harness/check.js';
+import { seeSaved } from '#test/harness/saved.js';
+import { meetingFields, pdfFile, tenantFields } from '#test/support/records.js';
 
 const rename = (server, { buildingId }, name) =>
   server.db.updateTable('buildings').set({ name }).where('id', '=', buildingId).execute();
@@ -45,3 +48,68 @@ check(
     await eventually(async () => expect((await owner.ok.get('/me')).displayName).toBe('Zoé Patiente'));
   },
 );
+
+check('offline, filters and a lot’s pages come from the saved lists, as of today', async ({ server, openApp }) => {
+  const dayFromNow = (days) => addDays(parisDateOf(server.clock.now()), days);
+  const lot = await server.createLot();
+  const { buildingId } = lot;
+  const other = await server.createLot({ buildingId });
+  const owner = await server.createOwner({ lots: [lot, other] });
+  const issue = ({ id }, amountCents) =>
+    server.staff.ok.post('/calls', { lotId: id, label: 'Charges', amountCents, dueDate: dayFromNow(20) });
+  await issue(lot, 45_000);
+  await issue(other, 12_300);
+  const addTenant = ({ id }, fields) => owner.ok.post(`/lots/${id}/tenants`, tenantFields(fields));
+  await addTenant(lot, { lastName: 'Sortante', leaseEnd: dayFromNow(10) });
+  await addTenant(lot, { lastName: 'Entrante', leaseStart: dayFromNow(11) });
+  await addTenant(other, { lastName: 'Voisine' });
+  const publish = (query) => server.staff.ok.upload(`/documents?${query}`, pdfFile());
+  await publish(`lotId=${lot.id}&title=Quittance&kind=statement`);
+  await publish(`lotId=${other.id}&title=Voisinage&kind=statement`);
+  await publish(`buildingId=${buildingId}&title=Ravalement&kind=minutes`);
+  const convene = (location, day) =>
+    server.staff.ok.post('/meetings', meetingFields(server, buildingId, { location, startsAt: `${day}T17:00:00Z` }));
+  await convene('Salle Tenue', dayFromNow(10));
+  const later = await convene('Salle Suivante', dayFromNow(60));
+
+  const app = await openApp({ as: owner.user.email });
+  for (const saved of [
+    'Voisine',
+    'Voisinage',
+    'Salle Suivante',
+    /past\\*"\}\)/,
+    /getMyCalls\(\{\}\)/,
+    /unpaid\\*":true\}\)/,
+    'getBalances',
+    'getMyPayments',
+  ])
+    await seeSaved(app, saved);
+  await app.goOffline();
+  await app.restart({ afterMs: 15 * 86_400_000 });
+  await app.see(new Date(later.startsAt).toLocaleDateString('fr', { month: 'long', year: 'numeric' }));
+
+  await app.openLink(`lots/${lot.id}/tenants`);
+  await app.see(/Bail en cours ?Léa Entrante.*Anciens locataires ?Léa Sortante/i);
+  await app.notSee('Voisine');
+
+  await app.openLink(`documents?lotId=${lot.id}`);
+  await app.see('Quittance');
+  await app.see('Ravalement');
+  await app.notSee('Voisinage');
+  await app.choose('Type de document', 'Procès-verbal');
+  await app.notSee('Quittance');
+  await app.see('Ravalement');
+
+  await app.openLink('meetings');
+  await app.see('Salle Suivante');
+  await app.notSee('Salle Tenue');
+  await app.tap('Passées');
+  await app.see('Salle Tenue');
+
+  await app.openLink(`payments?lotId=${other.id}`);
+  await app.seeEnabled(/^(Payer|Régler)/);
+  await app.see('123,00 €');
+  await app.notSee(/450,00 €|573,00 €/);
+  await app.tap('Historique');
+  await app.see('Aucun paiement');
+});

@@ -9,6 +9,10 @@ const onTenant = (allow, json) => ({
 });
 
 export default {
+  'GET /tenants': {
+    allow: 'coowners',
+    request: async (world) => ({ ...(await onTenant().request(world)), path: '/tenants' }),
+  },
   'GET /lots/{id}/tenants': { allow: 'ownerAndStaff', request: ({ lot }) => ({ path: `/lots/${lot.id}/tenants` }) },
   'POST /lots/{id}/tenants': {
     allow: 'owner',

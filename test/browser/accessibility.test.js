@@ -46,7 +46,7 @@ function findLayoutProblems() {
   ];
 }
 
-/** Runs in the page: words of ordinary length that a line's end cuts in two, and a page left with no room to scroll. */
+/** Runs in the page: ordinary words, phone numbers and amounts that a line's end cuts in two, and a page left with no room to scroll. */
 function findCrampedText() {
   const isShown = (element) =>
     element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true], [inert]');
@@ -55,12 +55,15 @@ function findCrampedText() {
   for (let node = texts.nextNode(); node; node = texts.nextNode()) {
     // An address or a long code has to break somewhere.
     if (!isShown(node.parentElement) || /@|\S{24}/.test(node.data)) continue;
-    for (const { 0: word, index } of node.data.matchAll(/\p{L}+|\d[\d,\u00a0]*/gu)) {
+    const phones = /\+?\d+(?:\s\d+){4,}/;
+    const amounts = /\d[\d,\u00a0]*(?:\s?€)?/;
+    for (const { 0: word, index } of node.data.matchAll(RegExp(`\\p{L}+|${phones.source}|${amounts.source}`, 'gu'))) {
       const range = document.createRange();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const lines = new Set([...range.getClientRects()].map(({ top }) => top));
-      if (lines.size > 1 && word.length <= 12) problems.push(`cut in two: "${word}" in "${node.data}"`);
+      if (lines.size > 1 && (word.length <= 12 || /\d/.test(word)))
+        problems.push(`cut in two: "${word}" in "${node.data}"`);
     }
   }
   const scrollers = [...document.querySelectorAll('div, main')].filter(

@@ -16,15 +16,30 @@ const selectTenants = (db) =>
 
 /**
  * The latest lease end comes first, so every past tenant follows the current and upcoming ones.
+ * @param {ReturnType<typeof selectTenants>} tenants
+ * @param {{ cursor?: string, limit?: number }} page
+ */
+const byLeaseEnd = (tenants, page) =>
+  paginate(tenants, page, {
+    by: [sql`coalesce(tenants.lease_end, 'infinity')`, 'tenants.leaseStart', 'tenants.id'],
+    direction: 'desc',
+  });
+
+/**
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {{ cursor?: string, limit?: number }} page
+ */
+export const listOwnTenants = (db, user, page) =>
+  byLeaseEnd(selectTenants(db).where(holdingVisibleTo(user, 'tenants.holdingId')), page);
+
+/**
  * @param {Db} db
  * @param {string} holdingId
  * @param {{ cursor?: string, limit?: number }} page
  */
 export const listTenants = (db, holdingId, page) =>
-  paginate(selectTenants(db).where('tenants.holdingId', '=', holdingId), page, {
-    by: [sql`coalesce(tenants.lease_end, 'infinity')`, 'tenants.leaseStart', 'tenants.id'],
-    direction: 'desc',
-  });
+  byLeaseEnd(selectTenants(db).where('tenants.holdingId', '=', holdingId), page);
 
 /**
  * @param {Db} db

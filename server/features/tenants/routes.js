@@ -4,13 +4,29 @@ import { NewTenant, Tenant, TenantChanges } from '#domain/schemas/tenants.js';
 import { tenantStatusOn } from '#domain/tenants.js';
 import { requireHolding } from '#server/features/buildings/index.js';
 import { addTenant, changeTenant, removeTenant } from './changes.js';
-import { listTenants, requireTenant } from './queries.js';
+import { listOwnTenants, listTenants, requireTenant } from './queries.js';
 
 /** @type {import('#server/features/index.js').Routes} */
 export function routes(app, portal) {
   const { db } = portal;
   /** @param {Omit<Tenant, 'status'>} tenant */
   const withStatus = (tenant) => ({ ...tenant, status: tenantStatusOn(tenant, parisDateOf(portal.now())) });
+
+  app.get(
+    '/tenants',
+    {
+      config: { access: 'coowner' },
+      schema: {
+        summary: 'List the tenants of all your lots',
+        querystring: PageQuery({}),
+        response: { 200: PageOf(Tenant) },
+      },
+    },
+    async ({ user, query }) => {
+      const { items, next } = await listOwnTenants(db, user, query);
+      return { items: items.map(withStatus), next };
+    },
+  );
 
   app.get(
     '/lots/:id/tenants',

@@ -3,11 +3,11 @@ import { BuildingFilter } from './BuildingFilter';
 
 /**
  * A staff list's filters, the building first.
- * @param {{ buildingId?: string, children?: import('react').ReactNode }} props
+ * @param {{ buildingId?: string, addedBy?: string, children?: import('react').ReactNode }} props
  */
-export const BuildingFilterBar = ({ buildingId, children }) => (
+export const BuildingFilterBar = ({ buildingId, addedBy, children }) => (
   <FilterBar>
-    <BuildingFilter buildingId={buildingId} />
+    <BuildingFilter buildingId={buildingId} addedBy={addedBy} />
     {children}
   </FilterBar>
 );

@@ -8,6 +8,7 @@ import { IconButton } from '#src/components/basics/IconButton';
 import { Input } from '#src/components/inputs/Input';
 import { Labelled } from '#src/components/inputs/Labelled';
 import { forText, size, space } from '#src/components/theme';
+import { useWhenAdded } from './useWhenAdded';
 
 const PAUSE_MS = 250;
 const MAX_LENGTH = 100;
@@ -16,9 +17,10 @@ const LABEL_FITS_FROM = forText(350);
 
 /**
  * Keeps what is typed to itself, and reports it after a pause. `onSearch` must be stable, as a state setter is.
- * @param {{ label: string, onSearch: (text: string) => void, autoFocus?: boolean }} props
+ * @param {{ label: string, onSearch: (text: string) => void, autoFocus?: boolean, addedBy?: string }} props
+ *   `addedBy` is as in `useWhenAdded`.
  */
-export function SearchInput({ label, onSearch, autoFocus }) {
+export function SearchInput({ label, onSearch, autoFocus, addedBy }) {
   const { t } = useTranslation();
   const isLabelInside = useWindowDimensions().width >= LABEL_FITS_FROM;
   const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
@@ -30,9 +32,13 @@ export function SearchInput({ label, onSearch, autoFocus }) {
     setText(typed);
     report(typed.trim());
   };
-  const clear = () => {
+  const empty = () => {
     type('');
     report.flush();
+  };
+  useWhenAdded(addedBy, empty);
+  const clear = () => {
+    empty();
     input.current?.focus();
   };
   return (

@@ -13,7 +13,7 @@ import { RequestDocumentButton } from '#src/components/documents/RequestDocument
 import { PagedList } from '#src/components/lists/PagedList';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { Screen } from '#src/components/page/Screen';
-import { useGetMyDocumentsInfiniteQuery } from '#src/redux/documents/documents';
+import { useMyDocuments } from '#src/redux/documents/documents';
 import { useHasNoLot, useMyLots } from '#src/redux/home';
 import { formatDate } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
@@ -30,7 +30,7 @@ export default function DocumentsPage({ route, navigation }) {
   const { lotId } = route.params;
   const { t } = useTranslation();
   const [kind, setKind] = useState(/** @type {DocumentKind | undefined} */ (undefined));
-  const query = useGetMyDocumentsInfiniteQuery({ lotId, kind });
+  const query = useMyDocuments({ lotId, kind });
   const hasNoLot = useHasNoLot();
   const openRequests = sumBy(useMyLots(), 'openRequests');
 

@@ -7,9 +7,11 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { isMeetingOver } from '#domain/meetings';
 import { MAX_COUNT } from '#src/components/basics/CountBadge';
 import { Row } from '#src/components/basics/Row';
 import { selectDrafts } from '#src/redux/incidents/drafts';
+import { useListedAsUpcoming } from '#src/redux/meetings';
 import { formatDateTime } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
@@ -19,13 +21,25 @@ export const describeUnread = (/** @type {number} */ count) =>
   i18next.t(count > MAX_COUNT ? 'home.manyUnread' : 'home.unreadTitle', { count });
 
 /**
+ * A saved Home may name a meeting that has been held since. The next is then in the saved list.
+ * @param {Home['nextMeeting']} named
+ * @param {HomeLot | undefined} lot
+ */
+function useNextMeeting(named, lot) {
+  const { toCome } = useListedAsUpcoming();
+  if (!named || !isMeetingOver(named, new Date())) return named;
+  return toCome.find(({ cancelledAt, buildingId }) => !cancelledAt && (!lot || buildingId === lot.buildingId));
+}
+
+/**
  * The next meeting, open requests, and the way to documents and numbers.
  * @param {{ home: Home, lot: HomeLot | undefined }} props
  */
 export function FollowUp({ home, lot }) {
   const { t } = useTranslation();
   const { lots } = home;
-  const { nextMeeting: meeting, openRequests, openIncidents } = lot ?? home;
+  const { nextMeeting, openRequests, openIncidents } = lot ?? home;
+  const meeting = useNextMeeting(nextMeeting, lot);
   const unsent = useSelector(selectDrafts).filter(({ isFiled }) => !isFiled);
   const refused = unsent.filter(({ refusal }) => refusal);
   const describeOpen = (/** @type {number} */ count) => t(count > 0 ? 'home.open' : 'home.noneOpen', { count });

@@ -1,7 +1,7 @@
+import unionBy from 'lodash/unionBy';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isMeetingOver } from '#domain/meetings';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { itemsOf, PagedList } from '#src/components/lists/PagedList';
 import { MeetingPeriodChoice } from '#src/components/meetings/MeetingPeriodChoice';
@@ -11,7 +11,7 @@ import { Screen } from '#src/components/page/Screen';
 import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
 import { useWithPlate } from '#src/components/page/useWithPlate';
 import { useHasNoLot } from '#src/redux/home';
-import { useGetMyMeetingsInfiniteQuery } from '#src/redux/meetings';
+import { useGetMyMeetingsInfiniteQuery, useListedAsUpcoming } from '#src/redux/meetings';
 import { openPage } from '#src/utils/navigation';
 
 /** @param {import('#domain/schemas/meetings').Meeting} meeting */
@@ -28,15 +28,14 @@ export default function MeetingsPage() {
   const upcoming = useGetMyMeetingsInfiniteQuery({ when: 'upcoming' }, asking);
   const query = useWithPlate(useGetMyMeetingsInfiniteQuery({ when }, asking), upcoming);
   const hasNoLot = useHasNoLot();
-  // A saved list may have aged since it was fetched.
-  const next = itemsOf(upcoming.currentData).find(
-    (meeting) => !meeting.cancelledAt && !isMeetingOver(meeting, new Date()),
-  );
+  const { held, toCome } = useListedAsUpcoming();
+  const next = toCome.find((meeting) => !meeting.cancelledAt);
 
   return (
     <Screen title={t('meetings.title')} scrolls={false}>
       <PagedList
         query={query}
+        items={when === 'upcoming' ? toCome : unionBy(held.reverse(), itemsOf(query.currentData), 'id')}
         renderItem={renderMeeting}
         header={
           <>

@@ -11,7 +11,7 @@ import { formatLotOf } from '#src/components/money/CallDetails';
 import { DeclineBanner } from '#src/components/money/DeclineBanner';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { AS_LOADED } from '#src/redux/api';
-import { useGetBalancesQuery, useGetMyCallsInfiniteQuery } from '#src/redux/money/calls';
+import { useMyBalances, useMyCalls } from '#src/redux/money/byLot';
 import { formatMoney } from '#src/utils/format';
 import { PayButton, PaySheet, TransferDetails } from './PaySheet';
 import { useCardPayment } from './useCardPayment';
@@ -26,7 +26,7 @@ const MOST_LINES = 12;
  * @param {string | undefined} lotId
  */
 function useIsOutdated({ buildingId, payableCallIds }, lotId) {
-  const { currentData } = useGetBalancesQuery({ lotId }, AS_LOADED);
+  const { currentData } = useMyBalances({ lotId }, AS_LOADED);
   const latest = currentData?.items.find((balance) => balance.buildingId === buildingId);
   if (!currentData || latest?.processingCents) return false;
   return payableCallIds.some((id) => !latest?.payableCallIds.includes(id));
@@ -45,7 +45,7 @@ export function BalanceSheet({ balance, lotId, onPaying, onClose }) {
   const { t } = useTranslation();
   const { payableCallIds: callIds, payableCents } = balance;
   const payment = useCardPayment(callIds, onClose, onPaying);
-  const { currentData } = useGetMyCallsInfiniteQuery({ lotId, unpaid: true }, AS_LOADED);
+  const { currentData } = useMyCalls({ lotId, unpaid: true }, AS_LOADED);
   const lines = itemsOf(currentData)
     .filter((call) => callIds.includes(call.id))
     .slice(0, MOST_LINES);

@@ -15,8 +15,7 @@ import { dataOf } from '#src/components/page/QueryState';
 import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
 import { useWithPlate } from '#src/components/page/useWithPlate';
 import { space } from '#src/components/theme';
-import { useGetMyCallsInfiniteQuery } from '#src/redux/money/calls';
-import { useGetMyPaymentsInfiniteQuery } from '#src/redux/money/payments';
+import { useMyCalls, useMyPayments } from '#src/redux/money/byLot';
 import { formatDate, formatMoney, formatWhen } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 import { openPage } from '#src/utils/navigation';
@@ -83,7 +82,7 @@ const sectionOf = (/** @type {Call | Balance} */ item) =>
  */
 export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, onOpen, onPay }) {
   const { t } = useTranslation();
-  const callsQuery = useGetMyCallsInfiniteQuery({ lotId, unpaid: isUnpaidOnly || undefined }, useRefetchIfFocused());
+  const callsQuery = useMyCalls({ lotId, unpaid: isUnpaidOnly || undefined }, useRefetchIfFocused());
   const query = useWithPlate(callsQuery, balancesQuery);
   const calls = itemsOf(query.currentData);
   const owed = itemsOf(dataOf(balancesQuery)).filter((balance) => balance.dueCents > 0);
@@ -132,7 +131,7 @@ const renderPayment = (/** @type {Payment} */ payment) => (
 /** @param {{ lotId: string | undefined, header: ReactNode, balancesQuery: BalancesQuery }} props */
 export function PaymentList({ lotId, header, balancesQuery }) {
   const { t } = useTranslation();
-  const query = useWithPlate(useGetMyPaymentsInfiniteQuery({ lotId }), balancesQuery);
+  const query = useWithPlate(useMyPayments({ lotId }), balancesQuery);
   return (
     <PagedList
       query={query}

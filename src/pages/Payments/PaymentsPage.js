@@ -5,7 +5,7 @@ import { Choice } from '#src/components/inputs/Choice';
 import { dataOf } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
-import { useGetBalancesQuery } from '#src/redux/money/calls';
+import { useMyBalances } from '#src/redux/money/byLot';
 import { BalanceSheet } from './BalanceSheet';
 import { CallSheet } from './CallSheet';
 import { DuePlate } from './DuePlate';
@@ -25,7 +25,7 @@ export default function PaymentsPage({ route, navigation }) {
   const { lotId, callId } = params;
   const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('unpaid'));
   const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
-  const balancesQuery = useGetBalancesQuery({ lotId }, useRefetchIfFocused());
+  const balancesQuery = useMyBalances({ lotId }, useRefetchIfFocused());
   const balances = dataOf(balancesQuery)?.items;
 
   const openCall = useCallback((/** @type {Call} */ call) => navigation.setParams({ callId: call.id }), [navigation]);

@@ -1,4 +1,6 @@
-import { api, OFFLINE, pagedList } from '#src/redux/api';
+import { api, pagedList } from '#src/redux/api';
+import { useMyLots } from '#src/redux/home';
+import { savedUnfiltered, useFilteredOffline, useOnlyOffline } from '#src/redux/offline/filtered';
 import { useListedMeanwhile } from '#src/redux/offline/listed';
 
 /** @import { Document, DocumentQuery, NewDocument } from '#domain/schemas/documents' */
@@ -20,7 +22,10 @@ export function documentUploadTo(path, { file, onProgress, ...details }) {
 const documentsApi = api.enhanceEndpoints({ addTagTypes: ['Document', 'DocumentRequest', 'Meeting'] }).injectEndpoints({
   endpoints: (build) => ({
     getMyDocuments: /** @type {PagedEndpoint<Document, DocumentQuery>} */ (
-      pagedList(build, { query: (params) => ({ url: '/documents', params }), providesTags: [OFFLINE, 'Document'] })
+      pagedList(build, {
+        query: (params) => ({ url: '/documents', params }),
+        providesTags: savedUnfiltered('Document', ['lotId', 'kind']),
+      })
     ),
     getDocuments: /** @type {PagedEndpoint<Document, DocumentQuery>} */ (
       pagedList(build, { query: (params) => ({ url: '/documents', params }), providesTags: ['Document'] })
@@ -46,6 +51,21 @@ export const {
   usePublishDocumentMutation,
   useWithdrawDocumentMutation,
 } = documentsApi;
+
+/**
+ * A lot's documents include those of its whole building.
+ * @param {Pick<DocumentQuery, 'lotId' | 'kind'>} filters
+ */
+export function useMyDocuments({ lotId, kind }) {
+  const buildingId = useMyLots().find(({ id }) => id === lotId)?.buildingId;
+  const isOfLot = (/** @type {Document} */ document) =>
+    document.lotId ? document.lotId === lotId : document.buildingId === buildingId;
+  return useFilteredOffline(
+    useGetMyDocumentsInfiniteQuery({ lotId, kind }),
+    documentsApi.endpoints.getMyDocuments.useInfiniteQueryState({}, useOnlyOffline()).currentData,
+    (document) => (!kind || document.kind === kind) && (!lotId || isOfLot(document)),
+  );
+}
 
 /** @param {string} id */
 export const useDocument = (id) => useListedMeanwhile(documentsApi.useGetDocumentQuery(id), 'getMyDocuments', id);

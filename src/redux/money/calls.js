@@ -1,4 +1,5 @@
-import { api, OFFLINE, pagedList } from '#src/redux/api';
+import { api, pagedList } from '#src/redux/api';
+import { savedUnfiltered } from '#src/redux/offline/filtered';
 
 /** @import { ArrearsRow, Balance, BatchWithdrawal, Call, CallQuery, NewCall } from '#domain/schemas/calls' */
 /** @import { Page } from '#domain/schemas/common' */
@@ -8,7 +9,7 @@ import { api, OFFLINE, pagedList } from '#src/redux/api';
 const CALLS = 'Calls';
 export const MONEY_TAGS = [CALLS, 'Home'];
 
-export const savedOnDevice = { providesTags: [OFFLINE, CALLS] };
+export const savedOnDevice = { providesTags: savedUnfiltered(CALLS, ['lotId']) };
 export const keptBriefly = { providesTags: [CALLS], keepUnusedDataFor: 60 };
 
 /** @param {string} url @param {object} [body] */

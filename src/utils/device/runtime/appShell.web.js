@@ -1,11 +1,14 @@
+const WORKER_SCOPES = { '/app/service-worker.js': '/app/', '/app/root-worker.js': '/' };
+
 export function keepAppOffline() {
   // Browsers have no service workers outside https and localhost, and may refuse one: the app then works online only.
   if (__DEV__) return;
-  navigator.serviceWorker
-    ?.register('/app/service-worker.js')
-    // Left to itself, a browser may put off looking for a new version for as long as the app is in use.
-    .then((registration) => registration.update())
-    .catch(() => {});
+  for (const [script, scope] of Object.entries(WORKER_SCOPES))
+    navigator.serviceWorker
+      ?.register(script, { scope })
+      // Left to itself, a browser may put off looking for a new version for as long as the app is in use.
+      .then((registration) => registration.update())
+      .catch(() => {});
 }
 
 /** @param {string} locale */

@@ -90,7 +90,11 @@ export default function StaffBuildingPage({ route }) {
             />
             {hasLots && (
               <FilterBar>
-                <SearchInput label={t('staff.building.searchLots')} onSearch={setText} />
+                <SearchInput
+                  addedBy="createLot commitImport"
+                  label={t('staff.building.searchLots')}
+                  onSearch={setText}
+                />
               </FilterBar>
             )}
           </>

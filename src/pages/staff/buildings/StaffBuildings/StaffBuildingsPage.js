@@ -30,7 +30,7 @@ export default function StaffBuildingsPage() {
         query={query}
         header={
           <FilterBar>
-            <SearchInput label={t('staff.buildings.search')} onSearch={setText} />
+            <SearchInput addedBy="createBuilding" label={t('staff.buildings.search')} onSearch={setText} />
           </FilterBar>
         }
         columns={[

@@ -74,7 +74,7 @@ export default function StaffContactsPage({ route }) {
             actions={actionsOf(contact)}
           />
         )}
-        header={<BuildingFilterBar buildingId={buildingId} />}
+        header={<BuildingFilterBar addedBy="addContact changeContact" buildingId={buildingId} />}
         empty={<EmptyState icon={Phone} title={t('contacts.emptyTitle')} message={t('contacts.staff.emptyMessage')} />}
       />
     </Screen>

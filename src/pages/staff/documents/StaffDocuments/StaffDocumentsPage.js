@@ -16,6 +16,7 @@ import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocume
 import { useOpenFile } from '#src/components/files/useOpenFile';
 import { FilterBar } from '#src/components/lists/FilterBar';
 import { Table } from '#src/components/lists/Table';
+import { useWhenAdded } from '#src/components/lists/useWhenAdded';
 import { Screen } from '#src/components/page/Screen';
 import { useGetStaffLotQuery } from '#src/redux/buildings/buildings';
 import { useGetDocumentsInfiniteQuery } from '#src/redux/documents/documents';
@@ -45,11 +46,15 @@ function OpenButton({ document: { title, fileUrl, fileName } }) {
 }
 
 /** @param {import('#src/utils/navigation').PageProps<'StaffDocuments'>} props */
-export default function StaffDocumentsPage({ route }) {
+export default function StaffDocumentsPage({ route, navigation }) {
   const { buildingId, lotId } = route.params;
   const { t } = useTranslation();
   const [kind, setKind] = useState(/** @type {DocumentKind | undefined} */ (undefined));
   const { currentData: lot } = useGetStaffLotQuery(lotId ?? skipToken);
+  useWhenAdded('publishDocument', (added) => {
+    if (added.kind !== kind) setKind(undefined);
+    if (lotId && added.lotId !== lotId) navigation.setParams({ lotId: undefined, buildingId: added.buildingId });
+  });
 
   return (
     <Screen
@@ -89,7 +94,7 @@ export default function StaffDocumentsPage({ route }) {
         )}
         header={
           <FilterBar>
-            {!lotId && <BuildingFilter buildingId={buildingId} />}
+            {!lotId && <BuildingFilter addedBy="publishDocument" buildingId={buildingId} />}
             <DocumentKindSelect isLabelHidden value={kind} onChange={setKind} />
           </FilterBar>
         }

@@ -7,6 +7,7 @@ import { EmptyState } from '#src/components/basics/EmptyState';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
 import { Table } from '#src/components/lists/Table';
+import { useWhenAdded } from '#src/components/lists/useWhenAdded';
 import { MeetingPeriodChoice } from '#src/components/meetings/MeetingPeriodChoice';
 import { MeetingRow } from '#src/components/meetings/MeetingRow';
 import { Screen } from '#src/components/page/Screen';
@@ -36,6 +37,7 @@ export default function StaffMeetingsPage({ route }) {
   const { buildingId } = route.params;
   const { t } = useTranslation();
   const [when, setWhen] = useState(/** @type {MeetingPeriod} */ ('upcoming'));
+  useWhenAdded('publishMeeting', () => setWhen('upcoming'));
   return (
     <Screen
       title={t('menu.StaffMeetings')}
@@ -67,7 +69,7 @@ export default function StaffMeetingsPage({ route }) {
           />
         )}
         header={
-          <BuildingFilterBar buildingId={buildingId}>
+          <BuildingFilterBar addedBy="publishMeeting" buildingId={buildingId}>
             <MeetingPeriodChoice value={when} onChange={setWhen} />
           </BuildingFilterBar>
         }

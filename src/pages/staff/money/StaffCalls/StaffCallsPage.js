@@ -69,9 +69,13 @@ export default function StaffCallsPage({ route, navigation }) {
 
   const header = (
     <FilterBar>
-      {!isNarrowed && <BuildingFilter buildingId={buildingId} />}
+      {!isNarrowed && <BuildingFilter addedBy="issueCall" buildingId={buildingId} />}
       {!lotId && !holdingId && (
-        <SearchInput label={t(isInBuilding ? 'moneyIn.searchInBuilding' : 'moneyIn.search')} onSearch={setSearch} />
+        <SearchInput
+          addedBy="issueCall"
+          label={t(isInBuilding ? 'moneyIn.searchInBuilding' : 'moneyIn.search')}
+          onSearch={setSearch}
+        />
       )}
       <Group isInline gap="s">
         <Choice

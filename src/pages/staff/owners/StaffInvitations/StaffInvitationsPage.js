@@ -11,6 +11,7 @@ import { FilterBar } from '#src/components/lists/FilterBar';
 import { NoResults } from '#src/components/lists/NoResults';
 import { SearchInput } from '#src/components/lists/SearchInput';
 import { Table } from '#src/components/lists/Table';
+import { useWhenAdded } from '#src/components/lists/useWhenAdded';
 import { Screen } from '#src/components/page/Screen';
 import { size } from '#src/components/theme';
 import { followUpOf, InvitationActions, InvitationBadge, InvitationRow } from '#src/components/users/InvitationParts';
@@ -38,6 +39,7 @@ export default function StaffInvitationsPage() {
   const { t } = useTranslation();
   const [email, setEmail] = useState('');
   const [status, setStatus] = useState(/** @type {InvitationStatus | typeof REFUSED | typeof ALL} */ (ALL));
+  useWhenAdded('createInvitation', (added) => added.status !== status && setStatus(ALL));
   const query = useGetInvitationsInfiniteQuery({
     role: 'coowner',
     ...(status === REFUSED ? { mailProblem: status } : status !== ALL && { status }),
@@ -57,7 +59,7 @@ export default function StaffInvitationsPage() {
         query={query}
         header={
           <FilterBar>
-            <SearchInput label={t('staff.invitations.search')} onSearch={setEmail} />
+            <SearchInput addedBy="createInvitation" label={t('staff.invitations.search')} onSearch={setEmail} />
             <Select
               label={t('staff.terms.status')}
               isLabelHidden

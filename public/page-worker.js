@@ -1,0 +1,38 @@
+/* global caches */
+// The part of the service worker that opens the app's page. A stored page carries the Content-Security-Policy of the
+// day it was stored, which knows nothing of a chat server or Stripe account set up since. So the server is asked first.
+
+const PAGE = '/app/index.html';
+const POLICY = 'content-security-policy';
+const POLICY_CACHE = 'copro-policy';
+const LAST_POLICY = '/app/policy';
+const PATIENCE_MS = 1000;
+
+async function fetchPage() {
+  const page = await fetch(PAGE, { cache: 'no-store' });
+  const policy = page.headers.get(POLICY);
+  // Not the portal speaking: a proxy's error page, or a Wi-Fi network's log-in page.
+  if (!page.ok || page.redirected || !policy) return undefined;
+  await (await caches.open(POLICY_CACHE)).put(LAST_POLICY, new Response(policy));
+  return page;
+}
+
+/** The page whose scripts are all stored, under the last policy heard of. */
+async function storedPage() {
+  const [page, policy] = await Promise.all([caches.match(PAGE, { ignoreSearch: true }), caches.match(LAST_POLICY)]);
+  if (!page || !policy) return page;
+  const headers = new Headers(page.headers);
+  headers.set(POLICY, await policy.text());
+  return new Response(page.body, { headers });
+}
+
+self.addEventListener('fetch', (event) => {
+  if (event.request.mode !== 'navigate') return;
+  const fetching = fetchPage().catch(() => undefined);
+  const givingUp = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS));
+  // A late answer still gives the next load its policy.
+  event.waitUntil(fetching);
+  event.respondWith(
+    Promise.race([fetching, givingUp]).then(async (page) => page ?? (await storedPage()) ?? fetch(event.request)),
+  );
+});
