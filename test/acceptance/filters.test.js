@@ -11,7 +11,8 @@ check('a list’s filters give way to what is added outside them', async ({ serv
   await app.type('Nom', 'Ascensoriste');
   await app.type('Téléphone', '39 39');
   await app.choose('Catégorie', 'Services de l’immeuble');
-  await app.choose('Immeuble', 'Villa Ailleurs');
+  await app.tap('Immeuble : Clos Ici');
+  await app.tap('Villa Ailleurs');
   await app.tap('Enregistrer');
   await app.seeEnabled('Modifier Ascensoriste');
 

@@ -46,7 +46,7 @@ function findLayoutProblems() {
   ];
 }
 
-/** Runs in the page: ordinary words, phone numbers and amounts that a line's end cuts in two, and a page left with no room to scroll. */
+/** Runs in the page: ordinary words, phone numbers and amounts cut by a line's end, and a page with no room to scroll. */
 function findCrampedText() {
   const isShown = (element) =>
     element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true], [inert]');

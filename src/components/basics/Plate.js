@@ -1,21 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles, radius, size, space } from '#src/components/theme';
-import { getTextScale } from '#src/utils/device/input/textScale';
-import { OnPlateContext, sizeOf, Text } from './Text';
-
-const MARGINS_AROUND_LETTERING = 88;
-const FIGURE_WIDTH_IN_EMS = 0.43;
-
-/** A figure too long for one line, such as a phone number on a small screen, is set smaller. @param {{ text: string }} props */
-function Figure({ text }) {
-  const room = useWindowDimensions().width - MARGINS_AROUND_LETTERING;
-  const fits = text.length * FIGURE_WIDTH_IN_EMS * sizeOf('amount', getTextScale()).fontSize <= room;
-  return (
-    <Text variant={fits ? 'amount' : 'title'} align="center">
-      {text}
-    </Text>
-  );
-}
+import { Figure } from './Figure';
+import { OnPlateContext, Text } from './Text';
 
 /**
  * The enamel street plate: one a page, holding what the page is about. Text and buttons inside turn white.
@@ -39,7 +25,7 @@ export function Plate({ overline, title, amount, detail, isEmergency, children }
                 {overline}
               </Text>
             )}
-            {!!amount && <Figure text={amount} />}
+            {!!amount && <Figure text={amount} align="center" />}
             {!!title && (
               <Text variant="title" align="center">
                 {title}

@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Figure } from '#src/components/basics/Figure';
 import { Group } from '#src/components/basics/Group';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
@@ -20,7 +21,7 @@ export function CallHeading({ call }) {
   return (
     <View>
       <Group isInline>
-        <Text variant="amount">{formatMoney(call.amountCents)}</Text>
+        <Figure text={formatMoney(call.amountCents)} />
         <View>
           <CallBadge call={call} />
         </View>

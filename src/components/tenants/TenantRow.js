@@ -8,7 +8,7 @@ import { showErrorToast } from '#src/components/basics/Toast';
 import { space } from '#src/components/theme';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { dial } from '#src/utils/device/dialler';
-import { formatDate } from '#src/utils/format';
+import { formatDate, unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @import { Tenant } from '#domain/schemas/tenants' */
@@ -27,7 +27,7 @@ export function TenantRow({ tenant, onRemove }) {
 
   return (
     <Row title={name} detail={leaseEnd ? t('tenants.leaseBetween', { start, end: formatDate(leaseEnd) }) : openEnded}>
-      {!!phone && <Text selectable>{formatPhone(phone)}</Text>}
+      {!!phone && <Text selectable>{unbroken(formatPhone(phone))}</Text>}
       {!!email && <Text selectable>{email}</Text>}
       {!!note && (
         <Text variant="detail" color="secondary">

@@ -10,7 +10,7 @@ import { IncidentPhotos } from '#src/components/incidents/IncidentPhotos';
 import { useEmergencyContact } from '#src/components/incidents/useEmergencyContact';
 import { useUser } from '#src/redux/users/session';
 import { dial } from '#src/utils/device/dialler';
-import { formatDateTime } from '#src/utils/format';
+import { formatDateTime, unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @typedef {{ incident: import('#domain/schemas/incidents').Incident }} Props */
@@ -52,7 +52,10 @@ function EmergencyShortcut({ incident }) {
   const contact = useEmergencyContact(incident.buildingId);
   return (
     contact && (
-      <CallButton phone={contact.phone} label={t('incidents.thread.callEmergency', { phone: contact.displayPhone })} />
+      <CallButton
+        phone={contact.phone}
+        label={t('incidents.thread.callEmergency', { phone: unbroken(contact.displayPhone) })}
+      />
     )
   );
 }

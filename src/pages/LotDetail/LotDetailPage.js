@@ -16,7 +16,7 @@ import { Screen } from '#src/components/page/Screen';
 import { useGetLotQuery } from '#src/redux/buildings/lots';
 import { useMyLots } from '#src/redux/home';
 import { dial } from '#src/utils/device/dialler';
-import { formatFloor, formatLot, formatMoney, formatNumber, formatShareKey } from '#src/utils/format';
+import { formatFloor, formatLot, formatMoney, formatNumber, formatShareKey, unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @typedef {import('#domain/schemas/lots').Lot & { totalShares?: number }} ShownLot */
@@ -52,7 +52,7 @@ function Description({ lot }) {
 /** @param {{ building: ShownLot['building'] }} props */
 function Manager({ building: { managerName, managerPhone } }) {
   const { t } = useTranslation();
-  const phone = formatPhone(managerPhone);
+  const phone = unbroken(formatPhone(managerPhone));
   return (
     <Section title={t('lotDetail.manager')}>
       <Row

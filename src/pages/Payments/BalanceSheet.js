@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { transferReference } from '#domain/calls';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
+import { Figure } from '#src/components/basics/Figure';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { Text } from '#src/components/basics/Text';
@@ -63,7 +64,7 @@ export function BalanceSheet({ balance, lotId, onPaying, onClose }) {
   return (
     <PaySheet title={balance.buildingName} payment={payment} onClose={onClose}>
       <View>
-        <Text variant="amount">{formatMoney(payableCents)}</Text>
+        <Figure text={formatMoney(payableCents)} />
         <Text variant="strong">{t('payments.inOnePayment', { count: callIds.length })}</Text>
       </View>
       <DeclineBanner decline={payment.decline} />

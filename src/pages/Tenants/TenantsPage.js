@@ -3,7 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TENANT_STATUSES } from '#domain/tenants';
+import { parisDateOf } from '#domain/dates';
+import { TENANT_STATUSES, tenantStatusOn } from '#domain/tenants';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { showToast } from '#src/components/basics/Toast';
@@ -15,7 +16,7 @@ import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
 import { nameOf, TenantRow } from '#src/components/tenants/TenantRow';
 import { useMyLots } from '#src/redux/home';
 import { useIsOnline } from '#src/redux/offline/connection';
-import { useGetTenantsInfiniteQuery, useRemoveTenantMutation } from '#src/redux/tenants';
+import { useRemoveTenantMutation, useTenantsOf } from '#src/redux/tenants';
 import { formatLotInBuilding } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
@@ -27,9 +28,12 @@ export default function TenantsPage({ route }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const lot = useMyLots().find(({ id }) => id === lotId);
-  const query = useGetTenantsInfiniteQuery(lotId);
+  const query = useTenantsOf(lotId);
   const [removeTenant] = useRemoveTenantMutation();
   const [toRemove, setToRemove] = useState(/** @type {Tenant | null} */ (null));
+  // A saved list may have aged since it was fetched.
+  const today = parisDateOf(new Date());
+  const tenants = itemsOf(dataOf(query)).map((tenant) => ({ ...tenant, status: tenantStatusOn(tenant, today) }));
 
   return (
     <Screen
@@ -47,7 +51,7 @@ export default function TenantsPage({ route }) {
     >
       <PagedList
         query={query}
-        items={sortBy(itemsOf(dataOf(query)), ({ status }) => TENANT_STATUSES.indexOf(status))}
+        items={sortBy(tenants, ({ status }) => TENANT_STATUSES.indexOf(status))}
         sectionOf={({ status }) => t(`tenants.statuses.${status}`)}
         renderItem={(tenant) => <TenantRow tenant={tenant} onRemove={() => setToRemove(tenant)} />}
         header={!isOnline && <OfflineNotice message={t('tenants.offline')} />}

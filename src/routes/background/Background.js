@@ -1,10 +1,8 @@
 import { useEffect } from 'react';
 import { useHasHomeSettled } from '#src/redux/home';
 import { keepAppOffline } from '#src/utils/device/runtime/appShell';
-import ContactsPrefetch from './ContactsPrefetch';
-import DocumentsPrefetch from './DocumentsPrefetch';
 import DraftSender from './DraftSender';
-import MeetingsPrefetch from './MeetingsPrefetch';
+import ListsPrefetch from './ListsPrefetch';
 import NoticeWatcher from './NoticeWatcher';
 import OutboxSender from './OutboxSender';
 import PaymentsWatcher from './PaymentsWatcher';
@@ -12,14 +10,7 @@ import PerformanceReporter from './PerformanceReporter';
 import PushListener from './PushListener';
 
 const FOR_EVERYONE = [OutboxSender, PushListener, NoticeWatcher, PerformanceReporter];
-const FOR_COOWNERS = [
-  ContactsPrefetch,
-  MeetingsPrefetch,
-  PaymentsWatcher,
-  DocumentsPrefetch,
-  DraftSender,
-  ...FOR_EVERYONE,
-];
+const FOR_COOWNERS = [ListsPrefetch, PaymentsWatcher, DraftSender, ...FOR_EVERYONE];
 
 /**
  * Starts what runs beside the pages (offline copies, drafts, push) once Home's one request is out of the way.

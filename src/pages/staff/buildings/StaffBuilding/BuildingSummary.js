@@ -5,7 +5,7 @@ import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { FactBand } from '#src/components/basics/FactBand';
 import { Group } from '#src/components/basics/Group';
-import { formatNumber } from '#src/utils/format';
+import { formatNumber, unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { PayeeChanges } from './PayeeChanges';
 
@@ -25,7 +25,7 @@ export function BuildingSummary({ building }) {
   const { t } = useTranslation();
   const facts = [
     { label: t('staff.building.manager'), value: building.managerName },
-    { label: t('staff.building.phone'), value: formatPhone(building.managerPhone) },
+    { label: t('staff.building.phone'), value: unbroken(formatPhone(building.managerPhone)) },
     {
       label: t('staff.building.iban'),
       value: friendlyFormatIBAN(building.iban ?? undefined) ?? t('staff.building.noIban'),

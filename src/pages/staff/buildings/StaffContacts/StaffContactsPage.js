@@ -12,6 +12,7 @@ import { Table } from '#src/components/lists/Table';
 import { Screen } from '#src/components/page/Screen';
 import { RemoveButton } from '#src/components/sheets/RemoveButton';
 import { useGetContactsInfiniteQuery, useRemoveContactMutation } from '#src/redux/buildings/contacts';
+import { unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @import { Contact } from '#domain/schemas/contacts' */
@@ -60,7 +61,7 @@ export default function StaffContactsPage({ route }) {
         query={useGetContactsInfiniteQuery({ buildingId })}
         columns={[
           { title: t('contacts.staff.label'), flex: 1.6, render: ({ label }) => label },
-          { title: t('contacts.staff.phone'), flex: 1.1, render: ({ displayPhone }) => displayPhone },
+          { title: t('contacts.staff.phone'), flex: 1.1, render: ({ displayPhone }) => unbroken(displayPhone) },
           { title: t('contacts.staff.category'), flex: 1.4, render: categoryOf },
           { title: t('staff.terms.building'), flex: 1.4, render: buildingOf },
           { title: t('contacts.staff.hours'), flex: 1.5, render: ({ hours }) => hours },
@@ -70,7 +71,7 @@ export default function StaffContactsPage({ route }) {
         renderNarrow={(contact) => (
           <Row
             title={contact.label}
-            detail={`${contact.displayPhone} · ${categoryOf(contact)}\n${buildingOf(contact)}`}
+            detail={`${unbroken(contact.displayPhone)} · ${categoryOf(contact)}\n${buildingOf(contact)}`}
             actions={actionsOf(contact)}
           />
         )}

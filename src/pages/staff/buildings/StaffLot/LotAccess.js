@@ -12,6 +12,7 @@ import { RemoveButton } from '#src/components/sheets/RemoveButton';
 import { InvitationRow } from '#src/components/users/InvitationParts';
 import { useUnlinkOwnerMutation } from '#src/redux/buildings/buildings';
 import { useGetInvitationsInfiniteQuery } from '#src/redux/users/invitations';
+import { unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @import { StaffLot } from '#domain/schemas/buildings' */
@@ -23,7 +24,7 @@ function OwnerRow({ lotId, owner: { id, displayName: name, email, phone } }) {
   return (
     <Row
       title={name}
-      detail={phone ? `${email} · ${formatPhone(phone)}` : email}
+      detail={phone ? `${email} · ${unbroken(formatPhone(phone))}` : email}
       actions={
         <RemoveButton
           icon={UserMinus}

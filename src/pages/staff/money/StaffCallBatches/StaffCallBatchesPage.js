@@ -52,7 +52,7 @@ export default function StaffCallBatchesPage({ route }) {
     >
       <Table
         query={query}
-        header={<BuildingFilterBar buildingId={buildingId} />}
+        header={<BuildingFilterBar addedBy="issueCallBatch" buildingId={buildingId} />}
         empty={
           <EmptyState icon={ReceiptEuro} title={t('callBatches.emptyTitle')} message={t('callBatches.emptyMessage')} />
         }

@@ -8,6 +8,7 @@ import { parisDateOf } from '#domain/dates';
 import { RECORDED_METHODS, recordedPaymentRules } from '#domain/payments';
 import { checkFields } from '#domain/validation';
 import { Banner } from '#src/components/basics/Banner';
+import { Figure } from '#src/components/basics/Figure';
 import { Text } from '#src/components/basics/Text';
 import { showToast } from '#src/components/basics/Toast';
 import { ownerOf } from '#src/components/buildings/LotRow';
@@ -56,7 +57,7 @@ export function RecordSheet({ calls, onRecorded, onClose }) {
   return (
     <Sheet isOpen title={t('moneyIn.record.title')} onClose={onClose}>
       <View>
-        <Text variant="amount">{amount}</Text>
+        <Figure text={amount} />
         <Text variant="detail" color="secondary">
           {`${t('moneyIn.record.inFull', { count: calls.length })} · ${calls[0].buildingName}`}
         </Text>
