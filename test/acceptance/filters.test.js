@@ -32,6 +32,7 @@ check('a list’s filters give way to what is added outside them', async ({ serv
   await app.type('Nom', 'Cour Neuve');
   await app.type('Adresse', '1 rue des Exemples, 75011 Paris');
   await app.type('Téléphone', '01 99 00 12 34');
+  await app.tap('Virement uniquement');
   await app.tap('Enregistrer');
   await app.seeEnabled('Modifier l’immeuble');
   await app.tap('Retour');

@@ -69,8 +69,9 @@ check('offline, filters and a lot’s pages come from the saved lists, as of tod
   await publish(`buildingId=${buildingId}&title=Ravalement&kind=minutes`);
   const convene = (location, day) =>
     server.staff.ok.post('/meetings', meetingFields(server, buildingId, { location, startsAt: `${day}T17:00:00Z` }));
-  await convene('Salle Tenue', dayFromNow(10));
-  const later = await convene('Salle Suivante', dayFromNow(60));
+  const monthOf = ({ startsAt }) => new Date(startsAt).toLocaleDateString('fr', { month: 'long', year: 'numeric' });
+  const held = monthOf(await convene('Salle Tenue', dayFromNow(10)));
+  const later = monthOf(await convene('Salle Suivante', dayFromNow(60)));
 
   const app = await openApp({ as: owner.user.email });
   for (const saved of [
@@ -86,7 +87,7 @@ check('offline, filters and a lot’s pages come from the saved lists, as of tod
     await seeSaved(app, saved);
   await app.goOffline();
   await app.restart({ afterMs: 15 * 86_400_000 });
-  await app.see(new Date(later.startsAt).toLocaleDateString('fr', { month: 'long', year: 'numeric' }));
+  await app.see(later);
 
   await app.openLink(`lots/${lot.id}/tenants`);
   await app.see(/Bail en cours ?Léa Entrante.*Anciens locataires ?Léa Sortante/i);
@@ -101,10 +102,10 @@ check('offline, filters and a lot’s pages come from the saved lists, as of tod
   await app.see('Ravalement');
 
   await app.openLink('meetings');
-  await app.see('Salle Suivante');
-  await app.notSee('Salle Tenue');
+  await app.see('Ajouter au calendrier');
+  await app.notSee(held);
   await app.tap('Passées');
-  await app.see('Salle Tenue');
+  await app.see(held);
 
   await app.openLink(`payments?lotId=${other.id}`);
   await app.seeEnabled(/^(Payer|Régler)/);
