@@ -1,4 +1,3 @@
-/* global caches */
 // The part of the service worker that opens the app's page. A stored page carries the Content-Security-Policy of the
 // day it was stored, which knows nothing of a chat server or Stripe account set up since. So the server is asked first.
 
