@@ -10,6 +10,8 @@ export default {
     // Named by Jest's and Metro's configurations.
     'test/jest/{*.config.js,*.cjs,check.js,setup.js}',
     'src/utils/webEntries/*.js',
+    // Service workers, registered by their address.
+    'public/*-worker.js',
     // Run by the benchmark, and by hand.
     'bench/quietServer.js',
     'scripts/drawIcons.js',
