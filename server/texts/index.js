@@ -10,7 +10,7 @@ import * as print from './print.js';
 import * as signIn from './signIn.js';
 import * as tables from './tables.js';
 
-export const TEXTS = { callBatches, imports, invitations, notifications, payments, print, signIn, tables };
+const TEXTS = { callBatches, imports, invitations, notifications, payments, print, signIn, tables };
 
 const translator = i18next.createInstance();
 translator.init({
