@@ -1,5 +1,7 @@
+import uniqBy from 'lodash/uniqBy.js';
 import { DEMO_ISSUER, subjectOf } from '#demo/standIns/openId/identity.js';
 import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
+import { linkOwners } from '#server/features/buildings/index.js';
 import { linkExpiryFrom } from '#server/features/users/invitations/invite.js';
 import { createSecret } from '#server/features/users/secrets.js';
 import { BUILDINGS, lotOf, LOTS, USERS, sampleId } from './property.js';
@@ -17,8 +19,13 @@ export async function seed(trx, portal) {
     issuer: DEMO_ISSUER,
     subject: subjectOf(user.email),
   }));
-  const lots = LOTS.map(({ holdingId, ownerName, ownerIds, ...lot }) => lot);
-  const holdings = LOTS.map(({ id, holdingId, ownerName }) => ({ id: holdingId, lotId: id, ownerName }));
+  const lots = LOTS.map(({ holdingId, ownerAccountId, ownerName, ownerIds, ...lot }) => lot);
+  const holdings = LOTS.map(({ id, holdingId, ownerAccountId }) => ({ id: holdingId, lotId: id, ownerAccountId }));
+  const accounts = uniqBy(LOTS, 'ownerAccountId').map(({ ownerAccountId, buildingId, ownerName }) => ({
+    id: ownerAccountId,
+    buildingId,
+    name: ownerName,
+  }));
   const owners = LOTS.flatMap(({ holdingId, ownerIds }) => ownerIds.map((userId) => ({ holdingId, userId })));
 
   const today = parisDateOf(portal.now());
@@ -42,8 +49,9 @@ export async function seed(trx, portal) {
   await trx.insertInto('users').values(users).execute();
   await trx.insertInto('buildings').values(Object.values(BUILDINGS)).execute();
   await trx.insertInto('lots').values(lots).execute();
+  await trx.insertInto('ownerAccounts').values(accounts).execute();
   await trx.insertInto('holdings').values(holdings).execute();
-  await trx.insertInto('holdingOwners').values(owners).execute();
+  await linkOwners(trx, owners);
   await trx.insertInto('invitations').values(invitations).execute();
   await trx.insertInto('invitationHoldings').values(invited).execute();
 

@@ -148,6 +148,7 @@ function lotFrom(buildingKey, [type, floor, surfaceM2, shares, owners], position
   if (hasLift) keys.ascenseur = Math.round((shares * (floor + 3)) / 60);
   if (isHeated) keys.chauffage = Math.round(Number(surfaceM2) * 1.5);
   const users = typeof owners === 'string' ? [] : owners;
+  const ownerName = typeof owners === 'string' ? owners : users.map(({ name }) => name).join(' et ');
   return {
     id: sampleId(`lot ${buildingKey} ${position}`),
     buildingId: BUILDINGS[buildingKey].id,
@@ -159,7 +160,8 @@ function lotFrom(buildingKey, [type, floor, surfaceM2, shares, owners], position
     shares,
     keys,
     holdingId: sampleId(`holding ${buildingKey} ${position}`),
-    ownerName: typeof owners === 'string' ? owners : users.map(({ name }) => name).join(' et '),
+    ownerAccountId: sampleId(`owner ${buildingKey} ${ownerName}`),
+    ownerName,
     ownerIds: users.map(({ id }) => id),
   };
 }

@@ -64,6 +64,7 @@ export const LotRow = Type.Object({
   type: LotType,
   floor: Nullable(Type.Integer()),
   shares: Type.Integer(),
+  ownerAccountId: Id,
   ownerName: Type.String({ description: 'Empty while the owner is unknown.' }),
   access: OneOf(/** @type {const} */ (['linked', 'invited', 'refused', 'delayed', 'none'])),
 });
@@ -76,7 +77,7 @@ export const StaffLot = Type.Object({
   holdingId: Id,
   ownedSince: Nullable(CalendarDate),
   owners: Type.Array(Type.Object({ ...Person.properties, phone: Nullable(Type.String()) })),
-  pastOwners: Type.Array(Type.Object({ id: Id, ownerName: Type.String(), endedOn: CalendarDate })),
+  pastOwners: Type.Array(Type.Object({ id: Id, ownerAccountId: Id, ownerName: Type.String(), endedOn: CalendarDate })),
 });
 /** @typedef {Static<typeof StaffLot>} StaffLot */
 

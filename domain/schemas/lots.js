@@ -29,6 +29,7 @@ export const Lot = Type.Object({
   surfaceM2: Nullable(Type.Number()),
   shares: Type.Integer(),
   keys: Type.Record(Type.String(), Type.Integer(), { description: 'Shares in the keys other than the general one.' }),
+  ownerAccountId: Id,
   ownerName: Type.String(),
   ownerIds: Type.Array(Id),
   building: Building,

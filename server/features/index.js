@@ -7,9 +7,9 @@ import meetings from './meetings/index.js';
 import money from './money/index.js';
 import notifications from './notifications/index.js';
 import operations from './operations/index.js';
+import owners from './owners/index.js';
 import privacy from './privacy/index.js';
 import reminders from './reminders/index.js';
-import sales from './sales/index.js';
 import tenants from './tenants/index.js';
 import users from './users/index.js';
 
@@ -29,9 +29,9 @@ export const features = [
   money,
   notifications,
   operations,
+  owners,
   privacy,
   reminders,
-  sales,
   tenants,
   users,
 ];

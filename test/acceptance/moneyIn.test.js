@@ -65,7 +65,8 @@ check('arrears join an owner’s lots, in order, and keep a namesake’s calls a
   const dueDate = addDays(parisDateOf(server.clock.now()), -1);
   const lots = [];
   for (const number of ['12', '2', '7']) {
-    const lot = await server.createLot({ buildingId, number, ownerName: 'Paul Exemple' });
+    const sameOwnerAs = number === '2' ? lots[0] : undefined;
+    const lot = await server.createLot({ buildingId, number, ownerName: 'Paul Exemple', sameOwnerAs });
     await server.staff.ok.post('/calls', {
       lotId: lot.id,
       label: `Badge du lot ${number}`,

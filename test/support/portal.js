@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import pino from 'pino';
 import { signIn } from '#demo/signIn.js';
 import { startStandIns } from '#demo/standIns/index.js';
@@ -87,9 +88,15 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
       .returningAll()
       .executeTakeFirstOrThrow();
 
-  /** A lot with no user yet, in a new building unless `buildingId` is given. The result also has `holdingId`. */
-  async function createLot({ ownerName = 'M. et Mme Exemple', ...values } = {}) {
-    const buildingId = values.buildingId ?? (await createBuilding()).id;
+  /**
+   * A lot with no user yet, in a new building unless `buildingId` is given. It has an owner account of its own, or that of
+   * the lot `sameOwnerAs`. The result also has `holdingId` and `ownerAccountId`.
+   */
+  async function createLot({ ownerName = 'M. et Mme Exemple', sameOwnerAs, ...values } = {}) {
+    const buildingId = values.buildingId ?? sameOwnerAs?.buildingId ?? (await createBuilding()).id;
+    const ownerAccountId = sameOwnerAs?.ownerAccountId ?? randomUUID();
+    if (!sameOwnerAs)
+      await portal.db.insertInto('ownerAccounts').values({ id: ownerAccountId, buildingId, name: ownerName }).execute();
     serial += 1;
     const lot = await portal.db
       .insertInto('lots')
@@ -107,10 +114,10 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
       .executeTakeFirstOrThrow();
     const holding = await portal.db
       .insertInto('holdings')
-      .values({ lotId: lot.id, ownerName })
+      .values({ lotId: lot.id, ownerAccountId })
       .returning('id')
       .executeTakeFirstOrThrow();
-    return { ...lot, holdingId: holding.id };
+    return { ...lot, holdingId: holding.id, ownerAccountId };
   }
 
   /** Invites someone to `lots` (a new one by default) and signs them in. The client also has `lots` and `lot`. */

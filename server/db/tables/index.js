@@ -11,6 +11,7 @@
  *   & import('./meetings.js').Tables
  *   & import('./notifications.js').NotificationTables
  *   & import('./operations.js').OperationTables
+ *   & import('./owners.js').Tables
  *   & import('./performance.js').PerformanceTables
  *   & import('./privacy.js').PrivacyTables
  *   & import('./property.js').Tables

@@ -32,7 +32,7 @@
  * @typedef {object} HoldingsTable
  * @property {Generated<string>} id
  * @property {string} lotId
- * @property {string} ownerName
+ * @property {string} ownerAccountId
  * @property {string | null} startedOn
  * @property {string | null} endedOn
  */

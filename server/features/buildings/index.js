@@ -25,7 +25,11 @@ export {
   LOT_NUMBER_ORDER,
   lotNumberIs,
   ownerNameMatches,
+  selectHoldingsNamed,
 } from './matching.js';
+export { insertOwnerAccounts, renameOwnerAccounts } from './owners/accountStore.js';
+export { removeMember } from './owners/members.js';
+export { OWNER_NAME, selectOwnerAccounts } from './owners/queries.js';
 export { fromHeldLots, getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from './queries.js';
 
 /** @typedef {import('./lots/lotStore.js').HeldLot} HeldLot */

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
+import { OWNER_NAME } from './owners/queries.js';
 
 /** @import { Expression, SqlBool } from 'kysely' */
 
-// Each expression here is that of an index in migration 014, and must stay so.
+// Each expression here is that of an index in the migrations, and must stay so.
 
 /**
  * @param {Expression<unknown>} text
@@ -11,8 +12,20 @@ import { sql } from 'kysely';
 const matcher = (text) => (words) => sql`search_words(${text}) @@ search_query(${words})`;
 
 export const buildingMatches = matcher(sql`buildings.name || ' ' || buildings.address`);
-export const ownerNameMatches = matcher(sql`holdings.owner_name`);
+/** For holdings that are already few, such as one building's. */
+export const ownerNameMatches = matcher(OWNER_NAME);
 export const accountMatches = matcher(sql`users.display_name || ' ' || split_part(users.email, '@', 1)`);
+
+/**
+ * The whole firm's holdings, past and present, whose owner has this name.
+ * @param {import('#server/db/database.js').Db} db
+ * @param {string} words
+ */
+export const selectHoldingsNamed = (db, words) =>
+  db
+    .selectFrom('ownerAccounts')
+    .innerJoin('holdings', 'holdings.ownerAccountId', 'ownerAccounts.id')
+    .where(matcher(sql`owner_accounts.name`)(words));
 
 /**
  * An address is not searched by its words, since "com" would match nearly everyone.

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { BUILDING_ORDER, buildingMatches, lotNumberIs, ownerNameMatches } from './matching.js';
+import { OWNER_NAME } from './owners/queries.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { BuildingDetail, LotRow, SearchedPageQuery, StaffLot } from '#domain/schemas/buildings.js' */
@@ -40,6 +41,7 @@ export const fromHeldLots = (db) =>
       eb
         .selectFrom('holdings')
         .selectAll()
+        .select(OWNER_NAME.as('ownerName'))
         .whereRef('lotId', '=', 'lots.id')
         .where('endedOn', 'is', null)
         .limit(sql.lit(1))
@@ -51,7 +53,7 @@ export const selectLotRows = (db) =>
   fromHeldLots(db)
     .innerJoin('buildings', 'buildings.id', 'lots.buildingId')
     .select(['lots.id', 'lots.buildingId', 'buildings.name as buildingName', 'number', 'type', 'floor', 'shares'])
-    .select(['holdings.ownerName', access.as('access')]);
+    .select(['holdings.ownerAccountId', 'holdings.ownerName', access.as('access')]);
 
 /**
  * @param {Db} db
@@ -131,9 +133,11 @@ export async function getStaffLot(db, id) {
     from holding_owners join users on users.id = user_id where holding_id = holdings.id)`;
   /** @type {RawBuilder<StaffLot['pastOwners']>} */
   const pastOwners = sql`(
-    select coalesce(json_agg(json_build_object('id', past.id, 'ownerName', past.owner_name, 'endedOn', past.ended_on)
-      order by past.ended_on desc, past.started_on desc nulls last), '[]')
-    from holdings as past where past.lot_id = lots.id and past.ended_on is not null)`;
+    select coalesce(json_agg(json_build_object(
+      'id', past.id, 'ownerAccountId', past.owner_account_id, 'ownerName', owner_accounts.name, 'endedOn', past.ended_on
+    ) order by past.ended_on desc, past.started_on desc nulls last), '[]')
+    from holdings as past join owner_accounts on owner_accounts.id = past.owner_account_id
+    where past.lot_id = lots.id and past.ended_on is not null)`;
 
   const lot = await selectLotRows(db)
     .select(['surfaceM2', 'keys', 'holdings.startedOn as ownedSince', owners.as('owners'), pastOwners.as('pastOwners')])

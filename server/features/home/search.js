@@ -8,8 +8,8 @@ import {
   emailStartsWith,
   LOT_NUMBER_ORDER,
   lotNumberIs,
-  ownerNameMatches,
   selectBuildingRows,
+  selectHoldingsNamed,
   selectLotRows,
 } from '#server/features/buildings/index.js';
 
@@ -69,21 +69,23 @@ function waysToMatch(db, text, buildingId) {
   if (text.includes('@')) return [lotsOfAccounts(db, text)];
   const { number, rest } = splitLotNumber(text);
   const lots = db.selectFrom('lots').select('lots.id');
-  const heldLots = db.selectFrom('holdings').select('holdings.lotId as id').where('endedOn', 'is', null);
+  const lotsOfOwner = (/** @type {string} */ name) =>
+    selectHoldingsNamed(db, name).select('holdings.lotId as id').where('endedOn', 'is', null);
   const byNumber = rest
     ? [
         lots
           .where(lotNumberIs(number))
           .where(sql`lots.building_id`, '=', sql`any(array${matchingBuildings(db, rest, BUILDINGS_TRIED)})`),
-        heldLots
-          .where(ownerNameMatches(rest))
-          .where(sql`(select ${lotNumberIs(number)} from lots where lots.id = holdings.lot_id)`, '=', true),
+        lotsOfOwner(rest).where(
+          sql`(select ${lotNumberIs(number)} from lots where lots.id = holdings.lot_id)`,
+          '=',
+          true,
+        ),
       ]
     : // Asking for the index's order keeps the planner from scanning every lot in the hope of an early match.
       [lots.where(lotNumberIs(number)).orderBy(LOT_NUMBER_ORDER).orderBy('lots.buildingId')];
-  const byOwnerName = heldLots.where(ownerNameMatches(text));
   const byBuilding = buildingId ? [lots.where('lots.buildingId', '=', buildingId).orderBy('position')] : [];
-  return [...byNumber, byOwnerName, lotsOfAccounts(db, text), ...byBuilding];
+  return [...byNumber, lotsOfOwner(text), lotsOfAccounts(db, text), ...byBuilding];
 }
 
 /**

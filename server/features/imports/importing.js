@@ -4,6 +4,8 @@ import {
   findHeldLots,
   fromHeldLots,
   insertLots,
+  insertOwnerAccounts,
+  renameOwnerAccounts,
   requireBuilding,
   updateLots,
 } from '#server/features/buildings/index.js';
@@ -90,6 +92,9 @@ export async function previewImport({ db }, { locale }, upload) {
   };
 }
 
+/** @param {{ ownerAccountId: string, ownerName: string }} lot */
+const accountOf = ({ ownerAccountId, ownerName }) => ({ id: ownerAccountId, name: ownerName });
+
 /**
  * Imports all of a file or none of it.
  * @param {Portal} portal
@@ -113,6 +118,8 @@ export async function commitImport(portal, user, upload) {
       if (!type) throw invalidFields({ defaultType: 'required' });
       return { ...lot, type };
     });
+    await insertOwnerAccounts(trx, buildingId, lots.map(accountOf));
+    await renameOwnerAccounts(trx, updated.map(accountOf));
     await insertLots(trx, { buildingId, createdBy: user.id, lots });
     await updateLots(trx, updated);
     const invited = options.invite ? await inviteOwners(trx, portal, { createdBy: user.id, invitations }) : 0;

@@ -17,7 +17,7 @@ import { finding } from '#server/tables/findings.js';
  * Works out what an import would do, from the file's lots and the building's. A blank never erases what is known.
  * @param {object} inputs
  * @param {{ row: number, lot: ImportedLot }[]} inputs.entries
- * @param {(HeldLot & { startedOn: string | null })[]} inputs.existing
+ * @param {(HeldLot & { ownerName: string, startedOn: string | null })[]} inputs.existing
  * @param {{ holdingId: string, email: string }[]} inputs.knownEmails Those ever invited to, or linked to, a holding.
  * @param {LotType} [inputs.defaultType]
  */
@@ -25,9 +25,9 @@ export function planImport({ entries, existing, knownEmails, defaultType }) {
   const unseen = new Map(existing.map((lot) => [lotNumberKey(lot.number), lot]));
   const knownByHolding = groupBy(knownEmails, 'holdingId');
   const spell = memoize(keySpeller(existing));
-  /** @type {(Omit<HeldLot, 'type'> & { type: LotType | undefined })[]} */
+  /** @type {(Omit<HeldLot, 'type'> & { type: LotType | undefined, ownerName: string })[]} */
   const created = [];
-  /** @type {HeldLot[]} */
+  /** @type {typeof existing} */
   const updated = [];
   /** @type {{ email: string, holdingId: string }[]} */
   const invitees = [];
@@ -48,6 +48,7 @@ export function planImport({ entries, existing, knownEmails, defaultType }) {
         ...lot,
         id: randomUUID(),
         holdingId,
+        ownerAccountId: randomUUID(),
         type: lot.type ?? defaultType,
         ownerName: lot.ownerName ?? '',
       });

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { PENDING_STATUSES } from '#domain/incidents.js';
 import { formatPhone } from '#domain/phone.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingVisibleTo, isOfLot } from '#server/features/buildings/index.js';
+import { holdingVisibleTo, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { isPending } from './summary.js';
@@ -41,7 +41,7 @@ function selectIncidents(db) {
     .selectAll('incidents')
     .select([
       'holdings.lotId',
-      'holdings.ownerName',
+      OWNER_NAME.as('ownerName'),
       'lots.number as lotNumber',
       'buildings.name as buildingName',
       'reporters.displayName as reporterName',

@@ -175,7 +175,8 @@ test('2,000 owners take as many queries as one, and a few jobs in a queue of the
         select id, 'test', id, id || '@example.com', 'Owner', 'coowner' from made
       ), new_lots as (
         insert into lots (id, building_id, number, position, type, shares) select id, ${buildingId}, n, n, 'cellar', 1 from made
-      ), new_holdings as (insert into holdings (id, lot_id, owner_name) select id, id, 'Owner' from made)
+      ), new_accounts as (insert into owner_accounts (id, building_id, name) select id, ${buildingId}, 'Owner' from made
+      ), new_holdings as (insert into holdings (id, lot_id, owner_account_id) select id, id, id from made)
       insert into holding_owners select id, id from made returning holding_id`.execute(t.db);
 
     let queries = 0;

@@ -1,3 +1,4 @@
+import { OWNER_NAME } from '#server/features/buildings/index.js';
 import { documentData } from '#server/features/documents/index.js';
 import { incidentData } from '#server/features/incidents/index.js';
 import { paymentData } from '#server/features/money/index.js';
@@ -96,7 +97,15 @@ function findOwnedLots(db, userId) {
     .innerJoin('holdings', 'holdings.id', 'holdingOwners.holdingId')
     .innerJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'lots.buildingId')
-    .select(['lots.id', 'buildings.name as buildingName', 'address', 'number', 'type', 'shares', 'ownerName'])
+    .select([
+      'lots.id',
+      'buildings.name as buildingName',
+      'address',
+      'number',
+      'type',
+      'shares',
+      OWNER_NAME.as('ownerName'),
+    ])
     .where('userId', '=', userId)
     .orderBy('buildings.name')
     .orderBy('position')

@@ -8,7 +8,7 @@ import { forgetExpiredSignIns } from './signIn/signIn.js';
 export { findUsersByEmail, inviteOwners } from './invitations/invite.js';
 export * as invitationData from './invitations/personalData.js';
 export { revokeInvitationsOf } from './invitations/revoke.js';
-export { findInvitedEmails, invitedAddressesOf } from './invitations/summary.js';
+export { findInvitedEmails } from './invitations/summary.js';
 export * as userData from './personalData.js';
 export { portalFactsOf } from './portalFacts.js';
 export { userJson } from './users.js';

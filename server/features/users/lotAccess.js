@@ -1,4 +1,4 @@
-import { lockLot } from '#server/features/buildings/index.js';
+import { lockLot, removeMember } from '#server/features/buildings/index.js';
 import { syncRoomMembers } from '#server/features/incidents/index.js';
 import { notFound } from '#server/http/errors.js';
 import { revokeWayBack } from './invitations/revoke.js';
@@ -21,6 +21,7 @@ export async function unlinkOwner(portal, lotId, userId) {
       .executeTakeFirst();
     if (!numDeletedRows) throw notFound('owner of this lot');
     await revokeWayBack(trx, { userId, holdingId: holding.id });
+    await removeMember(trx, { ownerAccountId: holding.ownerAccountId, userId });
     await syncRoomMembers(trx, portal, { holdingIds: [holding.id] });
   });
 }

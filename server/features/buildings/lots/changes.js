@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { keyNameRules, lotNumberKey, lotRules, sharesRules } from '#domain/buildings.js';
 import { checkFields } from '#domain/validation.js';
 import { foldText } from '#domain/words.js';
+import { insertOwnerAccounts, renameOwnerAccounts } from '#server/features/buildings/owners/accountStore.js';
 import { fromHeldLots, getStaffLot, requireBuilding } from '#server/features/buildings/queries.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, invalidFields, notFound } from '#server/http/errors.js';
@@ -31,9 +32,8 @@ function toKeys(keys, neighbours) {
 }
 
 /**
- * @param {HeldLot} lot
+ * @param {HeldLot & { ownerName: string }} lot
  * @param {HeldLot[]} neighbours The building's other lots.
- * @returns {HeldLot}
  */
 function checked(lot, neighbours) {
   assertValid(lot, lotRules);
@@ -52,7 +52,7 @@ function checked(lot, neighbours) {
  */
 export async function requireCurrentHolding(db, lotId) {
   const holding = await fromHeldLots(db)
-    .select(['holdings.id', 'lots.buildingId', 'ownerName', 'startedOn'])
+    .select(['holdings.id', 'lots.buildingId', 'ownerAccountId', 'startedOn'])
     .where('lots.id', '=', lotId)
     .executeTakeFirst();
   if (!holding) throw notFound('lot');
@@ -82,15 +82,23 @@ export async function createLot(portal, userId, buildingId, { id = randomUUID(),
     if (await isAlreadyCreated(trx, { table: 'lots', creatorColumn: 'createdBy', ...creation })) return;
     await requireBuilding(trx, buildingId, { lock: true });
     const neighbours = await findHeldLots(trx, buildingId);
-    const blank = { id, holdingId: randomUUID(), floor: null, surfaceM2: null, ownerName: '' };
+    const blank = {
+      id,
+      holdingId: randomUUID(),
+      ownerAccountId: randomUUID(),
+      floor: null,
+      surfaceM2: null,
+      ownerName: '',
+    };
     const lot = checked({ ...blank, ...values, keys: toKeys(keys, neighbours) }, neighbours);
+    await insertOwnerAccounts(trx, buildingId, [{ id: lot.ownerAccountId, name: lot.ownerName }]);
     await insertLots(trx, { buildingId, createdBy: userId, lots: [lot] });
   });
   return id;
 }
 
 /**
- * A new `ownerName` corrects the spelling; it is not a sale.
+ * A new `ownerName` corrects the spelling of the owner's account; it is not a sale.
  * @param {Portal} portal
  * @param {string} lotId
  * @param {LotChanges} changes
@@ -105,5 +113,6 @@ export async function updateLot(portal, lotId, { keys, seen, ...changes }) {
     const wanted = checked(changed, neighbours);
     assertAsSeen(lot, seen, { wanted });
     await updateLots(trx, [wanted]);
+    await renameOwnerAccounts(trx, [{ id: wanted.ownerAccountId, name: wanted.ownerName }]);
   });
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { foldText } from '#domain/words.js';
+import { giveLotsToMembers } from '#server/features/buildings/owners/members.js';
 import { fromHeldLots } from '#server/features/buildings/queries.js';
 
 /** @import { LotType } from '#domain/schemas/lots.js' */
@@ -16,7 +17,7 @@ import { fromHeldLots } from '#server/features/buildings/queries.js';
  * @property {number | null} surfaceM2
  * @property {number} shares
  * @property {Record<string, number>} keys
- * @property {string} ownerName
+ * @property {string} ownerAccountId
  */
 
 /**
@@ -27,7 +28,7 @@ import { fromHeldLots } from '#server/features/buildings/queries.js';
 export const findHeldLots = (db, buildingId) =>
   fromHeldLots(db)
     .select(['lots.id', 'holdings.id as holdingId', 'number', 'type', 'floor', 'surfaceM2', 'shares', 'keys'])
-    .select(['ownerName', 'startedOn'])
+    .select(['ownerAccountId', 'ownerName', 'startedOn'])
     .where('buildingId', '=', buildingId)
     .orderBy('position')
     .execute();
@@ -47,10 +48,10 @@ export function keySpeller(lots) {
 const asRows = (lots) => sql`
   select * from rows from (jsonb_to_recordset(${JSON.stringify(lots)}::jsonb) as (
     id uuid, "holdingId" uuid, number text, type text, floor integer, "surfaceM2" double precision, shares integer,
-    keys jsonb, "ownerName" text)) with ordinality`;
+    keys jsonb, "ownerAccountId" uuid)) with ordinality`;
 
 /**
- * Adds lots at the end of a building, each with its first holding. The caller holds the building's lock.
+ * Adds lots at the end of a building, each with its first holding, by an account that exists. The caller holds the building's lock.
  * @param {Db} trx
  * @param {{ buildingId: string, createdBy: string, lots: HeldLot[] }} addition
  */
@@ -63,7 +64,13 @@ export async function insertLots(trx, { buildingId, createdBy, lots }) {
         (select coalesce(max(position), 0) from lots where building_id = ${buildingId}) + ordinality,
         type, floor, "surfaceM2", shares, keys, ${createdBy}
       from given)
-    insert into holdings (id, lot_id, owner_name) select "holdingId", id, "ownerName" from given`.execute(trx);
+    insert into holdings (id, lot_id, owner_account_id) select "holdingId", id, "ownerAccountId" from given`.execute(
+    trx,
+  );
+  await giveLotsToMembers(
+    trx,
+    lots.map(({ ownerAccountId }) => ownerAccountId),
+  );
 }
 
 /**
@@ -72,11 +79,7 @@ export async function insertLots(trx, { buildingId, createdBy, lots }) {
  */
 export async function updateLots(trx, lots) {
   await sql`
-    with given as (${asRows(lots)}),
-    changed_lots as (
-      update lots set number = given.number, type = given.type, floor = given.floor, surface_m2 = given."surfaceM2",
-        shares = given.shares, keys = given.keys
-      from given where lots.id = given.id)
-    update holdings set owner_name = given."ownerName"
-    from given where holdings.id = given."holdingId" and owner_name <> given."ownerName"`.execute(trx);
+    update lots set number = given.number, type = given.type, floor = given.floor, surface_m2 = given."surfaceM2",
+      shares = given.shares, keys = given.keys
+    from (${asRows(lots)}) as given where lots.id = given.id`.execute(trx);
 }

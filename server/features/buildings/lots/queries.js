@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { OWNER_NAME } from '#server/features/buildings/owners/queries.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { selectHeldLots } from './ownership.js';
@@ -11,7 +12,8 @@ import { selectHeldLots } from './ownership.js';
 /** A lot as the API shows it, from the `lots`, `holdings` and `buildings` rows in scope: `json_build_object` pairs. */
 export const lotFields = sql`
   'id', lots.id, 'buildingId', lots.building_id, 'number', lots.number, 'type', lots.type, 'floor', lots.floor,
-  'surfaceM2', lots.surface_m2, 'shares', lots.shares, 'keys', lots.keys, 'ownerName', holdings.owner_name,
+  'surfaceM2', lots.surface_m2, 'shares', lots.shares, 'keys', lots.keys,
+  'ownerAccountId', holdings.owner_account_id, 'ownerName', ${OWNER_NAME},
   'ownerIds', array(select user_id from holding_owners where holding_id = holdings.id order by user_id),
   'building', json_build_object(
     'id', buildings.id, 'name', buildings.name, 'address', buildings.address, 'managerName', buildings.manager_name,

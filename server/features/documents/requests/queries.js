@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { requestAllows } from '#domain/documents.js';
-import { holdingVisibleTo } from '#server/features/buildings/index.js';
+import { holdingVisibleTo, OWNER_NAME } from '#server/features/buildings/index.js';
 import { documentFileOf } from '#server/features/documents/queries.js';
 import { ApiError, notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -22,7 +22,7 @@ const selectRequests = (db, user) =>
     .innerJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'lots.buildingId')
     .selectAll('documentRequests')
-    .select(['holdings.lotId', 'holdings.ownerName', 'holdings.endedOn as soldOn'])
+    .select(['holdings.lotId', OWNER_NAME.as('ownerName'), 'holdings.endedOn as soldOn'])
     .select(['lots.number as lotNumber', 'lots.buildingId', 'buildings.name as buildingName'])
     .select(documentFileOf(sql.ref('documentRequests.documentId')).as('document'))
     .where(holdingVisibleTo(user, 'documentRequests.holdingId'));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy.js';
 import { anyOf } from '#server/db/anyOf.js';
+import { OWNER_NAME } from '#server/features/buildings/index.js';
 import { issueCalls } from '#server/features/money/calls/issue.js';
 import { progressOfBatch } from '#server/features/money/calls/summary.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
@@ -57,7 +58,7 @@ export async function previewBatch(db, draft) {
   const holdings = await db
     .selectFrom('holdings')
     .innerJoin('lots', 'lots.id', 'holdings.lotId')
-    .select(['holdings.id as holdingId', 'lots.id', 'number', 'type', 'ownerName'])
+    .select(['holdings.id as holdingId', 'lots.id', 'number', 'type', OWNER_NAME.as('ownerName')])
     .where('holdings.id', '=', anyOf(holdingIds))
     .execute();
   const lotByHolding = keyBy(holdings, 'holdingId');

@@ -9,6 +9,7 @@ import { formatMoney } from '#domain/money.js';
 import { formatPhone } from '#domain/phone.js';
 import { GENERAL_KEY } from '#domain/shares.js';
 import { anyOf } from '#server/db/anyOf.js';
+import { OWNER_NAME } from '#server/features/buildings/index.js';
 import { findCallsForNotices } from '#server/features/money/calls/queries.js';
 import { ApiError, notFound } from '#server/http/errors.js';
 import { createLetter } from '#server/print/letter.js';
@@ -36,7 +37,7 @@ async function findNotices(db, user, which) {
     .selectFrom('holdings')
     .innerJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'lots.buildingId')
-    .select(['holdings.id as holdingId', 'ownerName', 'lots.number as lotNumber'])
+    .select(['holdings.id as holdingId', OWNER_NAME.as('ownerName'), 'lots.number as lotNumber'])
     .select(['buildings.name as buildingName', 'address', 'iban', 'managerName', 'managerPhone'])
     .select((eb) =>
       eb

@@ -4,7 +4,6 @@ import { daysBetween, parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { dateCell, moneyCell, readAll, ROWS_PER_QUERY } from '#server/features/money/spreadsheet.js';
 import { paginate } from '#server/http/paging.js';
-import { OWNER_IDENTITY } from './owners.js';
 import { IS_UNPAID } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -29,16 +28,19 @@ const OLDEST = /** @type {RawBuilder<string>} */ (sql`min(calls.due_date)`).as('
 
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const withOwners = (late) =>
-  late.innerJoin('holdings', 'holdings.id', 'calls.holdingId').innerJoin('lots', 'lots.id', 'holdings.lotId');
+  late
+    .innerJoin('holdings', 'holdings.id', 'calls.holdingId')
+    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'holdings.ownerAccountId')
+    .innerJoin('lots', 'lots.id', 'holdings.lotId');
 
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const byOwner = (late) =>
   withOwners(late)
     .select(/** @type {RawBuilder<string>} */ (sql`min(holdings.id::text)`).as('id'))
-    .select(['holdings.ownerName as name', ...TOTALS, OLDEST])
+    .select(['ownerAccounts.name', ...TOTALS, OLDEST])
     .select(/** @type {RawBuilder<string[]>} */ (sql`array_agg(distinct lots.number)`).as('lotNumbers'))
     .select(/** @type {RawBuilder<boolean>} */ (sql`bool_and(holdings.ended_on is not null)`).as('isFormerOwner'))
-    .groupBy(['holdings.ownerName', OWNER_IDENTITY]);
+    .groupBy('ownerAccounts.id');
 
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const byBuilding = (late) =>
@@ -89,7 +91,7 @@ function packBuildings(buildings) {
 const EXPORT_ORDER = [
   'buildings.name',
   'buildings.id',
-  'holdings.ownerName',
+  'ownerAccounts.name',
   'lots.position',
   'calls.dueDate',
   'calls.id',
@@ -112,7 +114,7 @@ export async function* arrearsRows(portal, t, buildingId) {
     const calls = withOwners(late)
       .innerJoin('buildings', 'buildings.id', 'calls.buildingId')
       .select(['calls.id', 'calls.label', 'calls.dueDate', 'calls.amountCents'])
-      .select(['buildings.name as buildingName', 'holdings.ownerName', 'holdings.endedOn', 'lots.number'])
+      .select(['buildings.name as buildingName', 'ownerAccounts.name as ownerName', 'holdings.endedOn', 'lots.number'])
       .where('calls.buildingId', '=', anyOf(buildingIds));
     for await (const call of readAll(calls, EXPORT_ORDER)) {
       yield [

@@ -120,9 +120,10 @@ test("a batch's calls come in the order of the lots, across pages", async () => 
 
 test('arrears go by due date whatever the status, by building and by owner', async () => {
   const buildingId = (await t.createBuilding()).id;
-  const [flat, cellar, shop] = await Promise.all(
-    ['Martin', 'Martin', 'SCI Horizon'].map((ownerName) => t.createLot({ buildingId, ownerName })),
+  const [flat, shop] = await Promise.all(
+    ['Martin', 'SCI Horizon'].map((ownerName) => t.createLot({ buildingId, ownerName })),
   );
+  const cellar = await t.createLot({ sameOwnerAs: flat });
   const owner = await t.createOwner({ lots: [flat, cellar] });
   const late = (lot, amountCents) => issue(lot, { amountCents, dueDate: dayFromNow(-5) });
   await enterCard(await owner.ok.post(`/calls/${(await late(flat, 45_001)).id}/pay`), TEST_CARDS.declined);
@@ -150,8 +151,9 @@ test('arrears go by due date whatever the status, by building and by owner', asy
 
 test('a name alone never joins two lots in arrears, and each row opens its own calls', async () => {
   const buildingId = (await t.createBuilding()).id;
-  const names = ['Martin', 'Martin', 'Martin', 'Martin', 'Martin', 'Martin', '', '', 'Martinez'];
+  const names = ['Martin', 'Martin', 'Martin', 'Martin', 'Martin', '', '', 'Martinez'];
   const lots = await Promise.all(names.map((ownerName) => t.createLot({ buildingId, ownerName })));
+  lots.splice(3, 0, await t.createLot({ sameOwnerAs: lots[2] }));
   const elsewhere = await t.createLot({ ownerName: 'Martin' });
   await t.createOwner({ lots: [lots[0], elsewhere] });
   await t.createOwner({ lots: [lots[1]] });

@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
-import { holdingVisibleTo, lotNumberIs, ownerNameMatches } from '#server/features/buildings/index.js';
-import { invitedAddressesOf } from '#server/features/users/index.js';
+import {
+  holdingVisibleTo,
+  lotNumberIs,
+  ownerNameMatches,
+  selectHoldingsNamed,
+} from '#server/features/buildings/index.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
@@ -10,26 +14,12 @@ import { invitedAddressesOf } from '#server/features/users/index.js';
 export const MAX_HOLDINGS_NAMED = 200;
 
 /**
- * What shows that two holdings of one name have one owner: their accounts, or else the addresses invited to them. A
- * name alone proves nothing, so a holding with neither stands alone.
- */
-export const OWNER_IDENTITY = sql`coalesce(
-  (select string_agg(user_id::text, ' ' order by user_id) from holding_owners where holding_id = holdings.id),
-  ${invitedAddressesOf(sql.ref('holdings.id'))},
-  holdings.id::text)`;
-
-/**
- * The holdings in one building that have the same owner as this one, which is among them.
+ * The holdings of the same owner account as this one, which is among them.
  * @param {string} holdingId
  * @returns {RawBuilder<string[]>}
  */
 export const holdingsOfSameOwner = (holdingId) => sql`array(
-  with named as materialized (
-    select lots.building_id, holdings.owner_name, ${OWNER_IDENTITY} as identity
-    from holdings join lots on lots.id = holdings.lot_id where holdings.id = ${holdingId})
-  select holdings.id from lots join holdings on holdings.lot_id = lots.id
-  where lots.building_id = (select building_id from named) and holdings.owner_name = (select owner_name from named)
-    and ${OWNER_IDENTITY} = (select identity from named))`;
+  select id from holdings where owner_account_id = (select owner_account_id from holdings where id = ${holdingId}))`;
 
 /**
  * A building's holdings, past and present, by lot number or owner's name.
@@ -48,10 +38,8 @@ export const holdingsMatchingIn = (buildingId, text) => sql`array(
  * @param {string} name
  */
 export async function findHoldingsNamed(db, user, name) {
-  const holdings = await db
-    .selectFrom('holdings')
-    .select('id')
-    .where(ownerNameMatches(name))
+  const holdings = await selectHoldingsNamed(db, name)
+    .select('holdings.id')
     .where(holdingVisibleTo(user, 'holdings.id'))
     .limit(sql.lit(MAX_HOLDINGS_NAMED + 1))
     .execute();

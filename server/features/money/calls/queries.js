@@ -3,7 +3,7 @@ import { callReference, findReferences, statusOn, totalOf } from '#domain/calls.
 import { parisDateOf } from '#domain/dates.js';
 import { MAX_CALLS_PER_PAYMENT } from '#domain/payments.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingVisibleTo, isOfLot } from '#server/features/buildings/index.js';
+import { holdingVisibleTo, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
 import { callIdsOfGroup } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -60,7 +60,7 @@ async function describeCalls(portal, user, ids) {
     .selectAll('calls')
     .select(staffName('calls.withdrawnBy').as('withdrawnByName'))
     .select(DECLINED_PAYER.as('declinedPayerId'))
-    .select(['holdings.lotId', 'holdings.ownerName', 'lots.number as lotNumber', 'lots.type as lotType'])
+    .select(['holdings.lotId', OWNER_NAME.as('ownerName'), 'lots.number as lotNumber', 'lots.type as lotType'])
     .select(['buildings.name as buildingName', 'buildings.iban', 'buildings.cardPayee'])
     .select(['payments.id as paymentId', 'payments.reference as paymentRef', 'cardAttempts.userId as payerId'])
     .where('calls.id', '=', anyOf(ids))

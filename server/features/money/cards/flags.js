@@ -1,3 +1,4 @@
+import { OWNER_NAME } from '#server/features/buildings/index.js';
 import { notify } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -74,7 +75,7 @@ export function listOpenFlags(db, page) {
     .leftJoin('holdings', 'holdings.id', 'payments.holdingId')
     .leftJoin('buildings', 'buildings.id', 'payments.buildingId')
     .select(['paymentFlags.id', 'kind', 'paymentFlags.amountCents', 'intentId as processorIntentId', 'raisedAt'])
-    .select(['paymentId', 'holdings.ownerName', 'buildings.name as buildingName'])
+    .select(['paymentId', OWNER_NAME.as('ownerName'), 'buildings.name as buildingName'])
     .where('closedAt', 'is', null);
   return paginate(flags, page, { by: ['raisedAt', 'paymentFlags.id'] });
 }

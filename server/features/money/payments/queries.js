@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { callReference, isUnpaid, totalOf } from '#domain/calls.js';
 import { isAttemptExpired } from '#domain/payments.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingVisibleTo, isOfLot } from '#server/features/buildings/index.js';
+import { holdingVisibleTo, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
 import { staffActionFor, staffName } from '#server/features/money/calls/queries.js';
 import { idsOf } from '#server/features/money/calls/status.js';
 import { notFound } from '#server/http/errors.js';
@@ -34,7 +34,7 @@ export const selectDetails = (db) =>
       staffName('payments.recordedBy').as('recordedByName'),
       staffName('payments.reversedBy').as('reversedByName'),
     ])
-    .select(['calls.label', 'holdings.lotId', 'holdings.ownerName', 'lots.number as lotNumber'])
+    .select(['calls.label', 'holdings.lotId', OWNER_NAME.as('ownerName'), 'lots.number as lotNumber'])
     .select(['buildings.name as buildingName', 'buildings.address as buildingAddress']);
 
 /** @param {SignedInUser} user @param {InferResult<ReturnType<typeof selectDetails>>[number]} row */

@@ -1,17 +1,4 @@
-import { sql } from 'kysely';
 import { anyOf } from '#server/db/anyOf.js';
-
-/** @import { Expression, RawBuilder } from 'kysely' */
-
-/**
- * The addresses of a holding's pending and accepted invitations, as one text.
- * @param {Expression<unknown>} holdingId
- * @returns {RawBuilder<string | null>}
- */
-export const invitedAddressesOf = (holdingId) => sql`(
-  select string_agg(distinct email, ' ' order by email)
-  from invitation_holdings join invitations on invitations.id = invitation_id
-  where holding_id = ${holdingId} and status <> 'revoked')`;
 
 /**
  * Everyone who was ever invited to these holdings, even if that was revoked since.

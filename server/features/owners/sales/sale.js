@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { parisDateOf } from '#domain/dates.js';
 import { normalizeEmail } from '#domain/email.js';
 import { saleRules } from '#domain/sales.js';
-import { getStaffLot, lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
+import { getStaffLot, insertOwnerAccounts, lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
 import { syncRoomMembers } from '#server/features/incidents/index.js';
 import {
   handOverCalls,
@@ -83,10 +83,9 @@ export async function recordSale(portal, staffId, lotId, { id = randomUUID(), se
     const sold = await requireCurrentHolding(trx, lotId);
     if (await isAlreadyRecorded(trx, creation)) return;
     await trx.updateTable('holdings').set({ endedOn: saleDate }).where('id', '=', sold.id).execute();
-    await trx
-      .insertInto('holdings')
-      .values({ id, lotId, ownerName: sale.ownerName.trim(), startedOn: saleDate })
-      .execute();
+    const ownerAccountId = randomUUID();
+    await insertOwnerAccounts(trx, sold.buildingId, [{ id: ownerAccountId, name: sale.ownerName.trim() }]);
+    await trx.insertInto('holdings').values({ id, lotId, ownerAccountId, startedOn: saleDate }).execute();
 
     await handOverCalls(trx, calls, id);
     await handOverTenants(trx, { fromHoldingId: sold.id, toHoldingId: id, saleDate });

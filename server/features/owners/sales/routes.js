@@ -5,7 +5,7 @@ import { getStaffLot } from '#server/features/buildings/index.js';
 import { previewSale, recordSale } from './sale.js';
 
 /** @type {import('#server/features/index.js').Routes} */
-export function routes(app, portal) {
+export function saleRoutes(app, portal) {
   app.get(
     '/lots/:id/sale-preview',
     {

@@ -1,0 +1,36 @@
+import { Type } from 'typebox';
+import { CAPACITIES } from '#domain/owners.js';
+import { Id, Nullable, OneOf, PageQuery } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+export const PostalAddress = Type.Object({
+  lines: Type.Array(Type.String()),
+  postcode: Nullable(Type.String()),
+  city: Nullable(Type.String()),
+  country: Nullable(Type.String({ description: 'Null for France.' })),
+});
+/** @typedef {Static<typeof PostalAddress>} PostalAddress */
+
+export const OwnerPerson = Type.Object({
+  name: Type.String(),
+  capacity: OneOf(CAPACITIES),
+  email: Nullable(Type.String()),
+  phone: Nullable(Type.String()),
+});
+/** @typedef {Static<typeof OwnerPerson>} OwnerPerson */
+
+export const OwnerAccount = Type.Object({
+  id: Id,
+  buildingId: Id,
+  buildingName: Type.String(),
+  name: Type.String({ description: 'Empty while the owner is unknown.' }),
+  code: Nullable(Type.String({ description: "The firm's own, from its accounting package." })),
+  reference: Type.String({ description: 'What to write on a transfer. It never changes.' }),
+  lotIds: Type.Array(Id, { description: 'Its current lots: none once all are sold.' }),
+  lotNumbers: Type.Array(Type.String()),
+});
+/** @typedef {Static<typeof OwnerAccount>} OwnerAccount */
+
+export const OwnerAccountQuery = PageQuery({ buildingId: Type.Optional(Id) });
+/** @typedef {Static<typeof OwnerAccountQuery>} OwnerAccountQuery */

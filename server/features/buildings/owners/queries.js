@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import { accountVisibleTo } from './members.js';
+
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/lots/ownership.js' */
+
+/** The name of the owner of the `holdings` row in scope. @type {RawBuilder<string>} */
+export const OWNER_NAME = sql`(select name from owner_accounts where id = holdings.owner_account_id)`;
+
+/** @param {string} column @returns {RawBuilder<string[]>} */
+const ofCurrentLots = (column) => sql`array(
+  select ${sql.ref(column)} from holdings join lots on lots.id = holdings.lot_id
+  where holdings.owner_account_id = owner_accounts.id and holdings.ended_on is null order by lots.position)`;
+
+/**
+ * Owner accounts with their current lots, as far as this user may see them.
+ * @param {Db} db
+ * @param {Viewer} user
+ */
+export const selectOwnerAccounts = (db, user) =>
+  db
+    .selectFrom('ownerAccounts')
+    .innerJoin('buildings', 'buildings.id', 'ownerAccounts.buildingId')
+    .select(['ownerAccounts.id', 'ownerAccounts.buildingId', 'buildings.name as buildingName'])
+    .select(['ownerAccounts.name', 'ownerAccounts.code', 'ownerAccounts.reference'])
+    .select([ofCurrentLots('lots.id').as('lotIds'), ofCurrentLots('lots.number').as('lotNumbers')])
+    .where('ownerAccounts.mergedInto', 'is', null)
+    .where(accountVisibleTo(user, 'ownerAccounts.id'));

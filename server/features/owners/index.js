@@ -1,0 +1,5 @@
+import { ownerRoutes } from './routes.js';
+import { saleRoutes } from './sales/routes.js';
+
+/** @type {import('#server/features/index.js').Feature} */
+export default { routes: [ownerRoutes, saleRoutes] };
