@@ -8,4 +8,5 @@ export default [
   { name: 'tenants-delete', as: 'owner', path, steps: (app) => app.tap(/^(Supprimer|Delete) Léa/) },
   { name: 'tenant-form', as: 'owner', path: `${path}/form?tenantId=${sampleId('tenant Dumont')}` },
   { name: 'tenant-form-errors', as: 'owner', path: `${path}/form`, steps: (app) => app.tap(/^(Enregistrer|Save)$/) },
+  { name: 'staff-lot-tenants', as: 'manager', path: `staff/lots/${NAMED_LOTS.ownerStudio.id}` },
 ];
