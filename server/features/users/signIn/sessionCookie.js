@@ -1,5 +1,5 @@
+import { SESSION_IDLE_MS } from '#domain/users.js';
 import { ApiError } from '#server/http/errors.js';
-import { SESSION_IDLE_MS } from './sessions.js';
 
 /** @import { FastifyReply, FastifyRequest } from 'fastify' */
 /** @import { Settings } from '#server/settings.js' */

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { SESSION_IDLE_MS, SESSION_RENEWAL_MS } from '#domain/users.js';
 import { createSharedRead } from '#server/db/sharedRead.js';
 import { createSecret, hashSecret } from '#server/features/users/secrets.js';
 import { staffMayUseCodes } from './admit.js';
@@ -7,10 +8,6 @@ import { staffMayUseCodes } from './admit.js';
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
-export const SESSION_IDLE_MS = { coowner: 365 * DAY_MS, staff: 14 * DAY_MS };
 
 /**
  * @param {Db} db
@@ -52,7 +49,7 @@ export function createSessionFinder(portal) {
     const idleMs = now().getTime() - lastUsedAt.getTime();
     if (idleMs > SESSION_IDLE_MS[role]) return undefined;
     // A use noted by a clock that ran ahead is put right too.
-    const isRenewed = Math.abs(idleMs) > HOUR_MS;
+    const isRenewed = Math.abs(idleMs) > SESSION_RENEWAL_MS;
     if (isRenewed) await db.updateTable('sessions').set({ lastUsedAt: now() }).where('id', '=', sessionId).execute();
     return { user: { id, role, locale, sessionId }, isRenewed };
   };
