@@ -3,7 +3,7 @@ import { api, OFFLINE, pagedList } from './api';
 import { documentUploadTo } from './documents/documents';
 import { useListedMeanwhile } from './offline/listed';
 
-/** @import { Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '#domain/schemas/meetings' */
+/** @import { Cancellation, Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '#domain/schemas/meetings' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from './api' */
 /** @import { DocumentUpload } from './documents/documents' */
 
@@ -29,8 +29,11 @@ const meetingsApi = api.enhanceEndpoints({ addTagTypes: ['Meeting', 'Document'] 
         invalidatesTags: ['Meeting'],
       })
     ),
-    cancelMeeting: /** @type {MutationEndpoint<Meeting, string>} */ (
-      build.mutation({ query: (id) => ({ url: `${pathOf(id)}/cancel`, method: 'POST' }), invalidatesTags: ['Meeting'] })
+    cancelMeeting: /** @type {MutationEndpoint<Meeting, { id: string } & Cancellation>} */ (
+      build.mutation({
+        query: ({ id, ...body }) => ({ url: `${pathOf(id)}/cancel`, method: 'POST', body }),
+        invalidatesTags: ['Meeting'],
+      })
     ),
     attachToMeeting: /** @type {MutationEndpoint<Meeting, { meetingId: string } & DocumentUpload>} */ (
       build.mutation({

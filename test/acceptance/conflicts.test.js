@@ -63,6 +63,7 @@ check('a corrected batch, a second sale and a late answer are refused, and the r
   expect(await app.valueOf('Motif')).toBe('Il est déjà en ligne.');
 
   await app.openLink(`staff/call-batches/new?buildingId=${buildingId}`);
+  await app.seeEnabled(/^Immeuble\s:\sRésidence/);
   await app.type('Libellé', 'Toiture');
   await app.setDate('Échéance', '2040-01-01');
   await app.type('Montant', '90000');

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { parisDateOf } from '#domain/dates.js';
 import { parsePhone } from '#domain/phone.js';
-import { tenantRules, tenantStatusOn } from '#domain/tenants.js';
+import { tenantRules } from '#domain/tenants.js';
 import { blankToNull } from '#domain/text.js';
 import { requireHolding } from '#server/features/buildings/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
-import { requireTenant } from './queries.js';
+import { requireTenant, withStatus } from './queries.js';
 
 /** @import { NewTenant, TenantChanges, TenantFields } from '#domain/schemas/tenants.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Portal } from '#server/portal.js' */
 
 /** @param {TenantFields} fields */
 function toColumns(fields) {
@@ -29,17 +29,15 @@ function toColumns(fields) {
 
 /**
  * @param {Db} trx
+ * @param {Portal} portal
  * @param {Viewer} user
  * @param {string} lotId
  * @param {NewTenant} tenant
  */
-export async function addTenant(trx, user, lotId, { id = randomUUID(), ...fields }) {
+export async function addTenant(trx, portal, user, lotId, { id = randomUUID(), ...fields }) {
   const { holdingId } = await requireHolding(trx, user, lotId);
   const columns = toColumns(fields);
-  const read = async () => {
-    const tenant = await requireTenant(trx, user, id);
-    return { ...tenant, status: tenantStatusOn(tenant, parisDateOf(new Date())) };
-  };
+  const read = async () => withStatus(await requireTenant(trx, user, id), portal.now());
   const creation = { id, userId: user.id, content: { lotId, ...columns }, read };
   if (!(await isAlreadyCreated(trx, { table: 'tenants', creatorColumn: 'createdBy', ...creation }))) {
     await trx

@@ -1,10 +1,18 @@
 import { sql } from 'kysely';
+import { parisDateOf } from '#domain/dates.js';
+import { tenantStatusOn } from '#domain/tenants.js';
 import { holdingVisibleTo } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
+
+/**
+ * @param {Omit<import('#domain/schemas/tenants.js').Tenant, 'status'>} tenant
+ * @param {Date} now
+ */
+export const withStatus = (tenant, now) => ({ ...tenant, status: tenantStatusOn(tenant, parisDateOf(now)) });
 
 /** @param {Db} db */
 const selectTenants = (db) =>

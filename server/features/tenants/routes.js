@@ -1,16 +1,14 @@
-import { parisDateOf } from '#domain/dates.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import { NewTenant, Tenant, TenantChanges } from '#domain/schemas/tenants.js';
-import { tenantStatusOn } from '#domain/tenants.js';
 import { requireHolding } from '#server/features/buildings/index.js';
 import { addTenant, changeTenant, removeTenant } from './changes.js';
-import { listOwnTenants, listTenants, requireTenant } from './queries.js';
+import { listOwnTenants, listTenants, requireTenant, withStatus } from './queries.js';
 
 /** @type {import('#server/features/index.js').Routes} */
 export function routes(app, portal) {
   const { db } = portal;
   /** @param {Omit<Tenant, 'status'>} tenant */
-  const withStatus = (tenant) => ({ ...tenant, status: tenantStatusOn(tenant, parisDateOf(portal.now())) });
+  const present = (tenant) => withStatus(tenant, portal.now());
 
   app.get(
     '/tenants',
@@ -24,7 +22,7 @@ export function routes(app, portal) {
     },
     async ({ user, query }) => {
       const { items, next } = await listOwnTenants(db, user, query);
-      return { items: items.map(withStatus), next };
+      return { items: items.map(present), next };
     },
   );
 
@@ -41,7 +39,7 @@ export function routes(app, portal) {
     async ({ user, params, query }) => {
       const { holdingId } = await requireHolding(db, user, params.id);
       const { items, next } = await listTenants(db, holdingId, query);
-      return { items: items.map(withStatus), next };
+      return { items: items.map(present), next };
     },
   );
 
@@ -52,15 +50,15 @@ export function routes(app, portal) {
       schema: { summary: 'Add a tenant', params: IdParams, body: NewTenant, response: { 201: Tenant } },
     },
     async ({ user, params, body }, reply) => {
-      const tenant = await db.transaction().execute((trx) => addTenant(trx, user, params.id, body));
-      return reply.status(201).send(withStatus(tenant));
+      const tenant = await db.transaction().execute((trx) => addTenant(trx, portal, user, params.id, body));
+      return reply.status(201).send(tenant);
     },
   );
 
   app.get(
     '/tenants/:id',
     { schema: { summary: 'Read a tenant', params: IdParams, response: { 200: Tenant } } },
-    async ({ user, params }) => withStatus(await requireTenant(db, user, params.id)),
+    async ({ user, params }) => present(await requireTenant(db, user, params.id)),
   );
 
   app.patch(
@@ -75,7 +73,7 @@ export function routes(app, portal) {
       },
     },
     async ({ user, params, body }) =>
-      withStatus(await db.transaction().execute((trx) => changeTenant(trx, user, params.id, body))),
+      present(await db.transaction().execute((trx) => changeTenant(trx, user, params.id, body))),
   );
 
   app.delete(

@@ -4,14 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isMeetingOver } from '#domain/meetings';
 import { Button } from '#src/components/basics/Button';
+import { Fact } from '#src/components/basics/Fact';
 import { Group } from '#src/components/basics/Group';
 import { showToast } from '#src/components/basics/Toast';
 import { describeDocument, DocumentUploadForm } from '#src/components/documents/DocumentUploadForm';
 import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocumentButton';
+import { useSeen } from '#src/components/form/useSeen';
 import { MeetingScreen } from '#src/components/meetings/MeetingScreen';
 import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
 import { Sheet } from '#src/components/sheets/Sheet';
 import { useAttachToMeetingMutation, useCancelMeetingMutation, useGetMeetingQuery } from '#src/redux/meetings';
+import { formatDateTime } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @typedef {{ meeting: import('#domain/schemas/meetings').Meeting }} MeetingProps */
@@ -53,24 +56,35 @@ function AttachButton({ meeting }) {
   );
 }
 
+/** @param {MeetingProps & { onClose: () => void }} props */
+function CancelSheet({ meeting, onClose }) {
+  const { t } = useTranslation();
+  const [cancel] = useCancelMeetingMutation();
+  const asSeen = useSeen({ revision: meeting.revision });
+  return (
+    <ConfirmSheet
+      isOpen
+      isDestructive
+      title={t('meetings.staff.cancelTitle')}
+      message={t('meetings.staff.cancelMessage')}
+      confirmLabel={t('meetings.staff.cancelConfirm')}
+      cancelLabel={t('meetings.staff.keep')}
+      onConfirm={() => asSeen((seen) => cancel({ id: meeting.id, seen }).unwrap())}
+      onClose={onClose}
+    >
+      <Fact label={t('meetings.staff.date')} value={formatDateTime(meeting.startsAt)} />
+    </ConfirmSheet>
+  );
+}
+
 /** @param {MeetingProps} props */
 function CancelButton({ meeting }) {
   const { t } = useTranslation();
-  const [cancel] = useCancelMeetingMutation();
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
       <Button variant="quietDanger" label={t('meetings.staff.cancel')} onPress={() => setIsAsking(true)} />
-      <ConfirmSheet
-        isOpen={isAsking}
-        isDestructive
-        title={t('meetings.staff.cancelTitle')}
-        message={t('meetings.staff.cancelMessage')}
-        confirmLabel={t('meetings.staff.cancelConfirm')}
-        cancelLabel={t('meetings.staff.keep')}
-        onConfirm={() => cancel(meeting.id).unwrap()}
-        onClose={() => setIsAsking(false)}
-      />
+      {isAsking && <CancelSheet meeting={meeting} onClose={() => setIsAsking(false)} />}
     </>
   );
 }
