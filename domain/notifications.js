@@ -29,7 +29,7 @@ export const NOTIFICATION_KINDS = /** @type {NotificationKind[]} */ (Object.keys
 
 export const TARGET_TYPES = /** @type {const} */ ([
   'call',
-  /** @type {never} */ ('callGroup'),
+  'callGroup',
   'payment',
   'meeting',
   'documentRequest',

@@ -10,6 +10,7 @@ import { openPage } from '#src/utils/navigation';
 const LINKS = {
   coowner: {
     call: (callId) => ['Payments', { callId }],
+    callGroup: (groupId) => ['CallGroup', { groupId }],
     document: (documentId) => ['Document', { documentId }],
     documentList: () => ['Documents'],
     documentRequest: (requestId) => ['DocumentRequest', { requestId }],

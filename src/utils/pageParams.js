@@ -4,6 +4,7 @@
  * Every page by name, with the parameters that it takes. Its address and role are in src/routes/areas.
  * @typedef {object} PageParams
  * @property {None} Assistance
+ * @property {{ groupId: string }} CallGroup
  * @property {None} Contacts
  * @property {None} DataDeletion
  * @property {{ documentId: string }} Document
@@ -20,7 +21,7 @@
  * @property {{ meetingId: string }} Meeting
  * @property {None} Meetings
  * @property {{ open?: string }} Notifications
- * @property {{ lotId?: string, callId?: string }} Payments
+ * @property {{ lotId?: string, callId?: string, view?: string }} Payments
  * @property {None} Privacy
  * @property {None} Profile
  * @property {{ paymentId: string }} Receipt

@@ -274,3 +274,28 @@ check('a withdrawn batch that keeps a paid call does not read as settled', async
   await app.see('Retiré, sauf 100,00 € payés');
   await app.notSee('Soldé');
 });
+
+check(
+  'a notice for three lots opens and pays all three, and Home’s Pay opens what is due',
+  async ({ server, openApp }) => {
+    const { ownerWithCalls, issueBatch } = moneySteps(server);
+    const { owner } = await ownerWithCalls([100, 200, 300]);
+    await issueBatch(owner.lots);
+    const app = await openApp({ as: owner.user.email, path: 'notifications' });
+    await app.tap(/300,00 € au total pour vos 3 lots/);
+    await app.see(/À régler pour ces appels ?300,00 €/i);
+    await app.tap('Tout payer');
+    await app.tap('Payer 300,00 € par carte');
+    await app.tap('Valider 300,00 €');
+    await app.see('Reçu de paiement');
+    await app.tap('Retour');
+    await app.tap('Voir tout ce qui est à payer');
+
+    await app.tap('Historique');
+    await app.see('Carte bancaire');
+    await app.tap('Accueil');
+    await app.tap(/^Payer$/);
+    await app.see(/Charges.*3,00 € ?À payer/);
+    await app.notSee('Carte bancaire');
+  },
+);

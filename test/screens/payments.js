@@ -17,6 +17,7 @@ export default [
     path: `payments?callId=${sampleMoneyId('call', neighbourShop, -1)}`,
   },
   { name: 'payments-building', as: 'owner', path: 'payments', steps: tap(/^(Payer|Pay), Résidence/) },
+  { name: 'payments-group', as: 'owner', path: 'notifications', steps: tap(/au total pour vos|in all for your/) },
   { name: 'receipt', as: 'owner', path: receipt },
   { name: 'staff-receipt', as: 'manager', path: receipt },
   { name: 'staff-reverse', as: 'manager', path: receipt, steps: tap(/Annuler ce paiement|Reverse this payment/) },

@@ -27,6 +27,7 @@ const ICON_BY_KIND = { messageReceived: MessageSquare, urgentIncidentReported: S
 const ICON_BY_TARGET = {
   building: Building,
   call: Euro,
+  callGroup: Euro,
   deletionRequest: UserX,
   document: FileText,
   documentList: FileText,

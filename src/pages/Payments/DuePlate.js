@@ -9,9 +9,9 @@ import { formatMoney } from '#src/utils/format';
 
 /**
  * What is due. It has a button only when one payment can settle it all, since each building is paid separately.
- * @param {{ balances: Balance[], onPay: (balance: Balance) => void }} props
+ * @param {{ title?: string, balances: Balance[], onPay: (balance: Balance) => void }} props
  */
-export function DuePlate({ balances, onPay }) {
+export function DuePlate({ title, balances, onPay }) {
   const { t } = useTranslation();
   const owed = balances.filter((balance) => balance.dueCents > 0);
   const processingCents = sumBy(balances, 'processingCents');
@@ -19,7 +19,7 @@ export function DuePlate({ balances, onPay }) {
 
   return (
     <Plate
-      overline={t('home.totalDue')}
+      overline={title ?? t('home.totalDue')}
       amount={formatMoney(sumBy(owed, 'dueCents'))}
       detail={owed.length > 0 ? detail : undefined}
     >

@@ -23,7 +23,8 @@ export default function PaymentsPage({ route, navigation }) {
   const [params, setParams] = useState(route.params);
   if (!isPaying && params !== route.params) setParams(route.params);
   const { lotId, callId } = params;
-  const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('unpaid'));
+  // Kept in the address, so that a link from elsewhere opens what is to pay.
+  const view = VIEWS.find((name) => name === params.view) ?? 'unpaid';
   const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
   const balancesQuery = useMyBalances({ lotId }, useRefetchIfFocused());
   const balances = dataOf(balancesQuery)?.items;
@@ -38,7 +39,7 @@ export default function PaymentsPage({ route, navigation }) {
   );
   /** Each view asks for its list anew, and the plate must agree with it. @param {typeof view} chosen */
   function changeView(chosen) {
-    setView(chosen);
+    navigation.setParams({ view: chosen });
     balancesQuery.refetch();
   }
 

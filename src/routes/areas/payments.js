@@ -3,6 +3,12 @@ export default {
   screens: [
     { name: 'Payments', path: 'payments', role: 'coowner', load: () => import('#src/pages/Payments/PaymentsPage') },
     {
+      name: 'CallGroup',
+      path: 'call-groups/:groupId',
+      role: 'coowner',
+      load: () => import('#src/pages/Payments/CallGroupPage'),
+    },
+    {
       name: 'Receipt',
       path: 'receipts/:paymentId',
       role: 'both',

@@ -4,7 +4,7 @@ export default {
   fr: {
     payments: {
       views: { label: 'Afficher', unpaid: 'À payer', calls: 'Tous les appels', history: 'Historique' },
-      group: { only: 'Seuls les appels de cette notification sont affichés.', showAll: 'Voir tout ce qui est à payer' },
+      group: { title: 'Appels de fonds', due: 'À régler pour ces appels', showAll: 'Voir tout ce qui est à payer' },
       inBuildings: 'Dans {{count}} immeubles',
       byBuilding: 'Par immeuble',
       settle: 'Payer',
@@ -155,7 +155,7 @@ export default {
   en: {
     payments: {
       views: { label: 'Show', unpaid: 'To pay', calls: 'All calls', history: 'History' },
-      group: { only: 'Only the calls of this notification are shown.', showAll: 'See all there is to pay' },
+      group: { title: 'Calls for funds', due: 'Due for these calls', showAll: 'See all there is to pay' },
       inBuildings: 'In {{count}} buildings',
       byBuilding: 'By building',
       settle: 'Pay',
