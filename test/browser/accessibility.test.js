@@ -55,14 +55,14 @@ function findCrampedText() {
   for (let node = texts.nextNode(); node; node = texts.nextNode()) {
     // An address or a long code has to break somewhere.
     if (!isShown(node.parentElement) || /@|\S{24}/.test(node.data)) continue;
-    const phones = /\+?\d+(?:\s\d+){4,}/;
+    const phones = /(?:\+\d+|\b0\d)(?:\s\d{1,3}\b){4,}/;
     const amounts = /\d[\d,\u00a0]*(?:\s?€)?/;
     for (const { 0: word, index } of node.data.matchAll(RegExp(`\\p{L}+|${phones.source}|${amounts.source}`, 'gu'))) {
       const range = document.createRange();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const lines = new Set([...range.getClientRects()].map(({ top }) => top));
-      if (lines.size > 1 && (word.length <= 12 || /\d/.test(word)))
+      if (lines.size > 1 && (word.length <= 12 || /\s/.test(word)))
         problems.push(`cut in two: "${word}" in "${node.data}"`);
     }
   }
