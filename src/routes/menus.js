@@ -64,7 +64,7 @@ const ALSO_UNDER = {
   Documents: ['DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
   Payments: ['Receipt'],
   Profile: ['Privacy', 'DataDeletion'],
-  StaffBuildings: ['StaffBuildingForm', 'StaffLot', 'StaffSale'],
+  StaffBuildings: ['StaffBuildingForm', 'StaffLot', 'StaffOwner', 'StaffSale'],
   StaffIncidents: ['Incident'],
   StaffPayments: ['Receipt'],
 };

@@ -49,6 +49,8 @@
  * @property {{ meetingId: string }} StaffMeeting
  * @property {{ meetingId?: string, buildingId?: string }} StaffMeetingForm
  * @property {{ buildingId?: string }} StaffMeetings
+ * @property {{ ownerAccountId: string }} StaffOwner
+ * @property {{ buildingId: string }} StaffOwners
  * @property {{ buildingId?: string }} StaffPayments
  * @property {None} StaffPerformance
  * @property {{ requestId: string }} StaffRequest

@@ -3,4 +3,8 @@ export default {
     allow: 'signedIn',
     request: ({ lot }) => ({ path: `/owner-accounts?buildingId=${lot.buildingId}`, hidden: [lot.ownerAccountId] }),
   },
+  'GET /owner-accounts/{id}': {
+    allow: 'ownerAndStaff',
+    request: ({ lot }) => ({ path: `/owner-accounts/${lot.ownerAccountId}` }),
+  },
 };

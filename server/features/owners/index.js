@@ -1,5 +1,6 @@
+import { recordRoutes } from './record/routes.js';
 import { ownerRoutes } from './routes.js';
 import { saleRoutes } from './sales/routes.js';
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [ownerRoutes, saleRoutes] };
+export default { routes: [ownerRoutes, recordRoutes, saleRoutes] };

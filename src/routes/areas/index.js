@@ -5,6 +5,7 @@ import incidents from './incidents';
 import meetings from './meetings';
 import notifications from './notifications';
 import operations from './operations';
+import owners from './owners';
 import payments from './payments';
 import performance from './performance';
 import privacy from './privacy';
@@ -34,6 +35,7 @@ const areas = [
   meetings,
   notifications,
   operations,
+  owners,
   payments,
   performance,
   privacy,

@@ -11,6 +11,7 @@ import moneyIn from './moneyIn';
 import moneyReports from './moneyReports';
 import notifications from './notifications';
 import operations from './operations';
+import owners from './owners';
 import payments from './payments';
 import performance from './performance';
 import privacy from './privacy';
@@ -34,6 +35,7 @@ export const onDemand = [
   moneyReports,
   notifications,
   operations,
+  owners,
   payments,
   performance,
   privacy,

@@ -10,6 +10,7 @@ import { openPage } from '#src/utils/navigation';
 import { PayeeChanges } from './PayeeChanges';
 
 const PAGES = /** @type {const} */ ([
+  'StaffOwners',
   'StaffCallBatches',
   'StaffCalls',
   'StaffArrears',

@@ -4,6 +4,7 @@ import Euro from 'lucide-react-native/icons/euro';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '#src/components/basics/Columns';
 import { Fact } from '#src/components/basics/Fact';
@@ -12,6 +13,7 @@ import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { ownerOf } from '#src/components/buildings/LotRow';
+import { openOwner } from '#src/components/owners/ownerLabels';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { LotTenants } from '#src/components/tenants/LotTenants';
@@ -47,6 +49,7 @@ function LotLinks({ lot }) {
     openPage(page, { lotId: lot.id });
   return (
     <Section title={t('staff.building.manage')}>
+      <Row icon={UserRound} title={t('owners.open')} onPress={() => openOwner(lot.ownerAccountId)} />
       <Row icon={Banknote} title={t('staff.lot.calls')} onPress={open('StaffCalls')} />
       <Row icon={Euro} title={t('staff.terms.lotCall')} onPress={open('StaffCallForm')} />
       <Row icon={FileText} title={t('menu.StaffDocuments')} onPress={open('StaffDocuments')} />
@@ -94,6 +97,7 @@ export default function StaffLotPage({ route }) {
                         key={past.id}
                         title={ownerOf(past)}
                         detail={t('staff.lot.soldOn', { date: formatDate(past.endedOn) })}
+                        onPress={() => openOwner(past.ownerAccountId)}
                       />
                     ))}
                   </Section>

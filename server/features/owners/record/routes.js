@@ -1,0 +1,18 @@
+import { IdParams } from '#domain/schemas/common.js';
+import { OwnerReply } from '#domain/schemas/ownerRecord.js';
+import { getOwner } from './queries.js';
+
+/** @type {import('#server/features/index.js').Routes} */
+export function recordRoutes(app, portal) {
+  app.get(
+    '/owner-accounts/:id',
+    {
+      schema: {
+        summary: "An owner's record. A merged account gives the one that it joined",
+        params: IdParams,
+        response: { 200: OwnerReply },
+      },
+    },
+    ({ user, params }) => getOwner(portal, user, params.id),
+  );
+}

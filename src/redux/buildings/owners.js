@@ -1,0 +1,23 @@
+import { api, pagedList } from '#src/redux/api';
+import { MONEY_TAGS } from '#src/redux/money/calls';
+
+/** @import { StaffOwner } from '#domain/schemas/ownerRecord' */
+/** @import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners' */
+/** @import { PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
+
+/** A write that changes an owner's lots, access or balance invalidates one of these. */
+const reads = { providesTags: ['Owner', 'Building', 'Invitation', ...MONEY_TAGS], keepUnusedDataFor: 60 };
+
+/** @param {string} id */
+export const ownerPath = (id) => `/owner-accounts/${encodeURIComponent(id)}`;
+
+export const { useGetOwnersInfiniteQuery, useGetStaffOwnerQuery } = api
+  .enhanceEndpoints({ addTagTypes: reads.providesTags })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getOwners: /** @type {PagedEndpoint<OwnerAccount, OwnerAccountQuery>} */ (
+        pagedList(build, { query: (params) => ({ url: '/owner-accounts', params }), ...reads })
+      ),
+      getStaffOwner: /** @type {QueryEndpoint<StaffOwner, string>} */ (build.query({ query: ownerPath, ...reads })),
+    }),
+  });

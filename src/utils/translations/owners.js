@@ -1,0 +1,36 @@
+export default {
+  fr: {
+    menu: { StaffOwners: 'Copropriétaires' },
+    owners: {
+      open: 'Fiche du copropriétaire',
+      record: 'Fiche',
+      code: 'Code',
+      reference: 'Référence de paiement',
+      former: 'Ancien copropriétaire',
+      lots_one: 'Lot\u00a0{{numbers}}',
+      lots_other: 'Lots\u00a0{{numbers}}',
+      soldOn: 'Vendu le {{date}}',
+      ownedSince: 'Depuis le {{date}}',
+      tenantsOf: 'Locataires du lot\u00a0{{number}}',
+      empty: 'Aucun copropriétaire',
+      emptyMessage: 'Ils apparaissent ici dès que l’immeuble a des lots.',
+    },
+  },
+  en: {
+    menu: { StaffOwners: 'Co-owners' },
+    owners: {
+      open: 'The co-owner’s record',
+      record: 'Record',
+      code: 'Code',
+      reference: 'Payment reference',
+      former: 'Former co-owner',
+      lots_one: 'Lot\u00a0{{numbers}}',
+      lots_other: 'Lots\u00a0{{numbers}}',
+      soldOn: 'Sold on {{date}}',
+      ownedSince: 'Since {{date}}',
+      tenantsOf: 'Tenants of lot\u00a0{{number}}',
+      empty: 'No co-owners',
+      emptyMessage: 'They appear here once the building has lots.',
+    },
+  },
+};
