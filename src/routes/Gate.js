@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectSession, selectUser } from '#src/redux/users/session';
+import { selectUser } from '#src/redux/users/session';
 import { onSessionEnd } from '#src/redux/users/signOut';
 import { forgetLink, watchLinks } from '#src/utils/device/runtime/links';
 import { invitationIn, isPrivacyLink } from './linking';
 import { Navigator } from './Navigator';
 import { SignedOut } from './SignedOut';
-
-/** @import { CoreState } from '#src/redux/store' */
 
 /**
  * Sign-in for nobody, the account's own pages for somebody. A link opened while signed out is followed after sign-in.
@@ -18,8 +16,6 @@ export function Gate({ signInError }) {
   const [link, setLink] = useState(/** @type {string | null | undefined} */ (undefined));
   const [startError, setStartError] = useState(signInError);
   const [spentInvitation, setSpentInvitation] = useState(/** @type {string | undefined} */ (undefined));
-  const expiredUserId = useSelector((/** @type {CoreState} */ state) => selectSession(state).expiredUserId);
-  const [leftOpen, setLeftOpen] = useState(/** @type {{ by?: string, link?: string | null }} */ ({}));
 
   useEffect(() => watchLinks(setLink), []);
   useEffect(
@@ -35,7 +31,6 @@ export function Gate({ signInError }) {
   );
 
   if (link === undefined) return null;
-  if (expiredUserId && expiredUserId !== leftOpen.by) setLeftOpen({ by: expiredUserId, link });
   const invitation = invitationIn(link);
   if (!user)
     return (
@@ -48,8 +43,6 @@ export function Gate({ signInError }) {
     );
 
   // The sign-in that carried an invitation has already accepted it.
-  const isSpent = invitation && invitation === spentInvitation;
-  const isSomeoneElses = link === leftOpen.link && user.id !== leftOpen.by;
-  const firstLink = isSpent || isSomeoneElses ? null : link;
+  const firstLink = invitation && invitation === spentInvitation ? null : link;
   return <Navigator key={`${user.id} ${user.role}`} role={user.role} firstLink={firstLink} />;
 }

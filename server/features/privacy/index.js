@@ -1,8 +1,7 @@
-import { userData } from '#server/features/users/index.js';
 import { routes } from './routes.js';
 
 export { findDeletionRequestsDueBy } from './requests.js';
 export { countDeletionRequests } from './summary.js';
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [routes], jobs: userData.signInJobs };
+export default { routes: [routes] };

@@ -1,9 +1,25 @@
 import { parisDateOf } from '#domain/dates.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import { DeletionRequest, OwnDeletionRequest } from '#domain/schemas/privacy.js';
+import { hasCode } from '#server/disk.js';
 import { sendFile } from '#server/http/files.js';
 import { completeDeletion, exportOwnData } from './personalData.js';
 import { listDeletionRequests, requestDeletion, withdrawDeletionRequest } from './requests.js';
+
+const DEADLOCK = '40P01';
+const DELETION_ATTEMPTS = 5;
+
+/**
+ * A deletion locks the account last, and a write by that account may have locked it first. PostgreSQL then undoes one
+ * of the two, and it is the write that should give way.
+ * @param {() => Promise<void>} erase
+ * @returns {Promise<void>}
+ */
+const outlastingDeadlocks = (erase, attemptsLeft = DELETION_ATTEMPTS) =>
+  erase().catch((error) => {
+    if (attemptsLeft === 1 || !hasCode(error, DEADLOCK)) throw error;
+    return outlastingDeadlocks(erase, attemptsLeft - 1);
+  });
 
 /** @type {import('#server/features/index.js').Routes} */
 export function routes(app, portal) {
@@ -50,7 +66,7 @@ export function routes(app, portal) {
       schema: { summary: 'Delete the account and its personal data', params: IdParams, response: { 204: NoContent } },
     },
     async ({ params }, reply) => {
-      await completeDeletion(portal, params.id);
+      await outlastingDeadlocks(() => completeDeletion(portal, params.id));
       return reply.status(204).send(null);
     },
   );

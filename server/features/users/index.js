@@ -1,6 +1,8 @@
 import { MAIL_JOB, mailInvitation } from './invitations/mail.js';
 import { invitationRoutes } from './invitations/routes.js';
 import { userRoutes } from './routes.js';
+import { CODE_MAIL_JOB, forgetOldCodes, mailCode } from './signIn/emailCodes.js';
+import { REVOKE_JOB, revokeProviderToken } from './signIn/providerTokens.js';
 import { signInRoutes } from './signIn/routes.js';
 import { forgetExpiredSessions } from './signIn/sessions.js';
 import { forgetExpiredSignIns } from './signIn/signIn.js';
@@ -19,6 +21,9 @@ export default {
   jobs: [
     { name: 'accounts.forgetSignIns', cron: '*/15 * * * *', run: forgetExpiredSignIns },
     { name: 'accounts.forgetSessions', cron: '10 4 * * *', run: forgetExpiredSessions },
+    { name: 'accounts.forgetCodes', cron: '*/15 * * * *', run: forgetOldCodes },
     { name: MAIL_JOB, run: mailInvitation },
+    { name: CODE_MAIL_JOB, run: mailCode },
+    { name: REVOKE_JOB, run: revokeProviderToken },
   ],
 };

@@ -4,8 +4,6 @@ import { markSessionsEnded } from './signIn/sessions.js';
 import { dismiss } from './team.js';
 import { getUser } from './users.js';
 
-export { signInJobs } from './signIn/jobs.js';
-
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 

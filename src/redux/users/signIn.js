@@ -3,6 +3,7 @@ import { homeApi } from '#src/redux/home';
 import { openSignIn, resumeSignIn } from '#src/utils/device/browserSignIn';
 import { clearDownloads } from '#src/utils/device/files';
 import { loadToken, saveToken, USES_COOKIE } from '#src/utils/device/keychain';
+import { forgetLink } from '#src/utils/device/runtime/links';
 import { statusOf } from '#src/utils/errors';
 import { accountsApi } from './profile';
 import { mayHaveLapsed, selectSession, signedIn } from './session';
@@ -26,6 +27,8 @@ const openSession = (proof) => async (dispatch) => {
     ),
   ).unwrap();
   await saveToken(token);
+  // This very sign-in has accepted it, so there is no going back to its page.
+  if (proof.invitation) forgetLink();
   dispatch(signedIn(user));
 };
 
