@@ -41,6 +41,11 @@ export default [
   { name: 'staff-lot-form-errors', path: `${building}/lot-form`, steps: save },
   { name: 'sale', path: `staff/lots/${lotId}/sale` },
   { name: 'invitations', path: 'staff/invitations' },
+  {
+    name: 'invitation-correction',
+    path: 'staff/invitations',
+    steps: (app) => app.tap(/^(Corriger l’adresse|Correct the address)/),
+  },
   { name: 'invitation-form', path: `staff/invitations/new?lotId=${lotId}` },
   {
     name: 'lot-picker',
