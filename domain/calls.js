@@ -8,6 +8,12 @@ export const CALL_STATUSES = /** @type {const} */ (['open', 'processing', 'paid'
  * @typedef {Exclude<CallStatus, 'overdue'>} StoredCallStatus Overdue is an open call seen after its due date.
  */
 
+/** Every debit is a call, so that it can be paid. */
+export const CALL_KINDS = /** @type {const} */ (['call', 'opening', 'adjustment', 'fee']);
+
+/** What a sum is called for. `other` is for what has no nature, or whose nature was not given. */
+export const NATURES = /** @type {const} */ (['budget', 'works', 'worksFund', 'advance', 'other']);
+
 /** @type {Record<StoredCallStatus, StoredCallStatus[]>} */
 const CALL_MOVES = {
   open: ['processing', 'paid', 'cancelled'],

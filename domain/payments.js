@@ -6,7 +6,8 @@ import { MAX_AMOUNT_CENTS } from './money.js';
 
 export const PAYMENT_STATUSES = /** @type {const} */ (['pending', 'succeeded', 'failed', 'cancelled', 'reversed']);
 export const RECORDED_METHODS = /** @type {const} */ (['transfer', 'cheque']);
-export const PAYMENT_METHODS = /** @type {const} */ (['card', ...RECORDED_METHODS]);
+/** A `credit` settles calls as money does, though none came: a credit note, an opening credit or an adjustment. */
+export const PAYMENT_METHODS = /** @type {const} */ (['card', ...RECORDED_METHODS, 'credit']);
 
 /** What staff are asked to look at. */
 export const FLAG_KINDS = /** @type {const} */ ([

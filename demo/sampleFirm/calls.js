@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { totalOf } from '#domain/calls.js';
 import { addDays, DATE_FORMAT, inParis, parisDateOf, parisInstant } from '#domain/dates.js';
 import { splitByShares } from '#domain/shares.js';
+import { postCalls, postReceipts } from '#server/features/money/ledger/post.js';
 import { BUILDINGS, lotOf, LOTS, NAMED_LOTS, sampleId, USERS } from './property.js';
 
 /** @import { Seed } from './index.js' */
@@ -78,12 +80,18 @@ function quarterOf(building, quartersAgo, now) {
 
   const entries = breakdownsOf(lots, lines).map((breakdown, index) => {
     const lot = lots[index];
-    const owed = { holdingId: lot.holdingId, buildingId, amountCents: totalOf(breakdown) };
+    const owed = {
+      ownerAccountId: lot.ownerAccountId,
+      holdingId: lot.holdingId,
+      buildingId,
+      amountCents: totalOf(breakdown),
+    };
     const call = {
       ...shared,
       ...owed,
       id: sampleMoneyId('call', lot, quartersAgo),
       batchId,
+      nature: /** @type {const} */ ('budget'),
       breakdown: JSON.stringify(breakdown),
     };
     if (quartersAgo < (QUARTERS_UNPAID.get(lot) ?? 0)) return { call, payments: [] };
@@ -134,4 +142,6 @@ export async function seed(trx, portal) {
     .insertInto('payments')
     .values(entries.flatMap((entry) => entry.payments))
     .execute();
+  await postCalls(trx, sql`true`);
+  await postReceipts(trx, sql`true`);
 }

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
-import { CALL_STATUSES } from '#domain/calls.js';
+import { CALL_KINDS, CALL_STATUSES, NATURES } from '#domain/calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageOf, PageQuery, Text } from './common.js';
-import { lotLabelFields, LotType } from './lots.js';
+import { moneyLabelFields, LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -38,7 +38,7 @@ const payee = {
 
 export const Call = Type.Object({
   id: Id,
-  ...lotLabelFields,
+  ...moneyLabelFields,
   label: Type.String(),
   amountCents: Type.Integer(),
   currency: Currency,
@@ -53,7 +53,9 @@ export const Call = Type.Object({
   withdrawal: Nullable(StaffAction),
   canRelease: Type.Boolean({ description: 'The card payment under way is your own.' }),
   batchId: Nullable(Id),
-  lotType: LotType,
+  kind: OneOf(CALL_KINDS),
+  nature: OneOf(NATURES),
+  lotType: Nullable(LotType),
   ...payee,
 });
 /** @typedef {Static<typeof Call>} Call */
@@ -65,10 +67,8 @@ export const CallQuery = PageQuery({
   lotId: Type.Optional(Id),
   buildingId: Type.Optional(Id),
   batchId: Type.Optional(Id),
+  ownerOf: Type.Optional(Type.String({ ...Id, description: "An owner account, as in a row of a building's arrears." })),
   groupId,
-  ownerOf: Type.Optional(
-    Type.String({ ...Id, description: "A row of a building's arrears: that owner's calls there." }),
-  ),
   search: Type.Optional(
     Type.String({
       maxLength: 200,
@@ -90,6 +90,7 @@ export const NewCall = Type.Object({
   label: Text(1000),
   amountCents: Type.Integer(),
   currency: Type.Optional(Currency),
+  nature: Type.Optional(OneOf(NATURES)),
   dueDate: CalendarDate,
 });
 /** @typedef {Static<typeof NewCall>} NewCall */
@@ -102,14 +103,31 @@ export const BatchWithdrawal = Type.Object({
 });
 /** @typedef {Static<typeof BatchWithdrawal>} BatchWithdrawal */
 
+export const Standing = Type.Object({
+  dueNowCents: Type.Integer({ description: 'The calls whose date has come, less credit, and never below zero.' }),
+  fallenCents: Type.Integer({ description: 'Those calls, before credit.' }),
+  creditCents: Type.Integer({ description: 'Money that waits for a call that it can cover.' }),
+  instalmentDate: Nullable(Type.String({ ...CalendarDate, description: 'The next due date that has not come.' })),
+  instalmentCents: Type.Integer({ description: 'What falls due that day, before credit.' }),
+  dueCents: Type.Integer({ description: 'Open, overdue and failed calls, later ones included.' }),
+  processingCents: Type.Integer({ description: 'What cards are being charged.' }),
+  nextDueDate: Nullable(Type.String({ ...CalendarDate, description: 'The earliest, even if it has passed.' })),
+});
+/** @typedef {Static<typeof Standing>} Standing */
+
 export const Balance = Type.Object({
+  ownerAccountId: Id,
+  ownerName: Type.String(),
+  reference: Type.String({ description: "The owner's permanent one, to write on a transfer." }),
+  isMember: Type.Boolean({
+    description: "False for someone with only some of the account's lots, who sees no credit.",
+  }),
   ...payee,
-  dueCents: Type.Integer(),
-  processingCents: Type.Integer(),
+  ...Standing.properties,
   attemptedCents: Type.Integer({ description: 'What a card may yet be charged for, a declined try included.' }),
-  nextDueDate: Nullable(CalendarDate),
+  dueNowCallIds: Type.Array(Id, { description: 'Those of `payableCallIds` whose date has come.' }),
   payableCallIds: Type.Array(Id, { description: 'As many as one payment can settle, the earliest due first.' }),
-  payableCents: Type.Integer({ description: 'The total of those calls.' }),
+  payableCents: Type.Integer({ description: 'What a card would be charged for them: their total less credit.' }),
 });
 /** @typedef {Static<typeof Balance>} Balance */
 
@@ -119,7 +137,7 @@ export const BalanceQuery = Type.Object({ lotId: Type.Optional(Id), groupId });
 const arrearsTotals = { totalCents: Type.Integer(), callCount: Type.Integer() };
 
 export const ArrearsRow = Type.Object({
-  id: Type.String({ description: "The building's id, or within a building that of one of the owner's holdings." }),
+  id: Type.String({ description: "The building's id, or within a building the owner account's." }),
   name: Type.String(),
   oldestDueDate: CalendarDate,
   lotNumbers: Type.Array(Type.String()),

@@ -1,4 +1,5 @@
 import { Type } from 'typebox';
+import { Standing } from './calls.js';
 import { CalendarDate, Id, Instant, Nullable } from './common.js';
 import { Lot } from './lots.js';
 import { PortalFacts, User } from './users.js';
@@ -24,6 +25,10 @@ export const Home = Type.Object({
   user: User,
   portal: PortalFacts,
   lots: Type.Array(HomeLot),
+  accounts: Type.Array(Type.Object({ ownerAccountId: Id, ...Standing.properties }), {
+    description: 'Those with an unpaid call or credit, sold ones included.',
+  }),
+  dueNowCents: Type.Integer({ description: 'Over all the accounts.' }),
   grants: Type.Array(Type.String(), {
     description: 'One opaque entry for each right that opens records to this account. When one goes, drop every copy.',
   }),

@@ -45,6 +45,14 @@ export const lotLabelFields = {
   ownerName: Type.String(),
 };
 
+/** The same for money, which has no lot when it is about a whole account. */
+export const moneyLabelFields = {
+  ...lotLabelFields,
+  ownerAccountId: Id,
+  lotId: Nullable(Id),
+  lotNumber: Nullable(Type.String()),
+};
+
 export const LotDetail = Type.Object({
   ...Lot.properties,
   totalShares: Type.Integer({ description: "The building's total on the general key." }),

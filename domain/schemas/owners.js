@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
 import { CAPACITIES } from '#domain/owners.js';
+import { Standing } from './calls.js';
 import { Id, Nullable, OneOf, PageQuery } from './common.js';
 
 /** @import { Static } from 'typebox' */
@@ -20,6 +21,13 @@ export const OwnerPerson = Type.Object({
 });
 /** @typedef {Static<typeof OwnerPerson>} OwnerPerson */
 
+export const AccountFigures = Type.Object({
+  balanceCents: Type.Integer({ description: 'The sum of its entries, later calls included. Owed is positive.' }),
+  dueNowCents: Standing.properties.dueNowCents,
+  creditCents: Standing.properties.creditCents,
+});
+/** @typedef {Static<typeof AccountFigures>} AccountFigures */
+
 export const OwnerAccount = Type.Object({
   id: Id,
   buildingId: Id,
@@ -29,6 +37,7 @@ export const OwnerAccount = Type.Object({
   reference: Type.String({ description: 'What to write on a transfer. It never changes.' }),
   lotIds: Type.Array(Id, { description: 'Its current lots: none once all are sold.' }),
   lotNumbers: Type.Array(Type.String()),
+  ...AccountFigures.properties,
 });
 /** @typedef {Static<typeof OwnerAccount>} OwnerAccount */
 

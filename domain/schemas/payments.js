@@ -8,13 +8,13 @@ import {
 } from '#domain/payments.js';
 import { Decline, Reason, StaffAction } from './calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
-import { lotLabelFields } from './lots.js';
+import { moneyLabelFields } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
 export const Payment = Type.Object({
   id: Id,
-  callId: Id,
+  callId: Nullable(Type.String({ ...Id, description: 'Null for a part that waits as credit, or was refunded.' })),
   userId: Nullable(Id),
   amountCents: Type.Integer(),
   processorIntentId: Nullable(Type.String()),
@@ -25,12 +25,13 @@ export const Payment = Type.Object({
   reference: Nullable(Type.String()),
   decline: Nullable(Decline),
   isUnderWay: Type.Boolean({ description: 'The card may yet be charged, even after a declined try.' }),
-  isSurplus: Type.Boolean({ description: 'The money arrived for a call that was already settled.' }),
+  isSurplus: Type.Boolean({ description: 'This part waits as credit.' }),
+  isRefunded: Type.Boolean(),
   recording: Nullable(StaffAction),
   reversal: Nullable(StaffAction),
-  label: Type.String(),
-  callReference: Type.String(),
-  ...lotLabelFields,
+  label: Nullable(Type.String({ description: "The call's." })),
+  callReference: Nullable(Type.String()),
+  ...moneyLabelFields,
 });
 /** @typedef {Static<typeof Payment>} Payment */
 
@@ -55,6 +56,12 @@ export const Receipt = Type.Object({
 export const PayRequest = Type.Object({
   callIds: Type.Optional(
     Type.Array(Id, { maxItems: MAX_CALLS_PER_PAYMENT, description: 'Further calls of the same building.' }),
+  ),
+  seen: Type.Optional(
+    Type.Object(
+      { amountCents: Type.Optional(Type.Integer()) },
+      { description: 'The amount to charge, as it was shown.' },
+    ),
   ),
 });
 

@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import mapValues from 'lodash/mapValues.js';
 import { LOCALES } from '#domain/users.js';
 import * as callBatches from './callBatches.js';
+import * as entries from './entries.js';
 import * as imports from './imports.js';
 import * as invitations from './invitations.js';
 import * as notifications from './notifications.js';
@@ -10,7 +11,7 @@ import * as print from './print.js';
 import * as signIn from './signIn.js';
 import * as tables from './tables.js';
 
-const TEXTS = { callBatches, imports, invitations, notifications, payments, print, signIn, tables };
+const TEXTS = { callBatches, entries, imports, invitations, notifications, payments, print, signIn, tables };
 
 const translator = i18next.createInstance();
 translator.init({

@@ -30,7 +30,7 @@ export const fr = {
   paymentFlagged: {
     title: 'Paiement à vérifier',
     body: '{{reason}} : {{amount}}.',
-    body_placed: '{{reason}} : {{amount}}. {{buildingName}}, lot {{lotNumber}}.',
+    body_placed: '{{reason}} : {{amount}}. {{origin}}.',
   },
   meetingPublished: {
     title: 'Nouvelle assemblée générale',
@@ -146,7 +146,7 @@ export const en = {
   paymentFlagged: {
     title: 'Payment to check',
     body: '{{reason}}: {{amount}}.',
-    body_placed: '{{reason}}: {{amount}}. {{buildingName}}, lot {{lotNumber}}.',
+    body_placed: '{{reason}}: {{amount}}. {{origin}}.',
   },
   meetingPublished: { title: 'New general meeting', body: '{{buildingName}}: {{moment}}.' },
   meetingChanged: {

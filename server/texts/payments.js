@@ -3,7 +3,8 @@ import { PAYMENT_METHOD_NAMES } from '#domain/names/payments.js';
 export const fr = {
   lot: 'Lot {{number}}',
   reference: 'Réf. {{reference}}',
-  surplus: 'Reçu pour un appel déjà soldé',
+  surplus: 'Porté au crédit du compte',
+  refunded: 'Remboursé',
   methods: PAYMENT_METHOD_NAMES.fr,
   files: {
     arrears: 'Impayés au {{date}}',
@@ -40,7 +41,8 @@ export const fr = {
 export const en = {
   lot: 'Lot {{number}}',
   reference: 'Ref. {{reference}}',
-  surplus: 'Received for a call already settled',
+  surplus: 'Credited to the account',
+  refunded: 'Refunded',
   methods: PAYMENT_METHOD_NAMES.en,
   files: { arrears: 'Arrears at {{date}}', period: 'Payments from {{from}} to {{to}}', receipt: 'Receipt of {{date}}' },
   columns: {

@@ -16,6 +16,7 @@ const LINKS = {
     documentRequest: (requestId) => ['DocumentRequest', { requestId }],
     incident: (incidentId) => ['Incident', { incidentId }],
     meeting: (meetingId) => ['Meeting', { meetingId }],
+    payment: (paymentId) => ['Receipt', { paymentId }],
   },
   staff: {
     building: (buildingId) => ['StaffBuilding', { buildingId }],

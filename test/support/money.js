@@ -26,7 +26,8 @@ export function moneySteps(t) {
     /** An owner with one open call for each amount, each on its own lot of one building. */
     async ownerWithCalls(amounts = [45_000], building = {}) {
       const buildingId = (await t.createBuilding(building)).id;
-      const lots = await Promise.all(amounts.map(() => t.createLot({ buildingId })));
+      const first = await t.createLot({ buildingId });
+      const lots = [first, ...(await Promise.all(amounts.slice(1).map(() => t.createLot({ sameOwnerAs: first }))))];
       const owner = await t.createOwner({ lots });
       const calls = await Promise.all(lots.map((lot, index) => issue(lot, { amountCents: amounts[index] })));
       return { owner, calls, call: calls[0], buildingId };

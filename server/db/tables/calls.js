@@ -1,7 +1,7 @@
 /** @import { Generated, JSONColumnType } from 'kysely' */
 /** @import { StoredCallStatus } from '#domain/calls.js' */
 /** @import { FlagKind, PaymentMethod, PaymentStatus } from '#domain/payments.js' */
-/** @import { BreakdownLine, Decline } from '#domain/schemas/calls.js' */
+/** @import { BreakdownLine, Call, Decline } from '#domain/schemas/calls.js' */
 
 /**
  * @typedef {object} CardAttemptsTable
@@ -17,7 +17,11 @@
 /**
  * @typedef {object} CallsTable
  * @property {Generated<string>} id
- * @property {string} holdingId
+ * @property {string} ownerAccountId
+ * @property {string | null} holdingId
+ * @property {Generated<Call['kind']>} kind
+ * @property {Generated<Call['nature']>} nature
+ * @property {Generated<number>} heldCents
  * @property {string} buildingId
  * @property {string | null} batchId
  * @property {string} label
@@ -39,14 +43,15 @@
  * @typedef {object} PaymentsTable
  * @property {Generated<string>} id
  * @property {string} groupId
- * @property {string} callId
- * @property {string} holdingId
+ * @property {string} ownerAccountId
+ * @property {string | null} callId
+ * @property {string | null} refundId
+ * @property {string | null} holdingId
  * @property {string} buildingId
  * @property {string | null} userId
  * @property {number} amountCents
  * @property {PaymentMethod} method
  * @property {PaymentStatus} status
- * @property {Generated<boolean>} isSurplus
  * @property {string} date
  * @property {string | null} reference
  * @property {Decline | null} decline
@@ -72,7 +77,23 @@
  */
 
 /**
+ * @typedef {object} AccountEntriesTable
+ * @property {Generated<string>} id
+ * @property {Generated<number>} position
+ * @property {string} ownerAccountId
+ * @property {string} date
+ * @property {import('#domain/schemas/entries.js').Entry['kind']} kind
+ * @property {number} amountCents
+ * @property {string} label
+ * @property {PaymentMethod | null} method
+ * @property {string | null} callId
+ * @property {string | null} groupId
+ * @property {Date} createdAt
+ */
+
+/**
  * @typedef {object} Tables
+ * @property {AccountEntriesTable} accountEntries
  * @property {CardAttemptsTable} cardAttempts
  * @property {CallsTable} calls
  * @property {PaymentsTable} payments

@@ -2,11 +2,13 @@ import { contactRoutes } from './contacts/routes.js';
 import { lotRoutes } from './lots/routes.js';
 import { buildingRoutes } from './routes.js';
 
+export { lockBuildings } from './locks.js';
 export { linkOwners } from './lots/access.js';
 export { lockLot, requireCurrentHolding } from './lots/changes.js';
 export { findHeldLots, insertLots, keySpeller, updateLots } from './lots/lotStore.js';
 export {
   buildingVisibleTo,
+  holdingOn,
   holdingsOwnedBy,
   holdingVisibleTo,
   isOfLot,
@@ -28,11 +30,12 @@ export {
   selectHoldingsNamed,
 } from './matching.js';
 export { insertOwnerAccounts, renameOwnerAccounts } from './owners/accountStore.js';
-export { removeMember } from './owners/members.js';
-export { OWNER_NAME, selectOwnerAccounts } from './owners/queries.js';
+export { accountsOfMember, accountVisibleTo, removeMember } from './owners/members.js';
+export { lockOwnerAccount, OWNER_NAME, requireOwnerAccount, selectOwnerAccounts } from './owners/queries.js';
 export { fromHeldLots, getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from './queries.js';
 
 /** @typedef {import('./lots/lotStore.js').HeldLot} HeldLot */
+/** @typedef {import('./lots/ownership.js').Reader} Reader */
 /** @typedef {import('./lots/ownership.js').Viewer} Viewer */
 
 /** @type {import('#server/features/index.js').Feature} */

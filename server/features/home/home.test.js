@@ -36,12 +36,20 @@ test("Home gives one's own lots and totals, and nobody else's", async () => {
   const later = await publish(flat, '2099-06-01T16:00:00.000Z');
   const meeting = await publish(shop, '2099-05-01T16:00:00.000Z');
 
-  const { user, portal, lots, grants, nextMeeting, ...totals } = await readHome(owner);
-  assert.deepEqual(grants.toSorted(), owner.lots.map(({ holdingId }) => holdingId).sort());
+  const { user, portal, lots, grants, accounts, nextMeeting, ...totals } = await readHome(owner);
+  assert.deepEqual(
+    grants.toSorted(),
+    owner.lots.flatMap(({ holdingId, ownerAccountId }) => [holdingId, ownerAccountId]).sort(),
+  );
+  assert.deepEqual(accounts.map(({ dueNowCents, instalmentCents }) => [dueNowCents, instalmentCents]).sort(), [
+    [0, 0],
+    [1050, 45_000],
+  ]);
   assert.deepEqual(user, await owner.ok.get('/me'));
   assert.deepEqual(portal, (await t.nobody.ok.get('/config')).portal);
   assert.deepEqual(totals, {
     balanceCents: 46_050,
+    dueNowCents: 1050,
     processingCents: 20_000,
     nextDueDate: '2020-01-01',
     openRequests: 1,

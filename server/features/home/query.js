@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { holdingsOwnedBy, lotFields } from '#server/features/buildings/index.js';
+import { PARIS } from '#domain/dates.js';
+import { accountsOfMember, holdingsOwnedBy, lotFields } from '#server/features/buildings/index.js';
 import { openRequestCountOf } from '#server/features/documents/index.js';
 import { openIncidentCountOf } from '#server/features/incidents/index.js';
 import { nextMeetingOf } from '#server/features/meetings/index.js';
-import { balanceOfHolding } from '#server/features/money/index.js';
+import { balanceOfHolding, selectOwnStandings } from '#server/features/money/index.js';
 import { unreadCountOf } from '#server/features/notifications/index.js';
 import { userJson } from '#server/features/users/index.js';
 
@@ -16,7 +17,7 @@ const holdingId = sql.ref('holdings.id');
  * Every right that opens records to a co-owner must be listed, since a device drops its copies only when one goes.
  * @param {RawBuilder<unknown>} userId
  */
-const grantsOf = (userId) => sql`${holdingsOwnedBy(userId)}::text[]`;
+const grantsOf = (userId) => sql`(${holdingsOwnedBy(userId)} || ${accountsOfMember(userId)})::text[]`;
 
 /**
  * All of Home in one statement, as JSON text that the server passes on without parsing.
@@ -31,9 +32,11 @@ export const selectHome = (userId, now, portalFacts) => sql`
     'portal', ${JSON.stringify(portalFacts)}::json,
     'lots', coalesce(owned.lots, '[]'),
     'grants', ${grantsOf(sql.ref('users.id'))},
-    'balanceCents', coalesce(owned.due_cents, 0),
-    'processingCents', coalesce(owned.processing_cents, 0),
-    'nextDueDate', owned.next_due_date,
+    'balanceCents', coalesce(money.due_cents, 0),
+    'processingCents', coalesce(money.processing_cents, 0),
+    'nextDueDate', money.next_due_date,
+    'accounts', coalesce(money.accounts, '[]'),
+    'dueNowCents', coalesce(money.due_now_cents, 0),
     'openRequests', coalesce(owned.requests, 0),
     'openIncidents', coalesce(owned.incidents, 0),
     'nextMeeting', owned.next_meeting,
@@ -50,9 +53,6 @@ export const selectHome = (userId, now, portalFacts) => sql`
         order by buildings.name, buildings.id, lots.position
       ) as lots,
       (array_agg(next.meeting order by next.starts_at))[1] as next_meeting,
-      sum(balance.due_cents) as due_cents,
-      sum(balance.processing_cents) as processing_cents,
-      min(balance.next_due_date) as next_due_date,
       sum(open.requests) as requests,
       sum(open.incidents) as incidents
     from holdings
@@ -65,5 +65,17 @@ export const selectHome = (userId, now, portalFacts) => sql`
       select ${openRequestCountOf(holdingId)} as requests, ${openIncidentCountOf(holdingId)} as incidents offset 0
     ) as open
     where holdings.id = any(${holdingsOwnedBy(sql.ref('users.id'))})
-  ) as owned
+  ) as owned, lateral (
+    select
+      json_agg(json_build_object(
+        'ownerAccountId', owner_account_id, 'dueNowCents', due_now_cents, 'fallenCents', fallen_cents,
+        'creditCents', credit_cents, 'instalmentDate', instalment_date, 'instalmentCents', instalment_cents,
+        'dueCents', due_cents, 'processingCents', processing_cents, 'nextDueDate', next_due_date
+      )) as accounts,
+      sum(due_now_cents) as due_now_cents,
+      sum(due_cents) as due_cents,
+      sum(processing_cents) as processing_cents,
+      min(next_due_date) as next_due_date
+    from ${selectOwnStandings(sql.ref('users.id'), sql`(${now}::timestamptz at time zone ${sql.lit(PARIS)})::date`)} as standing
+  ) as money
   where users.id = ${userId}::uuid`;

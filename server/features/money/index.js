@@ -2,21 +2,27 @@ import { batchRoutes } from './batches/routes.js';
 import { callRoutes } from './calls/routes.js';
 import { sweepAttempts } from './cards/sweep.js';
 import { webhookRoute } from './cards/webhook.js';
+import { ledgerRoutes } from './ledger/routes.js';
+import { settleIdleCredit } from './ledger/settle.js';
 import { ownerRoutes } from './payments/routes.js';
 import { staffRoutes } from './payments/staffRoutes.js';
 
+export { passToHolders } from './calls/handOver.js';
 export { selectUnpaidDues } from './calls/queries.js';
-export { handOverCalls, lockPassingCalls, previewCallHandOver } from './calls/sale.js';
+export { lockPassingCalls, previewCallHandOver } from './calls/sale.js';
 export { balanceOfHolding } from './calls/summary.js';
 export { withoutOpenAttempts } from './cards/attempts.js';
+export { mergeMoney } from './ledger/merge.js';
+export { selectAccountsWithFigures, selectOwnStandings } from './ledger/standing.js';
 export { countOpenFlags } from './payments/summary.js';
 export * as paymentData from './personalData.js';
 
 /** @type {import('#server/features/index.js').Feature} */
 export default {
-  routes: [callRoutes, batchRoutes, ownerRoutes, staffRoutes, webhookRoute],
+  routes: [callRoutes, batchRoutes, ledgerRoutes, ownerRoutes, staffRoutes, webhookRoute],
   jobs: [
     // The next minute's run is the retry.
     { name: 'payments.sweep', cron: '* * * * *', retryLimit: 0, run: sweepAttempts },
+    { name: 'payments.settleCredit', cron: '*/10 * * * *', run: settleIdleCredit },
   ],
 };

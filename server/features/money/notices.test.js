@@ -20,7 +20,9 @@ const callsOpenedBy = async (person, { targetId }) => (await person.ok.get(`/cal
 /** An owner of three lots out of four, called €100 for each. */
 async function calledForThreeLots() {
   const buildingId = (await t.createBuilding({ name: 'Les Lilas' })).id;
-  const lots = await Promise.all([1, 2, 3, 4].map(() => t.createLot({ buildingId })));
+  const flat = await t.createLot({ buildingId });
+  const others = [{ sameOwnerAs: flat }, { sameOwnerAs: flat }, { buildingId }];
+  const lots = [flat, ...(await Promise.all(others.map((values) => t.createLot(values))))];
   const owner = await t.createOwner({ lots: lots.slice(0, 3) });
   const neighbour = await t.createOwner({ lots: lots.slice(3) });
   const batchId = await issueBatch(lots);
@@ -72,13 +74,16 @@ test('a reversal is told once to every owner, and opens the calls that are due a
   }
 });
 
-test('an alert tells staff the building and the lot', async () => {
+test('an alert tells staff the building, the lot and the payer', async () => {
   const { owner, call } = await ownerWithCalls([45_000], { name: 'Les Pins' });
   const intent = await enterCard(await owner.ok.post(`/calls/${call.id}/pay`));
   t.standIns.stripe.refund(intent.id);
   await t.standIns.stripe.webhooks.settled();
   const [{ body }] = await noticesOf(t.staff, 'paymentFlagged');
-  assert.equal(body, `Remboursement fait dans Stripe : 450,00 €. Les Pins, lot ${call.lotNumber}.`);
+  assert.equal(
+    body,
+    `Remboursement fait dans Stripe : 450,00 €. Les Pins, lot ${call.lotNumber} · ${owner.user.displayName}.`,
+  );
 });
 
 test('the notices of release 1.0.0 gain their building and calls, and lose those withdrawn', async () => {

@@ -1,6 +1,7 @@
 import { anyOf } from '#server/db/anyOf.js';
+import { accountVisibleTo } from '#server/features/buildings/index.js';
 import { DECLINED_PAYER } from './calls/queries.js';
-import { lockCalls } from './calls/status.js';
+import { moneyVisibleTo } from './visibility.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -12,19 +13,16 @@ import { lockCalls } from './calls/status.js';
  * @param {{ userId: string, pastAndPresentHoldingIds: string[] }} account
  */
 export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHoldingIds }) {
-  const unsettled = await trx
+  const declined = trx
     .selectFrom('payments')
     .select('callId')
     .where('userId', '=', userId)
-    .where('status', 'in', ['pending', 'failed'])
-    .execute();
-  const callIds = unsettled.map((payment) => payment.callId);
-  await lockCalls(trx, callIds);
+    .where('status', '=', 'failed');
   await trx.updateTable('cardAttempts').set({ userId: null }).where('userId', '=', userId).execute();
   await trx
     .updateTable('calls')
     .set({ decline: null })
-    .where('id', '=', anyOf(callIds))
+    .where('id', 'in', declined)
     .where(DECLINED_PAYER, '=', userId)
     .execute();
   // A cheque or a transfer names no account, so any of them on the person's lots may be theirs.
@@ -32,7 +30,13 @@ export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHo
     .updateTable('payments')
     .set({ note: null, reversalReason: null })
     .where((eb) =>
-      eb('userId', '=', userId).or(eb('userId', 'is', null).and('holdingId', '=', anyOf(pastAndPresentHoldingIds))),
+      eb('userId', '=', userId).or(
+        eb('userId', 'is', null).and(
+          eb('holdingId', '=', anyOf(pastAndPresentHoldingIds)).or(
+            accountVisibleTo({ id: userId, role: 'coowner' }, 'ownerAccountId'),
+          ),
+        ),
+      ),
     )
     .where((eb) => eb('note', 'is not', null).or('reversalReason', 'is not', null))
     .execute();
@@ -40,17 +44,17 @@ export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHo
 }
 
 /**
- * The calls and payments of the user's lots, and the payments that they made for lots since sold.
+ * The calls, payments and entries that the user may see, and the payments that they made for lots that they have lost.
  * @param {Db} db
  * @param {string} userId
  */
 export async function exportPersonalData(db, userId) {
-  const holdings = db.selectFrom('holdingOwners').select('holdingId').where('userId', '=', userId);
+  const owner = /** @type {const} */ ({ id: userId, role: 'coowner' });
   const calls = await db
     .selectFrom('calls')
-    .innerJoin('holdings', 'holdings.id', 'calls.holdingId')
+    .leftJoin('holdings', 'holdings.id', 'calls.holdingId')
     .select(['calls.id', 'lotId', 'label', 'amountCents', 'dueDate', 'status', 'paidAt'])
-    .where('holdingId', 'in', holdings)
+    .where(moneyVisibleTo(owner, 'calls'))
     .orderBy('dueDate')
     .execute();
   const selectPayments = db
@@ -58,9 +62,16 @@ export async function exportPersonalData(db, userId) {
     .select(['id', 'callId', 'amountCents', 'method', 'status', 'date', 'reference'])
     .select((eb) => eb.case().when('userId', '=', userId).then(eb.ref('decline')).end().as('decline'));
   const payments = await selectPayments
-    .where('holdingId', 'in', holdings)
+    .where(moneyVisibleTo(owner, 'payments'))
     .union(selectPayments.where('userId', '=', userId))
     .orderBy('date')
     .execute();
-  return { calls, payments };
+  const entries = await db
+    .selectFrom('accountEntries')
+    .select(['ownerAccountId', 'date', 'kind', 'label', 'method', 'amountCents'])
+    .where(accountVisibleTo(owner, 'ownerAccountId'))
+    .orderBy('date')
+    .orderBy('position')
+    .execute();
+  return { calls, payments, entries };
 }

@@ -29,7 +29,7 @@ export const dateCell = (date) => date?.split('-').reverse().join('/');
  * @template {keyof Tables} From
  * @template Row
  * @param {SelectQueryBuilder<Tables, From, Row>} query
- * @param {string[]} by
+ * @param {Parameters<typeof paginate>[2]['by']} by
  */
 export async function* readAll(query, by) {
   /** @type {string | undefined} */

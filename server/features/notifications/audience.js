@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 
 /**
  * `dues` gives each owner one notice for all their calls, with their own total and link.
- * @typedef {import('kysely').Expression<{ holdingId: string, callId: string, amountCents: number }>} Dues A subquery.
+ * @typedef {import('kysely').Expression<{
+ *   ownerAccountId: string, holdingId: string | null, buildingId: string, callId: string | null, amountCents: number,
+ * }>} Dues A subquery.
  * @typedef {{ targetType: 'document' | 'documentRequest', targetId: string }} Target
  * @typedef {{ holdingIds: string[] } | { buildingId: string } | { staff: true } | { dues: Dues } | { toldOf: Target }} Audience
  */
@@ -62,19 +64,31 @@ function selectDebtors(dues) {
     select
       user_id,
       (array_agg(holding_id order by amount_cents desc, call_id))[1] as holding_id,
-      case count(*) when 1 then (array_agg(call_id))[1] else gen_random_uuid() end as target_id,
+      case count(distinct call_id) when 0 then null when 1 then max(call_id::text)::uuid else gen_random_uuid() end
+        as target_id,
       jsonb_build_object(
-        'count', count(*), 'amountCents', sum(amount_cents), 'callIds', jsonb_agg(call_id),
-        'buildingName', string_agg(distinct building_name, ', ')
+        'count', greatest(count(distinct call_id), 1), 'amountCents', sum(amount_cents),
+        'callIds', coalesce(jsonb_agg(distinct call_id) filter (where call_id is not null), '[]'),
+        'buildingName', string_agg(distinct buildings.name, ', ')
       ) as params
-    from (
-      select holding_owners.user_id, due.*, buildings.name as building_name
-      from ${dues} as due
-      join holding_owners using (holding_id)
-      join holdings on holdings.id = due.holding_id
-      join lots on lots.id = holdings.lot_id
-      join buildings on buildings.id = lots.building_id
-      for key share of holding_owners
-    ) as owed
+    from ${debtorsOf(dues)} as owed join buildings on buildings.id = owed.building_id
     group by user_id`;
 }
+
+/**
+ * A row for each due and each person whom it concerns: those on its holding, and the members of its account, who may
+ * have sold the lot.
+ * @param {Dues} dues
+ */
+export const debtorsOf = (dues) => sql`(
+  with due as ${dues}
+  select * from (
+    select user_id, holding_id, call_id, building_id, amount_cents from due join holding_owners using (holding_id)
+    for key share of holding_owners
+  ) as on_holding
+  union all
+  select * from (
+    select user_id, null::uuid, call_id, building_id, amount_cents from due join account_members using (owner_account_id)
+    where not exists (select from holding_owners where (holding_id, user_id) = (due.holding_id, account_members.user_id))
+    for key share of account_members
+  ) as on_account)`;

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { debtorsOf } from './audience.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
@@ -32,7 +33,7 @@ export const reviseDues = (trx, { withdrawn, unpaid }) =>
     )
     from (
       select user_id, array_agg(call_id::text) as call_ids
-      from ${withdrawn} as due join holding_owners using (holding_id) group by user_id
+      from ${debtorsOf(withdrawn)} as due group by user_id
     ) as told
     where notifications.user_id = told.user_id and kind in ('callIssued', 'callReminder')
       and params -> 'callIds' ?| told.call_ids`.execute(trx);

@@ -50,7 +50,8 @@ export async function notify(trx, portal, notice) {
       (user_id, holding_id, quoted_user_id, sender_id, kind, target_type, target_id, params, dedupe_key, created_at)
     select
       audience.user_id, audience.holding_id, ${quotedUserId}::uuid, ${senderId}::uuid, ${kind},
-      case when audience.params -> 'callIds' -> 1 is null then ${targetType} else 'callGroup' end,
+      case coalesce(jsonb_array_length(audience.params -> 'callIds'), 0)
+        when 0 then ${targetType} when 1 then 'call' else 'callGroup' end,
       coalesce(audience.target_id, ${targetId}::uuid), ${JSON.stringify(params)}::jsonb || audience.params,
       ${dedupeKey}, ${portal.now()}::timestamptz
     from (${selectAudience(to)}) as audience

@@ -28,8 +28,10 @@ const plain = (text) => text.replace(/\s/g, ' ');
 const callIssued = { kind: 'callIssued', targetType: 'call', params: { label: 'Travaux', dueDate: '2031-04-01' } };
 
 const owing = (dues) => ({
-  dues: sql`(select "holdingId" as holding_id, "callId" as call_id, "amountCents" as amount_cents
-    from json_to_recordset(${JSON.stringify(dues)}) as due ("holdingId" uuid, "callId" uuid, "amountCents" integer))`,
+  dues: sql`(select "holdingId" as holding_id, "callId" as call_id, "amountCents" as amount_cents,
+      owner_account_id, building_id
+    from json_to_recordset(${JSON.stringify(dues)}) as due ("holdingId" uuid, "callId" uuid, "amountCents" integer)
+    join holdings on holdings.id = "holdingId" join lots on lots.id = lot_id)`,
 });
 
 test('every owner of a holding is told in their own language, and never of their own action', async () => {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { PageOf } from '#domain/schemas/common.js';
 import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners.js';
-import { selectOwnerAccounts } from '#server/features/buildings/index.js';
+import { selectAccountsWithFigures } from '#server/features/money/index.js';
 import { paginate } from '#server/http/paging.js';
 
 /** @type {import('#server/features/index.js').Routes} */
@@ -16,7 +16,7 @@ export function ownerRoutes(app, portal) {
       },
     },
     ({ user, query: { buildingId, ...page } }) => {
-      const accounts = selectOwnerAccounts(portal.db, user);
+      const accounts = selectAccountsWithFigures(portal, user);
       return paginate(buildingId ? accounts.where('ownerAccounts.buildingId', '=', buildingId) : accounts, page, {
         by: ['ownerAccounts.buildingId', sql`fold_text(owner_accounts.name)`, 'ownerAccounts.id'],
       });

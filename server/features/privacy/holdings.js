@@ -35,3 +35,24 @@ export async function findHoldingsEverOwned(db, userId) {
     .execute();
   return rows.map(({ holdingId }) => holdingId);
 }
+
+/**
+ * The buildings in which the user has a lot or an account, or has paid.
+ * @param {Db} db
+ * @param {string} userId
+ */
+export const selectBuildingsOf = (db, userId) =>
+  db
+    .selectFrom('holdingOwners')
+    .innerJoin('holdings', 'holdings.id', 'holdingOwners.holdingId')
+    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .select('buildingId')
+    .where('userId', '=', userId)
+    .union(
+      db
+        .selectFrom('accountMembers')
+        .innerJoin('ownerAccounts', 'id', 'ownerAccountId')
+        .select('buildingId')
+        .where('userId', '=', userId),
+    )
+    .union(db.selectFrom('payments').select('buildingId').where('userId', '=', userId));

@@ -1,4 +1,4 @@
-import { OWNER_NAME } from '#server/features/buildings/index.js';
+import { lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
 import { documentData } from '#server/features/documents/index.js';
 import { incidentData } from '#server/features/incidents/index.js';
 import { paymentData } from '#server/features/money/index.js';
@@ -7,7 +7,7 @@ import { tenantData } from '#server/features/tenants/index.js';
 import { invitationData, userData } from '#server/features/users/index.js';
 import { notFound } from '#server/http/errors.js';
 import { forgetCreations } from './creations.js';
-import { findHoldingsEverOwned, IS_SHARED } from './holdings.js';
+import { findHoldingsEverOwned, IS_SHARED, selectBuildingsOf } from './holdings.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -23,6 +23,7 @@ const ERASED_IN_ORDER = [incidentData, documentData, tenantData, paymentData, in
  */
 export function completeDeletion(portal, userId) {
   return portal.db.transaction().execute(async (trx) => {
+    await lockBuildings(trx, selectBuildingsOf(trx, userId));
     const soleHoldingIds = await lockHoldings(trx, userId);
     const user = await trx
       .selectFrom('users')
@@ -47,7 +48,7 @@ export function completeDeletion(portal, userId) {
 
 /**
  * Without the lock, two joint owners deleted at once would each leave their tenants to the other.
- * Holdings, then owners, then the user is the order in which sales and notices lock them too.
+ * Buildings, holdings, owners, then the user is the order in which sales and notices lock them too.
  * @param {Db} trx
  * @param {string} userId
  * @returns {Promise<string[]>} The holdings that the user owns alone.

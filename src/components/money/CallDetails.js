@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +14,8 @@ import { CallBadge } from './MoneyBadges';
 /** @import { Call } from '#domain/schemas/calls' */
 
 /** @param {Call} call */
-export const formatLotOf = (call) => formatLot({ number: call.lotNumber, type: call.lotType });
+export const formatLotOf = ({ lotNumber: number, lotType: type }) =>
+  number && type ? formatLot({ number, type }) : i18next.t('payments.wholeAccount');
 
 /** The top of a call's sheet: how much, by when, for which lot. @param {{ call: Call }} props */
 export function CallHeading({ call }) {

@@ -26,9 +26,9 @@ const MOST_LINES = 12;
  * @param {Balance} balance
  * @param {string | undefined} lotId
  */
-function useIsOutdated({ buildingId, payableCallIds }, lotId) {
+function useIsOutdated({ ownerAccountId, payableCallIds }, lotId) {
   const { currentData } = useMyBalances({ lotId }, AS_LOADED);
-  const latest = currentData?.items.find((balance) => balance.buildingId === buildingId);
+  const latest = currentData?.items.find((balance) => balance.ownerAccountId === ownerAccountId);
   if (!currentData || latest?.processingCents) return false;
   return payableCallIds.some((id) => !latest?.payableCallIds.includes(id));
 }

@@ -10,6 +10,7 @@ import { Row } from '#src/components/basics/Row';
 import { Text } from '#src/components/basics/Text';
 import { itemsOf, PagedList } from '#src/components/lists/PagedList';
 import { formatLotOf } from '#src/components/money/CallDetails';
+import { labelOf } from '#src/components/money/labelOf';
 import { CallBadge, PaymentBadge } from '#src/components/money/MoneyBadges';
 import { dataOf } from '#src/components/page/QueryState';
 import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
@@ -66,7 +67,7 @@ const CallRow = ({ call, onOpen }) => (
   </Row>
 );
 
-const keyOf = (/** @type {Call | Balance} */ item) => ('id' in item ? item.id : item.buildingId);
+const keyOf = (/** @type {Call | Balance} */ item) => ('id' in item ? item.id : item.ownerAccountId);
 const sectionOf = (/** @type {Call | Balance} */ item) =>
   'id' in item ? i18next.t('payments.dueOn', { date: formatDate(item.dueDate) }) : i18next.t('payments.byBuilding');
 
@@ -116,7 +117,7 @@ export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, onOpen, o
 const yearOf = (/** @type {Payment} */ payment) => formatWhen(payment.date, 'YYYY');
 const renderPayment = (/** @type {Payment} */ payment) => (
   <Row
-    title={payment.label}
+    title={labelOf(payment)}
     detail={formatPlace(payment)}
     value={formatMoney(payment.amountCents)}
     badge={<PaymentBadge payment={payment} />}

@@ -7,6 +7,7 @@ import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { DownloadButton } from '#src/components/files/DownloadButton';
 import { DeclineBanner } from '#src/components/money/DeclineBanner';
+import { labelOf } from '#src/components/money/labelOf';
 import { PaymentBadge, shownStatusOf } from '#src/components/money/MoneyBadges';
 import { UnchargedBanner } from '#src/components/money/UnchargedBanner';
 import { QueryState } from '#src/components/page/QueryState';
@@ -75,8 +76,10 @@ function ReceiptContent({ receipt, isStaff }) {
         {lines.map((line) => (
           <Row
             key={line.id}
-            title={line.label}
-            detail={`${t('lots.number', { number: line.lotNumber })} · ${line.callReference}`}
+            title={labelOf(line)}
+            detail={[line.lotNumber && t('lots.number', { number: line.lotNumber }), line.callReference]
+              .filter(Boolean)
+              .join(' · ')}
             value={formatMoney(line.amountCents)}
             badge={<PaymentBadge payment={line} />}
           />

@@ -8,7 +8,8 @@ import { paymentsApi, useGetMyPaymentsInfiniteQuery } from './payments';
 /** @typedef {{ lotId?: string }} LotFilter */
 /** @typedef {{ refetchOnMountOrArgChange?: boolean }} Asking */
 
-const isOf = (/** @type {string | undefined} */ lotId) => (/** @type {LotFilter} */ item) => item.lotId === lotId;
+const isOf = (/** @type {string | undefined} */ lotId) => (/** @type {{ lotId: string | null }} */ item) =>
+  item.lotId === lotId;
 
 /** @param {LotFilter & { unpaid?: boolean }} filters @param {Asking} [asking] */
 export const useMyCalls = ({ lotId, unpaid }, asking) =>
@@ -38,7 +39,7 @@ export function useMyBalances({ lotId }, asking) {
   const { balanceCents: dueCents, processingCents, nextDueDate } = lot;
   const calls = unpaid.pages.flatMap((page) => page.items).filter(isOf(lotId));
   const items = whole.items
-    .filter(({ buildingId }) => buildingId === lot.buildingId && dueCents + processingCents > 0)
+    .filter(({ ownerAccountId }) => ownerAccountId === lot.ownerAccountId && dueCents + processingCents > 0)
     .map((balance) => {
       const payable = calls.filter(({ id }) => balance.payableCallIds.includes(id));
       const payableCallIds = payable.map(({ id }) => id);

@@ -84,12 +84,14 @@ export default {
       },
     },
     errors: {
+      not_enough_credit: 'Le crédit du compte ne couvre pas ce remboursement.',
       lot_just_sold: 'Un lot vient d’être vendu. Réessayez, pour que l’appel aille à l’acquéreur.',
       not_reversible: 'Ce paiement est déjà annulé, ou n’a pas abouti.',
       nothing_to_withdraw: 'Tous ces appels sont déjà payés ou retirés.',
       several_buildings: 'Un règlement ne peut solder que des appels d’un même immeuble.',
     },
     fieldErrors: {
+      not_enough_credit: 'Supérieur au crédit du compte.',
       date_in_future: 'Cette date n’est pas encore arrivée.',
       period_ends_before_start: 'Le dernier jour ne peut pas précéder le premier.',
     },
@@ -167,12 +169,14 @@ export default {
       },
     },
     errors: {
+      not_enough_credit: 'The account’s credit does not cover this refund.',
       lot_just_sold: 'A lot has just been sold. Try again, so that the call goes to the buyer.',
       not_reversible: 'This payment is already reversed, or did not go through.',
       nothing_to_withdraw: 'All these calls are already paid or withdrawn.',
       several_buildings: 'One payment can settle calls of one building only.',
     },
     fieldErrors: {
+      not_enough_credit: 'More than the account’s credit.',
       date_in_future: 'This date has not come yet.',
       period_ends_before_start: 'The last day cannot come before the first.',
     },

@@ -3,6 +3,9 @@ import { PAYMENT_METHOD_NAMES } from '#domain/names/payments';
 export default {
   fr: {
     payments: {
+      wholeAccount: 'Ensemble du compte',
+      credited: 'Porté au crédit du compte',
+      refunded: 'Remboursé',
       views: { label: 'Afficher', unpaid: 'À payer', calls: 'Tous les appels', history: 'Historique' },
       group: { title: 'Appels de fonds', due: 'À régler pour ces appels', showAll: 'Voir tout ce qui est à payer' },
       inBuildings: 'Dans {{count}} immeubles',
@@ -48,7 +51,7 @@ export default {
       statuses: {
         pending: 'En cours',
         succeeded: 'Payé',
-        surplus: 'Trop-perçu',
+        surplus: 'Crédit',
         failed: 'Refusé',
         cancelled: 'Abandonné',
         reversed: 'Annulé',
@@ -123,7 +126,7 @@ export default {
         },
         pending: 'Nous attendons la confirmation de la banque. Cette page se met à jour toute seule.',
         reversed: 'Le syndic a annulé ce paiement le {{date}}. Il ne compte plus dans le solde.',
-        surplus: 'Cet appel était déjà soldé quand la somme est arrivée. Le syndic en a été averti.',
+        surplus: 'Cette somme reste au crédit du compte, et réglera le prochain appel qu’elle couvre.',
         download: 'Télécharger le reçu (PDF)',
         file: 'Reçu du {{date}}',
         facts: {
@@ -147,6 +150,7 @@ export default {
       card_service_unavailable: 'Le service de paiement par carte ne répond pas. Réessayez dans quelques minutes.',
       no_receipt: 'Ce paiement n’a pas abouti, ou a été annulé : il n’a pas de reçu.',
       paid_by_joint_owner: 'Un autre propriétaire de ce lot est en train de payer cet appel.',
+      amount_changed: 'Le montant a changé entre-temps. Rien n’a été débité : vérifiez-le, puis payez.',
       payment_interrupted: 'Cet appel a changé pendant que le paiement démarrait. Rien n’a été débité.',
       payment_not_started: 'Le paiement n’a pas pu démarrer. Rien n’a été débité.',
       transfer_only: 'Cet immeuble n’accepte pas la carte. Payez par virement.',
@@ -154,6 +158,9 @@ export default {
   },
   en: {
     payments: {
+      wholeAccount: 'Whole account',
+      credited: 'Credited to the account',
+      refunded: 'Refunded',
       views: { label: 'Show', unpaid: 'To pay', calls: 'All calls', history: 'History' },
       group: { title: 'Calls for funds', due: 'Due for these calls', showAll: 'See all there is to pay' },
       inBuildings: 'In {{count}} buildings',
@@ -198,7 +205,7 @@ export default {
       statuses: {
         pending: 'Processing',
         succeeded: 'Paid',
-        surplus: 'Overpaid',
+        surplus: 'Credit',
         failed: 'Failed',
         cancelled: 'Abandoned',
         reversed: 'Reversed',
@@ -273,7 +280,7 @@ export default {
         },
         pending: 'We are waiting for the bank to confirm. This page updates by itself.',
         reversed: 'The manager reversed this payment on {{date}}. It no longer counts towards the balance.',
-        surplus: 'This call was already settled when the money arrived. The manager has been told.',
+        surplus: 'This sum stays on the account as credit, and will settle the next call that it covers.',
         download: 'Download the receipt (PDF)',
         file: 'Receipt of {{date}}',
         facts: {
@@ -297,6 +304,7 @@ export default {
       card_service_unavailable: 'The card payment service is not answering. Try again in a few minutes.',
       no_receipt: 'This payment did not go through, or was reversed, so it has no receipt.',
       paid_by_joint_owner: 'Another owner of this lot is paying this call.',
+      amount_changed: 'The amount has changed in the meantime. Nothing was charged: check it, then pay.',
       payment_interrupted: 'This call changed while the payment was starting. Nothing was charged.',
       payment_not_started: 'The payment could not start. Nothing was charged.',
       transfer_only: 'This building does not take cards. Pay by transfer.',

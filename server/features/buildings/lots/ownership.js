@@ -4,6 +4,7 @@ import { notFound } from '#server/http/errors.js';
 /** @import { RawBuilder, SelectQueryBuilder, SqlBool } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Tables } from '#server/db/tables/index.js' */
+/** @typedef {{ id: string | RawBuilder<unknown>, role: import('#server/http/fastify.js').SignedInUser['role'] }} Reader One whose id may be a column. */
 /** @typedef {Pick<import('#server/http/fastify.js').SignedInUser, 'id' | 'role'>} Viewer */
 
 /**
@@ -15,7 +16,7 @@ export const holdingsOwnedBy = (userId) => sql`array(select holding_id from hold
 
 /**
  * Staff see every holding; a co-owner sees their own.
- * @param {Viewer} user
+ * @param {Reader} user
  * @param {string} column Holds a holding's id.
  * @returns {RawBuilder<SqlBool>}
  */
@@ -42,6 +43,16 @@ export const buildingVisibleTo = (user, column) =>
  * @returns {RawBuilder<SqlBool>}
  */
 export const isOfLot = (column, lotId) => sql`${sql.ref(column)} in (select id from holdings where lot_id = ${lotId})`;
+
+/**
+ * The id of a lot's holding on a day. The day of a sale is the buyer's.
+ * @param {import('kysely').Expression<unknown>} lotId
+ * @param {import('kysely').Expression<unknown>} date
+ * @returns {RawBuilder<string>}
+ */
+export const holdingOn = (lotId, date) => sql`(
+  select held.id from holdings as held where held.lot_id = ${lotId} and (held.ended_on is null or held.ended_on > ${date})
+  order by held.ended_on, held.started_on nulls first limit 1)`;
 
 /**
  * The rows that no other owner shares: all of a holding that the user owns alone, and those that they made on a holding

@@ -3,7 +3,7 @@ import { anyOf } from '#server/db/anyOf.js';
 
 /** @import { RawBuilder, SqlBool } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Viewer } from '#server/features/buildings/lots/ownership.js' */
+/** @import { Reader } from '#server/features/buildings/lots/ownership.js' */
 
 // Access is by lot. What covers a whole owner account is for its members: those who were given every lot of it. A sale
 // changes no membership, so a seller keeps their account and nobody gains one by it.
@@ -17,7 +17,7 @@ export const accountsOfMember = (userId) =>
 
 /**
  * Staff see every owner account; a co-owner sees those of which they are a member.
- * @param {Viewer} user
+ * @param {Reader} user
  * @param {string} column Holds an owner account's id.
  * @returns {RawBuilder<SqlBool>}
  */

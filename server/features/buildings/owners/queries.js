@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { lockBuildings } from '#server/features/buildings/locks.js';
+import { notFound } from '#server/http/errors.js';
 import { accountVisibleTo } from './members.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -27,3 +29,28 @@ export const selectOwnerAccounts = (db, user) =>
     .select([ofCurrentLots('lots.id').as('lotIds'), ofCurrentLots('lots.number').as('lotNumbers')])
     .where('ownerAccounts.mergedInto', 'is', null)
     .where(accountVisibleTo(user, 'ownerAccounts.id'));
+
+/**
+ * The account, or 404. One that was merged into another is gone.
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {string} id
+ */
+export const requireOwnerAccount = (db, user, id) =>
+  selectOwnerAccounts(db, user)
+    .where('ownerAccounts.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('owner account'));
+
+/**
+ * Takes the lock of the account's building, then gives the account as the last change left it.
+ * @param {Db} trx
+ * @param {string} id
+ */
+export async function lockOwnerAccount(trx, id) {
+  const account = trx.selectFrom('ownerAccounts').where('id', '=', id);
+  await lockBuildings(trx, account.select('buildingId'));
+  return account
+    .selectAll()
+    .where('mergedInto', 'is', null)
+    .executeTakeFirstOrThrow(() => notFound('owner account'));
+}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { OWNER_NAME } from '#server/features/buildings/index.js';
+import { lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
 import { issueCalls } from '#server/features/money/calls/issue.js';
 import { progressOfBatch } from '#server/features/money/calls/summary.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
@@ -85,6 +85,7 @@ export async function issueBatch(portal, staff, { id = randomUUID(), fingerprint
   await portal.db.transaction().execute(async (trx) => {
     const creation = { id, userId: staff.id, content: draft, read: () => getBatch(trx, id) };
     if (await isAlreadyCreated(trx, { table: 'callBatches', creatorColumn: 'createdBy', ...creation })) return;
+    await lockBuildings(trx, [draft.buildingId]);
     const split = await splitDraft(trx, draft);
     if (fingerprint && fingerprint !== split.fingerprint) {
       throw new ApiError(409, 'preview_outdated', "The building's lots have changed since the preview.");

@@ -32,7 +32,10 @@ import { getBatch } from './batches.js';
  */
 async function findNotices(db, user, which) {
   const calls = await findCallsForNotices(db, user, which);
-  const callsByHolding = keyBy(calls, 'holdingId');
+  const callsByHolding = keyBy(
+    calls.filter(({ holdingId }) => holdingId),
+    'holdingId',
+  );
   const addressees = await db
     .selectFrom('holdings')
     .innerJoin('lots', 'lots.id', 'holdings.lotId')

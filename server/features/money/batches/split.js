@@ -6,7 +6,7 @@ import { batchLineRules, callBatchRules } from '#domain/callBatches.js';
 import { totalOf } from '#domain/calls.js';
 import { MAX_AMOUNT_CENTS } from '#domain/money.js';
 import { GENERAL_KEY, splitByShares } from '#domain/shares.js';
-import { requireBuilding } from '#server/features/buildings/index.js';
+import { holdingOn, requireBuilding } from '#server/features/buildings/index.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -14,19 +14,18 @@ import { ApiError, assertValid } from '#server/http/errors.js';
 /** @import { Db } from '#server/db/database.js' */
 
 /**
- * The building's holdings in the order of their lots, and for each key their shares in that order. As columns, a
+ * The building's holdings on the due date in the order of their lots, and for each key their shares in that order. As columns, a
  * building of thousands of lots is read in a few milliseconds, during which other requests wait.
  * @param {Db} db
- * @param {string} buildingId
+ * @param {BatchDraft} draft
  * @param {string[]} keys
  */
-async function readShares(db, buildingId, keys) {
+async function readShares(db, { buildingId, dueDate }, keys) {
   /** @type {RawBuilder<{ holdingIds: string[], sharesByKey: number[][] }>} */
   const query = sql`
     with held as (
-      select holdings.id, lots.position, lots.id as lot_id, lots.shares, lots.keys
-      from lots join holdings on holdings.lot_id = lots.id and holdings.ended_on is null
-      where lots.building_id = ${buildingId}
+      select ${holdingOn(sql`lots.id`, sql.val(dueDate))} as id, lots.position, lots.id as lot_id, lots.shares, lots.keys
+      from lots where lots.building_id = ${buildingId}
     )
     select
       to_json(array(select id from held order by position, lot_id)) as holding_ids,
@@ -50,7 +49,7 @@ export async function splitDraft(db, draft) {
   await requireBuilding(db, draft.buildingId);
   const { holdingIds, sharesByKey } = await readShares(
     db,
-    draft.buildingId,
+    draft,
     draft.lines.map(({ key }) => key),
   );
 

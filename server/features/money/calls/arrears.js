@@ -29,17 +29,23 @@ const OLDEST = /** @type {RawBuilder<string>} */ (sql`min(calls.due_date)`).as('
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const withOwners = (late) =>
   late
-    .innerJoin('holdings', 'holdings.id', 'calls.holdingId')
-    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'holdings.ownerAccountId')
-    .innerJoin('lots', 'lots.id', 'holdings.lotId');
+    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'calls.ownerAccountId')
+    .leftJoin('holdings', 'holdings.id', 'calls.holdingId')
+    .leftJoin('lots', 'lots.id', 'holdings.lotId');
 
 /** @param {ReturnType<typeof selectLateCalls>} late */
 const byOwner = (late) =>
   withOwners(late)
-    .select(/** @type {RawBuilder<string>} */ (sql`min(holdings.id::text)`).as('id'))
+    .select('ownerAccounts.id')
     .select(['ownerAccounts.name', ...TOTALS, OLDEST])
-    .select(/** @type {RawBuilder<string[]>} */ (sql`array_agg(distinct lots.number)`).as('lotNumbers'))
-    .select(/** @type {RawBuilder<boolean>} */ (sql`bool_and(holdings.ended_on is not null)`).as('isFormerOwner'))
+    .select(
+      /** @type {RawBuilder<string[]>} */ (sql`array_remove(array_agg(distinct lots.number), null)`).as('lotNumbers'),
+    )
+    .select(
+      /** @type {RawBuilder<boolean>} */ (
+        sql`not exists (select from holdings as kept where kept.owner_account_id = owner_accounts.id and kept.ended_on is null)`
+      ).as('isFormerOwner'),
+    )
     .groupBy('ownerAccounts.id');
 
 /** @param {ReturnType<typeof selectLateCalls>} late */
@@ -92,7 +98,7 @@ const EXPORT_ORDER = [
   'buildings.name',
   'buildings.id',
   'ownerAccounts.name',
-  'lots.position',
+  sql`coalesce(lots.position, 0)`,
   'calls.dueDate',
   'calls.id',
 ];
@@ -120,7 +126,7 @@ export async function* arrearsRows(portal, t, buildingId) {
       yield [
         call.buildingName,
         call.ownerName,
-        t('payments.lot', { number: call.number }),
+        call.number && t('payments.lot', { number: call.number }),
         dateCell(call.endedOn),
         call.label,
         callReference(call.id),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import pick from 'lodash/pick.js';
 import { parse } from 'csv-parse/sync';
 import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
 import { totalOf } from '#domain/calls.js';
@@ -46,7 +47,11 @@ for (const [night, dueDate, midnight] of [
     const owner = await t.createOwner();
     const call = await issue(owner.lot, { dueDate });
     const today = t.clock.now();
-    context.after(() => t.clock.set(today));
+    context.after(() => {
+      t.clock.set(today);
+      // Going back to today is a jump forward, which would sign the staff out.
+      return t.db.updateTable('sessions').set({ lastUsedAt: today }).execute();
+    });
     async function seenAt(instant) {
       t.clock.freeze(instant);
       const arrears = await t.staff.ok.get(`/staff/arrears?buildingId=${call.buildingId}`);
@@ -214,7 +219,7 @@ test('the export opens in French Excel, and no cell can act as a formula', async
 
 test('an export longer than one query has every row once', async () => {
   const lot = await t.createLot();
-  const call = { holdingId: lot.holdingId, buildingId: lot.buildingId, amountCents: 100, label: 'Charges' };
+  const call = { ...pick(lot, 'ownerAccountId', 'holdingId', 'buildingId'), amountCents: 100, label: 'Charges' };
   await t.db
     .insertInto('calls')
     .values(Array(4500).fill({ ...call, dueDate: dayFromNow(-1), createdAt: t.clock.now() }))

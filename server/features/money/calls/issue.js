@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import uniq from 'lodash/uniq.js';
 import { callRules } from '#domain/calls.js';
-import { requireHolding } from '#server/features/buildings/index.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { holdingOn, lockLot } from '#server/features/buildings/index.js';
+import { postCalls } from '#server/features/money/ledger/post.js';
+import { settleAccounts } from '#server/features/money/ledger/settle.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
-import { ApiError, assertValid } from '#server/http/errors.js';
+import { assertValid } from '#server/http/errors.js';
 import { findCall, selectDues } from './queries.js';
+import { idsOf } from './status.js';
 
-/** @import { BreakdownLine, NewCall } from '#domain/schemas/calls.js' */
+/** @import { BreakdownLine, Call, NewCall } from '#domain/schemas/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -17,16 +22,49 @@ import { findCall, selectDues } from './queries.js';
  * @typedef {Omit<BreakdownLine, 'shares' | 'amountCents'> & { shares: number[], parts: number[] }} SplitLine
  */
 
+/** @typedef {{ label: string, dueDate: string, issuedBy: string | null, nature?: Call['nature'] }} Terms */
+
 /**
- * Issues a batch's calls, or one call, in one statement, and tells each owner once. An amount of zero gets no call.
+ * Lets credit settle new calls, and tells each owner once.
  * @param {Db} trx
  * @param {Portal} portal
- * @param {{ label: string, dueDate: string, issuedBy: string, holdingIds: string[], amounts: number[] }
+ * @param {{ id: string, ownerAccountId: string }[]} calls
+ * @param {Terms} terms
+ */
+async function announce(trx, portal, calls, { label, dueDate, issuedBy }) {
+  await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
+  await notify(trx, portal, {
+    kind: 'callIssued',
+    to: { dues: selectDues(trx).where('id', '=', anyOf(idsOf(calls))) },
+    exceptUserId: issuedBy,
+    targetType: 'call',
+    params: { label, dueDate },
+  });
+}
+
+/**
+ * @param {Db} trx
+ * @param {import('kysely').RawBuilder<unknown>} insert
+ */
+async function insertAndPost(trx, insert) {
+  /** @type {import('kysely').RawBuilder<{ id: string, ownerAccountId: string }>} */
+  const query = sql`${insert} returning id, owner_account_id`;
+  const { rows } = await query.execute(trx);
+  await postCalls(trx, sql`id = any(${idsOf(rows)}::uuid[])`);
+  return rows;
+}
+
+/**
+ * Issues a batch's calls, or one call, in one statement. An amount of zero gets no call. The caller holds the
+ * building's lock, and gives the holdings of the due date.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Terms & { holdingIds: string[], amounts: number[] }
  *   & ({ id: string, batchId?: undefined, lines?: undefined } | { id?: undefined, batchId: string, lines?: SplitLine[] })} issue
  */
-export async function issueCalls(trx, portal, { id, batchId, label, dueDate, issuedBy, holdingIds, amounts, lines }) {
-  // The lock makes a sale wait for these calls, or else makes this see that the holding has ended.
-  const { numAffectedRows } = await sql`
+export async function issueCalls(trx, portal, { id, batchId, holdingIds, amounts, lines, ...terms }) {
+  const { label, dueDate, issuedBy, nature = 'other' } = terms;
+  const insert = sql`
     with breakdowns as (
       select part.rank, jsonb_agg(
         facts || jsonb_build_object('shares', part.shares, 'amountCents', part.cents) order by lines.rank
@@ -41,41 +79,66 @@ export async function issueCalls(trx, portal, { id, batchId, label, dueDate, iss
       group by part.rank
     )
     insert into calls
-      (id, holding_id, building_id, amount_cents, breakdown, label, due_date, batch_id, issued_by, created_at)
+      (id, owner_account_id, holding_id, building_id, amount_cents, breakdown, label, nature, due_date, batch_id,
+        issued_by, created_at)
     select
-      coalesce(${id ?? null}::uuid, gen_random_uuid()), holdings.id, lots.building_id, wanted.cents::int, breakdown, ${label},
-      ${dueDate}::date, ${batchId ?? null}::uuid, ${batchId ? null : issuedBy}::uuid, ${portal.now()}::timestamptz
+      coalesce(${id ?? null}::uuid, gen_random_uuid()), holdings.owner_account_id, holdings.id, lots.building_id,
+      wanted.cents::int, breakdown, ${label}, ${nature}, ${dueDate}::date, ${batchId ?? null}::uuid,
+      ${batchId ? null : issuedBy}::uuid, ${portal.now()}::timestamptz
     from rows from (
       json_array_elements_text(${JSON.stringify(holdingIds)}::json), json_array_elements_text(${JSON.stringify(amounts)}::json)
     ) with ordinality as wanted (holding_id, cents, rank)
     left join breakdowns using (rank)
-    join holdings on holdings.id = wanted.holding_id::uuid and holdings.ended_on is null
+    join holdings on holdings.id = wanted.holding_id::uuid
     join lots on lots.id = holdings.lot_id
-    where wanted.cents::int > 0
-    for key share of holdings`.execute(trx);
-  if (Number(numAffectedRows) !== amounts.filter((cents) => cents > 0).length) {
-    throw new ApiError(409, 'lot_just_sold', 'A lot was sold while its call was being issued. Try again.');
-  }
-
-  await notify(trx, portal, {
-    kind: 'callIssued',
-    to: { dues: selectDues(trx).where((eb) => eb.and({ id, batchId })) },
-    exceptUserId: issuedBy,
-    targetType: 'call',
-    params: { label, dueDate },
-  });
+    where wanted.cents::int > 0`;
+  await announce(trx, portal, await insertAndPost(trx, insert), terms);
 }
+
+/**
+ * @typedef {Terms & { kind: Call['kind'], calls: { id?: string, ownerAccountId: string, amountCents: number }[] }} AccountCalls
+ *   Calls about whole accounts, and no lot.
+ */
+
+/**
+ * Neither settles them nor tells anyone. The caller holds the building's lock.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {AccountCalls} issue
+ */
+export const insertAccountCalls = (trx, portal, { kind, label, dueDate, issuedBy, nature = 'other', calls }) =>
+  insertAndPost(
+    trx,
+    sql`
+      insert into calls (id, owner_account_id, building_id, amount_cents, kind, label, nature, due_date, issued_by, created_at)
+      select coalesce(given.id, gen_random_uuid()), owner_accounts.id, building_id, "amountCents", ${kind}, ${label}, ${nature},
+        ${dueDate}::date, ${issuedBy}::uuid, ${portal.now()}::timestamptz
+      from jsonb_to_recordset(${JSON.stringify(calls)}::jsonb) as given (id uuid, "ownerAccountId" uuid, "amountCents" integer)
+      join owner_accounts on owner_accounts.id = "ownerAccountId"`,
+  );
+
+/**
+ * The caller holds the building's lock.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {AccountCalls} issue
+ */
+export const issueAccountCalls = async (trx, portal, issue) =>
+  announce(trx, portal, await insertAccountCalls(trx, portal, issue), issue);
 
 /** @param {Portal} portal @param {SignedInUser} user @param {NewCall} values */
 export async function issueCall(portal, user, values) {
   assertValid(values, callRules);
-  const { id = randomUUID(), lotId, label, amountCents, dueDate } = values;
+  const { id = randomUUID(), lotId, label, amountCents, dueDate, nature } = values;
   await portal.db.transaction().execute(async (trx) => {
     const read = () => findCall({ ...portal, db: trx }, user, id);
-    const creation = { id, userId: user.id, content: { lotId, label, amountCents, dueDate }, read };
+    const creation = { id, userId: user.id, content: { lotId, label, amountCents, dueDate, nature }, read };
     if (await isAlreadyCreated(trx, { table: 'calls', creatorColumn: 'issuedBy', ...creation })) return;
-    const { holdingId } = await requireHolding(trx, user, lotId);
-    const terms = { label: label.trim(), dueDate, issuedBy: user.id };
+    await lockLot(trx, lotId);
+    const { holdingId } = await trx
+      .selectNoFrom(holdingOn(sql.val(lotId), sql.val(dueDate)).as('holdingId'))
+      .executeTakeFirstOrThrow();
+    const terms = { label: label.trim(), dueDate, nature, issuedBy: user.id };
     await issueCalls(trx, portal, { id, ...terms, holdingIds: [holdingId], amounts: [amountCents] });
   });
   return findCall(portal, user, id);

@@ -14,14 +14,6 @@ import {
 export const MAX_HOLDINGS_NAMED = 200;
 
 /**
- * The holdings of the same owner account as this one, which is among them.
- * @param {string} holdingId
- * @returns {RawBuilder<string[]>}
- */
-export const holdingsOfSameOwner = (holdingId) => sql`array(
-  select id from holdings where owner_account_id = (select owner_account_id from holdings where id = ${holdingId}))`;
-
-/**
  * A building's holdings, past and present, by lot number or owner's name.
  * @param {Expression<unknown>} buildingId
  * @param {string} text

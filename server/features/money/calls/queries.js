@@ -1,19 +1,19 @@
 import { sql } from 'kysely';
-import { callReference, findReferences, statusOn, totalOf } from '#domain/calls.js';
+import { callReference, findReferences, statusOn } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
-import { MAX_CALLS_PER_PAYMENT } from '#domain/payments.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingVisibleTo, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
+import { isOfLot } from '#server/features/buildings/index.js';
+import { moneyVisibleTo } from '#server/features/money/visibility.js';
 import { callIdsOfGroup } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
-import { findHoldingsNamed, holdingsMatchingIn, holdingsOfSameOwner } from './owners.js';
+import { findHoldingsNamed, holdingsMatchingIn } from './owners.js';
 import { idsOf } from './status.js';
-import { BALANCE_COLUMNS, IS_UNPAID } from './summary.js';
+import { IS_UNPAID } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { CalendarDate } from '#domain/dates.js' */
-/** @import { BalanceQuery, CallQuery } from '#domain/schemas/calls.js' */
+/** @import { CallQuery } from '#domain/schemas/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -32,35 +32,44 @@ export const staffName = (column) => sql`(select display_name from users where i
 /** Whose card a call's decline is about: nobody else may read its reason. @type {RawBuilder<string | null>} */
 export const DECLINED_PAYER = sql`case when calls.decline is not null then (
   select declined.user_id from payments as declined
-  where declined.holding_id = calls.holding_id and declined.call_id = calls.id and declined.status = 'failed'
+  where declined.call_id = calls.id and declined.status = 'failed'
   order by declined.created_at desc limit 1) end`;
 
 /** @param {Db} db @param {SignedInUser} user */
-const selectVisible = (db, user) => db.selectFrom('calls').where(holdingVisibleTo(user, 'calls.holdingId'));
+const selectVisible = (db, user) => db.selectFrom('calls').where(moneyVisibleTo(user, 'calls'));
 
 /**
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {string[]} ids Of calls that the user may see. They come back in this order.
  */
-async function describeCalls(portal, user, ids) {
+export async function describeCalls(portal, user, ids) {
   const rows = await portal.db
     .selectFrom('calls')
-    .innerJoin('holdings', 'holdings.id', 'calls.holdingId')
-    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'calls.ownerAccountId')
+    .leftJoin('holdings', 'holdings.id', 'calls.holdingId')
+    .leftJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'calls.buildingId')
     .leftJoin('cardAttempts', 'cardAttempts.id', 'calls.attemptId')
-    .leftJoin('payments', (join) =>
-      join
-        .onRef('payments.callId', '=', 'calls.id')
-        .onRef('payments.holdingId', '=', 'calls.holdingId')
-        .on('payments.status', '=', sql.lit('succeeded'))
-        .on('payments.isSurplus', '=', sql.lit(false)),
+    // The last money that went to the call. One that a credit note settled has none.
+    .leftJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom('payments')
+          .select(['id', 'reference'])
+          .whereRef('callId', '=', 'calls.id')
+          .where('status', '=', 'succeeded')
+          .where('method', '<>', 'credit')
+          .where(moneyVisibleTo(user, 'payments'))
+          .orderBy('createdAt', 'desc')
+          .limit(1)
+          .as('payments'),
+      (join) => join.onTrue(),
     )
     .selectAll('calls')
     .select(staffName('calls.withdrawnBy').as('withdrawnByName'))
     .select(DECLINED_PAYER.as('declinedPayerId'))
-    .select(['holdings.lotId', OWNER_NAME.as('ownerName'), 'lots.number as lotNumber', 'lots.type as lotType'])
+    .select(['holdings.lotId', 'ownerAccounts.name as ownerName', 'lots.number as lotNumber', 'lots.type as lotType'])
     .select(['buildings.name as buildingName', 'buildings.iban', 'buildings.cardPayee'])
     .select(['payments.id as paymentId', 'payments.reference as paymentRef', 'cardAttempts.userId as payerId'])
     .where('calls.id', '=', anyOf(ids))
@@ -95,7 +104,7 @@ export async function findCall(portal, user, id) {
 const isOfHoldings = (holdingIds) => sql`calls.holding_id = any(${holdingIds})`;
 
 /** @param {SignedInUser} user @param {string} groupId @returns {RawBuilder<boolean>} */
-const isOfGroup = (user, groupId) => sql`calls.id = any(${callIdsOfGroup(user.id, groupId)})`;
+export const isOfGroup = (user, groupId) => sql`calls.id = any(${callIdsOfGroup(user.id, groupId)})`;
 
 /**
  * References come first, since a bank statement's wording holds other words too. Null when the name is too common.
@@ -126,7 +135,7 @@ async function matchSearch(db, user, { search, buildingId, batchId }) {
  * @returns {Parameters<typeof paginate>[2]}
  */
 function orderOf(user, { unpaid, buildingId, batchId }) {
-  const position = sql`(select position from holdings join lots on lots.id = lot_id where holdings.id = calls.holding_id)`;
+  const position = sql`coalesce((select position from holdings join lots on lots.id = lot_id where holdings.id = calls.holding_id), 0)`;
   const rank = user.role === 'coowner' ? sql`(-calls.amount_cents)` : (buildingId || batchId) && position;
   const sameDay = rank ? [unpaid ? rank : sql`(-${rank})`] : [];
   return { by: ['dueDate', ...sameDay, 'id'], direction: unpaid ? 'asc' : 'desc' };
@@ -147,7 +156,7 @@ export async function listCalls(portal, user, filters) {
   if (buildingId) query = query.where('buildingId', '=', buildingId);
   if (batchId) query = query.where('batchId', '=', batchId);
   if (groupId) query = query.where(isOfGroup(user, groupId));
-  if (ownerOf) query = query.where(isOfHoldings(holdingsOfSameOwner(ownerOf)));
+  if (ownerOf) query = query.where('ownerAccountId', '=', ownerOf);
   if (search) {
     const matches = await matchSearch(portal.db, user, { ...filters, search });
     if (!matches) return { items: [], next: null, isTooBroad: true };
@@ -156,43 +165,6 @@ export async function listCalls(portal, user, filters) {
 
   const { items, next } = await paginate(query, filters, orderOf(user, filters));
   return { items: await describeCalls(portal, user, idsOf(items)), next };
-}
-
-/**
- * What an owner has left to pay in each building.
- * @param {Portal} portal
- * @param {SignedInUser} user
- * @param {BalanceQuery} filters
- */
-export async function listBalances(portal, user, { lotId, groupId }) {
-  /** @type {RawBuilder<{ buildingId: string, buildingName: string, iban: string | null, cardPayee: string, dueCents: number, processingCents: number, attemptedCents: number, nextDueDate: string | null, payable: { id: string, amountCents: number }[] | null }>} */
-  const query = sql`
-    select balances.*, buildings.name as building_name, buildings.iban, buildings.card_payee
-    from (
-      select calls.building_id, ${BALANCE_COLUMNS},
-        coalesce(sum(calls.amount_cents) filter (where calls.attempt_id is not null), 0) as attempted_cents,
-        json_agg(json_build_object('id', calls.id, 'amountCents', calls.amount_cents) order by calls.due_date, calls.id)
-          filter (where calls.status <> 'processing') as payable
-      from calls
-      where ${holdingVisibleTo(user, 'calls.holdingId')} and ${IS_UNPAID}
-        and ${lotId ? isOfLot('calls.holdingId', lotId) : sql.lit(true)}
-        and ${groupId ? isOfGroup(user, groupId) : sql.lit(true)}
-      group by calls.building_id
-    ) as balances
-    join buildings on buildings.id = balances.building_id
-    order by balances.next_due_date, buildings.name`;
-  const { rows } = await query.execute(portal.db);
-
-  const items = rows.map((row) => {
-    const payable = (row.payable ?? []).slice(0, MAX_CALLS_PER_PAYMENT);
-    return {
-      ...row,
-      acceptsCards: acceptsCards(portal, row),
-      payableCallIds: payable.map((call) => call.id),
-      payableCents: totalOf(payable),
-    };
-  });
-  return { items, next: null };
 }
 
 /**
@@ -212,7 +184,8 @@ export async function findCallsForNotices(db, user, target) {
  * Calls as `notify()` takes them. The caller says which.
  * @param {Db} db
  */
-export const selectDues = (db) => db.selectFrom('calls').select(['id as callId', 'holdingId', 'amountCents']);
+export const selectDues = (db) =>
+  db.selectFrom('calls').select(['id as callId', 'ownerAccountId', 'holdingId', 'buildingId', 'amountCents']);
 
 /**
  * The calls to remind their owners of. One being paid by card is left out.

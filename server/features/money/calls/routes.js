@@ -13,8 +13,9 @@ import { IdParams, PageOf, PageQuery } from '#domain/schemas/common.js';
 import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';
 import { textsIn } from '#server/texts/index.js';
 import { arrearsRows, listArrears } from './arrears.js';
+import { listBalances } from './balances.js';
 import { issueCall } from './issue.js';
-import { findCall, listBalances, listCalls } from './queries.js';
+import { findCall, listCalls } from './queries.js';
 
 /** @type {import('#server/features/index.js').Routes} */
 export function callRoutes(app, portal) {
@@ -50,7 +51,7 @@ export function callRoutes(app, portal) {
     {
       config: { access: 'coowner' },
       schema: {
-        summary: 'What is left to pay in each building',
+        summary: 'Where one stands on each owner account',
         querystring: BalanceQuery,
         response: { 200: PageOf(Balance) },
       },

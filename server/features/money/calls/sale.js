@@ -1,6 +1,5 @@
 import { totalOf } from '#domain/calls.js';
-import { anyOf } from '#server/db/anyOf.js';
-import { alreadyProcessing, idsOf, lockCallsWhere } from './status.js';
+import { alreadyProcessing, lockCallsWhere } from './status.js';
 import { IS_UNPAID } from './summary.js';
 
 /** @import { CalendarDate } from '#domain/dates.js' */
@@ -37,8 +36,7 @@ export async function previewCallHandOver(db, holdingId, saleDate) {
 }
 
 /**
- * Locks the seller's unpaid calls, and gives those that pass to the buyer. Lock the holding first, so that no call can
- * be issued to it in between.
+ * Locks the seller's unpaid calls, and gives those that pass to the buyer.
  * @param {Db} trx
  * @param {string} holdingId
  * @param {CalendarDate} saleDate
@@ -49,16 +47,3 @@ export async function lockPassingCalls(trx, holdingId, saleDate) {
   if (isProcessing) throw alreadyProcessing();
   return passing;
 }
-
-/**
- * Why the seller's card was declined is not the buyer's business.
- * @param {Db} trx
- * @param {{ id: string }[]} calls
- * @param {string} holdingId The buyer's.
- */
-export const handOverCalls = (trx, calls, holdingId) =>
-  trx
-    .updateTable('calls')
-    .set({ holdingId, status: 'open', decline: null })
-    .where('id', '=', anyOf(idsOf(calls)))
-    .execute();

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { isPayable, statusesLeadingTo } from '#domain/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingVisibleTo } from '#server/features/buildings/index.js';
+import { lockBuildings } from '#server/features/buildings/index.js';
+import { moneyVisibleTo } from '#server/features/money/visibility.js';
 import { ApiError, notFound } from '#server/http/errors.js';
 
 /** @import { ExpressionOrFactory, SqlBool, Updateable } from 'kysely' */
@@ -18,41 +19,26 @@ import { ApiError, notFound } from '#server/http/errors.js';
 export const idsOf = (rows) => rows.map((row) => row.id);
 
 /**
- * Waits for any sale or account deletion that touches the calls' holdings, and keeps the next one waiting.
- * @param {Db} trx
- * @param {CallFilter} which
- */
-async function lockHoldingsOf(trx, which) {
-  const endedIds = new Set();
-  let knownCount;
-  // A sale that was waited for has passed calls to a new holding, which must be locked too.
-  do {
-    knownCount = endedIds.size;
-    const holdings = await trx
-      .selectFrom('holdings')
-      .select(['id', 'endedOn'])
-      .where('id', 'in', trx.selectFrom('calls').select('holdingId').where(which))
-      .orderBy('id')
-      .forShare()
-      .execute();
-    for (const { id, endedOn } of holdings) if (endedOn) endedIds.add(id);
-  } while (endedIds.size > knownCount);
-}
-
-/**
- * Every change of a call or a payment starts here. One order for all rules out deadlocks: holdings, then calls, each by
- * id, then a card attempt. Holdings come first even if none changes, since a foreign key's check locks them too.
+ * Every change of a call or a payment starts here, or with its building's lock taken in another way.
  * @param {Db} trx
  * @param {CallFilter} which
  */
 export async function lockCallsWhere(trx, which) {
-  await lockHoldingsOf(trx, which);
-  return trx
-    .selectFrom('calls')
-    .select(['id', 'holdingId', 'buildingId', 'label', 'amountCents', 'dueDate', 'status', 'attemptId'])
-    .where(which)
+  const calls = trx.selectFrom('calls').where(which);
+  await lockBuildings(trx, calls.select('buildingId').distinct());
+  return calls
+    .select([
+      'id',
+      'ownerAccountId',
+      'holdingId',
+      'buildingId',
+      'label',
+      'amountCents',
+      'dueDate',
+      'status',
+      'attemptId',
+    ])
     .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
 }
 
@@ -67,7 +53,7 @@ export const lockCalls = (trx, ids) => lockCallsWhere(trx, (eb) => eb('calls.id'
  */
 export async function lockVisibleCalls(trx, user, ids) {
   const calls = await lockCallsWhere(trx, (eb) =>
-    eb.and([eb('calls.id', '=', anyOf(ids)), holdingVisibleTo(user, 'calls.holdingId')]),
+    eb.and([eb('calls.id', '=', anyOf(ids)), moneyVisibleTo(user, 'calls')]),
   );
   if (calls.length < new Set(ids.map((id) => id.toLowerCase())).size) throw notFound('call');
   return calls;
@@ -99,7 +85,7 @@ export async function moveCalls(trx, ids, status, changes) {
 export const detachAttempt = (trx, attemptId) =>
   trx
     .updateTable('calls')
-    .set({ attemptId: null, status: sql`case status when 'processing' then 'open' else status end` })
+    .set({ attemptId: null, heldCents: 0, status: sql`case status when 'processing' then 'open' else status end` })
     .where('attemptId', '=', attemptId)
     .execute();
 

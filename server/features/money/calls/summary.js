@@ -6,9 +6,9 @@ import { sql } from 'kysely';
 export const IS_UNPAID = /** @type {RawBuilder<boolean>} */ (sql`calls.status in ('open', 'processing', 'failed')`);
 
 /** Totals over unpaid calls: a call being paid by card is no longer due, and is counted apart. */
-export const BALANCE_COLUMNS = sql`
+const BALANCE_COLUMNS = sql`
   coalesce(sum(calls.amount_cents) filter (where calls.status <> 'processing'), 0) as due_cents,
-  coalesce(sum(calls.amount_cents) filter (where calls.status = 'processing'), 0) as processing_cents,
+  coalesce(sum(calls.amount_cents - calls.held_cents) filter (where calls.status = 'processing'), 0) as processing_cents,
   min(calls.due_date) filter (where calls.status <> 'processing') as next_due_date`;
 
 /**

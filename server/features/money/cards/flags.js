@@ -1,4 +1,3 @@
-import { OWNER_NAME } from '#server/features/buildings/index.js';
 import { notify } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -30,20 +29,25 @@ export async function raiseFlag(trx, portal, flag) {
     .returning('id')
     .executeTakeFirst();
   if (!raised) return;
-  const place = await trx
+  const origin = await trx
     .selectFrom('payments')
-    .innerJoin('holdings', 'holdings.id', 'payments.holdingId')
-    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .leftJoin('holdings', 'holdings.id', 'payments.holdingId')
+    .leftJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'payments.buildingId')
-    .select(['buildings.name as buildingName', 'lots.number as lotNumber'])
+    .select(['buildings.name as buildingName', 'lots.number as lotNumber', 'payments.userId'])
     .where('payments.id', '=', paymentId)
     .executeTakeFirst();
   await notify(trx, portal, {
     kind: 'paymentFlagged',
     to: { staff: true },
+    senderId: origin?.userId,
     targetType: 'payment',
     targetId: paymentId ?? raised.id,
-    params: { reason: kind, amountCents, ...(place && { ...place, status: 'placed' }) },
+    params: {
+      reason: kind,
+      amountCents,
+      ...(origin && { buildingName: origin.buildingName, lotNumber: origin.lotNumber ?? undefined, status: 'placed' }),
+    },
   });
 }
 
@@ -72,10 +76,10 @@ export function listOpenFlags(db, page) {
   const flags = db
     .selectFrom('paymentFlags')
     .leftJoin('payments', 'payments.id', 'paymentFlags.paymentId')
-    .leftJoin('holdings', 'holdings.id', 'payments.holdingId')
+    .leftJoin('ownerAccounts', 'ownerAccounts.id', 'payments.ownerAccountId')
     .leftJoin('buildings', 'buildings.id', 'payments.buildingId')
     .select(['paymentFlags.id', 'kind', 'paymentFlags.amountCents', 'intentId as processorIntentId', 'raisedAt'])
-    .select(['paymentId', OWNER_NAME.as('ownerName'), 'buildings.name as buildingName'])
+    .select(['paymentId', 'ownerAccounts.name as ownerName', 'buildings.name as buildingName'])
     .where('closedAt', 'is', null);
   return paginate(flags, page, { by: ['raisedAt', 'paymentFlags.id'] });
 }

@@ -1,10 +1,13 @@
 // What Stripe says of an intent becomes the status of calls and payments here, and nowhere else. Each step looks at the
 // attempt's stored status under a lock, so that hearing a thing twice, late or out of order changes nothing.
 import { sql } from 'kysely';
+import uniq from 'lodash/uniq.js';
 import { totalOf } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
-import { anyOf } from '#server/db/anyOf.js';
-import { detachAttempt, idsOf, lockCalls, moveCalls } from '#server/features/money/calls/status.js';
+import { lockBuildings } from '#server/features/buildings/index.js';
+import { detachAttempt, idsOf, moveCalls } from '#server/features/money/calls/status.js';
+import { postReceipts } from '#server/features/money/ledger/post.js';
+import { settleAccounts } from '#server/features/money/ledger/settle.js';
 import { raiseFlag } from './flags.js';
 
 /** @import { Selectable } from 'kysely' */
@@ -16,30 +19,29 @@ import { raiseFlag } from './flags.js';
 /** @typedef {NonNullable<Awaited<ReturnType<typeof lockAttempt>>>} LockedAttempt */
 
 /**
- * An attempt's payments and their calls never change, so they can be read before the calls are locked.
  * @param {Db} trx
  * @param {'id' | 'intentId'} column
  * @param {string} value
  */
 async function lockAttempt(trx, column, value) {
   const named = trx.selectFrom('cardAttempts').where(column, '=', value);
-  const payments = await trx
-    .selectFrom('payments')
-    .select(['id', 'callId', 'amountCents'])
-    .where('groupId', '=', named.select('id'))
-    .orderBy('callId')
-    .execute();
-  if (payments.length === 0) return undefined;
-  const calls = await lockCalls(
-    trx,
-    payments.map((payment) => payment.callId),
-  );
+  const parts = trx.selectFrom('payments').where('groupId', '=', named.select('id'));
+  const buildings = await lockBuildings(trx, parts.select('buildingId'));
+  if (buildings.length === 0) return undefined;
   const attempt = await named.selectAll().forNoKeyUpdate().executeTakeFirstOrThrow();
-  return { ...attempt, payments, calls };
+  const payments = await parts.select(['id', 'callId', 'ownerAccountId', 'amountCents']).orderBy('callId').execute();
+  return { ...attempt, payments };
 }
 
-/** @param {Db} trx @param {LockedAttempt} attempt @param {'succeeded' | 'cancelled'} status */
-async function close(trx, { id }, status) {
+/**
+ * The credit that the attempt held is free again, for its calls first if the card has paid the rest of them.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {LockedAttempt} attempt
+ * @param {'succeeded' | 'cancelled'} status
+ * @param {LockedAttempt['payments']} [arrived]
+ */
+async function close(trx, portal, { id, payments }, status, arrived) {
   await trx.updateTable('cardAttempts').set({ status }).where('id', '=', id).execute();
   await trx
     .updateTable('payments')
@@ -48,39 +50,35 @@ async function close(trx, { id }, status) {
     .where('status', '=', 'pending')
     .execute();
   await detachAttempt(trx, id);
+  return settleAccounts(trx, portal, uniq(payments.map(({ ownerAccountId }) => ownerAccountId)), { arrived });
 }
 
 /** @param {Db} trx @param {LockedAttempt} attempt @param {Decline} decline */
-async function recordDecline(trx, { id, calls }, decline) {
+async function recordDecline(trx, { id }, decline) {
+  const calls = await trx.selectFrom('calls').select('id').where('attemptId', '=', id).execute();
   await trx.updateTable('payments').set({ status: 'failed', decline }).where('groupId', '=', id).execute();
-  await moveCalls(trx, idsOf(calls.filter((call) => call.attemptId === id)), 'failed', { decline });
+  await moveCalls(trx, idsOf(calls), 'failed', { decline });
 }
 
 /** @param {Db} trx @param {Portal} portal @param {LockedAttempt} attempt @param {Intent} intent */
 async function recordSuccess(trx, portal, attempt, intent) {
   const source = { stripeId: intent.id, intentId: intent.id };
   if (intent.receivedCents !== attempt.amountCents || intent.currency !== 'eur') {
-    await close(trx, attempt, 'succeeded');
+    await close(trx, portal, attempt, 'succeeded');
     const paymentId = attempt.payments[0].id;
     return raiseFlag(trx, portal, { ...source, kind: 'unmatched', amountCents: intent.receivedCents, paymentId });
   }
 
-  const paidAt = portal.now();
-  const paidIds = await moveCalls(trx, idsOf(attempt.calls), 'paid', { paidAt });
+  // The money is recorded for what it is, whatever has become of its calls since the sheet was opened.
   await trx
     .updateTable('payments')
-    .set({
-      status: 'succeeded',
-      decline: null,
-      date: parisDateOf(paidAt),
-      isSurplus: sql`not call_id = ${anyOf(paidIds)}`,
-    })
+    .set({ status: 'succeeded', decline: null, date: parisDateOf(portal.now()), callId: null, holdingId: null })
     .where('groupId', '=', attempt.id)
     .execute();
-  // Last, so that no payment is written twice: that would lock its payer, whose deletion may be waiting for this.
-  await close(trx, attempt, 'succeeded');
+  await postReceipts(trx, sql`group_id = ${attempt.id}`);
+  const paidIds = await close(trx, portal, attempt, 'succeeded', attempt.payments);
 
-  const surplus = attempt.payments.filter((payment) => !paidIds.includes(payment.callId));
+  const surplus = attempt.payments.filter(({ callId }) => !paidIds.some((id) => id === callId));
   if (surplus.length === 0) return;
   await raiseFlag(trx, portal, { ...source, kind: 'surplus', amountCents: totalOf(surplus), paymentId: surplus[0].id });
 }
@@ -102,7 +100,7 @@ export const applyIntent = (portal, intent) =>
       return recordSuccess(trx, portal, attempt, intent);
     if (attempt.status !== 'open') return;
     if (intent.decline) await recordDecline(trx, attempt, intent.decline);
-    if (intent.status === 'cancelled') await close(trx, attempt, 'cancelled');
+    if (intent.status === 'cancelled') await close(trx, portal, attempt, 'cancelled');
   });
 
 /**
@@ -115,7 +113,7 @@ export const giveUpAttempt = (portal, { id, intentId }) =>
   portal.db.transaction().execute(async (trx) => {
     const attempt = await lockAttempt(trx, 'id', id);
     if (attempt?.status !== 'open' || attempt.intentId !== intentId) return;
-    await close(trx, attempt, 'cancelled');
+    await close(trx, portal, attempt, 'cancelled');
     if (!intentId) return;
     const flag = { stripeId: intentId, intentId, amountCents: attempt.amountCents, paymentId: attempt.payments[0].id };
     await raiseFlag(trx, portal, { ...flag, kind: 'unverified' });

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import groupBy from 'lodash/groupBy.js';
 import { totalOf, transferReference } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { cardRefusal } from '#domain/payments.js';
+import { callTakingCredit } from '#domain/settlement.js';
 import { acceptsCards, findCall } from '#server/features/money/calls/queries.js';
 import {
   assertOneBuilding,
@@ -10,7 +12,9 @@ import {
   lockVisibleCalls,
   moveCalls,
 } from '#server/features/money/calls/status.js';
+import { findFreeCredit } from '#server/features/money/ledger/settle.js';
 import { ApiError } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 import { asRefusal, cancelAttempts, withoutOpenAttempts } from './attempts.js';
 import { giveUpAttempt } from './outcomes.js';
 
@@ -34,42 +38,66 @@ const findPayee = (db, [{ buildingId }]) =>
     .where('id', '=', buildingId)
     .executeTakeFirstOrThrow();
 
-/** The part of a payment row that comes from its call. @param {LockedCall} call */
-export const paymentOf = ({ id, holdingId, buildingId, amountCents }) => ({
-  callId: id,
-  holdingId,
-  buildingId,
-  amountCents,
-});
+/**
+ * What the card is to pay of each call. A member's credit comes off, and is held until the attempt closes.
+ * @param {Db} trx
+ * @param {SignedInUser} user
+ * @param {LockedCall[]} calls
+ */
+async function partsToCharge(trx, user, calls) {
+  const memberships = await trx
+    .selectFrom('accountMembers')
+    .select('ownerAccountId')
+    .where('userId', '=', user.id)
+    .execute();
+  const heldByCall = new Map();
+  for (const [accountId, own] of Object.entries(groupBy(calls, 'ownerAccountId'))) {
+    if (!memberships.some(({ ownerAccountId }) => ownerAccountId === accountId)) continue;
+    const creditCents = await findFreeCredit(trx, accountId);
+    heldByCall.set(callTakingCredit(own, creditCents)?.id, creditCents);
+  }
+  return calls.map(({ id, ownerAccountId, holdingId, buildingId, amountCents }) => {
+    const heldCents = heldByCall.get(id) ?? 0;
+    return { callId: id, ownerAccountId, holdingId, buildingId, amountCents: amountCents - heldCents, heldCents };
+  });
+}
 
 /**
  * Reserves the calls for a new attempt. Of several simultaneous requests, one gets through.
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {string[]} callIds
+ * @param {{ amountCents?: number }} [seen]
  */
-function claimCalls(portal, user, callIds) {
+function claimCalls(portal, user, callIds, seen) {
   /** @param {Db} trx */
   async function lock(trx) {
     const calls = await lockVisibleCalls(trx, user, callIds);
     assertOneBuilding(calls);
     assertPayable(calls);
     const payee = await findPayee(trx, calls);
-    const refusal = cardRefusal({ acceptsCards: acceptsCards(portal, payee), amountCents: totalOf(calls) });
+    const amountCents = totalOf(await partsToCharge(trx, user, calls));
+    const refusal = cardRefusal({ acceptsCards: acceptsCards(portal, payee), amountCents });
     if (refusal) throw new ApiError(409, refusal, CARD_REFUSALS[refusal]);
     return calls;
   }
 
   return withoutOpenAttempts(portal, lock, async (trx, calls) => {
     const createdAt = portal.now();
-    const attempt = { id: randomUUID(), userId: user.id, amountCents: totalOf(calls), createdAt, checkedAt: createdAt };
+    const parts = await partsToCharge(trx, user, calls);
+    // A card is never charged another amount than its owner was shown.
+    assertAsSeen({ amountCents: totalOf(parts) }, seen, { code: 'amount_changed' });
+    const attempt = { id: randomUUID(), userId: user.id, amountCents: totalOf(parts), createdAt, checkedAt: createdAt };
     await trx.insertInto('cardAttempts').values(attempt).execute();
     await moveCalls(trx, idsOf(calls), 'processing', { attemptId: attempt.id });
+    for (const { callId, heldCents } of parts.filter((part) => part.heldCents > 0)) {
+      await trx.updateTable('calls').set({ heldCents }).where('id', '=', callId).execute();
+    }
 
     const shared = { groupId: attempt.id, userId: user.id, date: parisDateOf(createdAt), createdAt };
     const payments = await trx
       .insertInto('payments')
-      .values(calls.map((call) => ({ ...paymentOf(call), ...shared, method: 'card', status: 'pending' })))
+      .values(parts.map(({ heldCents, ...part }) => ({ ...part, ...shared, method: 'card', status: 'pending' })))
       .returning(['id', 'callId'])
       .execute();
     return { attempt, payments, payee: await findPayee(trx, calls) };
@@ -97,11 +125,12 @@ const attachIntent = (db, attemptId, intentId) =>
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {string[]} requestedIds The first is the call whose payment is named in the reply.
+ * @param {{ amountCents?: number }} [seen]
  */
-export async function startCardPayment(portal, user, requestedIds) {
-  const { attempt, payments, payee } = await claimCalls(portal, user, requestedIds);
+export async function startCardPayment(portal, user, requestedIds, seen) {
+  const { attempt, payments, payee } = await claimCalls(portal, user, requestedIds, seen);
   const stripe = /** @type {StripeGateway} */ (portal.stripe);
-  const callIds = payments.map((payment) => payment.callId);
+  const callIds = payments.flatMap((payment) => payment.callId ?? []);
 
   const intent = await stripe
     .createIntent({

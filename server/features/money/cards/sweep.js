@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import { isAttemptExpired } from '#domain/payments.js';
+import { moneyVisibleTo } from '#server/features/money/visibility.js';
 import { asRefusal, cancelAttempt, refreshAttempt } from './attempts.js';
 
 /** @import { Portal } from '#server/portal.js' */
@@ -11,12 +12,12 @@ const ATTEMPTS_PER_SWEEP = 500;
 const ATTEMPTS_AT_ONCE = 5;
 
 /**
- * After a sale, an unlinking or a deletion, nobody can release the attempt.
+ * After an unlinking or a deletion, nobody can release the attempt.
  * @type {import('kysely').RawBuilder<boolean>}
  */
 const hasPayerLeft = sql`exists (
-  select from payments where payments.group_id = card_attempts.id and not exists (
-    select from holding_owners where holding_id = payments.holding_id and user_id = payments.user_id))`;
+  select from payments where payments.group_id = card_attempts.id
+    and ${moneyVisibleTo({ id: sql`payments.user_id`, role: 'coowner' }, 'payments')} is not true)`;
 
 /**
  * An attempt dated by a clock that ran ahead would not be swept, nor expire, until that date came round again.

@@ -15,7 +15,7 @@ function conditionsOf({ from, to, buildingId }) {
   const inBuilding = buildingId ? sql`payments.building_id = ${buildingId}` : sql.lit(true);
   return {
     received: sql`${inBuilding} and ${WAS_RECEIVED} and payments.date between ${from} and ${to}`,
-    reversed: sql`${inBuilding}
+    reversed: sql`${inBuilding} and ${WAS_RECEIVED}
       and payments.reversed_at >= ${parisInstant(from)} and payments.reversed_at < ${parisInstant(addDays(to, 1))}`,
   };
 }
@@ -58,16 +58,16 @@ export async function* periodRows(db, t, period) {
   const describe = (payment) => [
     payment.buildingName,
     payment.ownerName,
-    t('payments.lot', { number: payment.lotNumber }),
+    payment.lotNumber && t('payments.lot', { number: payment.lotNumber }),
     payment.label,
-    callReference(payment.callId),
+    payment.callId && callReference(payment.callId),
     t(`payments.methods.${payment.method}`),
     payment.reference && t('payments.reference', { reference: payment.reference }),
   ];
 
   const { received, reversed } = conditionsOf(period);
   for await (const payment of readAll(selectDetails(db).where(received), IN_ORDER)) {
-    const note = payment.isSurplus ? t('payments.surplus') : payment.note;
+    const note = payment.note ?? (payment.callId ? null : t('payments.surplus'));
     yield [
       dateCell(payment.date),
       ...describe(payment),

@@ -1,10 +1,13 @@
 import { sql } from 'kysely';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { callReference, isUnpaid, totalOf } from '#domain/calls.js';
 import { isAttemptExpired } from '#domain/payments.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingVisibleTo, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
+import { isOfLot } from '#server/features/buildings/index.js';
 import { staffActionFor, staffName } from '#server/features/money/calls/queries.js';
 import { idsOf } from '#server/features/money/calls/status.js';
+import { moneyVisibleTo } from '#server/features/money/visibility.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 
@@ -15,26 +18,29 @@ import { paginate } from '#server/http/paging.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /** Money that arrived, even if it has been reversed since. */
-export const WAS_RECEIVED = /** @type {RawBuilder<boolean>} */ (sql`payments.status in ('succeeded', 'reversed')`);
+export const WAS_RECEIVED = /** @type {RawBuilder<boolean>} */ (
+  sql`payments.status in ('succeeded', 'reversed') and payments.method <> 'credit'`
+);
 export const IN_ORDER = ['payments.date', 'payments.createdAt', 'payments.id'];
 
 /** @param {Db} db */
 export const selectDetails = (db) =>
   db
     .selectFrom('payments')
-    .innerJoin('calls', 'calls.id', 'payments.callId')
-    .innerJoin('holdings', 'holdings.id', 'payments.holdingId')
-    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'payments.ownerAccountId')
+    .leftJoin('calls', 'calls.id', 'payments.callId')
+    .leftJoin('holdings', 'holdings.id', 'payments.holdingId')
+    .leftJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'payments.buildingId')
     .leftJoin('cardAttempts', 'cardAttempts.id', 'payments.groupId')
     .selectAll('payments')
     .select(['cardAttempts.status as attemptStatus', 'cardAttempts.checkedAt'])
-    .select(['calls.status as callStatus', 'calls.holdingId as callHoldingId'])
+    .select(['calls.status as callStatus', 'calls.ownerAccountId as callAccountId', 'calls.amountCents as callCents'])
     .select([
       staffName('payments.recordedBy').as('recordedByName'),
       staffName('payments.reversedBy').as('reversedByName'),
     ])
-    .select(['calls.label', 'holdings.lotId', OWNER_NAME.as('ownerName'), 'lots.number as lotNumber'])
+    .select(['calls.label', 'holdings.lotId', 'ownerAccounts.name as ownerName', 'lots.number as lotNumber'])
     .select(['buildings.name as buildingName', 'buildings.address as buildingAddress']);
 
 /** @param {SignedInUser} user @param {InferResult<ReturnType<typeof selectDetails>>[number]} row */
@@ -45,7 +51,9 @@ function toPayment(user, row) {
     processorIntentId: isCard ? row.reference : null,
     decline: row.userId === user.id ? row.decline : null,
     isUnderWay: row.attemptStatus === 'open',
-    callReference: callReference(row.callId),
+    callReference: row.callId && callReference(row.callId),
+    isSurplus: row.status === 'succeeded' && !row.callId && !row.refundId,
+    isRefunded: row.refundId !== null,
     recording: staffActionFor(user, { at: isCard ? null : row.createdAt, by: row.recordedByName, reason: row.note }),
     reversal: staffActionFor(user, { at: row.reversedAt, by: row.reversedByName, reason: row.reversalReason }),
   };
@@ -59,8 +67,11 @@ function toPayment(user, row) {
  */
 export async function listPayments({ db }, user, filters) {
   const { lotId, buildingId, from, to } = filters;
-  let query = db.selectFrom('payments').select('id').where(holdingVisibleTo(user, 'payments.holdingId'));
-  query = user.role === 'staff' ? query.where(WAS_RECEIVED) : query.where('status', '<>', sql.lit('cancelled'));
+  let query = db.selectFrom('payments').select('id').where(moneyVisibleTo(user, 'payments'));
+  query =
+    user.role === 'staff'
+      ? query.where(WAS_RECEIVED)
+      : query.where('status', '<>', sql.lit('cancelled')).where('method', '<>', 'credit');
   if (lotId) query = query.where(isOfLot('payments.holdingId', lotId));
   if (buildingId) query = query.where('buildingId', '=', buildingId);
   if (from) query = query.where('date', '>=', from);
@@ -78,7 +89,7 @@ export async function listPayments({ db }, user, filters) {
 export async function findReceipt({ db }, user, id) {
   const rows = await selectDetails(db)
     .where('payments.groupId', '=', db.selectFrom('payments').select('groupId').where('id', '=', id))
-    .where(holdingVisibleTo(user, 'payments.holdingId'))
+    .where(moneyVisibleTo(user, 'payments'))
     .orderBy('lots.position')
     .orderBy('calls.dueDate')
     .execute();
@@ -87,7 +98,10 @@ export async function findReceipt({ db }, user, id) {
   if (!payment) throw notFound('payment');
   const totalCents = totalOf(lines.filter((line) => line.status === payment.status));
   // A call that a sale has passed on is the buyer's to pay.
-  const dueCents = totalOf(lines.filter((line) => isUnpaid(line.callStatus) && line.callHoldingId === line.holdingId));
+  const owed = lines.filter(
+    (line) => line.callStatus && isUnpaid(line.callStatus) && line.callAccountId === line.ownerAccountId,
+  );
+  const dueCents = sumBy(uniqBy(owed, 'callId'), (line) => line.callCents ?? 0);
   const { attemptStatus, createdAt, checkedAt } = payment;
   const hasExpired = attemptStatus === 'cancelled' && !!checkedAt && isAttemptExpired(createdAt, checkedAt);
   return { payment, lines, totalCents, dueCents, hasExpired, buildingAddress: payment.buildingAddress };

@@ -37,7 +37,12 @@ export async function printReceipt(portal, user, paymentId) {
       { title: t('payments.columns.reference'), share: 0.25 },
       { title: t('payments.receipt.amount'), share: 0.19, align: 'right' },
     ],
-    paid.map((line) => [line.lotNumber, line.label, line.callReference, formatMoney(line.amountCents, locale)]),
+    paid.map((line) => [
+      line.lotNumber ?? '',
+      line.label ?? t(line.isRefunded ? 'payments.refunded' : 'payments.surplus'),
+      line.callReference ?? '',
+      formatMoney(line.amountCents, locale),
+    ]),
   );
   letter.paragraph(t('payments.receipt.reservation'));
 

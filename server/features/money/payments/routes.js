@@ -29,7 +29,7 @@ export function ownerRoutes(app, portal) {
         response: { 200: StartedPayment },
       },
     },
-    ({ user, params, body }) => startCardPayment(portal, user, [params.id, ...(body.callIds ?? [])]),
+    ({ user, params, body }) => startCardPayment(portal, user, [params.id, ...(body.callIds ?? [])], body.seen),
   );
 
   app.post(

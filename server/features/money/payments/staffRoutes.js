@@ -2,12 +2,14 @@ import { periodRules } from '#domain/payments.js';
 import { BatchWithdrawal, Call, Reason } from '#domain/schemas/calls.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import { Flag, Period, PeriodTotals, Receipt, RecordedPayment, Reversal } from '#domain/schemas/payments.js';
+import { withdrawBatch, withdrawCall } from '#server/features/money/calls/withdraw.js';
 import { closeFlag, listOpenFlags } from '#server/features/money/cards/flags.js';
+import { recordPayment } from '#server/features/money/ledger/receipts.js';
 import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';
 import { assertValid } from '#server/http/errors.js';
 import { textsIn } from '#server/texts/index.js';
-import { recordPayment, reversePayment, withdrawBatch, withdrawCall } from './moneyIn.js';
 import { periodRows, sumPeriod } from './period.js';
+import { reversePayment } from './reverse.js';
 
 /** @import { App } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */

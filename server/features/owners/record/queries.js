@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { selectOwnerAccounts } from '#server/features/buildings/index.js';
+import { selectAccountsWithFigures } from '#server/features/money/index.js';
 import { notFound } from '#server/http/errors.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -38,8 +38,8 @@ const survivorOf = (id) => sql`(
  * @param {Viewer} user
  * @param {string} id
  */
-export const getOwner = ({ db }, user, id) =>
-  selectOwnerAccounts(db, user)
+export const getOwner = (portal, user, id) =>
+  selectAccountsWithFigures(portal, user)
     .select(['addressee', 'ownerAccounts.address', 'email', 'phone', 'delivery', PEOPLE.as('people')])
     .$if(user.role === 'staff', (query) => query.select(['notes', LOTS.as('lots')]))
     .where('ownerAccounts.id', '=', survivorOf(id))

@@ -5,8 +5,8 @@ import { saleRules } from '#domain/sales.js';
 import { getStaffLot, insertOwnerAccounts, lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
 import { syncRoomMembers } from '#server/features/incidents/index.js';
 import {
-  handOverCalls,
   lockPassingCalls,
+  passToHolders,
   previewCallHandOver,
   withoutOpenAttempts,
 } from '#server/features/money/index.js';
@@ -87,7 +87,11 @@ export async function recordSale(portal, staffId, lotId, { id = randomUUID(), se
     await insertOwnerAccounts(trx, sold.buildingId, [{ id: ownerAccountId, name: sale.ownerName.trim() }]);
     await trx.insertInto('holdings').values({ id, lotId, ownerAccountId, startedOn: saleDate }).execute();
 
-    await handOverCalls(trx, calls, id);
+    await passToHolders(
+      trx,
+      portal,
+      calls.map((call) => call.id),
+    );
     await handOverTenants(trx, { fromHoldingId: sold.id, toHoldingId: id, saleDate });
     await trx.deleteFrom('holdingOwners').where('holdingId', '=', sold.id).execute();
     await revokeInvitationsOf(trx, [sold.id]);

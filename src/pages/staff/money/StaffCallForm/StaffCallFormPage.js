@@ -28,7 +28,7 @@ export default function StaffCallFormPage({ route }) {
   const { id, describeSaved } = useCreation((call) => ({
     summary: `${formatPlace(call)} · ${t('conflicts.due', { label: call.label, amount: formatMoney(call.amountCents), date: formatDate(call.dueDate) })}`,
     advice: t('conflicts.advice.call'),
-    page: ['StaffCalls', { lotId: call.lotId }],
+    page: ['StaffCalls', { lotId: call.lotId ?? undefined }],
   }));
   const [issueCall] = useIssueCallMutation();
 
@@ -36,7 +36,7 @@ export default function StaffCallFormPage({ route }) {
   async function submit(values) {
     const call = await issueCall({ id, ...toCall(values) }).unwrap();
     showToast(t('moneyIn.issue.done', { amount: formatMoney(call.amountCents) }));
-    replacePage('StaffCalls', { lotId: call.lotId });
+    replacePage('StaffCalls', { lotId: call.lotId ?? undefined });
   }
 
   return (

@@ -48,6 +48,7 @@ export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
     );
   }
 
+  const { lotId } = call;
   return (
     <Sheet isOpen title={call.label} onClose={onClose}>
       <StaleNotice query={query} />
@@ -62,7 +63,7 @@ export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
           />
         )}
         {!!withdrawal?.reason && <Fact label={t('moneyIn.reason')} value={withdrawal.reason} />}
-        <Row title={t('moneyIn.seeLot')} onPress={closeThen(() => openPage('StaffLot', { lotId: call.lotId }))} />
+        {lotId && <Row title={t('moneyIn.seeLot')} onPress={closeThen(() => openPage('StaffLot', { lotId }))} />}
       </View>
       {isUnpaid(call.status) && <Button label={t('moneyIn.record.open')} onPress={closeThen(() => onRecord(call))} />}
       {!!paymentId && (

@@ -1,0 +1,23 @@
+import { MAX_CALL_LABEL_LENGTH } from './calls.js';
+import { recordedPaymentRules } from './payments.js';
+
+/** @import { Rules } from './validation.js' */
+
+export const ENTRY_KINDS = /** @type {const} */ (['call', 'withdrawal', 'handOver', 'receipt', 'reversal', 'refund']);
+
+/** The owner reads it on their statement. @type {Rules[string]} */
+const reason = { presence: true, length: { maximum: MAX_CALL_LABEL_LENGTH } };
+/** @type {Rules[string]} */
+const amountCents = { presence: true, cents: true };
+
+/** @param {string} today @returns {Rules} */
+export const receiptRules = (today) => ({ amountCents, ...recordedPaymentRules(today) });
+
+/** @param {string} today @returns {Rules} */
+export const creditNoteRules = (today) => ({ amountCents, reason, date: recordedPaymentRules(today).date });
+
+/** @param {string} today @returns {Rules} */
+export const refundRules = (today) => ({ ...creditNoteRules(today), method: recordedPaymentRules(today).method });
+
+/** @type {Rules} */
+export const feeRules = { amountCents, reason, dueDate: { presence: true, calendarDate: true } };

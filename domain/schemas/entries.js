@@ -1,0 +1,52 @@
+import { Type } from 'typebox';
+import { ENTRY_KINDS } from '#domain/entries.js';
+import { MAX_CALLS_PER_PAYMENT, RECORDED_METHODS } from '#domain/payments.js';
+import { Call } from './calls.js';
+import { CalendarDate, Id, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { RecordedPayment } from './payments.js';
+
+/** @import { Static } from 'typebox' */
+
+export const Entry = Type.Object({
+  id: Id,
+  date: CalendarDate,
+  kind: OneOf(ENTRY_KINDS),
+  label: Type.String({ description: "In the reader's language." }),
+  amountCents: Type.Integer({ description: 'Owed is positive, and credit negative.' }),
+  balanceCents: Type.Integer({ description: 'The balance after it.' }),
+  lotNumber: Nullable(Type.String()),
+  callId: Nullable(Id),
+  paymentId: Nullable(Id),
+});
+/** @typedef {Static<typeof Entry>} Entry */
+
+export const EntryQuery = PageQuery({ from: Type.Optional(CalendarDate), to: Type.Optional(CalendarDate) });
+/** @typedef {Static<typeof EntryQuery>} EntryQuery */
+
+export const ReceiptDraft = Type.Object({
+  amountCents: Type.Integer(),
+  callIds: Type.Optional(
+    Type.Array(Id, { maxItems: MAX_CALLS_PER_PAYMENT, description: 'The calls that the payer named, if any.' }),
+  ),
+});
+/** @typedef {Static<typeof ReceiptDraft>} ReceiptDraft */
+
+export const NewReceipt = Type.Object({ ...RecordedPayment.properties, ...ReceiptDraft.properties });
+/** @typedef {Static<typeof NewReceipt>} NewReceipt */
+
+export const ReceiptPreview = Type.Object({
+  settled: Type.Array(Call, { description: "The calls that it would settle, with the account's credit." }),
+  creditCents: Type.Integer({ description: 'What would then wait as credit.' }),
+});
+/** @typedef {Static<typeof ReceiptPreview>} ReceiptPreview */
+
+const correction = { id: Type.Optional(Id), amountCents: Type.Integer(), reason: Text(1000) };
+
+export const NewCreditNote = Type.Object({ ...correction, date: Type.Optional(CalendarDate) });
+/** @typedef {Static<typeof NewCreditNote>} NewCreditNote */
+
+export const NewRefund = Type.Object({ ...NewCreditNote.properties, method: OneOf(RECORDED_METHODS) });
+/** @typedef {Static<typeof NewRefund>} NewRefund */
+
+export const NewFee = Type.Object({ ...correction, dueDate: Type.Optional(CalendarDate) });
+/** @typedef {Static<typeof NewFee>} NewFee */

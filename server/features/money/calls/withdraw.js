@@ -1,0 +1,72 @@
+import uniq from 'lodash/uniq.js';
+import { isUnpaid, reasonRules } from '#domain/calls.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
+import { postWithdrawals } from '#server/features/money/ledger/post.js';
+import { settleAccounts } from '#server/features/money/ledger/settle.js';
+import { notify, reviseDues } from '#server/features/notifications/index.js';
+import { ApiError, assertValid, notFound } from '#server/http/errors.js';
+import { findCall, selectDues } from './queries.js';
+import { assertUnsettled, idsOf, lockCallsWhere, lockVisibleCalls, moveCalls } from './status.js';
+import { IS_UNPAID } from './summary.js';
+
+/** @import { Db } from '#server/db/database.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
+/** @import { LockedCall } from './status.js' */
+
+/**
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {{ reason: string }} values
+ * @param {(trx: Db) => Promise<LockedCall[]>} lock
+ */
+function withdraw(portal, user, values, lock) {
+  assertValid(values, reasonRules);
+  return withoutOpenAttempts(portal, lock, async (trx, calls) => {
+    const withdrawn = await moveCalls(trx, idsOf(calls), 'cancelled', {
+      withdrawnAt: portal.now(),
+      withdrawnBy: user.id,
+      withdrawalReason: values.reason.trim(),
+    });
+    await postWithdrawals(trx, withdrawn, portal.now());
+    // Credit may have been waiting behind one of them.
+    await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
+    const dues = selectDues(trx).where('id', '=', anyOf(withdrawn));
+    await reviseDues(trx, { withdrawn: dues, unpaid: selectDues(trx).where(IS_UNPAID) });
+    await notify(trx, portal, {
+      kind: 'callWithdrawn',
+      to: { dues },
+      targetType: 'call',
+      params: { label: calls[0].label },
+    });
+    return { withdrawnCount: withdrawn.length, paidCount: calls.filter((call) => call.status === 'paid').length };
+  });
+}
+
+/** @param {Portal} portal @param {SignedInUser} user @param {string} id @param {{ reason: string }} values */
+export async function withdrawCall(portal, user, id, values) {
+  await withdraw(portal, user, values, async (trx) => {
+    const calls = await lockVisibleCalls(trx, user, [id]);
+    assertUnsettled(calls);
+    return calls;
+  });
+  return findCall(portal, user, id);
+}
+
+/**
+ * Withdraws a batch's unpaid calls. The paid ones stay paid, and are counted so that staff can deal with them.
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {string} batchId
+ * @param {{ reason: string }} values
+ */
+export const withdrawBatch = (portal, user, batchId, values) =>
+  withdraw(portal, user, values, async (trx) => {
+    const calls = await lockCallsWhere(trx, (eb) => eb('batchId', '=', batchId));
+    if (calls.length === 0) throw notFound('batch');
+    if (!calls.some((call) => isUnpaid(call.status))) {
+      throw new ApiError(409, 'nothing_to_withdraw', 'Every call of this batch is already paid or withdrawn.');
+    }
+    return calls;
+  });

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import sortBy from 'lodash/sortBy.js';
+import { totalOf } from '#domain/calls.js';
+import { parisDateOf } from '#domain/dates.js';
+import { receiptRules } from '#domain/entries.js';
+import { recordedPaymentRules } from '#domain/payments.js';
+import { callsSettledBy } from '#domain/settlement.js';
+import { lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
+import { describeCalls } from '#server/features/money/calls/queries.js';
+import { assertOneBuilding, assertUnsettled, idsOf, lockVisibleCalls } from '#server/features/money/calls/status.js';
+import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
+import { findReceipt } from '#server/features/money/payments/queries.js';
+import { isAlreadyCreated } from '#server/http/createOnce.js';
+import { assertValid, notFound } from '#server/http/errors.js';
+import { findWaitingParts } from './parts.js';
+import { receive } from './receive.js';
+import { findUnpaidCalls, freeCreditOf } from './settle.js';
+
+/** @import { NewReceipt, ReceiptDraft } from '#domain/schemas/entries.js' */
+/** @import { RecordedPayment } from '#domain/schemas/payments.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { LockedCall } from '#server/features/money/calls/status.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/**
+ * @param {Portal} portal
+ * @param {SignedInUser} staff
+ * @param {Omit<RecordedPayment, 'callIds'> & { callIds?: string[] }} values
+ * @param {(trx: Db, named: LockedCall[]) => Promise<{ buildingId: string, parts: import('./receive.js').Arrival['parts'] }>} divide
+ */
+async function record(portal, staff, { id = randomUUID(), callIds = [], ...values }, divide) {
+  const { method, reference, note, date = parisDateOf(portal.now()) } = values;
+  let isRepeat = false;
+
+  /** @param {Db} trx */
+  async function lock(trx) {
+    const content = { ...values, callIds: callIds.toSorted() };
+    const read = () => findReceipt({ ...portal, db: trx }, staff, id);
+    const creation = { id, userId: staff.id, content, read };
+    isRepeat = await isAlreadyCreated(trx, { table: 'payments', creatorColumn: 'recordedBy', ...creation });
+    if (isRepeat) return [];
+    const named = await lockVisibleCalls(trx, staff, callIds);
+    assertOneBuilding(named);
+    assertUnsettled(named);
+    // Refuses what it must before any card sheet is cancelled.
+    await divide(trx, named);
+    return named;
+  }
+
+  await withoutOpenAttempts(portal, lock, async (trx, named) => {
+    if (isRepeat) return;
+    const { buildingId, parts } = await divide(trx, named);
+    const arrivals = [{ id, reference, note, parts }];
+    await receive(trx, portal, { buildingId, method, date, recordedBy: staff.id, arrivals, namedIds: idsOf(named) });
+  });
+  return findReceipt(portal, staff, id);
+}
+
+/** @param {LockedCall} call */
+const partFor = ({ id, ownerAccountId, amountCents }) => ({ callId: id, ownerAccountId, amountCents });
+
+/**
+ * Records a transfer or cheque for the total of these calls, which may be several owners'.
+ * @param {Portal} portal
+ * @param {SignedInUser} staff
+ * @param {RecordedPayment} values
+ */
+export function recordPayment(portal, staff, values) {
+  const today = parisDateOf(portal.now());
+  assertValid({ date: today, ...values }, recordedPaymentRules(today));
+  return record(portal, staff, values, async (_trx, calls) => ({
+    buildingId: calls[0].buildingId,
+    parts: calls.map(partFor),
+  }));
+}
+
+/**
+ * Records any amount on an owner's account.
+ * @param {Portal} portal
+ * @param {SignedInUser} staff
+ * @param {string} ownerAccountId
+ * @param {NewReceipt} receipt
+ */
+export function recordReceipt(portal, staff, ownerAccountId, receipt) {
+  const today = parisDateOf(portal.now());
+  assertValid({ date: today, ...receipt }, receiptRules(today));
+  const values = { ...receipt, ownerAccountId };
+  return record(portal, staff, values, async (trx, named) => {
+    const account = await lockOwnerAccount(trx, ownerAccountId);
+    if (named.some((call) => call.ownerAccountId !== account.id)) throw notFound('call of this owner');
+    // This money goes to the named calls before any earlier credit does, so that a bounce reopens those.
+    const parts = [];
+    let left = receipt.amountCents;
+    for (const call of sortBy(named, ['dueDate', 'amountCents', 'id'])) {
+      if (call.amountCents > left) continue;
+      parts.push(partFor(call));
+      left -= call.amountCents;
+    }
+    if (left > 0) parts.push({ ownerAccountId: account.id, amountCents: left });
+    return { buildingId: account.buildingId, parts };
+  });
+}
+
+/**
+ * @param {Portal} portal
+ * @param {SignedInUser} staff
+ * @param {string} accountId
+ * @param {ReceiptDraft} draft
+ */
+export async function previewReceipt(portal, staff, accountId, { amountCents, callIds = [] }) {
+  const { db } = portal;
+  assertValid({ amountCents }, { amountCents: receiptRules('').amountCents });
+  await requireOwnerAccount(db, staff, accountId);
+  const named = callIds.map((id) => id.toLowerCase());
+  // Recording cancels any card sheet that is open on a named call.
+  const unpaid = (await findUnpaidCalls(db, [accountId])).map((call) =>
+    named.includes(call.id) ? { ...call, status: 'open', attemptId: null, heldCents: 0 } : call,
+  );
+  const cents = amountCents + freeCreditOf(await findWaitingParts(db, [accountId]), unpaid);
+  const settled = callsSettledBy(cents, unpaid, named);
+  return { settled: await describeCalls(portal, staff, idsOf(settled)), creditCents: cents - totalOf(settled) };
+}

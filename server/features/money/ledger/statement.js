@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import { requireOwnerAccount } from '#server/features/buildings/index.js';
+import { paginate } from '#server/http/paging.js';
+import { textsIn } from '#server/texts/index.js';
+
+/** @import { RawBuilder, Selectable } from 'kysely' */
+/** @import { EntryQuery } from '#domain/schemas/entries.js' */
+/** @import { Locale } from '#domain/schemas/users.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { AccountEntriesTable } from '#server/db/tables/calls.js' */
+/** @import { SignedInUser } from '#server/http/fastify.js' */
+
+/**
+ * @param {Pick<Selectable<AccountEntriesTable>, 'kind' | 'label' | 'method' | 'amountCents'>} entry
+ * @param {Locale} locale
+ */
+export function wordEntry({ kind, label, method, amountCents }, locale) {
+  const t = textsIn(locale);
+  const context = method ?? (amountCents > 0 ? 'in' : 'out');
+  return t(`entries.${kind}`, { context, label, method: method && t(`payments.methods.${method}`) }).trim();
+}
+
+/** @type {RawBuilder<number>} */
+const RUNNING_BALANCE = sql`(sum(amount_cents) over (order by date, position))::bigint`;
+
+/** @type {RawBuilder<string | null>} */
+const LOT_NUMBER = sql`(
+  select number from calls join holdings on holdings.id = calls.holding_id join lots on lots.id = holdings.lot_id
+  where calls.id = entries.call_id)`;
+
+/** A call that was passed on is another owner's to open. @type {RawBuilder<string | null>} */
+const OWN_CALL_ID = sql`(select id from calls where id = entries.call_id and owner_account_id = entries.owner_account_id)`;
+
+/** A reversal opens a part that it took back. @type {RawBuilder<string | null>} */
+const PAYMENT_ID = sql`(
+  select id from payments where group_id = entries.group_id and owner_account_id = entries.owner_account_id
+  order by (status = 'reversed') = (entries.kind = 'reversal') desc, id limit 1)`;
+
+/**
+ * An account's entries, each with the balance after it.
+ * @param {Db} db
+ * @param {string} accountId
+ */
+function selectEntries(db, accountId) {
+  const all = db
+    .selectFrom('accountEntries')
+    .selectAll()
+    .select(RUNNING_BALANCE.as('balanceCents'))
+    .where('ownerAccountId', '=', accountId);
+  return db
+    .selectFrom(all.as('entries'))
+    .select(['id', 'date', 'kind', 'label', 'method', 'amountCents', 'balanceCents'])
+    .select([LOT_NUMBER.as('lotNumber'), OWN_CALL_ID.as('callId'), PAYMENT_ID.as('paymentId')]);
+}
+
+/**
+ * The latest first.
+ * @param {Db} db
+ * @param {SignedInUser} user
+ * @param {string} accountId
+ * @param {EntryQuery} filters
+ */
+export async function listEntries(db, user, accountId, { from, to, ...page }) {
+  await requireOwnerAccount(db, user, accountId);
+  let query = selectEntries(db, accountId);
+  if (from) query = query.where('date', '>=', from);
+  if (to) query = query.where('date', '<=', to);
+  const { items, next } = await paginate(query, page, { by: ['date', 'position'], direction: 'desc' });
+  return { items: items.map((entry) => ({ ...entry, label: wordEntry(entry, user.locale) })), next };
+}
+
+/**
+ * @param {{ db: Db }} portal
+ * @param {SignedInUser} staff
+ * @param {string} id Of an entry that exists.
+ */
+export async function findEntry({ db }, staff, id) {
+  const { ownerAccountId } = await db
+    .selectFrom('accountEntries')
+    .select('ownerAccountId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const entry = await selectEntries(db, ownerAccountId).where('id', '=', id).executeTakeFirstOrThrow();
+  return { ...entry, label: wordEntry(entry, staff.locale) };
+}

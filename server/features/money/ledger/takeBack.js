@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
+import uniq from 'lodash/uniq.js';
+import { totalOf } from '#domain/calls.js';
+import { parisDateOf } from '#domain/dates.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { passToHolders } from '#server/features/money/calls/handOver.js';
+import { insertAccountCalls } from '#server/features/money/calls/issue.js';
+import { idsOf, moveCalls } from '#server/features/money/calls/status.js';
+import { notify } from '#server/features/notifications/index.js';
+import { textsIn } from '#server/texts/index.js';
+import { freePartsOf } from './parts.js';
+import { postReversals } from './post.js';
+import { settleAccounts } from './settle.js';
+
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/**
+ * Takes parts of a payment out of their accounts, and tells the owners. The calls that they helped to pay are due again,
+ * and the other money on those calls is credit again. The caller holds the building's lock.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {string[]} paymentIds Those that have not succeeded are passed over.
+ * @param {{ reversedBy: string | null, reason: string }} reversal
+ * @returns {Promise<string[]>} The parts that it reversed.
+ */
+export async function takeBack(trx, portal, paymentIds, { reversedBy, reason }) {
+  const now = portal.now();
+  const parts = await trx
+    .updateTable('payments')
+    .set({ status: 'reversed', reversedAt: now, reversedBy, reversalReason: reason })
+    .where('id', '=', anyOf(paymentIds))
+    .where('status', '=', 'succeeded')
+    .returning(['id', 'callId', 'refundId', 'ownerAccountId', 'amountCents'])
+    .execute();
+  if (parts.length === 0) return [];
+  const [refunded, kept] = partition(parts, 'refundId');
+  await postReversals(trx, idsOf(kept), now);
+
+  // Money that was paid back and then bounced had settled no call, and needs one to be asked for.
+  await insertAccountCalls(trx, portal, {
+    kind: 'adjustment',
+    label: textsIn('fr')('entries.refundedAndReversed'),
+    dueDate: parisDateOf(now),
+    issuedBy: reversedBy,
+    calls: Object.entries(groupBy(refunded, 'ownerAccountId')).map(([ownerAccountId, own]) => ({
+      ownerAccountId,
+      amountCents: totalOf(own),
+    })),
+  });
+
+  const callIds = uniq(kept.flatMap(({ callId }) => callId ?? []));
+  await freePartsOf(trx, callIds);
+  await moveCalls(trx, callIds, 'open');
+  await passToHolders(trx, portal, callIds);
+  await settleAccounts(trx, portal, uniq(parts.map(({ ownerAccountId }) => ownerAccountId)));
+
+  // A call that a sale has passed on is no longer for the payer to open.
+  /** @type {import('kysely').RawBuilder<string | null>} */
+  const ownCallId = sql`(select id from calls where id = call_id and owner_account_id = payments.owner_account_id)`;
+  const dues = trx
+    .selectFrom('payments')
+    .select([ownCallId.as('callId'), 'holdingId', 'ownerAccountId', 'buildingId', 'amountCents'])
+    .where('id', '=', anyOf(idsOf(parts)));
+  await notify(trx, portal, {
+    kind: 'paymentReversed',
+    to: { dues },
+    targetType: 'payment',
+    targetId: parts[0].id,
+    params: {},
+  });
+  return idsOf(parts);
+}

@@ -1,0 +1,26 @@
+export const fr = {
+  call: '{{label}}',
+  withdrawal: 'Annulation : {{label}}',
+  handOver_in: 'Reprise avec le lot : {{label}}',
+  handOver_out: 'Transmis avec le lot : {{label}}',
+  receipt: '{{method}} {{label}}',
+  receipt_credit: '{{label}}',
+  reversal: 'Règlement annulé : {{method}} {{label}}',
+  reversal_credit: 'Annulation : {{label}}',
+  refund: 'Remboursement : {{label}}',
+  refundedAndReversed: 'Somme remboursée sur un règlement annulé',
+};
+
+/** @type {typeof fr} */
+export const en = {
+  call: '{{label}}',
+  withdrawal: 'Cancelled: {{label}}',
+  handOver_in: 'Taken over with the lot: {{label}}',
+  handOver_out: 'Passed on with the lot: {{label}}',
+  receipt: '{{method}} {{label}}',
+  receipt_credit: '{{label}}',
+  reversal: 'Payment reversed: {{method}} {{label}}',
+  reversal_credit: 'Cancelled: {{label}}',
+  refund: 'Refund: {{label}}',
+  refundedAndReversed: 'Sum refunded from a reversed payment',
+};

@@ -1,0 +1,22 @@
+const accountOf = ({ lot }) => `/owner-accounts/${lot.ownerAccountId}`;
+const reason = 'Geste commercial';
+
+const byStaff = (action, json) => ({
+  allow: 'staff',
+  async request(world) {
+    await world.staff.ok.post(`${accountOf(world)}/receipts`, { amountCents: 1000, method: 'cheque' });
+    return { path: `${accountOf(world)}/${action}`, json: { amountCents: 1000, ...json } };
+  },
+});
+
+export default {
+  'GET /owner-accounts/{id}/entries': {
+    allow: 'ownerAndStaff',
+    request: (world) => ({ path: `${accountOf(world)}/entries` }),
+  },
+  'POST /owner-accounts/{id}/receipts/preview': byStaff('receipts/preview'),
+  'POST /owner-accounts/{id}/receipts': byStaff('receipts', { method: 'transfer' }),
+  'POST /owner-accounts/{id}/credit-notes': byStaff('credit-notes', { reason }),
+  'POST /owner-accounts/{id}/refunds': byStaff('refunds', { reason, method: 'transfer' }),
+  'POST /owner-accounts/{id}/fees': byStaff('fees', { reason }),
+};

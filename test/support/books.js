@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { sql } from 'kysely';
+
+const UNPAID = sql`status in ('open', 'processing', 'failed')`;
+
+/** Each gives the rows that break one rule of the accounts. */
+const RULES = {
+  'the balance is the unpaid calls less the credit': sql`
+    select owner_account_id, sum(cents) from (
+      select owner_account_id, amount_cents as cents from account_entries
+      union all select owner_account_id, -amount_cents from calls where ${UNPAID}
+      union all select owner_account_id, amount_cents from payments
+        where status = 'succeeded' and call_id is null and refund_id is null
+    ) as sides group by 1 having sum(cents) <> 0`,
+  'a paid call is covered once and exactly, and no other holds money': sql`
+    select id, status from calls
+    where case when status = 'paid' then amount_cents else 0 end
+      <> (select coalesce(sum(amount_cents), 0) from payments where call_id = calls.id and status = 'succeeded')`,
+  'money pays the calls of its own account': sql`
+    select payments.id from payments join calls on calls.id = call_id
+    where payments.status = 'succeeded' and payments.owner_account_id <> calls.owner_account_id`,
+  'the parts of a payment add up to its entry': sql`
+    select group_id from (
+      select group_id, amount_cents as cents from account_entries where kind = 'receipt'
+      union all select group_id, amount_cents from payments where status in ('succeeded', 'reversed')
+    ) as sides group by 1 having sum(cents) <> 0`,
+  'a refund is covered exactly': sql`
+    select id from account_entries where kind = 'refund'
+      and amount_cents <> (select coalesce(sum(amount_cents), 0) from payments where refund_id = account_entries.id)`,
+  'an unpaid call is with the owner of its lot on its due date': sql`
+    select calls.id from calls join holdings on holdings.id = holding_id
+    where ${UNPAID} and (holdings.owner_account_id <> calls.owner_account_id or due_date >= ended_on or due_date < started_on)`,
+  'credit is held only by an open attempt': sql`select id from calls where held_cents > 0 and attempt_id is null`,
+};
+
+/** Fails if a cent was made, lost or used twice anywhere in the database. */
+export async function assertBooksAgree(db) {
+  for (const [rule, query] of Object.entries(RULES)) assert.deepEqual((await query.execute(db)).rows, [], rule);
+}
