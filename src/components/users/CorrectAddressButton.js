@@ -39,7 +39,7 @@ function AddressForm({ invitation: { id: replaces, email, role, lotIds }, onDone
         kind="email"
         autoFocus
         label={t('staff.invitations.email')}
-        hint={t('staff.invitations.correctHint', { email })}
+        hint={t('staff.invitations.correctHint')}
       />
     </Form>
   );
