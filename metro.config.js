@@ -10,8 +10,7 @@ const fileAt = (path) => join(ROOT, path);
  * packages are entered by a narrower door.
  */
 const WEB_ENTRIES = {
-  // Without its XML parser.
-  'react-native-svg': fileAt('node_modules/react-native-svg/lib/module/elements.web.js'),
+  'react-native-svg': fileAt('src/utils/webEntries/svg.js'),
   'react-i18next': fileAt('src/utils/webEntries/reactI18next.js'),
 };
 /** This file of the stack navigator imports all of react-native-web, for one export. */
