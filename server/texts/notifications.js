@@ -111,7 +111,6 @@ export const fr = {
   reason: FLAG_KIND_NAMES.fr,
   place: '{{buildingName}}, lot {{lotNumber}}',
   moment: '{{date}} à {{time}}',
-  timeFormat: 'H [h] mm',
   mail: {
     subject: '{{title}} – {{firmName}}',
     text: 'Bonjour,\n\n{{title}}\n{{body}}\n\nOuvrir dans votre espace :\n{{link}}\n\n{{firmName}}\nMerci de ne pas répondre à cet e-mail. Vous choisissez vos notifications dans votre profil.\n',
@@ -224,7 +223,6 @@ export const en = {
   reason: FLAG_KIND_NAMES.en,
   place: '{{buildingName}}, lot {{lotNumber}}',
   moment: '{{date}} at {{time}} (Paris time)',
-  timeFormat: 'HH:mm',
   mail: {
     subject: '{{title}} – {{firmName}}',
     text: 'Hello,\n\n{{title}}\n{{body}}\n\nOpen it in the portal:\n{{link}}\n\n{{firmName}}\nPlease do not reply to this e-mail. You choose your notifications in your profile.\n',

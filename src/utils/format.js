@@ -1,22 +1,11 @@
 import i18next from 'i18next';
-import moment from 'moment';
-// @ts-expect-error moment's locale files come without types.
-import 'moment/locale/fr';
-import { inParis } from '#domain/dates';
+import * as dates from '#domain/dateFormats';
 import { formatMoney as formatMoneyIn } from '#domain/money';
 import { GENERAL_KEY } from '#domain/shares';
 
 // Everything here is in the current language, and in Paris time. Callers redraw on a change of language through `useTranslation`.
 
-const PATTERNS = {
-  fr: { date: 'Do MMMM YYYY', shortDate: 'DD/MM/YYYY', time: 'H[\u00a0h\u00a0]mm' },
-  en: { date: 'D MMMM YYYY', shortDate: 'D MMM YYYY', time: 'HH:mm' },
-};
-const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const KILOBYTE = 1024;
-
-// Loading a locale makes it moment's default, which domain/ does not expect.
-moment.locale('en');
 
 const language = () => (i18next.language === 'en' ? 'en' : 'fr');
 
@@ -26,25 +15,20 @@ export const widenGaps = (/** @type {string} */ figures) => figures.replaceAll('
 /** Keeps a date or a phone number on one line. */
 export const unbroken = (/** @type {string} */ text) => text.replaceAll(' ', '\u00a0');
 
-/** @typedef {string | Date} When A calendar date or a wall clock's 'YYYY-MM-DDTHH:mm', which never shift, or an instant. */
+/** @typedef {dates.When} When */
 
-/**
- * @param {When} when
- * @param {string} pattern In moment's notation.
- */
-export function formatWhen(when, pattern) {
-  const hasNoZone = typeof when === 'string' && when.length <= WALL_CLOCK_LENGTH;
-  return (hasNoZone ? moment.utc(when) : inParis(when)).locale(language()).format(pattern);
-}
+/** @param {When} when @param {string} pattern In moment's notation. */
+export const formatWhen = (when, pattern) => dates.formatWhen(when, pattern, language());
 
 /** 5 janvier 2027 */
-export const formatDate = (/** @type {When} */ when) => formatWhen(when, PATTERNS[language()].date);
+export const formatDate = (/** @type {When} */ when) => dates.formatDay(when, language());
 
 /** 05/01/2027, for tables */
-export const formatShortDate = (/** @type {When} */ when) => formatWhen(when, PATTERNS[language()].shortDate);
+export const formatShortDate = (/** @type {When} */ when) =>
+  formatWhen(when, dates.DATE_PATTERNS[language()].shortDate);
 
 /** 18 h 30 */
-export const formatTime = (/** @type {When} */ when) => formatWhen(when, PATTERNS[language()].time);
+export const formatTime = (/** @type {When} */ when) => dates.formatTime(when, language());
 
 /** 5 janvier 2027 à 18 h 30 */
 export const formatDateTime = (/** @type {When} */ when) =>

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import { inParis } from '#domain/dates.js';
+import { formatDay, formatTime } from '#domain/dateFormats.js';
 import { formatMoney } from '#domain/money.js';
-import { formatDay } from '#server/texts/dates.js';
 import { textsIn } from '#server/texts/index.js';
 
 /** @import { Locale } from '#domain/schemas/users.js' */
@@ -29,7 +28,7 @@ export function writeNotice({ kind, params, senderName: sender }, locale) {
   const momentOf = (/** @type {string} */ instant) =>
     t('notifications.moment', {
       date: formatDay(instant, locale),
-      time: inParis(instant).format(t('notifications.timeFormat')),
+      time: formatTime(instant, locale),
     });
   const place = lotNumber ? t('notifications.place', { replace: params }) : buildingName;
   const words = CODED_PARAMS.filter((name) => name in params).map((name) => [

@@ -7,7 +7,7 @@ import home from './home';
 
 const PLURAL_SUFFIX = /(_ordinal)?_(zero|one|two|few|many|other)$/;
 /** Answers that only Stripe and Rocket.Chat ever read. */
-const WEBHOOK_CODES = /webhook|signature/;
+const WEBHOOK_CODES = /webhook|signature|thin_event/;
 
 const flatten = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, text]) =>
