@@ -26,3 +26,8 @@ export const FLAG_KIND_NAMES = {
     surplus: 'Money received for a call already settled',
   },
 };
+
+export const NATURE_NAMES = {
+  fr: { budget: 'Budget courant', works: 'Travaux', worksFund: 'Fonds de travaux', advance: 'Avance', other: 'Autre' },
+  en: { budget: 'Running budget', works: 'Works', worksFund: 'Works fund', advance: 'Advance', other: 'Other' },
+};

@@ -74,7 +74,7 @@ check('a corrected batch, a second sale and a late answer are refused, and the r
   await app.tap('Voir la répartition');
   await app.tap(/^Émettre/);
   await app.see('Toiture : 90 000,00 €');
-  await app.see('retirez cet appel');
+  await app.see('annulez cet appel');
 
   await app.openLink(`staff/lots/${lotId}/sale`);
   await app.type('Nom de l’acquéreur', 'Zoé Exemple');

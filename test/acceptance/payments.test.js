@@ -164,10 +164,10 @@ check('staff see a refund made in Stripe, export the period, and withdraw a batc
     lines: [{ label: '', key: 'general', amountCents: 90_000 }],
   });
   await app.openLink(`staff/call-batches/${batch.id}`);
-  await app.tap('Retirer toute cette émission');
+  await app.tap('Annuler toute cette émission');
   await app.type('Motif', 'Montant erroné');
-  await app.tap('Retirer les appels');
-  await app.see('1 appel retiré');
+  await app.tap('Annuler les appels');
+  await app.see('1 appel annulé');
   expect(await statuses()).toEqual(['cancelled', 'paid']);
 });
 
@@ -271,7 +271,7 @@ check('a withdrawn batch that keeps a paid call does not read as settled', async
   await recordCheque((await owner.ok.get('/calls')).items);
   await server.staff.ok.post(`/call-batches/${batchId}/withdraw`, { reason: 'Erreur' });
   const app = await openApp({ as: server.staff.user.email, path: 'staff/call-batches' });
-  await app.see('Retiré, sauf 100,00 € payés');
+  await app.see('Annulé, sauf 100,00 € payés');
   await app.notSee('Soldé');
 });
 

@@ -8,7 +8,7 @@ const seeSplit = (app) => app.tap(/Voir la répartition|See the split/);
 export default [
   { name: 'call-batches', as: 'manager', path: 'staff/call-batches' },
   { name: 'call-batch', ...batch },
-  { name: 'call-batch-withdraw', ...batch, steps: (app) => app.tap(/Retirer toute|Withdraw this whole/) },
+  { name: 'call-batch-withdraw', ...batch, steps: (app) => app.tap(/Annuler toute|Cancel this whole/) },
   { name: 'call-batch-form', ...form },
   { name: 'call-batch-form-errors', ...form, steps: seeSplit },
   {

@@ -30,7 +30,7 @@ export async function runCardOutcomes({ server, openApp }, inSheet) {
     await enterCard(TEST_CARDS.succeeds);
   });
   await app.see('Votre carte n’a pas été débitée');
-  await app.see('Un appel concerné a été réglé autrement, ou retiré. Il reste 12,50 € à régler');
+  await app.see('Un appel concerné a été réglé autrement, ou annulé. Il reste 12,50 € à régler');
   await app.notSee('Paiement reçu');
   await app.tap('Voir le nouveau total');
 

@@ -25,7 +25,7 @@ export default {
       sale: 'Vendu à {{name}} le {{date}}.',
       advice: {
         attachment: 'Pour le corriger, fermez ce formulaire, retirez ce document et joignez le bon.',
-        call: 'Pour le corriger, retirez cet appel, puis revenez ici émettre le bon.',
+        call: 'Pour le corriger, annulez cet appel, puis revenez ici émettre le bon.',
         delivery: 'Pour le corriger, retirez ce document ci-dessus, puis envoyez le bon.',
         document: 'Pour le corriger, retirez ce document, puis revenez ici publier le bon.',
         invitation: 'Pour la corriger, révoquez cette invitation, puis envoyez-en une nouvelle.',
@@ -62,7 +62,7 @@ export default {
       sale: 'Sold to {{name}} on {{date}}.',
       advice: {
         attachment: 'To correct it, close this form, withdraw that document and attach the right one.',
-        call: 'To correct it, withdraw that call, then come back here to issue the right one.',
+        call: 'To correct it, cancel that call, then come back here to issue the right one.',
         delivery: 'To correct it, withdraw that document above, then send the right one.',
         document: 'To correct it, withdraw that document, then come back here to publish the right one.',
         invitation: 'To correct it, revoke that invitation, then send a new one.',

@@ -10,13 +10,14 @@ import { DateField } from '#src/components/form/DateField';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
 import { useCreation } from '#src/components/form/useCreation';
+import { NatureField } from '#src/components/money/NatureField';
 import { Screen } from '#src/components/page/Screen';
 import { useIssueCallMutation } from '#src/redux/money/calls';
 import { formatDate, formatMoney } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 import { useExits } from '#src/utils/navigation';
 
-/** @typedef {{ lotId: string, label: string, amountCents: string, dueDate: string }} Values */
+/** @typedef {{ lotId: string, label: string, amountCents: string, nature: import('#domain/schemas/calls').Call['nature'], dueDate: string }} Values */
 
 /** An amount that cannot be read counts as zero, which the rules refuse. @param {Values} values */
 const toCall = (values) => ({ ...values, amountCents: parseAmount(values.amountCents ?? '') ?? 0 });
@@ -43,7 +44,7 @@ export default function StaffCallFormPage({ route }) {
     <Screen title={t('staff.terms.lotCall')}>
       <Text color="secondary">{t('moneyIn.issue.intro')}</Text>
       <Form
-        initialValues={{ lotId: route.params.lotId }}
+        initialValues={{ lotId: route.params.lotId, nature: 'other' }}
         validate={(/** @type {Values} */ values) => checkFields(toCall(values), callRules)}
         onSubmit={submit}
         describeSaved={describeSaved}
@@ -57,6 +58,7 @@ export default function StaffCallFormPage({ route }) {
           limit={MAX_CALL_LABEL_LENGTH}
         />
         <AmountField name="amountCents" label={t('staff.terms.amount')} />
+        <NatureField name="nature" label={t('callBatches.nature')} />
         <DateField name="dueDate" label={t('staff.terms.dueDate')} />
       </Form>
     </Screen>
