@@ -12,6 +12,13 @@ export { selectUnpaidDues } from './calls/queries.js';
 export { lockPassingCalls, previewCallHandOver } from './calls/sale.js';
 export { balanceOfHolding } from './calls/summary.js';
 export { withoutOpenAttempts } from './cards/attempts.js';
+export {
+  findAccountsWithEntries,
+  findBalances,
+  hasMovedSince,
+  postDifferences,
+  reverseDifferences,
+} from './ledger/differences.js';
 export { mergeMoney } from './ledger/merge.js';
 export { selectAccountsWithFigures, selectOwnStandings } from './ledger/standing.js';
 export { countOpenFlags } from './payments/summary.js';

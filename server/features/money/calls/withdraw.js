@@ -16,6 +16,33 @@ import { IS_UNPAID } from './summary.js';
 /** @import { LockedCall } from './status.js' */
 
 /**
+ * Cancels those of the locked calls that are unpaid, and tells their owners. None may have an open attempt.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {LockedCall[]} calls Of one label.
+ * @param {{ withdrawnBy: string, reason: string, date?: string }} withdrawal Dated today by default.
+ */
+export async function cancelCalls(trx, portal, calls, { withdrawnBy, reason, date }) {
+  const withdrawn = await moveCalls(trx, idsOf(calls), 'cancelled', {
+    withdrawnAt: portal.now(),
+    withdrawnBy,
+    withdrawalReason: reason,
+  });
+  await postWithdrawals(trx, withdrawn, portal.now(), date);
+  // Credit may have been waiting behind one of them.
+  await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
+  const dues = selectDues(trx).where('id', '=', anyOf(withdrawn));
+  await reviseDues(trx, { withdrawn: dues, unpaid: selectDues(trx).where(IS_UNPAID) });
+  await notify(trx, portal, {
+    kind: 'callWithdrawn',
+    to: { dues },
+    targetType: 'call',
+    params: { label: calls[0].label },
+  });
+  return withdrawn;
+}
+
+/**
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {{ reason: string }} values
@@ -24,22 +51,7 @@ import { IS_UNPAID } from './summary.js';
 function withdraw(portal, user, values, lock) {
   assertValid(values, reasonRules);
   return withoutOpenAttempts(portal, lock, async (trx, calls) => {
-    const withdrawn = await moveCalls(trx, idsOf(calls), 'cancelled', {
-      withdrawnAt: portal.now(),
-      withdrawnBy: user.id,
-      withdrawalReason: values.reason.trim(),
-    });
-    await postWithdrawals(trx, withdrawn, portal.now());
-    // Credit may have been waiting behind one of them.
-    await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
-    const dues = selectDues(trx).where('id', '=', anyOf(withdrawn));
-    await reviseDues(trx, { withdrawn: dues, unpaid: selectDues(trx).where(IS_UNPAID) });
-    await notify(trx, portal, {
-      kind: 'callWithdrawn',
-      to: { dues },
-      targetType: 'call',
-      params: { label: calls[0].label },
-    });
+    const withdrawn = await cancelCalls(trx, portal, calls, { withdrawnBy: user.id, reason: values.reason.trim() });
     return { withdrawnCount: withdrawn.length, paidCount: calls.filter((call) => call.status === 'paid').length };
   });
 }

@@ -31,11 +31,12 @@ export const postCalls = (trx, which) =>
  * @param {Db} trx
  * @param {string[]} callIds
  * @param {Date} now
+ * @param {string} [date]
  */
-export const postWithdrawals = (trx, callIds, now) =>
+export const postWithdrawals = (trx, callIds, now, date = parisDateOf(now)) =>
   post(
     trx,
-    sql`select owner_account_id, greatest(due_date, ${parisDateOf(now)}::date), 'withdrawal', -amount_cents, label, null,
+    sql`select owner_account_id, greatest(due_date, ${date}::date), 'withdrawal', -amount_cents, label, null,
         id, null, ${now}::timestamptz
       from calls where id = any(${callIds}::uuid[])`,
   );
@@ -71,11 +72,12 @@ export const postReceipts = (trx, which) =>
  * @param {Db} trx
  * @param {string[]} paymentIds
  * @param {Date} now
+ * @param {string} [date]
  */
-export const postReversals = (trx, paymentIds, now) =>
+export const postReversals = (trx, paymentIds, now, date = parisDateOf(now)) =>
   post(
     trx,
-    sql`select owner_account_id, ${parisDateOf(now)}::date, 'reversal', sum(amount_cents), ${PAYMENT_LABEL}, method, null,
+    sql`select owner_account_id, ${date}::date, 'reversal', sum(amount_cents), ${PAYMENT_LABEL}, method, null,
         group_id, ${now}::timestamptz
       from payments where id = any(${paymentIds}::uuid[]) group by owner_account_id, group_id, method, reference`,
   );

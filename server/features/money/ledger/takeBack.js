@@ -23,10 +23,10 @@ import { settleAccounts } from './settle.js';
  * @param {Db} trx
  * @param {Portal} portal
  * @param {string[]} paymentIds Those that have not succeeded are passed over.
- * @param {{ reversedBy: string | null, reason: string }} reversal
+ * @param {{ reversedBy: string | null, reason: string, date?: string }} reversal Dated today by default.
  * @returns {Promise<string[]>} The parts that it reversed.
  */
-export async function takeBack(trx, portal, paymentIds, { reversedBy, reason }) {
+export async function takeBack(trx, portal, paymentIds, { reversedBy, reason, date }) {
   const now = portal.now();
   const parts = await trx
     .updateTable('payments')
@@ -37,7 +37,7 @@ export async function takeBack(trx, portal, paymentIds, { reversedBy, reason }) 
     .execute();
   if (parts.length === 0) return [];
   const [refunded, kept] = partition(parts, 'refundId');
-  await postReversals(trx, idsOf(kept), now);
+  await postReversals(trx, idsOf(kept), now, date);
 
   // Money that was paid back and then bounced had settled no call, and needs one to be asked for.
   await insertAccountCalls(trx, portal, {
