@@ -56,6 +56,7 @@ export const NewDocument = Type.Object({
 export const DocumentRequest = Type.Object({
   id: Id,
   ...lotLabelFields,
+  ownerAccountId: Id,
   soldOn: Nullable(CalendarDate),
   userId: Nullable(Id),
   type: DocumentKind,
@@ -81,6 +82,7 @@ export const DocumentRequestChanges = ChangesTo(RequestFields, DocumentRequest);
 export const DocumentRequestQuery = PageQuery({
   open: Type.Optional(Type.Boolean({ description: 'True gives the queue, oldest first; false, those answered.' })),
   lotId: Type.Optional(Id),
+  ownerAccountId: Type.Optional(Id),
 });
 /** @typedef {Static<typeof DocumentRequestQuery>} DocumentRequestQuery */
 

@@ -18,6 +18,7 @@ const Status = OneOf(INCIDENT_STATUSES);
 export const Incident = Type.Object({
   id: Id,
   ...lotLabelFields,
+  ownerAccountId: Id,
   userId: Nullable(Id),
   reporterName: Nullable(Type.String()),
   reporterPhone: Nullable(Type.String({ description: 'For staff only.' })),
@@ -50,6 +51,7 @@ export const IncidentQuery = PageQuery({
   status: Type.Optional(Status),
   buildingId: Type.Optional(Id),
   lotId: Type.Optional(Id),
+  ownerAccountId: Type.Optional(Id),
 });
 /** @typedef {Static<typeof IncidentQuery>} IncidentQuery */
 

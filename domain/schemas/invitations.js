@@ -45,6 +45,7 @@ export const InvitationQuery = PageQuery({
   status: Type.Optional(InvitationStatus),
   role: Type.Optional(Role),
   lotId: Type.Optional(Id),
+  ownerAccountId: Type.Optional(Id),
   mailProblem: Type.Optional(MailProblem),
   email: Type.Optional(Type.String({ maxLength: 254, description: 'The start of an address.' })),
 });

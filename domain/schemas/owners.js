@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
 import { CAPACITIES } from '#domain/owners.js';
+import { SearchText } from './buildings.js';
 import { Standing } from './calls.js';
 import { Id, Nullable, OneOf, PageQuery } from './common.js';
 
@@ -41,5 +42,10 @@ export const OwnerAccount = Type.Object({
 });
 /** @typedef {Static<typeof OwnerAccount>} OwnerAccount */
 
-export const OwnerAccountQuery = PageQuery({ buildingId: Type.Optional(Id) });
+export const OwnerAccountQuery = PageQuery({
+  buildingId: Type.Optional(Id),
+  q: Type.Optional(
+    Type.String({ ...SearchText, description: 'Starts of words of the name, a code, or a lot number.' }),
+  ),
+});
 /** @typedef {Static<typeof OwnerAccountQuery>} OwnerAccountQuery */

@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
 import { BuildingRow, LotRow, SearchText } from './buildings.js';
+import { AccountFigures, OwnerAccount } from './owners.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -16,6 +17,7 @@ export const StaffCounts = Type.Object({
 export const SearchQuery = Type.Object({ q: SearchText });
 
 export const SearchResults = Type.Object({
+  owners: Type.Array(Type.Omit(OwnerAccount, Type.KeyOf(AccountFigures))),
   buildings: Type.Array(BuildingRow),
   lots: Type.Array(LotRow),
   hasMore: Type.Boolean({ description: 'More match than are listed: add a word.' }),

@@ -1,4 +1,5 @@
 /** @import { Generated } from 'kysely' */
+/** @import { MailingChange } from '#domain/schemas/ownerRecord.js' */
 /** @import { OwnerPerson, PostalAddress } from '#domain/schemas/owners.js' */
 
 /**
@@ -18,7 +19,19 @@
  */
 
 /**
+ * @typedef {object} OwnerChangesTable
+ * @property {Generated<string>} id
+ * @property {string} ownerAccountId
+ * @property {Date} changedAt
+ * @property {string | null} changedBy
+ * @property {boolean} isByStaff
+ * @property {MailingChange['before']} before
+ * @property {MailingChange['after']} after
+ */
+
+/**
  * @typedef {object} Tables
+ * @property {OwnerChangesTable} ownerChanges
  * @property {OwnerAccountsTable} ownerAccounts
  * @property {OwnerPerson & { ownerAccountId: string, position: number }} ownerPeople
  * @property {{ ownerAccountId: string, userId: string }} accountMembers

@@ -23,15 +23,22 @@ export {
   BUILDING_ORDER,
   buildingMatches,
   EMAIL_ORDER,
-  emailStartsWith,
+  hasWords,
   LOT_NUMBER_ORDER,
   lotNumberIs,
   ownerNameMatches,
   selectHoldingsNamed,
+  startsWith,
 } from './matching.js';
 export { insertOwnerAccounts, renameOwnerAccounts } from './owners/accountStore.js';
 export { accountsOfMember, accountVisibleTo, removeMember } from './owners/members.js';
-export { lockOwnerAccount, OWNER_NAME, requireOwnerAccount, selectOwnerAccounts } from './owners/queries.js';
+export {
+  isOfAccount,
+  lockOwnerAccount,
+  OWNER_NAME,
+  requireOwnerAccount,
+  selectOwnerAccounts,
+} from './owners/queries.js';
 export { fromHeldLots, getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from './queries.js';
 
 /** @typedef {import('./lots/lotStore.js').HeldLot} HeldLot */

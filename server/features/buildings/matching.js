@@ -6,10 +6,15 @@ import { OWNER_NAME } from './owners/queries.js';
 // Each expression here is that of an index in the migrations, and must stay so.
 
 /**
+ * True when each of the words starts a word of the text.
  * @param {Expression<unknown>} text
- * @returns {(words: string) => Expression<SqlBool>} True when each of the words starts a word of the text.
+ * @param {string} words
+ * @returns {Expression<SqlBool>}
  */
-const matcher = (text) => (words) => sql`search_words(${text}) @@ search_query(${words})`;
+export const hasWords = (text, words) => sql`search_words(${text}) @@ search_query(${words})`;
+
+/** @param {Expression<unknown>} text */
+const matcher = (text) => (/** @type {string} */ words) => hasWords(text, words);
 
 export const buildingMatches = matcher(sql`buildings.name || ' ' || buildings.address`);
 /** For holdings that are already few, such as one building's. */
@@ -25,14 +30,16 @@ export const selectHoldingsNamed = (db, words) =>
   db
     .selectFrom('ownerAccounts')
     .innerJoin('holdings', 'holdings.ownerAccountId', 'ownerAccounts.id')
-    .where(matcher(sql`owner_accounts.name`)(words));
+    .where(hasWords(sql`owner_accounts.name`, words));
 
 /**
  * An address is not searched by its words, since "com" would match nearly everyone.
+ * @param {string} column
  * @param {string} start
  * @returns {Expression<SqlBool>}
  */
-export const emailStartsWith = (start) => sql`users.email ~>=~ ${start} and users.email ~<~ ${`${start}\uffff`}`;
+export const startsWith = (column, start) =>
+  sql`${sql.ref(column)} ~>=~ ${start} and ${sql.ref(column)} ~<~ ${`${start}\uffff`}`;
 
 /** @param {Expression<unknown>} number */
 const comparable = (number) => sql`ltrim(lower(replace(${number}, ' ', '')), '0')`;

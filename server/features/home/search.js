@@ -1,17 +1,20 @@
 import { sql } from 'kysely';
 import { normalizeEmail } from '#domain/email.js';
+import { withoutCourtesies } from '#domain/owners.js';
 import {
   accountMatches,
   BUILDING_ORDER,
   buildingMatches,
   EMAIL_ORDER,
-  emailStartsWith,
   LOT_NUMBER_ORDER,
   lotNumberIs,
   selectBuildingRows,
   selectHoldingsNamed,
   selectLotRows,
+  startsWith,
 } from '#server/features/buildings/index.js';
+import { findInTurn } from './findInTurn.js';
+import { OWNERS_SHOWN, searchOwners } from './ownerSearch.js';
 
 /** @import { Db } from '#server/db/database.js' */
 
@@ -48,8 +51,8 @@ function lotsOfAccounts(db, text) {
     .select('id')
     .limit(sql.lit(LOTS_SHOWN + 1));
   const accounts = text.includes('@')
-    ? users.where(emailStartsWith(normalizeEmail(text))).orderBy(EMAIL_ORDER)
-    : users.where(accountMatches(text));
+    ? users.where(startsWith('users.email', normalizeEmail(text))).orderBy(EMAIL_ORDER)
+    : users.where(accountMatches(withoutCourtesies(text)));
   return db
     .selectFrom('holdingOwners')
     .innerJoin('holdings', 'holdings.id', 'holdingOwners.holdingId')
@@ -58,19 +61,18 @@ function lotsOfAccounts(db, text) {
 }
 
 /**
- * The ways in which a lot can match, best first. Each stops at a handful of rows found through an index, and nothing
- * is sorted before that, so a search costs about the same in a firm of any size.
+ * The ways in which a lot can match, best first.
  * @param {Db} db
  * @param {string} text
  * @param {string} [buildingId] The building that the text names, when it names only one.
- * @returns {import('kysely').SelectQueryBuilder<import('#server/db/tables/index.js').Tables, any, { id: string }>[]}
+ * @returns {import('./findInTurn.js').Way[]}
  */
 function waysToMatch(db, text, buildingId) {
   if (text.includes('@')) return [lotsOfAccounts(db, text)];
   const { number, rest } = splitLotNumber(text);
   const lots = db.selectFrom('lots').select('lots.id');
   const lotsOfOwner = (/** @type {string} */ name) =>
-    selectHoldingsNamed(db, name).select('holdings.lotId as id').where('endedOn', 'is', null);
+    selectHoldingsNamed(db, withoutCourtesies(name)).select('holdings.lotId as id').where('endedOn', 'is', null);
   const byNumber = rest
     ? [
         lots
@@ -89,35 +91,22 @@ function waysToMatch(db, text, buildingId) {
 }
 
 /**
- * The lots found, each with the rank of its best way. A way is not tried once those before it have filled the page.
- * @param {ReturnType<typeof waysToMatch>} ways
- * @returns {import('kysely').RawBuilder<{ id: string, rank: number }>}
- */
-function findInTurn(ways) {
-  const candidates = ways.reduce(
-    (earlier, way, rank) => sql`(
-      with earlier as ${earlier}
-      select * from earlier
-      union all
-      select id, ${sql.lit(rank)} from ${way.limit(sql.lit(LOTS_SHOWN + 1))} as way
-      where (select count(distinct id) from earlier) <= ${sql.lit(LOTS_SHOWN)})`,
-    sql`(select null::uuid as id, 0 as rank where false)`,
-  );
-  return sql`(select id, min(rank) as rank from ${candidates} as candidates group by id)`;
-}
-
-/**
- * Finds buildings by name or address, and lots by number, owner, owner's account or building.
+ * Finds owners, buildings by name or address, and lots by number, owner, owner's sign-in or building.
  * @param {Db} db
+ * @param {import('#server/features/buildings/index.js').Viewer} staff
  * @param {string} text
  */
-export async function search(db, text) {
-  if (!text.trim()) return { buildings: [], lots: [], hasMore: false };
+export async function search(db, staff, text) {
+  if (!text.trim()) return { owners: [], buildings: [], lots: [], hasMore: false };
+  const owners = await searchOwners(db, staff, text.trim());
   const buildings = await selectBuildingRows(db)
     .where('buildings.id', 'in', matchingBuildings(db, text, BUILDINGS_SHOWN + 1))
     .orderBy(BUILDING_ORDER)
     .execute();
-  const found = findInTurn(waysToMatch(db, text.trim(), buildings.length === 1 ? buildings[0].id : undefined));
+  const found = findInTurn(
+    waysToMatch(db, text.trim(), buildings.length === 1 ? buildings[0].id : undefined),
+    LOTS_SHOWN,
+  );
   const lots = await selectLotRows(db)
     .innerJoin(found.as('found'), 'found.id', 'lots.id')
     .orderBy('found.rank')
@@ -126,8 +115,9 @@ export async function search(db, text) {
     .limit(LOTS_SHOWN + 1)
     .execute();
   return {
+    owners: owners.slice(0, OWNERS_SHOWN),
     buildings: buildings.slice(0, BUILDINGS_SHOWN),
     lots: lots.slice(0, LOTS_SHOWN),
-    hasMore: lots.length > LOTS_SHOWN || buildings.length > BUILDINGS_SHOWN,
+    hasMore: owners.length > OWNERS_SHOWN || lots.length > LOTS_SHOWN || buildings.length > BUILDINGS_SHOWN,
   };
 }

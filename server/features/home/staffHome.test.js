@@ -57,7 +57,7 @@ test('search finds by owner, account, lot or building, ignoring accents and orde
 
 test('punctuation is only text to a search', async () => {
   for (const q of ['', ' ', '%', "' & ! | :* \\", '🙂']) {
-    assert.deepEqual(await search(q), { buildings: [], lots: [], hasMore: false });
+    assert.deepEqual(await search(q), { owners: [], buildings: [], lots: [], hasMore: false });
   }
 });
 

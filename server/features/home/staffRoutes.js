@@ -44,6 +44,6 @@ export function staffRoutes(app, { db }) {
         response: { 200: SearchResults },
       },
     },
-    ({ query }) => search(db, query.q),
+    ({ user, query }) => search(db, user, query.q),
   );
 }

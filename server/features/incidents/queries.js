@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { PENDING_STATUSES } from '#domain/incidents.js';
 import { formatPhone } from '#domain/phone.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingVisibleTo, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
+import { holdingVisibleTo, isOfAccount, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { isPending } from './summary.js';
@@ -41,6 +41,7 @@ function selectIncidents(db) {
     .selectAll('incidents')
     .select([
       'holdings.lotId',
+      'holdings.ownerAccountId',
       OWNER_NAME.as('ownerName'),
       'lots.number as lotNumber',
       'buildings.name as buildingName',
@@ -74,7 +75,7 @@ function toIncident(user, row) {
  * @param {SignedInUser} user
  * @param {IncidentQuery} filters
  */
-export async function listIncidents(db, user, { status, buildingId, lotId, ...page }) {
+export async function listIncidents(db, user, { status, buildingId, lotId, ownerAccountId, ...page }) {
   const isQueue = user.role === 'staff' && (!status || PENDING_STATUSES.includes(status));
   // The page is chosen on ids alone, so that names and photos are looked up for its rows only.
   let query = db.selectFrom('incidents').select('id').where(holdingVisibleTo(user, 'holdingId'));
@@ -82,6 +83,7 @@ export async function listIncidents(db, user, { status, buildingId, lotId, ...pa
   if (status) query = query.where('status', '=', sql.lit(status));
   if (buildingId) query = query.where('buildingId', '=', buildingId);
   if (lotId) query = query.where(isOfLot('holdingId', lotId));
+  if (ownerAccountId) query = query.where(isOfAccount('holdingId', ownerAccountId));
 
   const staffOrder = isQueue ? ORDERS.urgentAndOldest : ORDERS.lastChanged;
   const { items, next } = await paginate(query, page, user.role === 'staff' ? staffOrder : ORDERS.unclosedAndNewest);

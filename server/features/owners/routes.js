@@ -1,8 +1,20 @@
 import { sql } from 'kysely';
+import { withoutCourtesies } from '#domain/owners.js';
 import { PageOf } from '#domain/schemas/common.js';
 import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners.js';
+import { hasWords, lotNumberIs } from '#server/features/buildings/index.js';
 import { selectAccountsWithFigures } from '#server/features/money/index.js';
 import { paginate } from '#server/http/paging.js';
+
+/**
+ * For accounts that are already few, such as one building's.
+ * @param {string} text
+ * @returns {import('kysely').RawBuilder<boolean>}
+ */
+const ownerMatches = (text) => sql`(
+  ${hasWords(sql`concat_ws(' ', owner_accounts.name, owner_accounts.code)`, withoutCourtesies(text))} or (
+    select bool_or(${lotNumberIs(text)}) from holdings join lots on lots.id = lot_id
+    where owner_account_id = owner_accounts.id and ended_on is null))`;
 
 /** @type {import('#server/features/index.js').Routes} */
 export function ownerRoutes(app, portal) {
@@ -15,9 +27,11 @@ export function ownerRoutes(app, portal) {
         response: { 200: PageOf(OwnerAccount) },
       },
     },
-    ({ user, query: { buildingId, ...page } }) => {
-      const accounts = selectAccountsWithFigures(portal, user);
-      return paginate(buildingId ? accounts.where('ownerAccounts.buildingId', '=', buildingId) : accounts, page, {
+    ({ user, query: { buildingId, q, ...page } }) => {
+      let accounts = selectAccountsWithFigures(portal, user);
+      if (buildingId) accounts = accounts.where('ownerAccounts.buildingId', '=', buildingId);
+      if (q?.trim()) accounts = accounts.where(ownerMatches(q.trim()));
+      return paginate(accounts, page, {
         by: ['ownerAccounts.buildingId', sql`fold_text(owner_accounts.name)`, 'ownerAccounts.id'],
       });
     },

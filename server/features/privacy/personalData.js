@@ -3,6 +3,7 @@ import { documentData } from '#server/features/documents/index.js';
 import { incidentData } from '#server/features/incidents/index.js';
 import { paymentData } from '#server/features/money/index.js';
 import { notificationData } from '#server/features/notifications/index.js';
+import { ownerData } from '#server/features/owners/index.js';
 import { tenantData } from '#server/features/tenants/index.js';
 import { invitationData, userData } from '#server/features/users/index.js';
 import { notFound } from '#server/http/errors.js';
@@ -13,7 +14,7 @@ import { findHoldingsEverOwned, IS_SHARED, selectBuildingsOf } from './holdings.
 /** @import { Portal } from '#server/portal.js' */
 
 /** The account comes last, because the others find their rows through it. */
-const ERASED_IN_ORDER = [incidentData, documentData, tenantData, paymentData, invitationData, userData];
+const ERASED_IN_ORDER = [incidentData, documentData, tenantData, paymentData, ownerData, invitationData, userData];
 
 /**
  * Erases an account that asked for it, all or nothing. Files and the chat server follow through
@@ -80,6 +81,7 @@ export async function exportOwnData({ db, settings, now }, userId) {
     account: await userData.exportPersonalData(db, userId),
     invitations: await invitationData.exportPersonalData(db, userId),
     lots: await findOwnedLots(db, userId),
+    ...(await ownerData.exportPersonalData(db, userId)),
     ...(await paymentData.exportPersonalData(db, userId)),
     ...(await tenantData.exportPersonalData(db, userId)),
     ...(await documentData.exportPersonalData(db, userId)),

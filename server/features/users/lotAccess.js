@@ -1,27 +1,61 @@
-import { lockLot, removeMember } from '#server/features/buildings/index.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { lockLot, lockOwnerAccount, removeMember } from '#server/features/buildings/index.js';
 import { syncRoomMembers } from '#server/features/incidents/index.js';
 import { notFound } from '#server/http/errors.js';
 import { revokeWayBack } from './invitations/revoke.js';
 
+/** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * Takes a lot away from one account. The holding, its calls and its other owners stay.
+ * Takes lots of one owner account from a user, and with them the account.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {{ userId: string, ownerAccountId: string, holdingIds: string[] }} access
+ */
+async function takeAway(trx, portal, { userId, ownerAccountId, holdingIds }) {
+  const taken = await trx
+    .deleteFrom('holdingOwners')
+    .where('holdingId', '=', anyOf(holdingIds))
+    .where('userId', '=', userId)
+    .returning('holdingId')
+    .execute();
+  for (const holdingId of holdingIds) await revokeWayBack(trx, { userId, holdingId });
+  const wasMember = await removeMember(trx, { ownerAccountId, userId });
+  await syncRoomMembers(trx, portal, { holdingIds: taken.map(({ holdingId }) => holdingId) });
+  return { hadLots: taken.length > 0, wasMember };
+}
+
+/**
+ * Takes a lot away from one sign-in. The holding, its calls and its other owners stay.
  * @param {Portal} portal
  * @param {string} lotId
  * @param {string} userId
  */
 export async function unlinkOwner(portal, lotId, userId) {
   await portal.db.transaction().execute(async (trx) => {
-    const holding = await lockLot(trx, lotId);
-    const { numDeletedRows } = await trx
-      .deleteFrom('holdingOwners')
-      .where('holdingId', '=', holding.id)
-      .where('userId', '=', userId)
-      .executeTakeFirst();
-    if (!numDeletedRows) throw notFound('owner of this lot');
-    await revokeWayBack(trx, { userId, holdingId: holding.id });
-    await removeMember(trx, { ownerAccountId: holding.ownerAccountId, userId });
-    await syncRoomMembers(trx, portal, { holdingIds: [holding.id] });
+    const { id, ownerAccountId } = await lockLot(trx, lotId);
+    const { hadLots } = await takeAway(trx, portal, { userId, ownerAccountId, holdingIds: [id] });
+    if (!hadLots) throw notFound('owner of this lot');
+  });
+}
+
+/**
+ * Takes a whole owner account away from one sign-in, even a seller's, which has no lot left.
+ * @param {Portal} portal
+ * @param {string} ownerAccountId
+ * @param {string} userId
+ */
+export async function unlinkFromAccount(portal, ownerAccountId, userId) {
+  await portal.db.transaction().execute(async (trx) => {
+    await lockOwnerAccount(trx, ownerAccountId);
+    const holdings = await trx
+      .selectFrom('holdings')
+      .select('id')
+      .where('ownerAccountId', '=', ownerAccountId)
+      .execute();
+    const holdingIds = holdings.map(({ id }) => id);
+    const { hadLots, wasMember } = await takeAway(trx, portal, { userId, ownerAccountId, holdingIds });
+    if (!hadLots && !wasMember) throw notFound('user of this owner account');
   });
 }

@@ -1,7 +1,7 @@
 import { OwnerParams } from '#domain/schemas/buildings.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import { Person, ProfileChanges, User } from '#domain/schemas/users.js';
-import { unlinkOwner } from './lotAccess.js';
+import { unlinkFromAccount, unlinkOwner } from './lotAccess.js';
 import { listStaff, removeStaff } from './team.js';
 import { getUser, updateProfile } from './users.js';
 
@@ -50,6 +50,22 @@ export function userRoutes(app, portal) {
     },
     async ({ params }, reply) => {
       await unlinkOwner(portal, params.id, params.userId);
+      return reply.status(204).send(null);
+    },
+  );
+
+  app.delete(
+    '/owner-accounts/:id/users/:userId',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "Take an owner account and all its lots from a sign-in, a seller's too",
+        params: OwnerParams,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ params }, reply) => {
+      await unlinkFromAccount(portal, params.id, params.userId);
       return reply.status(204).send(null);
     },
   );

@@ -15,6 +15,14 @@ export default {
       empty: 'Aucun copropriétaire',
       emptyMessage: 'Ils apparaissent ici dès que l’immeuble a des lots.',
     },
+    errors: { owner_code_taken: 'Un autre copropriétaire de l’immeuble a déjà ce code.' },
+    fieldErrors: {
+      address_needed_for_post: 'Saisissez une adresse pour l’envoi par courrier.',
+      invalid_postcode: 'Saisissez cinq chiffres, ou indiquez le pays.',
+      line_too_long: '{{limit}} caractères au maximum par ligne.',
+      owner_code_taken: 'Ce code est déjà pris.',
+      too_many_lines: '{{limit}} lignes au maximum.',
+    },
   },
   en: {
     menu: { StaffOwners: 'Co-owners' },
@@ -31,6 +39,14 @@ export default {
       tenantsOf: 'Tenants of lot\u00a0{{number}}',
       empty: 'No co-owners',
       emptyMessage: 'They appear here once the building has lots.',
+    },
+    errors: { owner_code_taken: 'Another co-owner of the building already has this code.' },
+    fieldErrors: {
+      address_needed_for_post: 'Enter an address to receive notices by post.',
+      invalid_postcode: 'Enter five digits, or give the country.',
+      line_too_long: 'At most {{limit}} characters a line.',
+      owner_code_taken: 'This code is already taken.',
+      too_many_lines: 'At most {{limit}} lines.',
     },
   },
 };

@@ -70,11 +70,13 @@ export async function giveLotsToMembers(trx, accountIds) {
  * Call it when a user has lost a lot of this account, or is to lose the account itself.
  * @param {Db} trx
  * @param {{ ownerAccountId: string, userId: string }} member
+ * @returns {Promise<boolean>} Whether they were one.
  */
 export async function removeMember(trx, member) {
   await lockOwnerAccounts(trx, [member.ownerAccountId]);
-  await trx
+  const { numDeletedRows } = await trx
     .deleteFrom('accountMembers')
     .where((eb) => eb.and(member))
-    .execute();
+    .executeTakeFirst();
+  return numDeletedRows > 0;
 }

@@ -10,6 +10,15 @@ import { accountVisibleTo } from './members.js';
 /** The name of the owner of the `holdings` row in scope. @type {RawBuilder<string>} */
 export const OWNER_NAME = sql`(select name from owner_accounts where id = holdings.owner_account_id)`;
 
+/**
+ * The rows of an account's holdings, past ones too.
+ * @param {string} column Holds a holding's id.
+ * @param {string} accountId
+ * @returns {RawBuilder<import('kysely').SqlBool>}
+ */
+export const isOfAccount = (column, accountId) =>
+  sql`${sql.ref(column)} = any(array(select id from holdings where owner_account_id = ${accountId}))`;
+
 /** @param {string} column @returns {RawBuilder<string[]>} */
 const ofCurrentLots = (column) => sql`array(
   select ${sql.ref(column)} from holdings join lots on lots.id = holdings.lot_id

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { requestAllows } from '#domain/documents.js';
-import { holdingVisibleTo, OWNER_NAME } from '#server/features/buildings/index.js';
+import { holdingVisibleTo, isOfAccount, OWNER_NAME } from '#server/features/buildings/index.js';
 import { documentFileOf } from '#server/features/documents/queries.js';
 import { ApiError, notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -22,7 +22,7 @@ const selectRequests = (db, user) =>
     .innerJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'lots.buildingId')
     .selectAll('documentRequests')
-    .select(['holdings.lotId', OWNER_NAME.as('ownerName'), 'holdings.endedOn as soldOn'])
+    .select(['holdings.lotId', 'holdings.ownerAccountId', OWNER_NAME.as('ownerName'), 'holdings.endedOn as soldOn'])
     .select(['lots.number as lotNumber', 'lots.buildingId', 'buildings.name as buildingName'])
     .select(documentFileOf(sql.ref('documentRequests.documentId')).as('document'))
     .where(holdingVisibleTo(user, 'documentRequests.holdingId'));
@@ -32,10 +32,11 @@ const selectRequests = (db, user) =>
  * @param {Viewer} user
  * @param {DocumentRequestQuery} query
  */
-export function listRequests(db, user, { open, lotId, ...page }) {
+export function listRequests(db, user, { open, lotId, ownerAccountId, ...page }) {
   let requests = selectRequests(db, user);
   if (open !== undefined) requests = requests.where((eb) => (open ? isOpenRequest : eb.not(isOpenRequest)));
   if (lotId) requests = requests.where('holdings.lotId', '=', lotId);
+  if (ownerAccountId) requests = requests.where(isOfAccount('documentRequests.holdingId', ownerAccountId));
   return paginate(requests, page, {
     by: ['documentRequests.createdAt', 'documentRequests.id'],
     direction: open ? 'asc' : 'desc',

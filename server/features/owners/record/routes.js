@@ -1,5 +1,6 @@
 import { IdParams } from '#domain/schemas/common.js';
-import { OwnerReply } from '#domain/schemas/ownerRecord.js';
+import { OwnerChanges, OwnerReply } from '#domain/schemas/ownerRecord.js';
+import { updateOwner } from './changes.js';
 import { getOwner } from './queries.js';
 
 /** @type {import('#server/features/index.js').Routes} */
@@ -14,5 +15,18 @@ export function recordRoutes(app, portal) {
       },
     },
     ({ user, params }) => getOwner(portal, user, params.id),
+  );
+
+  app.patch(
+    '/owner-accounts/:id',
+    {
+      schema: {
+        summary: "Change an owner's record; its members may change `address` and `delivery`",
+        params: IdParams,
+        body: OwnerChanges,
+        response: { 200: OwnerReply },
+      },
+    },
+    ({ user, params, body }) => updateOwner(portal, user, params.id, body),
   );
 }

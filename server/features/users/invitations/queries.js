@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { normalizeEmail } from '#domain/email.js';
+import { isOfAccount } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { copiedTokenOf } from './copiedLinks.js';
@@ -64,7 +65,8 @@ export async function getInvitation(portal, staff, id) {
  * @param {Viewer} staff
  * @param {InvitationQuery} filters
  */
-export async function listInvitations(portal, staff, { status, role, lotId, email, mailProblem, ...page }) {
+export async function listInvitations(portal, staff, filters) {
+  const { status, role, lotId, ownerAccountId, email, mailProblem, ...page } = filters;
   let query = selectInvitations(portal.db);
   if (status) query = query.where('status', '=', status);
   if (role) query = query.where('role', '=', sql.lit(role));
@@ -79,6 +81,10 @@ export async function listInvitations(portal, staff, { status, role, lotId, emai
         .where('holdings.lotId', '=', lotId)
         .where('holdings.endedOn', 'is', null),
     );
+  }
+  if (ownerAccountId) {
+    const links = portal.db.selectFrom('invitationHoldings').where(isOfAccount('holdingId', ownerAccountId));
+    query = query.where(sql`id`, '=', sql`any(array${links.select('invitationId')})`);
   }
   const { items, next } = await paginate(query, page, { by: ['createdAt', 'id'], direction: 'desc' });
   return { items: items.map((row) => present(portal, staff, row)), next };
