@@ -17,6 +17,7 @@ const FEATURES = [
   'users',
   'money',
   'owners',
+  'removals',
   'imports',
   'privacy',
   'reminders',

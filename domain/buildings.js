@@ -1,6 +1,6 @@
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { CARD_PAYEES, LOT_TYPES } from './lots.js';
-import { GENERAL_KEY } from './shares.js';
+import { GENERAL_KEY, hasTooManyDecimals, SHARE_DECIMALS } from './shares.js';
 import { foldText } from './words.js';
 
 /** @import { Rules } from './validation.js' */
@@ -56,7 +56,8 @@ export const buildingRules = {
 /** @type {Rules[string]} */
 export const sharesRules = {
   presence: true,
-  numericality: { onlyInteger: true, greaterThanOrEqualTo: 0, lessThanOrEqualTo: LOT_LIMITS.shares },
+  numericality: { greaterThanOrEqualTo: 0, lessThanOrEqualTo: LOT_LIMITS.shares },
+  custom: { test: (shares) => hasTooManyDecimals(Number(shares)) && `too_many_decimals:${SHARE_DECIMALS}` },
 };
 
 /** @type {Rules[string]} */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { splitByShares } from './shares.js';
+import { formatSharesIn, splitByShares, sumShares } from './shares.js';
 
 test('the earlier lot wins a tie, and the largest remainder wins otherwise', () => {
   assert.deepEqual(splitByShares(10000, [1, 1, 1]), [3334, 3333, 3333]);
@@ -16,7 +16,8 @@ test('what cannot be split is refused', () => {
     [1.5, [1]],
     [-1, [1]],
     [100, [2, -1]],
-    [100, [0.5]],
+    [100, [0.00005]],
+    [100, [NaN]],
   ]) {
     assert.throws(() => splitByShares(total, shares), RangeError);
   }
@@ -38,5 +39,33 @@ test('parts add up to the total, each is within a cent of exact, and zero shares
       });
     }),
     { seed: 1, numRuns: 60 },
+  );
+});
+
+test('shares with decimals split and add up exactly as the same shares ten thousand times larger', () => {
+  const lots = fc
+    .array(
+      fc.oneof(
+        fc.nat(30_000),
+        fc.maxSafeNat().map((n) => n % 10 ** 12),
+      ),
+      { minLength: 1, maxLength: 200 },
+    )
+    .filter((units) => units.some(Boolean));
+  const written = (units) => Number(`${units}e-4`);
+  fc.assert(
+    fc.property(fc.oneof(fc.nat(1000), fc.maxSafeNat()), lots, (total, units) => {
+      const shares = units.map(written);
+      assert.deepEqual(splitByShares(total, shares), splitByShares(total, units));
+      assert.equal(sumShares(shares), written(units.reduce((sum, unit) => sum + unit)));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test('shares are shown with the decimals that they have', () => {
+  assert.deepEqual(
+    [245.5, 12.0625, 760].map((shares) => formatSharesIn(shares, 'fr')),
+    ['245,5', '12,0625', '760'],
   );
 });

@@ -1,7 +1,8 @@
+import groupBy from 'lodash/groupBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { DEMO_ISSUER, subjectOf } from '#demo/standIns/openId/identity.js';
 import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
-import { linkOwners } from '#server/features/buildings/index.js';
+import { linkOwners, recordKeysOf } from '#server/features/buildings/index.js';
 import { linkExpiryFrom } from '#server/features/users/invitations/invite.js';
 import { createSecret } from '#server/features/users/secrets.js';
 import { BUILDINGS, lotOf, LOTS, USERS, sampleId } from './property.js';
@@ -48,6 +49,7 @@ export async function seed(trx, portal) {
 
   await trx.insertInto('users').values(users).execute();
   await trx.insertInto('buildings').values(Object.values(BUILDINGS)).execute();
+  for (const [id, own] of Object.entries(groupBy(lots, 'buildingId'))) await recordKeysOf(trx, id, own);
   await trx.insertInto('lots').values(lots).execute();
   await trx.insertInto('ownerAccounts').values(accounts).execute();
   await trx.insertInto('holdings').values(holdings).execute();

@@ -13,7 +13,17 @@ export const SearchText = Type.String({
 export const SearchedPageQuery = PageQuery({ q: Type.Optional(SearchText) });
 /** @typedef {Static<typeof SearchedPageQuery>} SearchedPageQuery */
 
-export const BuildingRow = Type.Object({ ...Building.properties, lotCount: Type.Integer() });
+export const BuildingQuery = PageQuery({
+  q: Type.Optional(SearchText),
+  archived: Type.Optional(Type.Boolean({ description: 'The archived buildings, instead of the others.' })),
+});
+/** @typedef {Static<typeof BuildingQuery>} BuildingQuery */
+
+export const BuildingRow = Type.Object({
+  ...Building.properties,
+  lotCount: Type.Integer(),
+  archivedAt: Nullable(Instant),
+});
 /** @typedef {Static<typeof BuildingRow>} BuildingRow */
 
 export const Payee = Type.Object({
@@ -32,12 +42,33 @@ export const PayeeChange = Type.Object({
 });
 /** @typedef {Static<typeof PayeeChange>} PayeeChange */
 
+export const CostKey = Type.Object({
+  id: Id,
+  name: Type.String(),
+  totalShares: Type.Number(),
+  lotCount: Type.Integer({ description: 'Lots with shares in it.' }),
+});
+/** @typedef {Static<typeof CostKey>} CostKey */
+
+export const CostKeyDetail = Type.Object({
+  ...CostKey.properties,
+  buildingId: Id,
+  isInUse: Type.Boolean({ description: 'A budget is split by it, so it cannot be removed.' }),
+});
+/** @typedef {Static<typeof CostKeyDetail>} CostKeyDetail */
+export const CostKeyChanges = ChangesTo(Type.Object({ name: Text(1000) }), CostKey);
+/** @typedef {Static<typeof CostKeyChanges>} CostKeyChanges */
+export const KeyRemovalQuery = Type.Object({
+  seenTotalShares: Type.Optional(Type.Number({ description: 'The removal is 409 if it has changed.' })),
+});
+
 export const BuildingDetail = Type.Object({
   ...BuildingRow.properties,
   ...Payee.properties,
   linkedLotCount: Type.Integer({ description: 'Lots with at least one owner who has an account.' }),
-  totalShares: Type.Integer(),
-  keys: Type.Array(Type.Object({ name: Type.String(), totalShares: Type.Integer() })),
+  totalShares: Type.Number(),
+  keys: Type.Array(CostKey, { description: 'Those other than the general one.' }),
+  twinId: Nullable(Type.String({ description: 'Another building with the same name and address.' })),
   payeeChanges: Type.Array(PayeeChange, { description: 'The latest 20, newest first.' }),
 });
 /** @typedef {Static<typeof BuildingDetail>} BuildingDetail */
@@ -51,7 +82,11 @@ const buildingFields = {
   cardPayee: CardPayee,
   stripeAccountId: Type.Optional(Nullable(Text(100))),
 };
-export const NewBuilding = Type.Object({ id: Type.Optional(Id), ...buildingFields });
+export const NewBuilding = Type.Object({
+  id: Type.Optional(Id),
+  ...buildingFields,
+  refuseTwin: Type.Optional(Type.Boolean({ description: '409 if a building has this name and address.' })),
+});
 /** @typedef {Static<typeof NewBuilding>} NewBuilding */
 export const BuildingChanges = ChangesTo(Type.Object(buildingFields), BuildingDetail);
 /** @typedef {Static<typeof BuildingChanges>} BuildingChanges */
@@ -63,7 +98,7 @@ export const LotRow = Type.Object({
   number: Type.String(),
   type: LotType,
   floor: Nullable(Type.Integer()),
-  shares: Type.Integer(),
+  shares: Type.Number(),
   ownerAccountId: Id,
   ownerName: Type.String({ description: 'Empty while the owner is unknown.' }),
   access: OneOf(/** @type {const} */ (['linked', 'invited', 'refused', 'delayed', 'none'])),
@@ -73,7 +108,7 @@ export const LotRow = Type.Object({
 export const StaffLot = Type.Object({
   ...LotRow.properties,
   surfaceM2: Nullable(Type.Number()),
-  keys: Type.Record(Type.String(), Type.Integer()),
+  keys: Type.Record(Type.String(), Type.Number()),
   holdingId: Id,
   ownedSince: Nullable(CalendarDate),
   owners: Type.Array(Type.Object({ ...Person.properties, phone: Nullable(Type.String()) })),
@@ -86,9 +121,9 @@ const lotFields = {
   type: LotType,
   floor: Type.Optional(Nullable(Type.Integer())),
   surfaceM2: Type.Optional(Nullable(Type.Number())),
-  shares: Type.Integer(),
+  shares: Type.Number(),
   keys: Type.Optional(
-    Type.Array(Type.Object({ name: Text(1000), shares: Type.Integer() }), {
+    Type.Array(Type.Object({ name: Text(1000), shares: Type.Number() }), {
       maxItems: LOT_LIMITS.keys,
       description: "Replaces the lot's shares in the keys other than the general one.",
     }),

@@ -11,8 +11,8 @@ export const BreakdownLine = Type.Object({
   label: Type.String(),
   key: Type.String(),
   totalCents: Type.Integer(),
-  shares: Type.Integer(),
-  totalShares: Type.Integer(),
+  shares: Type.Number(),
+  totalShares: Type.Number(),
   amountCents: Type.Integer(),
 });
 /** @typedef {Static<typeof BreakdownLine>} BreakdownLine */

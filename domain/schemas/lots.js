@@ -27,8 +27,8 @@ export const Lot = Type.Object({
   type: LotType,
   floor: Nullable(Type.Integer()),
   surfaceM2: Nullable(Type.Number()),
-  shares: Type.Integer(),
-  keys: Type.Record(Type.String(), Type.Integer(), { description: 'Shares in the keys other than the general one.' }),
+  shares: Type.Number(),
+  keys: Type.Record(Type.String(), Type.Number(), { description: 'Shares in the keys other than the general one.' }),
   ownerAccountId: Id,
   ownerName: Type.String(),
   ownerIds: Type.Array(Id),
@@ -55,6 +55,6 @@ export const moneyLabelFields = {
 
 export const LotDetail = Type.Object({
   ...Lot.properties,
-  totalShares: Type.Integer({ description: "The building's total on the general key." }),
+  totalShares: Type.Number({ description: "The building's total on the general key." }),
 });
 /** @typedef {Static<typeof LotDetail>} LotDetail */

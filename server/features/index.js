@@ -10,6 +10,7 @@ import operations from './operations/index.js';
 import owners from './owners/index.js';
 import privacy from './privacy/index.js';
 import reminders from './reminders/index.js';
+import removals from './removals/index.js';
 import tenants from './tenants/index.js';
 import users from './users/index.js';
 
@@ -32,6 +33,7 @@ export const features = [
   owners,
   privacy,
   reminders,
+  removals,
   tenants,
   users,
 ];

@@ -4,6 +4,7 @@ import { signIn } from '#demo/signIn.js';
 import { startStandIns } from '#demo/standIns/index.js';
 import { reservePort } from '#scripts/scratch/ports.js';
 import { buildApp } from '#server/app.js';
+import { recordKeysOf } from '#server/features/buildings/index.js';
 import { setUpWorkspace } from '#server/features/incidents/chat/setup.js';
 import { openPortal } from '#server/portal.js';
 import { readSettings } from '#server/settings.js';
@@ -97,6 +98,7 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
     const ownerAccountId = sameOwnerAs?.ownerAccountId ?? randomUUID();
     if (!sameOwnerAs)
       await portal.db.insertInto('ownerAccounts').values({ id: ownerAccountId, buildingId, name: ownerName }).execute();
+    if (values.keys) await recordKeysOf(portal.db, buildingId, [values]);
     serial += 1;
     const lot = await portal.db
       .insertInto('lots')

@@ -11,6 +11,7 @@
  * @property {string | null} iban
  * @property {Generated<CardPayee>} cardPayee
  * @property {string | null} stripeAccountId
+ * @property {Date | null} archivedAt
  * @property {string | null} createdBy
  */
 
@@ -40,6 +41,7 @@
 /**
  * @typedef {object} Tables
  * @property {BuildingsTable} buildings
+ * @property {{ id: Generated<string>, buildingId: string, name: string }} costKeys
  * @property {LotsTable} lots
  * @property {HoldingsTable} holdings
  * @property {{ holdingId: string, userId: string }} holdingOwners

@@ -4,9 +4,10 @@ import { buildingRules, normalizeIban } from '#domain/buildings.js';
 import { parsePhone } from '#domain/phone.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
-import { assertValid } from '#server/http/errors.js';
+import { assertValid, Conflict } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
-import { getBuilding, requireBuilding } from './queries.js';
+import { waitForTurn } from '#server/waitForTurn.js';
+import { findTwinId, getBuilding, requireBuilding } from './queries.js';
 
 /** @import { BuildingChanges, NewBuilding, Payee } from '#domain/schemas/buildings.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -29,15 +30,26 @@ function toColumns(values) {
 const payeeOf = ({ iban, cardPayee, stripeAccountId }) => ({ iban, cardPayee, stripeAccountId });
 
 /**
+ * @param {import('#server/db/database.js').Db} trx
+ * @param {{ id: string, name: string, address: string }} building
+ */
+async function assertNoTwin(trx, building) {
+  await waitForTurn(trx, 'new buildings');
+  const twinId = await findTwinId(trx, building);
+  if (twinId) throw new Conflict('building_exists', 'A building has this name and address.', { current: { twinId } });
+}
+
+/**
  * @param {Portal} portal
  * @param {string} userId
  * @param {NewBuilding} building
  */
-export async function createBuilding(portal, userId, { id = randomUUID(), ...values }) {
+export async function createBuilding(portal, userId, { id = randomUUID(), refuseTwin, ...values }) {
   const columns = toColumns(values);
   await portal.db.transaction().execute(async (trx) => {
     const creation = { id, userId, content: columns, read: () => getBuilding(trx, id) };
     if (await isAlreadyCreated(trx, { table: 'buildings', creatorColumn: 'createdBy', ...creation })) return;
+    if (refuseTwin) await assertNoTwin(trx, { id, ...columns });
     await trx
       .insertInto('buildings')
       .values({ id, ...columns, createdBy: userId })

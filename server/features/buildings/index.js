@@ -1,7 +1,10 @@
 import { contactRoutes } from './contacts/routes.js';
+import { costKeyRoutes } from './keys/routes.js';
 import { lotRoutes } from './lots/routes.js';
 import { buildingRoutes } from './routes.js';
 
+export { assertNotArchived, isListedFor, isNotArchived } from './archive.js';
+export { deleteCostKeys, findCostKeys, findKeysInUse, recordKeysOf } from './keys/keyStore.js';
 export { lockBuildings } from './locks.js';
 export { linkOwners } from './lots/access.js';
 export { lockLot, requireCurrentHolding } from './lots/changes.js';
@@ -31,7 +34,7 @@ export {
   startsWith,
 } from './matching.js';
 export { insertOwnerAccounts, renameOwnerAccounts } from './owners/accountStore.js';
-export { accountsOfMember, accountVisibleTo, removeMember } from './owners/members.js';
+export { accountsOfMember, accountVisibleTo, admitMembers, removeMember } from './owners/members.js';
 export {
   isOfAccount,
   lockOwnerAccount,
@@ -46,4 +49,4 @@ export { fromHeldLots, getStaffLot, requireBuilding, selectBuildingRows, selectL
 /** @typedef {import('./lots/ownership.js').Viewer} Viewer */
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [buildingRoutes, lotRoutes, contactRoutes] };
+export default { routes: [buildingRoutes, lotRoutes, costKeyRoutes, contactRoutes] };

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
+import { findCostKeys } from './keys/keyStore.js';
 import { BUILDING_ORDER, buildingMatches, lotNumberIs, ownerNameMatches } from './matching.js';
 import { OWNER_NAME } from './owners/queries.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { BuildingDetail, LotRow, SearchedPageQuery, StaffLot } from '#domain/schemas/buildings.js' */
+/** @import { BuildingQuery, LotRow, SearchedPageQuery, StaffLot } from '#domain/schemas/buildings.js' */
 /** @import { Db } from '#server/db/database.js' */
 
 const PAYEE_CHANGES_SHOWN = 20;
@@ -27,7 +28,7 @@ const access = sql`case
 export const selectBuildingRows = (db) =>
   db
     .selectFrom('buildings')
-    .select(['buildings.id', 'name', 'address', 'managerName', 'managerPhone', 'iban', 'cardPayee'])
+    .select(['buildings.id', 'name', 'address', 'managerName', 'managerPhone', 'iban', 'cardPayee', 'archivedAt'])
     .select(lotCount.as('lotCount'));
 
 /**
@@ -57,11 +58,33 @@ export const selectLotRows = (db) =>
 
 /**
  * @param {Db} db
- * @param {SearchedPageQuery} query
+ * @param {BuildingQuery} query
  */
-export function listBuildings(db, { q, ...page }) {
-  const buildings = q?.trim() ? selectBuildingRows(db).where(buildingMatches(q)) : selectBuildingRows(db);
-  return paginate(buildings, page, { by: [BUILDING_ORDER, 'buildings.id'] });
+export function listBuildings(db, { q, archived, ...page }) {
+  const buildings = selectBuildingRows(db).where('archivedAt', archived ? 'is not' : 'is', null);
+  const matching = q?.trim() ? buildings.where(buildingMatches(q)) : buildings;
+  return paginate(matching, page, { by: [BUILDING_ORDER, 'buildings.id'] });
+}
+
+/**
+ * Another building, archived or not, with the same words in its name and in its address.
+ * @param {Db} db
+ * @param {{ id: string, name: string, address: string }} building
+ */
+export async function findTwinId(db, { id, name, address }) {
+  const twin = await db
+    .selectFrom('buildings')
+    .select('id')
+    .where(buildingMatches(`${name} ${address}`))
+    .where(
+      sql`(search_words(name), search_words(address))`,
+      '=',
+      sql`(search_words(${name}), search_words(${address}))`,
+    )
+    .where('id', '<>', id)
+    .limit(1)
+    .executeTakeFirst();
+  return twin?.id ?? null;
 }
 
 /**
@@ -75,14 +98,9 @@ export async function getBuilding(db, id) {
   const linkedLotCount = sql`(
     select count(*) from lots where building_id = ${id} and (
       select true from holdings join holding_owners on holding_id = holdings.id where lot_id = lots.id limit 1))`;
-  /** @type {RawBuilder<BuildingDetail['keys']>} */
-  const keys = sql`(
-    select coalesce(json_agg(json_build_object('name', key, 'totalShares', total) order by key), '[]') from (
-      select key, sum(value::bigint) as total from lots, jsonb_each_text(lots.keys)
-      where building_id = ${id} group by key) as totals)`;
 
   const building = await selectBuildingRows(db)
-    .select(['stripeAccountId', totalShares.as('totalShares'), linkedLotCount.as('linkedLotCount'), keys.as('keys')])
+    .select(['stripeAccountId', totalShares.as('totalShares'), linkedLotCount.as('linkedLotCount')])
     .where('buildings.id', '=', id)
     .executeTakeFirst();
   if (!building) throw notFound('building');
@@ -94,7 +112,7 @@ export async function getBuilding(db, id) {
     .orderBy('changedAt', 'desc')
     .limit(PAYEE_CHANGES_SHOWN)
     .execute();
-  return { ...building, payeeChanges };
+  return { ...building, keys: await findCostKeys(db, id), twinId: await findTwinId(db, building), payeeChanges };
 }
 
 /**

@@ -1,6 +1,7 @@
 import {
   BuildingChanges,
   BuildingDetail,
+  BuildingQuery,
   BuildingRow,
   LotChanges,
   LotRow,
@@ -10,6 +11,7 @@ import {
   StaffLot,
 } from '#domain/schemas/buildings.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
+import { setArchived } from './archive.js';
 import { createBuilding, updateBuilding } from './buildings.js';
 import { createLot, updateLot } from './lots/changes.js';
 import { getBuilding, getStaffLot, listBuildings, listLotsOf } from './queries.js';
@@ -24,7 +26,7 @@ export function buildingRoutes(app, portal) {
     '/buildings',
     {
       config,
-      schema: { summary: 'Buildings, by name', querystring: SearchedPageQuery, response: { 200: PageOf(BuildingRow) } },
+      schema: { summary: 'Buildings, by name', querystring: BuildingQuery, response: { 200: PageOf(BuildingRow) } },
     },
     ({ query }) => listBuildings(db, query),
   );
@@ -64,6 +66,34 @@ export function buildingRoutes(app, portal) {
     },
     async ({ user, params, body }) => {
       await updateBuilding(portal, user.id, params.id, body);
+      return getBuilding(db, params.id);
+    },
+  );
+
+  app.put(
+    '/buildings/:id/archive',
+    {
+      config,
+      schema: {
+        summary: "Archive a building: no more calls or reminders, and out of the firm's lists",
+        params: IdParams,
+        response: { 200: BuildingDetail },
+      },
+    },
+    async ({ params }) => {
+      await setArchived(db, params.id, portal.now());
+      return getBuilding(db, params.id);
+    },
+  );
+
+  app.delete(
+    '/buildings/:id/archive',
+    {
+      config,
+      schema: { summary: 'Bring an archived building back', params: IdParams, response: { 200: BuildingDetail } },
+    },
+    async ({ params }) => {
+      await setArchived(db, params.id, null);
       return getBuilding(db, params.id);
     },
   );

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { buildingVisibleTo, holdingVisibleTo, requireHolding } from '#server/features/buildings/index.js';
+import { buildingVisibleTo, holdingVisibleTo, isListedFor, requireHolding } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 
@@ -59,6 +59,7 @@ export async function listDocuments(db, user, { kind, buildingId, lotId, ...page
   let documents = selectDocuments(db, user);
   if (kind) documents = documents.where('documents.kind', '=', kind);
   if (buildingId) documents = documents.where('documents.buildingId', '=', buildingId);
+  else if (!lotId) documents = documents.where(isListedFor(user, 'documents.buildingId'));
   if (lotId) {
     const holding = await requireHolding(db, user, lotId);
     documents = documents.where((eb) =>

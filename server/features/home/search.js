@@ -6,6 +6,7 @@ import {
   BUILDING_ORDER,
   buildingMatches,
   EMAIL_ORDER,
+  isNotArchived,
   LOT_NUMBER_ORDER,
   lotNumberIs,
   selectBuildingRows,
@@ -39,7 +40,12 @@ function splitLotNumber(text) {
  * @param {number} limit
  */
 const matchingBuildings = (db, words, limit) =>
-  db.selectFrom('buildings').select('buildings.id').where(buildingMatches(words)).limit(sql.lit(limit));
+  db
+    .selectFrom('buildings')
+    .select('buildings.id')
+    .where(buildingMatches(words))
+    .where('archivedAt', 'is', null)
+    .limit(sql.lit(limit));
 
 /**
  * @param {Db} db
@@ -70,7 +76,7 @@ function lotsOfAccounts(db, text) {
 function waysToMatch(db, text, buildingId) {
   if (text.includes('@')) return [lotsOfAccounts(db, text)];
   const { number, rest } = splitLotNumber(text);
-  const lots = db.selectFrom('lots').select('lots.id');
+  const lots = db.selectFrom('lots').select('lots.id').where(isNotArchived('lots.buildingId'));
   const lotsOfOwner = (/** @type {string} */ name) =>
     selectHoldingsNamed(db, withoutCourtesies(name)).select('holdings.lotId as id').where('endedOn', 'is', null);
   const byNumber = rest
@@ -109,6 +115,7 @@ export async function search(db, staff, text) {
   );
   const lots = await selectLotRows(db)
     .innerJoin(found.as('found'), 'found.id', 'lots.id')
+    .where('buildings.archivedAt', 'is', null)
     .orderBy('found.rank')
     .orderBy('buildings.name')
     .orderBy('lots.position')

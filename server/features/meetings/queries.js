@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { buildingVisibleTo } from '#server/features/buildings/index.js';
+import { buildingVisibleTo, isListedFor, isNotArchived } from '#server/features/buildings/index.js';
 import { attachmentsOf } from '#server/features/documents/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -42,6 +42,7 @@ export async function listMeetings(db, user, { when, buildingId, ...page }, now)
   let meetings = selectMeetings(db, user);
   if (when) meetings = meetings.where('meetings.startsAt', when === 'upcoming' ? '>' : '<=', upcomingAfter(now));
   if (buildingId) meetings = meetings.where('meetings.buildingId', '=', buildingId);
+  else meetings = meetings.where(isListedFor(user, 'meetings.buildingId'));
   const { items, next } = await paginate(meetings, page, {
     by: ['meetings.startsAt', 'meetings.id'],
     direction: when === 'upcoming' ? 'asc' : 'desc',
@@ -73,6 +74,7 @@ export const findMeetingsBetween = (db, from, to) =>
     .select(['meetings.id', 'buildingId', buildingName, 'startsAt', 'publishedAt'])
     .where('startsAt', '>=', from)
     .where('startsAt', '<', to)
+    .where(isNotArchived('meetings.buildingId'))
     .where('cancelledAt', 'is', null)
     .orderBy('startsAt')
     .execute();

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
  * @typedef {import('kysely').Expression<{
  *   ownerAccountId: string, holdingId: string | null, buildingId: string, callId: string | null, amountCents: number,
  * }>} Dues A subquery.
- * @typedef {{ targetType: 'document' | 'documentRequest', targetId: string }} Target
+ * @typedef {{ targetType: 'building' | 'document' | 'documentRequest', targetId: string }} Target
  * @typedef {{ holdingIds: string[] } | { buildingId: string } | { staff: true } | { dues: Dues } | { toldOf: Target }} Audience
  */
 

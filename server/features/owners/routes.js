@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { withoutCourtesies } from '#domain/owners.js';
 import { PageOf } from '#domain/schemas/common.js';
 import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners.js';
-import { hasWords, lotNumberIs } from '#server/features/buildings/index.js';
+import { hasWords, isListedFor, lotNumberIs } from '#server/features/buildings/index.js';
 import { selectAccountsWithFigures } from '#server/features/money/index.js';
 import { paginate } from '#server/http/paging.js';
 
@@ -30,6 +30,7 @@ export function ownerRoutes(app, portal) {
     ({ user, query: { buildingId, q, ...page } }) => {
       let accounts = selectAccountsWithFigures(portal, user);
       if (buildingId) accounts = accounts.where('ownerAccounts.buildingId', '=', buildingId);
+      else accounts = accounts.where(isListedFor(user, 'ownerAccounts.buildingId'));
       if (q?.trim()) accounts = accounts.where(ownerMatches(q.trim()));
       return paginate(accounts, page, {
         by: ['ownerAccounts.buildingId', sql`fold_text(owner_accounts.name)`, 'ownerAccounts.id'],

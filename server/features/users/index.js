@@ -9,7 +9,7 @@ import { forgetExpiredSignIns } from './signIn/signIn.js';
 
 export { findUsersByEmail, inviteOwners } from './invitations/invite.js';
 export * as invitationData from './invitations/personalData.js';
-export { revokeInvitationsOf } from './invitations/revoke.js';
+export { forgetInvitationsTo, revokeInvitationsOf } from './invitations/revoke.js';
 export { findInvitedEmails } from './invitations/summary.js';
 export * as userData from './personalData.js';
 export { portalFactsOf } from './portalFacts.js';

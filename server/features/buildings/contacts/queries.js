@@ -1,4 +1,5 @@
 import { formatPhone } from '#domain/phone.js';
+import { isListedFor } from '#server/features/buildings/archive.js';
 import { buildingVisibleTo } from '#server/features/buildings/lots/ownership.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -35,9 +36,10 @@ const withDisplayPhone = (contact) => ({ ...contact, displayPhone: formatPhone(c
  * @param {ContactQuery} query
  */
 export async function listContacts(db, user, query) {
-  const { items, next } = await paginate(selectVisibleContacts(db, user, query.buildingId), query, {
-    by: ['contacts.position'],
-  });
+  const contacts = selectVisibleContacts(db, user, query.buildingId).$if(!query.buildingId, (all) =>
+    all.where((eb) => eb('buildingId', 'is', null).or(isListedFor(user, 'contacts.buildingId'))),
+  );
+  const { items, next } = await paginate(contacts, query, { by: ['contacts.position'] });
   return { items: items.map(withDisplayPhone), next };
 }
 

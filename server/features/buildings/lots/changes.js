@@ -109,7 +109,7 @@ export async function updateLot(portal, lotId, { keys, seen, ...changes }) {
     const lots = await findHeldLots(trx, holding.buildingId);
     const [lot] = lots.filter(({ holdingId }) => holdingId === holding.id);
     const neighbours = lots.filter((other) => other !== lot);
-    const changed = { ...lot, ...changes, keys: keys ? toKeys(keys, neighbours) : lot.keys };
+    const changed = { ...lot, ...changes, keys: keys ? toKeys(keys, lots) : lot.keys };
     const wanted = checked(changed, neighbours);
     assertAsSeen(lot, seen, { wanted });
     await updateLots(trx, [wanted]);

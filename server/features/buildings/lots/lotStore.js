@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { foldText } from '#domain/words.js';
+import { recordKeysOf } from '#server/features/buildings/keys/keyStore.js';
 import { giveLotsToMembers } from '#server/features/buildings/owners/members.js';
 import { fromHeldLots } from '#server/features/buildings/queries.js';
 
@@ -47,7 +48,7 @@ export function keySpeller(lots) {
 /** @param {HeldLot[]} lots */
 const asRows = (lots) => sql`
   select * from rows from (jsonb_to_recordset(${JSON.stringify(lots)}::jsonb) as (
-    id uuid, "holdingId" uuid, number text, type text, floor integer, "surfaceM2" double precision, shares integer,
+    id uuid, "holdingId" uuid, number text, type text, floor integer, "surfaceM2" double precision, shares numeric,
     keys jsonb, "ownerAccountId" uuid)) with ordinality`;
 
 /**
@@ -57,7 +58,7 @@ const asRows = (lots) => sql`
  */
 export async function insertLots(trx, { buildingId, createdBy, lots }) {
   await sql`
-    with given as (${asRows(lots)}),
+    with given as (${asRows(await recordKeysOf(trx, buildingId, lots))}),
     new_lots as (
       insert into lots (id, building_id, number, position, type, floor, surface_m2, shares, keys, created_by)
       select id, ${buildingId}, number,
@@ -75,11 +76,18 @@ export async function insertLots(trx, { buildingId, createdBy, lots }) {
 
 /**
  * @param {Db} trx
- * @param {HeldLot[]} lots
+ * @param {HeldLot[]} lots Of one building, whose lock the caller holds.
  */
 export async function updateLots(trx, lots) {
+  if (lots.length === 0) return;
+  const { buildingId } = await trx
+    .selectFrom('lots')
+    .select('buildingId')
+    .where('id', '=', lots[0].id)
+    .executeTakeFirstOrThrow();
+  const rows = asRows(await recordKeysOf(trx, buildingId, lots));
   await sql`
     update lots set number = given.number, type = given.type, floor = given.floor, surface_m2 = given."surfaceM2",
       shares = given.shares, keys = given.keys
-    from (${asRows(lots)}) as given where lots.id = given.id`.execute(trx);
+    from (${rows}) as given where lots.id = given.id`.execute(trx);
 }

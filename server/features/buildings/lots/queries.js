@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { isListedFor } from '#server/features/buildings/archive.js';
 import { OWNER_NAME } from '#server/features/buildings/owners/queries.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -38,6 +39,7 @@ const selectLots = (db, user) =>
 export async function listLots(db, user, { buildingId, ...page }) {
   let query = selectLots(db, user);
   if (buildingId) query = query.where('lots.buildingId', '=', buildingId);
+  else query = query.where(isListedFor(user, 'lots.buildingId'));
   const { items, next } = await paginate(query, page, { by: ['lots.buildingId', 'lots.position', 'lots.id'] });
   return { items: items.map(({ lot }) => lot), next };
 }

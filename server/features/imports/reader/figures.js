@@ -3,13 +3,13 @@ import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
 import { LOT_LIMITS } from '#domain/buildings.js';
 import { doubtfulMarkOf, parseFigure } from '#domain/figures.js';
+import { hasTooManyDecimals, SHARE_DECIMALS } from '#domain/shares.js';
 import { foldText } from '#domain/words.js';
 import { Unreadable } from '#server/tables/findings.js';
 
 /** @import { Cell } from '#server/tables/cells.js' */
 
 const MAX_FIGURE_LENGTH = 60;
-export const SHARE_DECIMALS = 4;
 const SHARES =
   /^\+?([\d.,][\d .,'’]*(?:e[+-]?\d+)?) ?(?:(?:\/|sur|out of) ?(\d[\d .,'’]*))?(?:i?e(?:mes?)?s?|°|ths?|(?:dix[- ])?mill(?:iemes?|\.)?|‰|tant(?:iemes?|\.)?|parts?|shares?)?$/;
 const SURFACE = /^\+?([\d.,][\d .,'’]*(?:e[+-]?\d+)?) ?(?:m\^?2|m|sq\.? ?m|metres? carres?)?$/;
@@ -80,7 +80,7 @@ export function sharesReader(values) {
     const shares = typeof cell === 'number' ? cell : parseFigure(figure, meaning);
     if (!(shares >= 0)) throw new Unreadable('badShares');
     if (shares > LOT_LIMITS.shares) throw new Unreadable('tooLarge', { max: LOT_LIMITS.shares });
-    if (round(shares, SHARE_DECIMALS) !== shares) throw new Unreadable('tooManyDecimals', { max: SHARE_DECIMALS });
+    if (hasTooManyDecimals(shares)) throw new Unreadable('tooManyDecimals', { max: SHARE_DECIMALS });
     const total = base ? parseFigure(base, 'thousands') : null;
     if (total !== null && !(shares <= total)) throw new Unreadable('badShares');
     return { shares, base: total };

@@ -1,6 +1,6 @@
 import round from 'lodash/round.js';
+import { SHARE_DECIMALS } from '#domain/shares.js';
 import { finding } from '#server/tables/findings.js';
-import { SHARE_DECIMALS } from './figures.js';
 
 /** @import { Cell } from '#server/tables/cells.js' */
 /** @import { createLotReader, Premises } from './lotReader.js' */

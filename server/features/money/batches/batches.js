@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
+import { isNotArchived, lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
 import { issueCalls } from '#server/features/money/calls/issue.js';
 import { progressOfBatch } from '#server/features/money/calls/summary.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
@@ -46,6 +46,7 @@ export const getBatch = (db, id) =>
 export function listBatches(db, { buildingId, ...page }) {
   let query = selectBatches(db);
   if (buildingId) query = query.where('callBatches.buildingId', '=', buildingId);
+  else query = query.where(isNotArchived('callBatches.buildingId'));
   return paginate(query, page, { by: ['callBatches.createdAt', 'callBatches.id'], direction: 'desc' });
 }
 

@@ -7,7 +7,7 @@ import { isUnpaid, payeeName } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
 import { formatPhone } from '#domain/phone.js';
-import { GENERAL_KEY } from '#domain/shares.js';
+import { formatSharesIn, GENERAL_KEY } from '#domain/shares.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { OWNER_NAME } from '#server/features/buildings/index.js';
 import { findCallsForNotices } from '#server/features/money/calls/queries.js';
@@ -92,7 +92,7 @@ function writeNotice(letter, notice, { locale, publicUrl }) {
           .filter(Boolean)
           .join('\n'),
         formatMoney(line.totalCents, locale),
-        `${line.shares.toLocaleString(locale)} / ${line.totalShares.toLocaleString(locale)}`,
+        `${formatSharesIn(line.shares, locale)} / ${formatSharesIn(line.totalShares, locale)}`,
         formatMoney(line.amountCents, locale),
       ]),
     );

@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import sum from 'lodash/sum.js';
 import { batchLineRules, callBatchRules } from '#domain/callBatches.js';
 import { totalOf } from '#domain/calls.js';
 import { MAX_AMOUNT_CENTS } from '#domain/money.js';
-import { GENERAL_KEY, splitByShares } from '#domain/shares.js';
-import { holdingOn, requireBuilding } from '#server/features/buildings/index.js';
+import { GENERAL_KEY, splitByShares, sumShares } from '#domain/shares.js';
+import { assertNotArchived, holdingOn, requireBuilding } from '#server/features/buildings/index.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -31,7 +30,7 @@ async function readShares(db, { buildingId, dueDate }, keys) {
       to_json(array(select id from held order by position, lot_id)) as holding_ids,
       to_json(array(
         select to_json(array(
-          select case key when ${GENERAL_KEY} then shares else coalesce((keys ->> key)::int, 0) end
+          select case key when ${GENERAL_KEY} then shares else coalesce((keys ->> key)::numeric, 0) end
           from held order by position, lot_id))
         from unnest(${keys}::text[]) with ordinality as wanted (key, rank) order by rank
       )) as shares_by_key`;
@@ -47,6 +46,7 @@ export async function splitDraft(db, draft) {
   assertValid(draft, callBatchRules);
   for (const line of draft.lines) assertValid(line, batchLineRules);
   await requireBuilding(db, draft.buildingId);
+  await assertNotArchived(db, [draft.buildingId]);
   const { holdingIds, sharesByKey } = await readShares(
     db,
     draft,
@@ -59,7 +59,7 @@ export async function splitDraft(db, draft) {
   for (const [index, { label, key, amountCents }] of draft.lines.entries()) {
     await letRequestsIn();
     const shares = sharesByKey[index];
-    const totalShares = sum(shares);
+    const totalShares = sumShares(shares);
     if (totalShares === 0) {
       throw new ApiError(400, 'empty_share_key', `No lot of this building has shares in the key "${key}".`);
     }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { callReference } from '#domain/calls.js';
 import { daysBetween, parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
+import { isNotArchived } from '#server/features/buildings/index.js';
 import { dateCell, moneyCell, readAll, ROWS_PER_QUERY } from '#server/features/money/spreadsheet.js';
 import { paginate } from '#server/http/paging.js';
 import { IS_UNPAID } from './summary.js';
@@ -17,7 +18,7 @@ import { IS_UNPAID } from './summary.js';
  */
 function selectLateCalls(portal, buildingId) {
   const late = portal.db.selectFrom('calls').where(IS_UNPAID).where('calls.dueDate', '<', parisDateOf(portal.now()));
-  return buildingId ? late.where('calls.buildingId', '=', buildingId) : late;
+  return buildingId ? late.where('calls.buildingId', '=', buildingId) : late.where(isNotArchived('calls.buildingId'));
 }
 
 const TOTALS = [

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import { callRules } from '#domain/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { holdingOn, lockLot } from '#server/features/buildings/index.js';
+import { assertNotArchived, holdingOn, lockLot } from '#server/features/buildings/index.js';
 import { postCalls } from '#server/features/money/ledger/post.js';
 import { settleAccounts } from '#server/features/money/ledger/settle.js';
 import { notify } from '#server/features/notifications/index.js';
@@ -47,9 +47,10 @@ async function announce(trx, portal, calls, { label, dueDate, issuedBy }) {
  * @param {import('kysely').RawBuilder<unknown>} insert
  */
 async function insertAndPost(trx, insert) {
-  /** @type {import('kysely').RawBuilder<{ id: string, ownerAccountId: string }>} */
-  const query = sql`${insert} returning id, owner_account_id`;
+  /** @type {import('kysely').RawBuilder<{ id: string, ownerAccountId: string, buildingId: string }>} */
+  const query = sql`${insert} returning id, owner_account_id, building_id`;
   const { rows } = await query.execute(trx);
+  await assertNotArchived(trx, uniq(rows.map(({ buildingId }) => buildingId)));
   await postCalls(trx, sql`id = any(${idsOf(rows)}::uuid[])`);
   return rows;
 }
@@ -75,7 +76,7 @@ export async function issueCalls(trx, portal, { id, batchId, holdingIds, amounts
       ) as lines,
       rows from (jsonb_array_elements(lines.shares), jsonb_array_elements(lines.parts))
         with ordinality as part (shares, cents, rank)
-      where part.shares::int > 0
+      where part.shares::numeric > 0
       group by part.rank
     )
     insert into calls

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { callReference, findReferences, statusOn } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { isOfLot } from '#server/features/buildings/index.js';
+import { isListedFor, isNotArchived, isOfLot } from '#server/features/buildings/index.js';
 import { moneyVisibleTo } from '#server/features/money/visibility.js';
 import { callIdsOfGroup } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
@@ -157,6 +157,8 @@ export async function listCalls(portal, user, filters) {
   if (batchId) query = query.where('batchId', '=', batchId);
   if (groupId) query = query.where(isOfGroup(user, groupId));
   if (ownerOf) query = query.where('ownerAccountId', '=', ownerOf);
+  if (!(lotId || buildingId || batchId || ownerOf || search))
+    query = query.where(isListedFor(user, 'calls.buildingId'));
   if (search) {
     const matches = await matchSearch(portal.db, user, { ...filters, search });
     if (!matches) return { items: [], next: null, isTooBroad: true };
@@ -197,4 +199,5 @@ export const selectUnpaidDues = (db, { dueDate, issuedBefore }) =>
     .where(IS_UNPAID)
     .where('status', '<>', 'processing')
     .where('dueDate', '=', dueDate)
-    .where('createdAt', '<', issuedBefore);
+    .where('createdAt', '<', issuedBefore)
+    .where(isNotArchived('calls.buildingId'));

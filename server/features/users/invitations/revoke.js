@@ -56,6 +56,27 @@ export async function revokeInvitationsOf(trx, holdingIds, isConcerned = sql`tru
 }
 
 /**
+ * For lots that are being deleted. An invitation with no other lot goes too, unless it was accepted: it then says which
+ * address brought that person in.
+ * @param {Db} trx
+ * @param {string[]} holdingIds
+ */
+export async function forgetInvitationsTo(trx, holdingIds) {
+  await revokeInvitationsOf(trx, holdingIds);
+  const links = await trx
+    .deleteFrom('invitationHoldings')
+    .where('holdingId', '=', anyOf(holdingIds))
+    .returning('invitationId')
+    .execute();
+  await trx
+    .deleteFrom('invitations')
+    .where('id', '=', anyOf(links.map(({ invitationId }) => invitationId)))
+    .where('status', '=', 'revoked')
+    .where(sql`(select true from invitation_holdings where invitation_id = invitations.id limit 1)`, 'is', null)
+    .execute();
+}
+
+/**
  * An address has one live invitation to a lot: a spare link would undo a revocation. Call it before storing new ones.
  * @param {Db} trx
  * @param {{ email: string, holdingId: string }[]} pairs
