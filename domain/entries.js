@@ -21,3 +21,6 @@ export const refundRules = (today) => ({ ...creditNoteRules(today), method: reco
 
 /** @type {Rules} */
 export const feeRules = { amountCents, reason, dueDate: { presence: true, calendarDate: true } };
+
+/** In whose favour a balance stands. @param {number} cents */
+export const sideOf = (cents) => /** @type {const} */ (['credit', 'settled', 'owed'])[Math.sign(cents) + 1];

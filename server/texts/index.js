@@ -9,9 +9,21 @@ import * as notifications from './notifications.js';
 import * as payments from './payments.js';
 import * as print from './print.js';
 import * as signIn from './signIn.js';
+import * as statements from './statements.js';
 import * as tables from './tables.js';
 
-const TEXTS = { callBatches, entries, imports, invitations, notifications, payments, print, signIn, tables };
+const TEXTS = {
+  callBatches,
+  entries,
+  imports,
+  invitations,
+  notifications,
+  payments,
+  print,
+  signIn,
+  statements,
+  tables,
+};
 
 const translator = i18next.createInstance();
 translator.init({

@@ -58,6 +58,7 @@
  * @property {{ lotId: string }} StaffSale
  * @property {None} StaffStatus
  * @property {None} StaffTeam
+ * @property {{ ownerAccountId?: string }} Statement
  * @property {{ lotId: string, tenantId?: string }} TenantForm
  * @property {{ lotId: string }} Tenants
  */

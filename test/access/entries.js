@@ -14,6 +14,14 @@ export default {
     allow: 'ownerAndStaff',
     request: (world) => ({ path: `${accountOf(world)}/entries` }),
   },
+  'GET /owner-accounts/{id}/years': {
+    allow: 'ownerAndStaff',
+    request: (world) => ({ path: `${accountOf(world)}/years` }),
+  },
+  'GET /owner-accounts/{id}/statement': {
+    allow: 'ownerAndStaff',
+    request: (world) => ({ path: `${accountOf(world)}/statement` }),
+  },
   'POST /owner-accounts/{id}/receipts/preview': byStaff('receipts/preview'),
   'POST /owner-accounts/{id}/receipts': byStaff('receipts', { method: 'transfer' }),
   'POST /owner-accounts/{id}/credit-notes': byStaff('credit-notes', { reason }),

@@ -6,6 +6,7 @@ import { ledgerRoutes } from './ledger/routes.js';
 import { settleIdleCredit } from './ledger/settle.js';
 import { ownerRoutes } from './payments/routes.js';
 import { staffRoutes } from './payments/staffRoutes.js';
+import { statementRoutes } from './statements/routes.js';
 
 export { passToHolders } from './calls/handOver.js';
 export { selectUnpaidDues } from './calls/queries.js';
@@ -26,7 +27,7 @@ export * as paymentData from './personalData.js';
 
 /** @type {import('#server/features/index.js').Feature} */
 export default {
-  routes: [callRoutes, batchRoutes, ledgerRoutes, ownerRoutes, staffRoutes, webhookRoute],
+  routes: [callRoutes, batchRoutes, ledgerRoutes, statementRoutes, ownerRoutes, staffRoutes, webhookRoute],
   jobs: [
     // The next minute's run is the retry.
     { name: 'payments.sweep', cron: '* * * * *', retryLimit: 0, run: sweepAttempts },

@@ -8,6 +8,7 @@ export default {
       role: 'coowner',
       load: () => import('#src/pages/Payments/CallGroupPage'),
     },
+    { name: 'Statement', path: 'statement', role: 'coowner', load: () => import('#src/pages/Statement/StatementPage') },
     {
       name: 'Receipt',
       path: 'receipts/:paymentId',

@@ -17,6 +17,7 @@ import performance from './performance';
 import privacy from './privacy';
 import profile from './profile';
 import staff from './staff';
+import statement from './statement';
 import tenants from './tenants';
 
 export const onDemand = [
@@ -39,5 +40,6 @@ export const onDemand = [
   payments,
   performance,
   privacy,
+  statement,
   tenants,
 ];

@@ -70,6 +70,33 @@ export async function listEntries(db, user, accountId, { from, to, ...page }) {
 }
 
 /**
+ * The earliest entry first. Both balances come from the one reading, so they agree with the entries between them.
+ * @param {Db} db
+ * @param {string} accountId One that the reader may see.
+ * @param {{ from?: string, to: string, limit: number }} period
+ * @param {Locale} locale
+ */
+export async function readPeriod(db, accountId, { from = '0001-01-01', to, limit }, locale) {
+  const lastBefore = sql`(
+    select id from account_entries where owner_account_id = ${accountId} and date < ${from}
+    order by date desc, position desc limit 1)`;
+  /** @type {RawBuilder<boolean>} */
+  const isWanted = sql`(date between ${from} and ${to} or id = ${lastBefore})`;
+  const rows = await selectEntries(db, accountId)
+    .where(isWanted)
+    .orderBy('date')
+    .orderBy('position')
+    .limit(limit + 1)
+    .execute();
+  const before = rows.find(({ date }) => date < from);
+  return {
+    entries: rows.filter((row) => row !== before).map((entry) => ({ ...entry, label: wordEntry(entry, locale) })),
+    openingCents: before?.balanceCents ?? 0,
+    closingCents: rows.at(-1)?.balanceCents ?? 0,
+  };
+}
+
+/**
  * @param {{ db: Db }} portal
  * @param {SignedInUser} staff
  * @param {string} id Of an entry that exists.

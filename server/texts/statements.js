@@ -1,0 +1,56 @@
+import { NATURE_NAMES } from '#domain/names/payments.js';
+
+export const fr = {
+  title: 'Relevé de compte',
+  file: 'Relevé du {{from}} au {{to}}',
+  closing: { owed: 'Solde dû au {{to}}', settled: 'Solde au {{to}}', credit: 'Solde en votre faveur au {{to}}' },
+  reference: 'Référence',
+  period: 'Période',
+  fromTo: 'Du {{from}} au {{to}}',
+  entries: 'Mouvements',
+  label: 'Libellé',
+  ofLot: '{{label}} (lot {{lotNumber}})',
+  debit: 'Débit',
+  credit: 'Crédit',
+  balance: 'Solde',
+  openingLine: 'Solde d’ouverture',
+  closingLine: 'Solde de clôture',
+  signs: 'Un appel de fonds figure à sa date d’échéance. Un solde négatif est en votre faveur.',
+  year: 'Appels de fonds de l’année {{year}}',
+  nature: 'Nature',
+  natures: NATURE_NAMES.fr,
+  called: 'Appelé',
+  paid: 'Réglé',
+  worksFund: 'Fonds de travaux au {{date}}',
+  share: 'Part du lot',
+  yearsAsOf:
+    'Ces totaux portent sur des années entières, et tiennent compte des appels soldés au {{date}}. Les sommes versées au fonds de travaux restent attachées au lot en cas de vente.',
+};
+
+/** @type {typeof fr} */
+export const en = {
+  title: 'Statement of account',
+  file: 'Statement from {{from}} to {{to}}',
+  closing: { owed: 'Balance owed on {{to}}', settled: 'Balance on {{to}}', credit: 'Balance in your favour on {{to}}' },
+  reference: 'Reference',
+  period: 'Period',
+  fromTo: 'From {{from}} to {{to}}',
+  entries: 'Entries',
+  label: 'Description',
+  ofLot: '{{label}} (lot {{lotNumber}})',
+  debit: 'Debit',
+  credit: 'Credit',
+  balance: 'Balance',
+  openingLine: 'Opening balance',
+  closingLine: 'Closing balance',
+  signs: 'A call for funds is entered on its due date. A negative balance is in your favour.',
+  year: 'Calls for funds of {{year}}',
+  nature: 'Nature',
+  natures: NATURE_NAMES.en,
+  called: 'Called',
+  paid: 'Paid',
+  worksFund: 'Works fund on {{date}}',
+  share: 'The lot’s share',
+  yearsAsOf:
+    'These totals cover whole years, and count the calls settled by {{date}}. Sums paid into the works fund stay with the lot when it is sold.',
+};

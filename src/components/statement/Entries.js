@@ -1,0 +1,72 @@
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
+import { useTranslation } from 'react-i18next';
+import { parisDateOf } from '#domain/dates';
+import { sideOf } from '#domain/entries';
+import { Button } from '#src/components/basics/Button';
+import { Row } from '#src/components/basics/Row';
+import { Section } from '#src/components/basics/Section';
+import { Text } from '#src/components/basics/Text';
+import { itemsOf } from '#src/components/lists/PagedList';
+import { QueryState } from '#src/components/page/QueryState';
+import { useEntries } from '#src/redux/money/statements';
+import { formatDate, formatMoney } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
+
+/** @import { Entry } from '#domain/schemas/entries' */
+
+/** @param {{ entry: Entry }} props */
+function EntryRow({ entry: { label, date, lotNumber, amountCents, balanceCents, paymentId } }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      title={label}
+      detail={[formatDate(date), lotNumber && t('lots.number', { number: lotNumber })].filter(Boolean).join(' · ')}
+      value={`${amountCents < 0 ? '−\u00a0' : ''}${formatMoney(Math.abs(amountCents))}`}
+      onPress={paymentId ? () => openPage('Receipt', { paymentId }) : undefined}
+    >
+      <Text variant="detail">
+        {t(`statement.after.${sideOf(balanceCents)}`, { amount: formatMoney(Math.abs(balanceCents)) })}
+      </Text>
+    </Row>
+  );
+}
+
+/** The latest first, by year, with those whose date has not come apart. @param {{ entries: Entry[] }} props */
+function EntrySections({ entries }) {
+  const { t } = useTranslation();
+  const today = parisDateOf(new Date());
+  const titleOf = (/** @type {Entry} */ { date }) => (date > today ? t('statement.toCome') : date.slice(0, 4));
+  const sections = groupBy(entries, titleOf);
+  if (entries.length === 0) return <Text color="secondary">{t('statement.noEntries')}</Text>;
+  return uniq(entries.map(titleOf)).map((title) => (
+    <Section key={title} title={title}>
+      {sections[title].map((entry) => (
+        <EntryRow key={entry.id} entry={entry} />
+      ))}
+    </Section>
+  ));
+}
+
+/** @param {{ ownerAccountId: string, pageSize?: number }} props */
+export function Entries({ ownerAccountId, pageSize }) {
+  const { t } = useTranslation();
+  const query = useEntries({ ownerAccountId, limit: pageSize });
+  return (
+    <QueryState query={query}>
+      {(data) => (
+        <>
+          <EntrySections entries={itemsOf(data)} />
+          {query.hasNextPage && (
+            <Button
+              variant="quiet"
+              label={t('common.showMore')}
+              isBusy={query.isFetchingNextPage}
+              onPress={() => query.fetchNextPage()}
+            />
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}

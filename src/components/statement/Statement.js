@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '#src/components/basics/Group';
+import { Choice } from '#src/components/inputs/Choice';
+import { Entries } from './Entries';
+import { Years } from './Years';
+
+const VIEWS = /** @type {const} */ (['entries', 'years']);
+
+/**
+ * An owner account's entries with their running balance, or its years, for the owner and for staff. It goes inside a
+ * page that scrolls, with a `StatementPdfButton` wherever that page keeps its actions.
+ * @param {{ ownerAccountId: string, pageSize?: number }} props
+ */
+export function Statement({ ownerAccountId, pageSize }) {
+  const { t } = useTranslation();
+  const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('entries'));
+  return (
+    <Group gap="l">
+      <Choice
+        label={t('statement.views.label')}
+        isLabelHidden
+        options={VIEWS.map((value) => ({ value, label: t(`statement.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'entries' ? (
+        <Entries ownerAccountId={ownerAccountId} pageSize={pageSize} />
+      ) : (
+        <Years ownerAccountId={ownerAccountId} />
+      )}
+    </Group>
+  );
+}
