@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import * as dates from '#domain/dateFormats';
 import { formatMoney as formatMoneyIn } from '#domain/money';
-import { GENERAL_KEY } from '#domain/shares';
+import { formatSharesIn, GENERAL_KEY } from '#domain/shares';
 
 // Everything here is in the current language, and in Paris time. Callers redraw on a change of language through `useTranslation`.
 
@@ -37,7 +37,8 @@ export const formatDateTime = (/** @type {When} */ when) =>
 /** 1 234,56 € */
 export const formatMoney = (/** @type {number} */ cents) => widenGaps(formatMoneyIn(cents, language()));
 
-export const formatNumber = (/** @type {number} */ number) => widenGaps(number.toLocaleString(language()));
+/** With as many decimals as shares can have, the finest figure shown. */
+export const formatNumber = (/** @type {number} */ number) => widenGaps(formatSharesIn(number, language()));
 
 /** @param {number} bytes */
 export function formatFileSize(bytes) {

@@ -36,6 +36,7 @@
  * @property {{ buildingId?: string, lotId?: string, batchId?: string, ownerOf?: string }} StaffCalls
  * @property {{ contactId?: string, buildingId?: string }} StaffContactForm
  * @property {{ buildingId?: string }} StaffContacts
+ * @property {{ buildingId: string }} StaffCostKeys
  * @property {None} StaffDeletions
  * @property {{ buildingId?: string, lotId?: string }} StaffDocumentForm
  * @property {{ buildingId?: string, lotId?: string }} StaffDocuments

@@ -10,7 +10,7 @@ const writes = { invalidatesTags: ['Building'] };
 /** @param {string} id */
 export const buildingPath = (id) => `/buildings/${encodeURIComponent(id)}`;
 /** @param {string} id */
-const lotPath = (id) => `/lots/${encodeURIComponent(id)}`;
+export const lotPath = (id) => `/lots/${encodeURIComponent(id)}`;
 
 export const {
   useGetBuildingsInfiniteQuery,
@@ -26,7 +26,7 @@ export const {
   useRecordSaleMutation,
 } = api.enhanceEndpoints({ addTagTypes: ['Building', 'Invitation'] }).injectEndpoints({
   endpoints: (build) => ({
-    getBuildings: /** @type {PagedEndpoint<BuildingRow, { q?: string, limit?: number }>} */ (
+    getBuildings: /** @type {PagedEndpoint<BuildingRow, { q?: string, archived?: boolean, limit?: number }>} */ (
       pagedList(build, { query: (params) => ({ url: '/buildings', params }), ...reads })
     ),
     getBuilding: /** @type {QueryEndpoint<BuildingDetail, string>} */ (build.query({ query: buildingPath, ...reads })),

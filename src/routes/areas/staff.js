@@ -32,6 +32,12 @@ export default {
       load: () => import('#src/pages/staff/buildings/StaffImport/StaffImportPage'),
     },
     {
+      name: 'StaffCostKeys',
+      path: 'staff/buildings/:buildingId/cost-keys',
+      role: 'staff',
+      load: () => import('#src/pages/staff/buildings/StaffCostKeys/StaffCostKeysPage'),
+    },
+    {
       name: 'StaffLotForm',
       path: 'staff/buildings/:buildingId/lot-form',
       role: 'staff',

@@ -16,6 +16,7 @@ import payments from './payments';
 import performance from './performance';
 import privacy from './privacy';
 import profile from './profile';
+import removals from './removals';
 import staff from './staff';
 import statement from './statement';
 import tenants from './tenants';
@@ -41,5 +42,6 @@ export const onDemand = [
   performance,
   privacy,
   statement,
+  removals,
   tenants,
 ];

@@ -1,16 +1,17 @@
 import { friendlyFormatIBAN } from 'ibantools';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#domain/phone';
-import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { FactBand } from '#src/components/basics/FactBand';
 import { Group } from '#src/components/basics/Group';
 import { formatNumber, unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
+import { BuildingNotices } from './BuildingNotices';
 import { PayeeChanges } from './PayeeChanges';
 
 const PAGES = /** @type {const} */ ([
   'StaffOwners',
+  'StaffCostKeys',
   'StaffCallBatches',
   'StaffCalls',
   'StaffArrears',
@@ -47,7 +48,7 @@ export function BuildingSummary({ building }) {
 
   return (
     <>
-      {!building.iban && <Banner tone="waiting" message={t('staff.building.noIbanWarning')} />}
+      <BuildingNotices building={building} />
       <FactBand facts={building.lotCount > 0 ? [...facts, ...totals] : facts} />
       <PayeeChanges changes={building.payeeChanges} />
       <Group isInline gap="s">

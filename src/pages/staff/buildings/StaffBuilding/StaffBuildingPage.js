@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,12 +21,14 @@ import { useGetBuildingLotsInfiniteQuery, useGetBuildingQuery } from '#src/redux
 import { formatFloor, formatNumber } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { BuildingSummary } from './BuildingSummary';
+import { RemoveBuildingSheet } from './RemoveBuildingSheet';
 
 /** @param {import('#src/utils/navigation').PageProps<'StaffBuilding'>} props */
 export default function StaffBuildingPage({ route }) {
   const { t } = useTranslation();
   const { buildingId } = route.params;
   const [text, setText] = useState('');
+  const [isRemoving, setIsRemoving] = useState(false);
   const query = useGetBuildingQuery(buildingId);
   const lots = useGetBuildingLotsInfiniteQuery({ buildingId, q: text || undefined });
   useRefreshOnReturn(query);
@@ -70,9 +73,16 @@ export default function StaffBuildingPage({ route }) {
       subtitle={building.address}
       isFullWidth
       scrolls={false}
-      tools={<IconButton icon={Pencil} label={t('staff.building.editTitle')} onPress={open('StaffBuildingForm')} />}
+      tools={
+        <>
+          {!building.archivedAt && (
+            <IconButton icon={Archive} label={t('removals.building.open')} onPress={() => setIsRemoving(true)} />
+          )}
+          <IconButton icon={Pencil} label={t('staff.building.editTitle')} onPress={open('StaffBuildingForm')} />
+        </>
+      }
       action={
-        hasLots ? (
+        building.archivedAt ? undefined : hasLots ? (
           <Button icon={ReceiptEuro} label={t('staff.terms.newCall')} onPress={open('StaffCallBatchForm')} />
         ) : (
           <Button icon={FileUp} label={t('staff.building.import')} onPress={open('StaffImport')} />
@@ -117,6 +127,7 @@ export default function StaffBuildingPage({ route }) {
           )
         }
       />
+      {isRemoving && <RemoveBuildingSheet building={building} onClose={() => setIsRemoving(false)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { friendlyFormatIBAN } from 'ibantools';
 import pick from 'lodash/pick';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildingRules } from '#domain/buildings';
 import { CARD_PAYEES } from '#domain/lots';
@@ -8,10 +9,12 @@ import { formatPhone } from '#domain/phone';
 import { checkFields } from '#domain/validation';
 import { Banner } from '#src/components/basics/Banner';
 import { showToast } from '#src/components/basics/Toast';
+import { TwinBanner } from '#src/components/buildings/TwinBanner';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 import { RecordForm } from '#src/components/form/RecordForm';
 import { TextField } from '#src/components/form/TextField';
 import { useFormValue } from '#src/components/form/useFormField';
+import { Toggle } from '#src/components/inputs/Toggle';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import {
@@ -20,6 +23,7 @@ import {
   useUpdateBuildingMutation,
 } from '#src/redux/buildings/buildings';
 import { usePortal, useUser } from '#src/redux/users/session';
+import { codeOf, currentOf } from '#src/utils/errors';
 import { useExits } from '#src/utils/navigation';
 
 /** @import { BuildingDetail, NewBuilding } from '#domain/schemas/buildings' */
@@ -90,13 +94,23 @@ function BuildingForm({ building }) {
   const user = useUser();
   const [create] = useCreateBuildingMutation();
   const [update] = useUpdateBuildingMutation();
+  const [twinId, setTwinId] = useState('');
+  const [insists, setInsists] = useState(false);
+
+  const add = (/** @type {NewBuilding} */ fields) =>
+    create({ ...fields, refuseTwin: !insists })
+      .unwrap()
+      .catch((error) => {
+        if (codeOf(error) === 'building_exists') setTwinId(Object(currentOf(error)).twinId);
+        throw error;
+      });
   return (
     <RecordForm
       record={building}
       initialValues={{ managerName: user.displayName, managerPhone: user.phone ? formatPhone(user.phone) : '' }}
       toValues={toValues}
       validate={validate}
-      onCreate={(fields) => create(fields).unwrap()}
+      onCreate={add}
       onChange={(changes) => update(changes).unwrap()}
       onSaved={({ id }) => {
         if (!building) return replacePage('StaffBuilding', { buildingId: id });
@@ -106,6 +120,12 @@ function BuildingForm({ building }) {
       submitLabel={t('common.save')}
     >
       <Fields />
+      {!!twinId && (
+        <>
+          <TwinBanner twinId={twinId} />
+          <Toggle role="checkbox" label={t('removals.twin.insist')} value={insists} onChange={setInsists} />
+        </>
+      )}
       {building && <Banner message={t('staff.building.payeeNotice')} />}
     </RecordForm>
   );

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { BuildingRow } from '#src/components/buildings/BuildingRow';
+import { Choice } from '#src/components/inputs/Choice';
 import { FilterBar } from '#src/components/lists/FilterBar';
 import { NoResults } from '#src/components/lists/NoResults';
 import { SearchInput } from '#src/components/lists/SearchInput';
 import { Table } from '#src/components/lists/Table';
+import { useWhenAdded } from '#src/components/lists/useWhenAdded';
 import { Screen } from '#src/components/page/Screen';
 import { useGetBuildingsInfiniteQuery } from '#src/redux/buildings/buildings';
 import { formatNumber } from '#src/utils/format';
@@ -17,7 +19,10 @@ import { openPage } from '#src/utils/navigation';
 export default function StaffBuildingsPage() {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const query = useGetBuildingsInfiniteQuery({ q: text || undefined });
+  const [shown, setShown] = useState('managed');
+  const archived = shown === 'archived';
+  const query = useGetBuildingsInfiniteQuery({ q: text || undefined, archived });
+  useWhenAdded('createBuilding', () => setShown('managed'));
 
   return (
     <Screen
@@ -31,6 +36,13 @@ export default function StaffBuildingsPage() {
         header={
           <FilterBar>
             <SearchInput addedBy="createBuilding" label={t('staff.buildings.search')} onSearch={setText} />
+            <Choice
+              label={t('removals.archive.filter')}
+              isLabelHidden
+              options={['managed', 'archived'].map((value) => ({ value, label: t(`removals.archive.${value}`) }))}
+              value={shown}
+              onChange={setShown}
+            />
           </FilterBar>
         }
         columns={[
@@ -52,8 +64,8 @@ export default function StaffBuildingsPage() {
           ) : (
             <EmptyState
               icon={Building}
-              title={t('staff.buildings.empty')}
-              message={t('staff.buildings.emptyMessage')}
+              title={t(archived ? 'removals.archive.none' : 'staff.buildings.empty')}
+              message={t(archived ? 'removals.archive.noneMessage' : 'staff.buildings.emptyMessage')}
             />
           )
         }

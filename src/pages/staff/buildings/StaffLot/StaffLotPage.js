@@ -4,7 +4,9 @@ import Euro from 'lucide-react-native/icons/euro';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '#src/components/basics/Columns';
 import { Fact } from '#src/components/basics/Fact';
@@ -20,6 +22,7 @@ import { LotTenants } from '#src/components/tenants/LotTenants';
 import { useGetStaffLotQuery } from '#src/redux/buildings/buildings';
 import { formatDate, formatFloor, formatLot, formatNumber } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
+import { DeleteLotSheet } from './DeleteLotSheet';
 import { LotAccess } from './LotAccess';
 
 /** @import { StaffLot } from '#domain/schemas/buildings' */
@@ -45,6 +48,7 @@ function LotFacts({ lot }) {
 /** @param {{ lot: StaffLot }} props */
 function LotLinks({ lot }) {
   const { t } = useTranslation();
+  const [isDeleting, setIsDeleting] = useState(false);
   const open = (/** @type {import('#src/utils/pageParams').PageName} */ page) => () =>
     openPage(page, { lotId: lot.id });
   return (
@@ -59,6 +63,8 @@ function LotLinks({ lot }) {
         title={lot.buildingName}
         onPress={() => openPage('StaffBuilding', { buildingId: lot.buildingId })}
       />
+      <Row icon={Trash} title={t('removals.lot.delete')} onPress={() => setIsDeleting(true)} />
+      {isDeleting && <DeleteLotSheet lot={lot} onClose={() => setIsDeleting(false)} />}
     </Section>
   );
 }

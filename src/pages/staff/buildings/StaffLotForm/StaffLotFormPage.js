@@ -32,7 +32,7 @@ function NewKeyFields() {
   return (
     <>
       <TextField name="newKeyName" autoFocus label={t('staff.lot.newKey')} hint={t('staff.lot.newKeyHint')} />
-      <TextField name="newKeyShares" kind="integer" label={t('staff.lot.newKeyShares')} />
+      <TextField name="newKeyShares" kind="decimal" label={t('staff.lot.newKeyShares')} />
     </>
   );
 }
@@ -84,12 +84,12 @@ function LotForm({ building, lot }) {
         isOptional
       />
       <TextField name="surfaceM2" kind="decimal" label={t('staff.lot.surface')} suffix="m²" isOptional />
-      <TextField name="shares" kind="integer" label={t('staff.lot.generalShares')} />
+      <TextField name="shares" kind="decimal" label={t('staff.lot.generalShares')} />
       {keyNames.map((name, index) => (
         <TextField
           key={name}
           name={keyField(index)}
-          kind="integer"
+          kind="decimal"
           label={t('staff.lot.keyShares', { name })}
           isOptional
         />
