@@ -17,6 +17,8 @@ export const LOT_LIMITS = {
   emails: 10,
 };
 
+/** What a SEPA transfer carries of a name. */
+export const MAX_ACCOUNT_HOLDER_LENGTH = 70;
 const STRIPE_ACCOUNT = /^acct_\w{1,60}$/;
 
 /**
@@ -41,6 +43,7 @@ export const buildingRules = {
   managerName: { presence: true, length: { maximum: 120 } },
   managerPhone: { presence: true, phone: true },
   iban: { custom: { test: (iban) => Boolean(iban?.trim()) && !isValidIBAN(normalizeIban(iban)) && 'invalid_iban' } },
+  accountHolder: { length: { maximum: MAX_ACCOUNT_HOLDER_LENGTH } },
   cardPayee: { presence: true, inclusion: CARD_PAYEES },
   stripeAccountId: {
     custom: {

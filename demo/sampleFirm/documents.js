@@ -19,7 +19,7 @@ const { ownerFlat, ownerStudio, neighbourFlat } = NAMED_LOTS;
  *   meetingId?: string }} document
  */
 export async function addSampleDocument(trx, portal, document) {
-  const letter = await createLetter(portal.settings, { title: document.title, locale: 'fr' });
+  const letter = await createLetter({ ...portal, db: trx }, { title: document.title, locale: 'fr' });
   letter.addPage(document.title);
   letter.paragraph(
     'Ce document est un exemple. Dans un vrai portail, vous liriez ici le fichier déposé par le cabinet.',

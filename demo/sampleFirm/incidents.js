@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import sharp from 'sharp';
 import { inParis } from '#domain/dates.js';
-import { preparePhoto } from '#server/features/incidents/preparePhoto.js';
+import { preparePhoto } from '#server/http/preparePhoto.js';
 import { BUILDINGS, lotOf, NAMED_LOTS, sampleId, USERS } from './property.js';
 
 /** @import { IncidentCategory, IncidentStatus } from '#domain/incidents.js' */

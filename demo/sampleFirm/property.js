@@ -43,6 +43,7 @@ export const USERS = {
 const building = (facts, manager) => ({
   ...facts,
   id: sampleId(facts.name),
+  accountHolder: `SDC ${facts.name}`,
   managerName: manager.name,
   managerPhone: String(manager.phone),
 });

@@ -28,6 +28,7 @@ export const BuildingRow = Type.Object({
 
 export const Payee = Type.Object({
   iban: Nullable(Type.String()),
+  accountHolder: Building.properties.accountHolder,
   cardPayee: CardPayee,
   stripeAccountId: Nullable(Type.String()),
 });
@@ -79,6 +80,7 @@ const buildingFields = {
   managerName: Text(1000),
   managerPhone: Text(100),
   iban: Type.Optional(Nullable(Text(100))),
+  accountHolder: Type.Optional(Nullable(Text(1000))),
   cardPayee: CardPayee,
   stripeAccountId: Type.Optional(Nullable(Text(100))),
 };

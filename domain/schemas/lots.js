@@ -17,6 +17,7 @@ export const Building = Type.Object({
   managerName: Type.String(),
   managerPhone: Type.String(),
   iban: Nullable(Type.String()),
+  accountHolder: Nullable(Type.String({ description: 'The name on that bank account, as staff entered it.' })),
   cardPayee: CardPayee,
 });
 

@@ -1,67 +1,50 @@
-import { createRequire } from 'node:module';
+import { friendlyFormatIBAN } from 'ibantools';
+import memoize from 'lodash/memoize.js';
+import { drawTransferQr } from '#domain/transferQr.js';
 import { textsIn } from '#server/texts/index.js';
-import { hasMixedScripts, layOutMixed } from './mixedScripts.js';
+import { addFirstPage } from './firstPage.js';
+import { loadLetterhead } from './letterhead.js';
+import { COLORS, MARGIN, takePen, WIDTH } from './pen.js';
 
 /** @import { Locale } from '#domain/schemas/users.js' */
-/** @import { Settings } from '#server/settings.js' */
+/** @import { Transfer } from '#domain/transferQr.js' */
+/** @import { Letterhead } from './letterhead.js' */
+/** @import { Font } from './pen.js' */
 
-/** @typedef {{ width: number, align?: 'left' | 'center' | 'right' }} Box */
+/** @typedef {{ title: string, locale: Locale, createdAt?: Date }} Options With `createdAt`, the same content gives the same bytes. */
+/** @typedef {[label: string, value: string | null][]} Facts Those with no value are left out. */
 
-const { resolve } = createRequire(import.meta.url);
-// PDF's built-in fonts lack most letters outside Western Europe, and the narrow space in French amounts.
-const FONTS = {
-  regular: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
-  bold: resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
-};
-/** 10 MB each. PDFKit opens a font at its first use, and embeds only the characters used. */
-const CHINESE_FONTS = {
-  regular: resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
-  bold: resolve('@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf'),
-};
-const COLORS = { text: '#111B2E', secondary: '#4C586D', plate: '#12336E', hairline: '#D8DDE6', danger: '#A8201A' };
-const MARGIN = 56;
 const LABEL_WIDTH = 170;
+/** 36 mm with its margin. */
+const QR_SIDE = 102;
 
 /**
  * Starts an A4 PDF on the firm's letterhead. Add pages and blocks to it, then `finish()` it into a stream.
- * @param {Settings} settings
- * @param {{ title: string, locale: Locale }} options
+ * @param {Parameters<typeof loadLetterhead>[0]} portal
+ * @param {Options} options
  */
-export async function createLetter({ firmName, isDemo }, { title, locale }) {
+export const createLetter = async (portal, options) => createLetterOn(await loadLetterhead(portal), options);
+
+/**
+ * @param {Letterhead} letterhead
+ * @param {Options} options
+ */
+export async function createLetterOn(letterhead, { title, locale: mainLocale, createdAt = new Date() }) {
   const { default: PdfDocument } = await import('pdfkit');
   const pdf = new PdfDocument({
     size: 'A4',
     margin: MARGIN,
     autoFirstPage: false,
-    lang: locale,
-    info: { Title: title },
+    lang: mainLocale,
+    info: { Title: title, CreationDate: createdAt },
   });
 
-  const width = () => pdf.page.width - 2 * MARGIN;
+  /** @type {(font: Font, size: number, color?: string) => ReturnType<typeof takePen>} */
+  const style = (font, size, color) => takePen(pdf, font, size, color);
+  /** Embedded once, however many pages show it. */
+  const openLogo = memoize((/** @type {Uint8Array} */ logo) => Object(pdf).openImage(Buffer.from(logo)));
 
-  /**
-   * Every text goes through here, since any of them may hold a name.
-   * @param {keyof typeof FONTS} font
-   * @param {number} size
-   * @param {string} [color]
-   */
-  function style(font, size, color = COLORS.text) {
-    pdf.font(FONTS[font]).fontSize(size).fillColor(color);
-    const fonts = { main: FONTS[font], chinese: CHINESE_FONTS[font] };
-    return {
-      /** @type {(text: string, box: Box) => number} */
-      heightOfString: (text, box) =>
-        hasMixedScripts(text) ? layOutMixed(pdf, text, { ...box, fonts }).height : pdf.heightOfString(text, box),
-
-      /** @type {(text: string, left?: number, top?: number, box?: Box) => PDFKit.PDFDocument} */
-      text(text, left = MARGIN, top = pdf.y, box = { width: width() }) {
-        if (!hasMixedScripts(text)) return pdf.text(text, left, top, box);
-        layOutMixed(pdf, text, { ...box, fonts }).draw(left, top);
-        return pdf;
-      },
-    };
-  }
-
+  let locale = mainLocale;
   let runningHead = title;
 
   /** Goes on to a new page if need be. It says whose it is, since letters are printed by the hundred. @param {number} height */
@@ -79,20 +62,21 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
    * @param {{ above: number, roomBelow?: number }} spacing
    */
   function block(text, setStyle, { above, roomBelow = 0 }) {
-    makeRoom(above + setStyle().heightOfString(text, { width: width() }) + roomBelow);
+    makeRoom(above + setStyle().heightOfString(text, { width: WIDTH }) + roomBelow);
     setStyle().text(text, MARGIN, pdf.y + above);
   }
 
   /**
    * One row of cells under a hairline, moved whole to the next page if it does not fit.
-   * @param {{ text: string, width: number, align?: 'left' | 'right', font?: keyof typeof FONTS, color?: string }[]} cells
-   * @param {() => void} [onNewPage]
+   * @param {{ text: string, width: number, align?: 'left' | 'right', font?: Font, color?: string }[]} cells
+   * @param {{ isDense?: boolean, onNewPage?: () => void }} [options]
    */
-  function row(cells, onNewPage) {
+  function row(cells, { isDense, onNewPage } = {}) {
+    const [size, padding] = isDense ? [9, 3.5] : [10, 6];
     const heights = cells.map((cell) =>
-      style(cell.font ?? 'regular', 10).heightOfString(cell.text, { width: cell.width - 8 }),
+      style(cell.font ?? 'regular', size).heightOfString(cell.text, { width: cell.width - 8 }),
     );
-    const height = Math.max(...heights) + 12;
+    const height = Math.max(...heights) + 2 * padding;
     const { page } = pdf;
     makeRoom(height);
     if (pdf.page !== page) onNewPage?.();
@@ -100,10 +84,10 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
     let left = MARGIN;
     for (const cell of cells) {
       const box = { width: cell.width - 8, align: cell.align };
-      style(cell.font ?? 'regular', 10, cell.color).text(
+      style(cell.font ?? 'regular', size, cell.color).text(
         cell.text,
         left + (cell.align === 'right' ? 8 : 0),
-        top + 6,
+        top + padding,
         box,
       );
       left += cell.width;
@@ -112,18 +96,43 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
     pdf.moveTo(MARGIN, pdf.y).lineTo(left, pdf.y).lineWidth(0.5).stroke(COLORS.hairline);
   }
 
+  /** @param {string} text @param {number} [roomBelow] For its first rows, with which it is kept. */
+  function section(text, roomBelow = 60) {
+    block(text, () => style('bold', 12), { above: 17, roomBelow });
+    pdf.moveDown(0.3);
+  }
+
+  /** @param {Facts} list @param {{ labelWidth: number, width: number }} widths */
+  function facts(list, { labelWidth, width }) {
+    for (const [label, value] of list) {
+      if (!value) continue;
+      row([
+        { text: label, width: labelWidth, color: COLORS.secondary },
+        { text: value, width: width - labelWidth },
+      ]);
+    }
+  }
+
   return {
     stream: /** @type {import('node:stream').Readable} */ (/** @type {unknown} */ (pdf)),
 
-    /** @param {string} heading @param {string} [subject] Heads the pages that this one runs on to. */
-    addPage(heading, subject = heading) {
+    /**
+     * @param {string} heading
+     * @param {object} [page]
+     * @param {string} [page.subject] Heads the pages that this one runs on to.
+     * @param {string[]} [page.to] The addressee's name and address, placed for a window envelope.
+     * @param {string} [page.aside] A few lines under the letterhead, beside the window.
+     * @param {Locale} [page.locale]
+     * @param {Letterhead} [page.letterhead] For a letter that was first sent on another.
+     */
+    addPage(heading, { subject = heading, to, aside, ...page } = {}) {
       runningHead = subject;
-      pdf.addPage();
-      style('bold', 13, COLORS.plate).text(firmName);
-      if (isDemo) style('regular', 9, COLORS.danger).text(textsIn(locale)('print.demo'));
-      style('bold', 22)
-        .text(heading, MARGIN, pdf.y + 0.8 * pdf.currentLineHeight(true))
-        .moveDown(0.4);
+      locale = page.locale ?? mainLocale;
+      const { logo, ...words } = page.letterhead ?? letterhead;
+      addFirstPage(pdf, { ...words, logo: logo && openLogo(logo) }, { locale, to, aside });
+      style('bold', to ? 17 : 22)
+        .text(heading)
+        .moveDown(to ? 0.1 : 0.4);
     },
 
     /**
@@ -133,49 +142,99 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
      */
     plate(label, figure) {
       const top = pdf.y + 14;
-      pdf.roundedRect(MARGIN, top, width(), 76, 8).lineWidth(2.5).stroke(COLORS.plate);
+      pdf.roundedRect(MARGIN, top, WIDTH, 76, 8).lineWidth(2.5).stroke(COLORS.plate);
       pdf
-        .roundedRect(MARGIN + 5, top + 5, width() - 10, 66, 4)
+        .roundedRect(MARGIN + 5, top + 5, WIDTH - 10, 66, 4)
         .lineWidth(0.6)
         .stroke(COLORS.plate);
-      const box = /** @type {const} */ ({ width: width(), align: 'center' });
+      const box = /** @type {const} */ ({ width: WIDTH, align: 'center' });
       style('regular', 10, COLORS.plate).text(label, MARGIN, top + 15, box);
       style('bold', 26, COLORS.plate).text(figure, MARGIN, top + 31, box);
       pdf.y = top + 88;
     },
 
-    /** Kept with its first rows. @param {string} text */
-    section(text) {
-      block(text, () => style('bold', 12), { above: 17, roomBelow: 60 });
-      pdf.moveDown(0.3);
-    },
+    section: (/** @type {string} */ text) => section(text),
 
     /** @param {string} text */
     paragraph: (text) => block(text, () => style('regular', 10, COLORS.secondary), { above: 9 }),
 
-    /** @param {[label: string, value: string | null][]} facts Those with no value are left out. */
-    facts(facts) {
-      for (const [label, value] of facts) {
-        if (!value) continue;
-        row([
-          { text: label, width: LABEL_WIDTH, color: COLORS.secondary },
-          { text: value, width: width() - LABEL_WIDTH },
-        ]);
+    /** @param {string} text */
+    smallPrint: (text) => block(text, () => style('regular', 8, COLORS.secondary), { above: 6 }),
+
+    facts: (/** @type {Facts} */ list) => facts(list, { labelWidth: LABEL_WIDTH, width: WIDTH }),
+
+    /**
+     * The transfer's details and its QR code, under their own title.
+     * @param {Transfer & { buildingName: string }} transfer
+     */
+    howToPay(transfer) {
+      const { accountHolder, buildingName, iban, reference } = transfer;
+      const t = textsIn(locale);
+      const qr = drawTransferQr(transfer);
+      section(t('print.howToPay'), qr ? QR_SIDE + 8 : 90);
+      const { page, y: top } = pdf;
+      const left = MARGIN + WIDTH - QR_SIDE;
+      if (qr) {
+        pdf.save().translate(left, top - 12);
+        pdf.scale(QR_SIDE / qr.side);
+        pdf.path(qr.path).fill('black').restore();
+        const box = /** @type {const} */ ({ width: QR_SIDE + 20, align: 'center' });
+        style('regular', 7, COLORS.secondary).text(t('print.scan'), left - 10, top + QR_SIDE - 12, box);
       }
+      const bottom = pdf.y;
+      pdf.y = top;
+      facts(
+        [
+          accountHolder
+            ? [t('print.accountHolder'), accountHolder]
+            : [t('print.payee'), t('print.unnamedPayee', { buildingName })],
+          [t('print.iban'), friendlyFormatIBAN(iban ?? undefined) ?? t('print.askIban')],
+          [t('print.reference'), reference],
+        ],
+        { labelWidth: 125, width: qr ? WIDTH - QR_SIDE - 14 : WIDTH },
+      );
+      if (pdf.page === page) pdf.y = Math.max(pdf.y, bottom);
     },
 
     /**
      * @param {{ title: string, share: number, align?: 'left' | 'right' }[]} columns Their shares of the width add up to 1.
      * @param {string[][]} rows
+     * @param {{ isDense?: boolean }} [options]
      */
-    table(columns, rows) {
-      const boxes = columns.map(({ share, align }) => ({ width: share * width(), align }));
-      const heads = () => row(columns.map((column, index) => ({ ...boxes[index], text: column.title, font: 'bold' })));
+    table(columns, rows, { isDense } = {}) {
+      if (isDense) pdf.y += 6;
+      const boxes = columns.map(({ share, align }) => ({ width: share * WIDTH, align }));
+      const heads = () =>
+        row(
+          columns.map((column, index) => ({ ...boxes[index], text: column.title, font: 'bold' })),
+          { isDense },
+        );
       heads();
       for (const texts of rows) {
         const cells = texts.map((text, index) => ({ ...boxes[index], text }));
-        row(cells, heads);
+        row(cells, { isDense, onNewPage: heads });
       }
+    },
+
+    /** Sums under a table, kept together. The last is the result, and is framed. @param {[label: string, amount: string][]} sums */
+    totals(sums) {
+      makeRoom(15 * sums.length + 32);
+      const box = /** @type {const} */ ({ width: WIDTH - 20, align: 'right' });
+      const labelBox = { ...box, width: WIDTH - 135 };
+      let top = pdf.y + 8;
+      for (const [label, amount] of sums.slice(0, -1)) {
+        style('regular', 10, COLORS.secondary).text(label, MARGIN, top, labelBox);
+        style('regular', 10).text(amount, MARGIN + 10, top, box);
+        top += 15;
+      }
+      const [label, amount] = sums[sums.length - 1];
+      pdf
+        .roundedRect(MARGIN, top + 2, WIDTH, 34, 5)
+        .lineWidth(1.5)
+        .stroke(COLORS.plate);
+      style('bold', 11, COLORS.plate).text(label, MARGIN + 10, top + 12.5, { width: WIDTH - 170 });
+      style('bold', 17, COLORS.plate).text(amount, MARGIN + 10, top + 9, box);
+      pdf.y = top + 36;
     },
 
     finish() {
@@ -185,4 +244,4 @@ export async function createLetter({ firmName, isDemo }, { title, locale }) {
   };
 }
 
-/** @typedef {Awaited<ReturnType<typeof createLetter>>} Letter */
+/** @typedef {Awaited<ReturnType<typeof createLetterOn>>} Letter */

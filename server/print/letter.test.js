@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { getDocumentProxy } from 'unpdf';
-import { createLetter } from './letter.js';
+import { createLetterOn } from './letter.js';
 
 async function print(text) {
-  const letter = await createLetter({ firmName: 'Cabinet Exemple' }, { title: 'Reçu', locale: 'fr' });
+  const letter = await createLetterOn({ firmName: 'Cabinet Exemple' }, { title: 'Reçu', locale: 'fr' });
   letter.addPage('Reçu');
   letter.facts([
     ['Copropriétaire', text],

@@ -45,6 +45,7 @@
  * @property {{ buildingId?: string, status?: string }} StaffIncidents
  * @property {{ lotId?: string }} StaffInvitationForm
  * @property {None} StaffInvitations
+ * @property {None} StaffLetterhead
  * @property {{ lotId: string }} StaffLot
  * @property {{ buildingId: string, lotId?: string }} StaffLotForm
  * @property {{ meetingId: string }} StaffMeeting

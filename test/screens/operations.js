@@ -1,1 +1,4 @@
-export default [{ name: 'staff-status', as: 'manager', path: 'staff/status' }];
+export default [
+  { name: 'staff-status', as: 'manager', path: 'staff/status' },
+  { name: 'letterhead', as: 'manager', path: 'staff/team/letterhead' },
+];

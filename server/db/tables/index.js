@@ -9,6 +9,7 @@
  *   & import('./incidents.js').Tables
  *   & import('./invitations.js').Tables
  *   & import('./meetings.js').Tables
+ *   & import('./notices.js').Tables
  *   & import('./notifications.js').NotificationTables
  *   & import('./operations.js').OperationTables
  *   & import('./owners.js').Tables

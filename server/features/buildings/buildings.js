@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import { buildingRules, normalizeIban } from '#domain/buildings.js';
 import { parsePhone } from '#domain/phone.js';
 import { notify } from '#server/features/notifications/index.js';
@@ -21,13 +22,14 @@ function toColumns(values) {
     managerName: values.managerName.trim(),
     managerPhone: /** @type {string} */ (parsePhone(values.managerPhone)),
     iban: normalizeIban(values.iban ?? '') || null,
+    accountHolder: values.accountHolder?.normalize().replace(/\s+/g, ' ').trim() || null,
     cardPayee: values.cardPayee,
     stripeAccountId: values.cardPayee === 'connected' ? (values.stripeAccountId?.trim() ?? null) : null,
   };
 }
 
 /** @param {Payee} building */
-const payeeOf = ({ iban, cardPayee, stripeAccountId }) => ({ iban, cardPayee, stripeAccountId });
+const payeeOf = (building) => pick(building, 'iban', 'accountHolder', 'cardPayee', 'stripeAccountId');
 
 /**
  * @param {import('#server/db/database.js').Db} trx

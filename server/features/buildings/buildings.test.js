@@ -30,6 +30,7 @@ test('a building is stored as banks and phones write it, once for one id', async
 test('a wrong IBAN, or a payee left unsaid, is refused under its field', async () => {
   for (const [values, fields] of [
     [{ iban: 'FR76 3000 6000 0112 3456 7890 188' }, { iban: 'invalid_iban' }],
+    [{ accountHolder: 'A'.repeat(71) }, { accountHolder: 'too_long:70' }],
     [{ cardPayee: undefined }, { cardPayee: 'required' }],
     [{ cardPayee: 'connected' }, { stripeAccountId: 'required' }],
     [{ cardPayee: 'connected', stripeAccountId: 'sk_test_1' }, { stripeAccountId: 'invalid_stripe_account' }],
@@ -47,15 +48,22 @@ test('a change of payee, and only that, is recorded and told to all staff', asyn
 
   assert.deepEqual((await edit({ name: 'Les Lilas', iban: BUILDING.iban })).payeeChanges, []);
   await edit({ iban: OTHER_IBAN });
+  await edit({ accountHolder: ' SDC  Les Lilas\n' });
   const { payeeChanges, name } = await edit({ cardPayee: 'connected', stripeAccountId: 'acct_123' });
 
   assert.equal(name, 'Les Lilas');
-  assert.deepEqual(payeeChanges[0].after, { iban: OTHER_IBAN, cardPayee: 'connected', stripeAccountId: 'acct_123' });
-  assert.equal(payeeChanges[1].before.iban, 'FR7630006000011234567890189');
+  assert.deepEqual(payeeChanges[0].after, {
+    iban: OTHER_IBAN,
+    accountHolder: 'SDC Les Lilas',
+    cardPayee: 'connected',
+    stripeAccountId: 'acct_123',
+  });
+  assert.equal(payeeChanges[1].before.accountHolder, null);
+  assert.equal(payeeChanges[2].before.iban, 'FR7630006000011234567890189');
   assert.equal(payeeChanges[1].changedByName, t.staff.user.displayName);
   for (const member of [t.staff, colleague]) {
     const { items } = await member.ok.get('/notifications');
-    assert.equal(items.filter(({ kind, targetId }) => kind === 'payeeChanged' && targetId === id).length, 2);
+    assert.equal(items.filter(({ kind, targetId }) => kind === 'payeeChanged' && targetId === id).length, 3);
   }
 });
 

@@ -34,6 +34,7 @@ export {
   startsWith,
 } from './matching.js';
 export { insertOwnerAccounts, renameOwnerAccounts } from './owners/accountStore.js';
+export { addresseeOf, letterEmailsOf } from './owners/letters.js';
 export { accountsOfMember, accountVisibleTo, admitMembers, removeMember } from './owners/members.js';
 export {
   isOfAccount,

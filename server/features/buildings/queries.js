@@ -28,7 +28,8 @@ const access = sql`case
 export const selectBuildingRows = (db) =>
   db
     .selectFrom('buildings')
-    .select(['buildings.id', 'name', 'address', 'managerName', 'managerPhone', 'iban', 'cardPayee', 'archivedAt'])
+    .select(['buildings.id', 'name', 'address', 'managerName', 'managerPhone', 'archivedAt'])
+    .select(['iban', 'accountHolder', 'cardPayee'])
     .select(lotCount.as('lotCount'));
 
 /**

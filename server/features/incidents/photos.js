@@ -5,7 +5,7 @@ import { holdingVisibleTo } from '#server/features/buildings/index.js';
 import { idTaken, isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, invalidFields, notFound } from '#server/http/errors.js';
 import { openUpload } from '#server/http/files.js';
-import { preparePhoto } from './preparePhoto.js';
+import { preparePhoto } from '#server/http/preparePhoto.js';
 import { lockIncident, requireIncident } from './queries.js';
 
 /** @import { FastifyRequest } from 'fastify' */

@@ -1,4 +1,5 @@
 import { backUpNightly } from '#server/backups/nightly.js';
+import { letterheadRoutes } from './letterhead/routes.js';
 import { removeOldReports } from './performance/reports.js';
 import { performanceRoutes } from './performance/routes.js';
 import { statusRoutes } from './routes.js';
@@ -8,7 +9,7 @@ export { REMOVE_JOB } from './storedFiles.js';
 
 /** @type {import('#server/features/index.js').Feature} */
 export default {
-  routes: [statusRoutes, performanceRoutes],
+  routes: [statusRoutes, performanceRoutes, letterheadRoutes],
   jobs: [
     { name: REMOVE_JOB, run: removeFile },
     { name: 'storage.sweep', cron: '40 4 * * *', run: sweepFiles },

@@ -7,5 +7,11 @@ export default {
       role: 'staff',
       load: () => import('#src/pages/staff/firm/StaffStatus/StaffStatusPage'),
     },
+    {
+      name: 'StaffLetterhead',
+      path: 'staff/team/letterhead',
+      role: 'staff',
+      load: () => import('#src/pages/staff/firm/StaffLetterhead/StaffLetterheadPage'),
+    },
   ],
 };

@@ -6,6 +6,7 @@ import documents from './documents';
 import imports from './imports';
 import incidentReports from './incidentReports';
 import incidents from './incidents';
+import letterhead from './letterhead';
 import meetings from './meetings';
 import moneyIn from './moneyIn';
 import moneyReports from './moneyReports';
@@ -32,6 +33,7 @@ export const onDemand = [
   imports,
   incidentReports,
   incidents,
+  letterhead,
   meetings,
   moneyIn,
   moneyReports,

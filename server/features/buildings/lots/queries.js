@@ -18,7 +18,8 @@ export const lotFields = sql`
   'ownerIds', array(select user_id from holding_owners where holding_id = holdings.id order by user_id),
   'building', json_build_object(
     'id', buildings.id, 'name', buildings.name, 'address', buildings.address, 'managerName', buildings.manager_name,
-    'managerPhone', buildings.manager_phone, 'iban', buildings.iban, 'cardPayee', buildings.card_payee
+    'managerPhone', buildings.manager_phone, 'iban', buildings.iban, 'accountHolder', buildings.account_holder,
+    'cardPayee', buildings.card_payee
   )`;
 
 /** @type {RawBuilder<Lot>} */

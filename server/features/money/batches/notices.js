@@ -64,7 +64,7 @@ function writeNotice(letter, notice, { locale, publicUrl }) {
   const t = (key, values) => textsIn(locale)(`callBatches.${key}`, { ...values });
   const date = formatDay(notice.dueDate, locale);
 
-  letter.addPage(t('title'), t('subjectOfPages', { lot: notice.lotNumber, reference: notice.reference }));
+  letter.addPage(t('title'), { subject: t('subjectOfPages', { lot: notice.lotNumber, reference: notice.reference }) });
   letter.facts([
     [t('owner'), notice.ownerName],
     [t('building'), `${notice.buildingName}\n${notice.address}`],
@@ -115,13 +115,13 @@ function writeNotice(letter, notice, { locale, publicUrl }) {
  * @param {Notice[]} notices
  * @param {{ title: string, locale: Locale }} options
  */
-async function printNotices({ settings }, notices, { title, locale }) {
-  const letter = await createLetter(settings, { title, locale });
+async function printNotices(portal, notices, { title, locale }) {
+  const letter = await createLetter(portal, { title, locale });
   async function writePages() {
     for (const notice of notices) {
       await setImmediate();
       if (letter.stream.destroyed) return;
-      writeNotice(letter, notice, { locale, publicUrl: settings.publicUrl });
+      writeNotice(letter, notice, { locale, publicUrl: portal.settings.publicUrl });
     }
     letter.finish();
   }

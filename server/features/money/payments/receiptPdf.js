@@ -19,7 +19,7 @@ export async function printReceipt(portal, user, paymentId) {
   const t = textsIn(locale);
 
   const title = t('payments.receipt.title');
-  const letter = await createLetter(portal.settings, { title, locale });
+  const letter = await createLetter(portal, { title, locale });
   letter.addPage(title);
   letter.plate(t('payments.receipt.received'), formatMoney(totalCents, locale));
   letter.facts([

@@ -73,8 +73,8 @@ export async function printStatement(portal, user, accountId, period) {
   const dates = { from: formatDay(from, locale), to: formatDay(to, locale) };
 
   const title = t('statements.title');
-  const letter = await createLetter(portal.settings, { title, locale });
-  letter.addPage(title, `${title} · ${account.name}`);
+  const letter = await createLetter(portal, { title, locale });
+  letter.addPage(title, { subject: `${title} · ${account.name}` });
   letter.plate(t(`statements.closing.${sideOf(closingCents)}`, dates), money(Math.abs(closingCents)));
   letter.facts([
     [t('payments.columns.owner'), account.name],

@@ -8,7 +8,7 @@ import { useSetArchivedMutation } from '#src/redux/buildings/removals';
 import { formatDate } from '#src/utils/format';
 
 /** @param {{ building: import('#domain/schemas/buildings').BuildingDetail }} props */
-export function BuildingNotices({ building: { id, archivedAt, twinId, iban } }) {
+export function BuildingNotices({ building: { id, archivedAt, twinId, iban, accountHolder } }) {
   const { t } = useTranslation();
   const [setArchived, { isLoading }] = useSetArchivedMutation();
   const restore = () =>
@@ -35,6 +35,7 @@ export function BuildingNotices({ building: { id, archivedAt, twinId, iban } }) 
       )}
       {!!twinId && !archivedAt && <TwinBanner twinId={twinId} />}
       {!iban && <Banner tone="waiting" message={t('staff.building.noIbanWarning')} />}
+      {!!iban && !accountHolder && <Banner message={t('staff.building.noHolderWarning')} />}
     </>
   );
 }

@@ -32,6 +32,7 @@ export function BuildingSummary({ building }) {
       label: t('staff.building.iban'),
       value: friendlyFormatIBAN(building.iban ?? undefined) ?? t('staff.building.noIban'),
     },
+    { label: t('staff.building.accountHolder'), value: building.accountHolder ?? t('staff.building.noIban') },
     { label: t('staff.building.cardPayee'), value: t(`staff.building.payees.${building.cardPayee}`) },
   ];
   const totals = [

@@ -20,8 +20,8 @@ export function PayeeChanges({ changes }) {
     name: change.changedByName ?? t('staff.building.formerColleague'),
     date: formatDateTime(change.changedAt),
   });
-  const describe = (/** @type {Payee} */ { iban, cardPayee, stripeAccountId }) =>
-    [iban && friendlyFormatIBAN(iban), t(`staff.building.payees.${cardPayee}`), stripeAccountId]
+  const describe = (/** @type {Payee} */ { iban, accountHolder, cardPayee, stripeAccountId }) =>
+    [accountHolder, iban && friendlyFormatIBAN(iban), t(`staff.building.payees.${cardPayee}`), stripeAccountId]
       .filter(Boolean)
       .join(' · ');
 

@@ -75,6 +75,13 @@ function Fields() {
         hint={t('staff.building.ibanHint')}
         isOptional
       />
+      <TextField
+        name="accountHolder"
+        label={t('staff.building.accountHolder')}
+        hint={t('staff.building.accountHolderHint')}
+        autoCorrect={false}
+        isOptional
+      />
       <CardPayeeFields />
     </>
   );
@@ -82,7 +89,7 @@ function Fields() {
 
 /** @type {(building: BuildingDetail) => NewBuilding} */
 const toValues = (building) => ({
-  ...pick(building, 'name', 'address', 'managerName', 'cardPayee', 'stripeAccountId'),
+  ...pick(building, 'name', 'address', 'managerName', 'accountHolder', 'cardPayee', 'stripeAccountId'),
   managerPhone: formatPhone(building.managerPhone),
   iban: friendlyFormatIBAN(building.iban ?? undefined),
 });

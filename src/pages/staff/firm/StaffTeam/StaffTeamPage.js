@@ -1,3 +1,4 @@
+import Stamp from 'lucide-react-native/icons/stamp';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -24,6 +25,7 @@ import {
   useRemoveStaffMemberMutation,
 } from '#src/redux/users/invitations';
 import { useUser } from '#src/redux/users/session';
+import { openPage } from '#src/utils/navigation';
 
 /** @import { NewInvitation } from '#domain/schemas/invitations' */
 
@@ -104,13 +106,23 @@ export default function StaffTeamPage() {
         sectionOf={() => t('staff.team.members')}
         renderItem={(member) => <MemberRow member={member} isLast={isAlone} />}
         footer={
-          invitations.length > 0 && (
-            <Section title={t('staff.team.invited')}>
-              {invitations.map((invitation) => (
-                <InvitationRow key={invitation.id} invitation={invitation} />
-              ))}
+          <>
+            {invitations.length > 0 && (
+              <Section title={t('staff.team.invited')}>
+                {invitations.map((invitation) => (
+                  <InvitationRow key={invitation.id} invitation={invitation} />
+                ))}
+              </Section>
+            )}
+            <Section title={t('letterhead.settings')}>
+              <Row
+                icon={Stamp}
+                title={t('letterhead.title')}
+                detail={t('letterhead.summary')}
+                onPress={() => openPage('StaffLetterhead')}
+              />
             </Section>
-          )
+          </>
         }
       />
       <Sheet isOpen={isInviting} title={t('staff.team.add')} onClose={close}>

@@ -1,12 +1,14 @@
 import pLimit from 'p-limit';
 import { PHOTO_SIDE_PIXELS } from '#domain/incidents.js';
 import { readWhole } from '#server/disk.js';
-import { ApiError } from '#server/http/errors.js';
+import { ApiError } from './errors.js';
+
+/** @import { ResizeOptions } from 'sharp' */
 
 /** JPEG, PNG and WebP. libvips would also read formats whose cost no count of pixels limits, such as SVG. */
 const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const SIGNATURE_BYTES = 12;
-const THUMBNAIL_SIDE_PIXELS = 320;
+const SQUARE_THUMBNAIL = { width: 320, height: 320 };
 const DECODE_TIMEOUT_SECONDS = 20;
 const MAX_WAITING = 50;
 
@@ -32,8 +34,8 @@ async function loadSharp() {
   return sharp;
 }
 
-/** libvips does the work, off the event loop. @param {Buffer} picture */
-async function encode(picture) {
+/** libvips does the work, off the event loop. @param {Buffer} picture @param {ResizeOptions} thumbnailSize */
+async function encode(picture, thumbnailSize) {
   const sharp = await loadSharp();
   const { format, width, height, isProgressive } = await sharp(picture, { limitInputPixels: false })
     .metadata()
@@ -52,7 +54,7 @@ async function encode(picture) {
     .jpeg({ optimiseCoding: false })
     .toBuffer()
     .catch(() => Promise.reject(notAPhoto()));
-  const thumbnail = await sharp(full).resize(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS).jpeg().toBuffer();
+  const thumbnail = await sharp(full).resize(thumbnailSize).jpeg().toBuffer();
   return { full, thumbnail };
 }
 
@@ -61,11 +63,12 @@ async function encode(picture) {
  * its turn holds no memory.
  * @param {import('#server/gateways/storage.js').Storage} storage
  * @param {AsyncIterable<Uint8Array>} upload
+ * @param {ResizeOptions} [thumbnailSize]
  */
-export const preparePhoto = (storage, upload) =>
+export const preparePhoto = (storage, upload, thumbnailSize = SQUARE_THUMBNAIL) =>
   storage.hold(upload, async (file) => {
     const { buffer: head } = await file.read(Buffer.alloc(SIGNATURE_BYTES), { position: 0 });
     if (!ACCEPTED_SIGNATURE.test(head.toString('latin1'))) throw notAPhoto();
     if (inTurn.pendingCount >= MAX_WAITING) throw new ApiError(429, 'too_fast', 'Too many photos are waiting.');
-    return inTurn(async () => encode(await readWhole(file)));
+    return inTurn(async () => encode(await readWhole(file), thumbnailSize));
   });

@@ -1,0 +1,14 @@
+import { Type } from 'typebox';
+import { ChangesTo, Text } from './common.js';
+
+/** @import { Static } from 'typebox' */
+
+export const Letterhead = Type.Object({
+  address: Type.String({ description: 'Under the name of the firm, on as many lines as it has.' }),
+  licence: Type.String({ description: 'At the foot of the first page: licence, guarantor, registration.' }),
+  hasLogo: Type.Boolean(),
+});
+/** @typedef {Static<typeof Letterhead>} Letterhead */
+
+export const LetterheadChanges = ChangesTo(Type.Object({ address: Text(2000), licence: Text(2000) }), Letterhead);
+/** @typedef {Static<typeof LetterheadChanges>} LetterheadChanges */

@@ -1,0 +1,6 @@
+/**
+ * @typedef {object} Tables
+ * @property {{ version: number, address: string, licence: string, logoFileKey: string | null }} letterheads
+ */
+
+export {};
