@@ -5,6 +5,7 @@ import * as callBatches from './callBatches.js';
 import * as entries from './entries.js';
 import * as imports from './imports.js';
 import * as invitations from './invitations.js';
+import * as notices from './notices.js';
 import * as notifications from './notifications.js';
 import * as payments from './payments.js';
 import * as print from './print.js';
@@ -17,6 +18,7 @@ const TEXTS = {
   entries,
   imports,
   invitations,
+  notices,
   notifications,
   payments,
   print,

@@ -28,12 +28,17 @@ export async function startMailStandIn(options) {
   /** @type {() => unknown} */
   let beforeAcknowledging = () => undefined;
   let isDown = false;
+  /** In memory only. @type {WeakMap<ReceivedMail, { filename: string | null, content: Uint8Array }[]>} */
+  const filesByMessage = new WeakMap();
 
   /** @param {NodeJS.ReadableStream} stream @param {string[]} recipients */
   async function keep(stream, recipients) {
-    const { messageId = '', from, subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    const { messageId = '', from, subject = '', text = '', attachments } = await PostalMime.parse(await buffer(stream));
     const receivedAt = new Date().toISOString();
-    messages.push(...recipients.map((to) => ({ messageId, to, from: from?.address ?? '', subject, text, receivedAt })));
+    const received = recipients.map((to) => ({ messageId, to, from: from?.address ?? '', subject, text, receivedAt }));
+    const files = attachments.map(({ filename, content }) => ({ filename, content: new Uint8Array(Object(content)) }));
+    for (const message of received) filesByMessage.set(message, files);
+    messages.push(...received);
     messages.splice(0, messages.length - KEPT_MESSAGES);
     web.save();
   }
@@ -64,6 +69,7 @@ export async function startMailStandIn(options) {
     messages,
     /** @param {string} address */
     messagesTo: (address) => messages.filter(({ to }) => to.toLowerCase() === address.toLowerCase()),
+    attachmentsOf: (/** @type {ReceivedMail} */ message) => filesByMessage.get(message) ?? [],
     faults: {
       /**
        * Refuses every recipient with this SMTP reply: 451 for now, 550 for good.

@@ -15,6 +15,7 @@
  * @property {string | null} dedupeKey
  * @property {Generated<boolean>} read
  * @property {Generated<boolean>} delivered
+ * @property {Generated<boolean>} skipsMail
  * @property {Generated<string[]>} pushedTo
  * @property {Date} createdAt
  */

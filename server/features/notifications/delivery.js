@@ -39,7 +39,7 @@ function findUndelivered(db, ids) {
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'notifications.userId')
     .select(['notifications.id', 'kind', 'targetType', 'targetId', 'params', 'pushedTo', 'email', 'locale'])
-    .select(senderName)
+    .select(['skipsMail', senderName])
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -109,7 +109,8 @@ async function pushOrMail(portal, notice) {
  * @param {Undelivered} notice
  */
 async function mail(portal, notice) {
-  const { id, email, locale } = notice;
+  const { id, email, locale, skipsMail } = notice;
+  if (skipsMail) return;
   const outcome = await portal.mail?.send({ id, to: email, ...writeMail(notice, locale, portal.settings) });
   if (outcome === 'addressRefused') portal.log.warn({ notificationId: id }, 'the mail server refused an address');
 }

@@ -37,6 +37,7 @@ const LONGEST_VALUE = 200;
  * @param {string} [notice.targetId] Not needed with `dues`.
  * @param {ParamsByKind[Kind]} notice.params
  * @param {string} [notice.dedupeKey] Nobody gets two notices of one kind with the same key.
+ * @param {string[]} [notice.mailedTo] Addresses, in lower case, that get a letter about the same thing: no second e-mail.
  */
 export async function notify(trx, portal, notice) {
   const { kind, to, exceptUserId = null, senderId = null, targetType, targetId = null, dedupeKey = null } = notice;
@@ -47,13 +48,15 @@ export async function notify(trx, portal, notice) {
   /** @type {import('kysely').RawBuilder<{ id: string, hasPhone: boolean }>} */
   const insert = sql`
     insert into notifications
-      (user_id, holding_id, quoted_user_id, sender_id, kind, target_type, target_id, params, dedupe_key, created_at)
+      (user_id, holding_id, quoted_user_id, sender_id, kind, target_type, target_id, params, dedupe_key, created_at,
+        skips_mail)
     select
       audience.user_id, audience.holding_id, ${quotedUserId}::uuid, ${senderId}::uuid, ${kind},
       case coalesce(jsonb_array_length(audience.params -> 'callIds'), 0)
         when 0 then ${targetType} when 1 then 'call' else 'callGroup' end,
       coalesce(audience.target_id, ${targetId}::uuid), ${JSON.stringify(params)}::jsonb || audience.params,
-      ${dedupeKey}, ${portal.now()}::timestamptz
+      ${dedupeKey}, ${portal.now()}::timestamptz,
+      lower(users.email) in (select unnest(${notice.mailedTo ?? []}::text[]))
     from (${selectAudience(to)}) as audience
     join users on users.id = audience.user_id
     where users.id is distinct from ${exceptUserId}::uuid

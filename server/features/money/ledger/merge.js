@@ -8,7 +8,7 @@ import { settleAccounts } from './settle.js';
  * @param {{ fromId: string, intoId: string }} accounts
  */
 export async function mergeMoney(trx, portal, { fromId, intoId }) {
-  for (const table of /** @type {const} */ (['calls', 'payments', 'accountEntries'])) {
+  for (const table of /** @type {const} */ (['calls', 'payments', 'accountEntries', 'notices'])) {
     await trx.updateTable(table).set({ ownerAccountId: intoId }).where('ownerAccountId', '=', fromId).execute();
   }
   await settleAccounts(trx, portal, [intoId]);
