@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
 import { MAX_BATCH_LINES } from '#domain/callBatches.js';
-import { CalendarDate, Id, Instant, Nullable, PageQuery, Text } from './common.js';
+import { NATURES } from '#domain/calls.js';
+import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
@@ -8,6 +9,7 @@ import { LotType } from './lots.js';
 export const BatchLine = Type.Object({
   label: Type.Optional(Nullable(Text(1000))),
   key: Type.String({ maxLength: 200, description: '"general", or the name of one of the building\'s other keys.' }),
+  nature: Type.Optional(OneOf(NATURES)),
   amountCents: Type.Integer(),
 });
 /** @typedef {Static<typeof BatchLine>} BatchLine */

@@ -91,7 +91,7 @@ export async function issueBatch(portal, staff, { id = randomUUID(), fingerprint
     if (fingerprint && fingerprint !== split.fingerprint) {
       throw new ApiError(409, 'preview_outdated', "The building's lots have changed since the preview.");
     }
-    const { holdingIds, amounts, lines, totalCents, callCount } = split;
+    const { holdingIds, amounts, lines, nature, totalCents, callCount } = split;
     const terms = { label: draft.label.trim(), dueDate: draft.dueDate };
     await trx
       .insertInto('callBatches')
@@ -106,7 +106,7 @@ export async function issueBatch(portal, staff, { id = randomUUID(), fingerprint
         createdAt: portal.now(),
       })
       .execute();
-    await issueCalls(trx, portal, { ...terms, batchId: id, issuedBy: staff.id, holdingIds, amounts, lines });
+    await issueCalls(trx, portal, { ...terms, nature, batchId: id, issuedBy: staff.id, holdingIds, amounts, lines });
   });
   return getBatch(portal.db, id);
 }

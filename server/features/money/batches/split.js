@@ -37,6 +37,10 @@ async function readShares(db, { buildingId, dueDate }, keys) {
   return (await query.execute(db)).rows[0];
 }
 
+/** Lines of several natures each say their own, in the call's breakdown. @param {BatchDraft['lines']} lines */
+const natureOf = ([first, ...others]) =>
+  (others.every(({ nature }) => nature === first.nature) && first.nature) || 'other';
+
 /**
  * What each lot of the building owes, line by line. The preview and the issue both come from here.
  * @param {Db} db
@@ -56,7 +60,7 @@ export async function splitDraft(db, draft) {
   /** @type {import('#server/features/money/calls/issue.js').SplitLine[]} */
   const lines = [];
   const fingerprint = createHash('sha256').update(holdingIds.join());
-  for (const [index, { label, key, amountCents }] of draft.lines.entries()) {
+  for (const [index, { label, key, nature, amountCents }] of draft.lines.entries()) {
     await letRequestsIn();
     const shares = sharesByKey[index];
     const totalShares = sumShares(shares);
@@ -64,7 +68,7 @@ export async function splitDraft(db, draft) {
       throw new ApiError(400, 'empty_share_key', `No lot of this building has shares in the key "${key}".`);
     }
     const parts = splitByShares(amountCents, shares);
-    lines.push({ label: label?.trim() ?? '', key, totalCents: amountCents, totalShares, shares, parts });
+    lines.push({ label: label?.trim() ?? '', key, nature, totalCents: amountCents, totalShares, shares, parts });
     fingerprint.update(`;${parts}`);
   }
 
@@ -76,6 +80,7 @@ export async function splitDraft(db, draft) {
     holdingIds,
     amounts,
     lines,
+    nature: natureOf(draft.lines),
     totalCents: totalOf(draft.lines),
     callCount: amounts.filter((cents) => cents > 0).length,
     fingerprint: fingerprint.digest('base64url'),

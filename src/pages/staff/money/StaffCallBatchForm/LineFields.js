@@ -13,6 +13,7 @@ import { AmountField } from '#src/components/form/AmountField';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 import { TextField } from '#src/components/form/TextField';
 import { useFormValue } from '#src/components/form/useFormField';
+import { NatureField } from '#src/components/money/NatureField';
 import { useGetBuildingQuery } from '#src/redux/buildings/buildings';
 import { formatShareKey } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
@@ -68,6 +69,7 @@ export function LineFields() {
               autoFocus={index === addedIndex}
             />
             <ChoiceField name={`lines[${index}].key`} label={t('callBatches.lineKey', { number })} options={options} />
+            <NatureField name={`lines[${index}].nature`} label={t('callBatches.lineNature', { number })} />
             <TextField
               isOptional
               name={`lines[${index}].label`}

@@ -4,12 +4,12 @@ import { GENERAL_KEY } from '#domain/shares';
 import { checkFields } from '#domain/validation';
 
 /**
- * @typedef {{ label: string, key: string, amountCents: string }} LineValues The amount is still as typed.
+ * @typedef {{ label: string, key: string, nature: import('#domain/schemas/calls').Call['nature'], amountCents: string }} LineValues The amount is still as typed.
  * @typedef {{ buildingId: string, label: string, dueDate: string, lines: LineValues[] }} BatchValues
  */
 
 /** @type {LineValues} */
-export const EMPTY_LINE = { label: '', key: GENERAL_KEY, amountCents: '' };
+export const EMPTY_LINE = { label: '', key: GENERAL_KEY, nature: 'budget', amountCents: '' };
 
 /** @param {LineValues} line */
 const toLine = (line) => ({ ...line, amountCents: parseAmount(line.amountCents) ?? 0 });
