@@ -11,6 +11,9 @@ export const BatchLine = Type.Object({
   key: Type.String({ maxLength: 200, description: '"general", or the name of one of the building\'s other keys.' }),
   nature: Type.Optional(OneOf(NATURES)),
   amountCents: Type.Integer(),
+  budgetLineId: Type.Optional(
+    Type.String({ ...Id, description: "In a budget's instalment. Keep it in a correction." }),
+  ),
 });
 /** @typedef {Static<typeof BatchLine>} BatchLine */
 
@@ -59,6 +62,12 @@ export const CallBatch = Type.Object({
   unpaidCents: Type.Integer({ description: 'What is neither paid nor withdrawn.' }),
   createdAt: Instant,
   createdByName: Nullable(Type.String()),
+  budgetId: Nullable(Id),
+  replacesId: Nullable(Id),
+  replacedById: Nullable(Id),
+  cancelledAt: Nullable(Instant),
+  approvedOn: Nullable(Type.String({ ...CalendarDate, description: "Set for a year's adjustment." })),
+  creditCents: Type.Integer({ description: 'What an adjustment gives back.' }),
 });
 /** @typedef {Static<typeof CallBatch>} CallBatch */
 

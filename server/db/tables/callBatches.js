@@ -11,8 +11,49 @@
  * @property {number} callCount
  * @property {string | null} createdBy
  * @property {Date} createdAt
+ * @property {string | null} instalmentId
+ * @property {string | null} replacesId
+ * @property {Date | null} cancelledAt
+ * @property {string | null} approvedOn
+ * @property {Generated<number>} creditCents
  */
 
-/** @typedef {{ callBatches: CallBatchesTable }} Tables */
+/**
+ * @typedef {object} BudgetsTable
+ * @property {string} id
+ * @property {string} buildingId
+ * @property {string} label
+ * @property {number} leadDays
+ * @property {Generated<boolean>} isStopped
+ * @property {Date} createdAt
+ */
+
+/**
+ * @typedef {object} BudgetLinesTable
+ * @property {string} budgetId
+ * @property {string} id
+ * @property {number} position
+ * @property {string} label
+ * @property {string | null} costKeyId
+ * @property {Exclude<import('#domain/schemas/calls.js').Call['nature'], 'other'>} nature
+ * @property {number} amountCents
+ */
+
+/**
+ * @typedef {object} InstalmentsTable
+ * @property {Generated<string>} id
+ * @property {string} budgetId
+ * @property {string} dueDate
+ * @property {JSONColumnType<[string, number][] | null, string | null | undefined, string | null>} settledAmounts
+ * @property {string | null} problem
+ */
+
+/**
+ * @typedef {object} Tables
+ * @property {CallBatchesTable} callBatches
+ * @property {BudgetsTable} budgets
+ * @property {BudgetLinesTable} budgetLines
+ * @property {InstalmentsTable} instalments
+ */
 
 export {};

@@ -35,5 +35,5 @@ export const reviseDues = (trx, { withdrawn, unpaid }) =>
       select user_id, array_agg(call_id::text) as call_ids
       from ${debtorsOf(withdrawn)} as due group by user_id
     ) as told
-    where notifications.user_id = told.user_id and kind in ('callIssued', 'callReminder')
+    where notifications.user_id = told.user_id and kind in ('callIssued', 'callCorrected', 'callReminder')
       and params -> 'callIds' ?| told.call_ids`.execute(trx);

@@ -6,9 +6,9 @@ import { isNotArchived, lockBuildings, OWNER_NAME } from '#server/features/build
 import { issueCalls } from '#server/features/money/calls/issue.js';
 import { progressOfBatch } from '#server/features/money/calls/summary.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
-import { ApiError, notFound } from '#server/http/errors.js';
+import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
-import { splitDraft } from './split.js';
+import { assertAsPreviewed, splitDraft } from './split.js';
 
 /** @import { AliasedRawBuilder } from 'kysely' */
 /** @import { BatchDraft, CallBatchQuery, NewCallBatch } from '#domain/schemas/callBatches.js' */
@@ -26,9 +26,12 @@ const selectBatches = (db) =>
     .selectFrom('callBatches')
     .innerJoin('buildings', 'buildings.id', 'callBatches.buildingId')
     .leftJoin('users', 'users.id', 'callBatches.createdBy')
+    .leftJoin('instalments', 'instalments.id', 'callBatches.instalmentId')
+    .leftJoin('callBatches as correction', 'correction.replacesId', 'callBatches.id')
     .crossJoinLateral(progress)
     .selectAll('callBatches')
-    .select(['buildings.name as buildingName', 'users.displayName as createdByName', 'paidCents', 'unpaidCents']);
+    .select(['buildings.name as buildingName', 'users.displayName as createdByName', 'paidCents', 'unpaidCents'])
+    .select(['instalments.budgetId', 'correction.id as replacedById']);
 
 /**
  * @param {Db} db
@@ -70,11 +73,47 @@ export async function previewBatch(db, draft) {
   }));
   const twin = await selectBatches(db)
     .where('callBatches.buildingId', '=', draft.buildingId)
-    .where('label', '=', draft.label.trim())
-    .where('dueDate', '=', draft.dueDate)
+    .where('callBatches.label', '=', draft.label.trim())
+    .where('callBatches.dueDate', '=', draft.dueDate)
     .where((eb) => eb.or([eb('paidCents', '>', 0), eb('unpaidCents', '>', 0)]))
     .executeTakeFirst();
   return { lots, ...totals, hasTwin: twin !== undefined };
+}
+
+/**
+ * @typedef {BatchDraft & {
+ *   id: string, createdBy: string | null, instalmentId?: string | null, replacesId?: string, approvedOn?: string, creditCents?: number,
+ * }} BatchRow
+ */
+
+/**
+ * Every batch starts here, be it typed, an instalment, a correction or an adjustment.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {BatchRow} batch
+ * @param {{ totalCents: number, callCount: number }} totals
+ */
+export async function insertBatch(trx, portal, batch, { totalCents, callCount }) {
+  const { id, buildingId, dueDate, createdBy, instalmentId, replacesId, approvedOn, creditCents } = batch;
+  const links = { instalmentId, replacesId, approvedOn, creditCents };
+  const terms = { label: batch.label.trim(), dueDate, lines: JSON.stringify(batch.lines), totalCents, callCount };
+  await trx
+    .insertInto('callBatches')
+    .values({ id, buildingId, ...terms, ...links, createdBy, createdAt: portal.now() })
+    .execute();
+}
+
+/**
+ * The caller holds the building's lock.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {BatchRow} batch
+ * @param {Awaited<ReturnType<typeof splitDraft>>} split
+ */
+export async function issueSplit(trx, portal, batch, split) {
+  const { id: batchId, label, dueDate, createdBy: issuedBy } = batch;
+  await insertBatch(trx, portal, batch, split);
+  await issueCalls(trx, portal, { ...split, batchId, label: label.trim(), dueDate, issuedBy });
 }
 
 /**
@@ -88,25 +127,8 @@ export async function issueBatch(portal, staff, { id = randomUUID(), fingerprint
     if (await isAlreadyCreated(trx, { table: 'callBatches', creatorColumn: 'createdBy', ...creation })) return;
     await lockBuildings(trx, [draft.buildingId]);
     const split = await splitDraft(trx, draft);
-    if (fingerprint && fingerprint !== split.fingerprint) {
-      throw new ApiError(409, 'preview_outdated', "The building's lots have changed since the preview.");
-    }
-    const { holdingIds, amounts, lines, nature, totalCents, callCount } = split;
-    const terms = { label: draft.label.trim(), dueDate: draft.dueDate };
-    await trx
-      .insertInto('callBatches')
-      .values({
-        id,
-        buildingId: draft.buildingId,
-        ...terms,
-        lines: JSON.stringify(draft.lines),
-        totalCents,
-        callCount,
-        createdBy: staff.id,
-        createdAt: portal.now(),
-      })
-      .execute();
-    await issueCalls(trx, portal, { ...terms, nature, batchId: id, issuedBy: staff.id, holdingIds, amounts, lines });
+    assertAsPreviewed(split, fingerprint);
+    await issueSplit(trx, portal, { ...draft, id, createdBy: staff.id }, split);
   });
   return getBatch(portal.db, id);
 }

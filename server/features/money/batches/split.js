@@ -16,7 +16,7 @@ import { ApiError, assertValid } from '#server/http/errors.js';
  * The building's holdings on the due date in the order of their lots, and for each key their shares in that order. As columns, a
  * building of thousands of lots is read in a few milliseconds, during which other requests wait.
  * @param {Db} db
- * @param {BatchDraft} draft
+ * @param {Pick<BatchDraft, 'buildingId' | 'dueDate'>} draft
  * @param {string[]} keys
  */
 async function readShares(db, { buildingId, dueDate }, keys) {
@@ -35,6 +35,29 @@ async function readShares(db, { buildingId, dueDate }, keys) {
         from unnest(${keys}::text[]) with ordinality as wanted (key, rank) order by rank
       )) as shares_by_key`;
   return (await query.execute(db)).rows[0];
+}
+
+/** @param {string} key */
+export const emptyKey = (key) =>
+  new ApiError(400, 'empty_share_key', `No lot of this building has shares in the key "${key}".`);
+
+/**
+ * @param {Db} db
+ * @param {Omit<BatchDraft, 'label'>} draft
+ */
+export async function assertKeysHaveShares(db, draft) {
+  const keys = draft.lines.map(({ key }) => key);
+  const empty = (await readShares(db, draft, keys)).sharesByKey.findIndex((shares) => !shares.some(Boolean));
+  if (empty >= 0) throw emptyKey(keys[empty]);
+}
+
+/**
+ * @param {{ fingerprint: string }} split
+ * @param {string} [previewed]
+ */
+export function assertAsPreviewed({ fingerprint }, previewed = fingerprint) {
+  if (previewed !== fingerprint)
+    throw new ApiError(409, 'preview_outdated', "The building's lots have changed since the preview.");
 }
 
 /** Lines of several natures each say their own, in the call's breakdown. @param {BatchDraft['lines']} lines */
@@ -64,9 +87,7 @@ export async function splitDraft(db, draft) {
     await letRequestsIn();
     const shares = sharesByKey[index];
     const totalShares = sumShares(shares);
-    if (totalShares === 0) {
-      throw new ApiError(400, 'empty_share_key', `No lot of this building has shares in the key "${key}".`);
-    }
+    if (totalShares === 0) throw emptyKey(key);
     const parts = splitByShares(amountCents, shares);
     lines.push({ label: label?.trim() ?? '', key, nature, totalCents: amountCents, totalShares, shares, parts });
     fingerprint.update(`;${parts}`);

@@ -19,7 +19,7 @@ import { idsOf } from './status.js';
 
 /**
  * One amount of a building's call, with each holding's shares and part in the order of the holdings.
- * @typedef {Omit<BreakdownLine, 'shares' | 'amountCents'> & { shares: number[], parts: number[] }} SplitLine
+ * @typedef {Omit<BreakdownLine, 'shares' | 'amountCents'> & { nature?: Call['nature'], shares: number[], parts: number[] }} SplitLine
  */
 
 /** @typedef {{ label: string, dueDate: string, issuedBy: string | null, nature?: Call['nature'] }} Terms */
@@ -47,8 +47,8 @@ async function announce(trx, portal, calls, { label, dueDate, issuedBy }) {
  * @param {import('kysely').RawBuilder<unknown>} insert
  */
 async function insertAndPost(trx, insert) {
-  /** @type {import('kysely').RawBuilder<{ id: string, ownerAccountId: string, buildingId: string }>} */
-  const query = sql`${insert} returning id, owner_account_id, building_id`;
+  /** @type {import('kysely').RawBuilder<{ id: string, ownerAccountId: string, holdingId: string | null, buildingId: string }>} */
+  const query = sql`${insert} returning id, owner_account_id, holding_id, building_id`;
   const { rows } = await query.execute(trx);
   await assertNotArchived(trx, uniq(rows.map(({ buildingId }) => buildingId)));
   await postCalls(trx, sql`id = any(${idsOf(rows)}::uuid[])`);
@@ -56,14 +56,14 @@ async function insertAndPost(trx, insert) {
 }
 
 /**
- * Issues a batch's calls, or one call, in one statement. An amount of zero gets no call. The caller holds the
- * building's lock, and gives the holdings of the due date.
+ * Adds a batch's calls, or one call, in one statement, and neither settles them nor tells anyone. An amount of zero gets
+ * no call. The caller holds the building's lock, and gives the holdings of the due date.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Terms & { holdingIds: string[], amounts: number[] }
  *   & ({ id: string, batchId?: undefined, lines?: undefined } | { id?: undefined, batchId: string, lines?: SplitLine[] })} issue
  */
-export async function issueCalls(trx, portal, { id, batchId, holdingIds, amounts, lines, ...terms }) {
+export function insertCalls(trx, portal, { id, batchId, holdingIds, amounts, lines, ...terms }) {
   const { label, dueDate, issuedBy, nature = 'other' } = terms;
   const insert = sql`
     with breakdowns as (
@@ -93,12 +93,16 @@ export async function issueCalls(trx, portal, { id, batchId, holdingIds, amounts
     join holdings on holdings.id = wanted.holding_id::uuid
     join lots on lots.id = holdings.lot_id
     where wanted.cents::int > 0`;
-  await announce(trx, portal, await insertAndPost(trx, insert), terms);
+  return insertAndPost(trx, insert);
 }
 
+/** @type {(...args: Parameters<typeof insertCalls>) => Promise<void>} */
+export const issueCalls = async (trx, portal, issue) =>
+  announce(trx, portal, await insertCalls(trx, portal, issue), issue);
+
 /**
- * @typedef {Terms & { kind: Call['kind'], calls: { id?: string, ownerAccountId: string, amountCents: number }[] }} AccountCalls
- *   Calls about whole accounts, and no lot.
+ * @typedef {{ id?: string, ownerAccountId: string, amountCents: number, breakdown?: BreakdownLine[] }} AccountCall
+ * @typedef {Terms & { kind: Call['kind'], batchId?: string, calls: AccountCall[] }} AccountCalls Calls about whole accounts, and no lot.
  */
 
 /**
@@ -107,14 +111,16 @@ export async function issueCalls(trx, portal, { id, batchId, holdingIds, amounts
  * @param {Portal} portal
  * @param {AccountCalls} issue
  */
-export const insertAccountCalls = (trx, portal, { kind, label, dueDate, issuedBy, nature = 'other', calls }) =>
+export const insertAccountCalls = (trx, portal, { kind, batchId, label, dueDate, issuedBy, nature = 'other', calls }) =>
   insertAndPost(
     trx,
     sql`
-      insert into calls (id, owner_account_id, building_id, amount_cents, kind, label, nature, due_date, issued_by, created_at)
+      insert into calls
+        (id, owner_account_id, building_id, amount_cents, kind, label, nature, breakdown, batch_id, due_date, issued_by, created_at)
       select coalesce(given.id, gen_random_uuid()), owner_accounts.id, building_id, "amountCents", ${kind}, ${label}, ${nature},
-        ${dueDate}::date, ${issuedBy}::uuid, ${portal.now()}::timestamptz
-      from jsonb_to_recordset(${JSON.stringify(calls)}::jsonb) as given (id uuid, "ownerAccountId" uuid, "amountCents" integer)
+        breakdown, ${batchId ?? null}::uuid, ${dueDate}::date, ${issuedBy}::uuid, ${portal.now()}::timestamptz
+      from jsonb_to_recordset(${JSON.stringify(calls)}::jsonb)
+        as given (id uuid, "ownerAccountId" uuid, "amountCents" integer, breakdown jsonb)
       join owner_accounts on owner_accounts.id = "ownerAccountId"`,
   );
 

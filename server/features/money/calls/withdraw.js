@@ -15,29 +15,45 @@ import { IS_UNPAID } from './summary.js';
 /** @import { Portal } from '#server/portal.js' */
 /** @import { LockedCall } from './status.js' */
 
+/** @typedef {{ withdrawnBy: string, reason: string, date?: string }} Withdrawal Dated today by default. */
+
 /**
- * Cancels those of the locked calls that are unpaid, and tells their owners. None may have an open attempt.
+ * Takes those of the locked calls that are unpaid out of their accounts. None may have an open attempt. The caller
+ * settles those accounts, and tells their owners.
  * @param {Db} trx
  * @param {Portal} portal
- * @param {LockedCall[]} calls Of one label.
- * @param {{ withdrawnBy: string, reason: string, date?: string }} withdrawal Dated today by default.
+ * @param {LockedCall[]} calls
+ * @param {Withdrawal} withdrawal
  */
-export async function cancelCalls(trx, portal, calls, { withdrawnBy, reason, date }) {
+export async function strikeCalls(trx, portal, calls, { withdrawnBy, reason, date }) {
   const withdrawn = await moveCalls(trx, idsOf(calls), 'cancelled', {
     withdrawnAt: portal.now(),
     withdrawnBy,
     withdrawalReason: reason,
   });
   await postWithdrawals(trx, withdrawn, portal.now(), date);
-  // Credit may have been waiting behind one of them.
-  await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
   const dues = selectDues(trx).where('id', '=', anyOf(withdrawn));
   await reviseDues(trx, { withdrawn: dues, unpaid: selectDues(trx).where(IS_UNPAID) });
+  return withdrawn;
+}
+
+/**
+ * Cancels those of the locked calls that are unpaid, and tells their owners.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {LockedCall[]} calls Of one label.
+ * @param {Withdrawal & { status?: 'credited' }} withdrawal `credited` tells them that what they had paid is credit.
+ */
+export async function cancelCalls(trx, portal, calls, { status, ...withdrawal }) {
+  if (calls.length === 0) return [];
+  const withdrawn = await strikeCalls(trx, portal, calls, withdrawal);
+  // Credit may have been waiting behind one of them.
+  await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
   await notify(trx, portal, {
     kind: 'callWithdrawn',
-    to: { dues },
+    to: { dues: selectDues(trx).where('id', '=', anyOf(withdrawn)) },
     targetType: 'call',
-    params: { label: calls[0].label },
+    params: { label: calls[0].label, ...(status && { status }) },
   });
   return withdrawn;
 }

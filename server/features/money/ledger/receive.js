@@ -29,6 +29,7 @@ const ROWS_PER_INSERT = 2000;
  * @param {Exclude<import('#domain/payments.js').PaymentMethod, 'card'>} receipts.method
  * @param {string} receipts.date
  * @param {string | null} receipts.recordedBy
+ * @param {string} [receipts.batchId] The adjustment that gives this credit.
  * @param {Arrival[]} receipts.arrivals
  * @param {string[]} [receipts.namedIds] Further calls to settle first.
  */
