@@ -6,6 +6,7 @@ import * as documents from './documents.js';
 import * as incidents from './incidents.js';
 import * as meetings from './meetings.js';
 import * as notifications from './notifications.js';
+import * as owners from './owners.js';
 import * as performance from './performance.js';
 import * as tenants from './tenants.js';
 
@@ -17,7 +18,7 @@ import * as tenants from './tenants.js';
  */
 
 /** Each may refer to the records of those before it. */
-const SUBJECTS = [core, calls, tenants, documents, meetings, contacts, incidents, notifications, performance];
+const SUBJECTS = [core, owners, calls, tenants, documents, meetings, contacts, incidents, notifications, performance];
 
 /**
  * Fills a portal that has no building yet. It is one transaction, so a run that is killed leaves no half of a firm.

@@ -64,7 +64,7 @@ const ALSO_UNDER = {
   Documents: ['DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
   Payments: ['Receipt', 'Statement'],
   Profile: ['Privacy', 'DataDeletion'],
-  StaffBuildings: ['StaffBuildingForm', 'StaffLot', 'StaffOwner', 'StaffSale'],
+  StaffBuildings: ['StaffBuildingForm', 'StaffLot', 'StaffOwner', 'StaffOwnerForm', 'StaffSale'],
   StaffIncidents: ['Incident'],
   StaffPayments: ['Receipt'],
 };

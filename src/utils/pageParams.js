@@ -21,6 +21,7 @@
  * @property {{ meetingId: string }} Meeting
  * @property {None} Meetings
  * @property {{ open?: string }} Notifications
+ * @property {{ ownerAccountId: string }} OwnerRecord
  * @property {{ lotId?: string, callId?: string, view?: string }} Payments
  * @property {None} Privacy
  * @property {None} Profile
@@ -43,7 +44,7 @@
  * @property {None} StaffHome
  * @property {{ buildingId: string }} StaffImport
  * @property {{ buildingId?: string, status?: string }} StaffIncidents
- * @property {{ lotId?: string }} StaffInvitationForm
+ * @property {{ lotId?: string, ownerAccountId?: string }} StaffInvitationForm
  * @property {None} StaffInvitations
  * @property {None} StaffLetterhead
  * @property {{ lotId: string }} StaffLot
@@ -52,6 +53,7 @@
  * @property {{ meetingId?: string, buildingId?: string }} StaffMeetingForm
  * @property {{ buildingId?: string }} StaffMeetings
  * @property {{ ownerAccountId: string }} StaffOwner
+ * @property {{ ownerAccountId: string }} StaffOwnerForm
  * @property {{ buildingId: string }} StaffOwners
  * @property {{ buildingId?: string }} StaffPayments
  * @property {None} StaffPerformance

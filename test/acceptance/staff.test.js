@@ -77,6 +77,7 @@ check('staff find a lot without its accents, see what a sale hands over, and rec
   const app = await openAsStaff(world);
   await app.type(SEARCH, 'helene');
   await app.tap('Hélène Vendeuse');
+  await app.tap(`Lot ${lot.number}`);
   await app.tap('Enregistrer une vente');
   await app.see(/Passe à l’acquéreur ?Ravalement/);
   await app.type('Nom de l’acquéreur', 'Zoé Acheteuse');

@@ -6,7 +6,7 @@ import { Section } from '#src/components/basics/Section';
 
 const SECTIONS = [
   { name: 'erased', icon: Eraser, topics: ['account', 'words', 'tenants'] },
-  { name: 'kept', icon: Archive, topics: ['payments', 'ownership'] },
+  { name: 'kept', icon: Archive, topics: ['owners', 'payments', 'ownership'] },
 ];
 
 /** What a deletion erases, and what it keeps. */

@@ -8,6 +8,7 @@ import { Text } from '#src/components/basics/Text';
 import { showErrorToast } from '#src/components/basics/Toast';
 import { IncidentPhotos } from '#src/components/incidents/IncidentPhotos';
 import { useEmergencyContact } from '#src/components/incidents/useEmergencyContact';
+import { OwnerLink } from '#src/components/owners/OwnerLink';
 import { useUser } from '#src/redux/users/session';
 import { dial } from '#src/utils/device/dialler';
 import { formatDateTime, unbroken } from '#src/utils/format';
@@ -29,7 +30,7 @@ function CallButton({ phone, label }) {
 }
 
 /** @param {Props} props */
-function StaffShortcuts({ incident: { reporterPhone, reporterDisplayPhone, lotId } }) {
+function StaffShortcuts({ incident: { reporterPhone, reporterDisplayPhone, lotId, ownerAccountId } }) {
   const { t } = useTranslation();
   return (
     <Group isInline gap="s">
@@ -42,6 +43,7 @@ function StaffShortcuts({ incident: { reporterPhone, reporterDisplayPhone, lotId
         label={t('incidents.thread.openLot')}
         onPress={() => openPage('StaffLot', { lotId })}
       />
+      <OwnerLink ownerAccountId={ownerAccountId} />
     </Group>
   );
 }

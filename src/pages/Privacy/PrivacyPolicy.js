@@ -1,5 +1,6 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
+import BookUser from 'lucide-react-native/icons/book-user';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Euro from 'lucide-react-native/icons/euro';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -17,7 +18,7 @@ import { FirmContact } from '#src/components/users/FirmContact';
 import { usePortal } from '#src/redux/users/session';
 
 const TOPICS = {
-  collected: { identity: UserRound, payments: Euro, messages: MessageSquare, performance: Activity },
+  collected: { identity: UserRound, record: BookUser, payments: Euro, messages: MessageSquare, performance: Activity },
   shared: { stripe: CreditCard, chat: MessagesSquare, push: Bell, signIn: KeyRound },
 };
 

@@ -8,15 +8,17 @@ import { useUser } from '#src/redux/users/session';
 import { formatDate } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { DetailsForm } from './DetailsForm';
+import { OwnRecords } from './OwnRecords';
 import { Preferences } from './Preferences';
 import { SignOutButton } from './SignOutButton';
 
 export default function ProfilePage() {
   const { t } = useTranslation();
-  const { email, deletionRequestedAt } = useUser();
+  const { email, role, deletionRequestedAt } = useUser();
   return (
     <Screen title={t('menu.Profile')} subtitle={email}>
       <DetailsForm />
+      {role === 'coowner' && <OwnRecords />}
       <Preferences />
       <Section title={t('profile.myData')}>
         <Row

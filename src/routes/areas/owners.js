@@ -13,5 +13,17 @@ export default {
       role: 'staff',
       load: () => import('#src/pages/staff/owners/StaffOwner/StaffOwnerPage'),
     },
+    {
+      name: 'StaffOwnerForm',
+      path: 'staff/owners/:ownerAccountId/edit',
+      role: 'staff',
+      load: () => import('#src/pages/staff/owners/StaffOwnerForm/StaffOwnerFormPage'),
+    },
+    {
+      name: 'OwnerRecord',
+      path: 'profile/records/:ownerAccountId',
+      role: 'coowner',
+      load: () => import('#src/pages/OwnerRecord/OwnerRecordPage'),
+    },
   ],
 };

@@ -8,7 +8,7 @@ export default {
       howToDelete:
         'Connectez-vous, ouvrez Profil, puis « Demander la suppression de mes données ». Si vous ne pouvez plus vous connecter, contactez votre syndic. Il supprime votre compte sous {{days}} jours, et met fin à la connexion avec Apple si vous l’utilisiez.',
       retention:
-        'Vos données sont conservées tant que votre compte existe, puis dans les sauvegardes jusqu’à leur renouvellement. Une empreinte de votre adresse reste, pour ne pas vous réinviter automatiquement.',
+        'Vos données sont conservées tant que votre compte existe, puis dans les sauvegardes jusqu’à leur renouvellement. Votre nom et votre adresse postale restent sur la liste légale des copropriétaires. Une empreinte de votre e-mail reste, pour ne pas vous réinviter automatiquement.',
       download: 'Télécharger mes données',
       fileName: 'mes-donnees.json',
       rights:
@@ -23,6 +23,11 @@ export default {
         identity: {
           title: 'Vos coordonnées',
           detail: 'Nom, e-mail, téléphone, vos lots et les locataires que vous déclarez.',
+        },
+        record: {
+          title: 'Votre fiche de copropriétaire',
+          detail:
+            'Noms et qualités des titulaires, adresse postale et ses changements, mode d’envoi des avis, notes de gestion du syndic.',
         },
         payments: { title: 'Vos paiements', detail: 'Montants, dates et références. Jamais votre numéro de carte.' },
         messages: {
@@ -76,9 +81,14 @@ export default {
           detail: 'Sauf sur un lot détenu à plusieurs : les autres propriétaires gardent ce qui est à eux.',
         },
         payments: { title: 'Les paiements', detail: 'Montant, date et référence, sans aucune donnée personnelle.' },
+        owners: {
+          title: 'La liste des copropriétaires',
+          detail:
+            'Votre nom, votre qualité, vos lots et votre adresse postale y restent. L’e-mail et le téléphone de votre compte en sont retirés.',
+        },
         ownership: {
           title: 'Le dossier du lot',
-          detail: 'Le nom de son propriétaire légal, ses documents et les sommes qui restent dues.',
+          detail: 'Ses documents et les sommes qui restent dues.',
         },
       },
     },
@@ -102,7 +112,7 @@ export default {
       confirmTitle: 'Supprimer les données de {{name}} ?',
       erased:
         'Le compte {{email}} sera effacé avec ses messages, photos et notes, ainsi que les locataires et conversations qu’aucun autre propriétaire ne partage. C’est irréversible.',
-      kept: 'Les paiements restent, sans donnée personnelle, de même que le nom du propriétaire légal et ses dettes.',
+      kept: 'Les paiements restent, sans donnée personnelle, de même que la fiche du copropriétaire (nom, adresse postale, lots) et ses dettes. L’e-mail et le téléphone du compte en sont retirés, ainsi que vos notes si personne d’autre n’y a accès.',
       confirm: 'Supprimer définitivement',
       completed: 'Données supprimées',
       emptyTitle: 'Aucune demande en attente',
@@ -118,7 +128,7 @@ export default {
       howToDelete:
         'Sign in, open Profile, then “Request data deletion”. If you can no longer sign in, contact your manager. Your account is deleted within {{days}} days, and Sign in with Apple is ended if you used it.',
       retention:
-        'Your data is kept as long as your account exists, then in backups until they are replaced. A fingerprint of your address stays, so that you are not invited again automatically.',
+        'Your data is kept as long as your account exists, then in backups until they are replaced. Your name and postal address stay on the legal list of co-owners. A fingerprint of your e-mail address stays, so that you are not invited again automatically.',
       download: 'Download my data',
       fileName: 'my-data.json',
       rights:
@@ -131,6 +141,11 @@ export default {
       },
       topics: {
         identity: { title: 'Your details', detail: 'Name, e-mail, phone, your lots and the tenants that you record.' },
+        record: {
+          title: 'Your co-owner’s record',
+          detail:
+            'The holders’ names and capacities, the postal address and its changes, how notices are sent, your manager’s working notes.',
+        },
         payments: { title: 'Your payments', detail: 'Amounts, dates and references. Never your card number.' },
         messages: {
           title: 'Your requests and messages',
@@ -182,9 +197,14 @@ export default {
           detail: 'Except on a jointly owned lot: the other owners keep what is theirs.',
         },
         payments: { title: 'Payments', detail: 'Amount, date and reference, with no personal details.' },
+        owners: {
+          title: 'The list of co-owners',
+          detail:
+            'Your name, capacity, lots and postal address stay on it. Your account’s e-mail and phone are taken off it.',
+        },
         ownership: {
           title: 'The lot’s records',
-          detail: 'Its legal owner’s name, its documents and any amounts still owed.',
+          detail: 'Its documents and any amounts still owed.',
         },
       },
     },
@@ -208,7 +228,7 @@ export default {
       confirmTitle: 'Delete the data of {{name}}?',
       erased:
         'The account {{email}} will be erased with its messages, photos and notes, and the tenants and conversations that no other owner shares. This cannot be undone.',
-      kept: 'Payments stay, with no personal details, as do the legal owner’s name and debts.',
+      kept: 'Payments stay, with no personal details, as do the co-owner’s record (name, postal address, lots) and debts. The account’s e-mail and phone leave the record, and so do your notes if nobody else has access to it.',
       confirm: 'Delete for good',
       completed: 'Data deleted',
       emptyTitle: 'No requests waiting',

@@ -1,18 +1,17 @@
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '#domain/phone';
 import { Button } from '#src/components/basics/Button';
 import { Note } from '#src/components/basics/Note';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { itemsOf } from '#src/components/lists/PagedList';
+import { contactOf } from '#src/components/owners/OwnerPeople';
 import { StaleNotice } from '#src/components/page/QueryState';
 import { RemoveButton } from '#src/components/sheets/RemoveButton';
 import { InvitationRow } from '#src/components/users/InvitationParts';
 import { useUnlinkOwnerMutation } from '#src/redux/buildings/buildings';
 import { useGetInvitationsInfiniteQuery } from '#src/redux/users/invitations';
-import { unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @import { StaffLot } from '#domain/schemas/buildings' */
@@ -24,7 +23,7 @@ function OwnerRow({ lotId, owner: { id, displayName: name, email, phone } }) {
   return (
     <Row
       title={name}
-      detail={phone ? `${email} · ${unbroken(formatPhone(phone))}` : email}
+      detail={contactOf({ email, phone })}
       actions={
         <RemoveButton
           icon={UserMinus}

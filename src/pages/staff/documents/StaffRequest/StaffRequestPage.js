@@ -14,6 +14,7 @@ import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocume
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
 import { useSeen } from '#src/components/form/useSeen';
+import { OwnerLink } from '#src/components/owners/OwnerLink';
 import { Choice } from '#src/components/inputs/Choice';
 import { CloseGuardsContext, useCloseGuards } from '#src/components/sheets/closeGuards';
 import {
@@ -158,6 +159,7 @@ export default function StaffRequestPage({ route }) {
             request={request}
             documentActions={request.document && <WithdrawDocumentButton document={request.document} />}
           />
+          <OwnerLink ownerAccountId={request.ownerAccountId} />
           <Actions key={request.id} request={request} />
         </>
       )}

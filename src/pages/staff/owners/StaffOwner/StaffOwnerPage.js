@@ -5,9 +5,12 @@ import { nameOf } from '#src/components/owners/ownerLabels';
 import { dataOf, QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetStaffOwnerQuery } from '#src/redux/buildings/owners';
+import { OwnerAccess } from './OwnerAccess';
 import { OwnerDetails } from './OwnerDetails';
 import { OwnerLots } from './OwnerLots';
 import { OwnerManage } from './OwnerManage';
+import { OwnerNotes } from './OwnerNotes';
+import { OwnerOpenItems } from './OwnerOpenItems';
 import { OwnerTenants } from './OwnerTenants';
 
 /** @param {import('#src/utils/navigation').PageProps<'StaffOwner'>} props */
@@ -36,9 +39,12 @@ export default function StaffOwnerPage({ route, navigation }) {
             <>
               <OwnerDetails owner={owner} />
               <OwnerLots owner={owner} />
+              <OwnerAccess owner={owner} />
               <OwnerTenants owner={owner} />
             </>
             <>
+              <OwnerNotes owner={owner} />
+              <OwnerOpenItems owner={owner} />
               <OwnerManage owner={owner} />
             </>
           </Columns>
