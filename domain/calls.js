@@ -48,20 +48,11 @@ export const isUnpaid = (status) => isPayable(status) || status === 'processing'
 /** @param {{ amountCents: number }[]} items */
 export const totalOf = (items) => items.reduce((total, item) => total + item.amountCents, 0);
 
-/** What an owner writes on a transfer, and staff then search for. @param {string} callId */
+/** Names one call. Earlier notices asked owners to write it on a transfer, so staff can search for it. @param {string} callId */
 export const callReference = (callId) => `AF-${callId.slice(-8).toUpperCase()}`;
 
 /** Who a transfer is made out to, in any language. @param {string} buildingName */
 export const payeeName = (buildingName) => `Syndicat des copropriétaires – ${buildingName}`;
-
-const MAX_REFERENCES = 10;
-
-/** The reference of one payment for several calls, within the 140 characters of a SEPA transfer. @param {string[]} callIds */
-export function transferReference(callIds) {
-  const references = callIds.slice(0, MAX_REFERENCES).map(callReference);
-  const others = callIds.length - references.length;
-  return [...references, ...(others > 0 ? [`+${others}`] : [])].join(' ');
-}
 
 /**
  * The ends of the call ids that a bank statement's wording names. Banks drop hyphens and change case.

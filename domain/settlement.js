@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import { creditTaken } from './standing.js';
 
 /**
  * @typedef {object} UnpaidCall
@@ -73,13 +74,10 @@ export function allocate(sums, uses) {
 }
 
 /**
- * The call that a card payment takes an account's credit off, which is the largest. Credit that would cover even that
- * one is waiting for an older call, which the payer left out, and stays.
+ * The call that a card payment takes an account's credit off, which is the largest.
  * @template {{ amountCents: number }} Call
  * @param {Call[]} calls
  * @param {number} creditCents
  */
-export function callTakingCredit(calls, creditCents) {
-  const largest = sortBy(calls, 'amountCents').at(-1);
-  return largest && creditCents > 0 && creditCents < largest.amountCents ? largest : undefined;
-}
+export const callTakingCredit = (calls, creditCents) =>
+  creditTaken(calls, creditCents) > 0 ? sortBy(calls, 'amountCents').at(-1) : undefined;

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { CALL_KINDS, CALL_STATUSES, NATURES } from '#domain/calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageOf, PageQuery, Text } from './common.js';
-import { moneyLabelFields, LotType } from './lots.js';
+import { Building, moneyLabelFields, LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -29,10 +29,13 @@ export const Decline = Type.Object(
 /** Who did something, when and why. Owners are told only when. */
 export const StaffAction = Type.Object({ at: Instant, by: Nullable(Type.String()), reason: Nullable(Type.String()) });
 
+const OwnerReference = Type.String({ description: "The owner's permanent one, to write on a transfer." });
+
 const payee = {
   buildingId: Id,
   buildingName: Type.String(),
   iban: Nullable(Type.String()),
+  accountHolder: Building.properties.accountHolder,
   acceptsCards: Type.Boolean(),
 };
 
@@ -47,7 +50,8 @@ export const Call = Type.Object({
   paidAt: Nullable(Instant),
   paymentRef: Nullable(Type.String()),
   paymentId: Nullable(Id),
-  reference: Type.String({ description: 'To write on a transfer.' }),
+  reference: Type.String({ description: "The call's own, by which staff can search." }),
+  ownerReference: OwnerReference,
   breakdown: Type.Array(BreakdownLine),
   decline: Nullable(Decline),
   withdrawal: Nullable(StaffAction),
@@ -103,12 +107,18 @@ export const BatchWithdrawal = Type.Object({
 });
 /** @typedef {Static<typeof BatchWithdrawal>} BatchWithdrawal */
 
+const UnpaidCall = Type.Object({
+  id: Id,
+  lotId: Nullable(Id),
+  dueDate: CalendarDate,
+  amountCents: Type.Integer({ description: 'While it is processing, what the card is being charged.' }),
+  isProcessing: Type.Boolean(),
+});
+
 export const Standing = Type.Object({
   dueNowCents: Type.Integer({ description: 'The calls whose date has come, less credit, and never below zero.' }),
-  fallenCents: Type.Integer({ description: 'Those calls, before credit.' }),
   creditCents: Type.Integer({ description: 'Money that waits for a call that it can cover.' }),
-  instalmentDate: Nullable(Type.String({ ...CalendarDate, description: 'The next due date that has not come.' })),
-  instalmentCents: Type.Integer({ description: 'What falls due that day, before credit.' }),
+  calls: Type.Array(UnpaidCall, { description: 'The earliest due first.' }),
   dueCents: Type.Integer({ description: 'Open, overdue and failed calls, later ones included.' }),
   processingCents: Type.Integer({ description: 'What cards are being charged.' }),
   nextDueDate: Nullable(Type.String({ ...CalendarDate, description: 'The earliest, even if it has passed.' })),
@@ -118,14 +128,13 @@ export const Standing = Type.Object({
 export const Balance = Type.Object({
   ownerAccountId: Id,
   ownerName: Type.String(),
-  reference: Type.String({ description: "The owner's permanent one, to write on a transfer." }),
+  reference: OwnerReference,
   isMember: Type.Boolean({
     description: "False for someone with only some of the account's lots, who sees no credit.",
   }),
   ...payee,
   ...Standing.properties,
   attemptedCents: Type.Integer({ description: 'What a card may yet be charged for, a declined try included.' }),
-  dueNowCallIds: Type.Array(Id, { description: 'Those of `payableCallIds` whose date has come.' }),
   payableCallIds: Type.Array(Id, { description: 'As many as one payment can settle, the earliest due first.' }),
   payableCents: Type.Integer({ description: 'What a card would be charged for them: their total less credit.' }),
 });

@@ -29,6 +29,7 @@ export const Home = Type.Object({
     description: 'Those with an unpaid call or credit, sold ones included.',
   }),
   dueNowCents: Type.Integer({ description: 'Over all the accounts.' }),
+  hasStatement: Type.Boolean({ description: 'A member of an owner account, even with no lot left.' }),
   grants: Type.Array(Type.String(), {
     description: 'One opaque entry for each right that opens records to this account. When one goes, drop every copy.',
   }),

@@ -5,7 +5,7 @@ import { meetingFields } from '#test/support/records.js';
 check('Home adds up what is due, for all lots or for the chosen one', async ({ server, openApp }) => {
   const lots = [await server.createLot({ number: '7' }), await server.createLot({ number: '31', type: 'cellar' })];
   const owner = await server.createOwner({ lots });
-  const dueDate = addDays(parisDateOf(server.clock.now()), 20);
+  const dueDate = addDays(parisDateOf(server.clock.now()), -2);
   await server.staff.ok.post('/calls', { lotId: lots[0].id, label: 'Charges', amountCents: 120_000, dueDate });
   await server.staff.ok.post('/calls', { lotId: lots[1].id, label: 'Charges', amountCents: 3456, dueDate });
 
@@ -35,7 +35,8 @@ check('Home shows the next meeting of the chosen lot’s building only', async (
 
 check('Home says so when no lot is linked, and leads to the firm’s numbers', async ({ server, openApp }) => {
   const owner = await server.createOwner();
-  await server.db.deleteFrom('holdingOwners').where('userId', '=', owner.user.id).execute();
+  for (const table of ['holdingOwners', 'accountMembers'])
+    await server.db.deleteFrom(table).where('userId', '=', owner.user.id).execute();
   await server.staff.ok.post('/contacts', { category: 'manager', label: 'Standard', phone: '01 99 00 10 00' });
   const app = await openApp({ as: owner.user.email });
   await app.see('Aucun lot rattaché pour le moment.');

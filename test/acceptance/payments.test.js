@@ -111,7 +111,7 @@ check(
     await app.goOffline();
     await app.seeDisabled('Payer 450,00 € par carte');
     await app.see('Cette action sera possible dès le retour du réseau');
-    await app.see(calls[0].reference);
+    await app.see(calls[0].ownerReference);
   },
 );
 
@@ -188,7 +188,7 @@ check('offline, the plate’s Pay opens the saved call, with what a transfer nee
   await app.seeEnabled(/^Payer$/);
   await app.goOffline();
   await app.tap(/^Payer$/);
-  await app.see(calls[0].reference);
+  await app.see(calls[0].ownerReference);
   await app.seeDisabled('Payer 450,00 € par carte');
 });
 
@@ -261,7 +261,7 @@ check('what is said of a card payment lasts only as long as it is true', async (
   await app.tap('Fermer');
   await app.restart();
   await app.openLink(`lots/${owner.lot.id}`);
-  await app.see(/Reste à régler ?Dont 450,00 € en attente de confirmation ?450,00 €/);
+  await app.see(/Total à régler ?450,00 € en cours de traitement ?0,00 €/);
 });
 
 check('a withdrawn batch that keeps a paid call does not read as settled', async ({ server, openApp }) => {

@@ -26,7 +26,7 @@ for (const role of ['owner', 'staff']) {
 check('a linked call never opens over another tab, however slowly its page loads', async ({ server, openApp }) => {
   const { owner, call } = await issueCall(server);
   const app = await openApp({ as: owner.user.email, profile: { serviceWorkers: 'block' } });
-  await app.see('Total à régler');
+  await app.see('Prochaine échéance');
   const page = app.page();
   let letCodeArrive;
   const mayArrive = new Promise((resolve) => (letCodeArrive = resolve));

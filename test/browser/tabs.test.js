@@ -5,7 +5,7 @@ async function openHome({ server, openApp }) {
   const call = { lotId: owner.lot.id, label: 'Ravalement', amountCents: 45_000, dueDate: '2090-01-01' };
   await server.staff.ok.post('/calls', call);
   const app = await openApp({ as: owner.user.email });
-  await app.see('Total à régler');
+  await app.see('Prochaine échéance');
   return { app, call };
 }
 

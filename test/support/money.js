@@ -47,7 +47,9 @@ export function moneySteps(t) {
       return intent;
     },
 
-    intentsOf: (call) => t.standIns.stripe.intents().filter((intent) => intent.description.includes(call.reference)),
+    /** Those of the call's owner. */
+    intentsOf: (call) =>
+      t.standIns.stripe.intents().filter((intent) => intent.description.includes(call.ownerReference)),
 
     async sweepAfter(minutes) {
       // Loaded here, so that the other steps also serve under Jest, which cannot load the server's code.

@@ -41,15 +41,17 @@ test("Home gives one's own lots and totals, and nobody else's", async () => {
     grants.toSorted(),
     owner.lots.flatMap(({ holdingId, ownerAccountId }) => [holdingId, ownerAccountId]).sort(),
   );
-  assert.deepEqual(accounts.map(({ dueNowCents, instalmentCents }) => [dueNowCents, instalmentCents]).sort(), [
-    [0, 0],
-    [1050, 45_000],
+  const amountsOf = (calls) => calls.map(({ lotId, amountCents, isProcessing }) => [lotId, amountCents, isProcessing]);
+  assert.deepEqual(accounts.map(({ dueNowCents, calls }) => [dueNowCents, ...amountsOf(calls)]).sort(), [
+    [0, [shop.id, 20_000, true]],
+    [1050, [flat.id, 1050, false], [flat.id, 45_000, false]],
   ]);
   assert.deepEqual(user, await owner.ok.get('/me'));
   assert.deepEqual(portal, (await t.nobody.ok.get('/config')).portal);
   assert.deepEqual(totals, {
     balanceCents: 46_050,
     dueNowCents: 1050,
+    hasStatement: true,
     processingCents: 20_000,
     nextDueDate: '2020-01-01',
     openRequests: 1,

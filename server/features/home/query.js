@@ -37,6 +37,7 @@ export const selectHome = (userId, now, portalFacts) => sql`
     'nextDueDate', money.next_due_date,
     'accounts', coalesce(money.accounts, '[]'),
     'dueNowCents', coalesce(money.due_now_cents, 0),
+    'hasStatement', exists (select from account_members where user_id = users.id),
     'openRequests', coalesce(owned.requests, 0),
     'openIncidents', coalesce(owned.incidents, 0),
     'nextMeeting', owned.next_meeting,
@@ -68,8 +69,7 @@ export const selectHome = (userId, now, portalFacts) => sql`
   ) as owned, lateral (
     select
       json_agg(json_build_object(
-        'ownerAccountId', owner_account_id, 'dueNowCents', due_now_cents, 'fallenCents', fallen_cents,
-        'creditCents', credit_cents, 'instalmentDate', instalment_date, 'instalmentCents', instalment_cents,
+        'ownerAccountId', owner_account_id, 'dueNowCents', due_now_cents, 'creditCents', credit_cents, 'calls', calls,
         'dueCents', due_cents, 'processingCents', processing_cents, 'nextDueDate', next_due_date
       )) as accounts,
       sum(due_now_cents) as due_now_cents,

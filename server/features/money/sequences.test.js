@@ -48,8 +48,11 @@ const step = fc.tuple(fc.constantFrom(...COMMON_STEPS, ...Object.keys(STEPS)), f
 /** The steps of one round run at the same time. */
 const rounds = fc.array(fc.array(step, { minLength: 1, maxLength: 3 }), { minLength: 3, maxLength: 8 });
 
-async function assertSettledOnce(call) {
-  const intents = intentsOf(call);
+/** A run's intents are each for one of its two calls or for both, which their amounts tell apart. */
+async function assertSettledOnce(call, { calls, earlierIntents }) {
+  const intents = intentsOf(call)
+    .slice(earlierIntents)
+    .filter(({ amount }) => amount !== calls.find((other) => other !== call).amountCents);
   const charged = intents.filter((intent) => intent.status === 'succeeded').map((intent) => intent.id);
   const { items } = await owner.ok.get('/payments');
   const received = items.filter((payment) => payment.callId === call.id && payment.status === 'succeeded');
@@ -72,6 +75,7 @@ test('whatever the sequence: never two charges for a call, never money taken wit
   const endings = new Set();
   const property = fc.asyncProperty(rounds, async (sequence) => {
     const world = { calls: [await issue(owner.lot), await issue(owner.lot, { amountCents: 1250 })], sheets: [] };
+    world.earlierIntents = intentsOf(world.calls[0]).length;
     for (const round of [[['pay', sequence[0][0][1]]], ...sequence]) {
       const replies = await Promise.all(round.map(([name, pick]) => STEPS[name](world, pick)));
       for (const reply of replies) {
@@ -84,7 +88,7 @@ test('whatever the sequence: never two charges for a call, never money taken wit
     // No sheet, however old, may still take money.
     for (const secret of world.sheets) stripe.confirm(secret);
     await stripe.webhooks.settled();
-    for (const call of world.calls) endings.add(await assertSettledOnce(call));
+    for (const call of world.calls) endings.add(await assertSettledOnce(call, world));
   });
 
   await fc.assert(property, { seed: Number(process.env.TEST_SEED ?? 450), numRuns: 80 });

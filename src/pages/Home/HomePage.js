@@ -2,8 +2,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Phone from 'lucide-react-native/icons/phone';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { parisDateOf } from '#domain/dates';
+import { figureOn } from '#domain/standing';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Group } from '#src/components/basics/Group';
@@ -21,26 +23,36 @@ import { openPage } from '#src/utils/navigation';
 import { BalancePlate } from './BalancePlate';
 import { describeUnread, FollowUp } from './FollowUp';
 
-/** @import { HomeLot } from '#domain/schemas/home' */
+/** @import { Home, HomeLot } from '#domain/schemas/home' */
 
-/** @param {{ lot: HomeLot }} props */
-function LotRow({ lot }) {
+/** @param {{ lot: HomeLot, dueCents: number | undefined }} props */
+function LotRow({ lot, dueCents }) {
   const { t } = useTranslation();
+  const value = dueCents ? formatMoney(dueCents) : undefined;
   return (
     <Row
       leading={<SmallPlate text={lot.number} />}
       title={t(`lots.types.${lot.type}`)}
       detail={lot.building.name}
-      value={lot.balanceCents > 0 ? formatMoney(lot.balanceCents) : undefined}
-      spokenLabel={[formatLot(lot), lot.building.name, lot.balanceCents > 0 && formatMoney(lot.balanceCents)]
-        .filter(Boolean)
-        .join(', ')}
+      value={value}
+      spokenLabel={[formatLot(lot), lot.building.name, value].filter(Boolean).join(', ')}
       onPress={() => openPage('LotDetail', { lotId: lot.id })}
     />
   );
 }
 
-const renderLot = (/** @type {HomeLot} */ lot) => <LotRow lot={lot} />;
+/**
+ * Each lot's part of the calls behind the plate's figure. Credit is the account's, and comes off on the plate alone.
+ * @param {Home['accounts']} accounts
+ * @param {string} today
+ */
+function sumByLot(accounts, today) {
+  /** @type {Map<string | null, number>} */
+  const sums = new Map();
+  for (const { lotId, amountCents } of figureOn(accounts, today).parts.flatMap(({ calls }) => calls))
+    sums.set(lotId, (sums.get(lotId) ?? 0) + amountCents);
+  return sums;
+}
 
 export default function HomePage() {
   const { t } = useTranslation();
@@ -52,6 +64,16 @@ export default function HomePage() {
   const chosenLot = home?.lots.find((lot) => lot.id === lotId);
   const lots = chosenLot ? [chosenLot] : (home?.lots ?? []);
   const titleOfLots = useCallback(() => t('home.lots', { count: lots.length }), [t, lots.length]);
+  const today = parisDateOf(new Date());
+  // For a single lot, the plate says it all.
+  const accounts = lots.length > 1 ? home?.accounts : undefined;
+  const renderLot = useMemo(() => {
+    const sums = sumByLot(accounts ?? [], today);
+    return function drawLot(/** @type {HomeLot} */ lot) {
+      return <LotRow lot={lot} dueCents={sums.get(lot.id)} />;
+    };
+  }, [accounts, today]);
+  const hasSold = !!home?.hasStatement && lots.length === 0;
   const unread = home?.unreadNotifications ?? 0;
 
   return (
@@ -77,16 +99,23 @@ export default function HomePage() {
         renderItem={renderLot}
         header={
           home &&
-          lots.length > 0 && (
+          (lots.length > 0 || hasSold) && (
             <Group gap="l">
               <LotSelect value={chosenLot?.id} onChange={setLotId} />
-              <BalancePlate totals={chosenLot ?? home} lotId={chosenLot?.id} />
-              <FollowUp home={home} lot={chosenLot} />
+              <BalancePlate accounts={home.accounts} lot={chosenLot} />
+              {!hasSold && <FollowUp home={home} lot={chosenLot} />}
             </Group>
           )
         }
         empty={
-          <EmptyState icon={Building} title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+          <EmptyState
+            icon={Building}
+            title={t(hasSold ? 'home.soldTitle' : 'home.emptyTitle')}
+            message={t(hasSold ? 'home.soldMessage' : 'home.emptyMessage')}
+          >
+            {hasSold && (
+              <Button variant="secondary" label={t('home.statement')} onPress={() => openPage('Statement')} />
+            )}
             <Button variant="secondary" icon={Phone} label={t('menu.Contacts')} onPress={() => openPage('Contacts')} />
           </EmptyState>
         }

@@ -5,18 +5,22 @@ import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { parisDateOf } from '#domain/dates';
 import { formatPhone } from '#domain/phone';
+import { figureOn, narrowToLot } from '#domain/standing';
 import { Fact } from '#src/components/basics/Fact';
 import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { showErrorToast } from '#src/components/basics/Toast';
+import { wordFigure } from '#src/components/money/FigurePlate';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
+import { AS_LOADED } from '#src/redux/api';
 import { useGetLotQuery } from '#src/redux/buildings/lots';
-import { useMyLots } from '#src/redux/home';
+import { useGetHomeQuery, useMyLots } from '#src/redux/home';
 import { dial } from '#src/utils/device/dialler';
-import { formatFloor, formatLot, formatMoney, formatNumber, formatShareKey, unbroken } from '#src/utils/format';
+import { formatFloor, formatLot, formatNumber, formatShareKey, unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @typedef {import('#domain/schemas/lots').Lot & { totalShares?: number }} ShownLot */
@@ -66,6 +70,26 @@ function Manager({ building: { managerName, managerPhone } }) {
   );
 }
 
+/** The same figure as Home's for this lot. @param {{ lot: import('#domain/schemas/home').HomeLot }} props */
+function BalanceRow({ lot }) {
+  const { t } = useTranslation();
+  const accounts = useGetHomeQuery(undefined, AS_LOADED).data?.accounts ?? [];
+  const { title, amount, detail, notes } = wordFigure(
+    t,
+    figureOn(narrowToLot(accounts, lot), parisDateOf(new Date())),
+    true,
+  );
+  return (
+    <Row
+      icon={CreditCard}
+      title={title}
+      detail={[detail, ...notes].filter(Boolean).join('\n')}
+      value={amount}
+      onPress={() => openPage('Payments', { lotId: lot.id })}
+    />
+  );
+}
+
 /** @param {import('#src/utils/navigation').PageProps<'LotDetail'>} props */
 export default function LotDetailPage({ route }) {
   const { t } = useTranslation();
@@ -81,19 +105,7 @@ export default function LotDetailPage({ route }) {
           <>
             <Plate overline={formatLot(lot)} title={lot.building.name} detail={lot.building.address} />
             <View>
-              {homeLot && (
-                <Row
-                  icon={CreditCard}
-                  title={t('lotDetail.balance')}
-                  detail={
-                    homeLot.processingCents > 0
-                      ? t('payments.ofWhichProcessing', { amount: formatMoney(homeLot.processingCents) })
-                      : undefined
-                  }
-                  value={formatMoney(homeLot.balanceCents + homeLot.processingCents)}
-                  onPress={() => openPage('Payments', { lotId })}
-                />
-              )}
+              {homeLot && <BalanceRow lot={homeLot} />}
               <Row icon={Users} title={t('lotDetail.tenants')} onPress={() => openPage('Tenants', { lotId })} />
               <Row icon={FileText} title={t('lotDetail.documents')} onPress={() => openPage('Documents', { lotId })} />
               <Row

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { transferReference } from '#domain/calls';
+import { totalOf } from '#domain/calls';
+import { MAX_CALLS_PER_PAYMENT } from '#domain/payments';
+import { chargeFor } from '#domain/standing';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Figure } from '#src/components/basics/Figure';
@@ -12,45 +14,43 @@ import { formatLotOf } from '#src/components/money/CallDetails';
 import { DeclineBanner } from '#src/components/money/DeclineBanner';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { AS_LOADED } from '#src/redux/api';
-import { useMyBalances, useMyCalls } from '#src/redux/money/byLot';
+import { useMyCalls } from '#src/redux/money/byLot';
 import { formatMoney } from '#src/utils/format';
-import { PayButton, PaySheet, TransferDetails } from './PaySheet';
+import { CreditTaken, PayButton, PaySheet } from './PaySheet';
+import { TransferDetails } from './TransferDetails';
 import { useCardPayment } from './useCardPayment';
 
 /** @import { Balance } from '#domain/schemas/calls' */
 
+/** @typedef {{ account: Balance, calls: Balance['calls'] }} Bill Calls of one account, to be paid together. */
+
 const MOST_LINES = 12;
 
 /**
- * Whether one of a balance's calls has since been paid or withdrawn. A card payment under way may yet give them back.
- * @param {Balance} balance
- * @param {string | undefined} lotId
- */
-function useIsOutdated({ ownerAccountId, payableCallIds }, lotId) {
-  const { currentData } = useMyBalances({ lotId }, AS_LOADED);
-  const latest = currentData?.items.find((balance) => balance.ownerAccountId === ownerAccountId);
-  if (!currentData || latest?.processingCents) return false;
-  return payableCallIds.some((id) => !latest?.payableCallIds.includes(id));
-}
-
-/**
- * Pays all that is due in one building.
+ * Pays several calls at once.
  * @param {object} props
- * @param {Balance} props.balance As it was when tapped, so that what is charged is what is shown even if a new call
- *   arrives.
+ * @param {Bill} props.bill As it was when tapped, so that a call that arrives meanwhile is not slipped in.
+ * @param {Balance[]} props.balances As they are now.
  * @param {string | undefined} props.lotId
  * @param {(isPaying: boolean) => void} props.onPaying
  * @param {() => void} props.onClose
  */
-export function BalanceSheet({ balance, lotId, onPaying, onClose }) {
+export function BalanceSheet({ bill, balances, lotId, onPaying, onClose }) {
   const { t } = useTranslation();
-  const { payableCallIds: callIds, payableCents } = balance;
+  const calls = bill.calls.slice(0, MAX_CALLS_PER_PAYMENT);
+  const callIds = calls.map(({ id }) => id);
+  const latest = balances.find(({ ownerAccountId }) => ownerAccountId === bill.account.ownerAccountId);
+  const balance = latest ?? bill.account;
+  const unpaid = latest?.calls.filter(({ id }) => callIds.includes(id)) ?? [];
+  // A card payment under way holds the credit, and gives it back if it fails.
+  const isUnderWay = unpaid.some(({ isProcessing }) => isProcessing);
+  const amountCents = chargeFor(calls, (isUnderWay ? bill.account : balance).creditCents);
   const payment = useCardPayment(callIds, onClose, onPaying);
   const { currentData } = useMyCalls({ lotId, unpaid: true }, AS_LOADED);
   const lines = itemsOf(currentData)
     .filter((call) => callIds.includes(call.id))
     .slice(0, MOST_LINES);
-  const isOutdated = useIsOutdated(balance, lotId) && !payment.isBusy;
+  const isOutdated = unpaid.length < calls.length && !payment.isBusy;
 
   if (isOutdated) {
     return (
@@ -64,13 +64,14 @@ export function BalanceSheet({ balance, lotId, onPaying, onClose }) {
   return (
     <PaySheet title={balance.buildingName} payment={payment} onClose={onClose}>
       <View>
-        <Figure text={formatMoney(payableCents)} />
+        <Figure text={formatMoney(amountCents)} />
         <Text variant="strong">{t('payments.inOnePayment', { count: callIds.length })}</Text>
       </View>
+      <CreditTaken calledCents={totalOf(calls)} amountCents={amountCents} />
       <DeclineBanner decline={payment.decline} />
       <ErrorBanner error={payment.error} />
-      <PayButton payment={payment} amountCents={payableCents} acceptsCards={balance.acceptsCards} />
-      <TransferDetails payee={balance} reference={transferReference(callIds)} />
+      <PayButton payment={payment} amountCents={amountCents} acceptsCards={balance.acceptsCards} />
+      <TransferDetails amountCents={amountCents} payee={balance} reference={balance.reference} />
       {lines.length > 0 && (
         <Section title={t('payments.callsCovered')}>
           {lines.map((call) => (

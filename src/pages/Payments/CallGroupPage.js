@@ -18,7 +18,8 @@ import { BalanceSheet } from './BalanceSheet';
 import { CallSheet } from './CallSheet';
 import { DuePlate } from './DuePlate';
 
-/** @import { Balance, Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Bill } from './BalanceSheet' */
 
 /** The calls that one notification is about, to be paid together. @param {import('#src/utils/navigation').PageProps<'CallGroup'>} props */
 export default function CallGroupPage({ route }) {
@@ -26,7 +27,7 @@ export default function CallGroupPage({ route }) {
   const { groupId } = route.params;
   const balancesQuery = useGetGroupBalancesQuery(groupId);
   const query = useWithPlate(useGetGroupCallsInfiniteQuery(groupId), balancesQuery);
-  const [opened, setOpened] = useState(/** @type {{ callId?: string, balance?: Balance }} */ ({}));
+  const [opened, setOpened] = useState(/** @type {{ callId?: string, bill?: Bill }} */ ({}));
 
   const renderCall = useCallback(
     (/** @type {Call} */ call) => (
@@ -40,14 +41,15 @@ export default function CallGroupPage({ route }) {
     ),
     [t],
   );
-  const payBalance = (/** @type {Balance} */ balance) =>
-    setOpened(balance.payableCallIds.length === 1 ? { callId: balance.payableCallIds[0] } : { balance });
+  const balances = dataOf(balancesQuery)?.items ?? [];
+  const pay = (/** @type {Bill} */ bill) =>
+    setOpened(bill.calls.length === 1 ? { callId: bill.calls[0].id } : { bill });
   const sheet = { onPaying: noop, onClose: () => setOpened({}) };
 
   const header = (
     <>
-      {dataOf(balancesQuery)?.items.map((balance) => (
-        <DuePlate key={balance.buildingId} title={t('payments.group.due')} balances={[balance]} onPay={payBalance} />
+      {balances.map((balance) => (
+        <DuePlate key={balance.ownerAccountId} title={t('payments.group.due')} balances={[balance]} onPay={pay} />
       ))}
       <Button variant="quiet" label={t('payments.group.showAll')} onPress={() => openPage('Payments')} />
     </>
@@ -64,7 +66,7 @@ export default function CallGroupPage({ route }) {
         }
       />
       {!!opened.callId && <CallSheet callId={opened.callId} {...sheet} />}
-      {opened.balance && <BalanceSheet balance={opened.balance} lotId={undefined} {...sheet} />}
+      {opened.bill && <BalanceSheet bill={opened.bill} balances={balances} lotId={undefined} {...sheet} />}
     </Screen>
   );
 }

@@ -2,16 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPayable, isUnpaid } from '#domain/calls';
+import { chargeFor } from '#domain/standing';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { CallBreakdown, CallHeading } from '#src/components/money/CallDetails';
 import { DeclineBanner } from '#src/components/money/DeclineBanner';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { dataOf, PendingState, StaleNotice } from '#src/components/page/QueryState';
-import { useGetCallQuery } from '#src/redux/money/calls';
+import { useGetBalancesQuery, useGetCallQuery } from '#src/redux/money/calls';
 import { useListedMeanwhile } from '#src/redux/offline/listed';
 import { openPage } from '#src/utils/navigation';
-import { PayButton, PaySheet, TransferDetails } from './PaySheet';
+import { CreditTaken, PayButton, PaySheet } from './PaySheet';
+import { TransferDetails } from './TransferDetails';
 import { useCardPayment } from './useCardPayment';
 
 /** @import { Call } from '#domain/schemas/calls' */
@@ -39,6 +41,10 @@ export function CallSheet({ callId, onPaying, onClose }) {
   const payment = useCardPayment([callId], onClose, onPaying);
   const call = dataOf(query);
   const paymentId = call?.paymentId;
+  const balancesQuery = useGetBalancesQuery({});
+  const balance = balancesQuery.data?.items.find(({ ownerAccountId }) => ownerAccountId === call?.ownerAccountId);
+  const underWay = balance?.calls.find(({ id, isProcessing }) => id === callId && isProcessing);
+  const amountCents = underWay?.amountCents ?? chargeFor(call ? [call] : [], balance?.creditCents ?? 0);
 
   // A link's tab may be left before its code has come. The sheet must not then cover another tab.
   const isFocused = useIsFocused();
@@ -53,7 +59,7 @@ export function CallSheet({ callId, onPaying, onClose }) {
 
   return (
     <PaySheet title={call?.label ?? t('payments.call')} payment={payment} onClose={onClose}>
-      {call ? (
+      {call && !(isUnpaid(call.status) && balancesQuery.isLoading) ? (
         <>
           <StaleNotice query={query} />
           <CallHeading call={call} />
@@ -64,16 +70,19 @@ export function CallSheet({ callId, onPaying, onClose }) {
             !query.isFetching && <ProcessingBanner call={call} payment={payment} />}
           {call.status === 'cancelled' && <Banner tone="neutral" message={t('payments.withdrawn')} />}
           <ErrorBanner error={payment.error} />
+          {isUnpaid(call.status) && <CreditTaken calledCents={call.amountCents} amountCents={amountCents} />}
           {isUnpaid(call.status) && (
             <PayButton
               payment={payment}
-              amountCents={call.amountCents}
+              amountCents={amountCents}
               acceptsCards={call.acceptsCards}
               isBlocked={!isPayable(call.status)}
             />
           )}
           {!!paymentId && <Button label={t('payments.seeReceipt')} onPress={openReceipt} />}
-          {isPayable(call.status) && !call.canRelease && <TransferDetails payee={call} reference={call.reference} />}
+          {isPayable(call.status) && !call.canRelease && (
+            <TransferDetails amountCents={amountCents} payee={call} reference={call.ownerReference} />
+          )}
           <CallBreakdown call={call} />
         </>
       ) : (

@@ -3,8 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '#src/components/basics/Button';
+import { parisDateOf } from '#domain/dates';
+import { payableOf } from '#domain/standing';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Row } from '#src/components/basics/Row';
 import { Text } from '#src/components/basics/Text';
@@ -12,14 +12,13 @@ import { itemsOf, PagedList } from '#src/components/lists/PagedList';
 import { formatLotOf } from '#src/components/money/CallDetails';
 import { labelOf } from '#src/components/money/labelOf';
 import { CallBadge, PaymentBadge } from '#src/components/money/MoneyBadges';
-import { dataOf } from '#src/components/page/QueryState';
 import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
 import { useWithPlate } from '#src/components/page/useWithPlate';
-import { space } from '#src/components/theme';
 import { useMyCalls, useMyPayments } from '#src/redux/money/byLot';
 import { formatDate, formatMoney, formatWhen } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 import { openPage } from '#src/utils/navigation';
+import { AccountRow, PayAhead } from './AccountRows';
 
 /** @import { ReactNode } from 'react' */
 /** @import { Balance, Call } from '#domain/schemas/calls' */
@@ -27,31 +26,10 @@ import { openPage } from '#src/utils/navigation';
 
 /** @typedef {import('#src/components/page/QueryState').Query<{ items: Balance[] }>} BalancesQuery */
 
-/** @param {{ balance: Balance, onPay: (balance: Balance) => void }} props */
-function BalanceRow({ balance, onPay }) {
-  const { t } = useTranslation();
-  const label = t('payments.settle');
-  return (
-    <Row
-      title={balance.buildingName}
-      detail={t('payments.callCount', { count: balance.payableCallIds.length })}
-      value={formatMoney(balance.dueCents)}
-      actions={
-        <View style={{ marginLeft: space.s }}>
-          <Button
-            isCompact
-            label={label}
-            spokenLabel={`${label}, ${balance.buildingName}`}
-            onPress={() => onPay(balance)}
-          />
-        </View>
-      }
-    />
-  );
-}
+const dueOn = (/** @type {Call} */ call) => i18next.t('payments.dueOn', { date: formatDate(call.dueDate) });
 
-/** @param {{ call: Call, onOpen: (call: Call) => void }} props */
-const CallRow = ({ call, onOpen }) => (
+/** @param {{ call: Call, isDated: boolean, onOpen: (call: Call) => void }} props */
+const CallRow = ({ call, isDated, onOpen }) => (
   <Row
     title={formatLotOf(call)}
     value={formatMoney(call.amountCents)}
@@ -64,35 +42,50 @@ const CallRow = ({ call, onOpen }) => (
     <Text variant="detail" color="secondary">
       {call.buildingName}
     </Text>
+    {isDated && (
+      <Text variant="detail" color="secondary">
+        {dueOn(call)}
+      </Text>
+    )}
   </Row>
 );
 
 const keyOf = (/** @type {Call | Balance} */ item) => ('id' in item ? item.id : item.ownerAccountId);
-const sectionOf = (/** @type {Call | Balance} */ item) =>
-  'id' in item ? i18next.t('payments.dueOn', { date: formatDate(item.dueDate) }) : i18next.t('payments.byBuilding');
+const dateSectionOf = (/** @type {Call | Balance} */ item) => ('id' in item ? dueOn(item) : '');
+/** @param {Call | Balance} item */
+function unpaidSectionOf(item) {
+  if (!('id' in item)) return i18next.t('payments.byBuilding');
+  return i18next.t(item.dueDate > parisDateOf(new Date()) ? 'payments.toCome' : 'payments.dueNow');
+}
 
 /**
- * Calls under their due date. When several buildings are owed, each comes first with its own button.
+ * Every call by date, or the unpaid ones with those to come apart. When several accounts are owed, each comes first with
+ * its own button.
  * @param {object} props
  * @param {string | undefined} props.lotId
  * @param {ReactNode} props.header
  * @param {boolean} props.isUnpaidOnly
  * @param {BalancesQuery} props.balancesQuery
+ * @param {Balance[] | undefined} props.balances Narrowed to the lot.
  * @param {(call: Call) => void} props.onOpen
- * @param {(balance: Balance) => void} props.onPay
+ * @param {(bill: import('./BalanceSheet').Bill) => void} props.onPay
  */
-export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, onOpen, onPay }) {
+export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, balances, onOpen, onPay }) {
   const { t } = useTranslation();
   const callsQuery = useMyCalls({ lotId, unpaid: isUnpaidOnly || undefined }, useRefetchIfFocused());
   const query = useWithPlate(callsQuery, balancesQuery);
   const calls = itemsOf(query.currentData);
-  const owed = itemsOf(dataOf(balancesQuery)).filter((balance) => balance.dueCents > 0);
+  const owed = (balances ?? []).filter((balance) => payableOf(balance).length > 0);
   const isByBuilding = isUnpaidOnly && owed.length > 1 && calls.length > 0;
-  const emptyText = isUnpaidOnly ? 'nothingDue' : 'noCalls';
+  const emptyText = isUnpaidOnly ? (lotId ? 'nothingForLot' : 'nothingDue') : 'noCalls';
   const renderItem = useCallback(
     (/** @type {Call | Balance} */ item) =>
-      'id' in item ? <CallRow call={item} onOpen={onOpen} /> : <BalanceRow balance={item} onPay={onPay} />,
-    [onOpen, onPay],
+      'id' in item ? (
+        <CallRow call={item} isDated={isUnpaidOnly} onOpen={onOpen} />
+      ) : (
+        <AccountRow account={item} onPay={onPay} />
+      ),
+    [isUnpaidOnly, onOpen, onPay],
   );
 
   return (
@@ -100,9 +93,10 @@ export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, onOpen, o
       query={query}
       items={/** @type {(Call | Balance)[]} */ (isByBuilding ? [...owed, ...calls] : calls)}
       keyOf={keyOf}
-      sectionOf={sectionOf}
+      sectionOf={isUnpaidOnly ? unpaidSectionOf : dateSectionOf}
       renderItem={renderItem}
       header={header}
+      footer={isUnpaidOnly && <PayAhead accounts={owed} onPay={onPay} />}
       empty={
         <EmptyState
           icon={isUnpaidOnly ? CircleCheck : ReceiptEuro}

@@ -2,13 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { payeeName } from '#domain/calls';
 import { cardRefusal } from '#domain/payments';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
-import { CopyButton } from '#src/components/basics/CopyButton';
-import { Fact } from '#src/components/basics/Fact';
-import { Section } from '#src/components/basics/Section';
 import { UnchargedBanner } from '#src/components/money/UnchargedBanner';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { Sheet } from '#src/components/sheets/Sheet';
@@ -73,28 +69,15 @@ export function PayButton({ payment, amountCents, acceptsCards, isBlocked }) {
         label={t('payments.payByCard', { amount: formatMoney(amountCents) })}
         isBusy={payment.isBusy}
         disabled={!isOnline || payment.isChecking || (isBlocked && !payment.isBusy)}
-        onPress={payment.start}
+        onPress={() => payment.start(amountCents)}
       />
     </>
   );
 }
 
-/** @param {{ payee: { buildingName: string, iban: string | null }, reference: string }} props */
-export function TransferDetails({ payee: { buildingName, iban }, reference }) {
+/** Says why there is less to pay than was called. @param {{ calledCents: number, amountCents: number }} props */
+export function CreditTaken({ calledCents, amountCents }) {
   const { t } = useTranslation();
-  return (
-    <Section title={t('payments.transfer.title')}>
-      <Fact label={t('payments.transfer.payee')} value={payeeName(buildingName)} />
-      <Fact
-        label={t('payments.transfer.iban')}
-        value={iban ? iban.replace(/.{4}(?=.)/g, '$& ') : t('payments.transfer.askIban')}
-        action={!!iban && <CopyButton label={t('payments.transfer.copyIban')} text={iban} />}
-      />
-      <Fact
-        label={t('payments.transfer.reference')}
-        value={reference.replaceAll(' ', '\n')}
-        action={<CopyButton label={t('payments.transfer.copyReference')} text={reference} />}
-      />
-    </Section>
-  );
+  const amounts = { called: formatMoney(calledCents), credit: formatMoney(calledCents - amountCents) };
+  return amountCents < calledCents && <Banner tone="success" message={t('figure.lessCredit', amounts)} />;
 }

@@ -1,17 +1,22 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { narrowToLot } from '#domain/standing';
 import { LotSelect } from '#src/components/buildings/LotSelect';
 import { Choice } from '#src/components/inputs/Choice';
 import { dataOf } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
-import { useMyBalances } from '#src/redux/money/byLot';
+import { useMyLots } from '#src/redux/home';
+import { useGetBalancesQuery } from '#src/redux/money/calls';
 import { BalanceSheet } from './BalanceSheet';
 import { CallSheet } from './CallSheet';
 import { DuePlate } from './DuePlate';
 import { CallList, PaymentList } from './Lists';
+import { StatementLink, StatementsPrefetch } from './StatementLink';
 
-/** @import { Balance, Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Bill } from './BalanceSheet' */
 
 const VIEWS = /** @type {const} */ (['unpaid', 'calls', 'history']);
 
@@ -25,34 +30,40 @@ export default function PaymentsPage({ route, navigation }) {
   const { lotId, callId } = params;
   // Kept in the address, so that a link from elsewhere opens what is to pay.
   const view = VIEWS.find((name) => name === params.view) ?? 'unpaid';
-  const [balanceToPay, setBalanceToPay] = useState(/** @type {Balance | null} */ (null));
-  const balancesQuery = useMyBalances({ lotId }, useRefetchIfFocused());
-  const balances = dataOf(balancesQuery)?.items;
+  const [billToPay, setBillToPay] = useState(/** @type {Bill | null} */ (null));
+  const balancesQuery = useGetBalancesQuery({}, useRefetchIfFocused());
+  const everyBalance = dataOf(balancesQuery)?.items;
+  const ownerAccountId = useMyLots().find(({ id }) => id === lotId)?.ownerAccountId;
+  const balances = useMemo(
+    () => everyBalance && narrowToLot(everyBalance, lotId ? { id: lotId, ownerAccountId } : undefined),
+    [everyBalance, lotId, ownerAccountId],
+  );
 
   const openCall = useCallback((/** @type {Call} */ call) => navigation.setParams({ callId: call.id }), [navigation]);
-  const payBalance = useCallback(
-    (/** @type {Balance} */ balance) =>
-      balance.payableCallIds.length === 1
-        ? navigation.setParams({ callId: balance.payableCallIds[0] })
-        : setBalanceToPay(balance),
+  const pay = useCallback(
+    (/** @type {Bill} */ bill) =>
+      bill.calls.length === 1 ? navigation.setParams({ callId: bill.calls[0].id }) : setBillToPay(bill),
     [navigation],
   );
-  /** Each view asks for its list anew, and the plate must agree with it. @param {typeof view} chosen */
-  function changeView(chosen) {
-    navigation.setParams({ view: chosen });
+  /** Each view and lot asks for its list anew, and the plate must agree with it. @param {typeof params} chosen */
+  function show(chosen) {
+    navigation.setParams(chosen);
     balancesQuery.refetch();
   }
 
   const header = (
     <>
-      <LotSelect value={lotId} onChange={(chosen) => navigation.setParams({ lotId: chosen })} />
-      {balances && <DuePlate balances={balances} onPay={payBalance} />}
+      <LotSelect value={lotId} onChange={(chosen) => show({ lotId: chosen })} />
+      <View>
+        {balances && <DuePlate balances={balances} isOneLot={!!lotId} onPay={pay} />}
+        <StatementLink ownerAccountId={ownerAccountId} />
+      </View>
       <Choice
         label={t('payments.views.label')}
         isLabelHidden
         options={VIEWS.map((value) => ({ value, label: t(`payments.views.${value}`) }))}
         value={view}
-        onChange={changeView}
+        onChange={(chosen) => show({ view: chosen })}
       />
     </>
   );
@@ -67,8 +78,9 @@ export default function PaymentsPage({ route, navigation }) {
           header={header}
           isUnpaidOnly={view === 'unpaid'}
           balancesQuery={balancesQuery}
+          balances={balances}
           onOpen={openCall}
-          onPay={payBalance}
+          onPay={pay}
         />
       )}
       {!!callId && (
@@ -79,14 +91,16 @@ export default function PaymentsPage({ route, navigation }) {
           onClose={() => route.params.callId === callId && navigation.setParams({ callId: undefined })}
         />
       )}
-      {!callId && balanceToPay && (
+      {!callId && billToPay && (
         <BalanceSheet
-          balance={balanceToPay}
+          bill={billToPay}
+          balances={everyBalance ?? []}
           lotId={lotId}
           onPaying={setIsPaying}
-          onClose={() => setBalanceToPay(null)}
+          onClose={() => setBillToPay(null)}
         />
       )}
+      <StatementsPrefetch />
     </Screen>
   );
 }

@@ -102,10 +102,11 @@ export function useCardPayment(callIds, onLeave, onPaying) {
     decline: receipt?.payment.decline,
     error: useWhileTrue(error),
 
-    start: () =>
+    /** @param {number} amountCents As shown. The server refuses to charge any other. */
+    start: (amountCents) =>
       run(async () => {
         setUnfinished(null);
-        const reply = await requestStart(callIds);
+        const reply = await requestStart({ callIds, amountCents });
         if (reply.error) throw isConnectionError(reply.error) ? { code: 'payment_not_started' } : reply.error;
         setStarted(reply.data);
       }),

@@ -20,8 +20,8 @@ const callsRequest = (params) => ({ url: '/calls', params });
 
 export const callsApi = api.enhanceEndpoints({ addTagTypes: [CALLS] }).injectEndpoints({
   endpoints: (build) => ({
-    getBalances: /** @type {QueryEndpoint<Page<Balance>, { lotId?: string }>} */ (
-      build.query({ query: (params) => ({ url: '/balances', params }), ...savedOnDevice })
+    getBalances: /** @type {QueryEndpoint<Page<Balance>, {}>} */ (
+      build.query({ query: () => '/balances', ...savedOnDevice })
     ),
     getMyCalls: /** @type {PagedEndpoint<Call, CallQuery>} */ (
       pagedList(build, { query: callsRequest, ...savedOnDevice })

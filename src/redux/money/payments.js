@@ -26,9 +26,10 @@ export const paymentsApi = callsApi.injectEndpoints({
     getFlags: /** @type {QueryEndpoint<Page<Flag>>} */ (
       build.query({ query: () => '/staff/payment-flags?limit=5', ...keptBriefly })
     ),
-    startPayment: /** @type {MutationEndpoint<StartedPayment, string[]>} */ (
+    startPayment: /** @type {MutationEndpoint<StartedPayment, { callIds: string[], amountCents: number }>} */ (
       build.mutation({
-        query: ([id, ...callIds]) => post(`/calls/${id}/pay`, { callIds }),
+        query: ({ callIds: [id, ...callIds], amountCents }) =>
+          post(`/calls/${id}/pay`, { callIds, seen: { amountCents } }),
         invalidatesTags: MONEY_TAGS,
       })
     ),

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { totalOf } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { MAX_CALLS_PER_PAYMENT } from '#domain/payments.js';
-import { callTakingCredit } from '#domain/settlement.js';
+import { chargeFor, payableOf } from '#domain/standing.js';
 import { accountVisibleTo, isOfLot } from '#server/features/buildings/index.js';
 import { selectOwnStandings } from '#server/features/money/ledger/standing.js';
 import { moneyVisibleTo } from '#server/features/money/visibility.js';
@@ -22,37 +21,32 @@ export async function listBalances(portal, user, { lotId, groupId }) {
   const today = parisDateOf(portal.now());
   /** @type {RawBuilder<boolean>} */
   const only = sql`${lotId ? isOfLot('calls.holdingId', lotId) : sql`true`} and ${groupId ? isOfGroup(user, groupId) : sql`true`}`;
+  /** @type {RawBuilder<number>} */
+  const attempted = sql`(
+    select coalesce(sum(amount_cents - held_cents), 0)::bigint from calls
+    where calls.owner_account_id = standing.owner_account_id and attempt_id is not null
+      and ${IS_UNPAID} and ${moneyVisibleTo(user, 'calls')} and ${only})`;
   const accounts = await portal.db
     .selectFrom(selectOwnStandings(user.id, sql`${today}::date`, only).as('standing'))
     .innerJoin('ownerAccounts', 'ownerAccounts.id', 'standing.ownerAccountId')
     .innerJoin('buildings', 'buildings.id', 'ownerAccounts.buildingId')
     .selectAll('standing')
+    .select(attempted.as('attemptedCents'))
     .select(['ownerAccounts.name as ownerName', 'reference', accountVisibleTo(user, 'ownerAccounts.id').as('isMember')])
-    .select(['buildingId', 'buildings.name as buildingName', 'iban', 'cardPayee'])
+    .select(['buildingId', 'buildings.name as buildingName', 'iban', 'accountHolder', 'cardPayee'])
     .$if(Boolean(lotId || groupId), (query) => query.where(sql`due_cents + processing_cents`, '>', 0))
     .orderBy('nextDueDate')
     .orderBy('buildings.name')
     .execute();
-  const unpaid = await portal.db
-    .selectFrom('calls')
-    .select(['id', 'ownerAccountId', 'amountCents', 'heldCents', 'dueDate', 'status', 'attemptId'])
-    .where((eb) => eb.and([IS_UNPAID, moneyVisibleTo(user, 'calls'), only]))
-    .orderBy('dueDate')
-    .orderBy('id')
-    .execute();
 
   const items = accounts.map((account) => {
-    const calls = unpaid.filter(({ ownerAccountId }) => ownerAccountId === account.ownerAccountId);
-    const payable = calls.filter(({ status }) => status !== 'processing').slice(0, MAX_CALLS_PER_PAYMENT);
-    const attempted = calls.filter(({ attemptId }) => attemptId);
+    const payable = payableOf(account).slice(0, MAX_CALLS_PER_PAYMENT);
     return {
       ...account,
       isMember: Boolean(account.isMember),
       acceptsCards: acceptsCards(portal, account),
-      attemptedCents: attempted.reduce((total, { amountCents, heldCents }) => total + amountCents - heldCents, 0),
-      dueNowCallIds: idsOf(payable.filter(({ dueDate }) => dueDate <= today)),
       payableCallIds: idsOf(payable),
-      payableCents: totalOf(payable) - (callTakingCredit(payable, account.creditCents) ? account.creditCents : 0),
+      payableCents: chargeFor(payable, account.creditCents),
     };
   });
   return { items, next: null };

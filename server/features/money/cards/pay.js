@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import groupBy from 'lodash/groupBy.js';
-import { totalOf, transferReference } from '#domain/calls.js';
+import { totalOf } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { cardRefusal } from '#domain/payments.js';
 import { callTakingCredit } from '#domain/settlement.js';
+import { anyOf } from '#server/db/anyOf.js';
 import { acceptsCards, findCall } from '#server/features/money/calls/queries.js';
 import {
   assertOneBuilding,
@@ -24,6 +25,8 @@ import { giveUpAttempt } from './outcomes.js';
 /** @import { Portal } from '#server/portal.js' */
 /** @import { LockedCall } from '#server/features/money/calls/status.js' */
 
+const MOST_REFERENCES = 10;
+
 const CARD_REFUSALS = {
   transfer_only: 'This building takes no card payments. Pay by transfer.',
   below_card_minimum: 'The total is below the least that can be paid by card. Pay by transfer.',
@@ -37,6 +40,13 @@ const findPayee = (db, [{ buildingId }]) =>
     .select(['name', 'cardPayee', 'stripeAccountId'])
     .where('id', '=', buildingId)
     .executeTakeFirstOrThrow();
+
+/** The owners' permanent references: one, unless the payer has several accounts in the building. @param {Db} db @param {LockedCall[]} calls */
+async function findReferences(db, calls) {
+  const accountIds = calls.map(({ ownerAccountId }) => ownerAccountId);
+  const query = db.selectFrom('ownerAccounts').select('reference').where('id', '=', anyOf(accountIds));
+  return (await query.orderBy('reference').limit(MOST_REFERENCES).execute()).map(({ reference }) => reference);
+}
 
 /**
  * What the card is to pay of each call. A member's credit comes off, and is held until the attempt closes.
@@ -100,7 +110,7 @@ function claimCalls(portal, user, callIds, seen) {
       .values(parts.map(({ heldCents, ...part }) => ({ ...part, ...shared, method: 'card', status: 'pending' })))
       .returning(['id', 'callId'])
       .execute();
-    return { attempt, payments, payee: await findPayee(trx, calls) };
+    return { attempt, payments, payee: await findPayee(trx, calls), references: await findReferences(trx, calls) };
   });
 }
 
@@ -128,7 +138,7 @@ const attachIntent = (db, attemptId, intentId) =>
  * @param {{ amountCents?: number }} [seen]
  */
 export async function startCardPayment(portal, user, requestedIds, seen) {
-  const { attempt, payments, payee } = await claimCalls(portal, user, requestedIds, seen);
+  const { attempt, payments, payee, references } = await claimCalls(portal, user, requestedIds, seen);
   const stripe = /** @type {StripeGateway} */ (portal.stripe);
   const callIds = payments.flatMap((payment) => payment.callId ?? []);
 
@@ -136,7 +146,7 @@ export async function startCardPayment(portal, user, requestedIds, seen) {
     .createIntent({
       attemptId: attempt.id,
       amountCents: attempt.amountCents,
-      description: `${payee.name} · ${transferReference(callIds)}`,
+      description: `${payee.name} · ${references.join(' ')}`,
       connectedAccountId: payee.stripeAccountId,
     })
     .catch(async (error) => {

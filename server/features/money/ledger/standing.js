@@ -27,19 +27,20 @@ const selectStandings = ({ calls, accountIds, today }) => sql`(
       coalesce(sum(payable) filter (where due_date <= ${today}), 0)::bigint as fallen_cents,
       greatest(sum(credit), 0)::bigint as credit_cents,
       min(due_date) filter (where payable > 0) as next_due_date,
-      min(due_date) filter (where payable > 0 and due_date > ${today}) as instalment_date,
-      coalesce((array_agg(payable order by due_date) filter (where payable > 0 and due_date > ${today}))[1], 0)
-        as instalment_cents
+      coalesce(json_agg(json_build_object(
+        'id', id, 'lotId', (select lot_id from holdings where holdings.id = holding_id), 'dueDate', due_date,
+        'amountCents', payable + processing, 'isProcessing', payable = 0
+      ) order by due_date, id) filter (where id is not null), '[]') as calls
     from (
-      select owner_account_id, due_date,
-        coalesce(sum(amount_cents) filter (where status <> 'processing'), 0) as payable,
-        coalesce(sum(amount_cents - held_cents) filter (where status = 'processing'), 0) as processing,
-        -coalesce(sum(held_cents) filter (where status = 'processing'), 0) as credit
-      from calls where ${IS_UNPAID} and ${calls} group by owner_account_id, due_date
+      select owner_account_id, id, holding_id, due_date,
+        case when status = 'processing' then 0 else amount_cents end as payable,
+        case when status = 'processing' then amount_cents - held_cents else 0 end as processing,
+        case when status = 'processing' then -held_cents else 0 end as credit
+      from calls where ${IS_UNPAID} and ${calls}
       union all
-      select owner_account_id, null, 0, 0, amount_cents
+      select owner_account_id, null, null, null, 0, 0, amount_cents
       from payments where ${IS_WAITING} and owner_account_id = any(${accountIds})
-    ) as days
+    ) as sums
     group by owner_account_id
   ) as totals)`;
 

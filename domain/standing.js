@@ -1,0 +1,73 @@
+// The figure that an owner is shown and the amount that their card is charged come from here alone. The app works it out
+// from the unpaid calls, so that it holds for one lot, and offline as days pass.
+import { totalOf } from './calls.js';
+
+/** @import { CalendarDate } from './dates.js' */
+/** @import { Standing } from './schemas/calls.js' */
+
+/** @typedef {Pick<Standing, 'calls' | 'creditCents'>} Account */
+
+/**
+ * What a payment of these calls takes of the account's credit. Credit that would cover any one of them is waiting for an
+ * older call, which the payer left out, and stays.
+ * @param {{ amountCents: number }[]} calls
+ * @param {number} creditCents
+ */
+export const creditTaken = (calls, creditCents) =>
+  calls.some(({ amountCents }) => amountCents > creditCents) ? creditCents : 0;
+
+/** @param {{ amountCents: number }[]} calls @param {number} creditCents */
+export const chargeFor = (calls, creditCents) => totalOf(calls) - creditTaken(calls, creditCents);
+
+/** @param {Account} account */
+export const payableOf = ({ calls }) => calls.filter(({ isProcessing }) => !isProcessing);
+
+/**
+ * The accounts with only one lot's calls. The lot's own account stays for its credit.
+ * @template {Account & { ownerAccountId: string }} Each
+ * @param {Each[]} accounts
+ * @param {{ id: string, ownerAccountId?: string }} [lot]
+ */
+export const narrowToLot = (accounts, lot) =>
+  lot
+    ? accounts
+        .map((account) => ({ ...account, calls: account.calls.filter(({ lotId }) => lotId === lot.id) }))
+        .filter(({ calls, ownerAccountId }) => calls.length > 0 || ownerAccountId === lot.ownerAccountId)
+    : accounts;
+
+/**
+ * What is due now, else the next instalment, else the credit. One account's credit never comes off another's calls.
+ * @template {Account} Each
+ * @param {Each[]} accounts
+ * @param {CalendarDate} today
+ */
+export function figureOn(accounts, today) {
+  const payable = accounts.flatMap(payableOf);
+  const date = payable.map(({ dueDate }) => dueDate).sort()[0];
+  const until = date > today ? date : today;
+  /** Each is one payment. */
+  const parts = accounts
+    .map((account) => {
+      const calls = payableOf(account).filter(({ dueDate }) => dueDate <= until);
+      return { account, calls, amountCents: chargeFor(calls, account.creditCents) };
+    })
+    .filter(({ calls }) => calls.length > 0);
+  const calledCents = totalOf(parts.flatMap(({ calls }) => calls));
+  const takenCents = calledCents - totalOf(parts);
+  const creditCents = accounts.reduce((sum, account) => sum + account.creditCents, 0);
+  /** @type {'due' | 'next' | 'credit' | 'settled'} */
+  const kind = date ? (date > today ? 'next' : 'due') : creditCents > 0 ? 'credit' : 'settled';
+
+  return {
+    kind,
+    amountCents: date ? totalOf(parts) : creditCents,
+    /** The earliest due date. */
+    date,
+    parts,
+    calledCents,
+    takenCents,
+    otherCreditCents: date ? creditCents - takenCents : 0,
+    laterCents: totalOf(payable) - calledCents,
+    processingCents: totalOf(accounts.flatMap(({ calls }) => calls)) - totalOf(payable),
+  };
+}

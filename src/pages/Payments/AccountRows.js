@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { parisDateOf } from '#domain/dates';
+import { figureOn, payableOf } from '#domain/standing';
+import { Button } from '#src/components/basics/Button';
+import { Row } from '#src/components/basics/Row';
+import { wordFigure } from '#src/components/money/FigurePlate';
+import { space } from '#src/components/theme';
+
+/** @import { Balance } from '#domain/schemas/calls' */
+/** @import { Bill } from './BalanceSheet' */
+
+const figureOf = (/** @type {Balance} */ account) => figureOn([account], parisDateOf(new Date()));
+
+/** One of several accounts that have something to pay. @param {{ account: Balance, onPay: (bill: Bill) => void }} props */
+export function AccountRow({ account, onPay }) {
+  const { t } = useTranslation();
+  const figure = figureOf(account);
+  const { amount, detail, notes } = wordFigure(t, figure);
+  const label = t('payments.settle');
+  return (
+    <Row
+      title={account.buildingName}
+      detail={[account.ownerName, detail, ...notes].filter(Boolean).join('\n')}
+      value={amount}
+      actions={
+        <View style={{ marginLeft: space.s }}>
+          <Button
+            isCompact
+            variant={figure.kind === 'due' ? 'primary' : 'secondary'}
+            label={label}
+            spokenLabel={`${label}, ${account.buildingName}, ${amount}`}
+            onPress={() => onPay(figure.parts[0])}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+/** For each account with later calls, one payment of everything. @param {{ accounts: Balance[], onPay: (bill: Bill) => void }} props */
+export function PayAhead({ accounts, onPay }) {
+  const { t } = useTranslation();
+  return accounts
+    .filter((account) => figureOf(account).laterCents > 0)
+    .map((account) => (
+      <Button
+        key={account.ownerAccountId}
+        variant="quiet"
+        label={[t('payments.payAhead'), accounts.length > 1 && account.buildingName].filter(Boolean).join(' · ')}
+        onPress={() => onPay({ account, calls: payableOf(account) })}
+      />
+    ));
+}
