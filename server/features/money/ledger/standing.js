@@ -17,7 +17,7 @@ import { IS_WAITING } from './parts.js';
  * @param {Expression<unknown>} scope.today
  * @returns {RawBuilder<Standing & { ownerAccountId: string }>}
  */
-const selectStandings = ({ calls, accountIds, today }) => sql`(
+export const selectStandings = ({ calls, accountIds, today }) => sql`(
   select *, greatest(fallen_cents - credit_cents, 0) as due_now_cents
   from (
     select
