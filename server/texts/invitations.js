@@ -17,6 +17,12 @@ Ce lien est personnel : ne le transmettez pas. Passé cette date, connectez-vous
 Un accès gestionnaire au portail de {{firmName}} vous attend. Connectez-vous avec cette adresse e-mail :
 {{address}}`,
   },
+  saleCancelled: {
+    subject: 'Votre invitation est retirée – {{firmName}}',
+    body: `Bonjour,
+
+{{firmName}} a annulé l’enregistrement de la vente pour laquelle vous avez reçu une invitation. Son lien ne fonctionne plus, et vous n’avez rien à faire.`,
+  },
   added: {
     subject: 'Votre espace copropriétaire est à jour – {{firmName}}',
     body: `Bonjour,
@@ -43,6 +49,12 @@ The link is personal: do not pass it on. After that date, sign in at {{address}}
 
 Staff access to the portal of {{firmName}} is waiting for you. Sign in with this e-mail address:
 {{address}}`,
+  },
+  saleCancelled: {
+    subject: 'Your invitation is withdrawn – {{firmName}}',
+    body: `Hello,
+
+{{firmName}} has cancelled its record of the sale for which you were sent an invitation. The link no longer works, and you have nothing to do.`,
   },
   added: {
     subject: 'Your co-owner portal has been updated – {{firmName}}',

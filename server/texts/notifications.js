@@ -94,6 +94,24 @@ export const fr = {
     title_reopened: 'Incident rouvert · {{category}}',
     body: '{{origin}} : {{excerpt}}',
   },
+  lotsGained: {
+    title: 'Vos lots ont changé',
+    title_saleCancelled: 'Vente annulée',
+    body_one: '{{buildingName}} : le lot {{lotNumber}} figure désormais dans votre espace.',
+    body_other: '{{buildingName}} : les lots {{lotNumber}} figurent désormais dans votre espace.',
+    body_saleCancelled_one:
+      '{{buildingName}} : le syndic a annulé la vente du lot {{lotNumber}}. Vous le retrouvez, avec ses appels de fonds.',
+    body_saleCancelled_other:
+      '{{buildingName}} : le syndic a annulé la vente des lots {{lotNumber}}. Vous les retrouvez, avec leurs appels de fonds.',
+  },
+  lotsLost: {
+    title: 'Vos lots ont changé',
+    title_saleCancelled: 'Vente annulée',
+    body_one:
+      '{{buildingName}} : le lot {{lotNumber}} ne figure plus dans votre espace. Ne payez pas ses appels de fonds.',
+    body_other:
+      '{{buildingName}} : les lots {{lotNumber}} ne figurent plus dans votre espace. Ne payez pas leurs appels de fonds.',
+  },
   payeeChanged: {
     title: 'Coordonnées de paiement modifiées',
     body: '{{buildingName}} : le compte qui reçoit les paiements a changé. Vérifiez ce changement.',
@@ -205,6 +223,22 @@ export const en = {
     title: 'New message · {{category}}',
     title_reopened: 'Incident reopened · {{category}}',
     body: '{{origin}}: {{excerpt}}',
+  },
+  lotsGained: {
+    title: 'Your lots have changed',
+    title_saleCancelled: 'Sale cancelled',
+    body_one: '{{buildingName}}: lot {{lotNumber}} is now in your portal.',
+    body_other: '{{buildingName}}: lots {{lotNumber}} are now in your portal.',
+    body_saleCancelled_one:
+      '{{buildingName}}: your manager has cancelled the sale of lot {{lotNumber}}. You have it back, with its calls for funds.',
+    body_saleCancelled_other:
+      '{{buildingName}}: your manager has cancelled the sale of lots {{lotNumber}}. You have them back, with their calls for funds.',
+  },
+  lotsLost: {
+    title: 'Your lots have changed',
+    title_saleCancelled: 'Sale cancelled',
+    body_one: '{{buildingName}}: lot {{lotNumber}} is no longer in your portal. Do not pay its calls for funds.',
+    body_other: '{{buildingName}}: lots {{lotNumber}} are no longer in your portal. Do not pay their calls for funds.',
   },
   payeeChanged: {
     title: 'Payment details changed',

@@ -64,7 +64,16 @@ const ALSO_UNDER = {
   Documents: ['DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
   Payments: ['Receipt', 'Statement'],
   Profile: ['Privacy', 'DataDeletion'],
-  StaffBuildings: ['StaffBuildingForm', 'StaffLot', 'StaffOwner', 'StaffOwnerForm', 'StaffSale'],
+  StaffBuildings: [
+    'StaffBuildingForm',
+    'StaffLot',
+    'StaffOwner',
+    'StaffOwnerForm',
+    'StaffSale',
+    'StaffSaleCancellation',
+    'StaffMerge',
+    'StaffLotMove',
+  ],
   StaffIncidents: ['Incident'],
   StaffPayments: ['Receipt'],
 };

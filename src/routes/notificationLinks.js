@@ -15,6 +15,7 @@ const LINKS = {
     documentList: () => ['Documents'],
     documentRequest: (requestId) => ['DocumentRequest', { requestId }],
     incident: (incidentId) => ['Incident', { incidentId }],
+    lotList: () => ['Home'],
     meeting: (meetingId) => ['Meeting', { meetingId }],
     payment: (paymentId) => ['Receipt', { paymentId }],
   },

@@ -41,6 +41,7 @@
  * @property {None} StaffDeletions
  * @property {{ buildingId?: string, lotId?: string }} StaffDocumentForm
  * @property {{ buildingId?: string, lotId?: string }} StaffDocuments
+ * @property {{ buildingId: string }} StaffDuplicates
  * @property {None} StaffHome
  * @property {{ buildingId: string }} StaffImport
  * @property {{ buildingId?: string, status?: string }} StaffIncidents
@@ -49,9 +50,11 @@
  * @property {None} StaffLetterhead
  * @property {{ lotId: string }} StaffLot
  * @property {{ buildingId: string, lotId?: string }} StaffLotForm
+ * @property {{ lotId: string }} StaffLotMove
  * @property {{ meetingId: string }} StaffMeeting
  * @property {{ meetingId?: string, buildingId?: string }} StaffMeetingForm
  * @property {{ buildingId?: string }} StaffMeetings
+ * @property {{ ownerAccountId: string, otherIds?: string }} StaffMerge
  * @property {{ ownerAccountId: string }} StaffOwner
  * @property {{ ownerAccountId: string }} StaffOwnerForm
  * @property {{ buildingId: string }} StaffOwners
@@ -59,7 +62,8 @@
  * @property {None} StaffPerformance
  * @property {{ requestId: string }} StaffRequest
  * @property {None} StaffRequests
- * @property {{ lotId: string }} StaffSale
+ * @property {{ ownerAccountId: string, lotId?: string }} StaffSale
+ * @property {{ saleId: string }} StaffSaleCancellation
  * @property {None} StaffStatus
  * @property {None} StaffTeam
  * @property {{ ownerAccountId?: string }} Statement

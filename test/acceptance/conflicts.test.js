@@ -76,12 +76,15 @@ check('a corrected batch, a second sale and a late answer are refused, and the r
   await app.see('Toiture : 90 000,00 €');
   await app.see('annulez cet appel');
 
-  await app.openLink(`staff/lots/${lotId}/sale`);
+  await app.openLink(`staff/lots/${lotId}`);
+  await app.tap('Enregistrer une vente');
   await app.type('Nom de l’acquéreur', 'Zoé Exemple');
+  await app.tap('Voir le récapitulatif');
+  await app.see('Qui perd un accès');
   await staff.ok.post(`/lots/${lotId}/sales`, { saleDate: '2026-01-01', ownerName: 'Zoé Exemple' });
   await app.tap('Enregistrer la vente');
-  await app.see('Une vente de ce lot a été enregistrée entre-temps');
-  await app.see('Vendeur Zoé Exemple');
+  await app.see('Un de ces lots a changé de propriétaire entre-temps');
+  expect((await staff.ok.get(`/sales?lotId=${lotId}`)).items).toHaveLength(1);
 });
 
 check('a page that is out of date neither reopens a closed incident nor writes in it', async (world) => {

@@ -79,9 +79,10 @@ check('staff find a lot without its accents, see what a sale hands over, and rec
   await app.tap('Hélène Vendeuse');
   await app.tap(`Lot ${lot.number}`);
   await app.tap('Enregistrer une vente');
-  await app.see(/Passe à l’acquéreur ?Ravalement/);
   await app.type('Nom de l’acquéreur', 'Zoé Acheteuse');
   await app.type('E-mail de l’acquéreur', 'zoe@example.com');
+  await app.tap('Voir le récapitulatif');
+  await app.see(/Passe à l’acquéreur ?Ravalement/);
   await app.tap('Enregistrer la vente');
 
   await app.see(/Anciens propriétaires ?Hélène Vendeuse/);

@@ -47,12 +47,18 @@ check('clearing a search leaves the focus in its box', async ({ server, openApp 
   expect(await app.valueOf('Nom ou adresse')).toBe('tilleuls');
 });
 
-check('Enter in a field does not record a sale, which cannot be undone', async ({ server, openApp }) => {
+check('Enter in a field only leads to the summary of a sale', async ({ server, openApp }) => {
   const lot = await server.createLot();
-  const app = await openApp({ as: server.staff.user.email, width: 'desk', path: `staff/lots/${lot.id}/sale` });
+  const app = await openApp({
+    as: server.staff.user.email,
+    width: 'desk',
+    path: `staff/owners/${lot.ownerAccountId}/sale`,
+  });
   await app.type('Nom de l’acquéreur', 'Zoé Acheteuse');
-  await app.page().keyboard.press('Enter');
   await app.type('E-mail de l’acquéreur', 'zoe@example.com');
+  await app.page().keyboard.press('Enter');
+  await app.see('Qui gagne un accès');
+  expect((await server.staff.ok.get('/sales')).items).toEqual([]);
   await press(app, 'Enregistrer la vente');
   await eventually(async () => {
     const { items } = await server.staff.ok.get('/invitations');

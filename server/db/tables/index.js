@@ -16,6 +16,7 @@
  *   & import('./performance.js').PerformanceTables
  *   & import('./privacy.js').PrivacyTables
  *   & import('./property.js').Tables
+ *   & import('./sales.js').Tables
  *   & import('./tenants.js').Tables
  * } Tables
  */

@@ -10,7 +10,7 @@ import { statementRoutes } from './statements/routes.js';
 
 export { passToHolders } from './calls/handOver.js';
 export { selectUnpaidDues } from './calls/queries.js';
-export { lockPassingCalls, previewCallHandOver } from './calls/sale.js';
+export { findCallsToReturn, lockCallsOf, lockPassingCalls, previewCallHandOver, returnCalls } from './calls/sale.js';
 export { balanceOfHolding } from './calls/summary.js';
 export { withoutOpenAttempts } from './cards/attempts.js';
 export {

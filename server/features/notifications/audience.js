@@ -6,7 +6,7 @@ import { sql } from 'kysely';
  *   ownerAccountId: string, holdingId: string | null, buildingId: string, callId: string | null, amountCents: number,
  * }>} Dues A subquery.
  * @typedef {{ targetType: 'building' | 'document' | 'documentRequest', targetId: string }} Target
- * @typedef {{ holdingIds: string[] } | { buildingId: string } | { staff: true } | { dues: Dues } | { toldOf: Target }} Audience
+ * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { staff: true } | { dues: Dues } | { toldOf: Target }} Audience
  */
 
 const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
@@ -29,7 +29,7 @@ export function selectAudience(to) {
   }
   return sql`
     select id as user_id, null::uuid as holding_id, ${sameForAll} from users
-    where role = 'staff'
+    where ${'userIds' in to ? sql`id = any(${to.userIds}::uuid[])` : sql`role = 'staff'`}
     for key share`;
 }
 

@@ -26,6 +26,8 @@
  * @property {ReportParams} urgentIncidentReported
  * @property {ReportParams & { status: string }} incidentStatusChanged
  * @property {ReportParams & { excerpt: string, sentAt: Date, status?: 'reopened' }} messageReceived
+ * @property {Place & { count: number, status?: 'saleCancelled' }} lotsGained
+ * @property {Place & { count: number, status?: 'saleCancelled' }} lotsLost
  * @property {{ buildingName: string }} payeeChanged
  * @property {{ dueDate: string }} deletionRequested
  * @property {{ dueDate: string }} deletionReminder

@@ -1,3 +1,4 @@
+import { mergingRoutes } from './merging/routes.js';
 import { recordRoutes } from './record/routes.js';
 import { ownerRoutes } from './routes.js';
 import { saleRoutes } from './sales/routes.js';
@@ -6,4 +7,4 @@ export * as ownerData from './record/personalData.js';
 export { survivorOf } from './record/queries.js';
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [ownerRoutes, recordRoutes, saleRoutes] };
+export default { routes: [ownerRoutes, recordRoutes, saleRoutes, mergingRoutes] };

@@ -9,10 +9,10 @@ import { sql } from 'kysely';
  * @param {string} userId
  */
 export async function forgetCreations(trx, userId) {
-  // A sale's content includes the buyer's address, which its holding does not keep.
+  // A sale's content includes the buyer's address, which the sale does not keep.
   await trx
     .deleteFrom('creations')
-    .where((eb) => eb('userId', '=', userId).or('tableName', '=', 'holdings'))
+    .where((eb) => eb('userId', '=', userId).or('tableName', '=', 'sales'))
     .execute();
   for (const { tableName } of await trx.selectFrom('creations').select('tableName').distinct().execute()) {
     await sql`

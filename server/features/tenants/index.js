@@ -1,7 +1,7 @@
 import { routes } from './routes.js';
 
 export * as tenantData from './personalData.js';
-export { handOverTenants, previewTenantHandOver } from './sale.js';
+export { digestTenants, handOverTenants, previewTenantHandOver, returnTenants } from './sale.js';
 
 /** @type {import('#server/features/index.js').Feature} */
 export default { routes: [routes] };

@@ -1,3 +1,4 @@
+import { mailWithdrawal, WITHDRAWAL_MAIL_JOB } from './invitations/handOver.js';
 import { MAIL_JOB, mailInvitation } from './invitations/mail.js';
 import { invitationRoutes } from './invitations/routes.js';
 import { userRoutes } from './routes.js';
@@ -7,6 +8,14 @@ import { signInRoutes } from './signIn/routes.js';
 import { forgetExpiredSessions } from './signIn/sessions.js';
 import { forgetExpiredSignIns } from './signIn/signIn.js';
 
+export {
+  addToInvitations,
+  dropInvitationsOf,
+  findInvitationsSetAside,
+  restoreInvitations,
+  setInvitationsAside,
+  takeFromInvitations,
+} from './invitations/handOver.js';
 export { findUsersByEmail, inviteOwners } from './invitations/invite.js';
 export * as invitationData from './invitations/personalData.js';
 export { forgetInvitationsTo, revokeInvitationsOf } from './invitations/revoke.js';
@@ -23,6 +32,7 @@ export default {
     { name: 'accounts.forgetSessions', cron: '10 4 * * *', run: forgetExpiredSessions },
     { name: 'accounts.forgetCodes', cron: '*/15 * * * *', run: forgetOldCodes },
     { name: MAIL_JOB, run: mailInvitation },
+    { name: WITHDRAWAL_MAIL_JOB, run: mailWithdrawal },
     { name: CODE_MAIL_JOB, run: mailCode },
     { name: REVOKE_JOB, run: revokeProviderToken },
   ],

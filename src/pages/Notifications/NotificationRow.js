@@ -33,6 +33,7 @@ const ICON_BY_TARGET = {
   documentList: FileText,
   documentRequest: FileText,
   incident: Wrench,
+  lotList: Building,
   meeting: CalendarDays,
   payment: Euro,
   requestList: FileText,

@@ -1,7 +1,6 @@
 import { api, pagedList } from '#src/redux/api';
 
 /** @import { BuildingChanges, BuildingDetail, BuildingRow, LotChanges, LotRow, NewBuilding, NewLot, StaffLot } from '#domain/schemas/buildings' */
-/** @import { NewSale, SalePreview } from '#domain/schemas/sales' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 const reads = { providesTags: ['Building'], keepUnusedDataFor: 60 };
@@ -22,8 +21,6 @@ export const {
   useCreateLotMutation,
   useUpdateLotMutation,
   useUnlinkOwnerMutation,
-  useGetSalePreviewQuery,
-  useRecordSaleMutation,
 } = api.enhanceEndpoints({ addTagTypes: ['Building', 'Invitation'] }).injectEndpoints({
   endpoints: (build) => ({
     getBuildings: /** @type {PagedEndpoint<BuildingRow, { q?: string, archived?: boolean, limit?: number }>} */ (
@@ -58,18 +55,6 @@ export const {
       build.mutation({
         query: ({ lotId, userId }) => ({ url: `${lotPath(lotId)}/owners/${userId}`, method: 'DELETE' }),
         ...writes,
-      })
-    ),
-    getSalePreview: /** @type {QueryEndpoint<SalePreview, { lotId: string, saleDate: string }>} */ (
-      build.query({
-        query: ({ lotId, saleDate }) => ({ url: `${lotPath(lotId)}/sale-preview`, params: { saleDate } }),
-        keepUnusedDataFor: 0,
-      })
-    ),
-    recordSale: /** @type {MutationEndpoint<StaffLot, NewSale & { lotId: string }>} */ (
-      build.mutation({
-        query: ({ lotId, ...body }) => ({ url: `${lotPath(lotId)}/sales`, method: 'POST', body }),
-        invalidatesTags: ['Building', 'Invitation'],
       })
     ),
   }),

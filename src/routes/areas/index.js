@@ -6,6 +6,7 @@ import meetings from './meetings';
 import notifications from './notifications';
 import operations from './operations';
 import owners from './owners';
+import ownership from './ownership';
 import payments from './payments';
 import performance from './performance';
 import privacy from './privacy';
@@ -36,6 +37,7 @@ const areas = [
   notifications,
   operations,
   owners,
+  ownership,
   payments,
   performance,
   privacy,

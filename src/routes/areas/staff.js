@@ -50,12 +50,6 @@ export default {
       load: () => import('#src/pages/staff/buildings/StaffLot/StaffLotPage'),
     },
     {
-      name: 'StaffSale',
-      path: 'staff/lots/:lotId/sale',
-      role: 'staff',
-      load: () => import('#src/pages/staff/owners/StaffSale/StaffSalePage'),
-    },
-    {
       name: 'StaffInvitations',
       path: 'staff/invitations',
       role: 'staff',

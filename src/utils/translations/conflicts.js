@@ -5,8 +5,6 @@ export default {
       changed_meanwhile:
         'Des informations ont changé entre-temps : elles sont indiquées sous leur champ. Votre saisie n’a pas été enregistrée. Enregistrez à nouveau pour les remplacer.',
       incident_moved: 'Le statut a changé entre-temps. Votre choix n’a pas été enregistré.',
-      lot_sold_meanwhile:
-        'Une vente de ce lot a été enregistrée entre-temps : son nouveau propriétaire est indiqué ci-dessus. La vôtre n’a pas été enregistrée.',
       meeting_changed:
         'Cette assemblée a été modifiée entre-temps, et n’a pas été annulée. Relisez-la avant de confirmer.',
       request_edited:
@@ -32,7 +30,7 @@ export default {
         meeting: 'Pour changer d’immeuble, annulez cette assemblée, puis revenez ici publier la bonne.',
         payment: 'Pour le corriger, annulez ce paiement, puis enregistrez le bon.',
         request: 'Pour changer de lot, retirez cette demande, puis revenez ici envoyer la bonne.',
-        sale: 'Une vente ne s’annule pas. Le nom de l’acquéreur et son invitation se corrigent sur la page du lot.',
+        sale: 'Pour la corriger, annulez-la depuis la fiche du vendeur, puis enregistrez-la de nouveau.',
       },
     },
   },
@@ -42,8 +40,6 @@ export default {
       changed_meanwhile:
         'Some details have changed in the meantime: each is shown under its field. What you typed was not saved. Save again to replace them.',
       incident_moved: 'The status has changed in the meantime. Your choice was not saved.',
-      lot_sold_meanwhile:
-        'A sale of this lot was recorded in the meantime: its new owner is shown above. Yours was not recorded.',
       meeting_changed:
         'This meeting was changed in the meantime, and has not been cancelled. Read it again before confirming.',
       request_edited:
@@ -69,7 +65,7 @@ export default {
         meeting: 'To change the building, cancel that meeting, then come back here to publish the right one.',
         payment: 'To correct it, reverse that payment, then record the right one.',
         request: 'To change the lot, withdraw that request, then come back here to send the right one.',
-        sale: 'A sale cannot be undone. The buyer’s name and invitation can be corrected on the lot’s page.',
+        sale: 'To correct it, cancel it from the seller’s record, then record it again.',
       },
     },
   },

@@ -13,6 +13,7 @@ import moneyReports from './moneyReports';
 import notifications from './notifications';
 import operations from './operations';
 import owners from './owners';
+import ownership from './ownership';
 import payments from './payments';
 import performance from './performance';
 import privacy from './privacy';
@@ -40,6 +41,7 @@ export const onDemand = [
   notifications,
   operations,
   owners,
+  ownership,
   payments,
   performance,
   privacy,

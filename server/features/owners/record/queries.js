@@ -59,7 +59,7 @@ export const survivorOf = (id) => sql`(
     select first.id, first.merged_into from owner_accounts as first where first.id = ${id}
     union all
     select next.* from chain,
-      lateral (select id, merged_into from owner_accounts where id = chain.merged_into limit 1) as next)
+      lateral (select id, merged_into from owner_accounts where id = chain.merged_into and id <> chain.id limit 1) as next)
   select id from chain where merged_into is null)`;
 
 /**

@@ -1,3 +1,4 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Building from 'lucide-react-native/icons/building';
 import Euro from 'lucide-react-native/icons/euro';
@@ -16,6 +17,7 @@ import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { ownerOf } from '#src/components/buildings/LotRow';
 import { openOwner } from '#src/components/owners/ownerLabels';
+import { Sales } from '#src/components/owners/Sales';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { LotTenants } from '#src/components/tenants/LotTenants';
@@ -57,7 +59,12 @@ function LotLinks({ lot }) {
       <Row icon={Banknote} title={t('staff.lot.calls')} onPress={open('StaffCalls')} />
       <Row icon={Euro} title={t('staff.terms.lotCall')} onPress={open('StaffCallForm')} />
       <Row icon={FileText} title={t('menu.StaffDocuments')} onPress={open('StaffDocuments')} />
-      <Row icon={KeyRound} title={t('staff.sale.title')} onPress={open('StaffSale')} />
+      <Row
+        icon={KeyRound}
+        title={t('ownership.sale.title')}
+        onPress={() => openPage('StaffSale', { ownerAccountId: lot.ownerAccountId, lotId: lot.id })}
+      />
+      <Row icon={ArrowRightLeft} title={t('ownership.move.title')} onPress={open('StaffLotMove')} />
       <Row
         icon={Building}
         title={lot.buildingName}
@@ -96,6 +103,7 @@ export default function StaffLotPage({ route }) {
               <>
                 <LotLinks lot={lot} />
                 <LotTenants lotId={lot.id} />
+                <Sales lotId={lot.id} />
                 {lot.pastOwners.length > 0 && (
                   <Section title={t('staff.lot.pastOwners')}>
                     {lot.pastOwners.map((past) => (

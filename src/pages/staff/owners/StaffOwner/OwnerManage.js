@@ -1,4 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Merge from 'lucide-react-native/icons/merge';
 import { useTranslation } from 'react-i18next';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
@@ -12,6 +14,18 @@ export function OwnerManage({ owner }) {
   const { t } = useTranslation();
   return (
     <Section title={t('staff.building.manage')}>
+      {owner.lotIds.length > 0 && (
+        <Row
+          icon={KeyRound}
+          title={t('ownership.sale.title')}
+          onPress={() => openPage('StaffSale', { ownerAccountId: owner.id })}
+        />
+      )}
+      <Row
+        icon={Merge}
+        title={t('ownership.merge.action')}
+        onPress={() => openPage('StaffMerge', { ownerAccountId: owner.id })}
+      />
       <Row
         icon={Building}
         title={owner.buildingName}

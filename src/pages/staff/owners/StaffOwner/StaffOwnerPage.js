@@ -2,11 +2,13 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '#src/components/basics/Columns';
 import { nameOf } from '#src/components/owners/ownerLabels';
+import { Sales } from '#src/components/owners/Sales';
 import { dataOf, QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetStaffOwnerQuery } from '#src/redux/buildings/owners';
 import { OwnerAccess } from './OwnerAccess';
 import { OwnerDetails } from './OwnerDetails';
+import { OwnerDuplicates } from './OwnerDuplicates';
 import { OwnerLots } from './OwnerLots';
 import { OwnerManage } from './OwnerManage';
 import { OwnerNotes } from './OwnerNotes';
@@ -46,6 +48,8 @@ export default function StaffOwnerPage({ route, navigation }) {
               <OwnerNotes owner={owner} />
               <OwnerOpenItems owner={owner} />
               <OwnerManage owner={owner} />
+              <OwnerDuplicates owner={owner} />
+              <Sales ownerAccountId={owner.id} />
             </>
           </Columns>
         )}

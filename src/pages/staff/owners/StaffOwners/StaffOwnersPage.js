@@ -12,6 +12,7 @@ import { Screen } from '#src/components/page/Screen';
 import { useGetBuildingQuery } from '#src/redux/buildings/buildings';
 import { useGetOwnersInfiniteQuery } from '#src/redux/buildings/owners';
 import { formatMoney } from '#src/utils/format';
+import { DuplicatesNotice } from './DuplicatesNotice';
 
 /** @param {{ dueNowCents: number }} owner */
 const dueOf = ({ dueNowCents }) => (dueNowCents > 0 ? formatMoney(dueNowCents) : '');
@@ -28,9 +29,12 @@ export default function StaffOwnersPage({ route }) {
       <Table
         query={owners}
         header={
-          <FilterBar>
-            <SearchInput label={t('owners.search')} onSearch={setText} />
-          </FilterBar>
+          <>
+            <DuplicatesNotice buildingId={buildingId} />
+            <FilterBar>
+              <SearchInput label={t('owners.search')} onSearch={setText} />
+            </FilterBar>
+          </>
         }
         columns={[
           { title: t('staff.terms.owner'), flex: 3, render: nameOf },
