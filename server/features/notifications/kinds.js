@@ -8,7 +8,7 @@
  * @typedef {Place & { type: string }} RequestParams
  *
  * @typedef {object} ParamsByKind
- * @property {{ label: string, dueDate: string }} callIssued
+ * @property {{ label: string, dueDate: string, status?: 'settled' }} callIssued
  * @property {{ dueDate: string }} callReminder
  * @property {{ label: string }} callWithdrawn
  * @property {Record<string, never>} paymentReversed
