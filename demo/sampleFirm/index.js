@@ -8,6 +8,7 @@ import * as meetings from './meetings.js';
 import * as notifications from './notifications.js';
 import * as owners from './owners.js';
 import * as performance from './performance.js';
+import * as sales from './sales.js';
 import * as tenants from './tenants.js';
 
 /** @import { Portal } from '#server/portal.js' */
@@ -18,7 +19,19 @@ import * as tenants from './tenants.js';
  */
 
 /** Each may refer to the records of those before it. */
-const SUBJECTS = [core, owners, calls, tenants, documents, meetings, contacts, incidents, notifications, performance];
+const SUBJECTS = [
+  core,
+  owners,
+  calls,
+  tenants,
+  sales,
+  documents,
+  meetings,
+  contacts,
+  incidents,
+  notifications,
+  performance,
+];
 
 /**
  * Fills a portal that has no building yet. It is one transaction, so a run that is killed leaves no half of a firm.
