@@ -3,7 +3,15 @@ import { recordedPaymentRules } from './payments.js';
 
 /** @import { Rules } from './validation.js' */
 
-export const ENTRY_KINDS = /** @type {const} */ (['call', 'withdrawal', 'handOver', 'receipt', 'reversal', 'refund']);
+export const ENTRY_KINDS = /** @type {const} */ ([
+  'call',
+  'withdrawal',
+  'handOver',
+  'receipt',
+  'reversal',
+  'refund',
+  'refundReversal',
+]);
 
 /** The owner reads it on their statement. @type {Rules[string]} */
 const reason = { presence: true, length: { maximum: MAX_CALL_LABEL_LENGTH } };

@@ -31,16 +31,21 @@ export const ReceiptDraft = Type.Object({
 });
 /** @typedef {Static<typeof ReceiptDraft>} ReceiptDraft */
 
-export const NewReceipt = Type.Object({ ...RecordedPayment.properties, ...ReceiptDraft.properties });
+const seen = Type.Optional(
+  Type.Object({ balanceCents: Type.Optional(Type.Integer()) }, { description: "The account's, as it was shown." }),
+);
+
+export const NewReceipt = Type.Object({ ...RecordedPayment.properties, ...ReceiptDraft.properties, seen });
 /** @typedef {Static<typeof NewReceipt>} NewReceipt */
 
 export const ReceiptPreview = Type.Object({
   settled: Type.Array(Call, { description: "The calls that it would settle, with the account's credit." }),
   creditCents: Type.Integer({ description: 'What would then wait as credit.' }),
+  dueNowCents: Type.Integer({ description: 'What would then be due now.' }),
 });
 /** @typedef {Static<typeof ReceiptPreview>} ReceiptPreview */
 
-const correction = { id: Type.Optional(Id), amountCents: Type.Integer(), reason: Text(1000) };
+const correction = { id: Type.Optional(Id), amountCents: Type.Integer(), reason: Text(1000), seen };
 
 export const NewCreditNote = Type.Object({ ...correction, date: Type.Optional(CalendarDate) });
 /** @typedef {Static<typeof NewCreditNote>} NewCreditNote */

@@ -6,7 +6,7 @@ import {
   PAYMENT_STATUSES,
   RECORDED_METHODS,
 } from '#domain/payments.js';
-import { Decline, Reason, StaffAction } from './calls.js';
+import { Call, Decline, Reason, StaffAction } from './calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { moneyLabelFields } from './lots.js';
 
@@ -93,14 +93,43 @@ export const Reversal = Type.Object({
 });
 /** @typedef {Static<typeof Reversal>} Reversal */
 
+export const ReversalPreview = Type.Object({
+  reopened: Type.Array(Call, { description: 'The calls that would be due again, as they would then be.' }),
+});
+/** @typedef {Static<typeof ReversalPreview>} ReversalPreview */
+
 export const Period = Type.Object({ from: CalendarDate, to: CalendarDate, buildingId: Type.Optional(Id) });
 /** @typedef {Static<typeof Period>} Period */
 
 export const PeriodTotals = Type.Object({
   receivedCents: Type.Integer(),
   reversedCents: Type.Integer({ description: 'Reversed during the period, whenever it was received.' }),
+  refundedCents: Type.Integer({ description: 'Credit paid back, less the refunds that were reversed.' }),
 });
 /** @typedef {Static<typeof PeriodTotals>} PeriodTotals */
+
+export const JournalQuery = PageQuery({
+  ...Type.Partial(Period).properties,
+  ownerAccountId: Type.Optional(Type.String({ ...Id, description: 'The last entered then comes first.' })),
+});
+/** @typedef {Static<typeof JournalQuery>} JournalQuery */
+
+export const Movement = Type.Object({
+  id: Id,
+  date: CalendarDate,
+  kind: OneOf(/** @type {const} */ (['receipt', 'reversal', 'refund', 'refundReversal'])),
+  method: OneOf(PAYMENT_METHODS),
+  label: Type.String({ description: "A cheque's number, a transfer's wording, or a refund's reason." }),
+  amountCents: Type.Integer({ description: 'Money in is positive.' }),
+  isReversed: Type.Boolean({ description: 'All of it has been taken back since.' }),
+  by: Nullable(Type.String()),
+  paymentId: Nullable(Id),
+  ownerAccountId: Id,
+  ownerName: Type.String(),
+  ownerCode: Nullable(Type.String()),
+  buildingName: Type.String(),
+});
+/** @typedef {Static<typeof Movement>} Movement */
 
 export const Flag = Type.Object({
   id: Id,
@@ -108,6 +137,8 @@ export const Flag = Type.Object({
   amountCents: Type.Integer(),
   processorIntentId: Type.String(),
   raisedAt: Instant,
+  isRecorded: Type.Boolean({ description: "The owner's account already shows it." }),
+  ownerAccountId: Nullable(Id),
   paymentId: Nullable(Id),
   ownerName: Nullable(Type.String()),
   buildingName: Nullable(Type.String()),

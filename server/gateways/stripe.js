@@ -28,6 +28,12 @@ const RETRIES = 1;
  * @property {string} intentId
  * @property {number} amountCents
  *
+ * @typedef {object} CardReturn A refund, or a dispute that has been decided.
+ * @property {string} id
+ * @property {number} amountCents
+ * @property {boolean} isDispute
+ * @property {boolean} isVoid The money stayed after all.
+ *
  * @typedef {{ intent?: Intent, movement?: Movement, isThin?: boolean }} StripeNews A thin event has ids alone.
  * @typedef {ReturnType<typeof createStripe>} StripeGateway
  */
@@ -40,6 +46,11 @@ const STATUSES = {
   succeeded: 'succeeded',
   canceled: 'cancelled',
 };
+
+/** A refund that is still pending is on its way to the card. */
+const VOID_REFUNDS = ['failed', 'canceled'];
+const VOID_DISPUTES = ['won', 'warning_closed', 'prevented'];
+const MAX_RETURNS = 1000;
 
 /** @param {Stripe.PaymentIntent} intent @returns {Intent} */
 function readIntent(intent) {
@@ -124,6 +135,20 @@ export function createStripe({ secretKey, webhookSecret, apiUrl }) {
   return {
     findIntent,
 
+    /** @param {string} intentId @returns {Promise<CardReturn[]>} */
+    async findReturns(intentId) {
+      const [filter, all] = [{ payment_intent: intentId, limit: 100 }, { limit: MAX_RETURNS }];
+      const refunds = await client.refunds.list(filter).autoPagingToArray(all);
+      const disputes = await client.disputes.list(filter).autoPagingToArray(all);
+      const decided = disputes.filter(({ status }) => status === 'lost' || VOID_DISPUTES.includes(status));
+      return [...refunds, ...decided].map(({ id, object, amount, status }) => ({
+        id,
+        amountCents: amount,
+        isDispute: object === 'dispute',
+        isVoid: [...VOID_REFUNDS, ...VOID_DISPUTES].includes(String(status)),
+      }));
+    },
+
     /**
      * @param {object} order
      * @param {string} order.attemptId Also the idempotency key, so that a retry makes no second intent.
@@ -172,12 +197,13 @@ export function createStripe({ secretKey, webhookSecret, apiUrl }) {
 
     async check() {
       try {
-        await client.paymentIntents.list({ limit: 1 });
+        for (const resource of [client.paymentIntents, client.refunds, client.disputes])
+          await resource.list({ limit: 1 });
       } catch (cause) {
         const isRefused = isStripeError(cause) && (cause.statusCode === 401 || cause.statusCode === 403);
         throw new Error(
           isRefused
-            ? 'Stripe refused STRIPE_SECRET_KEY. Use a secret key that may read and write PaymentIntents.'
+            ? 'Stripe refused STRIPE_SECRET_KEY. Use a secret key that may read and write PaymentIntents, and read refunds and disputes.'
             : `Stripe did not answer at ${apiUrl ?? 'https://api.stripe.com'}. Check the network and STRIPE_API_URL.`,
           { cause },
         );

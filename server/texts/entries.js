@@ -8,6 +8,10 @@ export const fr = {
   reversal: 'Règlement annulé : {{method}} {{label}}',
   reversal_credit: 'Annulation : {{label}}',
   refund: 'Remboursement : {{label}}',
+  refundReversal: 'Remboursement annulé : {{label}}',
+  refundReversed: 'Remboursement annulé',
+  cardRefund: 'Remboursement sur la carte',
+  cardDispute: 'Paiement par carte contesté et repris par la banque',
   refundedAndReversed: 'Somme remboursée sur un règlement annulé',
 };
 
@@ -22,5 +26,9 @@ export const en = {
   reversal: 'Payment reversed: {{method}} {{label}}',
   reversal_credit: 'Cancelled: {{label}}',
   refund: 'Refund: {{label}}',
+  refundReversal: 'Refund reversed: {{label}}',
+  refundReversed: 'Refund reversed',
+  cardRefund: 'Refund to the card',
+  cardDispute: 'Card payment disputed and taken back by the bank',
   refundedAndReversed: 'Sum refunded from a reversed payment',
 };

@@ -8,7 +8,7 @@ export const fr = {
   methods: PAYMENT_METHOD_NAMES.fr,
   files: {
     arrears: 'Impayés au {{date}}',
-    period: 'Paiements reçus du {{from}} au {{to}}',
+    period: 'Journal de trésorerie du {{from}} au {{to}}',
     receipt: 'Reçu du {{date}}',
   },
   columns: {
@@ -26,6 +26,9 @@ export const fr = {
     paymentReference: 'Référence du paiement',
     received: 'Encaissé (€)',
     reversed: 'Annulé (€)',
+    refunded: 'Remboursé (€)',
+    refundReversed: 'Remboursement annulé (€)',
+    code: 'Code copropriétaire',
     by: 'Saisi par',
     note: 'Note ou motif',
   },
@@ -44,7 +47,11 @@ export const en = {
   surplus: 'Credited to the account',
   refunded: 'Refunded',
   methods: PAYMENT_METHOD_NAMES.en,
-  files: { arrears: 'Arrears at {{date}}', period: 'Payments from {{from}} to {{to}}', receipt: 'Receipt of {{date}}' },
+  files: {
+    arrears: 'Arrears at {{date}}',
+    period: 'Cash journal from {{from}} to {{to}}',
+    receipt: 'Receipt of {{date}}',
+  },
   columns: {
     date: 'Date',
     building: 'Building',
@@ -60,6 +67,9 @@ export const en = {
     paymentReference: 'Payment reference',
     received: 'Received (€)',
     reversed: 'Reversed (€)',
+    refunded: 'Refunded (€)',
+    refundReversed: 'Refund reversed (€)',
+    code: 'Owner’s code',
     by: 'Entered by',
     note: 'Note or reason',
   },

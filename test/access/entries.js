@@ -26,5 +26,20 @@ export default {
   'POST /owner-accounts/{id}/receipts': byStaff('receipts', { method: 'transfer' }),
   'POST /owner-accounts/{id}/credit-notes': byStaff('credit-notes', { reason }),
   'POST /owner-accounts/{id}/refunds': byStaff('refunds', { reason, method: 'transfer' }),
+  'POST /refunds/{id}/reverse': {
+    allow: 'staff',
+    async request(world) {
+      const { path, json } = await byStaff('refunds', { reason, method: 'transfer' }).request(world);
+      return { path: `/refunds/${(await world.staff.ok.post(path, json)).id}/reverse`, json: { reason } };
+    },
+  },
+  'POST /payments/{id}/reverse/preview': {
+    allow: 'staff',
+    async request(world) {
+      const { payment } = await world.staff.ok.post(`${accountOf(world)}/credit-notes`, { amountCents: 1, reason });
+      return { path: `/payments/${payment.id}/reverse/preview`, json: {} };
+    },
+  },
+  'GET /staff/journal': { allow: 'staff', request: () => ({ path: '/staff/journal' }) },
   'POST /owner-accounts/{id}/fees': byStaff('fees', { reason }),
 };

@@ -23,10 +23,12 @@ const RULES = {
     select group_id from (
       select group_id, amount_cents as cents from account_entries where kind = 'receipt'
       union all select group_id, amount_cents from payments where status in ('succeeded', 'reversed')
+        and group_id not in (select id from account_entries where kind = 'refund')
     ) as sides group by 1 having sum(cents) <> 0`,
   'a refund is covered exactly': sql`
-    select id from account_entries where kind = 'refund'
-      and amount_cents <> (select coalesce(sum(amount_cents), 0) from payments where refund_id = account_entries.id)`,
+    select id from account_entries as refund where kind = 'refund'
+      and amount_cents + coalesce((select amount_cents from account_entries where kind = 'refundReversal' and group_id = refund.id), 0)
+        <> (select coalesce(sum(amount_cents), 0) from payments where refund_id = refund.id)`,
   'an unpaid call is with the owner of its lot on its due date': sql`
     select calls.id from calls join holdings on holdings.id = holding_id
     where ${UNPAID} and (holdings.owner_account_id <> calls.owner_account_id or due_date >= ended_on or due_date < started_on)`,

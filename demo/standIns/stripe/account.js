@@ -18,6 +18,7 @@ import { AUTHENTICATION_FAILURE, findTestCard } from './testCards.js';
  * @typedef {object} AccountState
  * @property {Record<string, PaymentIntent>} intents
  * @property {Record<string, Charge>} charges The successful ones.
+ * @property {Record<string, Reversal>} reversals
  * @property {Record<string, { count: number, cardNumber: string }>} tries By intent.
  */
 
@@ -33,7 +34,7 @@ export const unixTime = () => Math.floor(Date.now() / 1000);
  * @param {AccountState} state
  * @param {(type: string, object: object) => void} emit
  */
-export function createAccount({ intents, charges, tries }, emit) {
+export function createAccount({ intents, charges, reversals, tries }, emit) {
   /** @param {string} id */
   function find(id) {
     if (Object.hasOwn(intents, id)) return intents[id];
@@ -92,7 +93,7 @@ export function createAccount({ intents, charges, tries }, emit) {
   /** @param {Reversal['object']} object @param {Charge} charge @param {number} amount @param {string} status @returns {Reversal} */
   function reversalOf(object, charge, amount, status) {
     const id = newId(object === 'refund' ? 're' : 'dp');
-    return {
+    reversals[id] = {
       id,
       object,
       charge: charge.id,
@@ -101,10 +102,15 @@ export function createAccount({ intents, charges, tries }, emit) {
       currency: charge.currency,
       status,
     };
+    return { ...reversals[id] };
   }
 
   return {
     find,
+
+    /** @param {Reversal['object']} object @param {string} [intentId] */
+    reversalsOf: (object, intentId) =>
+      Object.values(reversals).filter((one) => one.object === object && (!intentId || one.payment_intent === intentId)),
 
     /** @param {ReturnType<typeof readCreation>} parameters */
     create(parameters) {
@@ -168,7 +174,7 @@ export function createAccount({ intents, charges, tries }, emit) {
     failRefund(refund) {
       const charge = charges[refund.charge];
       Object.assign(charge, { amount_refunded: charge.amount_refunded - refund.amount, refunded: false });
-      emit('refund.failed', { ...refund, status: 'failed' });
+      emit('refund.failed', Object.assign(reversals[refund.id], { status: 'failed' }));
     },
 
     /** @param {string} intentId */
@@ -181,6 +187,6 @@ export function createAccount({ intents, charges, tries }, emit) {
     },
 
     /** @param {Reversal} dispute @param {'won' | 'lost'} status */
-    closeDispute: (dispute, status) => emit('charge.dispute.closed', { ...dispute, status }),
+    closeDispute: (dispute, status) => emit('charge.dispute.closed', Object.assign(reversals[dispute.id], { status })),
   };
 }

@@ -23,6 +23,7 @@ export async function startStripeStandIn(options) {
     webhookSecret: newId('whsec'),
     intents: {},
     charges: {},
+    reversals: {},
     tries: {},
     replies: {},
     closedAccounts: [],

@@ -10,7 +10,7 @@ import { readCancellationReason, readCreation, required } from './intentParamete
  * @typedef {object} ApiState
  * @property {{ secret: string, publishable: string }} keys
  * @property {Record<string, { request: string, status: number, body: unknown }>} replies By idempotency key.
- * @property {Record<string, object>} intents
+ * @property {Record<string, { id: string }>} intents
  * @property {string[]} closedAccounts Connected accounts that Stripe does not know.
  */
 
@@ -75,14 +75,21 @@ export function addRoutes(app, state, account) {
     '/v1/payment_intents',
     answer('secret', (request) => account.create(readCreation(formOf(request), isConnected))),
   );
-  app.get(
-    '/v1/payment_intents',
-    answer('secret', (request) => {
-      const limit = Math.min(Number(/** @type {Form} */ (request.query).limit ?? 10), 100);
-      const all = Object.values(state.intents).reverse();
-      return { object: 'list', url: '/v1/payment_intents', data: all.slice(0, limit), has_more: all.length > limit };
-    }),
-  );
+  /** @param {string} url @param {(query: Form) => { id: string }[]} find The oldest first. */
+  const list = (url, find) =>
+    app.get(
+      url,
+      answer('secret', (request) => {
+        const query = /** @type {Form} */ (request.query);
+        const limit = Math.min(Number(query.limit ?? 10), 100);
+        const all = find(query).reverse();
+        const rest = all.slice(all.findIndex(({ id }) => id === query.starting_after) + 1);
+        return { object: 'list', url, data: rest.slice(0, limit), has_more: rest.length > limit };
+      }),
+    );
+  list('/v1/payment_intents', () => Object.values(state.intents));
+  list('/v1/refunds', (query) => account.reversalsOf('refund', query.payment_intent));
+  list('/v1/disputes', (query) => account.reversalsOf('dispute', query.payment_intent));
   app.get(
     '/v1/payment_intents/:id',
     answer('secret', (request) => account.find(idOf(request))),

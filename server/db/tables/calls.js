@@ -74,6 +74,15 @@
  * @property {Date} raisedAt
  * @property {Date | null} closedAt
  * @property {string | null} closedBy
+ * @property {Generated<boolean>} isRecorded
+ */
+
+/**
+ * @typedef {object} CardReturnsTable
+ * @property {string} stripeId
+ * @property {string} attemptId
+ * @property {number} amountCents
+ * @property {boolean} isVoid
  */
 
 /**
@@ -88,6 +97,8 @@
  * @property {PaymentMethod | null} method
  * @property {string | null} callId
  * @property {string | null} groupId
+ * @property {string | null} recordedBy
+ * @property {string | null} note
  * @property {Date} createdAt
  */
 
@@ -95,6 +106,7 @@
  * @typedef {object} Tables
  * @property {AccountEntriesTable} accountEntries
  * @property {CardAttemptsTable} cardAttempts
+ * @property {CardReturnsTable} cardReturns
  * @property {CallsTable} calls
  * @property {PaymentsTable} payments
  * @property {PaymentFlagsTable} paymentFlags

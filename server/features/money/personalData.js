@@ -40,6 +40,12 @@ export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHo
     )
     .where((eb) => eb('note', 'is not', null).or('reversalReason', 'is not', null))
     .execute();
+  await trx
+    .updateTable('accountEntries')
+    .set({ note: null })
+    .where(accountVisibleTo({ id: userId, role: 'coowner' }, 'ownerAccountId'))
+    .where('note', 'is not', null)
+    .execute();
   await trx.updateTable('payments').set({ userId: null, decline: null }).where('userId', '=', userId).execute();
 }
 

@@ -4,18 +4,20 @@ import { paginate } from '#server/http/paging.js';
 
 /** @import { FlagKind } from '#domain/payments.js' */
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Movement } from '#server/gateways/stripe.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * Asks staff to look at something, once however often Stripe reports it. Only a refund that has grown comes back.
+ * Asks staff to look at something, once however often Stripe reports it. A flag comes back only if its amount has
+ * grown, or with `isNews`.
  * @param {Db} trx
  * @param {Portal} portal
- * @param {{ kind: FlagKind, stripeId: string, intentId: string, amountCents: number, paymentId: string | null }} flag
+ * @param {{ kind: FlagKind, stripeId: string, intentId: string, amountCents: number, paymentId: string | null,
+ *   isRecorded?: boolean }} flag
+ * @param {{ isNews?: boolean }} [options]
  */
-export async function raiseFlag(trx, portal, flag) {
-  const { kind, amountCents, paymentId } = flag;
+export async function raiseFlag(trx, portal, flag, { isNews = false } = {}) {
+  const { kind, amountCents, paymentId, isRecorded = false } = flag;
   const raisedAt = portal.now();
   const raised = await trx
     .insertInto('paymentFlags')
@@ -23,12 +25,17 @@ export async function raiseFlag(trx, portal, flag) {
     .onConflict((conflict) =>
       conflict
         .columns(['kind', 'stripeId'])
-        .doUpdateSet({ amountCents, raisedAt, closedAt: null, closedBy: null })
-        .where('paymentFlags.amountCents', '<', amountCents),
+        .doUpdateSet({ amountCents, isRecorded, raisedAt, closedAt: null, closedBy: null })
+        .where((eb) => eb('paymentFlags.amountCents', '<', amountCents).or(eb.lit(isNews))),
     )
     .returning('id')
     .executeTakeFirst();
-  if (!raised) return;
+  if (!raised) {
+    // Another event about the same payment may have recorded it.
+    const same = trx.updateTable('paymentFlags').where('kind', '=', kind).where('stripeId', '=', flag.stripeId);
+    if (isRecorded) await same.set({ isRecorded }).execute();
+    return;
+  }
   const origin = await trx
     .selectFrom('payments')
     .leftJoin('holdings', 'holdings.id', 'payments.holdingId')
@@ -51,26 +58,6 @@ export async function raiseFlag(trx, portal, flag) {
   });
 }
 
-/**
- * A refund or dispute changes no call by itself: staff decide whether the debt is back.
- * @param {Portal} portal
- * @param {Movement} movement
- */
-export async function flagMovement(portal, { kind, id, intentId, amountCents }) {
-  const payment = await portal.db
-    .selectFrom('cardAttempts')
-    .innerJoin('payments', 'payments.groupId', 'cardAttempts.id')
-    .select('payments.id')
-    .where('cardAttempts.intentId', '=', intentId)
-    .orderBy('payments.callId')
-    .limit(1)
-    .executeTakeFirst();
-  // The firm's Stripe account may take other payments than the portal's.
-  if (!payment) return;
-  const flag = { kind, stripeId: id, intentId, amountCents, paymentId: payment.id };
-  await portal.db.transaction().execute((trx) => raiseFlag(trx, portal, flag));
-}
-
 /** @param {Db} db @param {{ cursor?: string, limit?: number }} page */
 export function listOpenFlags(db, page) {
   const flags = db
@@ -79,6 +66,7 @@ export function listOpenFlags(db, page) {
     .leftJoin('ownerAccounts', 'ownerAccounts.id', 'payments.ownerAccountId')
     .leftJoin('buildings', 'buildings.id', 'payments.buildingId')
     .select(['paymentFlags.id', 'kind', 'paymentFlags.amountCents', 'intentId as processorIntentId', 'raisedAt'])
+    .select(['isRecorded', 'payments.ownerAccountId'])
     .select(['paymentId', 'ownerAccounts.name as ownerName', 'buildings.name as buildingName'])
     .where('closedAt', 'is', null);
   return paginate(flags, page, { by: ['raisedAt', 'paymentFlags.id'] });

@@ -23,7 +23,7 @@ import { raiseFlag } from './flags.js';
  * @param {'id' | 'intentId'} column
  * @param {string} value
  */
-async function lockAttempt(trx, column, value) {
+export async function lockAttempt(trx, column, value) {
   const named = trx.selectFrom('cardAttempts').where(column, '=', value);
   const parts = trx.selectFrom('payments').where('groupId', '=', named.select('id'));
   const buildings = await lockBuildings(trx, parts.select('buildingId'));

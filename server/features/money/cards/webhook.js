@@ -1,8 +1,8 @@
 import { Type } from 'typebox';
 import { ApiError, notFound } from '#server/http/errors.js';
 import { asRefusal } from './attempts.js';
-import { flagMovement } from './flags.js';
 import { applyIntent } from './outcomes.js';
+import { applyMovement } from './returns.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Intent, StripeGateway } from '#server/gateways/stripe.js' */
@@ -55,7 +55,7 @@ export function webhookRoute(app, portal) {
       }
       try {
         if (intent) await applyIntent(portal, await latestOf(stripe, intent));
-        if (movement) await flagMovement(portal, movement);
+        if (movement) await applyMovement(portal, stripe, movement);
       } catch (error) {
         throw asRefusal(portal, error);
       }

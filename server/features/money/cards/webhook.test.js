@@ -93,9 +93,9 @@ test('every event heard again changes nothing, even after a reversal', async () 
   const { started } = await startPayment();
   await enterCard(started, TEST_CARDS.declined);
   const intent = await enterCard(started);
+  await t.staff.ok.post(`/payments/${started.paymentId}/reverse`, { reason: 'Remboursé' });
   stripe.refund(intent.id);
   await stripe.webhooks.settled();
-  await t.staff.ok.post(`/payments/${started.paymentId}/reverse`, { reason: 'Remboursé' });
   await t.staff.ok.post(`/staff/payment-flags/${(await flagsOf(intent.id))[0].id}/close`);
 
   const before = await dumpTables(t.db);
@@ -103,7 +103,7 @@ test('every event heard again changes nothing, even after a reversal', async () 
   assert.deepEqual(await dumpTables(t.db), before);
 });
 
-test('refunds and disputes are flagged to staff and leave the call paid', async () => {
+test('refunds and disputes are flagged to staff, once each', async () => {
   const { call, started } = await startPayment();
   const intent = await enterCard(started);
   stripe.webhooks.hold();
@@ -121,9 +121,10 @@ test('refunds and disputes are flagged to staff and leave the call paid', async 
     ['refund', 15_000],
     ['refund_failed', 5000],
   ]);
-  assert.equal(await statusOf(call), 'paid');
-  const notices = (await t.staff.ok.get('/notifications')).items.filter(
-    (notice) => notice.targetId === started.paymentId,
+  assert.equal(await statusOf(call), 'open');
+  const { lines } = await t.staff.ok.get(`/payments/${started.paymentId}`);
+  const notices = (await t.staff.ok.get('/notifications')).items.filter(({ targetId }) =>
+    lines.some(({ id }) => id === targetId),
   );
   assert.equal(notices.length, 4);
 });

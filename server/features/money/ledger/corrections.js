@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { parisDateOf } from '#domain/dates.js';
 import { creditNoteRules, feeRules, refundRules } from '#domain/entries.js';
 import { allocate } from '#domain/settlement.js';
-import { lockOwnerAccount } from '#server/features/buildings/index.js';
 import { issueAccountCalls } from '#server/features/money/calls/issue.js';
 import { findCall } from '#server/features/money/calls/queries.js';
 import { findReceipt } from '#server/features/money/payments/queries.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
+import { lockAsSeen } from './lockAsSeen.js';
 import { cutParts, findWaitingParts } from './parts.js';
 import { postRefund } from './post.js';
 import { receive } from './receive.js';
@@ -30,17 +30,18 @@ const CREATOR_COLUMNS = { payments: 'recordedBy', calls: 'issuedBy', accountEntr
  * @param {'payments' | 'calls' | 'accountEntries'} correction.table
  * @param {string} correction.id
  * @param {{ ownerAccountId: string }} correction.content
+ * @param {NewFee['seen']} correction.seen
  * @param {(portal: Portal, user: SignedInUser, id: string) => Promise<Saved>} correction.find
  * @param {(trx: Db, account: { id: string, buildingId: string }) => Promise<unknown>} write
  */
-async function writeOnce(portal, staff, { table, id, content, find }, write) {
+async function writeOnce(portal, staff, { table, id, content, seen, find }, write) {
   await portal.db.transaction().execute(async (trx) => {
     const read = () => find({ ...portal, db: trx }, staff, id);
     if (
       await isAlreadyCreated(trx, { table, creatorColumn: CREATOR_COLUMNS[table], id, userId: staff.id, content, read })
     )
       return;
-    await write(trx, await lockOwnerAccount(trx, content.ownerAccountId));
+    await write(trx, await lockAsSeen(trx, content.ownerAccountId, seen));
   });
   return find(portal, staff, id);
 }
@@ -51,12 +52,12 @@ async function writeOnce(portal, staff, { table, id, content, find }, write) {
  * @param {string} ownerAccountId
  * @param {NewCreditNote} creditNote
  */
-export function grantCredit(portal, staff, ownerAccountId, { id = randomUUID(), ...values }) {
+export function grantCredit(portal, staff, ownerAccountId, { id = randomUUID(), seen, ...values }) {
   const today = parisDateOf(portal.now());
   const { amountCents, reason, date = today } = values;
   assertValid({ ...values, date }, creditNoteRules(today));
   const content = { ...values, ownerAccountId };
-  return writeOnce(portal, staff, { table: 'payments', id, content, find: findReceipt }, (trx, account) =>
+  return writeOnce(portal, staff, { table: 'payments', id, content, seen, find: findReceipt }, (trx, account) =>
     receive(trx, portal, {
       buildingId: account.buildingId,
       method: 'credit',
@@ -74,19 +75,20 @@ export function grantCredit(portal, staff, ownerAccountId, { id = randomUUID(), 
  * @param {string} ownerAccountId
  * @param {NewRefund} refund
  */
-export function recordRefund(portal, staff, ownerAccountId, { id = randomUUID(), ...values }) {
+export function recordRefund(portal, staff, ownerAccountId, { id = randomUUID(), seen, ...values }) {
   const createdAt = portal.now();
   const today = parisDateOf(createdAt);
   const { amountCents, method, reason, date = today } = values;
   assertValid({ ...values, date }, refundRules(today));
   const content = { ...values, ownerAccountId };
-  return writeOnce(portal, staff, { table: 'accountEntries', id, content, find: findEntry }, async (trx) => {
+  return writeOnce(portal, staff, { table: 'accountEntries', id, content, seen, find: findEntry }, async (trx) => {
     if (amountCents > (await findFreeCredit(trx, ownerAccountId))) {
       throw new ApiError(409, 'not_enough_credit', 'Only credit can be refunded.', {
         amountCents: 'not_enough_credit',
       });
     }
-    await postRefund(trx, { id, ownerAccountId, date, amountCents, method, label: reason.trim(), createdAt });
+    const refund = { id, ownerAccountId, date, amountCents, method, label: reason.trim() };
+    await postRefund(trx, { ...refund, recordedBy: staff.id, createdAt });
     await cutParts(trx, allocate(await findWaitingParts(trx, [ownerAccountId]), [{ id, amountCents }]), 'refund');
   });
 }
@@ -97,11 +99,11 @@ export function recordRefund(portal, staff, ownerAccountId, { id = randomUUID(),
  * @param {string} ownerAccountId
  * @param {NewFee} fee
  */
-export function chargeFee(portal, staff, ownerAccountId, { id = randomUUID(), ...values }) {
+export function chargeFee(portal, staff, ownerAccountId, { id = randomUUID(), seen, ...values }) {
   const { amountCents, reason, dueDate = parisDateOf(portal.now()) } = values;
   assertValid({ ...values, dueDate }, feeRules);
   const content = { ...values, ownerAccountId };
-  return writeOnce(portal, staff, { table: 'calls', id, content, find: findCall }, (trx) =>
+  return writeOnce(portal, staff, { table: 'calls', id, content, seen, find: findCall }, (trx) =>
     issueAccountCalls(trx, portal, {
       kind: 'fee',
       label: reason.trim(),

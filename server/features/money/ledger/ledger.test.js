@@ -37,7 +37,11 @@ test('300 € against 770,64 € leaves the call unpaid and 470,64 € due, whic
   const owner = await t.createOwner();
   const { lot } = owner;
   const call = await issue(lot, 77_064);
-  assert.deepEqual(await post(lot, 'receipts/preview', { amountCents: 30_000 }), { settled: [], creditCents: 30_000 });
+  assert.deepEqual(await post(lot, 'receipts/preview', { amountCents: 30_000 }), {
+    settled: [],
+    creditCents: 30_000,
+    dueNowCents: 47_064,
+  });
   await receive(lot, 30_000, { reference: '4100231' });
   assert.deepEqual([await statuses(call), await figures(lot, owner)], [['overdue'], [47_064, 47_064, 30_000]]);
   assert.equal((await owner.ok.get('/home')).dueNowCents, 47_064);

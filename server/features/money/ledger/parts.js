@@ -59,6 +59,20 @@ export async function cutParts(trx, pieces, use) {
 }
 
 /**
+ * Adds a part like another.
+ * @param {Db} trx
+ * @param {string} partId
+ * @param {Partial<import('kysely').Insertable<import('#server/db/tables/calls.js').PaymentsTable>> & { id: string }} changes
+ */
+export async function copyPart(trx, partId, changes) {
+  const part = await trx.selectFrom('payments').selectAll().where('id', '=', partId).executeTakeFirstOrThrow();
+  await trx
+    .insertInto('payments')
+    .values({ ...part, ...changes })
+    .execute();
+}
+
+/**
  * What paid these calls waits as credit again.
  * @param {Db} trx
  * @param {string[]} callIds

@@ -72,13 +72,13 @@ export const postReceipts = (trx, which) =>
  * @param {Db} trx
  * @param {string[]} paymentIds
  * @param {Date} now
- * @param {string} [date]
+ * @param {{ date?: string, label?: string }} terms By default today, and the payment's own label.
  */
-export const postReversals = (trx, paymentIds, now, date = parisDateOf(now)) =>
+export const postReversals = (trx, paymentIds, now, { date = parisDateOf(now), label }) =>
   post(
     trx,
-    sql`select owner_account_id, ${date}::date, 'reversal', sum(amount_cents), ${PAYMENT_LABEL}, method, null,
-        group_id, ${now}::timestamptz
+    sql`select owner_account_id, ${date}::date, 'reversal', sum(amount_cents), coalesce(${label ?? null}, ${PAYMENT_LABEL}),
+        method, null, group_id, ${now}::timestamptz
       from payments where id = any(${paymentIds}::uuid[]) group by owner_account_id, group_id, method, reference`,
   );
 
@@ -91,3 +91,13 @@ export const postRefund = (trx, refund) =>
     .insertInto('accountEntries')
     .values({ ...refund, kind: 'refund' })
     .execute();
+
+/**
+ * @param {Db} trx
+ * @param {{ id: string, refundId: string, recordedBy: string, note: string, now: Date }} reversal
+ */
+export const postRefundReversal = (trx, { id, refundId, recordedBy, note, now }) =>
+  sql`
+    insert into account_entries (id, owner_account_id, date, kind, amount_cents, label, method, group_id, recorded_by, note, created_at)
+    select ${id}, owner_account_id, ${parisDateOf(now)}, 'refundReversal', -amount_cents, label, method, id, ${recordedBy}, ${note}, ${now}
+    from account_entries where id = ${refundId}`.execute(trx);

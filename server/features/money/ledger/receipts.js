@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import difference from 'lodash/difference.js';
 import sortBy from 'lodash/sortBy.js';
 import { totalOf } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
@@ -12,6 +13,7 @@ import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
 import { findReceipt } from '#server/features/money/payments/queries.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid, notFound } from '#server/http/errors.js';
+import { lockAsSeen } from './lockAsSeen.js';
 import { findWaitingParts } from './parts.js';
 import { receive } from './receive.js';
 import { findUnpaidCalls, freeCreditOf } from './settle.js';
@@ -26,10 +28,10 @@ import { findUnpaidCalls, freeCreditOf } from './settle.js';
 /**
  * @param {Portal} portal
  * @param {SignedInUser} staff
- * @param {Omit<RecordedPayment, 'callIds'> & { callIds?: string[] }} values
+ * @param {Omit<RecordedPayment, 'callIds'> & { callIds?: string[], ownerAccountId?: string, seen?: NewReceipt['seen'] }} values
  * @param {(trx: Db, named: LockedCall[]) => Promise<{ buildingId: string, parts: import('./receive.js').Arrival['parts'] }>} divide
  */
-async function record(portal, staff, { id = randomUUID(), callIds = [], ...values }, divide) {
+async function record(portal, staff, { id = randomUUID(), callIds = [], seen, ...values }, divide) {
   const { method, reference, note, date = parisDateOf(portal.now()) } = values;
   let isRepeat = false;
 
@@ -40,6 +42,7 @@ async function record(portal, staff, { id = randomUUID(), callIds = [], ...value
     const creation = { id, userId: staff.id, content, read };
     isRepeat = await isAlreadyCreated(trx, { table: 'payments', creatorColumn: 'recordedBy', ...creation });
     if (isRepeat) return [];
+    if (values.ownerAccountId && seen) await lockAsSeen(trx, values.ownerAccountId, seen);
     const named = await lockVisibleCalls(trx, staff, callIds);
     assertOneBuilding(named);
     assertUnsettled(named);
@@ -119,5 +122,11 @@ export async function previewReceipt(portal, staff, accountId, { amountCents, ca
   );
   const cents = amountCents + freeCreditOf(await findWaitingParts(db, [accountId]), unpaid);
   const settled = callsSettledBy(cents, unpaid, named);
-  return { settled: await describeCalls(portal, staff, idsOf(settled)), creditCents: cents - totalOf(settled) };
+  const creditCents = cents - totalOf(settled);
+  const today = parisDateOf(portal.now());
+  const fallen = difference(unpaid, settled).filter(
+    ({ status, dueDate }) => status !== 'processing' && dueDate <= today,
+  );
+  const dueNowCents = Math.max(0, totalOf(fallen) - creditCents);
+  return { settled: await describeCalls(portal, staff, idsOf(settled)), creditCents, dueNowCents };
 }

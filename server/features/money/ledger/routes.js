@@ -1,4 +1,4 @@
-import { Call } from '#domain/schemas/calls.js';
+import { Call, Reason } from '#domain/schemas/calls.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import {
   Entry,
@@ -13,6 +13,7 @@ import {
 import { Receipt } from '#domain/schemas/payments.js';
 import { chargeFee, grantCredit, recordRefund } from './corrections.js';
 import { previewReceipt, recordReceipt } from './receipts.js';
+import { reverseRefund } from './reverseRefund.js';
 import { listEntries } from './statement.js';
 
 const config = /** @type {const} */ ({ access: 'staff' });
@@ -71,6 +72,12 @@ export function ledgerRoutes(app, portal) {
       schema: { summary: 'Record credit paid back', params: IdParams, body: NewRefund, response: { 201: Entry } },
     },
     async ({ user, params, body }, reply) => reply.status(201).send(await recordRefund(portal, user, params.id, body)),
+  );
+
+  app.post(
+    '/refunds/:id/reverse',
+    { config, schema: { summary: 'Take back a refund', params: IdParams, body: Reason, response: { 200: Entry } } },
+    ({ user, params, body }) => reverseRefund(portal, user, params.id, body),
   );
 
   app.post(

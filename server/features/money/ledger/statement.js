@@ -16,6 +16,8 @@ import { textsIn } from '#server/texts/index.js';
  */
 export function wordEntry({ kind, label, method, amountCents }, locale) {
   const t = textsIn(locale);
+  // Only what Stripe gave back has a label, which says why.
+  if (method === 'card' && label) return label;
   const context = method ?? (amountCents > 0 ? 'in' : 'out');
   return t(`entries.${kind}`, { context, label, method: method && t(`payments.methods.${method}`) }).trim();
 }

@@ -6,7 +6,6 @@ import { totalOf } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { passToHolders } from '#server/features/money/calls/handOver.js';
-import { insertAccountCalls } from '#server/features/money/calls/issue.js';
 import { idsOf, moveCalls } from '#server/features/money/calls/status.js';
 import { notify } from '#server/features/notifications/index.js';
 import { textsIn } from '#server/texts/index.js';
@@ -23,33 +22,32 @@ import { settleAccounts } from './settle.js';
  * @param {Db} trx
  * @param {Portal} portal
  * @param {string[]} paymentIds Those that have not succeeded are passed over.
- * @param {{ reversedBy: string | null, reason: string, date?: string }} reversal Dated today by default.
+ * @param {{ reversedBy: string | null, reason: string, date?: string, label?: string }} reversal Dated today by default.
+ *   The owner reads the label, and staff alone the reason.
  * @returns {Promise<string[]>} The parts that it reversed.
  */
-export async function takeBack(trx, portal, paymentIds, { reversedBy, reason, date }) {
+export async function takeBack(trx, portal, paymentIds, { reversedBy, reason, date, label }) {
   const now = portal.now();
   const parts = await trx
     .updateTable('payments')
     .set({ status: 'reversed', reversedAt: now, reversedBy, reversalReason: reason })
     .where('id', '=', anyOf(paymentIds))
     .where('status', '=', 'succeeded')
-    .returning(['id', 'callId', 'refundId', 'ownerAccountId', 'amountCents'])
+    .returning(['id', 'callId', 'refundId', 'ownerAccountId', 'buildingId', 'amountCents'])
     .execute();
   if (parts.length === 0) return [];
   const [refunded, kept] = partition(parts, 'refundId');
-  await postReversals(trx, idsOf(kept), now, date);
+  await postReversals(trx, idsOf(parts), now, { date, label });
 
-  // Money that was paid back and then bounced had settled no call, and needs one to be asked for.
-  await insertAccountCalls(trx, portal, {
-    kind: 'adjustment',
-    label: textsIn('fr')('entries.refundedAndReversed'),
-    dueDate: parisDateOf(now),
-    issuedBy: reversedBy,
-    calls: Object.entries(groupBy(refunded, 'ownerAccountId')).map(([ownerAccountId, own]) => ({
-      ownerAccountId,
-      amountCents: totalOf(own),
-    })),
-  });
+  // Money that was paid back and then bounced had settled no call, and needs one to be asked for. The reversal is its entry.
+  for (const [ownerAccountId, own] of Object.entries(groupBy(refunded, 'ownerAccountId'))) {
+    const terms = { label: textsIn('fr')('entries.refundedAndReversed'), dueDate: parisDateOf(now), createdAt: now };
+    const debt = { ownerAccountId, buildingId: own[0].buildingId, amountCents: totalOf(own), issuedBy: reversedBy };
+    await trx
+      .insertInto('calls')
+      .values({ kind: 'adjustment', ...terms, ...debt })
+      .execute();
+  }
 
   const callIds = uniq(kept.flatMap(({ callId }) => callId ?? []));
   await freePartsOf(trx, callIds);

@@ -160,6 +160,7 @@ test("a cheque that bounces in April stays in March's export and is taken out in
   assert.deepEqual(await period('2027-03-01', '2027-03-31'), {
     receivedCents: 123_461,
     reversedCents: 0,
+    refundedCents: 0,
     rows: [
       ['15/03/2027', 'Réf. 0012345', '1234,56', '', ''],
       ['16/03/2027', '', '0,05', '', "'=1+1"],
@@ -168,6 +169,7 @@ test("a cheque that bounces in April stays in March's export and is taken out in
   assert.deepEqual(await period('2027-04-01', '2027-04-30'), {
     receivedCents: 0,
     reversedCents: 123_456,
+    refundedCents: 0,
     rows: [['01/04/2027', 'Réf. 0012345', '', '1234,56', 'Sans provision']],
   });
   const backwards = await t.staff.get('/staff/payments/totals?from=2027-04-02&to=2027-04-01');

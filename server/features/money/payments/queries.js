@@ -18,13 +18,13 @@ import { paginate } from '#server/http/paging.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /** Money that arrived, even if it has been reversed since. */
-export const WAS_RECEIVED = /** @type {RawBuilder<boolean>} */ (
+const WAS_RECEIVED = /** @type {RawBuilder<boolean>} */ (
   sql`payments.status in ('succeeded', 'reversed') and payments.method <> 'credit'`
 );
-export const IN_ORDER = ['payments.date', 'payments.createdAt', 'payments.id'];
+const IN_ORDER = ['payments.date', 'payments.createdAt', 'payments.id'];
 
 /** @param {Db} db */
-export const selectDetails = (db) =>
+const selectDetails = (db) =>
   db
     .selectFrom('payments')
     .innerJoin('ownerAccounts', 'ownerAccounts.id', 'payments.ownerAccountId')

@@ -1,15 +1,26 @@
+import { Type } from 'typebox';
 import { periodRules } from '#domain/payments.js';
 import { BatchWithdrawal, Call, Reason } from '#domain/schemas/calls.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
-import { Flag, Period, PeriodTotals, Receipt, RecordedPayment, Reversal } from '#domain/schemas/payments.js';
+import {
+  Flag,
+  JournalQuery,
+  Movement,
+  Period,
+  PeriodTotals,
+  Receipt,
+  RecordedPayment,
+  Reversal,
+  ReversalPreview,
+} from '#domain/schemas/payments.js';
 import { withdrawBatch, withdrawCall } from '#server/features/money/calls/withdraw.js';
 import { closeFlag, listOpenFlags } from '#server/features/money/cards/flags.js';
 import { recordPayment } from '#server/features/money/ledger/receipts.js';
 import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';
 import { assertValid } from '#server/http/errors.js';
 import { textsIn } from '#server/texts/index.js';
-import { periodRows, sumPeriod } from './period.js';
-import { reversePayment } from './reverse.js';
+import { journalRows, listMovements, sumPeriod } from './journal.js';
+import { previewReversal, reversePayment } from './reverse.js';
 
 /** @import { App } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -28,6 +39,20 @@ export function staffRoutes(app, portal) {
     '/payments/:id/reverse',
     { config, schema: { summary: 'Reverse a payment', params: IdParams, body: Reversal, response: { 200: Receipt } } },
     ({ user, params, body }) => reversePayment(portal, user, params.id, body),
+  );
+
+  app.post(
+    '/payments/:id/reverse/preview',
+    {
+      config,
+      schema: {
+        summary: 'What reversing a payment would reopen',
+        params: IdParams,
+        body: Type.Omit(Reversal, ['reason']),
+        response: { 200: ReversalPreview },
+      },
+    },
+    ({ user, params, body }) => previewReversal(portal, user, params.id, body),
   );
 
   app.post(
@@ -51,11 +76,24 @@ export function staffRoutes(app, portal) {
   );
 
   app.get(
+    '/staff/journal',
+    {
+      config,
+      schema: {
+        summary: 'Money in and out, the latest first',
+        querystring: JournalQuery,
+        response: { 200: PageOf(Movement) },
+      },
+    },
+    ({ query }) => listMovements(portal.db, query),
+  );
+
+  app.get(
     '/staff/payments/totals',
     {
       config,
       schema: {
-        summary: 'What was received and reversed in a period',
+        summary: 'What was received, reversed and refunded in a period',
         querystring: Period,
         response: { 200: PeriodTotals },
       },
@@ -68,12 +106,12 @@ export function staffRoutes(app, portal) {
 
   app.get(
     '/staff/payments/export',
-    { config, schema: { summary: "A period's payments and reversals, as CSV for French Excel", querystring: Period } },
+    { config, schema: { summary: "A period's cash journal, as CSV for French Excel", querystring: Period } },
     async ({ user, query }, reply) => {
       assertValid(query, periodRules);
       const t = textsIn(user.locale);
       const name = t('payments.files.period', { from: query.from, to: query.to });
-      return sendSpreadsheet(reply, name, periodRows(portal.db, t, query));
+      return sendSpreadsheet(reply, name, journalRows(portal.db, t, query));
     },
   );
 

@@ -1,0 +1,181 @@
+// Money that goes back to a card. An event only says that something happened: `charge.refunded` carries a running total
+// and no refund, and events come in any order. So Stripe is asked for the whole story, and the account is made to match.
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import sortBy from 'lodash/sortBy.js';
+import { totalOf } from '#domain/calls.js';
+import { parisDateOf } from '#domain/dates.js';
+import { allocate } from '#domain/settlement.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { idsOf } from '#server/features/money/calls/status.js';
+import { copyPart } from '#server/features/money/ledger/parts.js';
+import { postReceipts } from '#server/features/money/ledger/post.js';
+import { settleAccounts } from '#server/features/money/ledger/settle.js';
+import { takeBack } from '#server/features/money/ledger/takeBack.js';
+import { notify } from '#server/features/notifications/index.js';
+import { textsIn } from '#server/texts/index.js';
+import { refreshAttempt } from './attempts.js';
+import { raiseFlag } from './flags.js';
+import { lockAttempt } from './outcomes.js';
+
+/** @import { Db } from '#server/db/database.js' */
+/** @import { CardReturn, Movement, StripeGateway } from '#server/gateways/stripe.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/** @typedef {Awaited<ReturnType<typeof findParts>>[number]} Part */
+
+/** @param {Db} trx @param {string} attemptId */
+const findParts = (trx, attemptId) =>
+  trx
+    .selectFrom('payments')
+    .leftJoin('calls', 'calls.id', 'payments.callId')
+    .select(['payments.id', 'payments.status', 'payments.amountCents', 'payments.ownerAccountId'])
+    .select(['callId', 'refundId', 'reversedBy'])
+    .where('groupId', '=', attemptId)
+    .where('payments.status', 'in', ['succeeded', 'reversed'])
+    .orderBy('calls.dueDate', 'desc')
+    .orderBy('payments.id')
+    .execute();
+
+/**
+ * Two handlers may have read Stripe in one order and come here in the other, so a return is voided and never revived.
+ * @param {Db} trx
+ * @param {string} attemptId
+ * @param {CardReturn[]} returns
+ * @returns {Promise<number>} All that has gone back.
+ */
+async function noteReturns(trx, attemptId, returns) {
+  for (const { id: stripeId, amountCents, isVoid } of returns) {
+    await trx
+      .insertInto('cardReturns')
+      .values({ stripeId, attemptId, amountCents, isVoid })
+      .onConflict((conflict) =>
+        conflict.column('stripeId').doUpdateSet({ isVoid }).where('cardReturns.isVoid', '=', false),
+      )
+      .execute();
+  }
+  const standing = trx.selectFrom('cardReturns').where('attemptId', '=', attemptId).where('isVoid', '=', false);
+  return totalOf(await standing.select('amountCents').execute());
+}
+
+/**
+ * Stripe does not say which call a refund is for. Credit goes first, then the calls due last, so that the least reopens.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Part[]} kept
+ * @param {{ amountCents: number, cause: 'cardRefund' | 'cardDispute' }} loss
+ */
+async function takeBackAmount(trx, portal, kept, { amountCents, cause }) {
+  const inOrder = sortBy(kept, [({ refundId }) => !!refundId, ({ callId }) => !!callId]);
+  const pieces = allocate(inOrder, [{ id: cause, amountCents }]);
+  const taken = pieces.filter(({ useId }) => useId);
+  const partIds = taken.map(({ sumId }) => sumId);
+  const rest = pieces.find(({ useId }) => !useId);
+  if (rest) {
+    // What stays keeps the part's id, which a receipt already given out leads to.
+    await trx.updateTable('payments').set({ amountCents: rest.amountCents }).where('id', '=', rest.sumId).execute();
+    const id = randomUUID();
+    await copyPart(trx, rest.sumId, { id, amountCents: taken[taken.length - 1].amountCents });
+    partIds.splice(-1, 1, id);
+  }
+  const label = textsIn('fr')(`entries.${cause}`);
+  await takeBack(trx, portal, partIds, { reversedBy: null, reason: label, label });
+}
+
+/**
+ * The money of a failed refund, or of a dispute won after all, arrives again today.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Part[]} lost
+ * @param {number} amountCents
+ */
+async function receiveAgain(trx, portal, lost, amountCents) {
+  const createdAt = portal.now();
+  const unused = { callId: null, holdingId: null, refundId: null, reversedAt: null, reversalReason: null };
+  const fresh = { ...unused, status: /** @type {const} */ ('succeeded'), date: parisDateOf(createdAt), createdAt };
+  const arrived = [];
+  for (const piece of allocate(lost, [{ id: 'again', amountCents }]).filter(({ useId }) => useId)) {
+    const { callId, ownerAccountId } = /** @type {Part} */ (lost.find(({ id }) => id === piece.sumId));
+    const id = randomUUID();
+    await copyPart(trx, piece.sumId, { ...fresh, id, amountCents: piece.amountCents });
+    arrived.push({ id, callId, ownerAccountId });
+  }
+  await postReceipts(trx, sql`id = any(${idsOf(arrived)}::uuid[])`);
+  const dues = trx
+    .selectFrom('payments')
+    .select(['callId', 'holdingId', 'ownerAccountId', 'buildingId', 'amountCents'])
+    .where('id', '=', anyOf(idsOf(arrived)));
+  const target = { targetType: /** @type {const} */ ('payment'), targetId: arrived[0].id };
+  await notify(trx, portal, { kind: 'paymentReversed', to: { dues }, ...target, params: { status: 'restored' } });
+  const accountIds = arrived.map(({ ownerAccountId }) => ownerAccountId);
+  await settleAccounts(trx, portal, accountIds, { arrived });
+}
+
+/**
+ * What staff reversed themselves counts as taken back, and is never given again.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {{ id: string, amountCents: number }} attempt
+ * @param {CardReturn[]} returns
+ * @returns {Promise<{ hasMoved: boolean, excess: number } | undefined>} `excess` is what the accounts then hold of the
+ *   payment beyond what Stripe does. Nothing, if the payment itself was never recorded.
+ */
+async function matchStripe(trx, portal, attempt, returns) {
+  const parts = await findParts(trx, attempt.id);
+  if (parts.length === 0) return undefined;
+  const atStripe = attempt.amountCents - (await noteReturns(trx, attempt.id, returns));
+  const kept = parts.filter(({ status }) => status === 'succeeded');
+  const excess = totalOf(kept) - atStripe;
+
+  if (excess > 0) {
+    // A dispute can take the whole of a payment that was partly refunded.
+    const amountCents = Math.min(excess, totalOf(kept));
+    const cause = returns.some(({ isDispute, isVoid }) => isDispute && !isVoid) ? 'cardDispute' : 'cardRefund';
+    if (amountCents > 0) await takeBackAmount(trx, portal, kept, { amountCents, cause });
+    return { hasMoved: amountCents > 0, excess: excess - amountCents };
+  }
+  const lost = parts.filter(({ status, reversedBy }) => status === 'reversed' && !reversedBy);
+  const receivedAgainCents = totalOf(parts) - attempt.amountCents;
+  const amountCents = Math.min(-excess, totalOf(lost) - receivedAgainCents);
+  if (amountCents > 0) await receiveAgain(trx, portal, lost, amountCents);
+  return { hasMoved: amountCents > 0, excess: excess + amountCents };
+}
+
+/**
+ * Records a refund or a dispute's outcome, and tells staff. If Stripe cannot be read, they are told that it is not
+ * recorded, and the error makes Stripe send the event again.
+ * @param {Portal} portal
+ * @param {StripeGateway} stripe
+ * @param {Movement} movement
+ */
+export async function applyMovement(portal, stripe, { kind, id, intentId, amountCents }) {
+  const known = await portal.db
+    .selectFrom('cardAttempts')
+    .select(['id', 'intentId', 'status'])
+    .where('intentId', '=', intentId)
+    .executeTakeFirst();
+  // The firm's Stripe account may take other payments than the portal's.
+  if (!known) return;
+
+  /** @param {CardReturn[]} [returns] */
+  const report = (returns) =>
+    portal.db.transaction().execute(async (trx) => {
+      const attempt = await lockAttempt(trx, 'id', known.id);
+      if (!attempt) return;
+      const match = returns && (await matchStripe(trx, portal, attempt, returns));
+      const isLoss = kind === 'refund' || kind === 'dispute_lost';
+      const isRecorded = !!match && (isLoss ? match.excess <= 0 : match.excess >= 0);
+      const flag = { kind, stripeId: id, intentId, amountCents, paymentId: attempt.payments[0].id, isRecorded };
+      await raiseFlag(trx, portal, flag, { isNews: match?.hasMoved });
+    });
+
+  // An open dispute changes nothing until it is decided.
+  if (kind === 'dispute') return report();
+  let returns;
+  try {
+    if (known.status !== 'succeeded') await refreshAttempt(portal, known);
+    returns = await stripe.findReturns(intentId);
+  } finally {
+    await report(returns);
+  }
+}
