@@ -32,3 +32,6 @@ export const feeRules = { amountCents, reason, dueDate: { presence: true, calend
 
 /** In whose favour a balance stands. @param {number} cents */
 export const sideOf = (cents) => /** @type {const} */ (['credit', 'settled', 'owed'])[Math.sign(cents) + 1];
+
+/** @type {Rules} */
+export const notaryStatementRules = { date: { presence: true, calendarDate: true } };

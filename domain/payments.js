@@ -34,6 +34,8 @@ export const FLAG_KINDS = /** @type {const} */ ([
 const MIN_CARD_CENTS = 50;
 export const MAX_CALLS_PER_PAYMENT = 500;
 const MAX_PAYMENT_REFERENCE_LENGTH = 140;
+/** A bank's wording adds its own words to the 140 characters that the payer wrote. */
+export const MAX_WORDING_LENGTH = 400;
 /** How long a card sheet may stay open before its attempt is given up. */
 const ATTEMPT_MINUTES = 30;
 

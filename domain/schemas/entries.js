@@ -17,6 +17,7 @@ export const Entry = Type.Object({
   lotNumber: Nullable(Type.String()),
   callId: Nullable(Id),
   paymentId: Nullable(Id),
+  isStandingRefund: Type.Boolean({ description: 'A refund that staff have not reversed.' }),
 });
 /** @typedef {Static<typeof Entry>} Entry */
 

@@ -2,6 +2,7 @@ import { Type } from 'typebox';
 import {
   FLAG_KINDS,
   MAX_CALLS_PER_PAYMENT,
+  MAX_WORDING_LENGTH,
   PAYMENT_METHODS,
   PAYMENT_STATUSES,
   RECORDED_METHODS,
@@ -9,6 +10,7 @@ import {
 import { Call, Decline, Reason, StaffAction } from './calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { moneyLabelFields } from './lots.js';
+import { OwnerAccount } from './owners.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -130,6 +132,21 @@ export const Movement = Type.Object({
   buildingName: Type.String(),
 });
 /** @typedef {Static<typeof Movement>} Movement */
+
+export const PayerQuery = Type.Object({
+  q: Type.String({ maxLength: MAX_WORDING_LENGTH, description: "A name, code or reference, or a bank's wording." }),
+});
+
+export const Payers = Type.Object({
+  items: Type.Array(
+    Type.Object({
+      ...OwnerAccount.properties,
+      callIds: Type.Array(Id, { description: 'Its calls that the text names.' }),
+    }),
+  ),
+  hasMore: Type.Boolean(),
+});
+/** @typedef {Static<typeof Payers>} Payers */
 
 export const Flag = Type.Object({
   id: Id,

@@ -25,3 +25,5 @@ export const StatementPeriod = Type.Object({
   to: Type.Optional(Type.String({ ...CalendarDate, description: 'By default, today.' })),
 });
 /** @typedef {Static<typeof StatementPeriod>} StatementPeriod */
+
+export const NotaryQuery = Type.Object({ date: CalendarDate });

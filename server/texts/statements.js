@@ -2,6 +2,23 @@ import { NATURE_NAMES } from '#domain/names/payments.js';
 
 export const fr = {
   title: 'Relevé de compte',
+  notary: {
+    title: 'Situation du copropriétaire',
+    file: 'Situation {{reference}} au {{date}}',
+    asAt: 'Situation arrêtée au',
+    inCredit: 'Solde créditeur au {{date}}',
+    owed: 'Sommes dues, par lot et par nature',
+    nothingOwed: 'Aucun appel exigible ne reste impayé.',
+    noLot: 'Tous',
+    amount: 'Montant',
+    unpaid: 'Total des appels impayés',
+    credit: 'À déduire : sommes versées ou créditées, non affectées à ces appels',
+    other: 'Autres mouvements',
+    soldOn: '{{number}} (vendu le {{date}})',
+    future: 'Date à venir : cette situation ne tient compte que des appels émis et des règlements connus le {{today}}.',
+    scope:
+      'Établie le {{today}}, en vue d’une vente (loi du 10 juillet 1965, art. 20 ; décret du 17 mars 1967, art. 5-1). Les appels exigibles après cette date n’y figurent pas. La part du fonds de travaux est celle des appels soldés dans le portail, et reste attachée au lot. Ce document ne remplace pas l’état daté.',
+  },
   file: 'Relevé du {{from}} au {{to}}',
   closing: { owed: 'Solde dû au {{to}}', settled: 'Solde au {{to}}', credit: 'Solde en votre faveur au {{to}}' },
   reference: 'Référence',
@@ -30,6 +47,23 @@ export const fr = {
 /** @type {typeof fr} */
 export const en = {
   title: 'Statement of account',
+  notary: {
+    title: 'Co-owner’s position',
+    file: 'Position {{reference}} at {{date}}',
+    asAt: 'As at',
+    inCredit: 'In credit on {{date}}',
+    owed: 'Sums owed, by lot and nature',
+    nothingOwed: 'No call that is due remains unpaid.',
+    noLot: 'All',
+    amount: 'Amount',
+    unpaid: 'Total of unpaid calls',
+    credit: 'Less: sums paid or credited, and not applied to these calls',
+    other: 'Other movements',
+    soldOn: '{{number}} (sold on {{date}})',
+    future: 'This date is to come: only the calls issued and the payments known on {{today}} are counted.',
+    scope:
+      'Drawn up on {{today}}, for a sale (law of 10 July 1965, art. 20; decree of 17 March 1967, art. 5-1). Calls due after this date are left out. The share of the works fund is that of the calls settled in the portal, and stays with the lot. This document does not replace the état daté.',
+  },
   file: 'Statement from {{from}} to {{to}}',
   closing: { owed: 'Balance owed on {{to}}', settled: 'Balance on {{to}}', credit: 'Balance in your favour on {{to}}' },
   reference: 'Reference',

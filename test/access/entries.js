@@ -40,6 +40,11 @@ export default {
       return { path: `/payments/${payment.id}/reverse/preview`, json: {} };
     },
   },
+  'GET /owner-accounts/{id}/notary-statement': {
+    allow: 'staff',
+    request: (world) => ({ path: `${accountOf(world)}/notary-statement?date=2027-01-01` }),
+  },
+  'GET /staff/payers': { allow: 'staff', request: () => ({ path: '/staff/payers?q=a' }) },
   'GET /staff/journal': { allow: 'staff', request: () => ({ path: '/staff/journal' }) },
   'POST /owner-accounts/{id}/fees': byStaff('fees', { reason }),
 };

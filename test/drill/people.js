@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { signIn } from '#demo/signIn.js';
 import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
 import { addDays, parisDateOf } from '#domain/dates.js';
+import { keepBooks } from '#test/support/bookkeeping.js';
 import { createClient } from '#test/support/client.js';
 import { buildingFields, STAFF_EMAIL } from '#test/support/copro.js';
 import { createPhoto, joinThread, newIncident } from '#test/support/incidents.js';
@@ -11,6 +12,8 @@ import { pdfFile } from '#test/support/records.js';
 import { createRandom } from './random.js';
 
 const OWNER_COUNT = 4;
+/** In a building of their own, whose lots are sold and whose owners are merged. */
+const BOOKED_OWNER_COUNT = 6;
 const PATIENCE_MS = 180_000;
 
 /** Repeats a request, as the app does, until the portal accepts or refuses it. */
@@ -106,22 +109,31 @@ export async function gatherPeople({ url, standIns }) {
   // The faults make requests of their own, which must not meet the busy manager's rate limit.
   await staff.ok.post('/invitations', { email: 'colleague@example.com', role: 'staff' });
   const colleague = await as('colleague@example.com');
-  const building = await staff.ok.post('/buildings', buildingFields());
-  const owners = [];
-  for (let n = 1; n <= OWNER_COUNT; n += 1) {
-    const lot = await staff.ok.post(`/buildings/${building.id}/lots`, {
-      number: `${n}`,
-      type: 'apartment',
-      shares: 100,
-    });
-    await staff.ok.post('/invitations', { email: `owner${n}@example.com`, lotIds: [lot.id] });
-    owners.push({ ...(await as(`owner${n}@example.com`)), lot });
+  await staff.ok.post('/invitations', { email: 'bookkeeper@example.com', role: 'staff' });
+  async function peopleBuilding(name, count) {
+    const building = await staff.ok.post('/buildings', { ...buildingFields(), name });
+    const people = [];
+    for (let n = 1; n <= count; n += 1) {
+      const fields = { number: `${n}`, type: 'apartment', shares: 100 };
+      const lot = await staff.ok.post(`/buildings/${building.id}/lots`, fields);
+      await staff.ok.post('/invitations', { email: `${name}${n}@example.com`, lotIds: [lot.id] });
+      people.push({ ...(await as(`${name}${n}@example.com`)), lot });
+    }
+    return people;
   }
+  const owners = await peopleBuilding('owner', OWNER_COUNT);
   for (const person of [staff, ...owners]) {
     await person.ok.put('/me/push-tokens', { token: standIns.push.registerDevice(), platform: 'android' });
   }
   const ledger = { calls: [], cheques: [], incidents: [], documents: [], setbacks: {}, errors: [], isAbandoned: false };
-  return { staff, colleague, owners, ledger, standIns, photo: await createPhoto() };
+  const books = keepBooks({
+    staff: await as('bookkeeper@example.com'),
+    owners: await peopleBuilding('debtor', BOOKED_OWNER_COUNT),
+    stripe: standIns.stripe,
+    today: parisDateOf(new Date()),
+    send: (request) => insist(ledger, request),
+  });
+  return { staff, colleague, owners, ledger, books, standIns, photo: await createPhoto() };
 }
 
 /** @returns a function that lets each finish what they are doing, and stops them */
@@ -135,8 +147,15 @@ export function setToWork(world, seed) {
       await delay(random.between(50, 250));
     }
   });
+  const keepingBooks = ['first', 'second'].map(async (name) => {
+    const random = createRandom(seed, `${name} bookkeeper`);
+    while (isWorking) {
+      await world.books.act(random.pick).catch((error) => world.ledger.errors.push(error.message));
+      await delay(random.between(100, 400));
+    }
+  });
   return () => {
     isWorking = false;
-    return Promise.all(working);
+    return Promise.all([...working, ...keepingBooks]);
   };
 }

@@ -35,7 +35,35 @@ const RULES = {
   'credit is held only by an open attempt': sql`select id from calls where held_cents > 0 and attempt_id is null`,
 };
 
+/** By rule, the rows that break it. */
+export async function auditBooks(db) {
+  const broken = {};
+  for (const [rule, query] of Object.entries(RULES))
+    broken[rule] = (await query.execute(db)).rows.map((row) => JSON.stringify(row));
+  return broken;
+}
+
 /** Fails if a cent was made, lost or used twice anywhere in the database. */
 export async function assertBooksAgree(db) {
-  for (const [rule, query] of Object.entries(RULES)) assert.deepEqual((await query.execute(db)).rows, [], rule);
+  for (const [rule, rows] of Object.entries(await auditBooks(db))) assert.deepEqual(rows, [], rule);
+}
+
+/** What Stripe still holds of a card payment. */
+export function keptAtStripe(stripe, intentId) {
+  const charge = stripe.charges().find((each) => each.payment_intent === intentId);
+  const lost = stripe.disputes().filter((each) => each.payment_intent === intentId && each.status === 'lost');
+  return charge
+    ? Math.max(0, charge.amount - charge.amount_refunded - lost.reduce((sum, { amount }) => sum + amount, 0))
+    : 0;
+}
+
+/** The card payments of which the accounts hold another amount than Stripe does. */
+export async function compareWithStripe(db, stripe) {
+  const { rows } = await sql`
+    select intent_id, coalesce(-sum(account_entries.amount_cents), 0)::bigint as cents
+    from card_attempts left join account_entries on group_id = card_attempts.id group by intent_id`.execute(db);
+  const recorded = new Map(rows.map(({ intentId, cents }) => [intentId, cents]));
+  return [...new Set([...recorded.keys(), ...stripe.charges().map((charge) => charge.payment_intent)])]
+    .filter((id) => (recorded.get(id) ?? 0) !== keptAtStripe(stripe, id))
+    .map((id) => `${id}: ${recorded.get(id)} cents here and ${keptAtStripe(stripe, id)} at Stripe`);
 }

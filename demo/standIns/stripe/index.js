@@ -85,6 +85,7 @@ export async function startStripeStandIn(options) {
     intents: () => Object.values(state.intents),
     /** The money taken. */
     charges: () => Object.values(state.charges),
+    disputes: () => account.reversalsOf('dispute'),
     /** Enters a card in the sheet, and gives the intent as it then stands. @param {string} clientSecret */
     confirm: (clientSecret, cardNumber = TEST_CARDS.succeeds) =>
       asCardholder(clientSecret, (intent) => account.confirm(intent, cardNumber)),

@@ -38,6 +38,10 @@ const PAYMENT_ID = sql`(
   select id from payments where group_id = entries.group_id and owner_account_id = entries.owner_account_id
   order by (status = 'reversed') = (entries.kind = 'reversal') desc, id limit 1)`;
 
+/** @param {string} entries The name of the entries in scope. @returns {RawBuilder<boolean>} */
+export const isStandingRefund = (entries) => sql`(${sql.ref(`${entries}.kind`)} = 'refund' and not exists (
+  select from account_entries as later where later.kind = 'refundReversal' and later.group_id = ${sql.ref(`${entries}.id`)}))`;
+
 /**
  * An account's entries, each with the balance after it.
  * @param {Db} db
@@ -52,7 +56,8 @@ function selectEntries(db, accountId) {
   return db
     .selectFrom(all.as('entries'))
     .select(['id', 'date', 'kind', 'label', 'method', 'amountCents', 'balanceCents'])
-    .select([LOT_NUMBER.as('lotNumber'), OWN_CALL_ID.as('callId'), PAYMENT_ID.as('paymentId')]);
+    .select([LOT_NUMBER.as('lotNumber'), OWN_CALL_ID.as('callId'), PAYMENT_ID.as('paymentId')])
+    .select(isStandingRefund('entries').as('isStandingRefund'));
 }
 
 /**

@@ -3,6 +3,7 @@
 import { sql } from 'kysely';
 import { callReference } from '#domain/calls.js';
 import { staffName } from '#server/features/money/calls/queries.js';
+import { isStandingRefund } from '#server/features/money/ledger/statement.js';
 import { dateCell, moneyCell, readAll } from '#server/features/money/spreadsheet.js';
 import { paginate } from '#server/http/paging.js';
 
@@ -28,8 +29,6 @@ function selectCash(db, { from, to, buildingId, ownerAccountId }) {
 }
 
 /**
- * The parts of a payment that the entry in scope brought or took back. A subquery for each row of a page costs less
- * than a join, which the planner may run before it has chosen the page.
  * @typedef {object} Part
  * @property {string} id
  * @property {boolean} isReversed
@@ -39,6 +38,10 @@ function selectCash(db, { from, to, buildingId, ownerAccountId }) {
  * @property {string | null} reference
  * @property {string | null} by
  * @property {string | null} note
+ */
+
+/**
+ * The parts of a payment that the entry in scope brought or took back.
  * @type {RawBuilder<Part[]>}
  */
 const PARTS = sql`(
@@ -55,10 +58,6 @@ const PARTS = sql`(
     and account_entries.created_at = case account_entries.kind
       when 'receipt' then payments.created_at when 'reversal' then reversed_at end)`;
 
-/** @type {RawBuilder<boolean>} */
-const IS_REVERSED_REFUND = sql`(account_entries.kind = 'refund' and exists (
-  select from account_entries as later where later.kind = 'refundReversal' and later.group_id = account_entries.id))`;
-
 /** @param {Db} db @param {Parameters<typeof selectCash>[1]} filters */
 const selectMovements = (db, filters) =>
   selectCash(db, filters)
@@ -66,7 +65,7 @@ const selectMovements = (db, filters) =>
     .innerJoin('buildings', 'buildings.id', 'ownerAccounts.buildingId')
     .select(['accountEntries.id', 'date', 'kind', 'method', 'label', 'amountCents', 'ownerAccountId', 'note'])
     .select(['ownerAccounts.name as ownerName', 'ownerAccounts.code as ownerCode', 'buildings.name as buildingName'])
-    .select([PARTS.as('parts'), IS_REVERSED_REFUND.as('isReversedRefund'), staffName('recordedBy').as('by')]);
+    .select([PARTS.as('parts'), isStandingRefund('accountEntries').as('isStanding'), staffName('recordedBy').as('by')]);
 
 /**
  * @param {Db} db
@@ -75,7 +74,7 @@ const selectMovements = (db, filters) =>
 export async function listMovements(db, filters) {
   const by = filters.ownerAccountId ? ['accountEntries.position'] : IN_ORDER;
   const { items, next } = await paginate(selectMovements(db, filters), filters, { by, direction: 'desc' });
-  const movements = items.map(({ parts, isReversedRefund, ...entry }) => {
+  const movements = items.map(({ parts, isStanding, ...entry }) => {
     const standing = parts.filter(({ isReversed }) => !isReversed);
     return {
       ...entry,
@@ -83,7 +82,7 @@ export async function listMovements(db, filters) {
       method: /** @type {Movement['method']} */ (entry.method),
       amountCents: -entry.amountCents,
       paymentId: (standing[0] ?? parts[0])?.id ?? null,
-      isReversed: entry.kind === 'receipt' ? standing.length === 0 : isReversedRefund,
+      isReversed: entry.kind === 'receipt' ? standing.length === 0 : entry.kind === 'refund' && !isStanding,
       by: entry.by ?? parts[0]?.by ?? null,
     };
   });

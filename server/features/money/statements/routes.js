@@ -1,8 +1,9 @@
 import { parisDateOf } from '#domain/dates.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
-import { AccountYear, StatementPeriod } from '#domain/schemas/statements.js';
+import { AccountYear, NotaryQuery, StatementPeriod } from '#domain/schemas/statements.js';
 import { requireOwnerAccount } from '#server/features/buildings/index.js';
 import { sendFile } from '#server/http/files.js';
+import { printNotaryStatement } from './notaryPdf.js';
 import { printStatement } from './statementPdf.js';
 import { listYears } from './years.js';
 
@@ -33,5 +34,19 @@ export function statementRoutes(app, portal) {
       },
     },
     async ({ user, params, query }, reply) => sendFile(reply, await printStatement(portal, user, params.id, query)),
+  );
+
+  app.get(
+    '/owner-accounts/:id/notary-statement',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'What an owner owes and has in the works fund at a date, as a PDF',
+        params: IdParams,
+        querystring: NotaryQuery,
+      },
+    },
+    async ({ user, params, query }, reply) =>
+      sendFile(reply, await printNotaryStatement(portal, user, params.id, query)),
   );
 }

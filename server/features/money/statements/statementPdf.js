@@ -19,7 +19,7 @@ import { listYears } from './years.js';
 const MAX_PRINTED_ENTRIES = 3000;
 
 /** @param {string} title @param {number} share */
-const amountColumn = (title, share) => /** @type {const} */ ({ title, share, align: 'right' });
+export const amountColumn = (title, share) => /** @type {const} */ ({ title, share, align: 'right' });
 
 /** @param {Letter} letter @param {AccountYear} summary @param {Locale} locale */
 function printYear(letter, { year, natures, worksFund, worksFundDate }, locale) {
