@@ -28,7 +28,10 @@ export function createStandInServer({ name, initialState, portalUrl, host = LOOP
   const faults = addFaults(app, errorBody ?? ((status) => ({ error: `Failed with status ${status}` })));
   const stateFile = stateDir && join(stateDir, `${name}.json`);
   /** @type {State} */
-  const state = { ...initialState, ...(stateFile && existsSync(stateFile) && JSON.parse(readFileSync(stateFile, 'utf8'))) };
+  const state = {
+    ...initialState,
+    ...(stateFile && existsSync(stateFile) && JSON.parse(readFileSync(stateFile, 'utf8'))),
+  };
 
   /** Runs before each answer to a write. Call it after a change made outside a request. */
   function save() {

@@ -40,8 +40,11 @@ test('whatever is done at the same time, no cent is made, lost or used twice, an
     for (const name of Object.keys(books.done)) done.add(name);
   });
 
-  const { TEST_SEED = 14, TEST_RUNS = 12 } = process.env;
-  await fc.assert(property, { seed: Number(TEST_SEED), numRuns: Number(TEST_RUNS), endOnFailure: true });
+  await fc.assert(property, {
+    seed: Number(process.env.TEST_SEED ?? 14),
+    numRuns: Number(process.env.TEST_RUNS ?? 12),
+    endOnFailure: true,
+  });
   assert.deepEqual([...done].sort(), [
     'calls',
     'card refunds',

@@ -111,7 +111,7 @@ export const issueCalls = async (trx, portal, issue) =>
  * @param {Portal} portal
  * @param {AccountCalls} issue
  */
-export const insertAccountCalls = (trx, portal, { kind, batchId, label, dueDate, issuedBy, nature = 'other', calls }) =>
+const insertAccountCalls = (trx, portal, { kind, batchId, label, dueDate, issuedBy, nature = 'other', calls }) =>
   insertAndPost(
     trx,
     sql`

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { assertBooksAgree } from '#test/support/books.js';
 import { moneySteps } from '#test/support/money.js';
@@ -32,7 +31,6 @@ test('a notary is told what a seller owed on a day, by lot and nature, whatever 
 
   const printed = async (days) =>
     (await readPdf(await t.staff.ok.get(`${path}/notary-statement?date=${dayFromNow(days)}`))).join(' ');
-  writeFileSync('/tmp/till_notary.pdf', await t.staff.ok.get(`${path}/notary-statement?date=${dayFromNow(-10)}`));
   const before = await printed(-10);
   assert.match(
     before,
