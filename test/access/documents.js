@@ -26,7 +26,10 @@ export default {
   'GET /documents/{id}/file': onDocument('ownerAndStaff', '/file'),
   'DELETE /documents/{id}': onDocument('staff'),
 
-  'GET /document-requests': list('/document-requests', ask),
+  'GET /document-requests': list('/document-requests', async (world) =>
+    // A lot may have only so many open.
+    world.staff.ok.post(`/document-requests/${(await ask(world)).id}/reject`, { message: 'Not ours to give' }),
+  ),
   'POST /document-requests': {
     allow: 'owner',
     request: ({ lot }) => ({ path: '/document-requests', json: { lotId: lot.id, type: 'statement' } }),

@@ -13,9 +13,11 @@ export default {
   'PATCH /cost-keys/{id}': staffOnly(async (scene) => ({ path: await keyPath(scene), json: { name: 'Monte-charge' } })),
   'DELETE /cost-keys/{id}': staffOnly(async (scene) => ({ path: await keyPath(scene) })),
   'GET /lots/{id}/removal-preview': staffOnly(({ lot }) => ({ path: `/lots/${lot.id}/removal-preview` })),
-  'DELETE /lots/{id}': staffOnly(({ lot }) => ({ path: `/lots/${lot.id}` })),
+  'DELETE /lots/{id}': staffOnly(async ({ createLot }) => ({ path: `/lots/${(await createLot()).id}` })),
   'GET /buildings/{id}/removal-preview': inBuilding('/removal-preview'),
-  'DELETE /buildings/{id}': inBuilding(''),
+  'DELETE /buildings/{id}': staffOnly(async ({ createLot }) => ({
+    path: `/buildings/${(await createLot()).buildingId}`,
+  })),
   'PUT /buildings/{id}/archive': inBuilding('/archive'),
   'DELETE /buildings/{id}/archive': inBuilding('/archive'),
 };

@@ -16,7 +16,7 @@ export default {
   'POST /auth/callback': { allow: 'public', request: at('/auth/callback') },
   'POST /auth/email-codes': {
     allow: 'public',
-    request: ({ owner }) => ({ path: '/auth/email-codes', json: { email: owner.user.email } }),
+    request: ({ owner, caller }) => ({ path: '/auth/email-codes', json: { email: (caller.user ?? owner.user).email } }),
   },
   'POST /auth/session': { allow: 'proof', request: at('/auth/session', { code: 'guess', verifier: 'guess' }) },
   'DELETE /auth/session': { allow: 'signedIn', request: at('/auth/session') },
