@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { LOT_LIMITS } from '#domain/buildings.js';
-import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
 import { Building, CardPayee, LotType } from './lots.js';
 import { Person } from './users.js';
 
@@ -132,7 +132,17 @@ const lotFields = {
   ),
   ownerName: Type.Optional(Text(1000)),
 };
-export const NewLot = Type.Object({ id: Type.Optional(Id), ...lotFields });
+export const NewLot = Type.Object({
+  id: Type.Optional(Id),
+  ...lotFields,
+  ownerAccountId: Type.Optional(
+    Type.String({
+      ...Id,
+      description: "One of the building's owners, in place of `ownerName`. Its members are given the lot.",
+    }),
+  ),
+  seen: Seen(Type.Object({ memberIds: Type.Array(Id) }), ['memberIds']),
+});
 /** @typedef {Static<typeof NewLot>} NewLot */
 export const LotChanges = ChangesTo(Type.Object(lotFields), StaffLot);
 /** @typedef {Static<typeof LotChanges>} LotChanges */

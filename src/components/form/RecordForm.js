@@ -112,8 +112,8 @@ export function RecordForm({
       return await onCreate?.({ ...toFields(values), id });
     } catch (error) {
       const latest = savedOf(error);
-      if (!latest || namesThatDiffer(pick(toFields(values), fixedFields), pick(latest, fixedFields)).length > 0)
-        throw error;
+      const fixed = pick(toFields(values), fixedFields);
+      if (!latest || namesThatDiffer(fixed, pick(latest, Object.keys(fixed))).length > 0) throw error;
       throw confront({ status: 409, code: 'saved_before_correction' }, { latest, known: values, form });
     }
   }

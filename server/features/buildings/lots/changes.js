@@ -4,6 +4,7 @@ import { keyNameRules, lotNumberKey, lotRules, sharesRules } from '#domain/build
 import { checkFields } from '#domain/validation.js';
 import { foldText } from '#domain/words.js';
 import { insertOwnerAccounts, renameOwnerAccounts } from '#server/features/buildings/owners/accountStore.js';
+import { lockOwnerAccounts } from '#server/features/buildings/owners/members.js';
 import { fromHeldLots, getStaffLot, requireBuilding } from '#server/features/buildings/queries.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, invalidFields, notFound } from '#server/http/errors.js';
@@ -71,12 +72,30 @@ export async function lockLot(trx, lotId) {
 }
 
 /**
+ * @param {Db} trx
+ * @param {string} buildingId
+ * @param {Pick<NewLot, 'ownerName' | 'seen'> & { ownerAccountId: string }} lot
+ */
+async function assertCanJoin(trx, buildingId, { ownerAccountId, ownerName, seen }) {
+  if (ownerName?.trim()) throw invalidFields({ ownerName: 'owner_given_twice' });
+  const [account] = await lockOwnerAccounts(trx, [ownerAccountId]);
+  if (account?.buildingId !== buildingId.toLowerCase() || account.mergedInto)
+    throw invalidFields({ ownerAccountId: 'not_a_choice' });
+  const members = await trx
+    .selectFrom('accountMembers')
+    .select('userId')
+    .where('ownerAccountId', '=', ownerAccountId)
+    .execute();
+  assertAsSeen({ memberIds: members.map(({ userId }) => userId).sort() }, { memberIds: seen?.memberIds?.toSorted() });
+}
+
+/**
  * @param {Portal} portal
  * @param {string} userId
  * @param {string} buildingId
  * @param {NewLot} values
  */
-export async function createLot(portal, userId, buildingId, { id = randomUUID(), keys = [], ...values }) {
+export async function createLot(portal, userId, buildingId, { id = randomUUID(), keys = [], seen, ...values }) {
   await portal.db.transaction().execute(async (trx) => {
     const creation = { id, userId, content: { buildingId, keys, ...values }, read: () => getStaffLot(trx, id) };
     if (await isAlreadyCreated(trx, { table: 'lots', creatorColumn: 'createdBy', ...creation })) return;
@@ -91,7 +110,8 @@ export async function createLot(portal, userId, buildingId, { id = randomUUID(),
       ownerName: '',
     };
     const lot = checked({ ...blank, ...values, keys: toKeys(keys, neighbours) }, neighbours);
-    await insertOwnerAccounts(trx, buildingId, [{ id: lot.ownerAccountId, name: lot.ownerName }]);
+    if (values.ownerAccountId) await assertCanJoin(trx, buildingId, { ...lot, seen });
+    else await insertOwnerAccounts(trx, buildingId, [{ id: lot.ownerAccountId, name: lot.ownerName }]);
     await insertLots(trx, { buildingId, createdBy: userId, lots: [lot] });
   });
   return id;

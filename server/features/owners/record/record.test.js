@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { parisDateOf } from '#domain/dates.js';
 import { startTestPortal } from '#test/support/portal.js';
@@ -163,6 +164,26 @@ test('removing access takes every lot and the account, from a seller too', async
     assert.equal((await t.staff.delete(path)).status, 404);
   }
   assert.equal((await spouse.ok.get(pathOf(spouse.lot))).lotIds.length, 2);
+});
+
+test('a lot added to an owner goes to the members that staff saw, and to nobody else', async () => {
+  const [flat, cellar] = await twoLots();
+  const [owner, partial] = [await t.createOwner({ lots: [flat, cellar] }), await t.createOwner({ lots: [cellar] })];
+  const lot = { id: randomUUID(), number: 'P1', type: 'parking', shares: 5, ownerAccountId: flat.ownerAccountId };
+  const add = (values) => t.staff.post(`/buildings/${flat.buildingId}/lots`, { ...lot, ...values });
+
+  const { ownerAccountId: elsewhere } = await t.createLot();
+  assert.deepEqual((await add({ ownerAccountId: elsewhere })).body.fields, { ownerAccountId: 'not_a_choice' });
+  assert.deepEqual((await add({ ownerName: 'Un autre' })).body.fields, { ownerName: 'owner_given_twice' });
+  const memberIds = [owner.user.id];
+  assert.deepEqual((await add({ seen: { memberIds: [] } })).body.current, { memberIds });
+
+  assert.equal((await add({ seen: { memberIds } })).body.ownerName, 'M. et Mme Exemple');
+  assert.deepEqual((await owner.ok.get(pathOf(flat))).lotIds, [flat.id, cellar.id, lot.id]);
+  assert.deepEqual(
+    [(await owner.get(`/lots/${lot.id}`)).status, (await partial.get(`/lots/${lot.id}`)).status],
+    [200, 404],
+  );
 });
 
 test('the address of a merged account leads to the owner that it joined', async () => {

@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { LOT_TYPES } from '#domain/lots';
 import { Button } from '#src/components/basics/Button';
 import { showToast } from '#src/components/basics/Toast';
+import { ownerOf } from '#src/components/buildings/LotRow';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 import { RecordForm } from '#src/components/form/RecordForm';
+import { SwitchField } from '#src/components/form/SwitchField';
 import { TextField } from '#src/components/form/TextField';
+import { useFormValue } from '#src/components/form/useFormField';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import {
@@ -16,7 +19,9 @@ import {
   useGetStaffLotQuery,
   useUpdateLotMutation,
 } from '#src/redux/buildings/buildings';
+import { formatLot } from '#src/utils/format';
 import { useExits } from '#src/utils/navigation';
+import { ExistingOwnerField } from './ExistingOwnerField';
 import { keyField, toLot, validateLot, valuesOf } from './lotValues';
 
 /** @import { BuildingDetail, StaffLot } from '#domain/schemas/buildings' */
@@ -38,6 +43,27 @@ function NewKeyFields() {
 }
 
 /** @param {{ building: BuildingDetail, lot?: StaffLot }} props */
+function OwnerFields({ building, lot }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {!lot && building.lotCount > 0 && <SwitchField name="isOfExistingOwner" label={t('owners.newLot.existing')} />}
+      {useFormValue('isOfExistingOwner') ? (
+        <ExistingOwnerField buildingId={building.id} />
+      ) : (
+        <TextField
+          name="ownerName"
+          kind="name"
+          label={t('staff.terms.owner')}
+          hint={lot?.ownerName ? t('staff.lot.ownerHint') : undefined}
+          isOptional
+        />
+      )}
+    </>
+  );
+}
+
+/** @param {{ building: BuildingDetail, lot?: StaffLot }} props */
 function LotForm({ building, lot }) {
   const { t, i18n } = useTranslation();
   const { goBack, replacePage } = useExits();
@@ -54,6 +80,12 @@ function LotForm({ building, lot }) {
       toValues={(saved) => valuesOf(saved, keyNames, i18n.language)}
       toFields={(values) => toLot(values, keyNames)}
       validate={(values) => validateLot(values, keyNames)}
+      fixedFields={['ownerAccountId']}
+      wordsForSaved={(/** @type {StaffLot} */ saved) => ({
+        summary: `${formatLot(saved)} · ${ownerOf(saved)}`,
+        advice: t('owners.newLot.savedElsewhere'),
+        page: ['StaffLot', { lotId: saved.id }],
+      })}
       onCreate={(fields) => create({ ...fields, buildingId: building.id }).unwrap()}
       onChange={(changes) => update(changes).unwrap()}
       onSaved={({ id }) => {
@@ -69,13 +101,7 @@ function LotForm({ building, lot }) {
         label={t('staff.lot.type')}
         options={LOT_TYPES.map((value) => ({ value, label: t(`lots.types.${value}`) }))}
       />
-      <TextField
-        name="ownerName"
-        kind="name"
-        label={t('staff.terms.owner')}
-        hint={lot?.ownerName ? t('staff.lot.ownerHint') : undefined}
-        isOptional
-      />
+      <OwnerFields building={building} lot={lot} />
       <TextField
         name="floor"
         kind="signedInteger"

@@ -53,7 +53,9 @@ export function toLot(values, keyNames) {
   return /** @type {NewLot} */ ({
     number: values.number,
     type: values.type,
-    ownerName: values.ownerName ?? '',
+    ...(values.isOfExistingOwner
+      ? { ownerAccountId: values.ownerAccountId, seen: { memberIds: values.memberIds } }
+      : { ownerName: values.ownerName ?? '' }),
     floor: toNumber(values.floor),
     surfaceM2: toNumber(values.surfaceM2),
     shares: toNumber(values.shares),
@@ -86,6 +88,7 @@ export function validateLot(values, keyNames) {
     },
     {
       ...lotRules,
+      ...(values.isOfExistingOwner && { ownerAccountId: { presence: true } }),
       ...Object.fromEntries(filledKeys.map((field) => [field, sharesRules])),
       ...((newKeyName || newKeyShares !== null) && newKeyRules),
       ...Object.fromEntries(doubtful.map((field) => [field, { custom: { test: () => 'ambiguous_figure' } }])),
