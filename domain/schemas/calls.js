@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
 import { CALL_KINDS, CALL_STATUSES, NATURES } from '#domain/calls.js';
+import { LatePayer, ReachedStep } from './chasing.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageOf, PageQuery, Text } from './common.js';
 import { Building, moneyLabelFields, LotType } from './lots.js';
 
@@ -151,6 +152,8 @@ export const ArrearsRow = Type.Object({
   oldestDueDate: CalendarDate,
   lotNumbers: Type.Array(Type.String()),
   isFormerOwner: Type.Boolean(),
+  reached: Nullable(ReachedStep),
+  obstacle: LatePayer.properties.obstacle,
   ...arrearsTotals,
 });
 /** @typedef {Static<typeof ArrearsRow>} ArrearsRow */

@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import mapValues from 'lodash/mapValues.js';
 import { LOCALES } from '#domain/users.js';
 import * as callBatches from './callBatches.js';
+import * as chasing from './chasing.js';
 import * as entries from './entries.js';
 import * as imports from './imports.js';
 import * as invitations from './invitations.js';
@@ -15,6 +16,7 @@ import * as tables from './tables.js';
 
 const TEXTS = {
   callBatches,
+  chasing,
   entries,
   imports,
   invitations,

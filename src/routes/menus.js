@@ -62,7 +62,7 @@ export const MENUS = {
 const ALSO_UNDER = {
   Assistance: ['Incident', 'IncidentForm', 'IncidentConfirmation'],
   Documents: ['DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
-  Payments: ['Receipt', 'Statement'],
+  Payments: ['CallGroup', 'Receipt', 'Statement'],
   Profile: ['Privacy', 'DataDeletion'],
   StaffBuildings: [
     'StaffBuildingForm',

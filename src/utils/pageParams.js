@@ -35,6 +35,8 @@
  * @property {{ buildingId?: string }} StaffCallBatches
  * @property {{ lotId?: string }} StaffCallForm
  * @property {{ buildingId?: string, lotId?: string, batchId?: string, ownerOf?: string }} StaffCalls
+ * @property {{ buildingId: string, step: string }} StaffChase
+ * @property {{ buildingId?: string }} StaffChasePile
  * @property {{ contactId?: string, buildingId?: string }} StaffContactForm
  * @property {{ buildingId?: string }} StaffContacts
  * @property {{ buildingId: string }} StaffCostKeys

@@ -3,6 +3,7 @@
  * @typedef {import('./users.js').Tables
  *   & import('./callBatches.js').Tables
  *   & import('./calls.js').Tables
+ *   & import('./chasing.js').Tables
  *   & import('./contacts.js').Tables
  *   & import('./payeeChanges.js').Tables
  *   & import('./documents.js').Tables

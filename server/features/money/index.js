@@ -1,3 +1,5 @@
+import { mailReminder, REMINDER_JOB } from './arrears/mail.js';
+import { arrearsRoutes } from './arrears/routes.js';
 import { batchRoutes } from './batches/routes.js';
 import { callRoutes } from './calls/routes.js';
 import { sweepAttempts } from './cards/sweep.js';
@@ -27,10 +29,20 @@ export * as paymentData from './personalData.js';
 
 /** @type {import('#server/features/index.js').Feature} */
 export default {
-  routes: [callRoutes, batchRoutes, ledgerRoutes, statementRoutes, ownerRoutes, staffRoutes, webhookRoute],
+  routes: [
+    arrearsRoutes,
+    callRoutes,
+    batchRoutes,
+    ledgerRoutes,
+    statementRoutes,
+    ownerRoutes,
+    staffRoutes,
+    webhookRoute,
+  ],
   jobs: [
     // The next minute's run is the retry.
     { name: 'payments.sweep', cron: '* * * * *', retryLimit: 0, run: sweepAttempts },
     { name: 'payments.settleCredit', cron: '*/10 * * * *', run: settleIdleCredit },
+    { name: REMINDER_JOB, run: mailReminder },
   ],
 };

@@ -23,6 +23,7 @@ import { LeaveGuard } from './LeaveGuard';
  * @property {string} submitLabel
  * @property {import('#src/components/theme').Icon} [submitIcon]
  * @property {boolean} [isDestructive] Only its button sends it, never Enter in a field.
+ * @property {boolean} [isSubmitDisabled] While there is nothing to send, as when no row is ticked.
  * @property {boolean} [worksOffline] Otherwise the button is disabled offline, with the reason.
  * @property {import('#src/components/page/ErrorBanner').DescribeSaved} [describeSaved] For a form that creates a record.
  */
@@ -33,7 +34,7 @@ const NO_SUBSCRIPTION = /** @type {import('final-form').FormSubscription} */ ({}
 export const SubmitContext = createContext(/** @type {(() => void) | undefined} */ (undefined));
 
 /** @param {SubmitProps & { children: import('react').ReactNode }} props */
-function Body({ submitLabel, submitIcon, isDestructive, worksOffline, describeSaved, children }) {
+function Body({ submitLabel, submitIcon, isDestructive, isSubmitDisabled, worksOffline, describeSaved, children }) {
   const { t } = useTranslation();
   const form = useForm();
   const view = useRef(null);
@@ -70,7 +71,7 @@ function Body({ submitLabel, submitIcon, isDestructive, worksOffline, describeSa
           label={submitLabel}
           icon={submitIcon}
           isBusy={submitting}
-          disabled={!canSend}
+          disabled={!canSend || isSubmitDisabled}
           onPress={submit}
         />
       </Group>

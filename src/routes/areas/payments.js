@@ -34,6 +34,18 @@ export default {
       load: () => import('#src/pages/staff/money/StaffArrears/StaffArrearsPage'),
     },
     {
+      name: 'StaffChase',
+      path: 'staff/arrears/:buildingId/:step',
+      role: 'staff',
+      load: () => import('#src/pages/staff/money/StaffChase/StaffChasePage'),
+    },
+    {
+      name: 'StaffChasePile',
+      path: 'staff/arrears/letters',
+      role: 'staff',
+      load: () => import('#src/pages/staff/money/StaffChasePile/StaffChasePilePage'),
+    },
+    {
       name: 'StaffPayments',
       path: 'staff/payments',
       role: 'staff',

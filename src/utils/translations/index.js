@@ -1,5 +1,6 @@
 import buildings from './buildings';
 import callBatches from './callBatches';
+import chasing from './chasing';
 import conflicts from './conflicts';
 import contacts from './contacts';
 import documents from './documents';
@@ -27,6 +28,7 @@ export const onDemand = [
   profile,
   buildings,
   callBatches,
+  chasing,
   conflicts,
   contacts,
   staff,

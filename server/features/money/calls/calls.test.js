@@ -5,10 +5,10 @@ import pick from 'lodash/pick.js';
 import { parse } from 'csv-parse/sync';
 import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
 import { totalOf } from '#domain/calls.js';
+import { arrearsRows } from '#server/features/money/arrears/arrears.js';
 import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';
 import { readAllPages } from '#test/support/records.js';
-import { arrearsRows } from './arrears.js';
 import { MAX_HOLDINGS_NAMED } from './owners.js';
 import { previewCallHandOver } from './sale.js';
 
@@ -237,7 +237,7 @@ test("a sale waits for a processing call, then passes on later calls without the
   const started = await owner.ok.post(`/calls/${call.id}/pay`);
   assert.equal((await sell()).status, 409);
   await enterCard(started, TEST_CARDS.declined);
-  const preview = await previewCallHandOver(t.db, owner.lot.holdingId, saleDate);
+  const preview = await previewCallHandOver(t.db, [owner.lot.holdingId], saleDate);
   assert.deepEqual([preview.passingCents, preview.stayingCents], [45_000, 100]);
 
   await sell();

@@ -1,18 +1,5 @@
-import { parisDateOf } from '#domain/dates.js';
-import {
-  Arrears,
-  ArrearsFilter,
-  Balance,
-  BalanceQuery,
-  Call,
-  CallQuery,
-  Calls,
-  NewCall,
-} from '#domain/schemas/calls.js';
-import { IdParams, PageOf, PageQuery } from '#domain/schemas/common.js';
-import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';
-import { textsIn } from '#server/texts/index.js';
-import { arrearsRows, listArrears } from './arrears.js';
+import { Balance, BalanceQuery, Call, CallQuery, Calls, NewCall } from '#domain/schemas/calls.js';
+import { IdParams, PageOf } from '#domain/schemas/common.js';
 import { listBalances } from './balances.js';
 import { issueCall } from './issue.js';
 import { findCall, listCalls } from './queries.js';
@@ -57,31 +44,5 @@ export function callRoutes(app, portal) {
       },
     },
     ({ user, query }) => listBalances(portal, user, query),
-  );
-
-  app.get(
-    '/staff/arrears',
-    {
-      config: { access: 'staff' },
-      schema: {
-        summary: "The firm's arrears by building, or a building's by owner",
-        querystring: PageQuery(ArrearsFilter.properties),
-        response: { 200: Arrears },
-      },
-    },
-    ({ query }) => listArrears(portal, query),
-  );
-
-  app.get(
-    '/staff/arrears/export',
-    {
-      config: { access: 'staff' },
-      schema: { summary: 'Every late call, as CSV for French Excel', querystring: ArrearsFilter },
-    },
-    ({ user, query }, reply) => {
-      const t = textsIn(user.locale);
-      const name = t('payments.files.arrears', { date: parisDateOf(portal.now()) });
-      return sendSpreadsheet(reply, name, arrearsRows(portal, t, query.buildingId));
-    },
   );
 }

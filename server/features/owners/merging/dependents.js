@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 
 /** They come to name the account that is kept. */
 export const REPOINTED = [
+  'chase_holds.owner_account_id',
+  'chase_letters.owner_account_id',
   'holdings.owner_account_id',
   'owner_accounts.merged_into',
   'owner_changes.owner_account_id',

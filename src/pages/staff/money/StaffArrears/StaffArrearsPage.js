@@ -9,10 +9,12 @@ import { ownerOf } from '#src/components/buildings/LotRow';
 import { DownloadButton } from '#src/components/files/DownloadButton';
 import { Table } from '#src/components/lists/Table';
 import { TwoLines } from '#src/components/lists/TwoLines';
+import { formatStep } from '#src/components/money/chasing';
 import { Screen } from '#src/components/page/Screen';
 import { useGetArrearsInfiniteQuery } from '#src/redux/money/calls';
 import { formatDate, formatMoney, formatNumber, formatShortDate } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
+import { ChaseActions } from './ChaseActions';
 
 /** @import { Arrears, ArrearsRow } from '#domain/schemas/calls' */
 
@@ -32,6 +34,8 @@ export default function StaffArrearsPage({ route, navigation }) {
     buildingId
       ? openPage('StaffCalls', { buildingId, ownerOf: row.id })
       : navigation.push('StaffArrears', { buildingId: row.id });
+  const stepOf = (/** @type {ArrearsRow} */ { obstacle, reached }) =>
+    obstacle ? t(`chasing.obstacles.${obstacle}`) : formatStep(reached);
   /** @param {ArrearsRow} row */
   const lotsOf = ({ lotNumbers, isFormerOwner }) =>
     [
@@ -68,6 +72,7 @@ export default function StaffArrearsPage({ route, navigation }) {
                 detail={t('moneyIn.arrears.lateCalls', { count: totals.callCount })}
               />
             )}
+            <ChaseActions buildingId={buildingId} hasLatePayers={!!totals?.callCount} />
           </>
         }
         columns={[
@@ -76,6 +81,7 @@ export default function StaffArrearsPage({ route, navigation }) {
             flex: 3,
             render: (row) => <TwoLines isName text={nameOf(row)} detail={lotsOf(row)} />,
           },
+          ...(buildingId ? [{ title: t('chasing.reached'), flex: 3, render: stepOf }] : []),
           { title: t('moneyIn.arrears.oldest'), flex: 1.5, render: (row) => formatShortDate(row.oldestDueDate) },
           { title: t('moneyIn.arrears.calls'), align: 'right', render: (row) => formatNumber(row.callCount) },
           {
@@ -89,7 +95,11 @@ export default function StaffArrearsPage({ route, navigation }) {
         renderNarrow={(row) => (
           <Row
             title={nameOf(row)}
-            detail={[lotsOf(row), t('moneyIn.arrears.since', { date: formatDate(row.oldestDueDate) })]
+            detail={[
+              lotsOf(row),
+              t('moneyIn.arrears.since', { date: formatDate(row.oldestDueDate) }),
+              buildingId && stepOf(row),
+            ]
               .filter(Boolean)
               .join('\n')}
             value={formatMoney(row.totalCents)}

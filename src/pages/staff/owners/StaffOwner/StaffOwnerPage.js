@@ -7,6 +7,7 @@ import { dataOf, QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetStaffOwnerQuery } from '#src/redux/buildings/owners';
 import { OwnerAccess } from './OwnerAccess';
+import { OwnerChasing } from './OwnerChasing';
 import { OwnerDetails } from './OwnerDetails';
 import { OwnerDuplicates } from './OwnerDuplicates';
 import { OwnerLots } from './OwnerLots';
@@ -45,6 +46,7 @@ export default function StaffOwnerPage({ route, navigation }) {
               <OwnerTenants owner={owner} />
             </>
             <>
+              <OwnerChasing owner={owner} />
               <OwnerNotes owner={owner} />
               <OwnerOpenItems owner={owner} />
               <OwnerManage owner={owner} />
