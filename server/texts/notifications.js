@@ -9,6 +9,9 @@ export const fr = {
     body_one: '{{label}} : {{amount}} à régler pour le {{date}} ({{buildingName}}).',
     body_other:
       '{{label}} : {{amount}} au total pour vos {{count}} lots, à régler pour le {{date}} ({{buildingName}}).',
+    body_covered: '{{label}} : {{amount}}, couverts par votre crédit. Vous n’avez rien à verser ({{buildingName}}).',
+    body_partlyCovered:
+      '{{label}} : {{left}} à régler pour le {{date}}, soit {{amount}} moins {{covered}} de crédit ({{buildingName}}).',
     body_withdrawn: '{{label}}, {{buildingName}} : le syndic a retiré cet appel depuis.',
   },
   callReminder: {
@@ -16,6 +19,9 @@ export const fr = {
     title_withdrawn: 'Ancien rappel d’échéance',
     body_one: '{{buildingName}} : un appel de fonds de {{amount}} est à régler pour le {{date}}.',
     body_other: '{{buildingName}} : {{count}} appels de fonds, soit {{amount}}, sont à régler pour le {{date}}.',
+    body_covered: '{{buildingName}} : votre crédit couvre les {{amount}} appelés pour le {{date}}.',
+    body_partlyCovered:
+      '{{buildingName}} : il reste {{left}} à régler pour le {{date}}, soit {{amount}} moins {{covered}} de crédit.',
     body_withdrawn: '{{buildingName}} : ce rappel pour le {{date}} est sans objet, après le retrait d’un appel.',
   },
   callWithdrawn: {
@@ -141,6 +147,9 @@ export const en = {
     title_withdrawn: 'Former call for funds',
     body_one: '{{label}}: {{amount}} due by {{date}} ({{buildingName}}).',
     body_other: '{{label}}: {{amount}} in all for your {{count}} lots, due by {{date}} ({{buildingName}}).',
+    body_covered: '{{label}}: {{amount}}, covered by your credit. You have nothing to pay for it ({{buildingName}}).',
+    body_partlyCovered:
+      '{{label}}: {{left}} due by {{date}}, being {{amount}} less {{covered}} of credit ({{buildingName}}).',
     body_withdrawn: '{{label}}, {{buildingName}}: your manager has since withdrawn this call.',
   },
   callReminder: {
@@ -148,6 +157,9 @@ export const en = {
     title_withdrawn: 'Former payment reminder',
     body_one: '{{buildingName}}: a call for funds of {{amount}} is due by {{date}}.',
     body_other: '{{buildingName}}: {{count}} calls for funds, {{amount}} in all, are due by {{date}}.',
+    body_covered: '{{buildingName}}: your credit covers the {{amount}} called for {{date}}.',
+    body_partlyCovered:
+      '{{buildingName}}: {{left}} is left to pay by {{date}}, being {{amount}} less {{covered}} of credit.',
     body_withdrawn: '{{buildingName}}: this reminder for {{date}} no longer applies, as a call was withdrawn.',
   },
   callWithdrawn: {

@@ -91,7 +91,7 @@ check('offline, calls fall due as days pass, for all lots or one, and the statem
   await app.see(/Solde dû aujourd’hui ?450,00 €/i);
   await app.see(/À venir ?Toiture.*520,00 €.*Cave.*450,00 €.*Charges.*300,00 €.*Chèque.*Solde créditeur : 100,00 €/);
   await app.tap('Par année');
-  await app.see('Dont 0,00 € réglés');
+  await app.see('dont 0,00 € réglés');
 });
 
 check('someone with one lot of two pays that lot’s call whole, and sees no credit or statement', async (setting) => {
@@ -139,7 +139,7 @@ check(
 
     await app.tap('Retour');
     await app.tap('Accueil', { role: 'tab' });
-    await app.see('Vous n’avez plus de lot');
+    await app.see(/Vous n’avez rien à régler.*Vous n’avez plus de lot/);
     await app.tap('Relevé de compte');
     await app.see(/Solde aujourd’hui ?0,00 €/i);
     await app.tap('Relevé en PDF');

@@ -1,12 +1,16 @@
 import { sql } from 'kysely';
 
+/** @import { RawBuilder } from 'kysely' */
+
 /**
  * `dues` gives each owner one notice for all their calls, with their own total and link.
  * @typedef {import('kysely').Expression<{
  *   ownerAccountId: string, holdingId: string | null, buildingId: string, callId: string | null, amountCents: number,
  * }>} Dues A subquery.
+ * @typedef {(callId: RawBuilder<unknown>, userId: RawBuilder<unknown>) => RawBuilder<number>} Covered For a notice that
+ *   asks for money: how much of a call this person need not pay.
  * @typedef {{ targetType: 'building' | 'document' | 'documentRequest', targetId: string }} Target
- * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { staff: true } | { dues: Dues } | { toldOf: Target }} Audience
+ * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { staff: true } | { dues: Dues, covered?: Covered } | { toldOf: Target }} Audience
  */
 
 const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
@@ -18,7 +22,7 @@ const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
  * @param {Audience} to
  */
 export function selectAudience(to) {
-  if ('dues' in to) return selectDebtors(to.dues);
+  if ('dues' in to) return selectDebtors(to.dues, to.covered);
   if ('toldOf' in to) return selectTold(to.toldOf);
   if ('holdingIds' in to) return selectOwners(sql`${to.holdingIds}::uuid[]`);
   if ('buildingId' in to) {
@@ -46,7 +50,7 @@ function selectTold({ targetType, targetId }) {
     )`;
 }
 
-/** @param {import('kysely').RawBuilder<unknown>} holdingIds */
+/** @param {RawBuilder<unknown>} holdingIds */
 function selectOwners(holdingIds) {
   return sql`
     select distinct on (user_id) user_id, holding_id, ${sameForAll}
@@ -58,8 +62,9 @@ function selectOwners(holdingIds) {
 /**
  * Several calls get an id as a group, by which the notice opens them all.
  * @param {Dues} dues
+ * @param {Covered} [covered]
  */
-function selectDebtors(dues) {
+function selectDebtors(dues, covered = () => sql`0`) {
   return sql`
     select
       user_id,
@@ -68,6 +73,7 @@ function selectDebtors(dues) {
         as target_id,
       jsonb_build_object(
         'count', greatest(count(distinct call_id), 1), 'amountCents', sum(amount_cents),
+        'coveredCents', coalesce(sum(${covered(sql.ref('owed.callId'), sql.ref('owed.userId'))}), 0),
         'callIds', coalesce(jsonb_agg(distinct call_id) filter (where call_id is not null), '[]'),
         'buildingName', string_agg(distinct buildings.name, ', ')
       ) as params

@@ -9,6 +9,7 @@ export { markReadAbout, removeStaffNotices } from './queries.js';
 export { pushTokensOf, unreadCountOf } from './summary.js';
 
 /** @typedef {import('./audience.js').Audience} Audience */
+/** @typedef {import('./audience.js').Covered} Covered */
 /** @typedef {import('./kinds.js').ParamsByKind} ParamsByKind */
 
 /** @type {import('#server/features/index.js').Feature} */

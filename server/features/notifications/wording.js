@@ -25,6 +25,9 @@ export function writeNotice({ kind, params, senderName: sender }, locale) {
   const t = textsIn(locale);
   const { amountCents, dueDate, startsAt, formerStartsAt, publishedAt, buildingName, lotNumber, count, status } =
     params;
+  const coveredCents = Number(params.coveredCents ?? 0);
+  const leftCents = (amountCents ?? 0) - coveredCents;
+  const cover = coveredCents > 0 ? (leftCents > 0 ? 'partlyCovered' : 'covered') : undefined;
   const momentOf = (/** @type {string} */ instant) =>
     t('notifications.moment', {
       date: formatDay(instant, locale),
@@ -39,13 +42,15 @@ export function writeNotice({ kind, params, senderName: sender }, locale) {
     ...params,
     ...Object.fromEntries(words),
     amount: amountCents !== undefined && formatMoney(amountCents, locale),
+    covered: coveredCents && formatMoney(coveredCents, locale),
+    left: coveredCents && formatMoney(leftCents, locale),
     date: dueDate && formatDay(dueDate, locale),
     moment: startsAt && momentOf(startsAt),
     publicationMoment: publishedAt && momentOf(publishedAt),
     formerMoment: formerStartsAt && momentOf(formerStartsAt),
     origin: [place, sender].filter(Boolean).join(' · '),
   };
-  const options = { count, context: status, replace };
+  const options = { count, context: status ?? cover, replace };
   return { title: t(`notifications.${kind}.title`, options), body: t(`notifications.${kind}.body`, options) };
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Plate } from '#src/components/basics/Plate';
 import { Text } from '#src/components/basics/Text';
+import { useHasNoLot } from '#src/redux/home';
 import { formatDate, formatMoney, unbroken } from '#src/utils/format';
 
 /** @typedef {ReturnType<typeof import('#domain/standing').figureOn>} Figure */
@@ -10,12 +11,12 @@ import { formatDate, formatMoney, unbroken } from '#src/utils/format';
  * A figure in words: its name, the line that explains it, and what it leaves out.
  * @param {import('i18next').TFunction} t
  * @param {Figure} figure
- * @param {boolean} [isOneLot] The owner may owe for another.
+ * @param {'lotSettled' | 'nothingToPay'} [whenSettled] Where "up to date" would say too much.
  */
-export function wordFigure(t, figure, isOneLot) {
+export function wordFigure(t, figure, whenSettled) {
   const { kind, date, calledCents, takenCents } = figure;
   const isUnderWay = kind === 'settled' && figure.processingCents > 0;
-  const why = kind === 'settled' && isOneLot ? 'lotSettled' : kind;
+  const why = kind === 'credit' ? 'nothingToPay' : (kind === 'settled' && whenSettled) || kind;
   /** @param {'laterCents' | 'otherCreditCents' | 'processingCents'} name */
   const note = (name) => figure[name] > 0 && t(`figure.notes.${name}`, { amount: formatMoney(figure[name]) });
   return {
@@ -33,7 +34,8 @@ export function wordFigure(t, figure, isOneLot) {
 
 /** @param {{ figure: Figure, title?: string, isOneLot?: boolean, children?: import('react').ReactNode }} props */
 export function FigurePlate({ figure, title, isOneLot, children }) {
-  const words = wordFigure(useTranslation().t, figure, isOneLot);
+  const whenSettled = useHasNoLot() ? 'nothingToPay' : undefined;
+  const words = wordFigure(useTranslation().t, figure, isOneLot ? 'lotSettled' : whenSettled);
   return (
     <Plate overline={title ?? words.title} amount={words.amount} detail={words.detail}>
       {words.notes.length > 0 && (

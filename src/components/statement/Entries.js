@@ -18,16 +18,22 @@ import { openPage } from '#src/utils/navigation';
 /** @param {{ entry: Entry }} props */
 function EntryRow({ entry: { label, date, lotNumber, amountCents, balanceCents, paymentId } }) {
   const { t } = useTranslation();
+  const side = date > parisDateOf(new Date()) && balanceCents > 0 ? 'toCome' : sideOf(balanceCents);
   return (
     <Row
       title={label}
       detail={[formatDate(date), lotNumber && t('lots.number', { number: lotNumber })].filter(Boolean).join(' · ')}
       value={`${amountCents < 0 ? '−\u00a0' : ''}${formatMoney(Math.abs(amountCents))}`}
+      // With a chevron on some rows only, the amounts would not line up.
+      trailingIcon={null}
       onPress={paymentId ? () => openPage('Receipt', { paymentId }) : undefined}
     >
-      <Text variant="detail">
-        {t(`statement.after.${sideOf(balanceCents)}`, { amount: formatMoney(Math.abs(balanceCents)) })}
-      </Text>
+      <Text variant="detail">{t(`statement.after.${side}`, { amount: formatMoney(Math.abs(balanceCents)) })}</Text>
+      {!!paymentId && (
+        <Text variant="label" color="action">
+          {t('statement.seeDetail')}
+        </Text>
+      )}
     </Row>
   );
 }

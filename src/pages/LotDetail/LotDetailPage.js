@@ -77,7 +77,7 @@ function BalanceRow({ lot }) {
   const { title, amount, detail, notes } = wordFigure(
     t,
     figureOn(narrowToLot(accounts, lot), parisDateOf(new Date())),
-    true,
+    'lotSettled',
   );
   return (
     <Row

@@ -12,8 +12,11 @@ import { space } from '#src/components/theme';
 
 const figureOf = (/** @type {Balance} */ account) => figureOn([account], parisDateOf(new Date()));
 
-/** One of several accounts that have something to pay. @param {{ account: Balance, onPay: (bill: Bill) => void }} props */
-export function AccountRow({ account, onPay }) {
+/**
+ * One of several accounts that have something to pay.
+ * @param {{ account: Balance, isNamed: boolean, onPay: (bill: Bill) => void }} props
+ */
+export function AccountRow({ account, isNamed, onPay }) {
   const { t } = useTranslation();
   const figure = figureOf(account);
   const { amount, detail, notes } = wordFigure(t, figure);
@@ -21,7 +24,7 @@ export function AccountRow({ account, onPay }) {
   return (
     <Row
       title={account.buildingName}
-      detail={[account.ownerName, detail, ...notes].filter(Boolean).join('\n')}
+      detail={[isNamed && account.ownerName, detail, ...notes].filter(Boolean).join('\n')}
       value={amount}
       actions={
         <View style={{ marginLeft: space.s }}>

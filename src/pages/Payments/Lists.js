@@ -77,15 +77,16 @@ export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, balances,
   const calls = itemsOf(query.currentData);
   const owed = (balances ?? []).filter((balance) => payableOf(balance).length > 0);
   const isByBuilding = isUnpaidOnly && owed.length > 1 && calls.length > 0;
-  const emptyText = isUnpaidOnly ? (lotId ? 'nothingForLot' : 'nothingDue') : 'noCalls';
+  const sharesBuilding = new Set(owed.map(({ buildingId }) => buildingId)).size < owed.length;
+  const emptyText = isUnpaidOnly ? 'nothingDue' : 'noCalls';
   const renderItem = useCallback(
     (/** @type {Call | Balance} */ item) =>
       'id' in item ? (
         <CallRow call={item} isDated={isUnpaidOnly} onOpen={onOpen} />
       ) : (
-        <AccountRow account={item} onPay={onPay} />
+        <AccountRow account={item} isNamed={sharesBuilding} onPay={onPay} />
       ),
-    [isUnpaidOnly, onOpen, onPay],
+    [isUnpaidOnly, sharesBuilding, onOpen, onPay],
   );
 
   return (

@@ -53,7 +53,7 @@ export default {
       details: {
         due: 'Exigible depuis le {{date}}',
         next: 'À régler pour le {{date}}',
-        credit: 'Vous n’avez rien à régler',
+        nothingToPay: 'Vous n’avez rien à régler',
         settled: 'Vous êtes à jour',
         lotSettled: 'Rien à régler pour ce lot',
       },
@@ -119,7 +119,7 @@ export default {
       details: {
         due: 'Due since {{date}}',
         next: 'To pay by {{date}}',
-        credit: 'You have nothing to pay',
+        nothingToPay: 'You have nothing to pay',
         settled: 'You are up to date',
         lotSettled: 'Nothing to pay for this lot',
       },

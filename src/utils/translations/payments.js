@@ -114,8 +114,7 @@ export default {
         testMode: 'Ce portail est en mode test et n’accepte pas les vraies cartes.',
       },
       empty: {
-        nothingDue: 'Vous êtes à jour',
-        nothingForLot: 'Aucun appel à payer pour ce lot',
+        nothingDue: 'Aucun appel à payer',
         noCalls: 'Aucun appel de fonds',
         willBeTold: 'Le prochain appel de fonds de votre syndic apparaîtra ici.',
         noPayments: 'Aucun paiement',
@@ -275,8 +274,7 @@ export default {
         testMode: 'This portal is in test mode and does not take real cards.',
       },
       empty: {
-        nothingDue: 'You are up to date',
-        nothingForLot: 'No call to pay for this lot',
+        nothingDue: 'No calls to pay',
         noCalls: 'No calls for funds',
         willBeTold: 'Your manager’s next call for funds will appear here.',
         noPayments: 'No payments',
