@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { TEST_CARDS } from '#demo/standIns/stripe/testCards.js';
 import { addDays, parisDateOf } from '#domain/dates.js';
+import { figureOn } from '#domain/standing.js';
 import { assertBooksAgree } from '#test/support/books.js';
 import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';
@@ -83,7 +84,8 @@ test('later calls are not due now', async () => {
   ]);
   const { dueNowCents, balanceCents, accounts } = await owner.ok.get('/home');
   assert.deepEqual([dueNowCents, balanceCents], [99_198, 100_407]);
-  assert.deepEqual([accounts[0].instalmentDate, accounts[0].instalmentCents], [day(20), 1200]);
+  const { parts, date } = figureOn([{ ...accounts[0], calls: accounts[0].calls.slice(1) }], day(0));
+  assert.deepEqual([date, parts[0].amountCents], [day(20), 1200]);
 });
 
 test('a bounced cheque reopens exactly what it had settled, and frees the other money on those calls', async () => {
