@@ -7,6 +7,22 @@ export const IMPORT_LIMITS = {
   columns: 200,
 };
 
+/** A file lists lots, owners' balances at a date, or what the year's accounts leave each owner to pay or to be credited. */
+export const IMPORT_KINDS = /** @type {const} */ (['lots', 'balances', 'adjustment']);
+
+/** What an import of lots does only if staff say so. */
+export const OFFER_KINDS = /** @type {const} */ (['dropLot', 'dropKey', 'respell', 'revoke']);
+
+/** What can have been built on an import, which then stays. */
+export const UNDO_OBSTACLES = /** @type {const} */ ([
+  'laterImport',
+  'money',
+  'owners',
+  'records',
+  'edits',
+  'forgotten',
+]);
+
 /** What a spreadsheet's column can stand for. A description only helps to tell the type. */
 export const COLUMN_ROLES = /** @type {const} */ ([
   'number',
@@ -40,6 +56,17 @@ export const COLUMN_ROLES = /** @type {const} */ ([
 
 /** @type {ColumnRole[]} A `debit` is owed, a `credit` is not, and a `balance` says which by a sign or its `balanceSide`. */
 export const BALANCE_ROLES = ['balance', 'debit', 'credit'];
+
+/** @type {ColumnRole[]} What a column can stand for in a list of balances. */
+export const BALANCE_LIST_ROLES = [
+  'ownerCode',
+  'ownerTitle',
+  'ownerName',
+  'ownerFirstName',
+  ...BALANCE_ROLES,
+  'balanceSide',
+  'ignored',
+];
 
 /** @type {ColumnRole[]} The roles that only one column can have. */
 export const SINGLE_COLUMN_ROLES = [

@@ -1,7 +1,7 @@
 export const fr = {
   noLots: 'Le fichier ne contient aucun lot. Il faut une ligne d’en-têtes, puis une ligne par lot.',
   severalSheets:
-    'Plusieurs feuilles contiennent des lots ({{sheets}}). Choisissez-en une dans l’aperçu, ou ne gardez qu’elle.',
+    'Plusieurs feuilles contiennent une liste ({{sheets}}). Choisissez-en une dans l’aperçu, ou ne gardez qu’elle.',
   noNumberColumn:
     'Aucune colonne ne donne le numéro de lot parmi : {{headings}}. Désignez-la dans l’aperçu, ou intitulez-la « N° lot ».',
   noSharesColumn:
@@ -70,11 +70,58 @@ export const fr = {
   unnamedOwner:
     'Le lot {{number}} a déjà un propriétaire, et le fichier donne une autre adresse sans nom. Elle ne sera pas invitée : faites-le depuis le lot.',
   absentLots: 'Ces lots de l’immeuble ne figurent pas dans le fichier et sont conservés ({{total}}) : {{value}}',
+  perhapsAnotherBuilding:
+    'Le fichier donne un autre propriétaire à {{total}} lots de cet immeuble. Vérifiez que c’est le bon fichier, et le bon immeuble.',
+  codeLeftOut:
+    'Le code {{code}} est celui de « {{current}} », et le fichier le donne à « {{value}} ». Il est laissé de côté : corrigez le fichier ou la fiche.',
+  otherAccount:
+    'Le lot {{number}} appartient à un autre compte au nom de « {{current}} ». Il y reste et personne n’est invité : déplacez-le depuis la fiche du copropriétaire.',
+  keptApart:
+    '« {{value}} » a {{total}} comptes dans cet immeuble, qui restent distincts. Si c’est la même personne, fusionnez-les depuis sa fiche.',
+  newNamesake:
+    'L’immeuble a déjà un copropriétaire nommé « {{value}} », mais ni un code ni un lot ne prouve que c’est le même : un second compte sera créé.',
+  ownersOwnChoice:
+    '« {{value}} » a modifié son adresse ou son mode d’envoi depuis son profil. Son choix est conservé : mettez votre fichier à jour.',
+  balanceOfNobody:
+    'Le solde de « {{value}} » ne peut aller à aucun compte, car ses lots sont à un autre nom. Corrigez le fichier, ou n’importez pas les soldes.',
+  noBalances: 'Le fichier ne contient aucun montant. Il faut une ligne d’en-têtes, puis une ligne par copropriétaire.',
+  noOwnerColumn:
+    'Aucune colonne ne donne le code ou le nom du copropriétaire parmi : {{headings}}. Désignez-la dans l’aperçu, ou intitulez-la « Compte » ou « Nom ».',
+  noAmountColumn:
+    'Aucune colonne ne donne le montant parmi : {{headings}}. Désignez-la dans l’aperçu, ou intitulez-la « Solde ».',
+  noAmount: '« {{value}} » n’a pas de montant : son compte ne change pas. Écrivez 0 s’il est soldé.',
+  skippedNote: 'Cette ligne ne nomme aucun copropriétaire et a été laissée de côté : « {{value}} ».',
+  amountsDiffer: 'Le fichier annonce un total de {{stated}} €, mais les lignes lues jusque-là font {{sum}} €.',
+  ownerlessAmount: 'Ce montant n’a ni code ni nom. Écrivez à qui il est, ou supprimez la ligne.',
+  unknownOwner:
+    '« {{value}} » n’est pas un copropriétaire de cet immeuble. Écrivez son nom comme sur sa fiche, ou ajoutez-y son code.',
+  unknownButSettled:
+    '« {{value}} » n’est pas un copropriétaire de cet immeuble et n’a pas de solde : la ligne est laissée de côté.',
+  severalOwners:
+    '« {{value}} » désigne plusieurs comptes : {{owners}}. Écrivez l’un de ces codes dans une colonne « Compte », ou fusionnez-les.',
+  codeDisagrees:
+    'Le fichier indique « {{value}} », mais le portail connaît « {{current}} » sous le code {{code}}. Corrigez le fichier ou la fiche.',
+  namesakesInFile:
+    '« {{value}} » figure déjà à la ligne {{firstRow}}, sous un autre code. Ajoutez le bon code à la fiche de chacun.',
+  repeatedOwner:
+    '« {{value}} » a déjà un montant à la ligne {{firstRow}}. Indiquez s’ils s’additionnent, ou gardez une seule ligne.',
+  absentOwner:
+    '« {{value}} » a un solde dans le portail mais ne figure pas dans le fichier : son compte ne change pas.',
+  dateToCome: 'Le {{value}} est à venir. Choisissez le jour auquel les soldes ont été arrêtés.',
+  laterBalances:
+    'Des soldes au {{value}} ont déjà été importés, et un écart plus ancien les fausserait. Importez des soldes à cette date ou après, ou annulez cet import.',
+  differenceTooLarge: 'L’écart de « {{value}} » dépasse {{max}} €. Vérifiez son montant.',
+  labels: {
+    opening: 'Solde repris au {{date}}',
+    adjustment: 'Ajustement du solde au {{date}}',
+    yearsAdjustment: 'Régularisation des charges {{year}}',
+    undone: 'Import annulé',
+  },
 };
 
 export const en = {
   noLots: 'The file holds no lot. It needs a row of headings, then one row a lot.',
-  severalSheets: 'Several sheets hold lots ({{sheets}}). Choose one in the preview, or keep only that one.',
+  severalSheets: 'Several sheets hold a list ({{sheets}}). Choose one in the preview, or keep only that one.',
   noNumberColumn: 'No column gives the lot number among: {{headings}}. Point it out in the preview, or head it “Lot”.',
   noSharesColumn:
     'No column gives the general shares among: {{headings}}. Point it out in the preview, or head it “Shares”.',
@@ -139,4 +186,47 @@ export const en = {
   unnamedOwner:
     'Lot {{number}} already has an owner, and the file gives another address with no name. It will not be invited: do that from the lot.',
   absentLots: 'These lots of the building are not in the file and are kept ({{total}}): {{value}}',
+  perhapsAnotherBuilding:
+    'The file gives {{total}} of this building’s lots another owner. Check that it is the right file, and the right building.',
+  codeLeftOut:
+    'The code {{code}} belongs to “{{current}}”, and the file gives it to “{{value}}”. It is left out: correct the file or the owner’s record.',
+  otherAccount:
+    'Lot {{number}} belongs to another account in the name of “{{current}}”. It stays there and nobody is invited: move it from the owner’s page.',
+  keptApart:
+    '“{{value}}” has {{total}} accounts in this building, which stay apart. If they are one person, merge them from the owner’s page.',
+  newNamesake:
+    'The building already has an owner named “{{value}}”, but no code or lot shows that they are the same, so a second account will be made.',
+  ownersOwnChoice:
+    '“{{value}}” changed their address or their choice of post in their profile. Their choice is kept: update your file.',
+  balanceOfNobody:
+    'The balance of “{{value}}” has no account to go to, since their lots are in another name. Correct the file, or leave the balances out.',
+  noBalances: 'The file holds no amount. It needs a row of headings, then one row an owner.',
+  noOwnerColumn:
+    'No column gives the owner’s code or name among: {{headings}}. Point it out in the preview, or head it “Account” or “Name”.',
+  noAmountColumn: 'No column gives the amount among: {{headings}}. Point it out in the preview, or head it “Balance”.',
+  noAmount: '“{{value}}” has no amount, so their account stays as it is. Write 0 if it is settled.',
+  skippedNote: 'This row names no owner and was left out: “{{value}}”.',
+  amountsDiffer: 'The file states a total of €{{stated}}, but the rows read so far add up to €{{sum}}.',
+  ownerlessAmount: 'This amount has no code or name. Write whose it is, or remove the row.',
+  unknownOwner:
+    '“{{value}}” is not an owner in this building. Write their name as on their record, or add their code to it.',
+  unknownButSettled: '“{{value}}” is not an owner in this building and has no balance, so the row is left out.',
+  severalOwners:
+    '“{{value}}” stands for several accounts: {{owners}}. Write one of these codes in an “Account” column, or merge them.',
+  codeDisagrees:
+    'The file says “{{value}}”, but the portal knows “{{current}}” by the code {{code}}. Correct the file or the owner’s record.',
+  namesakesInFile:
+    '“{{value}}” is already on row {{firstRow}}, under another code. Add the right code to each one’s record.',
+  repeatedOwner: '“{{value}}” already has an amount on row {{firstRow}}. Say whether they add up, or keep one row.',
+  absentOwner: '“{{value}}” has a balance in the portal but is not in the file, so their account stays as it is.',
+  dateToCome: '{{value}} is still to come. Choose the day at which the balances were drawn up.',
+  laterBalances:
+    'Balances at {{value}} have already been imported, and an earlier difference would upset them. Import balances at that date or later, or undo that import.',
+  differenceTooLarge: 'The difference for “{{value}}” is more than €{{max}}. Check their amount.',
+  labels: {
+    opening: 'Opening balance at {{date}}',
+    adjustment: 'Balance adjusted at {{date}}',
+    yearsAdjustment: 'Adjustment of charges for {{year}}',
+    undone: 'Import undone',
+  },
 };

@@ -7,6 +7,7 @@
  *   & import('./contacts.js').Tables
  *   & import('./payeeChanges.js').Tables
  *   & import('./documents.js').Tables
+ *   & import('./imports.js').Tables
  *   & import('./incidents.js').Tables
  *   & import('./invitations.js').Tables
  *   & import('./meetings.js').Tables

@@ -35,7 +35,7 @@ export {
 } from './matching.js';
 export { insertOwnerAccounts, renameOwnerAccounts } from './owners/accountStore.js';
 export { addresseeOf, letterEmailsOf } from './owners/letters.js';
-export { accountsOfMember, accountVisibleTo, admitMembers, removeMember } from './owners/members.js';
+export { accountsOfMember, accountVisibleTo, admitMembers, giveLotsToMembers, removeMember } from './owners/members.js';
 export {
   isOfAccount,
   lockOwnerAccount,

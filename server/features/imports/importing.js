@@ -1,128 +1,147 @@
+import { createHash, randomUUID } from 'node:crypto';
+import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import {
-  findHeldLots,
-  fromHeldLots,
-  insertLots,
-  insertOwnerAccounts,
-  renameOwnerAccounts,
-  requireBuilding,
-  updateLots,
-} from '#server/features/buildings/index.js';
-import { findInvitedEmails, invitationData, inviteOwners } from '#server/features/users/index.js';
-import { ApiError, invalidFields } from '#server/http/errors.js';
+import { parisDateOf } from '#domain/dates.js';
+import { requireBuilding } from '#server/features/buildings/index.js';
+import { isAlreadyCreated } from '#server/http/createOnce.js';
+import { ApiError } from '#server/http/errors.js';
+import { assertAsSeen } from '#server/http/seen.js';
 import { describeFindings } from '#server/tables/describe.js';
-import { finding } from '#server/tables/findings.js';
-import { planImport } from './plan.js';
-import { readLots } from './reader/index.js';
+import { postComparison, totalsOf } from './balances/compare.js';
+import { planBalanceImport } from './balances/plan.js';
+import { planLotImport } from './lots/plan.js';
+import { readBalances, readLots } from './reader/index.js';
+import { findResult, recordImport } from './records.js';
+import { EMPTY_JOURNAL, journalSince, lockRows } from './undo/journal.js';
 
-/** @import { ImportOptions } from '#domain/schemas/imports.js' */
+/** @import { ImportPreview, ImportResult } from '#domain/schemas/imports.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
-/** @import { Reading } from './reader/reading.js' */
+/** @import { Finding } from '#server/tables/findings.js' */
+/** @import { Plan, Upload } from './plan.js' */
 
-/** @typedef {{ buildingId: string, content: Buffer, options: ImportOptions }} Upload */
-
-const FINDINGS_SHOWN = 1000;
+const ITEMS_SHOWN = 1000;
+const OFFERS_SHOWN = 100;
 const LOTS_SHOWN = 5;
 const UNKNOWN_TYPES_SHOWN = 20;
-const ABSENT_LOTS_NAMED = 10;
 
 /**
- * @param {Db} db
+ * Reads the file once, for a plan to be made from it at any later moment.
+ * @param {Portal} portal
  * @param {Upload} upload
- * @param {Reading} reading
  */
-async function planFor(db, { buildingId, options }, { entries }) {
-  const existing = await findHeldLots(db, buildingId);
-  const linked = await fromHeldLots(db)
-    .innerJoin('holdingOwners', 'holdingOwners.holdingId', 'holdings.id')
-    .innerJoin('users', 'users.id', 'holdingOwners.userId')
-    .select(['holdingOwners.holdingId', 'users.email'])
-    .where('lots.buildingId', '=', buildingId)
-    .execute();
-  const holdingIds = existing.map(({ holdingId }) => holdingId);
-  const knownEmails = [...linked, ...(await findInvitedEmails(db, holdingIds))];
-  const plan = planImport({ entries, existing, knownEmails, defaultType: options.defaultType });
-  const invitations = await invitationData.withoutErasedAddresses(db, plan.invitations);
-  const counts = {
-    created: plan.created.length,
-    updated: plan.updated.length,
-    unchanged: entries.length - plan.created.length - plan.updated.length,
-    invitations: invitations.length,
-  };
-  return { ...plan, invitations, counts };
+async function read(portal, upload) {
+  const { buildingId, content, options } = upload;
+  await requireBuilding(portal.db, buildingId);
+  const dated = { ...upload, today: parisDateOf(portal.now()) };
+  if (options.kind === 'balances' || options.kind === 'adjustment') {
+    const reading = await readBalances(content, options);
+    return { reading, planWith: (/** @type {Db} */ db) => planBalanceImport(db, dated, reading) };
+  }
+  // Balances that are left out raise no question.
+  const unasked = { positiveBalance: /** @type {const} */ ('owed'), balancesPerLot: true };
+  const reading = await readLots(content, options.postBalances === false ? { ...unasked, ...options } : options);
+  return { reading, planWith: (/** @type {Db} */ db) => planLotImport(db, dated, reading) };
 }
 
-/** @param {string[]} numbers */
-function absentLotsWarning(numbers) {
-  const value = numbers.slice(0, ABSENT_LOTS_NAMED).join(', ') + (numbers.length > ABSENT_LOTS_NAMED ? '…' : '');
-  return finding('absentLots', { value, params: { total: numbers.length } });
+/**
+ * Stands for all that a preview says will happen, whether or not it had room to list it.
+ * @param {Plan} plan
+ */
+function digestOf({ counts, totals, lots, owners, changes, offers, gains, balances }) {
+  const posted = balances?.isPosted && [balances.date, balances.labels, balances.lines];
+  const accepted = offers.map(({ items }) => items.filter(({ isAccepted }) => isAccepted));
+  const shown = JSON.stringify([counts, totals, lots, owners, changes, accepted.flat(), gains, posted]);
+  return createHash('sha256').update(shown).digest('base64url');
 }
+
+/**
+ * @template Item
+ * @param {Item[]} items
+ */
+const excerptOf = (items, length = ITEMS_SHOWN) => ({ count: items.length, items: items.slice(0, length) });
 
 /**
  * Says how a file was understood and what importing it would do. Nothing is stored, not even the file.
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {Upload} upload
+ * @returns {Promise<ImportPreview>}
  */
-export async function previewImport({ db }, { locale }, upload) {
-  await requireBuilding(db, upload.buildingId);
-  const reading = await readLots(upload.content, upload.options);
-  const { sheets, sheet, columns, totals, entries, problems } = reading;
-  const plan = await planFor(db, upload, reading);
-  const warnings = sortBy([...reading.warnings, ...plan.warnings], ({ row }) => row ?? 0);
-  if (problems.length === 0 && plan.absentNumbers.length > 0) warnings.unshift(absentLotsWarning(plan.absentNumbers));
+export async function previewImport(portal, { locale }, upload) {
+  const { reading, planWith } = await read(portal, upload);
+  const plan = await planWith(portal.db);
+  const { balances } = plan;
+  const [problems, warnings] = /** @type {const} */ (['problems', 'warnings']).map((kind) =>
+    sortBy([...plan[kind], ...reading[kind]], ({ row }) => row ?? 0),
+  );
   const unknownTypes = uniq(problems.flatMap(({ code, value }) => (code === 'unknownType' && value ? value : [])));
 
   return {
     ...plan.counts,
-    sheets,
-    sheet,
-    columns,
-    totals,
-    firstLots: entries.slice(0, LOTS_SHOWN).map(({ lot }) => lot),
+    plan: digestOf(plan),
+    questions: [...reading.questions, ...plan.questions],
+    sheets: reading.sheets,
+    sheet: reading.sheet,
+    columns: reading.columns,
+    totals: plan.totals,
+    firstLots: plan.lots.slice(0, LOTS_SHOWN),
+    owners: excerptOf(plan.owners),
+    changes: excerptOf(plan.changes),
+    offers: plan.offers.map(({ kind, items }) => ({ kind, ...excerptOf(items, OFFERS_SHOWN) })),
+    gains: excerptOf(plan.gains),
+    balances: balances && { ...balances, ...totalsOf(balances), lines: excerptOf(balances.lines) },
     untypedCount: plan.untypedCount,
     unknownTypes: unknownTypes.slice(0, UNKNOWN_TYPES_SHOWN),
     problemCount: problems.length,
-    problems: describeFindings(problems.slice(0, FINDINGS_SHOWN), locale, 'imports'),
+    problems: describeFindings(problems.slice(0, ITEMS_SHOWN), locale, 'imports'),
     warningCount: warnings.length,
-    warnings: describeFindings(warnings.slice(0, FINDINGS_SHOWN), locale, 'imports'),
+    warnings: describeFindings(warnings.slice(0, ITEMS_SHOWN), locale, 'imports'),
   };
 }
 
-/** @param {{ ownerAccountId: string, ownerName: string }} lot */
-const accountOf = ({ ownerAccountId, ownerName }) => ({ id: ownerAccountId, name: ownerName });
+/** @param {Finding[]} problems */
+function assertNone(problems) {
+  if (problems.length === 0) return;
+  const [{ row, message }] = describeFindings(problems.slice(0, 1), 'en', 'imports');
+  const cause = row === null ? message : `Row ${row}: ${message}`;
+  throw new ApiError(400, 'import_has_problems', `Nothing was imported. ${cause} The preview lists every problem.`);
+}
 
 /**
  * Imports all of a file or none of it.
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {Upload} upload
+ * @returns {Promise<ImportResult>}
  */
 export async function commitImport(portal, user, upload) {
-  const { buildingId, content, options } = upload;
-  await requireBuilding(portal.db, buildingId);
-  const reading = await readLots(content, options);
-  if (reading.problems.length > 0) {
-    const [{ row, message }] = describeFindings(reading.problems.slice(0, 1), 'en', 'imports');
-    const cause = row === null ? message : `Row ${row}: ${message}`;
-    throw new ApiError(400, 'import_has_problems', `Nothing was imported. ${cause} The preview lists every problem.`);
-  }
+  const { buildingId, fileDigest, options } = upload;
+  const { id = randomUUID(), seen, invite } = options;
+  const { reading, planWith } = await read(portal, upload);
+  assertNone(reading.problems);
 
   return portal.db.transaction().execute(async (trx) => {
+    const content = { buildingId, fileDigest, options: omit(options, 'seen') };
+    const saved = () => findResult(trx, id);
+    if (await isAlreadyCreated(trx, { table: 'imports', id, userId: user.id, content, read: saved })) return saved();
     await requireBuilding(trx, buildingId, { lock: true });
-    const { created, updated, invitations, counts } = await planFor(trx, upload, reading);
-    const lots = created.map(({ type, ...lot }) => {
-      if (!type) throw invalidFields({ defaultType: 'required' });
-      return { ...lot, type };
-    });
-    await insertOwnerAccounts(trx, buildingId, lots.map(accountOf));
-    await renameOwnerAccounts(trx, updated.map(accountOf));
-    await insertLots(trx, { buildingId, createdBy: user.id, lots });
-    await updateLots(trx, updated);
-    const invited = options.invite ? await inviteOwners(trx, portal, { createdBy: user.id, invitations }) : 0;
-    return { ...counts, invitations: invited };
+
+    const before = 'entries' in reading ? await lockRows(trx, buildingId) : null;
+    const plan = await planWith(trx);
+    assertAsSeen({ plan: digestOf(plan) }, seen, { code: 'import_changed' });
+    assertNone(plan.problems);
+    await plan.writeLots?.(trx, portal, user.id);
+    const journal = before ? await journalSince(trx, buildingId, before) : EMPTY_JOURNAL;
+    const { balances } = plan;
+    const by = { buildingId, staffId: user.id };
+    const entryIds = balances?.isPosted ? await postComparison(trx, portal, by, balances) : [];
+    const counts = { ...plan.counts, invitations: invite ? plan.counts.invitations : 0 };
+    if (Object.keys(journal.tables).length + entryIds.length === 0) return { id: null, ...counts };
+    const date = balances && entryIds.length > 0 ? balances.date : null;
+    await recordImport(trx, portal, upload, { id, counts, date, entryIds, journal });
+    return saved();
   });
 }

@@ -1,10 +1,13 @@
+import { createHash } from 'node:crypto';
 import { Value } from 'typebox/value';
 import { IMPORT_LIMITS } from '#domain/imports.js';
-import { IdParams } from '#domain/schemas/common.js';
-import { ImportOptions, ImportPreview, ImportResult } from '#domain/schemas/imports.js';
+import { IdParams, NoContent } from '#domain/schemas/common.js';
+import { ImportOptions, ImportPreview, ImportRecords, ImportResult } from '#domain/schemas/imports.js';
 import { invalidFields } from '#server/http/errors.js';
 import { readUpload } from '#server/http/files.js';
 import { commitImport, previewImport } from './importing.js';
+import { listImports } from './records.js';
+import { undoImport } from './undo/undo.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 
@@ -26,8 +29,9 @@ function parseOptions(json) {
  * @param {string} buildingId
  */
 async function uploadOf(request, buildingId) {
-  const { content, fields } = await readUpload(request, { maxBytes: IMPORT_LIMITS.fileBytes });
-  return { buildingId, content, options: parseOptions(fields.options ?? '{}') };
+  const { fileName, content, fields } = await readUpload(request, { maxBytes: IMPORT_LIMITS.fileBytes });
+  const fileDigest = createHash('sha256').update(content).digest('base64url');
+  return { buildingId, fileName, fileDigest, content, options: parseOptions(fields.options ?? '{}') };
 }
 
 /** @type {import('#server/features/index.js').Routes} */
@@ -37,7 +41,7 @@ export function routes(app, portal) {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'See how a spreadsheet of lots would be imported',
+        summary: 'See how a spreadsheet of lots or balances would be imported',
         description,
         consumes: ['multipart/form-data'],
         params: IdParams,
@@ -52,7 +56,7 @@ export function routes(app, portal) {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Import a spreadsheet of lots, all or nothing',
+        summary: 'Import a spreadsheet of lots or balances, all or nothing',
         description,
         consumes: ['multipart/form-data'],
         params: IdParams,
@@ -60,5 +64,31 @@ export function routes(app, portal) {
       },
     },
     async (request) => commitImport(portal, request.user, await uploadOf(request, request.params.id)),
+  );
+
+  app.get(
+    '/buildings/:id/imports',
+    {
+      config: { access: 'staff' },
+      schema: { summary: "List a building's latest imports", params: IdParams, response: { 200: ImportRecords } },
+    },
+    async (request) => ({ items: await listImports(portal.db, request.params.id) }),
+  );
+
+  app.post(
+    '/imports/:id/undo',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Undo an import',
+        description: '409 `import_built_on` once something has been built on it, with the `obstacle` in `current`.',
+        params: IdParams,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await undoImport(portal, request.user, request.params.id);
+      return reply.code(204).send(null);
+    },
   );
 }

@@ -1,5 +1,6 @@
 import { lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
 import { documentData } from '#server/features/documents/index.js';
+import { importData } from '#server/features/imports/index.js';
 import { incidentData } from '#server/features/incidents/index.js';
 import { paymentData } from '#server/features/money/index.js';
 import { notificationData } from '#server/features/notifications/index.js';
@@ -14,7 +15,16 @@ import { findHoldingsEverOwned, IS_SHARED, selectBuildingsOf } from './holdings.
 /** @import { Portal } from '#server/portal.js' */
 
 /** The account comes last, because the others find their rows through it. */
-const ERASED_IN_ORDER = [incidentData, documentData, tenantData, paymentData, ownerData, invitationData, userData];
+const ERASED_IN_ORDER = [
+  incidentData,
+  documentData,
+  tenantData,
+  paymentData,
+  ownerData,
+  importData,
+  invitationData,
+  userData,
+];
 
 /**
  * Erases an account that asked for it, all or nothing. Files and the chat server follow through

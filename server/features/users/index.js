@@ -19,9 +19,10 @@ export {
 export { findUsersByEmail, inviteOwners } from './invitations/invite.js';
 export * as invitationData from './invitations/personalData.js';
 export { forgetInvitationsTo, revokeInvitationsOf } from './invitations/revoke.js';
-export { findInvitedEmails } from './invitations/summary.js';
+export { findInvitations } from './invitations/summary.js';
 export * as userData from './personalData.js';
 export { portalFactsOf } from './portalFacts.js';
+export { revokeAccess } from './revokeAccess.js';
 export { userJson } from './users.js';
 
 /** @type {import('#server/features/index.js').Feature} */

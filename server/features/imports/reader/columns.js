@@ -6,7 +6,7 @@ import { foldText } from '#domain/words.js';
 import { isBlank, startsWithDigit, textOf } from '#server/tables/cells.js';
 import { finding } from '#server/tables/findings.js';
 import { isGarbled } from '#server/tables/garbled.js';
-import { keyNameOf, meaningOf } from './headings.js';
+import { keyNameOf } from './headings.js';
 import { readLotType } from './lotTypes.js';
 import { capacityNamedBy } from './owners/details.js';
 import { courtesiesOf } from './owners/people.js';
@@ -16,6 +16,7 @@ import { RANK } from './vocabulary.js';
  * @import { ColumnRole } from '#domain/imports.js'
  * @import { Cell } from '#server/tables/cells.js'
  * @import { Finding } from '#server/tables/findings.js'
+ * @import { Meaning } from './vocabulary.js'
  */
 
 /**
@@ -52,11 +53,11 @@ const namesKeys = (/** @type {string} */ heading) =>
  * account numbers a name.
  * @param {string} heading
  * @param {Cell[]} values
- * @returns {{ role: ColumnRole, rank: number }}
+ * @param {Meaning | null} meaning
+ * @returns {Meaning}
  */
-function guessRole(heading, values) {
+function guessRole(heading, values, meaning) {
   const ignored = /** @type {const} */ ({ role: 'ignored', rank: 0 });
-  const meaning = meaningOf(heading);
   const opening = values.slice(0, VALUES_SAMPLED).map((value) => textOf(value).slice(0, SAMPLE_LENGTH));
   if (!meaning) {
     if (mostly(opening, (text) => text.includes('@'))) return { role: 'email', rank: 0 };
@@ -151,17 +152,18 @@ function settleRivals(columns) {
 /**
  * @param {string[]} headings
  * @param {Cell[][]} rows The rows under the header.
+ * @param {(heading: string) => Meaning | null} meaningOf
  * @param {ColumnRole[]} [chosenRoles] Staff's corrections, one role a column.
  * @returns {Column[]}
  */
-export function understandColumns(headings, rows, chosenRoles) {
+export function understandColumns(headings, rows, meaningOf, chosenRoles) {
   const width = rows.reduce((widest, row) => Math.max(widest, row.length), headings.length);
   const columns = Array.from({ length: Math.min(width, IMPORT_LIMITS.columns) }, (_, index) => {
     const heading = headings[index] ?? '';
     const values = rows.map((row) => row[index] ?? '').filter((cell) => !isBlank(cell) && cell !== heading);
     const { role, rank } = chosenRoles
       ? { role: chosenRoles[index] ?? 'ignored', rank: 0 }
-      : guessRole(heading, values);
+      : guessRole(heading, values, meaningOf(heading));
     return { index, heading: heading || columnLetter(index), role, rank, values, keyName: null };
   });
   if (!chosenRoles) settleRivals(columns);
@@ -171,9 +173,10 @@ export function understandColumns(headings, rows, chosenRoles) {
 /**
  * What stops these columns from being read at all.
  * @param {Column[]} columns
+ * @param {ColumnRole[]} [requiredRoles]
  * @returns {Finding[]}
  */
-export function checkColumns(columns) {
+export function checkColumns(columns, requiredRoles = REQUIRED_ROLES) {
   const garbled = columns.find(({ heading }) => isGarbled(heading));
   if (garbled) return [finding('garbled', { column: garbled.heading, value: garbled.heading })];
 
@@ -182,7 +185,7 @@ export function checkColumns(columns) {
   for (const role of SINGLE_COLUMN_ROLES) {
     const claimants = columns.filter((column) => column.role === role);
     if (claimants.length > 1) problems.push(finding('rivalColumns', { params: { headings: list(claimants) } }));
-    if (claimants.length === 0 && REQUIRED_ROLES.includes(role)) {
+    if (claimants.length === 0 && requiredRoles.includes(role)) {
       const code = role === 'number' ? 'noNumberColumn' : 'noSharesColumn';
       problems.push(finding(code, { params: { headings: list(columns.slice(0, 20)) } }));
     }

@@ -15,7 +15,7 @@ const rolesOf = (headings) => headings.map((heading) => meaningOf(heading)?.role
  * @param {Cell[]} nextRow
  * @returns {string[] | null}
  */
-function joinWithSubheadings(upper, nextRow) {
+export function joinWithSubheadings(upper, nextRow) {
   // A unit or a dash under a heading adds nothing to it.
   const lower = headingsOf(nextRow).map((heading) => (/\p{L}{3}/u.test(heading) ? heading : ''));
   const roles = rolesOf(upper);

@@ -39,27 +39,41 @@
  */
 
 /**
- * @typedef {object} Reading
+ * What any imported file gives.
+ * @typedef {object} TableReading
  * @property {string[]} sheets
  * @property {number} sheet
  * @property {{ heading: string, role: ColumnRole, keyName: string | null, samples: string[] }[]} columns
- * @property {{ row: number, lot: ImportedLot }[]} entries
- * @property {{ key: string | null, total: number, base: number | null }[]} totals The general key is null.
- * @property {ImportedOwner[]} owners
+ * @property {string | null} balanceDate The day that the file gives its balances, as in "Solde au 31/12/2026".
  * @property {Question[]} questions The corrections that this file calls for, answered or not.
  * @property {Finding[]} problems
  * @property {Finding[]} warnings
  */
 
-/** @returns {Reading} */
-export const emptyReading = () => ({
+/**
+ * @typedef {object} ListOfLots
+ * @property {{ row: number, lot: ImportedLot }[]} entries
+ * @property {{ key: string | null, total: number, base: number | null }[]} totals The general key is null.
+ * @property {ImportedOwner[]} owners
+ */
+
+/** @typedef {TableReading & ListOfLots} Reading */
+/** @typedef {{ row: number, code: string | null, name: string | null, cents: number }} BalanceRow Owed is positive. */
+/** @typedef {TableReading & { rows: BalanceRow[] }} BalanceReading */
+
+/** @returns {TableReading} */
+const emptyTable = () => ({
   sheets: [],
   sheet: 0,
   columns: [],
-  entries: [],
-  totals: [],
-  owners: [],
+  balanceDate: null,
   questions: [],
   problems: [],
   warnings: [],
 });
+
+/** @returns {Reading} */
+export const emptyReading = () => ({ ...emptyTable(), entries: [], totals: [], owners: [] });
+
+/** @returns {BalanceReading} */
+export const emptyBalanceReading = () => ({ ...emptyTable(), rows: [] });

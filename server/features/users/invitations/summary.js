@@ -1,14 +1,15 @@
 import { anyOf } from '#server/db/anyOf.js';
 
 /**
- * Everyone who was ever invited to these holdings, even if that was revoked since.
+ * Every invitation to these holdings, revoked ones included.
  * @param {import('#server/db/database.js').Db} db
  * @param {string[]} holdingIds
  */
-export const findInvitedEmails = (db, holdingIds) =>
+export const findInvitations = (db, holdingIds) =>
   db
     .selectFrom('invitationHoldings')
     .innerJoin('invitations', 'invitations.id', 'invitationHoldings.invitationId')
-    .select(['holdingId', 'email'])
+    .select(['holdingId', 'email', 'status', 'acceptedBy'])
     .where('holdingId', '=', anyOf(holdingIds))
+    .orderBy('email')
     .execute();

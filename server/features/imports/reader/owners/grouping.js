@@ -25,7 +25,8 @@ const STREET_WORDS = {
   pl: 'place',
   st: 'saint',
 };
-const codeKey = (/** @type {string} */ code) =>
+/** What makes two spellings one code: spreadsheets drop leading zeros. */
+export const codeKey = (/** @type {string} */ code) =>
   wordsOf(code)
     .join('')
     .replace(/^0+(?=.)/, '');

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { COLUMN_ROLES, SINGLE_COLUMN_ROLES } from '#domain/imports';
+import { SINGLE_COLUMN_ROLES } from '#domain/imports';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
@@ -13,10 +13,11 @@ import { Sheet } from '#src/components/sheets/Sheet';
  * How each column was understood. A tap corrects it.
  * @param {object} props
  * @param {import('#domain/schemas/imports').ImportPreview['columns']} props.columns
+ * @param {readonly ColumnRole[]} props.choices
  * @param {boolean} props.disabled Holds back the choice, not the rows: a disabled row could not take the focus back.
  * @param {(roles: ColumnRole[]) => void} props.onChange
  */
-export function ColumnRoles({ columns, disabled, onChange }) {
+export function ColumnRoles({ columns, choices, disabled, onChange }) {
   const { t } = useTranslation();
   const [editedIndex, setEditedIndex] = useState(-1);
   const edited = columns[editedIndex];
@@ -49,7 +50,7 @@ export function ColumnRoles({ columns, disabled, onChange }) {
           <Choice
             label={t('imports.columnRole')}
             hint={edited.samples.length > 0 ? t('imports.samples', { samples: edited.samples.join(' · ') }) : undefined}
-            options={COLUMN_ROLES.map((value) => ({ value, label: t(`imports.roles.${value}`) }))}
+            options={choices.map((value) => ({ value, label: t(`imports.roles.${value}`) }))}
             value={edited.role}
             disabled={disabled}
             isFinal

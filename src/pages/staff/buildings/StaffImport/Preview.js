@@ -1,68 +1,37 @@
 import { useTranslation } from 'react-i18next';
+import { BALANCE_LIST_ROLES, COLUMN_ROLES } from '#domain/imports';
 import { Banner } from '#src/components/basics/Banner';
 import { Columns } from '#src/components/basics/Columns';
 import { FactBand } from '#src/components/basics/FactBand';
-import { SmallPlate } from '#src/components/basics/Plate';
-import { Row } from '#src/components/basics/Row';
-import { Section } from '#src/components/basics/Section';
-import { ownerOf } from '#src/components/buildings/LotRow';
 import { Select } from '#src/components/inputs/Select';
-import { formatFloor, formatNumber } from '#src/utils/format';
+import { formatMoney, formatNumber } from '#src/utils/format';
+import { BalanceLines, BalanceTerms } from './Balances';
 import { ColumnRoles } from './ColumnRoles';
 import { Confirmation } from './Confirmation';
 import { Findings } from './Findings';
+import { Changes, FirstLots, Gains, Owners, Totals } from './LotPlan';
+import { Offers } from './Offers';
+import { Questions } from './Questions';
 import { TypeQuestions } from './TypeQuestions';
 
-/** @import { ImportOptions, ImportPreview } from '#domain/schemas/imports' */
+const COUNTS = /** @type {const} */ (['created', 'updated', 'unchanged', 'dropped', 'ownersCreated', 'ownersUpdated']);
+const SUMS = /** @type {const} */ (['callCents', 'creditCents']);
 
-/** @param {{ lots: ImportPreview['firstLots'] }} props */
-function FirstLots({ lots }) {
+/** @param {import('./useImport').DraftProps & { buildingId: string, onDone: () => void }} props */
+export function Preview({ buildingId, onDone, ...props }) {
   const { t } = useTranslation();
-  return (
-    <Section title={t('imports.firstLots')}>
-      {lots.map((lot) => {
-        const details = [
-          lot.type && t(`lots.types.${lot.type}`),
-          lot.floor !== null && formatFloor(lot.floor),
-          lot.surfaceM2 && t('staff.lot.squareMetres', { surface: lot.surfaceM2 }),
-          t('staff.lot.shareCount', { count: lot.shares }),
-          ...lot.emails,
-        ];
-        return (
-          <Row
-            key={lot.number}
-            leading={<SmallPlate text={lot.number} />}
-            title={ownerOf(lot)}
-            detail={details.filter(Boolean).join(' · ')}
-          />
-        );
-      })}
-    </Section>
-  );
-}
-
-/**
- * @param {object} props
- * @param {string} props.buildingId
- * @param {import('./useImport').Draft} props.draft
- * @param {boolean} props.isBusy A correction is being previewed.
- * @param {(changes: ImportOptions) => void} props.onCorrect
- * @param {() => void} props.onDone
- */
-export function Preview({ buildingId, draft, isBusy, onCorrect, onDone }) {
-  const { t } = useTranslation();
+  const { draft, disabled, onCorrect } = props;
   const { preview, options } = draft;
-  const { sheets, problemCount, warningCount } = preview;
-  const facts = [
-    ...['created', 'updated', 'unchanged'].flatMap((label) => {
-      const count = preview[/** @type {'created' | 'updated' | 'unchanged'} */ (label)];
-      return count > 0 ? { label: t(`imports.${label}`), value: formatNumber(count) } : [];
-    }),
-    ...preview.totals.map(({ key, total }) => ({
-      label: key === null ? t('staff.lot.generalShares') : t('staff.lot.keyShares', { name: key }),
-      value: formatNumber(total),
-    })),
+  const { sheets, balances, problemCount, warningCount } = preview;
+  const isSound = problemCount === 0;
+  const isOfLots = options.kind === 'lots';
+  const figures = [
+    ...COUNTS.map((name) => ({ name, figure: preview[name], format: formatNumber })),
+    ...SUMS.map((name) => ({ name, figure: balances?.isPosted ? balances[name] : 0, format: formatMoney })),
   ];
+  const facts = figures.flatMap(({ name, figure, format }) =>
+    figure > 0 ? { label: t(`imports.${name}`), value: format(figure) } : [],
+  );
   const hasChosenSheet = options.sheet !== undefined || !preview.problems.some(({ code }) => code === 'severalSheets');
 
   return (
@@ -72,35 +41,44 @@ export function Preview({ buildingId, draft, isBusy, onCorrect, onDone }) {
           label={t('imports.sheet')}
           options={sheets.map((label, index) => ({ value: String(index), label }))}
           value={hasChosenSheet ? String(preview.sheet) : null}
-          disabled={isBusy}
+          disabled={disabled}
           onChange={(index) => onCorrect({ sheet: Number(index), roles: undefined })}
         />
       )}
-      {problemCount > 0 && (
+      {!isSound && (
         <Banner
           tone="danger"
           title={t('imports.problems', { count: problemCount })}
           message={t('imports.problemsMessage')}
         />
       )}
-      {problemCount === 0 && <FactBand facts={facts} />}
+      {isSound && facts.length > 0 && <FactBand facts={facts} />}
       <Columns>
         <>
-          {problemCount > 0 && (
-            <Findings title={t('imports.toMend')} findings={preview.problems} total={problemCount} />
-          )}
-          {warningCount > 0 && (
-            <Findings title={t('imports.toCheck')} findings={preview.warnings} total={warningCount} />
-          )}
-          <TypeQuestions draft={draft} disabled={isBusy} onCorrect={onCorrect} />
-          {problemCount === 0 && (
-            <Confirmation buildingId={buildingId} draft={draft} disabled={isBusy} onDone={onDone} />
-          )}
-          {preview.firstLots.length > 0 && <FirstLots lots={preview.firstLots} />}
+          <Findings title={t('imports.toMend')} findings={preview.problems} total={problemCount} />
+          <Findings title={t('imports.toCheck')} findings={preview.warnings} total={warningCount} />
+          <Questions {...props} />
+          <TypeQuestions {...props} />
+          <Offers {...props} />
+          {isSound && isOfLots && <Totals totals={preview.totals} />}
+          {isSound && <Changes changes={preview.changes} />}
+          <BalanceTerms {...props} />
+          <BalanceLines draft={draft} />
+          {isSound && <Gains gains={preview.gains} />}
+          {isSound && <Confirmation {...props} buildingId={buildingId} onDone={onDone} />}
         </>
-        {preview.columns.length > 0 && (
-          <ColumnRoles columns={preview.columns} disabled={isBusy} onChange={(roles) => onCorrect({ roles })} />
-        )}
+        <>
+          <Owners owners={preview.owners} />
+          <FirstLots lots={preview.firstLots} />
+          {preview.columns.length > 0 && (
+            <ColumnRoles
+              columns={preview.columns}
+              choices={isOfLots ? COLUMN_ROLES : BALANCE_LIST_ROLES}
+              disabled={disabled}
+              onChange={(roles) => onCorrect({ roles })}
+            />
+          )}
+        </>
       </Columns>
     </>
   );

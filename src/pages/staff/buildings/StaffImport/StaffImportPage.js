@@ -1,11 +1,14 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IMPORT_KINDS } from '#domain/imports';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Note } from '#src/components/basics/Note';
 import { Section } from '#src/components/basics/Section';
 import { Text } from '#src/components/basics/Text';
+import { Choice } from '#src/components/inputs/Choice';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { QueryState } from '#src/components/page/QueryState';
@@ -13,6 +16,7 @@ import { Screen } from '#src/components/page/Screen';
 import { useGetBuildingQuery } from '#src/redux/buildings/buildings';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useExits } from '#src/utils/navigation';
+import { History } from './History';
 import { Preview } from './Preview';
 import { useImport } from './useImport';
 
@@ -23,14 +27,27 @@ export default function StaffImportPage({ route }) {
   const { buildingId } = route.params;
   const query = useGetBuildingQuery(buildingId);
   const isOnline = useIsOnline();
-  const { draft, error, isLoading, chooseFile, correct } = useImport(buildingId);
+  const [kind, setKind] = useState(
+    IMPORT_KINDS.find((known) => 'kind' in route.params && known === route.params.kind) ?? 'lots',
+  );
+  const { draft, error, isLoading, chooseFile, correct, discard } = useImport(buildingId, kind);
 
   return (
-    <Screen title={t('staff.building.import')} subtitle={query.currentData?.name} isFullWidth>
+    <Screen title={t(`imports.kinds.${kind}.title`)} subtitle={query.currentData?.name} isFullWidth>
       <QueryState query={query}>
         {() => (
           <>
             <OfflineNotice />
+            <Choice
+              label={t('imports.kind')}
+              options={IMPORT_KINDS.map((value) => ({ value, label: t(`imports.kinds.${value}.name`) }))}
+              value={kind}
+              disabled={isLoading}
+              onChange={(chosen) => {
+                if (chosen !== kind) discard();
+                setKind(chosen);
+              }}
+            />
             <ErrorBanner error={error} />
             {draft ? (
               <>
@@ -52,13 +69,17 @@ export default function StaffImportPage({ route }) {
                 <Preview
                   buildingId={buildingId}
                   draft={draft}
-                  isBusy={isLoading}
+                  disabled={isLoading}
                   onCorrect={correct}
                   onDone={() => popTo('StaffBuilding', { buildingId })}
                 />
               </>
             ) : (
-              <EmptyState icon={FileSpreadsheet} title={t('imports.startTitle')} message={t('imports.startMessage')}>
+              <EmptyState
+                icon={FileSpreadsheet}
+                title={t('imports.startTitle')}
+                message={t(`imports.kinds.${kind}.start`)}
+              >
                 <Button
                   icon={FileUp}
                   label={t('form.chooseFile')}
@@ -71,6 +92,7 @@ export default function StaffImportPage({ route }) {
                 </Text>
               </EmptyState>
             )}
+            {!draft && <History buildingId={buildingId} />}
           </>
         )}
       </QueryState>

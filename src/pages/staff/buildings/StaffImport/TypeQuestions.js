@@ -4,10 +4,7 @@ import { Choice } from '#src/components/inputs/Choice';
 
 /**
  * Asks for the types that the file leaves out, or names in words that the reader does not know.
- * @param {object} props
- * @param {import('./useImport').Draft} props.draft
- * @param {boolean} props.disabled
- * @param {(changes: import('#domain/schemas/imports').ImportOptions) => void} props.onCorrect
+ * @param {import('./useImport').DraftProps} props
  */
 export function TypeQuestions({ draft: { preview, options }, disabled, onCorrect }) {
   const { t } = useTranslation();

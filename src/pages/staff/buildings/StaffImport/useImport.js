@@ -7,13 +7,15 @@ import { pickFile } from '#src/utils/device/filePicker';
 /** @import { PickedFile } from '#src/utils/device/filePicker' */
 
 /** @typedef {{ file: PickedFile, options: ImportOptions, preview: ImportPreview }} Draft */
+/** @typedef {{ draft: Draft, disabled: boolean, onCorrect: (changes: ImportOptions) => void }} DraftProps */
 
 /**
  * A file, staff's corrections and the preview that they gave. The three change together, so what gets imported is
  * always what is on screen.
  * @param {string} buildingId
+ * @param {ImportOptions['kind']} kind
  */
-export function useImport(buildingId) {
+export function useImport(buildingId, kind) {
   const [requestPreview, { isLoading }] = usePreviewImportMutation();
   const [draft, setDraft] = useState(/** @type {Draft | null} */ (null));
   const [error, setError] = useState(/** @type {unknown} */ (null));
@@ -38,9 +40,10 @@ export function useImport(buildingId) {
     if (!file) return;
     setDraft(null);
     if ((file.size ?? 0) > IMPORT_LIMITS.fileBytes) setError({ code: 'import_too_large' });
-    else await show(file, {});
+    else await show(file, { kind });
   }
 
   const correct = (/** @type {ImportOptions} */ changes) => draft && show(draft.file, { ...draft.options, ...changes });
-  return { draft, error, isLoading, chooseFile, correct };
+  const discard = () => setDraft(null);
+  return { draft, error, isLoading, chooseFile, correct, discard };
 }

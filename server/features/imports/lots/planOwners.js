@@ -1,0 +1,203 @@
+import { randomUUID } from 'node:crypto';
+import isEqual from 'lodash/isEqual.js';
+import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
+import { ownerNameKey } from '#domain/owners.js';
+import { addressLinesOf, tidyAddress } from '#domain/postalAddress.js';
+import { foldText } from '#domain/words.js';
+import { codeKey } from '#server/features/imports/reader/owners/grouping.js';
+import { finding } from '#server/tables/findings.js';
+
+/** @import { ImportChange } from '#domain/schemas/imports.js' */
+/** @import { OwnerPerson, PostalAddress } from '#domain/schemas/owners.js' */
+/** @import { Account, OwnerRecord } from '#server/features/imports/accounts.js' */
+/** @import { Person } from '#server/features/imports/reader/reading.js' */
+/** @import { Finding } from '#server/tables/findings.js' */
+/** @import { Building } from './building.js' */
+/** @import { Match } from './matchOwners.js' */
+
+const FIELDS = /** @type {const} */ (['name', 'code', 'address', 'email', 'phone', 'delivery', 'people']);
+
+/** @returns {OwnerRecord} */
+export const blankRecord = () => ({
+  id: randomUUID(),
+  name: '',
+  code: null,
+  address: null,
+  email: null,
+  phone: null,
+  delivery: 'email',
+  people: [],
+});
+
+/** @param {PostalAddress | null} address */
+export const addressOnOneLine = (address) => address && addressLinesOf(address).join(', ');
+
+/**
+ * Part of an address completes the same one, and never replaces a whole one.
+ * @param {PostalAddress | null} known
+ * @param {PostalAddress | null} given
+ * @returns {PostalAddress | null}
+ */
+function mergeAddress(known, given) {
+  if (!given || (given.lines.length === 0 && known?.lines.length)) return known;
+  const isElsewhere = (/** @type {'postcode' | 'city'} */ part) =>
+    given[part] && known?.[part] && foldText(given[part]) !== foldText(known[part]);
+  const kept = isElsewhere('postcode') || (!given.postcode && isElsewhere('city')) ? null : known;
+  return tidyAddress({
+    lines: given.lines,
+    postcode: given.postcode ?? kept?.postcode ?? null,
+    city: given.city ?? kept?.city ?? null,
+    country: (given.country ?? kept?.country)?.replace(/^(?:fra?|f)$/i, 'France') ?? null,
+  });
+}
+
+/**
+ * Staff may have entered people whom the file names together, as "M. et Mme Témoin": a file adds people only to a list
+ * of which it knows everyone.
+ * @param {OwnerPerson[]} known
+ * @param {Person[]} given
+ * @param {boolean} isRespelled
+ * @returns {OwnerPerson[]}
+ */
+function mergePeople(known, given, isRespelled) {
+  const isSame = (/** @type {Person} */ one, /** @type {Person} */ other) =>
+    ownerNameKey(one.name) === ownerNameKey(other.name);
+  const newcomers = given.filter((person) => !known.some((other) => isSame(person, other)));
+  const absent = known.filter((person) => !given.some((other) => isSame(person, other)));
+  const updated = known.map((person) => {
+    const corrected = isRespelled && absent.length === newcomers.length ? newcomers[absent.indexOf(person)] : undefined;
+    const listed = given.find((other) => isSame(person, other)) ?? corrected;
+    return {
+      name: (isRespelled && listed?.name) || person.name,
+      capacity: listed?.capacity ?? person.capacity,
+      email: listed?.email ?? person.email,
+      phone: listed?.phone ?? person.phone,
+    };
+  });
+  const usual = given.length > 1 ? 'joint' : 'owner';
+  const added = absent.length > 0 ? [] : newcomers.map((person) => ({ ...person, capacity: person.capacity ?? usual }));
+  return [...updated, ...added];
+}
+
+/**
+ * @param {OwnerRecord} known
+ * @param {Match} match
+ * @param {boolean} isFirst Only one account can have the code.
+ * @returns {OwnerRecord}
+ */
+function mergeRecord(known, { owner, code, respelled }, isFirst) {
+  const isRespelled = respelled.has(known.id);
+  const name = (isRespelled && owner.name) || known.name || (owner.name ?? '');
+  const isNewCode = isFirst && code && codeKey(code) !== codeKey(known.code ?? '');
+  const arePeopleTheirs = isFirst || ownerNameKey(name) === ownerNameKey(owner.name ?? '');
+  return {
+    id: known.id,
+    name,
+    code: isNewCode ? code : known.code,
+    address: mergeAddress(known.address, owner.address),
+    email: owner.email ?? known.email,
+    phone: owner.phone ?? known.phone,
+    delivery: owner.delivery ?? known.delivery,
+    people: arePeopleTheirs ? mergePeople(known.people, owner.people, isRespelled) : known.people,
+  };
+}
+
+/**
+ * @param {OwnerRecord} record
+ * @param {(typeof FIELDS)[number]} field
+ */
+function inWords(record, field) {
+  if (field === 'address') return addressOnOneLine(record.address);
+  if (field !== 'people') return record[field] || null;
+  return (
+    record.people.map(({ name, email, phone }) => [name, email, phone].filter(Boolean).join(', ')).join(' / ') || null
+  );
+}
+
+/**
+ * @param {OwnerRecord} before
+ * @param {OwnerRecord} after
+ * @returns {ImportChange[]}
+ */
+function changesOf(before, after) {
+  const about = { lotNumber: null, key: null, ownerName: before.name || after.name };
+  const capacities = before.people.flatMap(({ name, capacity }, index) => {
+    const now = after.people[index].capacity;
+    return now === capacity ? [] : { ...about, ownerName: name, field: 'capacity', before: capacity, after: now };
+  });
+  // A sole owner's own details repeat the account's.
+  const fields = FIELDS.filter((field) => field !== 'people' || after.people.length > 1);
+  return [
+    ...fields
+      .map((field) => ({ ...about, field, before: inWords(before, field), after: inWords(after, field) }))
+      .filter((change) => change.before !== change.after),
+    ...capacities,
+  ];
+}
+
+/**
+ * The accounts to write for the file's owners. A blank never erases what is known.
+ * @param {Match[]} matches
+ * @param {Building} building
+ */
+export function planOwners(matches, { knownEmailsOf, hasEntries }) {
+  /** @type {OwnerRecord[]} */
+  const created = [];
+  /** @type {OwnerRecord[]} */
+  const updated = [];
+  /** @type {ImportChange[]} */
+  const changes = [];
+  /** @type {Finding[]} */
+  const warnings = [];
+
+  const owners = matches.map((match) => {
+    const { owner, rows } = match;
+    const heldBy = (/** @type {Account} */ { id }) =>
+      rows.flatMap(({ current }) => (current?.ownerAccountId === id ? current : []));
+    /** All that a lot imported with no owner has: nothing is merged when it gives way. */
+    const isPlaceholder = (/** @type {Account} */ account) =>
+      FIELDS.every((field) => field === 'delivery' || !inWords(account, field)) &&
+      !account.notes &&
+      !hasEntries(account.id) &&
+      account.lots.length === 1 &&
+      heldBy(account).every(({ holdingId, startedOn }) => !startedOn && knownEmailsOf(holdingId).length === 0);
+    const [placeholders, apart] = partition(match.accounts.slice(1), isPlaceholder);
+    const kept = [...match.accounts.slice(0, 1), ...apart];
+    if (apart.length > 0) {
+      warnings.push(
+        finding('keptApart', { row: rows[0].row, value: owner.name ?? '', params: { total: kept.length } }),
+      );
+    }
+
+    const records = kept.map((account, index) => {
+      const listed = mergeRecord(account, match, index === 0);
+      // The firm's file may be older than what the owner has told the portal.
+      const record = { ...listed, ...pick(account, account.ownChoices) };
+      if (!isEqual(record, listed))
+        warnings.push(finding('ownersOwnChoice', { row: rows[0]?.row, value: account.name }));
+      if (FIELDS.some((field) => !isEqual(record[field], account[field]))) updated.push(record);
+      changes.push(...changesOf(account, record));
+      return record;
+    });
+    const isNew = kept.length === 0 && rows.some(({ current }) => !current);
+    if (isNew) records.push(mergeRecord(blankRecord(), match, true));
+    if (isNew) created.push(records[0]);
+
+    const movedLots = placeholders.flatMap(heldBy);
+    for (const { number } of movedLots) {
+      changes.push({
+        lotNumber: number,
+        ownerName: null,
+        field: 'owner',
+        key: null,
+        before: null,
+        after: records[0].name,
+      });
+    }
+    return { ...match, records, isNew, movedLots };
+  });
+  return { owners, created, updated, changes, warnings };
+}
+
+/** @typedef {ReturnType<typeof planOwners>['owners'][number]} PlannedOwner */
