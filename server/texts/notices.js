@@ -21,6 +21,7 @@ export const fr = {
   processing: 'Paiement en cours',
   dueBy: 'Total à régler pour le {{date}}',
   nothingDue: 'Vous n’avez rien à régler',
+  replaces: 'Cet avis annule et remplace celui du {{date}}. Ce que vous aviez déjà versé est compté.',
   creditLeft: 'Il reste {{amount}} en votre faveur, à valoir sur vos prochains appels.',
   paid: 'Réglé : il n’y a rien à payer',
   cancelled: 'Annulé : il n’y a rien à payer',
@@ -31,7 +32,7 @@ export const fr = {
     subject: '{{title}} – {{label}} ({{buildingName}})',
     opening_one: 'Bonjour,\n\nVous trouverez en pièce jointe votre avis pour {{buildingName}}.',
     opening_other: 'Bonjour,\n\nVous trouverez en pièces jointes vos {{count}} avis pour {{buildingName}}.',
-    line: '{{label}} : {{value}}',
+    line: '{{name}} : {{value}}',
   },
 };
 
@@ -58,6 +59,7 @@ export const en = {
   processing: 'Payment under way',
   dueBy: 'Total payable by {{date}}',
   nothingDue: 'You have nothing to pay',
+  replaces: 'This notice cancels and replaces that of {{date}}. What you had already paid is counted.',
   creditLeft: '{{amount}} remains in your favour, towards your next calls.',
   paid: 'Paid: there is nothing to pay',
   cancelled: 'Cancelled: there is nothing to pay',
@@ -68,6 +70,6 @@ export const en = {
     subject: '{{title}} – {{label}} ({{buildingName}})',
     opening_one: 'Hello,\n\nYour notice for {{buildingName}} is attached.',
     opening_other: 'Hello,\n\nYour {{count}} notices for {{buildingName}} are attached.',
-    line: '{{label}}: {{value}}',
+    line: '{{name}}: {{value}}',
   },
 };

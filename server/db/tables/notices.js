@@ -18,7 +18,7 @@
  * @property {string[]} columns
  * @property {string[][]} rows
  * @property {[label: string, amount: string][]} totals The last is what to pay.
- * @property {string | null} remark
+ * @property {string} remark
  * @property {Transfer & { buildingName: string }} transfer Printed if it has an amount.
  * @property {string[]} mentions
  */

@@ -1,6 +1,7 @@
 import { anyOf } from '#server/db/anyOf.js';
 import { accountVisibleTo } from '#server/features/buildings/index.js';
 import { DECLINED_PAYER } from './calls/queries.js';
+import { eraseNoticeAddress, exportNotices } from './notices/personalData.js';
 import { moneyVisibleTo } from './visibility.js';
 
 /** @import { Db } from '#server/db/database.js' */
@@ -47,10 +48,11 @@ export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHo
     .where('note', 'is not', null)
     .execute();
   await trx.updateTable('payments').set({ userId: null, decline: null }).where('userId', '=', userId).execute();
+  await eraseNoticeAddress(trx, userId);
 }
 
 /**
- * The calls, payments and entries that the user may see, and the payments that they made for lots that they have lost.
+ * The calls, payments, entries and notices that the user may see, and the payments that they made for lots that they have lost.
  * @param {Db} db
  * @param {string} userId
  */
@@ -79,5 +81,5 @@ export async function exportPersonalData(db, userId) {
     .orderBy('date')
     .orderBy('position')
     .execute();
-  return { calls, payments, entries };
+  return { calls, payments, entries, notices: await exportNotices(db, userId) };
 }

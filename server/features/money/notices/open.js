@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import { parisDateOf } from '#domain/dates.js';
+import { letterEmailsOf } from '#server/features/buildings/index.js';
+import { selectStandings } from '#server/features/money/ledger/standing.js';
+
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Call } from '#domain/schemas/calls.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Portal } from '#server/portal.js' */
+
+/**
+ * One thing that staff or a budget did to some owners' accounts.
+ * @typedef {object} Act
+ * @property {string} label
+ * @property {string} dueDate
+ * @property {Call['kind']} [kind]
+ * @property {string} [batchId]
+ * @property {string[]} callIds
+ * @property {{ ownerAccountId: string, amountCents: number }[]} [credits] What it gave back, as positive amounts.
+ */
+
+export const MAKE_JOB = 'notices.make';
+export const MAIL_JOB = 'notices.mail';
+export const NOTICES_AT_ONCE = 100;
+const ADDRESSES_PER_JOB = 50;
+
+/**
+ * Records one notice for each account, with its figures as the act leaves them, and queues the rest. Call it once, in
+ * the act's transaction, after credit has settled what it can. Calls that fall due after this one are not asked for.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Act} act
+ * @returns {Promise<string[]>} The addresses that will get one by e-mail.
+ */
+export async function openNotices(trx, portal, { label, dueDate, kind = 'call', batchId, callIds, credits = [] }) {
+  const now = portal.now();
+  const standing = selectStandings({
+    calls: sql`calls.owner_account_id = concerned.id`,
+    accountIds: sql`array[concerned.id]`,
+    today: sql`greatest(${dueDate}::date, ${parisDateOf(now)}::date)`,
+  });
+  /** @type {RawBuilder<{ noticeIds: string[], mails: { id: string, email: string }[] }>} */
+  const insert = sql`
+    with concerned as materialized (
+      select id, gen_random_uuid() as notice_id, sum(cents) as cents, array_remove(array_agg(call_id), null) as call_ids,
+        ${letterEmailsOf(portal, sql`moved.id`)} as emails
+      from (
+        select owner_account_id, amount_cents, id from calls where id = any(${callIds}::uuid[])
+        union all
+        select "ownerAccountId", -"amountCents", null
+        from jsonb_to_recordset(${JSON.stringify(credits)}::jsonb) as ("ownerAccountId" uuid, "amountCents" integer)
+      ) as moved (id, cents, call_id)
+      group by id
+    ), opened as (
+      insert into notices (id, owner_account_id, batch_id, kind, label, due_date, call_ids, amount_cents, previous_cents,
+        processing_cents, status, created_at)
+      select notice_id, id, ${batchId ?? null}::uuid, ${kind}, ${label}, ${dueDate}::date, call_ids, cents,
+        coalesce(fallen_cents - credit_cents + processing_cents, 0) - cents, coalesce(processing_cents, 0),
+        case cardinality(emails) when 0 then 'toPost' else 'sending' end, ${now}::timestamptz
+      from concerned left join lateral ${standing} as standing on true
+      returning id
+    ), mails as (
+      insert into notice_mails (notice_id, email) select notice_id, unnest(emails) from concerned returning id, email
+    )
+    select to_json(array(select id from opened)) as notice_ids, to_json(array(select mails from mails)) as mails`;
+  const [{ noticeIds, mails }] = (await insert.execute(trx)).rows;
+
+  const toMake = chunk(noticeIds, NOTICES_AT_ONCE).map((ids) => ({ ids }));
+  await portal.jobs.enqueueMany(trx, MAKE_JOB, toMake);
+  // One address stays in one job, so that someone with two accounts gets one e-mail.
+  const mailsByAddress = groupBy(mails, 'email');
+  const toMail = chunk(Object.values(mailsByAddress), ADDRESSES_PER_JOB).map((groups) => ({
+    ids: groups.flat().map(({ id }) => id),
+  }));
+  await portal.jobs.enqueueMany(trx, MAIL_JOB, toMail);
+  return Object.keys(mailsByAddress);
+}

@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import { accountVisibleTo } from '#server/features/buildings/index.js';
+import { notFound } from '#server/http/errors.js';
+import { paginate } from '#server/http/paging.js';
+
+/** @import { RawBuilder, SqlBool } from 'kysely' */
+/** @import { Notice, NoticeProgress, NoticeQuery } from '#domain/schemas/notices.js' */
+/** @import { Db } from '#server/db/database.js' */
+/** @import { Viewer } from '#server/features/buildings/index.js' */
+
+/** One that gives credit has no call, and follows its batch. @type {RawBuilder<boolean>} */
+export const IS_CANCELLED = sql`coalesce(
+  (select bool_and(calls.status = 'cancelled') from calls where calls.id = any(notices.call_ids)),
+  (select cancelled_at is not null from call_batches where call_batches.id = notices.batch_id), false)`;
+
+/** @type {RawBuilder<Notice['status']>} */
+const STATUS = sql`case when notices.status in ('emailed', 'posted') then notices.status
+  when ${IS_CANCELLED} then 'withdrawn' else notices.status end`;
+
+/** @type {RawBuilder<Notice['mails']>} */
+const MAILS = sql`(
+  select coalesce(json_agg(json_build_object('email', email, 'status', status) order by email), '[]')
+  from notice_mails where notice_id = notices.id)`;
+
+/** The first test is the one that an index serves. @param {Notice['status']} status @returns {RawBuilder<SqlBool>} */
+const statusIs = (status) =>
+  sql`notices.status in (${sql.join((status === 'withdrawn' ? ['sending', 'toPost'] : [status]).map((one) => sql.lit(one)))})
+    and ${STATUS} = ${status}`;
+
+/** @param {Db} db @param {Viewer} user */
+export const selectVisibleNotices = (db, user) =>
+  db.selectFrom('notices').where(accountVisibleTo(user, 'notices.ownerAccountId'));
+
+/** @param {Db} db @param {string} [batchId] */
+export function selectPile(db, batchId) {
+  const pile = db.selectFrom('notices').where(statusIs('toPost'));
+  return batchId ? pile.where('batchId', '=', batchId) : pile;
+}
+
+/**
+ * Those with no address come last, to be addressed by hand.
+ * @param {ReturnType<typeof selectPile>} notices
+ */
+export const selectInPrintOrder = (notices) =>
+  notices
+    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'notices.ownerAccountId')
+    .select('notices.id')
+    .orderBy(sql`owner_accounts.address is null, building_id, fold_text(name), owner_account_id, notices.created_at`);
+
+/** @param {Db} db @param {Viewer} user */
+const selectNotices = (db, user) =>
+  selectVisibleNotices(db, user)
+    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'notices.ownerAccountId')
+    .innerJoin('buildings', 'buildings.id', 'ownerAccounts.buildingId')
+    .select(['notices.id', 'ownerAccountId', 'ownerAccounts.name as ownerName', 'buildings.name as buildingName'])
+    .select(['label', 'dueDate', 'amountCents', 'notices.createdAt', 'postedAt'])
+    .select([STATUS.as('status'), IS_CANCELLED.as('isCancelled')])
+    .select(/** @type {RawBuilder<boolean>} */ (sql`owner_accounts.address is not null`).as('hasAddress'))
+    .select(/** @type {typeof MAILS} */ (user.role === 'staff' ? MAILS : sql`'[]'::json`).as('mails'));
+
+/** @param {Db} db @param {Viewer} user @param {string} id */
+export const getNotice = (db, user, id) =>
+  selectNotices(db, user)
+    .where('notices.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('notice'));
+
+/**
+ * A batch's by name, and any others newest first.
+ * @param {Db} db
+ * @param {Viewer} user
+ * @param {NoticeQuery} query
+ */
+export function listNotices(db, user, { ownerAccountId, batchId, status, ...page }) {
+  let notices = selectNotices(db, user);
+  if (ownerAccountId) notices = notices.where('ownerAccountId', '=', ownerAccountId);
+  if (status) notices = notices.where(statusIs(status));
+  if (!batchId) return paginate(notices, page, { by: ['notices.createdAt', 'notices.id'], direction: 'desc' });
+  const by = [sql`fold_text(owner_accounts.name)`, 'notices.id'];
+  return paginate(notices.where('batchId', '=', batchId), page, { by });
+}
+
+/** @param {Db} db @param {string} batchId */
+export async function getProgress(db, batchId) {
+  /** @type {RawBuilder<NoticeProgress>} */
+  const counts = sql`
+    select count(*) as total, count(*) filter (where is_made) as made,
+      count(*) filter (where status = 'sending') as sending, count(*) filter (where status = 'emailed') as emailed,
+      count(*) filter (where status = 'toPost') as to_post, count(*) filter (where status = 'posted') as posted
+    from (
+      select content is not null as is_made, ${STATUS} as status from notices where batch_id = ${batchId} offset 0
+    ) as of_batch`;
+  return (await counts.execute(db)).rows[0];
+}

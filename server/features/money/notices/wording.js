@@ -1,0 +1,151 @@
+import uniq from 'lodash/uniq.js';
+import upperFirst from 'lodash/upperFirst.js';
+import { isUnpaid } from '#domain/calls.js';
+import { formatDay } from '#domain/dateFormats.js';
+import { parisDateOf } from '#domain/dates.js';
+import { formatMoney } from '#domain/money.js';
+import { formatPhone } from '#domain/phone.js';
+import { formatSharesIn, GENERAL_KEY } from '#domain/shares.js';
+import { textsIn } from '#server/texts/index.js';
+
+/** @import { CallStatus } from '#domain/calls.js' */
+/** @import { BreakdownLine } from '#domain/schemas/calls.js' */
+/** @import { Locale } from '#domain/schemas/users.js' */
+/** @import { NoticeContent } from '#server/db/tables/notices.js' */
+/** @import { Settings } from '#server/settings.js' */
+
+/**
+ * @typedef {{ lotNumber: string | null, label: string, amountCents: number, breakdown: BreakdownLine[] | null }} Called
+ *
+ * @typedef {object} Facts
+ * @property {Locale} locale
+ * @property {string} kind
+ * @property {string} label
+ * @property {string} dueDate
+ * @property {Date} createdAt
+ * @property {string} name
+ * @property {string[]} to
+ * @property {string} reference
+ * @property {string} buildingName
+ * @property {string} buildingAddress
+ * @property {string} managerName
+ * @property {string} managerPhone
+ * @property {string | null} iban
+ * @property {string | null} accountHolder
+ * @property {Called[]} calls
+ * @property {number} amountCents
+ *
+ * @typedef {{ settings: Settings, letterheadVersion: number }} Firm
+ */
+
+/** @type {(locale: Locale) => (key: string, values?: Record<string, unknown>, context?: string) => string} */
+const wordsIn = (locale) => (key, replace, context) => textsIn(locale)(`notices.${key}`, { replace, context });
+
+/** @param {Called} call @param {Locale} locale */
+function rowsOf({ lotNumber, label, amountCents, breakdown }, locale) {
+  if (!breakdown?.length) return [[lotNumber ?? '', label, '', '', formatMoney(amountCents, locale)]];
+  return breakdown.map((line) => [
+    lotNumber ?? '',
+    uniq([line.label, line.key === GENERAL_KEY ? wordsIn(locale)('generalKey') : upperFirst(line.key)])
+      .filter(Boolean)
+      .join(' · '),
+    formatMoney(line.totalCents, locale),
+    `${formatSharesIn(line.shares, locale)} / ${formatSharesIn(line.totalShares, locale)}`,
+    formatMoney(line.amountCents, locale),
+  ]);
+}
+
+/**
+ * @param {Facts} facts
+ * @param {Firm} firm
+ * @param {Pick<NoticeContent, 'totals' | 'remark'> & { dueCents: number }} outcome
+ * @returns {NoticeContent}
+ */
+function word(facts, { settings, letterheadVersion }, { dueCents, ...outcome }) {
+  const { locale, label, name, reference, buildingName, iban, accountHolder, calls } = facts;
+  const t = wordsIn(locale);
+  const creditedCents = calls.reduce((left, call) => left - call.amountCents, facts.amountCents);
+  const credited = creditedCents === 0 ? [] : [{ lotNumber: null, label, amountCents: creditedCents, breakdown: null }];
+  const issuedOn = t('issuedOn', { date: formatDay(parisDateOf(facts.createdAt), locale) });
+  const manager = { name: facts.managerName, phone: formatPhone(facts.managerPhone) };
+  return {
+    locale,
+    firmName: settings.firmName,
+    letterheadVersion,
+    to: facts.to,
+    aside: [buildingName, facts.buildingAddress, name && t('owner', { name }), t('reference', { reference }), issuedOn]
+      .filter(Boolean)
+      .join('\n'),
+    title: t('title', {}, facts.kind),
+    subject: t('subject', { label, date: formatDay(facts.dueDate, locale) }),
+    runningHead: t('subjectOfPages', { label, reference }),
+    columns: ['lot', 'line', 'lineTotal', 'shares', 'part'].map((column) => t(column)),
+    rows: [...calls, ...credited].flatMap((call) => rowsOf(call, locale)),
+    ...outcome,
+    transfer: { buildingName, accountHolder, iban, reference, amountCents: dueCents },
+    mentions: [t('contact', { ...manager, link: `${settings.publicUrl}/app/` }), t('mention')],
+  };
+}
+
+/**
+ * @param {Facts & { previousCents: number, processingCents: number, replacedAt: Date | null }} facts
+ * @param {Firm} firm
+ */
+export function wordAccountNotice(facts, firm) {
+  const { locale, amountCents, previousCents, processingCents, replacedAt } = facts;
+  const t = wordsIn(locale);
+  const money = (/** @type {number} */ cents) => formatMoney(cents, locale);
+  const balanceCents = amountCents + previousCents - processingCents;
+  const dueCents = Math.max(balanceCents, 0);
+  /** @type {NoticeContent['totals']} */
+  const totals = [
+    [t('called'), money(amountCents)],
+    [t('previous', {}, previousCents < 0 ? 'credit' : undefined), money(previousCents)],
+  ];
+  if (processingCents > 0) totals.push([t('processing'), money(-processingCents)]);
+  totals.push([
+    dueCents > 0 ? t('dueBy', { date: formatDay(facts.dueDate, locale) }) : t('nothingDue'),
+    money(dueCents),
+  ]);
+  const remark = [
+    replacedAt && t('replaces', { date: formatDay(parisDateOf(replacedAt), locale) }),
+    balanceCents < 0 && t('creditLeft', { amount: money(-balanceCents) }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return word(facts, firm, { totals, remark, dueCents });
+}
+
+/**
+ * One call as it stands today, with nothing of the rest of the account.
+ * @param {Facts & { status: CallStatus }} facts
+ * @param {Firm} firm
+ */
+export function wordCallNotice(facts, firm) {
+  const { locale, status, amountCents } = facts;
+  const t = wordsIn(locale);
+  const label = isUnpaid(status) ? t('dueBy', { date: formatDay(facts.dueDate, locale) }) : t(status);
+  const dueCents = isUnpaid(status) ? amountCents : 0;
+  return word(facts, firm, { totals: [[label, formatMoney(amountCents, locale)]], remark: '', dueCents });
+}
+
+/**
+ * The e-mail that carries one person's notices for one act. It gives no IBAN, so that an imitation stands out.
+ * @param {{ label: string, content: NoticeContent }[]} notices
+ */
+export function wordMail(notices) {
+  const [{ label, content: first }] = notices;
+  const { locale, title, firmName, mentions, transfer } = first;
+  const { buildingName } = transfer;
+  const t = textsIn(locale);
+  const summaries = notices.map(({ content: { to, subject, totals, remark } }) => {
+    const lines = totals.map(([name, value]) => t('notices.mail.line', { replace: { name, value } }));
+    return [to[0], subject, ...lines, remark].filter(Boolean).join('\n');
+  });
+  const count = notices.length;
+  const opening = t('notices.mail.opening', { count, replace: { count, buildingName } });
+  return {
+    subject: t('notices.mail.subject', { replace: { title, label, buildingName } }),
+    text: [opening, ...summaries, mentions[0], firmName, ...mentions.slice(1)].join('\n\n'),
+  };
+}
