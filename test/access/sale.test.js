@@ -18,13 +18,13 @@ async function sell(lot) {
   return t.createOwner({ lots: [lot] });
 }
 
-/** Gives the seller one record of every kind, each holding the word "confidentiel". Resolves to their ids. */
+/** Gives the seller one record of every kind, with the word "comptable" in money and "confidentiel" in the rest. */
 async function liveIn(seller, lot) {
   const lotId = lot.id;
-  const paid = await issue(lot, { label: 'Payé confidentiel' });
+  const paid = await issue(lot, { label: 'Payé comptable' });
   await enterCard(await seller.ok.post(`/calls/${paid.id}/pay`));
   const [payment] = (await seller.ok.get('/payments')).items;
-  const debt = await issue(lot, { label: 'Dette confidentiel', dueDate: dayFromNow(-30) });
+  const debt = await issue(lot, { label: 'Dette comptable', dueDate: dayFromNow(-30) });
 
   const addTenant = (fields) => seller.ok.post(`/lots/${lotId}/tenants`, tenantFields(fields));
   const pastTenant = await addTenant({ lastName: 'Parti confidentiel', leaseEnd: dayFromNow(-30) });
@@ -41,8 +41,9 @@ async function liveIn(seller, lot) {
   await t.standIns.chat.webhooks.settled();
   await t.drain();
 
-  const ids = [paid, payment, debt, pastTenant, request, ...documents, incident].map(({ id }) => id);
-  return { ids, photoId: photoUrls[0].split('/').at(-1) };
+  const moneyIds = [paid, payment, debt].map(({ id }) => id);
+  const otherIds = [pastTenant, request, ...documents, incident].map(({ id }) => id);
+  return { moneyIds, otherIds, photoId: photoUrls[0].split('/').at(-1) };
 }
 
 /** Every address that a GET route has for these ids, in its path or in any filter. */
@@ -73,15 +74,16 @@ async function findSecrets(person, addresses, secrets, privateIds) {
   return found;
 }
 
-test("no read shows the buyer anything of the seller's, or the seller anything of the lot", async () => {
+test("no read shows the buyer anything of the seller's, or the seller anything of the lot but their own money", async () => {
   const lot = await t.createLot({ ownerName: 'Paul Vendeur' });
   const seller = await t.createOwner({ lots: [lot] });
-  const { ids, photoId } = await liveIn(seller, lot);
+  const { moneyIds, otherIds, photoId } = await liveIn(seller, lot);
+  const ids = [...moneyIds, ...otherIds, lot.ownerAccountId];
   const meeting = await t.staff.ok.post('/meetings', meetingFields(t, lot.buildingId));
   const passingCall = await issue(lot);
   const placeIds = [lot.id, lot.buildingId, meeting.id, passingCall.id];
   const addresses = addressesFor([...ids, ...placeIds], photoId);
-  const ofTheSeller = [...ids, 'confidentiel', 'Paul Vendeur', seller.user.id, seller.user.email];
+  const ofTheSeller = [...ids, 'confidentiel', 'comptable', 'Paul Vendeur', seller.user.id, seller.user.email];
   const before = await findSecrets(seller, addresses, ofTheSeller, ids);
   assert.deepEqual(Object.keys(before).sort(), ofTheSeller.toSorted(), 'the search itself finds every secret');
 
@@ -91,12 +93,20 @@ test("no read shows the buyer anything of the seller's, or the seller anything o
   assert.deepEqual(await findSecrets(buyer, addresses, ofTheSeller, ids), {});
   // The download of one's own data still holds what the seller wrote and paid: that is theirs by law.
   const pages = addresses.filter((address) => address !== '/me/data');
-  const ofTheLot = [...ids, ...placeIds];
-  assert.deepEqual(await findSecrets(seller, pages, [...ofTheLot, 'confidentiel', 'Acheteuse'], ofTheLot), {});
+  // Their own calls name the lot and the building, neither of which opens any more.
+  const lost = [...otherIds, meeting.id, passingCall.id];
+  const found = await findSecrets(
+    seller,
+    pages,
+    [...lost, ...moneyIds, 'confidentiel', 'Acheteuse'],
+    [...lost, ...placeIds],
+  );
+  assert.deepEqual(Object.keys(found).sort(), moneyIds.toSorted());
   assert.deepEqual(await findSecrets(seller, ['/me/data'], ['Acheteuse', buyer.user.email, passingCall.id], []), {});
 });
 
-const NEVER_PASSES = /^\S+ \/(incidents|document-requests|documents|payments)\/\{id\}/;
+const NEVER_PASSES = /^\S+ \/(incidents|document-requests|documents)\/\{id\}/;
+const STAYS_WITH_SELLER = /^\S+ \/(owner-accounts|payments|notices|chase-letters)\/\{id\}/;
 
 for (const [route, { allow, request }] of Object.entries(cases)) {
   // Releasing needs a payment under way, which a sale waits for.
@@ -105,8 +115,9 @@ for (const [route, { allow, request }] of Object.entries(cases)) {
     const seller = await t.createOwner();
     const prepared = await request({ ...t, owner: seller, lot: seller.lot, caller: seller });
     const buyer = await sell(seller.lot);
-    for (const caller of NEVER_PASSES.test(route) ? [seller, buyer] : [seller]) {
-      assert.equal((await send(caller, route.split(' ')[0], prepared)).status, 404);
-    }
+    const statusFor = async (caller) => (await send(caller, route.split(' ')[0], prepared)).status;
+    const stays = STAYS_WITH_SELLER.test(route);
+    if (stays || NEVER_PASSES.test(route)) assert.equal(await statusFor(buyer), 404);
+    assert.equal(await statusFor(seller), stays ? 200 : 404);
   });
 }

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/basics/Button';
 import { Form } from '#src/components/form/Form';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
+import { ScrollerContext } from '#src/components/page/Scroller';
 import { SummaryForm } from './SummaryForm';
 
 /** @import { ReactNode } from 'react' */
@@ -29,6 +30,11 @@ export function ReviewedForm(props) {
     /** @type {{ values: Values, summary?: Summary, error?: unknown } | null} */ (null),
   );
   const review = async (/** @type {Values} */ values) => setDraft({ values, summary: await preview(values) });
+
+  const scroller = useContext(ScrollerContext);
+  const isReviewing = !!draft?.summary;
+  // A summary is read from its top, wherever the form was left.
+  useEffect(() => void scroller?.frame.current?.scrollTo({ y: 0, animated: false }), [scroller, isReviewing]);
 
   if (!draft?.summary) {
     return (

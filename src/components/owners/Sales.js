@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '#src/components/basics/Button';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
@@ -31,13 +32,15 @@ export function Sales(props) {
             badge={!!sale.cancelledAt && <StatusBadge tone="neutral" label={t('ownership.cancel.badge')} />}
             actions={
               !sale.cancelledAt && (
-                <Button
-                  isCompact
-                  variant="quietDanger"
-                  label={t('common.cancel')}
-                  spokenLabel={t('ownership.cancel.of', { title })}
-                  onPress={() => openPage('StaffSaleCancellation', { saleId: sale.id })}
-                />
+                <View>
+                  <Button
+                    isCompact
+                    variant="quietDanger"
+                    label={t('common.cancel')}
+                    spokenLabel={t('ownership.cancel.of', { title })}
+                    onPress={() => openPage('StaffSaleCancellation', { saleId: sale.id })}
+                  />
+                </View>
               )
             }
           />

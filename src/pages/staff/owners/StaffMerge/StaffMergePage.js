@@ -1,6 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatPhone } from '#domain/phone';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Fact } from '#src/components/basics/Fact';
@@ -32,13 +34,15 @@ function Owners({ owners, ids, onChange }) {
     const title = `${nameOf(owner)}, ${lotsOf(owner)}`;
     const actions = (
       <>
-        <Button
-          isCompact
-          variant="quiet"
-          label={t('ownership.merge.keep')}
-          spokenLabel={`${t('ownership.merge.keep')} ${title}`}
-          onPress={() => onChange([owner.id, ...others])}
-        />
+        <View>
+          <Button
+            isCompact
+            variant="quiet"
+            label={t('ownership.merge.keep')}
+            spokenLabel={`${t('ownership.merge.keep')} ${title}`}
+            onPress={() => onChange([owner.id, ...others])}
+          />
+        </View>
         <IconButton
           icon={X}
           color="secondary"
@@ -66,8 +70,11 @@ function Conflicts({ conflicts }) {
   return (
     <Section title={t('ownership.merge.conflicts')}>
       {conflicts.map(({ field, kept, dropped }) => {
-        const inWords = (/** @type {string} */ value) =>
-          field === 'delivery' ? t(`ownership.merge.deliveries.${value}`) : value || t('conflicts.noValue');
+        function inWords(/** @type {string} */ value) {
+          if (!value) return t('conflicts.noValue');
+          if (field === 'delivery') return t(`ownership.merge.deliveries.${value}`);
+          return field === 'phone' ? formatPhone(value) : value;
+        }
         return (
           <Row key={field} title={t(`ownership.merge.fields.${field}`)}>
             <Text variant="detail">{t('ownership.merge.keptValue', { value: inWords(kept) })}</Text>
