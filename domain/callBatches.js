@@ -18,3 +18,16 @@ export const batchLineRules = {
   key: { presence: true },
   amountCents: callRules.amountCents,
 };
+
+/** Sums paid into the works fund or as an advance are kept, not adjusted. */
+export const ADJUSTMENT_NATURES = /** @type {const} */ (['budget', 'works']);
+
+/** Its lines follow `batchLineRules`, but for their sign. @param {string} today @returns {Rules} */
+export const adjustmentRules = (today) => ({
+  ...callBatchRules,
+  approvedOn: { ...callRules.dueDate, custom: { test: (date) => date > today && 'not_yet_approved' } },
+  dueDate: {
+    ...callRules.dueDate,
+    custom: { test: (date, { approvedOn }) => date < approvedOn && 'before_approval' },
+  },
+});

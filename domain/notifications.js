@@ -3,6 +3,8 @@ export const NOTIFICATION_CATEGORY_BY_KIND = /** @type {const} */ ({
   callIssued: 'payments',
   callReminder: 'payments',
   callWithdrawn: 'payments',
+  callCorrected: 'payments',
+  accountCredited: 'payments',
   paymentReversed: 'payments',
   paymentFlagged: 'payments',
   meetingPublished: 'meetings',
@@ -32,6 +34,7 @@ export const NOTIFICATION_KINDS = /** @type {NotificationKind[]} */ (Object.keys
 export const TARGET_TYPES = /** @type {const} */ ([
   'call',
   'callGroup',
+  'balance',
   'payment',
   'meeting',
   'documentRequest',

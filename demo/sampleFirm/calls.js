@@ -2,20 +2,28 @@ import { sql } from 'kysely';
 import { totalOf } from '#domain/calls.js';
 import { addDays, DATE_FORMAT, inParis, parisDateOf, parisInstant } from '#domain/dates.js';
 import { splitByShares } from '#domain/shares.js';
+import { natureOf } from '#server/features/money/batches/split.js';
 import { postCalls, postReceipts } from '#server/features/money/ledger/post.js';
 import { BUILDINGS, lotOf, LOTS, NAMED_LOTS, sampleId, USERS } from './property.js';
 
 /** @import { Seed } from './index.js' */
 
-/** @typedef {{ label: string, key: string, amountCents: number }} Line */
+/** @typedef {{ label: string, key: string, nature: 'budget' | 'worksFund', amountCents: number }} Line */
 
 const PAST_QUARTERS = 7;
-const general = (/** @type {number} */ amountCents) => ({ label: 'Charges générales', key: 'general', amountCents });
-const lift = (/** @type {number} */ amountCents) => ({ label: 'Ascenseur', key: 'ascenseur', amountCents });
+/** @type {(label: string, key: string, amountCents: number) => Line} */
+const running = (label, key, amountCents) => ({ label, key, nature: 'budget', amountCents });
+const general = (/** @type {number} */ amountCents) => running('Charges générales', 'general', amountCents);
+const lift = (/** @type {number} */ amountCents) => running('Ascenseur', 'ascenseur', amountCents);
 
 /** @type {Record<keyof typeof BUILDINGS, Line[]>} */
-const QUARTERLY_BUDGETS = {
-  tilleuls: [general(412_500), lift(68_000), { label: 'Chauffage collectif', key: 'chauffage', amountCents: 154_000 }],
+export const QUARTERLY_BUDGETS = {
+  tilleuls: [
+    general(412_500),
+    lift(68_000),
+    running('Chauffage collectif', 'chauffage', 154_000),
+    { label: 'Fonds de travaux', key: 'general', nature: 'worksFund', amountCents: 31_725 },
+  ],
   belvedere: [general(356_000), lift(59_500)],
   artisans: [general(198_000)],
 };
@@ -46,12 +54,13 @@ const chequeNumberOf = (ownerName, quartersAgo) =>
 
 /** @param {typeof LOTS} lots @param {Line[]} lines */
 function breakdownsOf(lots, lines) {
-  const splits = lines.map(({ label, key, amountCents: totalCents }) => {
+  const splits = lines.map(({ label, key, nature, amountCents: totalCents }) => {
     const shares = lots.map((lot) => (key === 'general' ? lot.shares : (lot.keys[key] ?? 0)));
     const totalShares = shares.reduce((sum, share) => sum + share);
     return splitByShares(totalCents, shares).map((amountCents, index) => ({
       label,
       key,
+      nature,
       totalCents,
       totalShares,
       shares: shares[index],
@@ -91,7 +100,7 @@ function quarterOf(building, quartersAgo, now) {
       ...owed,
       id: sampleMoneyId('call', lot, quartersAgo),
       batchId,
-      nature: /** @type {const} */ ('budget'),
+      nature: natureOf(lines),
       breakdown: JSON.stringify(breakdown),
     };
     if (quartersAgo < (QUARTERS_UNPAID.get(lot) ?? 0)) return { call, payments: [] };

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import * as budgets from './budgets.js';
 import * as calls from './calls.js';
 import * as contacts from './contacts.js';
 import * as core from './core.js';
@@ -23,6 +24,7 @@ const SUBJECTS = [
   core,
   owners,
   calls,
+  budgets,
   tenants,
   sales,
   documents,

@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
-import { MAX_BATCH_LINES } from '#domain/callBatches.js';
+import { ADJUSTMENT_NATURES, MAX_BATCH_LINES } from '#domain/callBatches.js';
 import { NATURES } from '#domain/calls.js';
+import { Reason } from './calls.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { LotType } from './lots.js';
 
@@ -51,6 +52,67 @@ export const BatchPreview = Type.Object({
   fingerprint: Type.String(),
 });
 /** @typedef {Static<typeof BatchPreview>} BatchPreview */
+
+const { id, fingerprint } = NewCallBatch.properties;
+
+const ownerFields = {
+  id: Id,
+  name: Type.String(),
+  lotNumbers: Type.Array(Type.String()),
+  hasSold: Type.Boolean({ description: 'One of these lots has been sold since.' }),
+  amountCents: Type.Integer(),
+};
+const previewFields = { totalCents: Type.Integer(), callCount: Type.Integer(), fingerprint: Type.String() };
+
+export const CorrectionDraft = Type.Omit(BatchDraft, ['buildingId']);
+/** @typedef {Static<typeof CorrectionDraft>} CorrectionDraft */
+
+export const NewCorrection = Type.Object({ id, ...CorrectionDraft.properties, ...Reason.properties, fingerprint });
+/** @typedef {Static<typeof NewCorrection>} NewCorrection */
+
+export const CorrectionPreview = Type.Object({
+  owners: Type.Array(Type.Object({ ...ownerFields, beforeCents: Type.Integer(), paidCents: Type.Integer() })),
+  ...previewFields,
+});
+/** @typedef {Static<typeof CorrectionPreview>} CorrectionPreview */
+
+export const AdjustmentDraft = Type.Object({
+  ...BatchDraft.properties,
+  approvedOn: Type.String({ ...CalendarDate, description: 'It goes to whoever owned each lot on that day.' }),
+  lines: Type.Array(
+    Type.Object({
+      ...Type.Pick(BatchLine, ['label', 'key']).properties,
+      nature: Type.Optional(OneOf(ADJUSTMENT_NATURES)),
+      amountCents: Type.Integer({ description: 'Positive to call, negative to give back.' }),
+    }),
+    { maxItems: MAX_BATCH_LINES },
+  ),
+});
+/** @typedef {Static<typeof AdjustmentDraft>} AdjustmentDraft */
+
+export const NewAdjustment = Type.Object({ id, ...AdjustmentDraft.properties, fingerprint });
+/** @typedef {Static<typeof NewAdjustment>} NewAdjustment */
+
+export const AdjustmentPreview = Type.Object({
+  owners: Type.Array(Type.Object(ownerFields)),
+  ...previewFields,
+  creditCents: Type.Integer(),
+  hasTwin: Type.Boolean({ description: 'The building already has an adjustment approved on this day.' }),
+});
+/** @typedef {Static<typeof AdjustmentPreview>} AdjustmentPreview */
+
+export const BatchCancellation = Type.Object({
+  ...Reason.properties,
+  freesPaid: Type.Optional(Type.Boolean({ description: 'Cancels the paid calls too. Their money becomes credit.' })),
+});
+/** @typedef {Static<typeof BatchCancellation>} BatchCancellation */
+
+export const BatchWithdrawal = Type.Object({
+  withdrawnCount: Type.Integer(),
+  paidCount: Type.Integer({ description: 'Calls left as they are because they are paid.' }),
+  freedCents: Type.Integer({ description: 'What had been paid on the cancelled calls, and is now credit.' }),
+});
+/** @typedef {Static<typeof BatchWithdrawal>} BatchWithdrawal */
 
 export const CallBatch = Type.Object({
   id: Id,

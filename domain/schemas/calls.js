@@ -11,6 +11,8 @@ const Currency = OneOf(['EUR']);
 export const BreakdownLine = Type.Object({
   label: Type.String(),
   key: Type.String(),
+  // Where it is missing, the call's own applies.
+  nature: Type.Optional(OneOf(NATURES)),
   totalCents: Type.Integer(),
   shares: Type.Number(),
   totalShares: Type.Number(),
@@ -101,12 +103,6 @@ export const NewCall = Type.Object({
 /** @typedef {Static<typeof NewCall>} NewCall */
 
 export const Reason = Type.Object({ reason: Text(2000) });
-
-export const BatchWithdrawal = Type.Object({
-  withdrawnCount: Type.Integer(),
-  paidCount: Type.Integer({ description: 'Calls left as they are because they are paid.' }),
-});
-/** @typedef {Static<typeof BatchWithdrawal>} BatchWithdrawal */
 
 const UnpaidCall = Type.Object({
   id: Id,

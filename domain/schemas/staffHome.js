@@ -11,6 +11,7 @@ export const StaffCounts = Type.Object({
   urgentIncidents: Type.Integer(),
   deletionRequests: Type.Integer(),
   paymentFlags: Type.Integer(),
+  stuckInstalments: Type.Integer(),
 });
 /** @typedef {Static<typeof StaffCounts>} StaffCounts */
 

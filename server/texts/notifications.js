@@ -12,7 +12,7 @@ export const fr = {
     body_covered: '{{label}} : {{amount}}, couverts par votre crédit. Vous n’avez rien à verser ({{buildingName}}).',
     body_partlyCovered:
       '{{label}} : {{left}} à régler pour le {{date}}, soit {{amount}} moins {{covered}} de crédit ({{buildingName}}).',
-    body_withdrawn: '{{label}}, {{buildingName}} : le syndic a retiré cet appel depuis.',
+    body_withdrawn: '{{label}}, {{buildingName}} : le syndic a annulé cet appel depuis.',
   },
   callReminder: {
     title: 'Votre échéance approche',
@@ -22,12 +22,27 @@ export const fr = {
     body_covered: '{{buildingName}} : votre crédit couvre les {{amount}} appelés pour le {{date}}.',
     body_partlyCovered:
       '{{buildingName}} : il reste {{left}} à régler pour le {{date}}, soit {{amount}} moins {{covered}} de crédit.',
-    body_withdrawn: '{{buildingName}} : ce rappel pour le {{date}} est sans objet, après le retrait d’un appel.',
+    body_withdrawn: '{{buildingName}} : ce rappel pour le {{date}} est sans objet, après l’annulation d’un appel.',
   },
   callWithdrawn: {
-    title: 'Appel de fonds retiré',
-    body_one: '{{label}}, {{buildingName}} : le syndic a retiré cet appel de {{amount}}. Ne le payez pas.',
-    body_other: '{{label}}, {{buildingName}} : le syndic a retiré {{count}} appels, soit {{amount}}. Ne les payez pas.',
+    title: 'Appel de fonds annulé',
+    body_one: '{{label}}, {{buildingName}} : le syndic a annulé cet appel de {{amount}}. Ne le payez pas.',
+    body_other: '{{label}}, {{buildingName}} : le syndic a annulé {{count}} appels, soit {{amount}}. Ne les payez pas.',
+    body_credited:
+      '{{label}}, {{buildingName}} : le syndic a annulé cet appel de {{amount}}. Si vous l’aviez payé, cette somme reste à votre crédit.',
+  },
+  callCorrected: {
+    title: 'Appel de fonds corrigé',
+    title_withdrawn: 'Ancien appel de fonds',
+    body: '{{label}}, {{buildingName}} : votre part est maintenant de {{amount}}, à l’échéance du {{date}}. Tout versement déjà fait reste sur votre compte.',
+    body_withdrawn: '{{label}}, {{buildingName}} : le syndic a annulé cet appel depuis.',
+  },
+  accountCredited: {
+    title: 'Régularisation en votre faveur',
+    title_cancelled: 'Régularisation annulée',
+    body: '{{label}}, {{buildingName}} : votre compte est crédité de {{amount}}.',
+    body_cancelled:
+      '{{label}}, {{buildingName}} : le syndic a annulé ce crédit de {{amount}}. Il ne compte plus dans votre solde.',
   },
   paymentReversed: {
     title: 'Paiement annulé',
@@ -150,7 +165,7 @@ export const en = {
     body_covered: '{{label}}: {{amount}}, covered by your credit. You have nothing to pay for it ({{buildingName}}).',
     body_partlyCovered:
       '{{label}}: {{left}} due by {{date}}, being {{amount}} less {{covered}} of credit ({{buildingName}}).',
-    body_withdrawn: '{{label}}, {{buildingName}}: your manager has since withdrawn this call.',
+    body_withdrawn: '{{label}}, {{buildingName}}: your manager has since cancelled this call.',
   },
   callReminder: {
     title: 'A payment is due soon',
@@ -160,13 +175,28 @@ export const en = {
     body_covered: '{{buildingName}}: your credit covers the {{amount}} called for {{date}}.',
     body_partlyCovered:
       '{{buildingName}}: {{left}} is left to pay by {{date}}, being {{amount}} less {{covered}} of credit.',
-    body_withdrawn: '{{buildingName}}: this reminder for {{date}} no longer applies, as a call was withdrawn.',
+    body_withdrawn: '{{buildingName}}: this reminder for {{date}} no longer applies, as a call was cancelled.',
   },
   callWithdrawn: {
-    title: 'Call for funds withdrawn',
-    body_one: '{{label}}, {{buildingName}}: your manager has withdrawn this call of {{amount}}. Do not pay it.',
+    title: 'Call for funds cancelled',
+    body_one: '{{label}}, {{buildingName}}: your manager has cancelled this call of {{amount}}. Do not pay it.',
     body_other:
-      '{{label}}, {{buildingName}}: your manager has withdrawn {{count}} calls, {{amount}} in all. Do not pay them.',
+      '{{label}}, {{buildingName}}: your manager has cancelled {{count}} calls, {{amount}} in all. Do not pay them.',
+    body_credited:
+      '{{label}}, {{buildingName}}: your manager has cancelled this call of {{amount}}. If you had paid it, that money is now your credit.',
+  },
+  callCorrected: {
+    title: 'Call for funds corrected',
+    title_withdrawn: 'Former call for funds',
+    body: '{{label}}, {{buildingName}}: your part is now {{amount}}, due on {{date}}. Anything already paid stays on your account.',
+    body_withdrawn: '{{label}}, {{buildingName}}: your manager has since cancelled this call.',
+  },
+  accountCredited: {
+    title: 'Adjustment in your favour',
+    title_cancelled: 'Adjustment cancelled',
+    body: '{{label}}, {{buildingName}}: your account is credited with {{amount}}.',
+    body_cancelled:
+      '{{label}}, {{buildingName}}: your manager has cancelled this credit of {{amount}}. It no longer counts towards your balance.',
   },
   paymentReversed: {
     title: 'Payment reversed',

@@ -9,6 +9,7 @@ import { openPage } from '#src/utils/navigation';
 /** @type {Record<Role, Record<string, Link | undefined>>} */
 const LINKS = {
   coowner: {
+    balance: () => ['Payments'],
     call: (callId) => ['Payments', { callId }],
     callGroup: (groupId) => ['CallGroup', { groupId }],
     document: (documentId) => ['Document', { documentId }],

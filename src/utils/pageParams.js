@@ -26,7 +26,12 @@
  * @property {None} Privacy
  * @property {None} Profile
  * @property {{ paymentId: string }} Receipt
+ * @property {{ buildingId?: string }} StaffAdjustment
  * @property {{ buildingId?: string }} StaffArrears
+ * @property {{ batchId: string }} StaffBatchCorrection
+ * @property {{ budgetId: string }} StaffBudget
+ * @property {{ buildingId?: string, budgetId?: string, copyOf?: string }} StaffBudgetForm
+ * @property {{ buildingId?: string, view?: string }} StaffBudgets
  * @property {{ buildingId: string }} StaffBuilding
  * @property {{ buildingId?: string }} StaffBuildingForm
  * @property {None} StaffBuildings

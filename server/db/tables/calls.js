@@ -46,6 +46,7 @@
  * @property {string} ownerAccountId
  * @property {string | null} callId
  * @property {string | null} refundId
+ * @property {string | null} batchId The adjustment that gave this credit.
  * @property {string | null} holdingId
  * @property {string} buildingId
  * @property {string | null} userId

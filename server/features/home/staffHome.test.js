@@ -8,7 +8,14 @@ after(() => t.stop());
 const search = (q) => t.staff.ok.get(`/staff/search?${new URLSearchParams({ q })}`);
 
 test('staff home counts what waits, from an empty portal on', async () => {
-  const empty = { openRequests: 0, openIncidents: 0, urgentIncidents: 0, deletionRequests: 0, paymentFlags: 0 };
+  const empty = {
+    openRequests: 0,
+    openIncidents: 0,
+    urgentIncidents: 0,
+    deletionRequests: 0,
+    paymentFlags: 0,
+    stuckInstalments: 0,
+  };
   assert.deepEqual(await t.staff.ok.get('/staff/home'), { hasBuildings: false, ...empty });
 
   const owner = await t.createOwner();

@@ -1,20 +1,20 @@
 import { StaffCounts, SearchQuery, SearchResults } from '#domain/schemas/staffHome.js';
 import { countOpenRequests } from '#server/features/documents/index.js';
 import { countOpenIncidents } from '#server/features/incidents/index.js';
-import { countOpenFlags } from '#server/features/money/index.js';
+import { countOpenFlags, countStuckInstalments } from '#server/features/money/index.js';
 import { countDeletionRequests } from '#server/features/privacy/index.js';
 import { search } from './search.js';
 
-/** @import { Db } from '#server/db/database.js' */
-
-/** @param {Db} db */
-async function countQueues(db) {
-  const [building, openRequests, incidents, deletionRequests, paymentFlags] = await Promise.all([
+/** @param {import('#server/portal.js').Portal} portal */
+async function countQueues(portal) {
+  const { db } = portal;
+  const [building, openRequests, incidents, deletionRequests, paymentFlags, stuckInstalments] = await Promise.all([
     db.selectFrom('buildings').select('id').limit(1).executeTakeFirst(),
     countOpenRequests(db),
     countOpenIncidents(db),
     countDeletionRequests(db),
     countOpenFlags(db),
+    countStuckInstalments(portal),
   ]);
   return {
     hasBuildings: building !== undefined,
@@ -23,15 +23,16 @@ async function countQueues(db) {
     urgentIncidents: incidents.urgent,
     deletionRequests,
     paymentFlags,
+    stuckInstalments,
   };
 }
 
 /** @type {import('#server/features/index.js').Routes} */
-export function staffRoutes(app, { db }) {
+export function staffRoutes(app, portal) {
   app.get(
     '/staff/home',
     { config: { access: 'staff' }, schema: { summary: 'What waits for staff', response: { 200: StaffCounts } } },
-    () => countQueues(db),
+    () => countQueues(portal),
   );
 
   app.get(
@@ -44,6 +45,6 @@ export function staffRoutes(app, { db }) {
         response: { 200: SearchResults },
       },
     },
-    ({ user, query }) => search(db, user, query.q),
+    ({ user, query }) => search(portal.db, user, query.q),
   );
 }

@@ -1,6 +1,8 @@
 import { mailReminder, REMINDER_JOB } from './arrears/mail.js';
 import { arrearsRoutes } from './arrears/routes.js';
 import { batchRoutes } from './batches/routes.js';
+import { issueDueInstalments } from './budgets/instalments.js';
+import { budgetRoutes } from './budgets/routes.js';
 import { callRoutes } from './calls/routes.js';
 import { sweepAttempts } from './cards/sweep.js';
 import { webhookRoute } from './cards/webhook.js';
@@ -10,6 +12,7 @@ import { ownerRoutes } from './payments/routes.js';
 import { staffRoutes } from './payments/staffRoutes.js';
 import { statementRoutes } from './statements/routes.js';
 
+export { countStuckInstalments } from './budgets/queries.js';
 export { passToHolders } from './calls/handOver.js';
 export { selectUnpaidDues } from './calls/queries.js';
 export { findCallsToReturn, lockCallsOf, lockPassingCalls, previewCallHandOver, returnCalls } from './calls/sale.js';
@@ -33,6 +36,7 @@ export default {
     arrearsRoutes,
     callRoutes,
     batchRoutes,
+    budgetRoutes,
     ledgerRoutes,
     statementRoutes,
     ownerRoutes,
@@ -40,6 +44,8 @@ export default {
     webhookRoute,
   ],
   jobs: [
+    // By day, since owners are told at once.
+    { name: 'budgets.issue', cron: '*/10 8-19 * * *', run: issueDueInstalments },
     // The next minute's run is the retry.
     { name: 'payments.sweep', cron: '* * * * *', retryLimit: 0, run: sweepAttempts },
     { name: 'payments.settleCredit', cron: '*/10 * * * *', run: settleIdleCredit },

@@ -46,15 +46,15 @@ test('a withdrawal is told once to those it concerns, and the first notice stops
   assert.match((await noticesOf(owner, 'callIssued'))[0].body, /200,00 € au total pour vos 2 lots, à régler/);
   assert.deepEqual(
     (await noticesOf(owner, 'callWithdrawn')).map(({ targetId, body }) => [targetId, body]),
-    [[calls[0].id, 'Ravalement, Les Lilas : le syndic a retiré cet appel de 100,00 €. Ne le payez pas.']],
+    [[calls[0].id, 'Ravalement, Les Lilas : le syndic a annulé cet appel de 100,00 €. Ne le payez pas.']],
   );
 
   await recordCheque((await neighbour.ok.get('/calls')).items);
   await t.staff.ok.post(`/call-batches/${batchId}/withdraw`, reason);
   const [issued] = await noticesOf(owner, 'callIssued');
-  assert.deepEqual([issued.body, issued.read], ['Ravalement, Les Lilas : le syndic a retiré cet appel depuis.', true]);
+  assert.deepEqual([issued.body, issued.read], ['Ravalement, Les Lilas : le syndic a annulé cet appel depuis.', true]);
   const group = (await noticesOf(owner, 'callWithdrawn')).find(({ targetType }) => targetType === 'callGroup');
-  assert.match(group.body, /retiré 2 appels, soit 200,00 €/);
+  assert.match(group.body, /annulé 2 appels, soit 200,00 €/);
   assert.deepEqual(idsOf(await callsOpenedBy(owner, group)), idsOf(calls.slice(1)));
   assert.deepEqual(await noticesOf(neighbour, 'callWithdrawn'), []);
 });
@@ -100,5 +100,5 @@ test('the notices of release 1.0.0 gain their building and calls, and lose those
   assert.match(notice.body, /^Ravalement : 200,00 € au total pour vos 2 lots.*\(Les Lilas\)/);
   assert.deepEqual(idsOf(await callsOpenedBy(owner, notice)), idsOf(calls));
   const [{ targetId, body }] = await noticesOf(neighbour, 'callIssued');
-  assert.deepEqual([targetId, body], [neighbours.id, 'Ravalement, Les Lilas : le syndic a retiré cet appel depuis.']);
+  assert.deepEqual([targetId, body], [neighbours.id, 'Ravalement, Les Lilas : le syndic a annulé cet appel depuis.']);
 });

@@ -10,7 +10,9 @@
  * @typedef {object} ParamsByKind
  * @property {{ label: string, dueDate: string, status?: 'settled' }} callIssued
  * @property {{ dueDate: string }} callReminder
- * @property {{ label: string }} callWithdrawn
+ * @property {{ label: string, status?: 'credited' }} callWithdrawn
+ * @property {{ label: string, dueDate: string }} callCorrected
+ * @property {{ label: string, status?: 'cancelled' }} accountCredited
  * @property {Record<string, never>} paymentReversed
  * @property {{ reason: string, amountCents: number, status?: 'placed', buildingName?: string, lotNumber?: string }} paymentFlagged
  * @property {MeetingParams} meetingPublished

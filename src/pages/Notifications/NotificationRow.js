@@ -27,6 +27,7 @@ const ICON_BY_KIND = { messageReceived: MessageSquare, urgentIncidentReported: S
 const ICON_BY_TARGET = {
   building: Building,
   call: Euro,
+  balance: Euro,
   callGroup: Euro,
   deletionRequest: UserX,
   document: FileText,

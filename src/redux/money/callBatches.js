@@ -2,6 +2,9 @@ import { pagedList } from '#src/redux/api';
 import { callsApi, keptBriefly, MONEY_TAGS, post } from './calls';
 
 /** @import { BatchDraft, BatchPreview, CallBatch, NewCallBatch } from '#domain/schemas/callBatches' */
+/** @import { AdjustmentDraft, AdjustmentPreview, NewAdjustment } from '#domain/schemas/callBatches' */
+/** @import { CorrectionDraft, CorrectionPreview, NewCorrection } from '#domain/schemas/callBatches' */
+/** @import { BatchCancellation, BatchWithdrawal } from '#domain/schemas/callBatches' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 const callBatchesApi = callsApi.injectEndpoints({
@@ -18,6 +21,27 @@ const callBatchesApi = callsApi.injectEndpoints({
     issueCallBatch: /** @type {MutationEndpoint<CallBatch, NewCallBatch>} */ (
       build.mutation({ query: (body) => post('/call-batches', body), invalidatesTags: MONEY_TAGS })
     ),
+    cancelBatch: /** @type {MutationEndpoint<BatchWithdrawal, BatchCancellation & { id: string }>} */ (
+      build.mutation({
+        query: ({ id, ...body }) => post(`/call-batches/${id}/withdraw`, body),
+        invalidatesTags: MONEY_TAGS,
+      })
+    ),
+    previewCorrection: /** @type {MutationEndpoint<CorrectionPreview, CorrectionDraft & { batchId: string }>} */ (
+      build.mutation({ query: ({ batchId, ...body }) => post(`/call-batches/${batchId}/correction/preview`, body) })
+    ),
+    correctBatch: /** @type {MutationEndpoint<CallBatch, NewCorrection & { batchId: string }>} */ (
+      build.mutation({
+        query: ({ batchId, ...body }) => post(`/call-batches/${batchId}/correction`, body),
+        invalidatesTags: MONEY_TAGS,
+      })
+    ),
+    previewAdjustment: /** @type {MutationEndpoint<AdjustmentPreview, AdjustmentDraft>} */ (
+      build.mutation({ query: (body) => post('/adjustments/preview', body) })
+    ),
+    issueAdjustment: /** @type {MutationEndpoint<CallBatch, NewAdjustment>} */ (
+      build.mutation({ query: (body) => post('/adjustments', body), invalidatesTags: MONEY_TAGS })
+    ),
   }),
 });
 
@@ -26,4 +50,9 @@ export const {
   useGetCallBatchQuery,
   usePreviewCallBatchMutation,
   useIssueCallBatchMutation,
+  useCancelBatchMutation,
+  usePreviewCorrectionMutation,
+  useCorrectBatchMutation,
+  usePreviewAdjustmentMutation,
+  useIssueAdjustmentMutation,
 } = callBatchesApi;

@@ -1,7 +1,7 @@
 import { api, pagedList } from '#src/redux/api';
 import { savedUnfiltered } from '#src/redux/offline/filtered';
 
-/** @import { ArrearsRow, Balance, BatchWithdrawal, Call, CallQuery, NewCall } from '#domain/schemas/calls' */
+/** @import { ArrearsRow, Balance, Call, CallQuery, NewCall } from '#domain/schemas/calls' */
 /** @import { Page } from '#domain/schemas/common' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
@@ -44,12 +44,6 @@ export const callsApi = api.enhanceEndpoints({ addTagTypes: [CALLS] }).injectEnd
         invalidatesTags: MONEY_TAGS,
       })
     ),
-    withdrawBatch: /** @type {MutationEndpoint<BatchWithdrawal, { id: string, reason: string }>} */ (
-      build.mutation({
-        query: ({ id, reason }) => post(`/call-batches/${id}/withdraw`, { reason }),
-        invalidatesTags: MONEY_TAGS,
-      })
-    ),
   }),
 });
 
@@ -62,5 +56,4 @@ export const {
   useGetArrearsInfiniteQuery,
   useIssueCallMutation,
   useWithdrawCallMutation,
-  useWithdrawBatchMutation,
 } = callsApi;

@@ -1,3 +1,4 @@
+import budgets from './budgets';
 import buildings from './buildings';
 import callBatches from './callBatches';
 import chasing from './chasing';
@@ -26,6 +27,7 @@ import tenants from './tenants';
 
 export const onDemand = [
   profile,
+  budgets,
   buildings,
   callBatches,
   chasing,

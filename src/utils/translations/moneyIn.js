@@ -38,18 +38,7 @@ export default {
         title: 'Annuler cet appel ?',
         message: '{{amount}} ne seront plus dus par {{owner}}. Un appel annulé ne peut pas être rétabli.',
         confirm: 'Annuler l’appel',
-        openBatch: 'Annuler toute cette émission',
-        batchTitle: 'Annuler les appels de tous les lots ?',
-        batchMessage:
-          'Les appels non payés de cette émission, soit {{amount}}, seront annulés définitivement. Ceux déjà payés le restent.',
-        confirmBatch: 'Annuler les appels',
         by: 'Annulé par',
-        done_one: '{{count}} appel annulé',
-        done_other: '{{count}} appels annulés',
-        nonePaid: 'Aucun n’avait été payé.',
-        paidLeft_one: '{{count}} appel était déjà payé. Pour l’annuler aussi, remboursez puis annulez son paiement.',
-        paidLeft_other:
-          '{{count}} appels étaient déjà payés. Pour l’annuler aussi, remboursez puis annulez leur paiement.',
       },
       reverse: {
         open: 'Annuler ce paiement',
@@ -134,18 +123,7 @@ export default {
         title: 'Cancel this call?',
         message: '{{owner}} will no longer owe {{amount}}. A cancelled call cannot be restored.',
         confirm: 'Cancel the call',
-        openBatch: 'Cancel this whole batch',
-        batchTitle: 'Cancel every lot’s call?',
-        batchMessage:
-          'This batch’s unpaid calls, {{amount}} in all, will be cancelled for good. Those already paid stay paid.',
-        confirmBatch: 'Cancel the calls',
         by: 'Cancelled by',
-        done_one: '{{count}} call cancelled',
-        done_other: '{{count}} calls cancelled',
-        nonePaid: 'None had been paid.',
-        paidLeft_one: '{{count}} call was already paid. To cancel it too, refund and then reverse its payment.',
-        paidLeft_other:
-          '{{count}} calls were already paid. To cancel them too, refund and then reverse their payments.',
       },
       reverse: {
         open: 'Reverse this payment',

@@ -60,6 +60,19 @@ test('a double click issues once, a zero part gets no call, and the owner sees h
   assert.equal((await t.staff.ok.post('/call-batches/preview', draft)).hasTwin, true);
 });
 
+test('each line of a call keeps its nature, and the call has the one that they share', async () => {
+  const naturesOf = async (...natures) => {
+    const { lots, draft } = await createBuilding();
+    const lines = draft.lines.map((line, index) => ({ ...line, nature: natures[index] }));
+    await t.staff.ok.post('/call-batches', { ...draft, lines });
+    const [call] = (await t.staff.ok.get(`/calls?lotId=${lots[1].id}`)).items;
+    return [call, ...call.breakdown].map(({ nature }) => nature);
+  };
+  assert.deepEqual(await naturesOf('works', 'works'), ['works', 'works', 'works']);
+  assert.deepEqual(await naturesOf('budget', 'worksFund'), ['other', 'budget', 'worksFund']);
+  assert.deepEqual(await naturesOf('budget'), ['other', 'budget', undefined]);
+});
+
 test('nothing is issued on an unknown key, a bad amount, or shares that changed after the preview', async () => {
   const { lots, draft } = await createBuilding();
   const refusal = async (changes) => (await t.staff.post('/call-batches', { ...draft, ...changes })).body.code;

@@ -61,7 +61,7 @@ export function assertAsPreviewed({ fingerprint }, previewed = fingerprint) {
 }
 
 /** Lines of several natures each say their own, in the call's breakdown. @param {BatchDraft['lines']} lines */
-const natureOf = ([first, ...others]) =>
+export const natureOf = ([first, ...others]) =>
   (others.every(({ nature }) => nature === first.nature) && first.nature) || 'other';
 
 /**

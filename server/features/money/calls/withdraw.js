@@ -1,13 +1,13 @@
 import uniq from 'lodash/uniq.js';
-import { isUnpaid, reasonRules } from '#domain/calls.js';
+import { reasonRules } from '#domain/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
 import { postWithdrawals } from '#server/features/money/ledger/post.js';
 import { settleAccounts } from '#server/features/money/ledger/settle.js';
 import { notify, reviseDues } from '#server/features/notifications/index.js';
-import { ApiError, assertValid, notFound } from '#server/http/errors.js';
+import { assertValid } from '#server/http/errors.js';
 import { findCall, selectDues } from './queries.js';
-import { assertUnsettled, idsOf, lockCallsWhere, lockVisibleCalls, moveCalls } from './status.js';
+import { assertUnsettled, idsOf, lockVisibleCalls, moveCalls } from './status.js';
 import { IS_UNPAID } from './summary.js';
 
 /** @import { Db } from '#server/db/database.js' */
@@ -58,43 +58,16 @@ export async function cancelCalls(trx, portal, calls, { status, ...withdrawal })
   return withdrawn;
 }
 
-/**
- * @param {Portal} portal
- * @param {SignedInUser} user
- * @param {{ reason: string }} values
- * @param {(trx: Db) => Promise<LockedCall[]>} lock
- */
-function withdraw(portal, user, values, lock) {
-  assertValid(values, reasonRules);
-  return withoutOpenAttempts(portal, lock, async (trx, calls) => {
-    const withdrawn = await cancelCalls(trx, portal, calls, { withdrawnBy: user.id, reason: values.reason.trim() });
-    return { withdrawnCount: withdrawn.length, paidCount: calls.filter((call) => call.status === 'paid').length };
-  });
-}
-
 /** @param {Portal} portal @param {SignedInUser} user @param {string} id @param {{ reason: string }} values */
 export async function withdrawCall(portal, user, id, values) {
-  await withdraw(portal, user, values, async (trx) => {
+  assertValid(values, reasonRules);
+  /** @param {Db} trx */
+  async function lock(trx) {
     const calls = await lockVisibleCalls(trx, user, [id]);
     assertUnsettled(calls);
     return calls;
-  });
+  }
+  const withdrawal = { withdrawnBy: user.id, reason: values.reason.trim() };
+  await withoutOpenAttempts(portal, lock, (trx, calls) => cancelCalls(trx, portal, calls, withdrawal));
   return findCall(portal, user, id);
 }
-
-/**
- * Withdraws a batch's unpaid calls. The paid ones stay paid, and are counted so that staff can deal with them.
- * @param {Portal} portal
- * @param {SignedInUser} user
- * @param {string} batchId
- * @param {{ reason: string }} values
- */
-export const withdrawBatch = (portal, user, batchId, values) =>
-  withdraw(portal, user, values, async (trx) => {
-    const calls = await lockCallsWhere(trx, (eb) => eb('batchId', '=', batchId));
-    if (calls.length === 0) throw notFound('batch');
-    if (!calls.some((call) => isUnpaid(call.status))) {
-      throw new ApiError(409, 'nothing_to_withdraw', 'Every call of this batch is already paid or withdrawn.');
-    }
-    return calls;
-  });

@@ -17,7 +17,7 @@ import { settleAccounts } from './settle.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * Takes parts of a payment out of their accounts, and tells the owners. The calls that they helped to pay are due again,
+ * Takes parts of a payment out of their accounts, and tells nobody. The calls that they helped to pay are due again,
  * and the other money on those calls is credit again. The caller holds the building's lock.
  * @param {Db} trx
  * @param {Portal} portal
@@ -26,7 +26,7 @@ import { settleAccounts } from './settle.js';
  *   The owner reads the label, and staff alone the reason.
  * @returns {Promise<string[]>} The parts that it reversed.
  */
-export async function takeBack(trx, portal, paymentIds, { reversedBy, reason, date, label }) {
+export async function reverseParts(trx, portal, paymentIds, { reversedBy, reason, date, label }) {
   const now = portal.now();
   const parts = await trx
     .updateTable('payments')
@@ -54,20 +54,26 @@ export async function takeBack(trx, portal, paymentIds, { reversedBy, reason, da
   await moveCalls(trx, callIds, 'open');
   await passToHolders(trx, portal, callIds);
   await settleAccounts(trx, portal, uniq(parts.map(({ ownerAccountId }) => ownerAccountId)));
+  return idsOf(parts);
+}
 
+/** Reverses parts of a payment, and tells the owners. @type {typeof reverseParts} */
+export async function takeBack(trx, portal, paymentIds, reversal) {
+  const ids = await reverseParts(trx, portal, paymentIds, reversal);
+  if (ids.length === 0) return ids;
   // A call that a sale has passed on is no longer for the payer to open.
   /** @type {import('kysely').RawBuilder<string | null>} */
   const ownCallId = sql`(select id from calls where id = call_id and owner_account_id = payments.owner_account_id)`;
   const dues = trx
     .selectFrom('payments')
     .select([ownCallId.as('callId'), 'holdingId', 'ownerAccountId', 'buildingId', 'amountCents'])
-    .where('id', '=', anyOf(idsOf(parts)));
+    .where('id', '=', anyOf(ids));
   await notify(trx, portal, {
     kind: 'paymentReversed',
     to: { dues },
     targetType: 'payment',
-    targetId: parts[0].id,
+    targetId: ids[0],
     params: {},
   });
-  return idsOf(parts);
+  return ids;
 }

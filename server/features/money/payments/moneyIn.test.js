@@ -132,7 +132,7 @@ test('withdrawing a batch spares its paid calls, even one whose webhook has not 
   await enterCard(await owner.ok.post(`/calls/${call.id}/pay`));
 
   const withdraw = () => t.staff.post(`/call-batches/${batchId}/withdraw`, { reason: 'Mauvais montant' });
-  assert.deepEqual((await withdraw()).body, { withdrawnCount: 2, paidCount: 1 });
+  assert.deepEqual((await withdraw()).body, { withdrawnCount: 2, paidCount: 1, freedCents: 0 });
   assert.equal(await statusOf(call), 'paid');
   assert.deepEqual(refusalOf(await withdraw()), [409, 'nothing_to_withdraw']);
 });

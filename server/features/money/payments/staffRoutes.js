@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { periodRules } from '#domain/payments.js';
-import { BatchWithdrawal, Call, Reason } from '#domain/schemas/calls.js';
+import { Call, Reason } from '#domain/schemas/calls.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import {
   Flag,
@@ -13,7 +13,7 @@ import {
   Reversal,
   ReversalPreview,
 } from '#domain/schemas/payments.js';
-import { withdrawBatch, withdrawCall } from '#server/features/money/calls/withdraw.js';
+import { withdrawCall } from '#server/features/money/calls/withdraw.js';
 import { closeFlag, listOpenFlags } from '#server/features/money/cards/flags.js';
 import { recordPayment } from '#server/features/money/ledger/receipts.js';
 import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';
@@ -59,20 +59,6 @@ export function staffRoutes(app, portal) {
     '/calls/:id/withdraw',
     { config, schema: { summary: 'Withdraw an unpaid call', params: IdParams, body: Reason, response: { 200: Call } } },
     ({ user, params, body }) => withdrawCall(portal, user, params.id, body),
-  );
-
-  app.post(
-    '/call-batches/:id/withdraw',
-    {
-      config,
-      schema: {
-        summary: "Withdraw a batch's unpaid calls",
-        params: IdParams,
-        body: Reason,
-        response: { 200: BatchWithdrawal },
-      },
-    },
-    ({ user, params, body }) => withdrawBatch(portal, user, params.id, body),
   );
 
   app.get(

@@ -54,6 +54,20 @@ export function Queues({ counts }) {
           <Queue page="StaffDeletions" count={counts.deletionRequests} />
         </View>
       </Plate>
+      {counts.stuckInstalments > 0 && (
+        <Banner
+          tone="danger"
+          title={t('budgets.stuck', { count: counts.stuckInstalments })}
+          message={t('budgets.stuckHome')}
+        >
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('budgets.seeStuck')}
+            onPress={() => openPage('StaffBudgets', { view: 'stuck' })}
+          />
+        </Banner>
+      )}
       {counts.paymentFlags > 0 && (
         <Banner
           tone="waiting"

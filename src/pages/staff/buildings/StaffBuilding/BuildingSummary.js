@@ -12,6 +12,7 @@ import { PayeeChanges } from './PayeeChanges';
 const PAGES = /** @type {const} */ ([
   'StaffOwners',
   'StaffCostKeys',
+  'StaffBudgets',
   'StaffCallBatches',
   'StaffCalls',
   'StaffArrears',

@@ -9,6 +9,7 @@ import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { Text } from '#src/components/basics/Text';
+import { AdjustmentPlate } from '#src/components/batches/AdjustmentPlate';
 import { useOpenFile } from '#src/components/files/useOpenFile';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
@@ -17,7 +18,8 @@ import { useIsOnline } from '#src/redux/offline/connection';
 import { formatDate, formatMoney } from '#src/utils/format';
 import { formatBatchLine } from '#src/utils/formatBatchLine';
 import { openPage } from '#src/utils/navigation';
-import { WithdrawBatch } from './WithdrawBatch';
+import { BatchActions } from './BatchActions';
+import { BatchLinks } from './BatchLinks';
 
 /** @typedef {{ batch: import('#domain/schemas/callBatches').CallBatch }} BatchProps */
 
@@ -63,11 +65,16 @@ function BatchDetails({ batch }) {
 
   return (
     <>
-      <Plate
-        overline={batch.buildingName}
-        amount={formatMoney(batch.totalCents)}
-        detail={t('callBatches.summary', { count: batch.callCount, date: formatDate(batch.dueDate) })}
-      />
+      {batch.approvedOn ? (
+        <AdjustmentPlate overline={batch.buildingName} adjustment={{ ...batch, approvedOn: batch.approvedOn }} />
+      ) : (
+        <Plate
+          overline={batch.buildingName}
+          amount={formatMoney(batch.totalCents)}
+          detail={t('callBatches.summary', { count: batch.callCount, date: formatDate(batch.dueDate) })}
+        />
+      )}
+      <BatchLinks batch={batch} />
       <Section title={t('staff.terms.followUp')}>
         <Fact label={t('callBatches.paid')} value={formatMoney(batch.paidCents)} />
         <Fact label={t('callBatches.unpaid')} value={formatMoney(batch.unpaidCents)} />
@@ -91,7 +98,7 @@ function BatchDetails({ batch }) {
           name: batch.createdByName,
         })}
       </Text>
-      <WithdrawBatch batch={batch} />
+      <BatchActions batch={batch} />
     </>
   );
 }

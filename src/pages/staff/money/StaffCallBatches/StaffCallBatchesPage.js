@@ -3,6 +3,7 @@ import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
+import { Group } from '#src/components/basics/Group';
 import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
@@ -14,12 +15,18 @@ import { openPage } from '#src/utils/navigation';
 
 /** @import { CallBatch } from '#domain/schemas/callBatches' */
 
+const RELATED_PAGES = /** @type {const} */ (['StaffBudgets', 'StaffAdjustment']);
+
+/** An adjustment's credits count against its calls. @param {CallBatch} batch */
+const netOf = ({ totalCents, creditCents }) => formatMoney(totalCents - creditCents);
+
 /** @param {CallBatch} batch */
 const openBatch = ({ id }) => openPage('StaffCallBatch', { batchId: id });
 
 /** @param {{ batch: CallBatch }} props */
-function Progress({ batch: { totalCents, paidCents, unpaidCents } }) {
+function Progress({ batch: { totalCents, paidCents, unpaidCents, cancelledAt, replacedById } }) {
   const { t } = useTranslation();
+  if (cancelledAt) return <StatusBadge label={t(replacedById ? 'callBatches.corrected' : 'callBatches.withdrawn')} />;
   if (unpaidCents > 0)
     return <StatusBadge tone="waiting" label={t('callBatches.unpaidAmount', { amount: formatMoney(unpaidCents) })} />;
   if (paidCents === totalCents) return <StatusBadge tone="success" label={t('callBatches.settled')} />;
@@ -52,7 +59,22 @@ export default function StaffCallBatchesPage({ route }) {
     >
       <Table
         query={query}
-        header={<BuildingFilterBar addedBy="issueCallBatch" buildingId={buildingId} />}
+        header={
+          <>
+            <BuildingFilterBar addedBy="issueCallBatch" buildingId={buildingId} />
+            <Group isInline gap="s">
+              {RELATED_PAGES.map((page) => (
+                <Button
+                  key={page}
+                  isCompact
+                  variant="secondary"
+                  label={t(`menu.${page}`)}
+                  onPress={() => openPage(page, { buildingId })}
+                />
+              ))}
+            </Group>
+          </>
+        }
         empty={
           <EmptyState icon={ReceiptEuro} title={t('callBatches.emptyTitle')} message={t('callBatches.emptyMessage')} />
         }
@@ -61,7 +83,7 @@ export default function StaffCallBatchesPage({ route }) {
           { title: t('staff.terms.label'), flex: 2, render: (batch) => batch.label },
           { title: t('staff.terms.building'), flex: 2, render: (batch) => batch.buildingName },
           { title: t('staff.terms.dueDate'), render: (batch) => formatShortDate(batch.dueDate) },
-          { title: t('staff.terms.total'), align: 'right', render: (batch) => formatMoney(batch.totalCents) },
+          { title: t('staff.terms.total'), align: 'right', render: netOf },
           {
             title: t('staff.terms.followUp'),
             flex: 1.5,
@@ -73,7 +95,7 @@ export default function StaffCallBatchesPage({ route }) {
           <Row
             title={batch.label}
             detail={`${batch.buildingName}\n${t('staff.terms.dueOn', { date: formatDate(batch.dueDate) })}`}
-            value={formatMoney(batch.totalCents)}
+            value={netOf(batch)}
             badge={<Progress batch={batch} />}
             onPress={() => openBatch(batch)}
           />

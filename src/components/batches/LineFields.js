@@ -19,21 +19,26 @@ import { formatShareKey } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { EMPTY_LINE } from './batchValues';
 
-/** @import { LineValues } from './batchValues' */
-
-/** The amounts to split, each on one of the chosen building's keys. */
-export function LineFields() {
+/**
+ * The amounts to split, each on one of the chosen building's keys.
+ * @param {object} props
+ * @param {string} [props.title]
+ * @param {readonly string[]} [props.natures]
+ * @param {() => object} [props.newLine]
+ * @param {(name: string, number: number) => import('react').ReactNode} [props.renderMore] Further fields of a line.
+ */
+export function LineFields({ title, natures, newLine = () => EMPTY_LINE, renderMore }) {
   const { t } = useTranslation();
   const form = useForm();
   const buildingId = useFormValue('buildingId');
   const { currentData: building, isError, refetch } = useGetBuildingQuery(buildingId || skipToken);
   const { length = 0 } = useField('lines', { subscription: { length: true } }).meta;
   const [addedIndex, setAddedIndex] = useState(-1);
-  const changeLines = (/** @type {(lines: LineValues[]) => LineValues[]} */ change) =>
+  const changeLines = (/** @type {(lines: object[]) => object[]} */ change) =>
     form.change('lines', change(form.getState().values.lines));
   function addLine() {
     setAddedIndex(length);
-    changeLines((lines) => [...lines, EMPTY_LINE]);
+    changeLines((lines) => [...lines, newLine()]);
   }
 
   if (building?.lotCount === 0) {
@@ -53,7 +58,7 @@ export function LineFields() {
 
   return (
     <Group gap="xl">
-      <SectionTitle title={t('callBatches.lines')} />
+      <SectionTitle title={title ?? t('callBatches.lines')} />
       {isError && !building && (
         <Banner tone="waiting" message={t('callBatches.keysMissing')}>
           <Button isCompact variant="secondary" label={t('common.retry')} onPress={refetch} />
@@ -68,8 +73,13 @@ export function LineFields() {
               label={t('callBatches.lineAmount', { number })}
               autoFocus={index === addedIndex}
             />
+            {renderMore?.(`lines[${index}]`, number)}
             <ChoiceField name={`lines[${index}].key`} label={t('callBatches.lineKey', { number })} options={options} />
-            <NatureField name={`lines[${index}].nature`} label={t('callBatches.lineNature', { number })} />
+            <NatureField
+              natures={natures}
+              name={`lines[${index}].nature`}
+              label={t('callBatches.lineNature', { number })}
+            />
             <TextField
               isOptional
               name={`lines[${index}].label`}
