@@ -199,9 +199,9 @@ export async function createLetterOn(letterhead, { title, locale: mainLocale, cr
     /**
      * @param {{ title: string, share: number, align?: 'left' | 'right' }[]} columns Their shares of the width add up to 1.
      * @param {string[][]} rows
-     * @param {{ isDense?: boolean }} [options]
+     * @param {{ isDense?: boolean, isContinued?: boolean }} [options] A continued table adds rows to the one just drawn.
      */
-    table(columns, rows, { isDense } = {}) {
+    table(columns, rows, { isDense, isContinued } = {}) {
       if (isDense) pdf.y += 6;
       const boxes = columns.map(({ share, align }) => ({ width: share * WIDTH, align }));
       const heads = () =>
@@ -209,7 +209,7 @@ export async function createLetterOn(letterhead, { title, locale: mainLocale, cr
           columns.map((column, index) => ({ ...boxes[index], text: column.title, font: 'bold' })),
           { isDense },
         );
-      heads();
+      if (!isContinued) heads();
       for (const texts of rows) {
         const cells = texts.map((text, index) => ({ ...boxes[index], text }));
         row(cells, { isDense, onNewPage: heads });

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+import chunk from 'lodash/chunk.js';
 import { DATE_PATTERNS, formatDay, formatWhen } from '#domain/dateFormats.js';
 import { parisDateOf } from '#domain/dates.js';
 import { sideOf } from '#domain/entries.js';
@@ -17,6 +19,8 @@ import { listYears } from './years.js';
 /** @import { Letter } from '#server/print/letter.js' */
 
 const MAX_PRINTED_ENTRIES = 3000;
+/** A long statement takes seconds, during which other requests must be answered. */
+const ROWS_PER_TURN = 40;
 
 /** @param {string} title @param {number} share */
 export const amountColumn = (title, share) => /** @type {const} */ ({ title, share, align: 'right' });
@@ -84,26 +88,26 @@ export async function printStatement(portal, user, accountId, period) {
   ]);
 
   letter.section(t('statements.entries'));
-  letter.table(
-    [
-      { title: t('payments.columns.date'), share: 0.15 },
-      { title: t('statements.label'), share: 0.34 },
-      amountColumn(t('statements.debit'), 0.165),
-      amountColumn(t('statements.credit'), 0.165),
-      amountColumn(t('statements.balance'), 0.18),
-    ],
-    [
-      ['', t('statements.openingLine'), '', '', money(openingCents)],
-      ...entries.map(({ date, label, lotNumber, amountCents, balanceCents }) => [
-        formatWhen(date, DATE_PATTERNS[locale].shortDate, locale),
-        lotNumber ? t('statements.ofLot', { replace: { label, lotNumber } }) : label,
-        amountCents > 0 ? money(amountCents) : '',
-        amountCents < 0 ? money(-amountCents) : '',
-        money(balanceCents),
-      ]),
-      ['', t('statements.closingLine'), '', '', money(closingCents)],
-    ],
-  );
+  const columns = [
+    { title: t('payments.columns.date'), share: 0.15 },
+    { title: t('statements.label'), share: 0.34 },
+    amountColumn(t('statements.debit'), 0.165),
+    amountColumn(t('statements.credit'), 0.165),
+    amountColumn(t('statements.balance'), 0.18),
+  ];
+  letter.table(columns, [['', t('statements.openingLine'), '', '', money(openingCents)]]);
+  for (const some of chunk(entries, ROWS_PER_TURN)) {
+    const rows = some.map(({ date, label, lotNumber, amountCents, balanceCents }) => [
+      formatWhen(date, DATE_PATTERNS[locale].shortDate, locale),
+      lotNumber ? t('statements.ofLot', { replace: { label, lotNumber } }) : label,
+      amountCents > 0 ? money(amountCents) : '',
+      amountCents < 0 ? money(-amountCents) : '',
+      money(balanceCents),
+    ]);
+    letter.table(columns, rows, { isContinued: true });
+    await setImmediate();
+  }
+  letter.table(columns, [['', t('statements.closingLine'), '', '', money(closingCents)]], { isContinued: true });
   letter.paragraph(t('statements.signs'));
 
   const years = (await listYears(portal.db, account.id, today)).filter(
