@@ -20,7 +20,7 @@ async function takeAway(trx, portal, { userId, ownerAccountId, holdingIds }) {
     .where('userId', '=', userId)
     .returning('holdingId')
     .execute();
-  for (const holdingId of holdingIds) await revokeWayBack(trx, { userId, holdingId });
+  await revokeWayBack(trx, { userId, holdingIds });
   const wasMember = await removeMember(trx, { ownerAccountId, userId });
   await syncRoomMembers(trx, portal, { holdingIds: taken.map(({ holdingId }) => holdingId) });
   return { hadLots: taken.length > 0, wasMember };

@@ -37,7 +37,7 @@ export function OwnerPicker({ buildingId, exceptIds, value, ...props }) {
     <SearchPicker
       {...props}
       chosen={value ? chosen : undefined}
-      searchLabel={t('ownership.searchOwner')}
+      searchLabel={t('owners.search')}
       renderMatches={(text, choose) => (
         <OwnerMatches buildingId={buildingId} exceptIds={exceptIds} value={value} text={text} onChoose={choose} />
       )}

@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { ownerNameKey } from '#domain/owners.js';
+import { addressLinesOf } from '#domain/postalAddress.js';
 import { MERGED_FIELDS } from '#domain/schemas/merging.js';
 import { foldText } from '#domain/words.js';
 
@@ -10,8 +11,7 @@ import { foldText } from '#domain/words.js';
 /** @param {Account} account @param {Field} field */
 function textOf(account, field) {
   if (field !== 'address') return account[field] ?? '';
-  const { lines = [], postcode, city, country } = account.address ?? {};
-  return [...lines, [postcode, city].filter(Boolean).join(' '), country].filter(Boolean).join(', ');
+  return account.address ? addressLinesOf(account.address).join(', ') : '';
 }
 
 /**

@@ -19,11 +19,7 @@ export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHo
   const own = memberships.union(
     trx.selectFrom('holdings').select('ownerAccountId').where('id', '=', anyOf(pastAndPresentHoldingIds)),
   );
-  // A merged account keeps the details that it had.
-  const ownIds = sql`array(
-    with recursive own (id) as (
-      ${own} union select owner_accounts.id from own join owner_accounts on merged_into = own.id)
-    select id from own)`;
+  const ownIds = sql`array${own}`;
   const user = trx.selectFrom('users').where('id', '=', userId);
   const proven = user.select('email').where('isEmailVerified', '=', true);
   const invited = trx.selectFrom('invitations').select('email').where('acceptedBy', '=', userId);
@@ -59,12 +55,8 @@ export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHo
 
   await sql`
     update owner_accounts set notes = null
-    where id = any(${ownIds}) and notes is not null
-      and coalesce(merged_into, id) = any(array${memberships})
-      and not exists (
-        select from account_members where owner_account_id = coalesce(merged_into, id) and user_id <> ${userId})`.execute(
-    trx,
-  );
+    where id = any(array${memberships}) and notes is not null
+      and not exists (select from account_members where owner_account_id = id and user_id <> ${userId})`.execute(trx);
 }
 
 /**

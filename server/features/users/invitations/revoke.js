@@ -101,12 +101,12 @@ export async function revokeEarlierInvitations(trx, pairs) {
 /**
  * Someone who loses a lot must not come back through an invitation that waits at one of their addresses.
  * @param {Db} trx
- * @param {{ userId: string, holdingId: string }} access
+ * @param {{ userId: string, holdingIds: string[] }} access
  */
-export const revokeWayBack = (trx, { userId, holdingId }) =>
+export const revokeWayBack = (trx, { userId, holdingIds }) =>
   revokeInvitationsOf(
     trx,
-    [holdingId],
+    holdingIds,
     sql`email in (
       select email from users where id = ${userId} union select email from invitations where accepted_by = ${userId})`,
   );

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '#src/components/basics/Banner';
-import { useFormValue } from '#src/components/form/useFormField';
-import { OwnerField } from '#src/components/owners/OwnerField';
+import { useFormField } from '#src/components/form/useFormField';
+import { OwnerPicker } from '#src/components/owners/OwnerPicker';
 import { useGetStaffOwnerQuery } from '#src/redux/buildings/owners';
 
 /**
@@ -14,7 +14,8 @@ import { useGetStaffOwnerQuery } from '#src/redux/buildings/owners';
 export function ExistingOwnerField({ buildingId }) {
   const { t } = useTranslation();
   const form = useForm();
-  const users = useGetStaffOwnerQuery(useFormValue('ownerAccountId') || skipToken).currentData?.users;
+  const { value, onChange, error } = useFormField('ownerAccountId');
+  const users = useGetStaffOwnerQuery(value || skipToken).currentData?.users;
   const members = users?.filter(({ isMember }) => isMember);
   const memberIds = members?.map(({ id }) => id).join();
   useEffect(() => form.change('memberIds', memberIds?.split(',').filter(Boolean)), [form, memberIds]);
@@ -22,7 +23,14 @@ export function ExistingOwnerField({ buildingId }) {
   const names = members?.map(({ displayName, email }) => (displayName === email ? email : `${displayName} (${email})`));
   return (
     <>
-      <OwnerField name="ownerAccountId" buildingId={buildingId} label={t('staff.terms.owner')} />
+      <OwnerPicker
+        buildingId={buildingId}
+        exceptIds={[]}
+        value={value}
+        error={error}
+        onChoose={onChange}
+        label={t('staff.terms.owner')}
+      />
       {names && (
         <Banner
           message={
