@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { ownerNameKey } from '#domain/owners.js';
 import { codeKeysOf, indexAccounts } from '#server/features/imports/accounts.js';
 import { areAlike } from '#server/features/imports/names.js';
@@ -35,6 +36,9 @@ export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
   const rowOf = new Map(rows.map((row) => [row.lot.number, row]));
   const rowsOf = (/** @type {ImportedOwner} */ owner) => owner.lotNumbers.flatMap((number) => rowOf.get(number) ?? []);
   const listedOwnerOf = new Map(owners.flatMap((owner) => rowsOf(owner).map(({ current }) => [current?.id, owner])));
+  const spellingsOf = memoize(
+    (/** @type {ImportedOwner} */ owner) => new Set([owner.name, ...rowsOf(owner).map(({ lot }) => lot.ownerName)]),
+  );
   const withId = indexAccounts(accounts, ({ id }) => [id]);
   const withCode = indexAccounts(accounts, codeKeysOf);
   const named = indexAccounts(accounts, ({ name, lots }) => (name && lots.length > 0 ? [ownerNameKey(name)] : []));
@@ -46,14 +50,14 @@ export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
   function claim(match, account) {
     if (claims.has(account)) return;
     claims.set(account, match);
-    match.accounts.push(account);
+    if (account.code && !match.accounts[0]?.code) match.accounts.unshift(account);
+    else match.accounts.push(account);
   }
 
   /** @param {Match} match @param {Account} account */
   function offerSpelling({ owner, respelled }, account) {
     const isAllTheirs = account.lots.every(({ id, isSold }) => isSold || (listedOwnerOf.get(id) ?? owner) === owner);
-    const spellings = [owner.name, ...rowsOf(owner).map(({ lot }) => lot.ownerName)];
-    if (!owner.name || !account.name || !isAllTheirs || spellings.includes(account.name)) return;
+    if (!owner.name || !account.name || !isAllTheirs || spellingsOf(owner).has(account.name)) return;
     const lotNumbers = account.lots.flatMap(({ number, isSold }) => (isSold ? [] : number));
     const details = { subject: account.name, instead: owner.name, lotNumbers };
     if (offers.isAccepted('respell', account.id, details)) respelled.add(account.id);
@@ -87,7 +91,7 @@ export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
     if (claims.get(account) === match) return null;
     const keys = [owner.name, lot.ownerName].flatMap((name) => (name ? ownerNameKey(name) : []));
     const isNamed = (/** @type {Account} */ { name }) => keys.includes(ownerNameKey(name));
-    const hasOwnCode = match.accounts.some(({ code }) => code);
+    const hasOwnCode = Boolean(match.accounts[0]?.code);
     const isAnothers = Boolean(owner.code) && (claims.has(account) || (hasOwnCode && Boolean(account.code)));
     if (keys.length === 0) {
       const known = knownEmailsOf(current?.holdingId);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { compareBalances } from '#server/features/imports/balances/compare.js';
@@ -71,14 +72,16 @@ async function planBalances(db, upload, { balanceDate }, owners, deletedIds) {
 
 /** @param {PlannedOwner[]} owners */
 const describeOwners = (owners) =>
-  owners.flatMap(({ records, rows, isNew }) =>
-    records.map(({ id, name, code, people, address, email, phone }, index) => {
-      const isElsewhere = (/** @type {string | undefined} */ holder) =>
-        index > 0 ? holder !== id : records.slice(1).some((other) => other.id === holder);
-      const lotNumbers = rows.flatMap(({ lot, current }) => (isElsewhere(current?.ownerAccountId) ? [] : lot.number));
+  owners.flatMap(({ records, rows, isNew }) => {
+    const ids = new Set(records.map(({ id }) => id));
+    const held = groupBy(rows, ({ current }) =>
+      current && ids.has(current.ownerAccountId) ? current.ownerAccountId : records[0].id,
+    );
+    return records.map(({ id, name, code, people, address, email, phone }) => {
+      const lotNumbers = (held[id] ?? []).map(({ lot }) => lot.number);
       return { name, code, isNew, lotNumbers, people, address: addressOnOneLine(address), email, phone };
-    }),
-  );
+    });
+  });
 
 /**
  * Works out what importing a list of lots would do.

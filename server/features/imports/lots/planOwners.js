@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
@@ -153,8 +154,11 @@ export function planOwners(matches, { knownEmailsOf, hasEntries }) {
 
   const owners = matches.map((match) => {
     const { owner, rows } = match;
-    const heldBy = (/** @type {Account} */ { id }) =>
-      rows.flatMap(({ current }) => (current?.ownerAccountId === id ? current : []));
+    const held = groupBy(
+      rows.flatMap(({ current }) => current ?? []),
+      'ownerAccountId',
+    );
+    const heldBy = (/** @type {Account} */ { id }) => held[id] ?? [];
     /** All that a lot imported with no owner has: nothing is merged when it gives way. */
     const isPlaceholder = (/** @type {Account} */ account) =>
       FIELDS.every((field) => field === 'delivery' || !inWords(account, field)) &&
