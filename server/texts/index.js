@@ -1,7 +1,6 @@
 import i18next from 'i18next';
 import mapValues from 'lodash/mapValues.js';
 import { LOCALES } from '#domain/users.js';
-import * as callBatches from './callBatches.js';
 import * as chasing from './chasing.js';
 import * as entries from './entries.js';
 import * as imports from './imports.js';
@@ -15,7 +14,6 @@ import * as statements from './statements.js';
 import * as tables from './tables.js';
 
 const TEXTS = {
-  callBatches,
   chasing,
   entries,
   imports,

@@ -8,6 +8,10 @@ import { sweepAttempts } from './cards/sweep.js';
 import { webhookRoute } from './cards/webhook.js';
 import { ledgerRoutes } from './ledger/routes.js';
 import { settleIdleCredit } from './ledger/settle.js';
+import { mailNotices, sweepMails } from './notices/mailing.js';
+import { makeNotices } from './notices/make.js';
+import { MAIL_JOB, MAKE_JOB } from './notices/open.js';
+import { noticeRoutes } from './notices/routes.js';
 import { ownerRoutes } from './payments/routes.js';
 import { staffRoutes } from './payments/staffRoutes.js';
 import { statementRoutes } from './statements/routes.js';
@@ -27,6 +31,7 @@ export {
 } from './ledger/differences.js';
 export { mergeMoney } from './ledger/merge.js';
 export { selectAccountsWithFigures, selectOwnStandings } from './ledger/standing.js';
+export { getPile } from './notices/pile.js';
 export { countOpenFlags } from './payments/summary.js';
 export * as paymentData from './personalData.js';
 
@@ -39,6 +44,7 @@ export default {
     budgetRoutes,
     ledgerRoutes,
     statementRoutes,
+    noticeRoutes,
     ownerRoutes,
     staffRoutes,
     webhookRoute,
@@ -49,6 +55,9 @@ export default {
     // The next minute's run is the retry.
     { name: 'payments.sweep', cron: '* * * * *', retryLimit: 0, run: sweepAttempts },
     { name: 'payments.settleCredit', cron: '*/10 * * * *', run: settleIdleCredit },
+    { name: MAKE_JOB, concurrency: 1, run: makeNotices },
+    { name: MAIL_JOB, concurrency: 1, run: mailNotices },
+    { name: 'notices.sweep', cron: '*/15 * * * *', run: sweepMails },
     { name: REMINDER_JOB, run: mailReminder },
   ],
 };

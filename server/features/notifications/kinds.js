@@ -8,7 +8,7 @@
  * @typedef {Place & { type: string }} RequestParams
  *
  * @typedef {object} ParamsByKind
- * @property {{ label: string, dueDate: string, status?: 'settled' }} callIssued
+ * @property {{ label: string, dueDate: string }} callIssued
  * @property {{ dueDate: string }} callReminder
  * @property {{ label: string, status?: 'credited' }} callWithdrawn
  * @property {{ label: string, dueDate: string }} callCorrected

@@ -87,9 +87,9 @@ export async function previewAdjustment(portal, draft) {
  * @param {Db} trx
  * @param {Portal} portal
  * @param {{ buildingId: string, label: string }} batch
- * @param {{ partIds: string[], status?: 'cancelled' }} credits
+ * @param {{ partIds: string[], status?: 'cancelled', mailedTo?: string[] }} credits
  */
-export function tellAdjusted(trx, portal, { buildingId, label }, { partIds, status }) {
+export function tellAdjusted(trx, portal, { buildingId, label }, { partIds, status, mailedTo }) {
   /** @type {import('kysely').RawBuilder<null>} */
   const none = sql`null::uuid`;
   const dues = trx
@@ -102,6 +102,7 @@ export function tellAdjusted(trx, portal, { buildingId, label }, { partIds, stat
     targetType: 'balance',
     targetId: buildingId,
     params: { label, status },
+    mailedTo,
   });
 }
 
@@ -122,15 +123,6 @@ export async function issueAdjustment(portal, staff, { id = randomUUID(), finger
     const label = draft.label.trim();
     await insertBatch(trx, portal, { ...draft, id, creditCents, createdBy: staff.id }, split);
 
-    await issueAccountCalls(trx, portal, {
-      kind: 'adjustment',
-      batchId: id,
-      label,
-      dueDate,
-      nature,
-      issuedBy: staff.id,
-      calls,
-    });
     const arrivals = credits.map((part) => ({ reference: label, parts: [part] }));
     await receive(trx, portal, {
       buildingId,
@@ -140,8 +132,18 @@ export async function issueAdjustment(portal, staff, { id = randomUUID(), finger
       recordedBy: staff.id,
       arrivals,
     });
+    const mailedTo = await issueAccountCalls(trx, portal, {
+      kind: 'adjustment',
+      batchId: id,
+      label,
+      dueDate,
+      nature,
+      issuedBy: staff.id,
+      calls,
+      credits,
+    });
     const parts = await trx.selectFrom('payments').select('id').where('batchId', '=', id).execute();
-    await tellAdjusted(trx, portal, { buildingId, label }, { partIds: parts.map((part) => part.id) });
+    await tellAdjusted(trx, portal, { buildingId, label }, { partIds: parts.map((part) => part.id), mailedTo });
   });
   return getBatch(portal.db, id);
 }

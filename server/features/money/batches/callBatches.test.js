@@ -94,28 +94,29 @@ test('an owner downloads their notice, and staff print those that go by post', a
   const { id } = await t.staff.ok.post('/call-batches', draft);
   const [call] = (await owner.ok.get('/calls')).items;
 
+  const { reference } = await owner.ok.get(`/owner-accounts/${owner.lot.ownerAccountId}`);
   const [page] = await readPdf(await owner.ok.get(`/calls/${call.id}/notice`));
-  for (const words of ['36,33 €', '1er avril 2099', '30 / 40', 'FR76 3000 6000 0112 3456 7890 189', call.reference]) {
+  for (const words of ['36,33 €', '1er avril 2099', '30 / 40', 'FR76 3000 6000 0112 3456 7890 189', reference]) {
     assert.ok(page.includes(words), `${words} is not in: ${page}`);
   }
   assert.equal((await readPdf(await t.staff.ok.get(`/call-batches/${id}/notices`))).length, 3);
   const byPost = await readPdf(await t.staff.ok.get(`/call-batches/${id}/notices?byPost=true`));
   assert.equal(byPost.length, 2);
   assert.ok(byPost.join().includes('Łucja Żółć'));
-  assert.ok(!byPost.join().includes(call.reference));
+  assert.ok(!byPost.join().includes(reference));
 });
 
-test('a notice of any length names its call on every page', async () => {
+test('a notice of any length names its owner’s reference on every page', async () => {
   const { lots, draft } = await createBuilding();
   const owner = await t.createOwner({ lots: [lots[1]] });
   const line = { label: 'Fonds de travaux', key: 'general', amountCents: 10_000 };
+  const { reference } = await owner.ok.get(`/owner-accounts/${owner.lot.ownerAccountId}`);
   const pageCounts = new Set();
   for (let count = 5; count <= MAX_BATCH_LINES; count += 1) {
     const batch = await t.staff.ok.post('/call-batches', { ...draft, lines: Array(count).fill(line) });
     const [call] = (await owner.ok.get(`/calls?batchId=${batch.id}`)).items;
     const pages = await readPdf(await owner.ok.get(`/calls/${call.id}/notice`));
-    for (const page of pages.slice(1))
-      assert.ok(page.includes(`${call.reference}, lot ${call.lotNumber} (suite)`), page);
+    for (const page of pages.slice(1)) assert.ok(page.includes(`${draft.label}, réf. ${reference} (suite)`), page);
     for (const page of pages) assert.equal(page.includes('Vos tantièmes'), page.includes(line.label), page);
     pageCounts.add(pages.length);
   }

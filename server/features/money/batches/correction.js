@@ -11,6 +11,7 @@ import { idsOf } from '#server/features/money/calls/status.js';
 import { strikeCalls } from '#server/features/money/calls/withdraw.js';
 import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
 import { settleAccounts } from '#server/features/money/ledger/settle.js';
+import { openNotices } from '#server/features/money/notices/open.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
@@ -104,9 +105,9 @@ async function carryOver(trx, portal, { parts, calls, oldCalls }) {
  * @param {Db} trx
  * @param {Portal} portal
  * @param {{ id: string, buildingId: string, label: string, dueDate: string, createdBy: string }} batch
- * @param {string[]} cancelledIds
+ * @param {{ cancelledIds: string[], mailedTo: string[] }} outcome
  */
-function tellCorrected(trx, portal, { id, buildingId, label, dueDate, createdBy }, cancelledIds) {
+function tellCorrected(trx, portal, { id, buildingId, label, dueDate, createdBy }, { cancelledIds, mailedTo }) {
   /** @type {import('kysely').RawBuilder<string>} */
   const noCall = sql`null::uuid`;
   const former = trx
@@ -120,6 +121,7 @@ function tellCorrected(trx, portal, { id, buildingId, label, dueDate, createdBy 
     targetType: 'balance',
     targetId: buildingId,
     params: { label, dueDate },
+    mailedTo,
   });
 }
 
@@ -183,7 +185,8 @@ export async function correctBatch(portal, staff, replacesId, { id = randomUUID(
       issuedBy: staff.id,
     });
     await carryOver(trx, portal, { parts, calls, oldCalls });
-    await tellCorrected(trx, portal, batch, cancelledIds);
+    const mailedTo = await openNotices(trx, portal, { ...batch, batchId: id, callIds: idsOf(calls) });
+    await tellCorrected(trx, portal, batch, { cancelledIds, mailedTo });
   });
   return getBatch(portal.db, id);
 }

@@ -12,15 +12,12 @@ import {
   NewAdjustment,
   NewCallBatch,
   NewCorrection,
-  NoticesQuery,
 } from '#domain/schemas/callBatches.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
-import { sendFile } from '#server/http/files.js';
 import { issueAdjustment, previewAdjustment } from './adjustment.js';
 import { getBatch, issueBatch, listBatches, previewBatch } from './batches.js';
 import { cancelBatch } from './cancel.js';
 import { correctBatch, previewCorrection } from './correction.js';
-import { printBatchNotices, printCallNotice } from './notices.js';
 
 /** @type {import('#server/features/index.js').Routes} */
 export function batchRoutes(app, portal) {
@@ -129,18 +126,5 @@ export function batchRoutes(app, portal) {
       },
     },
     async ({ user, body }, reply) => reply.status(201).send(await issueAdjustment(portal, user, body)),
-  );
-
-  app.get(
-    '/call-batches/:id/notices',
-    { config, schema: { summary: "A building's notices as one PDF", params: IdParams, querystring: NoticesQuery } },
-    async ({ user, params, query }, reply) =>
-      sendFile(reply, await printBatchNotices(portal, user, { batchId: params.id, ...query })),
-  );
-
-  app.get(
-    '/calls/:id/notice',
-    { schema: { summary: "A call's notice as a PDF", params: IdParams } },
-    async ({ user, params }, reply) => sendFile(reply, await printCallNotice(portal, user, params.id)),
   );
 }

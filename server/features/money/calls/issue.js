@@ -6,6 +6,7 @@ import { anyOf } from '#server/db/anyOf.js';
 import { assertNotArchived, holdingOn, lockLot } from '#server/features/buildings/index.js';
 import { postCalls } from '#server/features/money/ledger/post.js';
 import { settleAccounts } from '#server/features/money/ledger/settle.js';
+import { openNotices } from '#server/features/money/notices/open.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid } from '#server/http/errors.js';
@@ -14,6 +15,7 @@ import { idsOf } from './status.js';
 
 /** @import { BreakdownLine, Call, NewCall } from '#domain/schemas/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
+/** @import { Act } from '#server/features/money/notices/open.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
 
@@ -25,21 +27,28 @@ import { idsOf } from './status.js';
 /** @typedef {{ label: string, dueDate: string, issuedBy: string | null, nature?: Call['nature'] }} Terms */
 
 /**
- * Lets credit settle new calls, and tells each owner once.
+ * Lets credit settle new calls, sends each account its notice, and tells each person once. An opening balance is no
+ * news to its owner.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {{ id: string, ownerAccountId: string }[]} calls
- * @param {Terms} terms
+ * @param {Terms & Omit<Act, 'callIds'>} act
+ * @returns {Promise<string[]>} The addresses that get a notice by e-mail.
  */
-async function announce(trx, portal, calls, { label, dueDate, issuedBy }) {
+async function announce(trx, portal, calls, act) {
+  const { label, dueDate, issuedBy } = act;
   await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
+  if (act.kind === 'opening') return [];
+  const mailedTo = await openNotices(trx, portal, { ...act, callIds: idsOf(calls) });
   await notify(trx, portal, {
     kind: 'callIssued',
     to: { dues: selectDues(trx).where('id', '=', anyOf(idsOf(calls))) },
     exceptUserId: issuedBy,
     targetType: 'call',
     params: { label, dueDate },
+    mailedTo,
   });
+  return mailedTo;
 }
 
 /**
@@ -96,7 +105,7 @@ export function insertCalls(trx, portal, { id, batchId, holdingIds, amounts, lin
   return insertAndPost(trx, insert);
 }
 
-/** @type {(...args: Parameters<typeof insertCalls>) => Promise<void>} */
+/** @type {(...args: Parameters<typeof insertCalls>) => Promise<string[]>} */
 export const issueCalls = async (trx, portal, issue) =>
   announce(trx, portal, await insertCalls(trx, portal, issue), issue);
 
@@ -128,7 +137,7 @@ const insertAccountCalls = (trx, portal, { kind, batchId, label, dueDate, issued
  * The caller holds the building's lock.
  * @param {Db} trx
  * @param {Portal} portal
- * @param {AccountCalls} issue
+ * @param {AccountCalls & Pick<Act, 'credits'>} issue Its credits, already received, get their notices with the calls.
  */
 export const issueAccountCalls = async (trx, portal, issue) =>
   announce(trx, portal, await insertAccountCalls(trx, portal, issue), issue);

@@ -171,19 +171,6 @@ export async function listCalls(portal, user, filters) {
 }
 
 /**
- * @param {Db} db
- * @param {SignedInUser} user
- * @param {{ callId: string } | { batchId: string }} target
- */
-export async function findCallsForNotices(db, user, target) {
-  const calls = await selectVisible(db, user)
-    .select(['id', 'label', 'dueDate', 'amountCents', 'breakdown', 'status', 'holdingId', 'createdAt'])
-    .where((eb) => ('callId' in target ? eb('id', '=', target.callId) : eb('batchId', '=', target.batchId)))
-    .execute();
-  return calls.map((call) => ({ ...call, breakdown: call.breakdown ?? [], reference: callReference(call.id) }));
-}
-
-/**
  * Calls as `notify()` takes them. The caller says which.
  * @param {Db} db
  */

@@ -80,13 +80,21 @@ export function postDifferences(trx, portal, { buildingId, kind, nature, label, 
   }));
   const accountIds = amounts.map(({ ownerAccountId }) => ownerAccountId);
   return notingEntries(trx, accountIds, async () => {
-    if (calls.length > 0) {
-      await issueAccountCalls(trx, portal, { kind, nature, label, dueDate: date, issuedBy: postedBy, calls });
-    }
     if (arrivals.length > 0) {
       const day = date < today ? date : today;
       await receive(trx, portal, { buildingId, method: 'credit', date: day, recordedBy: postedBy, arrivals });
     }
+    if (amounts.length === 0) return;
+    const given = arrivals.flatMap(({ parts }) => parts);
+    await issueAccountCalls(trx, portal, {
+      kind,
+      nature,
+      label,
+      dueDate: date,
+      issuedBy: postedBy,
+      calls,
+      credits: given,
+    });
   });
 }
 

@@ -8,10 +8,12 @@ import { paginate } from '#server/http/paging.js';
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 
-/** One that gives credit has no call, and follows its batch. @type {RawBuilder<boolean>} */
+/** One that gives credit has no call, and follows that credit. @type {RawBuilder<boolean>} */
 export const IS_CANCELLED = sql`coalesce(
   (select bool_and(calls.status = 'cancelled') from calls where calls.id = any(notices.call_ids)),
-  (select cancelled_at is not null from call_batches where call_batches.id = notices.batch_id), false)`;
+  (select bool_and(credit.status = 'reversed') from payments as credit
+    where credit.owner_account_id = notices.owner_account_id and credit.method = 'credit'
+      and credit.reference = notices.label and credit.created_at <= notices.created_at), false)`;
 
 /** @type {RawBuilder<Notice['status']>} */
 const STATUS = sql`case when notices.status in ('emailed', 'posted') then notices.status
