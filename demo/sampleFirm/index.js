@@ -6,6 +6,7 @@ import * as core from './core.js';
 import * as documents from './documents.js';
 import * as incidents from './incidents.js';
 import * as meetings from './meetings.js';
+import * as notices from './notices.js';
 import * as notifications from './notifications.js';
 import * as owners from './owners.js';
 import * as performance from './performance.js';
@@ -27,6 +28,7 @@ const SUBJECTS = [
   budgets,
   tenants,
   sales,
+  notices,
   documents,
   meetings,
   contacts,

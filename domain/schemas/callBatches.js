@@ -137,5 +137,5 @@ export const CallBatchQuery = PageQuery({ buildingId: Type.Optional(Id) });
 /** @typedef {Static<typeof CallBatchQuery>} CallBatchQuery */
 
 export const NoticesQuery = Type.Object({
-  byPost: Type.Optional(Type.Boolean({ description: 'Only for owners who have no account.' })),
+  byPost: Type.Optional(Type.Boolean({ description: 'Only those that go by post.' })),
 });

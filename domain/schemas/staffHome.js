@@ -12,6 +12,7 @@ export const StaffCounts = Type.Object({
   deletionRequests: Type.Integer(),
   paymentFlags: Type.Integer(),
   stuckInstalments: Type.Integer(),
+  noticesToPost: Type.Integer(),
 });
 /** @typedef {Static<typeof StaffCounts>} StaffCounts */
 

@@ -15,6 +15,7 @@ test('staff home counts what waits, from an empty portal on', async () => {
     deletionRequests: 0,
     paymentFlags: 0,
     stuckInstalments: 0,
+    noticesToPost: 0,
   };
   assert.deepEqual(await t.staff.ok.get('/staff/home'), { hasBuildings: false, ...empty });
 

@@ -1,21 +1,24 @@
 import { StaffCounts, SearchQuery, SearchResults } from '#domain/schemas/staffHome.js';
 import { countOpenRequests } from '#server/features/documents/index.js';
 import { countOpenIncidents } from '#server/features/incidents/index.js';
-import { countOpenFlags, countStuckInstalments } from '#server/features/money/index.js';
+import { countOpenFlags, countStuckInstalments, getPile } from '#server/features/money/index.js';
 import { countDeletionRequests } from '#server/features/privacy/index.js';
 import { search } from './search.js';
 
 /** @param {import('#server/portal.js').Portal} portal */
 async function countQueues(portal) {
   const { db } = portal;
-  const [building, openRequests, incidents, deletionRequests, paymentFlags, stuckInstalments] = await Promise.all([
-    db.selectFrom('buildings').select('id').limit(1).executeTakeFirst(),
-    countOpenRequests(db),
-    countOpenIncidents(db),
-    countDeletionRequests(db),
-    countOpenFlags(db),
-    countStuckInstalments(portal),
-  ]);
+  const [building, openRequests, incidents, deletionRequests, paymentFlags, stuckInstalments, pile] = await Promise.all(
+    [
+      db.selectFrom('buildings').select('id').limit(1).executeTakeFirst(),
+      countOpenRequests(db),
+      countOpenIncidents(db),
+      countDeletionRequests(db),
+      countOpenFlags(db),
+      countStuckInstalments(portal),
+      getPile(db),
+    ],
+  );
   return {
     hasBuildings: building !== undefined,
     openRequests,
@@ -24,6 +27,7 @@ async function countQueues(portal) {
     deletionRequests,
     paymentFlags,
     stuckInstalments,
+    noticesToPost: pile.count,
   };
 }
 
