@@ -14,6 +14,7 @@ export { ChatError };
 const HISTORY_PAGE_SIZE = 100;
 const ROOM_MISSING = 'error-room-not-found';
 const USER_MISSING = 'error-invalid-user';
+const READ_ONLY_UNCHANGED = 'The private group read only setting is the same as what it would be changed to.';
 
 /** Nobody ever types it. Its shape meets the default password policy: every class of character, no long repeats. */
 function createPassword() {
@@ -102,6 +103,14 @@ export function createChat(settings) {
       await api
         .post('groups.kick', { roomId, userId })
         .catch(nullOn('error-user-not-in-room', ROOM_MISSING, USER_MISSING));
+    },
+
+    /** @param {string} roomId @param {boolean} readOnly */
+    async setReadOnly(roomId, readOnly) {
+      const reply = await api.get('groups.info', { roomId }).catch(nullOn(ROOM_MISSING));
+      const room = /** @type {{ group: { ro?: boolean } } | null} */ (reply)?.group;
+      if (!room || Boolean(room.ro) === readOnly) return;
+      await api.post('groups.setReadOnly', { roomId, readOnly }).catch(nullOn(READ_ONLY_UNCHANGED));
     },
 
     /** @param {string} username */

@@ -29,6 +29,7 @@ const RULES = {
   'POST groups.delete': groups.isGroupsDeleteProps,
   'POST groups.invite': groups.isGroupsInviteProps,
   'POST groups.kick': groups.isGroupsKickProps,
+  'POST groups.setReadOnly': groups.isGroupsSetReadOnlyProps,
   'POST integrations.create': integrations.isIntegrationsCreateProps,
   'POST integrations.remove': integrations.isIntegrationsRemoveProps,
   'POST users.create': users.isUserCreateParamsPOST,
@@ -71,6 +72,7 @@ async function doEverything() {
 
   await chat.listRoomsChangedSince(new Date(0));
   await chat.readMessagesSince(roomId, new Date(0));
+  await chat.setReadOnly(roomId, true);
   await chat.removeMember(roomId, chatUserId);
   await chat.revokeTokens(username);
   await chat.deleteUser(username);

@@ -15,7 +15,7 @@ import { canReadRoom, isAllowed, randomId } from './workspace.js';
 const MAX_CLOCK_SKEW_MS = 60_000;
 
 /** @param {Room} room */
-const describeRoom = ({ _id, name, t, _updatedAt }) => ({ _id, name, t, _updatedAt });
+const describeRoom = ({ _id, name, t, ro = false, _updatedAt }) => ({ _id, name, t, ro, _updatedAt });
 
 /**
  * @param {AddEndpoint} add
@@ -93,6 +93,22 @@ export function addRoomEndpoints(add, workspace, announce) {
     post(room, caller, { t: 'ru', msg: user.username });
   });
 
+  add(
+    'POST',
+    'groups.setReadOnly',
+    { required: ['roomId', 'readOnly'] },
+    (caller, /** @type {RoomQuery & { readOnly: boolean }} */ input) => {
+      const room = requireGroup(caller, input);
+      if (Boolean(room.ro) === input.readOnly) {
+        throw failure('The private group read only setting is the same as what it would be changed to.');
+      }
+      if (!isAllowed(workspace, caller, 'edit-room', room)) throw failure('Not allowed', 'error-action-not-allowed');
+      room.ro = input.readOnly;
+      post(room, caller, { t: room.ro ? 'room-set-read-only' : 'room-removed-read-only', msg: '' });
+      return { group: describeRoom(room) };
+    },
+  );
+
   add('POST', 'groups.delete', {}, (caller, /** @type {RoomQuery} */ query) => {
     const room = requireGroup(caller, query);
     if (!isAllowed(workspace, caller, 'delete-p', room)) throw failure('Not allowed', 'error-not-allowed');
@@ -129,6 +145,9 @@ export function addRoomEndpoints(add, workspace, announce) {
     const room = workspace.rooms.find((candidate) => candidate._id === rid);
     if (!room) throw failure('error-invalid-room');
     if (!canReadRoom(workspace, caller, room)) throw failure('error-not-allowed');
+    if (room.ro && !isAllowed(workspace, caller, 'post-readonly', room)) {
+      throw failure("You can't send messages because the room is readonly.");
+    }
     if (ts && Math.abs(Date.parse(ts) - Date.now()) > MAX_CLOCK_SKEW_MS) {
       throw failure('Message timestamp is out of sync', 'error-message-ts-out-of-sync');
     }

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 /**
  * @typedef {{ _id: string, username: string, name: string, email: string, roles: string[], tokens: string[] }} User
- * @typedef {{ _id: string, name: string, t: 'p' | 'c', ownerId: string, memberIds: string[], _updatedAt: string }} Room
+ * @typedef {{ _id: string, name: string, t: 'p' | 'c', ownerId: string, memberIds: string[], ro?: boolean, _updatedAt: string }} Room
  * @typedef {{ _id: string, username: string, name: string }} Author
  * @typedef {{ _id: string, rid: string, msg?: string, ts: string, t?: string, u: Author, _updatedAt: string }} Message
  * @typedef {object} Integration
@@ -89,6 +89,8 @@ export function createWorkspace() {
       'api-bypass-rate-limit': ['admin', 'bot', 'app'],
       'add-user-to-joined-room': ['admin', 'owner', 'moderator'],
       'delete-p': ['admin', 'owner'],
+      'edit-room': ['admin', 'owner', 'moderator'],
+      'post-readonly': ['admin', 'owner', 'moderator'],
       'add-user-to-any-p-room': [],
       'kick-user-from-any-p-room': [],
     },

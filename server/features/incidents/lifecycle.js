@@ -4,7 +4,7 @@ import { requireHolding } from '#server/features/buildings/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
-import { requestRoom } from './chat/rooms.js';
+import { requestReadOnlySync, requestRoom } from './chat/rooms.js';
 import { notifyOtherSide } from './notices.js';
 import { lockIncident, requireIncident } from './queries.js';
 
@@ -69,6 +69,7 @@ export function moveIncident(portal, user, id, { status, seen }) {
     }
     const changes = { status, updatedAt: portal.now() };
     await trx.updateTable('incidents').set(changes).where('id', '=', id).execute();
+    if ([incident.status, status].includes('closed')) await requestReadOnlySync(trx, portal, id);
     await notifyOtherSide(trx, portal, incident, { kind: 'incidentStatusChanged', details: { status }, actor: user });
     return requireIncident(trx, user, id);
   });

@@ -8,7 +8,7 @@ import { listenToRoom } from './chatStream';
  * @typedef {object} ThreadHost What the client needs from the app.
  * @property {(options: { needsNewToken: boolean }) => Promise<RoomAccess>} join
  * @property {() => { id: string, body: string } | undefined} nextToSend The oldest message still to be sent.
- * @property {() => Promise<boolean>} isClosed Asked before each message, since Rocket.Chat knows nothing of incidents.
+ * @property {() => Promise<boolean>} isClosed Asked before each message, since a room becomes read-only a little later.
  * @property {(messages: ChatMessage[]) => void} onHistory The whole thread, after each connection.
  * @property {(message: ChatMessage) => void} onMessage
  * @property {(id: string) => void} onRefused

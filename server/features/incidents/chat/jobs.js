@@ -1,13 +1,20 @@
-import { ERASE_JOB, MAKE_ROOM_JOB, REVOKE_TOKENS_JOB, SWEEP_JOB, SYNC_MEMBERS_JOB } from './jobNames.js';
+import {
+  ERASE_JOB,
+  MAKE_ROOM_JOB,
+  REVOKE_TOKENS_JOB,
+  SWEEP_JOB,
+  SYNC_MEMBERS_JOB,
+  SYNC_READ_ONLY_JOB,
+} from './jobNames.js';
 import { chatUsernameOf, removeFormerMembers } from './membership.js';
 import { eraseFromChatServer } from './personalData.js';
-import { makeRoom } from './rooms.js';
+import { makeRoom, syncReadOnly } from './rooms.js';
 import { sweep } from './sweep.js';
 
 /** @import { JobDefinition } from '#server/db/jobs.js' */
 /** @import { Portal } from '#server/portal.js' */
 
-/** Nothing else would take someone out of a room or erase them, so these jobs outlast any outage. */
+/** Nothing else would close a room, take someone out of it or erase them, so these jobs outlast any outage. */
 const UNTIL_DONE = 100_000;
 
 /** @param {Portal} portal */
@@ -24,6 +31,11 @@ export const chatJobs = [
     // After these, the sweep takes over.
     retryLimit: 5,
     run: (portal, { incidentId }) => makeRoom(portal.db, requireChat(portal), incidentId),
+  },
+  {
+    name: SYNC_READ_ONLY_JOB,
+    retryLimit: UNTIL_DONE,
+    run: (portal, { incidentId }) => syncReadOnly(portal.db, requireChat(portal), incidentId),
   },
   {
     name: SYNC_MEMBERS_JOB,

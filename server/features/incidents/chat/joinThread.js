@@ -3,7 +3,7 @@ import { ChatError } from '#server/gateways/chat.js';
 import { ApiError } from '#server/http/errors.js';
 import { confirmLockDown } from './lockDown.js';
 import { chatUsernameOf, findFormerMembers, syncRoomMembers } from './membership.js';
-import { makeRoom, reserveRoom } from './rooms.js';
+import { makeRoom, reserveRoom, syncReadOnly } from './rooms.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Chat } from '#server/gateways/chat.js' */
@@ -101,6 +101,8 @@ export async function joinThread(portal, user, { incidentId, hasToken }) {
       throw new ApiError(503, 'chat_not_set_up', 'The chat workspace is not locked down. Run "copro setup-chat".');
     }
     const { roomId, chatUserId } = await enterRoom(portal, chat, user, incident);
+    // Whoever reopens an incident writes at once, often before the job has run.
+    await syncReadOnly(db, chat, incidentId);
     const token = hasToken ? null : await chat.createToken(chatUserId);
     return { url: settings.chat.url, roomId, chatUserId, token, participants: await findParticipants(db, incidentId) };
   } catch (error) {

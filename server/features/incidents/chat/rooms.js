@@ -1,4 +1,4 @@
-import { MAKE_ROOM_JOB } from './jobNames.js';
+import { MAKE_ROOM_JOB, SYNC_READ_ONLY_JOB } from './jobNames.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Chat } from '#server/gateways/chat.js' */
@@ -39,4 +39,35 @@ export async function makeRoom(db, chat, incidentId) {
     await db.updateTable('chatRooms').set({ roomId }).where('incidentId', '=', incidentId).execute();
   }
   return roomId;
+}
+
+/**
+ * Call it in the transaction that closes or reopens an incident.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {string} incidentId
+ */
+export async function requestReadOnlySync(trx, portal, incidentId) {
+  if (portal.chat) await portal.jobs.enqueue(trx, SYNC_READ_ONLY_JOB, { incidentId });
+}
+
+/**
+ * Has Rocket.Chat refuse messages in an incident's room if it is closed, and take them if not.
+ * @param {Db} db
+ * @param {Chat} chat
+ * @param {string} incidentId
+ */
+export async function syncReadOnly(db, chat, incidentId) {
+  const findRoom = db
+    .selectFrom('chatRooms')
+    .innerJoin('incidents', 'incidents.id', 'chatRooms.incidentId')
+    .select(['roomId', 'status'])
+    .where('incidentId', '=', incidentId);
+  // The incident may be closed or reopened while Rocket.Chat answers.
+  for (let isReadOnly; ;) {
+    const room = await findRoom.executeTakeFirst();
+    if (!room?.roomId || isReadOnly === (room.status === 'closed')) return;
+    isReadOnly = room.status === 'closed';
+    await chat.setReadOnly(room.roomId, isReadOnly);
+  }
 }

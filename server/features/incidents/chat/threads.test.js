@@ -166,6 +166,28 @@ test('a workspace that is out of seats costs the thread, never the incident', as
   assert.equal((await owner.post(`/incidents/${id}/chat`)).body.code, 'chat_unavailable');
 });
 
+test('a room takes no message while its incident is closed, and does again as soon as it is reopened', async () => {
+  const { incident, thread } = await openThread();
+  const staffThread = await joinThread(staff, incident);
+  const moveTo = (status) => staff.ok.patch(`/incidents/${incident.id}`, { status });
+  await moveTo('closed');
+  await t.drain();
+  for (const { say } of [thread, staffThread]) assert.equal((await say('Trop tard')).status, 400);
+
+  await moveTo('in_progress');
+  await joinThread(staff, incident);
+  await staffThread.say('Avant la tâche');
+  await moveTo('closed');
+  await t.drain();
+  await moveTo('in_progress');
+  await t.drain();
+  await thread.say('Après la tâche');
+  assert.deepEqual(
+    (await storedThread(incident)).map(({ body }) => body),
+    ['Avant la tâche', 'Après la tâche'],
+  );
+});
+
 test("a closed incident's thread can still be read, but not joined", async () => {
   const { owner, incident, thread } = await openThread();
   await thread.say('Merci');
