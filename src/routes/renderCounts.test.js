@@ -22,12 +22,12 @@ function mockCounted(path, name) {
 
 /** Lets every request and redraw finish, and gives what was drawn since the last call. */
 async function takeDrawn(app) {
-  let count;
-  do {
-    count = mockDrawn.length;
+  await eventually(async () => {
+    const count = mockDrawn.length;
     await app.wait(1000);
     await new Promise((resolve) => setTimeout(resolve, 300));
-  } while (mockDrawn.length !== count);
+    expect(mockDrawn.slice(count)).toEqual([]);
+  });
   return mockDrawn.splice(0);
 }
 
