@@ -125,9 +125,9 @@ const lotFields = {
   surfaceM2: Type.Optional(Nullable(Type.Number())),
   shares: Type.Number(),
   keys: Type.Optional(
-    Type.Array(Type.Object({ name: Text(1000), shares: Type.Number() }), {
+    Type.Array(Type.Object({ id: Type.Optional(Id), name: Text(1000), shares: Type.Number() }), {
       maxItems: LOT_LIMITS.keys,
-      description: "Replaces the lot's shares in the keys other than the general one.",
+      description: "Replaces the lot's shares in the keys other than the general one. A key's `id` outranks its name.",
     }),
   ),
   ownerName: Type.Optional(Text(1000)),

@@ -81,12 +81,14 @@ async function send({ upload, download, ...request }, queryApi) {
 export async function baseQuery(request, queryApi) {
   const getState = /** @type {() => CoreState} */ (queryApi.getState);
   const senderId = selectUser(getState())?.id;
-  const outcome = await send(typeof request === 'string' ? { url: request } : request, queryApi);
+  const apiRequest = typeof request === 'string' ? { url: request } : request;
+  const mayTakeEffect = (apiRequest.upload || (apiRequest.method ?? 'GET') !== 'GET') && selectIsOnline(getState());
+  const outcome = await send(apiRequest, queryApi);
   if (queryApi.signal.aborted) return outcome;
 
   const isOnline = !isConnectionError(outcome.error);
   if (isOnline !== selectIsOnline(getState())) queryApi.dispatch(isOnline ? connectionRestored() : connectionLost());
   if (outcome.error?.status === 401 && senderId && senderId === selectUser(getState())?.id)
     queryApi.dispatch(sessionRefused(outcome.error));
-  return outcome;
+  return mayTakeEffect && codeOf(outcome.error) === 'offline' ? { error: { code: 'unanswered' } } : outcome;
 }

@@ -2,6 +2,7 @@ import i18next from 'i18next';
 
 /**
  * How every request fails: the server's `{code, fields}` and status, or `offline` or `timeout` with no status.
+ * A write that was cut off on its way is `unanswered` rather than `offline`, since it may have been carried out.
  * A 409 may bring the record that was already `saved`, or the `current` value of what has changed since it was seen.
  * @typedef {{ code: string, status?: number, fields?: Record<string, string>, saved?: any, current?: object }} Problem
  */
@@ -17,7 +18,7 @@ export const fieldErrorsOf = (/** @type {unknown} */ error) => asProblem(error).
 export const savedOf = (/** @type {unknown} */ error) => asProblem(error).saved;
 export const currentOf = (/** @type {unknown} */ error) => asProblem(error).current;
 export const isConnectionError = (/** @type {unknown} */ error) =>
-  codeOf(error) === 'offline' || codeOf(error) === 'timeout';
+  ['offline', 'timeout', 'unanswered'].includes(codeOf(error) ?? '');
 
 /**
  * A failure in the user's language. A newer server's unknown code falls back on its status.

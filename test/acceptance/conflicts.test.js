@@ -1,5 +1,5 @@
 import { check, eventually, expect } from '#test/harness/check.js';
-import { pdfFile } from '#test/support/records.js';
+import { meetingFields, pdfFile } from '#test/support/records.js';
 
 check('a corrected retry and a stale edit each show what is saved, and keep what was typed', async (world) => {
   const owner = await world.server.createOwner();
@@ -40,6 +40,7 @@ async function saveUnanswered(app, method, path, button = 'Enregistrer') {
   const lost = app.loseReply(method, path);
   await app.tap(button);
   await lost.happened();
+  await app.see('Votre envoi lui est peut-être parvenu');
 }
 
 check('a corrected batch, a second sale and a late answer are refused, and the refusal stays', async (world) => {
@@ -119,4 +120,52 @@ check('a page that is out of date neither reopens a closed incident nor writes i
   await app.see('Non envoyé');
   await app.see('Cet incident est clos');
   expect(written()).toEqual(['Premier']);
+});
+
+check('a lot’s form follows a cost key that a colleague renames or removes', async ({ server, openApp }) => {
+  const { staff } = server;
+  const { buildingId } = await server.createLot({ keys: { Ascenseur: 10, Eau: 10 } });
+  const listKeys = async () => (await staff.ok.get(`/buildings/${buildingId}`)).keys;
+  const totals = async () => (await listKeys()).map(({ name, totalShares }) => [name, totalShares]);
+  const [lift, water] = (await listKeys()).map(({ id }) => `/cost-keys/${id}`);
+  const app = await openApp({ as: staff.user.email, path: `staff/buildings/${buildingId}/lot-form` });
+  await app.type('Numéro', '77');
+  await app.tap('Cave');
+  await app.type(/^Tantièmes gén/, '10');
+  await app.type('Ascenseur', '5');
+  await app.type('Eau', '5');
+  await staff.ok.delete(water);
+  await app.tap('Enregistrer');
+  await app.see('Une clé de répartition a été supprimée entre-temps');
+  await app.notSee('Eau');
+  await staff.ok.patch(lift, { name: 'Ascenseur A' });
+  await app.tap('Enregistrer');
+  await app.tap('Modifier le lot');
+  expect(await totals()).toEqual([['Ascenseur A', 15]]);
+
+  await app.type('Ascenseur A', '6');
+  await staff.ok.patch(lift, { name: 'Monte-charge' });
+  await app.tap('Enregistrer');
+  await app.see('Actuellement enregistré : 5');
+  expect(await app.valueOf('Monte-charge')).toBe('6');
+  await app.tap('Enregistrer');
+  await app.see('Modifications enregistrées');
+  expect(await totals()).toEqual([['Monte-charge', 16]]);
+});
+
+check('a refusal to cancel a meeting does not outlive a second try whose reply is lost', async (world) => {
+  const { staff } = world.server;
+  const { id: buildingId } = await world.server.createBuilding();
+  const { id } = await staff.ok.post('/meetings', meetingFields(world.server, buildingId));
+  const app = await world.openApp({ as: staff.user.email, path: `staff/meetings/${id}` });
+  await app.tap('Annuler l’assemblée');
+  await app.seeEnabled('Oui, l’annuler');
+  await staff.ok.patch(`/meetings/${id}`, { location: 'Ailleurs' });
+  await app.tap('Oui, l’annuler');
+  await app.see('n’a pas été annulée');
+  app.loseReply('POST', '/cancel');
+  await app.tap('Oui, l’annuler');
+  await app.see('Cette assemblée est annulée');
+  await app.notSee('La maintenir');
+  expect(await app.text()).not.toContain('n’a pas été annulée');
 });

@@ -48,6 +48,8 @@ export function ConfirmSheet({
     onClose();
   };
   const confirm = async () => {
+    refusal.forget();
+    setError(null);
     setIsBusy(true);
     try {
       await onConfirm();

@@ -5,12 +5,16 @@ export default {
       changed_meanwhile:
         'Des informations ont changé entre-temps : elles sont indiquées sous leur champ. Votre saisie n’a pas été enregistrée. Enregistrez à nouveau pour les remplacer.',
       incident_moved: 'Le statut a changé entre-temps. Votre choix n’a pas été enregistré.',
+      key_removed:
+        'Une clé de répartition a été supprimée entre-temps, et son champ avec elle. Rien n’a été enregistré : relisez, puis enregistrez à nouveau.',
       meeting_changed:
         'Cette assemblée a été modifiée entre-temps, et n’a pas été annulée. Relisez-la avant de confirmer.',
       request_edited:
         'Le copropriétaire a modifié sa demande entre-temps. Rien n’a été envoyé : relisez-la ci-dessus avant de répondre.',
       saved_before_correction:
         'Votre premier envoi avait été enregistré, avec les valeurs indiquées sous les champs. Validez à nouveau pour le corriger.',
+      unanswered:
+        'La réponse du portail s’est perdue. Votre envoi lui est peut-être parvenu : réessayez pour le savoir.',
     },
     conflicts: {
       closeMessage: 'Fermer ce message',
@@ -40,12 +44,15 @@ export default {
       changed_meanwhile:
         'Some details have changed in the meantime: each is shown under its field. What you typed was not saved. Save again to replace them.',
       incident_moved: 'The status has changed in the meantime. Your choice was not saved.',
+      key_removed:
+        'A cost key was removed in the meantime, and its field with it. Nothing was saved: check the form, then save again.',
       meeting_changed:
         'This meeting was changed in the meantime, and has not been cancelled. Read it again before confirming.',
       request_edited:
         'The co-owner has edited their request in the meantime. Nothing was sent: read it again above before answering.',
       saved_before_correction:
         'What you first sent had been saved, with the values shown under the fields. Submit again to correct it.',
+      unanswered: 'The portal’s answer was lost. What you sent may have reached it: try again to find out.',
     },
     conflicts: {
       closeMessage: 'Close this message',

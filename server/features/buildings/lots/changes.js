@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { keyNameRules, lotNumberKey, lotRules, sharesRules } from '#domain/buildings.js';
 import { checkFields } from '#domain/validation.js';
 import { foldText } from '#domain/words.js';
+import { findCostKeys } from '#server/features/buildings/keys/keyStore.js';
 import { insertOwnerAccounts, renameOwnerAccounts } from '#server/features/buildings/owners/accountStore.js';
 import { lockOwnerAccounts } from '#server/features/buildings/owners/members.js';
 import { fromHeldLots, getStaffLot, requireBuilding } from '#server/features/buildings/queries.js';
@@ -15,6 +16,22 @@ import { findHeldLots, insertLots, keySpeller, updateLots } from './lotStore.js'
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 /** @import { HeldLot } from './lotStore.js' */
+
+/**
+ * An unknown name makes a new key, so one that is given by id takes the name that it has now.
+ * @param {Db} trx
+ * @param {string} buildingId
+ * @param {NonNullable<NewLot['keys']>} keys
+ */
+async function withPresentNames(trx, buildingId, keys) {
+  const names = new Map((await findCostKeys(trx, buildingId)).map(({ id, name }) => [id, name]));
+  return keys.map((key) => {
+    const name = key.id ? names.get(key.id.toLowerCase()) : key.name;
+    if (name === undefined)
+      throw new ApiError(409, 'key_removed', 'The building no longer has one of these cost keys.');
+    return { name, shares: key.shares };
+  });
+}
 
 /**
  * @param {NonNullable<NewLot['keys']>} keys
@@ -109,7 +126,8 @@ export async function createLot(portal, userId, buildingId, { id = randomUUID(),
       surfaceM2: null,
       ownerName: '',
     };
-    const lot = checked({ ...blank, ...values, keys: toKeys(keys, neighbours) }, neighbours);
+    const shares = toKeys(await withPresentNames(trx, buildingId, keys), neighbours);
+    const lot = checked({ ...blank, ...values, keys: shares }, neighbours);
     if (values.ownerAccountId) await assertCanJoin(trx, buildingId, { ...lot, seen });
     else await insertOwnerAccounts(trx, buildingId, [{ id: lot.ownerAccountId, name: lot.ownerName }]);
     await insertLots(trx, { buildingId, createdBy: userId, lots: [lot] });
@@ -129,7 +147,8 @@ export async function updateLot(portal, lotId, { keys, seen, ...changes }) {
     const lots = await findHeldLots(trx, holding.buildingId);
     const [lot] = lots.filter(({ holdingId }) => holdingId === holding.id);
     const neighbours = lots.filter((other) => other !== lot);
-    const changed = { ...lot, ...changes, keys: keys ? toKeys(keys, lots) : lot.keys };
+    const shares = keys ? toKeys(await withPresentNames(trx, holding.buildingId, keys), lots) : lot.keys;
+    const changed = { ...lot, ...changes, keys: shares };
     const wanted = checked(changed, neighbours);
     assertAsSeen(lot, seen, { wanted });
     await updateLots(trx, [wanted]);

@@ -22,7 +22,7 @@ import {
 import { formatLot } from '#src/utils/format';
 import { useExits } from '#src/utils/navigation';
 import { ExistingOwnerField } from './ExistingOwnerField';
-import { keyField, toLot, validateLot, valuesOf } from './lotValues';
+import { followKeys, keyFieldsOf, toLot, validateLot, valuesOf } from './lotValues';
 
 /** @import { BuildingDetail, StaffLot } from '#domain/schemas/buildings' */
 
@@ -70,16 +70,15 @@ function LotForm({ building, lot }) {
   const [create] = useCreateLotMutation();
   const [update] = useUpdateLotMutation();
   // Fields are numbered after the keys, so a key that a colleague adds meanwhile must not move them.
-  const [keyNames] = useState(() => [
-    ...new Set([...building.keys.map(({ name }) => name), ...Object.keys(lot?.keys ?? {})]),
-  ]);
+  const [firstKeyFields] = useState(() => keyFieldsOf(building.keys, lot));
+  const keyFields = followKeys(firstKeyFields, building.keys);
 
   return (
     <RecordForm
       record={lot}
-      toValues={(saved) => valuesOf(saved, keyNames, i18n.language)}
-      toFields={(values) => toLot(values, keyNames)}
-      validate={(values) => validateLot(values, keyNames)}
+      toValues={(saved) => valuesOf(saved, keyFields, i18n.language)}
+      toFields={(values) => toLot(values, keyFields)}
+      validate={(values) => validateLot(values, keyFields)}
       fixedFields={['ownerAccountId']}
       wordsForSaved={(/** @type {StaffLot} */ saved) => ({
         summary: `${formatLot(saved)} · ${ownerOf(saved)}`,
@@ -111,14 +110,8 @@ function LotForm({ building, lot }) {
       />
       <TextField name="surfaceM2" kind="decimal" label={t('staff.lot.surface')} suffix="m²" isOptional />
       <TextField name="shares" kind="decimal" label={t('staff.lot.generalShares')} />
-      {keyNames.map((name, index) => (
-        <TextField
-          key={name}
-          name={keyField(index)}
-          kind="decimal"
-          label={t('staff.lot.keyShares', { name })}
-          isOptional
-        />
+      {keyFields.map(({ field, name }) => (
+        <TextField key={field} name={field} kind="decimal" label={t('staff.lot.keyShares', { name })} isOptional />
       ))}
       <NewKeyFields />
     </RecordForm>

@@ -1,14 +1,39 @@
+import uniqBy from 'lodash/uniqBy';
 import { keyNameRules, lotRules, sharesRules } from '#domain/buildings';
 import { doubtfulMarkOf, parseFigure, writeFigure } from '#domain/figures';
 import { checkFields } from '#domain/validation';
 import { foldText } from '#domain/words';
 
-/** @import { NewLot, StaffLot } from '#domain/schemas/buildings' */
+/** @import { CostKey, NewLot, StaffLot } from '#domain/schemas/buildings' */
 
 /** @typedef {Record<string, any>} LotValues The form's fields as typed, and `otherKeys`, which were added since it opened. */
 
-/** A key's name may hold dots and brackets, which a field's name may not. */
-export const keyField = (/** @type {number} */ index) => `key${index}`;
+/** @typedef {{ field: string, id?: string, name: string, firstName: string }} KeyField */
+
+/**
+ * A field for each key known as the form opens. They are numbered, since a field's name may hold no dot or bracket.
+ * @param {CostKey[]} keys The building's, which may have been read before the lot's.
+ * @param {StaffLot} [lot]
+ * @returns {KeyField[]}
+ */
+export function keyFieldsOf(keys, lot) {
+  const ids = new Map(keys.map(({ name, id }) => [name, id]));
+  const names = new Set([...ids.keys(), ...Object.keys(lot?.keys ?? {})]);
+  return [...names].map((name, index) => ({ field: `key${index}`, id: ids.get(name), name, firstName: name }));
+}
+
+/**
+ * The same fields under their keys' present names, less those whose key is gone.
+ * @param {KeyField[]} keyFields
+ * @param {CostKey[]} keys
+ */
+export function followKeys(keyFields, keys) {
+  const followed = keyFields.flatMap((keyField) => {
+    const key = keyField.id ? keys.find(({ id }) => id === keyField.id) : keyField;
+    return key ? { ...keyField, name: key.name } : [];
+  });
+  return uniqBy(followed, 'name');
+}
 
 /** @param {string | undefined} text */
 function toNumber(text) {
@@ -19,13 +44,15 @@ function toNumber(text) {
 
 /**
  * @param {StaffLot} lot
- * @param {string[]} keyNames The building's.
+ * @param {KeyField[]} keyFields
  * @param {string} language
  * @returns {LotValues}
  */
-export function valuesOf(lot, keyNames, language) {
+export function valuesOf(lot, keyFields, language) {
   const write = (/** @type {number | null | undefined} */ figure) =>
     typeof figure === 'number' ? writeFigure(figure, language) : undefined;
+  const nameInLot = (/** @type {KeyField} */ { name, firstName }) => (Object.hasOwn(lot.keys, name) ? name : firstName);
+  const shownNames = keyFields.map(nameInLot);
   return {
     number: lot.number,
     type: lot.type,
@@ -33,18 +60,20 @@ export function valuesOf(lot, keyNames, language) {
     floor: write(lot.floor),
     surfaceM2: write(lot.surfaceM2),
     shares: write(lot.shares),
-    ...Object.fromEntries(keyNames.map((name, index) => [keyField(index), write(lot.keys[name])])),
-    otherKeys: Object.entries(lot.keys).flatMap(([name, shares]) => (keyNames.includes(name) ? [] : { name, shares })),
+    ...Object.fromEntries(keyFields.map((key) => [key.field, write(lot.keys[nameInLot(key)])])),
+    otherKeys: Object.entries(lot.keys).flatMap(([name, shares]) =>
+      shownNames.includes(name) ? [] : { name, shares },
+    ),
   };
 }
 
 /**
  * @param {LotValues} values
- * @param {string[]} keyNames
+ * @param {KeyField[]} keyFields
  */
-export function toLot(values, keyNames) {
+export function toLot(values, keyFields) {
   const keys = [
-    ...keyNames.map((name, index) => ({ name, shares: toNumber(values[keyField(index)]) })),
+    ...keyFields.map(({ field, id, name }) => ({ id, name, shares: toNumber(values[field]) })),
     ...(values.otherKeys ?? []).filter(
       (/** @type {{ name: string }} */ { name }) => foldText(name) !== foldText(values.newKeyName?.trim() ?? ''),
     ),
@@ -65,13 +94,13 @@ export function toLot(values, keyNames) {
 
 /**
  * @param {LotValues} values
- * @param {string[]} keyNames
+ * @param {KeyField[]} keyFields
  */
-export function validateLot(values, keyNames) {
+export function validateLot(values, keyFields) {
   const { newKeyName } = values;
   const newKeyShares = toNumber(values.newKeyShares);
-  const filledKeys = keyNames.map((_, index) => keyField(index)).filter((field) => toNumber(values[field]) !== null);
-  const isRepeated = keyNames.some((name) => foldText(name) === foldText(newKeyName?.trim() ?? ''));
+  const filledKeys = keyFields.map(({ field }) => field).filter((field) => toNumber(values[field]) !== null);
+  const isRepeated = keyFields.some(({ name }) => foldText(name) === foldText(newKeyName?.trim() ?? ''));
   const newKeyRules = {
     newKeyName: isRepeated ? { custom: { test: () => 'repeated_key' } } : keyNameRules,
     newKeyShares: sharesRules,
@@ -81,7 +110,7 @@ export function validateLot(values, keyNames) {
   );
   return checkFields(
     {
-      ...toLot(values, keyNames),
+      ...toLot(values, keyFields),
       ...Object.fromEntries(filledKeys.map((field) => [field, toNumber(values[field])])),
       newKeyName,
       newKeyShares,
