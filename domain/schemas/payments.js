@@ -89,6 +89,12 @@ export const RecordedPayment = Type.Object({
 });
 /** @typedef {Static<typeof RecordedPayment>} RecordedPayment */
 
+export const CallWithdrawal = Type.Object({
+  ...Reason.properties,
+  isPaidToo: Type.Optional(Type.Boolean({ description: 'Also if it is paid: its money then becomes credit.' })),
+});
+/** @typedef {Static<typeof CallWithdrawal>} CallWithdrawal */
+
 export const Reversal = Type.Object({
   ...Reason.properties,
   isThisCallOnly: Type.Optional(Type.Boolean({ description: 'Leaves paid the other calls settled with it.' })),

@@ -86,6 +86,8 @@ function readEvent({ type, data }) {
       return readMovement('refund', data.object, data.object.amount_refunded);
     case 'refund.failed':
       return readMovement('refund_failed', data.object, data.object.amount);
+    case 'refund.updated':
+      return data.object.status === 'canceled' ? readMovement('refund_failed', data.object, data.object.amount) : {};
     case 'charge.dispute.created':
       return readMovement('dispute', data.object, data.object.amount);
     case 'charge.dispute.closed':

@@ -1,6 +1,7 @@
 import { draftsSlice, selectDrafts } from './incidents/drafts';
 import { outboxSlice, selectOutbox } from './incidents/outbox';
 import { threadsSlice } from './incidents/threads';
+import { carriedOverSlice } from './money/carriedOver';
 import { noticesReadSlice } from './noticesRead';
 
 /**
@@ -17,6 +18,7 @@ export const accountSlices = [
   { slice: draftsSlice, isSaved: true, countUnsent: (state) => selectDrafts(state).length },
   { slice: outboxSlice, isSaved: true, countUnsent: (state) => selectOutbox(state).length },
   { slice: threadsSlice },
+  { slice: carriedOverSlice },
   { slice: noticesReadSlice, isSaved: true },
 ];
 

@@ -49,7 +49,7 @@ export const MENUS = {
       title: 'money',
       links: {
         StaffCallBatches: ReceiptEuro,
-        StaffCalls: Banknote,
+        StaffTill: Banknote,
         StaffArrears: ClockAlert,
         StaffPayments: CreditCard,
       },
@@ -74,6 +74,7 @@ const ALSO_UNDER = {
     'StaffMerge',
     'StaffLotMove',
   ],
+  StaffCallBatches: ['StaffCalls', 'StaffCallForm'],
   StaffIncidents: ['Incident'],
   StaffPayments: ['Receipt'],
 };

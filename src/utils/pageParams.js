@@ -73,6 +73,7 @@
  * @property {{ saleId: string }} StaffSaleCancellation
  * @property {None} StaffStatus
  * @property {None} StaffTeam
+ * @property {None} StaffTill
  * @property {{ ownerAccountId?: string }} Statement
  * @property {{ lotId: string, tenantId?: string }} TenantForm
  * @property {{ lotId: string }} Tenants

@@ -21,16 +21,19 @@ check('a cheque is recorded and bounces, for a lot whose owner has no name', asy
   const app = await openApp({ as: server.staff.user.email, path: 'staff/arrears' });
   await app.tap('Les Lilas');
   await app.tap('Propriétaire non renseigné');
-  await app.tap(/^Sélectionner : Propriétaire non renseigné/);
+  await app.tap('Toiture');
   await app.tap('Saisir un règlement');
-  await app.tap('Chèque');
+  await app.type('Montant reçu', '450');
+  await app.tap('Chèque', { role: 'radio' });
   await app.type('N° du chèque', '4071225');
-  await app.tap('Enregistrer 450,00 €');
+  await app.tap('Enregistrer le règlement');
   await app.see('Rien à encaisser');
 
   await app.openLink('staff/payments');
   await app.tap('Chèque · 4071225');
   await app.tap('Annuler ce paiement');
+  await app.see('1 appel redevient dû');
+  await app.see('Toiture · Lot');
   await app.type('Motif', 'Chèque sans provision');
   await app.tap('Confirmer l’annulation');
   await app.see('Paiement annulé');
@@ -48,7 +51,7 @@ check('the money lists keep to the building that they were opened from, and say 
   const app = await openApp({ as: server.staff.user.email, path: `staff/buildings/${calls[0].buildingId}` });
   for (const [list, shown, other] of [
     ['Appels de fonds', 'Toiture', 'Ravalement'],
-    ['Paiements reçus', 'Zoé Témoin', 'Paul Exemple'],
+    ['Journal de trésorerie', 'Zoé Témoin', 'Paul Exemple'],
   ]) {
     await app.tap(`${list}, Les Lilas`);
     await app.see(shown);
@@ -88,21 +91,95 @@ check('arrears join an owner’s lots, in order, and keep a namesake’s calls a
   await app.see('Tous les immeubles');
 });
 
-check('a transfer that bears only a name is found without choosing a building', async ({ server, openApp }) => {
-  const call = await lateCall(server, { name: 'Les Lilas', ownerName: 'Zoé Témoin', label: 'Toiture' });
-  await lateCall(server, { name: 'Les Roses', ownerName: 'Paul Exemple', label: 'Ravalement' });
-  const app = await openApp({ as: server.staff.user.email, path: 'staff/calls' });
-  await app.see('Paul Exemple');
-  await app.type('Nom ou référence', 'TEMOIN ZOE');
-  await app.notSee('Paul Exemple');
-  await app.tap(/^Sélectionner : Zoé Témoin/);
+check('a payment takes four actions, and the next starts from its method and date', async ({ server, openApp }) => {
+  const old = await lateCall(server, { name: 'Les Lilas', ownerName: 'Zoé Témoin', label: 'Toiture' });
+  const other = await lateCall(server, { name: 'Les Roses', ownerName: 'Paul Exemple', label: 'Ravalement' });
+  const { lotId, dueDate } = other;
+  const badge = await server.staff.ok.post('/calls', {
+    lotId,
+    label: 'Badge',
+    amountCents: 1500,
+    dueDate: addDays(dueDate, 9),
+  });
+  const app = await openApp({ as: server.staff.user.email, path: 'staff/till' });
+  let actions = 0;
+  const counted =
+    (act) =>
+    (...args) => ((actions += 1), act(...args));
+  const [type, tap] = [app.type, app.tap].map(counted);
+  const journal = async () => (await server.staff.ok.get('/staff/journal')).items;
 
-  await app.type('Nom ou référence', 'personne');
-  await app.see('Aucun résultat');
-  await app.tap('Saisir un règlement');
-  await app.see('Toiture');
-  await app.tap('Virement', { role: 'radio' });
-  await app.tap('Enregistrer 450,00 €');
-  await app.see('Règlement de 450,00 € enregistré');
-  expect((await server.staff.ok.get(`/calls/${call.id}`)).status).toBe('paid');
+  await type('Nom, code ou référence', 'VIR SEPA RECU DE MME TEMOIN ZOE MOTIF CHARGES');
+  await tap('Zoé Témoin');
+  await type('Montant reçu', '300');
+  await app.see('Ce règlement de 300,00 € ne solde aucun appel');
+  await app.see('Exigible ensuite : 150,00 €');
+  await tap('Enregistrer le règlement');
+  await app.see('Dernier règlement saisi');
+  expect([actions, (await journal())[0]]).toMatchObject([4, { amountCents: 30_000, method: 'transfer' }]);
+
+  // The call that the wording names comes before an older one.
+  await app.type('Nom, code ou référence', `CHQ ${badge.reference.replace('-', '')}`);
+  await app.tap('Paul Exemple');
+  await app.type('Montant reçu', '15');
+  await app.see('Ce règlement de 15,00 € solde 1 appel');
+  await app.tap('Chèque', { role: 'radio' });
+  await app.setDate('Date de réception', dueDate);
+  const lost = app.loseReply('POST', `/owner-accounts/${other.ownerAccountId}/receipts`);
+  await app.tap('Enregistrer le règlement');
+  await lost.happened();
+  await app.tap('Enregistrer le règlement');
+  await app.see('Règlement de 15,00 € enregistré');
+  expect((await server.staff.ok.get(`/calls/${badge.id}`)).status).toBe('paid');
+
+  await app.type('Nom, code ou référence', 'temoin');
+  await app.tap('Zoé Témoin');
+  await app.type('Montant reçu', '150');
+  await app.see('Toiture · Lot');
+  await server.staff.ok.post(`/owner-accounts/${old.ownerAccountId}/receipts`, {
+    amountCents: 15_000,
+    method: 'cheque',
+    reference: '77',
+  });
+  await app.tap('Enregistrer le règlement');
+  await app.see('Ce compte vient de changer');
+  await app.see('Dernier mouvement : Chèque · 77 · 150,00 €');
+  await app.see('Il restera 150,00 € au crédit du compte');
+  expect(await journal()).toHaveLength(3);
+  await app.tap('Enregistrer le règlement');
+  await app.see('Règlement de 150,00 € enregistré');
+  expect((await journal()).filter(({ date, method }) => date === dueDate && method === 'cheque')).toHaveLength(2);
+});
+
+check('a credit note, a fee and a refund need a reason, and each is taken back', async ({ server, openApp }) => {
+  const { ownerAccountId } = await server.createLot();
+  const app = await openApp({ as: server.staff.user.email, path: `staff/owners/${ownerAccountId}` });
+  async function enter(open, amount, reason, save) {
+    await app.tap(open);
+    await app.type('Montant', amount);
+    await app.tap(save);
+    await app.see('Corrigez les champs');
+    await app.type('Motif', reason);
+    await app.tap(save);
+    await app.notSee(save);
+  }
+  async function takeBack(taps, confirm = 'Confirmer l’annulation') {
+    for (const name of taps) await app.tap(name);
+    await app.type('Motif', 'Erreur de saisie');
+    await app.tap(confirm);
+    await app.notSee(confirm);
+  }
+  const balance = async () => (await server.staff.ok.get(`/owner-accounts/${ownerAccountId}`)).balanceCents;
+
+  await enter('Accorder un avoir', '230,10', 'Trop-perçu d’eau', 'Enregistrer l’avoir');
+  await enter('Facturer des frais', '200', 'Mise en demeure', 'Enregistrer les frais');
+  await enter('Noter un remboursement', '30', 'À sa demande', 'Enregistrer le remboursement');
+  expect(await balance()).toBe(-10);
+
+  await takeBack(['Remboursement : À sa demande']);
+  await takeBack(['Mise en demeure', 'Annuler cet appel'], 'Annuler l’appel');
+  expect(await balance()).toBe(-23_010);
+  await takeBack(['Trop-perçu d’eau', 'Annuler cet avoir']);
+  await app.see('Avoir annulé');
+  expect(await balance()).toBe(0);
 });

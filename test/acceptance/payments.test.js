@@ -125,10 +125,11 @@ check('staff issue a call, record its cheque, and reverse it when it bounces', a
   await app.setDate('Échéance', '2020-01-15');
   await app.tap('Émettre l’appel');
 
-  await app.tap(/^Sélectionner/, { role: 'checkbox' });
+  await app.tap('Badge du parking');
   await app.tap('Saisir un règlement');
+  await app.type('Montant reçu', '1 234,56');
   await app.tap('Chèque', { role: 'radio' });
-  await app.tap('Enregistrer 1 234,56 €');
+  await app.tap('Enregistrer le règlement');
   await app.see('Payé');
   expect(await statuses()).toEqual(['paid']);
 

@@ -82,10 +82,11 @@ check(
     await desk.type('Copropriétaire, lot ou immeuble', 'anais 334');
     await desk.tap('ECHANTILLON Anaïs');
     await desk.tap('Appels de fonds et encaissements');
-    await desk.tap(/^Sélectionner/);
+    await desk.tap(/AF-[0-9A-F]{8}/);
     await desk.tap('Saisir un règlement');
+    await desk.type('Montant reçu', euros(owedBy('334')));
     await desk.tap('Chèque');
-    await desk.tap(`Enregistrer ${euros(owedBy('334'))}`);
+    await desk.tap('Enregistrer le règlement');
     await desk.see(`Règlement de ${euros(owedBy('334'))} enregistré`);
 
     await desk.tap('Impayés');

@@ -36,8 +36,8 @@ export function keepBooks({ staff, owners, stripe, today, send = (request) => re
     const accountId = json.accountId ?? (await survivorOf(pick(accountIds)));
     if (await post(name, `/owner-accounts/${accountId}/${name}`, entry)) list.push({ ...entry, accountId });
   }
-  async function undo(name, item, path, alreadyDone) {
-    if (item && (await post(name, path(item.id), { reason }, { alreadyDone }))) item.isUndone = true;
+  async function undo(name, item, path, alreadyDone, json) {
+    if (item && (await post(name, path(item.id), { reason, ...json }, { alreadyDone }))) item.isUndone = true;
   }
   function atStripe(name, pick, act) {
     const intentId = pick(sheets.map((sheet) => sheet.intentId).filter((id) => keptAtStripe(stripe, id) > 0));
@@ -67,7 +67,10 @@ export function keepBooks({ staff, owners, stripe, today, send = (request) => re
     reversal: (pick) => undo('reversals', pick(sums), (id) => `/payments/${id}/reverse`, 'not_reversible'),
     refundReversal: (pick) =>
       undo('refund reversals', pick(refunds), (id) => `/refunds/${id}/reverse`, 'refund_reversed'),
-    withdrawal: (pick) => undo('withdrawals', pick(calls), (id) => `/calls/${id}/withdraw`, 'call_withdrawn'),
+    withdrawal: (pick) =>
+      undo('withdrawals', pick(calls), (id) => `/calls/${id}/withdraw`, 'call_withdrawn', {
+        isPaidToo: pick([true, false]),
+      }),
 
     async card(pick) {
       const client = pick(owners);
@@ -139,5 +142,9 @@ export function keepBooks({ staff, owners, stripe, today, send = (request) => re
   }
 
   const COMMON = ['call', 'call', 'call', 'receipt', 'card', 'card', 'card', 'cardRefund', 'refund'];
-  return { done, findDifferences, act: (pick) => operations[pick([...COMMON, ...Object.keys(operations)])](pick) };
+  return {
+    done,
+    findDifferences,
+    act: async (pick) => operations[pick([...COMMON, ...Object.keys(operations)])](pick),
+  };
 }

@@ -17,10 +17,10 @@ const LABEL_FITS_FROM = forText(350);
 
 /**
  * Keeps what is typed to itself, and reports it after a pause. `onSearch` must be stable, as a state setter is.
- * @param {{ label: string, onSearch: (text: string) => void, autoFocus?: boolean, addedBy?: string }} props
+ * @param {{ label: string, onSearch: (text: string) => void, autoFocus?: boolean, addedBy?: string, maxLength?: number }} props
  *   `addedBy` is as in `useWhenAdded`.
  */
-export function SearchInput({ label, onSearch, autoFocus, addedBy }) {
+export function SearchInput({ label, onSearch, autoFocus, addedBy, maxLength = MAX_LENGTH }) {
   const { t } = useTranslation();
   const isLabelInside = useWindowDimensions().width >= LABEL_FITS_FROM;
   const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
@@ -51,7 +51,7 @@ export function SearchInput({ label, onSearch, autoFocus, addedBy }) {
           label={label}
           isLabelHidden
           placeholder={isLabelInside ? label : t('common.search')}
-          maxLength={MAX_LENGTH}
+          maxLength={maxLength}
           autoFocus={autoFocus}
           value={text}
           onChangeText={type}

@@ -15,8 +15,10 @@ import { openPage } from '#src/utils/navigation';
 
 /** @import { Entry } from '#domain/schemas/entries' */
 
-/** @param {{ entry: Entry }} props */
-function EntryRow({ entry: { label, date, lotNumber, amountCents, balanceCents, paymentId } }) {
+/** @typedef {(entry: Entry) => (() => void) | undefined} ActionOn What a tap does on an entry that has no receipt. */
+
+/** @param {{ entry: Entry, onOpen?: () => void }} props */
+function EntryRow({ onOpen, entry: { label, date, lotNumber, amountCents, balanceCents, paymentId } }) {
   const { t } = useTranslation();
   const side = date > parisDateOf(new Date()) && balanceCents > 0 ? 'toCome' : sideOf(balanceCents);
   return (
@@ -26,7 +28,7 @@ function EntryRow({ entry: { label, date, lotNumber, amountCents, balanceCents, 
       value={`${amountCents < 0 ? '−\u00a0' : ''}${formatMoney(Math.abs(amountCents))}`}
       // With a chevron on some rows only, the amounts would not line up.
       trailingIcon={null}
-      onPress={paymentId ? () => openPage('Receipt', { paymentId }) : undefined}
+      onPress={paymentId ? () => openPage('Receipt', { paymentId }) : onOpen}
     >
       <Text variant="detail">{t(`statement.after.${side}`, { amount: formatMoney(Math.abs(balanceCents)) })}</Text>
       {!!paymentId && (
@@ -38,8 +40,8 @@ function EntryRow({ entry: { label, date, lotNumber, amountCents, balanceCents, 
   );
 }
 
-/** The latest first, by year, with those whose date has not come apart. @param {{ entries: Entry[] }} props */
-function EntrySections({ entries }) {
+/** The latest first, by year, with those whose date has not come apart. @param {{ entries: Entry[], actionOn?: ActionOn }} props */
+function EntrySections({ entries, actionOn }) {
   const { t } = useTranslation();
   const today = parisDateOf(new Date());
   const titleOf = (/** @type {Entry} */ { date }) => (date > today ? t('statement.toCome') : date.slice(0, 4));
@@ -48,21 +50,21 @@ function EntrySections({ entries }) {
   return uniq(entries.map(titleOf)).map((title) => (
     <Section key={title} title={title}>
       {sections[title].map((entry) => (
-        <EntryRow key={entry.id} entry={entry} />
+        <EntryRow key={entry.id} entry={entry} onOpen={actionOn?.(entry)} />
       ))}
     </Section>
   ));
 }
 
-/** @param {{ ownerAccountId: string, pageSize?: number }} props */
-export function Entries({ ownerAccountId, pageSize }) {
+/** @param {{ ownerAccountId: string, pageSize?: number, actionOn?: ActionOn }} props */
+export function Entries({ ownerAccountId, pageSize, actionOn }) {
   const { t } = useTranslation();
   const query = useEntries({ ownerAccountId, limit: pageSize });
   return (
     <QueryState query={query}>
       {(data) => (
         <>
-          <EntrySections entries={itemsOf(data)} />
+          <EntrySections entries={itemsOf(data)} actionOn={actionOn} />
           {query.hasNextPage && (
             <Button
               variant="quiet"

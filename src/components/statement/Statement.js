@@ -10,9 +10,9 @@ const VIEWS = /** @type {const} */ (['entries', 'years']);
 /**
  * An owner account's entries with their running balance, or its years, for the owner and for staff. It goes inside a
  * page that scrolls, with a `StatementPdfButton` wherever that page keeps its actions.
- * @param {{ ownerAccountId: string, pageSize?: number }} props
+ * @param {Parameters<typeof Entries>[0]} props
  */
-export function Statement({ ownerAccountId, pageSize }) {
+export function Statement({ ownerAccountId, ...entries }) {
   const { t } = useTranslation();
   const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('entries'));
   return (
@@ -25,7 +25,7 @@ export function Statement({ ownerAccountId, pageSize }) {
         onChange={setView}
       />
       {view === 'entries' ? (
-        <Entries ownerAccountId={ownerAccountId} pageSize={pageSize} />
+        <Entries ownerAccountId={ownerAccountId} {...entries} />
       ) : (
         <Years ownerAccountId={ownerAccountId} />
       )}

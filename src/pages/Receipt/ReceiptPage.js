@@ -24,7 +24,7 @@ const POLL_MS = 1500;
 /** @param {{ receipt: Receipt }} props */
 function StatusBanner({ receipt }) {
   const { t } = useTranslation();
-  const { status, isUnderWay, decline, isSurplus, reversal } = receipt.payment;
+  const { status, method, isUnderWay, decline, isSurplus, reversal } = receipt.payment;
   if (isUnderWay)
     return (
       <Banner tone="waiting" message={t(status === 'failed' ? 'payments.checking' : 'payments.receipt.pending')} />
@@ -38,7 +38,14 @@ function StatusBanner({ receipt }) {
     );
   }
   if (reversal)
-    return <Banner tone="neutral" message={t('payments.receipt.reversed', { date: formatDate(reversal.at) })} />;
+    return (
+      <Banner
+        tone="neutral"
+        message={t(method === 'credit' ? 'till.creditNote.reversed' : 'payments.receipt.reversed', {
+          date: formatDate(reversal.at),
+        })}
+      />
+    );
   return isSurplus ? <Banner tone="waiting" message={t('payments.receipt.surplus')} /> : null;
 }
 
@@ -62,7 +69,9 @@ function ReceiptContent({ receipt, isStaff }) {
   return (
     <>
       <Plate
-        overline={t(`payments.receipt.headings.${shownStatusOf(payment)}`)}
+        overline={t(
+          `${payment.method === 'credit' ? 'till.creditNote' : 'payments.receipt'}.headings.${shownStatusOf(payment)}`,
+        )}
         amount={formatMoney(totalCents)}
         detail={formatDate(payment.date)}
       />
@@ -101,11 +110,17 @@ export default function ReceiptPage({ route }) {
     pollingInterval: POLL_MS,
     skipPollingIfUnfocused: true,
   });
-  const hasReceipt = payment?.status === 'succeeded';
+  const isCreditNote = payment?.method === 'credit';
+  const stands = payment?.status === 'succeeded';
+  const hasReceipt = stands && !isCreditNote;
 
   return (
     <Screen
-      title={t(hasReceipt ? 'payments.receipt.title' : 'payments.receipt.payment')}
+      title={
+        isCreditNote
+          ? t('payments.methods.credit')
+          : t(hasReceipt ? 'payments.receipt.title' : 'payments.receipt.payment')
+      }
       onRefresh={query.refetch}
       action={
         hasReceipt && (
@@ -122,7 +137,7 @@ export default function ReceiptPage({ route }) {
         {(receipt) => (
           <>
             <ReceiptContent receipt={receipt} isStaff={isStaff} />
-            {isStaff && hasReceipt && <ReverseButton receipt={receipt} />}
+            {isStaff && stands && <ReverseButton receipt={receipt} />}
           </>
         )}
       </QueryState>

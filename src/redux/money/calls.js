@@ -38,12 +38,13 @@ export const callsApi = api.enhanceEndpoints({ addTagTypes: [CALLS] }).injectEnd
     issueCall: /** @type {MutationEndpoint<Call, NewCall>} */ (
       build.mutation({ query: (body) => post('/calls', body), invalidatesTags: MONEY_TAGS })
     ),
-    withdrawCall: /** @type {MutationEndpoint<Call, { id: string, reason: string }>} */ (
-      build.mutation({
-        query: ({ id, reason }) => post(`/calls/${id}/withdraw`, { reason }),
-        invalidatesTags: MONEY_TAGS,
-      })
-    ),
+    withdrawCall:
+      /** @type {MutationEndpoint<Call, import('#domain/schemas/payments').CallWithdrawal & { id: string }>} */ (
+        build.mutation({
+          query: ({ id, ...body }) => post(`/calls/${id}/withdraw`, body),
+          invalidatesTags: MONEY_TAGS,
+        })
+      ),
   }),
 });
 

@@ -3,7 +3,7 @@ import { callsApi, keptBriefly, MONEY_TAGS, post, savedOnDevice } from './calls'
 
 /** @import { Call } from '#domain/schemas/calls' */
 /** @import { Page } from '#domain/schemas/common' */
-/** @import { Flag, Payment, PaymentQuery, Period, PeriodTotals, Receipt, RecordedPayment, Reversal, StartedPayment } from '#domain/schemas/payments' */
+/** @import { Flag, Payment, PaymentQuery, Period, PeriodTotals, Receipt, Reversal, StartedPayment } from '#domain/schemas/payments' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 /** @param {PaymentQuery} params */
@@ -13,9 +13,6 @@ export const paymentsApi = callsApi.injectEndpoints({
   endpoints: (build) => ({
     getMyPayments: /** @type {PagedEndpoint<Payment, PaymentQuery>} */ (
       pagedList(build, { query: paymentsRequest, ...savedOnDevice })
-    ),
-    getFirmPayments: /** @type {PagedEndpoint<Payment, PaymentQuery>} */ (
-      pagedList(build, { query: paymentsRequest, ...keptBriefly })
     ),
     getReceipt: /** @type {QueryEndpoint<Receipt, string>} */ (
       build.query({ query: (id) => `/payments/${encodeURIComponent(id)}`, ...keptBriefly })
@@ -39,9 +36,6 @@ export const paymentsApi = callsApi.injectEndpoints({
         invalidatesTags: MONEY_TAGS,
       })
     ),
-    recordPayment: /** @type {MutationEndpoint<Receipt, RecordedPayment>} */ (
-      build.mutation({ query: (body) => post('/payments', body), invalidatesTags: MONEY_TAGS })
-    ),
     reversePayment: /** @type {MutationEndpoint<Receipt, Reversal & { id: string }>} */ (
       build.mutation({ query: ({ id, ...body }) => post(`/payments/${id}/reverse`, body), invalidatesTags: MONEY_TAGS })
     ),
@@ -53,13 +47,11 @@ export const paymentsApi = callsApi.injectEndpoints({
 
 export const {
   useGetMyPaymentsInfiniteQuery,
-  useGetFirmPaymentsInfiniteQuery,
   useGetReceiptQuery,
   useGetPeriodTotalsQuery,
   useGetFlagsQuery,
   useStartPaymentMutation,
   useReleaseCallMutation,
-  useRecordPaymentMutation,
   useReversePaymentMutation,
   useCloseFlagMutation,
 } = paymentsApi;

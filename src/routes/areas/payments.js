@@ -16,6 +16,12 @@ export default {
       load: () => import('#src/pages/Receipt/ReceiptPage'),
     },
     {
+      name: 'StaffTill',
+      path: 'staff/till',
+      role: 'staff',
+      load: () => import('#src/pages/staff/money/StaffTill/StaffTillPage'),
+    },
+    {
       name: 'StaffCalls',
       path: 'staff/calls',
       role: 'staff',

@@ -24,6 +24,7 @@ import removals from './removals';
 import staff from './staff';
 import statement from './statement';
 import tenants from './tenants';
+import till from './till';
 
 export const onDemand = [
   profile,
@@ -52,4 +53,5 @@ export const onDemand = [
   statement,
   removals,
   tenants,
+  till,
 ];

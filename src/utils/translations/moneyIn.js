@@ -1,13 +1,10 @@
 export default {
   fr: {
     moneyIn: {
-      howTo: 'Cochez les appels qui ont été réglés.',
       search: 'Nom ou référence',
       searchInBuilding: 'Nom, lot ou référence',
       seeWholeBuilding: 'Voir tout l’immeuble',
       shown: { label: 'Afficher', unpaid: 'À encaisser', all: 'Tous' },
-      select: 'Sélectionner : {{call}}',
-      deselect: 'Tout décocher',
       seeLot: 'Voir le lot',
       seePayment: 'Voir le paiement',
       export: 'Exporter pour Excel',
@@ -21,18 +18,6 @@ export default {
         submit: 'Émettre l’appel',
         done: 'Appel de {{amount}} émis',
       },
-      record: {
-        open: 'Saisir un règlement',
-        title: 'Règlement reçu',
-        inFull_one: 'Solde {{count}} appel en totalité',
-        inFull_other: 'Solde {{count}} appels en totalité',
-        cardUnderWay:
-          'Un paiement par carte est en cours. Il sera d’abord annulé ; s’il a déjà abouti, ce règlement sera refusé.',
-        date: 'Date de réception',
-        reference: 'N° du chèque ou libellé du virement',
-        submit: 'Enregistrer {{amount}}',
-        done: 'Règlement de {{amount}} enregistré',
-      },
       withdraw: {
         open: 'Annuler cet appel',
         title: 'Annuler cet appel ?',
@@ -43,9 +28,12 @@ export default {
       reverse: {
         open: 'Annuler ce paiement',
         title: 'Annuler ce paiement ?',
-        message: 'Pour un chèque rejeté ou une erreur de saisie. Les appels qu’il réglait redeviennent dus.',
-        cardMessage:
-          'Les appels qu’il réglait redeviennent dus. La carte n’est pas remboursée pour autant : cela se fait dans Stripe.',
+        message: 'Pour un chèque rejeté ou une erreur de saisie.',
+        message_card:
+          'Cela ne rembourse pas la carte. Un remboursement se fait dans Stripe, et s’inscrit ici tout seul.',
+        open_credit: 'Annuler cet avoir',
+        title_credit: 'Annuler cet avoir ?',
+        message_credit: 'Pour un avoir accordé par erreur.',
         thisCallOnly: 'Seulement pour cet appel',
         confirm: 'Confirmer l’annulation',
       },
@@ -67,7 +55,7 @@ export default {
         },
         arrears: { title: 'Aucun impayé', message: 'Tous les appels échus sont réglés.' },
         period: {
-          title: 'Aucun paiement sur cette période',
+          title: 'Aucun mouvement sur cette période',
           message: 'Choisissez une autre période ou un autre immeuble.',
         },
       },
@@ -87,13 +75,10 @@ export default {
   },
   en: {
     moneyIn: {
-      howTo: 'Tick the calls that have been paid.',
       search: 'Name or reference',
       searchInBuilding: 'Name, lot or reference',
       seeWholeBuilding: 'See the whole building',
       shown: { label: 'Show', unpaid: 'Unpaid', all: 'All' },
-      select: 'Select: {{call}}',
-      deselect: 'Untick all',
       seeLot: 'Open the lot',
       seePayment: 'See the payment',
       export: 'Export for Excel',
@@ -106,18 +91,6 @@ export default {
         submit: 'Issue the call',
         done: 'Call of {{amount}} issued',
       },
-      record: {
-        open: 'Record a payment',
-        title: 'Payment received',
-        inFull_one: 'Pays {{count}} call in full',
-        inFull_other: 'Pays {{count}} calls in full',
-        cardUnderWay:
-          'A card payment is under way. It will be cancelled first; if it has already gone through, this payment will be refused.',
-        date: 'Date received',
-        reference: 'Cheque number or transfer reference',
-        submit: 'Record {{amount}}',
-        done: 'Payment of {{amount}} recorded',
-      },
       withdraw: {
         open: 'Cancel this call',
         title: 'Cancel this call?',
@@ -128,8 +101,11 @@ export default {
       reverse: {
         open: 'Reverse this payment',
         title: 'Reverse this payment?',
-        message: 'For a bounced cheque or a mistaken entry. The calls that it paid become due again.',
-        cardMessage: 'The calls that it paid become due again. This does not refund the card: do that in Stripe.',
+        message: 'For a bounced cheque or a mistaken entry.',
+        message_card: 'This does not refund the card. A refund is made in Stripe, and records itself here.',
+        open_credit: 'Cancel this credit note',
+        title_credit: 'Cancel this credit note?',
+        message_credit: 'For a credit note granted by mistake.',
         thisCallOnly: 'For this call only',
         confirm: 'Confirm the reversal',
       },
@@ -143,7 +119,7 @@ export default {
         },
         tooBroad: { title: 'Too many co-owners match', message: 'Type more of the name, or choose a building.' },
         arrears: { title: 'No arrears', message: 'Every call past its due date is paid.' },
-        period: { title: 'No payments in this period', message: 'Choose another period or another building.' },
+        period: { title: 'No movements in this period', message: 'Choose another period or another building.' },
       },
     },
     errors: {

@@ -28,10 +28,8 @@ export default {
         },
         from: 'Premier jour',
         to: 'Dernier jour',
-        total: 'Encaissé du {{from}} au {{to}}',
-        lessReversed: '{{received}} reçus, moins {{reversed}} annulés',
-        receivedOn: 'Reçu le',
-        file: 'Paiements reçus du {{from}} au {{to}}',
+        total: 'Encaissé net du {{from}} au {{to}}',
+        file: 'Journal de trésorerie du {{from}} au {{to}}',
       },
       flags: {
         close: 'Marquer comme traité',
@@ -39,13 +37,23 @@ export default {
         confirmClose: 'Clore l’alerte',
         more: 'D’autres alertes suivront une fois celles-ci traitées.',
         names: FLAG_KIND_NAMES.fr,
+        recorded: {
+          refund:
+            'C’est inscrit au compte du copropriétaire. Si la somme n’est pas due, annulez l’appel ou accordez un avoir.',
+          refund_failed:
+            'La somme est revenue chez Stripe, et c’est inscrit au compte. Remboursez autrement s’il le faut.',
+          dispute_lost: 'La banque a repris la somme. C’est inscrit au compte du copropriétaire.',
+          dispute_won: 'La somme reste acquise, et figure au compte du copropriétaire.',
+        },
         advice: {
-          refund: 'L’appel reste payé ici. Annulez le paiement s’il redevient dû.',
-          refund_failed: 'La somme est revenue sur le compte Stripe. Remboursez autrement.',
-          dispute: 'Répondez dans Stripe avant la date limite qui y est indiquée.',
-          dispute_lost: 'La banque a repris la somme. Annulez le paiement pour rendre l’appel dû.',
-          dispute_won: 'La somme reste acquise. Vérifiez que l’appel figure comme payé.',
-          surplus: 'Remboursez-la dans Stripe, puis annulez ce paiement.',
+          refund: 'Ce n’est pas inscrit au compte, ou pas en entier. Comparez le relevé avec Stripe.',
+          refund_failed:
+            'La somme est revenue chez Stripe sans être réinscrite au compte. Comparez le relevé avec Stripe.',
+          dispute: 'Répondez dans Stripe avant la date limite qui y est indiquée. Le compte ne change qu’à l’issue.',
+          dispute_lost:
+            'La banque a repris la somme. Ce n’est pas inscrit au compte, ou pas en entier : comparez le relevé avec Stripe.',
+          dispute_won: 'La somme reste acquise. Vérifiez qu’elle figure au relevé du copropriétaire.',
+          surplus: 'Elle est inscrite au crédit du compte. Pour la rendre, remboursez-la dans Stripe.',
           unmatched:
             'Stripe a encaissé cette somme sans qu’un appel soit soldé. Retrouvez-la dans Stripe, puis saisissez le règlement.',
           unverified: 'Stripe n’a pas pu confirmer l’abandon de ce paiement. Vérifiez qu’il n’a pas abouti.',
@@ -80,10 +88,8 @@ export default {
         },
         from: 'First day',
         to: 'Last day',
-        total: 'Collected {{from}} – {{to}}',
-        lessReversed: '{{received}} received, less {{reversed}} reversed',
-        receivedOn: 'Received',
-        file: 'Payments from {{from}} to {{to}}',
+        total: 'Net collected {{from}} – {{to}}',
+        file: 'Cash journal from {{from}} to {{to}}',
       },
       flags: {
         close: 'Mark as dealt with',
@@ -91,13 +97,22 @@ export default {
         confirmClose: 'Close the alert',
         more: 'More alerts will follow once these are dealt with.',
         names: FLAG_KIND_NAMES.en,
+        recorded: {
+          refund:
+            'This is recorded on the co-owner’s account. If the sum is not owed, cancel the call or grant a credit note.',
+          refund_failed:
+            'The money is back at Stripe, and this is recorded on the account. Refund it another way if need be.',
+          dispute_lost: 'The bank took the money back. This is recorded on the co-owner’s account.',
+          dispute_won: 'The money is kept, and is on the co-owner’s account.',
+        },
         advice: {
-          refund: 'The call stays paid here. Reverse the payment if it is due again.',
-          refund_failed: 'The money is back in the Stripe account. Refund it another way.',
-          dispute: 'Answer in Stripe before the deadline shown there.',
-          dispute_lost: 'The bank took the money back. Reverse the payment to make the call due.',
-          dispute_won: 'The money is kept. Check that the call shows as paid.',
-          surplus: 'Refund it in Stripe, then reverse this payment.',
+          refund: 'This is not recorded on the account, or not in full. Compare the statement with Stripe.',
+          refund_failed: 'The money is back at Stripe, but not on the account. Compare the statement with Stripe.',
+          dispute: 'Answer in Stripe before the deadline shown there. The account changes only with the outcome.',
+          dispute_lost:
+            'The bank took the money back. This is not recorded, or not in full: compare the statement with Stripe.',
+          dispute_won: 'The money is kept. Check that it is on the co-owner’s statement.',
+          surplus: 'It is recorded as credit on the account. To give it back, refund it in Stripe.',
           unmatched: 'Stripe took this money, but it paid no call. Find it in Stripe, then record the payment.',
           unverified: 'Stripe could not confirm that this payment was abandoned. Check that it did not go through.',
         },

@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq.js';
 import { reasonRules } from '#domain/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
+import { freePartsOf } from '#server/features/money/ledger/parts.js';
 import { postWithdrawals } from '#server/features/money/ledger/post.js';
 import { settleAccounts } from '#server/features/money/ledger/settle.js';
 import { notify, reviseDues } from '#server/features/notifications/index.js';
@@ -58,16 +59,26 @@ export async function cancelCalls(trx, portal, calls, { status, ...withdrawal })
   return withdrawn;
 }
 
-/** @param {Portal} portal @param {SignedInUser} user @param {string} id @param {{ reason: string }} values */
+/**
+ * @param {Portal} portal
+ * @param {SignedInUser} user
+ * @param {string} id
+ * @param {import('#domain/schemas/payments.js').CallWithdrawal} values
+ */
 export async function withdrawCall(portal, user, id, values) {
   assertValid(values, reasonRules);
   /** @param {Db} trx */
   async function lock(trx) {
     const calls = await lockVisibleCalls(trx, user, [id]);
-    assertUnsettled(calls);
+    assertUnsettled(values.isPaidToo ? calls.filter(({ status }) => status !== 'paid') : calls);
     return calls;
   }
   const withdrawal = { withdrawnBy: user.id, reason: values.reason.trim() };
-  await withoutOpenAttempts(portal, lock, (trx, calls) => cancelCalls(trx, portal, calls, withdrawal));
+  await withoutOpenAttempts(portal, lock, async (trx, calls) => {
+    if (calls[0].status !== 'paid') return cancelCalls(trx, portal, calls, withdrawal);
+    await freePartsOf(trx, idsOf(calls));
+    await moveCalls(trx, idsOf(calls), 'open');
+    return cancelCalls(trx, portal, calls, { ...withdrawal, status: 'credited' });
+  });
   return findCall(portal, user, id);
 }

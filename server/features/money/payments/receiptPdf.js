@@ -12,7 +12,7 @@ import { findReceipt } from './queries.js';
 /** @param {Portal} portal @param {SignedInUser} user @param {string} paymentId */
 export async function printReceipt(portal, user, paymentId) {
   const { payment, lines, totalCents, buildingAddress } = await findReceipt(portal, user, paymentId);
-  if (payment.status !== 'succeeded')
+  if (payment.status !== 'succeeded' || payment.method === 'credit')
     throw new ApiError(409, 'no_receipt', 'Only a payment that succeeded has a receipt.');
   const paid = lines.filter((line) => line.status === 'succeeded');
   const { locale } = user;

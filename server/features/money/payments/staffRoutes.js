@@ -1,8 +1,9 @@
 import { Type } from 'typebox';
 import { periodRules } from '#domain/payments.js';
-import { Call, Reason } from '#domain/schemas/calls.js';
+import { Call } from '#domain/schemas/calls.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import {
+  CallWithdrawal,
   Flag,
   JournalQuery,
   Movement,
@@ -57,7 +58,7 @@ export function staffRoutes(app, portal) {
 
   app.post(
     '/calls/:id/withdraw',
-    { config, schema: { summary: 'Withdraw an unpaid call', params: IdParams, body: Reason, response: { 200: Call } } },
+    { config, schema: { summary: 'Withdraw a call', params: IdParams, body: CallWithdrawal, response: { 200: Call } } },
     ({ user, params, body }) => withdrawCall(portal, user, params.id, body),
   );
 

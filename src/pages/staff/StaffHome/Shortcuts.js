@@ -22,7 +22,7 @@ const FORMS = /** @type {const} */ ([
 ]);
 const LISTS = /** @type {const} */ ([
   ['StaffBuildings', Building],
-  ['StaffCalls', Banknote],
+  ['StaffTill', Banknote],
   ['StaffArrears', ClockAlert],
   ['StaffInvitations', Mail],
 ]);

@@ -4,6 +4,7 @@ import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
 import { Text } from '#src/components/basics/Text';
+import { openOwner } from '#src/components/owners/ownerLabels';
 import { StaleNotice, useRefreshOnReturn } from '#src/components/page/QueryState';
 import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
 import { useCloseFlagMutation, useGetFlagsQuery } from '#src/redux/money/payments';
@@ -15,10 +16,14 @@ function FlagBanner({ flag }) {
   const { t } = useTranslation();
   const [closeFlag] = useCloseFlagMutation();
   const [isAsking, setIsAsking] = useState(false);
-  const { kind, paymentId } = flag;
+  const { kind, paymentId, ownerAccountId, isRecorded } = flag;
   const title = `${t(`moneyIn.flags.names.${kind}`)} · ${formatMoney(flag.amountCents)}`;
   return (
-    <Banner tone="waiting" title={title} message={t(`moneyIn.flags.advice.${kind}`)}>
+    <Banner
+      tone={isRecorded ? 'info' : 'waiting'}
+      title={title}
+      message={t(`moneyIn.flags.${isRecorded ? 'recorded' : 'advice'}.${kind}`)}
+    >
       <Text variant="detail" selectable>
         {[flag.ownerName, flag.buildingName, formatDate(flag.raisedAt), flag.processorIntentId]
           .filter(Boolean)
@@ -31,6 +36,14 @@ function FlagBanner({ flag }) {
             variant="secondary"
             label={t('moneyIn.seePayment')}
             onPress={() => openPage('Receipt', { paymentId })}
+          />
+        )}
+        {!!ownerAccountId && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('till.seeAccount')}
+            onPress={() => openOwner(ownerAccountId)}
           />
         )}
         <Button isCompact variant="quiet" label={t('moneyIn.flags.close')} onPress={() => setIsAsking(true)} />

@@ -4,22 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
+import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { ownerOf } from '#src/components/buildings/LotRow';
 import { DownloadButton } from '#src/components/files/DownloadButton';
 import { Table } from '#src/components/lists/Table';
 import { TwoLines } from '#src/components/lists/TwoLines';
-import { PaymentBadge } from '#src/components/money/MoneyBadges';
-import { moneyColumns } from '#src/components/money/moneyColumns';
+import { openOwner } from '#src/components/owners/ownerLabels';
 import { useRefreshOnReturn } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
-import { useGetFirmPaymentsInfiniteQuery, useGetPeriodTotalsQuery } from '#src/redux/money/payments';
+import { ReverseRefundSheet } from '#src/components/till/ReverseRefundSheet';
+import { movementOf } from '#src/components/till/tillLabels';
+import { useGetPeriodTotalsQuery } from '#src/redux/money/payments';
+import { useGetJournalInfiniteQuery } from '#src/redux/money/till';
 import { formatDate, formatMoney, formatShortDate } from '#src/utils/format';
-import { formatPlace } from '#src/utils/formatPlace';
 import { openPage } from '#src/utils/navigation';
 import { Flags } from './Flags';
 import { PeriodFilter, periodOf } from './PeriodFilter';
 
-/** @import { Payment, Period } from '#domain/schemas/payments' */
+/** @import { Movement, Period } from '#domain/schemas/payments' */
 
 /** @param {{ period: Period }} props */
 function TotalsPlate({ period }) {
@@ -27,13 +29,16 @@ function TotalsPlate({ period }) {
   const query = useGetPeriodTotalsQuery(period);
   useRefreshOnReturn(query);
   if (!query.currentData) return null;
-  const { receivedCents, reversedCents } = query.currentData;
-  const parts = { received: formatMoney(receivedCents), reversed: formatMoney(reversedCents) };
+  const { receivedCents, ...less } = query.currentData;
+  const deductions = Object.entries(less).filter(([, cents]) => cents !== 0);
+  const parts = [['receivedCents', receivedCents], ...deductions].map(([name, cents]) =>
+    t(`till.journal.${name}`, { amount: formatMoney(Number(cents)) }),
+  );
   return (
     <Plate
       overline={t('moneyIn.period.total', { from: formatShortDate(period.from), to: formatShortDate(period.to) })}
-      amount={formatMoney(receivedCents - reversedCents)}
-      detail={reversedCents > 0 ? t('moneyIn.period.lessReversed', parts) : undefined}
+      amount={formatMoney(receivedCents - less.reversedCents - less.refundedCents)}
+      detail={deductions.length > 0 ? parts.join(' · ') : undefined}
     />
   );
 }
@@ -44,11 +49,19 @@ export default function StaffPaymentsPage({ route }) {
   const { buildingId } = route.params;
   const [{ from, to }, setDates] = useState(() => periodOf('thisMonth'));
   const period = { from, to, buildingId };
-  const query = useGetFirmPaymentsInfiniteQuery(period);
-  const open = (/** @type {Payment} */ payment) => openPage('Receipt', { paymentId: payment.id });
-  // The bank names a bounced cheque by its number.
-  const methodOf = (/** @type {Payment} */ { method, reference }) =>
-    [t(`payments.methods.${method}`), method !== 'card' && reference].filter(Boolean).join(' · ');
+  const query = useGetJournalInfiniteQuery(period);
+  const [refund, setRefund] = useState(/** @type {Movement | null} */ (null));
+  /** @param {Movement} movement */
+  function open(movement) {
+    const { paymentId, kind, isReversed, ownerAccountId } = movement;
+    if (paymentId) openPage('Receipt', { paymentId });
+    else if (kind === 'refund' && !isReversed) setRefund(movement);
+    else openOwner(ownerAccountId);
+  }
+  const placeOf = (/** @type {Movement} */ { buildingName, ownerCode }) =>
+    [buildingName, ownerCode].filter(Boolean).join(' · ');
+  const badgeOf = (/** @type {Movement} */ { isReversed }) =>
+    isReversed ? <StatusBadge tone="neutral" label={t('till.journal.reversed')} /> : null;
 
   return (
     <Screen
@@ -73,23 +86,34 @@ export default function StaffPaymentsPage({ route }) {
             <TotalsPlate period={period} />
           </>
         }
-        columns={moneyColumns(t, {
-          referenceOf: (/** @type {Payment} */ payment) => payment.callReference,
-          date: {
-            title: t('moneyIn.period.receivedOn'),
-            flex: 2.2,
-            render: (payment) => <TwoLines text={formatShortDate(payment.date)} detail={methodOf(payment)} />,
+        columns={[
+          {
+            title: t('staff.terms.owner'),
+            flex: 3,
+            render: (row) => <TwoLines isName text={ownerOf(row)} detail={placeOf(row)} />,
           },
-          renderStatus: (payment) => <PaymentBadge payment={payment} />,
-        })}
+          {
+            title: t('till.journal.movement'),
+            flex: 3,
+            render: (row) => <TwoLines text={movementOf(row)} detail={row.by ?? undefined} />,
+          },
+          { title: t('till.journal.date'), flex: 1.3, render: ({ date }) => formatShortDate(date) },
+          {
+            title: t('staff.terms.amount'),
+            flex: 1.5,
+            align: 'right',
+            render: ({ amountCents }) => formatMoney(amountCents),
+          },
+          { title: t('staff.terms.status'), flex: 1.5, render: badgeOf },
+        ]}
         onPressRow={open}
-        renderNarrow={(payment) => (
+        renderNarrow={(row) => (
           <Row
-            title={ownerOf(payment)}
-            detail={`${formatPlace(payment)}\n${formatDate(payment.date)} · ${methodOf(payment)}`}
-            value={formatMoney(payment.amountCents)}
-            badge={<PaymentBadge payment={payment} />}
-            onPress={() => open(payment)}
+            title={ownerOf(row)}
+            detail={`${placeOf(row)}\n${formatDate(row.date)} · ${movementOf(row)}`}
+            value={formatMoney(row.amountCents)}
+            badge={badgeOf(row)}
+            onPress={() => open(row)}
           />
         )}
         empty={
@@ -100,6 +124,7 @@ export default function StaffPaymentsPage({ route }) {
           />
         }
       />
+      {refund && <ReverseRefundSheet refund={refund} onClose={() => setRefund(null)} />}
     </Screen>
   );
 }

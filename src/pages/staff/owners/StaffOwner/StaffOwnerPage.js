@@ -6,6 +6,7 @@ import { Sales } from '#src/components/owners/Sales';
 import { dataOf, QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetStaffOwnerQuery } from '#src/redux/buildings/owners';
+import { OwnerBalance, OwnerStatement } from './money/OwnerMoney';
 import { OwnerAccess } from './OwnerAccess';
 import { OwnerChasing } from './OwnerChasing';
 import { OwnerDetails } from './OwnerDetails';
@@ -40,12 +41,14 @@ export default function StaffOwnerPage({ route, navigation }) {
         {(owner) => (
           <Columns>
             <>
+              <OwnerBalance owner={owner} />
               <OwnerDetails owner={owner} />
               <OwnerLots owner={owner} />
               <OwnerAccess owner={owner} />
               <OwnerTenants owner={owner} />
             </>
             <>
+              <OwnerStatement owner={owner} />
               <OwnerChasing owner={owner} />
               <OwnerNotes owner={owner} />
               <OwnerOpenItems owner={owner} />

@@ -8,23 +8,33 @@ import { Row } from '#src/components/basics/Row';
 import { showToast } from '#src/components/basics/Toast';
 import { ownerOf } from '#src/components/buildings/LotRow';
 import { CallBreakdown, CallHeading } from '#src/components/money/CallDetails';
-import { StaleNotice } from '#src/components/page/QueryState';
+import { openOwner } from '#src/components/owners/ownerLabels';
+import { PendingState, StaleNotice } from '#src/components/page/QueryState';
 import { ReasonSheet } from '#src/components/sheets/ReasonSheet';
 import { Sheet } from '#src/components/sheets/Sheet';
 import { useGetCallQuery, useWithdrawCallMutation } from '#src/redux/money/calls';
 import { formatDate, formatMoney } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
+import { ReceiptSheet } from './ReceiptSheet';
 
 /** @import { Call } from '#domain/schemas/calls' */
 
-/** @param {{ known: Call, onRecord: (call: Call) => void, onWithdrawn: (call: Call) => void, onClose: () => void }} props */
-export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
+/** @param {{ callId: string, known?: Call, onClose: () => void }} props `known` is shown until the call is read again. */
+export function StaffCallSheet({ callId, known, onClose }) {
   const { t } = useTranslation();
-  const query = useGetCallQuery(known.id);
+  const query = useGetCallQuery(callId);
   const call = query.currentData ?? known;
-  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const [step, setStep] = useState(/** @type {'read' | 'record' | 'withdraw'} */ ('read'));
   const [withdrawCall] = useWithdrawCallMutation();
-  const { withdrawal, paymentId } = call;
+  if (!call) {
+    return (
+      <Sheet isOpen title={t('staff.terms.call')} onClose={onClose}>
+        <PendingState query={query} />
+      </Sheet>
+    );
+  }
+  const { withdrawal, paymentId, ownerAccountId } = call;
+  const isPaid = call.status === 'paid';
   const closeThen = (/** @type {() => void} */ act) => () => {
     onClose();
     act();
@@ -32,15 +42,19 @@ export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
 
   /** @param {{ reason: string }} values */
   async function withdraw({ reason }) {
-    onWithdrawn(await withdrawCall({ id: call.id, reason }).unwrap());
+    await withdrawCall({ id: callId, reason, isPaidToo: isPaid }).unwrap();
     showToast(t('moneyIn.withdraw.done', { count: 1 }));
   }
 
-  if (isWithdrawing) {
+  if (step === 'record') return <ReceiptSheet ownerAccountId={ownerAccountId} callIds={[callId]} onClose={onClose} />;
+  if (step === 'withdraw') {
     return (
       <ReasonSheet
         title={t('moneyIn.withdraw.title')}
-        message={t('moneyIn.withdraw.message', { owner: ownerOf(call), amount: formatMoney(call.amountCents) })}
+        message={t(isPaid ? 'till.withdrawPaid' : 'moneyIn.withdraw.message', {
+          owner: ownerOf(call),
+          amount: formatMoney(call.amountCents),
+        })}
         confirmLabel={t('moneyIn.withdraw.confirm')}
         onConfirm={withdraw}
         onClose={onClose}
@@ -63,15 +77,16 @@ export function StaffCallSheet({ known, onRecord, onWithdrawn, onClose }) {
           />
         )}
         {!!withdrawal?.reason && <Fact label={t('moneyIn.reason')} value={withdrawal.reason} />}
+        <Row title={t('till.seeAccount')} onPress={closeThen(() => openOwner(ownerAccountId))} />
         {lotId && <Row title={t('moneyIn.seeLot')} onPress={closeThen(() => openPage('StaffLot', { lotId }))} />}
       </View>
-      {isUnpaid(call.status) && <Button label={t('moneyIn.record.open')} onPress={closeThen(() => onRecord(call))} />}
+      {isUnpaid(call.status) && <Button label={t('till.record.open')} onPress={() => setStep('record')} />}
       {!!paymentId && (
         <Button label={t('moneyIn.seePayment')} onPress={closeThen(() => openPage('Receipt', { paymentId }))} />
       )}
       <CallBreakdown call={call} />
-      {isUnpaid(call.status) && (
-        <Button variant="quietDanger" label={t('moneyIn.withdraw.open')} onPress={() => setIsWithdrawing(true)} />
+      {!withdrawal && (
+        <Button variant="quietDanger" label={t('moneyIn.withdraw.open')} onPress={() => setStep('withdraw')} />
       )}
     </Sheet>
   );
