@@ -22,7 +22,7 @@ const SECOND_LIST = [
   '7;Appartement;1500;Julien Gaillard;;',
   '80;Cave;100;Camille Faure;;',
 ];
-const AMOUNTS = ['Camille Faure;1 240,50', 'Luc Barbier;-120,00', 'Amina Haddad;0'];
+const AMOUNTS = ['Succession Picard;1 240,50', 'Luc Barbier;-120,00', 'Amina Haddad;0'];
 
 /** Its own id makes it one import, however many times it is sent. */
 async function afterAnImport(api) {

@@ -66,7 +66,7 @@ export default {
       kind: 'Contenu du fichier',
       kinds: {
         lots: {
-          name: 'Lots et copropriétaires',
+          name: 'Lots',
           title: 'Importer des lots',
           start:
             'Une ligne par lot, avec au moins son numéro et ses tantièmes. Vous vérifierez tout avant l’enregistrement.',
@@ -346,7 +346,7 @@ export default {
       kind: 'What the file holds',
       kinds: {
         lots: {
-          name: 'Lots and owners',
+          name: 'Lots',
           title: 'Import lots',
           start:
             'One row per lot, with at least its number and its shares. You can check everything before it is saved.',

@@ -115,6 +115,13 @@ test('names alone never merge accounts, and a code does not give away another ow
   ]);
 });
 
+test('a list that only repeats the names of owners entered by hand changes nothing', async () => {
+  const { id, run } = await newImportBuilding(t);
+  await t.createLot({ buildingId: id, number: '1', ownerName: 'Paul Témoin' });
+  const done = await run(list('Nom', '1;T2;100;Paul Témoin'));
+  assert.deepEqual([done.ownersUpdated, done.id], [0, null]);
+});
+
 test('a name is respelled only if staff say so, and never into the seller’s or a part-buyer’s', async () => {
   const { run, preview, lots, owners } = await newImportBuilding(t);
   await run(list('Nom', '1;T2;10;Ana Temion', '2;T2;10;Paul Essai', '3;T2;10;Karl Modèle', '4;Cave;1;Karl Modèle'));

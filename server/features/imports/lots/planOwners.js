@@ -91,7 +91,9 @@ function mergeRecord(known, { owner, code, respelled }, isFirst) {
   const isRespelled = respelled.has(known.id);
   const name = (isRespelled && owner.name) || known.name || (owner.name ?? '');
   const isNewCode = isFirst && code && codeKey(code) !== codeKey(known.code ?? '');
-  const arePeopleTheirs = isFirst || ownerNameKey(name) === ownerNameKey(owner.name ?? '');
+  // One person with no capacity says nothing that a named account does not.
+  const addsNothing = known.name && known.people.length === 0 && owner.people.length === 1 && !owner.people[0].capacity;
+  const arePeopleTheirs = !addsNothing && (isFirst || ownerNameKey(name) === ownerNameKey(owner.name ?? ''));
   return {
     id: known.id,
     name,
@@ -127,14 +129,15 @@ function changesOf(before, after) {
     const now = after.people[index].capacity;
     return now === capacity ? [] : { ...about, ownerName: name, field: 'capacity', before: capacity, after: now };
   });
+  const changed = FIELDS.map((field) => ({
+    ...about,
+    field,
+    before: inWords(before, field),
+    after: inWords(after, field),
+  })).filter((change) => change.before !== change.after);
   // A sole owner's own details repeat the account's.
-  const fields = FIELDS.filter((field) => field !== 'people' || after.people.length > 1);
-  return [
-    ...fields
-      .map((field) => ({ ...about, field, before: inWords(before, field), after: inWords(after, field) }))
-      .filter((change) => change.before !== change.after),
-    ...capacities,
-  ];
+  const isRepetition = after.people.length === 1 && changed.length > 1;
+  return [...changed.filter(({ field }) => !isRepetition || field !== 'people'), ...capacities];
 }
 
 /**

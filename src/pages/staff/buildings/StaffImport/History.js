@@ -17,7 +17,8 @@ import { describeCounts } from './counts';
 /** @import { ImportRecord } from '#domain/schemas/imports' */
 
 /** @param {{ record: ImportRecord, onClose: () => void }} props */
-function UndoSheet({ record: { id, kind, fileName, invitations, entries }, onClose }) {
+function UndoSheet({ record, onClose }) {
+  const { id, kind, fileName, invitations, entries } = record;
   const { t } = useTranslation();
   const [undo] = useUndoImportMutation();
   const consequences = [
@@ -31,7 +32,7 @@ function UndoSheet({ record: { id, kind, fileName, invitations, entries }, onClo
       isOpen
       isDestructive
       title={t('imports.undo.title')}
-      message={fileName}
+      message={`${fileName} · ${describeCounts(record)}`}
       confirmLabel={t('imports.undo.confirm')}
       cancelLabel={t('imports.undo.keep')}
       onConfirm={() =>
