@@ -54,5 +54,11 @@ export const NewCreditNote = Type.Object({ ...correction, date: Type.Optional(Ca
 export const NewRefund = Type.Object({ ...NewCreditNote.properties, method: OneOf(RECORDED_METHODS) });
 /** @typedef {Static<typeof NewRefund>} NewRefund */
 
-export const NewFee = Type.Object({ ...correction, dueDate: Type.Optional(CalendarDate) });
+export const NewFee = Type.Object({
+  ...correction,
+  dueDate: Type.Optional(CalendarDate),
+  isRecovery: Type.Optional(
+    Type.Boolean({ description: 'For chasing a debt. Refused until a formal demand has been posted.' }),
+  ),
+});
 /** @typedef {Static<typeof NewFee>} NewFee */

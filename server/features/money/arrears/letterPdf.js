@@ -60,7 +60,7 @@ function write(pdf, { step, amountCents, content }, letterhead) {
   claim(t(`${step}.provisions`), provisions);
   claim(t('others'), others);
   if (creditCents > 0) pdf.paragraph(t('credit', { amount: euros(creditCents) }));
-  pdf.facts([[t('total'), euros(amountCents)]]);
+  pdf.plate(t('total'), euros(amountCents));
   pdf.paragraph(t(`${step}.closing`));
   pdf.howToPay({ ...content, amountCents });
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { parisDateOf } from '#domain/dates.js';
 import { creditNoteRules, feeRules, refundRules } from '#domain/entries.js';
 import { allocate } from '#domain/settlement.js';
+import { assertDemandPosted } from '#server/features/money/arrears/letters.js';
 import { issueAccountCalls } from '#server/features/money/calls/issue.js';
 import { findCall } from '#server/features/money/calls/queries.js';
 import { findReceipt } from '#server/features/money/payments/queries.js';
@@ -103,13 +104,14 @@ export function chargeFee(portal, staff, ownerAccountId, { id = randomUUID(), se
   const { amountCents, reason, dueDate = parisDateOf(portal.now()) } = values;
   assertValid({ ...values, dueDate }, feeRules);
   const content = { ...values, ownerAccountId };
-  return writeOnce(portal, staff, { table: 'calls', id, content, seen, find: findCall }, (trx) =>
-    issueAccountCalls(trx, portal, {
+  return writeOnce(portal, staff, { table: 'calls', id, content, seen, find: findCall }, async (trx) => {
+    if (values.isRecovery) await assertDemandPosted({ ...portal, db: trx }, ownerAccountId);
+    await issueAccountCalls(trx, portal, {
       kind: 'fee',
       label: reason.trim(),
       dueDate,
       issuedBy: staff.id,
       calls: [{ id, ownerAccountId, amountCents }],
-    }),
-  );
+    });
+  });
 }
