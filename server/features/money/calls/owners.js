@@ -14,14 +14,15 @@ import {
 export const MAX_HOLDINGS_NAMED = 200;
 
 /**
- * A building's holdings, past and present, by lot number or owner's name.
+ * A building's holdings, past and present, by lot number or owner's name. They are looked up lot by lot, where a join
+ * may read the whole firm's.
  * @param {Expression<unknown>} buildingId
  * @param {string} text
  * @returns {RawBuilder<string[]>}
  */
 export const holdingsMatchingIn = (buildingId, text) => sql`array(
-  select holdings.id from lots join holdings on holdings.lot_id = lots.id
-  where lots.building_id = ${buildingId} and (${lotNumberIs(text)} or ${ownerNameMatches(text)}))`;
+  select unnest(array(select id from holdings where lot_id = lots.id and (${lotNumberIs(text)} or ${ownerNameMatches(text)})))
+  from lots where lots.building_id = ${buildingId})`;
 
 /**
  * The holdings of any building whose owner has this name, sellers included. Null when there are too many.
