@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { BUDGET_NATURES, INSTALMENT_STATUSES, LATE_CHOICES, MAX_INSTALMENTS } from '#domain/budgets.js';
 import { MAX_BATCH_LINES } from '#domain/callBatches.js';
 import { BatchLine } from './callBatches.js';
-import { CalendarDate, Id, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
+import { CalendarDate, Field, Id, Nullable, OneOf, PageQuery, Seen } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -37,9 +37,9 @@ export const Budget = Type.Object({
 /** @typedef {Static<typeof Budget>} Budget */
 
 const BudgetTerms = Type.Object({
-  label: Text(1000),
+  label: Field,
   leadDays: Type.Optional(Type.Integer({ description: 'How long before its due date an instalment is issued.' })),
-  lines: Type.Array(Type.Object({ id: Type.Optional(Id), label: Type.Optional(Text(1000)), ...lineFields }), {
+  lines: Type.Array(Type.Object({ id: Type.Optional(Id), label: Type.Optional(Field), ...lineFields }), {
     maxItems: MAX_BATCH_LINES,
   }),
   instalments: Type.Array(

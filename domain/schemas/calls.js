@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { CALL_KINDS, CALL_STATUSES, NATURES } from '#domain/calls.js';
 import { LatePayer, ReachedStep } from './chasing.js';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageOf, PageQuery, Text } from './common.js';
+import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageOf, PageQuery } from './common.js';
 import { Building, moneyLabelFields, LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
@@ -94,7 +94,7 @@ export const Calls = Type.Object({
 export const NewCall = Type.Object({
   id: Type.Optional(Id),
   lotId: Id,
-  label: Text(1000),
+  label: Field,
   amountCents: Type.Integer(),
   currency: Type.Optional(Currency),
   nature: Type.Optional(OneOf(NATURES)),
@@ -102,7 +102,7 @@ export const NewCall = Type.Object({
 });
 /** @typedef {Static<typeof NewCall>} NewCall */
 
-export const Reason = Type.Object({ reason: Text(2000) });
+export const Reason = Type.Object({ reason: Field });
 
 const UnpaidCall = Type.Object({
   id: Id,

@@ -22,7 +22,10 @@ export const CalendarDate = Type.String({ format: 'date', pattern: CALENDAR_DATE
 export const Instant = Type.String({ format: 'date-time', pattern: INSTANT_PATTERN });
 export const NoContent = Type.Null({ description: 'Done.' });
 
-/** @param {number} maxLength */
+/** What a person types. Its bounds are those of its rule, which the form runs too; this only stops a flood of blanks. */
+export const Field = Type.String({ maxLength: 10_000 });
+
+/** For text that no form's rule covers, such as a token. @param {number} maxLength */
 export const Text = (maxLength) => Type.String({ maxLength });
 
 /**

@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { CONTACT_CATEGORIES } from '#domain/contacts.js';
-import { ChangesTo, Id, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { ChangesTo, Field, Id, Nullable, OneOf, PageQuery } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -22,9 +22,9 @@ export const Contact = Type.Object({
 const ContactFields = Type.Object({
   buildingId: Type.Optional(Nullable(Id)),
   category: ContactCategory,
-  label: Text(1000),
-  phone: Text(100),
-  hours: Type.Optional(Nullable(Text(1000))),
+  label: Field,
+  phone: Field,
+  hours: Type.Optional(Nullable(Field)),
 });
 /** @typedef {Static<typeof ContactFields>} ContactFields */
 

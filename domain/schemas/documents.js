@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { DOCUMENT_KINDS, REQUEST_STATUSES } from '#domain/documents.js';
-import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
+import { CalendarDate, ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
 import { lotLabelFields } from './lots.js';
 
 /** @import { Static } from 'typebox' */
@@ -41,7 +41,7 @@ export const DocumentQuery = PageQuery({
 /** The body of an upload is the file, so its details come in the query string. The title defaults to the file's name. */
 export const UploadDetails = Type.Object({
   id: Type.Optional(Id),
-  title: Type.Optional(Text(1000)),
+  title: Type.Optional(Field),
   kind: Type.Optional(DocumentKind),
 });
 /** @typedef {Static<typeof UploadDetails>} UploadDetails */
@@ -71,7 +71,7 @@ export const DocumentRequest = Type.Object({
 });
 /** @typedef {Static<typeof DocumentRequest>} DocumentRequest */
 
-const RequestFields = Type.Object({ type: DocumentKind, note: Type.Optional(Nullable(Text(5000))) });
+const RequestFields = Type.Object({ type: DocumentKind, note: Type.Optional(Nullable(Field)) });
 
 export const NewDocumentRequest = Type.Object({ id: Type.Optional(Id), lotId: Id, ...RequestFields.properties });
 /** @typedef {Static<typeof NewDocumentRequest>} NewDocumentRequest */
@@ -89,7 +89,7 @@ export const DocumentRequestQuery = PageQuery({
 export const Taking = Type.Object({ seen: Seen(DocumentRequest, ['revision']) });
 /** @typedef {Static<typeof Taking>} Taking */
 
-export const Rejection = Type.Object({ ...Taking.properties, message: Text(5000) });
+export const Rejection = Type.Object({ ...Taking.properties, message: Field });
 /** @typedef {Static<typeof Rejection>} Rejection */
 
 export const Delivery = Type.Object({ ...UploadDetails.properties, seenRevision: Type.Optional(Type.Integer()) });

@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { ENTRY_KINDS } from '#domain/entries.js';
 import { MAX_CALLS_PER_PAYMENT, RECORDED_METHODS } from '#domain/payments.js';
 import { Call } from './calls.js';
-import { CalendarDate, Id, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { CalendarDate, Field, Id, Nullable, OneOf, PageQuery } from './common.js';
 import { RecordedPayment } from './payments.js';
 
 /** @import { Static } from 'typebox' */
@@ -46,7 +46,7 @@ export const ReceiptPreview = Type.Object({
 });
 /** @typedef {Static<typeof ReceiptPreview>} ReceiptPreview */
 
-const correction = { id: Type.Optional(Id), amountCents: Type.Integer(), reason: Text(1000), seen };
+const correction = { id: Type.Optional(Id), amountCents: Type.Integer(), reason: Field, seen };
 
 export const NewCreditNote = Type.Object({ ...correction, date: Type.Optional(CalendarDate) });
 /** @typedef {Static<typeof NewCreditNote>} NewCreditNote */

@@ -1,11 +1,6 @@
 import { Type } from 'typebox';
-import {
-  INCIDENT_CATEGORIES,
-  INCIDENT_STATUSES,
-  INCIDENT_URGENCIES,
-  MAX_DESCRIPTION_LENGTH,
-} from '#domain/incidents.js';
-import { Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
+import { INCIDENT_CATEGORIES, INCIDENT_STATUSES, INCIDENT_URGENCIES } from '#domain/incidents.js';
+import { Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
 import { lotLabelFields } from './lots.js';
 import { Role } from './users.js';
 
@@ -40,7 +35,7 @@ export const NewIncident = Type.Object({
   lotId: Id,
   category: Category,
   urgency: Urgency,
-  description: Text(2 * MAX_DESCRIPTION_LENGTH),
+  description: Field,
 });
 /** @typedef {Static<typeof NewIncident>} NewIncident */
 

@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { INVITATION_STATUSES, MAX_LOTS_PER_INVITATION } from '#domain/invitations.js';
-import { Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { Field, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
 import { Person, Role } from './users.js';
 
 /** @import { Static } from 'typebox' */
@@ -34,7 +34,7 @@ export const Invitation = Type.Object({
 
 export const NewInvitation = Type.Object({
   id: Type.Optional(Id),
-  email: Text(1000),
+  email: Field,
   role: Type.Optional(Role),
   lotIds: Type.Optional(Type.Array(Id, { maxItems: MAX_LOTS_PER_INVITATION })),
   replaces: Type.Optional({ ...Id, description: 'A pending invitation to revoke, such as one to a mistyped address.' }),

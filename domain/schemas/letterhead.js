@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { ChangesTo, Text } from './common.js';
+import { ChangesTo, Field } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -10,5 +10,5 @@ export const Letterhead = Type.Object({
 });
 /** @typedef {Static<typeof Letterhead>} Letterhead */
 
-export const LetterheadChanges = ChangesTo(Type.Object({ address: Text(2000), licence: Text(2000) }), Letterhead);
+export const LetterheadChanges = ChangesTo(Type.Object({ address: Field, licence: Field }), Letterhead);
 /** @typedef {Static<typeof LetterheadChanges>} LetterheadChanges */

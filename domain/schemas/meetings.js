@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { MEETING_KINDS } from '#domain/meetings.js';
-import { ChangesTo, Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
+import { ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
 import { DocumentFile } from './documents.js';
 
 /** @import { Static } from 'typebox' */
@@ -29,9 +29,9 @@ export const Meeting = Type.Object({
 const MeetingFields = Type.Object({
   kind: MeetingKind,
   startsAt: Instant,
-  location: Type.Optional(Nullable(Text(2000))),
-  videoUrl: Type.Optional(Nullable(Text(5000))),
-  agenda: Type.Array(Text(5000), { maxItems: 1000 }),
+  location: Type.Optional(Nullable(Field)),
+  videoUrl: Type.Optional(Nullable(Field)),
+  agenda: Type.Array(Field, { maxItems: 1000 }),
 });
 /** @typedef {Static<typeof MeetingFields>} MeetingFields */
 

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { Id, Nullable, OneOf, Seen, Text } from './common.js';
+import { Field, Id, Nullable, OneOf, Seen } from './common.js';
 import { CallLine, Person, Summary } from './sight.js';
 
 /** @import { Static } from 'typebox' */
@@ -47,7 +47,7 @@ export const Merge = Type.Object({ ...MergeDraft.properties, seen: Seen(Summary,
 export const MoveDraft = Type.Object({
   ownerAccountId: Type.Optional(Nullable(Id)),
   ownerName: Type.Optional(Type.String({ maxLength: 1000, description: 'For a new owner, with no `ownerAccountId`.' })),
-  keptEmails: Type.Optional(Type.Array(Text(1000), { maxItems: 100, description: 'Those who are to keep the lot.' })),
+  keptEmails: Type.Optional(Type.Array(Field, { maxItems: 100, description: 'Those who are to keep the lot.' })),
 });
 /** @typedef {Static<typeof MoveDraft>} MoveDraft */
 

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { MAX_LOTS_PER_SALE, SALE_OBSTACLES } from '#domain/sales.js';
 import { StaffLot } from './buildings.js';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
+import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
 import { CallLine, Summary } from './sight.js';
 
 /** @import { Static } from 'typebox' */
@@ -20,8 +20,8 @@ export const HandOver = Type.Object({
 export const LotSale = Type.Object({
   id: Type.Optional(Id),
   saleDate: CalendarDate,
-  ownerName: Text(1000),
-  email: Type.Optional(Nullable(Text(1000))),
+  ownerName: Field,
+  email: Type.Optional(Nullable(Field)),
   seen: Seen(StaffLot, ['holdingId']),
 });
 /** @typedef {Static<typeof LotSale>} LotSale */

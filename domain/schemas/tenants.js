@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { TENANT_STATUSES } from '#domain/tenants.js';
-import { CalendarDate, ChangesTo, Id, Nullable, OneOf, Text } from './common.js';
+import { CalendarDate, ChangesTo, Field, Id, Nullable, OneOf } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -20,13 +20,13 @@ export const Tenant = Type.Object({
 /** @typedef {Static<typeof Tenant>} Tenant */
 
 const TenantFields = Type.Object({
-  firstName: Text(1000),
-  lastName: Text(1000),
-  phone: Type.Optional(Nullable(Text(100))),
-  email: Type.Optional(Nullable(Text(1000))),
+  firstName: Field,
+  lastName: Field,
+  phone: Type.Optional(Nullable(Field)),
+  email: Type.Optional(Nullable(Field)),
   leaseStart: CalendarDate,
   leaseEnd: Type.Optional(Nullable(CalendarDate)),
-  note: Type.Optional(Nullable(Text(5000))),
+  note: Type.Optional(Nullable(Field)),
 });
 /** @typedef {Static<typeof TenantFields>} TenantFields */
 

@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { LOCALES, ROLES } from '#domain/users.js';
-import { Id, Instant, Nullable, OneOf, Seen, Text } from './common.js';
+import { Field, Id, Instant, Nullable, OneOf, Seen, Text } from './common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -35,8 +35,8 @@ export const User = Type.Object({
 /** The e-mail is the sign-in provider's, and cannot be changed here. */
 export const ProfileChanges = Type.Partial(
   Type.Object({
-    displayName: Text(1000),
-    phone: Nullable(Text(100)),
+    displayName: Field,
+    phone: Nullable(Field),
     locale: Locale,
     notifPrefs: Type.Partial(NotifPrefs),
     seen: Seen(User, ['displayName', 'phone']),
@@ -71,7 +71,7 @@ export const SignInStart = Type.Object({
 });
 
 export const CodeRequest = Type.Object({
-  email: Text(1000),
+  email: Field,
   invitation: Type.Optional(Text(100)),
   locale: Type.Optional(Locale),
 });
@@ -81,7 +81,7 @@ export const CodeRequest = Type.Object({
 export const NewSession = Type.Object({
   code: Text(100),
   verifier: Type.Optional(Text(128)),
-  email: Type.Optional(Text(1000)),
+  email: Type.Optional(Field),
   invitation: Type.Optional(Text(100)),
   locale: Type.Optional(Locale),
   cookie: Type.Optional(Type.Boolean({ description: 'Put the token in an HttpOnly cookie instead of the reply.' })),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { formatDay } from '#domain/dateFormats.js';
 import { LOCALES } from '#domain/users.js';
-import { formatDay } from '#server/texts/dates.js';
 import { textsIn } from '#server/texts/index.js';
 
 /** @import { Invitation } from '#domain/schemas/invitations.js' */
