@@ -46,6 +46,9 @@ export const fr = {
   },
   paymentReversed: {
     title: 'Paiement annulé',
+    title_restored: 'Paiement rétabli',
+    body_restored:
+      '{{buildingName}} : {{amount}} ne sont finalement pas retournés sur la carte, et comptent de nouveau dans votre solde.',
     body: '{{buildingName}} : le syndic a annulé un paiement de {{amount}}. Il ne compte plus dans votre solde.',
   },
   paymentFlagged: {
@@ -200,6 +203,9 @@ export const en = {
   },
   paymentReversed: {
     title: 'Payment reversed',
+    title_restored: 'Payment restored',
+    body_restored:
+      '{{buildingName}}: {{amount}} did not go back to the card after all, and counts towards your balance again.',
     body: '{{buildingName}}: your manager has reversed a payment of {{amount}}. It no longer counts towards your balance.',
   },
   paymentFlagged: {

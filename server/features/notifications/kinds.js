@@ -13,7 +13,7 @@
  * @property {{ label: string, status?: 'credited' }} callWithdrawn
  * @property {{ label: string, dueDate: string }} callCorrected
  * @property {{ label: string, status?: 'cancelled' }} accountCredited
- * @property {Record<string, never>} paymentReversed
+ * @property {{ status?: 'restored' }} paymentReversed
  * @property {{ reason: string, amountCents: number, status?: 'placed', buildingName?: string, lotNumber?: string }} paymentFlagged
  * @property {MeetingParams} meetingPublished
  * @property {MeetingParams & { formerStartsAt?: Date, status?: 'postponed' | 'advanced' | null }} meetingChanged

@@ -6,11 +6,13 @@ import sortBy from 'lodash/sortBy.js';
 import { totalOf } from '#domain/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { allocate } from '#domain/settlement.js';
+import { anyOf } from '#server/db/anyOf.js';
 import { idsOf } from '#server/features/money/calls/status.js';
 import { copyPart } from '#server/features/money/ledger/parts.js';
 import { postReceipts } from '#server/features/money/ledger/post.js';
 import { settleAccounts } from '#server/features/money/ledger/settle.js';
 import { takeBack } from '#server/features/money/ledger/takeBack.js';
+import { notify } from '#server/features/notifications/index.js';
 import { textsIn } from '#server/texts/index.js';
 import { refreshAttempt } from './attempts.js';
 import { raiseFlag } from './flags.js';
@@ -99,6 +101,12 @@ async function receiveAgain(trx, portal, lost, amountCents) {
     arrived.push({ id, callId, ownerAccountId });
   }
   await postReceipts(trx, sql`id = any(${idsOf(arrived)}::uuid[])`);
+  const dues = trx
+    .selectFrom('payments')
+    .select(['callId', 'holdingId', 'ownerAccountId', 'buildingId', 'amountCents'])
+    .where('id', '=', anyOf(idsOf(arrived)));
+  const target = { targetType: /** @type {const} */ ('payment'), targetId: arrived[0].id };
+  await notify(trx, portal, { kind: 'paymentReversed', to: { dues }, ...target, params: { status: 'restored' } });
   const accountIds = arrived.map(({ ownerAccountId }) => ownerAccountId);
   await settleAccounts(trx, portal, accountIds, { arrived });
 }

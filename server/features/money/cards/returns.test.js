@@ -47,6 +47,8 @@ test('partial refunds reopen the last call first, and a failed one is received a
   assert.equal((await state())[0], 6000);
   stripe.failRefund(second);
   assert.deepEqual(await state(), [0, 'paid', 'paid']);
+  const titles = (await owner.ok.get('/notifications')).items.map(({ title }) => title);
+  assert.equal(titles.filter((title) => title === 'Paiement rétabli').length, 2);
 
   // Stripe's running total is now lower than the one that staff have dealt with.
   for (const flag of await flagsOf(id)) await t.staff.ok.post(`/staff/payment-flags/${flag.id}/close`);
