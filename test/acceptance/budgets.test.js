@@ -6,7 +6,7 @@ check(
   'staff enter a budget late, say what its past instalment becomes, change it and copy it',
   async ({ server, openApp }) => {
     const { buildingId } = await server.createLot();
-    const first = moneySteps(server).dayFromNow(-5);
+    const first = moneySteps(server).dayFromNow(-15);
     const budgets = async () => (await server.staff.ok.get('/budgets')).items;
     const app = await openApp({
       as: server.staff.user.email,
@@ -14,7 +14,9 @@ check(
     });
     await app.type('Libellé', 'Budget 2040');
     await app.type('Montant 1', '4000');
+    await app.tap('En une fois');
     await app.setDate('À partir du', first);
+    await app.tap('Par trimestre');
     await app.tap('Enregistrer le budget');
     await app.see('Son jour d’émission est passé');
     await app.tap('L’émettre maintenant');
@@ -33,7 +35,8 @@ check(
     await app.tap('Enregistrer le budget');
     await app.see('Dont 0,00 € déjà appelés');
     const [copy] = await budgets();
-    expect([copy.label, copy.totalCents, copy.dueDates[0]]).toEqual(['Budget 2041', 500_000, addMonths(first, 12)]);
+    expect([copy.label, copy.totalCents]).toEqual(['Budget 2041', 500_000]);
+    expect(copy.dueDates).toEqual([0, 3, 6].map((months) => addMonths(addMonths(first, months), 12)));
     await app.tap(/Émission automatique le/);
     await app.tap('Émettre les appels');
     await app.see('Dont 1 666,67 € déjà appelés');

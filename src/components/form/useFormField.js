@@ -1,4 +1,6 @@
-import { useField } from 'react-final-form';
+import noop from 'lodash/noop';
+import { useLayoutEffect } from 'react';
+import { useField, useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { describeFieldError } from '#src/utils/errors';
 import { formatDate } from '#src/utils/format';
@@ -30,6 +32,10 @@ const plainWords = (/** @type {unknown} */ value) =>
  */
 export function useFormField(name, inWords = plainWords) {
   const { t } = useTranslation();
+  const form = useForm();
+  // On mounting, `useField` gives its initial value back to a field that is not registered yet. A row added to a list
+  // would then take the values of the row that first stood there.
+  useLayoutEffect(() => form.registerField(name, noop, {}), [form, name]);
   const { input, meta } = useField(name, { subscription: SUBSCRIPTION, parse: keep, format: keep, allowNull: true });
   const code =
     (meta.touched && (meta.modified || meta.submitFailed) && meta.error) ||
