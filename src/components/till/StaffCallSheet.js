@@ -43,7 +43,7 @@ export function StaffCallSheet({ callId, known, onClose }) {
   /** @param {{ reason: string }} values */
   async function withdraw({ reason }) {
     await withdrawCall({ id: callId, reason, isPaidToo: isPaid }).unwrap();
-    showToast(t('moneyIn.withdraw.done', { count: 1 }));
+    showToast(t('moneyIn.withdraw.done'));
   }
 
   if (step === 'record') return <ReceiptSheet ownerAccountId={ownerAccountId} callIds={[callId]} onClose={onClose} />;

@@ -24,6 +24,7 @@ export default {
         message: '{{amount}} ne seront plus dus par {{owner}}. Un appel annulé ne peut pas être rétabli.',
         confirm: 'Annuler l’appel',
         by: 'Annulé par',
+        done: 'Appel annulé',
       },
       reverse: {
         open: 'Annuler ce paiement',
@@ -97,6 +98,7 @@ export default {
         message: '{{owner}} will no longer owe {{amount}}. A cancelled call cannot be restored.',
         confirm: 'Cancel the call',
         by: 'Cancelled by',
+        done: 'Call cancelled',
       },
       reverse: {
         open: 'Reverse this payment',
