@@ -20,6 +20,7 @@
  * @property {{ lotId: string }} LotDetail
  * @property {{ meetingId: string }} Meeting
  * @property {None} Meetings
+ * @property {None} Notices
  * @property {{ open?: string }} Notifications
  * @property {{ ownerAccountId: string }} OwnerRecord
  * @property {{ lotId?: string, callId?: string, view?: string }} Payments
@@ -62,6 +63,7 @@
  * @property {{ meetingId?: string, buildingId?: string }} StaffMeetingForm
  * @property {{ buildingId?: string }} StaffMeetings
  * @property {{ ownerAccountId: string, otherIds?: string }} StaffMerge
+ * @property {{ batchId?: string, ownerAccountId?: string }} StaffNotices
  * @property {{ ownerAccountId: string }} StaffOwner
  * @property {{ ownerAccountId: string }} StaffOwnerForm
  * @property {{ buildingId: string }} StaffOwners

@@ -1,3 +1,4 @@
+import Mail from 'lucide-react-native/icons/mail';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { Row } from '#src/components/basics/Row';
@@ -30,6 +31,9 @@ export function StatementLink({ ownerAccountId }) {
   const isAnothers = ownerAccountId && own?.every(({ id }) => id !== ownerAccountId);
   if (!home?.hasStatement || isAnothers) return null;
   return (
-    <Row icon={ScrollText} title={t('home.statement')} onPress={() => openPage('Statement', { ownerAccountId })} />
+    <>
+      <Row icon={ScrollText} title={t('home.statement')} onPress={() => openPage('Statement', { ownerAccountId })} />
+      <Row icon={Mail} title={t('notices.mine.title')} onPress={() => openPage('Notices')} />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import contacts from './contacts';
 import documents from './documents';
 import incidents from './incidents';
 import meetings from './meetings';
+import notices from './notices';
 import notifications from './notifications';
 import operations from './operations';
 import owners from './owners';
@@ -34,6 +35,7 @@ const areas = [
   documents,
   incidents,
   meetings,
+  notices,
   notifications,
   operations,
   owners,

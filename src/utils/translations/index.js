@@ -12,6 +12,7 @@ import letterhead from './letterhead';
 import meetings from './meetings';
 import moneyIn from './moneyIn';
 import moneyReports from './moneyReports';
+import notices from './notices';
 import notifications from './notifications';
 import operations from './operations';
 import owners from './owners';
@@ -43,6 +44,7 @@ export const onDemand = [
   meetings,
   moneyIn,
   moneyReports,
+  notices,
   notifications,
   operations,
   owners,

@@ -68,6 +68,20 @@ export function Queues({ counts }) {
           />
         </Banner>
       )}
+      {counts.noticesToPost > 0 && (
+        <Banner
+          tone="waiting"
+          title={t('notices.pile.count', { count: counts.noticesToPost })}
+          message={t('notices.pile.why')}
+        >
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('notices.pile.see')}
+            onPress={() => openPage('StaffNotices')}
+          />
+        </Banner>
+      )}
       {counts.paymentFlags > 0 && (
         <Banner
           tone="waiting"

@@ -1,8 +1,4 @@
-import truncate from 'lodash/truncate';
-import Download from 'lucide-react-native/icons/download';
 import List from 'lucide-react-native/icons/list';
-import Mail from 'lucide-react-native/icons/mail';
-import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '#src/components/basics/Fact';
 import { Plate } from '#src/components/basics/Plate';
@@ -10,53 +6,17 @@ import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { Text } from '#src/components/basics/Text';
 import { AdjustmentPlate } from '#src/components/batches/AdjustmentPlate';
-import { useOpenFile } from '#src/components/files/useOpenFile';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetCallBatchQuery } from '#src/redux/money/callBatches';
-import { useIsOnline } from '#src/redux/offline/connection';
 import { formatDate, formatMoney } from '#src/utils/format';
 import { formatBatchLine } from '#src/utils/formatBatchLine';
 import { openPage } from '#src/utils/navigation';
 import { BatchActions } from './BatchActions';
 import { BatchLinks } from './BatchLinks';
+import { BatchNotices } from './BatchNotices';
 
 /** @typedef {{ batch: import('#domain/schemas/callBatches').CallBatch }} BatchProps */
-
-/** A phone refuses a file name of over 255 bytes. */
-const MAX_FILE_SUBJECT_LENGTH = 100;
-const NOTICES = [
-  { name: 'noticesByPost', icon: Mail, byPost: true },
-  { name: 'allNotices', icon: Printer, byPost: false },
-];
-
-/** @param {BatchProps} props */
-function Notices({ batch }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { openFile } = useOpenFile();
-  const subject = truncate(`${batch.buildingName} – ${batch.label}`, { length: MAX_FILE_SUBJECT_LENGTH });
-  return (
-    <Section title={t('callBatches.notices')}>
-      {NOTICES.map(({ name, icon, byPost }) => (
-        <Row
-          key={name}
-          icon={icon}
-          title={t(`callBatches.${name}`)}
-          detail={t(`callBatches.${name}Detail`)}
-          trailingIcon={Download}
-          disabled={!isOnline}
-          onPress={() =>
-            openFile({
-              path: `/call-batches/${batch.id}/notices?byPost=${byPost}`,
-              fileName: `${subject} – ${t(`callBatches.${name}`)}.pdf`,
-            })
-          }
-        />
-      ))}
-    </Section>
-  );
-}
 
 /** @param {BatchProps} props */
 function BatchDetails({ batch }) {
@@ -86,7 +46,7 @@ function BatchDetails({ batch }) {
           onPress={() => openPage('StaffCalls', { batchId: batch.id })}
         />
       </Section>
-      {withdrawnCents < batch.totalCents && <Notices batch={batch} />}
+      <BatchNotices batch={batch} />
       <Section title={t('callBatches.splitLines')}>
         {batch.lines.map((line, index) => (
           <Fact key={index} label={formatBatchLine(line)} value={formatMoney(line.amountCents)} />

@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
 import Merge from 'lucide-react-native/icons/merge';
 import { useTranslation } from 'react-i18next';
 import { Row } from '#src/components/basics/Row';
@@ -14,6 +15,11 @@ export function OwnerManage({ owner }) {
   const { t } = useTranslation();
   return (
     <Section title={t('staff.building.manage')}>
+      <Row
+        icon={Mail}
+        title={t('notices.sent.title')}
+        onPress={() => openPage('StaffNotices', { ownerAccountId: owner.id })}
+      />
       {owner.lotIds.length > 0 && (
         <Row
           icon={KeyRound}
