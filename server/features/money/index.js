@@ -17,6 +17,7 @@ import { staffRoutes } from './payments/staffRoutes.js';
 import { statementRoutes } from './statements/routes.js';
 
 export { countStuckInstalments } from './budgets/queries.js';
+export { coveredByCredit } from './calls/covered.js';
 export { passToHolders } from './calls/handOver.js';
 export { selectUnpaidDues } from './calls/queries.js';
 export { findCallsToReturn, lockCallsOf, lockPassingCalls, previewCallHandOver, returnCalls } from './calls/sale.js';

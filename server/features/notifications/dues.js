@@ -3,7 +3,7 @@ import { debtorsOf } from './audience.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Dues } from './audience.js' */
+/** @import { Covered, Dues } from './audience.js' */
 
 const CALL_IDS = sql`array(select jsonb_array_elements_text(notifications.params -> 'callIds')::uuid)`;
 
@@ -20,14 +20,15 @@ export const callIdsOfGroup = (userId, groupId) =>
  * A notice that asked for a withdrawn call now asks for what is left unpaid of its calls. With nothing left, it says so,
  * and is no longer counted or sent.
  * @param {Db} trx
- * @param {{ withdrawn: Dues, unpaid: Dues }} calls
+ * @param {{ withdrawn: Dues, unpaid: Dues, covered: Covered }} calls
  */
-export const reviseDues = (trx, { withdrawn, unpaid }) =>
+export const reviseDues = (trx, { withdrawn, unpaid, covered }) =>
   sql`
     update notifications set (params, read) = (
       select
         params || case count(*) when 0 then '{"status": "withdrawn"}'::jsonb
-          else jsonb_build_object('count', count(*), 'amountCents', sum(due.amount_cents)) end,
+          else jsonb_build_object('count', count(*), 'amountCents', sum(due.amount_cents),
+            'coveredCents', sum(${covered(sql.ref('due.callId'), sql.ref('notifications.userId'))})) end,
         read or count(*) = 0
       from ${unpaid} as due where due.call_id = any(${CALL_IDS})
     )

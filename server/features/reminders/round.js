@@ -2,7 +2,7 @@ import max from 'lodash/max.js';
 import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
 import { DELETION_REMINDER_DAYS } from '#domain/privacy.js';
 import { findMeetingsBetween } from '#server/features/meetings/index.js';
-import { selectUnpaidDues } from '#server/features/money/index.js';
+import { coveredByCredit, selectUnpaidDues } from '#server/features/money/index.js';
 import { notify } from '#server/features/notifications/index.js';
 import { findDeletionRequestsDueBy } from '#server/features/privacy/index.js';
 import { waitForTurn } from '#server/waitForTurn.js';
@@ -87,7 +87,7 @@ async function remindOfCalls(trx, portal, days) {
     if (!issuedBefore) continue;
     await notify(trx, portal, {
       kind: 'callReminder',
-      to: { dues: selectUnpaidDues(trx, { dueDate, issuedBefore }) },
+      to: { dues: selectUnpaidDues(trx, { dueDate, issuedBefore }), covered: coveredByCredit },
       targetType: 'call',
       params: { dueDate },
     });

@@ -144,3 +144,17 @@ test('staff are reminded of a deletion 7 days and 1 day before its deadline', as
     '2031-03-30 09:00 deletionReminder 2031-03-31',
   ]);
 });
+
+test('a reminder does not ask for what credit covers', async (context) => {
+  const { t, issue, runAt } = await startAt(context, '2031-03-01 12:00');
+  const owner = await t.createOwner();
+  await issue(owner.lot, '2031-04-01');
+  const cheque = { amountCents: 30_000, method: 'cheque' };
+  await t.staff.ok.post(`/owner-accounts/${owner.lot.ownerAccountId}/receipts`, cheque);
+  await runAt('2031-03-25 12:00');
+  const [{ body }] = (await owner.ok.get('/notifications')).items;
+  assert.match(
+    body.replace(/\s/g, ' '),
+    /il reste 150,00 € à régler pour le 1er avril 2031, soit 450,00 € moins 300,00 €/,
+  );
+});

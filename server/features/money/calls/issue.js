@@ -10,6 +10,7 @@ import { openNotices } from '#server/features/money/notices/open.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid } from '#server/http/errors.js';
+import { coveredByCredit } from './covered.js';
 import { findCall, selectDues } from './queries.js';
 import { idsOf } from './status.js';
 
@@ -42,7 +43,7 @@ async function announce(trx, portal, calls, act) {
   const mailedTo = await openNotices(trx, portal, { ...act, callIds: idsOf(calls) });
   await notify(trx, portal, {
     kind: 'callIssued',
-    to: { dues: selectDues(trx).where('id', '=', anyOf(idsOf(calls))) },
+    to: { dues: selectDues(trx).where('id', '=', anyOf(idsOf(calls))), covered: coveredByCredit },
     exceptUserId: issuedBy,
     targetType: 'call',
     params: { label, dueDate },

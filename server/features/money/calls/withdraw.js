@@ -7,6 +7,7 @@ import { postWithdrawals } from '#server/features/money/ledger/post.js';
 import { settleAccounts } from '#server/features/money/ledger/settle.js';
 import { notify, reviseDues } from '#server/features/notifications/index.js';
 import { assertValid } from '#server/http/errors.js';
+import { coveredByCredit } from './covered.js';
 import { findCall, selectDues } from './queries.js';
 import { assertUnsettled, idsOf, lockVisibleCalls, moveCalls } from './status.js';
 import { IS_UNPAID } from './summary.js';
@@ -34,7 +35,7 @@ export async function strikeCalls(trx, portal, calls, { withdrawnBy, reason, dat
   });
   await postWithdrawals(trx, withdrawn, portal.now(), date);
   const dues = selectDues(trx).where('id', '=', anyOf(withdrawn));
-  await reviseDues(trx, { withdrawn: dues, unpaid: selectDues(trx).where(IS_UNPAID) });
+  await reviseDues(trx, { withdrawn: dues, unpaid: selectDues(trx).where(IS_UNPAID), covered: coveredByCredit });
   return withdrawn;
 }
 
