@@ -56,7 +56,7 @@ check('Enter in a field only leads to the summary of a sale', async ({ server, o
   });
   await app.type('Nom de l’acquéreur', 'Zoé Acheteuse');
   await app.type('E-mail de l’acquéreur', 'zoe@example.com');
-  await app.page().keyboard.press('Enter');
+  await app.page().getByRole('textbox', { name: 'E-mail de l’acquéreur' }).press('Enter');
   await app.see('Qui gagne un accès');
   expect((await server.staff.ok.get('/sales')).items).toEqual([]);
   await press(app, 'Enregistrer la vente');

@@ -8,9 +8,15 @@ import { paginate } from '#server/http/paging.js';
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 
-/** One that gives credit has no call, and follows that credit. @type {RawBuilder<boolean>} */
+/**
+ * One that gives credit has no call, and follows that credit. One that is still to go does not ask for calls that are now
+ * another owner's.
+ * @type {RawBuilder<boolean>}
+ */
 export const IS_CANCELLED = sql`coalesce(
-  (select bool_and(calls.status = 'cancelled') from calls where calls.id = any(notices.call_ids)),
+  (select bool_and(calls.status = 'cancelled'
+      or (calls.owner_account_id <> notices.owner_account_id and notices.status in ('sending', 'toPost')))
+    from calls where calls.id = any(notices.call_ids)),
   (select bool_and(credit.status = 'reversed') from payments as credit
     where credit.owner_account_id = notices.owner_account_id and credit.method = 'credit'
       and credit.reference = notices.label and credit.created_at <= notices.created_at), false)`;

@@ -11,7 +11,7 @@ import { allSeenBy, referencesTo } from '#test/support/sight.js';
 const t = await startTestPortal();
 after(() => t.stop());
 afterEach(() => assertBooksAgree(t.db));
-const { dayFromNow, issue, enterCard, recordCheque } = moneySteps(t);
+const { dayFromNow, issue, issueBatch, enterCard, recordCheque } = moneySteps(t);
 
 const idsOf = (records) => records.map(({ id }) => id);
 const newEmail = () => `${randomUUID()}@example.com`;
@@ -148,6 +148,17 @@ test('a buyer who has not signed in is written to, and their link is dead', asyn
     ['Votre espace copropriétaire', 'Votre invitation est retirée'],
   );
   await assert.rejects(t.as(email), { status: 403 });
+});
+
+test('a notice that has not gone out to the buyer never does', async () => {
+  const lots = await lotsOfOneOwner(1);
+  const sale = await sell(lots);
+  const batchId = await issueBatch(lots);
+  await t.drain();
+  const statuses = async () => (await t.staff.ok.get(`/notices?batchId=${batchId}`)).items.map(({ status }) => status);
+  assert.deepEqual(await statuses(), ['toPost']);
+  await cancel(sale);
+  assert.deepEqual(await statuses(), ['withdrawn']);
 });
 
 const BUILT_UPON = {
