@@ -8,7 +8,7 @@ import {
   RECORDED_METHODS,
 } from '#domain/payments.js';
 import { Call, Decline, Reason, StaffAction } from './calls.js';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery } from './common.js';
 import { moneyLabelFields } from './lots.js';
 import { OwnerAccount } from './owners.js';
 
@@ -84,8 +84,8 @@ export const RecordedPayment = Type.Object({
   callIds: Type.Array(Id, { minItems: 1, maxItems: MAX_CALLS_PER_PAYMENT }),
   method: OneOf(RECORDED_METHODS),
   date: Type.Optional(CalendarDate),
-  reference: Type.Optional(Nullable(Text(1000))),
-  note: Type.Optional(Nullable(Text(2000))),
+  reference: Type.Optional(Nullable(Field)),
+  note: Type.Optional(Nullable(Field)),
 });
 /** @typedef {Static<typeof RecordedPayment>} RecordedPayment */
 

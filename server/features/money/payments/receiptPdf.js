@@ -1,8 +1,8 @@
 import uniq from 'lodash/uniq.js';
+import { formatDay } from '#domain/dateFormats.js';
 import { formatMoney } from '#domain/money.js';
 import { ApiError } from '#server/http/errors.js';
 import { createLetter } from '#server/print/letter.js';
-import { formatDay } from '#server/texts/dates.js';
 import { textsIn } from '#server/texts/index.js';
 import { findReceipt } from './queries.js';
 

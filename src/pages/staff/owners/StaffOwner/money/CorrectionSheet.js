@@ -9,6 +9,7 @@ import { showToast } from '#src/components/basics/Toast';
 import { AmountField } from '#src/components/form/AmountField';
 import { DateField } from '#src/components/form/DateField';
 import { Form } from '#src/components/form/Form';
+import { SwitchField } from '#src/components/form/SwitchField';
 import { TextField } from '#src/components/form/TextField';
 import { useCreation } from '#src/components/form/useCreation';
 import { useSeen } from '#src/components/form/useSeen';
@@ -54,7 +55,11 @@ function CorrectionForm({ owner, kind, onClose }) {
   return (
     <Form
       initialValues={
-        /** @type {Partial<Values>} */ ({ [dateName]: today, ...(kind === 'refund' && { method: 'transfer' }) })
+        /** @type {Partial<Values>} */ ({
+          [dateName]: today,
+          ...(kind === 'refund' && { method: 'transfer' }),
+          ...(kind === 'fee' && { isRecovery: owner.dueNowCents > 0 }),
+        })
       }
       validate={(/** @type {Values} */ values) => checkFields(toEntry(values), rulesOn(today))}
       onSubmit={submit}
@@ -65,6 +70,9 @@ function CorrectionForm({ owner, kind, onClose }) {
       <AmountField name="amountCents" autoFocus label={t('staff.terms.amount')} />
       <TextField name="reason" label={t('moneyIn.reason')} hint={t('till.reasonHint')} limit={MAX_CALL_LABEL_LENGTH} />
       {kind === 'refund' && <MethodField />}
+      {kind === 'fee' && (
+        <SwitchField name="isRecovery" label={t('chasing.isRecovery')} detail={t('chasing.isRecoveryHint')} />
+      )}
       <DateField name={dateName} label={t(`till.${kind}.date`)} />
     </Form>
   );
