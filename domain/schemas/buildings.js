@@ -138,10 +138,11 @@ export const NewLot = Type.Object({
   ownerAccountId: Type.Optional(
     Type.String({
       ...Id,
-      description: "One of the building's owners, in place of `ownerName`. Its members are given the lot.",
+      description:
+        "One of the building's owners, in place of `ownerName`. Its members, and pending invitations to all its lots, are given the lot.",
     }),
   ),
-  seen: Seen(Type.Object({ memberIds: Type.Array(Id) }), ['memberIds']),
+  seen: Seen(Type.Object({ memberIds: Type.Array(Id), invitationIds: Type.Array(Id) }), ['memberIds', 'invitationIds']),
 });
 /** @typedef {Static<typeof NewLot>} NewLot */
 export const LotChanges = ChangesTo(Type.Object(lotFields), StaffLot);

@@ -106,7 +106,7 @@ check('staff see who changed an address, and who gains a lot that they add', asy
   await app.tap('À un copropriétaire déjà dans l’immeuble');
   await app.tap(/^Copropriétaire :/);
   await app.tap(/^M. et Mme Exemple/);
-  await app.see(new RegExp(`${owner.user.email}\\)? aura aussitôt accès à ce lot`));
+  await app.see(new RegExp(`${owner.user.email}\\)? aura accès à ce lot`));
   await app.tap('Enregistrer');
   await app.tap('Fiche du copropriétaire');
   await app.see('Lot P9');

@@ -99,8 +99,9 @@ export default {
       },
       newLot: {
         existing: 'À un copropriétaire déjà dans l’immeuble',
-        gainedBy_one: '{{names}} aura aussitôt accès à ce lot.',
-        gainedBy_other: '{{names}} auront aussitôt accès à ce lot.',
+        gainedBy_one: '{{names}} aura accès à ce lot.',
+        gainedBy_other: '{{names}} auront accès à ce lot.',
+        invited: '{{email}} (invitation en attente)',
         gainedByNobody: 'Personne n’aura accès à ce lot sans une nouvelle invitation.',
         savedElsewhere: 'Pour lui donner un autre copropriétaire, passez par la page du lot.',
       },
@@ -217,8 +218,9 @@ export default {
       },
       newLot: {
         existing: 'Belongs to one of the building’s co-owners',
-        gainedBy_one: '{{names}} will see this lot at once.',
-        gainedBy_other: '{{names}} will see this lot at once.',
+        gainedBy_one: '{{names}} will see this lot.',
+        gainedBy_other: '{{names}} will see this lot.',
+        invited: '{{email}} (invited)',
         gainedByNobody: 'Nobody will see this lot until you invite someone to it.',
         savedElsewhere: 'To give it another co-owner, go to the lot’s page.',
       },

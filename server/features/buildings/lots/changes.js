@@ -5,11 +5,11 @@ import { checkFields } from '#domain/validation.js';
 import { foldText } from '#domain/words.js';
 import { findCostKeys } from '#server/features/buildings/keys/keyStore.js';
 import { insertOwnerAccounts, renameOwnerAccounts } from '#server/features/buildings/owners/accountStore.js';
-import { lockOwnerAccounts } from '#server/features/buildings/owners/members.js';
 import { fromHeldLots, getStaffLot, requireBuilding } from '#server/features/buildings/queries.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, invalidFields, notFound } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
+import { addLotToOwner } from './joining.js';
 import { findHeldLots, insertLots, keySpeller, updateLots } from './lotStore.js';
 
 /** @import { LotChanges, NewLot } from '#domain/schemas/buildings.js' */
@@ -89,24 +89,6 @@ export async function lockLot(trx, lotId) {
 }
 
 /**
- * @param {Db} trx
- * @param {string} buildingId
- * @param {Pick<NewLot, 'ownerName' | 'seen'> & { ownerAccountId: string }} lot
- */
-async function assertCanJoin(trx, buildingId, { ownerAccountId, ownerName, seen }) {
-  if (ownerName?.trim()) throw invalidFields({ ownerName: 'owner_given_twice' });
-  const [account] = await lockOwnerAccounts(trx, [ownerAccountId]);
-  if (account?.buildingId !== buildingId.toLowerCase() || account.mergedInto)
-    throw invalidFields({ ownerAccountId: 'not_a_choice' });
-  const members = await trx
-    .selectFrom('accountMembers')
-    .select('userId')
-    .where('ownerAccountId', '=', ownerAccountId)
-    .execute();
-  assertAsSeen({ memberIds: members.map(({ userId }) => userId).sort() }, { memberIds: seen?.memberIds?.toSorted() });
-}
-
-/**
  * @param {Portal} portal
  * @param {string} userId
  * @param {string} buildingId
@@ -128,8 +110,11 @@ export async function createLot(portal, userId, buildingId, { id = randomUUID(),
     };
     const shares = toKeys(await withPresentNames(trx, buildingId, keys), neighbours);
     const lot = checked({ ...blank, ...values, keys: shares }, neighbours);
-    if (values.ownerAccountId) await assertCanJoin(trx, buildingId, { ...lot, seen });
-    else await insertOwnerAccounts(trx, buildingId, [{ id: lot.ownerAccountId, name: lot.ownerName }]);
+    if (values.ownerAccountId) {
+      await addLotToOwner(trx, { buildingId, createdBy: userId, lot, seen });
+      return;
+    }
+    await insertOwnerAccounts(trx, buildingId, [{ id: lot.ownerAccountId, name: lot.ownerName }]);
     await insertLots(trx, { buildingId, createdBy: userId, lots: [lot] });
   });
   return id;

@@ -166,7 +166,7 @@ test('removing access takes every lot and the account, from a seller too', async
   assert.equal((await spouse.ok.get(pathOf(spouse.lot))).lotIds.length, 2);
 });
 
-test('a lot added to an owner goes to the members that staff saw, and to nobody else', async () => {
+test('a lot added to an owner goes to the members and invitations that staff saw, and to nobody else', async () => {
   const [flat, cellar] = await twoLots();
   const [owner, partial] = [await t.createOwner({ lots: [flat, cellar] }), await t.createOwner({ lots: [cellar] })];
   const lot = { id: randomUUID(), number: 'P1', type: 'parking', shares: 5, ownerAccountId: flat.ownerAccountId };
@@ -175,11 +175,20 @@ test('a lot added to an owner goes to the members that staff saw, and to nobody 
   const { ownerAccountId: elsewhere } = await t.createLot();
   assert.deepEqual((await add({ ownerAccountId: elsewhere })).body.fields, { ownerAccountId: 'not_a_choice' });
   assert.deepEqual((await add({ ownerName: 'Un autre' })).body.fields, { ownerName: 'owner_given_twice' });
+  const invite = (email, lots) => t.staff.ok.post('/invitations', { email, lotIds: lots.map(({ id }) => id) });
+  const invitationIds = [(await invite('late.whole@example.com', [flat, cellar])).id];
+  await invite('late.partial@example.com', [flat]);
   const memberIds = [owner.user.id];
-  assert.deepEqual((await add({ seen: { memberIds: [] } })).body.current, { memberIds });
+  assert.deepEqual((await add({ seen: { memberIds: [], invitationIds: [] } })).body.current, {
+    memberIds,
+    invitationIds,
+  });
 
-  assert.equal((await add({ seen: { memberIds } })).body.ownerName, 'M. et Mme Exemple');
-  assert.deepEqual((await owner.ok.get(pathOf(flat))).lotIds, [flat.id, cellar.id, lot.id]);
+  assert.equal((await add({ seen: { memberIds, invitationIds } })).body.ownerName, 'M. et Mme Exemple');
+  for (const member of [owner, await t.as('late.whole@example.com')]) {
+    assert.deepEqual((await member.ok.get(pathOf(flat))).lotIds, [flat.id, cellar.id, lot.id]);
+  }
+  assert.equal((await (await t.as('late.partial@example.com')).get(`/lots/${lot.id}`)).status, 404);
   assert.deepEqual(
     [(await owner.get(`/lots/${lot.id}`)).status, (await partial.get(`/lots/${lot.id}`)).status],
     [200, 404],

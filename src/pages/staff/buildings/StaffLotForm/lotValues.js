@@ -83,7 +83,7 @@ export function toLot(values, keyFields) {
     number: values.number,
     type: values.type,
     ...(values.isOfExistingOwner
-      ? { ownerAccountId: values.ownerAccountId, seen: { memberIds: values.memberIds } }
+      ? { ownerAccountId: values.ownerAccountId, seen: values.seen }
       : { ownerName: values.ownerName ?? '' }),
     floor: toNumber(values.floor),
     surfaceM2: toNumber(values.surfaceM2),
