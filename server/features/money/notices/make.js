@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import chunk from 'lodash/chunk.js';
 import { callReference } from '#domain/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { accountVisibleTo, addresseeOf } from '#server/features/buildings/index.js';
@@ -10,6 +12,8 @@ import { wordAccountNotice, wordCallNotice } from './wording.js';
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
 /** @import { Called } from './wording.js' */
+
+const NOTICES_PER_STEP = 10;
 
 const PARTIES = /** @type {const} */ ([
   'ownerAccounts.name',
@@ -48,11 +52,21 @@ const firmOf = async ({ db, settings }) => ({ settings, letterheadVersion: (awai
 
 /**
  * Writes the content of those that have none yet. Whoever needs one calls this first, so nobody waits for the queue.
+ * It works in short steps and rests as long after each, since the embedded database serves one query at a time.
  * @param {Portal} portal
  * @param {{ ids: string[], forPost?: boolean }} which A notice on the pile is sent when it is printed for the post. It
  *   then takes that day's address, letterhead and bank details, and keeps its figures.
  */
 export async function makeNotices(portal, { ids, forPost = false }) {
+  for (const some of chunk(ids, NOTICES_PER_STEP)) {
+    const startedAt = performance.now();
+    await makeSome(portal, some, forPost);
+    if (ids.length > NOTICES_PER_STEP) await sleep(performance.now() - startedAt);
+  }
+}
+
+/** @param {Portal} portal @param {string[]} ids @param {boolean} forPost */
+async function makeSome(portal, ids, forPost) {
   /** @type {RawBuilder<boolean>} */
   const isToMake = sql`(notices.content is null or (${forPost} and notices.status = 'toPost'))`;
   const notices = await portal.db

@@ -178,6 +178,10 @@ test('a call that credit has settled asks for nothing, in the notice or the noti
   const text = await textOf(owner, `/calls/${call.id}/notice`);
   assert.match(text, /en votre faveur [-−]230,10 € Vous n’avez rien à régler 0,00 € Il reste 30,10 €/);
   assert.doesNotMatch(text, /IBAN/);
+  const told = (await owner.ok.get('/notifications')).items.filter(({ kind }) => kind === 'callIssued');
+  assert.equal(told.length, 1);
+  assert.match(told[0].body, /votre crédit/);
+  assert.doesNotMatch(told[0].body, /à régler/);
 });
 
 test('with no account holder entered, a notice has no QR code and says to ask for the name', async () => {
@@ -338,4 +342,25 @@ test('a deleted account leaves its notices to the owner, without its address', a
   await owner.ok.post('/me/deletion-request');
   await t.staff.ok.post(`/staff/deletion-requests/${owner.user.id}/complete`);
   assert.deepEqual((await noticesOf(owner.lot))[0].mails, [{ email: null, status: 'sent' }]);
+});
+
+test('a call issued by 1.0.0 has a page of its own, alone or with its batch', async () => {
+  const lots = await createLots('M. Ancien', 'Mme Ancienne');
+  const owner = await t.createOwner({ lots: [lots[0]], locale: 'en' });
+  const batchId = await issueBatch(lots);
+  const ofBatch = t.db.selectFrom('notices').select('id').where('batchId', '=', batchId);
+  await t.db.deleteFrom('noticeMails').where('noticeId', 'in', ofBatch).execute();
+  await t.db.deleteFrom('notices').where('id', 'in', ofBatch).execute();
+  const [call] = (await owner.ok.get('/calls')).items;
+
+  assert.match(
+    await textOf(owner, `/calls/${call.id}/notice`),
+    new RegExp(`Total payable by .* €100.00 .*${call.reference}`),
+  );
+  const pagesOf = async (query) => readPdf(await t.staff.ok.get(`/call-batches/${batchId}/notices${query}`));
+  assert.equal((await pagesOf('')).length, 2);
+  assert.deepEqual(
+    (await pagesOf('?byPost=true')).map((page) => page.includes('Mme Ancienne')),
+    [true],
+  );
 });

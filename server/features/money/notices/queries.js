@@ -87,15 +87,20 @@ export function listNotices(db, user, { ownerAccountId, batchId, status, ...page
   return paginate(notices.where('batchId', '=', batchId), page, { by });
 }
 
-/** @param {Db} db @param {string} batchId */
-export async function getProgress(db, batchId) {
+/**
+ * Asked again and again while a batch goes out, so each notice's calls are looked up only if some are cancelled.
+ * @param {Db} db
+ * @param {{ id: string, totalCents: number, paidCents: number, unpaidCents: number, cancelledAt: Date | null }} batch
+ */
+export async function getProgress(db, { id: batchId, totalCents, paidCents, unpaidCents, cancelledAt }) {
+  const status = cancelledAt || paidCents + unpaidCents < totalCents ? STATUS : sql`notices.status`;
   /** @type {RawBuilder<NoticeProgress>} */
   const counts = sql`
     select count(*) as total, count(*) filter (where is_made) as made,
       count(*) filter (where status = 'sending') as sending, count(*) filter (where status = 'emailed') as emailed,
       count(*) filter (where status = 'toPost') as to_post, count(*) filter (where status = 'posted') as posted
     from (
-      select content is not null as is_made, ${STATUS} as status from notices where batch_id = ${batchId} offset 0
+      select content is not null as is_made, ${status} as status from notices where batch_id = ${batchId} offset 0
     ) as of_batch`;
   return (await counts.execute(db)).rows[0];
 }

@@ -79,7 +79,7 @@ export function noticeRoutes(app, portal) {
       config,
       schema: { summary: "How far a batch's notices have got", params: IdParams, response: { 200: NoticeProgress } },
     },
-    async ({ params }) => getProgress(db, (await getBatch(db, params.id)).id),
+    async ({ params }) => getProgress(db, await getBatch(db, params.id)),
   );
 
   app.get(

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
+import { itemsOf } from '#src/components/lists/PagedList';
 import { Table } from '#src/components/lists/Table';
 import { TwoLines } from '#src/components/lists/TwoLines';
 import { NoticePile } from '#src/components/money/NoticePile';
@@ -14,6 +15,9 @@ import { badgeOf, describeDelivery } from './delivery';
 import { NoticeSheet } from './NoticeSheet';
 
 /** @import { Notice } from '#domain/schemas/notices' */
+
+/** @param {Notice} notice */
+const subjectOf = ({ label, buildingName }) => `${label} · ${buildingName}`;
 
 /**
  * The notices of a batch or of an owner. With neither, the firm's pile to post.
@@ -26,10 +30,16 @@ export default function StaffNoticesPage({ route }) {
   const query = useGetNoticesInfiniteQuery(isPile ? { status: 'toPost' } : { batchId, ownerAccountId });
   const [opened, setOpened] = useState(/** @type {Notice | null} */ (null));
   const nameOf = (/** @type {Notice} */ notice) => notice.ownerName || t('notices.unknownOwner');
+  const [first] = itemsOf(query.currentData);
   const subject = isPile ? 'pile' : 'sent';
 
   return (
-    <Screen isFullWidth scrolls={false} title={t(`notices.${subject}.title`)}>
+    <Screen
+      isFullWidth
+      scrolls={false}
+      title={t(`notices.${subject}.title`)}
+      subtitle={batchId && first ? subjectOf(first) : undefined}
+    >
       <Table
         query={query}
         header={!ownerAccountId && <NoticePile batchId={batchId} />}
@@ -60,7 +70,7 @@ export default function StaffNoticesPage({ route }) {
         renderNarrow={(notice) => (
           <Row
             title={nameOf(notice)}
-            detail={[`${notice.label} · ${notice.buildingName}`, describeDelivery(notice)].filter(Boolean).join('\n')}
+            detail={[!batchId && subjectOf(notice), describeDelivery(notice)].filter(Boolean).join('\n')}
             value={formatMoney(notice.amountCents)}
             badge={<StatusBadge {...badgeOf(notice)} />}
             onPress={() => setOpened(notice)}
