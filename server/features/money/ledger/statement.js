@@ -14,7 +14,7 @@ import { textsIn } from '#server/texts/index.js';
  * @param {Pick<Selectable<AccountEntriesTable>, 'kind' | 'label' | 'method' | 'amountCents'>} entry
  * @param {Locale} locale
  */
-export function wordEntry({ kind, label, method, amountCents }, locale) {
+function wordEntry({ kind, label, method, amountCents }, locale) {
   const t = textsIn(locale);
   // Only what Stripe gave back has a label, which says why.
   if (method === 'card' && label) return label;
