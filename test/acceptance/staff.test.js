@@ -158,7 +158,7 @@ check('a member who removes themselves is told what it means, and cannot do it o
 check('a form says so when the lot or building that it was opened for cannot be named', async (world) => {
   const unknownId = '00000000-0000-4000-8000-000000000000';
   const app = await openAsStaff(world, `staff/invitations/new?lotId=${unknownId}`);
-  await app.seeEnabled('Retirer : Nom indisponible');
+  await app.see('Élément introuvable');
   await app.openLink(`staff/contacts/form?buildingId=${unknownId}`);
   await app.seeEnabled('Immeuble : Nom indisponible');
 });
