@@ -134,6 +134,7 @@ const BalanceComparison = Type.Object({
   isPosted: Type.Boolean({ description: 'False when a list of lots leaves its balances out.' }),
   lines: Excerpt(BalanceLine),
   differenceCount: Type.Integer(),
+  noticeCount: Type.Integer({ description: 'Owners who are sent a notice. An opening balance has none.' }),
   portalCents: Type.Integer(),
   fileCents: Type.Integer(),
   callCents: Type.Integer(),

@@ -51,7 +51,7 @@
  * @property {{ buildingId?: string, lotId?: string }} StaffDocuments
  * @property {{ buildingId: string }} StaffDuplicates
  * @property {None} StaffHome
- * @property {{ buildingId: string }} StaffImport
+ * @property {{ buildingId: string, kind?: 'lots' | 'balances' | 'adjustment' }} StaffImport
  * @property {{ buildingId?: string, status?: string }} StaffIncidents
  * @property {{ lotId?: string, ownerAccountId?: string }} StaffInvitationForm
  * @property {None} StaffInvitations

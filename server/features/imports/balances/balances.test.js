@@ -151,7 +151,8 @@ test('a list of lots asks about a plain balance, and does not overwrite accounts
 });
 
 test('the year’s adjustment gives calls and credits once, and a corrected file only the difference', async () => {
-  const { id, run, call, balances, entries } = await building();
+  const { id, run, undo, lots, call, balances, entries } = await building();
+  const karl = await t.createOwner({ lots: [(await lots())[1]] });
   await call(0, 7000, DATE);
   const dueDate = addDays(today(), 30);
   const options = { kind: 'adjustment', date: dueDate };
@@ -164,7 +165,16 @@ test('the year’s adjustment gives calls and credits once, and a corrected file
 
   assert.equal((await run(file('45,00'), { kind: 'adjustment' })).id, null);
   assert.deepEqual(differencesOf(await run(file('40,00'), options))[0], ['Ana Témoin', 4500, 4000, -500]);
-  assert.equal((await run(file('40,00'), { ...options, year: 2025 })).entries, 2);
+
+  const otherYear = () => run(file('40,00'), { ...options, year: 2025 });
+  assert.equal((await undo(await otherYear())).status, 204);
+  const { items: news } = await karl.ok.get('/notifications');
+  assert.deepEqual(news.map(({ title }) => title).sort(), [
+    'Régularisation annulée',
+    'Régularisation en votre faveur',
+    'Régularisation en votre faveur',
+  ]);
+  assert.equal((await otherYear()).entries, 2);
 });
 
 test('undoing reverses the entries at their date and reopens what they settled, until money has moved', async () => {
@@ -187,6 +197,13 @@ test('undoing reverses the entries at their date and reopens what they settled, 
 
   const right = await run(file, BALANCES);
   assert.deepEqual(differencesOf(right), differencesOf(wrong));
+  const reposted = (await t.staff.ok.get(`/calls?buildingId=${id}`)).items.filter(
+    ({ amountCents }) => amountCents === 7525,
+  );
+  assert.deepEqual(
+    reposted.map(({ kind }) => kind),
+    ['opening', 'opening'],
+  );
   await pay(3, 7525);
   assert.deepEqual([(await undo(right)).status, (await history())[0].obstacle], [409, 'money']);
 });

@@ -53,7 +53,18 @@ export async function compareBalances(db, { buildingId, fileDigest, options, tod
 
   const accountIds = wanted.flatMap(({ accounts }) => accounts.map(({ id }) => id));
   const balances = await findBalances(db, accountIds, isAdjustment ? { label: yearsLabel } : { until: date });
-  const withEntries = await findAccountsWithEntries(db, accountIds);
+  // A take-over that was undone and is done again is still a take-over.
+  const undone = await db
+    .selectFrom('imports')
+    .select('entryIds')
+    .where('buildingId', '=', buildingId)
+    .where('undoneAt', 'is not', null)
+    .execute();
+  const withEntries = await findAccountsWithEntries(
+    db,
+    accountIds,
+    undone.flatMap(({ entryIds }) => entryIds),
+  );
   const compared = wanted.map(({ accounts, cents }) => {
     const [{ id, name, code }] = accounts;
     const portalCents = sum(accounts.map((account) => balances.get(account.id) ?? 0));
@@ -86,7 +97,8 @@ export async function compareBalances(db, { buildingId, fileDigest, options, tod
 }
 
 /** @param {Comparison} comparison */
-export const totalsOf = ({ lines }) => ({
+export const totalsOf = ({ lines, differences }) => ({
+  noticeCount: differences.filter(({ kind }) => kind !== 'opening').length,
   differenceCount: lines.filter(({ differenceCents }) => differenceCents !== 0).length,
   portalCents: sumBy(lines, 'portalCents'),
   fileCents: sumBy(lines, 'fileCents'),

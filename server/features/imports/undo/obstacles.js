@@ -11,8 +11,8 @@ import { addedIds, countLotCalls, digestOf, keyOf, ownershipOf, readRows, TABLE_
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Journal, Rows } from './journal.js' */
 
-/** What an account's own entries account for. */
-const MONEY_TABLES = ['account_entries', 'calls', 'payments'];
+/** These come with an account's entries, which are judged apart. */
+const MONEY_TABLES = ['account_entries', 'calls', 'payments', 'notices'];
 
 /**
  * Whether a value that the import replaced has been changed again. Putting the old one back would lose that.

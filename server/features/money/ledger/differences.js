@@ -4,12 +4,13 @@ import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
+import { tellAdjusted } from '#server/features/money/batches/adjustment.js';
 import { issueAccountCalls } from '#server/features/money/calls/issue.js';
 import { idsOf, lockCalls, moveCalls } from '#server/features/money/calls/status.js';
 import { cancelCalls } from '#server/features/money/calls/withdraw.js';
 import { freePartsOf } from './parts.js';
 import { receive } from './receive.js';
-import { takeBack } from './takeBack.js';
+import { reverseParts } from './takeBack.js';
 
 /** @import { Call } from '#domain/schemas/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
@@ -18,9 +19,17 @@ import { takeBack } from './takeBack.js';
 /** @param {Db} db @param {string[]} accountIds */
 const entriesOf = (db, accountIds) => db.selectFrom('accountEntries').where('ownerAccountId', '=', anyOf(accountIds));
 
-/** @param {Db} db @param {string[]} accountIds */
-export async function findAccountsWithEntries(db, accountIds) {
-  const rows = await entriesOf(db, accountIds).select('ownerAccountId').distinct().execute();
+/**
+ * @param {Db} db
+ * @param {string[]} accountIds
+ * @param {string[]} [ignoredIds] Entries that do not count.
+ */
+export async function findAccountsWithEntries(db, accountIds, ignoredIds = []) {
+  const rows = await entriesOf(db, accountIds)
+    .select('ownerAccountId')
+    .where('id', 'not in', sql`(select unnest(${ignoredIds}::uuid[]))`)
+    .distinct()
+    .execute();
   return new Set(rows.map(({ ownerAccountId }) => ownerAccountId));
 }
 
@@ -58,6 +67,21 @@ async function notingEntries(trx, accountIds, write) {
 }
 
 /**
+ * The credits among these entries, by label, with the parts that they have been cut into.
+ * @param {Db} trx
+ * @param {string[]} entryIds
+ */
+async function findCredits(trx, entryIds) {
+  const parts = await trx
+    .selectFrom('accountEntries')
+    .innerJoin('payments', 'payments.groupId', 'accountEntries.groupId')
+    .select(['payments.id', 'buildingId', 'label', 'accountEntries.date'])
+    .where('accountEntries.id', '=', anyOf(entryIds))
+    .execute();
+  return Object.values(groupBy(parts, 'label')).map((alike) => ({ ...alike[0], partIds: idsOf(alike) }));
+}
+
+/**
  * Posts a call for each positive amount and a credit for each negative one. The caller holds the building's lock.
  * @param {Db} trx
  * @param {Portal} portal
@@ -71,7 +95,7 @@ async function notingEntries(trx, accountIds, write) {
  * @param {{ ownerAccountId: string, amountCents: number }[]} differences.amounts
  * @returns {Promise<string[]>} The entries' ids.
  */
-export function postDifferences(trx, portal, { buildingId, kind, nature, label, date, postedBy, amounts }) {
+export async function postDifferences(trx, portal, { buildingId, kind, nature, label, date, postedBy, amounts }) {
   const [calls, credits] = partition(amounts, ({ amountCents }) => amountCents > 0);
   const today = parisDateOf(portal.now());
   const arrivals = credits.map(({ ownerAccountId, amountCents }) => ({
@@ -79,14 +103,16 @@ export function postDifferences(trx, portal, { buildingId, kind, nature, label, 
     parts: [{ ownerAccountId, amountCents: -amountCents }],
   }));
   const accountIds = amounts.map(({ ownerAccountId }) => ownerAccountId);
-  return notingEntries(trx, accountIds, async () => {
+  /** @type {string[]} */
+  let mailedTo = [];
+  const entryIds = await notingEntries(trx, accountIds, async () => {
     if (arrivals.length > 0) {
       const day = date < today ? date : today;
       await receive(trx, portal, { buildingId, method: 'credit', date: day, recordedBy: postedBy, arrivals });
     }
     if (amounts.length === 0) return;
     const given = arrivals.flatMap(({ parts }) => parts);
-    await issueAccountCalls(trx, portal, {
+    mailedTo = await issueAccountCalls(trx, portal, {
       kind,
       nature,
       label,
@@ -96,6 +122,11 @@ export function postDifferences(trx, portal, { buildingId, kind, nature, label, 
       credits: given,
     });
   });
+  // An opening balance is no news.
+  for (const { partIds, ...credit } of kind === 'opening' ? [] : await findCredits(trx, entryIds)) {
+    await tellAdjusted(trx, portal, credit, { partIds, mailedTo });
+  }
+  return entryIds;
 }
 
 /**
@@ -130,7 +161,7 @@ export async function hasMovedSince(db, entryIds, ignoredIds) {
  */
 export async function reverseDifferences(trx, portal, entryIds, { staffId, reason }) {
   const entries = await trx.selectFrom('accountEntries').selectAll().where('id', '=', anyOf(entryIds)).execute();
-  const [debits, credits] = partition(entries, 'callId');
+  const debits = entries.filter(({ callId }) => callId);
   const accountIds = entries.map(({ ownerAccountId }) => ownerAccountId);
   return notingEntries(trx, accountIds, async () => {
     for (const alike of Object.values(groupBy(debits, 'label'))) {
@@ -144,9 +175,9 @@ export async function reverseDifferences(trx, portal, entryIds, { staffId, reaso
         date: alike[0].date,
       });
     }
-    if (credits.length === 0) return;
-    const groupIds = credits.flatMap(({ groupId }) => groupId ?? []);
-    const parts = await trx.selectFrom('payments').select('id').where('groupId', '=', anyOf(groupIds)).execute();
-    await takeBack(trx, portal, idsOf(parts), { reversedBy: staffId, reason, date: credits[0].date });
+    for (const { partIds, date, ...credit } of await findCredits(trx, entryIds)) {
+      await reverseParts(trx, portal, partIds, { reversedBy: staffId, reason, date });
+      await tellAdjusted(trx, portal, credit, { partIds, status: 'cancelled' });
+    }
   });
 }

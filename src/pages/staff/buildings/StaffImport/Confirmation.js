@@ -26,6 +26,7 @@ export function Confirmation({ buildingId, draft: { file, options, preview }, di
   }));
   const [invite, setInvite] = useState(false);
   const { entries, invitations } = preview;
+  const noticeCount = preview.balances?.isPosted ? preview.balances.noticeCount : 0;
   const lotCount = preview.created + preview.updated;
   const hasAccepted = preview.offers.some(({ items }) => items.some(({ isAccepted }) => isAccepted));
   const hasChanges = lotCount + entries + preview.ownersUpdated > 0 || hasAccepted;
@@ -72,6 +73,7 @@ export function Confirmation({ buildingId, draft: { file, options, preview }, di
           onChange={setInvite}
         />
       )}
+      {noticeCount > 0 && <Banner message={t('imports.notices', { count: noticeCount })} />}
       <ErrorBanner error={error} describeSaved={describeSaved} />
       <Button
         label={label()}

@@ -27,9 +27,7 @@ export default function StaffImportPage({ route }) {
   const { buildingId } = route.params;
   const query = useGetBuildingQuery(buildingId);
   const isOnline = useIsOnline();
-  const [kind, setKind] = useState(
-    IMPORT_KINDS.find((known) => 'kind' in route.params && known === route.params.kind) ?? 'lots',
-  );
+  const [kind, setKind] = useState(IMPORT_KINDS.find((known) => known === route.params.kind) ?? 'lots');
   const { draft, error, isLoading, chooseFile, correct, discard } = useImport(buildingId, kind);
 
   return (
