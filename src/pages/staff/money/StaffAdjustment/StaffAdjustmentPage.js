@@ -41,7 +41,7 @@ function FromFile() {
         isCompact
         variant="secondary"
         label={t('callBatches.adjustment.import')}
-        onPress={() => openPage('StaffImport', { buildingId })}
+        onPress={() => openPage('StaffImport', { buildingId, kind: 'adjustment' })}
       />
     </Banner>
   );
