@@ -25,11 +25,9 @@ const entriesOf = (db, accountIds) => db.selectFrom('accountEntries').where('own
  * @param {string[]} [ignoredIds] Entries that do not count.
  */
 export async function findAccountsWithEntries(db, accountIds, ignoredIds = []) {
-  const rows = await entriesOf(db, accountIds)
-    .select('ownerAccountId')
-    .where('id', 'not in', sql`(select unnest(${ignoredIds}::uuid[]))`)
-    .distinct()
-    .execute();
+  /** @type {import('kysely').RawBuilder<import('kysely').SqlBool>} */
+  const isCounted = sql`id not in (select unnest(${ignoredIds}::uuid[]))`;
+  const rows = await entriesOf(db, accountIds).select('ownerAccountId').where(isCounted).distinct().execute();
   return new Set(rows.map(({ ownerAccountId }) => ownerAccountId));
 }
 
