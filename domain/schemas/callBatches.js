@@ -122,6 +122,7 @@ export const CallBatch = Type.Object({
   callCount: Type.Integer(),
   paidCents: Type.Integer(),
   unpaidCents: Type.Integer({ description: 'What is neither paid nor withdrawn.' }),
+  coveredCents: Type.Integer({ description: "The part of that which the owners' credit already covers." }),
   createdAt: Instant,
   createdByName: Nullable(Type.String()),
   budgetId: Nullable(Id),

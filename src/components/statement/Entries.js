@@ -31,7 +31,7 @@ function EntryRow({ onOpen, entry: { label, date, lotNumber, amountCents, balanc
       onPress={paymentId ? () => openPage('Receipt', { paymentId }) : onOpen}
     >
       <Text variant="detail">{t(`statement.after.${side}`, { amount: formatMoney(Math.abs(balanceCents)) })}</Text>
-      {!!paymentId && (
+      {!!(paymentId || onOpen) && (
         <Text variant="label" color="action">
           {t('statement.seeDetail')}
         </Text>

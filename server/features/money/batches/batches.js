@@ -4,7 +4,8 @@ import keyBy from 'lodash/keyBy.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { isNotArchived, lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
 import { issueCalls } from '#server/features/money/calls/issue.js';
-import { progressOfBatch } from '#server/features/money/calls/summary.js';
+import { IS_UNPAID, progressOfBatch } from '#server/features/money/calls/summary.js';
+import { IS_WAITING } from '#server/features/money/ledger/parts.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -20,6 +21,19 @@ const progress = /** @type {AliasedRawBuilder<{ paidCents: number, unpaidCents: 
   progressOfBatch(sql.ref('callBatches.id')).as('progress')
 );
 
+/**
+ * An owner's credit goes to their unpaid calls in the order of `callsSettledBy`.
+ * @type {import('kysely').RawBuilder<number>}
+ */
+const COVERED_CENTS = sql`(
+  select coalesce(sum(least(own.amount_cents, greatest(0, credit.cents - (
+    select coalesce(sum(amount_cents), 0) from calls
+    where owner_account_id = own.owner_account_id and ${IS_UNPAID}
+      and (due_date, amount_cents, id) < (own.due_date, own.amount_cents, own.id))))), 0)::bigint
+  from (select * from calls where batch_id = call_batches.id and ${IS_UNPAID}) as own,
+  lateral (select sum(amount_cents) as cents from payments where owner_account_id = own.owner_account_id and ${IS_WAITING}) as credit
+  where credit.cents > 0)`;
+
 /** @param {Db} db */
 const selectBatches = (db) =>
   db
@@ -31,7 +45,7 @@ const selectBatches = (db) =>
     .crossJoinLateral(progress)
     .selectAll('callBatches')
     .select(['buildings.name as buildingName', 'users.displayName as createdByName', 'paidCents', 'unpaidCents'])
-    .select(['instalments.budgetId', 'correction.id as replacedById']);
+    .select(['instalments.budgetId', 'correction.id as replacedById', COVERED_CENTS.as('coveredCents')]);
 
 /**
  * @param {Db} db

@@ -8,7 +8,7 @@ import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';
 
 const t = await startTestPortal();
-const { issue, dayFromNow, statusOf } = moneySteps(t);
+const { issue, issueBatch, dayFromNow, statusOf } = moneySteps(t);
 after(() => t.stop());
 afterEach(() => assertBooksAgree(t.db));
 
@@ -108,4 +108,17 @@ test('of two colleagues who enter the same thing at the same time, one is refuse
   for (const action of ['/credit-notes', '/fees', '/refunds']) {
     assert.equal((await t.staff.post(pathOf(lot, action), { ...json, ...reason })).body.code, 'account_changed');
   }
+});
+
+test('a batch counts as covered the credit that no older call is waiting for', async () => {
+  const first = await t.createLot();
+  const { buildingId } = first;
+  const [second, third] = [await t.createLot({ buildingId }), await t.createLot({ buildingId })];
+  await issue(second, { amountCents: 5000, dueDate: dayFromNow(-1) });
+  const id = await issueBatch([first, second, third]);
+  await receive(first, 3000);
+  await receive(second, 4000);
+  await t.staff.ok.post(pathOf(third, '/credit-notes'), { amountCents: 12_000, ...reason });
+  const { paidCents, unpaidCents, coveredCents } = await t.staff.ok.get(`/call-batches/${id}`);
+  assert.deepEqual([paidCents, unpaidCents, coveredCents], [10_000, 20_000, 3000]);
 });

@@ -37,7 +37,8 @@ function BatchDetails({ batch }) {
       <BatchLinks batch={batch} />
       <Section title={t('staff.terms.followUp')}>
         <Fact label={t('callBatches.paid')} value={formatMoney(batch.paidCents)} />
-        <Fact label={t('callBatches.unpaid')} value={formatMoney(batch.unpaidCents)} />
+        {batch.coveredCents > 0 && <Fact label={t('callBatches.covered')} value={formatMoney(batch.coveredCents)} />}
+        <Fact label={t('callBatches.unpaid')} value={formatMoney(batch.unpaidCents - batch.coveredCents)} />
         {withdrawnCents > 0 && <Fact label={t('callBatches.withdrawn')} value={formatMoney(withdrawnCents)} />}
         <Row
           icon={List}

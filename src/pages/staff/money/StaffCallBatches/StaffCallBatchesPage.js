@@ -24,11 +24,16 @@ const netOf = ({ totalCents, creditCents }) => formatMoney(totalCents - creditCe
 const openBatch = ({ id }) => openPage('StaffCallBatch', { batchId: id });
 
 /** @param {{ batch: CallBatch }} props */
-function Progress({ batch: { totalCents, paidCents, unpaidCents, cancelledAt, replacedById } }) {
+function Progress({ batch: { totalCents, paidCents, unpaidCents, coveredCents, cancelledAt, replacedById } }) {
   const { t } = useTranslation();
   if (cancelledAt) return <StatusBadge label={t(replacedById ? 'callBatches.corrected' : 'callBatches.withdrawn')} />;
   if (unpaidCents > 0)
-    return <StatusBadge tone="waiting" label={t('callBatches.unpaidAmount', { amount: formatMoney(unpaidCents) })} />;
+    return (
+      <StatusBadge
+        tone="waiting"
+        label={t('callBatches.unpaidAmount', { amount: formatMoney(unpaidCents - coveredCents) })}
+      />
+    );
   if (paidCents === totalCents) return <StatusBadge tone="success" label={t('callBatches.settled')} />;
   if (paidCents > 0)
     return <StatusBadge tone="neutral" label={t('callBatches.withdrawnBut', { amount: formatMoney(paidCents) })} />;
