@@ -86,8 +86,13 @@ export async function audit(site, world) {
         await compareWithStripe(portal.db, stripe),
       'no call is stuck in processing': await find(sql`select id from calls where status = 'processing'`),
       'no incident is doubled': await find(sql`select description from incidents group by 1 having count(*) > 1`),
+      // One payment may lose the same amount twice, so those notifications are counted against their alerts instead.
       'no notification is doubled': await find(sql`
-        select kind, target_id from notifications group by user_id, kind, target_id, params having count(*) > 1`),
+        select kind, target_id from notifications where kind not in ('paymentFlagged', 'paymentReversed')
+        group by user_id, kind, target_id, params having count(*) > 1`),
+      'staff heard once of each alert': await find(sql`
+        select user_id from notifications where kind = 'paymentFlagged' and params ->> 'reason' <> 'refund'
+        group by user_id having count(*) <> (select count(*) from payment_flags where kind <> 'refund')`),
       'every incident has its room, and reached staff': await find(sql`
         select id from incidents
         where not exists (select from notifications where target_id = incidents.id and kind ilike '%incidentReported')

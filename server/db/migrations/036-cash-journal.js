@@ -22,6 +22,7 @@ export async function up(db) {
       stripe_id text primary key,
       attempt_id uuid not null references card_attempts,
       amount_cents integer not null,
+      is_dispute boolean not null,
       -- A refund that failed or a dispute that was won: the money stayed, for good.
       is_void boolean not null
     );

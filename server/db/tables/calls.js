@@ -83,6 +83,7 @@
  * @property {string} stripeId
  * @property {string} attemptId
  * @property {number} amountCents
+ * @property {boolean} isDispute
  * @property {boolean} isVoid
  */
 

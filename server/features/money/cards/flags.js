@@ -8,15 +8,13 @@ import { paginate } from '#server/http/paging.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * Asks staff to look at something, once however often Stripe reports it. A flag comes back only if its amount has
- * grown, or with `isNews`.
+ * Asks staff to look at something, once however often Stripe reports it. Only a refund that has grown comes back.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {{ kind: FlagKind, stripeId: string, intentId: string, amountCents: number, paymentId: string | null,
  *   isRecorded?: boolean }} flag
- * @param {{ isNews?: boolean }} [options]
  */
-export async function raiseFlag(trx, portal, flag, { isNews = false } = {}) {
+export async function raiseFlag(trx, portal, flag) {
   const { kind, amountCents, paymentId, isRecorded = false } = flag;
   const raisedAt = portal.now();
   const raised = await trx
@@ -26,7 +24,7 @@ export async function raiseFlag(trx, portal, flag, { isNews = false } = {}) {
       conflict
         .columns(['kind', 'stripeId'])
         .doUpdateSet({ amountCents, isRecorded, raisedAt, closedAt: null, closedBy: null })
-        .where((eb) => eb('paymentFlags.amountCents', '<', amountCents).or(eb.lit(isNews))),
+        .where('paymentFlags.amountCents', '<', amountCents),
     )
     .returning('id')
     .executeTakeFirst();
@@ -57,6 +55,22 @@ export async function raiseFlag(trx, portal, flag, { isNews = false } = {}) {
     },
   });
 }
+
+/**
+ * A payment's refunds share one flag, for their total. It falls when one fails, so that the next is news again.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {string} intentId
+ * @param {number} amountCents
+ */
+export const lowerRefundFlag = (trx, portal, intentId, amountCents) =>
+  trx
+    .updateTable('paymentFlags')
+    .set({ amountCents, ...(amountCents === 0 && { closedAt: portal.now() }) })
+    .where('kind', '=', 'refund')
+    .where('intentId', '=', intentId)
+    .where('amountCents', '>', amountCents)
+    .execute();
 
 /** @param {Db} db @param {{ cursor?: string, limit?: number }} page */
 export function listOpenFlags(db, page) {

@@ -15,7 +15,7 @@ import { takeBack } from '#server/features/money/ledger/takeBack.js';
 import { notify } from '#server/features/notifications/index.js';
 import { textsIn } from '#server/texts/index.js';
 import { refreshAttempt } from './attempts.js';
-import { raiseFlag } from './flags.js';
+import { lowerRefundFlag, raiseFlag } from './flags.js';
 import { lockAttempt } from './outcomes.js';
 
 /** @import { Db } from '#server/db/database.js' */
@@ -42,20 +42,20 @@ const findParts = (trx, attemptId) =>
  * @param {Db} trx
  * @param {string} attemptId
  * @param {CardReturn[]} returns
- * @returns {Promise<number>} All that has gone back.
+ * @returns All that has gone back.
  */
 async function noteReturns(trx, attemptId, returns) {
-  for (const { id: stripeId, amountCents, isVoid } of returns) {
+  for (const { id: stripeId, amountCents, isDispute, isVoid } of returns) {
     await trx
       .insertInto('cardReturns')
-      .values({ stripeId, attemptId, amountCents, isVoid })
+      .values({ stripeId, attemptId, amountCents, isDispute, isVoid })
       .onConflict((conflict) =>
         conflict.column('stripeId').doUpdateSet({ isVoid }).where('cardReturns.isVoid', '=', false),
       )
       .execute();
   }
   const standing = trx.selectFrom('cardReturns').where('attemptId', '=', attemptId).where('isVoid', '=', false);
-  return totalOf(await standing.select('amountCents').execute());
+  return standing.select(['amountCents', 'isDispute']).execute();
 }
 
 /**
@@ -116,29 +116,29 @@ async function receiveAgain(trx, portal, lost, amountCents) {
  * @param {Db} trx
  * @param {Portal} portal
  * @param {{ id: string, amountCents: number }} attempt
- * @param {CardReturn[]} returns
- * @returns {Promise<{ hasMoved: boolean, excess: number } | undefined>} `excess` is what the accounts then hold of the
- *   payment beyond what Stripe does. Nothing, if the payment itself was never recorded.
+ * @param {{ amountCents: number, isDispute: boolean }[]} returns Those that stand.
+ * @returns {Promise<number | null>} What the accounts then hold of the payment beyond what Stripe does, or null if the
+ *   payment itself was never recorded.
  */
 async function matchStripe(trx, portal, attempt, returns) {
   const parts = await findParts(trx, attempt.id);
-  if (parts.length === 0) return undefined;
-  const atStripe = attempt.amountCents - (await noteReturns(trx, attempt.id, returns));
+  if (parts.length === 0) return null;
+  const atStripe = attempt.amountCents - totalOf(returns);
   const kept = parts.filter(({ status }) => status === 'succeeded');
   const excess = totalOf(kept) - atStripe;
 
   if (excess > 0) {
     // A dispute can take the whole of a payment that was partly refunded.
     const amountCents = Math.min(excess, totalOf(kept));
-    const cause = returns.some(({ isDispute, isVoid }) => isDispute && !isVoid) ? 'cardDispute' : 'cardRefund';
+    const cause = returns.some(({ isDispute }) => isDispute) ? 'cardDispute' : 'cardRefund';
     if (amountCents > 0) await takeBackAmount(trx, portal, kept, { amountCents, cause });
-    return { hasMoved: amountCents > 0, excess: excess - amountCents };
+    return excess - amountCents;
   }
   const lost = parts.filter(({ status, reversedBy }) => status === 'reversed' && !reversedBy);
   const receivedAgainCents = totalOf(parts) - attempt.amountCents;
   const amountCents = Math.min(-excess, totalOf(lost) - receivedAgainCents);
   if (amountCents > 0) await receiveAgain(trx, portal, lost, amountCents);
-  return { hasMoved: amountCents > 0, excess: excess + amountCents };
+  return excess + amountCents;
 }
 
 /**
@@ -162,11 +162,17 @@ export async function applyMovement(portal, stripe, { kind, id, intentId, amount
     portal.db.transaction().execute(async (trx) => {
       const attempt = await lockAttempt(trx, 'id', known.id);
       if (!attempt) return;
-      const match = returns && (await matchStripe(trx, portal, attempt, returns));
+      const standing = returns && (await noteReturns(trx, attempt.id, returns));
+      const excess = standing ? await matchStripe(trx, portal, attempt, standing) : null;
       const isLoss = kind === 'refund' || kind === 'dispute_lost';
-      const isRecorded = !!match && (isLoss ? match.excess <= 0 : match.excess >= 0);
+      const isRecorded = excess !== null && (isLoss ? excess <= 0 : excess >= 0);
       const flag = { kind, stripeId: id, intentId, amountCents, paymentId: attempt.payments[0].id, isRecorded };
-      await raiseFlag(trx, portal, flag, { isNews: match?.hasMoved });
+      if (standing) {
+        const refundedCents = totalOf(standing.filter(({ isDispute }) => !isDispute));
+        await lowerRefundFlag(trx, portal, intentId, refundedCents);
+        if (kind === 'refund') flag.amountCents = refundedCents;
+      }
+      if (flag.amountCents > 0) await raiseFlag(trx, portal, flag);
     });
 
   // An open dispute changes nothing until it is decided.
