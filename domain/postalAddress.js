@@ -5,7 +5,7 @@ import { foldText } from './words.js';
 /** @import { Rules } from './validation.js' */
 
 /** With the addressee and the town, what the window of an envelope shows. */
-export const MAX_ADDRESS_LINES = 4;
+const MAX_ADDRESS_LINES = 4;
 const MAX_LINE_LENGTH = 100;
 
 /** @param {string | null} text */

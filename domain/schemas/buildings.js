@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { LOT_LIMITS } from '#domain/buildings.js';
-import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf, PageQuery, Seen, Text } from './common.js';
+import { CalendarDate, ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
 import { Building, CardPayee, LotType } from './lots.js';
 import { Person } from './users.js';
 
@@ -57,7 +57,7 @@ export const CostKeyDetail = Type.Object({
   isInUse: Type.Boolean({ description: 'A budget is split by it, so it cannot be removed.' }),
 });
 /** @typedef {Static<typeof CostKeyDetail>} CostKeyDetail */
-export const CostKeyChanges = ChangesTo(Type.Object({ name: Text(1000) }), CostKey);
+export const CostKeyChanges = ChangesTo(Type.Object({ name: Field }), CostKey);
 /** @typedef {Static<typeof CostKeyChanges>} CostKeyChanges */
 export const KeyRemovalQuery = Type.Object({
   seenTotalShares: Type.Optional(Type.Number({ description: 'The removal is 409 if it has changed.' })),
@@ -75,14 +75,14 @@ export const BuildingDetail = Type.Object({
 /** @typedef {Static<typeof BuildingDetail>} BuildingDetail */
 
 const buildingFields = {
-  name: Text(1000),
-  address: Text(1000),
-  managerName: Text(1000),
-  managerPhone: Text(100),
-  iban: Type.Optional(Nullable(Text(100))),
-  accountHolder: Type.Optional(Nullable(Text(1000))),
+  name: Field,
+  address: Field,
+  managerName: Field,
+  managerPhone: Field,
+  iban: Type.Optional(Nullable(Field)),
+  accountHolder: Type.Optional(Nullable(Field)),
   cardPayee: CardPayee,
-  stripeAccountId: Type.Optional(Nullable(Text(100))),
+  stripeAccountId: Type.Optional(Nullable(Field)),
 };
 export const NewBuilding = Type.Object({
   id: Type.Optional(Id),
@@ -119,18 +119,18 @@ export const StaffLot = Type.Object({
 /** @typedef {Static<typeof StaffLot>} StaffLot */
 
 const lotFields = {
-  number: Text(1000),
+  number: Field,
   type: LotType,
   floor: Type.Optional(Nullable(Type.Integer())),
   surfaceM2: Type.Optional(Nullable(Type.Number())),
   shares: Type.Number(),
   keys: Type.Optional(
-    Type.Array(Type.Object({ id: Type.Optional(Id), name: Text(1000), shares: Type.Number() }), {
+    Type.Array(Type.Object({ id: Type.Optional(Id), name: Field, shares: Type.Number() }), {
       maxItems: LOT_LIMITS.keys,
       description: "Replaces the lot's shares in the keys other than the general one. A key's `id` outranks its name.",
     }),
   ),
-  ownerName: Type.Optional(Text(1000)),
+  ownerName: Type.Optional(Field),
 };
 export const NewLot = Type.Object({
   id: Type.Optional(Id),

@@ -4,7 +4,7 @@ import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './c
 /** @import { Static } from 'typebox' */
 
 /** `withdrawn` is a notice whose calls were all cancelled before it went out. */
-export const NoticeStatus = OneOf(/** @type {const} */ (['sending', 'emailed', 'toPost', 'posted', 'withdrawn']));
+const NoticeStatus = OneOf(/** @type {const} */ (['sending', 'emailed', 'toPost', 'posted', 'withdrawn']));
 
 /** `failed` was put off by the mail server for too long, or cut short with no answer. */
 const MailStatus = OneOf(/** @type {const} */ (['waiting', 'sending', 'sent', 'refused', 'failed']));

@@ -4,11 +4,7 @@ import { onBackButton } from '#src/utils/device/input/backButton';
 import { forgetLink } from '#src/utils/device/runtime/links';
 import { invitationIn, isPrivacyLink } from './linking';
 import { LoadedPage } from './OnDemandPage';
-
-const PAGES = {
-  code: () => import('#src/pages/EmailSignIn/EmailSignInPage'),
-  privacy: () => import('#src/pages/Privacy/PublicPrivacyPage'),
-};
+import { SIGNED_OUT_PAGES } from './signedOutPages';
 
 /**
  * Sign-in, and the two pages that it opens.
@@ -19,7 +15,7 @@ const PAGES = {
  * @param {() => void} props.onLinkRead
  */
 export function SignedOut({ link, startError, onStart, onLinkRead }) {
-  const [opened, setOpened] = useState(/** @type {keyof typeof PAGES | null} */ (null));
+  const [opened, setOpened] = useState(/** @type {keyof typeof SIGNED_OUT_PAGES | null} */ (null));
   const page = isPrivacyLink(link) ? 'privacy' : opened;
   const invitation = invitationIn(link);
 
@@ -32,6 +28,8 @@ export function SignedOut({ link, startError, onStart, onLinkRead }) {
   useEffect(() => (page ? onBackButton(goBack) : undefined));
 
   if (page)
-    return <LoadedPage key={page} load={PAGES[page]} invitation={invitation} onStart={onStart} onBack={goBack} />;
+    return (
+      <LoadedPage key={page} load={SIGNED_OUT_PAGES[page]} invitation={invitation} onStart={onStart} onBack={goBack} />
+    );
   return <SignInPage invitation={invitation} startError={startError} onStart={onStart} onOpen={setOpened} />;
 }

@@ -41,7 +41,7 @@
  * @property {{ buildingId?: string }} StaffCallBatches
  * @property {{ lotId?: string }} StaffCallForm
  * @property {{ buildingId?: string, lotId?: string, batchId?: string, ownerOf?: string }} StaffCalls
- * @property {{ buildingId: string, step: string }} StaffChase
+ * @property {{ buildingId: string, step?: string }} StaffChase
  * @property {{ buildingId?: string }} StaffChasePile
  * @property {{ contactId?: string, buildingId?: string }} StaffContactForm
  * @property {{ buildingId?: string }} StaffContacts

@@ -5,6 +5,10 @@ const { ownerFlat, neighbourShop } = NAMED_LOTS;
 const receipt = `receipts/${sampleMoneyId('payment', ownerFlat, 1)}`;
 const account = `staff/owners/${ownerFlat.ownerAccountId}`;
 const findPayer = (app) => app.type(/Nom, code ou référence|Name, code or reference/, 'VIR SEPA SUCCESSION PICARD');
+async function callGroup(api) {
+  const { items } = await api.ok.get('/notifications');
+  return `call-groups/${items.find(({ targetType }) => targetType === 'callGroup').targetId}`;
+}
 const tap = (name, options) => (app) => app.tap(name, options);
 
 export default [
@@ -19,7 +23,7 @@ export default [
     path: `payments?callId=${sampleMoneyId('call', neighbourShop, -1)}`,
   },
   { name: 'payments-building', as: 'owner', path: 'payments', steps: tap(/^(Payer|Pay), Résidence/) },
-  { name: 'payments-group', as: 'owner', path: 'notifications', steps: tap(/au total pour vos|in all for your/) },
+  { name: 'payments-group', as: 'owner', path: callGroup },
   { name: 'statement', as: 'owner', path: 'statement' },
   { name: 'statement-years', as: 'owner', path: 'statement', steps: tap(/^(Par année|By year)$/) },
   { name: 'statement-pdf', as: 'owner', path: 'statement', steps: tap(/PDF/) },

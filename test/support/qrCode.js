@@ -1,10 +1,13 @@
-import { execFileSync } from 'node:child_process';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
+import { renderPageAsImage } from 'unpdf';
 
 /** What a camera would read on a PDF's first page, printed at 150 dots an inch. */
 export async function readQrCode(bytes) {
-  const picture = execFileSync('pdftoppm', ['-png', '-r', '150', '-singlefile', '-'], { input: bytes });
+  const picture = await renderPageAsImage(new Uint8Array(bytes), 1, {
+    scale: 150 / 72,
+    canvasImport: () => import('@napi-rs/canvas'),
+  });
   const { data, info } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
 }

@@ -33,7 +33,7 @@ export {
   selectHoldingsNamed,
   startsWith,
 } from './matching.js';
-export { insertOwnerAccounts, renameOwnerAccounts } from './owners/accountStore.js';
+export { insertOwnerAccounts } from './owners/accountStore.js';
 export { addresseeOf, letterEmailsOf } from './owners/letters.js';
 export { accountsOfMember, accountVisibleTo, admitMembers, giveLotsToMembers, removeMember } from './owners/members.js';
 export {
@@ -43,7 +43,7 @@ export {
   requireOwnerAccount,
   selectOwnerAccounts,
 } from './owners/queries.js';
-export { fromHeldLots, getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from './queries.js';
+export { getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from './queries.js';
 
 /** @typedef {import('./lots/lotStore.js').HeldLot} HeldLot */
 /** @typedef {import('./lots/ownership.js').Reader} Reader */

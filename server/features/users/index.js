@@ -18,7 +18,7 @@ export {
 } from './invitations/handOver.js';
 export { findUsersByEmail, inviteOwners } from './invitations/invite.js';
 export * as invitationData from './invitations/personalData.js';
-export { forgetInvitationsTo, revokeInvitationsOf } from './invitations/revoke.js';
+export { forgetInvitationsTo } from './invitations/revoke.js';
 export { findInvitations } from './invitations/summary.js';
 export * as userData from './personalData.js';
 export { portalFactsOf } from './portalFacts.js';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import { G, Path, Svg } from 'react-native-svg';
 import { useColors } from '#src/components/theme';
 
 const WIDTH = 320;

@@ -41,7 +41,7 @@ export default {
     },
     {
       name: 'StaffChase',
-      path: 'staff/arrears/:buildingId/:step',
+      path: 'staff/arrears/:buildingId/letters',
       role: 'staff',
       load: () => import('#src/pages/staff/money/StaffChase/StaffChasePage'),
     },

@@ -3,7 +3,6 @@ import { createElement } from 'react';
 
 /** @param {import('react').SVGProps<SVGSVGElement> & { testID?: string }} props */
 export const Svg = ({ testID, ...props }) => createElement('svg', props);
-export default Svg;
 
 export const Circle = 'circle';
 export const Ellipse = 'ellipse';

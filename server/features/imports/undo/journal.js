@@ -75,7 +75,7 @@ export const keyOf = (table, row) => TABLES[table].key.map((column) => row[colum
  * @param {RawBuilder<unknown>} which
  * @returns {Promise<Row[]>}
  */
-export async function selectRows(db, table, which) {
+async function selectRows(db, table, which) {
   /** As text, which keeps SQL's names. @type {RawBuilder<{ rows: string }>} */
   const query = sql`select coalesce(json_agg(found), '[]')::text as rows from (select * from ${sql.id(table)} where ${which}) as found`;
   return JSON.parse((await query.execute(db)).rows[0].rows);

@@ -71,7 +71,7 @@ const balanceOf = (accountId) =>
  * @param {string} today
  * @returns {RawBuilder<import('#domain/schemas/owners.js').AccountFigures>}
  */
-export const figuresOfAccount = (accountId, today) => sql`(
+const figuresOfAccount = (accountId, today) => sql`(
   select ${balanceOf(accountId)} as balance_cents, coalesce(max(due_now_cents), 0) as due_now_cents,
     coalesce(max(credit_cents), 0) as credit_cents
   from ${selectStandings({

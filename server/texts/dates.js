@@ -1,1 +1,0 @@
-export { formatDay } from '#domain/dateFormats.js';
