@@ -2,13 +2,13 @@ import { Type } from 'typebox';
 import { ADJUSTMENT_NATURES, MAX_BATCH_LINES } from '#domain/callBatches.js';
 import { NATURES } from '#domain/calls.js';
 import { Reason } from './calls.js';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Text } from './common.js';
+import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery } from './common.js';
 import { LotType } from './lots.js';
 
 /** @import { Static } from 'typebox' */
 
 export const BatchLine = Type.Object({
-  label: Type.Optional(Nullable(Text(1000))),
+  label: Type.Optional(Nullable(Field)),
   key: Type.String({ maxLength: 200, description: '"general", or the name of one of the building\'s other keys.' }),
   nature: Type.Optional(OneOf(NATURES)),
   amountCents: Type.Integer(),
@@ -20,7 +20,7 @@ export const BatchLine = Type.Object({
 
 export const BatchDraft = Type.Object({
   buildingId: Id,
-  label: Text(1000),
+  label: Field,
   dueDate: CalendarDate,
   lines: Type.Array(BatchLine, { maxItems: MAX_BATCH_LINES }),
 });

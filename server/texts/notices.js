@@ -1,6 +1,6 @@
 export const fr = {
   title: 'Avis d’appel de fonds',
-  title_adjustment: 'Avis de régularisation des charges',
+  title_adjustment: 'Avis de régularisation',
   title_fee: 'Avis de frais',
   titleOfAll: 'Avis d’appel de fonds – {{label}}',
   titleOfPile: 'Avis à poster',
@@ -38,7 +38,7 @@ export const fr = {
 
 export const en = {
   title: 'Notice of call for funds',
-  title_adjustment: 'Notice of adjustment of charges',
+  title_adjustment: 'Notice of adjustment',
   title_fee: 'Notice of fees',
   titleOfAll: 'Notices of call for funds – {{label}}',
   titleOfPile: 'Notices to post',

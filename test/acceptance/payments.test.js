@@ -169,7 +169,8 @@ check('staff see a refund made in Stripe, export the period, and withdraw a batc
   await app.type('Motif', 'Montant erroné');
   await app.tap('Annuler les appels');
   await app.see('1 appel annulé');
-  expect(await statuses()).toEqual(['cancelled', 'paid']);
+  // The refund has reopened the first call.
+  expect(await statuses()).toEqual(['cancelled', 'open']);
 });
 
 check('a call’s notice opens from its sheet, over which iOS can show no preview', async ({ server, openApp }) => {

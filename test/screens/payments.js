@@ -6,7 +6,7 @@ const receipt = `receipts/${sampleMoneyId('payment', ownerFlat, 1)}`;
 const account = `staff/owners/${ownerFlat.ownerAccountId}`;
 const findPayer = (app) => app.type(/Nom, code ou référence|Name, code or reference/, 'VIR SEPA SUCCESSION PICARD');
 async function callGroup(api) {
-  const { items } = await api.ok.get('/notifications');
+  const { items } = await api.get('/notifications');
   return `call-groups/${items.find(({ targetType }) => targetType === 'callGroup').targetId}`;
 }
 const tap = (name, options) => (app) => app.tap(name, options);
