@@ -10,6 +10,7 @@ export const SALE_OBSTACLES = /** @type {const} */ ([
   'moved',
   'paid',
   'paying',
+  'adjusted',
   'incidents',
   'requests',
   'tenants',

@@ -65,6 +65,8 @@ export default {
           moved: 'Un lot a été déplacé vers un autre copropriétaire. Rendez-le d’abord à l’acquéreur.',
           paid: 'L’acquéreur a payé, ou reçu un avoir. Si c’est une erreur de saisie, annulez d’abord ce règlement.',
           paying: 'Un paiement par carte est en cours.',
+          adjusted:
+            'Une régularisation a mis ces lots au compte de l’acquéreur. Annulez-la d’abord, puis saisissez-la de nouveau.',
           incidents: 'Un incident a été signalé depuis la vente.',
           requests: 'L’acquéreur a demandé un document.',
           tenants: 'Un locataire a été ajouté, modifié ou supprimé depuis la vente.',
@@ -203,6 +205,7 @@ export default {
           moved: 'A lot has been moved to another co-owner. Move it back to the buyer first.',
           paid: 'The buyer has paid, or had a credit note. If it was entered by mistake, reverse that payment first.',
           paying: 'A card payment is under way.',
+          adjusted: 'An adjustment has counted these lots as the buyer’s. Cancel it first, then enter it again.',
           incidents: 'An incident has been reported since the sale.',
           requests: 'The buyer has asked for a document.',
           tenants: 'A tenant has been added, edited or deleted since the sale.',

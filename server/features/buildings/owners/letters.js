@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { addressLinesOf } from '#domain/postalAddress.js';
+import { lackedSoldLot } from './members.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
 /** @import { PostalAddress } from '#domain/schemas/owners.js' */
@@ -22,6 +23,7 @@ export const letterEmailsOf = ({ mail }, accountId) =>
         join invitation_holdings on invitation_holdings.holding_id = held.id
         cross join lateral (select email, status from invitations where id = invitation_id limit 1) as invited
         where held.owner_account_id = account.id and held.ended_on is null and invited.status = 'pending'
+          and not ${lackedSoldLot(sql`account.id`, sql`array[invited.email]`)}
         group by 1 having count(distinct held.id) = (
           select count(*) from holdings as every_lot
           where every_lot.owner_account_id = account.id and every_lot.ended_on is null)

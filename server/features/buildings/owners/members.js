@@ -33,12 +33,31 @@ export const lockOwnerAccounts = (trx, ids) =>
   trx.selectFrom('ownerAccounts').selectAll().where('id', '=', anyOf(ids)).orderBy('id').forNoKeyUpdate().execute();
 
 /**
+ * Whether a person was invited to only a part of an account, and a sale has since taken the rest.
+ * @param {RawBuilder<unknown>} accountId
+ * @param {RawBuilder<unknown>} emails An array: the addresses at which they were invited.
+ * @returns {RawBuilder<SqlBool>}
+ */
+export const lackedSoldLot = (accountId, emails) => sql`exists (
+  select from sales join sale_holdings on sale_id = sales.id
+  where seller_id = ${accountId} and cancelled_at is null
+    and recorded_at > (
+      select max(theirs.created_at) from holdings as kept
+      join invitation_holdings as given on given.holding_id = kept.id join invitations as theirs on theirs.id = given.invitation_id
+      where kept.owner_account_id = seller_id and kept.ended_on is null
+        and theirs.status <> 'revoked' and theirs.email = any(${emails}))
+    and not exists (
+      select from invitations_set_aside as aside join invitations as theirs on theirs.id = aside.invitation_id
+      where aside.holding_id = sold_id and theirs.email = any(${emails})))`;
+
+/**
  * Makes members of those among these users who now have every lot of one of these accounts.
  * @param {Db} trx
  * @param {{ ownerAccountId: string, userId: string }[]} candidates
  */
 export async function admitMembers(trx, candidates) {
   const accountIds = candidates.map(({ ownerAccountId }) => ownerAccountId);
+  const theirEmails = sql`array(select email from invitations where accepted_by = candidate_id)`;
   // Two lots given at the same instant would each miss the other.
   await lockOwnerAccounts(trx, accountIds);
   await sql`
@@ -49,6 +68,7 @@ export async function admitMembers(trx, candidates) {
     where (
       select bool_and(exists (select from holding_owners where holding_id = holdings.id and user_id = candidate_id))
       from holdings where owner_account_id = account_id and ended_on is null)
+      and not ${lackedSoldLot(sql`account_id`, theirEmails)}
     on conflict do nothing`.execute(trx);
 }
 

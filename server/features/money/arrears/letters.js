@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { MAX_OWNERS_CHASED, pastDateRules } from '#domain/chasing.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
+import { isNotArchived } from '#server/features/buildings/index.js';
 import { ApiError, assertValid, invalidFields, notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 import { textsIn } from '#server/texts/index.js';
@@ -20,8 +21,14 @@ import { printLetters } from './letterPdf.js';
  */
 function isOutdated(portal) {
   const late = selectLateCalls(portal).where(sql`calls.owner_account_id`, '=', sql`chase_letters.owner_account_id`);
-  return sql`(chase_letters.status = 'toPost' and not exists (
-    select from ${debtsFrom(late)} where total_cents >= chase_letters.amount_cents and ${OBSTACLE} is null))`;
+  // Another debt, fallen due or merged in since, may have taken the place of what was paid.
+  const paidSince = sql`(
+    select coalesce(-sum(entry.amount_cents), 0) from account_entries as entry
+    where entry.owner_account_id = chase_letters.owner_account_id and entry.kind in ('receipt', 'reversal')
+      and entry.created_at > chase_letters.created_at)`;
+  return sql`(chase_letters.status = 'toPost' and not (
+    ${isNotArchived('chaseLetters.buildingId')} and ${paidSince} <= 0 and exists (
+      select from ${debtsFrom(late)} where total_cents >= chase_letters.amount_cents and ${OBSTACLE} is null)))`;
 }
 
 /**

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
-import { callReference } from '#domain/calls.js';
+import { callReference, totalOf } from '#domain/calls.js';
+import { PARIS } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { accountVisibleTo, addresseeOf } from '#server/features/buildings/index.js';
 import { findLetterhead } from '#server/print/letterhead.js';
@@ -37,6 +38,20 @@ const REPLACED_AT = sql`(
   select replaced.created_at from call_batches join call_batches as replaced on replaced.id = call_batches.replaces_id
   where call_batches.id = notices.batch_id)`;
 
+/** Its calls that are still its owner's to pay or have been paid, or all of them if none is. */
+const STANDING_CALL_IDS = sql`coalesce(
+  (select array_agg(id) from calls
+    where id = any(notices.call_ids) and status <> 'cancelled' and owner_account_id = notices.owner_account_id),
+  notices.call_ids)`;
+
+/** Its previous balance, after those of the calls in it that have since changed owner. @type {RawBuilder<number>} */
+const PREVIOUS_CENTS = sql`(previous_cents + (
+  select coalesce(sum(passed.amount_cents), 0) from account_entries as passed join calls on calls.id = passed.call_id
+  where passed.owner_account_id = notices.owner_account_id and passed.kind = 'handOver'
+    and passed.created_at > notices.created_at and calls.created_at <= notices.created_at
+    and calls.id <> all(notices.call_ids)
+    and calls.due_date <= greatest(notices.due_date, (notices.created_at at time zone ${sql.lit(PARIS)})::date)))::bigint`;
+
 /** @param {Expression<unknown>} ids @returns {RawBuilder<Called[]>} */
 const linesOfCalls = (ids) => sql`(
   select coalesce(json_agg(json_build_object(
@@ -55,7 +70,7 @@ const firmOf = async ({ db, settings }) => ({ settings, letterheadVersion: (awai
  * It works in short steps and rests as long after each, since the embedded database serves one query at a time.
  * @param {Portal} portal
  * @param {{ ids: string[], forPost?: boolean }} which A notice on the pile is sent when it is printed for the post. It
- *   then takes that day's address, letterhead and bank details, and keeps its figures.
+ *   then takes that day's address, letterhead and bank details, and keeps its figures, less the calls that have gone.
  */
 export async function makeNotices(portal, { ids, forPost = false }) {
   for (const some of chunk(ids, NOTICES_PER_STEP)) {
@@ -73,22 +88,24 @@ async function makeSome(portal, ids, forPost) {
     .selectFrom('notices')
     .innerJoin('ownerAccounts', 'ownerAccounts.id', 'notices.ownerAccountId')
     .innerJoin('buildings', 'buildings.id', 'ownerAccounts.buildingId')
-    .select(['notices.id', 'kind', 'label', 'dueDate', 'notices.createdAt', 'amountCents', 'previousCents'])
-    .select(REPLACED_AT.as('replacedAt'))
+    .select(['notices.id', 'kind', 'label', 'dueDate', 'notices.createdAt', 'amountCents'])
+    .select([PREVIOUS_CENTS.as('previousCents'), REPLACED_AT.as('replacedAt')])
     .select(['processingCents', 'reference', ...PARTIES])
-    .select([LOCALE.as('locale'), linesOfCalls(sql`notices.call_ids`).as('calls')])
+    .select([LOCALE.as('locale'), linesOfCalls(STANDING_CALL_IDS).as('calls')])
     .where('notices.id', '=', anyOf(ids))
     .where(isToMake)
     .execute();
   if (notices.length === 0) return;
   const firm = await firmOf(portal);
-  const made = notices.map((notice) => ({
-    id: notice.id,
-    content: wordAccountNotice({ ...notice, to: addresseeOf(notice) }, firm),
-  }));
+  const made = notices.map((notice) => {
+    // One that gives credit has no call.
+    const amountCents = notice.calls.length > 0 ? totalOf(notice.calls) : notice.amountCents;
+    const content = wordAccountNotice({ ...notice, amountCents, to: addresseeOf(notice) }, firm);
+    return { id: notice.id, amountCents, content };
+  });
   await sql`
-    update notices set content = made.content
-    from jsonb_to_recordset(${JSON.stringify(made)}::jsonb) as made (id uuid, content jsonb)
+    update notices set content = made.content, amount_cents = "amountCents"
+    from jsonb_to_recordset(${JSON.stringify(made)}::jsonb) as made (id uuid, "amountCents" bigint, content jsonb)
     where notices.id = made.id and notices.id = any(${lockedIds(ids)}) and ${isToMake}`.execute(portal.db);
 }
 

@@ -4,6 +4,7 @@ import { isUnpaid } from '#domain/calls.js';
 import { formatDay } from '#domain/dateFormats.js';
 import { parisDateOf } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
+import { NATURE_NAMES } from '#domain/names/payments.js';
 import { formatPhone } from '#domain/phone.js';
 import { formatSharesIn, GENERAL_KEY } from '#domain/shares.js';
 import { textsIn } from '#server/texts/index.js';
@@ -41,12 +42,19 @@ import { textsIn } from '#server/texts/index.js';
 /** @type {(locale: Locale) => (key: string, values?: Record<string, unknown>, context?: string) => string} */
 const wordsIn = (locale) => (key, replace, context) => textsIn(locale)(`notices.${key}`, { replace, context });
 
+/** Names a line that has no label, unless it is for ordinary charges. @param {BreakdownLine} line @param {Locale} locale */
+const natureOf = ({ nature = 'other' }, locale) =>
+  nature === 'budget' || nature === 'other' ? '' : NATURE_NAMES[locale][nature];
+
 /** @param {Called} call @param {Locale} locale */
 function rowsOf({ lotNumber, label, amountCents, breakdown }, locale) {
   if (!breakdown?.length) return [[lotNumber ?? '', label, '', '', formatMoney(amountCents, locale)]];
   return breakdown.map((line) => [
     lotNumber ?? '',
-    uniq([line.label, line.key === GENERAL_KEY ? wordsIn(locale)('generalKey') : upperFirst(line.key)])
+    uniq([
+      line.label || natureOf(line, locale),
+      line.key === GENERAL_KEY ? wordsIn(locale)('generalKey') : upperFirst(line.key),
+    ])
       .filter(Boolean)
       .join(' · '),
     formatMoney(line.totalCents, locale),

@@ -25,6 +25,10 @@ export async function findObstacles(db, sale, boughtIds) {
           and (holding_id = ${bought} or (${sale.isNewBuyer} and owner_account_id = ${sale.buyerId}))
       ) as paid,
       exists (select from calls where holding_id = ${bought} and status = 'processing') as paying,
+      exists (
+        select from call_batches where building_id = ${sale.buildingId} and cancelled_at is null
+          and approved_on >= ${sale.saleDate} and created_at > ${sale.recordedAt}
+      ) as adjusted,
       ${isFiled('incidents')} as incidents,
       ${isFiled('document_requests')} as requests,
       ${isFiled('documents')} as documents`;
