@@ -34,7 +34,7 @@ export {
   startsWith,
 } from './matching.js';
 export { insertOwnerAccounts } from './owners/accountStore.js';
-export { addresseeOf, letterEmailsOf } from './owners/letters.js';
+export { addresseeOf, letterEmailsOf, stopLettersTo } from './owners/letters.js';
 export { accountsOfMember, accountVisibleTo, admitMembers, giveLotsToMembers, removeMember } from './owners/members.js';
 export {
   isOfAccount,

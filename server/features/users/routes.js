@@ -48,8 +48,8 @@ export function userRoutes(app, portal) {
         response: { 204: NoContent },
       },
     },
-    async ({ params }, reply) => {
-      await unlinkOwner(portal, params.id, params.userId);
+    async ({ user, params }, reply) => {
+      await unlinkOwner(portal, user.id, params.id, params.userId);
       return reply.status(204).send(null);
     },
   );
@@ -64,8 +64,8 @@ export function userRoutes(app, portal) {
         response: { 204: NoContent },
       },
     },
-    async ({ params }, reply) => {
-      await unlinkFromAccount(portal, params.id, params.userId);
+    async ({ user, params }, reply) => {
+      await unlinkFromAccount(portal, user.id, params.id, params.userId);
       return reply.status(204).send(null);
     },
   );

@@ -32,6 +32,23 @@ export const letterEmailsOf = ({ mail }, accountId) =>
     : sql`'{}'::text[]`;
 
 /**
+ * Takes an address that staff have shut out off these accounts' records, or their letters would still go to it.
+ * @param {import('#server/db/database.js').Db} trx
+ * @param {{ accountIds: Expression<unknown>, emails: Expression<unknown>, staffId: string, now: Date }} revocation The
+ *   first two are arrays.
+ */
+export const stopLettersTo = (trx, { accountIds, emails, staffId, now }) =>
+  sql`
+    with stopped as (
+      update owner_accounts set email = null from owner_accounts as former
+      where former.id = owner_accounts.id and owner_accounts.id = any(${accountIds})
+        and lower(owner_accounts.email) = any(${emails})
+      returning former.id, former.email)
+    insert into owner_changes (owner_account_id, changed_at, changed_by, is_by_staff, before, after)
+    select id, ${now}::timestamptz, ${staffId}::uuid, true, jsonb_build_object('email', email), '{"email": null}'
+    from stopped`.execute(trx);
+
+/**
  * What the window of an envelope shows: a letter's `to`. With no postal address, the name alone.
  * @param {{ name: string, addressee: string | null, address: PostalAddress | null }} account
  */

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { normalizeEmail } from '#domain/email.js';
 import { invitationRules } from '#domain/invitations.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { selectHeldLots } from '#server/features/buildings/index.js';
+import { selectHeldLots, stopLettersTo } from '#server/features/buildings/index.js';
 import { createSecret } from '#server/features/users/secrets.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, notFound } from '#server/http/errors.js';
@@ -103,7 +103,18 @@ export async function resendInvitation(portal, staff, id) {
  * @param {string} id
  */
 export async function revokeInvitation(portal, staff, id) {
-  await revokePending(portal.db).where('id', '=', id).execute();
+  await portal.db.transaction().execute(async (trx) => {
+    const revoked = await revokePending(trx).where('id', '=', id).returning('email').executeTakeFirst();
+    if (!revoked) return;
+    const accountIds = sql`array(
+      select owner_account_id from invitation_holdings join holdings on id = holding_id where invitation_id = ${id})`;
+    await stopLettersTo(trx, {
+      accountIds,
+      emails: sql`array[${revoked.email}]`,
+      staffId: staff.id,
+      now: portal.now(),
+    });
+  });
   const invitation = await getInvitation(portal, staff, id);
   if (invitation.status !== 'revoked') throw notPending();
   // "Revoked" would be read as "can no longer get in".
