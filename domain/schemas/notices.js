@@ -21,6 +21,7 @@ export const Notice = Type.Object({
   createdAt: Instant,
   status: NoticeStatus,
   isCancelled: Type.Boolean({ description: 'All its calls have been cancelled since.' }),
+  isCancellation: Type.Boolean({ description: 'It takes back all or part of an earlier notice.' }),
   postedAt: Nullable(Instant),
   hasAddress: Type.Boolean(),
   mails: Type.Array(Type.Object({ email: Nullable(Type.String()), status: MailStatus }), {

@@ -69,6 +69,8 @@ export const fr = {
     'Le lot {{number}} est au nom de « {{current}} », et le fichier indique « {{value}} ». Le propriétaire ne change pas et personne n’est invité : s’il y a eu vente, enregistrez-la depuis le lot.',
   unnamedOwner:
     'Le lot {{number}} a déjà un propriétaire, et le fichier donne une autre adresse sans nom. Elle ne sera pas invitée : faites-le depuis le lot.',
+  erasedAddress:
+    'L’adresse {{value}} ne sera pas invitée (lots : {{numbers}}) : cette personne a fait supprimer son compte. Si elle le souhaite, vous pouvez l’inviter vous-même depuis le lot.',
   absentLots: 'Ces lots de l’immeuble ne figurent pas dans le fichier et sont conservés ({{total}}) : {{value}}',
   perhapsAnotherBuilding:
     'Le fichier donne un autre propriétaire à {{total}} lots de cet immeuble. Vérifiez que c’est le bon fichier, et le bon immeuble.',
@@ -185,6 +187,8 @@ export const en = {
     'Lot {{number}} is in the name of “{{current}}”, and the file says “{{value}}”. The owner stays and nobody is invited: if it was sold, record the sale from the lot.',
   unnamedOwner:
     'Lot {{number}} already has an owner, and the file gives another address with no name. It will not be invited: do that from the lot.',
+  erasedAddress:
+    '{{value}} will not be invited (lots: {{numbers}}): this person had their account deleted. If they wish, you can invite them yourself from the lot.',
   absentLots: 'These lots of the building are not in the file and are kept ({{total}}): {{value}}',
   perhapsAnotherBuilding:
     'The file gives {{total}} of this building’s lots another owner. Check that it is the right file, and the right building.',

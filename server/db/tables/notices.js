@@ -28,10 +28,11 @@
  * @property {Generated<string>} id
  * @property {string} ownerAccountId
  * @property {string | null} batchId
- * @property {Call['kind']} kind
+ * @property {Call['kind'] | 'cancellation'} kind
  * @property {string} label
  * @property {string} dueDate
  * @property {string[]} callIds
+ * @property {Generated<string[]>} cancelsIds The notices of which a cancellation takes back all or part.
  * @property {number} amountCents
  * @property {number} previousCents
  * @property {number} processingCents

@@ -32,6 +32,7 @@ export {
 } from './ledger/differences.js';
 export { mergeMoney } from './ledger/merge.js';
 export { selectAccountsWithFigures, selectOwnStandings } from './ledger/standing.js';
+export { openBuyerNotices, openCancellations } from './notices/open.js';
 export { getPile } from './notices/pile.js';
 export { countOpenFlags } from './payments/summary.js';
 export * as paymentData from './personalData.js';

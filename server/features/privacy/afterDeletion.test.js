@@ -25,11 +25,15 @@ test('the next import does not invite the person again, though staff still can',
   await t.drain();
   await deleteAccount(await t.as(email));
 
+  const [warning, ...others] = (await send('import/preview')).warnings;
+  assert.deepEqual([warning?.code, warning?.value, others], ['erasedAddress', email, []]);
+  assert.match(warning.message, /odile@example\.com.*lots : 1.*l’inviter vous-même/);
   assert.deepEqual([(await send('import/preview')).invitations, (await send('import')).invitations], [0, 0]);
   await t.drain();
   assert.equal(t.standIns.mail.messagesTo(email).length, 1);
 
   await t.createOwner({ email });
+  assert.deepEqual((await send('import/preview')).warnings, []);
   assert.equal((await send('import')).invitations, 1);
 });
 

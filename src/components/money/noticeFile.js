@@ -9,4 +9,11 @@ export const noticeFileName = ({ buildingName, label }) =>
   `${i18next.t('notices.file')} – ${truncate(`${buildingName} – ${label}`, { length: MAX_SUBJECT_LENGTH })}.pdf`;
 
 /** @param {import('#domain/schemas/notices').Notice} notice */
-export const fileOfNotice = (notice) => ({ path: `/notices/${notice.id}/file`, fileName: noticeFileName(notice) });
+export const labelOfNotice = ({ label, isCancellation }) =>
+  isCancellation ? i18next.t('notices.cancellationOf', { label }) : label;
+
+/** @param {import('#domain/schemas/notices').Notice} notice */
+export const fileOfNotice = (notice) => ({
+  path: `/notices/${notice.id}/file`,
+  fileName: noticeFileName({ ...notice, label: labelOfNotice(notice) }),
+});

@@ -6,7 +6,7 @@ import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { useOpenFile } from '#src/components/files/useOpenFile';
 import { PagedList } from '#src/components/lists/PagedList';
-import { fileOfNotice } from '#src/components/money/noticeFile';
+import { fileOfNotice, labelOfNotice } from '#src/components/money/noticeFile';
 import { Screen } from '#src/components/page/Screen';
 import { useGetNoticesInfiniteQuery } from '#src/redux/money/notices';
 import { useIsOnline } from '#src/redux/offline/connection';
@@ -21,7 +21,7 @@ function NoticeRow({ notice }) {
   const { openFile } = useOpenFile();
   return (
     <Row
-      title={notice.label}
+      title={labelOfNotice(notice)}
       detail={`${notice.buildingName}\n${t('notices.mine.of', { date: formatDate(notice.createdAt) })}`}
       value={formatMoney(notice.amountCents)}
       badge={notice.isCancelled && <StatusBadge label={t('notices.statuses.withdrawn')} />}

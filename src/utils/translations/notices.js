@@ -2,6 +2,7 @@ export default {
   fr: {
     notices: {
       file: 'Avis',
+      cancellationOf: 'Annulation : {{label}}',
       owner: 'Copropriétaire',
       unknownOwner: 'Copropriétaire inconnu',
       amount: 'Montant',
@@ -83,6 +84,7 @@ export default {
   en: {
     notices: {
       file: 'Notice',
+      cancellationOf: 'Cancellation: {{label}}',
       owner: 'Co-owner',
       unknownOwner: 'Unknown co-owner',
       amount: 'Amount',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -19,17 +20,18 @@ import { writeLots } from './write.js';
 /** @import { Reading } from '#server/features/imports/reader/reading.js' */
 /** @import { PlannedOwner } from './planOwners.js' */
 
-const ABSENT_LOTS_NAMED = 10;
+const LOTS_NAMED = 10;
 
 /** @param {string[]} numbers */
-function absentLotsWarning(numbers) {
-  const value = numbers.slice(0, ABSENT_LOTS_NAMED).join(', ') + (numbers.length > ABSENT_LOTS_NAMED ? '…' : '');
-  return finding('absentLots', { value, params: { total: numbers.length } });
-}
+const listLots = (numbers) => numbers.slice(0, LOTS_NAMED).join(', ') + (numbers.length > LOTS_NAMED ? '…' : '');
+
+/** @param {string[]} numbers */
+const absentLotsWarning = (numbers) =>
+  finding('absentLots', { value: listLots(numbers), params: { total: numbers.length } });
 
 /**
  * Staff hold no lots, and whoever had their account deleted is not written to again.
- * @template {{ email: string }} Invitation
+ * @template {{ email: string, lotNumbers: string[] }} Invitation
  * @param {Db} db
  * @param {Invitation[]} invitations
  */
@@ -39,10 +41,12 @@ async function invitable(db, invitations) {
     invitations.map(({ email }) => email),
   );
   const staff = new Set(users.flatMap(({ email, role }) => (role === 'staff' ? email : [])));
-  return invitationData.withoutErasedAddresses(
-    db,
-    invitations.filter(({ email }) => !staff.has(email)),
+  const ofOwners = invitations.filter(({ email }) => !staff.has(email));
+  const kept = await invitationData.withoutErasedAddresses(db, ofOwners);
+  const erasedWarnings = difference(ofOwners, kept).map(({ email, lotNumbers }) =>
+    finding('erasedAddress', { value: email, params: { numbers: listLots(lotNumbers) } }),
   );
+  return { invitations: kept, erasedWarnings };
 }
 
 /**
@@ -106,7 +110,7 @@ export async function planLotImport(db, upload, reading) {
   const { matches, warnings } = matchOwners(reading.owners, rows, building, offers);
   const owners = planOwners(matches, building);
   const access = planAccess(owners.owners, building, offers);
-  const invitations = await invitable(db, access.invitations);
+  const { invitations, erasedWarnings } = await invitable(db, access.invitations);
   const deletedIds = new Set(lots.deleted.map(({ id }) => id));
   const { balances, problems } = await planBalances(db, upload, reading, owners.owners, deletedIds);
 
@@ -150,6 +154,7 @@ export async function planLotImport(db, upload, reading) {
       ...(isWhole && lots.leftNumbers.length > 0 ? [absentLotsWarning(lots.leftNumbers)] : []),
       ...warnings,
       ...owners.warnings,
+      ...erasedWarnings,
     ],
     questions: [],
     totals: lots.totals,

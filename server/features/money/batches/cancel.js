@@ -68,16 +68,17 @@ export function cancelBatch(portal, staff, id, values) {
     const credits = trx.selectFrom('payments').select('id').where('batchId', '=', id);
     const reversal = { reversedBy: staff.id, reason, date: batch.approvedOn ?? undefined };
     const partIds = await reverseParts(trx, portal, idsOf(await credits.execute()), reversal);
-    await tellAdjusted(trx, portal, batch, { partIds, status: 'cancelled' });
 
     if (freesPaid) await freePaidCalls(trx, calls);
     const status = freesPaid && batch.paidCents > 0 ? 'credited' : undefined;
-    const cancelledIds = await cancelCalls(trx, portal, calls, {
+    const { withdrawn: cancelledIds, mailedTo } = await cancelCalls(trx, portal, calls, {
       withdrawnBy: staff.id,
       reason,
       date: reversal.date,
       status,
+      creditsOfBatchId: id,
     });
+    await tellAdjusted(trx, portal, batch, { partIds, status: 'cancelled', mailedTo });
     const paidCount = calls.length - cancelledIds.length;
     if (paidCount === 0) await markCancelled(trx, portal, id);
     return { withdrawnCount: cancelledIds.length, paidCount, freedCents: freesPaid ? batch.paidCents : 0 };

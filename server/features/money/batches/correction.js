@@ -185,7 +185,12 @@ export async function correctBatch(portal, staff, replacesId, { id = randomUUID(
       issuedBy: staff.id,
     });
     await carryOver(trx, portal, { parts, calls, oldCalls });
-    const mailedTo = await openNotices(trx, portal, { ...batch, batchId: id, callIds: idsOf(calls) });
+    const mailedTo = await openNotices(trx, portal, {
+      ...batch,
+      batchId: id,
+      callIds: idsOf(calls),
+      replacedCallIds: cancelledIds,
+    });
     await tellCorrected(trx, portal, batch, { cancelledIds, mailedTo });
   });
   return getBatch(portal.db, id);

@@ -5,6 +5,7 @@ import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
 import { freePartsOf } from '#server/features/money/ledger/parts.js';
 import { postWithdrawals } from '#server/features/money/ledger/post.js';
 import { settleAccounts } from '#server/features/money/ledger/settle.js';
+import { openCancellations } from '#server/features/money/notices/open.js';
 import { notify, reviseDues } from '#server/features/notifications/index.js';
 import { assertValid } from '#server/http/errors.js';
 import { coveredByCredit } from './covered.js';
@@ -44,20 +45,25 @@ export async function strikeCalls(trx, portal, calls, { withdrawnBy, reason, dat
  * @param {Db} trx
  * @param {Portal} portal
  * @param {LockedCall[]} calls Of one label.
- * @param {Withdrawal & { status?: 'credited' }} withdrawal `credited` tells them that what they had paid is credit.
+ * @param {Withdrawal & { status?: 'credited', creditsOfBatchId?: string }} withdrawal `credited` tells them that what they
+ *   had paid is credit. The notices also tell of the credits of that batch, which the caller has taken back.
  */
-export async function cancelCalls(trx, portal, calls, { status, ...withdrawal }) {
-  if (calls.length === 0) return [];
+export async function cancelCalls(trx, portal, calls, { status, creditsOfBatchId, ...withdrawal }) {
+  if (calls.length === 0) {
+    return { withdrawn: [], mailedTo: await openCancellations(trx, portal, { callIds: [], creditsOfBatchId }) };
+  }
   const withdrawn = await strikeCalls(trx, portal, calls, withdrawal);
   // Credit may have been waiting behind one of them.
   await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
+  const mailedTo = await openCancellations(trx, portal, { callIds: withdrawn, creditsOfBatchId });
   await notify(trx, portal, {
     kind: 'callWithdrawn',
     to: { dues: selectDues(trx).where('id', '=', anyOf(withdrawn)) },
     targetType: 'call',
     params: { label: calls[0].label, ...(status && { status }) },
+    mailedTo,
   });
-  return withdrawn;
+  return { withdrawn, mailedTo };
 }
 
 /**

@@ -67,6 +67,7 @@ async function sendOne({ db, mail, now }, mailIds, attached) {
     .where('id', '=', anyOf(mailIds))
     .where('status', '=', 'waiting')
     .where('email', 'is not', null)
+    .where(sql`(select ${IS_CANCELLED} from notices where notices.id = notice_mails.notice_id)`, '=', false)
     .returning(['id', 'noticeId', 'email'])
     .execute();
   if (taken.length === 0) return;

@@ -38,10 +38,11 @@ const REPLACED_AT = sql`(
   select replaced.created_at from call_batches join call_batches as replaced on replaced.id = call_batches.replaces_id
   where call_batches.id = notices.batch_id)`;
 
-/** Its calls that are still its owner's to pay or have been paid, or all of them if none is. */
+/** Its calls that are still its owner's to pay or have been paid, or all of them if none is, as in a cancellation. */
 const STANDING_CALL_IDS = sql`coalesce(
   (select array_agg(id) from calls
-    where id = any(notices.call_ids) and status <> 'cancelled' and owner_account_id = notices.owner_account_id),
+    where id = any(notices.call_ids) and status <> 'cancelled' and owner_account_id = notices.owner_account_id
+      and notices.kind <> 'cancellation'),
   notices.call_ids)`;
 
 /** Its previous balance, after those of the calls in it that have since changed owner. @type {RawBuilder<number>} */
@@ -99,7 +100,8 @@ async function makeSome(portal, ids, forPost) {
   const firm = await firmOf(portal);
   const made = notices.map((notice) => {
     // One that gives credit has no call.
-    const amountCents = notice.calls.length > 0 ? totalOf(notice.calls) : notice.amountCents;
+    const amountCents =
+      notice.calls.length > 0 && notice.kind !== 'cancellation' ? totalOf(notice.calls) : notice.amountCents;
     const content = wordAccountNotice({ ...notice, amountCents, to: addresseeOf(notice) }, firm);
     return { id: notice.id, amountCents, content };
   });

@@ -332,7 +332,10 @@ test('a correction and an adjustment send one notice each, for credit too, and a
   };
   const post = () => t.db.transaction().execute((trx) => postDifferences(trx, t.portal, opening));
   assert.deepEqual(await mailsAfter(post), []);
-  assert.equal((await noticesOf(owner.lot)).length, 3);
+  assert.deepEqual(
+    (await noticesOf(owner.lot)).map(({ isCancellation }) => isCancellation),
+    [true, false, false, false],
+  );
 });
 
 test('a deleted account leaves its notices to the owner, without its address', async () => {

@@ -4,11 +4,13 @@ import groupBy from 'lodash/groupBy.js';
 import { parisDateOf } from '#domain/dates.js';
 import { letterEmailsOf } from '#server/features/buildings/index.js';
 import { selectStandings } from '#server/features/money/ledger/standing.js';
+import { draftCancellations } from './cancellations.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Call } from '#domain/schemas/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { Cancellation } from './cancellations.js' */
 
 /**
  * One thing that staff or a budget did to some owners' accounts.
@@ -27,36 +29,30 @@ export const NOTICES_AT_ONCE = 100;
 const ADDRESSES_PER_JOB = 50;
 
 /**
- * Records one notice for each account, with its figures as the act leaves them, and queues the rest. Call it once, in
- * the act's transaction, after credit has settled what it can. Calls that fall due after this one are not asked for.
+ * Records notices, with their figures as the act leaves them, and queues the rest. Call it once, in the act's
+ * transaction, after credit has settled what it can. Calls that fall due after a notice's date are not asked for.
  * @param {Db} trx
  * @param {Portal} portal
- * @param {Act} act
+ * @param {RawBuilder<unknown>} drafts A query with a row for each, in the columns of `draft` below. With a null
+ *   `set_emails` it goes where the account's letters go.
  * @returns {Promise<string[]>} The addresses that will get one by e-mail.
  */
-export async function openNotices(trx, portal, { label, dueDate, kind = 'call', batchId, callIds, credits = [] }) {
+async function openDrafts(trx, portal, drafts) {
   const now = portal.now();
   const standing = selectStandings({
     calls: sql`calls.owner_account_id = concerned.id`,
     accountIds: sql`array[concerned.id]`,
-    today: sql`greatest(${dueDate}::date, ${parisDateOf(now)}::date)`,
+    today: sql`greatest(concerned.due_date, ${parisDateOf(now)}::date)`,
   });
   /** @type {RawBuilder<{ noticeIds: string[], mails: { id: string, email: string }[] }>} */
   const insert = sql`
     with concerned as materialized (
-      select id, gen_random_uuid() as notice_id, sum(cents) as cents, array_remove(array_agg(call_id), null) as call_ids,
-        ${letterEmailsOf(portal, sql`moved.id`)} as emails
-      from (
-        select owner_account_id, amount_cents, id from calls where id = any(${callIds}::uuid[])
-        union all
-        select "ownerAccountId", -"amountCents", null
-        from jsonb_to_recordset(${JSON.stringify(credits)}::jsonb) as ("ownerAccountId" uuid, "amountCents" integer)
-      ) as moved (id, cents, call_id)
-      group by id
+      select *, gen_random_uuid() as notice_id, coalesce(set_emails, ${letterEmailsOf(portal, sql`draft.id`)}) as emails
+      from (${drafts}) as draft (id, batch_id, kind, label, due_date, call_ids, cents, cancels_ids, set_emails)
     ), opened as (
-      insert into notices (id, owner_account_id, batch_id, kind, label, due_date, call_ids, amount_cents, previous_cents,
-        processing_cents, status, created_at)
-      select notice_id, id, ${batchId ?? null}::uuid, ${kind}, ${label}, ${dueDate}::date, call_ids, cents,
+      insert into notices (id, owner_account_id, batch_id, kind, label, due_date, call_ids, cancels_ids, amount_cents,
+        previous_cents, processing_cents, status, created_at)
+      select notice_id, id, batch_id, kind, label, due_date, call_ids, cancels_ids, cents,
         coalesce(fallen_cents - credit_cents + processing_cents, 0) - cents, coalesce(processing_cents, 0),
         case cardinality(emails) when 0 then 'toPost' else 'sending' end, ${now}::timestamptz
       from concerned left join lateral ${standing} as standing on true
@@ -77,3 +73,48 @@ export async function openNotices(trx, portal, { label, dueDate, kind = 'call', 
   await portal.jobs.enqueueMany(trx, MAIL_JOB, toMail);
   return Object.keys(mailsByAddress);
 }
+
+/**
+ * One notice for each account. An account that a correction no longer calls gets a cancellation instead.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Act & { replacedCallIds?: string[] }} act
+ */
+export function openNotices(trx, portal, act) {
+  const { label, dueDate, kind = 'call', batchId, callIds, credits = [], replacedCallIds } = act;
+  const drafts = sql`
+    select id, ${batchId ?? null}::uuid, ${kind}::text, ${label}::text, ${dueDate}::date,
+      array_remove(array_agg(call_id), null), sum(cents), '{}'::uuid[], null::text[]
+    from (
+      select owner_account_id, amount_cents, id from calls where id = any(${callIds}::uuid[])
+      union all
+      select "ownerAccountId", -"amountCents", null
+      from jsonb_to_recordset(${JSON.stringify(credits)}::jsonb) as ("ownerAccountId" uuid, "amountCents" integer)
+    ) as moved (id, cents, call_id)
+    group by id`;
+  if (!replacedCallIds) return openDrafts(trx, portal, drafts);
+  const dropped = sql`
+    select * from (${draftCancellations(portal, { callIds: replacedCallIds })}) as dropped
+    where owner_account_id not in (select owner_account_id from calls where id = any(${callIds}::uuid[]))`;
+  return openDrafts(trx, portal, sql`${drafts} union all ${dropped}`);
+}
+
+/** @type {(trx: Db, portal: Portal, cancellation: Cancellation) => Promise<string[]>} */
+export const openCancellations = (trx, portal, cancellation) =>
+  openDrafts(trx, portal, draftCancellations(portal, cancellation));
+
+/**
+ * For calls that a sale has just passed on: one notice for each due date, so that none is asked for early.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {string[]} callIds
+ */
+export const openBuyerNotices = (trx, portal, callIds) =>
+  openDrafts(
+    trx,
+    portal,
+    sql`
+      select owner_account_id, null::uuid, 'call', string_agg(distinct label, ', '), due_date, array_agg(id),
+        sum(amount_cents), '{}'::uuid[], null::text[]
+      from calls where id = any(${callIds}::uuid[]) group by owner_account_id, due_date`,
+  );

@@ -104,6 +104,7 @@ export async function printCallNotice(portal, user, callId) {
   const kept = await selectVisibleNotices(portal.db, user)
     .select('notices.id')
     .where('ownerAccountId', '=', call.ownerAccountId)
+    .where('kind', '<>', 'cancellation')
     .where(sql`${call.id}::uuid`, '=', sql`any(call_ids)`)
     .orderBy('notices.createdAt', 'desc')
     .executeTakeFirst();

@@ -13,13 +13,28 @@ import { paginate } from '#server/http/paging.js';
  * another owner's.
  * @type {RawBuilder<boolean>}
  */
-export const IS_CANCELLED = sql`coalesce(
+const ASKS_NOTHING = sql`coalesce(
   (select bool_and(calls.status = 'cancelled'
       or (calls.owner_account_id <> notices.owner_account_id and notices.status in ('sending', 'toPost')))
     from calls where calls.id = any(notices.call_ids)),
   (select bool_and(credit.status = 'reversed') from payments as credit
     where credit.owner_account_id = notices.owner_account_id and credit.method = 'credit'
       and credit.reference = notices.label and credit.created_at <= notices.created_at), false)`;
+
+/** Of a notice that is no cancellation: it has left, is leaving, or will leave in the words that it has now. */
+export const REACHES_OWNER = sql`(notices.status in ('emailed', 'posted')
+  or exists (select from notice_mails where notice_id = notices.id and notice_mails.status in ('sending', 'sent'))
+  or ((notices.printed_at is not null or (notices.status = 'sending' and notices.content is not null))
+    and not ${ASKS_NOTHING}))`;
+
+/** @type {RawBuilder<boolean>} */
+const IS_CANCELLATION = sql`notices.kind = 'cancellation'`;
+
+/** A cancellation stands as long as what it cancels reaches the owner. @type {RawBuilder<boolean>} */
+export const IS_CANCELLED = sql`(case when ${IS_CANCELLATION} then not exists (
+    select from unnest(notices.cancels_ids) as earlier (id)
+    where exists (select from notices where notices.id = earlier.id and ${REACHES_OWNER}))
+  else ${ASKS_NOTHING} end)`;
 
 /** @type {RawBuilder<Notice['status']>} */
 const STATUS = sql`case when notices.status in ('emailed', 'posted') then notices.status
@@ -62,7 +77,7 @@ const selectNotices = (db, user) =>
     .innerJoin('buildings', 'buildings.id', 'ownerAccounts.buildingId')
     .select(['notices.id', 'ownerAccountId', 'ownerAccounts.name as ownerName', 'buildings.name as buildingName'])
     .select(['label', 'dueDate', 'amountCents', 'notices.createdAt', 'postedAt'])
-    .select([STATUS.as('status'), IS_CANCELLED.as('isCancelled')])
+    .select([STATUS.as('status'), IS_CANCELLED.as('isCancelled'), IS_CANCELLATION.as('isCancellation')])
     .select(/** @type {RawBuilder<boolean>} */ (sql`owner_accounts.address is not null`).as('hasAddress'))
     .select(/** @type {typeof MAILS} */ (user.role === 'staff' ? MAILS : sql`'[]'::json`).as('mails'));
 

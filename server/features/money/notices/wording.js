@@ -85,7 +85,7 @@ function word(facts, { settings, letterheadVersion }, { dueCents, ...outcome }) 
       .filter(Boolean)
       .join('\n'),
     title: t('title', {}, facts.kind),
-    subject: t('subject', { label, date: formatDay(facts.dueDate, locale) }),
+    subject: t('subject', { label, date: formatDay(facts.dueDate, locale) }, facts.kind),
     runningHead: t('subjectOfPages', { label, reference }),
     columns: ['lot', 'line', 'lineTotal', 'shares', 'part'].map((column) => t(column)),
     rows: [...calls, ...credited].flatMap((call) => rowsOf(call, locale)),
@@ -100,14 +100,14 @@ function word(facts, { settings, letterheadVersion }, { dueCents, ...outcome }) 
  * @param {Firm} firm
  */
 export function wordAccountNotice(facts, firm) {
-  const { locale, amountCents, previousCents, processingCents, replacedAt } = facts;
+  const { locale, kind, amountCents, previousCents, processingCents, replacedAt } = facts;
   const t = wordsIn(locale);
   const money = (/** @type {number} */ cents) => formatMoney(cents, locale);
   const balanceCents = amountCents + previousCents - processingCents;
   const dueCents = Math.max(balanceCents, 0);
   /** @type {NoticeContent['totals']} */
   const totals = [
-    [t('called'), money(amountCents)],
+    [t('called', {}, kind), money(amountCents)],
     [t('previous', {}, previousCents < 0 ? 'credit' : undefined), money(previousCents)],
   ];
   if (processingCents > 0) totals.push([t('processing'), money(-processingCents)]);
@@ -115,13 +115,18 @@ export function wordAccountNotice(facts, firm) {
     dueCents > 0 ? t('dueBy', { date: formatDay(facts.dueDate, locale) }) : t('nothingDue'),
     money(dueCents),
   ]);
+  const isCancellation = kind === 'cancellation';
   const remark = [
+    isCancellation && t('cancels'),
     replacedAt && t('replaces', { date: formatDay(parisDateOf(replacedAt), locale) }),
     balanceCents < 0 && t('creditLeft', { amount: money(-balanceCents) }),
   ]
     .filter(Boolean)
     .join(' ');
-  return word(facts, firm, { totals, remark, dueCents });
+  const calls = isCancellation
+    ? facts.calls.map((call) => ({ ...call, amountCents: -call.amountCents, breakdown: null }))
+    : facts.calls;
+  return word({ ...facts, calls }, firm, { totals, remark, dueCents });
 }
 
 /**

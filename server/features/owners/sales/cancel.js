@@ -2,7 +2,13 @@ import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { lockBuildings } from '#server/features/buildings/index.js';
-import { findCallsToReturn, lockCallsOf, returnCalls, withoutOpenAttempts } from '#server/features/money/index.js';
+import {
+  findCallsToReturn,
+  lockCallsOf,
+  openCancellations,
+  returnCalls,
+  withoutOpenAttempts,
+} from '#server/features/money/index.js';
 import { applyChanges, assertAsSummarized, summarize, tellOfChanges } from '#server/features/owners/sight/changes.js';
 import { findLots, findPeople, isHeldBy, lockLotsOf, newcomer } from '#server/features/owners/sight/people.js';
 import { returnTenants } from '#server/features/tenants/index.js';
@@ -117,12 +123,14 @@ const voidIfUnused = (trx, id) =>
  * @param {Sale} sale
  * @param {Awaited<ReturnType<typeof planCancellation>>} plan
  */
-async function writeCancellation(trx, portal, sale, { pairs, boughtIds, changes }) {
+async function writeCancellation(trx, portal, sale, { pairs, boughtIds, changes, summary }) {
   const soldIds = pairs.map(({ soldId }) => soldId);
   await trx.updateTable('holdings').set({ endedOn: BEFORE_ALL }).where('id', '=', anyOf(boughtIds)).execute();
   await trx.updateTable('holdings').set({ endedOn: null }).where('id', '=', anyOf(soldIds)).execute();
   await returnTenants(trx, pairs);
   await returnCalls(trx, portal, pairs);
+  const callIds = summary.returning.map((call) => call.id);
+  await openCancellations(trx, portal, { callIds, formerAccountId: sale.buyerId });
 
   await restoreInvitations(trx, soldIds);
   const rest = changes.map((change) => (change.person.userId ? change : { ...change, gained: [] }));

@@ -9,6 +9,7 @@ import { anyOf } from '#server/db/anyOf.js';
 import { insertOwnerAccounts, lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
 import {
   lockPassingCalls,
+  openBuyerNotices,
   passToHolders,
   previewCallHandOver,
   withoutOpenAttempts,
@@ -162,11 +163,9 @@ async function writeSale(trx, portal, { id, staffId, seller, saleDate }, plan) {
   await applyChanges(trx, portal, rest);
   const gains = rest.filter(({ gained }) => gained.length > 0);
   await tellOfChanges(trx, portal, gains, { buildingId: seller.buildingId });
-  await passToHolders(
-    trx,
-    portal,
-    summary.passing.map((call) => call.id),
-  );
+  const passingIds = summary.passing.map((call) => call.id);
+  await passToHolders(trx, portal, passingIds);
+  await openBuyerNotices(trx, portal, passingIds);
 }
 
 /**

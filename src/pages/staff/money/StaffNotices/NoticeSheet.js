@@ -5,7 +5,7 @@ import { Fact } from '#src/components/basics/Fact';
 import { Group } from '#src/components/basics/Group';
 import { Text } from '#src/components/basics/Text';
 import { DownloadButton } from '#src/components/files/DownloadButton';
-import { fileOfNotice } from '#src/components/money/noticeFile';
+import { fileOfNotice, labelOfNotice } from '#src/components/money/noticeFile';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { Sheet } from '#src/components/sheets/Sheet';
 import { useSetNoticePostedMutation } from '#src/redux/money/notices';
@@ -30,7 +30,7 @@ export function NoticeSheet({ notice, onClose }) {
   return (
     <Sheet isOpen title={notice.ownerName || t('notices.unknownOwner')} onClose={onClose}>
       <View>
-        <Fact label={notice.label} value={formatMoney(notice.amountCents)} />
+        <Fact label={labelOfNotice(notice)} value={formatMoney(notice.amountCents)} />
         <Fact label={t('notices.issuedOn')} value={formatDate(notice.createdAt)} />
         <Fact label={t('notices.status')} value={badgeOf(notice).label} />
       </View>

@@ -7,6 +7,7 @@ import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { itemsOf } from '#src/components/lists/PagedList';
 import { Table } from '#src/components/lists/Table';
 import { TwoLines } from '#src/components/lists/TwoLines';
+import { labelOfNotice } from '#src/components/money/noticeFile';
 import { NoticePile } from '#src/components/money/NoticePile';
 import { Screen } from '#src/components/page/Screen';
 import { useGetNoticesInfiniteQuery } from '#src/redux/money/notices';
@@ -17,7 +18,7 @@ import { NoticeSheet } from './NoticeSheet';
 /** @import { Notice } from '#domain/schemas/notices' */
 
 /** @param {Notice} notice */
-const subjectOf = ({ label, buildingName }) => `${label} · ${buildingName}`;
+const subjectOf = (notice) => `${labelOfNotice(notice)} · ${notice.buildingName}`;
 
 /**
  * The notices of a batch or of an owner. With neither, the firm's pile to post.
@@ -56,7 +57,7 @@ export default function StaffNoticesPage({ route }) {
           {
             title: t('notices.file'),
             flex: 2,
-            render: (notice) => <TwoLines text={notice.label} detail={notice.buildingName} />,
+            render: (notice) => <TwoLines text={labelOfNotice(notice)} detail={notice.buildingName} />,
           },
           { title: t('notices.delivery'), flex: 2.5, render: describeDelivery },
           { title: t('notices.amount'), align: 'right', render: (notice) => formatMoney(notice.amountCents) },
