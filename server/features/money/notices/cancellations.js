@@ -7,10 +7,18 @@ import { REACHES_OWNER } from './queries.js';
 /**
  * @typedef {object} Cancellation
  * @property {string[]} callIds Cancelled, or no longer their account's.
- * @property {string} [formerAccountId] The account that they were taken from, if they are now another's. It may have
- *   no lot left, so it is written to at the addresses of its earlier notices.
+ * @property {string} [formerAccountId] The account that they were taken from, if they are now another's.
  * @property {string} [creditsOfBatchId] An adjustment whose credits were taken back.
  */
+
+/**
+ * Its invitations go with its last lot, so only its earlier notices still know its addresses.
+ * @param {string} [accountId]
+ */
+const hasNothingLeft = (accountId) => sql`exists (
+  select from owner_accounts as former where id = ${accountId ?? null}::uuid and delivery <> 'post' and email is null
+    and not exists (select from holdings where owner_account_id = former.id and ended_on is null)
+    and not exists (select from calls where owner_account_id = former.id))`;
 
 /**
  * The drafts that cancel what accounts were told of. Each asks for what is due by the date of what it cancels.
@@ -22,7 +30,7 @@ export const draftCancellations = ({ now }, { callIds, formerAccountId, creditsO
     greatest(max(due_date), ${parisDateOf(now())}::date), array_remove(array_agg(call_id), null), -sum(cents),
     array_agg(distinct notice_id),
     case when bool_or(status in ('toPost', 'posted')) then '{}'
-      when ${formerAccountId !== undefined} then (
+      when ${hasNothingLeft(formerAccountId)} then (
         select coalesce(array_agg(distinct email), '{}') from notice_mails
         where notice_id = any(array_agg(cancelled.notice_id)) and email is not null) end
   from (

@@ -139,3 +139,16 @@ test('a buyer gets the calls that pass to them in one e-mail, and is told if the
   assert.match(cancelled[0].text, /^Avis d’annulation.*[-−]350,00 € .* rien à régler/);
   assert.deepEqual(await cancellationsOf(lot), []);
 });
+
+test('a buyer who keeps other lots is told of a cancelled sale at their address of the day', async () => {
+  const [sold, own] = await createLots('M. Vendeur', 'Mme Voisine');
+  const [former, current] = [newEmail(), newEmail()];
+  await setAccount(own, { email: former });
+  await issue(sold);
+  const draft = { lotIds: [sold.id], saleDate: dayFromNow(0), ownerAccountId: own.ownerAccountId };
+  const sale = await t.staff.ok.post(`/owner-accounts/${sold.ownerAccountId}/sales`, draft);
+  await t.drain();
+  await setAccount(own, { email: current });
+  assert.equal((await mailsAfter(current, () => t.staff.ok.post(`/sales/${sale.id}/cancellation`, {}))).length, 1);
+  assert.equal(mail.messagesTo(former).length, 1);
+});
