@@ -21,12 +21,18 @@ async function connectPhone(person, token = push.registerDevice()) {
   return token;
 }
 
+/** Someone with one lot of two gets no notice by e-mail, which would stand in for a call's notification. */
+async function createPartOwner(server, values) {
+  const lot = await server.createLot({ sameOwnerAs: await server.createLot() });
+  return server.createOwner({ lots: [lot], ...values });
+}
+
 const pushesTo = (token) => push.messages.filter((message) => message.token === token);
 const mailsTo = ({ user }) => mail.messagesTo(user.email).filter(({ text }) => text.includes('/notifications?open='));
 const tokensOf = async (person) => (await person.ok.get('/me')).pushTokens;
 
 test('each of a user’s phones gets the push, with its target, and no e-mail is sent', async () => {
-  const owner = await t.createOwner();
+  const owner = await createPartOwner(t);
   const tokens = [await connectPhone(owner), await connectPhone(await t.as(owner.user.email))];
   const call = await issue(owner.lot);
   assert.deepEqual(await t.drain(), []);
@@ -42,7 +48,7 @@ test('each of a user’s phones gets the push, with its target, and no e-mail is
 });
 
 test('someone with no push token gets an e-mail that links to the notice', async () => {
-  const owner = await t.createOwner({ locale: 'en' });
+  const owner = await createPartOwner(t, { locale: 'en' });
   await issue(owner.lot, { label: 'Roof\r\nBcc: x@example.com' });
   await t.drain();
 
@@ -71,7 +77,7 @@ test('a token belongs to one account, is replaced by the next one, and goes at s
 });
 
 test('a dead token is dropped, a refused one is kept, and both owners get e-mail instead', async () => {
-  const dead = await t.createOwner();
+  const dead = await createPartOwner(t);
   const refused = await t.createOwner({ lots: dead.lots });
   push.failDevice(await connectPhone(dead), 'UNREGISTERED');
   push.failDevice(await connectPhone(refused), 'THIRD_PARTY_AUTH_ERROR');
@@ -102,7 +108,7 @@ test('with FCM down an urgent incident is filed, and its push follows once', asy
 });
 
 test('a retry waits as FCM asks, and reaches only the phones that were missed', async () => {
-  const owner = await t.createOwner();
+  const owner = await createPartOwner(t);
   const tokens = [await connectPhone(owner), await connectPhone(await t.as(owner.user.email))];
   const byMail = await t.createOwner({ lots: owner.lots });
   push.faults.fail(429, { path: 'messages:send', times: 1, retryAfterSeconds: 3600 });
@@ -153,7 +159,7 @@ test('a mailbox that is busy is tried again, and one that does not exist is not'
 test('without FCM, a phone’s owner gets e-mail', async (context) => {
   const bare = await startTestPortal({ env: { FCM_SERVICE_ACCOUNT: undefined, FCM_API_URL: undefined } });
   context.after(() => bare.stop());
-  const owner = await bare.createOwner();
+  const owner = await createPartOwner(bare);
   await connectPhone(owner);
   await moneySteps(bare).issue(owner.lot);
   await bare.drain();

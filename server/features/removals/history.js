@@ -12,8 +12,11 @@ import { findReferrers } from '#server/db/referrers.js';
 const KIND_OF_TABLE = {
   calls: 'calls',
   call_batches: 'calls',
+  notices: 'calls',
+  chase_letters: 'calls',
   payments: 'payments',
   sales: 'sales',
+  sale_holdings: 'sales',
   tenants: 'tenants',
   documents: 'documents',
   document_requests: 'requests',

@@ -105,14 +105,14 @@ test("a sale passes on the leases that outlast it, without the seller's notes", 
   const past = await add(seller, { leaseEnd: '2027-02-28' });
   const sitting = await add(seller, { leaseEnd: '2027-03-01', note: 'Pays late' });
   const coming = await add(seller, { leaseStart: '2027-06-01' });
-  const sale = { fromHoldingId: seller.lot.holdingId, toHoldingId: buyer.lot.holdingId, saleDate: '2027-03-01' };
+  const sale = { soldId: seller.lot.holdingId, boughtId: buyer.lot.holdingId };
 
-  const preview = await previewTenantHandOver(t.db, sale.fromHoldingId, sale.saleDate);
+  const preview = await previewTenantHandOver(t.db, [sale.soldId], '2027-03-01');
   assert.deepEqual(
     preview.map(({ id }) => id),
     [sitting.id, coming.id],
   );
-  await handOverTenants(t.db, sale);
+  await handOverTenants(t.db, [sale], '2027-03-01');
   assert.deepEqual(await list(seller), [past]);
   assert.deepEqual(
     (await list(buyer)).map(({ id, note, createdBy }) => [id, note, createdBy]),
