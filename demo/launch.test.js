@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { reservePort } from '#scripts/scratch/ports.js';
 import { createClient } from '#test/support/client.js';
 import { createTestInstallation } from '#test/support/database.js';

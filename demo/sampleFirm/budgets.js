@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq.js';
-import { DEFAULT_LEAD_DAYS, dueDatesFrom } from '#domain/budgets.js';
+import { DEFAULT_LEAD_DAYS, dueDatesFrom } from '#domain/accounting/budgets.js';
 import { inParis } from '#domain/dates.js';
 import { QUARTERLY_BUDGETS } from './calls.js';
 import { BUILDINGS, sampleId } from './property.js';

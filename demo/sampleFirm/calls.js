@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { addDays, DATE_FORMAT, inParis, parisDateOf, parisInstant } from '#domain/dates.js';
 import { splitByShares } from '#domain/shares.js';
 import { natureOf } from '#server/features/money/batches/split.js';

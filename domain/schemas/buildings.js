@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { LOT_LIMITS } from '#domain/buildings.js';
+import { LOT_LIMITS } from '#domain/property/buildings.js';
 import { CalendarDate, ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
 import { Building, CardPayee, LotType } from './lots.js';
 import { Person } from './users.js';

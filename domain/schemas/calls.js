@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CALL_KINDS, CALL_STATUSES, NATURES } from '#domain/calls.js';
+import { CALL_KINDS, CALL_STATUSES, NATURES } from '#domain/accounting/calls.js';
 import { LatePayer, ReachedStep } from './chasing.js';
 import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageOf, PageQuery } from './common.js';
 import { Building, moneyLabelFields, LotType } from './lots.js';

@@ -1,5 +1,11 @@
 import { Type } from 'typebox';
-import { CHASE_OBSTACLES, CHASE_STATUSES, CHASE_STEPS, HOLD_REASONS, MAX_OWNERS_CHASED } from '#domain/chasing.js';
+import {
+  CHASE_OBSTACLES,
+  CHASE_STATUSES,
+  CHASE_STEPS,
+  HOLD_REASONS,
+  MAX_OWNERS_CHASED,
+} from '#domain/accounting/chasing.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery } from './common.js';
 
 /** @import { Static } from 'typebox' */

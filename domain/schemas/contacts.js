@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CONTACT_CATEGORIES } from '#domain/contacts.js';
+import { CONTACT_CATEGORIES } from '#domain/property/contacts.js';
 import { ChangesTo, Field, Id, Nullable, OneOf, PageQuery } from './common.js';
 
 /** @import { Static } from 'typebox' */

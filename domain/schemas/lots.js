@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CARD_PAYEES, LOT_TYPES } from '#domain/lots.js';
+import { CARD_PAYEES, LOT_TYPES } from '#domain/property/lots.js';
 import { Id, Nullable, OneOf } from './common.js';
 
 /** @import { Static } from 'typebox' */

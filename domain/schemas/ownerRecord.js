@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
-import { OWNER_LIMITS } from '#domain/ownerRules.js';
-import { DELIVERIES } from '#domain/owners.js';
+import { OWNER_LIMITS } from '#domain/property/ownerRules.js';
+import { DELIVERIES } from '#domain/property/owners.js';
 import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf } from './common.js';
 import { LotType } from './lots.js';
 import { OwnerAccount, OwnerPerson, PostalAddress } from './owners.js';

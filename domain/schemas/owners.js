@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CAPACITIES } from '#domain/owners.js';
+import { CAPACITIES } from '#domain/property/owners.js';
 import { SearchText } from './buildings.js';
 import { Standing } from './calls.js';
 import { Id, Nullable, OneOf, PageQuery } from './common.js';

@@ -6,7 +6,7 @@ import {
   PAYMENT_METHODS,
   PAYMENT_STATUSES,
   RECORDED_METHODS,
-} from '#domain/payments.js';
+} from '#domain/accounting/payments.js';
 import { Call, Decline, Reason, StaffAction } from './calls.js';
 import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery } from './common.js';
 import { moneyLabelFields } from './lots.js';

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { MAX_LOTS_PER_SALE, SALE_OBSTACLES } from '#domain/sales.js';
+import { MAX_LOTS_PER_SALE, SALE_OBSTACLES } from '#domain/property/sales.js';
 import { StaffLot } from './buildings.js';
 import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
 import { CallLine, Summary } from './sight.js';

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { NATURES } from '#domain/calls.js';
+import { NATURES } from '#domain/accounting/calls.js';
 import { CalendarDate, Id, OneOf } from './common.js';
 
 /** @import { Static } from 'typebox' */

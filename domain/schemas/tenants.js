@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { TENANT_STATUSES } from '#domain/tenants.js';
+import { TENANT_STATUSES } from '#domain/property/tenants.js';
 import { CalendarDate, ChangesTo, Field, Id, Nullable, OneOf } from './common.js';
 
 /** @import { Static } from 'typebox' */

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import kebabCase from 'lodash/kebabCase.js';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { readLots } from '#server/features/imports/reader/index.js';
 import { describeFindings } from '#server/tables/describe.js';
 

@@ -1,5 +1,5 @@
 import Stripe from 'stripe';
-import { declineOf } from '#domain/payments.js';
+import { declineOf } from '#domain/accounting/payments.js';
 
 // An owner waits on these requests, so two short tries beat the client's three of 80 seconds.
 const TIMEOUT_MS = 5000;

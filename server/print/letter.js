@@ -1,13 +1,13 @@
 import { friendlyFormatIBAN } from 'ibantools';
 import memoize from 'lodash/memoize.js';
-import { drawTransferQr } from '#domain/transferQr.js';
+import { drawTransferQr } from '#domain/accounting/transferQr.js';
 import { textsIn } from '#server/texts/index.js';
 import { addFirstPage } from './firstPage.js';
 import { loadLetterhead } from './letterhead.js';
 import { COLORS, MARGIN, takePen, WIDTH } from './pen.js';
 
 /** @import { Locale } from '#domain/schemas/users.js' */
-/** @import { Transfer } from '#domain/transferQr.js' */
+/** @import { Transfer } from '#domain/accounting/transferQr.js' */
 /** @import { Letterhead } from './letterhead.js' */
 /** @import { Font } from './pen.js' */
 

@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { startsWithDigit, textOf } from './cells.js';
 
 /** @import { Cell, Row } from './cells.js' */

@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { Unreadable } from './findings.js';
 import { findHeader } from './header.js';
 import { decodeText, readDelimited } from './text.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { sheetXml, workbook } from '#test/support/workbook.js';
 import { readAmount } from './amounts.js';
 import { dateReader } from './dates.js';

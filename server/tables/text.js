@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import maxBy from 'lodash/maxBy.js';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { tidyCell } from './cells.js';
 import { Unreadable } from './findings.js';
 import { findHeader, HEADER_SEARCH_ROWS } from './header.js';

@@ -1,7 +1,7 @@
 // Streams an xlsx file and keeps only the cells that hold a value. Spreadsheet libraries fill the whole rectangle up
 // to the furthest cell, which one stray value or one styled column makes a million rows long.
 import { posix } from 'node:path';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { tidyCell } from './cells.js';
 import { Unreadable } from './findings.js';
 import { openXmlParts } from './xmlParts.js';

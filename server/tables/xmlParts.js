@@ -1,6 +1,6 @@
 import { Parser } from 'saxen';
 import yauzl from 'yauzl';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { Unreadable } from './findings.js';
 
 const MAX_PARTS = 2000;

@@ -1,4 +1,4 @@
-import { addMonths } from '#domain/budgets.js';
+import { addMonths } from '#domain/accounting/budgets.js';
 import { check, expect } from '#test/harness/check.js';
 import { moneySteps } from '#test/support/money.js';
 

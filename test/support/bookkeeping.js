@@ -2,7 +2,7 @@
 // what Stripe took, never a figure that the portal worked out. Any request may be sent again after a lost reply.
 import { randomUUID } from 'node:crypto';
 import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { addDays } from '#domain/dates.js';
 import { keptAtStripe } from './books.js';
 

@@ -1,6 +1,6 @@
 /** @import { Generated, JSONColumnType } from 'kysely' */
-/** @import { StoredCallStatus } from '#domain/calls.js' */
-/** @import { FlagKind, PaymentMethod, PaymentStatus } from '#domain/payments.js' */
+/** @import { StoredCallStatus } from '#domain/accounting/calls.js' */
+/** @import { FlagKind, PaymentMethod, PaymentStatus } from '#domain/accounting/payments.js' */
 /** @import { BreakdownLine, Call, Decline } from '#domain/schemas/calls.js' */
 
 /**

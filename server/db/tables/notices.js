@@ -2,7 +2,7 @@
 /** @import { Call } from '#domain/schemas/calls.js' */
 /** @import { MailStatus, Notice } from '#domain/schemas/notices.js' */
 /** @import { Locale } from '#domain/schemas/users.js' */
-/** @import { Transfer } from '#domain/transferQr.js' */
+/** @import { Transfer } from '#domain/accounting/transferQr.js' */
 
 /**
  * A notice in the words and figures that were sent.

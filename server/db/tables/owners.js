@@ -13,7 +13,7 @@
  * @property {PostalAddress | null} address
  * @property {string | null} email
  * @property {string | null} phone
- * @property {Generated<(typeof import('#domain/owners.js').DELIVERIES)[number]>} delivery
+ * @property {Generated<(typeof import('#domain/property/owners.js').DELIVERIES)[number]>} delivery
  * @property {string | null} notes
  * @property {string | null} mergedInto
  */

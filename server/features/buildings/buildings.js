@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
-import { buildingRules, normalizeIban } from '#domain/buildings.js';
 import { parsePhone } from '#domain/phone.js';
+import { buildingRules, normalizeIban } from '#domain/property/buildings.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid, Conflict } from '#server/http/errors.js';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { normalizeEmail } from '#domain/email.js';
-import { withoutCourtesies } from '#domain/owners.js';
 import { parsePhone } from '#domain/phone.js';
+import { withoutCourtesies } from '#domain/property/owners.js';
 import { accountMatches, hasWords, selectOwnerAccounts, startsWith } from '#server/features/buildings/index.js';
 import { survivorOf } from '#server/features/owners/index.js';
 import { findInTurn } from './findInTurn.js';

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { findReferences } from '#domain/calls.js';
+import { findReferences } from '#domain/accounting/calls.js';
 import { PayerQuery, Payers } from '#domain/schemas/payments.js';
 import { findOwnerReferences, payerWordsOf } from '#domain/wording.js';
 import { anyOf } from '#server/db/anyOf.js';

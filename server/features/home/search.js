@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { normalizeEmail } from '#domain/email.js';
-import { withoutCourtesies } from '#domain/owners.js';
+import { withoutCourtesies } from '#domain/property/owners.js';
 import {
   accountMatches,
   BUILDING_ORDER,

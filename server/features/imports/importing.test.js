@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import pick from 'lodash/pick.js';
 import { parisDateOf } from '#domain/dates.js';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { importFixture as fixture, newImportBuilding } from '#test/support/imports.js';
 import { startTestPortal } from '#test/support/portal.js';
 import { dumpTables } from '#test/support/tables.js';

@@ -1,4 +1,4 @@
-import { ownerNameKey } from '#domain/owners.js';
+import { ownerNameKey } from '#domain/property/owners.js';
 import { shareAName } from './reader/owners/people.js';
 
 const LEAST_LIKENESS = 0.5;

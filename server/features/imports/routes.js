@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Value } from 'typebox/value';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { IdParams, NoContent } from '#domain/schemas/common.js';
 import { ImportOptions, ImportPreview, ImportRecords, ImportResult } from '#domain/schemas/imports.js';
 import { invalidFields } from '#server/http/errors.js';

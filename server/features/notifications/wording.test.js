@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { FLAG_KINDS } from '#domain/accounting/payments.js';
 import { DOCUMENT_KINDS } from '#domain/documents.js';
 import { INCIDENT_CATEGORIES, INCIDENT_STATUSES } from '#domain/incidents.js';
 import { NOTIFICATION_KINDS } from '#domain/notifications.js';
-import { FLAG_KINDS } from '#domain/payments.js';
 import { LOCALES } from '#domain/users.js';
 import { writeNotice } from './wording.js';
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { withoutCourtesies } from '#domain/owners.js';
+import { withoutCourtesies } from '#domain/property/owners.js';
 import { PageOf } from '#domain/schemas/common.js';
 import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners.js';
 import { hasWords, isListedFor, lotNumberIs } from '#server/features/buildings/index.js';

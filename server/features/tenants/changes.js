@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { parsePhone } from '#domain/phone.js';
-import { tenantRules } from '#domain/tenants.js';
+import { tenantRules } from '#domain/property/tenants.js';
 import { blankToNull } from '#domain/text.js';
 import { requireHolding } from '#server/features/buildings/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';

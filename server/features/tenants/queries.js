@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { parisDateOf } from '#domain/dates.js';
-import { tenantStatusOn } from '#domain/tenants.js';
+import { tenantStatusOn } from '#domain/property/tenants.js';
 import { holdingVisibleTo } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';

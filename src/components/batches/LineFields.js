@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useForm, useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { MAX_BATCH_LINES } from '#domain/callBatches';
+import { MAX_BATCH_LINES } from '#domain/accounting/callBatches';
 import { GENERAL_KEY } from '#domain/shares';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';

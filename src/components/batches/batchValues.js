@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { batchLineRules, callBatchRules } from '#domain/callBatches';
+import { batchLineRules, callBatchRules } from '#domain/accounting/callBatches';
 import { parseAmount } from '#domain/money';
 import { GENERAL_KEY } from '#domain/shares';
 import { checkFields } from '#domain/validation';

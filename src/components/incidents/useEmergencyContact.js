@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { pickEmergencyContact } from '#domain/contacts';
 import { formatPhone } from '#domain/phone';
+import { pickEmergencyContact } from '#domain/property/contacts';
 import { AS_LOADED } from '#src/redux/api';
 import { useGetMyContactsQuery } from '#src/redux/buildings/contacts';
 import { useMyLots } from '#src/redux/home';

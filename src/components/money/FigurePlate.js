@@ -5,7 +5,7 @@ import { Text } from '#src/components/basics/Text';
 import { useHasNoLot } from '#src/redux/home';
 import { formatDate, formatMoney, unbroken } from '#src/utils/format';
 
-/** @typedef {ReturnType<typeof import('#domain/standing').figureOn>} Figure */
+/** @typedef {ReturnType<typeof import('#domain/accounting/standing').figureOn>} Figure */
 
 /**
  * A figure in words: its name, the line that explains it, and what it leaves out.

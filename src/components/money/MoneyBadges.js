@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { statusOn } from '#domain/calls';
+import { statusOn } from '#domain/accounting/calls';
 import { parisDateOf } from '#domain/dates';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 

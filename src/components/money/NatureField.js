@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { NATURES } from '#domain/calls';
+import { NATURES } from '#domain/accounting/calls';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 
 /**

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DELIVERIES } from '#domain/owners';
+import { DELIVERIES } from '#domain/property/owners';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 import { TextField } from '#src/components/form/TextField';
 import { forText } from '#src/components/theme';

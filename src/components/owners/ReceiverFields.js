@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { receiverRules } from '#domain/sales';
+import { receiverRules } from '#domain/property/sales';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 import { TextField } from '#src/components/form/TextField';
 import { useFormField, useFormValue } from '#src/components/form/useFormField';

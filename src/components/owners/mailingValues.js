@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
-import { checkOwnerChanges } from '#domain/ownerRules';
-import { tidyAddress } from '#domain/postalAddress';
+import { checkOwnerChanges } from '#domain/property/ownerRules';
+import { tidyAddress } from '#domain/property/postalAddress';
 
 /** @import { OwnerFields, OwnerRecord } from '#domain/schemas/ownerRecord' */
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_REASON_LENGTH, reasonRules } from '#domain/calls';
+import { MAX_REASON_LENGTH, reasonRules } from '#domain/accounting/calls';
 import { checkFields } from '#domain/validation';
 import { Text } from '#src/components/basics/Text';
 import { Form } from '#src/components/form/Form';

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
+import { sideOf } from '#domain/accounting/entries';
 import { parisDateOf } from '#domain/dates';
-import { sideOf } from '#domain/entries';
 import { Button } from '#src/components/basics/Button';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';

@@ -1,8 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { periodRules } from '#domain/accounting/payments';
 import { parisDateOf } from '#domain/dates';
-import { periodRules } from '#domain/payments';
 import { checkFields } from '#domain/validation';
 import { Button } from '#src/components/basics/Button';
 import { DownloadButton } from '#src/components/files/DownloadButton';

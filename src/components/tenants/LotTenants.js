@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TENANT_STATUSES } from '#domain/tenants';
+import { TENANT_STATUSES } from '#domain/property/tenants';
 import { Button } from '#src/components/basics/Button';
 import { Note } from '#src/components/basics/Note';
 import { Section } from '#src/components/basics/Section';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RECORDED_METHODS } from '#domain/payments';
+import { RECORDED_METHODS } from '#domain/accounting/payments';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 
 export function MethodField() {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { MAX_REASON_LENGTH } from '#domain/calls';
+import { MAX_REASON_LENGTH } from '#domain/accounting/calls';
+import { receiptRules } from '#domain/accounting/entries';
 import { parisDateOf } from '#domain/dates';
-import { receiptRules } from '#domain/entries';
 import { checkFields } from '#domain/validation';
 import { showToast } from '#src/components/basics/Toast';
 import { AmountField } from '#src/components/form/AmountField';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isUnpaid } from '#domain/calls';
+import { isUnpaid } from '#domain/accounting/calls';
 import { Button } from '#src/components/basics/Button';
 import { Fact } from '#src/components/basics/Fact';
 import { Row } from '#src/components/basics/Row';

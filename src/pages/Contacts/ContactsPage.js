@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { CONTACT_CATEGORIES, pickEmergencyContact } from '#domain/contacts';
+import { CONTACT_CATEGORIES, pickEmergencyContact } from '#domain/property/contacts';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Row } from '#src/components/basics/Row';
 import { Text } from '#src/components/basics/Text';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { figureOn, narrowToLot } from '#domain/accounting/standing';
 import { parisDateOf } from '#domain/dates';
-import { figureOn, narrowToLot } from '#domain/standing';
 import { Button } from '#src/components/basics/Button';
 import { FigurePlate } from '#src/components/money/FigurePlate';
 import { openPage } from '#src/utils/navigation';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { figureOn, payableOf } from '#domain/accounting/standing';
 import { parisDateOf } from '#domain/dates';
-import { figureOn, payableOf } from '#domain/standing';
 import { Button } from '#src/components/basics/Button';
 import { Row } from '#src/components/basics/Row';
 import { wordFigure } from '#src/components/money/FigurePlate';

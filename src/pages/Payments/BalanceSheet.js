@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { totalOf } from '#domain/calls';
-import { MAX_CALLS_PER_PAYMENT } from '#domain/payments';
-import { chargeFor } from '#domain/standing';
+import { totalOf } from '#domain/accounting/calls';
+import { MAX_CALLS_PER_PAYMENT } from '#domain/accounting/payments';
+import { chargeFor } from '#domain/accounting/standing';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Figure } from '#src/components/basics/Figure';

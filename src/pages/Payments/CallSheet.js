@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isPayable, isUnpaid } from '#domain/calls';
-import { chargeFor } from '#domain/standing';
+import { isPayable, isUnpaid } from '#domain/accounting/calls';
+import { chargeFor } from '#domain/accounting/standing';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { CallBreakdown, CallHeading } from '#src/components/money/CallDetails';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { figureOn } from '#domain/accounting/standing';
 import { parisDateOf } from '#domain/dates';
-import { figureOn } from '#domain/standing';
 import { Button } from '#src/components/basics/Button';
 import { FigurePlate } from '#src/components/money/FigurePlate';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cardRefusal } from '#domain/payments';
+import { cardRefusal } from '#domain/accounting/payments';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { UnchargedBanner } from '#src/components/money/UnchargedBanner';

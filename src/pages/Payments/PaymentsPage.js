@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { narrowToLot } from '#domain/standing';
+import { narrowToLot } from '#domain/accounting/standing';
 import { LotSelect } from '#src/components/buildings/LotSelect';
 import { Choice } from '#src/components/inputs/Choice';
 import { dataOf } from '#src/components/page/QueryState';

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { payeeName } from '#domain/calls';
-import { drawTransferQr } from '#domain/transferQr';
+import { payeeName } from '#domain/accounting/calls';
+import { drawTransferQr } from '#domain/accounting/transferQr';
 import { CopyButton } from '#src/components/basics/CopyButton';
 import { Fact } from '#src/components/basics/Fact';
 import { Section } from '#src/components/basics/Section';
@@ -13,7 +13,7 @@ import { formatMoney } from '#src/utils/format';
 
 const QR_WIDTH = 200;
 
-/** Black on white in either theme, since not every reader takes the reverse. @param {import('#domain/transferQr').Transfer} props */
+/** Black on white in either theme, since not every reader takes the reverse. @param {import('#domain/accounting/transferQr').Transfer} props */
 function TransferQr({ accountHolder, iban, reference, amountCents }) {
   const { t } = useTranslation();
   const qr = useMemo(

@@ -1,7 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { totalOf } from '#domain/calls';
+import { totalOf } from '#domain/accounting/calls';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Text } from '#src/components/basics/Text';

@@ -1,8 +1,8 @@
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { sideOf } from '#domain/accounting/entries';
 import { parisDateOf } from '#domain/dates';
-import { sideOf } from '#domain/entries';
 import { CopyButton } from '#src/components/basics/CopyButton';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Fact } from '#src/components/basics/Fact';

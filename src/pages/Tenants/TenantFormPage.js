@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#domain/phone';
-import { tenantRules } from '#domain/tenants';
+import { tenantRules } from '#domain/property/tenants';
 import { checkFields } from '#domain/validation';
 import { showToast } from '#src/components/basics/Toast';
 import { DateField } from '#src/components/form/DateField';

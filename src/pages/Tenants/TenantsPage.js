@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parisDateOf } from '#domain/dates';
-import { TENANT_STATUSES, tenantStatusOn } from '#domain/tenants';
+import { TENANT_STATUSES, tenantStatusOn } from '#domain/property/tenants';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { showToast } from '#src/components/basics/Toast';

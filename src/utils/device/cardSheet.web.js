@@ -1,5 +1,5 @@
 /** @import { CardSheet, CardSheetOptions } from './cardSheet' */
-import { declineOf } from '#domain/payments';
+import { declineOf } from '#domain/accounting/payments';
 
 /** The Payment Element is only the card fields: the page around it has the button. */
 export const HAS_OWN_BUTTON = false;

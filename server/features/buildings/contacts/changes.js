@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { contactRules, parseContactPhone } from '#domain/contactRules.js';
+import { contactRules, parseContactPhone } from '#domain/property/contactRules.js';
 import { blankToNull } from '#domain/text.js';
 import { requireBuilding } from '#server/features/buildings/queries.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';

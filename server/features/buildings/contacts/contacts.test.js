@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
-import { pickEmergencyContact } from '#domain/contacts.js';
+import { pickEmergencyContact } from '#domain/property/contacts.js';
 import { startTestPortal } from '#test/support/portal.js';
 import { AWKWARD_TEXT, contactFields, readAllPages } from '#test/support/records.js';
 

@@ -1,4 +1,4 @@
-import { keyNameRules } from '#domain/buildings.js';
+import { keyNameRules } from '#domain/property/buildings.js';
 import { foldText } from '#domain/words.js';
 import { requireBuilding } from '#server/features/buildings/queries.js';
 import { ApiError, assertValid, notFound } from '#server/http/errors.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import uniqBy from 'lodash/uniqBy.js';
-import { keyNameRules, lotNumberKey, lotRules, sharesRules } from '#domain/buildings.js';
+import { keyNameRules, lotNumberKey, lotRules, sharesRules } from '#domain/property/buildings.js';
 import { checkFields } from '#domain/validation.js';
 import { foldText } from '#domain/words.js';
 import { findCostKeys } from '#server/features/buildings/keys/keyStore.js';

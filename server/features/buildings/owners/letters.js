@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addressLinesOf } from '#domain/postalAddress.js';
+import { addressLinesOf } from '#domain/property/postalAddress.js';
 import { lackedSoldLot } from './members.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */

@@ -1,6 +1,6 @@
 import sum from 'lodash/sum.js';
 import uniq from 'lodash/uniq.js';
-import { ownerNameKey } from '#domain/owners.js';
+import { ownerNameKey } from '#domain/property/owners.js';
 import { codeKeysOf, findAccounts, indexAccounts } from '#server/features/imports/accounts.js';
 import { areAlike } from '#server/features/imports/names.js';
 import { emptyPlan } from '#server/features/imports/plan.js';

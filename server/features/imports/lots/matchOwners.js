@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import { ownerNameKey } from '#domain/owners.js';
+import { ownerNameKey } from '#domain/property/owners.js';
 import { codeKeysOf, indexAccounts } from '#server/features/imports/accounts.js';
 import { areAlike } from '#server/features/imports/names.js';
 import { codeKey } from '#server/features/imports/reader/owners/grouping.js';

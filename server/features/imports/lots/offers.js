@@ -1,4 +1,4 @@
-import { OFFER_KINDS } from '#domain/imports.js';
+import { OFFER_KINDS } from '#domain/property/imports.js';
 
 /** @import { ImportOffer } from '#domain/schemas/imports.js' */
 

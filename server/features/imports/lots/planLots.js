@@ -6,7 +6,7 @@ import memoize from 'lodash/memoize.js';
 import round from 'lodash/round.js';
 import sum from 'lodash/sum.js';
 import uniq from 'lodash/uniq.js';
-import { lotNumberKey } from '#domain/buildings.js';
+import { lotNumberKey } from '#domain/property/buildings.js';
 import { SHARE_DECIMALS } from '#domain/shares.js';
 import { foldText } from '#domain/words.js';
 import { keySpeller } from '#server/features/buildings/index.js';

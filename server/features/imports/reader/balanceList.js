@@ -1,6 +1,6 @@
 // A list of owners with an amount each: their balances, or the year's adjustment.
 import sortBy from 'lodash/sortBy.js';
-import { BALANCE_LIST_ROLES, BALANCE_ROLES, IMPORT_LIMITS } from '#domain/imports.js';
+import { BALANCE_LIST_ROLES, BALANCE_ROLES, IMPORT_LIMITS } from '#domain/property/imports.js';
 import { foldText } from '#domain/words.js';
 import { isBlank, textOf } from '#server/tables/cells.js';
 import { finding, Unreadable } from '#server/tables/findings.js';

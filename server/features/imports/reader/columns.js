@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
-import { LOT_LIMITS } from '#domain/buildings.js';
-import { BALANCE_ROLES, columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '#domain/imports.js';
+import { LOT_LIMITS } from '#domain/property/buildings.js';
+import { BALANCE_ROLES, columnLetter, IMPORT_LIMITS, SINGLE_COLUMN_ROLES } from '#domain/property/imports.js';
 import { GENERAL_KEY } from '#domain/shares.js';
 import { foldText } from '#domain/words.js';
 import { isBlank, startsWithDigit, textOf } from '#server/tables/cells.js';
@@ -13,7 +13,7 @@ import { courtesiesOf } from './owners/people.js';
 import { RANK } from './vocabulary.js';
 
 /**
- * @import { ColumnRole } from '#domain/imports.js'
+ * @import { ColumnRole } from '#domain/property/imports.js'
  * @import { Cell } from '#server/tables/cells.js'
  * @import { Finding } from '#server/tables/findings.js'
  * @import { Meaning } from './vocabulary.js'

@@ -1,8 +1,8 @@
 import memoize from 'lodash/memoize.js';
 import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
-import { LOT_LIMITS } from '#domain/buildings.js';
 import { doubtfulMarkOf, parseFigure } from '#domain/figures.js';
+import { LOT_LIMITS } from '#domain/property/buildings.js';
 import { hasTooManyDecimals, SHARE_DECIMALS } from '#domain/shares.js';
 import { foldText } from '#domain/words.js';
 import { Unreadable } from '#server/tables/findings.js';

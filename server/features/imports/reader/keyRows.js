@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
-import { LOT_LIMITS, lotNumberKey } from '#domain/buildings.js';
+import { LOT_LIMITS, lotNumberKey } from '#domain/property/buildings.js';
 import { foldText, wordsOf } from '#domain/words.js';
 import { isBlank, textOf } from '#server/tables/cells.js';
 import { Unreadable } from '#server/tables/findings.js';

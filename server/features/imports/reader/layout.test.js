@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { sheetXml, workbook } from '#test/support/workbook.js';
 import { readLots } from './index.js';
 import { understandLots } from './understand.js';

@@ -1,4 +1,4 @@
-import { LOT_LIMITS } from '#domain/buildings.js';
+import { LOT_LIMITS } from '#domain/property/buildings.js';
 import { foldText } from '#domain/words.js';
 import { textOf, withoutNumberFormat } from '#server/tables/cells.js';
 import { Unreadable } from '#server/tables/findings.js';

@@ -1,5 +1,5 @@
-import { lotNumberKey } from '#domain/buildings.js';
-import { IMPORT_LIMITS } from '#domain/imports.js';
+import { lotNumberKey } from '#domain/property/buildings.js';
+import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { textOf } from '#server/tables/cells.js';
 import { finding, Unreadable } from '#server/tables/findings.js';
 import { createLotReader } from './lotReader.js';

@@ -1,8 +1,8 @@
 /**
- * @import { ColumnRole } from '#domain/imports.js'
+ * @import { ColumnRole } from '#domain/property/imports.js'
  * @import { LotType } from '#domain/schemas/lots.js'
  * @import { Finding } from '#server/tables/findings.js'
- * @import { CAPACITIES, DELIVERIES } from '#domain/owners.js'
+ * @import { CAPACITIES, DELIVERIES } from '#domain/property/owners.js'
  * @import { ImportedLot } from './lotReader.js'
  */
 

@@ -2,7 +2,7 @@ import { foldText } from '#domain/words.js';
 import { isBlank, startsWithDigit, textOf } from '#server/tables/cells.js';
 
 /**
- * @import { ColumnRole } from '#domain/imports.js'
+ * @import { ColumnRole } from '#domain/property/imports.js'
  * @import { Cell, Row } from '#server/tables/cells.js'
  * @import { Column } from './columns.js'
  */

@@ -3,7 +3,7 @@ import { isBlank, isSpreadsheetError, textOf } from '#server/tables/cells.js';
 import { finding, Unreadable } from '#server/tables/findings.js';
 
 /**
- * @import { ColumnRole } from '#domain/imports.js'
+ * @import { ColumnRole } from '#domain/property/imports.js'
  * @import { Cell } from '#server/tables/cells.js'
  * @import { Finding } from '#server/tables/findings.js'
  * @import { Column } from './columns.js'

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
-import { BALANCE_ROLES } from '#domain/imports.js';
+import { BALANCE_ROLES } from '#domain/property/imports.js';
 import { foldText } from '#domain/words.js';
 import { textOf } from '#server/tables/cells.js';
 import { dateReader } from '#server/tables/dates.js';

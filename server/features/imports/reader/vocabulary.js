@@ -1,6 +1,6 @@
 import { foldText } from '#domain/words.js';
 
-/** @import { ColumnRole } from '#domain/imports.js' */
+/** @import { ColumnRole } from '#domain/property/imports.js' */
 
 /**
  * @typedef {object} Meaning

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import pick from 'lodash/pick.js';
-import { lotNumberKey } from '#domain/buildings.js';
+import { lotNumberKey } from '#domain/property/buildings.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { findReferrers } from '#server/db/referrers.js';
 import { findKeysInUse } from '#server/features/buildings/index.js';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { callReference } from '#domain/calls.js';
+import { callReference } from '#domain/accounting/calls.js';
 import { daysBetween, parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { isNotArchived } from '#server/features/buildings/index.js';

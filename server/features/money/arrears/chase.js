@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { nextStep, pastDateRules } from '#domain/chasing.js';
+import { nextStep, pastDateRules } from '#domain/accounting/chasing.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { addresseeOf, assertNotArchived, letterEmailsOf, requireBuilding } from '#server/features/buildings/index.js';

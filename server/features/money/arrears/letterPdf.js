@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import memoize from 'lodash/memoize.js';
-import { totalOf } from '#domain/calls.js';
-import { DAYS_AFTER_DEMAND } from '#domain/chasing.js';
+import { totalOf } from '#domain/accounting/calls.js';
+import { DAYS_AFTER_DEMAND } from '#domain/accounting/chasing.js';
 import { DATE_PATTERNS, formatDay, formatWhen } from '#domain/dateFormats.js';
 import { formatMoney } from '#domain/money.js';
 import { NATURE_NAMES } from '#domain/names/payments.js';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { MAX_OWNERS_CHASED, pastDateRules } from '#domain/chasing.js';
+import { MAX_OWNERS_CHASED, pastDateRules } from '#domain/accounting/chasing.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { isNotArchived } from '#server/features/buildings/index.js';

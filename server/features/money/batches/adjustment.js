@@ -1,8 +1,8 @@
 // The year's adjustment is a batch about whole accounts: each owner gets one call or one credit, which no sale moves.
 import { createHash, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { adjustmentRules } from '#domain/callBatches.js';
-import { totalOf } from '#domain/calls.js';
+import { adjustmentRules } from '#domain/accounting/callBatches.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { MAX_AMOUNT_CENTS } from '#domain/money.js';
 import { sumShares } from '#domain/shares.js';

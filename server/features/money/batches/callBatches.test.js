@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { MAX_BATCH_LINES } from '#domain/callBatches.js';
+import { MAX_BATCH_LINES } from '#domain/accounting/callBatches.js';
 import { readPdf } from '#test/support/pdf.js';
 import { startTestPortal } from '#test/support/portal.js';
 

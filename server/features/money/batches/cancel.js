@@ -1,4 +1,4 @@
-import { isUnpaid, reasonRules } from '#domain/calls.js';
+import { isUnpaid, reasonRules } from '#domain/accounting/calls.js';
 import { lockBuildings } from '#server/features/buildings/index.js';
 import { idsOf, lockCallsWhere, moveCalls } from '#server/features/money/calls/status.js';
 import { cancelCalls } from '#server/features/money/calls/withdraw.js';

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import intersection from 'lodash/intersection.js';
 import uniq from 'lodash/uniq.js';
-import { reasonRules, totalOf } from '#domain/calls.js';
+import { reasonRules, totalOf } from '#domain/accounting/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { insertCalls } from '#server/features/money/calls/issue.js';
 import { selectDues } from '#server/features/money/calls/queries.js';

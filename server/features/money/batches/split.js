@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { batchLineRules, callBatchRules } from '#domain/callBatches.js';
-import { totalOf } from '#domain/calls.js';
+import { batchLineRules, callBatchRules } from '#domain/accounting/callBatches.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { MAX_AMOUNT_CENTS } from '#domain/money.js';
 import { GENERAL_KEY, splitByShares, sumShares } from '#domain/shares.js';
 import { assertNotArchived, holdingOn, requireBuilding } from '#server/features/buildings/index.js';

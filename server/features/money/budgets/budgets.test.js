@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import { sql } from 'kysely';
-import { dueDatesFrom } from '#domain/budgets.js';
+import { dueDatesFrom } from '#domain/accounting/budgets.js';
 import { assertBooksAgree } from '#test/support/books.js';
 import { STAFF_EMAIL, startTestPortal } from '#test/support/portal.js';
 

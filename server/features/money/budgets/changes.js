@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import sumBy from 'lodash/sumBy.js';
-import { budgetLineRules, budgetRules, DEFAULT_LEAD_DAYS, instalmentRules, isToCall } from '#domain/budgets.js';
+import {
+  budgetLineRules,
+  budgetRules,
+  DEFAULT_LEAD_DAYS,
+  instalmentRules,
+  isToCall,
+} from '#domain/accounting/budgets.js';
 import { parisDateOf } from '#domain/dates.js';
 import { GENERAL_KEY } from '#domain/shares.js';
 import { anyOf } from '#server/db/anyOf.js';

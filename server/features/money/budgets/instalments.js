@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { isToCall } from '#domain/budgets.js';
+import { isToCall } from '#domain/accounting/budgets.js';
 import { parisDateOf } from '#domain/dates.js';
 import { isNotArchived, lockBuildings } from '#server/features/buildings/index.js';
 import { issueSplit } from '#server/features/money/batches/batches.js';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import sum from 'lodash/sum.js';
-import { catchUpDateOn, issueDateOf, isToCall, spreadBudget, STUCK_STATUSES } from '#domain/budgets.js';
-import { totalOf } from '#domain/calls.js';
+import { catchUpDateOn, issueDateOf, isToCall, spreadBudget, STUCK_STATUSES } from '#domain/accounting/budgets.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { GENERAL_KEY } from '#domain/shares.js';
 import { anyOf } from '#server/db/anyOf.js';

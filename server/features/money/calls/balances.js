@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { MAX_CALLS_PER_PAYMENT } from '#domain/accounting/payments.js';
+import { chargeFor, payableOf } from '#domain/accounting/standing.js';
 import { parisDateOf } from '#domain/dates.js';
-import { MAX_CALLS_PER_PAYMENT } from '#domain/payments.js';
-import { chargeFor, payableOf } from '#domain/standing.js';
 import { accountVisibleTo, isOfLot } from '#server/features/buildings/index.js';
 import { selectOwnStandings } from '#server/features/money/ledger/standing.js';
 import { moneyVisibleTo } from '#server/features/money/visibility.js';

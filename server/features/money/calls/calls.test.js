@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import pick from 'lodash/pick.js';
 import { parse } from 'csv-parse/sync';
 import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { arrearsRows } from '#server/features/money/arrears/arrears.js';
 import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';

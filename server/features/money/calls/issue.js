@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
-import { callRules } from '#domain/calls.js';
+import { callRules } from '#domain/accounting/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { assertNotArchived, holdingOn, lockLot } from '#server/features/buildings/index.js';
 import { postCalls } from '#server/features/money/ledger/post.js';

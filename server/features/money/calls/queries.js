@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { callReference, findReferences, statusOn } from '#domain/calls.js';
+import { callReference, findReferences, statusOn } from '#domain/accounting/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { isListedFor, isNotArchived, isOfLot } from '#server/features/buildings/index.js';

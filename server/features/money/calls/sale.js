@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { freePartsOf } from '#server/features/money/ledger/parts.js';
 import { passToHolders } from './handOver.js';

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import { isPayable, statusesLeadingTo } from '#domain/calls.js';
+import { isPayable, statusesLeadingTo } from '#domain/accounting/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { lockBuildings } from '#server/features/buildings/index.js';
 import { moneyVisibleTo } from '#server/features/money/visibility.js';
 import { ApiError, notFound } from '#server/http/errors.js';
 
 /** @import { ExpressionOrFactory, SqlBool, Updateable } from 'kysely' */
-/** @import { StoredCallStatus } from '#domain/calls.js' */
+/** @import { StoredCallStatus } from '#domain/accounting/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { CallsTable } from '#server/db/tables/calls.js' */
 /** @import { Tables } from '#server/db/tables/index.js' */

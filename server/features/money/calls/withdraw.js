@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq.js';
-import { reasonRules } from '#domain/calls.js';
+import { reasonRules } from '#domain/accounting/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { withoutOpenAttempts } from '#server/features/money/cards/attempts.js';
 import { freePartsOf } from '#server/features/money/ledger/parts.js';

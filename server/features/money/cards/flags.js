@@ -2,7 +2,7 @@ import { notify } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 
-/** @import { FlagKind } from '#domain/payments.js' */
+/** @import { FlagKind } from '#domain/accounting/payments.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */

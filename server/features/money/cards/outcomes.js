@@ -2,7 +2,7 @@
 // attempt's stored status under a lock, so that hearing a thing twice, late or out of order changes nothing.
 import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { lockBuildings } from '#server/features/buildings/index.js';
 import { detachAttempt, idsOf, moveCalls } from '#server/features/money/calls/status.js';

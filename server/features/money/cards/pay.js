@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import groupBy from 'lodash/groupBy.js';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
+import { cardRefusal } from '#domain/accounting/payments.js';
+import { callTakingCredit } from '#domain/accounting/settlement.js';
 import { parisDateOf } from '#domain/dates.js';
-import { cardRefusal } from '#domain/payments.js';
-import { callTakingCredit } from '#domain/settlement.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { acceptsCards, findCall } from '#server/features/money/calls/queries.js';
 import {

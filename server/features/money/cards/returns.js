@@ -3,9 +3,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import sortBy from 'lodash/sortBy.js';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
+import { allocate } from '#domain/accounting/settlement.js';
 import { parisDateOf } from '#domain/dates.js';
-import { allocate } from '#domain/settlement.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { idsOf } from '#server/features/money/calls/status.js';
 import { copyPart } from '#server/features/money/ledger/parts.js';

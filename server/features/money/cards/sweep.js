@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
-import { isAttemptExpired } from '#domain/payments.js';
+import { isAttemptExpired } from '#domain/accounting/payments.js';
 import { moneyVisibleTo } from '#server/features/money/visibility.js';
 import { asRefusal, cancelAttempt, refreshAttempt } from './attempts.js';
 

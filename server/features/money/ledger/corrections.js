@@ -1,8 +1,8 @@
 // What staff add to an account by hand, apart from money received. Each has a reason, which the owner reads.
 import { randomUUID } from 'node:crypto';
+import { creditNoteRules, feeRules, refundRules } from '#domain/accounting/entries.js';
+import { allocate } from '#domain/accounting/settlement.js';
 import { parisDateOf } from '#domain/dates.js';
-import { creditNoteRules, feeRules, refundRules } from '#domain/entries.js';
-import { allocate } from '#domain/settlement.js';
 import { assertDemandPosted } from '#server/features/money/arrears/letters.js';
 import { issueAccountCalls } from '#server/features/money/calls/issue.js';
 import { findCall } from '#server/features/money/calls/queries.js';

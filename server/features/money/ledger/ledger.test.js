@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { TEST_CARDS } from '#demo/standIns/stripe/testCards.js';
+import { figureOn } from '#domain/accounting/standing.js';
 import { addDays, parisDateOf } from '#domain/dates.js';
-import { figureOn } from '#domain/standing.js';
 import { assertBooksAgree } from '#test/support/books.js';
 import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';

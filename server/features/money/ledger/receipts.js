@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import difference from 'lodash/difference.js';
 import sortBy from 'lodash/sortBy.js';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
+import { receiptRules } from '#domain/accounting/entries.js';
+import { recordedPaymentRules } from '#domain/accounting/payments.js';
+import { callsSettledBy } from '#domain/accounting/settlement.js';
 import { parisDateOf } from '#domain/dates.js';
-import { receiptRules } from '#domain/entries.js';
-import { recordedPaymentRules } from '#domain/payments.js';
-import { callsSettledBy } from '#domain/settlement.js';
 import { lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
 import { describeCalls } from '#server/features/money/calls/queries.js';
 import { assertOneBuilding, assertUnsettled, idsOf, lockVisibleCalls } from '#server/features/money/calls/status.js';

@@ -26,7 +26,7 @@ const ROWS_PER_INSERT = 2000;
  * @param {Portal} portal
  * @param {object} receipts
  * @param {string} receipts.buildingId
- * @param {Exclude<import('#domain/payments.js').PaymentMethod, 'card'>} receipts.method
+ * @param {Exclude<import('#domain/accounting/payments.js').PaymentMethod, 'card'>} receipts.method
  * @param {string} receipts.date
  * @param {string | null} receipts.recordedBy
  * @param {string} [receipts.batchId] The adjustment that gives this credit.

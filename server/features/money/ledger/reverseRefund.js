@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { reasonRules, totalOf } from '#domain/calls.js';
+import { reasonRules, totalOf } from '#domain/accounting/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { lockBuildings } from '#server/features/buildings/index.js';
 import { ApiError, assertValid, notFound } from '#server/http/errors.js';

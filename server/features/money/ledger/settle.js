@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
+import { allocate, callsSettledBy } from '#domain/accounting/settlement.js';
 import { parisDateOf, parisInstant } from '#domain/dates.js';
-import { allocate, callsSettledBy } from '#domain/settlement.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { lockBuildings } from '#server/features/buildings/index.js';
 import { idsOf, moveCalls } from '#server/features/money/calls/status.js';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { passToHolders } from '#server/features/money/calls/handOver.js';

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
-import { callReference, totalOf } from '#domain/calls.js';
+import { callReference, totalOf } from '#domain/accounting/calls.js';
 import { PARIS } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { accountVisibleTo, addresseeOf } from '#server/features/buildings/index.js';

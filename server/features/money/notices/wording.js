@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { isUnpaid } from '#domain/calls.js';
+import { isUnpaid } from '#domain/accounting/calls.js';
 import { formatDay } from '#domain/dateFormats.js';
 import { parisDateOf } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
@@ -9,7 +9,7 @@ import { formatPhone } from '#domain/phone.js';
 import { formatSharesIn, GENERAL_KEY } from '#domain/shares.js';
 import { textsIn } from '#server/texts/index.js';
 
-/** @import { CallStatus } from '#domain/calls.js' */
+/** @import { CallStatus } from '#domain/accounting/calls.js' */
 /** @import { BreakdownLine } from '#domain/schemas/calls.js' */
 /** @import { Locale } from '#domain/schemas/users.js' */
 /** @import { NoticeContent } from '#server/db/tables/notices.js' */

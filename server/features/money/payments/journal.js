@@ -1,7 +1,7 @@
 // The cash journal: the entries by which money came in or went out. A reversal belongs to the period in which it was
 // made, since the one that it undoes may be with the accountant already.
 import { sql } from 'kysely';
-import { callReference } from '#domain/calls.js';
+import { callReference } from '#domain/accounting/calls.js';
 import { staffName } from '#server/features/money/calls/queries.js';
 import { isStandingRefund } from '#server/features/money/ledger/statement.js';
 import { dateCell, moneyCell, readAll } from '#server/features/money/spreadsheet.js';

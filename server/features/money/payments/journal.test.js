@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { totalOf } from '#domain/calls.js';
+import { totalOf } from '#domain/accounting/calls.js';
 import { assertBooksAgree } from '#test/support/books.js';
 import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';

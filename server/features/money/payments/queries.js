@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { callReference, isUnpaid, totalOf } from '#domain/calls.js';
-import { isAttemptExpired } from '#domain/payments.js';
+import { callReference, isUnpaid, totalOf } from '#domain/accounting/calls.js';
+import { isAttemptExpired } from '#domain/accounting/payments.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { isOfLot } from '#server/features/buildings/index.js';
 import { staffActionFor, staffName } from '#server/features/money/calls/queries.js';

@@ -1,4 +1,4 @@
-import { reasonRules } from '#domain/calls.js';
+import { reasonRules } from '#domain/accounting/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { lockBuildings } from '#server/features/buildings/index.js';
 import { describeCalls } from '#server/features/money/calls/queries.js';

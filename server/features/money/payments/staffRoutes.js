@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { periodRules } from '#domain/payments.js';
+import { periodRules } from '#domain/accounting/payments.js';
 import { Call } from '#domain/schemas/calls.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { NATURES, totalOf } from '#domain/calls.js';
+import { NATURES, totalOf } from '#domain/accounting/calls.js';
+import { notaryStatementRules, sideOf } from '#domain/accounting/entries.js';
 import { formatDay } from '#domain/dateFormats.js';
 import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
-import { notaryStatementRules, sideOf } from '#domain/entries.js';
 import { formatMoney } from '#domain/money.js';
 import { requireOwnerAccount } from '#server/features/buildings/index.js';
 import { assertValid } from '#server/http/errors.js';

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
+import { sideOf } from '#domain/accounting/entries.js';
+import { periodRules } from '#domain/accounting/payments.js';
 import { DATE_PATTERNS, formatDay, formatWhen } from '#domain/dateFormats.js';
 import { parisDateOf } from '#domain/dates.js';
-import { sideOf } from '#domain/entries.js';
 import { formatMoney } from '#domain/money.js';
-import { periodRules } from '#domain/payments.js';
 import { requireOwnerAccount } from '#server/features/buildings/index.js';
 import { readPeriod } from '#server/features/money/ledger/statement.js';
 import { ApiError, assertValid } from '#server/http/errors.js';

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import range from 'lodash/range.js';
 import uniq from 'lodash/uniq.js';
-import { NATURES } from '#domain/calls.js';
+import { NATURES } from '#domain/accounting/calls.js';
 import { findWorksFundShares, NATURE_PARTS } from './natures.js';
 
 /** @import { RawBuilder } from 'kysely' */

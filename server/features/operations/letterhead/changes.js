@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import isMatch from 'lodash/isMatch.js';
 import mapValues from 'lodash/mapValues.js';
-import { letterheadRules, MAX_LOGO_BYTES } from '#domain/letterhead.js';
+import { letterheadRules, MAX_LOGO_BYTES } from '#domain/accounting/letterhead.js';
 import { assertValid } from '#server/http/errors.js';
 import { openUpload } from '#server/http/files.js';
 import { preparePhoto } from '#server/http/preparePhoto.js';

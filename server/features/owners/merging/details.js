@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { ownerNameKey } from '#domain/owners.js';
-import { addressLinesOf } from '#domain/postalAddress.js';
+import { ownerNameKey } from '#domain/property/owners.js';
+import { addressLinesOf } from '#domain/property/postalAddress.js';
 import { MERGED_FIELDS } from '#domain/schemas/merging.js';
 import { foldText } from '#domain/words.js';
 

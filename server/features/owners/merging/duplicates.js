@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import intersection from 'lodash/intersection.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { ownerNameKey } from '#domain/owners.js';
+import { ownerNameKey } from '#domain/property/owners.js';
 import { MAX_OWNERS_AT_ONCE } from '#domain/schemas/merging.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { requireBuilding, selectOwnerAccounts } from '#server/features/buildings/index.js';

@@ -1,7 +1,7 @@
 // Moving a lot corrects a mistake: the holding, with all that is on it, was the other owner's all along.
 import { randomUUID } from 'node:crypto';
 import { normalizeEmail } from '#domain/email.js';
-import { receiverRules } from '#domain/sales.js';
+import { receiverRules } from '#domain/property/sales.js';
 import { getStaffLot, insertOwnerAccounts, lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
 import {
   lockPassingCalls,

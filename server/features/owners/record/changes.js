@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { checkOwnerChanges, OWN_FIELDS, tidyOwnerChanges } from '#domain/ownerRules.js';
+import { checkOwnerChanges, OWN_FIELDS, tidyOwnerChanges } from '#domain/property/ownerRules.js';
 import { MAILING_FIELDS } from '#domain/schemas/ownerRecord.js';
 import { lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
 import { ApiError, invalidFields } from '#server/http/errors.js';

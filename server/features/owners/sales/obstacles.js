@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { SALE_OBSTACLES } from '#domain/sales.js';
+import { SALE_OBSTACLES } from '#domain/property/sales.js';
 import { digestTenants } from '#server/features/tenants/index.js';
 
 /** @import { Db } from '#server/db/database.js' */

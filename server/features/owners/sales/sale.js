@@ -4,7 +4,7 @@ import countBy from 'lodash/countBy.js';
 import max from 'lodash/max.js';
 import { parisDateOf } from '#domain/dates.js';
 import { normalizeEmail } from '#domain/email.js';
-import { receiverRules, saleRules } from '#domain/sales.js';
+import { receiverRules, saleRules } from '#domain/property/sales.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { insertOwnerAccounts, lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
 import {

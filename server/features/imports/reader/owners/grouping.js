@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { ownerNameKey } from '#domain/owners.js';
+import { ownerNameKey } from '#domain/property/owners.js';
 import { wordsOf } from '#domain/words.js';
 import { finding } from '#server/tables/findings.js';
 import { balanceOf } from './balances.js';

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
-import { LOT_LIMITS } from '#domain/buildings.js';
-import { BALANCE_ROLES } from '#domain/imports.js';
+import { LOT_LIMITS } from '#domain/property/buildings.js';
+import { BALANCE_ROLES } from '#domain/property/imports.js';
 import { finding } from '#server/tables/findings.js';
 import { groupOwners } from './grouping.js';
 import { namesNobody } from './holders.js';

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
-import { ownerNameKey } from '#domain/owners.js';
+import { ownerNameKey } from '#domain/property/owners.js';
 import { shareAName } from './people.js';
 
 /** @import { Premises } from '#server/features/imports/reader/lotReader.js' */

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
-import { LOT_LIMITS } from '#domain/buildings.js';
 import { isEmail } from '#domain/email.js';
+import { LOT_LIMITS } from '#domain/property/buildings.js';
 import { foldText, wordsOf } from '#domain/words.js';
 import { textOf } from '#server/tables/cells.js';
 import { Unreadable } from '#server/tables/findings.js';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { contactRules } from '#domain/contactRules';
-import { CONTACT_CATEGORIES } from '#domain/contacts';
 import { formatPhone } from '#domain/phone';
+import { contactRules } from '#domain/property/contactRules';
+import { CONTACT_CATEGORIES } from '#domain/property/contacts';
 import { checkFields } from '#domain/validation';
 import { showToast } from '#src/components/basics/Toast';
 import { BuildingField } from '#src/components/buildings/BuildingField';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { keyNameRules } from '#domain/buildings';
+import { keyNameRules } from '#domain/property/buildings';
 import { checkFields } from '#domain/validation';
 import { showToast } from '#src/components/basics/Toast';
 import { RecordForm } from '#src/components/form/RecordForm';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SINGLE_COLUMN_ROLES } from '#domain/imports';
+import { SINGLE_COLUMN_ROLES } from '#domain/property/imports';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { Choice } from '#src/components/inputs/Choice';
 import { Sheet } from '#src/components/sheets/Sheet';
 
-/** @import { ColumnRole } from '#domain/imports' */
+/** @import { ColumnRole } from '#domain/property/imports' */
 
 /**
  * How each column was understood. A tap corrects it.

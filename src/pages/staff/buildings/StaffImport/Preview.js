@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BALANCE_LIST_ROLES, COLUMN_ROLES } from '#domain/imports';
+import { BALANCE_LIST_ROLES, COLUMN_ROLES } from '#domain/property/imports';
 import { Banner } from '#src/components/basics/Banner';
 import { Columns } from '#src/components/basics/Columns';
 import { FactBand } from '#src/components/basics/FactBand';

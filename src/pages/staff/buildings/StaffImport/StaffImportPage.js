@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IMPORT_KINDS } from '#domain/imports';
+import { IMPORT_KINDS } from '#domain/property/imports';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Note } from '#src/components/basics/Note';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LOT_TYPES } from '#domain/lots';
+import { LOT_TYPES } from '#domain/property/lots';
 import { Choice } from '#src/components/inputs/Choice';
 
 /**

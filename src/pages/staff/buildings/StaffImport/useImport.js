@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { IMPORT_LIMITS } from '#domain/imports';
+import { IMPORT_LIMITS } from '#domain/property/imports';
 import { usePreviewImportMutation } from '#src/redux/buildings/imports';
 import { pickFile } from '#src/utils/device/filePicker';
 

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LOT_TYPES } from '#domain/lots';
+import { LOT_TYPES } from '#domain/property/lots';
 import { Button } from '#src/components/basics/Button';
 import { showToast } from '#src/components/basics/Toast';
 import { ownerOf } from '#src/components/buildings/LotRow';

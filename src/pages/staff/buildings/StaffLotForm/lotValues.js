@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
-import { keyNameRules, lotRules, sharesRules } from '#domain/buildings';
 import { doubtfulMarkOf, parseFigure, writeFigure } from '#domain/figures';
+import { keyNameRules, lotRules, sharesRules } from '#domain/property/buildings';
 import { checkFields } from '#domain/validation';
 import { foldText } from '#domain/words';
 

@@ -2,7 +2,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { letterheadRules } from '#domain/letterhead';
+import { letterheadRules } from '#domain/accounting/letterhead';
 import { checkFields } from '#domain/validation';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';

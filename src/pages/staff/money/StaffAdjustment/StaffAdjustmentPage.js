@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ADJUSTMENT_NATURES, adjustmentRules, batchLineRules } from '#domain/callBatches';
+import { ADJUSTMENT_NATURES, adjustmentRules, batchLineRules } from '#domain/accounting/callBatches';
 import { parisDateOf } from '#domain/dates';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CHASE_STEPS } from '#domain/chasing';
+import { CHASE_STEPS } from '#domain/accounting/chasing';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isStuck, isToCall } from '#domain/budgets';
+import { isStuck, isToCall } from '#domain/accounting/budgets';
 import { Fact } from '#src/components/basics/Fact';
 import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';

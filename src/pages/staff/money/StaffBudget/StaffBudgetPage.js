@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isStuck, isToCall } from '#domain/budgets';
+import { isStuck, isToCall } from '#domain/accounting/budgets';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';

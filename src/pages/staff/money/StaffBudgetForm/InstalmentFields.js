@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { issueDateOf, MAX_INSTALMENTS } from '#domain/budgets';
+import { issueDateOf, MAX_INSTALMENTS } from '#domain/accounting/budgets';
 import { isCalendarDate, parisDateOf } from '#domain/dates';
 import { Button } from '#src/components/basics/Button';
 import { Fact } from '#src/components/basics/Fact';

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BUDGET_NATURES, MAX_BUDGET_LABEL_LENGTH } from '#domain/budgets';
+import { BUDGET_NATURES, MAX_BUDGET_LABEL_LENGTH } from '#domain/accounting/budgets';
 import { Text } from '#src/components/basics/Text';
 import { showToast } from '#src/components/basics/Toast';
 import { LineFields } from '#src/components/batches/LineFields';

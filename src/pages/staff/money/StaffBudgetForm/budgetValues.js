@@ -8,7 +8,7 @@ import {
   dueDatesFrom,
   instalmentRules,
   spreadBudget,
-} from '#domain/budgets';
+} from '#domain/accounting/budgets';
 import { parisDateOf } from '#domain/dates';
 import { checkFields } from '#domain/validation';
 import { checkBatch, EMPTY_LINE, toLine, toLineValues } from '#src/components/batches/batchValues';

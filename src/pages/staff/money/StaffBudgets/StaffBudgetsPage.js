@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { isStuck, isToCall } from '#domain/budgets';
+import { isStuck, isToCall } from '#domain/accounting/budgets';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Row } from '#src/components/basics/Row';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { callRules, MAX_CALL_LABEL_LENGTH } from '#domain/calls';
+import { callRules, MAX_CALL_LABEL_LENGTH } from '#domain/accounting/calls';
 import { parseAmount } from '#domain/money';
 import { checkFields } from '#domain/validation';
 import { Text } from '#src/components/basics/Text';

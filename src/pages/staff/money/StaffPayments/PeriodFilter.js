@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { periodRules } from '#domain/accounting/payments';
 import { DATE_FORMAT, inParis } from '#domain/dates';
-import { periodRules } from '#domain/payments';
 import { checkFields } from '#domain/validation';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
 import { DateInput } from '#src/components/inputs/DateInput';

@@ -2,7 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAX_WORDING_LENGTH } from '#domain/payments';
+import { MAX_WORDING_LENGTH } from '#domain/accounting/payments';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Note } from '#src/components/basics/Note';
 import { Row } from '#src/components/basics/Row';

@@ -3,7 +3,7 @@ import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addressLinesOf } from '#domain/postalAddress';
+import { addressLinesOf } from '#domain/property/postalAddress';
 import { Row } from '#src/components/basics/Row';
 import { Text } from '#src/components/basics/Text';
 import { Sheet } from '#src/components/sheets/Sheet';

@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { HOLD_REASONS } from '#domain/chasing';
+import { HOLD_REASONS } from '#domain/accounting/chasing';
 import { Group } from '#src/components/basics/Group';
 import { Note } from '#src/components/basics/Note';
 import { Row } from '#src/components/basics/Row';

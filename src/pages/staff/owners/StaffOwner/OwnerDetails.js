@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { addressLinesOf } from '#domain/postalAddress';
+import { addressLinesOf } from '#domain/property/postalAddress';
 import { Button } from '#src/components/basics/Button';
 import { Fact } from '#src/components/basics/Fact';
 import { Section } from '#src/components/basics/Section';

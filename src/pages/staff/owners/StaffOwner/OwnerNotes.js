@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checkOwnerChanges, OWNER_LIMITS } from '#domain/ownerRules';
+import { checkOwnerChanges, OWNER_LIMITS } from '#domain/property/ownerRules';
 import { Button } from '#src/components/basics/Button';
 import { Note } from '#src/components/basics/Note';
 import { Section } from '#src/components/basics/Section';

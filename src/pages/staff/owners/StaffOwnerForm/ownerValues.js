@@ -1,6 +1,6 @@
 import range from 'lodash/range';
-import { personField } from '#domain/ownerRules';
 import { formatPhone } from '#domain/phone';
+import { personField } from '#domain/property/ownerRules';
 import { mailingValuesOf, toMailing } from '#src/components/owners/mailingValues';
 
 /** @import { OwnerFields, OwnerRecord } from '#domain/schemas/ownerRecord' */

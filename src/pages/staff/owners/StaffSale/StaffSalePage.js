@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { parisDateOf } from '#domain/dates';
-import { saleRules } from '#domain/sales';
+import { saleRules } from '#domain/property/sales';
 import { checkFields } from '#domain/validation';
 import { Banner } from '#src/components/basics/Banner';
 import { Fact } from '#src/components/basics/Fact';

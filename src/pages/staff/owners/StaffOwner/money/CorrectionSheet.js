@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_CALL_LABEL_LENGTH } from '#domain/calls';
+import { MAX_CALL_LABEL_LENGTH } from '#domain/accounting/calls';
+import { creditNoteRules, feeRules, refundRules } from '#domain/accounting/entries';
 import { parisDateOf } from '#domain/dates';
-import { creditNoteRules, feeRules, refundRules } from '#domain/entries';
 import { checkFields } from '#domain/validation';
 import { Text } from '#src/components/basics/Text';
 import { showToast } from '#src/components/basics/Toast';

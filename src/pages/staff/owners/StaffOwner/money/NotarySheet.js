@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { notaryStatementRules } from '#domain/accounting/entries';
 import { parisDateOf } from '#domain/dates';
-import { notaryStatementRules } from '#domain/entries';
 import { checkFields } from '#domain/validation';
 import { Text } from '#src/components/basics/Text';
 import { DownloadButton } from '#src/components/files/DownloadButton';

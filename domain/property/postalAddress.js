@@ -1,8 +1,8 @@
-import { checkFields } from './validation.js';
-import { foldText } from './words.js';
+import { checkFields } from '#domain/validation.js';
+import { foldText } from '#domain/words.js';
 
-/** @import { PostalAddress } from './schemas/owners.js' */
-/** @import { Rules } from './validation.js' */
+/** @import { PostalAddress } from '#domain/schemas/owners.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 /** With the addressee and the town, what the window of an envelope shows. */
 const MAX_ADDRESS_LINES = 4;

@@ -1,5 +1,5 @@
-/** @import { CalendarDate } from './dates.js' */
-/** @import { Rules } from './validation.js' */
+/** @import { CalendarDate } from '#domain/dates.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 export const CALL_STATUSES = /** @type {const} */ (['open', 'processing', 'paid', 'failed', 'overdue', 'cancelled']);
 

@@ -6,7 +6,7 @@ const atMostLines = (maximum) => ({
     (text?.trim().split(/\n\s*/).length ?? 0) > maximum && `too_many_lines:${maximum}`,
 });
 
-/** The lengths keep both clear of the envelope's window. @type {import('./validation.js').Rules} */
+/** The lengths keep both clear of the envelope's window. @type {import('#domain/validation.js').Rules} */
 export const letterheadRules = {
   address: { length: { maximum: 200 }, custom: atMostLines(5) },
   licence: { length: { maximum: 400 }, custom: atMostLines(3) },

@@ -1,8 +1,8 @@
+import { MAX_AMOUNT_CENTS } from '#domain/money.js';
 import { MAX_REASON_LENGTH } from './calls.js';
-import { MAX_AMOUNT_CENTS } from './money.js';
 
-/** @import { CalendarDate } from './dates.js' */
-/** @import { Rules } from './validation.js' */
+/** @import { CalendarDate } from '#domain/dates.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 export const PAYMENT_STATUSES = /** @type {const} */ (['pending', 'succeeded', 'failed', 'cancelled', 'reversed']);
 export const RECORDED_METHODS = /** @type {const} */ (['transfer', 'cheque']);

@@ -1,5 +1,5 @@
-/** @import { CalendarDate } from './dates.js' */
-/** @import { Rules } from './validation.js' */
+/** @import { CalendarDate } from '#domain/dates.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 /** In the order in which a lot's tenants are listed. */
 export const TENANT_STATUSES = /** @type {const} */ (['current', 'upcoming', 'past']);

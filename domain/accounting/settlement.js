@@ -5,7 +5,7 @@ import { creditTaken } from './standing.js';
  * @typedef {object} UnpaidCall
  * @property {string} id
  * @property {number} amountCents
- * @property {import('./dates.js').CalendarDate} dueDate
+ * @property {import('#domain/dates.js').CalendarDate} dueDate
  * @property {string} status
  * @property {string | null} [attemptId] Set while a card may still be charged for it.
  */

@@ -1,7 +1,7 @@
-import { addDays } from './dates.js';
+import { addDays } from '#domain/dates.js';
 
-/** @import { ChaseStep, ReachedStep } from './schemas/chasing.js' */
-/** @import { Rules } from './validation.js' */
+/** @import { ChaseStep, ReachedStep } from '#domain/schemas/chasing.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 export const CHASE_STEPS = /** @type {const} */ (['reminder', 'demand']);
 export const CHASE_STATUSES = /** @type {const} */ (['sending', 'emailed', 'toPost', 'posted', 'cancelled']);

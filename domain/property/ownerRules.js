@@ -1,12 +1,12 @@
 // Apart from owners.js, so that naming an owner does not load the phone-number metadata.
+import { normalizeEmail } from '#domain/email.js';
+import { parsePhone } from '#domain/phone.js';
+import { checkFields } from '#domain/validation.js';
 import { ownerNameRules } from './buildings.js';
-import { normalizeEmail } from './email.js';
-import { parsePhone } from './phone.js';
 import { checkAddress, tidyAddress } from './postalAddress.js';
-import { checkFields } from './validation.js';
 
-/** @import { OwnerFields } from './schemas/ownerRecord.js' */
-/** @import { FieldErrors, Rules } from './validation.js' */
+/** @import { OwnerFields } from '#domain/schemas/ownerRecord.js' */
+/** @import { FieldErrors, Rules } from '#domain/validation.js' */
 
 export const OWNER_LIMITS = { code: 50, notes: 5000, people: 100 };
 

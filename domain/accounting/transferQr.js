@@ -1,5 +1,5 @@
 import QRCode from 'qrcode';
-import { MAX_ACCOUNT_HOLDER_LENGTH } from './buildings.js';
+import { MAX_ACCOUNT_HOLDER_LENGTH } from '#domain/property/buildings.js';
 
 /**
  * @typedef {object} Transfer

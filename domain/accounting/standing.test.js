@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { addDays } from '#domain/dates.js';
 import { totalOf } from './calls.js';
-import { addDays } from './dates.js';
 import { figureOn, narrowToLot, payableOf } from './standing.js';
 
 const day = (days) => addDays('2027-01-01', days);

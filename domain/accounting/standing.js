@@ -2,8 +2,8 @@
 // from the unpaid calls, so that it holds for one lot, and offline as days pass.
 import { totalOf } from './calls.js';
 
-/** @import { CalendarDate } from './dates.js' */
-/** @import { Standing } from './schemas/calls.js' */
+/** @import { CalendarDate } from '#domain/dates.js' */
+/** @import { Standing } from '#domain/schemas/calls.js' */
 
 /** @typedef {Pick<Standing, 'calls' | 'creditCents'>} Account */
 

@@ -1,7 +1,7 @@
 import { MAX_CALL_LABEL_LENGTH } from './calls.js';
 import { recordedPaymentRules } from './payments.js';
 
-/** @import { Rules } from './validation.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 export const ENTRY_KINDS = /** @type {const} */ ([
   'call',

@@ -1,10 +1,10 @@
 import moment from 'moment';
+import { addDays, DATE_FORMAT } from '#domain/dates.js';
+import { splitByShares } from '#domain/shares.js';
 import { batchLineRules } from './callBatches.js';
-import { addDays, DATE_FORMAT } from './dates.js';
-import { splitByShares } from './shares.js';
 
-/** @import { CalendarDate } from './dates.js' */
-/** @import { Rules } from './validation.js' */
+/** @import { CalendarDate } from '#domain/dates.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 export const MAX_INSTALMENTS = 24;
 export const DEFAULT_LEAD_DAYS = 21;

@@ -1,9 +1,9 @@
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
+import { GENERAL_KEY, hasTooManyDecimals, SHARE_DECIMALS } from '#domain/shares.js';
+import { foldText } from '#domain/words.js';
 import { CARD_PAYEES, LOT_TYPES } from './lots.js';
-import { GENERAL_KEY, hasTooManyDecimals, SHARE_DECIMALS } from './shares.js';
-import { foldText } from './words.js';
 
-/** @import { Rules } from './validation.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 export const LOT_LIMITS = {
   number: 20,

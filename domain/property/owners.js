@@ -1,4 +1,4 @@
-import { wordsOf } from './words.js';
+import { wordsOf } from '#domain/words.js';
 
 /** How a person holds an account's lots: `joint` is in an indivision, and a `representative` acts for a company or a ward. */
 export const CAPACITIES = /** @type {const} */ (['owner', 'joint', 'usufructuary', 'bareOwner', 'representative']);

@@ -1,8 +1,8 @@
 // Apart from contacts.js, so that listing contacts does not load the phone-number metadata.
+import { parsePhone } from '#domain/phone.js';
 import { CONTACT_CATEGORIES } from './contacts.js';
-import { parsePhone } from './phone.js';
 
-/** @import { Rules } from './validation.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 /** The French short numbers: 15, 17 and 18, 11x and 19x, 10xx, 3xxx, 116xxx and 118xxx. */
 const SHORT_NUMBER = /^(1[578]|1[19]\d|10\d\d|3\d{3}|11[68]\d{3})$/;

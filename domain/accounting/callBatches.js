@@ -1,6 +1,6 @@
 import { callRules } from './calls.js';
 
-/** @import { Rules } from './validation.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 export const MAX_BATCH_LINES = 20;
 

@@ -1,6 +1,6 @@
 import { ownerNameRules } from './buildings.js';
 
-/** @import { Rules } from './validation.js' */
+/** @import { Rules } from '#domain/validation.js' */
 
 export const MAX_LOTS_PER_SALE = 2000;
 
