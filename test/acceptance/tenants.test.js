@@ -97,5 +97,5 @@ check("staff read a lot's tenants on its page, and cannot change them", async ({
   const app = await openApp({ as: server.staff.user.email, path: `staff/lots/${owner.lot.id}` });
   await app.see('06 12 34 56 78');
   await app.seeEnabled('Appeler Zoé Martin');
-  await app.notSee('Supprimer');
+  for (const action of ['Modifier Zoé', 'Supprimer Zoé']) await app.notSee(action);
 });
