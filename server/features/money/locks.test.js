@@ -81,8 +81,8 @@ for (const [name, prepare] of Object.entries(CHANGES)) {
         await untilWaiting(2);
       });
       for (const { status, body } of await Promise.all(requests)) {
-        // Pay answers after its calls are claimed, when the rival may have taken them away.
-        const mayLose = ['already_processing', 'not_found'].includes(body?.code);
+        // Pay answers after its calls are claimed, when the rival may have taken them, or the payer, away.
+        const mayLose = ['already_processing', 'not_found', 'account_deleted'].includes(body?.code);
         assert.ok(status < 300 || mayLose, `${status} ${body?.code}`);
       }
     });
