@@ -84,11 +84,14 @@ function waysToMatch(db, text, buildingId) {
         lots
           .where(lotNumberIs(number))
           .where(sql`lots.building_id`, '=', sql`any(array${matchingBuildings(db, rest, BUILDINGS_TRIED)})`),
-        lotsOfOwner(rest).where(
-          sql`(select ${lotNumberIs(number)} from lots where lots.id = holdings.lot_id)`,
-          '=',
-          true,
-        ),
+        // A figure that is no lot's number spares looking at every namesake's lots.
+        lotsOfOwner(rest)
+          .where(
+            sql`(select true from lots where ${lotNumberIs(number)} order by ${LOT_NUMBER_ORDER} limit 1)`,
+            '=',
+            true,
+          )
+          .where(sql`(select ${lotNumberIs(number)} from lots where lots.id = holdings.lot_id)`, '=', true),
       ]
     : // Asking for the index's order keeps the planner from scanning every lot in the hope of an early match.
       [lots.where(lotNumberIs(number)).orderBy(LOT_NUMBER_ORDER).orderBy('lots.buildingId')];
