@@ -1,5 +1,4 @@
 import moment from 'moment';
-// @ts-expect-error moment's locale files come without types.
 import 'moment/locale/fr.js';
 import { inParis } from './dates.js';
 

@@ -19,11 +19,11 @@ export function FailedPage({ onRetry }) {
   );
 }
 
-/**
- * Keeps one page's failure from blanking the whole app.
- * @extends {Component<{ children: import('react').ReactNode }, { hasFailed: boolean }>}
- */
-export class ErrorBoundary extends Component {
+/** @type {typeof Component<{ children: import('react').ReactNode }, { hasFailed: boolean }>} */
+const Boundary = Component;
+
+/** Keeps one page's failure from blanking the whole app. */
+export class ErrorBoundary extends Boundary {
   state = { hasFailed: false };
 
   static getDerivedStateFromError() {

@@ -3,13 +3,13 @@ import { PHOTO_QUALITY, PHOTO_SIDE_PIXELS } from '#domain/incidents';
 
 /**
  * Not expo-image-picker, which drops the whole choice over one file of a type that it does not know.
- * @type {import('./photoLibrary').openPhotoLibrary}
+ * @type {typeof import('./photoLibrary').openPhotoLibrary}
  */
 export const openPhotoLibrary = () => getDocumentAsync({ type: 'image/*', multiple: true, base64: false });
 
 /**
  * Safari writes no WebP, so what is transparent is laid on white here.
- * @type {import('./photoLibrary').shrinkPhoto}
+ * @type {typeof import('./photoLibrary').shrinkPhoto}
  */
 export async function shrinkPhoto({ uri }) {
   const image = Object.assign(new Image(), { src: uri });

@@ -5,13 +5,13 @@ const store = createStore('copro-draft-photos', 'photos');
 /** @type {Map<string, string>} */
 const uriById = new Map();
 
-/** @type {import('./photoStore').keepPhoto} */
+/** @type {typeof import('./photoStore').keepPhoto} */
 export async function keepPhoto(id, uri) {
   // Safari's private windows refuse to store a Blob.
   await set(id, await (await fetch(uri)).arrayBuffer(), store);
 }
 
-/** @type {import('./photoStore').findPhoto} */
+/** @type {typeof import('./photoStore').findPhoto} */
 export async function findPhoto(id) {
   const content = await get(id, store);
   if (!content) return null;
@@ -21,7 +21,7 @@ export async function findPhoto(id) {
   return { uri, blob };
 }
 
-/** @type {import('./photoStore').forgetPhotos} */
+/** @type {typeof import('./photoStore').forgetPhotos} */
 export async function forgetPhotos(ids) {
   if (ids.length === 0) return;
   for (const id of ids) {
