@@ -3,8 +3,8 @@ import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
 import { wordsOf } from '#domain/words.js';
 import { BUILDINGS, LOTS, NAMED_LOTS, USERS } from './property.js';
 
-/** @import { OwnerFields } from '#domain/schemas/ownerRecord.js' */
-/** @import { OwnerPerson, PostalAddress } from '#domain/schemas/owners.js' */
+/** @import { OwnerFields } from '#domain/schemas/owners/ownerRecord.js' */
+/** @import { OwnerPerson, PostalAddress } from '#domain/schemas/owners/owners.js' */
 
 /**
  * @param {string} text As in "12 rue des Tilleuls, 75011 Paris".

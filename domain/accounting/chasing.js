@@ -1,6 +1,6 @@
 import { addDays } from '#domain/dates.js';
 
-/** @import { ChaseStep, ReachedStep } from '#domain/schemas/chasing.js' */
+/** @import { ChaseStep, ReachedStep } from '#domain/schemas/money/chasing.js' */
 /** @import { Rules } from '#domain/validation.js' */
 
 export const CHASE_STEPS = /** @type {const} */ (['reminder', 'demand']);

@@ -3,7 +3,7 @@
 import { totalOf } from './calls.js';
 
 /** @import { CalendarDate } from '#domain/dates.js' */
-/** @import { Standing } from '#domain/schemas/calls.js' */
+/** @import { Standing } from '#domain/schemas/money/calls.js' */
 
 /** @typedef {Pick<Standing, 'calls' | 'creditCents'>} Account */
 

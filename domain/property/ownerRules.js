@@ -5,7 +5,7 @@ import { checkFields } from '#domain/validation.js';
 import { ownerNameRules } from './buildings.js';
 import { checkAddress, tidyAddress } from './postalAddress.js';
 
-/** @import { OwnerFields } from '#domain/schemas/ownerRecord.js' */
+/** @import { OwnerFields } from '#domain/schemas/owners/ownerRecord.js' */
 /** @import { FieldErrors, Rules } from '#domain/validation.js' */
 
 export const OWNER_LIMITS = { code: 50, notes: 5000, people: 100 };

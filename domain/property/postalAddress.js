@@ -1,7 +1,7 @@
 import { checkFields } from '#domain/validation.js';
 import { foldText } from '#domain/words.js';
 
-/** @import { PostalAddress } from '#domain/schemas/owners.js' */
+/** @import { PostalAddress } from '#domain/schemas/owners/owners.js' */
 /** @import { Rules } from '#domain/validation.js' */
 
 /** With the addressee and the town, what the window of an envelope shows. */

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { Standing } from './calls.js';
+import { Standing } from './money/calls.js';
 import { CalendarDate, Id, Instant, Nullable } from './common.js';
 import { Lot } from './lots.js';
 import { PortalFacts, User } from './users.js';

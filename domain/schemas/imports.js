@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { COLUMN_ROLES, IMPORT_KINDS, IMPORT_LIMITS, OFFER_KINDS, UNDO_OBSTACLES } from '#domain/property/imports.js';
 import { CalendarDate, Id, Instant, Nullable, OneOf, Text } from './common.js';
 import { LotType } from './lots.js';
-import { OwnerPerson } from './owners.js';
+import { OwnerPerson } from './owners/owners.js';
 
 /** @import { Static } from 'typebox' */
 

@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { BuildingRow, LotRow, SearchText } from './buildings.js';
-import { AccountFigures, OwnerAccount } from './owners.js';
+import { AccountFigures, OwnerAccount } from './owners/owners.js';
 
 /** @import { Static } from 'typebox' */
 

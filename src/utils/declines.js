@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-/** @import { Decline } from '#domain/schemas/calls' */
+/** @import { Decline } from '#domain/schemas/money/calls' */
 
 /** Stripe's codes that call for the same advice. Those it asks merchants not to reveal read as a plain decline. */
 const CODES_BY_REASON = {

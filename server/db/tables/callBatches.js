@@ -6,7 +6,7 @@
  * @property {string} buildingId
  * @property {string} label
  * @property {string} dueDate
- * @property {JSONColumnType<import('#domain/schemas/callBatches.js').BatchLine[]>} lines
+ * @property {JSONColumnType<import('#domain/schemas/money/callBatches.js').BatchLine[]>} lines
  * @property {number} totalCents
  * @property {number} callCount
  * @property {string | null} createdBy
@@ -35,7 +35,7 @@
  * @property {number} position
  * @property {string} label
  * @property {string | null} costKeyId
- * @property {Exclude<import('#domain/schemas/calls.js').Call['nature'], 'other'>} nature
+ * @property {Exclude<import('#domain/schemas/money/calls.js').Call['nature'], 'other'>} nature
  * @property {number} amountCents
  */
 

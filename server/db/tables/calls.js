@@ -1,7 +1,7 @@
 /** @import { Generated, JSONColumnType } from 'kysely' */
 /** @import { StoredCallStatus } from '#domain/accounting/calls.js' */
 /** @import { FlagKind, PaymentMethod, PaymentStatus } from '#domain/accounting/payments.js' */
-/** @import { BreakdownLine, Call, Decline } from '#domain/schemas/calls.js' */
+/** @import { BreakdownLine, Call, Decline } from '#domain/schemas/money/calls.js' */
 
 /**
  * @typedef {object} CardAttemptsTable
@@ -93,7 +93,7 @@
  * @property {Generated<number>} position
  * @property {string} ownerAccountId
  * @property {string} date
- * @property {import('#domain/schemas/entries.js').Entry['kind']} kind
+ * @property {import('#domain/schemas/money/entries.js').Entry['kind']} kind
  * @property {number} amountCents
  * @property {string} label
  * @property {PaymentMethod | null} method

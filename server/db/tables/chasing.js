@@ -1,8 +1,8 @@
 /** @import { Generated, JSONColumnType } from 'kysely' */
-/** @import { ChaseHold, ChaseLetter } from '#domain/schemas/chasing.js' */
+/** @import { ChaseHold, ChaseLetter } from '#domain/schemas/money/chasing.js' */
 
 /**
- * @typedef {{ label: string, dueDate: string, lotNumber: string | null, nature: import('#domain/schemas/calls.js').Call['nature'], amountCents: number }} ClaimLine
+ * @typedef {{ label: string, dueDate: string, lotNumber: string | null, nature: import('#domain/schemas/money/calls.js').Call['nature'], amountCents: number }} ClaimLine
  *
  * @typedef {object} ChaseContent
  * @property {import('#domain/schemas/users.js').Locale} locale

@@ -1,6 +1,6 @@
 /** @import { Generated } from 'kysely' */
-/** @import { Call } from '#domain/schemas/calls.js' */
-/** @import { MailStatus, Notice } from '#domain/schemas/notices.js' */
+/** @import { Call } from '#domain/schemas/money/calls.js' */
+/** @import { MailStatus, Notice } from '#domain/schemas/money/notices.js' */
 /** @import { Locale } from '#domain/schemas/users.js' */
 /** @import { Transfer } from '#domain/accounting/transferQr.js' */
 

@@ -1,6 +1,6 @@
 /** @import { Generated } from 'kysely' */
-/** @import { MailingChange } from '#domain/schemas/ownerRecord.js' */
-/** @import { OwnerPerson, PostalAddress } from '#domain/schemas/owners.js' */
+/** @import { MailingChange } from '#domain/schemas/owners/ownerRecord.js' */
+/** @import { OwnerPerson, PostalAddress } from '#domain/schemas/owners/owners.js' */
 
 /**
  * @typedef {object} OwnerAccountsTable

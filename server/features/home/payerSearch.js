@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { findReferences } from '#domain/accounting/calls.js';
-import { PayerQuery, Payers } from '#domain/schemas/payments.js';
+import { PayerQuery, Payers } from '#domain/schemas/money/payments.js';
 import { findOwnerReferences, payerWordsOf } from '#domain/wording.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { hasWords } from '#server/features/buildings/index.js';

@@ -3,7 +3,7 @@ import { anyOf } from '#server/db/anyOf.js';
 import { codeKey } from './reader/owners/grouping.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { OwnerPerson } from '#domain/schemas/owners.js' */
+/** @import { OwnerPerson } from '#domain/schemas/owners/owners.js' */
 /** @import { Db } from '#server/db/database.js' */
 
 /** @typedef {Awaited<ReturnType<typeof findAccounts>>[number]} Account */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { withoutCourtesies } from '#domain/property/owners.js';
 import { PageOf } from '#domain/schemas/common.js';
-import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners.js';
+import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners/owners.js';
 import { hasWords, isListedFor, lotNumberIs } from '#server/features/buildings/index.js';
 import { selectAccountsWithFigures } from '#server/features/money/index.js';
 import { paginate } from '#server/http/paging.js';

@@ -11,7 +11,7 @@ import { DownloadButton } from '#src/components/files/DownloadButton';
 import { formatDate, formatLot, formatMoney, formatNumber, formatShareKey } from '#src/utils/format';
 import { CallBadge } from './MoneyBadges';
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 
 /** @param {Call} call */
 export const formatLotOf = ({ lotNumber: number, lotType: type }) =>

@@ -3,8 +3,8 @@ import { statusOn } from '#domain/accounting/calls';
 import { parisDateOf } from '#domain/dates';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 
-/** @import { Call } from '#domain/schemas/calls' */
-/** @import { Payment } from '#domain/schemas/payments' */
+/** @import { Call } from '#domain/schemas/money/calls' */
+/** @import { Payment } from '#domain/schemas/money/payments' */
 /** @import { Tone } from '#src/components/theme' */
 
 /** @type {Record<Call['status'], Tone>} */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '#src/components/basics/Banner';
 import { formatMoney } from '#src/utils/format';
 
-/** @typedef {{ receipt: import('#domain/schemas/payments').Receipt, isBroken?: boolean }} Uncharged */
+/** @typedef {{ receipt: import('#domain/schemas/money/payments').Receipt, isBroken?: boolean }} Uncharged */
 
 /** Nothing if the payer closed the sheet, or was declined, which has its own banner. @param {Uncharged} attempt */
 function causeOf({ receipt: { payment, totalCents, dueCents, hasExpired }, isBroken }) {

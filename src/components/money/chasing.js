@@ -5,7 +5,7 @@ import { RemoveButton } from '#src/components/sheets/RemoveButton';
 import { useCancelChaseLetterMutation } from '#src/redux/money/chasing';
 import { formatDate } from '#src/utils/format';
 
-/** @import { ChaseLetter } from '#domain/schemas/chasing' */
+/** @import { ChaseLetter } from '#domain/schemas/money/chasing' */
 
 /** Relance envoyée par e-mail le 5 janvier 2027 @param {Pick<ChaseLetter, 'step' | 'status' | 'sentOn'> | null} letter */
 export const formatStep = (letter) =>

@@ -8,11 +8,11 @@ const MAX_SUBJECT_LENGTH = 100;
 export const noticeFileName = ({ buildingName, label }) =>
   `${i18next.t('notices.file')} – ${truncate(`${buildingName} – ${label}`, { length: MAX_SUBJECT_LENGTH })}.pdf`;
 
-/** @param {import('#domain/schemas/notices').Notice} notice */
+/** @param {import('#domain/schemas/money/notices').Notice} notice */
 export const labelOfNotice = ({ label, isCancellation }) =>
   isCancellation ? i18next.t('notices.cancellationOf', { label }) : label;
 
-/** @param {import('#domain/schemas/notices').Notice} notice */
+/** @param {import('#domain/schemas/money/notices').Notice} notice */
 export const fileOfNotice = (notice) => ({
   path: `/notices/${notice.id}/file`,
   fileName: noticeFileName({ ...notice, label: labelOfNotice(notice) }),

@@ -11,7 +11,7 @@ import { useIsOnline } from '#src/redux/offline/connection';
 import { openPage } from '#src/utils/navigation';
 import { lotsOf, nameOf } from './ownerLabels';
 
-/** @import { LikelyDuplicates } from '#domain/schemas/merging' */
+/** @import { LikelyDuplicates } from '#domain/schemas/owners/merging' */
 
 const OWNERS_LISTED = 6;
 

@@ -5,7 +5,7 @@ import { unbroken } from '#src/utils/format';
 
 /**
  * What the firm alone can change in a record, as both staff and the owner read it.
- * @param {{ owner: import('#domain/schemas/ownerRecord').OwnerRecord }} props
+ * @param {{ owner: import('#domain/schemas/owners/ownerRecord').OwnerRecord }} props
  */
 export function OwnerFacts({ owner: { addressee, email, phone, code, reference } }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { unbroken } from '#src/utils/format';
 export const contactOf = ({ email, phone }) =>
   [email, phone && unbroken(formatPhone(phone))].filter(Boolean).join(' · ');
 
-/** @param {{ people: import('#domain/schemas/owners').OwnerPerson[] }} props */
+/** @param {{ people: import('#domain/schemas/owners/owners').OwnerPerson[] }} props */
 export function OwnerPeople({ people }) {
   const { t } = useTranslation();
   if (people.length === 0) return null;

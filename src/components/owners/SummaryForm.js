@@ -9,7 +9,7 @@ import { codeOf } from '#src/utils/errors';
 import { formatDate, formatMoney } from '#src/utils/format';
 import { lotsOf } from './ownerLabels';
 
-/** @import { CallLine, Sight, SightChange } from '#domain/schemas/sight' */
+/** @import { CallLine, Sight, SightChange } from '#domain/schemas/owners/sight' */
 
 /** @typedef {{ fingerprint: string, people: SightChange[] }} Summary */
 

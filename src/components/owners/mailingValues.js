@@ -3,7 +3,7 @@ import pickBy from 'lodash/pickBy';
 import { checkOwnerChanges } from '#domain/property/ownerRules';
 import { tidyAddress } from '#domain/property/postalAddress';
 
-/** @import { OwnerFields, OwnerRecord } from '#domain/schemas/ownerRecord' */
+/** @import { OwnerFields, OwnerRecord } from '#domain/schemas/owners/ownerRecord' */
 
 /** @typedef {Record<string, any>} Values A form's fields, as typed. */
 

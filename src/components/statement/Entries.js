@@ -13,7 +13,7 @@ import { useEntries } from '#src/redux/money/statements';
 import { formatDate, formatMoney } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { Entry } from '#domain/schemas/entries' */
+/** @import { Entry } from '#domain/schemas/money/entries' */
 
 /** @typedef {(entry: Entry) => (() => void) | undefined} ActionOn What a tap does on an entry that has no receipt. */
 

@@ -6,7 +6,7 @@ import { QueryState } from '#src/components/page/QueryState';
 import { useYears } from '#src/redux/money/statements';
 import { formatDate, formatMoney } from '#src/utils/format';
 
-/** @param {{ summary: import('#domain/schemas/statements').AccountYear }} props */
+/** @param {{ summary: import('#domain/schemas/money/statements').AccountYear }} props */
 function Year({ summary: { year, natures, worksFund, worksFundDate } }) {
   const { t } = useTranslation();
   return (

@@ -11,7 +11,7 @@ import { useGetJournalInfiniteQuery } from '#src/redux/money/till';
 import { formatMoney, formatShortDate } from '#src/utils/format';
 import { movementOf, standingOf } from './tillLabels';
 
-/** @import { OwnerAccount } from '#domain/schemas/owners' */
+/** @import { OwnerAccount } from '#domain/schemas/owners/owners' */
 
 /** Shows a cheque that a colleague has already entered. @param {{ ownerAccountId: string }} props */
 function LastMovement({ ownerAccountId }) {

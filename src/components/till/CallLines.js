@@ -4,7 +4,7 @@ import { detailOf } from './tillLabels';
 
 const SHOWN = 12;
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 
 /** Calls inside a banner. @param {{ calls: Call[], remarkOn?: (call: Call) => string | false }} props */
 export function CallLines({ calls, remarkOn }) {

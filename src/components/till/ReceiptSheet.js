@@ -25,8 +25,8 @@ import { MethodField } from './MethodField';
 import { NamedCalls, Settlement } from './Settlement';
 import { centsOf } from './tillLabels';
 
-/** @import { Call } from '#domain/schemas/calls' */
-/** @import { Receipt } from '#domain/schemas/payments' */
+/** @import { Call } from '#domain/schemas/money/calls' */
+/** @import { Receipt } from '#domain/schemas/money/payments' */
 
 /**
  * @typedef {{ amountCents: string, method: 'transfer' | 'cheque', date: string, reference?: string, note?: string }} Values
@@ -45,7 +45,7 @@ export const summaryOf = ({ payment, totalCents }, /** @type {import('i18next').
     .filter(Boolean)
     .join(' · ');
 
-/** @param {ReceiptProps & { owner: import('#domain/schemas/owners').OwnerAccount, unpaid: Call[] }} props */
+/** @param {ReceiptProps & { owner: import('#domain/schemas/owners/owners').OwnerAccount, unpaid: Call[] }} props */
 function ReceiptForm({ owner, unpaid, callIds = [], onRecorded, onClose }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

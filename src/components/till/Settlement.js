@@ -15,7 +15,7 @@ import { formatMoney } from '#src/utils/format';
 import { CallLines } from './CallLines';
 import { centsOf, detailOf } from './tillLabels';
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 
 const PAUSE_MS = 200;
 

@@ -17,7 +17,7 @@ import { formatDate, formatMoney } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { ReceiptSheet } from './ReceiptSheet';
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 
 /** @param {{ callId: string, known?: Call, onClose: () => void }} props `known` is shown until the call is read again. */
 export function StaffCallSheet({ callId, known, onClose }) {

@@ -13,13 +13,13 @@ export function standingOf({ dueNowCents, creditCents }) {
   });
 }
 
-/** The bank names a bounced cheque by its number. @param {import('#domain/schemas/payments').Movement} movement */
+/** The bank names a bounced cheque by its number. @param {import('#domain/schemas/money/payments').Movement} movement */
 export const movementOf = ({ kind, method, label }) =>
   [kind !== 'receipt' && i18next.t(`till.kinds.${kind}`), i18next.t(`payments.methods.${method}`), label]
     .filter(Boolean)
     .join(' · ');
 
-/** What tells a call from the owner's others. @param {import('#domain/schemas/calls').Call} call */
+/** What tells a call from the owner's others. @param {import('#domain/schemas/money/calls').Call} call */
 export const detailOf = ({ lotNumber, dueDate, amountCents }) =>
   [lotNumber && i18next.t('lots.number', { number: lotNumber }), formatShortDate(dueDate), formatMoney(amountCents)]
     .filter(Boolean)

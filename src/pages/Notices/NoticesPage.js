@@ -12,7 +12,7 @@ import { useGetNoticesInfiniteQuery } from '#src/redux/money/notices';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { formatDate, formatMoney } from '#src/utils/format';
 
-/** @import { Notice } from '#domain/schemas/notices' */
+/** @import { Notice } from '#domain/schemas/money/notices' */
 
 /** @param {{ notice: Notice }} props */
 function NoticeRow({ notice }) {

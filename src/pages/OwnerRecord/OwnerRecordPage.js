@@ -14,7 +14,7 @@ import { Screen } from '#src/components/page/Screen';
 import { useGetOwnRecordQuery, useUpdateOwnerMutation } from '#src/redux/buildings/owners';
 import { useExits } from '#src/utils/navigation';
 
-/** @param {{ owner: import('#domain/schemas/ownerRecord').OwnerRecord }} props */
+/** @param {{ owner: import('#domain/schemas/owners/ownerRecord').OwnerRecord }} props */
 function MailingForm({ owner }) {
   const { t } = useTranslation();
   const { goBack } = useExits();

@@ -7,7 +7,7 @@ import { Row } from '#src/components/basics/Row';
 import { wordFigure } from '#src/components/money/FigurePlate';
 import { space } from '#src/components/theme';
 
-/** @import { Balance } from '#domain/schemas/calls' */
+/** @import { Balance } from '#domain/schemas/money/calls' */
 /** @import { Bill } from './BalanceSheet' */
 
 const figureOf = (/** @type {Balance} */ account) => figureOn([account], parisDateOf(new Date()));

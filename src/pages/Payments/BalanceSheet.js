@@ -20,7 +20,7 @@ import { CreditTaken, PayButton, PaySheet } from './PaySheet';
 import { TransferDetails } from './TransferDetails';
 import { useCardPayment } from './useCardPayment';
 
-/** @import { Balance } from '#domain/schemas/calls' */
+/** @import { Balance } from '#domain/schemas/money/calls' */
 
 /** @typedef {{ account: Balance, calls: Balance['calls'] }} Bill Calls of one account, to be paid together. */
 

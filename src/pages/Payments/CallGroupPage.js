@@ -18,7 +18,7 @@ import { BalanceSheet } from './BalanceSheet';
 import { CallSheet } from './CallSheet';
 import { DuePlate } from './DuePlate';
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 /** @import { Bill } from './BalanceSheet' */
 
 /** The calls that one notification is about, to be paid together. @param {import('#src/utils/navigation').PageProps<'CallGroup'>} props */

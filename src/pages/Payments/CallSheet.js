@@ -16,7 +16,7 @@ import { CreditTaken, PayButton, PaySheet } from './PaySheet';
 import { TransferDetails } from './TransferDetails';
 import { useCardPayment } from './useCardPayment';
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 /** @import { CardPayment } from './useCardPayment' */
 
 /** @param {{ call: Call, payment: CardPayment }} props */

@@ -4,7 +4,7 @@ import { parisDateOf } from '#domain/dates';
 import { Button } from '#src/components/basics/Button';
 import { FigurePlate } from '#src/components/money/FigurePlate';
 
-/** @import { Balance } from '#domain/schemas/calls' */
+/** @import { Balance } from '#domain/schemas/money/calls' */
 /** @import { Bill } from './BalanceSheet' */
 
 /**

@@ -21,8 +21,8 @@ import { openPage } from '#src/utils/navigation';
 import { AccountRow, PayAhead } from './AccountRows';
 
 /** @import { ReactNode } from 'react' */
-/** @import { Balance, Call } from '#domain/schemas/calls' */
-/** @import { Payment } from '#domain/schemas/payments' */
+/** @import { Balance, Call } from '#domain/schemas/money/calls' */
+/** @import { Payment } from '#domain/schemas/money/payments' */
 
 /** @typedef {import('#src/components/page/QueryState').Query<{ items: Balance[] }>} BalancesQuery */
 

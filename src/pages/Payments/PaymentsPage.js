@@ -15,7 +15,7 @@ import { DuePlate } from './DuePlate';
 import { CallList, PaymentList } from './Lists';
 import { StatementLink, StatementsPrefetch } from './StatementLink';
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 /** @import { Bill } from './BalanceSheet' */
 
 const VIEWS = /** @type {const} */ (['unpaid', 'calls', 'history']);

@@ -9,12 +9,12 @@ import { useColors } from '#src/components/theme';
 import { HAS_OWN_BUTTON, prepareCardSheet } from '#src/utils/device/cardSheet';
 import { formatMoney } from '#src/utils/format';
 
-/** @import { Decline } from '#domain/schemas/calls' */
+/** @import { Decline } from '#domain/schemas/money/calls' */
 /** @import { CardSheet } from '#src/utils/device/cardSheet' */
 
 /**
  * @typedef {object} CardFormProps
- * @property {import('#domain/schemas/payments').StartedPayment} started
+ * @property {import('#domain/schemas/money/payments').StartedPayment} started
  * @property {string} publishableKey
  * @property {(ending: import('./useCardPayment').Ending) => void} onEnd
  */

@@ -38,7 +38,7 @@ function TransferQr({ accountHolder, iban, reference, amountCents }) {
 
 /**
  * @param {object} props
- * @param {Pick<import('#domain/schemas/calls').Balance, 'buildingName' | 'accountHolder' | 'iban'>} props.payee
+ * @param {Pick<import('#domain/schemas/money/calls').Balance, 'buildingName' | 'accountHolder' | 'iban'>} props.payee
  * @param {string} props.reference
  * @param {number} props.amountCents
  */

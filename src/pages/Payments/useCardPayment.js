@@ -7,7 +7,7 @@ import { useAppDispatch } from '#src/redux/store';
 import { codeOf, isConnectionError } from '#src/utils/errors';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { StartedPayment } from '#domain/schemas/payments' */
+/** @import { StartedPayment } from '#domain/schemas/money/payments' */
 
 /** @typedef {'completed' | 'closed' | 'broken'} Ending How the card sheet ended. */
 /** @typedef {ReturnType<typeof useCardPayment>} CardPayment */

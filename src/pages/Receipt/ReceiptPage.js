@@ -17,7 +17,7 @@ import { useUser } from '#src/redux/users/session';
 import { formatDate, formatMoney } from '#src/utils/format';
 import { ReverseButton } from './ReverseButton';
 
-/** @import { Receipt } from '#domain/schemas/payments' */
+/** @import { Receipt } from '#domain/schemas/money/payments' */
 
 const POLL_MS = 1500;
 

@@ -14,7 +14,7 @@ import { useReversePaymentMutation } from '#src/redux/money/payments';
 import { usePreviewReversalQuery } from '#src/redux/money/till';
 import { formatMoney } from '#src/utils/format';
 
-/** @typedef {{ receipt: import('#domain/schemas/payments').Receipt }} ReceiptProps */
+/** @typedef {{ receipt: import('#domain/schemas/money/payments').Receipt }} ReceiptProps */
 
 /** What the reversal would make due again. @param {ReceiptProps} props */
 function Reopened({ receipt: { payment, lines } }) {

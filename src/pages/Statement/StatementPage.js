@@ -16,7 +16,7 @@ import { StatementPdfButton } from '#src/components/statement/StatementPdfButton
 import { useEntries, useGetMyAccountsQuery } from '#src/redux/money/statements';
 import { formatMoney } from '#src/utils/format';
 
-/** @import { OwnerAccount } from '#domain/schemas/owners' */
+/** @import { OwnerAccount } from '#domain/schemas/owners/owners' */
 
 const nameOf = (/** @type {OwnerAccount} */ { buildingName, name }) => [buildingName, name].filter(Boolean).join(' · ');
 

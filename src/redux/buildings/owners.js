@@ -1,8 +1,8 @@
 import { api, pagedList } from '#src/redux/api';
 import { MONEY_TAGS } from '#src/redux/money/calls';
 
-/** @import { OwnerChanges, OwnerRecord, StaffOwner } from '#domain/schemas/ownerRecord' */
-/** @import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners' */
+/** @import { OwnerChanges, OwnerRecord, StaffOwner } from '#domain/schemas/owners/ownerRecord' */
+/** @import { OwnerAccount, OwnerAccountQuery } from '#domain/schemas/owners/owners' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 /** A write that changes an owner's lots, access or balance invalidates one of these. */

@@ -3,8 +3,8 @@ import { MONEY_TAGS, post } from '#src/redux/money/calls';
 import { buildingPath } from './buildings';
 import { ownerPath } from './owners';
 
-/** @import { DuplicateList, Merge, MergeSummary, Move, MoveDraft, MoveSummary } from '#domain/schemas/merging' */
-/** @import { CancellationSummary, NewSale, Sale, SaleDraft, SaleQuery, SaleSummary } from '#domain/schemas/sales' */
+/** @import { DuplicateList, Merge, MergeSummary, Move, MoveDraft, MoveSummary } from '#domain/schemas/owners/merging' */
+/** @import { CancellationSummary, NewSale, Sale, SaleDraft, SaleQuery, SaleSummary } from '#domain/schemas/owners/sales' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 const reads = { providesTags: ['Owner'], keepUnusedDataFor: 60 };

@@ -1,7 +1,7 @@
 import { pagedList } from '#src/redux/api';
 import { callsApi, keptBriefly, MONEY_TAGS, post } from './calls';
 
-/** @import { Budget, BudgetChanges, BudgetQuery, InstalmentIssue, NewBudget } from '#domain/schemas/budgets' */
+/** @import { Budget, BudgetChanges, BudgetQuery, InstalmentIssue, NewBudget } from '#domain/schemas/money/budgets' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 const pathOf = (/** @type {string} */ id) => `/budgets/${encodeURIComponent(id)}`;

@@ -1,10 +1,10 @@
 import { pagedList } from '#src/redux/api';
 import { callsApi, keptBriefly, MONEY_TAGS, post } from './calls';
 
-/** @import { BatchDraft, BatchPreview, CallBatch, NewCallBatch } from '#domain/schemas/callBatches' */
-/** @import { AdjustmentDraft, AdjustmentPreview, NewAdjustment } from '#domain/schemas/callBatches' */
-/** @import { CorrectionDraft, CorrectionPreview, NewCorrection } from '#domain/schemas/callBatches' */
-/** @import { BatchCancellation, BatchWithdrawal } from '#domain/schemas/callBatches' */
+/** @import { BatchDraft, BatchPreview, CallBatch, NewCallBatch } from '#domain/schemas/money/callBatches' */
+/** @import { AdjustmentDraft, AdjustmentPreview, NewAdjustment } from '#domain/schemas/money/callBatches' */
+/** @import { CorrectionDraft, CorrectionPreview, NewCorrection } from '#domain/schemas/money/callBatches' */
+/** @import { BatchCancellation, BatchWithdrawal } from '#domain/schemas/money/callBatches' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 const callBatchesApi = callsApi.injectEndpoints({

@@ -1,7 +1,7 @@
 import { pagedList } from '#src/redux/api';
 import { callsApi, keptBriefly } from './calls';
 
-/** @import { Balance, Call } from '#domain/schemas/calls' */
+/** @import { Balance, Call } from '#domain/schemas/money/calls' */
 /** @import { Page } from '#domain/schemas/common' */
 /** @import { PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 

@@ -1,7 +1,7 @@
 import { api, pagedList } from '#src/redux/api';
 import { savedUnfiltered } from '#src/redux/offline/filtered';
 
-/** @import { ArrearsRow, Balance, Call, CallQuery, NewCall } from '#domain/schemas/calls' */
+/** @import { ArrearsRow, Balance, Call, CallQuery, NewCall } from '#domain/schemas/money/calls' */
 /** @import { Page } from '#domain/schemas/common' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
@@ -39,7 +39,7 @@ export const callsApi = api.enhanceEndpoints({ addTagTypes: [CALLS] }).injectEnd
       build.mutation({ query: (body) => post('/calls', body), invalidatesTags: MONEY_TAGS })
     ),
     withdrawCall:
-      /** @type {MutationEndpoint<Call, import('#domain/schemas/payments').CallWithdrawal & { id: string }>} */ (
+      /** @type {MutationEndpoint<Call, import('#domain/schemas/money/payments').CallWithdrawal & { id: string }>} */ (
         build.mutation({
           query: ({ id, ...body }) => post(`/calls/${id}/withdraw`, body),
           invalidatesTags: MONEY_TAGS,

@@ -1,7 +1,7 @@
 import { pagedList } from '#src/redux/api';
 import { callsApi, keptBriefly, MONEY_TAGS, post } from './calls';
 
-/** @import { ChaseLetter, ChaseLetterQuery, ChaseRound, ChaseStep, HoldChange, HoldReply, LatePayers, NewChase, Posting } from '#domain/schemas/chasing' */
+/** @import { ChaseLetter, ChaseLetterQuery, ChaseRound, ChaseStep, HoldChange, HoldReply, LatePayers, NewChase, Posting } from '#domain/schemas/money/chasing' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 export const {

@@ -1,7 +1,7 @@
 import { pagedList } from '#src/redux/api';
 import { callsApi, keptBriefly, MONEY_TAGS, post } from './calls';
 
-/** @import { Notice, NoticeProgress, NoticeQuery, Pile, Posting } from '#domain/schemas/notices' */
+/** @import { Notice, NoticeProgress, NoticeQuery, Pile, Posting } from '#domain/schemas/money/notices' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 const invalidatesTags = MONEY_TAGS;

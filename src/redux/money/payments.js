@@ -1,9 +1,9 @@
 import { pagedList } from '#src/redux/api';
 import { callsApi, keptBriefly, MONEY_TAGS, post, savedOnDevice } from './calls';
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 /** @import { Page } from '#domain/schemas/common' */
-/** @import { Flag, Payment, PaymentQuery, Period, PeriodTotals, Receipt, Reversal, StartedPayment } from '#domain/schemas/payments' */
+/** @import { Flag, Payment, PaymentQuery, Period, PeriodTotals, Receipt, Reversal, StartedPayment } from '#domain/schemas/money/payments' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 /** @param {PaymentQuery} params */

@@ -4,9 +4,9 @@ import { useUser } from '#src/redux/users/session';
 import { callsApi, keptBriefly } from './calls';
 
 /** @import { Page } from '#domain/schemas/common' */
-/** @import { Entry } from '#domain/schemas/entries' */
-/** @import { OwnerAccount } from '#domain/schemas/owners' */
-/** @import { AccountYear } from '#domain/schemas/statements' */
+/** @import { Entry } from '#domain/schemas/money/entries' */
+/** @import { OwnerAccount } from '#domain/schemas/owners/owners' */
+/** @import { AccountYear } from '#domain/schemas/money/statements' */
 /** @import { PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 /** @typedef {{ ownerAccountId: string, limit?: number }} EntriesOf */

@@ -2,8 +2,8 @@ import { pagedList } from '#src/redux/api';
 import { ownerPath } from '#src/redux/buildings/owners';
 import { callsApi, keptBriefly, MONEY_TAGS, post } from './calls';
 
-/** @import { Entry, NewCreditNote, NewFee, NewReceipt, NewRefund, ReceiptDraft, ReceiptPreview } from '#domain/schemas/entries' */
-/** @import { JournalQuery, Movement, Payers, Receipt, ReversalPreview } from '#domain/schemas/payments' */
+/** @import { Entry, NewCreditNote, NewFee, NewReceipt, NewRefund, ReceiptDraft, ReceiptPreview } from '#domain/schemas/money/entries' */
+/** @import { JournalQuery, Movement, Payers, Receipt, ReversalPreview } from '#domain/schemas/money/payments' */
 /** @import { MutationEndpoint, PagedEndpoint, QueryEndpoint } from '#src/redux/api' */
 
 /** @typedef {{ ownerAccountId: string }} OnAccount */

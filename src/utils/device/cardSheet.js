@@ -7,7 +7,7 @@ import {
 } from '@stripe/stripe-react-native';
 import { Linking } from 'react-native';
 
-/** @import { Decline } from '#domain/schemas/calls' */
+/** @import { Decline } from '#domain/schemas/money/calls' */
 
 /**
  * @typedef {object} CardSheetOptions

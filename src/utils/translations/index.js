@@ -1,7 +1,7 @@
-import budgets from './budgets';
+import budgets from './money/budgets';
 import buildings from './buildings';
-import callBatches from './callBatches';
-import chasing from './chasing';
+import callBatches from './money/callBatches';
+import chasing from './money/chasing';
 import conflicts from './conflicts';
 import contacts from './contacts';
 import documents from './documents';
@@ -10,22 +10,22 @@ import incidentReports from './incidentReports';
 import incidents from './incidents';
 import letterhead from './letterhead';
 import meetings from './meetings';
-import moneyIn from './moneyIn';
-import moneyReports from './moneyReports';
-import notices from './notices';
+import moneyIn from './money/moneyIn';
+import moneyReports from './money/moneyReports';
+import notices from './money/notices';
 import notifications from './notifications';
 import operations from './operations';
 import owners from './owners';
 import ownership from './ownership';
-import payments from './payments';
+import payments from './money/payments';
 import performance from './performance';
 import privacy from './privacy';
 import profile from './profile';
 import removals from './removals';
 import staff from './staff';
-import statement from './statement';
+import statement from './money/statement';
 import tenants from './tenants';
-import till from './till';
+import till from './money/till';
 
 export const onDemand = [
   profile,

@@ -3,7 +3,7 @@ import { addressLinesOf } from '#domain/property/postalAddress.js';
 import { lackedSoldLot } from './members.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
-/** @import { PostalAddress } from '#domain/schemas/owners.js' */
+/** @import { PostalAddress } from '#domain/schemas/owners/owners.js' */
 
 /**
  * Where an owner's letters go: the account's e-mail, or else the verified addresses of its members and those invited to

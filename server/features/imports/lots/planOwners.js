@@ -10,7 +10,7 @@ import { codeKey } from '#server/features/imports/reader/owners/grouping.js';
 import { finding } from '#server/tables/findings.js';
 
 /** @import { ImportChange } from '#domain/schemas/imports.js' */
-/** @import { OwnerPerson, PostalAddress } from '#domain/schemas/owners.js' */
+/** @import { OwnerPerson, PostalAddress } from '#domain/schemas/owners/owners.js' */
 /** @import { Account, OwnerRecord } from '#server/features/imports/accounts.js' */
 /** @import { Person } from '#server/features/imports/reader/reading.js' */
 /** @import { Finding } from '#server/tables/findings.js' */

@@ -17,8 +17,8 @@ import { debtsFrom, OBSTACLE, REACHED, selectLateCalls } from './debts.js';
 import { REMINDER_JOB } from './mail.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { Call } from '#domain/schemas/calls.js' */
-/** @import { ChaseStep, NewChase } from '#domain/schemas/chasing.js' */
+/** @import { Call } from '#domain/schemas/money/calls.js' */
+/** @import { ChaseStep, NewChase } from '#domain/schemas/money/chasing.js' */
 /** @import { Locale } from '#domain/schemas/users.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */

@@ -4,7 +4,7 @@ import { IS_UNPAID } from '#server/features/money/calls/summary.js';
 import { IS_WAITING } from '#server/features/money/ledger/parts.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { ReachedStep } from '#domain/schemas/chasing.js' */
+/** @import { ReachedStep } from '#domain/schemas/money/chasing.js' */
 /** @import { Portal } from '#server/portal.js' */
 
 /**

@@ -14,7 +14,7 @@ export async function findHold(db, ownerAccountId) {
  * Leaves an owner out of reminders and formal demands, or with no reason lets them back in.
  * @param {import('#server/portal.js').Portal} portal
  * @param {string} ownerAccountId
- * @param {import('#domain/schemas/chasing.js').HoldChange} change
+ * @param {import('#domain/schemas/money/chasing.js').HoldChange} change
  */
 export const changeHold = (portal, ownerAccountId, { reason, seen }) =>
   portal.db.transaction().execute(async (trx) => {

@@ -10,7 +10,7 @@ import { debtsFrom, OBSTACLE, selectLateCalls } from './debts.js';
 import { printLetters } from './letterPdf.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { ChaseLetterQuery, Posting } from '#domain/schemas/chasing.js' */
+/** @import { ChaseLetterQuery, Posting } from '#domain/schemas/money/chasing.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 

@@ -1,5 +1,5 @@
 import { parisDateOf } from '#domain/dates.js';
-import { Arrears, ArrearsFilter } from '#domain/schemas/calls.js';
+import { Arrears, ArrearsFilter } from '#domain/schemas/money/calls.js';
 import {
   ChaseLetter,
   ChaseLetterQuery,
@@ -11,7 +11,7 @@ import {
   NewChase,
   PileQuery,
   Posting,
-} from '#domain/schemas/chasing.js';
+} from '#domain/schemas/money/chasing.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import { requireOwnerAccount } from '#server/features/buildings/index.js';
 import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';

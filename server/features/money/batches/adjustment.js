@@ -17,7 +17,7 @@ import { getBatch, insertBatch } from './batches.js';
 import { describeOwners, groupByOwner } from './owners.js';
 import { assertAsPreviewed, splitDraft } from './split.js';
 
-/** @import { AdjustmentDraft, NewAdjustment } from '#domain/schemas/callBatches.js' */
+/** @import { AdjustmentDraft, NewAdjustment } from '#domain/schemas/money/callBatches.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */

@@ -12,7 +12,7 @@ import { paginate } from '#server/http/paging.js';
 import { assertAsPreviewed, splitDraft } from './split.js';
 
 /** @import { AliasedRawBuilder } from 'kysely' */
-/** @import { BatchDraft, CallBatchQuery, NewCallBatch } from '#domain/schemas/callBatches.js' */
+/** @import { BatchDraft, CallBatchQuery, NewCallBatch } from '#domain/schemas/money/callBatches.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */

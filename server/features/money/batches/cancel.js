@@ -9,7 +9,7 @@ import { ApiError, assertValid } from '#server/http/errors.js';
 import { tellAdjusted } from './adjustment.js';
 import { getBatch } from './batches.js';
 
-/** @import { BatchCancellation } from '#domain/schemas/callBatches.js' */
+/** @import { BatchCancellation } from '#domain/schemas/money/callBatches.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { LockedCall } from '#server/features/money/calls/status.js' */

@@ -20,7 +20,7 @@ import { freePaidCalls, lockBatch, markCancelled } from './cancel.js';
 import { describeOwners, groupByOwner } from './owners.js';
 import { assertAsPreviewed, splitDraft } from './split.js';
 
-/** @import { CorrectionDraft, NewCorrection } from '#domain/schemas/callBatches.js' */
+/** @import { CorrectionDraft, NewCorrection } from '#domain/schemas/money/callBatches.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { LockedCall } from '#server/features/money/calls/status.js' */

@@ -12,7 +12,7 @@ import {
   NewAdjustment,
   NewCallBatch,
   NewCorrection,
-} from '#domain/schemas/callBatches.js';
+} from '#domain/schemas/money/callBatches.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import { issueAdjustment, previewAdjustment } from './adjustment.js';
 import { getBatch, issueBatch, listBatches, previewBatch } from './batches.js';

@@ -9,7 +9,7 @@ import { assertNotArchived, holdingOn, requireBuilding } from '#server/features/
 import { ApiError, assertValid } from '#server/http/errors.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { BatchDraft } from '#domain/schemas/callBatches.js' */
+/** @import { BatchDraft } from '#domain/schemas/money/callBatches.js' */
 /** @import { Db } from '#server/db/database.js' */
 
 /**

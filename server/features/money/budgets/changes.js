@@ -18,7 +18,7 @@ import { assertAsSeen } from '#server/http/seen.js';
 import { issueInstalment, lockBudget, settleInstalment } from './instalments.js';
 import { getBudget } from './queries.js';
 
-/** @import { Budget, BudgetChanges, BudgetTerms, NewBudget } from '#domain/schemas/budgets.js' */
+/** @import { Budget, BudgetChanges, BudgetTerms, NewBudget } from '#domain/schemas/money/budgets.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */

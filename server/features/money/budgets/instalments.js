@@ -9,7 +9,7 @@ import { ApiError, notFound } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
 import { getBudget, selectInstalments } from './queries.js';
 
-/** @import { Budget, Instalment, InstalmentIssue } from '#domain/schemas/budgets.js' */
+/** @import { Budget, Instalment, InstalmentIssue } from '#domain/schemas/money/budgets.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */

@@ -12,7 +12,7 @@ import { paginate } from '#server/http/paging.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { CalendarDate } from '#domain/dates.js' */
-/** @import { BudgetQuery, Instalment } from '#domain/schemas/budgets.js' */
+/** @import { BudgetQuery, Instalment } from '#domain/schemas/money/budgets.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 
@@ -62,7 +62,7 @@ export async function countStuckInstalments({ db, now }) {
 
 /**
  * A batch may have been corrected since it was issued, so its own lines say what was called.
- * @param {import('#domain/schemas/callBatches.js').BatchLine[]} lines
+ * @param {import('#domain/schemas/money/callBatches.js').BatchLine[]} lines
  */
 function amountsByLine(lines) {
   const groups = Object.entries(groupBy(lines, ({ budgetLineId }) => budgetLineId?.toLowerCase()));

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { Budget, BudgetChanges, BudgetQuery, InstalmentIssue, NewBudget } from '#domain/schemas/budgets.js';
+import { Budget, BudgetChanges, BudgetQuery, InstalmentIssue, NewBudget } from '#domain/schemas/money/budgets.js';
 import { Id, IdParams, NoContent, PageOf } from '#domain/schemas/common.js';
 import { changeBudget, createBudget, deleteBudget, stopBudget } from './changes.js';
 import { issueInstalmentNow } from './instalments.js';

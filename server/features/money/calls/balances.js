@@ -15,7 +15,7 @@ import { IS_UNPAID } from './summary.js';
  * Where a co-owner stands on each account that has an unpaid call or credit.
  * @param {import('#server/portal.js').Portal} portal
  * @param {import('#server/http/fastify.js').SignedInUser} user
- * @param {import('#domain/schemas/calls.js').BalanceQuery} filters
+ * @param {import('#domain/schemas/money/calls.js').BalanceQuery} filters
  */
 export async function listBalances(portal, user, { lotId, groupId }) {
   const today = parisDateOf(portal.now());

@@ -14,7 +14,7 @@ import { coveredByCredit } from './covered.js';
 import { findCall, selectDues } from './queries.js';
 import { idsOf } from './status.js';
 
-/** @import { BreakdownLine, Call, NewCall } from '#domain/schemas/calls.js' */
+/** @import { BreakdownLine, Call, NewCall } from '#domain/schemas/money/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Act } from '#server/features/money/notices/open.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */

@@ -13,7 +13,7 @@ import { IS_UNPAID } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { CalendarDate } from '#domain/dates.js' */
-/** @import { CallQuery } from '#domain/schemas/calls.js' */
+/** @import { CallQuery } from '#domain/schemas/money/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */

@@ -1,4 +1,4 @@
-import { Balance, BalanceQuery, Call, CallQuery, Calls, NewCall } from '#domain/schemas/calls.js';
+import { Balance, BalanceQuery, Call, CallQuery, Calls, NewCall } from '#domain/schemas/money/calls.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import { listBalances } from './balances.js';
 import { issueCall } from './issue.js';

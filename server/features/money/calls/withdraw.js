@@ -70,7 +70,7 @@ export async function cancelCalls(trx, portal, calls, { status, creditsOfBatchId
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {string} id
- * @param {import('#domain/schemas/payments.js').CallWithdrawal} values
+ * @param {import('#domain/schemas/money/payments.js').CallWithdrawal} values
  */
 export async function withdrawCall(portal, user, id, values) {
   assertValid(values, reasonRules);

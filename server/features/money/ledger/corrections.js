@@ -16,7 +16,7 @@ import { receive } from './receive.js';
 import { findFreeCredit } from './settle.js';
 import { findEntry } from './statement.js';
 
-/** @import { NewCreditNote, NewFee, NewRefund } from '#domain/schemas/entries.js' */
+/** @import { NewCreditNote, NewFee, NewRefund } from '#domain/schemas/money/entries.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */

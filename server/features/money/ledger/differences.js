@@ -12,7 +12,7 @@ import { freePartsOf } from './parts.js';
 import { receive } from './receive.js';
 import { reverseParts } from './takeBack.js';
 
-/** @import { Call } from '#domain/schemas/calls.js' */
+/** @import { Call } from '#domain/schemas/money/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 

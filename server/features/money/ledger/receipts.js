@@ -18,8 +18,8 @@ import { findWaitingParts } from './parts.js';
 import { receive } from './receive.js';
 import { findUnpaidCalls, freeCreditOf } from './settle.js';
 
-/** @import { NewReceipt, ReceiptDraft } from '#domain/schemas/entries.js' */
-/** @import { RecordedPayment } from '#domain/schemas/payments.js' */
+/** @import { NewReceipt, ReceiptDraft } from '#domain/schemas/money/entries.js' */
+/** @import { RecordedPayment } from '#domain/schemas/money/payments.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { LockedCall } from '#server/features/money/calls/status.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */

@@ -1,4 +1,4 @@
-import { Call, Reason } from '#domain/schemas/calls.js';
+import { Call, Reason } from '#domain/schemas/money/calls.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import {
   Entry,
@@ -9,8 +9,8 @@ import {
   NewRefund,
   ReceiptDraft,
   ReceiptPreview,
-} from '#domain/schemas/entries.js';
-import { Receipt } from '#domain/schemas/payments.js';
+} from '#domain/schemas/money/entries.js';
+import { Receipt } from '#domain/schemas/money/payments.js';
 import { chargeFee, grantCredit, recordRefund } from './corrections.js';
 import { previewReceipt, recordReceipt } from './receipts.js';
 import { reverseRefund } from './reverseRefund.js';

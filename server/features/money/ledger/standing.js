@@ -6,7 +6,7 @@ import { moneyVisibleTo } from '#server/features/money/visibility.js';
 import { IS_WAITING } from './parts.js';
 
 /** @import { Expression, RawBuilder, SqlBool } from 'kysely' */
-/** @import { Standing } from '#domain/schemas/calls.js' */
+/** @import { Standing } from '#domain/schemas/money/calls.js' */
 
 /**
  * Where owner accounts stand: a subquery, in its parentheses, with a row for each that has an unpaid call or credit. Its
@@ -69,7 +69,7 @@ const balanceOf = (accountId) =>
  * A subquery, in its parentheses, that gives one row: the `AccountFigures` of one account.
  * @param {Expression<unknown>} accountId
  * @param {string} today
- * @returns {RawBuilder<import('#domain/schemas/owners.js').AccountFigures>}
+ * @returns {RawBuilder<import('#domain/schemas/owners/owners.js').AccountFigures>}
  */
 const figuresOfAccount = (accountId, today) => sql`(
   select ${balanceOf(accountId)} as balance_cents, coalesce(max(due_now_cents), 0) as due_now_cents,

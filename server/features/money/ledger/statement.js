@@ -4,7 +4,7 @@ import { paginate } from '#server/http/paging.js';
 import { textsIn } from '#server/texts/index.js';
 
 /** @import { RawBuilder, Selectable } from 'kysely' */
-/** @import { EntryQuery } from '#domain/schemas/entries.js' */
+/** @import { EntryQuery } from '#domain/schemas/money/entries.js' */
 /** @import { Locale } from '#domain/schemas/users.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { AccountEntriesTable } from '#server/db/tables/calls.js' */

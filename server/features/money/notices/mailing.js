@@ -11,7 +11,7 @@ import { letterheadsFrom, readKeptNotices } from './printing.js';
 import { IS_CANCELLED } from './queries.js';
 import { wordMail } from './wording.js';
 
-/** @import { MailStatus } from '#domain/schemas/notices.js' */
+/** @import { MailStatus } from '#domain/schemas/money/notices.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 

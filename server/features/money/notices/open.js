@@ -7,7 +7,7 @@ import { selectStandings } from '#server/features/money/ledger/standing.js';
 import { draftCancellations } from './cancellations.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { Call } from '#domain/schemas/calls.js' */
+/** @import { Call } from '#domain/schemas/money/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 /** @import { Cancellation } from './cancellations.js' */

@@ -7,7 +7,7 @@ import { makeNotices } from './make.js';
 import { getNotice, selectPile } from './queries.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { Posting } from '#domain/schemas/notices.js' */
+/** @import { Posting } from '#domain/schemas/money/notices.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */

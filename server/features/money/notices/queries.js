@@ -4,7 +4,7 @@ import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 
 /** @import { RawBuilder, SqlBool } from 'kysely' */
-/** @import { Notice, NoticeProgress, NoticeQuery } from '#domain/schemas/notices.js' */
+/** @import { Notice, NoticeProgress, NoticeQuery } from '#domain/schemas/money/notices.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 

@@ -1,4 +1,4 @@
-import { NoticesQuery } from '#domain/schemas/callBatches.js';
+import { NoticesQuery } from '#domain/schemas/money/callBatches.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import {
   Notice,
@@ -8,7 +8,7 @@ import {
   Pile,
   PileQuery,
   Posting,
-} from '#domain/schemas/notices.js';
+} from '#domain/schemas/money/notices.js';
 import { getBatch } from '#server/features/money/batches/batches.js';
 import { sendFile } from '#server/http/files.js';
 import { getPile, postPile, setPosted } from './pile.js';

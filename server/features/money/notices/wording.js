@@ -10,7 +10,7 @@ import { formatSharesIn, GENERAL_KEY } from '#domain/shares.js';
 import { textsIn } from '#server/texts/index.js';
 
 /** @import { CallStatus } from '#domain/accounting/calls.js' */
-/** @import { BreakdownLine } from '#domain/schemas/calls.js' */
+/** @import { BreakdownLine } from '#domain/schemas/money/calls.js' */
 /** @import { Locale } from '#domain/schemas/users.js' */
 /** @import { NoticeContent } from '#server/db/tables/notices.js' */
 /** @import { Settings } from '#server/settings.js' */

@@ -9,7 +9,7 @@ import { paginate } from '#server/http/paging.js';
 
 /** @import { TFunction } from 'i18next' */
 /** @import { RawBuilder } from 'kysely' */
-/** @import { JournalQuery, Movement, Period } from '#domain/schemas/payments.js' */
+/** @import { JournalQuery, Movement, Period } from '#domain/schemas/money/payments.js' */
 /** @import { Db } from '#server/db/database.js' */
 
 const IN_ORDER = ['accountEntries.date', 'accountEntries.position'];

@@ -12,7 +12,7 @@ import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 
 /** @import { InferResult, RawBuilder } from 'kysely' */
-/** @import { PaymentQuery } from '#domain/schemas/payments.js' */
+/** @import { PaymentQuery } from '#domain/schemas/money/payments.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */

@@ -8,7 +8,7 @@ import { takeBack } from '#server/features/money/ledger/takeBack.js';
 import { ApiError, assertValid, notFound } from '#server/http/errors.js';
 import { findReceipt } from './queries.js';
 
-/** @import { Reversal } from '#domain/schemas/payments.js' */
+/** @import { Reversal } from '#domain/schemas/money/payments.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */

@@ -1,4 +1,4 @@
-import { Call } from '#domain/schemas/calls.js';
+import { Call } from '#domain/schemas/money/calls.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import {
   Payment,
@@ -7,7 +7,7 @@ import {
   Receipt,
   ReleaseRequest,
   StartedPayment,
-} from '#domain/schemas/payments.js';
+} from '#domain/schemas/money/payments.js';
 import { releaseCall, startCardPayment } from '#server/features/money/cards/pay.js';
 import { sendFile } from '#server/http/files.js';
 import { findReceipt, listPayments } from './queries.js';

@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { periodRules } from '#domain/accounting/payments.js';
-import { Call } from '#domain/schemas/calls.js';
+import { Call } from '#domain/schemas/money/calls.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
 import {
   CallWithdrawal,
@@ -13,7 +13,7 @@ import {
   RecordedPayment,
   Reversal,
   ReversalPreview,
-} from '#domain/schemas/payments.js';
+} from '#domain/schemas/money/payments.js';
 import { withdrawCall } from '#server/features/money/calls/withdraw.js';
 import { closeFlag, listOpenFlags } from '#server/features/money/cards/flags.js';
 import { recordPayment } from '#server/features/money/ledger/receipts.js';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { PARIS } from '#domain/dates.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { Call } from '#domain/schemas/calls.js' */
+/** @import { Call } from '#domain/schemas/money/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
 
 /**

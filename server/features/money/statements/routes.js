@@ -1,6 +1,6 @@
 import { parisDateOf } from '#domain/dates.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
-import { AccountYear, NotaryQuery, StatementPeriod } from '#domain/schemas/statements.js';
+import { AccountYear, NotaryQuery, StatementPeriod } from '#domain/schemas/money/statements.js';
 import { requireOwnerAccount } from '#server/features/buildings/index.js';
 import { sendFile } from '#server/http/files.js';
 import { printNotaryStatement } from './notaryPdf.js';

@@ -12,7 +12,7 @@ import { createLetter } from '#server/print/letter.js';
 import { textsIn } from '#server/texts/index.js';
 import { listYears } from './years.js';
 
-/** @import { AccountYear, StatementPeriod } from '#domain/schemas/statements.js' */
+/** @import { AccountYear, StatementPeriod } from '#domain/schemas/money/statements.js' */
 /** @import { Locale } from '#domain/schemas/users.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */

@@ -7,7 +7,7 @@ import { NATURES } from '#domain/accounting/calls.js';
 import { findWorksFundShares, NATURE_PARTS } from './natures.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { AccountYear } from '#domain/schemas/statements.js' */
+/** @import { AccountYear } from '#domain/schemas/money/statements.js' */
 /** @import { Db } from '#server/db/database.js' */
 
 /** @param {Db} db @param {string} accountId */

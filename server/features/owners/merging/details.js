@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { ownerNameKey } from '#domain/property/owners.js';
 import { addressLinesOf } from '#domain/property/postalAddress.js';
-import { MERGED_FIELDS } from '#domain/schemas/merging.js';
+import { MERGED_FIELDS } from '#domain/schemas/owners/merging.js';
 import { foldText } from '#domain/words.js';
 
 /** @typedef {import('kysely').Selectable<import('#server/db/tables/owners.js').OwnerAccountsTable>} Account */
@@ -46,7 +46,7 @@ export function mergeDetails(accounts) {
 
 /**
  * One person for each name and capacity, unless their addresses or phones differ.
- * @param {import('#domain/schemas/owners.js').OwnerPerson[]} people
+ * @param {import('#domain/schemas/owners/owners.js').OwnerPerson[]} people
  */
 export function mergePeople(people) {
   /** @type {typeof people} */

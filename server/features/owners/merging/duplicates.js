@@ -5,13 +5,13 @@ import intersection from 'lodash/intersection.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { ownerNameKey } from '#domain/property/owners.js';
-import { MAX_OWNERS_AT_ONCE } from '#domain/schemas/merging.js';
+import { MAX_OWNERS_AT_ONCE } from '#domain/schemas/owners/merging.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { requireBuilding, selectOwnerAccounts } from '#server/features/buildings/index.js';
 import { invalidFields } from '#server/http/errors.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { LikelyDuplicates } from '#domain/schemas/merging.js' */
+/** @import { LikelyDuplicates } from '#domain/schemas/owners/merging.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 

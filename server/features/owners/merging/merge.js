@@ -13,7 +13,7 @@ import { ApiError, invalidFields } from '#server/http/errors.js';
 import { repointDependents } from './dependents.js';
 import { mergeDetails, mergePeople } from './details.js';
 
-/** @import { Merge } from '#domain/schemas/merging.js' */
+/** @import { Merge } from '#domain/schemas/owners/merging.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */

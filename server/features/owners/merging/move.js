@@ -15,7 +15,7 @@ import { findReceiver } from '#server/features/owners/sight/receiver.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid } from '#server/http/errors.js';
 
-/** @import { Move, MoveDraft } from '#domain/schemas/merging.js' */
+/** @import { Move, MoveDraft } from '#domain/schemas/owners/merging.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 

@@ -10,7 +10,7 @@ import {
   Move,
   MoveDraft,
   MoveSummary,
-} from '#domain/schemas/merging.js';
+} from '#domain/schemas/owners/merging.js';
 import { dismissDuplicates, suggestDuplicates } from './duplicates.js';
 import { mergeOwners, previewMerge } from './merge.js';
 import { moveLot, previewMove } from './move.js';

@@ -3,13 +3,13 @@ import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { checkOwnerChanges, OWN_FIELDS, tidyOwnerChanges } from '#domain/property/ownerRules.js';
-import { MAILING_FIELDS } from '#domain/schemas/ownerRecord.js';
+import { MAILING_FIELDS } from '#domain/schemas/owners/ownerRecord.js';
 import { lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
 import { ApiError, invalidFields } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
 import { getOwner } from './queries.js';
 
-/** @import { OwnerChanges, OwnerFields } from '#domain/schemas/ownerRecord.js' */
+/** @import { OwnerChanges, OwnerFields } from '#domain/schemas/owners/ownerRecord.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */

@@ -4,7 +4,7 @@ import { selectAccountsWithFigures } from '#server/features/money/index.js';
 import { notFound } from '#server/http/errors.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { OwnerRecord, StaffOwner } from '#domain/schemas/ownerRecord.js' */
+/** @import { OwnerRecord, StaffOwner } from '#domain/schemas/owners/ownerRecord.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */
 

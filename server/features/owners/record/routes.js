@@ -1,5 +1,5 @@
 import { IdParams } from '#domain/schemas/common.js';
-import { OwnerChanges, OwnerReply } from '#domain/schemas/ownerRecord.js';
+import { OwnerChanges, OwnerReply } from '#domain/schemas/owners/ownerRecord.js';
 import { updateOwner } from './changes.js';
 import { getOwner } from './queries.js';
 

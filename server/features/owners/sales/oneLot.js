@@ -32,7 +32,7 @@ const isEarlierSale = (db, holding) =>
  * @param {import('#server/portal.js').Portal} portal
  * @param {string} staffId
  * @param {string} lotId
- * @param {import('#domain/schemas/sales.js').LotSale} sale
+ * @param {import('#domain/schemas/owners/sales.js').LotSale} sale
  */
 export async function sellLot(portal, staffId, lotId, { id = randomUUID(), seen, saleDate, ownerName, email }) {
   const read = (/** @type {Db} */ db) => getStaffLot(db, lotId);

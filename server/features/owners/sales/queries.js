@@ -34,7 +34,7 @@ export const getSale = (db, id) =>
 
 /**
  * @param {Db} db
- * @param {import('#domain/schemas/sales.js').SaleQuery} query
+ * @param {import('#domain/schemas/owners/sales.js').SaleQuery} query
  */
 export function listSales(db, { ownerAccountId, lotId, ...page }) {
   let sales = selectSales(db);

@@ -11,7 +11,7 @@ import {
   SaleDraft,
   SaleQuery,
   SaleSummary,
-} from '#domain/schemas/sales.js';
+} from '#domain/schemas/owners/sales.js';
 import { cancelSale, previewCancellation } from './cancel.js';
 import { previewLotSale, sellLot } from './oneLot.js';
 import { listSales } from './queries.js';

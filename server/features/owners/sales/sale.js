@@ -31,7 +31,7 @@ import { ApiError, assertValid } from '#server/http/errors.js';
 import { noteMembers } from './members.js';
 import { getSale } from './queries.js';
 
-/** @import { NewSale, SaleDraft } from '#domain/schemas/sales.js' */
+/** @import { NewSale, SaleDraft } from '#domain/schemas/owners/sales.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */

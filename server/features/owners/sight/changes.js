@@ -9,7 +9,7 @@ import { notify } from '#server/features/notifications/index.js';
 import { addToInvitations, takeFromInvitations } from '#server/features/users/index.js';
 import { assertAsSeen } from '#server/http/seen.js';
 
-/** @import { Sight } from '#domain/schemas/sight.js' */
+/** @import { Sight } from '#domain/schemas/owners/sight.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 /** @import { Lot, Person } from './people.js' */

@@ -6,7 +6,7 @@ import { formatOwed, lotsOf } from '#src/components/batches/previewedOwners';
 import { PreviewScreen } from '#src/components/batches/PreviewScreen';
 import { useIssueAdjustmentMutation } from '#src/redux/money/callBatches';
 
-/** @import { AdjustmentDraft, AdjustmentPreview as Preview } from '#domain/schemas/callBatches' */
+/** @import { AdjustmentDraft, AdjustmentPreview as Preview } from '#domain/schemas/money/callBatches' */
 
 /**
  * Each owner's call or credit.

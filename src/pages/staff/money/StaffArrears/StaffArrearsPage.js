@@ -16,7 +16,7 @@ import { formatDate, formatMoney, formatNumber, formatShortDate } from '#src/uti
 import { openPage } from '#src/utils/navigation';
 import { ChaseActions } from './ChaseActions';
 
-/** @import { Arrears, ArrearsRow } from '#domain/schemas/calls' */
+/** @import { Arrears, ArrearsRow } from '#domain/schemas/money/calls' */
 
 /** Lot 2 comes before lot 12. @param {string[]} numbers */
 const listInOrder = (numbers) => [...numbers].sort((a, b) => a.localeCompare(b, 'fr', { numeric: true })).join(', ');

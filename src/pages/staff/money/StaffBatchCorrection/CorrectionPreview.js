@@ -9,7 +9,7 @@ import { TwoLines } from '#src/components/lists/TwoLines';
 import { useCorrectBatchMutation } from '#src/redux/money/callBatches';
 import { formatDate, formatMoney } from '#src/utils/format';
 
-/** @import { CallBatch, CorrectionPreview as Preview, NewCorrection } from '#domain/schemas/callBatches' */
+/** @import { CallBatch, CorrectionPreview as Preview, NewCorrection } from '#domain/schemas/money/callBatches' */
 /** @typedef {Preview['owners'][number]} Owner */
 
 /** @param {Owner} owner */

@@ -12,7 +12,7 @@ import { Screen } from '#src/components/page/Screen';
 import { useGetCallBatchQuery, usePreviewCorrectionMutation } from '#src/redux/money/callBatches';
 import { CorrectionPreview } from './CorrectionPreview';
 
-/** @param {{ batch: import('#domain/schemas/callBatches').CallBatch }} props */
+/** @param {{ batch: import('#domain/schemas/money/callBatches').CallBatch }} props */
 function CorrectionForm({ batch }) {
   const { t } = useTranslation();
   const [requestPreview] = usePreviewCorrectionMutation();

@@ -14,7 +14,7 @@ import { formatDate, formatMoney } from '#src/utils/format';
 import { formatBatchLine } from '#src/utils/formatBatchLine';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { Budget, Instalment } from '#domain/schemas/budgets' */
+/** @import { Budget, Instalment } from '#domain/schemas/money/budgets' */
 /** @typedef {{ budget: Budget, instalment: Instalment }} Props */
 
 /** @param {Props & { onClose: () => void }} props */

@@ -18,7 +18,7 @@ import { formatBatchLine } from '#src/utils/formatBatchLine';
 import { openPage, useExits } from '#src/utils/navigation';
 import { InstalmentRow } from './InstalmentRow';
 
-/** @typedef {{ budget: import('#domain/schemas/budgets').Budget }} Props */
+/** @typedef {{ budget: import('#domain/schemas/money/budgets').Budget }} Props */
 
 /** @param {Props} props */
 function Actions({ budget: { id, buildingId, isStopped, instalments } }) {

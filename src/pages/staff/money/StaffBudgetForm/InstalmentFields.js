@@ -83,7 +83,7 @@ function Instalment({ index, instalment: { dueDate, choice, isIssued }, cents, l
   );
 }
 
-/** @param {{ saved?: import('#domain/schemas/budgets').Budget }} props */
+/** @param {{ saved?: import('#domain/schemas/money/budgets').Budget }} props */
 export function InstalmentFields({ saved }) {
   const { t } = useTranslation();
   const form = useForm();

@@ -19,7 +19,7 @@ import { useExits } from '#src/utils/navigation';
 import { blankValues, checkBudget, copyOf, newLine, toTerms, valuesOf } from './budgetValues';
 import { InstalmentFields } from './InstalmentFields';
 
-/** @import { Budget } from '#domain/schemas/budgets' */
+/** @import { Budget } from '#domain/schemas/money/budgets' */
 /** @import { BudgetValues } from './budgetValues' */
 
 /** @param {{ saved?: Budget }} props */

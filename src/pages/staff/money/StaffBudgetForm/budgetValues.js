@@ -14,7 +14,7 @@ import { checkFields } from '#domain/validation';
 import { checkBatch, EMPTY_LINE, toLine, toLineValues } from '#src/components/batches/batchValues';
 import { newId } from '#src/utils/ids';
 
-/** @import { Budget, BudgetTerms } from '#domain/schemas/budgets' */
+/** @import { Budget, BudgetTerms } from '#domain/schemas/money/budgets' */
 
 /**
  * @typedef {object} InstalmentValues

@@ -14,7 +14,7 @@ import { useGetBudgetsInfiniteQuery } from '#src/redux/money/budgets';
 import { formatMoney, formatShortDate } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { Budget } from '#domain/schemas/budgets' */
+/** @import { Budget } from '#domain/schemas/money/budgets' */
 
 /** @param {Budget} budget */
 const openBudget = ({ id }) => openPage('StaffBudget', { budgetId: id });

@@ -9,7 +9,7 @@ import { useCancelBatchMutation } from '#src/redux/money/callBatches';
 import { formatMoney } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { BatchWithdrawal, CallBatch } from '#domain/schemas/callBatches' */
+/** @import { BatchWithdrawal, CallBatch } from '#domain/schemas/money/callBatches' */
 
 /** @param {{ outcome: BatchWithdrawal }} props */
 function Outcome({ outcome: { withdrawnCount, paidCount, freedCents } }) {

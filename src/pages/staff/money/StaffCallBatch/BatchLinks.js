@@ -7,7 +7,7 @@ import { openPage } from '#src/utils/navigation';
 
 /**
  * Where a batch comes from, and what replaced it.
- * @param {{ batch: import('#domain/schemas/callBatches').CallBatch }} props
+ * @param {{ batch: import('#domain/schemas/money/callBatches').CallBatch }} props
  */
 export function BatchLinks({ batch: { budgetId, replacesId, replacedById, cancelledAt } }) {
   const { t } = useTranslation();

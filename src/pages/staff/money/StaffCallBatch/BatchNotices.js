@@ -17,7 +17,7 @@ import { useGetNoticeProgressQuery } from '#src/redux/money/notices';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { NoticeProgress } from '#domain/schemas/notices' */
+/** @import { NoticeProgress } from '#domain/schemas/money/notices' */
 
 const POLL_MS = 3000;
 const OUTCOMES = /** @type {const} */ (['emailed', 'posted', 'toPost']);
@@ -52,7 +52,7 @@ function Progress({ progress: { total, made, sending } }) {
   );
 }
 
-/** @param {{ batch: import('#domain/schemas/callBatches').CallBatch }} props */
+/** @param {{ batch: import('#domain/schemas/money/callBatches').CallBatch }} props */
 export function BatchNotices({ batch }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -16,7 +16,7 @@ import { BatchActions } from './BatchActions';
 import { BatchLinks } from './BatchLinks';
 import { BatchNotices } from './BatchNotices';
 
-/** @typedef {{ batch: import('#domain/schemas/callBatches').CallBatch }} BatchProps */
+/** @typedef {{ batch: import('#domain/schemas/money/callBatches').CallBatch }} BatchProps */
 
 /** @param {BatchProps} props */
 function BatchDetails({ batch }) {

@@ -8,7 +8,7 @@ import { useIssueCallBatchMutation } from '#src/redux/money/callBatches';
 import { formatDate, formatLot, formatMoney } from '#src/utils/format';
 import { formatBatchLine } from '#src/utils/formatBatchLine';
 
-/** @import { BatchDraft, BatchPreview } from '#domain/schemas/callBatches' */
+/** @import { BatchDraft, BatchPreview } from '#domain/schemas/money/callBatches' */
 /** @typedef {BatchPreview['lots'][number]} LotDue */
 
 /** More columns than this would not fit a desk. */

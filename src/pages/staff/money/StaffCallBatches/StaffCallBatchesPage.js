@@ -13,7 +13,7 @@ import { useGetCallBatchesInfiniteQuery } from '#src/redux/money/callBatches';
 import { formatDate, formatMoney, formatShortDate } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { CallBatch } from '#domain/schemas/callBatches' */
+/** @import { CallBatch } from '#domain/schemas/money/callBatches' */
 
 const RELATED_PAGES = /** @type {const} */ (['StaffBudgets', 'StaffAdjustment']);
 

@@ -17,7 +17,7 @@ import { formatDate, formatMoney } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 import { useExits } from '#src/utils/navigation';
 
-/** @typedef {{ lotId: string, label: string, amountCents: string, nature: import('#domain/schemas/calls').Call['nature'], dueDate: string }} Values */
+/** @typedef {{ lotId: string, label: string, amountCents: string, nature: import('#domain/schemas/money/calls').Call['nature'], dueDate: string }} Values */
 
 /** An amount that cannot be read counts as zero, which the rules refuse. @param {Values} values */
 const toCall = (values) => ({ ...values, amountCents: parseAmount(values.amountCents ?? '') ?? 0 });

@@ -9,7 +9,7 @@ import { CallBadge } from '#src/components/money/MoneyBadges';
 import { formatMoney, formatShortDate } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 
-/** @import { Call } from '#domain/schemas/calls' */
+/** @import { Call } from '#domain/schemas/money/calls' */
 
 /**
  * @param {import('#src/components/lists/PagedList').ListProps<Call> & {

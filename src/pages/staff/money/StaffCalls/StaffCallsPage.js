@@ -15,7 +15,7 @@ import { useGetFirmCallsInfiniteQuery } from '#src/redux/money/calls';
 import { openPage } from '#src/utils/navigation';
 import { CallsTable } from './CallsTable';
 
-/** @import { Call, CallQuery, Calls } from '#domain/schemas/calls' */
+/** @import { Call, CallQuery, Calls } from '#domain/schemas/money/calls' */
 /** @typedef {Pick<CallQuery, 'buildingId' | 'lotId' | 'batchId' | 'ownerOf'>} Scope */
 
 const SHOWN = /** @type {const} */ (['unpaid', 'all']);

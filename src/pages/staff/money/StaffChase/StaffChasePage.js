@@ -24,7 +24,7 @@ import { useChaseOwnersMutation, useGetLatePayersQuery } from '#src/redux/money/
 import { formatMoney } from '#src/utils/format';
 import { openPage, useExits } from '#src/utils/navigation';
 
-/** @import { ChaseStep, LatePayer } from '#domain/schemas/chasing' */
+/** @import { ChaseStep, LatePayer } from '#domain/schemas/money/chasing' */
 
 /** @param {{ buildingId: string, step: ChaseStep, payers: LatePayer[] }} props */
 function ChaseForm({ buildingId, step, payers }) {

@@ -21,7 +21,7 @@ import { Screen } from '#src/components/page/Screen';
 import { useGetChaseLettersInfiniteQuery, useRecordPostingMutation } from '#src/redux/money/chasing';
 import { formatMoney } from '#src/utils/format';
 
-/** @import { ChaseLetter } from '#domain/schemas/chasing' */
+/** @import { ChaseLetter } from '#domain/schemas/money/chasing' */
 
 /** @param {{ buildingId?: string, letters: ChaseLetter[] }} props */
 function Pile({ buildingId, letters }) {

@@ -14,7 +14,7 @@ import { formatDate, formatMoney } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { badgeOf, describeDelivery } from './delivery';
 
-/** @param {{ notice: import('#domain/schemas/notices').Notice, onClose: () => void }} props */
+/** @param {{ notice: import('#domain/schemas/money/notices').Notice, onClose: () => void }} props */
 export function NoticeSheet({ notice, onClose }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

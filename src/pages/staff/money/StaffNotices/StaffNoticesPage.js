@@ -15,7 +15,7 @@ import { formatMoney } from '#src/utils/format';
 import { badgeOf, describeDelivery } from './delivery';
 import { NoticeSheet } from './NoticeSheet';
 
-/** @import { Notice } from '#domain/schemas/notices' */
+/** @import { Notice } from '#domain/schemas/money/notices' */
 
 /** @param {Notice} notice */
 const subjectOf = (notice) => `${labelOfNotice(notice)} · ${notice.buildingName}`;

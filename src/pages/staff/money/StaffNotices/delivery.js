@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { formatDate } from '#src/utils/format';
 
-/** @import { Notice } from '#domain/schemas/notices' */
+/** @import { Notice } from '#domain/schemas/money/notices' */
 
 /** @type {Record<Notice['status'], import('#src/components/theme').Tone>} */
 const TONES = { sending: 'info', emailed: 'success', toPost: 'waiting', posted: 'success', withdrawn: 'neutral' };

@@ -11,7 +11,7 @@ import { useCloseFlagMutation, useGetFlagsQuery } from '#src/redux/money/payment
 import { formatDate, formatMoney } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
-/** @param {{ flag: import('#domain/schemas/payments').Flag }} props */
+/** @param {{ flag: import('#domain/schemas/money/payments').Flag }} props */
 function FlagBanner({ flag }) {
   const { t } = useTranslation();
   const [closeFlag] = useCloseFlagMutation();

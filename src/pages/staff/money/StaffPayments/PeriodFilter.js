@@ -9,7 +9,7 @@ import { Select } from '#src/components/inputs/Select';
 import { FilterBar } from '#src/components/lists/FilterBar';
 import { describeFieldError } from '#src/utils/errors';
 
-/** @import { Period } from '#domain/schemas/payments' */
+/** @import { Period } from '#domain/schemas/money/payments' */
 
 const PRESETS = /** @type {const} */ ({
   thisMonth: ['month', 0],

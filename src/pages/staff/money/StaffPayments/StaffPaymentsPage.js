@@ -21,7 +21,7 @@ import { openPage } from '#src/utils/navigation';
 import { Flags } from './Flags';
 import { PeriodFilter, periodOf } from './PeriodFilter';
 
-/** @import { Movement, Period } from '#domain/schemas/payments' */
+/** @import { Movement, Period } from '#domain/schemas/money/payments' */
 
 /** @param {{ period: Period }} props */
 function TotalsPlate({ period }) {

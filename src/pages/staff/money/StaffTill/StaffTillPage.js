@@ -20,7 +20,7 @@ import { useGetReceiptQuery } from '#src/redux/money/payments';
 import { useFindPayersQuery } from '#src/redux/money/till';
 import { openPage } from '#src/utils/navigation';
 
-/** @typedef {import('#domain/schemas/payments').Payers['items'][number]} Payer */
+/** @typedef {import('#domain/schemas/money/payments').Payers['items'][number]} Payer */
 
 /** @param {{ text: string, onChoose: (payer: Payer) => void }} props */
 function Payers({ text, onChoose }) {
@@ -71,7 +71,7 @@ export default function StaffTillPage() {
   const [payer, setPayer] = useState(/** @type {Payer | null} */ (null));
   const [lastId, setLastId] = useState('');
 
-  /** @param {import('#domain/schemas/payments').Receipt} receipt */
+  /** @param {import('#domain/schemas/money/payments').Receipt} receipt */
   function startNext({ payment }) {
     setText('');
     setLastId(payment.id);

@@ -17,7 +17,7 @@ import { useCreateInvitationMutation } from '#src/redux/users/invitations';
 import { useExits } from '#src/utils/navigation';
 import { OtherLotsOffer } from './OtherLotsOffer';
 
-/** @param {{ owner?: import('#domain/schemas/ownerRecord').StaffOwner }} props Whose lots are offered, all of them. */
+/** @param {{ owner?: import('#domain/schemas/owners/ownerRecord').StaffOwner }} props Whose lots are offered, all of them. */
 function InvitationForm({ owner }) {
   const { t } = useTranslation();
   const { goBack, popTo } = useExits();

@@ -24,7 +24,7 @@ import { useExits } from '#src/utils/navigation';
 
 /**
  * @param {{
- *   summary: import('#domain/schemas/merging').MoveSummary, keptEmails: string[], onKeep: (emails: string[]) => void,
+ *   summary: import('#domain/schemas/owners/merging').MoveSummary, keptEmails: string[], onKeep: (emails: string[]) => void,
  * }} props
  */
 function MoveSummary({ summary: { fromName, toName, isLastLot, isProcessing, passing, mayKeep }, keptEmails, onKeep }) {

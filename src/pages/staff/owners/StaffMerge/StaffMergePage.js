@@ -22,7 +22,7 @@ import { AS_READ, useGetMergeSummaryQuery, useMergeOwnersMutation } from '#src/r
 import { formatMoney } from '#src/utils/format';
 import { useExits } from '#src/utils/navigation';
 
-/** @import { MergeSummary } from '#domain/schemas/merging' */
+/** @import { MergeSummary } from '#domain/schemas/owners/merging' */
 
 /** @typedef {{ ids: string[], onChange: (ids: string[]) => void }} Selection The first is the one that is kept. */
 

@@ -9,7 +9,7 @@ import { Text } from '#src/components/basics/Text';
 import { Sheet } from '#src/components/sheets/Sheet';
 import { formatDateTime } from '#src/utils/format';
 
-/** @import { MailingChange } from '#domain/schemas/ownerRecord' */
+/** @import { MailingChange } from '#domain/schemas/owners/ownerRecord' */
 
 /** @param {MailingChange} change */
 const authorOf = ({ changedByName, changedAt, isByStaff }) =>

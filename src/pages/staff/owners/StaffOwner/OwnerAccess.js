@@ -16,7 +16,7 @@ import { useRemoveOwnerUserMutation } from '#src/redux/buildings/owners';
 import { useGetInvitationsInfiniteQuery } from '#src/redux/users/invitations';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { OwnerUser, StaffOwner } from '#domain/schemas/ownerRecord' */
+/** @import { OwnerUser, StaffOwner } from '#domain/schemas/owners/ownerRecord' */
 
 /** @param {{ ownerAccountId: string, user: OwnerUser }} props */
 function UserRow({ ownerAccountId, user }) {

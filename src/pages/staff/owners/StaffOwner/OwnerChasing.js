@@ -17,7 +17,7 @@ import {
 } from '#src/redux/money/chasing';
 import { formatDate, formatMoney } from '#src/utils/format';
 
-/** @param {{ letter: import('#domain/schemas/chasing').ChaseLetter }} props */
+/** @param {{ letter: import('#domain/schemas/money/chasing').ChaseLetter }} props */
 function LetterRow({ letter }) {
   const { t } = useTranslation();
   const { openFile } = useOpenFile();
@@ -33,7 +33,7 @@ function LetterRow({ letter }) {
   );
 }
 
-/** @param {{ owner: import('#domain/schemas/ownerRecord').StaffOwner }} props */
+/** @param {{ owner: import('#domain/schemas/owners/ownerRecord').StaffOwner }} props */
 export function OwnerChasing({ owner: { id: ownerAccountId, dueNowCents } }) {
   const { t } = useTranslation();
   const letters = itemsOf(useGetChaseLettersInfiniteQuery({ ownerAccountId }).currentData);

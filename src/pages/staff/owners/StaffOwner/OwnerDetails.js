@@ -9,7 +9,7 @@ import { OwnerPeople } from '#src/components/owners/OwnerPeople';
 import { openPage } from '#src/utils/navigation';
 import { MailingChanges } from './MailingChanges';
 
-/** @param {{ owner: import('#domain/schemas/ownerRecord').StaffOwner }} props */
+/** @param {{ owner: import('#domain/schemas/owners/ownerRecord').StaffOwner }} props */
 export function OwnerDetails({ owner }) {
   const { t } = useTranslation();
   return (

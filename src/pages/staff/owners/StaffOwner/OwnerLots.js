@@ -5,7 +5,7 @@ import { Section } from '#src/components/basics/Section';
 import { formatDate, formatLot } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
-/** @import { OwnerLot, StaffOwner } from '#domain/schemas/ownerRecord' */
+/** @import { OwnerLot, StaffOwner } from '#domain/schemas/owners/ownerRecord' */
 
 /** @param {{ owner: StaffOwner }} props */
 export function OwnerLots({ owner }) {

@@ -9,7 +9,7 @@ import { openPage } from '#src/utils/navigation';
 
 /**
  * A row for each page that acts on an owner.
- * @param {{ owner: import('#domain/schemas/ownerRecord').StaffOwner }} props
+ * @param {{ owner: import('#domain/schemas/owners/ownerRecord').StaffOwner }} props
  */
 export function OwnerManage({ owner }) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { Sheet } from '#src/components/sheets/Sheet';
 import { space } from '#src/components/theme';
 import { useUpdateOwnerMutation } from '#src/redux/buildings/owners';
 
-/** @import { StaffOwner } from '#domain/schemas/ownerRecord' */
+/** @import { StaffOwner } from '#domain/schemas/owners/ownerRecord' */
 
 /** @param {{ owner: StaffOwner }} props */
 export function OwnerNotes({ owner }) {

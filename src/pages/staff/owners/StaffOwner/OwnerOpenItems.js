@@ -12,7 +12,7 @@ import { openPage } from '#src/utils/navigation';
 
 /**
  * The owner's document requests and incidents that are not yet dealt with.
- * @param {{ owner: import('#domain/schemas/ownerRecord').StaffOwner }} props
+ * @param {{ owner: import('#domain/schemas/owners/ownerRecord').StaffOwner }} props
  */
 export function OwnerOpenItems({ owner: { id: ownerAccountId } }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LotTenants } from '#src/components/tenants/LotTenants';
 
-/** @param {{ owner: import('#domain/schemas/ownerRecord').StaffOwner }} props */
+/** @param {{ owner: import('#domain/schemas/owners/ownerRecord').StaffOwner }} props */
 export function OwnerTenants({ owner }) {
   const { t } = useTranslation();
   return owner.lots

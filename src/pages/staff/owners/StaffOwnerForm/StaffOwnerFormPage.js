@@ -12,7 +12,7 @@ import { useExits } from '#src/utils/navigation';
 import { toOwner, valuesOf } from './ownerValues';
 import { PeopleFields } from './PeopleFields';
 
-/** @param {{ owner: import('#domain/schemas/ownerRecord').OwnerRecord }} props */
+/** @param {{ owner: import('#domain/schemas/owners/ownerRecord').OwnerRecord }} props */
 function OwnerForm({ owner }) {
   const { t } = useTranslation();
   const { goBack } = useExits();

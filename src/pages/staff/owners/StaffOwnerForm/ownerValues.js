@@ -3,8 +3,8 @@ import { formatPhone } from '#domain/phone';
 import { personField } from '#domain/property/ownerRules';
 import { mailingValuesOf, toMailing } from '#src/components/owners/mailingValues';
 
-/** @import { OwnerFields, OwnerRecord } from '#domain/schemas/ownerRecord' */
-/** @import { OwnerPerson } from '#domain/schemas/owners' */
+/** @import { OwnerFields, OwnerRecord } from '#domain/schemas/owners/ownerRecord' */
+/** @import { OwnerPerson } from '#domain/schemas/owners/owners' */
 /** @import { Values } from '#src/components/owners/mailingValues' */
 
 export const PERSON_FIELDS = /** @type {const} */ (['name', 'capacity', 'email', 'phone']);

@@ -6,7 +6,7 @@ import { Section } from '#src/components/basics/Section';
 import { SaleTerms } from '#src/components/owners/SaleTerms';
 import { CallLines } from '#src/components/owners/SummaryForm';
 
-/** @param {{ summary: import('#domain/schemas/sales').SaleSummary }} props */
+/** @param {{ summary: import('#domain/schemas/owners/sales').SaleSummary }} props */
 export function SaleSummary({ summary }) {
   const { t } = useTranslation();
   const { passing, staying, tenants, isProcessing } = summary;

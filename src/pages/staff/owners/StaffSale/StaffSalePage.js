@@ -26,7 +26,7 @@ import { formatDate, formatLot } from '#src/utils/format';
 import { useExits } from '#src/utils/navigation';
 import { SaleSummary } from './SaleSummary';
 
-/** @import { StaffOwner } from '#domain/schemas/ownerRecord' */
+/** @import { StaffOwner } from '#domain/schemas/owners/ownerRecord' */
 /** @import { ReceiverValues } from '#src/components/owners/ReceiverFields' */
 
 /** @typedef {ReceiverValues & { lotIds: string[], saleDate: string, email?: string }} Values */

@@ -31,7 +31,7 @@ const CORRECTIONS = /** @type {const} */ ({
  * @typedef {{ amountCents: string, reason: string }} Values
  */
 
-/** @param {CorrectionProps & { owner: import('#domain/schemas/owners').OwnerAccount }} props */
+/** @param {CorrectionProps & { owner: import('#domain/schemas/owners/owners').OwnerAccount }} props */
 function CorrectionForm({ owner, kind, onClose }) {
   const { t } = useTranslation();
   const { path, dateName, rulesOn } = CORRECTIONS[kind];

@@ -11,7 +11,7 @@ import { Sheet } from '#src/components/sheets/Sheet';
 import { ownerPath } from '#src/redux/buildings/owners';
 import { describeFieldError } from '#src/utils/errors';
 
-/** @param {{ owner: import('#domain/schemas/owners').OwnerAccount, onClose: () => void }} props */
+/** @param {{ owner: import('#domain/schemas/owners/owners').OwnerAccount, onClose: () => void }} props */
 export function NotarySheet({ owner, onClose }) {
   const { t } = useTranslation();
   const [date, setDate] = useState(/** @type {string | null} */ (parisDateOf(new Date())));

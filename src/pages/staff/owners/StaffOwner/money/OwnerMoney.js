@@ -13,8 +13,8 @@ import { formatMoney } from '#src/utils/format';
 import { CorrectionSheet } from './CorrectionSheet';
 import { NotarySheet } from './NotarySheet';
 
-/** @import { Entry } from '#domain/schemas/entries' */
-/** @typedef {{ owner: import('#domain/schemas/owners').OwnerAccount }} OwnerProps */
+/** @import { Entry } from '#domain/schemas/money/entries' */
+/** @typedef {{ owner: import('#domain/schemas/owners/owners').OwnerAccount }} OwnerProps */
 
 const ENTRIES_SHOWN = 6;
 

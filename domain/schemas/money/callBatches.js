@@ -2,8 +2,8 @@ import { Type } from 'typebox';
 import { ADJUSTMENT_NATURES, MAX_BATCH_LINES } from '#domain/accounting/callBatches.js';
 import { NATURES } from '#domain/accounting/calls.js';
 import { Reason } from './calls.js';
-import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery } from './common.js';
-import { LotType } from './lots.js';
+import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery } from '#domain/schemas/common.js';
+import { LotType } from '#domain/schemas/lots.js';
 
 /** @import { Static } from 'typebox' */
 

@@ -6,7 +6,7 @@ import {
   HOLD_REASONS,
   MAX_OWNERS_CHASED,
 } from '#domain/accounting/chasing.js';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery } from './common.js';
+import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 

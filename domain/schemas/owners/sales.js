@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { MAX_LOTS_PER_SALE, SALE_OBSTACLES } from '#domain/property/sales.js';
-import { StaffLot } from './buildings.js';
-import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
+import { StaffLot } from '#domain/schemas/buildings.js';
+import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from '#domain/schemas/common.js';
 import { CallLine, Summary } from './sight.js';
 
 /** @import { Static } from 'typebox' */

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { Id, Nullable } from './common.js';
+import { Id, Nullable } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 

@@ -1,10 +1,10 @@
 import { Type } from 'typebox';
 import { OWNER_LIMITS } from '#domain/property/ownerRules.js';
 import { DELIVERIES } from '#domain/property/owners.js';
-import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf } from './common.js';
-import { LotType } from './lots.js';
+import { CalendarDate, ChangesTo, Id, Instant, Nullable, OneOf } from '#domain/schemas/common.js';
+import { LotType } from '#domain/schemas/lots.js';
 import { OwnerAccount, OwnerPerson, PostalAddress } from './owners.js';
-import { Person } from './users.js';
+import { Person } from '#domain/schemas/users.js';
 
 /** @import { Static } from 'typebox' */
 

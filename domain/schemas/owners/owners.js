@@ -1,8 +1,8 @@
 import { Type } from 'typebox';
 import { CAPACITIES } from '#domain/property/owners.js';
-import { SearchText } from './buildings.js';
-import { Standing } from './calls.js';
-import { Id, Nullable, OneOf, PageQuery } from './common.js';
+import { SearchText } from '#domain/schemas/buildings.js';
+import { Standing } from '#domain/schemas/money/calls.js';
+import { Id, Nullable, OneOf, PageQuery } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 

@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { ENTRY_KINDS } from '#domain/accounting/entries.js';
 import { MAX_CALLS_PER_PAYMENT, RECORDED_METHODS } from '#domain/accounting/payments.js';
 import { Call } from './calls.js';
-import { CalendarDate, Field, Id, Nullable, OneOf, PageQuery } from './common.js';
+import { CalendarDate, Field, Id, Nullable, OneOf, PageQuery } from '#domain/schemas/common.js';
 import { RecordedPayment } from './payments.js';
 
 /** @import { Static } from 'typebox' */

@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
+import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Seen } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 

@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { BUDGET_NATURES, INSTALMENT_STATUSES, LATE_CHOICES, MAX_INSTALMENTS } from '#domain/accounting/budgets.js';
 import { MAX_BATCH_LINES } from '#domain/accounting/callBatches.js';
 import { BatchLine } from './callBatches.js';
-import { CalendarDate, Field, Id, Nullable, OneOf, PageQuery, Seen } from './common.js';
+import { CalendarDate, Field, Id, Nullable, OneOf, PageQuery, Seen } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 

@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { NATURES } from '#domain/accounting/calls.js';
-import { CalendarDate, Id, OneOf } from './common.js';
+import { CalendarDate, Id, OneOf } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 

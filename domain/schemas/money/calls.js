@@ -1,8 +1,8 @@
 import { Type } from 'typebox';
 import { CALL_KINDS, CALL_STATUSES, NATURES } from '#domain/accounting/calls.js';
 import { LatePayer, ReachedStep } from './chasing.js';
-import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageOf, PageQuery } from './common.js';
-import { Building, moneyLabelFields, LotType } from './lots.js';
+import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageOf, PageQuery } from '#domain/schemas/common.js';
+import { Building, moneyLabelFields, LotType } from '#domain/schemas/lots.js';
 
 /** @import { Static } from 'typebox' */
 

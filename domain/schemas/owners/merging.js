@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { Field, Id, Nullable, OneOf, Seen } from './common.js';
+import { Field, Id, Nullable, OneOf, Seen } from '#domain/schemas/common.js';
 import { CallLine, Person, Summary } from './sight.js';
 
 /** @import { Static } from 'typebox' */

@@ -8,9 +8,9 @@ import {
   RECORDED_METHODS,
 } from '#domain/accounting/payments.js';
 import { Call, Decline, Reason, StaffAction } from './calls.js';
-import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery } from './common.js';
-import { moneyLabelFields } from './lots.js';
-import { OwnerAccount } from './owners.js';
+import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageQuery } from '#domain/schemas/common.js';
+import { moneyLabelFields } from '#domain/schemas/lots.js';
+import { OwnerAccount } from '#domain/schemas/owners/owners.js';
 
 /** @import { Static } from 'typebox' */
 
