@@ -8,11 +8,15 @@
 //
 // The owner bought `lot` from the seller, and has a second lot in the same owner account. The partial owner was given
 // that second lot alone, so may do what a neighbour may. The seller has no lot left, so may do what a stranger may.
+//
+// Signing in is what makes this test slow, so the same people stand for the council. The neighbour is a member. The
+// partial owner was one until their term ended, and the seller until the sale. The stranger sits in another building.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import { cases, send } from '#test/support/accessCases.js';
+import { seatOnCouncil } from '#test/support/council.js';
 import { startTestPortal } from '#test/support/portal.js';
 import { dumpTables } from '#test/support/tables.js';
 
@@ -25,6 +29,7 @@ const STATUSES = {
   signedIn: { nobody: 401, stranger: OK, neighbour: OK, owner: OK, staff: OK },
   coowners: { nobody: 401, staff: 403, stranger: OK, neighbour: OK, owner: OK },
   building: { nobody: 401, stranger: 404, neighbour: OK, owner: OK, staff: OK },
+  council: { nobody: 401, stranger: 404, neighbour: OK, partial: 404, owner: 404, staff: OK },
   ownerAndStaff: { nobody: 401, stranger: 404, neighbour: 404, owner: OK, staff: OK },
   owner: { nobody: 401, stranger: 404, neighbour: 404, staff: [403, 404], owner: OK },
   staff: { nobody: 401, stranger: 403, neighbour: 403, owner: 403, staff: OK },
@@ -42,6 +47,7 @@ const routes = Object.entries(paths).flatMap(([path, methods]) =>
 
 async function createPeople() {
   const seller = await t.createOwner();
+  await seatOnCouncil(t, seller);
   // Long ago, so that the calls of every case fall to the buyer.
   const sale = { ownerName: 'M. et Mme Exemple', saleDate: '2001-01-01' };
   const { holdingId, ownerAccountId } = await t.staff.ok.post(`/lots/${seller.lot.id}/sales`, sale);
@@ -51,8 +57,12 @@ async function createPeople() {
   const owner = await t.createOwner({ lots: [lot, secondLot] });
   const partial = await t.createOwner({ lots: [secondLot] });
   const neighbour = await t.createOwner({ lots: [await t.createLot({ buildingId: owner.lot.buildingId })] });
+  const stranger = await t.createOwner();
+  await seatOnCouncil(t, neighbour);
+  await seatOnCouncil(t, stranger);
+  await seatOnCouncil(t, partial, { startsOn: '2020-01-01', endsOn: '2022-12-31' });
   const staff = await t.as(t.staff.user.email);
-  return { nobody: t.nobody, stranger: await t.createOwner(), seller, neighbour, partial, owner, staff };
+  return { nobody: t.nobody, stranger, seller, neighbour, partial, owner, staff };
 }
 
 function statusesOf(allow) {

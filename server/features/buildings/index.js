@@ -1,9 +1,11 @@
 import { contactRoutes } from './contacts/routes.js';
+import { councilRoutes } from './council/routes.js';
 import { costKeyRoutes } from './keys/routes.js';
 import { lotRoutes } from './lots/routes.js';
 import { buildingRoutes } from './routes.js';
 
 export { assertNotArchived, isListedFor, isNotArchived } from './archive.js';
+export { councilVisibleTo, isSitting, selectCouncilMembers } from './council/sitting.js';
 export { deleteCostKeys, findCostKeys, findKeysInUse, recordKeysOf } from './keys/keyStore.js';
 export { lockBuildings } from './locks.js';
 export { linkOwners } from './lots/access.js';
@@ -50,4 +52,4 @@ export { getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from 
 /** @typedef {import('./lots/ownership.js').Viewer} Viewer */
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [buildingRoutes, lotRoutes, costKeyRoutes, contactRoutes] };
+export default { routes: [buildingRoutes, lotRoutes, costKeyRoutes, contactRoutes, councilRoutes] };
