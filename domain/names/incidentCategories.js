@@ -1,4 +1,4 @@
-// The app's pages and the server's notices use the same words.
+// The app's pages and the server's notices use the same words. A question has no category, and goes by this name.
 export const INCIDENT_CATEGORY_NAMES = {
   fr: {
     leak: 'Fuite d’eau',
@@ -7,6 +7,7 @@ export const INCIDENT_CATEGORY_NAMES = {
     access: 'Accès et serrures',
     common_areas: 'Parties communes',
     other: 'Autre incident',
+    question: 'Question',
   },
   en: {
     leak: 'Water leak',
@@ -15,5 +16,6 @@ export const INCIDENT_CATEGORY_NAMES = {
     access: 'Access and locks',
     common_areas: 'Common areas',
     other: 'Other incident',
+    question: 'Question',
   },
 };

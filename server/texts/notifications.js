@@ -1,6 +1,7 @@
 import { DOCUMENT_KIND_NAMES } from '#domain/names/documentKinds.js';
 import { INCIDENT_CATEGORY_NAMES } from '#domain/names/incidentCategories.js';
 import { FLAG_KIND_NAMES } from '#domain/names/payments.js';
+import * as incidents from './incidentNotifications.js';
 
 export const fr = {
   callIssued: {
@@ -86,6 +87,10 @@ export const fr = {
     title_in_progress: 'Votre demande est prise en charge',
     title_delivered: 'Votre document est disponible',
     title_rejected: 'Votre demande a été refusée',
+    title_answered: 'Le syndic a répondu à votre demande',
+    title_answerWithdrawn: 'La réponse du syndic a été retirée',
+    body_answered: '{{type}} ({{origin}}) : lisez sa réponse.',
+    body_answerWithdrawn: '{{type}} ({{origin}}) : n’en tenez pas compte. Le syndic reprend votre demande.',
     title_reopened: 'Le document envoyé a été retiré',
     body_reopened: '{{type}} ({{origin}}) : ne tenez pas compte du fichier reçu. Le syndic reprend votre demande.',
     body: '{{type}} ({{origin}}) : le syndic s’en occupe.',
@@ -97,27 +102,7 @@ export const fr = {
     title: 'Document retiré',
     body: '{{buildingName}} : le syndic a retiré le document publié le {{publicationMoment}} ({{type}}). N’en tenez pas compte.',
   },
-  incidentReported: {
-    title: 'Nouvel incident',
-    body: '{{category}} : {{origin}}.',
-  },
-  urgentIncidentReported: {
-    title: 'Incident urgent',
-    body: '{{category}} : {{origin}}.',
-  },
-  incidentStatusChanged: {
-    title: 'Un incident a évolué',
-    title_acknowledged: 'Incident pris en compte',
-    title_in_progress: 'Incident en cours de traitement',
-    title_resolved: 'Incident résolu',
-    title_closed: 'Incident clos',
-    body: '{{category}} : {{origin}}.',
-  },
-  messageReceived: {
-    title: 'Nouveau message · {{category}}',
-    title_reopened: 'Incident rouvert · {{category}}',
-    body: '{{origin}} : {{excerpt}}',
-  },
+  ...incidents.fr,
   lotsGained: {
     title: 'Vos lots ont changé',
     title_saleCancelled: 'Vente annulée',
@@ -240,6 +225,10 @@ export const en = {
     title_in_progress: 'Your request is in hand',
     title_delivered: 'Your document is ready',
     title_rejected: 'Your request was rejected',
+    title_answered: 'Your manager has answered your request',
+    title_answerWithdrawn: 'Your manager’s answer was withdrawn',
+    body_answered: '{{type}} ({{origin}}): read the answer.',
+    body_answerWithdrawn: '{{type}} ({{origin}}): please disregard it. Your request is in hand again.',
     title_reopened: 'The document sent to you was withdrawn',
     body_reopened: '{{type}} ({{origin}}): please disregard that file. Your request is in hand again.',
     body: '{{type}} ({{origin}}): your manager is seeing to it.',
@@ -251,27 +240,7 @@ export const en = {
     title: 'Document withdrawn',
     body: '{{buildingName}}: your manager has withdrawn the document published on {{publicationMoment}}: {{type}}. Please disregard it.',
   },
-  incidentReported: {
-    title: 'New incident',
-    body: '{{category}}: {{origin}}.',
-  },
-  urgentIncidentReported: {
-    title: 'Urgent incident',
-    body: '{{category}}: {{origin}}.',
-  },
-  incidentStatusChanged: {
-    title: 'An incident has news',
-    title_acknowledged: 'Incident acknowledged',
-    title_in_progress: 'Incident in progress',
-    title_resolved: 'Incident resolved',
-    title_closed: 'Incident closed',
-    body: '{{category}}: {{origin}}.',
-  },
-  messageReceived: {
-    title: 'New message · {{category}}',
-    title_reopened: 'Incident reopened · {{category}}',
-    body: '{{origin}}: {{excerpt}}',
-  },
+  ...incidents.en,
   lotsGained: {
     title: 'Your lots have changed',
     title_saleCancelled: 'Sale cancelled',

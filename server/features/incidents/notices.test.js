@@ -36,19 +36,19 @@ test('notices name the building, the lot and the co-owner who wrote, whose name 
 
   const name = owner.user.displayName;
   assert.deepEqual(await textsOf(staff, incident), [
-    `Nouvel incident | Fuite d’eau : ${place} · ${name}.`,
+    `Nouvelle demande d’assistance | Fuite d’eau : ${place} · ${name}.`,
     `Nouveau message · Fuite d’eau | ${place} · ${name} : Ça coule`,
   ]);
   assert.deepEqual(await textsOf(owner, incident), [
     `Nouveau message · Fuite d’eau | ${place} : Nous arrivons`,
-    `Incident en cours de traitement | Fuite d’eau : ${place}.`,
+    `Demande en cours de traitement | Fuite d’eau : ${place}.`,
   ]);
   await t.drain();
   assert.ok(mail.messagesTo(staff.user.email).some(({ text }) => text.includes(`${place} · ${name}`)));
 
   await owner.ok.post('/me/deletion-request');
   await staff.ok.post(`/staff/deletion-requests/${owner.user.id}/complete`);
-  assert.deepEqual(await textsOf(staff, incident), [`Nouvel incident | Fuite d’eau : ${place}.`]);
+  assert.deepEqual(await textsOf(staff, incident), [`Nouvelle demande d’assistance | Fuite d’eau : ${place}.`]);
 });
 
 test('a joint owner is told of an urgent report unless they turned incidents off, which staff cannot do', async (context) => {
@@ -60,7 +60,7 @@ test('a joint owner is told of an urgent report unless they turned incidents off
   const incident = await fileIncident(owner, { urgency: 'urgent' });
 
   const told = [
-    `Incident urgent | Fuite d’eau : ${incident.buildingName}, lot ${incident.lotNumber} · ${owner.user.displayName}.`,
+    `Demande urgente | Fuite d’eau : ${incident.buildingName}, lot ${incident.lotNumber} · ${owner.user.displayName}.`,
   ];
   const texts = await Promise.all([owner, spouse, muted, staff].map((person) => textsOf(person, incident)));
   assert.deepEqual(texts, [[], told, [], told]);
@@ -79,7 +79,7 @@ test("an owner's message returns a resolved incident to the queue, where it is m
 
   await say('owner', 'Ça fuit toujours !');
   assert.deepEqual(await listed(), [['open', true]]);
-  assert.match((await textsOf(staff, incident)).at(-1), /^Incident rouvert · Fuite d’eau .* Ça fuit toujours !$/);
+  assert.match((await textsOf(staff, incident)).at(-1), /^Demande rouverte · Fuite d’eau .* Ça fuit toujours !$/);
   await say('staff', 'Nous revenons');
   assert.deepEqual(await listed(), [['open', false]]);
 });

@@ -9,8 +9,9 @@ import { sql } from 'kysely';
  * }>} Dues A subquery.
  * @typedef {(callId: RawBuilder<unknown>, userId: RawBuilder<unknown>) => RawBuilder<number>} Covered For a notice that
  *   asks for money: how much of a call this person need not pay.
- * @typedef {{ targetType: 'building' | 'document' | 'documentRequest', targetId: string }} Target
- * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { staff: true } | { dues: Dues, covered?: Covered } | { toldOf: Target }} Audience
+ * @typedef {{ targetType: 'building' | 'document' | 'documentRequest' | 'sharedIncident', targetId: string }} Target
+ * @typedef {{ userId: string, holdingId: string | null }} Person An owner, with the holding that entitles them.
+ * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { people: Person[] } | { staff: true } | { dues: Dues, covered?: Covered } | { toldOf: Target }} Audience
  */
 
 const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
@@ -24,6 +25,7 @@ const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
 export function selectAudience(to) {
   if ('dues' in to) return selectDebtors(to.dues, to.covered);
   if ('toldOf' in to) return selectTold(to.toldOf);
+  if ('people' in to) return selectPeople(to.people);
   if ('holdingIds' in to) return selectOwners(sql`${to.holdingIds}::uuid[]`);
   if ('buildingId' in to) {
     return selectOwners(sql`array(
@@ -48,6 +50,18 @@ function selectTold({ targetType, targetId }) {
     where holding_id is null or exists (
       select from holding_owners where (holding_id, user_id) = (told.holding_id, told.user_id) for key share
     )`;
+}
+
+/** @param {Person[]} people */
+function selectPeople(people) {
+  return sql`
+    select distinct on (user_id) user_id, holding_id, ${sameForAll}
+    from (
+      select user_id, holding_id from holding_owners
+      join jsonb_to_recordset(${JSON.stringify(people)}::jsonb) as given ("userId" uuid, "holdingId" uuid)
+        on (holding_id, user_id) = ("holdingId", "userId")
+      for key share of holding_owners
+    ) as owners`;
 }
 
 /** @param {RawBuilder<unknown>} holdingIds */

@@ -4,7 +4,8 @@
  *
  * @typedef {{ buildingName: string, startsAt: Date | string }} MeetingParams
  * @typedef {{ buildingName: string, lotNumber: string }} Place
- * @typedef {Place & { category: string }} ReportParams
+ * @typedef {{ buildingName: string, lotNumber: string | null, category: string }} ReportParams
+ * @typedef {{ buildingName: string, title: string, status?: string }} SharedIncidentParams
  * @typedef {Place & { type: string }} RequestParams
  *
  * @typedef {object} ParamsByKind
@@ -24,10 +25,15 @@
  * @property {RequestParams & { status: string }} requestStatusChanged
  * @property {{ title: string, buildingName: string }} documentPublished
  * @property {{ type: string, buildingName: string, publishedAt: Date }} documentWithdrawn
- * @property {ReportParams} incidentReported
+ * @property {ReportParams & { status?: 'entered' }} incidentReported
  * @property {ReportParams} urgentIncidentReported
  * @property {ReportParams & { status: string }} incidentStatusChanged
  * @property {ReportParams & { excerpt: string, sentAt: Date, status?: 'reopened' }} messageReceived
+ * @property {ReportParams & { status?: 'withdrawn' }} incidentAssigned
+ * @property {SharedIncidentParams | (ReportParams & { status: 'withdrawn' })} incidentAttached
+ * @property {SharedIncidentParams} sharedIncidentChanged
+ * @property {SharedIncidentParams & ({ excerpt: string } | { publishedAt: Date })} sharedIncidentUpdated
+ * @property {{ buildingName: string, category: string }} sharedIncidentWithdrawn
  * @property {Place & { count: number, status?: 'saleCancelled' }} lotsGained
  * @property {Place & { count: number, status?: 'saleCancelled' }} lotsLost
  * @property {{ buildingName: string }} payeeChanged

@@ -80,17 +80,19 @@ export async function notify(trx, portal, notice) {
 }
 
 /**
- * Takes back the notices about something that no longer exists.
+ * Takes back the notices about something that no longer exists, and gives who had them.
  * @param {Db} trx
- * @param {import('./audience.js').Target} target
+ * @param {import('./audience.js').Target & { dedupeKey?: string }} target With a key, only the notices that have it.
  * @param {string} [status] Only those that announced this status.
  */
-export async function withdrawNotices(trx, { targetType, targetId }, status) {
-  await trx
+export function withdrawNotices(trx, { targetType, targetId, dedupeKey }, status) {
+  return trx
     .deleteFrom('notifications')
     .where('targetType', '=', sql.lit(targetType))
     .where('targetId', '=', targetId)
     .$if(!!status, (notices) => notices.where(sql`params ->> 'status'`, '=', status))
+    .$if(!!dedupeKey, (notices) => notices.where('dedupeKey', '=', dedupeKey ?? null))
+    .returning(['userId', 'holdingId'])
     .execute();
 }
 

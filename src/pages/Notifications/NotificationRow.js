@@ -34,6 +34,8 @@ const ICON_BY_TARGET = {
   documentList: FileText,
   documentRequest: FileText,
   incident: Wrench,
+  incidentList: Wrench,
+  sharedIncident: Wrench,
   lotList: Building,
   meeting: CalendarDays,
   payment: Euro,
