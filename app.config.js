@@ -87,8 +87,6 @@ export default {
     allowBackup: false,
     blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { output: 'single', lang: 'fr', name: 'Espace copropriétaire' },
-  experiments: { baseUrl: process.env.COPRO_WEB_BASE_URL },
   plugins: [
     ['expo-localization', { supportedLocales: ['fr', 'en'] }],
     'expo-web-browser',

@@ -7,9 +7,9 @@ export default {
     'bench/features/*.js',
     'test/{access,screens}/*.js',
     'test/jest/mocks/**',
-    // Named by Jest's and Metro's configurations.
+    // Named by Jest's configuration and the web build's.
     'test/jest/{*.config.js,*.cjs,check.js,setup.js}',
-    'src/utils/webEntries/*.js',
+    'scripts/web/svg.js',
     // Service workers, registered by their address.
     'public/*-worker.js',
     // Run by the benchmark, and by hand.

@@ -7,18 +7,7 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
-const WEB_INPUTS = [
-  'App.js',
-  'app.config.js',
-  'assets',
-  'babel.config.js',
-  'domain',
-  'metro.config.js',
-  'package-lock.json',
-  'public',
-  'scripts',
-  'src',
-];
+const WEB_INPUTS = ['App.js', 'domain', 'package-lock.json', 'public', 'scripts', 'src'];
 const WEB_STAMP = join(ROOT, 'dist/web.stamp');
 
 /** @param {string} path */
@@ -79,6 +68,6 @@ export function buildWebIfStale() {
   const inputs = hashWebInputs();
   const isBuilt = existsSync(join(ROOT, 'dist/web/index.html')) && existsSync(WEB_STAMP);
   if (isBuilt && readFileSync(WEB_STAMP, 'utf8') === inputs) return;
-  runStep('Building the web app (about a minute)', process.execPath, ['scripts/buildWeb.js']);
+  runStep('Building the web app', process.execPath, ['scripts/buildWeb.js']);
   writeFileSync(WEB_STAMP, inputs);
 }

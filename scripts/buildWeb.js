@@ -1,50 +1,30 @@
-// Builds the web app into dist/web: exported by Expo under /app, with its service worker, and compressed ahead of time.
-import { execFileSync } from 'node:child_process';
-import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+// Builds the web app into dist/web: bundled under /app, with its service worker, and compressed ahead of time.
+import { cp, mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { generateSW } from 'workbox-build';
-import { finishPage, startUpScriptsOf } from './web/page.js';
+import { ROOT } from './bootstrap.js';
+import { writeBundle } from './web/bundle.js';
+import { writeFonts } from './web/fonts.js';
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const BASE_URL = '/app';
-const COMPRESSIBLE = /\.(js|html|json|svg|ttf)$/;
+const COMPRESSIBLE = /\.(js|html|json|svg)$/;
 
 const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
 
 /** @param {string} folder */
-const filesIn = async (folder) =>
-  (await readdir(folder, { recursive: true })).map((path) => path.replaceAll('\\', '/'));
-
-/** @param {string} folder */
-function exportApp(folder) {
-  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
-    cwd: ROOT,
-    // Expo's list of chunks is of no use here, and `npm pack --json` needs stdout to itself.
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: {
-      ...process.env,
-      NODE_ENV: 'production',
-      CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_DOTENV: '1',
-      COPRO_WEB_BASE_URL: BASE_URL,
-    },
-  });
-}
-
-/** @param {string} folder */
-async function adjustPage(folder) {
+async function writeApp(folder) {
+  await cp(join(ROOT, 'public'), folder, { recursive: true });
+  const { entry, imports } = await writeBundle(folder);
+  const tags = [
+    `<script type="module" src="${BASE_URL}/${entry}"></script>`,
+    ...imports.map((file) => `<link rel="modulepreload" href="${BASE_URL}/${file}" />`),
+    ...(await writeFonts(folder, BASE_URL)),
+  ];
   const page = join(folder, 'index.html');
-  const fontUrls = (await filesIn(folder)).filter((path) => path.endsWith('.ttf')).map((path) => `${BASE_URL}/${path}`);
-  await writeFile(page, finishPage(await readFile(page, 'utf8'), fontUrls));
-  await rm(join(folder, 'metadata.json'));
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags.join('')}</head>`));
 }
 
 /**
@@ -55,10 +35,10 @@ async function adjustPage(folder) {
 async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{js,html,ttf,svg}'],
+    globPatterns: ['**/*.{js,html,woff2,svg}'],
     globIgnores: ['*-worker.js'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    dontCacheBustURLsMatching: /^assets\//,
     swDest: join(folder, 'service-worker.js'),
     importScripts: ['page-worker.js'],
     inlineWorkboxRuntime: true,
@@ -73,7 +53,9 @@ async function writeServiceWorker(folder) {
 
 /** @param {string} folder */
 async function compress(folder) {
-  const files = (await filesIn(folder)).filter((path) => COMPRESSIBLE.test(path)).map((path) => join(folder, path));
+  const files = (await readdir(folder, { recursive: true }))
+    .filter((path) => COMPRESSIBLE.test(path))
+    .map((path) => join(folder, path));
   await Promise.all(
     files.map(async (file) => {
       const content = await readFile(file);
@@ -83,20 +65,12 @@ async function compress(folder) {
   );
 }
 
-/** @param {string} folder */
-async function measureStartUp(folder) {
-  const scripts = startUpScriptsOf(await readFile(join(folder, 'index.html'), 'utf8'));
-  const files = await Promise.all(scripts.map((url) => stat(join(folder, `${url.slice(BASE_URL.length)}.br`))));
-  return files.reduce((total, { size }) => total + size, 0);
-}
-
 // Built aside and swapped in, so that a failed build leaves the last good one in place.
 await mkdir(join(ROOT, 'dist'), { recursive: true });
 const draft = await mkdtemp(join(ROOT, 'dist', 'web-'));
 const target = join(ROOT, 'dist', 'web');
 try {
-  exportApp(draft);
-  await adjustPage(draft);
+  await writeApp(draft);
   await writeServiceWorker(draft);
   await compress(draft);
   await rm(target, { recursive: true, force: true });
@@ -104,4 +78,3 @@ try {
 } finally {
   await rm(draft, { recursive: true, force: true });
 }
-console.error(`Web app built. Home loads ${Math.round((await measureStartUp(target)) / 1000)} kB of JavaScript.`);

@@ -8,7 +8,8 @@ import { protectPages } from './securityHeaders.js';
 /** @import { App } from './fastify.js' */
 
 export const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../dist/web', import.meta.url));
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+/** The build names these files after their content. */
+const HASHED_FILES = '/app/assets/';
 
 /**
  * Serves the web build. Register it under /app.
@@ -24,7 +25,7 @@ export async function serveWebApp(app, { settings }) {
     suppressWarning: true,
   });
   app.addHook('onSend', async (request, reply) => {
-    const isImmutable = reply.statusCode < 400 && HASHED_NAME.test(request.url);
+    const isImmutable = reply.statusCode < 400 && request.url.startsWith(HASHED_FILES);
     reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
     if (request.url === '/app/root-worker.js') reply.header('service-worker-allowed', '/');
   });

@@ -3,7 +3,6 @@ import { shallowEqual } from 'react-redux';
 import { FailedPage } from '#src/components/page/ErrorBoundary';
 import { LoadingState } from '#src/components/page/QueryState';
 import { useIsOnline } from '#src/redux/offline/connection';
-import { loadSharedChunk } from '#src/utils/device/runtime/sharedChunk';
 import { loadTranslations } from '#src/utils/i18n';
 
 /** @import { ComponentType } from 'react' */
@@ -15,8 +14,8 @@ const loaded = new Map();
 
 /** @param {Load} load */
 async function fetchPage(load) {
-  await Promise.all([loadSharedChunk(), loadTranslations()]);
-  loaded.set(load, (await load()).default);
+  const [page] = await Promise.all([load(), loadTranslations()]);
+  loaded.set(load, page.default);
 }
 
 /**

@@ -1,12 +1,11 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import i18next from 'i18next';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { fontFiles } from '#src/components/fontFiles';
 import { AppFrame } from '#src/components/page/AppFrame';
 import { ErrorBoundary } from '#src/components/page/ErrorBoundary';
+import { useTypefaces } from '#src/components/useTypefaces';
 import { savedUserId, STORAGE_KEY } from '#src/redux/offline/persistence';
 import { watchConnection } from '#src/redux/offline/watchConnection';
 import { openStore } from '#src/redux/store';
@@ -42,14 +41,14 @@ async function startApp() {
 }
 
 export function Root() {
-  const [areFontsLoaded, fontError] = useFonts(fontFiles);
+  const hasTypefaces = useTypefaces();
   const [app, setApp] = useState(/** @type {Awaited<ReturnType<typeof startApp>> | null} */ (null));
 
   useEffect(() => void startApp().then(setApp), []);
   useEffect(catchDroppedFocus, []);
   useEffect(() => (app ? watchConnection(app.store) : undefined), [app]);
 
-  if (!app || !(areFontsLoaded || fontError)) return null;
+  if (!app || !hasTypefaces) return null;
   return (
     <Provider store={app.store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -4,7 +4,8 @@ import { check, eventually, expect } from '#test/harness/check.js';
 import { seeSaved } from '#test/harness/saved.js';
 import { letAppSave } from '#test/harness/tab.js';
 
-const HOME_BUDGET_BYTES = 350_000;
+const HOME_BUDGET_BYTES = 340_000;
+const LATER_CODE = /\/assets\/(pages|words|staff)-/;
 const VISIT_MS = 4000;
 const isApiCall = (request) => request.resourceType() === 'fetch' || request.resourceType() === 'xhr';
 const pathOf = (request) => new URL(request.url()).pathname;
@@ -17,30 +18,31 @@ async function openHome({ server, openApp }) {
   return app;
 }
 
-check('Home takes one request and at most 350 kB of JavaScript', async (setting) => {
+check('Home takes one request and at most 340 kB, fonts included', async (setting) => {
   const app = await openHome(setting);
   const page = app.page();
   const address = page.url();
   await page.goto('about:blank');
   await page.addInitScript(() => localStorage.clear());
-  const scripts = [];
-  const apiCalls = [];
-  // Whatever is asked for after /home is refused, so Home has to show with what came before.
+  const requests = [];
+  // Routing turns the cache off. Home has to show without the other pages' code, and with one answer from the API.
   await page.route('**/*', (route, request) => {
-    const isScript = request.resourceType() === 'script';
-    if (!isScript && !isApiCall(request)) return route.continue();
-    if (apiCalls.length > 0) return route.abort();
-    (isScript ? scripts : apiCalls).push(request);
+    if (LATER_CODE.test(request.url()) || (isApiCall(request) && requests.some(isApiCall))) return route.abort();
+    requests.push(request);
     return route.continue();
   });
   await page.goto(address);
   await app.see('Total à régler');
 
-  expect(apiCalls.map(pathOf)).toEqual(['/home']);
-  const sizes = await Promise.all(scripts.map(async (script) => (await script.sizes()).responseBodySize));
-  const total = sizes.reduce((sum, size) => sum + size, 0);
-  expect(total).toBeGreaterThan(HOME_BUDGET_BYTES / 10);
+  expect(requests.filter(isApiCall).map(pathOf)).toEqual(['/home']);
+  const sizes = await Promise.all(requests.map((request) => request.sizes()));
+  const total = sizes.reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0);
+  expect(total).toBeGreaterThan(HOME_BUDGET_BYTES / 2);
   expect(total).toBeLessThanOrEqual(HOME_BUDGET_BYTES);
+  const typefaces = await page.evaluate(async () =>
+    [...(await document.fonts.ready)].filter(({ status }) => status === 'loaded').map(({ family }) => family),
+  );
+  expect(typefaces.sort()).toEqual(['Barlow', 'BarlowSemiBold', 'BarlowSemiCondensed']);
 });
 
 check('a cached Home waits for no request', async (setting) => {
