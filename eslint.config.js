@@ -19,6 +19,7 @@ const FEATURES = [
   'owners',
   'removals',
   'imports',
+  'bank',
   'privacy',
   'reminders',
   'home',

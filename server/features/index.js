@@ -1,3 +1,4 @@
+import bank from './bank/index.js';
 import buildings from './buildings/index.js';
 import documents from './documents/index.js';
 import home from './home/index.js';
@@ -21,6 +22,7 @@ import users from './users/index.js';
 
 /** @type {Feature[]} */
 export const features = [
+  bank,
   buildings,
   documents,
   home,

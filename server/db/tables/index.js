@@ -1,6 +1,7 @@
 /**
  * Every table, by its name in camel case.
  * @typedef {import('./users.js').Tables
+ *   & import('./bank.js').Tables
  *   & import('./callBatches.js').Tables
  *   & import('./calls.js').Tables
  *   & import('./chasing.js').Tables

@@ -1,0 +1,2 @@
+/** @type {import('#server/features/index.js').Feature} */
+export default { routes: [] };
