@@ -9,6 +9,7 @@ import { checkInput, MAX_BODY_BYTES } from './http/input.js';
 import { describeApi } from './http/openApi.js';
 import { createRateLimits, RATE_LIMITS } from './http/rateLimits.js';
 import { RequestLog } from './http/requestLog.js';
+import { serializerCompiler } from './http/schemaCompilers.js';
 import { protectApi } from './http/securityHeaders.js';
 import { discardUnreadUploads } from './http/unreadUploads.js';
 import { serveWebApp } from './http/webApp.js';
@@ -53,6 +54,7 @@ export async function buildApp(portal, { rateLimits = RATE_LIMITS } = {}) {
     protectApi(api);
     guardRoutes(api, portal, await createRateLimits(api, rateLimits));
     checkInput(api);
+    api.setSerializerCompiler(serializerCompiler);
     await describeApi(api);
     // Each set of routes has a scope of its own, so that a body parser which it adds reaches no other.
     for (const routes of features.flatMap((feature) => feature.routes ?? [])) {

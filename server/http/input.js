@@ -1,14 +1,9 @@
-import { Ajv } from 'ajv';
-import addFormats from 'ajv-formats';
 import { ApiError } from './errors.js';
+import { validatorCompiler } from './schemaCompilers.js';
 
 /** @import { App } from './fastify.js' */
 
 export const MAX_BODY_BYTES = 256 * 1024;
-
-/** @param {boolean} coerceTypes */
-const createAjv = (coerceTypes) =>
-  addFormats.default(new Ajv({ coerceTypes, useDefaults: true, removeAdditional: 'all', allowUnionTypes: true }));
 
 /**
  * PostgreSQL stores neither a NUL nor half of a surrogate pair.
@@ -32,10 +27,7 @@ export function assertStorable(input) {
  * @param {App} app
  */
 export function checkInput(app) {
-  // Addresses carry only text, but a JSON body has types: `true` or "" must never pass for an amount.
-  const bodies = createAjv(false);
-  const addresses = createAjv(true);
-  app.setValidatorCompiler(({ schema, httpPart }) => (httpPart === 'body' ? bodies : addresses).compile(schema));
+  app.setValidatorCompiler(validatorCompiler);
 
   // Many clients name a content type even when they send no body.
   app.addHook('onRequest', ({ headers }, _reply, done) => {
