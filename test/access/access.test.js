@@ -18,7 +18,7 @@ import partition from 'lodash/partition.js';
 import { cases, send } from '#test/support/accessCases.js';
 import { seatOnCouncil } from '#test/support/council.js';
 import { startTestPortal } from '#test/support/portal.js';
-import { dumpTables } from '#test/support/tables.js';
+import { markTables } from '#test/support/tables.js';
 
 const OK = 'ok';
 const STATUSES = {
@@ -61,7 +61,7 @@ async function createPeople() {
   await seatOnCouncil(t, neighbour);
   await seatOnCouncil(t, stranger);
   await seatOnCouncil(t, partial, { startsOn: '2020-01-01', endsOn: '2022-12-31' });
-  const staff = await t.as(t.staff.user.email);
+  const staff = await t.admit(t.staff.user.email);
   return { nobody: t.nobody, stranger, seller, neighbour, partial, owner, staff };
 }
 
@@ -116,12 +116,12 @@ for (const route of routes) {
     const [allowed, refused] = partition(Object.entries(statusesOf(allow)), ([, expected]) => expected === OK);
     if (refused.length > 0) {
       const prepared = await prepareFor(refused[0][0]);
-      const before = await dumpTables(t.db);
+      const before = await markTables(t.db);
       for (const [who, expected] of refused) {
         const { status, reply } = await attempt(who, prepared);
         assert.ok([expected].flat().includes(status), `${who} got ${status}, not ${expected}: ${reply}`);
       }
-      assert.deepEqual(await dumpTables(t.db), before, 'a refusal wrote something');
+      assert.deepEqual(await markTables(t.db), before, 'a refusal wrote something');
     }
     for (const [who] of allowed) {
       const { status, reply } = await attempt(who, await prepareFor(who));

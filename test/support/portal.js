@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 import pino from 'pino';
 import { signIn } from '#demo/signIn.js';
 import { startStandIns } from '#demo/standIns/index.js';
+import { DEMO_ISSUER, subjectOf } from '#demo/standIns/openId/identity.js';
+import { nameOf } from '#demo/standIns/openId/index.js';
 import { reservePort } from '#scripts/scratch/ports.js';
 import { buildApp } from '#server/app.js';
 import { recordKeysOf } from '#server/features/buildings/index.js';
 import { setUpWorkspace } from '#server/features/incidents/chat/setup.js';
+import { admit as admitIdentity } from '#server/features/users/signIn/admit.js';
+import { createSession } from '#server/features/users/signIn/sessions.js';
 import { openPortal } from '#server/portal.js';
 import { readSettings } from '#server/settings.js';
 import { createClient } from './client.js';
@@ -74,6 +78,17 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
   const staff = await as(STAFF_EMAIL);
   let serial = 0;
 
+  /** Like `as`, from where the provider has vouched for the address. It skips the provider's pages, and most of the cost. */
+  async function admit(email, { locale } = {}) {
+    const { db } = portal;
+    const identity = { issuer: DEMO_ISSUER, subject: subjectOf(email), verifiedEmail: email, name: nameOf(email) };
+    const { userId, isNewUser } = await db.transaction().execute((trx) => admitIdentity(trx, portal, identity, null));
+    if (isNewUser && locale) await db.updateTable('users').set({ locale }).where('id', '=', userId).execute();
+    const token = await createSession(db, userId, portal.now());
+    const user = await createClient(url, { token }).ok.get('/me');
+    return createClient(url, { token, user });
+  }
+
   const createBuilding = (values) =>
     portal.db
       .insertInto('buildings')
@@ -126,7 +141,7 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
   async function createOwner({ email = `owner${(serial += 1)}@example.com`, lots, locale } = {}) {
     const held = lots ?? [await createLot()];
     await staff.ok.post('/invitations', { email, lotIds: held.map(({ id }) => id) });
-    return { ...(await as(email, { locale })), lots: held, lot: held[0] };
+    return { ...(await admit(email, { locale })), lots: held, lot: held[0] };
   }
 
   return {
@@ -139,6 +154,7 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
     nobody: createClient(url),
     staff,
     as,
+    admit,
     createBuilding,
     createLot,
     createOwner,

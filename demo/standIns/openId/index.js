@@ -11,7 +11,7 @@ import { CLIENT, SESSION_COOKIE, createProvider } from './provider.js';
 /** @import { StandInOptions } from '#demo/standIns/standInServer.js' */
 
 /** jeanne.martin@… is Jeanne Martin. @param {string} email */
-function nameOf(email) {
+export function nameOf(email) {
   const sample = Object.values(SAMPLE_ACCOUNTS).find((account) => account.email === email.toLowerCase());
   const words = email.split('@')[0].split(/[._]+/);
   return sample?.name ?? words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ');
