@@ -12,8 +12,9 @@ export default {
     'scripts/web/svg.js',
     // Service workers, registered by their address.
     'public/*-worker.js',
-    // Run by the benchmark, and by hand.
+    // Run by the benchmark, by the test runner, and by hand.
     'bench/quietServer.js',
+    'scripts/runBatch.js',
     'scripts/drawIcons.js',
   ],
   // This plugin would report the packages that jest-expo's preset maps and the app never imports.

@@ -2,12 +2,15 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-/** These start whole servers and commands, so a few files take long. */
-export const SYSTEM_FOLDERS = ['demo', 'test/access', 'test/operations'];
-export const UNIT_FOLDERS = ['bench', 'domain', 'scripts', 'server'];
+export const SERVER_FOLDERS = ['bench', 'demo', 'domain', 'scripts', 'server', 'test/access', 'test/operations'];
+
+/** These try every route or view, or start whole servers and commands. */
+const LONG = /^(demo.launch|test.operations|test.access.access|test.browser.accessibility)\b/;
+/** @param {string} file */
+export const isLong = (file) => LONG.test(file);
 
 /** The embedded database has one connection, which hides races. */
-const RACE_FOLDERS = ['server/db', 'server/features/money', 'server/features/owners', 'server/features/sales'];
+const RACE_FOLDERS = ['server/db', 'server/features/bank', 'server/features/money', 'server/features/owners'];
 const RACE_OR_SERVICE = /\b(races?|at the same (moment|time)|several processes|PostgreSQL|S3|\w*DATABASE_URL)\b/;
 const EMBEDDED_ONLY = join('server/db/embedded');
 
@@ -21,11 +24,9 @@ export const findTests = (paths) =>
           .map((name) => join(path, name)),
   );
 
-/** The tests that the embedded database cannot settle: those of money and owners, and any that speaks of a race. */
+/** The tests that the embedded database cannot settle: those of money, bank and owners, and any that speaks of a race. */
 export function findRaceTests() {
   const byFolder = findTests([...RACE_FOLDERS.filter(existsSync), 'test/operations/backups.test.js']);
-  const byWord = findTests([...UNIT_FOLDERS, ...SYSTEM_FOLDERS]).filter((file) =>
-    RACE_OR_SERVICE.test(readFileSync(file, 'utf8')),
-  );
+  const byWord = findTests(SERVER_FOLDERS).filter((file) => RACE_OR_SERVICE.test(readFileSync(file, 'utf8')));
   return [...new Set([...byFolder, ...byWord])].filter((file) => !file.startsWith(EMBEDDED_ONLY));
 }

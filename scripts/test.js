@@ -3,20 +3,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { installIfMissing, ROOT } from './bootstrap.js';
-import { SYSTEM_FOLDERS, UNIT_FOLDERS } from './suites.js';
 
-/** Three lanes of half the cores each: tests also wait, and the cores stay busy when one lane has ended. */
-const WORKERS = Math.ceil(availableParallelism() / 2);
+/** The two suites together ask for more cores than there are: tests also wait, and one suite ends before the other. */
+const WORKERS = Math.ceil(availableParallelism() * 0.75);
 
 /** @type {Record<string, string[]>[]} The lanes run side by side. Each lists its steps, with their npm scripts. */
 const LANES = [
   { 'App tests and the twelve checks, under the ios and android presets': ['test:phones', `--maxWorkers=${WORKERS}`] },
-  { 'Domain and server tests': ['test:server', `--test-concurrency=${WORKERS}`, ...UNIT_FOLDERS] },
-  {
-    'Lint and formatting': ['lint'],
-    Types: ['types'],
-    'Access and operations tests': ['test:server', `--test-concurrency=${WORKERS}`, ...SYSTEM_FOLDERS],
-  },
+  { 'Domain, server, access and operations tests': ['test:server', `--test-concurrency=${WORKERS}`] },
+  { Types: ['types'], 'Lint and formatting': ['lint'] },
 ];
 
 /** @type {string[]} */
