@@ -1,104 +1,37 @@
 import Stripe from 'stripe';
-import { declineOf } from '#domain/accounting/payments.js';
+import { MOVEMENT_EVENTS, readEvent, readIntent, readReturn, readReversal } from './stripeEvents.js';
+
+/** @import { CardProblem } from '#domain/schemas/buildings.js' */
+/** @import { AccountId, CardReturn, StripeNews } from './stripeEvents.js' */
 
 // An owner waits on these requests, so two short tries beat the client's three of 80 seconds.
 const TIMEOUT_MS = 5000;
 const RETRIES = 1;
+/** How long before it is decided a dispute may have been opened. */
+const DISPUTE_SECONDS = 120 * 86_400;
 
 /**
  * @typedef {object} StripeSettings
  * @property {string} secretKey
  * @property {string} publishableKey
  * @property {string} webhookSecret
+ * @property {string | null} connectWebhookSecret
  * @property {string | null} apiUrl
  *
- * @typedef {{ code: string, message: string | null }} Decline
- *
- * @typedef {object} Intent A PaymentIntent, reduced to what the portal decides on.
- * @property {string} id
- * @property {'waiting' | 'authenticating' | 'processing' | 'succeeded' | 'cancelled'} status
- * @property {number} receivedCents
- * @property {string} currency
- * @property {Decline | null} decline Why the last try failed. Stripe wipes it on any later change.
- * @property {string | null} attemptId The portal's own id, absent from intents made by other software on the account.
- *
- * @typedef {object} Movement Money going back, or threatened to, after a successful payment.
- * @property {'refund' | 'refund_failed' | 'dispute' | 'dispute_lost' | 'dispute_won'} kind
- * @property {string} id The charge, refund or dispute.
- * @property {string} intentId
- * @property {number} amountCents
- *
- * @typedef {object} CardReturn A refund, or a dispute that has been decided.
- * @property {string} id
- * @property {number} amountCents
- * @property {boolean} isDispute
- * @property {boolean} isVoid The money stayed after all.
- *
- * @typedef {{ intent?: Intent, movement?: Movement, isThin?: boolean }} StripeNews A thin event has ids alone.
  * @typedef {ReturnType<typeof createStripe>} StripeGateway
  */
 
-/** @type {Record<string, Intent['status']>} */
-const STATUSES = {
-  requires_payment_method: 'waiting',
-  requires_confirmation: 'waiting',
-  requires_action: 'authenticating',
-  succeeded: 'succeeded',
-  canceled: 'cancelled',
-};
+/** Makes a request as a connected account, where a direct charge lives. @param {AccountId} accountId */
+const on = (accountId) => (accountId ? { stripeAccount: accountId } : {});
 
-/** A refund that is still pending is on its way to the card. */
-const VOID_REFUNDS = ['failed', 'canceled'];
-const VOID_DISPUTES = ['won', 'warning_closed', 'prevented'];
-const MAX_RETURNS = 1000;
+/** @param {Date} date */
+const secondsOf = (date) => Math.floor(date.getTime() / 1000);
 
-/** @param {Stripe.PaymentIntent} intent @returns {Intent} */
-function readIntent(intent) {
-  const error = intent.last_payment_error;
-  return {
-    id: intent.id,
-    status: STATUSES[intent.status] ?? 'processing',
-    receivedCents: intent.amount_received,
-    currency: intent.currency,
-    decline: error ? declineOf(error) : null,
-    attemptId: intent.metadata?.coproAttemptId ?? null,
-  };
-}
-
-/**
- * @param {Movement['kind']} kind
- * @param {Stripe.Charge | Stripe.Refund | Stripe.Dispute} object
- * @param {number} amountCents
- * @returns {StripeNews}
- */
-function readMovement(kind, { id, payment_intent: intentId }, amountCents) {
-  return typeof intentId === 'string' ? { movement: { kind, id, intentId, amountCents } } : {};
-}
-
-/** @param {Stripe.Event} event @returns {StripeNews} */
-function readEvent({ type, data }) {
-  switch (type) {
-    case 'payment_intent.succeeded':
-    case 'payment_intent.payment_failed':
-    case 'payment_intent.canceled':
-      return { intent: readIntent(data.object) };
-    case 'charge.refunded':
-      return readMovement('refund', data.object, data.object.amount_refunded);
-    case 'refund.failed':
-      return readMovement('refund_failed', data.object, data.object.amount);
-    case 'refund.updated':
-      return data.object.status === 'canceled' ? readMovement('refund_failed', data.object, data.object.amount) : {};
-    case 'charge.dispute.created':
-      return readMovement('dispute', data.object, data.object.amount);
-    case 'charge.dispute.closed':
-      return readMovement(
-        data.object.status === 'lost' ? 'dispute_lost' : 'dispute_won',
-        data.object,
-        data.object.amount,
-      );
-    default:
-      return {};
-  }
+/** Stripe lists the newest first. @template Item @param {AsyncIterable<Item>} list */
+async function oldestFirst(list) {
+  const items = [];
+  for await (const item of list) items.push(item);
+  return items.reverse();
 }
 
 /** @param {string} apiUrl */
@@ -115,8 +48,23 @@ function addressOf(apiUrl) {
 /** Whether Stripe refused a request or could not be reached, as opposed to a fault of the portal. @param {unknown} error */
 export const isStripeError = (error) => error instanceof Stripe.errors.StripeError;
 
+/** Stripe refused what was asked, and would again. @param {unknown} error */
+export const isAboutRequest = (error) => isStripeError(error) && [400, 403, 404].includes(Number(error.statusCode));
+
+/** The account does not exist, or is no longer connected to the platform. @param {unknown} error */
+export const isUnknownAccount = (error) => isStripeError(error) && error.code === 'account_invalid';
+
+/** @param {unknown} error */
+export const isKeyRefused = (error) => isStripeError(error) && [401, 403].includes(Number(error.statusCode));
+
+/** @param {unknown} error */
+const isMissing = (error) => isUnknownAccount(error) || (isStripeError(error) && error.code === 'resource_missing');
+
 /** @param {StripeSettings} settings */
-export function createStripe({ secretKey, webhookSecret, apiUrl }) {
+export function createStripe({ secretKey, webhookSecret, connectWebhookSecret, apiUrl }) {
+  const isLive = secretKey.includes('_live_');
+  /** @type {string | undefined} */
+  let ownId;
   const client = new Stripe(secretKey, {
     timeout: TIMEOUT_MS,
     maxNetworkRetries: RETRIES,
@@ -124,31 +72,59 @@ export function createStripe({ secretKey, webhookSecret, apiUrl }) {
     ...(apiUrl ? addressOf(apiUrl) : {}),
   });
 
-  /** Resolves to null if this Stripe account has no such intent. @param {string} id */
-  async function findIntent(id) {
+  /** Resolves to null if that account has no such intent, or is out of reach. @param {string} id @param {AccountId} accountId */
+  async function findIntent(id, accountId) {
     try {
-      return readIntent(await client.paymentIntents.retrieve(id));
+      return readIntent(await client.paymentIntents.retrieve(id, {}, on(accountId)), accountId);
     } catch (error) {
-      if (isStripeError(error) && error.code === 'resource_missing') return null;
+      if (isMissing(error)) return null;
       throw error;
     }
   }
 
+  /** @param {AccountId} accountId @param {Stripe.RefundListParams} refundFilter @param {Stripe.DisputeListParams} disputeFilter */
+  const listReversals = async (accountId, refundFilter, disputeFilter) => [
+    ...(await oldestFirst(client.refunds.list({ ...refundFilter, limit: 100 }, on(accountId)))),
+    ...(await oldestFirst(client.disputes.list({ ...disputeFilter, limit: 100 }, on(accountId)))),
+  ];
+
   return {
     findIntent,
 
-    /** @param {string} intentId @returns {Promise<CardReturn[]>} */
-    async findReturns(intentId) {
-      const [filter, all] = [{ payment_intent: intentId, limit: 100 }, { limit: MAX_RETURNS }];
-      const refunds = await client.refunds.list(filter).autoPagingToArray(all);
-      const disputes = await client.disputes.list(filter).autoPagingToArray(all);
-      const decided = disputes.filter(({ status }) => status === 'lost' || VOID_DISPUTES.includes(status));
-      return [...refunds, ...decided].map(({ id, object, amount, status }) => ({
-        id,
-        amountCents: amount,
-        isDispute: object === 'dispute',
-        isVoid: [...VOID_REFUNDS, ...VOID_DISPUTES].includes(String(status)),
+    /** @param {string} intentId @param {AccountId} accountId @returns {Promise<CardReturn[]>} */
+    async findReturns(intentId, accountId) {
+      const filter = { payment_intent: intentId };
+      return (await listReversals(accountId, filter, filter)).flatMap(readReturn);
+    },
+
+    /** The oldest first, of the last 30 days at most. @param {AccountId} accountId @param {Date} since */
+    async listMovementEvents(accountId, since) {
+      const filter = { types: MOVEMENT_EVENTS, created: { gte: secondsOf(since) }, limit: 100 };
+      return (await oldestFirst(client.events.list(filter, on(accountId)))).map((event) => ({
+        id: event.id,
+        createdAt: new Date(event.created * 1000),
+        movement: readEvent(event, accountId).movement,
       }));
+    },
+
+    /** For a time whose events Stripe no longer lists. @param {AccountId} accountId @param {Date} since */
+    async listMovements(accountId, since) {
+      const gte = secondsOf(since);
+      const reversals = await listReversals(accountId, { created: { gte } }, { created: { gte: gte - DISPUTE_SECONDS } });
+      return reversals.flatMap((reversal) => readReversal(reversal, accountId).movement ?? []);
+    },
+
+    /** Why a direct charge cannot be made on a connected account. @param {string} id @returns {Promise<CardProblem | null>} */
+    async findAccountProblem(id) {
+      ownId ??= (await client.accounts.retrieveCurrent()).id;
+      if (id === ownId) return 'own';
+      try {
+        const account = await client.accounts.retrieve(id);
+        return account.charges_enabled && account.capabilities?.card_payments === 'active' ? null : 'inactive';
+      } catch (error) {
+        if (isMissing(error)) return 'unknown';
+        throw error;
+      }
     },
 
     /**
@@ -156,9 +132,9 @@ export function createStripe({ secretKey, webhookSecret, apiUrl }) {
      * @param {string} order.attemptId Also the idempotency key, so that a retry makes no second intent.
      * @param {number} order.amountCents
      * @param {string} order.description
-     * @param {string | null} order.connectedAccountId Who is paid, if not the firm itself.
+     * @param {AccountId} order.accountId Who is paid, and bears the fees, refunds and chargebacks.
      */
-    async createIntent({ attemptId, amountCents, description, connectedAccountId }) {
+    async createIntent({ attemptId, amountCents, description, accountId }) {
       const intent = await client.paymentIntents.create(
         {
           amount: amountCents,
@@ -166,46 +142,51 @@ export function createStripe({ secretKey, webhookSecret, apiUrl }) {
           allowed_payment_method_types: ['card'],
           description,
           metadata: { coproAttemptId: attemptId },
-          ...(connectedAccountId
-            ? { on_behalf_of: connectedAccountId, transfer_data: { destination: connectedAccountId } }
-            : {}),
         },
-        { idempotencyKey: attemptId },
+        { idempotencyKey: attemptId, ...on(accountId) },
       );
       return { id: intent.id, clientSecret: /** @type {string} */ (intent.client_secret) };
     },
 
-    /** Resolves to the intent as it then stands: a payment may have gone through first. @param {string} id */
-    async cancelIntent(id) {
+    /** Resolves to the intent as it then stands: a payment may have gone through first. @param {string} id @param {AccountId} accountId */
+    async cancelIntent(id, accountId) {
       try {
-        return readIntent(await client.paymentIntents.cancel(id, { cancellation_reason: 'abandoned' }));
+        return readIntent(await client.paymentIntents.cancel(id, { cancellation_reason: 'abandoned' }, on(accountId)), accountId);
       } catch (error) {
-        const intent = await findIntent(id);
+        const intent = await findIntent(id, accountId);
         if (intent?.status === 'waiting' || intent?.status === 'authenticating') throw error;
         return intent;
       }
     },
 
-    /** Throws unless the body is signed by Stripe and recent. @param {Buffer} rawBody @param {string} signature @returns {StripeNews} */
+    /**
+     * Throws unless the body is recent, and signed with the secret of the endpoint that such an event goes to.
+     * @param {Buffer} rawBody
+     * @param {string} signature
+     * @returns {StripeNews}
+     */
     readWebhook(rawBody, signature) {
-      try {
-        return readEvent(client.webhooks.constructEvent(rawBody, signature, webhookSecret));
-      } catch {
-        // Each of the two readers checks the signature, and refuses the other's kind of event.
-        client.parseEventNotification(rawBody, signature, webhookSecret, client.webhooks.DEFAULT_TOLERANCE);
-        return { isThin: true };
+      const { account, context, object } = JSON.parse(String(rawBody));
+      const isThin = object === 'v2.core.event';
+      const secret = (isThin ? context : account) ? connectWebhookSecret : webhookSecret;
+      if (!secret) throw new Error('STRIPE_CONNECT_WEBHOOK_SECRET is not set.');
+      if (isThin) {
+        client.parseEventNotification(rawBody, signature, secret, client.webhooks.DEFAULT_TOLERANCE);
+        return { isThin };
       }
+      const event = client.webhooks.constructEvent(rawBody, signature, secret);
+      // A live Connect endpoint also receives the connected accounts' test events.
+      return event.livemode === isLive ? readEvent(event, event.account || null) : {};
     },
 
     async check() {
       try {
-        for (const resource of [client.paymentIntents, client.refunds, client.disputes])
+        for (const resource of [client.paymentIntents, client.refunds, client.disputes, client.events])
           await resource.list({ limit: 1 });
       } catch (cause) {
-        const isRefused = isStripeError(cause) && (cause.statusCode === 401 || cause.statusCode === 403);
         throw new Error(
-          isRefused
-            ? 'Stripe refused STRIPE_SECRET_KEY. Use a secret key that may read and write PaymentIntents, and read refunds and disputes.'
+          isKeyRefused(cause)
+            ? 'Stripe refused STRIPE_SECRET_KEY. Use a secret key that may read and write PaymentIntents, and read refunds, disputes and events.'
             : `Stripe did not answer at ${apiUrl ?? 'https://api.stripe.com'}. Check the network and STRIPE_API_URL.`,
           { cause },
         );

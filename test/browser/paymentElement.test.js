@@ -6,7 +6,7 @@ import { moneySteps } from '#test/support/money.js';
 
 function installStripeJs(standInUrl) {
   // With this defined, the loader fetches nothing.
-  window.Stripe = (publishableKey) => ({
+  window.Stripe = (publishableKey, { stripeAccount }) => ({
     elements({ clientSecret }) {
       const input = Object.assign(document.createElement('input'), { ariaLabel: 'Numéro de carte' });
       const listeners = {};
@@ -25,7 +25,7 @@ function installStripeJs(standInUrl) {
       if (!input.value) return { error: { type: 'validation_error', code: 'incomplete_number' } };
       const response = await fetch(`${standInUrl}/v1/payment_intents/${clientSecret.split('_secret_')[0]}/confirm`, {
         method: 'POST',
-        headers: { authorization: `Bearer ${publishableKey}` },
+        headers: { authorization: `Bearer ${publishableKey}`, ...(stripeAccount && { 'stripe-account': stripeAccount }) },
         body: new URLSearchParams({ client_secret: clientSecret, 'payment_method_data[card][number]': input.value }),
       });
       const body = await response.json();

@@ -14,11 +14,12 @@ import { AUTHENTICATION_FAILURE, findTestCard } from './testCards.js';
  * @typedef {{ id: string, object: 'charge', payment_intent: string, amount: number, amount_refunded: number,
  *   currency: string, refunded: boolean, disputed: boolean }} Charge
  * @typedef {{ id: string, object: 'refund' | 'dispute', charge: string, payment_intent: string, amount: number,
- *   currency: string, status: string }} Reversal
+ *   currency: string, status: string, created: number }} Reversal
  * @typedef {object} AccountState
  * @property {Record<string, PaymentIntent>} intents
  * @property {Record<string, Charge>} charges The successful ones.
  * @property {Record<string, Reversal>} reversals
+ * @property {Record<string, string>} homes The connected account that each direct charge's intent lives on.
  * @property {Record<string, { count: number, cardNumber: string }>} tries By intent.
  */
 
@@ -30,16 +31,23 @@ export const newId = (prefix) => `${prefix}_${randomBytes(12).toString('hex')}`;
 export const unixTime = () => Math.floor(Date.now() / 1000);
 
 /**
- * What a Stripe account does with PaymentIntents, apart from HTTP.
+ * What Stripe does with PaymentIntents, apart from HTTP.
  * @param {AccountState} state
- * @param {(type: string, object: object) => void} emit
+ * @param {(type: string, object: object, accountId?: string) => void} emitOn
  */
-export function createAccount({ intents, charges, reversals, tries }, emit) {
-  /** @param {string} id */
-  function find(id) {
-    if (Object.hasOwn(intents, id)) return intents[id];
+export function createAccount({ intents, charges, reversals, tries, homes }, emitOn) {
+  /** @param {PaymentIntent | Charge | Reversal} one */
+  const homeOf = (one) => homes[one.object === 'payment_intent' ? one.id : one.payment_intent];
+  /** @param {string} type @param {PaymentIntent | Charge | Reversal} object */
+  const emit = (type, object) => emitOn(type, object, homeOf(object));
+
+  /** An intent is invisible from any account but its own. @param {string} id @param {string | undefined} accountId */
+  function findOn(id, accountId) {
+    if (Object.hasOwn(intents, id) && homes[id] === accountId) return intents[id];
     throw new Refusal(404, `No such payment_intent: '${id}'`, { code: 'resource_missing', param: 'intent' });
   }
+  /** @param {string} id */
+  const find = (id) => findOn(id, homes[id]);
 
   /** @param {PaymentIntent} intent @param {string[]} statuses */
   function expectStatus(intent, statuses) {
@@ -101,20 +109,24 @@ export function createAccount({ intents, charges, reversals, tries }, emit) {
       amount,
       currency: charge.currency,
       status,
+      created: unixTime(),
     };
     return { ...reversals[id] };
   }
 
   return {
     find,
+    findOn,
+    homeOf,
 
     /** @param {Reversal['object']} object @param {string} [intentId] */
     reversalsOf: (object, intentId) =>
       Object.values(reversals).filter((one) => one.object === object && (!intentId || one.payment_intent === intentId)),
 
-    /** @param {ReturnType<typeof readCreation>} parameters */
-    create(parameters) {
+    /** @param {ReturnType<typeof readCreation>} parameters @param {string} [accountId] */
+    create(parameters, accountId) {
       const id = newId('pi');
+      if (accountId) homes[id] = accountId;
       intents[id] = {
         ...parameters,
         id,

@@ -20,7 +20,8 @@ import { formatMoney } from '#src/utils/format';
  */
 
 /** Hosts Stripe's own card fields, so that no card number passes through the app. @param {CardFormProps & { merchantName: string }} props */
-export function StripeCardForm({ started: { clientSecret, amountCents }, publishableKey, merchantName, onEnd }) {
+export function StripeCardForm({ started, publishableKey, merchantName, onEnd }) {
+  const { clientSecret, stripeAccountId, amountCents } = started;
   const { t, i18n } = useTranslation();
   const colors = useColors();
   const host = useRef(/** @type {View | null} */ (null));
@@ -42,6 +43,7 @@ export function StripeCardForm({ started: { clientSecret, amountCents }, publish
     prepareCardSheet({
       publishableKey,
       clientSecret,
+      stripeAccountId,
       merchantName,
       colors,
       locale: i18n.language,

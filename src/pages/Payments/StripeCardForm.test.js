@@ -1,4 +1,4 @@
-import { render, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { device } from '#test/jest/device';
 import '#src/utils/i18n';
 import { StripeCardForm } from './StripeCardForm';
@@ -24,6 +24,19 @@ test.each([
   ['Timeout', 'broken'],
 ])('PaymentSheet is presented once, and its result %s ends the payment as %s', async (errorCode, ending) => {
   expect(await endingOf('pi_1_secret_2', errorCode)).toEqual({ ending, presented: ['pi_1_secret_2'] });
+});
+
+test('PaymentSheet is started on the account of each intent, and not on that of the last', async () => {
+  const accounts = [];
+  device.inPaymentSheet = (_secret, accountId) => void accounts.push(accountId);
+  for (const stripeAccountId of ['acct_1', null]) {
+    const onEnd = jest.fn();
+    const started = { clientSecret: 'pi_1_secret_2', stripeAccountId, amountCents: 45_000 };
+    render(<StripeCardForm started={started} publishableKey="pk_test_1" merchantName="Cabinet" onEnd={onEnd} />);
+    await waitFor(() => expect(onEnd).toHaveBeenCalled(), { timeout: 30_000 });
+    screen.unmount();
+  }
+  expect(accounts).toEqual(['acct_1', undefined]);
 });
 
 test('a PaymentSheet that cannot be set up ends the payment without being presented', async () => {

@@ -13,6 +13,7 @@ import { Linking } from 'react-native';
  * @typedef {object} CardSheetOptions
  * @property {string} publishableKey
  * @property {string} clientSecret
+ * @property {string | null} stripeAccountId The connected account that the intent lives on.
  * @property {string} merchantName
  * @property {string} locale
  * @property {{ action: string, ground: string, text: string, danger: string }} colors
@@ -31,8 +32,8 @@ const URL_SCHEME = 'copro';
 export const HAS_OWN_BUTTON = true;
 
 /** @param {CardSheetOptions} options @returns {Promise<CardSheet>} */
-export async function prepareCardSheet({ publishableKey, clientSecret, merchantName }) {
-  await initStripe({ publishableKey, urlScheme: URL_SCHEME });
+export async function prepareCardSheet({ publishableKey, clientSecret, stripeAccountId, merchantName }) {
+  await initStripe({ publishableKey, stripeAccountId: stripeAccountId ?? undefined, urlScheme: URL_SCHEME });
   const prepared = await initPaymentSheet({
     merchantDisplayName: merchantName,
     paymentIntentClientSecret: clientSecret,

@@ -5,10 +5,10 @@ import { declineOf } from '#domain/accounting/payments';
 export const HAS_OWN_BUTTON = false;
 
 /** @param {CardSheetOptions} options @returns {Promise<CardSheet>} */
-export async function prepareCardSheet({ publishableKey, clientSecret, locale, colors, host }) {
+export async function prepareCardSheet({ publishableKey, clientSecret, stripeAccountId, locale, colors, host }) {
   // Stripe's script is fetched at the first Pay, and not for someone who only reads their balance.
   const { loadStripe } = await import('@stripe/stripe-js/pure');
-  const stripe = await loadStripe(publishableKey, { locale: locale === 'en' ? 'en' : 'fr' });
+  const stripe = await loadStripe(publishableKey, { locale: locale === 'en' ? 'en' : 'fr', ...(stripeAccountId && { stripeAccount: stripeAccountId }) });
   if (!stripe) throw new Error('Stripe.js did not load.');
 
   const variables = {

@@ -1,36 +1,22 @@
 import uniq from 'lodash/uniq.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { alreadyProcessing } from '#server/features/money/calls/status.js';
-import { isStripeError } from '#server/gateways/stripe.js';
-import { ApiError } from '#server/http/errors.js';
+import { asRefusal } from '#server/http/stripeRefusal.js';
 import { applyIntent, giveUpAttempt } from './outcomes.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
 /** @import { LockedCall } from '#server/features/money/calls/status.js' */
 
-/** @typedef {{ id: string, intentId: string | null }} Attempt */
-
-/**
- * Turns Stripe's silence or refusal into an answer that says to try later. Its messages can quote a key, so only their
- * codes are logged.
- * @param {Portal} portal
- * @param {unknown} error
- */
-export function asRefusal(portal, error) {
-  if (!isStripeError(error)) return error;
-  const { type, code, param, statusCode, requestId } = error;
-  portal.log.error({ stripe: { type, code, param, statusCode, requestId } }, 'Stripe request failed');
-  return new ApiError(503, 'card_service_unavailable', 'Stripe could not be reached, or refused the request.');
-}
+/** @typedef {{ id: string, intentId: string | null, stripeAccountId: string | null }} Attempt */
 
 /**
  * Asks Stripe where an attempt stands and applies the answer, as a webhook would have.
  * @param {Portal} portal
  * @param {Attempt} attempt
  */
-export async function refreshAttempt(portal, { intentId }) {
-  const intent = intentId ? await portal.stripe?.findIntent(intentId) : null;
+export async function refreshAttempt(portal, { intentId, stripeAccountId }) {
+  const intent = intentId ? await portal.stripe?.findIntent(intentId, stripeAccountId) : null;
   if (intent) await applyIntent(portal, intent);
   return intent;
 }
@@ -46,7 +32,7 @@ export async function cancelAttempt(portal, attempt) {
   const intent = await refreshAttempt(portal, attempt);
   if (!intent) return giveUpAttempt(portal, attempt);
   if (intent.status !== 'waiting' && intent.status !== 'authenticating') return;
-  const outcome = await portal.stripe?.cancelIntent(intent.id);
+  const outcome = await portal.stripe?.cancelIntent(intent.id, intent.accountId);
   if (outcome) await applyIntent(portal, outcome);
 }
 
@@ -79,7 +65,7 @@ export async function withoutOpenAttempts(portal, lock, change) {
 export async function cancelAttempts(portal, ids) {
   const attempts = await portal.db
     .selectFrom('cardAttempts')
-    .select(['id', 'intentId'])
+    .select(['id', 'intentId', 'stripeAccountId'])
     .where('id', '=', anyOf(ids))
     .where('status', '=', 'open')
     .execute();

@@ -13,7 +13,7 @@ import { raiseFlag } from './flags.js';
 /** @import { Selectable } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { CardAttemptsTable } from '#server/db/tables/calls.js' */
-/** @import { Decline, Intent } from '#server/gateways/stripe.js' */
+/** @import { Decline, Intent } from '#server/gateways/stripeEvents.js' */
 /** @import { Portal } from '#server/portal.js' */
 
 /** @typedef {NonNullable<Awaited<ReturnType<typeof lockAttempt>>>} LockedAttempt */
@@ -96,6 +96,7 @@ export const applyIntent = (portal, intent) =>
       const flag = { stripeId: intent.id, intentId: intent.id, amountCents: intent.receivedCents, paymentId: null };
       return raiseFlag(trx, portal, { ...flag, kind: 'unmatched' });
     }
+    if (attempt.stripeAccountId !== intent.accountId) return;
     if (intent.status === 'succeeded' && attempt.status !== 'succeeded')
       return recordSuccess(trx, portal, attempt, intent);
     if (attempt.status !== 'open') return;

@@ -5,6 +5,7 @@ import { cardRefusal } from '#domain/accounting/payments.js';
 import { callTakingCredit } from '#domain/accounting/settlement.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
+import { checkCardAccount } from '#server/features/buildings/index.js';
 import { acceptsCards, findCall } from '#server/features/money/calls/queries.js';
 import {
   assertOneBuilding,
@@ -14,9 +15,12 @@ import {
   moveCalls,
 } from '#server/features/money/calls/status.js';
 import { findFreeCredit } from '#server/features/money/ledger/settle.js';
+import { isAboutRequest } from '#server/gateways/stripe.js';
 import { ApiError } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
-import { asRefusal, cancelAttempts, withoutOpenAttempts } from './attempts.js';
+import { asRefusal } from '#server/http/stripeRefusal.js';
+import { watchAccount } from './accountSweep.js';
+import { cancelAttempts, withoutOpenAttempts } from './attempts.js';
 import { giveUpAttempt } from './outcomes.js';
 
 /** @import { Db } from '#server/db/database.js' */
@@ -28,7 +32,7 @@ import { giveUpAttempt } from './outcomes.js';
 const MOST_REFERENCES = 10;
 
 const CARD_REFUSALS = {
-  transfer_only: 'This building takes no card payments. Pay by transfer.',
+  transfer_only: 'This building takes no card payments at present. Pay by transfer.',
   below_card_minimum: 'The total is below the least that can be paid by card. Pay by transfer.',
   above_card_maximum: 'The total is above the most that can be paid by card at once.',
 };
@@ -37,7 +41,7 @@ const CARD_REFUSALS = {
 const findPayee = (db, [{ buildingId }]) =>
   db
     .selectFrom('buildings')
-    .select(['name', 'cardPayee', 'stripeAccountId'])
+    .select(['name', 'cardPayee', 'cardProblem', 'stripeAccountId'])
     .where('id', '=', buildingId)
     .executeTakeFirstOrThrow();
 
@@ -98,7 +102,9 @@ function claimCalls(portal, user, callIds, seen) {
     // A card is never charged another amount than its owner was shown.
     assertAsSeen({ amountCents: totalOf(parts) }, seen, { code: 'amount_changed' });
     const attempt = { id: randomUUID(), userId: user.id, amountCents: totalOf(parts), createdAt, checkedAt: createdAt };
-    await trx.insertInto('cardAttempts').values(attempt).execute();
+    const payee = await findPayee(trx, calls);
+    await trx.insertInto('cardAttempts').values({ ...attempt, stripeAccountId: payee.stripeAccountId }).execute();
+    if (payee.stripeAccountId) await watchAccount(trx, payee.stripeAccountId);
     await moveCalls(trx, idsOf(calls), 'processing', { attemptId: attempt.id });
     for (const { callId, heldCents } of parts.filter((part) => part.heldCents > 0)) {
       await trx.updateTable('calls').set({ heldCents }).where('id', '=', callId).execute();
@@ -110,7 +116,7 @@ function claimCalls(portal, user, callIds, seen) {
       .values(parts.map(({ heldCents, ...part }) => ({ ...part, ...shared, method: 'card', status: 'pending' })))
       .returning(['id', 'callId'])
       .execute();
-    return { attempt, payments, payee: await findPayee(trx, calls), references: await findReferences(trx, calls) };
+    return { attempt, payments, payee, references: await findReferences(trx, calls) };
   });
 }
 
@@ -130,6 +136,19 @@ const attachIntent = (db, attemptId, intentId) =>
   });
 
 /**
+ * Trying later is of no use if the building's account is what Stripe refuses.
+ * @param {Portal} portal
+ * @param {string | null} accountId
+ * @param {unknown} error
+ */
+async function explainFailure(portal, accountId, error) {
+  const refusal = asRefusal(portal, error);
+  if (!accountId || !isAboutRequest(error)) return refusal;
+  const isStopped = await checkCardAccount(portal, accountId).catch((cause) => void asRefusal(portal, cause));
+  return isStopped ? new ApiError(409, 'transfer_only', CARD_REFUSALS.transfer_only) : refusal;
+}
+
+/**
  * The client secret leaves only once its intent is stored on an open attempt. So whatever crashes, an intent that the
  * database does not know can never be charged.
  * @param {Portal} portal
@@ -139,6 +158,7 @@ const attachIntent = (db, attemptId, intentId) =>
  */
 export async function startCardPayment(portal, user, requestedIds, seen) {
   const { attempt, payments, payee, references } = await claimCalls(portal, user, requestedIds, seen);
+  const { stripeAccountId } = payee;
   const stripe = /** @type {StripeGateway} */ (portal.stripe);
   const callIds = payments.flatMap((payment) => payment.callId ?? []);
 
@@ -147,20 +167,20 @@ export async function startCardPayment(portal, user, requestedIds, seen) {
       attemptId: attempt.id,
       amountCents: attempt.amountCents,
       description: `${payee.name} · ${references.join(' ')}`,
-      connectedAccountId: payee.stripeAccountId,
+      accountId: stripeAccountId,
     })
     .catch(async (error) => {
       await giveUpAttempt(portal, { id: attempt.id, intentId: null });
-      throw asRefusal(portal, error);
+      throw await explainFailure(portal, stripeAccountId, error);
     });
 
   if (!(await attachIntent(portal.db, attempt.id, intent.id))) {
     // Only to keep Stripe's dashboard tidy: nobody holds this intent's secret.
-    await stripe.cancelIntent(intent.id).catch((error) => asRefusal(portal, error));
+    await stripe.cancelIntent(intent.id, stripeAccountId).catch((error) => asRefusal(portal, error));
     throw new ApiError(409, 'payment_interrupted', 'The call changed while the payment was starting.');
   }
   const paymentId = payments[callIds.indexOf(requestedIds[0].toLowerCase())].id;
-  return { clientSecret: intent.clientSecret, paymentId, amountCents: attempt.amountCents, callIds };
+  return { clientSecret: intent.clientSecret, stripeAccountId, paymentId, amountCents: attempt.amountCents, callIds };
 }
 
 /**

@@ -19,7 +19,8 @@ import { lowerRefundFlag, raiseFlag } from './flags.js';
 import { lockAttempt } from './outcomes.js';
 
 /** @import { Db } from '#server/db/database.js' */
-/** @import { CardReturn, Movement, StripeGateway } from '#server/gateways/stripe.js' */
+/** @import { StripeGateway } from '#server/gateways/stripe.js' */
+/** @import { CardReturn, Movement } from '#server/gateways/stripeEvents.js' */
 /** @import { Portal } from '#server/portal.js' */
 
 /** @typedef {Awaited<ReturnType<typeof findParts>>[number]} Part */
@@ -143,19 +144,19 @@ async function matchStripe(trx, portal, attempt, returns) {
 
 /**
  * Records a refund or a dispute's outcome, and tells staff. If Stripe cannot be read, they are told that it is not
- * recorded, and the error makes Stripe send the event again.
+ * recorded, and the error makes Stripe, or the sweep, try the event again.
  * @param {Portal} portal
  * @param {StripeGateway} stripe
  * @param {Movement} movement
  */
-export async function applyMovement(portal, stripe, { kind, id, intentId, amountCents }) {
+export async function applyMovement(portal, stripe, { kind, id, accountId, intentId, amountCents }) {
   const known = await portal.db
     .selectFrom('cardAttempts')
-    .select(['id', 'intentId', 'status'])
+    .select(['id', 'intentId', 'status', 'stripeAccountId'])
     .where('intentId', '=', intentId)
     .executeTakeFirst();
-  // The firm's Stripe account may take other payments than the portal's.
-  if (!known) return;
+  // A Stripe account may take other payments than the portal's.
+  if (known?.stripeAccountId !== accountId) return;
 
   /** @param {CardReturn[]} [returns] */
   const report = (returns) =>
@@ -180,7 +181,7 @@ export async function applyMovement(portal, stripe, { kind, id, intentId, amount
   let returns;
   try {
     if (known.status !== 'succeeded') await refreshAttempt(portal, known);
-    returns = await stripe.findReturns(intentId);
+    returns = await stripe.findReturns(intentId, accountId);
   } finally {
     await report(returns);
   }

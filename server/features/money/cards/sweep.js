@@ -1,15 +1,15 @@
 import { sql } from 'kysely';
-import chunk from 'lodash/chunk.js';
 import { isAttemptExpired } from '#domain/accounting/payments.js';
 import { moneyVisibleTo } from '#server/features/money/visibility.js';
-import { asRefusal, cancelAttempt, refreshAttempt } from './attempts.js';
+import { sweepAccounts } from './accountSweep.js';
+import { cancelAttempt, refreshAttempt } from './attempts.js';
+import { askInGroups } from './inGroups.js';
 
 /** @import { Portal } from '#server/portal.js' */
 
 /** Time for a webhook to come, and for Pay to hear back from Stripe. */
 const GRACE_MS = 30_000;
 const ATTEMPTS_PER_SWEEP = 500;
-const ATTEMPTS_AT_ONCE = 5;
 
 /**
  * After an unlinking or a deletion, nobody can release the attempt.
@@ -38,7 +38,7 @@ export async function sweepAttempts(portal) {
   await rewindFutureMarks(portal.db, now);
   const attempts = await portal.db
     .selectFrom('cardAttempts')
-    .select(['id', 'intentId', 'createdAt', hasPayerLeft.as('hasPayerLeft')])
+    .select(['id', 'intentId', 'stripeAccountId', 'createdAt', hasPayerLeft.as('hasPayerLeft')])
     .where('status', '=', sql.lit('open'))
     .where('createdAt', '<=', new Date(now.getTime() - GRACE_MS))
     .orderBy('checkedAt')
@@ -53,13 +53,8 @@ export async function sweepAttempts(portal) {
     return isAbandoned ? cancelAttempt(portal, attempt) : refreshAttempt(portal, attempt);
   }
 
-  const failures = [];
-  for (const group of chunk(attempts, ATTEMPTS_AT_ONCE)) {
-    const results = await Promise.allSettled(group.map(settle));
-    const reasons = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
-    failures.push(...reasons);
-    const isStripeDown = reasons.length === ATTEMPTS_AT_ONCE;
-    if (isStripeDown) break;
-  }
-  if (failures.length > 0) throw asRefusal(portal, failures[0]);
+  await askInGroups(portal, attempts, settle);
 }
+
+/** The attempts come first, since owners are waiting on them. @param {Portal} portal */
+export const sweepCards = (portal) => sweepAttempts(portal).finally(() => sweepAccounts(portal));

@@ -1,11 +1,14 @@
 import { Type } from 'typebox';
+import { checkCardAccount } from '#server/features/buildings/index.js';
 import { ApiError, notFound } from '#server/http/errors.js';
-import { asRefusal } from './attempts.js';
+import { asRefusal } from '#server/http/stripeRefusal.js';
+import { isWatched } from './accountSweep.js';
 import { applyIntent } from './outcomes.js';
 import { applyMovement } from './returns.js';
 
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { Intent, StripeGateway } from '#server/gateways/stripe.js' */
+/** @import { StripeGateway } from '#server/gateways/stripe.js' */
+/** @import { Intent } from '#server/gateways/stripeEvents.js' */
 /** @import { App } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
 
@@ -28,7 +31,7 @@ function verify(stripe, { body, headers }) {
  */
 async function latestOf(stripe, reported) {
   if (reported.status !== 'waiting' || !reported.attemptId) return reported;
-  const current = await stripe.findIntent(reported.id);
+  const current = await stripe.findIntent(reported.id, reported.accountId);
   if (!current) return reported;
   const isTryingAgain = current.status === 'authenticating' || current.status === 'processing';
   return isTryingAgain ? current : { ...current, decline: current.decline ?? reported.decline };
@@ -48,13 +51,16 @@ export function webhookRoute(app, portal) {
     async (request) => {
       const { stripe } = portal;
       if (!stripe) throw notFound('route');
-      const { intent, movement, isThin } = verify(stripe, request);
+      const { intent, movement, changedAccountId, isThin } = verify(stripe, request);
       if (isThin) {
         portal.log.error(THIN_EVENT);
         throw new ApiError(400, 'thin_event', THIN_EVENT);
       }
       try {
-        if (intent) await applyIntent(portal, await latestOf(stripe, intent));
+        // The platform may have connected accounts that are none of the portal's business.
+        if (intent && (await isWatched(portal.db, intent.accountId)))
+          await applyIntent(portal, await latestOf(stripe, intent));
+        if (changedAccountId) await checkCardAccount(portal, changedAccountId);
         if (movement) await applyMovement(portal, stripe, movement);
       } catch (error) {
         throw asRefusal(portal, error);

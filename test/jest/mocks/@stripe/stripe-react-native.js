@@ -3,9 +3,10 @@ import { device } from '#test/jest/device.js';
 export const PaymentSheetError = { Failed: 'Failed', Canceled: 'Canceled', Timeout: 'Timeout' };
 
 let publishableKey;
+let stripeAccountId;
 let setup;
 
-export const initStripe = async (params) => void (publishableKey = params.publishableKey);
+export const initStripe = async (params) => void ({ publishableKey, stripeAccountId } = params);
 export const handleURLCallback = async () => false;
 
 export async function initPaymentSheet(params) {
@@ -15,8 +16,8 @@ export async function initPaymentSheet(params) {
   return isValid ? {} : { error: { code: PaymentSheetError.Failed, message: 'Invalid PaymentSheet configuration.' } };
 }
 
-/** `device.inPaymentSheet(clientSecret)` is what the person does, and gives the error code that ends the sheet, if any. */
+/** `device.inPaymentSheet(clientSecret, stripeAccountId)` is what the person does, and gives the error code that ends the sheet, if any. */
 export async function presentPaymentSheet() {
-  const code = setup ? await device.inPaymentSheet(setup.paymentIntentClientSecret) : PaymentSheetError.Failed;
+  const code = setup ? await device.inPaymentSheet(setup.paymentIntentClientSecret, stripeAccountId) : PaymentSheetError.Failed;
   return code ? { error: { code, message: 'The payment flow did not complete.' } } : {};
 }
