@@ -28,6 +28,8 @@ export const NOTIFICATION_CATEGORY_BY_KIND = /** @type {const} */ ({
   lotsGained: null,
   lotsLost: null,
   payeeChanged: null,
+  cardsStopped: null,
+  cardsResumed: null,
   deletionRequested: null,
   deletionReminder: null,
 });

@@ -1,4 +1,4 @@
 export const LOT_TYPES = /** @type {const} */ (['apartment', 'parking', 'cellar', 'commercial']);
 
-/** Where a building's card payments go: nowhere (transfer only), the firm's Stripe account, or the building's own. */
+/** Where a building's card payments go: nowhere (transfer only), the portal's own Stripe account, or a connected one. */
 export const CARD_PAYEES = /** @type {const} */ (['none', 'firm', 'connected']);

@@ -43,6 +43,11 @@ export const PayeeChange = Type.Object({
 });
 /** @typedef {Static<typeof PayeeChange>} PayeeChange */
 
+/** `shared`: several buildings use the portal's own Stripe account. `noSecret`: the Connect webhook is not set up. */
+export const CardAlert = OneOf(/** @type {const} */ (['unknown', 'inactive', 'own', 'shared', 'noSecret']));
+/** @typedef {Static<typeof CardAlert>} CardAlert */
+/** @typedef {Exclude<CardAlert, 'shared' | 'noSecret'>} CardProblem Why a connected account takes no card. */
+
 export const CostKey = Type.Object({
   id: Id,
   name: Type.String(),
@@ -66,6 +71,7 @@ export const KeyRemovalQuery = Type.Object({
 export const BuildingDetail = Type.Object({
   ...BuildingRow.properties,
   ...Payee.properties,
+  cardAlert: Nullable(CardAlert),
   linkedLotCount: Type.Integer({ description: 'Lots with at least one owner who has an account.' }),
   totalShares: Type.Number(),
   keys: Type.Array(CostKey, { description: 'Those other than the general one.' }),

@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
-import { BuildingRow, LotRow, SearchText } from './buildings.js';
+import { BuildingRow, CardAlert, LotRow, SearchText } from './buildings.js';
+import { Id } from './common.js';
 import { AccountFigures, OwnerAccount } from './owners/owners.js';
 
 /** @import { Static } from 'typebox' */
@@ -10,6 +11,7 @@ export const StaffCounts = Type.Object({
   openIncidents: Type.Integer(),
   urgentIncidents: Type.Integer(),
   deletionRequests: Type.Integer(),
+  cardAlerts: Type.Array(Type.Object({ kind: CardAlert, count: Type.Integer(), buildingId: Id, buildingName: Type.String() }), { description: 'Each with the first of the buildings that it concerns.' }),
   paymentFlags: Type.Integer(),
   stuckInstalments: Type.Integer(),
   noticesToPost: Type.Integer(),

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { connectDatabase, databaseFolderOf, isInUseElsewhere } from '#server/db/database.js';
 import { FolderInUseError } from '#server/db/embedded/folderLock.js';
 import { assertOwnKind, holdsPortalData } from '#server/db/installation.js';
+import { askForCardPayees, listCardPayees } from '#server/features/buildings/cardAccounts.js';
 import { checkWorkspace } from '#server/features/incidents/chat/setup.js';
 import { askForProblems, findProblems } from '#server/features/operations/problems.js';
 import { createChat } from '#server/gateways/chat.js';
@@ -10,15 +11,16 @@ import { createMail } from '#server/gateways/mail.js';
 import { createOpenId } from '#server/gateways/openId.js';
 import { createPush } from '#server/gateways/push.js';
 import { createStorage } from '#server/gateways/storage.js';
-import { createStripe } from '#server/gateways/stripe.js';
 import { WEB_APP_DIRECTORY } from '#server/http/webApp.js';
 import { createLog } from '#server/log.js';
 import { readSettings } from '#server/settings.js';
 import { findAdvice } from './advice.js';
+import { checkCards } from './checkCards.js';
 import { leaveDataToItsOwner } from './dataOwner.js';
 
 /** @import { ServerProblem } from '#domain/schemas/operations.js' */
 /** @import { Db } from '#server/db/database.js' */
+/** @import { CardPayees } from '#server/features/buildings/cardAccounts.js' */
 /** @import { Settings } from '#server/settings.js' */
 
 /** @typedef {Awaited<ReturnType<typeof inspectInstallation>>} Installation */
@@ -50,20 +52,21 @@ async function inspectData(db) {
 
 /**
  * @param {Settings} settings
- * @returns {Promise<{ hasStaff?: boolean, problems?: ServerProblem[] }>} `problems` only while a server runs, and
- *   nothing else if it holds the embedded database.
+ * @returns {Promise<{ hasStaff?: boolean, problems?: ServerProblem[], payees?: CardPayees }>} `problems` only while a
+ *   server runs, and no `hasStaff` if it holds the embedded database.
  */
 async function inspectInstallation(settings) {
   if (!settings.databaseUrl && !existsSync(databaseFolderOf(settings.dataDir))) return { hasStaff: false };
   const database = await connectDatabase({ ...settings, log: createLog({ logLevel: 'silent' }) }).catch((error) => {
     if (!(error instanceof FolderInUseError)) throw error;
   });
-  if (!database) return { problems: await askForProblems(settings.dataDir) };
+  if (!database) return { problems: await askForProblems(settings.dataDir), payees: await askForCardPayees(settings.dataDir) };
   try {
     const { db } = database;
     const hasStaff = await inspectData(db);
-    const isServing = (await holdsPortalData(db)) && (await isInUseElsewhere(database));
-    return { hasStaff, problems: isServing ? await findProblems({ db, settings }) : undefined };
+    if (!(await holdsPortalData(db))) return { hasStaff };
+    const isServing = await isInUseElsewhere(database);
+    return { hasStaff, payees: await listCardPayees(db), problems: isServing ? await findProblems({ db, settings }) : undefined };
   } finally {
     await database.close();
   }
@@ -106,7 +109,7 @@ function listChecks(settings) {
     'Web app': checkWebApp,
     'Sign-in': async () => (settings.openId.length > 0 ? createOpenId(settings).check() : 'by e-mail code only'),
     Mail: mail && (() => createMail(mail).check()),
-    Stripe: stripe && (() => createStripe(stripe).check()),
+    Stripe: stripe && (() => checkCards(stripe, installation.then(({ payees = [] }) => payees, () => []))),
     'Rocket.Chat': chat && (() => checkWorkspace(createChat(chat), settings)),
     Push: push && (() => createPush(push).check()),
   };

@@ -14,7 +14,7 @@ const order = (values) => ({
   attemptId: randomUUID(),
   amountCents: 45_000,
   description: 'Charges',
-  connectedAccountId: null,
+  accountId: null,
   ...values,
 });
 
@@ -25,10 +25,10 @@ test('an attempt gives one intent, and cannot be reused for another amount', asy
 });
 
 test('the stand-in refuses what Stripe refuses', async () => {
-  standIn.closeAccount('acct_closed');
+  standIn.setAccount('acct_1DemoClosed', 'disconnected');
   await assert.rejects(stripe.createIntent(order({ amountCents: 49 })), { code: 'amount_too_small' });
   await assert.rejects(stripe.createIntent(order({ amountCents: 100_000_000 })), { code: 'amount_too_large' });
-  await assert.rejects(stripe.createIntent(order({ connectedAccountId: 'acct_closed' })), { code: 'resource_missing' });
+  await assert.rejects(stripe.createIntent(order({ accountId: 'acct_1DemoClosed' })), { code: 'account_invalid' });
 });
 
 test('cancelling wipes a decline, and gives the real status of an intent that is past cancelling', async () => {
@@ -42,6 +42,12 @@ test('cancelling wipes a decline, and gives the real status of an intent that is
   standIn.confirm(paid.clientSecret);
   assert.equal((await stripe.cancelIntent(paid.id)).status, 'succeeded');
   assert.equal(await stripe.findIntent('pi_unknown'), null);
+});
+
+test('a direct charge is invisible from the platform and from any other account', async () => {
+  const { id } = await stripe.createIntent(order({ accountId: 'acct_1DemoA' }));
+  for (const accountId of [null, 'acct_1DemoB']) assert.equal(await stripe.cancelIntent(id, accountId), null);
+  assert.equal((await stripe.findIntent(id, 'acct_1DemoA')).status, 'waiting');
 });
 
 test('the publishable key confirms an intent only with its client secret', async () => {

@@ -121,6 +121,11 @@ export const fr = {
     body_other:
       '{{buildingName}} : les lots {{lotNumber}} ne figurent plus dans votre espace. Ne payez pas leurs appels de fonds.',
   },
+  cardsStopped: {
+    title: 'Paiement par carte suspendu',
+    body: '{{buildingName}} : son compte Stripe ne peut pas encaisser. Seul le virement est proposé.',
+  },
+  cardsResumed: { title: 'Paiement par carte rétabli', body: '{{buildingName}} : son compte Stripe encaisse de nouveau.' },
   payeeChanged: {
     title: 'Coordonnées de paiement modifiées',
     body: '{{buildingName}} : le compte qui reçoit les paiements a changé. Vérifiez ce changement.',
@@ -257,6 +262,11 @@ export const en = {
     body_one: '{{buildingName}}: lot {{lotNumber}} is no longer in your portal. Do not pay its calls for funds.',
     body_other: '{{buildingName}}: lots {{lotNumber}} are no longer in your portal. Do not pay their calls for funds.',
   },
+  cardsStopped: {
+    title: 'Card payments suspended',
+    body: '{{buildingName}}: its Stripe account cannot take payments. Only transfers are offered.',
+  },
+  cardsResumed: { title: 'Card payments resumed', body: '{{buildingName}}: its Stripe account takes payments again.' },
   payeeChanged: {
     title: 'Payment details changed',
     body: '{{buildingName}}: the account that receives payments has changed. Please check this change.',

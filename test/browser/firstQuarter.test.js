@@ -42,7 +42,7 @@ check(
     await desk.type('Adresse', '4 avenue du Parc, 75014 Paris');
     await desk.type('Téléphone du gestionnaire', '01 99 00 12 34');
     await desk.type('IBAN', 'FR76 3000 6000 0112 3456 7890 189');
-    await desk.tap('Compte Stripe du cabinet');
+    await desk.tap('Compte Stripe du portail');
     await desk.tap('Enregistrer');
 
     await desk.tap('Importer des lots');

@@ -65,6 +65,7 @@ export const buildingFields = (fields) => ({
   managerName: 'Claire Exemple',
   managerPhone: '01 99 00 12 34',
   iban: 'FR7630006000011234567890189',
-  cardPayee: 'firm',
+  cardPayee: 'connected',
+  stripeAccountId: 'acct_1DemoExemple',
   ...fields,
 });

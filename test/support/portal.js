@@ -98,7 +98,8 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
         managerName: 'Claire Exemple',
         managerPhone: '+33199001234',
         iban: 'FR7630006000011234567890189',
-        cardPayee: 'firm',
+        cardPayee: 'connected',
+        stripeAccountId: (values?.cardPayee ?? 'connected') === 'connected' ? `acct_1Demo${serial}` : null,
         ...values,
       })
       .returningAll()

@@ -4,7 +4,7 @@ import { Refusal } from './errors.js';
 import { readCancellationReason, readCreation, required } from './intentParameters.js';
 
 /** @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify' */
-/** @import { createAccount } from './account.js' */
+/** @import { createAccount, PaymentIntent, Reversal } from './account.js' */
 /** @import { createConnect } from './connect.js' */
 /** @import { StripeEvent } from './index.js' */
 /** @import { Form } from './intentParameters.js' */
@@ -13,7 +13,7 @@ import { readCancellationReason, readCreation, required } from './intentParamete
  * @typedef {object} ApiState
  * @property {{ secret: string, publishable: string }} keys
  * @property {Record<string, { request: string, status: number, body: unknown }>} replies By idempotency key.
- * @property {Record<string, import('./account.js').PaymentIntent>} intents
+ * @property {Record<string, PaymentIntent>} intents
  * @property {StripeEvent[]} events
  */
 
@@ -86,13 +86,10 @@ export function addRoutes(app, state, account, connect) {
  return account.create(readCreation(formOf(request), connect.isConnected), accountOf(request));
 }),
   );
-  /**
-   * @template {{ id: string, created: number }} Item
-   * @param {string} url
-   * @param {(query: Form) => Item[]} find The oldest first.
-   * @param {(item: Item) => string | undefined} homeOf
-   */
-  const list = (url, find, homeOf) =>
+  /** @param {PaymentIntent | Reversal | StripeEvent} item */
+  const homeOf = (item) => ('data' in item ? item.account : account.homeOf(item));
+  /** @param {string} url @param {(query: Form) => (PaymentIntent | Reversal | StripeEvent)[]} find The oldest first. */
+  const list = (url, find) =>
     app.get(
       url,
       answer('secret', (request) => {
@@ -103,13 +100,13 @@ export function addRoutes(app, state, account, connect) {
         return { object: 'list', url, data: rest.slice(0, limit), has_more: rest.length > limit };
       }),
     );
-  list('/v1/payment_intents', () => Object.values(state.intents), account.homeOf);
-  list('/v1/refunds', (query) => account.reversalsOf('refund', query.payment_intent), account.homeOf);
-  list('/v1/disputes', (query) => account.reversalsOf('dispute', query.payment_intent), account.homeOf);
+  list('/v1/payment_intents', () => Object.values(state.intents));
+  list('/v1/refunds', (query) => account.reversalsOf('refund', query.payment_intent));
+  list('/v1/disputes', (query) => account.reversalsOf('dispute', query.payment_intent));
   list('/v1/events', (query) => {
     const types = Object.keys(query).filter((name) => name.startsWith('types[')).map((name) => query[name]);
     return state.events.filter(({ type }) => types.length === 0 || types.includes(type));
-  }, (event) => event.account);
+  });
   app.get('/v1/account', answer('secret', (request) => connect.find(accountOf(request) ?? PLATFORM_ID)));
   app.get('/v1/accounts/:id', answer('secret', (request) => connect.find(idOf(request))));
   app.get(

@@ -69,6 +69,7 @@ export const PayRequest = Type.Object({
 
 export const StartedPayment = Type.Object({
   clientSecret: Type.String(),
+  stripeAccountId: Nullable(Type.String({ description: 'The connected account to start the card sheet with.' })),
   paymentId: Id,
   amountCents: Type.Integer(),
   callIds: Type.Array(Id),

@@ -9,9 +9,19 @@
  * @property {string | null} userId
  * @property {number} amountCents
  * @property {string | null} intentId
+ * @property {string | null} stripeAccountId
  * @property {Generated<'open' | 'succeeded' | 'cancelled'>} status
  * @property {Date} createdAt
  * @property {Date} checkedAt
+ */
+
+/**
+ * @typedef {object} StripeAccountsTable
+ * @property {string} id
+ * @property {Generated<Date>} readUntil
+ * @property {Generated<string[]>} lastEventIds
+ * @property {Date | null} readAt
+ * @property {Date | null} triedAt
  */
 
 /**
@@ -112,6 +122,7 @@
  * @property {CallsTable} calls
  * @property {PaymentsTable} payments
  * @property {PaymentFlagsTable} paymentFlags
+ * @property {StripeAccountsTable} stripeAccounts
  */
 
 export {};

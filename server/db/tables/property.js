@@ -12,6 +12,7 @@
  * @property {string | null} accountHolder
  * @property {Generated<CardPayee>} cardPayee
  * @property {string | null} stripeAccountId
+ * @property {import('#domain/schemas/buildings.js').CardProblem | null} cardProblem
  * @property {Date | null} archivedAt
  * @property {string | null} createdBy
  */

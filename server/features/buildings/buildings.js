@@ -8,6 +8,7 @@ import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { assertValid, Conflict } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
 import { waitForTurn } from '#server/waitForTurn.js';
+import { assertOwnAccountFree, assertTakesCards } from './cardAccounts.js';
 import { findTwinId, getBuilding, requireBuilding } from './queries.js';
 
 /** @import { BuildingChanges, NewBuilding, Payee } from '#domain/schemas/buildings.js' */
@@ -48,10 +49,13 @@ async function assertNoTwin(trx, building) {
  */
 export async function createBuilding(portal, userId, { id = randomUUID(), refuseTwin, ...values }) {
   const columns = toColumns(values);
+  const saved = await portal.db.selectFrom('buildings').select('id').where('id', '=', id).executeTakeFirst();
+  if (columns.stripeAccountId && !saved) await assertTakesCards(portal, columns.stripeAccountId);
   await portal.db.transaction().execute(async (trx) => {
     const creation = { id, userId, content: columns, read: () => getBuilding(trx, id) };
     if (await isAlreadyCreated(trx, { table: 'buildings', creatorColumn: 'createdBy', ...creation })) return;
     if (refuseTwin) await assertNoTwin(trx, { id, ...columns });
+    if (columns.cardPayee === 'firm') await assertOwnAccountFree(trx);
     await trx
       .insertInto('buildings')
       .values({ id, ...columns, createdBy: userId })
@@ -67,11 +71,17 @@ export async function createBuilding(portal, userId, { id = randomUUID(), refuse
  * @param {BuildingChanges} changes
  */
 export async function updateBuilding(portal, userId, id, { seen, ...changes }) {
+  const saved = await requireBuilding(portal.db, id);
+  const { stripeAccountId } = toColumns({ ...saved, ...changes });
+  if (stripeAccountId && stripeAccountId !== saved.stripeAccountId) await assertTakesCards(portal, stripeAccountId);
+
   await portal.db.transaction().execute(async (trx) => {
     const building = await requireBuilding(trx, id, { lock: true });
     const columns = toColumns({ ...building, ...changes });
     assertAsSeen(building, seen, { wanted: columns });
-    await trx.updateTable('buildings').set(columns).where('id', '=', id).execute();
+    if (columns.cardPayee === 'firm' && building.cardPayee !== 'firm') await assertOwnAccountFree(trx);
+    const cardProblem = columns.stripeAccountId === building.stripeAccountId ? building.cardProblem : null;
+    await trx.updateTable('buildings').set({ ...columns, cardProblem }).where('id', '=', id).execute();
 
     const [before, after] = [payeeOf(building), payeeOf(columns)];
     if (isEqual(before, after)) return;

@@ -12,7 +12,7 @@ const BUILDING = {
   managerName: 'Claire Exemple',
   managerPhone: '01 99 00 12 34',
   iban: 'fr76 3000 6000 0112 3456 7890 189',
-  cardPayee: 'firm',
+  cardPayee: 'none',
 };
 const OTHER_IBAN = 'FR1420041010050500013M02606';
 const addBuilding = (values) => t.staff.ok.post('/buildings', { ...BUILDING, ...values });
@@ -49,14 +49,14 @@ test('a change of payee, and only that, is recorded and told to all staff', asyn
   assert.deepEqual((await edit({ name: 'Les Lilas', iban: BUILDING.iban })).payeeChanges, []);
   await edit({ iban: OTHER_IBAN });
   await edit({ accountHolder: ' SDC  Les Lilas\n' });
-  const { payeeChanges, name } = await edit({ cardPayee: 'connected', stripeAccountId: 'acct_123' });
+  const { payeeChanges, name } = await edit({ cardPayee: 'connected', stripeAccountId: 'acct_1Demo123' });
 
   assert.equal(name, 'Les Lilas');
   assert.deepEqual(payeeChanges[0].after, {
     iban: OTHER_IBAN,
     accountHolder: 'SDC Les Lilas',
     cardPayee: 'connected',
-    stripeAccountId: 'acct_123',
+    stripeAccountId: 'acct_1Demo123',
   });
   assert.equal(payeeChanges[1].before.accountHolder, null);
   assert.equal(payeeChanges[2].before.iban, 'FR7630006000011234567890189');

@@ -1,5 +1,6 @@
 // Where a building's card payments go. They must reach the co-ownership's own account (loi 65-557, article 18).
 import { sql } from 'kysely';
+import { answerQuestion, askServer } from '#server/db/embedded/questions.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isKeyRefused } from '#server/gateways/stripe.js';
 import { invalidFields } from '#server/http/errors.js';
@@ -10,6 +11,11 @@ import { waitForTurn } from '#server/waitForTurn.js';
 /** @import { CardAlert } from '#domain/schemas/buildings.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
+
+/** @typedef {Awaited<ReturnType<typeof listCardPayees>>} CardPayees */
+
+const FIELD_ERRORS = { unknown: 'stripe_account_unknown', inactive: 'stripe_account_inactive', own: 'stripe_account_own' };
+const PAYEES_REQUEST = '/card-payees';
 
 /** What is wrong with the building in scope. Only 1.0.0 let two share the portal's account. @type {RawBuilder<CardAlert | null>} */
 export const CARD_ALERT = sql`case
@@ -25,7 +31,7 @@ export async function assertTakesCards(portal, accountId) {
   const problem = await portal.stripe?.findAccountProblem(accountId).catch((error) => {
     throw isKeyRefused(error) ? invalidFields({ stripeAccountId: 'stripe_key_refused' }) : asRefusal(portal, error);
   });
-  if (problem) throw invalidFields({ stripeAccountId: `stripe_account_${problem}` });
+  if (problem) throw invalidFields({ stripeAccountId: FIELD_ERRORS[problem] });
 }
 
 /** Call it before a building takes the portal's own account. @param {Db} trx */
@@ -97,3 +103,9 @@ export const listCardPayees = (db) =>
     .where(sql`(card_payee = 'firm' or to_jsonb(buildings) ->> 'archived_at' is null)`, '=', true)
     .orderBy('name')
     .execute();
+
+/** @param {Portal} portal */
+export const offerCardPayees = ({ database, db }) => answerQuestion(database, PAYEES_REQUEST, () => listCardPayees(db));
+
+/** @param {string} dataDir */
+export const askForCardPayees = (dataDir) => /** @type {Promise<CardPayees>} */ (askServer(dataDir, PAYEES_REQUEST));

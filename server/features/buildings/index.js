@@ -6,6 +6,7 @@ import { buildingRoutes } from './routes.js';
 
 export { assertNotArchived, isListedFor, isNotArchived } from './archive.js';
 export { councilVisibleTo, isSitting, selectCouncilMembers } from './council/sitting.js';
+export { checkCardAccount, listCardAlerts } from './cardAccounts.js';
 export { deleteCostKeys, findCostKeys, findKeysInUse, recordKeysOf } from './keys/keyStore.js';
 export { lockBuildings } from './locks.js';
 export { linkOwners } from './lots/access.js';

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
+import { CARD_ALERT } from './cardAccounts.js';
 import { findCostKeys } from './keys/keyStore.js';
 import { BUILDING_ORDER, buildingMatches, lotNumberIs, ownerNameMatches } from './matching.js';
 import { OWNER_NAME } from './owners/queries.js';
@@ -102,6 +103,7 @@ export async function getBuilding(db, id) {
 
   const building = await selectBuildingRows(db)
     .select(['stripeAccountId', totalShares.as('totalShares'), linkedLotCount.as('linkedLotCount')])
+    .select(CARD_ALERT.as('cardAlert'))
     .where('buildings.id', '=', id)
     .executeTakeFirst();
   if (!building) throw notFound('building');

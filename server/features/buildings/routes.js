@@ -13,6 +13,7 @@ import {
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import { setArchived } from './archive.js';
 import { createBuilding, updateBuilding } from './buildings.js';
+import { offerCardPayees } from './cardAccounts.js';
 import { createLot, updateLot } from './lots/changes.js';
 import { getBuilding, getStaffLot, listBuildings, listLotsOf } from './queries.js';
 
@@ -21,6 +22,7 @@ const config = /** @type {const} */ ({ access: 'staff' });
 /** @type {import('#server/features/index.js').Routes} */
 export function buildingRoutes(app, portal) {
   const { db } = portal;
+  app.addHook('onReady', async () => offerCardPayees(portal));
 
   app.get(
     '/buildings',

@@ -13,6 +13,7 @@ test('staff home counts what waits, from an empty portal on', async () => {
     openIncidents: 0,
     urgentIncidents: 0,
     deletionRequests: 0,
+    cardAlerts: [],
     paymentFlags: 0,
     stuckInstalments: 0,
     noticesToPost: 0,

@@ -1,4 +1,5 @@
 import { StaffCounts, SearchQuery, SearchResults } from '#domain/schemas/staffHome.js';
+import { listCardAlerts } from '#server/features/buildings/index.js';
 import { countOpenRequests } from '#server/features/documents/index.js';
 import { countOpenIncidents } from '#server/features/incidents/index.js';
 import { countOpenFlags, countStuckInstalments, getPile } from '#server/features/money/index.js';
@@ -25,6 +26,7 @@ async function countQueues(portal) {
     openIncidents: incidents.total,
     urgentIncidents: incidents.urgent,
     deletionRequests,
+    cardAlerts: await listCardAlerts(portal),
     paymentFlags,
     stuckInstalments,
     noticesToPost: pile.count,

@@ -4,7 +4,7 @@ import { batchRoutes } from './batches/routes.js';
 import { issueDueInstalments } from './budgets/instalments.js';
 import { budgetRoutes } from './budgets/routes.js';
 import { callRoutes } from './calls/routes.js';
-import { sweepAttempts } from './cards/sweep.js';
+import { sweepCards } from './cards/sweep.js';
 import { webhookRoute } from './cards/webhook.js';
 import { ledgerRoutes } from './ledger/routes.js';
 import { settleIdleCredit } from './ledger/settle.js';
@@ -55,7 +55,7 @@ export default {
     // By day, since owners are told at once.
     { name: 'budgets.issue', cron: '*/10 8-19 * * *', run: issueDueInstalments },
     // The next minute's run is the retry.
-    { name: 'payments.sweep', cron: '* * * * *', retryLimit: 0, run: sweepAttempts },
+    { name: 'payments.sweep', cron: '* * * * *', retryLimit: 0, run: sweepCards },
     { name: 'payments.settleCredit', cron: '*/10 * * * *', run: settleIdleCredit },
     { name: MAKE_JOB, concurrency: 1, run: makeNotices },
     { name: MAIL_JOB, concurrency: 1, run: mailNotices },

@@ -37,6 +37,8 @@
  * @property {Place & { count: number, status?: 'saleCancelled' }} lotsGained
  * @property {Place & { count: number, status?: 'saleCancelled' }} lotsLost
  * @property {{ buildingName: string }} payeeChanged
+ * @property {{ buildingName: string }} cardsStopped
+ * @property {{ buildingName: string }} cardsResumed
  * @property {{ dueDate: string }} deletionRequested
  * @property {{ dueDate: string }} deletionReminder
  */

@@ -1,5 +1,4 @@
-import { json } from 'node:stream/consumers';
-import { askHolder } from '#server/db/embedded/folderLock.js';
+import { answerQuestion, askServer } from '#server/db/embedded/questions.js';
 import { isSchedulerSilent } from '#server/db/jobQueue.js';
 import { hasRoom } from '#server/disk.js';
 
@@ -25,23 +24,8 @@ export async function findProblems({ db, settings: { dataDir, databaseUrl, s3 } 
   return problems;
 }
 
-/**
- * Only one process can open an embedded database, so the server answers for `copro doctor`.
- * @param {Portal} portal
- */
-export function offerProblems(portal) {
-  portal.database.answerCommands(PROBLEMS_REQUEST, (_request, response) => {
-    findProblems(portal).then(
-      (problems) => response.end(JSON.stringify(problems)),
-      () => response.writeHead(503).end(),
-    );
-  });
-}
+/** @param {Portal} portal */
+export const offerProblems = (portal) => answerQuestion(portal.database, PROBLEMS_REQUEST, () => findProblems(portal));
 
 /** @param {string} dataDir */
-export async function askForProblems(dataDir) {
-  const response = await askHolder(dataDir, PROBLEMS_REQUEST);
-  if (response.statusCode === 200) return /** @type {ServerProblem[]} */ (await json(response));
-  response.destroy();
-  throw new Error('The process that holds the data folder is starting, failing or another command. Try again.');
-}
+export const askForProblems = (dataDir) => /** @type {Promise<ServerProblem[]>} */ (askServer(dataDir, PROBLEMS_REQUEST));

@@ -33,7 +33,7 @@ export async function listBalances(portal, user, { lotId, groupId }) {
     .selectAll('standing')
     .select(attempted.as('attemptedCents'))
     .select(['ownerAccounts.name as ownerName', 'reference', accountVisibleTo(user, 'ownerAccounts.id').as('isMember')])
-    .select(['buildingId', 'buildings.name as buildingName', 'iban', 'accountHolder', 'cardPayee'])
+    .select(['buildingId', 'buildings.name as buildingName', 'iban', 'accountHolder', 'cardPayee', 'cardProblem'])
     .$if(Boolean(lotId || groupId), (query) => query.where(sql`due_cents + processing_cents`, '>', 0))
     .orderBy('nextDueDate')
     .orderBy('buildings.name')

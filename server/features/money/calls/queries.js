@@ -72,6 +72,7 @@ export async function describeCalls(portal, user, ids) {
     .select(['holdings.lotId', 'ownerAccounts.name as ownerName', 'lots.number as lotNumber', 'lots.type as lotType'])
     .select('ownerAccounts.reference as ownerReference')
     .select(['buildings.name as buildingName', 'buildings.iban', 'buildings.accountHolder', 'buildings.cardPayee'])
+    .select('buildings.cardProblem')
     .select(['payments.id as paymentId', 'payments.reference as paymentRef', 'cardAttempts.userId as payerId'])
     .where('calls.id', '=', anyOf(ids))
     .orderBy(sql`array_position(${ids}::uuid[], calls.id)`)
@@ -91,8 +92,8 @@ export async function describeCalls(portal, user, ids) {
   }));
 }
 
-/** @param {Portal} portal @param {{ cardPayee: string }} building */
-export const acceptsCards = (portal, { cardPayee }) => portal.stripe !== null && cardPayee !== 'none';
+/** @param {Portal} portal @param {{ cardPayee: string, cardProblem: string | null }} building */
+export const acceptsCards = (portal, { cardPayee, cardProblem }) => portal.stripe !== null && cardPayee !== 'none' && !cardProblem;
 
 /** @param {Portal} portal @param {SignedInUser} user @param {string} id */
 export async function findCall(portal, user, id) {

@@ -70,8 +70,10 @@ async function findDueAccounts(db, now) {
  * @param {StripeGateway} stripe
  * @param {Watched} account
  */
-async function readMovements(portal, stripe, { id, readUntil, lastEventIds, readAt }) {
+async function readMovements(portal, stripe, { id, lastEventIds, readAt, ...account }) {
   const now = portal.now();
+  // The first mark is the database's time, which may have run ahead.
+  const readUntil = account.readUntil < now ? account.readUntil : now;
   const accountId = id === PLATFORM ? null : id;
   const since = new Date(readUntil.getTime() - OVERLAP_MS);
   const events = await stripe.listMovementEvents(accountId, since);

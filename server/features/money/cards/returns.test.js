@@ -78,7 +78,7 @@ test('a reading of Stripe that is overtaken by a failure does not take the money
   const { id, state } = await pay();
   const refund = stripe.refund(id, 10_000);
   await state();
-  const stale = await t.portal.stripe.findReturns(id);
+  const stale = await t.portal.stripe.findReturns(id, stripe.accountOf({ object: 'payment_intent', id }));
   stripe.failRefund(refund);
   await state();
   context.mock.method(t.portal.stripe, 'findReturns', async () => stale);

@@ -14,12 +14,13 @@ after(() => t.stop());
 afterEach(calmStripe);
 
 async function startPayment() {
-  const { owner, call } = await ownerWithCalls();
+  const { owner, call } = await ownerWithCalls([45_000], { cardPayee: 'firm' });
   return { owner, call, started: await owner.ok.post(`/calls/${call.id}/pay`) };
 }
 
 const successOf = (intent, changes) => ({
   type: 'payment_intent.succeeded',
+  livemode: false,
   data: { object: { ...intent, status: 'succeeded', amount_received: intent.amount, ...changes } },
 });
 

@@ -7,6 +7,7 @@ import { Glyph } from '#src/components/basics/Glyph';
 import { Plate } from '#src/components/basics/Plate';
 import { Text } from '#src/components/basics/Text';
 import { Touchable } from '#src/components/basics/Touchable';
+import { CardAlertBanner } from '#src/components/buildings/CardAlertBanner';
 import { space, useIsWide } from '#src/components/theme';
 import { formatNumber } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
@@ -54,6 +55,13 @@ export function Queues({ counts }) {
           <Queue page="StaffDeletions" count={counts.deletionRequests} />
         </View>
       </Plate>
+      {counts.cardAlerts.map(({ kind, count, buildingId, buildingName }) => (
+        <CardAlertBanner key={kind} kind={kind} count={count}>
+          {kind !== 'noSecret' && (
+            <Button isCompact variant="secondary" label={t('staff.cardAlerts.open', { buildingName })} onPress={() => openPage('StaffBuilding', { buildingId })} />
+          )}
+        </CardAlertBanner>
+      ))}
       {counts.stuckInstalments > 0 && (
         <Banner
           tone="danger"

@@ -159,7 +159,7 @@ export default {
       amount_changed: 'Le montant a changé entre-temps. Rien n’a été débité : vérifiez-le, puis payez.',
       payment_interrupted: 'Cet appel a changé pendant que le paiement démarrait. Rien n’a été débité.',
       payment_not_started: 'Le paiement n’a pas pu démarrer. Rien n’a été débité.',
-      transfer_only: 'Cet immeuble n’accepte pas la carte. Payez par virement.',
+      transfer_only: 'Cet immeuble n’accepte pas la carte actuellement. Payez par virement.',
     },
   },
   en: {
@@ -319,7 +319,7 @@ export default {
       amount_changed: 'The amount has changed in the meantime. Nothing was charged: check it, then pay.',
       payment_interrupted: 'This call changed while the payment was starting. Nothing was charged.',
       payment_not_started: 'The payment could not start. Nothing was charged.',
-      transfer_only: 'This building does not take cards. Pay by transfer.',
+      transfer_only: 'This building does not take cards at present. Pay by transfer.',
     },
   },
 };
