@@ -74,7 +74,11 @@ export function readStripe(read) {
   read.check('STRIPE_PUBLISHABLE_KEY', publishableKey.startsWith('pk_'), 'must start with pk_.');
   read.check('STRIPE_WEBHOOK_SECRET', webhookSecret.startsWith('whsec_'), 'must start with whsec_.');
   const connectWebhookSecret = read.optional('STRIPE_CONNECT_WEBHOOK_SECRET') ?? null;
-  read.check('STRIPE_CONNECT_WEBHOOK_SECRET', connectWebhookSecret?.startsWith('whsec_') ?? true, 'must start with whsec_.');
+  read.check(
+    'STRIPE_CONNECT_WEBHOOK_SECRET',
+    connectWebhookSecret?.startsWith('whsec_') ?? true,
+    'must start with whsec_.',
+  );
   const isSameMode = !secretKey || secretKey.includes('_live_') === publishableKey.includes('_live_');
   read.check('STRIPE_PUBLISHABLE_KEY', isSameMode, 'and STRIPE_SECRET_KEY must both be live keys or both test keys.');
   return { secretKey, publishableKey, webhookSecret, connectWebhookSecret, apiUrl: read.secureUrl('STRIPE_API_URL') };

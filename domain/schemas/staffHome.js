@@ -11,7 +11,10 @@ export const StaffCounts = Type.Object({
   openIncidents: Type.Integer(),
   urgentIncidents: Type.Integer(),
   deletionRequests: Type.Integer(),
-  cardAlerts: Type.Array(Type.Object({ kind: CardAlert, count: Type.Integer(), buildingId: Id, buildingName: Type.String() }), { description: 'Each with the first of the buildings that it concerns.' }),
+  cardAlerts: Type.Array(
+    Type.Object({ kind: CardAlert, count: Type.Integer(), buildingId: Id, buildingName: Type.String() }),
+    { description: 'Each with the first of the buildings that it concerns.' },
+  ),
   paymentFlags: Type.Integer(),
   stuckInstalments: Type.Integer(),
   noticesToPost: Type.Integer(),

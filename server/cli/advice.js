@@ -5,7 +5,9 @@
 export function findAdvice({ stripe, chat, push, mail, firmContact, trustProxy, publicUrl, databaseUrl, s3 }) {
   return [
     !stripe && 'Stripe is off: owners see the transfer details only.',
-    stripe && !stripe.connectWebhookSecret && 'STRIPE_CONNECT_WEBHOOK_SECRET is not set: payments to connected accounts are confirmed late, by the sweep.',
+    stripe &&
+      !stripe.connectWebhookSecret &&
+      'STRIPE_CONNECT_WEBHOOK_SECRET is not set: payments to connected accounts are confirmed late, by the sweep.',
     !chat && 'Rocket.Chat is off: incidents are filed, but have no thread.',
     !push && 'Push is off: phones get no notifications.',
     !mail && 'Mail is off: staff must pass on invitation links themselves, and nobody can sign in by code.',

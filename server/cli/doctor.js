@@ -60,13 +60,18 @@ async function inspectInstallation(settings) {
   const database = await connectDatabase({ ...settings, log: createLog({ logLevel: 'silent' }) }).catch((error) => {
     if (!(error instanceof FolderInUseError)) throw error;
   });
-  if (!database) return { problems: await askForProblems(settings.dataDir), payees: await askForCardPayees(settings.dataDir) };
+  if (!database)
+    return { problems: await askForProblems(settings.dataDir), payees: await askForCardPayees(settings.dataDir) };
   try {
     const { db } = database;
     const hasStaff = await inspectData(db);
     if (!(await holdsPortalData(db))) return { hasStaff };
     const isServing = await isInUseElsewhere(database);
-    return { hasStaff, payees: await listCardPayees(db), problems: isServing ? await findProblems({ db, settings }) : undefined };
+    return {
+      hasStaff,
+      payees: await listCardPayees(db),
+      problems: isServing ? await findProblems({ db, settings }) : undefined,
+    };
   } finally {
     await database.close();
   }
@@ -109,7 +114,16 @@ function listChecks(settings) {
     'Web app': checkWebApp,
     'Sign-in': async () => (settings.openId.length > 0 ? createOpenId(settings).check() : 'by e-mail code only'),
     Mail: mail && (() => createMail(mail).check()),
-    Stripe: stripe && (() => checkCards(stripe, installation.then(({ payees = [] }) => payees, () => []))),
+    Stripe:
+      stripe &&
+      (() =>
+        checkCards(
+          stripe,
+          installation.then(
+            ({ payees = [] }) => payees,
+            () => [],
+          ),
+        )),
     'Rocket.Chat': chat && (() => checkWorkspace(createChat(chat), settings)),
     Push: push && (() => createPush(push).check()),
   };

@@ -110,7 +110,11 @@ export function createStripe({ secretKey, webhookSecret, connectWebhookSecret, a
     /** For a time whose events Stripe no longer lists. @param {AccountId} accountId @param {Date} since */
     async listMovements(accountId, since) {
       const gte = secondsOf(since);
-      const reversals = await listReversals(accountId, { created: { gte } }, { created: { gte: gte - DISPUTE_SECONDS } });
+      const reversals = await listReversals(
+        accountId,
+        { created: { gte } },
+        { created: { gte: gte - DISPUTE_SECONDS } },
+      );
       return reversals.flatMap((reversal) => readReversal(reversal, accountId).movement ?? []);
     },
 
@@ -151,7 +155,10 @@ export function createStripe({ secretKey, webhookSecret, connectWebhookSecret, a
     /** Resolves to the intent as it then stands: a payment may have gone through first. @param {string} id @param {AccountId} accountId */
     async cancelIntent(id, accountId) {
       try {
-        return readIntent(await client.paymentIntents.cancel(id, { cancellation_reason: 'abandoned' }, on(accountId)), accountId);
+        return readIntent(
+          await client.paymentIntents.cancel(id, { cancellation_reason: 'abandoned' }, on(accountId)),
+          accountId,
+        );
       } catch (error) {
         const intent = await findIntent(id, accountId);
         if (intent?.status === 'waiting' || intent?.status === 'authenticating') throw error;

@@ -15,4 +15,3 @@ export function asRefusal(portal, error) {
   portal.log.error({ stripe: { type, code, param, statusCode, requestId } }, 'Stripe request failed');
   return new ApiError(503, 'card_service_unavailable', 'Stripe could not be reached, or refused the request.');
 }
-

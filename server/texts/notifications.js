@@ -125,7 +125,10 @@ export const fr = {
     title: 'Paiement par carte suspendu',
     body: '{{buildingName}} : son compte Stripe ne peut pas encaisser. Seul le virement est proposé.',
   },
-  cardsResumed: { title: 'Paiement par carte rétabli', body: '{{buildingName}} : son compte Stripe encaisse de nouveau.' },
+  cardsResumed: {
+    title: 'Paiement par carte rétabli',
+    body: '{{buildingName}} : son compte Stripe encaisse de nouveau.',
+  },
   payeeChanged: {
     title: 'Coordonnées de paiement modifiées',
     body: '{{buildingName}} : le compte qui reçoit les paiements a changé. Vérifiez ce changement.',

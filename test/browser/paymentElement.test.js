@@ -25,7 +25,10 @@ function installStripeJs(standInUrl) {
       if (!input.value) return { error: { type: 'validation_error', code: 'incomplete_number' } };
       const response = await fetch(`${standInUrl}/v1/payment_intents/${clientSecret.split('_secret_')[0]}/confirm`, {
         method: 'POST',
-        headers: { authorization: `Bearer ${publishableKey}`, ...(stripeAccount && { 'stripe-account': stripeAccount }) },
+        headers: {
+          authorization: `Bearer ${publishableKey}`,
+          ...(stripeAccount && { 'stripe-account': stripeAccount }),
+        },
         body: new URLSearchParams({ client_secret: clientSecret, 'payment_method_data[card][number]': input.value }),
       });
       const body = await response.json();

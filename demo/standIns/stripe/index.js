@@ -58,7 +58,13 @@ export async function startStripeStandIn(options) {
   /** @param {string} type @param {object} object @param {string} [accountId] */
   function emit(type, object, accountId) {
     const envelope = { object: 'event', api_version: Stripe.API_VERSION, created: unixTime(), livemode: false };
-    const event = { ...envelope, id: newId('evt'), account: accountId, type, data: { object: structuredClone(object) } };
+    const event = {
+      ...envelope,
+      id: newId('evt'),
+      account: accountId,
+      type,
+      data: { object: structuredClone(object) },
+    };
     state.events.push(event);
     webhooks.send(event);
   }

@@ -82,9 +82,9 @@ export function addRoutes(app, state, account, connect) {
   app.post(
     '/v1/payment_intents',
     answer('secret', (request) => {
- connect.expectCards(accountOf(request));
- return account.create(readCreation(formOf(request), connect.isConnected), accountOf(request));
-}),
+      connect.expectCards(accountOf(request));
+      return account.create(readCreation(formOf(request), connect.isConnected), accountOf(request));
+    }),
   );
   /** @param {PaymentIntent | Reversal | StripeEvent} item */
   const homeOf = (item) => ('data' in item ? item.account : account.homeOf(item));
@@ -95,7 +95,9 @@ export function addRoutes(app, state, account, connect) {
       answer('secret', (request) => {
         const query = /** @type {Form} */ (request.query);
         const limit = Math.min(Number(query.limit ?? 10), 100);
-        const all = find(query).filter((item) => homeOf(item) === accountOf(request) && item.created >= Number(query['created[gte]'] ?? 0)).reverse();
+        const all = find(query)
+          .filter((item) => homeOf(item) === accountOf(request) && item.created >= Number(query['created[gte]'] ?? 0))
+          .reverse();
         const rest = all.slice(all.findIndex(({ id }) => id === query.starting_after) + 1);
         return { object: 'list', url, data: rest.slice(0, limit), has_more: rest.length > limit };
       }),
@@ -104,15 +106,20 @@ export function addRoutes(app, state, account, connect) {
   list('/v1/refunds', (query) => account.reversalsOf('refund', query.payment_intent));
   list('/v1/disputes', (query) => account.reversalsOf('dispute', query.payment_intent));
   list('/v1/events', (query) => {
-    const types = Object.keys(query).filter((name) => name.startsWith('types[')).map((name) => query[name]);
+    const types = Object.keys(query)
+      .filter((name) => name.startsWith('types['))
+      .map((name) => query[name]);
     return state.events.filter(({ type }) => types.length === 0 || types.includes(type));
   });
-  app.get('/v1/account', answer('secret', (request) => connect.find(accountOf(request) ?? PLATFORM_ID)));
-  app.get('/v1/accounts/:id', answer('secret', (request) => connect.find(idOf(request))));
   app.get(
-    '/v1/payment_intents/:id',
-    answer('secret', intentOf),
+    '/v1/account',
+    answer('secret', (request) => connect.find(accountOf(request) ?? PLATFORM_ID)),
   );
+  app.get(
+    '/v1/accounts/:id',
+    answer('secret', (request) => connect.find(idOf(request))),
+  );
+  app.get('/v1/payment_intents/:id', answer('secret', intentOf));
   app.post(
     '/v1/payment_intents/:id/cancel',
     answer('secret', (request) => account.cancel(intentOf(request), readCancellationReason(formOf(request)))),
@@ -133,7 +140,10 @@ export function addRoutes(app, state, account, connect) {
   app.options('/v1/*', (_request, reply) =>
     reply
       .code(204)
-      .headers({ 'access-control-allow-origin': '*', 'access-control-allow-headers': 'authorization, content-type, stripe-account' })
+      .headers({
+        'access-control-allow-origin': '*',
+        'access-control-allow-headers': 'authorization, content-type, stripe-account',
+      })
       .send(),
   );
   app.setNotFoundHandler((request, reply) =>

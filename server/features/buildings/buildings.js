@@ -81,7 +81,11 @@ export async function updateBuilding(portal, userId, id, { seen, ...changes }) {
     assertAsSeen(building, seen, { wanted: columns });
     if (columns.cardPayee === 'firm' && building.cardPayee !== 'firm') await assertOwnAccountFree(trx);
     const cardProblem = columns.stripeAccountId === building.stripeAccountId ? building.cardProblem : null;
-    await trx.updateTable('buildings').set({ ...columns, cardProblem }).where('id', '=', id).execute();
+    await trx
+      .updateTable('buildings')
+      .set({ ...columns, cardProblem })
+      .where('id', '=', id)
+      .execute();
 
     const [before, after] = [payeeOf(building), payeeOf(columns)];
     if (isEqual(before, after)) return;

@@ -14,7 +14,11 @@ import { waitForTurn } from '#server/waitForTurn.js';
 
 /** @typedef {Awaited<ReturnType<typeof listCardPayees>>} CardPayees */
 
-const FIELD_ERRORS = { unknown: 'stripe_account_unknown', inactive: 'stripe_account_inactive', own: 'stripe_account_own' };
+const FIELD_ERRORS = {
+  unknown: 'stripe_account_unknown',
+  inactive: 'stripe_account_inactive',
+  own: 'stripe_account_own',
+};
 const PAYEES_REQUEST = '/card-payees';
 
 /** What is wrong with the building in scope. Only 1.0.0 let two share the portal's account. @type {RawBuilder<CardAlert | null>} */

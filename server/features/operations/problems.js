@@ -28,4 +28,5 @@ export async function findProblems({ db, settings: { dataDir, databaseUrl, s3 } 
 export const offerProblems = (portal) => answerQuestion(portal.database, PROBLEMS_REQUEST, () => findProblems(portal));
 
 /** @param {string} dataDir */
-export const askForProblems = (dataDir) => /** @type {Promise<ServerProblem[]>} */ (askServer(dataDir, PROBLEMS_REQUEST));
+export const askForProblems = (dataDir) =>
+  /** @type {Promise<ServerProblem[]>} */ (askServer(dataDir, PROBLEMS_REQUEST));

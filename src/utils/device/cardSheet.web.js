@@ -8,7 +8,10 @@ export const HAS_OWN_BUTTON = false;
 export async function prepareCardSheet({ publishableKey, clientSecret, stripeAccountId, locale, colors, host }) {
   // Stripe's script is fetched at the first Pay, and not for someone who only reads their balance.
   const { loadStripe } = await import('@stripe/stripe-js/pure');
-  const stripe = await loadStripe(publishableKey, { locale: locale === 'en' ? 'en' : 'fr', ...(stripeAccountId && { stripeAccount: stripeAccountId }) });
+  const stripe = await loadStripe(publishableKey, {
+    locale: locale === 'en' ? 'en' : 'fr',
+    ...(stripeAccountId && { stripeAccount: stripeAccountId }),
+  });
   if (!stripe) throw new Error('Stripe.js did not load.');
 
   const variables = {

@@ -1,22 +1,45 @@
 export default {
   fr: {
     fieldErrors: {
-      stripe_account_unknown: 'Stripe ne connaît pas ce compte, ou il n’est pas connecté au portail. Vérifiez l’identifiant.',
+      stripe_account_unknown:
+        'Stripe ne connaît pas ce compte, ou il n’est pas connecté au portail. Vérifiez l’identifiant.',
       stripe_account_inactive: 'Ce compte ne peut pas encaisser de carte. Complétez son dossier dans Stripe.',
       stripe_account_own: 'C’est le compte Stripe du portail, et non un compte connecté.',
-      stripe_account_taken: 'Un autre immeuble, peut-être archivé, utilise déjà ce compte. Chaque copropriété doit encaisser sur le sien (loi du 10 juillet 1965, art. 18).',
-      stripe_key_refused: 'La clé Stripe du serveur ne permet pas de vérifier ce compte. Prévenez la personne qui administre le portail.',
+      stripe_account_taken:
+        'Un autre immeuble, peut-être archivé, utilise déjà ce compte. Chaque copropriété doit encaisser sur le sien (loi du 10 juillet 1965, art. 18).',
+      stripe_key_refused:
+        'La clé Stripe du serveur ne permet pas de vérifier ce compte. Prévenez la personne qui administre le portail.',
     },
     staff: {
       cardAlerts: {
         buildings_one: '{{count, number}} immeuble',
         buildings_other: '{{count, number}} immeubles',
         open: 'Ouvrir {{buildingName}}',
-        unknown: { title: 'Carte suspendue : compte Stripe introuvable', message: 'Ce compte n’existe pas, ou n’est plus connecté au portail. Seul le virement est proposé. Corrigez l’identifiant, ou reconnectez le compte dans Stripe.' },
-        inactive: { title: 'Carte suspendue : compte Stripe bloqué', message: 'Stripe ne laisse pas ce compte encaisser, et seul le virement est proposé. Complétez son dossier dans Stripe : la carte reviendra d’elle-même.' },
-        own: { title: 'Carte suspendue : identifiant Stripe à corriger', message: 'L’identifiant saisi est celui du portail, et non d’un compte connecté. Seul le virement est proposé.' },
-        shared: { title: 'Compte Stripe du portail partagé', message: 'Les fonds doivent aller sans délai sur le compte séparé de chaque copropriété (loi du 10 juillet 1965, art. 18). Laissez ce compte à la seule copropriété qui le détient. Pour les autres, choisissez leur propre compte Stripe ou le virement.' },
-        noSecret: { title: 'Paiements par carte confirmés avec retard', message: 'Aucun n’est perdu, mais il faut jusqu’à deux minutes pour les voir. Demandez à la personne qui administre le portail de renseigner STRIPE_CONNECT_WEBHOOK_SECRET.' },
+        unknown: {
+          title: 'Carte suspendue : compte Stripe introuvable',
+          message:
+            'Ce compte n’existe pas, ou n’est plus connecté au portail. Seul le virement est proposé. Corrigez l’identifiant, ou reconnectez le compte dans Stripe.',
+        },
+        inactive: {
+          title: 'Carte suspendue : compte Stripe bloqué',
+          message:
+            'Stripe ne laisse pas ce compte encaisser, et seul le virement est proposé. Complétez son dossier dans Stripe : la carte reviendra d’elle-même.',
+        },
+        own: {
+          title: 'Carte suspendue : identifiant Stripe à corriger',
+          message:
+            'L’identifiant saisi est celui du portail, et non d’un compte connecté. Seul le virement est proposé.',
+        },
+        shared: {
+          title: 'Compte Stripe du portail partagé',
+          message:
+            'Les fonds doivent aller sans délai sur le compte séparé de chaque copropriété (loi du 10 juillet 1965, art. 18). Laissez ce compte à la seule copropriété qui le détient. Pour les autres, choisissez leur propre compte Stripe ou le virement.',
+        },
+        noSecret: {
+          title: 'Paiements par carte confirmés avec retard',
+          message:
+            'Aucun n’est perdu, mais il faut jusqu’à deux minutes pour les voir. Demandez à la personne qui administre le portail de renseigner STRIPE_CONNECT_WEBHOOK_SECRET.',
+        },
       },
       buildings: {
         add: 'Ajouter un immeuble',
@@ -115,7 +138,8 @@ export default {
       stripe_account_unknown: 'Stripe does not know this account, or it is not connected to the portal. Check the ID.',
       stripe_account_inactive: 'This account cannot take cards. Complete its details in Stripe.',
       stripe_account_own: 'This is the portal’s own Stripe account, not a connected one.',
-      stripe_account_taken: 'Another building, perhaps archived, already uses this account. Each co-ownership must be paid into its own (law of 10 July 1965, art. 18).',
+      stripe_account_taken:
+        'Another building, perhaps archived, already uses this account. Each co-ownership must be paid into its own (law of 10 July 1965, art. 18).',
       stripe_key_refused: 'The server’s Stripe key may not check this account. Tell whoever runs the portal.',
     },
     staff: {
@@ -123,11 +147,30 @@ export default {
         buildings_one: '{{count, number}} building',
         buildings_other: '{{count, number}} buildings',
         open: 'Open {{buildingName}}',
-        unknown: { title: 'Cards suspended: Stripe account not found', message: 'This account does not exist, or is no longer connected to the portal. Only transfers are offered. Correct the ID, or connect the account again in Stripe.' },
-        inactive: { title: 'Cards suspended: Stripe account blocked', message: 'Stripe does not let this account take payments, so only transfers are offered. Complete its details in Stripe, and cards come back by themselves.' },
-        own: { title: 'Cards suspended: Stripe ID to correct', message: 'The ID is the portal’s own, not that of a connected account. Only transfers are offered.' },
-        shared: { title: 'The portal’s Stripe account is shared', message: 'Funds must go without delay to each co-ownership’s own bank account (law of 10 July 1965, art. 18). Leave this account to the one co-ownership that owns it. For the others, choose their own Stripe account or transfer only.' },
-        noSecret: { title: 'Card payments are confirmed late', message: 'None is lost, but each takes up to two minutes to show. Ask whoever runs the portal to set STRIPE_CONNECT_WEBHOOK_SECRET.' },
+        unknown: {
+          title: 'Cards suspended: Stripe account not found',
+          message:
+            'This account does not exist, or is no longer connected to the portal. Only transfers are offered. Correct the ID, or connect the account again in Stripe.',
+        },
+        inactive: {
+          title: 'Cards suspended: Stripe account blocked',
+          message:
+            'Stripe does not let this account take payments, so only transfers are offered. Complete its details in Stripe, and cards come back by themselves.',
+        },
+        own: {
+          title: 'Cards suspended: Stripe ID to correct',
+          message: 'The ID is the portal’s own, not that of a connected account. Only transfers are offered.',
+        },
+        shared: {
+          title: 'The portal’s Stripe account is shared',
+          message:
+            'Funds must go without delay to each co-ownership’s own bank account (law of 10 July 1965, art. 18). Leave this account to the one co-ownership that owns it. For the others, choose their own Stripe account or transfer only.',
+        },
+        noSecret: {
+          title: 'Card payments are confirmed late',
+          message:
+            'None is lost, but each takes up to two minutes to show. Ask whoever runs the portal to set STRIPE_CONNECT_WEBHOOK_SECRET.',
+        },
       },
       buildings: {
         add: 'Add a building',

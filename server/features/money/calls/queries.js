@@ -93,7 +93,8 @@ export async function describeCalls(portal, user, ids) {
 }
 
 /** @param {Portal} portal @param {{ cardPayee: string, cardProblem: string | null }} building */
-export const acceptsCards = (portal, { cardPayee, cardProblem }) => portal.stripe !== null && cardPayee !== 'none' && !cardProblem;
+export const acceptsCards = (portal, { cardPayee, cardProblem }) =>
+  portal.stripe !== null && cardPayee !== 'none' && !cardProblem;
 
 /** @param {Portal} portal @param {SignedInUser} user @param {string} id */
 export async function findCall(portal, user, id) {

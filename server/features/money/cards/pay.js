@@ -103,7 +103,10 @@ function claimCalls(portal, user, callIds, seen) {
     assertAsSeen({ amountCents: totalOf(parts) }, seen, { code: 'amount_changed' });
     const attempt = { id: randomUUID(), userId: user.id, amountCents: totalOf(parts), createdAt, checkedAt: createdAt };
     const payee = await findPayee(trx, calls);
-    await trx.insertInto('cardAttempts').values({ ...attempt, stripeAccountId: payee.stripeAccountId }).execute();
+    await trx
+      .insertInto('cardAttempts')
+      .values({ ...attempt, stripeAccountId: payee.stripeAccountId })
+      .execute();
     if (payee.stripeAccountId) await watchAccount(trx, payee.stripeAccountId);
     await moveCalls(trx, idsOf(calls), 'processing', { attemptId: attempt.id });
     for (const { callId, heldCents } of parts.filter((part) => part.heldCents > 0)) {

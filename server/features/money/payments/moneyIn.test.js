@@ -80,9 +80,9 @@ test('a cheque is refused when the card goes through between the look at the int
   const started = await owner.ok.post(`/calls/${call.id}/pay`);
   const { cancelIntent } = t.portal.stripe;
   stripe.webhooks.drop();
-  context.mock.method(t.portal.stripe, 'cancelIntent', (id) => {
+  context.mock.method(t.portal.stripe, 'cancelIntent', (id, accountId) => {
     stripe.confirm(started.clientSecret);
-    return cancelIntent(id);
+    return cancelIntent(id, accountId);
   });
   assert.deepEqual(refusalOf(await recordCheque([call])), [409, 'already_paid']);
   assert.deepEqual(

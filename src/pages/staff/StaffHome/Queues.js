@@ -58,7 +58,12 @@ export function Queues({ counts }) {
       {counts.cardAlerts.map(({ kind, count, buildingId, buildingName }) => (
         <CardAlertBanner key={kind} kind={kind} count={count}>
           {kind !== 'noSecret' && (
-            <Button isCompact variant="secondary" label={t('staff.cardAlerts.open', { buildingName })} onPress={() => openPage('StaffBuilding', { buildingId })} />
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('staff.cardAlerts.open', { buildingName })}
+              onPress={() => openPage('StaffBuilding', { buildingId })}
+            />
           )}
         </CardAlertBanner>
       ))}

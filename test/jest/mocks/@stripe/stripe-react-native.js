@@ -18,6 +18,8 @@ export async function initPaymentSheet(params) {
 
 /** `device.inPaymentSheet(clientSecret, stripeAccountId)` is what the person does, and gives the error code that ends the sheet, if any. */
 export async function presentPaymentSheet() {
-  const code = setup ? await device.inPaymentSheet(setup.paymentIntentClientSecret, stripeAccountId) : PaymentSheetError.Failed;
+  const code = setup
+    ? await device.inPaymentSheet(setup.paymentIntentClientSecret, stripeAccountId)
+    : PaymentSheetError.Failed;
   return code ? { error: { code, message: 'The payment flow did not complete.' } } : {};
 }
