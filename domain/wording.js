@@ -11,6 +11,9 @@ const FILLER = new Set(
 const MAX_WORDS = 10;
 const SHORTEST_NAME = 3;
 
+/** @param {string} word Folded. */
+export const isFiller = (word) => FILLER.has(word);
+
 /** Banks change case and break lines anywhere. @param {string} text */
 export const findOwnerReferences = (text) =>
   text

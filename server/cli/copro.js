@@ -70,6 +70,20 @@ program
   .action(async ({ check, ...answers }) => void (await (await import('./import.js')).checkImport(check, answers)));
 
 program
+  .command('statement')
+  .description('read a bank statement as its import would, and print its lines and problems')
+  .requiredOption('--check <file>', 'a CSV, xlsx, OFX, CFONB 120 or camt file; nothing is saved')
+  .addOption(new Option('--date-order <order>', 'how to read 01/02/2027, if asked').choices(['dayFirst', 'monthFirst']))
+  .addOption(
+    new Option('--sign <way>', 'which amounts are money in, if asked').choices(['asWritten', 'reversed', 'byWording']),
+  )
+  .option('--date-column <letter>', 'the column of dates, if asked')
+  .option('--amount-column <letter>', 'the column of money received, if asked')
+  .action(
+    async ({ check, ...answers }) => void (await (await import('./statement.js')).checkStatement(check, answers)),
+  );
+
+program
   .command('setup-chat')
   .description('give the Rocket.Chat workspace its webhook, permissions, rate limit and CORS origin')
   .action(async () => void (await (await import('./setupChat.js')).setupChat(env)));

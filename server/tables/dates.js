@@ -33,12 +33,13 @@ function partsOf(text, isMonthFirst) {
 /**
  * Makes the reader of one column of dates. The day comes first, as in France, unless the column shows otherwise.
  * @param {Cell[]} values
+ * @param {'dayFirst' | 'monthFirst'} [order] When it is known by other means.
  * @returns {(cell: Cell) => import('#domain/dates.js').CalendarDate} Throws `Unreadable`.
  */
-export function dateReader(values) {
+export function dateReader(values, order) {
   const figures = values.map((cell) => YEAR_LAST.exec(simplify(cell)) ?? []);
   const passesTwelve = (/** @type {number} */ place) => figures.some((parts) => Number(parts[place]) > 12);
-  const isMonthFirst = passesTwelve(2) && !passesTwelve(1);
+  const isMonthFirst = order ? order === 'monthFirst' : passesTwelve(2) && !passesTwelve(1);
 
   return (cell) => {
     const [year = '', month = '', day = ''] = partsOf(simplify(cell), isMonthFirst);

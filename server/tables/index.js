@@ -21,6 +21,9 @@ import { readWorkbook } from './workbook.js';
 /** A zip, and Office's older container. jschardet can take either for UTF-16. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
+/** @param {Buffer} bytes */
+export const isWorkbook = (bytes) => WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4));
+
 /**
  * A delimiter left unquoted in a value, such as the comma of 84,5, pushes every later value one column along.
  * @param {Row[]} rows
@@ -49,9 +52,7 @@ function shiftDetector(rows, delimiter, { headings, bodyIndex }) {
 export async function readTables(content, vocabulary) {
   if (content.length > IMPORT_LIMITS.fileBytes) throw new Unreadable('fileTooLarge');
   const bytes = Buffer.from(content.buffer, content.byteOffset, content.length);
-  const sheets = WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))
-    ? await readWorkbook(bytes)
-    : [readDelimited(decodeText(bytes), vocabulary)];
+  const sheets = isWorkbook(bytes) ? await readWorkbook(bytes) : [readDelimited(decodeText(bytes), vocabulary)];
   return sheets.map(({ name, delimiter, rows }) => {
     const header = findHeader(rows, vocabulary);
     const { bodyIndex, ...named } = header;

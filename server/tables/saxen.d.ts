@@ -2,6 +2,8 @@
 declare module 'saxen' {
   type Decode = (text: string) => string;
 
+  export const decode: Decode;
+
   export class Parser {
     on(
       event: 'openTag',
@@ -9,6 +11,8 @@ declare module 'saxen' {
     ): this;
     on(event: 'closeTag' | 'cdata', listener: (nameOrText: string) => void): this;
     on(event: 'text', listener: (text: string, decode: Decode) => void): this;
+    on(event: 'error', listener: (error: Error) => void): this;
+    parse(xml: string): void;
     write(chunk: string): this;
     end(): void;
   }

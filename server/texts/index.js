@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import mapValues from 'lodash/mapValues.js';
 import { LOCALES } from '#domain/users.js';
+import * as bankFiles from './bankFiles.js';
 import * as chasing from './chasing.js';
 import * as entries from './entries.js';
 import * as imports from './imports.js';
@@ -14,6 +15,7 @@ import * as statements from './statements.js';
 import * as tables from './tables.js';
 
 const TEXTS = {
+  bankFiles,
   chasing,
   entries,
   imports,

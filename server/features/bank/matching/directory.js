@@ -40,7 +40,8 @@ class Index extends Map {
 }
 
 /** @param {string} text */
-const nameWordsOf = (text) => wordsOf(text).filter((word) => word.length > 1 && !PARTICLES.has(word) && !TITLES.has(word));
+const nameWordsOf = (text) =>
+  wordsOf(text).filter((word) => word.length > 1 && !PARTICLES.has(word) && !TITLES.has(word));
 
 /** French lists put the surname in capitals. @param {string} text @returns {Name} */
 function nameOf(text) {
@@ -66,7 +67,10 @@ function amountsOf({ dueNowCents, balanceCents, openCalls }) {
 export const pairOf = (one, other) => (one < other ? `${one} ${other}` : `${other} ${one}`);
 
 /** A code or a lot's number, however it is spaced or padded. @param {string} text */
-export const plainCode = (text) => wordsOf(text).join('').replace(/^0+(?=.)/, '');
+export const plainCode = (text) =>
+  wordsOf(text)
+    .join('')
+    .replace(/^0+(?=.)/, '');
 
 /**
  * @param {Owner[]} owners

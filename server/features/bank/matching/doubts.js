@@ -80,7 +80,9 @@ const hasCommonWord = ({ owner }, { tokens }, { byWord }) =>
  * @returns {Doubt | null}
  */
 export function doubtOf(best, others, evidence, directory) {
-  const outsider = outsiderIn(evidence.tokens.filter((token) => !token.whole.some((word) => best.owner.words.has(word))));
+  const outsider = outsiderIn(
+    evidence.tokens.filter((token) => !token.whole.some((word) => best.owner.words.has(word))),
+  );
   if (outsider && outsider !== 'agency') return outsider;
   const contradiction = contradictionOf(best, others, evidence);
   if (contradiction) return contradiction;

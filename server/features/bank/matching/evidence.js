@@ -40,7 +40,9 @@ function codesIn(text) {
     const isDistinct = (/** @type {string} */ word) => word.length >= SHORTEST_BARE_CODE && /\d/.test(word);
     const isLabelled = CODE_LABEL.test(label) && !/^20[2-4]\d$/.test(written);
     const spaced = isLabelled && /^\d+$/.test(words[at + 1] ?? '') ? [written + words[at + 1]] : [];
-    const forms = uniq([written, ...written.split('-')]).filter((word) => isDistinct(word) || (isLabelled && word === written));
+    const forms = uniq([written, ...written.split('-')]).filter(
+      (word) => isDistinct(word) || (isLabelled && word === written),
+    );
     return [...forms, ...spaced, ...(glued ? [glued] : [])].map(plainCode);
   });
 }
@@ -60,7 +62,10 @@ export function gatherEvidence(line, directory) {
   const coded = codesIn(written).flatMap((code) => few(directory.byCode.all(code)));
   const knownKey = payerKeysOf(line, tokens).find((key) => directory.byPayer.has(key));
   const known = few(directory.byPayer.all(knownKey ?? ''));
-  const lots = lotsNamedIn(line.text).map((number) => ({ number, owners: few(directory.byLot.all(plainCode(number))) }));
+  const lots = lotsNamedIn(line.text).map((number) => ({
+    number,
+    owners: few(directory.byLot.all(plainCode(number))),
+  }));
   const owing = directory.byAmount.all(line.amountCents);
 
   const owners = new Set([

@@ -85,7 +85,8 @@ const nobody = (kind, code, possible = []) => ({
  * @returns {Reason['code'] | null}
  */
 function refusalOf([best, second], { tokens, hasUnknownReference }) {
-  const isItsOwn = (/** @type {Evidence['tokens'][number]} */ { whole }) => whole.some((word) => best?.owner.words.has(word));
+  const isItsOwn = (/** @type {Evidence['tokens'][number]} */ { whole }) =>
+    whole.some((word) => best?.owner.words.has(word));
   const outsider = outsiderIn(tokens.filter((token) => !isItsOwn(token)));
   const isFromOwner = best?.name.isPayer && (best.name.strength === PERSON || !best.name.isContradicted);
   const isClaimed = best && (best.reference || best.hasCode || best.isKnown || isFromOwner);
@@ -141,4 +142,5 @@ export function matchLines(lines, { owners, knownPayers = [] }) {
  * @param {BankLine} line
  * @returns {string | null} Null for anything but a transfer that shows its payer.
  */
-export const payerKeyOf = (line) => (kindOf(line) === 'transfer' ? (payerKeysOf(line, tokensOf(line))[0] ?? null) : null);
+export const payerKeyOf = (line) =>
+  kindOf(line) === 'transfer' ? (payerKeysOf(line, tokensOf(line))[0] ?? null) : null;

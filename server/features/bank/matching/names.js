@@ -35,7 +35,8 @@ function split(text, directory, left = MAX_JOINED) {
   for (let end = text.length - 2; left > 1 && end > 0; end -= 1) {
     const start = text.slice(0, end);
     const isName = end > 2 && directory.byWord.has(start);
-    const rest = isName || PARTICLES.has(start) || TITLES.has(start) ? split(text.slice(end), directory, left - 1) : null;
+    const rest =
+      isName || PARTICLES.has(start) || TITLES.has(start) ? split(text.slice(end), directory, left - 1) : null;
     if (rest) return isName ? [start, ...rest] : rest;
   }
   return null;
@@ -139,7 +140,8 @@ export function matchName(tokens, owner) {
       // With no capitals to show the surname, one word of a payer's two may as well be a first name.
       const isUnclear = seen === SURNAME && name.surnames.length === 0 && name.words.length > 1 && isContradicted;
       const strength = isUnclear && isInPayer ? FIRST_NAME : seen;
-      if (strength < best.strength || (strength === best.strength && (!strength || text.length <= best.letters))) continue;
+      if (strength < best.strength || (strength === best.strength && (!strength || text.length <= best.letters)))
+        continue;
       const [isPayer, isForWhom] = [run.includes(payer[0]), run[0].isForWhom];
       best = { strength, letters: text.length, isPayer, isForWhom, isContradicted, isCut, text: text.toUpperCase() };
     }

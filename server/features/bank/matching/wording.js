@@ -31,13 +31,15 @@ const setOf = (/** @type {string} */ words) => new Set(words.split(/\s+/));
 
 export const PARTICLES = setOf('de du des d la le les l el al da di do dos van von der');
 /** Titles, links and legal forms, which come and go between one spelling of a name and the next. */
-export const TITLES = setOf(`m mr mm mme mmes mlle melle mle monsieur madame mademoiselle mrs ms miss dr docteur et ou and
+export const TITLES =
+  setOf(`m mr mm mme mmes mlle melle mle monsieur madame mademoiselle mrs ms miss dr docteur et ou and
   ep epse epouse epoux nee ne veuve vve sci sarl sas sasu sa eurl snc ste societe civile immobiliere indivision indiv ind
   consorts succession`);
 const BANK_WORDS = setOf(`vir virt virement vrt sepa sct inst instant instantane instantanee permanent perm recu recus
   recue en votre faveur vtre fav europeen euro web internet credit transfer from frm emetteur donneur ordre tiers par
   un une occasionnel ponctuel immediat wero`);
-const PURPOSES = setOf(`janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre janv jan fev
+const PURPOSES =
+  setOf(`janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre janv jan fev
   fevr avr juil sept oct nov dec mensualite mensuel mensuelle acompte provision provisions prov travaux tvx regul
   regularisation echeance echeancier appels appt apt appart appartement cave parking box garage studio bat batiment
   compte cpte cpt code client coproprietaire syndicat rglt regl reglt versement trimestriel trimestrielle premier deuxieme
@@ -47,14 +49,18 @@ const FOR_WHOM = setOf('pour pr pc');
 
 const DEBIT = '(?:prlv\\w*|prelev\\w*|prelvt|prel|sdd|direct debits?)';
 const CHEQUE = '(?:cheques?|chqs?|chques?|cheq|ch)';
-const RETURNED = /\b(?:rej|rejets?|rejetes?|impayes?|imp|retours?|retournes?|contest\w*|annul\w*|remb\w*|rbt|returned)\b/;
+const RETURNED =
+  /\b(?:rej|rejets?|rejetes?|impayes?|imp|retours?|retournes?|contest\w*|annul\w*|remb\w*|rbt|returned)\b/;
 const IS_DEBIT = new RegExp(`\\b${DEBIT}\\b`);
-const IS_RUN = new RegExp(`^(?:\\w+ ){0,2}(?:rem|remises?|emission|encaissement) (?:\\w+ ){0,2}${DEBIT}\\b|^${DEBIT}\\b`);
+const IS_RUN = new RegExp(
+  `^(?:\\w+ ){0,2}(?:rem|remises?|emission|encaissement) (?:\\w+ ){0,2}${DEBIT}\\b|^${DEBIT}\\b`,
+);
 const IS_CHEQUES = new RegExp(
   `^(?:\\w+ ){0,2}(?:rem|remises?|depot|encaissement|bordereau) (?:\\w+ ){0,2}${CHEQUE}\\b|^(?:rem)?${CHEQUE}(?:\\b|\\d)|^remise(?: no?)? \\d`,
 );
 const IS_TRANSFER = /^(?:vir|virt|virement|vrt)\b/;
-const IS_BANKS_OWN = /^(?:interets?|retrocession|extourne|annulation|remise (?:de )?frais|(?:rejet|retour) (?:de )?vir)/;
+const IS_BANKS_OWN =
+  /^(?:interets?|retrocession|extourne|annulation|remise (?:de )?frais|(?:rejet|retour) (?:de )?vir)/;
 
 /** @param {BankLine} line @returns {Kind} */
 export function kindOf({ amountCents, text, payerName, mandateReference, returnReason }) {
@@ -130,12 +136,18 @@ const OUTSIDERS = /** @type {const} */ ([
     'insurer',
     /^(?:assur\w*|mutuelles?|sinistres?|sin|indemn\w*|dde|degats?|franchise|iard|courtage|axa|allianz|generali|groupama|gan|maif|macif|maaf|matmut|mma|gmf|pacifica|sada|smabtp|swisslife|abeille|areas|covea)$/,
   ],
-  ['notary', /^(?:notaires?|notarial\w*|scp|selarl|selas|etude|maitre|me|vente|mutation|opposition|huissiers?|carpa|cdc)$/],
+  [
+    'notary',
+    /^(?:notaires?|notarial\w*|scp|selarl|selas|etude|maitre|me|vente|mutation|opposition|huissiers?|carpa|cdc)$/,
+  ],
   [
     'refund',
     /^(?:rembours\w*|remb|rembt|rbt|rbst|avoir|trop|subvention|anah|dgfip|tresor|urssaf|edf|engie|veolia|suez|livret|loyers?|redevance|caution|badges?|vigik)$/,
   ],
-  ['agency', /^(?:agence|gerance|gestion|cabinet|immo|immobilier|regie|foncia|nexity|citya|orpi|udaf|tutelle|curatelle)$/],
+  [
+    'agency',
+    /^(?:agence|gerance|gestion|cabinet|immo|immobilier|regie|foncia|nexity|citya|orpi|udaf|tutelle|curatelle)$/,
+  ],
 ]);
 
 /** @param {Token[]} tokens Those that no owner's name explains. */

@@ -50,7 +50,8 @@ function sharesOf(entry, transactions, totalCents) {
  * @param {Fields} fields Of the transaction.
  */
 function transactionLine(date, cents, entryWordings, fields) {
-  const nameOf = (/** @type {string} */ party) => fields[`RltdPties/${party}/Nm`] ?? fields[`RltdPties/${party}/Pty/Nm`];
+  const nameOf = (/** @type {string} */ party) =>
+    fields[`RltdPties/${party}/Nm`] ?? fields[`RltdPties/${party}/Pty/Nm`];
   const returnReason = fields['RtrInf/Rsn/Cd'] ?? fields['RtrInf/Rsn/Prtry'];
   const isFromDebtor = cents > 0 || returnReason !== undefined;
   const party = nameOf(isFromDebtor ? 'Dbtr' : 'Cdtr');

@@ -90,7 +90,8 @@ function findAmounts(columns, ask) {
  */
 export function findLayout(headings, rows, ask) {
   const columns = columnsOf(headings, rows);
-  const indexesOf = (/** @type {Role} */ role) => columns.filter((each) => each.role === role).map(({ index }) => index);
+  const indexesOf = (/** @type {Role} */ role) =>
+    columns.filter((each) => each.role === role).map(({ index }) => index);
   const dates = columns.filter(({ holdsDates }) => holdsDates);
   const [namedDate] = DATE_ROLES.flatMap((role) => dates.filter((column) => column.role === role));
   const date = namedDate?.index ?? choose('dateColumn', dates, ask) ?? DATE_ROLES.flatMap(indexesOf)[0];

@@ -10,7 +10,8 @@ import { cellAt, isAmount, isDate, orNull } from './cells.js';
 
 const MAX_NOTE_LENGTH = 300;
 const IBAN = /\b(?:FR|MC)\d\d(?: ?[A-Z\d]){23}\b/;
-const NUMBER_AFTER_LABEL = /\b(?:compte|cpte|account|rib)\b[^\d*]{0,40}?(?<![a-z])(\d[\d ]{4,26}[a-z]?\d{0,5})(?![\w/*.,-])/;
+const NUMBER_AFTER_LABEL =
+  /\b(?:compte|cpte|account|rib)\b[^\d*]{0,40}?(?<![a-z])(\d[\d ]{4,26}[a-z]?\d{0,5})(?![\w/*.,-])/;
 /** Société Générale opens with the bare number, and LCL closes with branch and number. */
 const BARE_NUMBER = /^(?:\d{11}|\d{16}|\d{5} \d{5,10}[A-Z])$/;
 const OPENING = /^(?:ancien|initial|precedent|debut|depart|ouverture|anterieur|report|reporte|opening|previous)$/;
@@ -60,4 +61,5 @@ export function balanceIn(row, debitColumn) {
 }
 
 /** The day that a balance's row speaks of, as written. @param {Row} row */
-export const dayIn = (row) => row.cells.find(isDate) ?? /\d{4}-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-]\d{2,4}/.exec(noteOf(row))?.[0];
+export const dayIn = (row) =>
+  row.cells.find(isDate) ?? /\d{4}-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-]\d{2,4}/.exec(noteOf(row))?.[0];

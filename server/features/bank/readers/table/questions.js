@@ -13,7 +13,8 @@ import { orNull } from './cells.js';
 const ORDERS = /** @type {const} */ (['dayFirst', 'monthFirst']);
 const MONEY_OUT =
   /^(?:prlv|prelevement|prelvt|cb|carte|paiement (?:par )?(?:carte|cb)|achat|retrait|frais|commission|cotis\w*|vir\w* (?:\w+ )?(?:emis|vers)|rejet|direct debit)\b(?!.*\b(?:emis|remise|rembours\w*)\b)/;
-const MONEY_IN = /^(?:vir\w* (?:\w+ )?(?:recu|de|en votre faveur)|remise|rem chq|vir\w* (?:sepa |inst )?(?:m|mr|mme|mlle))\b/;
+const MONEY_IN =
+  /^(?:vir\w* (?:\w+ )?(?:recu|de|en votre faveur)|remise|rem chq|vir\w* (?:sepa |inst )?(?:m|mr|mme|mlle))\b/;
 
 /** @param {(string | null)[]} dates */
 function daysSpanned(dates) {
@@ -53,7 +54,8 @@ export function findDateOrder(cells, isFrench, ask) {
  * @returns {(line: Line) => number} The line's true amount.
  */
 export function findSigns(lines, ask) {
-  const readsAsOut = (/** @type {Line} */ { text }) => MONEY_OUT.test(foldText(text)) || /^vir\w* (?:\w+ )?emis/i.test(text);
+  const readsAsOut = (/** @type {Line} */ { text }) =>
+    MONEY_OUT.test(foldText(text)) || /^vir\w* (?:\w+ )?emis/i.test(text);
   const readsAsIn = (/** @type {Line} */ { text }) => MONEY_IN.test(foldText(text));
   const contrary = lines.filter((line) => (line.amountCents > 0 ? readsAsOut : readsAsIn)(line));
   const agreeing = lines.filter((line) => (line.amountCents > 0 ? readsAsIn : readsAsOut)(line));

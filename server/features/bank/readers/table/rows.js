@@ -104,7 +104,8 @@ export function readSections(titles, rows, delimiter, context) {
     const amounts = amountColumns.map((column) => cellAt(row, column)).filter((cell) => cell !== '');
     const wordings = layout.texts.map((column) => textOf(cellAt(row, column)));
     const kind = summaryKindOf(row);
-    const isBareAccount = headings.length === 0 && !wordings.some((text) => /\p{L}{2}/u.test(text)) && accountNamedIn(row);
+    const isBareAccount =
+      headings.length === 0 && !wordings.some((text) => /\p{L}{2}/u.test(text)) && accountNamedIn(row);
     if (kind || isBareAccount) readNote(row, kind, layout.debit);
     else if (NOT_BOOKED.test(foldText(textOf(cellAt(row, layout.status))))) continue;
     else if (amounts.length > 0 && (amounts.some(isAmount) || isDate(day))) {
