@@ -23,6 +23,10 @@ export const DOCUMENT_FORMATS = /** @type {const} */ ({
   ods: 'application/vnd.oasis.opendocument.spreadsheet',
 });
 
+const KNOWN_EXTENSION = new RegExp(`\\.(${Object.keys(DOCUMENT_FORMATS).join('|')}|jpeg)$`, 'i');
+
+export const withoutExtension = (/** @type {string} */ fileName) => fileName.replace(KNOWN_EXTENSION, '');
+
 /**
  * What can be done to a request, and in which statuses.
  * @satisfies {Record<string, readonly RequestStatus[]>}
@@ -56,3 +60,9 @@ export const rejectionRules = { message: { presence: true, length: { maximum: 10
 
 /** @type {Rules} */
 export const documentRules = { title: { length: { maximum: 200 } } };
+
+/** An upload may leave its title and date to the portal; a change may not. @type {Rules} */
+export const filedDocumentRules = {
+  title: { presence: true, ...documentRules.title },
+  datedOn: { presence: true, calendarDate: true },
+};

@@ -1,9 +1,11 @@
 import { buffer } from 'node:stream/consumers';
-import { inParis } from '#domain/dates.js';
+import { addDays, inParis, parisDateOf } from '#domain/dates.js';
+import { audienceFor, kindOfHeading } from '#domain/filing/headings.js';
 import { createLetter } from '#server/print/letter.js';
 import { BUILDINGS, lotOf, NAMED_LOTS, sampleId, USERS } from './property.js';
 
 /** @import { RequestStatus } from '#domain/documents.js' */
+/** @import { Heading } from '#domain/filing/headings.js' */
 /** @import { DocumentKind } from '#domain/schemas/documents.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -15,8 +17,8 @@ const { ownerFlat, ownerStudio, neighbourFlat } = NAMED_LOTS;
  * Stores a one-page PDF that says it is a sample.
  * @param {Db} trx
  * @param {Portal} portal
- * @param {{ id: string, title: string, kind: DocumentKind, publishedAt: Date, buildingId: string, holdingId?: string,
- *   meetingId?: string }} document
+ * @param {{ id: string, title: string, heading: Heading, publishedAt: Date, buildingId?: string, holdingId?: string,
+ *   meetingId?: string, expiresOn?: string, isDraft?: boolean }} document
  */
 export async function addSampleDocument(trx, portal, document) {
   const letter = await createLetter({ ...portal, db: trx }, { title: document.title, locale: 'fr' });
@@ -26,37 +28,56 @@ export async function addSampleDocument(trx, portal, document) {
   );
   const { key, sizeBytes } = await portal.storage.save(await buffer(letter.finish()));
   const file = { fileKey: key, fileName: `${document.title}.pdf`, contentType: 'application/pdf', sizeBytes };
+  const { heading, holdingId, publishedAt } = document;
+  const audience = holdingId ? 'owner' : audienceFor({ heading });
+  const filing = { audience, kind: kindOfHeading(heading), datedOn: parisDateOf(publishedAt) };
   await trx
     .insertInto('documents')
-    .values({ ...document, ...file, publishedBy: USERS.manager.id })
+    .values({ ...document, ...filing, ...file, publishedBy: USERS.manager.id })
     .execute();
 }
 
-/** @type {{ name: string, title: string, kind: DocumentKind, age: number, buildingId: string, holdingId?: string }[]} */
+/**
+ * @typedef {{ name: string, title: string, heading: Heading, age: number, daysLeft?: number, buildingId?: string,
+ *   holdingId?: string, isDraft?: boolean }} Sample
+ */
+
+/** @param {Heading} heading @param {string} title @param {number} age @param {Partial<Sample>} [more] @returns {Sample} */
+const paper = (heading, title, age, more) => ({
+  name: title,
+  title,
+  heading,
+  age,
+  buildingId: BUILDINGS.tilleuls.id,
+  ...more,
+});
+const OF_THE_FIRM = { buildingId: undefined };
+
+/** Les Tilleuls lacks two headings, and its insurance ends soon. That of Le Belvédère has ended. @type {Sample[]} */
 const DOCUMENTS = [
-  ...Object.entries(BUILDINGS).map(([key, { id }], index) => ({
-    name: `rules ${key}`,
-    title: 'Règlement de copropriété',
-    kind: /** @type {const} */ ('rules'),
-    age: 700 - index * 9,
-    buildingId: id,
-  })),
-  {
-    name: 'insurance',
-    title: 'Attestation d’assurance de l’immeuble',
-    kind: 'insurance',
-    age: 41,
-    buildingId: BUILDINGS.tilleuls.id,
-  },
-  { name: 'logbook', title: 'Carnet d’entretien', kind: 'other', age: 130, buildingId: BUILDINGS.belvedere.id },
-  {
+  ...Object.entries(BUILDINGS).map(([key, { id }], index) =>
+    paper('rules', 'Règlement de copropriété', 700 - index * 9, { name: `rules ${key}`, buildingId: id }),
+  ),
+  paper('insurance', 'Attestation d’assurance de l’immeuble', 41, { name: 'insurance', daysLeft: 70 }),
+  paper('insurance', 'Assurance multirisque', 380, { buildingId: BUILDINGS.belvedere.id, daysLeft: -15 }),
+  paper('maintenanceLog', 'Carnet d’entretien', 130, { buildingId: BUILDINGS.belvedere.id }),
+  paper('summarySheet', 'Fiche synthétique', 20),
+  paper('summarySheet', 'Projet de fiche synthétique', 2, { buildingId: BUILDINGS.belvedere.id, isDraft: true }),
+  paper('surveys', 'Dossier technique amiante', 610),
+  paper('maintenanceContracts', 'Contrat d’entretien de l’ascenseur', 420, { daysLeft: 675 }),
+  paper('maintenanceContracts', 'Contrat d’entretien de la chaufferie', 95, { daysLeft: 270 }),
+  paper('firmContract', 'Contrat de syndic', 200, { daysLeft: 530 }),
+  paper('accounts', 'Balance générale', 100),
+  paper('bankStatements', 'Relevé bancaire n° 11', 38),
+  paper('bankStatements', 'Relevé bancaire n° 12', 8),
+  paper('firmLicence', 'Carte professionnelle', 300, { ...OF_THE_FIRM, daysLeft: 795 }),
+  paper('firmInsurance', 'Responsabilité civile professionnelle', 60, { ...OF_THE_FIRM, daysLeft: 305 }),
+  paper('firmGuarantee', 'Garantie financière', 60, { ...OF_THE_FIRM, daysLeft: 305 }),
+  paper('charges', 'Relevé individuel de charges', 12, {
     name: 'statement',
-    title: 'Relevé individuel de charges',
-    kind: 'statement',
-    age: 12,
     buildingId: ownerFlat.buildingId,
     holdingId: ownerFlat.holdingId,
-  },
+  }),
 ];
 
 /**
@@ -106,9 +127,17 @@ const REQUESTS = [
 export async function seed(trx, portal) {
   /** @param {number} days */
   const daysAgo = (days) => inParis(portal.now()).subtract(days, 'days').toDate();
-  for (const { name, age, ...document } of DOCUMENTS) {
-    await addSampleDocument(trx, portal, { ...document, id: sampleId(`document ${name}`), publishedAt: daysAgo(age) });
+  for (const { name, age, daysLeft, ...document } of DOCUMENTS) {
+    const expiresOn = daysLeft === undefined ? undefined : addDays(parisDateOf(portal.now()), daysLeft);
+    await addSampleDocument(trx, portal, {
+      ...document,
+      id: sampleId(`document ${name}`),
+      publishedAt: daysAgo(age),
+      expiresOn,
+    });
   }
+  const exemption = { buildingId: BUILDINGS.tilleuls.id, heading: 'lawsuits', reason: 'Aucune procédure en cours.' };
+  await trx.insertInto('headingExemptions').values(exemption).execute();
   const requests = REQUESTS.map(({ name, lot, age, ...request }) => ({
     ...request,
     id: sampleId(`request ${name}`),

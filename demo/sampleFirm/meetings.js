@@ -76,7 +76,7 @@ export async function seed(trx, portal) {
         ...attachment,
         id: sampleId(`document ${title}`),
         title,
-        kind: 'other',
+        heading: 'meetingPapers',
         publishedAt,
       });
     }
@@ -85,7 +85,7 @@ export async function seed(trx, portal) {
       ...attachment,
       id: sampleId(`minutes ${name}`),
       title: `Procès-verbal de l’assemblée générale ${date.slice(0, 4)}`,
-      kind: 'minutes',
+      heading: 'minutes',
       publishedAt: parisInstant(addDays(date, 12), '10:00'),
     });
   }

@@ -1,6 +1,9 @@
 import { Type } from 'typebox';
 import { DOCUMENT_KINDS, REQUEST_STATUSES } from '#domain/documents.js';
+import { MAX_DOCUMENTS_AT_ONCE } from '#domain/filing/headings.js';
+import { SearchText } from './buildings.js';
 import { CalendarDate, ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
+import { Audience, Heading } from './filing.js';
 import { lotLabelFields } from './lots.js';
 
 /** @import { Static } from 'typebox' */
@@ -22,8 +25,15 @@ export const DocumentFile = Type.Object({
 
 export const Document = Type.Object({
   ...DocumentFile.properties,
-  buildingId: Id,
-  buildingName: Type.String(),
+  audience: Audience,
+  heading: Heading,
+  datedOn: CalendarDate,
+  expiresOn: Nullable(CalendarDate),
+  isDraft: Type.Boolean(),
+  revision: Type.Integer({ description: 'Grows each time that the file is replaced.' }),
+  publicationId: Nullable(Id),
+  buildingId: Nullable(Id),
+  buildingName: Nullable(Type.String({ description: "Null for the firm's own papers." })),
   lotId: Nullable(Id),
   lotNumber: Nullable(Type.String()),
   meetingId: Nullable(Id),
@@ -35,6 +45,13 @@ export const DocumentQuery = PageQuery({
   kind: Type.Optional(DocumentKind),
   buildingId: Type.Optional(Id),
   lotId: Type.Optional(Id),
+  audience: Type.Optional(Audience),
+  heading: Type.Optional(Heading),
+  year: Type.Optional(Type.Integer({ minimum: 1900, maximum: 2099 })),
+  q: Type.Optional(Type.String({ ...SearchText, description: 'Starts of words of the title.' })),
+  draft: Type.Optional(Type.Boolean()),
+  publicationId: Type.Optional(Id),
+  order: Type.Optional(OneOf(['publishedAt', 'datedOn'])),
 });
 /** @typedef {Static<typeof DocumentQuery>} DocumentQuery */
 
@@ -43,6 +60,9 @@ export const UploadDetails = Type.Object({
   id: Type.Optional(Id),
   title: Type.Optional(Field),
   kind: Type.Optional(DocumentKind),
+  heading: Type.Optional(Heading),
+  datedOn: Type.Optional(CalendarDate),
+  expiresOn: Type.Optional(CalendarDate),
 });
 /** @typedef {Static<typeof UploadDetails>} UploadDetails */
 
@@ -50,8 +70,31 @@ export const NewDocument = Type.Object({
   ...UploadDetails.properties,
   buildingId: Type.Optional(Id),
   lotId: Type.Optional(Id),
+  audience: Type.Optional(Audience),
+  draft: Type.Optional(Type.Boolean()),
+  notify: Type.Optional(Type.Boolean()),
 });
 /** @typedef {Static<typeof NewDocument>} NewDocument */
+
+const DocumentFields = Type.Object({
+  ...Type.Pick(Document, ['audience', 'heading', 'datedOn', 'expiresOn', 'isDraft', 'buildingId', 'lotId']).properties,
+  title: Field,
+});
+
+export const DocumentChanges = Type.Object({
+  ...ChangesTo(DocumentFields, Document).properties,
+  notify: Type.Optional(Type.Boolean({ description: 'False does not tell its new readers.' })),
+});
+/** @typedef {Static<typeof DocumentChanges>} DocumentChanges */
+
+export const Replacement = Type.Object({ seenRevision: Type.Optional(Type.Integer()) });
+
+export const DocumentIds = Type.Object({
+  documentIds: Type.Array(Id, { minItems: 1, maxItems: MAX_DOCUMENTS_AT_ONCE }),
+});
+
+export const Publication = Type.Object({ ...DocumentIds.properties, notify: Type.Optional(Type.Boolean()) });
+/** @typedef {Static<typeof Publication>} Publication */
 
 export const DocumentRequest = Type.Object({
   id: Id,

@@ -97,8 +97,22 @@ export const fr = {
     body_delivered: '{{type}} ({{origin}}) : vous pouvez le télécharger.',
     body_rejected: '{{type}} ({{origin}}) : lisez la réponse du syndic.',
   },
-  documentPublished: { title: 'Nouveau document', body: '{{buildingName}} : {{title}}' },
+  documentPublished: {
+    title: 'Nouveau document',
+    body: '{{buildingName}} : {{title}}',
+    body_council: '{{buildingName}} : un document réservé au conseil syndical.',
+  },
+  documentsPublished: { title: 'Nouveaux documents', body: 'Le syndic a publié {{count}} documents.' },
+  documentChanged: {
+    title: 'Document déplacé',
+    title_replaced: 'Document remplacé',
+    body: '{{buildingName}} : le document publié le {{publicationMoment}} a été classé ailleurs.',
+    body_replaced:
+      '{{buildingName}} : le document publié le {{publicationMoment}} a une nouvelle version. Ne tenez plus compte de l’ancienne.',
+  },
   documentWithdrawn: {
+    title_several: 'Documents retirés',
+    body_several: 'Le syndic a retiré {{count}} documents. N’en tenez pas compte.',
     title: 'Document retiré',
     body: '{{buildingName}} : le syndic a retiré le document publié le {{publicationMoment}} ({{type}}). N’en tenez pas compte.',
   },
@@ -243,8 +257,22 @@ export const en = {
     body_delivered: '{{type}} ({{origin}}): you can download it now.',
     body_rejected: '{{type}} ({{origin}}): read your manager’s reply.',
   },
-  documentPublished: { title: 'New document', body: '{{buildingName}}: {{title}}' },
+  documentPublished: {
+    title: 'New document',
+    body: '{{buildingName}}: {{title}}',
+    body_council: '{{buildingName}}: a document for the council alone.',
+  },
+  documentsPublished: { title: 'New documents', body: 'Your manager has published {{count}} documents.' },
+  documentChanged: {
+    title: 'Document moved',
+    title_replaced: 'Document replaced',
+    body: '{{buildingName}}: the document published on {{publicationMoment}} is now filed elsewhere.',
+    body_replaced:
+      '{{buildingName}}: the document published on {{publicationMoment}} has a new version. Please disregard the old one.',
+  },
   documentWithdrawn: {
+    title_several: 'Documents withdrawn',
+    body_several: 'Your manager has withdrawn {{count}} documents. Please disregard them.',
     title: 'Document withdrawn',
     body: '{{buildingName}}: your manager has withdrawn the document published on {{publicationMoment}}: {{type}}. Please disregard it.',
   },

@@ -13,6 +13,7 @@ const LINKS = {
     call: (callId) => ['Payments', { callId }],
     callGroup: (groupId) => ['CallGroup', { groupId }],
     document: (documentId) => ['Document', { documentId }],
+    documentGroup: () => ['Documents'],
     documentList: () => ['Documents'],
     documentRequest: (requestId) => ['DocumentRequest', { requestId }],
     incident: (incidentId) => ['Incident', { incidentId }],

@@ -7,9 +7,17 @@ const list = (path, create) => ({
   allow: 'signedIn',
   request: async (world) => ({ path, hidden: [(await create(world)).id] }),
 });
-const onDocument = (allow, suffix = '') => ({
+const onDocument = (allow, suffix = '', content) => ({
   allow,
-  request: async (world) => ({ path: `/documents/${(await publish(world)).id}${suffix}` }),
+  request: async (world) => ({ path: `/documents/${(await publish(world)).id}${suffix}`, ...content }),
+});
+const onSeveral = (path) => ({
+  allow: 'staff',
+  request: async (world) => ({ path, json: { documentIds: [(await publish(world)).id] } }),
+});
+const onExemption = (content) => ({
+  allow: 'staff',
+  request: ({ lot }) => ({ path: `/buildings/${lot.buildingId}/exemptions/lawsuits`, ...content }),
 });
 const onRequest = (allow, suffix = '', content) => ({
   allow,
@@ -25,6 +33,20 @@ export default {
   'GET /documents/{id}': onDocument('ownerAndStaff'),
   'GET /documents/{id}/file': onDocument('ownerAndStaff', '/file'),
   'DELETE /documents/{id}': onDocument('staff'),
+  'PATCH /documents/{id}': onDocument('staff', '', { json: { title: 'Renamed' } }),
+  'POST /documents/{id}/file': onDocument('staff', '/file', { file: pdfFile(undefined, 'Corrected') }),
+  'POST /documents/publish': onSeveral('/documents/publish'),
+  'POST /documents/withdraw': onSeveral('/documents/withdraw'),
+  'GET /document-headings': {
+    allow: 'signedIn',
+    async request({ staff, lot }) {
+      await staff.ok.upload(`/documents?lotId=${lot.id}&heading=worksFund`, pdfFile());
+      return { path: `/document-headings?buildingId=${lot.buildingId}`, hidden: ['worksFund'] };
+    },
+  },
+  'GET /document-standings': { allow: 'signedIn', request: () => ({ path: '/document-standings' }) },
+  'PUT /buildings/{id}/exemptions/{heading}': onExemption({ json: { reason: 'None under way' } }),
+  'DELETE /buildings/{id}/exemptions/{heading}': onExemption(),
 
   'GET /document-requests': list('/document-requests', async (world) =>
     // A lot may have only so many open.

@@ -4,7 +4,15 @@
 /**
  * @typedef {object} DocumentsTable
  * @property {string} id
- * @property {string} buildingId
+ * @property {string | null} buildingId
+ * @property {import('#domain/filing/headings.js').Audience} audience
+ * @property {import('#domain/filing/headings.js').Heading} heading
+ * @property {string} datedOn
+ * @property {string | null} expiresOn
+ * @property {import('kysely').Generated<boolean>} isDraft
+ * @property {string | null} publicationId
+ * @property {import('kysely').Generated<number>} revision
+ * @property {string | null} fileDigest
  * @property {string | null} holdingId
  * @property {string | null} meetingId
  * @property {string} title
@@ -32,6 +40,11 @@
  * @property {Date} updatedAt
  */
 
-/** @typedef {{ documents: DocumentsTable, documentRequests: DocumentRequestsTable }} Tables */
+/**
+ * @typedef {object} Tables
+ * @property {DocumentsTable} documents
+ * @property {DocumentRequestsTable} documentRequests
+ * @property {{ buildingId: string, heading: string, reason: string }} headingExemptions
+ */
 
 export {};

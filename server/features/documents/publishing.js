@@ -1,86 +1,107 @@
-import { requireBuilding, requireHolding } from '#server/features/buildings/index.js';
-import { notify, withdrawNotices } from '#server/features/notifications/index.js';
+import { randomUUID } from 'node:crypto';
+import uniq from 'lodash/uniq.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { withdrawNotices } from '#server/features/notifications/index.js';
 import { REMOVE_JOB } from '#server/features/operations/index.js';
-import { ApiError, notFound } from '#server/http/errors.js';
+import { notFound } from '#server/http/errors.js';
+import { findPlace } from './placing.js';
+import { findReaders } from './readers.js';
 import { reopenRequestAnsweredBy } from './requests/answering.js';
+import { describeDocuments, tellOfPublication, tellOfWithdrawal } from './telling.js';
 import { receiveDocument } from './upload.js';
 
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { NewDocument } from '#domain/schemas/documents.js' */
+/** @import { NewDocument, Publication } from '#domain/schemas/documents.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */
-/** @import { Destination } from './upload.js' */
 
 /**
- * @param {Db} db
- * @param {Viewer} user
- * @param {NewDocument} document
- * @returns {Promise<Destination>}
+ * Holds those that exist until the transaction ends.
+ * @param {Db} trx
+ * @param {string[]} ids
  */
-async function findDestination(db, user, { lotId, buildingId }) {
-  if (lotId) return requireHolding(db, user, lotId);
-  if (!buildingId)
-    throw new ApiError(400, 'invalid', 'Give a buildingId or a lotId in the query string.', { buildingId: 'required' });
-  await requireBuilding(db, buildingId);
-  return { buildingId };
-}
-
-/** @param {Db} db @param {string} id */
-const buildingNameOf = async (db, id) =>
-  (await db.selectFrom('buildings').select('name').where('id', '=', id).executeTakeFirstOrThrow()).name;
+export const lockDocuments = (trx, ids) =>
+  trx.selectFrom('documents').selectAll().where('id', '=', anyOf(ids)).orderBy('id').forNoKeyUpdate().execute();
 
 /**
+ * Tells their readers of documents that were just published.
  * @param {Db} trx
  * @param {Portal} portal
- * @param {Viewer} user
- * @param {{ id: string, title: string, buildingId: string, holdingId?: string | null }} document
+ * @param {string[]} ids
  */
-export const announceDocument = async (trx, portal, user, { id, title, buildingId, holdingId }) =>
-  notify(trx, portal, {
-    kind: 'documentPublished',
-    to: holdingId ? { holdingIds: [holdingId] } : { buildingId },
-    exceptUserId: user.id,
-    targetType: 'document',
-    targetId: id,
-    params: { title, buildingName: await buildingNameOf(trx, buildingId) },
+export async function announceDocuments(trx, portal, ids) {
+  const publicationId = randomUUID();
+  await trx.updateTable('documents').set({ publicationId }).where('id', '=', anyOf(ids)).execute();
+  const readers = await findReaders(trx, portal, ids);
+  await tellOfPublication(trx, portal, {
+    readers,
+    documents: await describeDocuments(trx, portal, ids),
+    publicationId,
   });
+}
 
 /**
- * Publishes the request's file, unasked, to a lot if one is named and otherwise to the whole building.
+ * Files the request's file, unasked, and publishes it unless it is a draft.
  * @param {Portal} portal
  * @param {FastifyRequest} request
  * @param {NewDocument} document
  */
-export async function publishDocument(portal, request, document) {
-  const { buildingId, holdingId } = await findDestination(portal.db, request.user, document);
-  return receiveDocument(portal, request, { ...document, buildingId, holdingId }, (trx, stored) =>
-    announceDocument(trx, portal, request.user, { ...stored, buildingId, holdingId }),
-  );
+export async function publishDocument(portal, request, { draft = false, notify = true, ...document }) {
+  const place = await findPlace(portal.db, request.user, document);
+  return receiveDocument(portal, request, { ...document, ...place, isDraft: draft }, async (trx, { id }) => {
+    if (notify && !draft) await announceDocuments(trx, portal, [id]);
+  });
 }
 
 /**
- * Tells those who were told of it, by its date and kind: they may not have been meant to read even its title.
+ * Publishes all the drafts or none. One that is published already is left alone, so a second sending tells nobody.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Publication} publication
+ */
+export async function publishDrafts(trx, portal, { documentIds, notify = true }) {
+  const documents = await lockDocuments(trx, documentIds);
+  if (documents.length < uniq(documentIds.map((id) => id.toLowerCase())).length) throw notFound('document');
+  const ids = documents.filter(({ isDraft }) => isDraft).map(({ id }) => id);
+  const published = { isDraft: false, publishedAt: portal.now() };
+  await trx.updateTable('documents').set(published).where('id', '=', anyOf(ids)).execute();
+  if (notify) await announceDocuments(trx, portal, ids);
+  return { count: ids.length };
+}
+
+/**
+ * Takes back the notices of documents that have left their readers, and that of a publication of which nothing is left.
+ * @param {Db} trx
+ * @param {{ id: string, publicationId: string | null }[]} documents As they were.
+ */
+export async function withdrawNoticesOf(trx, documents) {
+  for (const { id } of documents) await withdrawNotices(trx, { targetType: 'document', targetId: id });
+  for (const id of uniq(documents.flatMap(({ publicationId }) => publicationId ?? []))) {
+    const left = await trx.selectFrom('documents').select('id').where('publicationId', '=', id).limit(1).execute();
+    if (left.length === 0) await withdrawNotices(trx, { targetType: 'documentGroup', targetId: id });
+  }
+}
+
+/**
+ * Deletes those that still exist, with one notice for each person who was told of any.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
- * @param {string} id
+ * @param {string[]} documentIds
  */
-export async function withdrawDocument(trx, portal, user, id) {
-  await reopenRequestAnsweredBy(trx, portal, user, id);
-  const { fileKey, buildingId, kind, publishedAt } = await trx
-    .deleteFrom('documents')
-    .where('id', '=', id)
-    .returning(['fileKey', 'buildingId', 'kind', 'publishedAt'])
-    .executeTakeFirstOrThrow(() => notFound('document'));
-  const target = /** @type {const} */ ({ targetType: 'document', targetId: id });
-  await notify(trx, portal, {
-    kind: 'documentWithdrawn',
-    to: { toldOf: target },
-    targetType: 'documentList',
-    targetId: buildingId,
-    params: { type: kind, publishedAt, buildingName: await buildingNameOf(trx, buildingId) },
-  });
-  await withdrawNotices(trx, target);
-  await portal.jobs.enqueue(trx, REMOVE_JOB, { key: fileKey });
+export async function withdrawDocuments(trx, portal, user, documentIds) {
+  const documents = await lockDocuments(trx, documentIds);
+  const ids = documents.map(({ id }) => id);
+  for (const { id, holdingId } of documents) if (holdingId) await reopenRequestAnsweredBy(trx, portal, user, id);
+  const readers = await findReaders(trx, portal, ids);
+  await tellOfWithdrawal(trx, portal, { readers, documents: await describeDocuments(trx, portal, ids) });
+  await trx.deleteFrom('documents').where('id', '=', anyOf(ids)).execute();
+  await withdrawNoticesOf(trx, documents);
+  await portal.jobs.enqueueMany(
+    trx,
+    REMOVE_JOB,
+    documents.map(({ fileKey }) => ({ key: fileKey })),
+  );
+  return { count: ids.length };
 }

@@ -1,12 +1,15 @@
 import { sql } from 'kysely';
-import { buildingVisibleTo, holdingVisibleTo, isListedFor, requireHolding } from '#server/features/buildings/index.js';
-import { notFound } from '#server/http/errors.js';
+import { newSince } from '#domain/filing/headings.js';
+import { councilVisibleTo, hasWords, isListedFor, requireHolding } from '#server/features/buildings/index.js';
+import { invalidFields, notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
+import { isReadBy } from './readers.js';
 
-/** @import { Expression, RawBuilder } from 'kysely' */
+/** @import { Expression, RawBuilder, SqlBool } from 'kysely' */
 /** @import { DocumentFile, DocumentQuery } from '#domain/schemas/documents.js' */
+/** @import { ShelfQuery } from '#domain/schemas/filing.js' */
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Visitor } from './readers.js' */
 
 /** @type {RawBuilder<string>} */
 const fileUrl = sql`'/documents/' || documents.id || '/file'`;
@@ -32,49 +35,97 @@ export const attachmentsOf = (meetingId) => sql`(
 
 /**
  * @param {Db} db
- * @param {Viewer} user
+ * @param {Visitor} user
  */
-const selectDocuments = (db, user) =>
+const selectDocuments = (db, user) => selectWithPlace(db).select(fileUrl.as('fileUrl')).where(isReadBy(db, user));
+
+/** @param {Db} db */
+const selectWithPlace = (db) =>
   db
     .selectFrom('documents')
-    .innerJoin('buildings', 'buildings.id', 'documents.buildingId')
+    .leftJoin('buildings', 'buildings.id', 'documents.buildingId')
     .leftJoin('holdings', 'holdings.id', 'documents.holdingId')
     .leftJoin('lots', 'lots.id', 'holdings.lotId')
     .selectAll('documents')
-    .select([fileUrl.as('fileUrl'), 'buildings.name as buildingName', 'holdings.lotId', 'lots.number as lotNumber'])
-    .where((eb) =>
-      eb.or([
-        eb('documents.holdingId', 'is', null).and(buildingVisibleTo(user, 'documents.buildingId')),
-        holdingVisibleTo(user, 'documents.holdingId'),
-      ]),
-    );
+    .select(['buildings.name as buildingName', 'holdings.lotId', 'lots.number as lotNumber']);
 
 /**
- * Newest first. A lot's list includes the documents of its whole building.
+ * Every document of a building, for staff: drafts, the council's and sellers' too, each with its stored `fileKey`.
+ * The firm's own papers are no building's. Page it by `documents.publishedAt` and `documents.id`.
  * @param {Db} db
- * @param {Viewer} user
+ * @param {string} buildingId
+ */
+export const selectFilesOfBuilding = (db, buildingId) =>
+  selectWithPlace(db).where('documents.buildingId', '=', buildingId);
+
+/**
+ * A lot's documents include those of its whole building, and a building's include the firm's own papers.
+ * @param {Db} db
+ * @param {Visitor} user
+ * @param {ShelfQuery} place
+ * @returns {Promise<RawBuilder<SqlBool>>}
+ */
+async function isWithin(db, user, { buildingId, lotId }) {
+  if (!buildingId && !lotId)
+    return sql`(documents.building_id is null or ${isListedFor(user, 'documents.buildingId')})`;
+  const holding = lotId ? await requireHolding(db, user, lotId) : undefined;
+  const id = buildingId ?? holding?.buildingId;
+  const isOwn = holding
+    ? sql`((documents.holding_id is null and documents.building_id = ${holding.buildingId})
+        or documents.holding_id = ${holding.holdingId}) and documents.building_id = ${id}`
+    : sql`documents.building_id = ${id}`;
+  return sql`(${isOwn} or (documents.building_id is null and exists (
+    select from buildings as asked where asked.id = ${id} and ${councilVisibleTo(user, 'asked.id', user.today)})))`;
+}
+
+/**
+ * Newest first.
+ * @param {Db} db
+ * @param {Visitor} user
  * @param {DocumentQuery} query
  */
-export async function listDocuments(db, user, { kind, buildingId, lotId, ...page }) {
-  let documents = selectDocuments(db, user);
-  if (kind) documents = documents.where('documents.kind', '=', kind);
-  if (buildingId) documents = documents.where('documents.buildingId', '=', buildingId);
-  else if (!lotId) documents = documents.where(isListedFor(user, 'documents.buildingId'));
-  if (lotId) {
-    const holding = await requireHolding(db, user, lotId);
-    documents = documents.where((eb) =>
-      eb.or([
-        eb('documents.holdingId', 'is', null).and('documents.buildingId', '=', holding.buildingId),
-        eb('documents.holdingId', '=', holding.holdingId),
-      ]),
-    );
+export async function listDocuments(db, user, query) {
+  const { year, q, draft, order = 'publishedAt' } = query;
+  let documents = selectDocuments(db, user).where(await isWithin(db, user, query));
+  for (const name of /** @type {const} */ (['kind', 'audience', 'heading', 'publicationId'])) {
+    const value = query[name];
+    if (value) documents = documents.where(`documents.${name}`, '=', value);
   }
-  return paginate(documents, page, { by: ['documents.publishedAt', 'documents.id'], direction: 'desc' });
+  if (draft !== undefined) documents = documents.where('documents.isDraft', '=', sql.lit(draft));
+  if (year) documents = documents.where((eb) => eb.between('documents.datedOn', `${year}-01-01`, `${year}-12-31`));
+  if (q) documents = documents.where(hasWords(sql`documents.title`, q));
+  return paginate(documents, query, { by: [`documents.${order}`, 'documents.id'], direction: 'desc' });
+}
+
+/**
+ * Counts what is published. Staff name a building or a lot, since the whole firm's count grows with the firm.
+ * @param {Db} db
+ * @param {Visitor} user
+ * @param {ShelfQuery} place
+ */
+export async function listShelves(db, user, place) {
+  if (user.role === 'staff' && !place.buildingId && !place.lotId) throw invalidFields({ buildingId: 'required' });
+  /** @type {RawBuilder<number>[]} */
+  const [year, count, newCount] = [
+    sql`extract(year from dated_on)::int`,
+    sql`count(*)::int`,
+    sql`count(*) filter (where published_at >= ${newSince(user.today)})::int`,
+  ];
+  const items = await db
+    .selectFrom('documents')
+    .select(['audience', 'heading', year.as('year'), count.as('count'), newCount.as('newCount')])
+    .where(isReadBy(db, user))
+    .where(await isWithin(db, user, place))
+    .where('isDraft', '=', false)
+    .groupBy(['audience', 'heading', year])
+    .orderBy('year', 'desc')
+    .execute();
+  return { items };
 }
 
 /**
  * @param {Db} db
- * @param {Viewer} user
+ * @param {Visitor} user
  * @param {string} id
  */
 export const requireDocument = (db, user, id) =>

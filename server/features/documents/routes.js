@@ -1,8 +1,10 @@
 import { IdParams, NoContent, PageOf } from '#domain/schemas/common.js';
 import { Document, DocumentQuery, NewDocument } from '#domain/schemas/documents.js';
+import { notFound } from '#server/http/errors.js';
 import { sendFile } from '#server/http/files.js';
-import { publishDocument, withdrawDocument } from './publishing.js';
+import { publishDocument, withdrawDocuments } from './publishing.js';
 import { listDocuments, requireDocument } from './queries.js';
+import { visitorOf } from './readers.js';
 
 /** @type {import('#server/features/index.js').Routes} */
 export function documentRoutes(app, portal) {
@@ -17,20 +19,24 @@ export function documentRoutes(app, portal) {
         response: { 200: PageOf(Document) },
       },
     },
-    ({ user, query }) => listDocuments(db, user, query),
+    ({ user, query }) => listDocuments(db, visitorOf(portal, user), query),
   );
 
   app.get(
     '/documents/:id',
     { schema: { summary: "Read a document's details", params: IdParams, response: { 200: Document } } },
-    ({ user, params }) => requireDocument(db, user, params.id),
+    ({ user, params }) => requireDocument(db, visitorOf(portal, user), params.id),
   );
 
   app.get(
     '/documents/:id/file',
     { compress: false, schema: { summary: 'Download a document', params: IdParams } },
     async ({ user, params }, reply) => {
-      const { fileKey, fileName, contentType, sizeBytes } = await requireDocument(db, user, params.id);
+      const { fileKey, fileName, contentType, sizeBytes } = await requireDocument(
+        db,
+        visitorOf(portal, user),
+        params.id,
+      );
       return sendFile(reply, { body: await portal.storage.read(fileKey), fileName, contentType, sizeBytes });
     },
   );
@@ -40,7 +46,7 @@ export function documentRoutes(app, portal) {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Publish a file to a building or a lot',
+        summary: 'Publish a file to a building, its council or a lot, or keep it as a draft',
         consumes: ['multipart/form-data'],
         querystring: NewDocument,
         response: { 201: Document },
@@ -48,7 +54,7 @@ export function documentRoutes(app, portal) {
     },
     async (request, reply) => {
       const id = await publishDocument(portal, request, request.query);
-      return reply.status(201).send(await requireDocument(db, request.user, id));
+      return reply.status(201).send(await requireDocument(db, visitorOf(portal, request.user), id));
     },
   );
 
@@ -63,7 +69,8 @@ export function documentRoutes(app, portal) {
       },
     },
     async ({ user, params }, reply) => {
-      await db.transaction().execute((trx) => withdrawDocument(trx, portal, user, params.id));
+      const { count } = await db.transaction().execute((trx) => withdrawDocuments(trx, portal, user, [params.id]));
+      if (count === 0) throw notFound('document');
       return reply.status(204).send(null);
     },
   );

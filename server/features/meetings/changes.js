@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
+import { parisDateOf } from '#domain/dates.js';
 import { isMeetingOver, MAX_ATTACHMENTS, meetingMoveOf, meetingRules } from '#domain/meetings.js';
 import { blankToNull } from '#domain/text.js';
 import { requireBuilding } from '#server/features/buildings/index.js';
-import { announceDocument, receiveDocument } from '#server/features/documents/index.js';
+import { announceDocuments, receiveDocument } from '#server/features/documents/index.js';
 import { notify } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
@@ -131,15 +132,15 @@ export async function cancelMeeting(trx, portal, user, { id, seen }) {
  */
 export async function attachToMeeting(portal, request, meetingId, details) {
   const { user } = request;
-  const { buildingId } = await requireMeeting(portal.db, user, meetingId);
+  const { buildingId, startsAt } = await requireMeeting(portal.db, user, meetingId);
   const read = (/** @type {Db} */ db) => requireMeeting(db, user, meetingId);
-  const attachment = { ...details, buildingId, meetingId, read };
-  await receiveDocument(portal, request, attachment, async (trx, { id, title, kind }) => {
+  const attachment = { ...details, buildingId, meetingId, usualDate: parisDateOf(startsAt), read };
+  await receiveDocument(portal, request, attachment, async (trx, { id, heading }) => {
     const { documents } = await lockMeeting(trx, user, meetingId);
     if (documents.length > MAX_ATTACHMENTS) {
       throw new ApiError(409, 'too_many_attachments', `A meeting may have at most ${MAX_ATTACHMENTS} attachments.`);
     }
-    if (kind === 'minutes') await announceDocument(trx, portal, user, { id, title, buildingId });
+    if (heading === 'minutes') await announceDocuments(trx, portal, [id]);
   });
   return requireMeeting(portal.db, user, meetingId);
 }

@@ -9,8 +9,9 @@ import { sql } from 'kysely';
  * }>} Dues A subquery.
  * @typedef {(callId: RawBuilder<unknown>, userId: RawBuilder<unknown>) => RawBuilder<number>} Covered For a notice that
  *   asks for money: how much of a call this person need not pay.
- * @typedef {{ targetType: 'building' | 'document' | 'documentRequest' | 'sharedIncident', targetId: string }} Target
- * @typedef {{ userId: string, holdingId: string | null }} Person An owner, with the holding that entitles them.
+ * @typedef {{ targetType: 'building' | 'document' | 'documentGroup' | 'documentRequest' | 'sharedIncident', targetId: string }} Target
+ * @typedef {{ userId: string, holdingId: string | null, targetId?: string, params?: object }} Person An owner, with the
+ *   holding that entitles them, and what their notice has of its own.
  * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { people: Person[] } | { staff: true } | { dues: Dues, covered?: Covered } | { toldOf: Target }} Audience
  */
 
@@ -55,10 +56,11 @@ function selectTold({ targetType, targetId }) {
 /** @param {Person[]} people */
 function selectPeople(people) {
   return sql`
-    select distinct on (user_id) user_id, holding_id, ${sameForAll}
+    select distinct on (user_id) user_id, holding_id, "targetId" as target_id, coalesce(params, '{}') as params
     from (
-      select user_id, holding_id from holding_owners
-      join jsonb_to_recordset(${JSON.stringify(people)}::jsonb) as given ("userId" uuid, "holdingId" uuid)
+      select user_id, holding_id, "targetId", params from holding_owners
+      join jsonb_to_recordset(${JSON.stringify(people)}::jsonb)
+        as given ("userId" uuid, "holdingId" uuid, "targetId" uuid, params jsonb)
         on (holding_id, user_id) = ("holdingId", "userId")
       for key share of holding_owners
     ) as owners`;

@@ -3,7 +3,7 @@ import { BULK_DELIVERY_JOB, DELIVERY_JOB } from './notify.js';
 import { routes } from './routes.js';
 
 export { callIdsOfGroup, reviseDues } from './dues.js';
-export { notify, withdrawNotices } from './notify.js';
+export { notify, retitleNotices, withdrawNotices } from './notify.js';
 export * as notificationData from './personalData.js';
 export { markReadAbout, removeStaffNotices } from './queries.js';
 export { pushTokensOf, unreadCountOf } from './summary.js';

@@ -23,8 +23,11 @@
  * @property {RequestParams} requestSubmitted
  * @property {RequestParams} requestWithdrawn
  * @property {RequestParams & { status: string }} requestStatusChanged
- * @property {{ title: string, buildingName: string }} documentPublished
- * @property {{ type: string, buildingName: string, publishedAt: Date }} documentWithdrawn
+ * @property {{}} documentPublished Each person has their own: `buildingName`, and `title` or the status `council`.
+ * @property {{}} documentsPublished Each person has their own `count`.
+ * @property {{ status: 'moved' | 'replaced', buildingName: string, publishedAt: Date }} documentChanged
+ * @property {{}} documentWithdrawn Each person has their own: `type`, `buildingName` and `publishedAt`, or a `count`
+ *   with the status `several`.
  * @property {ReportParams & { status?: 'entered' }} incidentReported
  * @property {ReportParams} urgentIncidentReported
  * @property {ReportParams & { status: string }} incidentStatusChanged

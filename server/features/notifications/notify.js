@@ -40,7 +40,8 @@ const LONGEST_VALUE = 200;
  * @param {string[]} [notice.mailedTo] Addresses, in lower case, that get a letter about the same thing: no second e-mail.
  */
 export async function notify(trx, portal, notice) {
-  const { kind, to, exceptUserId = null, senderId = null, targetType, targetId = null, dedupeKey = null } = notice;
+  const { kind, exceptUserId = null, senderId = null, targetType, targetId = null, dedupeKey = null } = notice;
+  const to = withShortTexts(notice.to);
   const category = kind === 'urgentIncidentReported' && 'staff' in to ? null : NOTIFICATION_CATEGORY_BY_KIND[kind];
   const params = mapValues(notice.params, shorten);
   const quotedUserId = 'excerpt' in params ? exceptUserId : null;
@@ -95,6 +96,24 @@ export function withdrawNotices(trx, { targetType, targetId, dedupeKey }, status
     .returning(['userId', 'holdingId'])
     .execute();
 }
+
+/**
+ * Follows a renaming in the notices that give the title.
+ * @param {Db} trx
+ * @param {import('./audience.js').Target} target
+ * @param {string} title
+ */
+export const retitleNotices = (trx, { targetType, targetId }, title) =>
+  sql`
+    update notifications set params = params || jsonb_build_object('title', ${shorten(title)}::text)
+    where target_type = ${sql.lit(targetType)} and target_id = ${targetId} and params ->> 'title' is not null
+  `.execute(trx);
+
+/** @param {Audience} to @returns {Audience} */
+const withShortTexts = (to) =>
+  'people' in to
+    ? { people: to.people.map((person) => ({ ...person, params: mapValues(person.params, shorten) })) }
+    : to;
 
 /**
  * Keeps a text to one short line, cut between characters.

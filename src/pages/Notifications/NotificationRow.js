@@ -31,6 +31,7 @@ const ICON_BY_TARGET = {
   callGroup: Euro,
   deletionRequest: UserX,
   document: FileText,
+  documentGroup: FileText,
   documentList: FileText,
   documentRequest: FileText,
   incident: Wrench,

@@ -15,7 +15,9 @@ import { useListedMeanwhile } from '#src/redux/offline/listed';
  * @param {DocumentUpload} upload
  */
 export function documentUploadTo(path, { file, onProgress, ...details }) {
-  const query = new URLSearchParams(Object.entries(details).filter(([, value]) => value));
+  const query = new URLSearchParams(
+    Object.entries(details).flatMap(([name, value]) => (value ? [[name, String(value)]] : [])),
+  );
   return { url: `${path}?${query}`, method: 'POST', upload: { file, onProgress } };
 }
 

@@ -110,6 +110,7 @@ export default {
       too_many_requests_open: 'Ce lot a déjà 5 demandes en cours. Attendez une réponse, ou retirez-en une.',
     },
     fieldErrors: {
+      heading_restricted: 'Cette rubrique est réservée au conseil syndical ou à un seul copropriétaire.',
       document_too_large: 'Ce fichier dépasse 50 Mo.',
       unsupported_document: 'Ce fichier n’est pas dans un format accepté. Enregistrez-le en PDF, puis réessayez.',
     },
@@ -222,6 +223,7 @@ export default {
       too_many_requests_open: 'This lot already has 5 open requests. Wait for an answer, or withdraw one.',
     },
     fieldErrors: {
+      heading_restricted: 'This heading is for the council alone, or for one co-owner.',
       document_too_large: 'This file is larger than 50 MB.',
       unsupported_document: 'This file is not in an accepted format. Save it as a PDF, then try again.',
     },
