@@ -1,3 +1,4 @@
+import './src/routes/loadNavigator';
 import { registerRootComponent } from 'expo';
 import { Root } from './src/routes/Root';
 

@@ -7,8 +7,8 @@ const { version } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
 
 /** A module goes, with all that it imports, into the first of these that names it. */
 const CHUNKS = [
-  // Sign-in and Home.
   { name: 'start', tags: /** @type {['$initial']} */ (['$initial']) },
+  { name: 'home', test: /[\\/]src[\\/]routes[\\/]Navigator\.js/ },
   { name: 'words', test: /[\\/]src[\\/]utils[\\/]translations[\\/]/ },
   { name: 'pages', test: /[\\/]src[\\/](routes|pages[\\/](?!staff[\\/]))/ },
   { name: 'staff', test: /[\\/]src[\\/]pages[\\/]/ },
@@ -18,6 +18,22 @@ const CHUNKS = [
 const WITHOUT_STOCK_ICONS = {
   name: 'without-stock-icons',
   load: { filter: { id: /node_modules.+\.png$/ }, handler: () => ({ code: '', moduleType: 'empty' }) },
+};
+
+const NAMED_IMPORT = /import \{([^}]+)\} from ['"]react-native(?:-web)?['"]/g;
+
+/** As Expo's Babel preset does. Through the package's index, every component would go into the first chunk. */
+const BY_COMPONENT = {
+  name: 'react-native-by-component',
+  transform: {
+    filter: { id: { exclude: /\.tsx?$/ }, code: /['"]react-native/ },
+    handler: (/** @type {string} */ code) =>
+      code.replace(NAMED_IMPORT, (_statement, /** @type {string} */ names) =>
+        [...names.matchAll(/(\w+)(?: as (\w+))?/g)]
+          .map(([, name, alias = name]) => `import ${alias} from 'react-native-web/dist/exports/${name}'`)
+          .join(';'),
+      ),
+  },
 };
 
 /** Libraries raise these, and they change nothing in a browser. */
@@ -39,7 +55,7 @@ export async function writeBundle(folder) {
       extensions: ['.web.js', '.web.ts', '.web.tsx', '.js', '.mjs', '.ts', '.tsx', '.json'],
     },
     moduleTypes: { '.js': 'jsx' },
-    plugins: [WITHOUT_STOCK_ICONS],
+    plugins: [WITHOUT_STOCK_ICONS, BY_COMPONENT],
     // Expo's sources import types as if they were values. `tsc` checks the app's own imports.
     shimMissingExports: true,
     onLog: (level, log, report) => {
@@ -68,6 +84,10 @@ export async function writeBundle(folder) {
       codeSplitting: { groups: CHUNKS.map((chunk, rank) => ({ ...chunk, priority: CHUNKS.length - rank })) },
     },
   });
+  const chunks = output.filter((file) => file.type === 'chunk');
+  /** @type {(name: string) => string[]} */
+  const importsOf = (name) =>
+    (chunks.find(({ fileName }) => fileName === name)?.imports ?? []).flatMap((next) => [next, ...importsOf(next)]);
   const [entry] = output;
-  return { entry: entry.fileName, imports: entry.imports };
+  return { entry: entry.fileName, imports: [...new Set(importsOf(entry.fileName))] };
 }

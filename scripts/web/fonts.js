@@ -13,20 +13,16 @@ const FILES = {
   BarlowSemiCondensed: 'barlow-semi-condensed/600SemiBold/BarlowSemiCondensed_600SemiBold.ttf',
 };
 
-/** A browser fetches a part only for a text that needs it, and prefers the last. */
+const between = (/** @type {number} */ first, /** @type {number} */ last) =>
+  lodash.range(first, last + 1).map((code) => String.fromCharCode(code));
+
+const FRENCH = 'àâçéèêëîïôœùûü';
+const COMMON = [...between(0x20, 0x7e), ...FRENCH, ...FRENCH.toUpperCase(), ...'\u00a0\u202f«»°²·×‘’“”–—•…€−'];
+
+/** A browser fetches the whole face only for a text that needs it, and otherwise prefers the last that is declared. */
 const PARTS = [
-  { ranges: [[0x20, 0xfb02]], isPreloaded: false },
-  {
-    // French and English, with their punctuation, the euro and the minus sign.
-    ranges: [
-      [0x20, 0xff],
-      [0x152, 0x153],
-      [0x2000, 0x206f],
-      [0x20ac, 0x20ac],
-      [0x2212, 0x2212],
-    ],
-    isPreloaded: true,
-  },
+  { characters: between(0x20, 0xfb02), range: 'U+20-fb02', isPreloaded: false },
+  { characters: COMMON, range: COMMON.map((sign) => `U+${sign.charCodeAt(0).toString(16)}`), isPreloaded: true },
 ];
 
 /**
@@ -38,9 +34,8 @@ export async function writeFonts(folder, baseUrl) {
   const tags = [];
   for (const [family, file] of Object.entries(FILES)) {
     const font = await readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/${file}`));
-    for (const { ranges, isPreloaded } of PARTS) {
-      const characters = ranges.flatMap(([first, last]) => lodash.range(first, last + 1));
-      const content = await subsetFont(font, characters.map((code) => String.fromCharCode(code)).join(''), {
+    for (const { characters, range, isPreloaded } of PARTS) {
+      const content = await subsetFont(font, characters.join(''), {
         targetFormat: 'woff2',
         noHinting: true,
         keepFeatures: ['kern', 'liga', 'ccmp', 'mark', 'tnum'],
@@ -48,8 +43,7 @@ export async function writeFonts(folder, baseUrl) {
       const path = `assets/${family}-${createHash('sha256').update(content).digest('hex').slice(0, 8)}.woff2`;
       await writeFile(join(folder, path), content);
       const url = `${baseUrl}/${path}`;
-      const unicodeRange = ranges.map((range) => `U+${range.map((code) => code.toString(16)).join('-')}`);
-      tags.push(`<style>@font-face{font-family:${family};src:url(${url});unicode-range:${unicodeRange}}</style>`);
+      tags.push(`<style>@font-face{font-family:${family};src:url(${url});unicode-range:${range}}</style>`);
       if (isPreloaded) tags.push(`<link rel="preload" as="font" href="${url}" crossorigin />`);
     }
   }

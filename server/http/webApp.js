@@ -27,6 +27,8 @@ export async function serveWebApp(app, { settings }) {
   app.addHook('onSend', async (request, reply) => {
     const isImmutable = reply.statusCode < 400 && request.url.startsWith(HASHED_FILES);
     reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+    // A policy means nothing on these, and would be a hundredth of a first visit.
+    if (isImmutable) reply.raw.removeHeader('content-security-policy');
     if (request.url === '/app/root-worker.js') reply.header('service-worker-allowed', '/');
   });
 

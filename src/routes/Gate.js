@@ -3,9 +3,10 @@ import { useSelector } from 'react-redux';
 import { selectUser } from '#src/redux/users/session';
 import { onSessionEnd } from '#src/redux/users/signOut';
 import { forgetLink, watchLinks } from '#src/utils/device/runtime/links';
-import { invitationIn, isPrivacyLink } from './linking';
-import { Navigator } from './Navigator';
+import { loadNavigator } from './loadNavigator';
+import { LoadedPage } from './OnDemandPage';
 import { SignedOut } from './SignedOut';
+import { invitationIn, isPrivacyLink } from './signedOutLinks';
 
 /**
  * Sign-in for nobody, the account's own pages for somebody. A link opened while signed out is followed after sign-in.
@@ -44,5 +45,5 @@ export function Gate({ signInError }) {
 
   // The sign-in that carried an invitation has already accepted it.
   const firstLink = invitation && invitation === spentInvitation ? null : link;
-  return <Navigator key={`${user.id} ${user.role}`} role={user.role} firstLink={firstLink} />;
+  return <LoadedPage key={`${user.id} ${user.role}`} load={loadNavigator} role={user.role} firstLink={firstLink} />;
 }

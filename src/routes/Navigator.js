@@ -82,7 +82,7 @@ function stackFor(role) {
  * The pages of one account. Those of the other role are not registered, so no link can lead to them.
  * @param {{ role: string, firstLink: string | null }} props
  */
-export function Navigator({ role, firstLink }) {
+export default function Navigator({ role, firstLink }) {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
   const siteName = usePortal()?.firmName ?? t('common.appName');

@@ -4,6 +4,7 @@ import { FailedPage } from '#src/components/page/ErrorBoundary';
 import { LoadingState } from '#src/components/page/QueryState';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { loadTranslations } from '#src/utils/i18n';
+import { loadNavigator } from './loadNavigator';
 
 /** @import { ComponentType } from 'react' */
 /** @import { Load } from './areas' */
@@ -14,7 +15,8 @@ const loaded = new Map();
 
 /** @param {Load} load */
 async function fetchPage(load) {
-  const [page] = await Promise.all([load(), loadTranslations()]);
+  // Home's words came with Sign-in's.
+  const [page] = await Promise.all([load(), load === loadNavigator || loadTranslations()]);
   loaded.set(load, page.default);
 }
 

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import SignInPage from '#src/pages/SignIn/SignInPage';
 import { onBackButton } from '#src/utils/device/input/backButton';
 import { forgetLink } from '#src/utils/device/runtime/links';
-import { invitationIn, isPrivacyLink } from './linking';
 import { LoadedPage } from './OnDemandPage';
+import { invitationIn, isPrivacyLink } from './signedOutLinks';
 import { SIGNED_OUT_PAGES } from './signedOutPages';
 
 /**

@@ -9,12 +9,6 @@ export const STAFF_HOME = 'StaffHome';
 
 const OPTIONAL_BASE = /^\/?(app\b\/?)?/;
 
-/** The token of an invitation's link. */
-export const invitationIn = (/** @type {string | null} */ url) => url?.match(/\/invitation\/([\w-]+)/)?.[1];
-
-/** The one page that opens without an account. */
-export const isPrivacyLink = (/** @type {string | null} */ url) => /\/privacy\/?([?#]|$)/.test(url ?? '');
-
 /** @param {import('./areas').ScreenEntry[]} screens */
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 

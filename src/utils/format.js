@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import * as dates from '#domain/dateFormats';
 import { formatMoney as formatMoneyIn } from '#domain/money';
 import { formatSharesIn, GENERAL_KEY } from '#domain/shares';
+import { unbroken } from './unbroken';
 
 // Everything here is in the current language, and in Paris time. Callers redraw on a change of language through `useTranslation`.
 
@@ -12,8 +13,7 @@ const language = () => (i18next.language === 'en' ? 'en' : 'fr');
 /** The narrow space that French puts between thousands all but vanishes in the app's typeface. */
 export const widenGaps = (/** @type {string} */ figures) => figures.replaceAll('\u202f', '\u00a0');
 
-/** Keeps a date or a phone number on one line. */
-export const unbroken = (/** @type {string} */ text) => text.replaceAll(' ', '\u00a0');
+export { unbroken };
 
 /** @typedef {dates.When} When */
 

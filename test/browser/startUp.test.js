@@ -27,7 +27,8 @@ check('Home takes one request and at most 340 kB, fonts included', async (settin
   const requests = [];
   // Routing turns the cache off. Home has to show without the other pages' code, and with one answer from the API.
   await page.route('**/*', (route, request) => {
-    if (LATER_CODE.test(request.url()) || (isApiCall(request) && requests.some(isApiCall))) return route.abort();
+    const isSpareCall = isApiCall(request) && (pathOf(request) !== '/home' || requests.some(isApiCall));
+    if (isSpareCall || LATER_CODE.test(request.url())) return undefined;
     requests.push(request);
     return route.continue();
   });
@@ -43,6 +44,27 @@ check('Home takes one request and at most 340 kB, fonts included', async (settin
     [...(await document.fonts.ready)].filter(({ status }) => status === 'loaded').map(({ family }) => family),
   );
   expect(typefaces.sort()).toEqual(['Barlow', 'BarlowSemiBold', 'BarlowSemiCondensed']);
+});
+
+check('Sign-in shows without the code of an account’s pages', async ({ openApp }) => {
+  const app = await openApp({ profile: { serviceWorkers: 'block' } });
+  await app.page().route(/\/assets\/home-/, (route) => route.abort());
+  await app.page().route(LATER_CODE, (route) => route.abort());
+  await app.page().reload();
+  await app.see('Se connecter avec');
+});
+
+check('pages whose code could not be fetched open once the connection is back', async (setting) => {
+  const app = await openHome(setting);
+  await app.page().route(LATER_CODE, (route) => route.abort());
+  await app.page().reload();
+  await app.see('Total à régler');
+  await app.page().context().setOffline(true);
+  await app.tap('Profil');
+  await app.see('Réessayer');
+  await app.page().unroute(LATER_CODE);
+  await app.page().context().setOffline(false);
+  await app.see('Mes coordonnées');
 });
 
 check('a cached Home waits for no request', async (setting) => {

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { getTextScale, OWN_TEXT_SCALE } from '#src/utils/device/input/textScale';
-import { unbroken } from '#src/utils/format';
+import { unbroken } from '#src/utils/unbroken';
 import { sizeOf, Text } from './Text';
 
 /** Those of a plate on a page, which are wider than a sheet's. */

@@ -83,6 +83,8 @@ export const startSession = () => async (dispatch, getState) => {
   const mayHaveSession = await loadToken();
   const proof = await resumeSignIn();
   const { user, isRevocationOwed } = selectSession(getState());
+  // Sign-in will need it, unless the cookie proves good: better not to wait for that answer first.
+  if (!user && !proof) dispatch(accountsApi.endpoints.getConfig.initiate(undefined, { subscribe: false }));
 
   if (proof || !mayHaveSession) await dispatch(endSession('expired'));
   if (proof) return dispatch(openSession(proof));

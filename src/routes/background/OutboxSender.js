@@ -1,10 +1,9 @@
-import uniq from 'lodash/uniq';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectWaitingMessages } from '#src/redux/incidents/outbox';
 import { useThreadConnection } from '#src/redux/incidents/threadConnections';
 
 /** @param {import('#src/redux/store').State} state */
-const selectThreadsWithMail = (state) => uniq(selectWaitingMessages(state).map(({ incidentId }) => incidentId));
+const selectThreadsWithMail = (state) => [...new Set(selectWaitingMessages(state).map(({ incidentId }) => incidentId))];
 
 /** @param {{ incidentId: string }} props */
 function Connection({ incidentId }) {

@@ -1,4 +1,4 @@
-import sumBy from 'lodash/sumBy';
+import sum from 'lodash/sum';
 import { useEffect, useRef } from 'react';
 import { callsApi, MONEY_TAGS, useGetBalancesQuery, useGetMyCallsInfiniteQuery } from '#src/redux/money/calls';
 import { useGetMyPaymentsInfiniteQuery } from '#src/redux/money/payments';
@@ -12,14 +12,14 @@ export default function PaymentsWatcher() {
   useGetMyCallsInfiniteQuery({ unpaid: true });
   useGetMyPaymentsInfiniteQuery({});
   const balances = useGetBalancesQuery({}).data?.items;
-  const attemptedCents = sumBy(balances, 'attemptedCents');
+  const attemptedCents = sum(balances?.map((balance) => balance.attemptedCents));
   callsApi.endpoints.getBalances.useQuerySubscription(
     {},
     { skip: !attemptedCents, pollingInterval: POLL_MS, skipPollingIfUnfocused: true },
   );
 
   // A decline lowers the first, and the end of an attempt the second.
-  const awaitedCents = sumBy(balances, 'processingCents') + attemptedCents;
+  const awaitedCents = sum(balances?.map((balance) => balance.processingCents)) + attemptedCents;
   const previousCents = useRef(awaitedCents);
   useEffect(() => {
     if (awaitedCents < previousCents.current) dispatch(callsApi.util.invalidateTags(MONEY_TAGS));

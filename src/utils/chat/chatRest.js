@@ -1,5 +1,3 @@
-import uniqBy from 'lodash/uniqBy';
-
 /**
  * @typedef {{ url: string, roomId: string, chatUserId: string, token: string }} RoomAccess
  * @typedef {{ id: string, chatUserId: string, body: string, sentAt: string }} ChatMessage
@@ -63,7 +61,7 @@ export async function readHistory(access) {
     entries.push(...page.messages);
   }
   // A message that arrives between two pages pushes another onto the next page again.
-  return uniqBy(toMessages(entries), 'id').reverse();
+  return [...new Map(toMessages(entries).map((message) => [message.id, message])).values()].reverse();
 }
 
 /** @param {unknown} error */
