@@ -10,6 +10,7 @@ import { recordKeysOf } from '#server/features/buildings/index.js';
 import { setUpWorkspace } from '#server/features/incidents/chat/setup.js';
 import { admit as admitIdentity } from '#server/features/users/signIn/admit.js';
 import { createSession } from '#server/features/users/signIn/sessions.js';
+import { getUser } from '#server/features/users/users.js';
 import { openPortal } from '#server/portal.js';
 import { readSettings } from '#server/settings.js';
 import { createClient } from './client.js';
@@ -85,8 +86,7 @@ export async function startTestPortal({ env = {}, now, work = false, rateLimits 
     const { userId, isNewUser } = await db.transaction().execute((trx) => admitIdentity(trx, portal, identity, null));
     if (isNewUser && locale) await db.updateTable('users').set({ locale }).where('id', '=', userId).execute();
     const token = await createSession(db, userId, portal.now());
-    const user = await createClient(url, { token }).ok.get('/me');
-    return createClient(url, { token, user });
+    return createClient(url, { token, user: await getUser(db, userId) });
   }
 
   const createBuilding = (values) =>
