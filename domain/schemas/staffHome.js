@@ -18,6 +18,7 @@ export const StaffCounts = Type.Object({
   paymentFlags: Type.Integer(),
   stuckInstalments: Type.Integer(),
   noticesToPost: Type.Integer(),
+  lettersToPost: Type.Integer({ description: 'Reminders and formal demands.' }),
 });
 /** @typedef {Static<typeof StaffCounts>} StaffCounts */
 

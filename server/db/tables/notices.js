@@ -46,7 +46,8 @@
 /**
  * @typedef {object} NoticeMailsTable
  * @property {Generated<string>} id
- * @property {string} noticeId
+ * @property {string | null} noticeId
+ * @property {string | null} chaseLetterId
  * @property {string | null} email
  * @property {Generated<MailStatus>} status
  * @property {Date | null} triedAt

@@ -17,6 +17,7 @@ test('staff home counts what waits, from an empty portal on', async () => {
     paymentFlags: 0,
     stuckInstalments: 0,
     noticesToPost: 0,
+    lettersToPost: 0,
   };
   assert.deepEqual(await t.staff.ok.get('/staff/home'), { hasBuildings: false, ...empty });
 

@@ -2,7 +2,7 @@ import { StaffCounts, SearchQuery, SearchResults } from '#domain/schemas/staffHo
 import { listCardAlerts } from '#server/features/buildings/index.js';
 import { countOpenRequests } from '#server/features/documents/index.js';
 import { countOpenIncidents } from '#server/features/incidents/index.js';
-import { countOpenFlags, countStuckInstalments, getPile } from '#server/features/money/index.js';
+import { countLettersToPost, countOpenFlags, countStuckInstalments, getPile } from '#server/features/money/index.js';
 import { countDeletionRequests } from '#server/features/privacy/index.js';
 import { search } from './search.js';
 
@@ -30,6 +30,7 @@ async function countQueues(portal) {
     paymentFlags,
     stuckInstalments,
     noticesToPost: pile.count,
+    lettersToPost: await countLettersToPost(portal),
   };
 }
 

@@ -42,11 +42,12 @@ export const findAccounts = (db, buildingId) =>
     .execute();
 
 /**
- * @param {Account[]} accounts
- * @param {(account: Account) => string[]} keysOf
+ * @template Indexed
+ * @param {Indexed[]} accounts
+ * @param {(account: Indexed) => string[]} keysOf
  */
 export function indexAccounts(accounts, keysOf) {
-  /** @type {Map<string, Account[]>} */
+  /** @type {Map<string, Indexed[]>} */
   const index = new Map();
   for (const account of accounts) {
     for (const key of new Set(keysOf(account))) {
@@ -57,7 +58,7 @@ export function indexAccounts(accounts, keysOf) {
   return (/** @type {string} */ key) => index.get(key) ?? [];
 }
 
-/** @param {Account} account */
+/** @param {Pick<Account, 'code'>} account */
 export const codeKeysOf = ({ code }) => (code ? [codeKey(code)] : []);
 
 /**

@@ -1,4 +1,4 @@
-import { mailReminder, REMINDER_JOB } from './arrears/mail.js';
+import { mailReminder, REMINDER_JOB, REMINDERS } from './arrears/mail.js';
 import { arrearsRoutes } from './arrears/routes.js';
 import { batchRoutes } from './batches/routes.js';
 import { issueDueInstalments } from './budgets/instalments.js';
@@ -8,7 +8,8 @@ import { sweepCards } from './cards/sweep.js';
 import { webhookRoute } from './cards/webhook.js';
 import { ledgerRoutes } from './ledger/routes.js';
 import { settleIdleCredit } from './ledger/settle.js';
-import { mailNotices, sweepMails } from './notices/mailing.js';
+import { sweepMails } from './letterMails.js';
+import { mailNotices, NOTICES } from './notices/mailing.js';
 import { makeNotices } from './notices/make.js';
 import { MAIL_JOB, MAKE_JOB } from './notices/open.js';
 import { noticeRoutes } from './notices/routes.js';
@@ -16,6 +17,7 @@ import { ownerRoutes } from './payments/routes.js';
 import { staffRoutes } from './payments/staffRoutes.js';
 import { statementRoutes } from './statements/routes.js';
 
+export { countLettersToPost } from './arrears/letters.js';
 export { countStuckInstalments } from './budgets/queries.js';
 export { coveredByCredit } from './calls/covered.js';
 export { passToHolders } from './calls/handOver.js';
@@ -59,7 +61,7 @@ export default {
     { name: 'payments.settleCredit', cron: '*/10 * * * *', run: settleIdleCredit },
     { name: MAKE_JOB, concurrency: 1, run: makeNotices },
     { name: MAIL_JOB, concurrency: 1, run: mailNotices },
-    { name: 'notices.sweep', cron: '*/15 * * * *', run: sweepMails },
+    { name: 'notices.sweep', cron: '*/15 * * * *', run: (portal) => sweepMails(portal, [NOTICES, REMINDERS]) },
     { name: REMINDER_JOB, run: mailReminder },
   ],
 };

@@ -226,3 +226,28 @@ test('whatever the accounts hold, an import brings them to the file and its undo
   };
   await fc.assert(fc.asyncProperty(amounts, fc.boolean(), check), { seed: 26, numRuns: 8 });
 });
+
+test('a merged owner is found by their old code, and the balances of both codes add up', async () => {
+  const { run, lots, balances } = await building(['450001;Ana Témoin', '450002;Karl Essai']);
+  const [kept, merged] = (await lots()).map(({ ownerAccountId }) => ownerAccountId);
+  await t.staff.ok.post(`/owner-accounts/${kept}/merges`, { otherIds: [merged] });
+  await run('Compte;Nom;Débit;Crédit\n450002;Karl Essai;30,00;', BALANCES);
+  assert.deepEqual(await balances(), [3000]);
+  await run('Compte;Nom;Débit;Crédit\n450001;Ana Témoin;30,00;\n450002;Karl Essai;30,00;', BALANCES);
+  assert.deepEqual(await balances(), [6000]);
+});
+
+test('a sale is not cancelled under an adjustment imported for its buyer, until that is undone', async () => {
+  const { run, undo, lots } = await building(['450001;Ana Témoin', '450002;Karl Essai']);
+  const [{ id, ownerAccountId }] = await lots();
+  const sold = { lotIds: [id], saleDate: today(), ownerName: 'Zoé Acheteuse' };
+  const sale = await t.staff.ok.post(`/owner-accounts/${ownerAccountId}/sales`, sold);
+  const obstacles = async () => (await t.staff.ok.get(`/sales/${sale.id}/cancellation`)).obstacles;
+  const adjust = (row) => run(`Compte;Nom;Débit;Crédit\n${row};60,00;`, { kind: 'adjustment' });
+  await adjust('450002;Karl Essai');
+  assert.deepEqual(await obstacles(), []);
+  const imported = await adjust(';Zoé Acheteuse');
+  assert.deepEqual(await obstacles(), ['adjusted']);
+  await undo(imported);
+  assert.deepEqual(await obstacles(), []);
+});

@@ -1,5 +1,10 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import pick from 'lodash/pick.js';
 import sum from 'lodash/sum.js';
+import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { ownerNameKey } from '#domain/property/owners.js';
 import { codeKeysOf, findAccounts, indexAccounts } from '#server/features/imports/accounts.js';
 import { areAlike } from '#server/features/imports/names.js';
@@ -15,33 +20,59 @@ import { compareBalances } from './compare.js';
 /** @import { BalanceReading, BalanceRow } from '#server/features/imports/reader/reading.js' */
 /** @import { Finding } from '#server/tables/findings.js' */
 
+/** @typedef {Pick<Account, 'code' | 'reference' | 'name'> & { account: Account }} Identity An account, or one merged into it. */
+
 const NAMESAKES_NAMED = 5;
 
-/** @param {Account} account */
-const tellApart = ({ code, reference, lots }) =>
+/** The firm's books may still keep apart two owners whom the portal has merged. @param {Db} db @param {string} buildingId */
+const findMerged = (db, buildingId) =>
+  db
+    .selectFrom('ownerAccounts')
+    .select(['code', 'reference', 'name', 'mergedInto'])
+    .where('buildingId', '=', buildingId)
+    .where('mergedInto', 'is not', null)
+    .execute();
+
+/** @param {Identity} identity */
+const tellApart = ({ code, reference, account: { lots } }) =>
   `${code ?? reference} (${lots.map(({ number }) => `lot ${number}`).join(', ')})`;
 
 /**
  * A row is an owner's by their code or payment reference, or else by a name that only they bear. Nothing is guessed.
  * @param {Account[]} accounts
- * @returns {(row: BalanceRow) => Account | Finding}
+ * @param {Awaited<ReturnType<typeof findMerged>>} merged
+ * @returns {(row: BalanceRow) => Identity | Finding}
  */
-function ownerFinder(accounts) {
-  const withCode = indexAccounts(accounts, (account) => [...codeKeysOf(account), codeKey(account.reference)]);
-  const named = indexAccounts(accounts, ({ name }) => (name ? [ownerNameKey(name)] : []));
+function ownerFinder(accounts, merged) {
+  const byId = keyBy(accounts, 'id');
+  /** @type {Identity[]} */
+  const present = accounts.map((account) => ({ ...pick(account, 'code', 'reference', 'name'), account }));
+  /** @type {Identity[]} */
+  const former = merged.flatMap(({ mergedInto, ...was }) => {
+    const account = byId[String(mergedInto)];
+    return account ? { ...was, account } : [];
+  });
+  const [withCode, withFormerCode] = [present, former].map((identities) =>
+    indexAccounts(identities, (identity) => [...codeKeysOf(identity), codeKey(identity.reference)]),
+  );
+  const named = indexAccounts(present, ({ name }) => (name ? [ownerNameKey(name)] : []));
+  /** @param {string} key */
+  const codedAs = (key) => (withCode(key).length > 0 ? withCode(key) : uniqBy(withFormerCode(key), 'account'));
   return ({ row, code, name }) => {
     const details = { row, value: [code, name].filter(Boolean).join(' ') };
-    const coded = code ? withCode(codeKey(code)) : [];
+    const coded = code ? codedAs(codeKey(code)) : [];
     const found = coded.length > 0 ? coded : name ? named(ownerNameKey(name)) : [];
     if (found.length === 0) return finding('unknownOwner', details);
     if (found.length > 1) {
       const owners = found.slice(0, NAMESAKES_NAMED).map(tellApart).join(' ; ');
       return finding('severalOwners', { ...details, params: { owners } });
     }
-    const [account] = found;
-    const agrees = coded.length > 0 ? !name || !account.name || areAlike(name, account.name) : !code || !account.code;
-    const params = { current: account.name, code: account.code ?? account.reference };
-    return agrees ? account : finding('codeDisagrees', { ...details, params });
+    const [identity] = found;
+    const isAlike = [identity.name, identity.account.name].some((known) => !name || !known || areAlike(name, known));
+    const params = { current: identity.name, code: identity.code ?? identity.reference };
+    return (coded.length > 0 ? isAlike : !code || !identity.code)
+      ? identity
+      : finding('codeDisagrees', { ...details, params });
   };
 }
 
@@ -58,33 +89,35 @@ export async function planBalanceImport(db, upload, reading) {
   const { problems, warnings, questions } = plan;
   // An account that never held a lot is what an undone import left.
   const accounts = (await findAccounts(db, buildingId)).filter(({ lots }) => lots.length > 0);
-  const ownerOf = ownerFinder(accounts);
-  /** @type {Map<Account, BalanceRow[]>} */
+  const ownerOf = ownerFinder(accounts, await findMerged(db, buildingId));
+  /** @type {Map<Identity, BalanceRow[]>} */
   const listed = new Map();
   for (const row of reading.rows) {
     const found = ownerOf(row);
-    if ('id' in found) (listed.get(found) ?? listed.set(found, []).get(found))?.push(row);
+    if ('account' in found) (listed.get(found) ?? listed.set(found, []).get(found))?.push(row);
     else if (found.code === 'unknownOwner' && row.cents === 0) warnings.push({ ...found, code: 'unknownButSettled' });
     else problems.push(found);
   }
 
-  const wanted = [...listed].map(([account, rows]) => {
+  const stated = [...listed].map(([identity, rows]) => {
     const amounts = rows.flatMap(({ cents }) => cents || []);
-    const details = { row: rows.at(-1)?.row, value: account.name, params: { firstRow: rows[0].row } };
+    const details = { row: rows.at(-1)?.row, value: identity.name, params: { firstRow: rows[0].row } };
     // Two codes under one name are two owners, of whom the portal knows one.
-    const areNamesakes = !account.code && uniq(rows.flatMap(({ code }) => code ?? [])).length > 1;
+    const areNamesakes = !identity.code && uniq(rows.flatMap(({ code }) => code ?? [])).length > 1;
     if (areNamesakes) problems.push(finding('namesakesInFile', details));
     else if (amounts.length > 1) {
       if (questions.length === 0) questions.push('balancesPerLot');
       const isRepeated = options.balancesPerLot === false && uniq(amounts).length === 1;
       if (!options.balancesPerLot && !isRepeated) problems.push(finding('repeatedOwner', details));
     }
-    return { accounts: [account], cents: options.balancesPerLot ? sum(amounts) : (amounts[0] ?? 0) };
+    return { account: identity.account, cents: options.balancesPerLot ? sum(amounts) : (amounts[0] ?? 0) };
   });
+  const statedOf = groupBy(stated, 'account.id');
+  const wanted = Object.values(statedOf).map((own) => ({ accounts: [own[0].account], cents: sumBy(own, 'cents') }));
 
   const { problems: found, ...balances } = await compareBalances(db, upload, { ...reading, wanted });
   if (options.kind === 'balances' && problems.length + reading.problems.length === 0) {
-    const absent = accounts.filter((account) => !listed.has(account));
+    const absent = accounts.filter((account) => !statedOf[account.id]);
     const theirs = await findBalances(
       db,
       absent.map(({ id }) => id),

@@ -14,7 +14,7 @@ import { ApiError, assertValid } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
 import { findLetterhead } from '#server/print/letterhead.js';
 import { debtsFrom, OBSTACLE, REACHED, selectLateCalls } from './debts.js';
-import { REMINDER_JOB } from './mail.js';
+import { queueReminders } from './mail.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Call } from '#domain/schemas/money/calls.js' */
@@ -161,8 +161,8 @@ export function chaseOwners(portal, staffId, buildingId, { id = randomUUID(), ..
       )
       .returning(['id', 'status'])
       .execute();
-    const toMail = letters.filter(({ status }) => status === 'sending').map((letter) => ({ id: letter.id }));
-    if (toMail.length > 0) await portal.jobs.enqueueMany(trx, REMINDER_JOB, toMail);
+    const toMail = letters.filter(({ status }) => status === 'sending').map((letter) => letter.id);
+    await queueReminders(trx, portal, toMail);
     return read();
   });
 }

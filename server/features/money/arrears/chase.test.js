@@ -150,3 +150,40 @@ test('a letter overtaken by a payment is not printed, and an old letter is no st
   await t.staff.ok.post(`/chase-letters/${letter.id}/cancel`);
   assert.equal((await t.staff.post('/chase-letters/posted', { ids: [letter.id], date: '2027-05-26' })).status, 409);
 });
+
+/** Confirms a reminder while the mail server puts everything off. */
+async function remindDuringOutage(context, email) {
+  const late = await lateOwners({ Late: { email, address: ADDRESS } });
+  context.after(() => t.standIns.mail.faults.clear());
+  t.standIns.mail.faults.fail(451);
+  await late.chase('reminder', await late.list('reminder'));
+  assert.notDeepEqual(await t.portal.jobs.drain(), []);
+  t.standIns.mail.faults.clear();
+  async function retry() {
+    await t.portal.jobs.retryNow('arrears.mailReminder');
+    await t.drain();
+    return (await late.letters()).map(({ status, isOutdated }) => [status, isOutdated, remindersTo(email).length]);
+  }
+  return { lot: late.lots.Late, retry };
+}
+
+test('a reminder that was put off goes once mail is back', async (context) => {
+  const { retry } = await remindDuringOutage(context, 'later@example.com');
+  assert.deepEqual(await retry(), [['emailed', false, 1]]);
+});
+
+test('a reminder is not e-mailed late to someone who has paid since', async (context) => {
+  const { lot, retry } = await remindDuringOutage(context, 'paid@example.com');
+  t.clock.advance(60_000);
+  await t.staff.ok.post(`${accountPath(lot)}/receipts`, { amountCents: 45_000, method: 'transfer' });
+  assert.deepEqual(await retry(), [['toPost', true, 0]]);
+});
+
+test('a reminder goes on the pile, and on staff’s Home, when an outage outlasts the retries', async (context) => {
+  const toPost = async () => (await t.staff.ok.get('/staff/home')).lettersToPost;
+  const { retry } = await remindDuringOutage(context, 'never@example.com');
+  const before = await toPost();
+  t.clock.advance(DAY_MS);
+  await t.portal.jobs.run('notices.sweep');
+  assert.deepEqual([await retry(), await toPost()], [[['toPost', false, 0]], before + 1]);
+});

@@ -15,20 +15,33 @@ import { printLetters } from './letterPdf.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * The letter in scope has not left, and asks for what is no longer to be asked.
+ * The letter in scope asks for what is no longer to be asked.
  * @param {Portal} portal
  * @returns {RawBuilder<boolean>}
  */
-function isOutdated(portal) {
+export function isOvertaken(portal) {
   const late = selectLateCalls(portal).where(sql`calls.owner_account_id`, '=', sql`chase_letters.owner_account_id`);
   // Another debt, fallen due or merged in since, may have taken the place of what was paid.
   const paidSince = sql`(
     select coalesce(-sum(entry.amount_cents), 0) from account_entries as entry
     where entry.owner_account_id = chase_letters.owner_account_id and entry.kind in ('receipt', 'reversal')
       and entry.created_at > chase_letters.created_at)`;
-  return sql`(chase_letters.status = 'toPost' and not (
+  return sql`(not (
     ${isNotArchived('chaseLetters.buildingId')} and ${paidSince} <= 0 and exists (
       select from ${debtsFrom(late)} where total_cents >= chase_letters.amount_cents and ${OBSTACLE} is null)))`;
+}
+
+/** @param {Portal} portal @returns {RawBuilder<boolean>} */
+const isOutdated = (portal) => sql`(chase_letters.status = 'toPost' and ${isOvertaken(portal)})`;
+
+/** @param {Portal} portal */
+const selectPile = (portal) =>
+  portal.db.selectFrom('chaseLetters').where('status', '=', sql.lit('toPost')).where(isOvertaken(portal), '=', false);
+
+/** @param {Portal} portal */
+export async function countLettersToPost(portal) {
+  const pile = selectPile(portal).select(({ fn }) => fn.countAll().as('count'));
+  return Number((await pile.executeTakeFirstOrThrow()).count);
 }
 
 /**
@@ -66,14 +79,9 @@ export async function printLetter(portal, id) {
  * @param {string | undefined} buildingId
  */
 export async function printPile(portal, locale, buildingId) {
-  let query = portal.db.selectFrom('chaseLetters').selectAll().where('status', '=', sql.lit('toPost'));
+  let query = selectPile(portal).selectAll();
   if (buildingId) query = query.where('buildingId', '=', buildingId);
-  const letters = await query
-    .where(isOutdated(portal), '=', false)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(MAX_OWNERS_CHASED)
-    .execute();
+  const letters = await query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(MAX_OWNERS_CHASED).execute();
   if (letters.length === 0) throw new ApiError(409, 'no_letter_to_post', 'No letter is waiting to be posted.');
   return printLetters(portal, letters, textsIn(locale)('chasing.pile'));
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { parisDateOf } from '#domain/dates.js';
 import { accountsOfMember, selectOwnerAccounts } from '#server/features/buildings/index.js';
 import { IS_UNPAID } from '#server/features/money/calls/summary.js';
-import { moneyVisibleTo } from '#server/features/money/visibility.js';
+import { unpaidVisibleTo } from '#server/features/money/visibility.js';
 import { IS_WAITING } from './parts.js';
 
 /** @import { Expression, RawBuilder, SqlBool } from 'kysely' */
@@ -52,7 +52,7 @@ export const selectStandings = ({ calls, accountIds, today }) => sql`(
  */
 export const selectOwnStandings = (userId, today, only = sql`true`) =>
   selectStandings({
-    calls: sql`${moneyVisibleTo({ id: userId, role: 'coowner' }, 'calls')} and ${only}`,
+    calls: sql`${unpaidVisibleTo({ id: userId, role: 'coowner' })} and ${only}`,
     accountIds: accountsOfMember(userId),
     today,
   });

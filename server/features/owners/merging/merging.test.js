@@ -246,3 +246,26 @@ test('two colleagues who merge each way at the same time leave one owner, and a 
     assert.equal(await statusOf(call), 'paid');
   }
 });
+
+test('a moved lot shows nothing of what its former owner paid, and both get a notice of the calls that follow it', async () => {
+  const [flat, rightLot] = await neighbours('Paul Erreur', 'Léa Vraie');
+  const cellar = await t.createLot({ sameOwnerAs: flat });
+  const [wrong, right] = [await t.createOwner({ lots: [flat, cellar] }), await t.createOwner({ lots: [rightLot] })];
+  const paid = await issue(flat);
+  const { payment } = (await recordCheque([paid])).body;
+  const debt = await issue(flat, { amountCents: 300 });
+  await t.drain();
+  await t.staff.ok.post(`/lots/${flat.id}/move`, { ownerAccountId: rightLot.ownerAccountId });
+  await t.drain();
+
+  for (const path of [`/payments/${payment.id}`, `/calls/${paid.id}`]) {
+    assert.deepEqual([(await right.get(path)).status, (await wrong.get(path)).status], [404, 200]);
+  }
+  assert.deepEqual(
+    [(await right.ok.get('/payments')).items, idsOf((await right.ok.get('/calls')).items)],
+    [[], [debt.id]],
+  );
+  const noticesOf = async (lot) =>
+    (await t.staff.ok.get(`/notices?ownerAccountId=${lot.ownerAccountId}`)).items.map(({ amountCents }) => amountCents);
+  assert.deepEqual([await noticesOf(rightLot), (await noticesOf(flat))[0]], [[300], -300]);
+});

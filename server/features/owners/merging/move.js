@@ -5,6 +5,8 @@ import { receiverRules } from '#domain/property/sales.js';
 import { getStaffLot, insertOwnerAccounts, lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
 import {
   lockPassingCalls,
+  openBuyerNotices,
+  openCancellations,
   passToHolders,
   previewCallHandOver,
   withoutOpenAttempts,
@@ -63,7 +65,7 @@ async function planMove(db, lotId, draft, newId) {
       .filter(({ isReceiver, hasLot }) => hasLot && !isReceiver)
       .map(({ person: { email, name } }) => ({ email, name })),
   };
-  return { buildingId, receiver, changes, summary: { ...summarize(facts, changes), isProcessing } };
+  return { buildingId, fromId, receiver, changes, summary: { ...summarize(facts, changes), isProcessing } };
 }
 
 /**
@@ -99,7 +101,7 @@ export async function moveLot(portal, staffId, lotId, { id = randomUUID(), seen,
 
   await withoutOpenAttempts(portal, lock, async (trx, calls) => {
     if (!plan) return;
-    const { buildingId, receiver, changes, summary } = plan;
+    const { buildingId, fromId, receiver, changes, summary } = plan;
     if (receiver.isNew) await insertOwnerAccounts(trx, buildingId, [{ id, name: receiver.name }]);
     await trx
       .updateTable('holdings')
@@ -107,11 +109,10 @@ export async function moveLot(portal, staffId, lotId, { id = randomUUID(), seen,
       .where('id', '=', summary.holdingId)
       .execute();
     await applyChanges(trx, portal, changes);
-    await passToHolders(
-      trx,
-      portal,
-      calls.map((call) => call.id),
-    );
+    const callIds = calls.map((call) => call.id);
+    await passToHolders(trx, portal, callIds);
+    await openCancellations(trx, portal, { callIds, formerAccountId: fromId });
+    await openBuyerNotices(trx, portal, callIds);
     await tellOfChanges(trx, portal, changes, { buildingId });
   });
   return getStaffLot(portal.db, lotId);

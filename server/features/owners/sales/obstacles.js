@@ -28,6 +28,10 @@ export async function findObstacles(db, sale, boughtIds) {
       exists (
         select from call_batches where building_id = ${sale.buildingId} and cancelled_at is null
           and approved_on >= ${sale.saleDate} and created_at > ${sale.recordedAt}
+      ) or exists (
+        select from imports join account_entries as entry on entry.id = any(imports.entry_ids)
+        where imports.building_id = ${sale.buildingId} and undone_at is null and imports.created_at >= ${sale.recordedAt}
+          and entry.owner_account_id = ${sale.buyerId} and (imports.kind = 'adjustment' or ${sale.isNewBuyer})
       ) as adjusted,
       ${isFiled('incidents')} as incidents,
       ${isFiled('document_requests')} as requests,

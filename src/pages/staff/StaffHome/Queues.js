@@ -95,6 +95,16 @@ export function Queues({ counts }) {
           />
         </Banner>
       )}
+      {counts.lettersToPost > 0 && (
+        <Banner tone="waiting" title={t('chasing.pile.title')} message={t('chasing.pile.waiting')}>
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('chasing.pile.open')}
+            onPress={() => openPage('StaffChasePile')}
+          />
+        </Banner>
+      )}
       {counts.paymentFlags > 0 && (
         <Banner
           tone="waiting"
