@@ -8,11 +8,13 @@ export const INCIDENT_CATEGORIES = /** @type {const} */ ([
   'common_areas',
   'other',
 ]);
+export const INCIDENT_KINDS = /** @type {const} */ (['incident', 'question']);
 export const INCIDENT_URGENCIES = /** @type {const} */ (['normal', 'urgent']);
 export const INCIDENT_STATUSES = /** @type {const} */ (['open', 'acknowledged', 'in_progress', 'resolved', 'closed']);
 
 /**
  * @typedef {(typeof INCIDENT_CATEGORIES)[number]} IncidentCategory
+ * @typedef {(typeof INCIDENT_KINDS)[number]} IncidentKind
  * @typedef {(typeof INCIDENT_URGENCIES)[number]} IncidentUrgency
  * @typedef {(typeof INCIDENT_STATUSES)[number]} IncidentStatus
  */
@@ -28,6 +30,25 @@ export const PHOTO_SIDE_PIXELS = 2048;
 export const PHOTO_QUALITY = 0.7;
 /** Rocket.Chat's own limit, in UTF-16 units. */
 export const MAX_MESSAGE_LENGTH = 5000;
+export const MAX_UPDATE_LENGTH = 1000;
+export const MAX_UPDATES = 50;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_ATTACHED_AT_ONCE = 200;
+/** How long owners still find a shared incident in the list once it is resolved. */
+export const DAYS_LISTED_AFTER_RESOLVING = 7;
+
+/** A question has no category to choose, and is never urgent. */
+export const QUESTION = /** @type {const} */ ({ category: 'other', urgency: 'normal' });
+
+/** The key of an incident's name among the categories' names. @param {{ kind?: IncidentKind, category: IncidentCategory }} incident */
+export const subjectOf = ({ kind, category }) => (kind === 'question' ? kind : category);
+
+/**
+ * Whether staff can share an incident, or attach it to a shared one.
+ * @param {{ kind: IncidentKind, status: IncidentStatus, title: string | null, sharedIncidentId: string | null }} incident
+ */
+export const isShareable = ({ kind, status, title, sharedIncidentId }) =>
+  kind === 'incident' && PENDING_STATUSES.includes(status) && title === null && sharedIncidentId === null;
 
 /**
  * Where staff can move an incident, the usual next step first.
@@ -53,9 +74,27 @@ export function nextStatuses({ status, userId }, user) {
 }
 
 /** @type {Rules} */
-export const incidentRules = {
-  lotId: { presence: true },
+const reportRules = {
   category: { presence: true, inclusion: INCIDENT_CATEGORIES },
   urgency: { presence: true, inclusion: INCIDENT_URGENCIES },
   description: { presence: true, length: { minimum: 10, maximum: MAX_DESCRIPTION_LENGTH } },
 };
+
+/** @type {Rules} */
+export const incidentRules = { lotId: { presence: true }, ...reportRules };
+
+/** Staff name a lot, or a building for its common parts. @type {Rules} */
+export const enteredIncidentRules = {
+  ...reportRules,
+  buildingId: { custom: { test: (buildingId, { lotId }) => !buildingId && !lotId && 'required' } },
+  reportedBy: { length: { maximum: 200 } },
+};
+
+/** @type {Rules} */
+export const sharingRules = { title: { presence: true, length: { maximum: 100 } } };
+
+/** @type {Rules} */
+export const updateRules = { body: { presence: true, length: { maximum: MAX_UPDATE_LENGTH } } };
+
+/** @type {Rules} */
+export const noteRules = { body: { presence: true, length: { maximum: MAX_NOTE_LENGTH } } };

@@ -1,11 +1,13 @@
 import { Type } from 'typebox';
-import { INCIDENT_CATEGORIES, INCIDENT_STATUSES, INCIDENT_URGENCIES } from '#domain/incidents.js';
+import { INCIDENT_CATEGORIES, INCIDENT_KINDS, INCIDENT_STATUSES, INCIDENT_URGENCIES } from '#domain/incidents.js';
 import { Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
 import { lotLabelFields } from './lots.js';
 import { Role } from './users.js';
 
 /** @import { Static } from 'typebox' */
 
+const Kind = OneOf(INCIDENT_KINDS);
+const ForStaff = Nullable(Type.String({ description: 'For staff only.' }));
 const Category = OneOf(INCIDENT_CATEGORIES);
 const Urgency = OneOf(INCIDENT_URGENCIES);
 const Status = OneOf(INCIDENT_STATUSES);
@@ -13,10 +15,24 @@ const Status = OneOf(INCIDENT_STATUSES);
 export const Incident = Type.Object({
   id: Id,
   ...lotLabelFields,
-  ownerAccountId: Id,
+  // These four are null for the common parts, whose incidents only staff read here.
+  lotId: Nullable(Id),
+  lotNumber: Nullable(Type.String()),
+  ownerName: Nullable(Type.String()),
+  ownerAccountId: Nullable(Id),
+  kind: Kind,
+  title: Nullable(Type.String({ description: 'A shared incident has one.' })),
+  sharedIncidentId: Nullable(Id),
+  sharedTitle: Nullable(Type.String({ description: 'Of the shared incident to which this one is attached.' })),
+  isEnteredByStaff: Type.Boolean(),
+  enteredByName: ForStaff,
+  reportedBy: ForStaff,
+  assigneeId: Nullable(Id),
+  assigneeName: ForStaff,
+  noteCount: Nullable(Type.Integer({ description: 'For staff only.' })),
   userId: Nullable(Id),
   reporterName: Nullable(Type.String()),
-  reporterPhone: Nullable(Type.String({ description: 'For staff only.' })),
+  reporterPhone: ForStaff,
   reporterDisplayPhone: Nullable(Type.String({ description: 'As people write it.' })),
   category: Category,
   urgency: Urgency,
@@ -30,12 +46,16 @@ export const Incident = Type.Object({
 });
 /** @typedef {Static<typeof Incident>} Incident */
 
+/** A question takes no category and no urgency. `buildingId`, for the common parts, and `reportedBy` are staff's. */
 export const NewIncident = Type.Object({
   id: Type.Optional(Id),
-  lotId: Id,
-  category: Category,
-  urgency: Urgency,
+  lotId: Type.Optional(Id),
+  buildingId: Type.Optional(Id),
+  kind: Type.Optional(Kind),
+  category: Type.Optional(Category),
+  urgency: Type.Optional(Urgency),
   description: Field,
+  reportedBy: Type.Optional(Nullable(Field)),
 });
 /** @typedef {Static<typeof NewIncident>} NewIncident */
 
@@ -47,8 +67,26 @@ export const IncidentQuery = PageQuery({
   buildingId: Type.Optional(Id),
   lotId: Type.Optional(Id),
   ownerAccountId: Type.Optional(Id),
+  sharedIncidentId: Type.Optional(Id),
+  assigneeId: Type.Optional(Id),
 });
 /** @typedef {Static<typeof IncidentQuery>} IncidentQuery */
+
+export const Assignment = Type.Object({ assigneeId: Nullable(Id), seen: Seen(Incident, ['assigneeId']) });
+/** @typedef {Static<typeof Assignment>} Assignment */
+
+export const IncidentNote = Type.Object({
+  id: Id,
+  authorName: Nullable(Type.String()),
+  body: Type.String(),
+  createdAt: Instant,
+});
+/** @typedef {Static<typeof IncidentNote>} IncidentNote */
+
+export const NewNote = Type.Object({ id: Type.Optional(Id), body: Field });
+/** @typedef {Static<typeof NewNote>} NewNote */
+
+export const NoteParams = Type.Object({ id: Id, noteId: Id });
 
 export const NewPhoto = Type.Object({ id: Type.Optional(Id) });
 export const PhotoParams = Type.Object({ id: Id, photoId: Id });

@@ -1,26 +1,67 @@
+import { subjectOf } from '#domain/incidents.js';
 import { notify } from '#server/features/notifications/index.js';
 
 /** @import { Db } from '#server/db/database.js' */
+/** @import { Audience } from '#server/features/notifications/index.js' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { IncidentRecord } from './queries.js' */
 
 /**
- * @typedef {{ kind: 'incidentReported' | 'urgentIncidentReported', details?: undefined }
+ * @typedef {Pick<IncidentRecord, 'id' | 'holdingId' | 'buildingId' | 'kind' | 'category' | 'buildingName' | 'lotNumber'>} Subject
+ * @typedef {{ id: string, role: string }} Actor
+ * @typedef {{ kind: 'incidentReported' | 'urgentIncidentReported', details?: { status: 'entered' } }
  *   | { kind: 'incidentStatusChanged', details: { status: string } }
  *   | { kind: 'messageReceived', details: { excerpt: string, sentAt: Date, status?: 'reopened' } }} IncidentEvent
  */
 
+/** What every notice about an incident says of it. @param {Subject} incident */
+export const describeIncident = (incident) => ({
+  category: subjectOf(incident),
+  buildingName: incident.buildingName,
+  lotNumber: incident.lotNumber,
+});
+
 /**
- * Tells the other side what someone did: the holding's other owners always, and staff when a co-owner did it.
+ * The one place that chooses who among staff hears of an incident: whoever was given it, or the shared incident to
+ * which it is attached, and otherwise everyone. An urgent report always goes to everyone.
+ * @param {Db} trx
+ * @param {Subject} incident
+ * @param {{ isUrgent: boolean }} news
+ * @returns {Promise<Audience>}
+ */
+async function staffToAlert(trx, incident, { isUrgent }) {
+  const { assigneeId } = await trx
+    .selectFrom('incidents')
+    .leftJoin('incidents as shared', 'shared.id', 'incidents.sharedIncidentId')
+    .select(({ fn }) => fn.coalesce('incidents.assigneeId', 'shared.assigneeId').as('assigneeId'))
+    .where('incidents.id', '=', incident.id)
+    .executeTakeFirstOrThrow();
+  return assigneeId && !isUrgent ? { userIds: [assigneeId] } : { staff: true };
+}
+
+/**
+ * Tells the other side what someone did: the holding's other owners always, and staff when a co-owner did it or when it
+ * is an urgent report.
  * @param {Db} trx
  * @param {Portal} portal
- * @param {{ id: string, holdingId: string, category: string, buildingName: string, lotNumber: string }} incident
- * @param {IncidentEvent & { actor: { id: string, role: string } }} event
+ * @param {Subject} incident
+ * @param {IncidentEvent & { actor: Actor }} event
  */
 export async function notifyOtherSide(trx, portal, incident, { kind, details, actor }) {
-  const { id, holdingId, category, buildingName, lotNumber } = incident;
+  const { id, holdingId } = incident;
   const senderId = actor.role === 'staff' ? null : actor.id;
-  const params = { category, buildingName, lotNumber, ...details };
+  const isUrgent = kind === 'urgentIncidentReported';
+  const params = { ...describeIncident(incident), ...details };
   const notice = { kind, params, exceptUserId: actor.id, senderId, targetId: id };
-  await notify(trx, portal, { ...notice, targetType: 'incident', to: { holdingIds: [holdingId] } });
-  if (senderId) await notify(trx, portal, { ...notice, targetType: 'incident', to: { staff: true } });
+  const tell = (/** @type {Audience} */ to) => notify(trx, portal, { ...notice, targetType: 'incident', to });
+  if (holdingId) await tell({ holdingIds: [holdingId] });
+  if (senderId || isUrgent) await tell(await staffToAlert(trx, incident, { isUrgent }));
 }
+
+/** @param {Db} trx @param {Portal} portal @param {IncidentRecord} incident @param {Actor} actor */
+export const announceIncident = (trx, portal, incident, actor) =>
+  notifyOtherSide(trx, portal, incident, {
+    kind: incident.urgency === 'urgent' ? 'urgentIncidentReported' : 'incidentReported',
+    details: incident.isEnteredByStaff ? { status: 'entered' } : undefined,
+    actor,
+  });

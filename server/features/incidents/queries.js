@@ -6,7 +6,7 @@ import { anyOf } from '#server/db/anyOf.js';
 import { holdingVisibleTo, isOfAccount, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
-import { isPending } from './summary.js';
+import { isPending, isQueued, isUnanswered } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { IncidentQuery } from '#domain/schemas/incidents.js' */
@@ -16,10 +16,18 @@ import { isPending } from './summary.js';
 /** @type {RawBuilder<string[]>} */
 export const photoIdsOfIncident = sql`array(select id::text from incident_photos where incident_id = incidents.id order by position)`;
 
-/** @type {RawBuilder<boolean>} */
-const isUnanswered = sql`(${isPending} and coalesce((
-  select author_role = 'coowner' from messages where incident_id = incidents.id order by sent_at desc, id desc limit 1
-), false))`;
+/** @type {RawBuilder<number>} */
+const noteCount = sql`(select count(*)::int from incident_notes where incident_id = incidents.id)`;
+
+/** The phone is the reporter's of today, and they may have left the lot since. */
+const HIDDEN_FROM_OWNERS = {
+  reporterPhone: null,
+  reportedBy: null,
+  enteredByName: null,
+  assigneeId: null,
+  assigneeName: null,
+  noteCount: null,
+};
 
 const ORDERS = /** @satisfies {Record<string, Parameters<typeof paginate>[2]>} */ ({
   urgentAndOldest: { by: [sql`(incidents.urgency = 'normal')`, 'incidents.createdAt', 'incidents.id'] },
@@ -31,13 +39,16 @@ const ORDERS = /** @satisfies {Record<string, Parameters<typeof paginate>[2]>} *
 });
 
 /** @param {Db} db */
-function selectIncidents(db) {
+export function selectIncidents(db) {
   return db
     .selectFrom('incidents')
-    .innerJoin('holdings', 'holdings.id', 'incidents.holdingId')
-    .innerJoin('lots', 'lots.id', 'holdings.lotId')
+    .leftJoin('holdings', 'holdings.id', 'incidents.holdingId')
+    .leftJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'incidents.buildingId')
     .leftJoin('users as reporters', 'reporters.id', 'incidents.userId')
+    .leftJoin('users as typists', 'typists.id', 'incidents.enteredBy')
+    .leftJoin('users as assignees', 'assignees.id', 'incidents.assigneeId')
+    .leftJoin('incidents as shared', 'shared.id', 'incidents.sharedIncidentId')
     .selectAll('incidents')
     .select([
       'holdings.lotId',
@@ -47,6 +58,10 @@ function selectIncidents(db) {
       'buildings.name as buildingName',
       'reporters.displayName as reporterName',
       'reporters.phone as reporterPhone',
+      'typists.displayName as enteredByName',
+      'assignees.displayName as assigneeName',
+      'shared.title as sharedTitle',
+      noteCount.as('noteCount'),
       photoIdsOfIncident.as('photoIds'),
       isUnanswered.as('isUnanswered'),
     ]);
@@ -59,27 +74,31 @@ export function withPhotoUrls(row) {
 }
 
 /**
- * The number is the reporter's of today, and they may have left the lot since: only staff get it.
  * @template {{ id: string, photoIds: string[], reporterPhone: string | null }} Row
  * @param {SignedInUser} user
  * @param {Row} row
  */
 function toIncident(user, row) {
-  const reporterPhone = user.role === 'staff' ? row.reporterPhone : null;
-  return { ...withPhotoUrls(row), reporterPhone, reporterDisplayPhone: reporterPhone && formatPhone(reporterPhone) };
+  /** @type {Row} */
+  const shown = user.role === 'staff' ? row : { ...row, ...HIDDEN_FROM_OWNERS };
+  return { ...withPhotoUrls(shown), reporterDisplayPhone: shown.reporterPhone && formatPhone(shown.reporterPhone) };
 }
 
 /**
- * A co-owner gets all of theirs. Staff get the queue: what is still to do, unless they ask for a status.
+ * A co-owner gets all of theirs. Staff get the queue: what is still to do, unless they ask for a status or for
+ * those attached to a shared incident.
  * @param {Db} db
  * @param {SignedInUser} user
  * @param {IncidentQuery} filters
  */
-export async function listIncidents(db, user, { status, buildingId, lotId, ownerAccountId, ...page }) {
-  const isQueue = user.role === 'staff' && (!status || PENDING_STATUSES.includes(status));
+export async function listIncidents(db, user, filters) {
+  const { status, buildingId, lotId, ownerAccountId, sharedIncidentId, assigneeId, ...page } = filters;
+  const isQueue = user.role === 'staff' && (status ? PENDING_STATUSES.includes(status) : !sharedIncidentId);
   // The page is chosen on ids alone, so that names and photos are looked up for its rows only.
   let query = db.selectFrom('incidents').select('id').where(holdingVisibleTo(user, 'holdingId'));
-  if (isQueue) query = query.where(isPending);
+  if (isQueue) query = query.where(lotId || ownerAccountId || sharedIncidentId ? isPending : isQueued);
+  if (sharedIncidentId) query = query.where('sharedIncidentId', '=', sharedIncidentId);
+  if (assigneeId && user.role === 'staff') query = query.where('assigneeId', '=', assigneeId);
   if (status) query = query.where('status', '=', sql.lit(status));
   if (buildingId) query = query.where('buildingId', '=', buildingId);
   if (lotId) query = query.where(isOfLot('holdingId', lotId));
@@ -101,6 +120,8 @@ export async function requireIncident(db, user, id) {
   if (!row) throw notFound('incident');
   return toIncident(user, row);
 }
+
+/** @typedef {Awaited<ReturnType<typeof requireIncident>>} IncidentRecord */
 
 /** Holds the incident until the transaction ends. @param {Db} trx @param {SignedInUser} user @param {string} id */
 export async function lockIncident(trx, user, id) {

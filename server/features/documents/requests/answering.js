@@ -22,29 +22,33 @@ function assertAnswerable(request, action, seen) {
   assertAsSeen(request, seen, { code: 'request_edited' });
 }
 
+/** @param {{ soldOn: string | null }} request */
+function assertNotSold({ soldOn }) {
+  if (soldOn) throw new ApiError(409, 'request_lot_sold', 'The lot was sold: nobody would see the answer.');
+}
+
 /**
  * Every change of status goes through here, so that the lot's owners hear of each.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Viewer} user
- * @param {{ id: string, status: RequestStatus, documentId?: string | null, staffMessage?: string }} change
+ * @param {{ id: string, status: RequestStatus, documentId?: string | null, staffMessage?: string | null }} change
+ * @param {string} [news] What owners are told, where the status does not say it all.
  */
-async function changeStatus(trx, portal, user, { id, ...change }) {
+async function changeStatus(trx, portal, user, { id, ...change }, news = change.status) {
   await trx
     .updateTable('documentRequests')
     .set({ ...change, updatedAt: portal.now() })
     .where('id', '=', id)
     .execute();
   const { holdingId, type, buildingName, lotNumber } = await requireRequest(trx, user, id);
-  const isAnswerWithdrawn = change.documentId === null;
-  if (isAnswerWithdrawn) await withdrawNotices(trx, { targetType: 'documentRequest', targetId: id }, 'delivered');
   await notify(trx, portal, {
     kind: 'requestStatusChanged',
     to: { holdingIds: [holdingId] },
     exceptUserId: user.id,
     targetType: 'documentRequest',
     targetId: id,
-    params: { type, buildingName, lotNumber, status: isAnswerWithdrawn ? 'reopened' : change.status },
+    params: { type, buildingName, lotNumber, status: news },
   });
 }
 
@@ -79,6 +83,41 @@ export async function rejectRequest(trx, portal, user, { id, message, seen }) {
 }
 
 /**
+ * Delivers words in place of a file.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {{ id: string } & Rejection} answer
+ */
+export async function answerRequest(trx, portal, user, { id, message, seen }) {
+  assertValid({ message }, rejectionRules);
+  const request = await requireRequest(trx, user, id, { lock: true });
+  if (request.status === 'delivered' && request.staffMessage === message) return request;
+  assertAnswerable(request, 'deliver', seen);
+  assertNotSold(request);
+  await changeStatus(trx, portal, user, { id, status: 'delivered', staffMessage: message }, 'answered');
+  return requireRequest(trx, user, id);
+}
+
+/**
+ * Takes back an answer in words, which puts the request back in the queue.
+ * @param {Db} trx
+ * @param {Portal} portal
+ * @param {Viewer} user
+ * @param {string} id
+ */
+export async function withdrawAnswer(trx, portal, user, id) {
+  const request = await requireRequest(trx, user, id, { lock: true });
+  if (request.status === 'in_progress') return request;
+  if (request.status !== 'delivered' || request.staffMessage === null) {
+    throw new ApiError(409, 'request_moved_on', 'This request has no answer in words.');
+  }
+  await withdrawNotices(trx, { targetType: 'documentRequest', targetId: id }, 'answered');
+  await changeStatus(trx, portal, user, { id, status: 'in_progress', staffMessage: null }, 'answerWithdrawn');
+  return requireRequest(trx, user, id);
+}
+
+/**
  * The request is checked before the upload, to spare it, and again after, since it may have changed meanwhile.
  * @param {Portal} portal
  * @param {FastifyRequest} upload
@@ -91,7 +130,7 @@ export async function deliverRequest(portal, upload, id, { seenRevision, ...deta
   const request = await requireRequest(portal.db, user, id);
   const isRepeat = request.documentId === details.id?.toLowerCase();
   if (!isRepeat) assertAnswerable(request, 'deliver', seen);
-  if (request.soldOn) throw new ApiError(409, 'request_lot_sold', 'The lot was sold: nobody would see the file.');
+  assertNotSold(request);
 
   const { buildingId, holdingId, type } = request;
   const read = (/** @type {Db} */ db) => requireRequest(db, user, id);
@@ -117,5 +156,7 @@ export async function reopenRequestAnsweredBy(trx, portal, user, documentId) {
     .where('documentId', '=', documentId)
     .forUpdate()
     .executeTakeFirst();
-  if (request) await changeStatus(trx, portal, user, { id: request.id, status: 'in_progress', documentId: null });
+  if (!request) return;
+  await withdrawNotices(trx, { targetType: 'documentRequest', targetId: request.id }, 'delivered');
+  await changeStatus(trx, portal, user, { id: request.id, status: 'in_progress', documentId: null }, 'reopened');
 }

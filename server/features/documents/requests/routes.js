@@ -8,7 +8,7 @@ import {
   Rejection,
   Taking,
 } from '#domain/schemas/documents.js';
-import { deliverRequest, rejectRequest, takeRequest } from './answering.js';
+import { answerRequest, deliverRequest, rejectRequest, takeRequest, withdrawAnswer } from './answering.js';
 import { editRequest, submitRequest, withdrawRequest } from './asking.js';
 import { listRequests, requireRequest } from './queries.js';
 
@@ -85,6 +85,22 @@ export function requestRoutes(app, portal) {
       },
     },
     (request) => deliverRequest(portal, request, request.params.id, request.query),
+  );
+
+  app.post(
+    '/document-requests/:id/answer',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'Answer a request in words: it is delivered, with no file', body: Rejection, ...oneRequest },
+    },
+    ({ user, params, body }) =>
+      db.transaction().execute((trx) => answerRequest(trx, portal, user, { ...body, id: params.id })),
+  );
+
+  app.delete(
+    '/document-requests/:id/answer',
+    { config: { access: 'staff' }, schema: { summary: 'Withdraw an answer in words', ...oneRequest } },
+    ({ user, params }) => db.transaction().execute((trx) => withdrawAnswer(trx, portal, user, params.id)),
   );
 
   app.post(

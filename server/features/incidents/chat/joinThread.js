@@ -16,13 +16,15 @@ const hasNoOwner = () => new ApiError(409, 'thread_has_no_owner', 'No co-owner c
 async function requireLiveIncident(db, user, incidentId) {
   const incident = await requireIncident(db, user, incidentId);
   if (incident.status === 'closed') throw new ApiError(409, 'thread_closed', 'The incident is closed.');
+  const { holdingId } = incident;
+  if (!holdingId) throw hasNoOwner();
   const owners = await db
     .selectFrom('holdingOwners')
     .select('userId')
-    .where('holdingId', '=', incident.holdingId)
+    .where('holdingId', '=', holdingId)
     .execute();
   if (owners.length === 0) throw hasNoOwner();
-  return incident;
+  return { ...incident, holdingId };
 }
 
 /** @param {Db} db @param {Chat} chat @param {string} userId */
