@@ -10,7 +10,8 @@ import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
-import { IncidentRow } from '#src/components/incidents/IncidentRow';
+import { CATEGORY_ICONS, IncidentRow } from '#src/components/incidents/IncidentRow';
+import { SharedIncidents } from '#src/components/incidents/SharedIncidents';
 import { itemsOf, PagedList } from '#src/components/lists/PagedList';
 import { Screen } from '#src/components/page/Screen';
 import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
@@ -59,7 +60,16 @@ export default function AssistancePage() {
                 detail={t('incidents.list.contactsDetail')}
                 onPress={() => openPage('Contacts')}
               />
+              {!hasNoLot && (
+                <Row
+                  icon={CATEGORY_ICONS.question}
+                  title={t('incidents.question.ask')}
+                  detail={t('incidents.question.detail')}
+                  onPress={() => openPage('IncidentForm', { kind: 'question' })}
+                />
+              )}
             </View>
+            <SharedIncidents />
             {drafts.length > 0 && (
               <Section title={t('incidents.list.drafts')}>
                 {drafts.map((draft) => (

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { subjectOf } from '#domain/incidents';
 import { Group } from '#src/components/basics/Group';
 import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { Text } from '#src/components/basics/Text';
-import { CATEGORY_ICONS } from '#src/components/incidents/IncidentRow';
+import { CATEGORY_ICONS, nameOfIncident } from '#src/components/incidents/IncidentRow';
 import { useDraftProgress } from '#src/components/incidents/useDraftProgress';
 import { space } from '#src/components/theme';
 import { openPage } from '#src/utils/navigation';
@@ -12,11 +13,11 @@ import { openPage } from '#src/utils/navigation';
 export function DraftRow({ draft }) {
   const { t } = useTranslation();
   const { tone, badge } = useDraftProgress(draft);
-  const { category, urgency, description } = draft.report;
+  const { urgency, description } = draft.report;
   return (
     <Row
-      icon={CATEGORY_ICONS[category]}
-      title={t(`incidents.categories.${category}`)}
+      icon={CATEGORY_ICONS[subjectOf(draft.report)]}
+      title={nameOfIncident(draft.report)}
       onPress={() => openPage('IncidentConfirmation', { incidentId: draft.id })}
     >
       <Text variant="detail" numberOfLines={2}>

@@ -32,6 +32,7 @@ function CallButton({ phone, label }) {
 /** @param {Props} props */
 function StaffShortcuts({ incident: { reporterPhone, reporterDisplayPhone, lotId, ownerAccountId } }) {
   const { t } = useTranslation();
+  if (!lotId || !ownerAccountId) return null;
   return (
     <Group isInline gap="s">
       {!!reporterPhone && (
@@ -62,15 +63,23 @@ function EmergencyShortcut({ incident }) {
   );
 }
 
+/** @param {import('i18next').TFunction} t @param {Props['incident']} incident */
+function describeOrigin(t, { kind, isEnteredByStaff, enteredByName, reportedBy, reporterName, ownerName, createdAt }) {
+  const when = formatDateTime(createdAt);
+  if (!isEnteredByStaff) return t('incidents.thread.reported', { name: reporterName ?? ownerName, when, context: kind });
+  const entered = t('incidents.thread.entered', { name: enteredByName ?? t('incidents.thread.theFirm'), when });
+  return reportedBy ? `${t('incidents.thread.reportedBy', { name: reportedBy })} · ${entered}` : entered;
+}
+
 /** What was reported, at the head of the thread. @param {Props} props */
 function Reported({ incident }) {
   const { t } = useTranslation();
   const isStaff = useUser().role === 'staff';
-  const { description, reporterName, ownerName, createdAt, urgency, status } = incident;
+  const { description, urgency, status } = incident;
   return (
     <Group>
       <Text variant="detail" color="secondary">
-        {t('incidents.thread.reported', { name: reporterName ?? ownerName, when: formatDateTime(createdAt) })}
+        {describeOrigin(t, incident)}
       </Text>
       <Text selectable color={description ? 'text' : 'secondary'}>
         {description ?? t('incidents.erased')}

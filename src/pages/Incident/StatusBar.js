@@ -8,13 +8,14 @@ import { Group } from '#src/components/basics/Group';
 import { useSeen } from '#src/components/form/useSeen';
 import { IncidentBadges } from '#src/components/incidents/IncidentBadges';
 import { Choice } from '#src/components/inputs/Choice';
-import { usePageColumn } from '#src/components/page/Screen';
 import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
 import { makeStyles, size, space } from '#src/components/theme';
 import { moveIncident } from '#src/redux/incidents/incidents';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useAppDispatch } from '#src/redux/store';
 import { useUser } from '#src/redux/users/session';
+import { SharedLink } from './SharedLink';
+import { StaffTools } from './staff/StaffTools';
 
 /** @import { Incident } from '#domain/schemas/incidents' */
 
@@ -26,23 +27,24 @@ function MoveSheet({ incident, words, onClose }) {
   const asSeen = useSeen({ status: incident.status });
   const moves = nextStatuses(incident, user);
   const [status, setStatus] = useState(moves[0]);
+  const context = incident.title === null ? incident.kind : 'shared';
   return (
     <ConfirmSheet
       isOpen
-      title={t(`${words}.title`)}
-      message={t(`${words}.message`)}
+      title={t(`${words}.title`, { context })}
+      message={incident.lotId || incident.title ? t(`${words}.message`, { context }) : undefined}
       confirmLabel={t(`${words}.confirm`)}
       onConfirm={() => asSeen((seen) => dispatch(moveIncident(incident.id, { status, seen })))}
       onClose={onClose}
     >
-      <Fact label={t('conflicts.currentStatus')} value={t(`incidents.statuses.${incident.status}`)} />
+      <Fact label={t('conflicts.currentStatus')} value={t(`incidents.statuses.${incident.status}`, { context })} />
       {user.role === 'staff' && (
         <Choice
           label={t('incidents.move.newStatus')}
           options={moves.map((value) => ({
             value,
-            label: t(`incidents.statuses.${value}`),
-            detail: t(`incidents.move.details.${value}`),
+            label: t(`incidents.statuses.${value}`, { context }),
+            detail: t(`incidents.move.details.${value}`, { context }),
           }))}
           value={status}
           onChange={setStatus}
@@ -66,7 +68,7 @@ export function StatusBar({ incident }) {
   const words = user.role === 'staff' ? 'incidents.move' : 'incidents.close';
 
   return (
-    <View style={usePageColumn()}>
+    <View>
       <Group isInline gap="s" style={styles.bar}>
         <IncidentBadges incident={incident} />
         {moves.length > 0 && (
@@ -79,6 +81,8 @@ export function StatusBar({ incident }) {
           />
         )}
       </Group>
+      {user.role === 'staff' && <StaffTools incident={incident} />}
+      <SharedLink incident={incident} />
       {isMoving && <MoveSheet incident={incident} words={words} onClose={() => setIsMoving(false)} />}
     </View>
   );

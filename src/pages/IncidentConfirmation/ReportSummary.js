@@ -1,21 +1,21 @@
-import { useTranslation } from 'react-i18next';
 import { Group } from '#src/components/basics/Group';
 import { SectionTitle } from '#src/components/basics/Section';
 import { Text } from '#src/components/basics/Text';
+import { nameOfIncident } from '#src/components/incidents/IncidentRow';
 import { useMyLots } from '#src/redux/home';
 import { formatLotInBuilding } from '#src/utils/format';
 
 /**
  * @param {object} props
- * @param {{ lotId: string, category: string, description: string | null }} props.report
+ * @param {Parameters<typeof nameOfIncident>[0] & { lotId: string | null, description: string | null }} props.report
  * @param {import('react').ReactNode} props.children Its photos.
  */
-export function ReportSummary({ report: { lotId, category, description }, children }) {
-  const { t } = useTranslation();
+export function ReportSummary({ report, children }) {
+  const { lotId, description } = report;
   const lot = useMyLots().find(({ id }) => id === lotId);
   return (
     <Group>
-      <SectionTitle title={t(`incidents.categories.${category}`)} />
+      <SectionTitle title={nameOfIncident(report)} />
       {lot && (
         <Text variant="detail" color="secondary">
           {formatLotInBuilding(lot)}

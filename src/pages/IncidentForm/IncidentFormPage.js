@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { incidentRules, MAX_PHOTOS } from '#domain/incidents';
+import { incidentRules, MAX_PHOTOS, QUESTION } from '#domain/incidents';
 import { checkFields } from '#domain/validation';
 import { Banner } from '#src/components/basics/Banner';
 import { WithLots } from '#src/components/buildings/WithLots';
@@ -27,26 +27,28 @@ const validate = (values) => checkFields(values, incidentRules);
  * @param {HomeLot[]} lots
  * @param {string | undefined} lotId
  * @param {Draft | undefined} refused
+ * @param {boolean} isQuestion
  * @returns {Partial<Values>}
  */
-function initialValuesFor(lots, lotId, refused) {
+function initialValuesFor(lots, lotId, refused, isQuestion) {
   const lot = lots.length === 1 ? lots[0] : lots.find(({ id }) => id === (refused?.report.lotId ?? lotId));
   const photoIds = refused?.photoIds.filter((id) => !refused.sentPhotoIds.includes(id)) ?? [];
   return {
     urgency: 'normal',
     description: '',
+    ...(isQuestion && { kind: 'question', ...QUESTION }),
     ...refused?.report,
     ...(!refused?.isFiled && { lotId: lot?.id }),
     photos: photoIds.map((id) => ({ id })),
   };
 }
 
-/** @param {{ lots: HomeLot[], lotId?: string, refused?: Draft }} props */
-function IncidentForm({ lots, lotId, refused }) {
+/** @param {{ lots: HomeLot[], lotId?: string, refused?: Draft, isQuestion: boolean }} props */
+function IncidentForm({ lots, lotId, refused, isQuestion }) {
   const { t } = useTranslation();
   const { replacePage } = useExits();
   const dispatch = useAppDispatch();
-  const [initialValues] = useState(() => initialValuesFor(lots, lotId, refused));
+  const [initialValues] = useState(() => initialValuesFor(lots, lotId, refused, isQuestion));
   const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);
 
   /** @param {Values} values */
@@ -63,9 +65,9 @@ function IncidentForm({ lots, lotId, refused }) {
       initialValues={initialValues}
       validate={validate}
       onSubmit={submit}
-      submitLabel={t('incidents.form.submit')}
+      submitLabel={t(isQuestion ? 'incidents.question.submit' : 'incidents.form.submit')}
     >
-      {refused?.isFiled ? <Banner message={t('incidents.form.onlyPhotos')} /> : <ReportFields />}
+      {refused?.isFiled ? <Banner message={t('incidents.form.onlyPhotos')} /> : <ReportFields isQuestion={isQuestion} />}
       <PhotosField
         limit={MAX_PHOTOS - (refused?.sentPhotoIds.length ?? 0)}
         isBusy={isPreparingPhotos}
@@ -81,11 +83,13 @@ export default function IncidentFormPage({ route: { params } }) {
   const draft = useSelector(selectDraft(params.draftId));
   // Only a refused draft can be edited: any other may already be with the server as it was.
   const [refused] = useState(draft?.refusal ? draft : undefined);
+  const isQuestion = (refused ? refused.report.kind : params.kind) === 'question';
+  const newTitle = t(isQuestion ? 'incidents.question.ask' : 'incidents.newRequest');
 
   return (
-    <Screen title={t(refused ? 'incidents.form.editTitle' : 'incidents.newRequest')}>
+    <Screen title={refused ? t('incidents.form.editTitle') : newTitle}>
       <WithLots noLotMessage={t('incidents.noLots')}>
-        {(lots) => <IncidentForm lots={lots} lotId={params.lotId} refused={refused} />}
+        {(lots) => <IncidentForm key={params.kind} lots={lots} lotId={params.lotId} refused={refused} isQuestion={isQuestion} />}
       </WithLots>
     </Screen>
   );

@@ -9,7 +9,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * any part twice changes nothing.
  * @typedef {object} Draft
  * @property {string} id
- * @property {Omit<NewIncident, 'id'>} report
+ * @property {Required<Pick<NewIncident, 'lotId' | 'category' | 'urgency' | 'description'>> & Pick<NewIncident, 'kind'>} report
  * @property {string | null} buildingId
  * @property {string[]} photoIds
  * @property {string[]} sentPhotoIds

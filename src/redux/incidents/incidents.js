@@ -15,9 +15,9 @@ const WHILE_TALKING = { ...WHILE_IN_VIEW, pollingInterval: 3000 };
 /** Enough for a shrunken photo on a very slow line. After that, trying again is quicker than waiting. */
 const PHOTO_TIMEOUT_MS = 3 * 60_000;
 
-const pathOf = (/** @type {string} */ id) => `/incidents/${encodeURIComponent(id)}`;
+export const pathOf = (/** @type {string} */ id) => `/incidents/${encodeURIComponent(id)}`;
 
-export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents'] }).injectEndpoints({
+export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents', 'Incident', 'SharedIncidents'] }).injectEndpoints({
   endpoints: (build) => ({
     getMyIncidents: /** @type {PagedEndpoint<Incident>} */ (
       pagedList(build, { query: () => ({ url: '/incidents' }), providesTags: [OFFLINE, 'Incidents'] })
@@ -26,7 +26,7 @@ export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents'] })
       pagedList(build, { query: (params) => ({ url: '/incidents', params }), providesTags: ['Incidents'] })
     ),
     getIncident: /** @type {QueryEndpoint<Incident, string>} */ (
-      build.query({ query: pathOf, providesTags: [OFFLINE] })
+      build.query({ query: pathOf, providesTags: [OFFLINE, 'Incident'] })
     ),
     getMessages: /** @type {PagedEndpoint<Message, string>} */ (
       pagedList(build, { query: (id) => ({ url: `${pathOf(id)}/messages` }), providesTags: [OFFLINE] })
@@ -77,7 +77,7 @@ export const incidentChanged = (incident) => (dispatch) => {
       else pages[0].items.unshift(incident);
     }),
   );
-  dispatch(incidentsApi.util.invalidateTags(['Incidents', 'Home']));
+  dispatch(incidentsApi.util.invalidateTags(['Incidents', 'Home', ...(incident.title ? ['SharedIncidents'] : [])]));
 };
 
 /**

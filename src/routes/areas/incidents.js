@@ -26,6 +26,18 @@ export default {
       load: () => import('#src/pages/Incident/IncidentPage'),
     },
     {
+      name: 'SharedIncident',
+      path: 'assistance/shared/:incidentId',
+      role: 'coowner',
+      load: () => import('#src/pages/SharedIncident/SharedIncidentPage'),
+    },
+    {
+      name: 'StaffIncidentForm',
+      path: 'staff/incidents/new',
+      role: 'staff',
+      load: () => import('#src/pages/staff/incidents/StaffIncidentForm/StaffIncidentFormPage'),
+    },
+    {
       name: 'StaffIncidents',
       path: 'staff/incidents',
       role: 'staff',

@@ -1,16 +1,20 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { INCIDENT_STATUSES } from '#domain/incidents';
+import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
 import { IncidentBadges } from '#src/components/incidents/IncidentBadges';
-import { IncidentRow } from '#src/components/incidents/IncidentRow';
+import { IncidentRow, nameOfIncident } from '#src/components/incidents/IncidentRow';
 import { Select } from '#src/components/inputs/Select';
+import { Toggle } from '#src/components/inputs/Toggle';
 import { NoResults } from '#src/components/lists/NoResults';
 import { Table } from '#src/components/lists/Table';
 import { TwoLines } from '#src/components/lists/TwoLines';
 import { Screen } from '#src/components/page/Screen';
 import { useGetIncidentQueueInfiniteQuery, WHILE_IN_VIEW } from '#src/redux/incidents/incidents';
+import { useUser } from '#src/redux/users/session';
 import { formatShortDate, formatTime } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 import { openPage } from '#src/utils/navigation';
@@ -27,19 +31,20 @@ const columnsIn = (t) => [
   {
     title: t('incidents.incident'),
     flex: 3,
-    render: ({ category, description }) => (
-      <TwoLines isName text={t(`incidents.categories.${category}`)} detail={description} />
+    render: (incident) => (
+      <TwoLines isName text={nameOfIncident(incident)} detail={incident.description} />
     ),
   },
   {
     title: t('lots.label'),
     flex: 2,
-    render: (incident) => <TwoLines text={formatPlace(incident)} detail={incident.ownerName} />,
+    render: (incident) => <TwoLines text={formatPlace(incident)} detail={incident.ownerName ?? t('incidents.entry.places.common')} />,
   },
   {
     title: t('incidents.queue.reportedAt'),
     render: ({ createdAt }) => <TwoLines text={formatShortDate(createdAt)} detail={formatTime(createdAt)} />,
   },
+  { title: t('incidents.assign.current'), render: ({ assigneeName }) => <TwoLines text={assigneeName ?? '–'} /> },
   { title: t('staff.terms.status'), flex: 1.5, render: (incident) => <IncidentBadges incident={incident} /> },
 ];
 
@@ -48,10 +53,12 @@ export default function StaffIncidentsPage({ route, navigation }) {
   const { t } = useTranslation();
   const { buildingId } = route.params;
   const status = INCIDENT_STATUSES.find((known) => known === route.params.status);
-  const query = useGetIncidentQueueInfiniteQuery({ buildingId, status }, WHILE_IN_VIEW);
+  const user = useUser();
+  const assigneeId = route.params.given === 'me' ? user.id : undefined;
+  const query = useGetIncidentQueueInfiniteQuery({ buildingId, status, assigneeId }, WHILE_IN_VIEW);
 
   return (
-    <Screen title={t('menu.StaffIncidents')} scrolls={false} isFullWidth>
+    <Screen title={t('menu.StaffIncidents')} scrolls={false} isFullWidth action={<Button icon={Plus} label={t('incidents.entry.title')} onPress={() => openPage('StaffIncidentForm', { buildingId })} />}>
       <Table
         query={query}
         columns={columnsIn(t)}
@@ -69,10 +76,11 @@ export default function StaffIncidentsPage({ route, navigation }) {
               value={status ?? PENDING}
               onChange={(chosen) => navigation.setParams({ status: chosen === PENDING ? undefined : chosen })}
             />
+            <Toggle role="checkbox" label={t('incidents.assign.mine')} value={!!assigneeId} onChange={(isOn) => navigation.setParams({ given: isOn ? 'me' : undefined })} />
           </BuildingFilterBar>
         }
         empty={
-          status || buildingId ? (
+          status || buildingId || assigneeId ? (
             <NoResults />
           ) : (
             <EmptyState

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '#src/components/basics/Button';
+import { showErrorToast, showToast } from '#src/components/basics/Toast';
+import { useSetFollowingMutation } from '#src/redux/incidents/sharedIncidents';
+import { useIsOnline } from '#src/redux/offline/connection';
+
+/**
+ * "Moi aussi", or the way to take it back.
+ * @param {{ incident: { id: string, isFollowing: boolean }, isCompact?: boolean, onFollowed?: () => void }} props
+ */
+export function FollowButton({ incident: { id, isFollowing }, isCompact, onFollowed }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [setFollowing, { isLoading }] = useSetFollowingMutation();
+
+  async function toggle() {
+    await setFollowing({ id, isFollowing: !isFollowing }).unwrap();
+    showToast(t(isFollowing ? 'incidents.shared.unfollowed' : 'incidents.shared.nowFollowing'));
+    if (!isFollowing) onFollowed?.();
+  }
+
+  return (
+    <Button
+      isCompact={isCompact}
+      variant={isFollowing ? 'secondary' : 'primary'}
+      label={t(isFollowing ? 'incidents.shared.unfollow' : 'incidents.shared.follow')}
+      isBusy={isLoading}
+      disabled={!isOnline}
+      onPress={() => toggle().catch(showErrorToast)}
+    />
+  );
+}
