@@ -14,6 +14,7 @@ import { BUILDINGS, lotOf, NAMED_LOTS, sampleId, USERS } from './property.js';
  * @property {IncidentCategory} category
  * @property {IncidentStatus} status
  * @property {boolean} [isUrgent]
+ * @property {string} [sharedIncidentId]
  * @property {number} daysAgo
  * @property {string} description
  * @property {[author: (typeof USERS)['owner'], body: string][]} [thread]
@@ -21,6 +22,8 @@ import { BUILDINGS, lotOf, NAMED_LOTS, sampleId, USERS } from './property.js';
 
 const HOUR_MS = 3600_000;
 const { manager, assistant, owner, neighbour } = USERS;
+
+const SHARED_LIFT_ID = sampleId('shared lift');
 
 /** @type {SampleIncident[]} */
 const INCIDENTS = [
@@ -80,6 +83,15 @@ const INCIDENTS = [
       [neighbour, 'Je l’ai couvert d’une bâche en attendant.'],
     ],
   },
+  {
+    name: 'incident lift duplicate',
+    lot: NAMED_LOTS.neighbourFlat,
+    category: 'lift',
+    status: 'in_progress',
+    sharedIncidentId: SHARED_LIFT_ID,
+    daysAgo: 3,
+    description: 'L’ascenseur reste au rez-de-chaussée, portes ouvertes, depuis hier soir.',
+  },
 ];
 
 /** A damp patch on a ceiling, drawn rather than photographed. */
@@ -105,8 +117,50 @@ const filedAt = (now, daysAgo) =>
     : inParis(now).subtract(1, 'hour')
   ).toDate();
 
+/** The caretaker phoned it in, and staff shared it. @type {Seed} */
+async function seedSharedLift(trx, portal) {
+  const incidentId = SHARED_LIFT_ID;
+  const on = (/** @type {number} */ daysAgo) => filedAt(portal.now(), daysAgo);
+  await trx
+    .insertInto('incidents')
+    .values({
+      id: incidentId,
+      buildingId: BUILDINGS.tilleuls.id,
+      title: 'Ascenseur en panne',
+      category: 'lift',
+      urgency: 'normal',
+      status: 'in_progress',
+      description: 'La cabine ne quitte plus le rez-de-chaussée. Une affiche est posée sur la porte.',
+      isEnteredByStaff: true,
+      enteredBy: assistant.id,
+      reportedBy: 'le gardien',
+      assigneeId: manager.id,
+      createdAt: on(3),
+      updatedAt: on(1),
+    })
+    .execute();
+  const updates = [
+    { createdAt: on(2), body: 'Le technicien est passé : la carte de commande des portes est à remplacer.' },
+    { createdAt: on(1), body: 'La pièce est commandée. Le gardien peut monter vos courses en attendant.' },
+  ];
+  await trx
+    .insertInto('incidentUpdates')
+    .values(updates.map((update, index) => ({ ...update, id: sampleId(`shared lift ${index}`), incidentId })))
+    .execute();
+  await trx
+    .insertInto('incidentFollowers')
+    .values({ incidentId, userId: USERS.mrsRousseau.id, createdAt: on(2) })
+    .execute();
+  const note = { id: sampleId('shared lift note'), body: 'Pièce couverte par le contrat d’entretien.' };
+  await trx
+    .insertInto('incidentNotes')
+    .values({ ...note, incidentId, authorId: manager.id, createdAt: on(1) })
+    .execute();
+}
+
 /** @type {Seed} */
 export async function seed(trx, portal) {
+  await seedSharedLift(trx, portal);
   for (const { name, lot, isUrgent, daysAgo, thread = [], ...facts } of INCIDENTS) {
     const incidentId = sampleId(name);
     const { holdingId, buildingId } = lot;

@@ -123,7 +123,7 @@ async function announceIncidents(trx, announce) {
       await announce(sentAt, {
         ...target,
         kind: 'messageReceived',
-        to: { holdingIds: [holdingId] },
+        to: { holdingIds: holdingId ? [holdingId] : [] },
         exceptUserId: authorId,
         params,
       });

@@ -17,9 +17,11 @@ const LINKS = {
     documentList: () => ['Documents'],
     documentRequest: (requestId) => ['DocumentRequest', { requestId }],
     incident: (incidentId) => ['Incident', { incidentId }],
+    incidentList: () => ['Assistance'],
     lotList: () => ['Home'],
     meeting: (meetingId) => ['Meeting', { meetingId }],
     payment: (paymentId) => ['Receipt', { paymentId }],
+    sharedIncident: (incidentId) => ['SharedIncident', { incidentId }],
   },
   staff: {
     building: (buildingId) => ['StaffBuilding', { buildingId }],

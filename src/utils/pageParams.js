@@ -15,7 +15,7 @@
  * @property {None} Home
  * @property {{ incidentId: string }} Incident
  * @property {{ incidentId: string }} IncidentConfirmation
- * @property {{ lotId?: string, draftId?: string }} IncidentForm
+ * @property {{ lotId?: string, draftId?: string, kind?: 'question' }} IncidentForm
  * @property {{ token: string }} Invitation
  * @property {{ lotId: string }} LotDetail
  * @property {{ meetingId: string }} Meeting
@@ -27,6 +27,7 @@
  * @property {None} Privacy
  * @property {None} Profile
  * @property {{ paymentId: string }} Receipt
+ * @property {{ incidentId: string }} SharedIncident
  * @property {{ buildingId?: string }} StaffAdjustment
  * @property {{ buildingId?: string }} StaffArrears
  * @property {{ batchId: string }} StaffBatchCorrection
@@ -52,7 +53,8 @@
  * @property {{ buildingId: string }} StaffDuplicates
  * @property {None} StaffHome
  * @property {{ buildingId: string, kind?: 'lots' | 'balances' | 'adjustment' }} StaffImport
- * @property {{ buildingId?: string, status?: string }} StaffIncidents
+ * @property {{ buildingId?: string, lotId?: string }} StaffIncidentForm
+ * @property {{ buildingId?: string, status?: string, given?: 'me' }} StaffIncidents
  * @property {{ lotId?: string, ownerAccountId?: string }} StaffInvitationForm
  * @property {None} StaffInvitations
  * @property {None} StaffLetterhead

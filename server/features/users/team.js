@@ -1,4 +1,4 @@
-import { revokeChatTokens, syncRoomMembers } from '#server/features/incidents/index.js';
+import { releaseIncidentsOf, revokeChatTokens, syncRoomMembers } from '#server/features/incidents/index.js';
 import { removeStaffNotices } from '#server/features/notifications/index.js';
 import { ApiError, notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -35,6 +35,7 @@ export async function dismiss(trx, portal, userId) {
   await endSessions(trx, { userId });
   await revokeStaffInvitationsFrom(trx, userId);
   await removeStaffNotices(trx, userId);
+  await releaseIncidentsOf(trx, userId);
   await syncRoomMembers(trx, portal, { userId });
   await revokeChatTokens(trx, portal, userId);
   return true;

@@ -6,6 +6,7 @@ import conflicts from './conflicts';
 import contacts from './contacts';
 import documents from './documents';
 import imports from './imports';
+import incidentDesk from './building/incidentDesk';
 import incidentReports from './incidentReports';
 import incidents from './incidents';
 import letterhead from './letterhead';
@@ -22,6 +23,7 @@ import performance from './performance';
 import privacy from './privacy';
 import profile from './profile';
 import removals from './removals';
+import sharedIncidents from './building/sharedIncidents';
 import staff from './staff';
 import statement from './money/statement';
 import tenants from './tenants';
@@ -38,6 +40,7 @@ export const onDemand = [
   staff,
   documents,
   imports,
+  incidentDesk,
   incidentReports,
   incidents,
   letterhead,
@@ -54,6 +57,7 @@ export const onDemand = [
   privacy,
   statement,
   removals,
+  sharedIncidents,
   tenants,
   till,
 ];
