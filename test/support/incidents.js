@@ -41,3 +41,9 @@ export async function noticesAbout(person, incident) {
     .map(({ kind }) => kind)
     .reverse();
 }
+
+export const shareIncident = ({ staff }, incident, duplicates = []) =>
+  staff.ok.post(`/incidents/${incident.id}/share`, {
+    title: 'Ascenseur en panne',
+    incidentIds: duplicates.map(({ id }) => id),
+  });
