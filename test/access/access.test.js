@@ -11,6 +11,9 @@
 //
 // Signing in is what makes this test slow, so the same people stand for the council. The neighbour is a member. The
 // partial owner was one until their term ended, and the seller until the sale. The stranger sits in another building.
+//
+// The neighbour is also the world's `follower`: in the cases on incidents, they follow the shared incident to which
+// the owner's is attached.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import difference from 'lodash/difference.js';
@@ -29,6 +32,7 @@ const STATUSES = {
   signedIn: { nobody: 401, stranger: OK, neighbour: OK, owner: OK, staff: OK },
   coowners: { nobody: 401, staff: 403, stranger: OK, neighbour: OK, owner: OK },
   building: { nobody: 401, stranger: 404, neighbour: OK, owner: OK, staff: OK },
+  buildingOwners: { nobody: 401, stranger: 404, neighbour: OK, owner: OK, staff: 403 },
   council: { nobody: 401, stranger: 404, neighbour: OK, partial: 404, owner: 404, staff: OK },
   ownerAndStaff: { nobody: 401, stranger: 404, neighbour: 404, owner: OK, staff: OK },
   owner: { nobody: 401, stranger: 404, neighbour: 404, staff: [403, 404], owner: OK },
@@ -102,7 +106,8 @@ for (const route of routes) {
     const people = await createPeople();
     const { owner } = people;
 
-    const prepareFor = (who) => request({ ...t, owner, lot: owner.lot, caller: people[who] });
+    const prepareFor = (who) =>
+      request({ ...t, owner, lot: owner.lot, caller: people[who], follower: people.neighbour });
 
     async function attempt(who, prepared) {
       const { status, body } = await send(people[who], route.split(' ')[0], prepared);

@@ -1,17 +1,22 @@
-import { createPhoto, fileIncident, newIncident } from '#test/support/incidents.js';
+import { createPhoto, fileIncident, newIncident, shareIncident } from '#test/support/incidents.js';
 
-/** A case on one of the owner's incidents. */
+/** A case on one of the owner's incidents, which staff have shared. */
 const onIncident = (allow, prepare) => ({
   allow,
   async request(world) {
     const { id, description } = await fileIncident(world.owner);
+    const shared = await shareIncident(world, { id });
+    await world.follower?.ok.post(`/shared-incidents/${shared.id}/following`);
     return { hidden: [id, description], ...(await prepare(`/incidents/${id}`, world)) };
   },
 });
 
 export default {
   'GET /incidents': onIncident('signedIn', () => ({ path: '/incidents' })),
-  'POST /incidents': { allow: 'owner', request: ({ owner }) => ({ path: '/incidents', json: newIncident(owner) }) },
+  'POST /incidents': {
+    allow: 'ownerAndStaff',
+    request: ({ owner }) => ({ path: '/incidents', json: newIncident(owner) }),
+  },
   'GET /incidents/{id}': onIncident('ownerAndStaff', (path) => ({ path })),
   'PATCH /incidents/{id}': onIncident('ownerAndStaff', async (path, { staff }) => {
     await staff.ok.patch(path, { status: 'resolved' });

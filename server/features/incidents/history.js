@@ -26,7 +26,11 @@ export async function* readIncidentsOfBuilding(db, buildingId) {
           .orderBy('sentAt'),
       ).as('messages'),
       jsonArrayFrom(
-        eb.selectFrom('incidentPhotos').select('fileKey').whereRef('incidentId', '=', 'incidents.id').orderBy('position'),
+        eb
+          .selectFrom('incidentPhotos')
+          .select('fileKey')
+          .whereRef('incidentId', '=', 'incidents.id')
+          .orderBy('position'),
       ).as('photos'),
     ])
     .where('incidents.buildingId', '=', buildingId);

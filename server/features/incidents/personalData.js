@@ -70,7 +70,11 @@ export async function exportPersonalData(db, userId) {
     .innerJoin('holdings', 'holdings.id', 'incidents.holdingId')
     .select(['incidents.id', 'lotId', 'kind', 'category', 'urgency', 'description', 'status', 'createdAt'])
     .select(photoIdsOfIncident.as('photoIds'))
-    .where((eb) => eb('userId', '=', userId).or(eb('isEnteredByStaff', '=', true).and(holdingVisibleTo({ id: userId, role: 'coowner' }, 'holdingId'))))
+    .where((eb) =>
+      eb('userId', '=', userId).or(
+        eb('isEnteredByStaff', '=', true).and(holdingVisibleTo({ id: userId, role: 'coowner' }, 'holdingId')),
+      ),
+    )
     .orderBy('createdAt')
     .execute();
   const followedIncidents = await db

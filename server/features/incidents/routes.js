@@ -33,7 +33,11 @@ export function incidentRoutes(app, portal) {
   app.post(
     '/incidents',
     {
-      schema: { summary: 'Report an incident or ask a question; staff enter one for a lot or a building', body: NewIncident, response: { 201: Incident } },
+      schema: {
+        summary: 'Report an incident or ask a question; staff enter one for a lot or a building',
+        body: NewIncident,
+        response: { 201: Incident },
+      },
     },
     async ({ user, body }, reply) => reply.status(201).send(await fileIncident(portal, user, body)),
   );

@@ -10,5 +10,8 @@ import { useUser } from '#src/redux/users/session';
 export function useSharedIncidents(buildingId) {
   const query = useGetSharedIncidentsInfiniteQuery(useUser().role === 'staff' ? buildingId : undefined);
   useRefreshOnReturn(query);
-  return { query, incidents: itemsOf(query.currentData).filter((item) => !buildingId || item.buildingId === buildingId) };
+  return {
+    query,
+    incidents: itemsOf(query.currentData).filter((item) => !buildingId || item.buildingId === buildingId),
+  };
 }

@@ -39,7 +39,11 @@ export default function IncidentPage({ route }) {
   // The common parts have no owner to talk to.
   if (lotId === null) {
     return (
-      <Screen key={id} title={nameOfIncident(incident)} subtitle={`${t('incidents.entry.places.common')} · ${incident.buildingName}`}>
+      <Screen
+        key={id}
+        title={nameOfIncident(incident)}
+        subtitle={`${t('incidents.entry.places.common')} · ${incident.buildingName}`}
+      >
         <StatusBar incident={incident} />
         {description !== null && <Report incident={incident} />}
         {title !== null && <SharedParts incident={incident} />}

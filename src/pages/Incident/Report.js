@@ -66,7 +66,8 @@ function EmergencyShortcut({ incident }) {
 /** @param {import('i18next').TFunction} t @param {Props['incident']} incident */
 function describeOrigin(t, { kind, isEnteredByStaff, enteredByName, reportedBy, reporterName, ownerName, createdAt }) {
   const when = formatDateTime(createdAt);
-  if (!isEnteredByStaff) return t('incidents.thread.reported', { name: reporterName ?? ownerName, when, context: kind });
+  if (!isEnteredByStaff)
+    return t('incidents.thread.reported', { name: reporterName ?? ownerName, when, context: kind });
   const entered = t('incidents.thread.entered', { name: enteredByName ?? t('incidents.thread.theFirm'), when });
   return reportedBy ? `${t('incidents.thread.reportedBy', { name: reportedBy })} · ${entered}` : entered;
 }

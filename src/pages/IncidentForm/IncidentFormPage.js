@@ -67,7 +67,11 @@ function IncidentForm({ lots, lotId, refused, isQuestion }) {
       onSubmit={submit}
       submitLabel={t(isQuestion ? 'incidents.question.submit' : 'incidents.form.submit')}
     >
-      {refused?.isFiled ? <Banner message={t('incidents.form.onlyPhotos')} /> : <ReportFields isQuestion={isQuestion} />}
+      {refused?.isFiled ? (
+        <Banner message={t('incidents.form.onlyPhotos')} />
+      ) : (
+        <ReportFields isQuestion={isQuestion} />
+      )}
       <PhotosField
         limit={MAX_PHOTOS - (refused?.sentPhotoIds.length ?? 0)}
         isBusy={isPreparingPhotos}
@@ -89,7 +93,9 @@ export default function IncidentFormPage({ route: { params } }) {
   return (
     <Screen title={refused ? t('incidents.form.editTitle') : newTitle}>
       <WithLots noLotMessage={t('incidents.noLots')}>
-        {(lots) => <IncidentForm key={params.kind} lots={lots} lotId={params.lotId} refused={refused} isQuestion={isQuestion} />}
+        {(lots) => (
+          <IncidentForm key={params.kind} lots={lots} lotId={params.lotId} refused={refused} isQuestion={isQuestion} />
+        )}
       </WithLots>
     </Screen>
   );

@@ -46,7 +46,11 @@ function Action({ incident }) {
 export default function SharedIncidentPage({ route }) {
   const { t } = useTranslation();
   const { incidentId } = route.params;
-  const query = useListedMeanwhile(useGetSharedIncidentQuery(incidentId, WHILE_IN_VIEW), 'getSharedIncidents', incidentId);
+  const query = useListedMeanwhile(
+    useGetSharedIncidentQuery(incidentId, WHILE_IN_VIEW),
+    'getSharedIncidents',
+    incidentId,
+  );
   const shown = dataOf(query);
 
   return (

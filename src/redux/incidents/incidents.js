@@ -17,47 +17,49 @@ const PHOTO_TIMEOUT_MS = 3 * 60_000;
 
 export const pathOf = (/** @type {string} */ id) => `/incidents/${encodeURIComponent(id)}`;
 
-export const incidentsApi = api.enhanceEndpoints({ addTagTypes: ['Incidents', 'Incident', 'SharedIncidents'] }).injectEndpoints({
-  endpoints: (build) => ({
-    getMyIncidents: /** @type {PagedEndpoint<Incident>} */ (
-      pagedList(build, { query: () => ({ url: '/incidents' }), providesTags: [OFFLINE, 'Incidents'] })
-    ),
-    getIncidentQueue: /** @type {PagedEndpoint<Incident, IncidentQuery>} */ (
-      pagedList(build, { query: (params) => ({ url: '/incidents', params }), providesTags: ['Incidents'] })
-    ),
-    getIncident: /** @type {QueryEndpoint<Incident, string>} */ (
-      build.query({ query: pathOf, providesTags: [OFFLINE, 'Incident'] })
-    ),
-    getMessages: /** @type {PagedEndpoint<Message, string>} */ (
-      pagedList(build, { query: (id) => ({ url: `${pathOf(id)}/messages` }), providesTags: [OFFLINE] })
-    ),
-    fileIncident: /** @type {MutationEndpoint<Incident, NewIncident>} */ (
-      build.mutation({ query: (body) => ({ url: '/incidents', method: 'POST', body }) })
-    ),
-    addIncidentPhoto: /** @type {MutationEndpoint<Incident, { id: string, photoId: string, file: PickedFile }>} */ (
-      build.mutation({
-        query: ({ id, photoId, file }) => ({
-          url: `${pathOf(id)}/photos?id=${photoId}`,
-          method: 'POST',
-          upload: { file, timeoutMs: PHOTO_TIMEOUT_MS },
-        }),
-      })
-    ),
-    moveIncident: /** @type {MutationEndpoint<Incident, { id: string } & IncidentChanges>} */ (
-      build.mutation({ query: ({ id, ...body }) => ({ url: pathOf(id), method: 'PATCH', body }) })
-    ),
-    readThread: /** @type {MutationEndpoint<null, { id: string, lastMessageAt?: string }>} */ (
-      build.mutation({ query: ({ id, ...body }) => ({ url: `${pathOf(id)}/read`, method: 'POST', body }) })
-    ),
-    // Not a query, which would share the answer of a refresh that began earlier.
-    rereadIncident: /** @type {MutationEndpoint<Incident, string>} */ (build.mutation({ query: pathOf })),
-    joinThread: /** @type {MutationEndpoint<ThreadAccess, { id: string, hasToken: boolean }>} */ (
-      build.mutation({
-        query: ({ id, hasToken }) => ({ url: `${pathOf(id)}/chat`, method: 'POST', body: { hasToken } }),
-      })
-    ),
-  }),
-});
+export const incidentsApi = api
+  .enhanceEndpoints({ addTagTypes: ['Incidents', 'Incident', 'SharedIncidents'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getMyIncidents: /** @type {PagedEndpoint<Incident>} */ (
+        pagedList(build, { query: () => ({ url: '/incidents' }), providesTags: [OFFLINE, 'Incidents'] })
+      ),
+      getIncidentQueue: /** @type {PagedEndpoint<Incident, IncidentQuery>} */ (
+        pagedList(build, { query: (params) => ({ url: '/incidents', params }), providesTags: ['Incidents'] })
+      ),
+      getIncident: /** @type {QueryEndpoint<Incident, string>} */ (
+        build.query({ query: pathOf, providesTags: [OFFLINE, 'Incident'] })
+      ),
+      getMessages: /** @type {PagedEndpoint<Message, string>} */ (
+        pagedList(build, { query: (id) => ({ url: `${pathOf(id)}/messages` }), providesTags: [OFFLINE] })
+      ),
+      fileIncident: /** @type {MutationEndpoint<Incident, NewIncident>} */ (
+        build.mutation({ query: (body) => ({ url: '/incidents', method: 'POST', body }) })
+      ),
+      addIncidentPhoto: /** @type {MutationEndpoint<Incident, { id: string, photoId: string, file: PickedFile }>} */ (
+        build.mutation({
+          query: ({ id, photoId, file }) => ({
+            url: `${pathOf(id)}/photos?id=${photoId}`,
+            method: 'POST',
+            upload: { file, timeoutMs: PHOTO_TIMEOUT_MS },
+          }),
+        })
+      ),
+      moveIncident: /** @type {MutationEndpoint<Incident, { id: string } & IncidentChanges>} */ (
+        build.mutation({ query: ({ id, ...body }) => ({ url: pathOf(id), method: 'PATCH', body }) })
+      ),
+      readThread: /** @type {MutationEndpoint<null, { id: string, lastMessageAt?: string }>} */ (
+        build.mutation({ query: ({ id, ...body }) => ({ url: `${pathOf(id)}/read`, method: 'POST', body }) })
+      ),
+      // Not a query, which would share the answer of a refresh that began earlier.
+      rereadIncident: /** @type {MutationEndpoint<Incident, string>} */ (build.mutation({ query: pathOf })),
+      joinThread: /** @type {MutationEndpoint<ThreadAccess, { id: string, hasToken: boolean }>} */ (
+        build.mutation({
+          query: ({ id, hasToken }) => ({ url: `${pathOf(id)}/chat`, method: 'POST', body: { hasToken } }),
+        })
+      ),
+    }),
+  });
 
 export const { useGetMyIncidentsInfiniteQuery, useGetIncidentQueueInfiniteQuery, useGetMessagesInfiniteQuery } =
   incidentsApi;

@@ -18,8 +18,14 @@ const sending = (method, urlOf) => ({
   },
   ...writes,
 });
-const under = (/** @type {string} */ rest) => (/** @type {On} */ { incidentId }) => pathOf(incidentId) + rest;
-const underShared = (/** @type {string} */ rest) => (/** @type {On} */ { incidentId }) => sharedPathOf(incidentId) + rest;
+const under =
+  (/** @type {string} */ rest) =>
+  (/** @type {On} */ { incidentId }) =>
+    pathOf(incidentId) + rest;
+const underShared =
+  (/** @type {string} */ rest) =>
+  (/** @type {On} */ { incidentId }) =>
+    sharedPathOf(incidentId) + rest;
 /** @param {(arg: On) => string} listUrlOf */
 const itemOf = (listUrlOf) => (/** @type {On & { id: string }} */ arg) => `${listUrlOf(arg)}/${arg.id}`;
 

@@ -18,11 +18,7 @@ async function requireLiveIncident(db, user, incidentId) {
   if (incident.status === 'closed') throw new ApiError(409, 'thread_closed', 'The incident is closed.');
   const { holdingId } = incident;
   if (!holdingId) throw hasNoOwner();
-  const owners = await db
-    .selectFrom('holdingOwners')
-    .select('userId')
-    .where('holdingId', '=', holdingId)
-    .execute();
+  const owners = await db.selectFrom('holdingOwners').select('userId').where('holdingId', '=', holdingId).execute();
   if (owners.length === 0) throw hasNoOwner();
   return { ...incident, holdingId };
 }

@@ -131,7 +131,10 @@ export function sharedIncidentRoutes(app, portal) {
 
   app.patch(
     '/shared-incidents/:id/updates/:updateId',
-    { config: forStaff, schema: { summary: 'Correct an update', ...one, params: UpdateParams, body: UpdateCorrection } },
+    {
+      config: forStaff,
+      schema: { summary: 'Correct an update', ...one, params: UpdateParams, body: UpdateCorrection },
+    },
     ({ user, params: { id: incidentId, updateId }, body }) =>
       db.transaction().execute((trx) => correctUpdate(trx, portal, user, { ...body, incidentId, updateId })),
   );

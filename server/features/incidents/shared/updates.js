@@ -70,7 +70,11 @@ export async function correctUpdate(trx, portal, user, { incidentId, updateId, s
   if (update.body === body) return shared;
   assertAsSeen(update, seen);
 
-  await trx.updateTable('incidentUpdates').set({ body, correctedAt: portal.now() }).where('id', '=', updateId).execute();
+  await trx
+    .updateTable('incidentUpdates')
+    .set({ body, correctedAt: portal.now() })
+    .where('id', '=', updateId)
+    .execute();
   const people = [...(await withdrawNotices(trx, noticesOf(shared, updateId))), ...(await findFollowers(trx, shared))];
   await tell(trx, portal, shared, { updateId, people, status: 'corrected' }, { excerpt: body });
   return requireShared(trx, user, incidentId);

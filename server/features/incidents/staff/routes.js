@@ -20,7 +20,8 @@ export function staffIncidentRoutes(app, portal) {
         response: { 200: Incident },
       },
     },
-    ({ user, params, body }) => db.transaction().execute((trx) => assign(trx, portal, user, { ...body, id: params.id })),
+    ({ user, params, body }) =>
+      db.transaction().execute((trx) => assign(trx, portal, user, { ...body, id: params.id })),
   );
 
   app.get(
@@ -42,7 +43,10 @@ export function staffIncidentRoutes(app, portal) {
 
   app.post(
     '/incidents/:id/notes',
-    { config, schema: { summary: 'Add a private note', params: IdParams, body: NewNote, response: { 201: IncidentNote } } },
+    {
+      config,
+      schema: { summary: 'Add a private note', params: IdParams, body: NewNote, response: { 201: IncidentNote } },
+    },
     async ({ user, params, body }, reply) =>
       reply.status(201).send(await db.transaction().execute((trx) => addNote(trx, portal, user, params.id, body))),
   );

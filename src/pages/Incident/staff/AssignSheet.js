@@ -38,7 +38,11 @@ export function AssignSheet({ incident, onClose }) {
             label={t('incidents.assign.label')}
             options={[
               { value: EVERYONE, label: everyone, detail: t('incidents.assign.everyoneDetail') },
-              ...itemsOf(members).map(({ id, displayName, email }) => ({ value: id, label: displayName, detail: email })),
+              ...itemsOf(members).map(({ id, displayName, email }) => ({
+                value: id,
+                label: displayName,
+                detail: email,
+              })),
             ]}
             value={chosen}
             onChange={setChosen}

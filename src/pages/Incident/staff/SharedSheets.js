@@ -36,7 +36,11 @@ export function AttachSheet({ incident, onClose }) {
   return (
     <Sheet isOpen title={t('incidents.sharing.attach')} onClose={onClose}>
       <Text>{t('incidents.sharing.attachMessage')}</Text>
-      <Form isSubmitDisabled={count === 0} submitLabel={t('incidents.sharing.attachCount', { count })} onSubmit={submit}>
+      <Form
+        isSubmitDisabled={count === 0}
+        submitLabel={t('incidents.sharing.attachCount', { count })}
+        onSubmit={submit}
+      >
         <Duplicates duplicates={duplicates} />
       </Form>
     </Sheet>

@@ -68,7 +68,9 @@ export default function StaffIncidentFormPage({ route: { params } }) {
   return (
     <Screen title={t('incidents.entry.title')}>
       <Form
-        initialValues={/** @type {Partial<Values>} */ ({ place: lotId ? 'lot' : 'common', lotId, buildingId, urgency: 'normal' })}
+        initialValues={
+          /** @type {Partial<Values>} */ ({ place: lotId ? 'lot' : 'common', lotId, buildingId, urgency: 'normal' })
+        }
         validate={validate}
         describeSaved={describeSaved}
         submitLabel={t('incidents.entry.submit')}

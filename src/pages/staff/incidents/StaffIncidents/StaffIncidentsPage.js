@@ -31,14 +31,14 @@ const columnsIn = (t) => [
   {
     title: t('incidents.incident'),
     flex: 3,
-    render: (incident) => (
-      <TwoLines isName text={nameOfIncident(incident)} detail={incident.description} />
-    ),
+    render: (incident) => <TwoLines isName text={nameOfIncident(incident)} detail={incident.description} />,
   },
   {
     title: t('lots.label'),
     flex: 2,
-    render: (incident) => <TwoLines text={formatPlace(incident)} detail={incident.ownerName ?? t('incidents.entry.places.common')} />,
+    render: (incident) => (
+      <TwoLines text={formatPlace(incident)} detail={incident.ownerName ?? t('incidents.entry.places.common')} />
+    ),
   },
   {
     title: t('incidents.queue.reportedAt'),
@@ -58,7 +58,18 @@ export default function StaffIncidentsPage({ route, navigation }) {
   const query = useGetIncidentQueueInfiniteQuery({ buildingId, status, assigneeId }, WHILE_IN_VIEW);
 
   return (
-    <Screen title={t('menu.StaffIncidents')} scrolls={false} isFullWidth action={<Button icon={Plus} label={t('incidents.entry.title')} onPress={() => openPage('StaffIncidentForm', { buildingId })} />}>
+    <Screen
+      title={t('menu.StaffIncidents')}
+      scrolls={false}
+      isFullWidth
+      action={
+        <Button
+          icon={Plus}
+          label={t('incidents.entry.title')}
+          onPress={() => openPage('StaffIncidentForm', { buildingId })}
+        />
+      }
+    >
       <Table
         query={query}
         columns={columnsIn(t)}
@@ -76,7 +87,12 @@ export default function StaffIncidentsPage({ route, navigation }) {
               value={status ?? PENDING}
               onChange={(chosen) => navigation.setParams({ status: chosen === PENDING ? undefined : chosen })}
             />
-            <Toggle role="checkbox" label={t('incidents.assign.mine')} value={!!assigneeId} onChange={(isOn) => navigation.setParams({ given: isOn ? 'me' : undefined })} />
+            <Toggle
+              role="checkbox"
+              label={t('incidents.assign.mine')}
+              value={!!assigneeId}
+              onChange={(isOn) => navigation.setParams({ given: isOn ? 'me' : undefined })}
+            />
           </BuildingFilterBar>
         }
         empty={
