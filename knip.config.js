@@ -25,6 +25,10 @@ export default {
     '@expo-google-fonts/noto-sans-sc',
     '@rocket.chat/rest-typings',
     'babel-plugin-dynamic-import-node',
+    // What sharp depends on, pinned here because it cannot be bundled.
+    '@img/colour',
+    'detect-libc',
+    'semver',
   ],
   ignoreBinaries: ['glewlwyd', 'sqlite3'],
   ignoreExportsUsedInFile: { interface: true },

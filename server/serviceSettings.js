@@ -128,16 +128,17 @@ export function readPush(read) {
 }
 
 /** @param {SettingsReader} read */
-export function readS3(read) {
-  if (!read.hasAny('S3_BUCKET', 'S3_ENDPOINT', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY')) return null;
-  const endpoint = read.url('S3_ENDPOINT', ['https', 'http']);
+export function readS3(read, prefix = 'S3') {
+  if (!read.hasAny(`${prefix}_BUCKET`, `${prefix}_ENDPOINT`, `${prefix}_ACCESS_KEY_ID`, `${prefix}_SECRET_ACCESS_KEY`))
+    return null;
+  const endpoint = read.url(`${prefix}_ENDPOINT`, ['https', 'http']);
   return {
     endpoint,
-    region: read.hasAny('S3_ENDPOINT')
-      ? (read.optional('S3_REGION') ?? 'us-east-1')
-      : read.required('S3_REGION', 'the bucket’s AWS region, unless S3_ENDPOINT names another service'),
-    bucket: read.required('S3_BUCKET', 'a private bucket for this portal alone'),
-    accessKeyId: read.required('S3_ACCESS_KEY_ID', 'the access key’s id'),
-    secretAccessKey: read.required('S3_SECRET_ACCESS_KEY', 'the access key’s secret'),
+    region: read.hasAny(`${prefix}_ENDPOINT`)
+      ? (read.optional(`${prefix}_REGION`) ?? 'us-east-1')
+      : read.required(`${prefix}_REGION`, `the bucket’s AWS region, unless ${prefix}_ENDPOINT names another service`),
+    bucket: read.required(`${prefix}_BUCKET`, 'a private bucket for this portal alone'),
+    accessKeyId: read.required(`${prefix}_ACCESS_KEY_ID`, 'the access key’s id'),
+    secretAccessKey: read.required(`${prefix}_SECRET_ACCESS_KEY`, 'the access key’s secret'),
   };
 }

@@ -77,6 +77,15 @@ function readData(read) {
   };
 }
 
+/** @param {SettingsReader} read */
+function readBackups(read) {
+  const nightly = read.optional('NIGHTLY_BACKUPS') ?? 'on';
+  const backupS3 = readS3(read, 'BACKUP_S3');
+  read.check('NIGHTLY_BACKUPS', ['on', 'off'].includes(nightly), 'must be on or off.');
+  read.check('NIGHTLY_BACKUPS', nightly !== 'off' || !backupS3, 'is off, so BACKUP_S3_BUCKET would get nothing.');
+  return { wantsNightlyBackups: nightly === 'on', backupS3 };
+}
+
 /**
  * Where the data is, which is all that a backup or a restore needs to know.
  * @param {Environment} env
@@ -118,6 +127,7 @@ export function readSettings(env, { isDemo = false } = {}) {
     firmName: read.optional('FIRM_NAME') ?? 'Espace copropriétaires',
     staffEmails,
     ...readData(read),
+    ...readBackups(read),
     openId: readOpenId(read),
     mail: readMail(read),
     stripe: readStripe(read),

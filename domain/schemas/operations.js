@@ -29,6 +29,7 @@ export const PortalStatus = Type.Object({
   problems: Type.Array(ServerProblem),
   failingJobs: Type.Array(FailingJob),
   hasNightlyBackups: Type.Boolean(),
+  hasBackupBucket: Type.Boolean({ description: 'Without one, the nightly backups stay on the server’s disk.' }),
   lastBackupAt: Nullable(Instant),
 });
 /** @typedef {Static<typeof PortalStatus>} PortalStatus */

@@ -2,7 +2,8 @@
  * What is allowed, but that whoever runs the portal should know.
  * @param {import('#server/settings.js').Settings} settings
  */
-export function findAdvice({ stripe, chat, push, mail, firmContact, trustProxy, publicUrl, databaseUrl, s3 }) {
+export function findAdvice(settings) {
+  const { stripe, chat, push, mail, firmContact, trustProxy, publicUrl, databaseUrl, s3, backupS3 } = settings;
   return [
     !stripe && 'Stripe is off: owners see the transfer details only.',
     stripe &&
@@ -17,6 +18,9 @@ export function findAdvice({ stripe, chat, push, mail, firmContact, trustProxy, 
     !trustProxy &&
       publicUrl.startsWith('https:') &&
       'TRUST_PROXY is not set: everyone behind the proxy shares one sign-in rate limit.',
+    settings.wantsNightlyBackups &&
+      !backupS3 &&
+      'Nightly backups stay on this disk: set BACKUP_S3_BUCKET, or copy them elsewhere.',
     databaseUrl && !s3 && 'Files are kept in COPRO_DATA: every process must share that folder, or use S3.',
   ].filter((advice) => typeof advice === 'string');
 }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
+import { openBackupBucket } from '#server/backups/bucket.js';
 import { connectDatabase, databaseFolderOf, isInUseElsewhere } from '#server/db/database.js';
 import { FolderInUseError } from '#server/db/embedded/folderLock.js';
 import { assertOwnKind, holdsPortalData } from '#server/db/installation.js';
@@ -105,12 +106,13 @@ async function checkWebApp() {
  * @returns {Record<string, (() => Promise<unknown>) | null>}
  */
 function listChecks(settings) {
-  const { mail, stripe, chat, push } = settings;
+  const { mail, stripe, chat, push, backupS3 } = settings;
   const installation = inspectInstallation(settings);
   return {
     Database: async () => checkDatabase(settings, await installation),
     Scheduler: () => installation.then(checkScheduler, () => Promise.reject(new Error('Mend the database first.'))),
     Files: () => createStorage(settings).check(),
+    'Backup bucket': backupS3 && (async () => (await openBackupBucket(backupS3)).check()),
     'Web app': checkWebApp,
     'Sign-in': async () => (settings.openId.length > 0 ? createOpenId(settings).check() : 'by e-mail code only'),
     Mail: mail && (() => createMail(mail).check()),

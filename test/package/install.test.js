@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -26,9 +26,11 @@ const SOURCES = {
 
 async function assertServesWebApp(url) {
   const page = await (await fetch(url)).text();
-  const scripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
+  const scripts = [...page.matchAll(/<script type="module" src="([^"]+)"/g)].map(([, path]) => path);
   assert.ok(scripts.length > 0);
-  for (const path of scripts) assert.equal((await fetch(new URL(path, url))).status, 200);
+  const fonts = [...page.matchAll(/url\(([^)]+woff2)\)/g)].map(([, path]) => path);
+  assert.ok(fonts.length > 0);
+  for (const path of [...scripts, ...fonts]) assert.equal((await fetch(new URL(path, url))).status, 200);
 }
 
 for (const [source, locate] of Object.entries(SOURCES)) {
@@ -39,7 +41,8 @@ for (const [source, locate] of Object.entries(SOURCES)) {
     const installed = { command: [join(folder, 'node_modules/.bin/copro')], cwd: folder };
 
     await t.test('it brings neither React Native nor tests', async () => {
-      for (const name of ['react-native', 'expo', 'react']) assert.ok(!existsSync(join(folder, 'node_modules', name)));
+      for (const modules of ['node_modules', 'node_modules/copro-portal/node_modules'])
+        for (const name of ['react-native', 'expo', 'react']) assert.ok(!existsSync(join(folder, modules, name)));
       const files = await readdir(join(folder, 'node_modules/copro-portal/server'), { recursive: true });
       assert.deepEqual(
         files.filter((file) => file.endsWith('.test.js')),
@@ -47,9 +50,19 @@ for (const [source, locate] of Object.entries(SOURCES)) {
       );
     });
 
-    await t.test('it has the web app’s fonts, which Expo files under a folder named node_modules', async () => {
-      const files = await readdir(join(folder, 'node_modules/copro-portal/dist/web'), { recursive: true });
-      assert.ok(files.some((file) => /\.(ttf|woff2)$/.test(file)));
+    await t.test('every package that it brings is the lock file’s version, and could be no other', async () => {
+      const readPackages = async (root) => JSON.parse(await readFile(join(root, 'package-lock.json'))).packages;
+      const nameOf = (path) => path.split('node_modules/').at(-1);
+      const locked = await readPackages(ROOT);
+      const versions = Object.entries(locked).map(([path, { version }]) => `${nameOf(path)}@${version}`);
+      const pinned = locked[''].dependencies;
+      const brought = Object.entries(await readPackages(folder)).filter(([path]) => !/^$|copro-portal$/.test(path));
+      assert.ok(brought.length > 100);
+      // sharp names its binaries by their exact versions. Those of other machines are listed too.
+      for (const [path, { version, inBundle, optional }] of brought) {
+        assert.ok(inBundle || optional || pinned[nameOf(path)] === version, `${path} is neither bundled nor pinned`);
+        if (!optional) assert.ok(versions.includes(`${nameOf(path)}@${version}`), path);
+      }
     });
 
     await t.test('--version and --help work', async () => {

@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import { readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { openBackupBucket } from '#server/backups/bucket.js';
 import { backUpNightly, backupsFolderOf, NIGHTLY_BACKUPS_KEPT } from '#server/backups/nightly.js';
+import { checkBackup } from '#server/backups/read.js';
 import { listFileKeys } from '#server/db/catalog.js';
+import { readDataSettings } from '#server/settings.js';
+import { createTestBucket } from '#test/support/bucket.js';
 import { startTestPortal } from '#test/support/portal.js';
 import { pdfFile } from '#test/support/records.js';
 
@@ -55,11 +61,7 @@ test('the sweep removes only old files of its own that no row refers to', async 
 });
 
 test('one backup is made each night, the last 14 are kept, and a failure removes none', async () => {
-  const production = {
-    ...portal,
-    database: { isEmbedded: true },
-    settings: { ...portal.settings, isDemo: false },
-  };
+  const production = { ...portal, settings: { ...portal.settings, isDemo: false } };
   const list = async () => (await readdir(backupsFolderOf(portal.settings.dataDir))).sort();
   const runAt = (instant, overrides) => backUpNightly({ ...production, now: () => new Date(instant), ...overrides });
 
@@ -77,3 +79,46 @@ test('one backup is made each night, the last 14 are kept, and a failure removes
   await runAt('2027-06-26T04:10:00+02:00');
   assert.deepEqual(await list(), [...kept.slice(1), 'nightly-2027-06-26.tar.gz']);
 });
+
+test('with NIGHTLY_BACKUPS off, none is made', async () => {
+  const settings = { ...portal.settings, isDemo: false, wantsNightlyBackups: false };
+  await backUpNightly({ ...portal, settings, now: () => new Date('2027-06-27T04:10:00+02:00') });
+  assert.ok(!(await readdir(backupsFolderOf(settings.dataDir))).includes('nightly-2027-06-27.tar.gz'));
+});
+
+test(
+  'on PostgreSQL, the night’s backup reaches its bucket whole, also after an outage, and 14 are kept there',
+  { skip: !process.env.TEST_S3_ENDPOINT && 'needs an S3 server' },
+  async () => {
+    const { s3: backupS3 } = readDataSettings((await createTestBucket()).env);
+    const { createBucketStore } = await import('#server/gateways/storage/bucket.js');
+    const [bucket, store] = [await openBackupBucket(backupS3), createBucketStore(backupS3)];
+    const runOn = (day, s3 = backupS3) =>
+      backUpNightly({
+        ...portal,
+        settings: { ...portal.settings, isDemo: false, backupS3: s3 },
+        now: () => new Date(`2027-07-${day}T03:10:00+02:00`),
+      });
+    await bucket.check();
+    await store.put('notes.txt', [Buffer.from('not ours')]);
+    for (let day = 10; day <= 23; day += 1) await store.put(`nightly-2027-07-${day}.tar.gz`, [Buffer.from('old')]);
+    // Large enough to go in several parts.
+    await t.staff.ok.upload(`/documents?lotId=${lot.id}`, pdfFile('plans.pdf', randomBytes(9e6).toString('base64')));
+
+    const refused = { ...backupS3, secretAccessKey: 'wrong' };
+    await assert.rejects((await openBackupBucket(refused)).check(), /BACKUP_S3_/);
+    await assert.rejects(runOn(24, refused));
+    assert.ok((await readdir(backupsFolderOf(portal.settings.dataDir))).includes('nightly-2027-07-24.tar.gz'));
+    await runOn(24);
+
+    const names = await bucket.listNames();
+    assert.equal(names.length, NIGHTLY_BACKUPS_KEPT + 1);
+    assert.deepEqual(
+      [names[0], ...names.slice(-2)],
+      ['nightly-2027-07-11.tar.gz', 'nightly-2027-07-24.tar.gz', 'notes.txt'],
+    );
+    const copy = join(portal.settings.dataDir, 'copy.tar.gz');
+    await writeFile(copy, await store.get('nightly-2027-07-24.tar.gz'));
+    assert.equal((await checkBackup(copy)).summary.files, 2);
+  },
+);

@@ -12,8 +12,8 @@ const PROBLEMS_REQUEST = '/problems';
  * @param {Pick<Portal, 'db' | 'settings'>} portal
  * @returns {Promise<ServerProblem[]>}
  */
-export async function findProblems({ db, settings: { dataDir, databaseUrl, s3 } }) {
-  const usesDataFolder = !databaseUrl || !s3;
+export async function findProblems({ db, settings: { dataDir, databaseUrl, s3, wantsNightlyBackups } }) {
+  const usesDataFolder = !databaseUrl || !s3 || wantsNightlyBackups;
   // The folder may not exist before the first upload.
   const isDiskFull = usesDataFolder && !(await hasRoom(dataDir).catch(() => true));
 

@@ -38,6 +38,7 @@ async function readStatus(portal) {
     problems: await findProblems(portal),
     failingJobs: await jobs.listFailing(),
     hasNightlyBackups: hasNightlyBackups(portal),
+    hasBackupBucket: Boolean(portal.settings.backupS3),
     lastBackupAt: await findLastBackupTime(portal),
   };
 }

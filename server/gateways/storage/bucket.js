@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import {
   DeleteObjectCommand,
@@ -7,6 +8,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
+import { Upload } from '@aws-sdk/lib-storage';
 import noop from 'lodash/noop.js';
 import { isDiskFull, withScratchFile } from '#server/disk.js';
 import { MissingFileError, StorageFullError } from './errors.js';
@@ -24,7 +26,7 @@ function isFull(error) {
 
 /**
  * @param {S3Settings} settings
- * @returns {import('#server/gateways/storage.js').Store}
+ * @returns {import('#server/gateways/storage.js').Store & { putFile: (key: string, path: string) => Promise<unknown> }}
  */
 export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyId, secretAccessKey }) {
   const client = new S3Client({
@@ -61,6 +63,10 @@ export function createBucketStore({ endpoint, region, bucket: Bucket, accessKeyI
       }).catch((error) => {
         throw isFull(error) ? new StorageFullError(error) : error;
       }),
+
+    /** In parts, since one request carries 5 GB at most. The object appears only once it is whole. */
+    putFile: (Key, path) =>
+      new Upload({ client, queueSize: 2, params: { Bucket, Key, Body: createReadStream(path) } }).done(),
 
     async get(Key) {
       try {

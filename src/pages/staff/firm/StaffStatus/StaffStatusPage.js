@@ -28,7 +28,7 @@ const SERVICES = /** @type {const} */ ([
 
 /** @param {{ status: PortalStatus, isCurrent: boolean }} props A saved copy must not say that all is well. */
 function Status({ status, isCurrent }) {
-  const { problems = [], failingJobs, services, lastBackupAt, hasNightlyBackups, version } = status;
+  const { problems = [], failingJobs, services, lastBackupAt, hasNightlyBackups, hasBackupBucket, version } = status;
   const { t } = useTranslation();
   return (
     <>
@@ -56,6 +56,9 @@ function Status({ status, isCurrent }) {
           </Section>
         </>
       )}
+      {hasNightlyBackups && !hasBackupBucket && (
+        <Banner tone="waiting" title={t('operations.sameDisk')} message={t('operations.sameDiskAdvice')} />
+      )}
       <Section title={t('operations.servicesTitle')}>
         {SERVICES.map(([service, icon]) => {
           const state = services[service] ? 'on' : 'off';
@@ -77,7 +80,11 @@ function Status({ status, isCurrent }) {
         />
         <Fact
           label={t('operations.nightlyBackups')}
-          value={hasNightlyBackups ? t('operations.everyNight') : t('operations.notNightly')}
+          value={
+            hasNightlyBackups
+              ? t(hasBackupBucket ? 'operations.everyNightCopied' : 'operations.everyNight')
+              : t('operations.notNightly')
+          }
         />
         <Fact label={t('operations.version')} value={version} />
       </Section>
