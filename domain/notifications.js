@@ -6,6 +6,7 @@ export const NOTIFICATION_CATEGORY_BY_KIND = /** @type {const} */ ({
   callCorrected: 'payments',
   accountCredited: 'payments',
   paymentReversed: 'payments',
+  debitRejected: 'payments',
   paymentFlagged: 'payments',
   meetingPublished: 'meetings',
   meetingChanged: 'meetings',

@@ -6,6 +6,7 @@ const LONGEST_MESSAGE = 500;
 const SENSITIVE_PATTERNS = /** @type {const} */ ([
   [/\/\/[^\s/]*@/g, '//[credentials]@'],
   [/[^\s<>"'(),;:/]+@[^\s<>"'(),;:]+/g, '[e-mail]'],
+  [/\b[A-Z]{2}\d\d( ?[A-Z\d]{4}){2,7}( ?[A-Z\d]{1,3})?\b/g, '[IBAN]'],
   [/\?[^\s=]+=\S*/g, '?[query]'],
   [/(?<![\w-])[+0]\d([ .-]?\d){8,13}\b/g, '[number]'],
   [/(?<![\w-])(?![\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b)(?=[\w-]*\d)[\w-]{24,}/gi, '[token]'],

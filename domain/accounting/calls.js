@@ -32,12 +32,14 @@ export const statusesLeadingTo = (status) =>
   /** @type {StoredCallStatus[]} */ (Object.keys(CALL_MOVES)).filter((from) => CALL_MOVES[from].includes(status));
 
 /**
- * Overdue is worked out at each reading, so it turns at Paris midnight exactly and depends on no job.
- * @param {{ status: CallStatus, dueDate: CalendarDate }} call
+ * Overdue is worked out at each reading, so it turns at Paris midnight exactly and depends on no job. A call that
+ * is to be debited is not late.
+ * @param {{ status: CallStatus, dueDate: CalendarDate, debitOn?: CalendarDate | null }} call
  * @param {CalendarDate} today In Paris.
  * @returns {CallStatus}
  */
-export const statusOn = ({ status, dueDate }, today) => (status === 'open' && dueDate < today ? 'overdue' : status);
+export const statusOn = ({ status, dueDate, debitOn }, today) =>
+  status === 'open' && dueDate < today && !debitOn ? 'overdue' : status;
 
 /** @param {CallStatus} status */
 export const isPayable = (status) => status === 'open' || status === 'overdue' || status === 'failed';

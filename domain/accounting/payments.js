@@ -7,7 +7,7 @@ import { MAX_REASON_LENGTH } from './calls.js';
 export const PAYMENT_STATUSES = /** @type {const} */ (['pending', 'succeeded', 'failed', 'cancelled', 'reversed']);
 export const RECORDED_METHODS = /** @type {const} */ (['transfer', 'cheque']);
 /** A `credit` settles calls as money does, though none came: a credit note, an opening credit or an adjustment. */
-export const PAYMENT_METHODS = /** @type {const} */ (['card', ...RECORDED_METHODS, 'credit']);
+export const PAYMENT_METHODS = /** @type {const} */ (['card', ...RECORDED_METHODS, 'debit', 'credit']);
 
 /** What staff are asked to look at. */
 export const FLAG_KINDS = /** @type {const} */ ([

@@ -20,7 +20,45 @@ export const creditTaken = (calls, creditCents) =>
 export const chargeFor = (calls, creditCents) => totalOf(calls) - creditTaken(calls, creditCents);
 
 /** @param {Account} account */
-export const payableOf = ({ calls }) => calls.filter(({ isProcessing }) => !isProcessing);
+export const payableOf = ({ calls }) => calls.filter(({ isProcessing, debitOn }) => !isProcessing && !debitOn);
+
+/**
+ * What each announced debit would take, the earliest first. Credit comes off that one, unless the owner has a call to pay
+ * themselves, which then takes it.
+ * @template {{ id: string, amountCents: number, dueDate: CalendarDate }} Call
+ * @param {Call[]} calls An account's unpaid calls, without those being paid.
+ * @param {number} creditCents
+ * @param {(call: Call) => string | null | undefined} debitOf
+ */
+export function chargesOfDebits(calls, creditCents, debitOf) {
+  const inOrder = [...calls].sort(
+    (a, b) => a.dueDate.localeCompare(b.dueDate) || a.amountCents - b.amountCents || a.id.localeCompare(b.id),
+  );
+  const isAllDebited = calls.every(debitOf);
+  return [...new Set(inOrder.flatMap((call) => debitOf(call) ?? []))].map((key, rank) => {
+    const own = inOrder.filter((call) => debitOf(call) === key);
+    return { key, calls: own, amountCents: chargeFor(own, rank === 0 && isAllDebited ? creditCents : 0) };
+  });
+}
+
+/**
+ * What the bank will take and when, the earliest first, with the credit that has come off.
+ * @param {Account[]} accounts
+ */
+function debitsOf(accounts) {
+  const charges = accounts.flatMap(({ calls, creditCents }) => {
+    const waiting = calls.filter(({ isProcessing }) => !isProcessing);
+    const running = calls.filter(({ isProcessing }) => isProcessing);
+    return [
+      ...chargesOfDebits(waiting, creditCents, ({ debitOn }) => debitOn),
+      ...chargesOfDebits(running, 0, ({ debitOn }) => debitOn),
+    ];
+  });
+  return [...new Set(charges.map(({ key }) => key))].sort().map((date) => {
+    const own = charges.filter(({ key }) => key === date);
+    return { date, amountCents: totalOf(own), takenCents: totalOf(own.flatMap(({ calls }) => calls)) - totalOf(own) };
+  });
+}
 
 /**
  * The accounts with only one lot's calls. The lot's own account stays for its credit.
@@ -54,7 +92,10 @@ export function figureOn(accounts, today) {
     .filter(({ calls }) => calls.length > 0);
   const calledCents = totalOf(parts.flatMap(({ calls }) => calls));
   const takenCents = calledCents - totalOf(parts);
-  const creditCents = accounts.reduce((sum, account) => sum + account.creditCents, 0);
+  const debits = debitsOf(accounts);
+  const creditCents =
+    accounts.reduce((sum, account) => sum + account.creditCents, 0) -
+    debits.reduce((sum, debit) => sum + debit.takenCents, 0);
   /** @type {'due' | 'next' | 'credit' | 'settled'} */
   const kind = date ? (date > today ? 'next' : 'due') : creditCents > 0 ? 'credit' : 'settled';
 
@@ -68,6 +109,9 @@ export function figureOn(accounts, today) {
     takenCents,
     otherCreditCents: date ? creditCents - takenCents : 0,
     laterCents: totalOf(payable) - calledCents,
-    processingCents: totalOf(accounts.flatMap(({ calls }) => calls)) - totalOf(payable),
+    processingCents: totalOf(
+      accounts.flatMap(({ calls }) => calls.filter((call) => call.isProcessing && !call.debitOn)),
+    ),
+    debits,
   };
 }

@@ -17,6 +17,9 @@ const MAX_BYTES = 331;
 const EEA_IBAN = /^(AT|BE|BG|CY|CZ|DE|DK|EE|ES|FI|FR|GR|HR|HU|IE|IS|IT|LI|LT|LU|LV|MT|NL|NO|PL|PT|RO|SE|SI|SK)/;
 const QUIET_MODULES = 4;
 
+/** @param {string} iban */
+export const isInEea = (iban) => EEA_IBAN.test(iban);
+
 /** A line break would shift every field after it. @param {string} text */
 const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
@@ -27,7 +30,7 @@ const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
  */
 export function transferPayload({ accountHolder, iban, reference, amountCents = 0 }) {
   const [name, text] = [accountHolder ?? '', reference].map(oneLine);
-  if (!name || !iban || !EEA_IBAN.test(iban) || amountCents > MAX_CENTS) return null;
+  if (!name || !iban || !isInEea(iban) || amountCents > MAX_CENTS) return null;
   if ([...name].length > MAX_ACCOUNT_HOLDER_LENGTH || [...text].length > MAX_REFERENCE_LENGTH) return null;
   const amount = amountCents > 0 ? `EUR${(amountCents / 100).toFixed(2)}` : '';
   // The empty fields are the BIC, the purpose and the structured reference, which is for ISO 11649 references.

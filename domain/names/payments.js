@@ -1,7 +1,7 @@
 // The app's pages and the server's notices, receipts and exports use the same words.
 export const PAYMENT_METHOD_NAMES = {
-  fr: { card: 'Carte bancaire', transfer: 'Virement', cheque: 'Chèque', credit: 'Avoir' },
-  en: { card: 'Card', transfer: 'Transfer', cheque: 'Cheque', credit: 'Credit note' },
+  fr: { card: 'Carte bancaire', transfer: 'Virement', cheque: 'Chèque', debit: 'Prélèvement', credit: 'Avoir' },
+  en: { card: 'Card', transfer: 'Transfer', cheque: 'Cheque', debit: 'Direct debit', credit: 'Credit note' },
 };
 
 export const FLAG_KIND_NAMES = {

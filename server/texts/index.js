@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import { LOCALES } from '#domain/users.js';
 import * as bankFiles from './bankFiles.js';
 import * as chasing from './chasing.js';
+import * as debits from './debits.js';
 import * as entries from './entries.js';
 import * as imports from './imports.js';
 import * as invitations from './invitations.js';
@@ -17,6 +18,7 @@ import * as tables from './tables.js';
 const TEXTS = {
   bankFiles,
   chasing,
+  debits,
   entries,
   imports,
   invitations,

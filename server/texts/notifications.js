@@ -1,3 +1,4 @@
+import { REJECTION_NAMES } from '#domain/names/debits.js';
 import { DOCUMENT_KIND_NAMES } from '#domain/names/documentKinds.js';
 import { INCIDENT_CATEGORY_NAMES } from '#domain/names/incidentCategories.js';
 import { FLAG_KIND_NAMES } from '#domain/names/payments.js';
@@ -6,6 +7,8 @@ import * as incidents from './incidentNotifications.js';
 export const fr = {
   callIssued: {
     title: 'Nouvel appel de fonds',
+    body_debited:
+      '{{label}} : appel de {{amount}}. Il sera prélevé le {{date}}, vous n’avez rien à faire ({{buildingName}}).',
     title_withdrawn: 'Ancien appel de fonds',
     body_one: '{{label}} : {{amount}} à régler pour le {{date}} ({{buildingName}}).',
     body_other:
@@ -51,6 +54,13 @@ export const fr = {
     body_restored:
       '{{buildingName}} : {{amount}} ne sont finalement pas retournés sur la carte, et comptent de nouveau dans votre solde.',
     body: '{{buildingName}} : le syndic a annulé un paiement de {{amount}}. Il ne compte plus dans votre solde.',
+  },
+  debitRejected: {
+    title: 'Prélèvement rejeté',
+    title_restored: 'Prélèvement rétabli',
+    body: '{{buildingName}} : votre banque a rejeté le prélèvement de {{amount}} du {{date}} ({{rejection}}). Voyez ce qui reste à régler.',
+    body_restored:
+      '{{buildingName}} : le prélèvement de {{amount}} du {{date}} n’a pas été rejeté. Ne le réglez pas une seconde fois.',
   },
   paymentFlagged: {
     title: 'Paiement à vérifier',
@@ -158,6 +168,7 @@ export const fr = {
   type: DOCUMENT_KIND_NAMES.fr,
   category: INCIDENT_CATEGORY_NAMES.fr,
   reason: FLAG_KIND_NAMES.fr,
+  rejection: REJECTION_NAMES.fr,
   place: '{{buildingName}}, lot {{lotNumber}}',
   moment: '{{date}} à {{time}}',
   mail: {
@@ -168,6 +179,8 @@ export const fr = {
 
 export const en = {
   callIssued: {
+    body_debited:
+      '{{label}}: a call of {{amount}}. It will be debited on {{date}}, and you need do nothing ({{buildingName}}).',
     title: 'New call for funds',
     title_withdrawn: 'Former call for funds',
     body_one: '{{label}}: {{amount}} due by {{date}} ({{buildingName}}).',
@@ -214,6 +227,13 @@ export const en = {
     body_restored:
       '{{buildingName}}: {{amount}} did not go back to the card after all, and counts towards your balance again.',
     body: '{{buildingName}}: your manager has reversed a payment of {{amount}}. It no longer counts towards your balance.',
+  },
+  debitRejected: {
+    title: 'Debit rejected',
+    title_restored: 'Debit restored',
+    body: '{{buildingName}}: your bank rejected the debit of {{amount}} of {{date}} ({{rejection}}). See what is left to pay.',
+    body_restored:
+      '{{buildingName}}: the debit of {{amount}} of {{date}} was not rejected after all. Do not pay it again.',
   },
   paymentFlagged: {
     title: 'Payment to check',
@@ -313,6 +333,7 @@ export const en = {
   type: DOCUMENT_KIND_NAMES.en,
   category: INCIDENT_CATEGORY_NAMES.en,
   reason: FLAG_KIND_NAMES.en,
+  rejection: REJECTION_NAMES.en,
   place: '{{buildingName}}, lot {{lotNumber}}',
   moment: '{{date}} at {{time}} (Paris time)',
   mail: {

@@ -32,7 +32,17 @@ const RULES = {
   'an unpaid call is with the owner of its lot on its due date': sql`
     select calls.id from calls join holdings on holdings.id = holding_id
     where ${UNPAID} and (holdings.owner_account_id <> calls.owner_account_id or due_date >= ended_on or due_date < started_on)`,
-  'credit is held only by an open attempt': sql`select id from calls where held_cents > 0 and attempt_id is null`,
+  'credit is held only by an open attempt or a running debit': sql`
+    select id from calls where held_cents > 0 and attempt_id is null and (debit_id is null or status <> 'processing')`,
+  'a call waits only for a debit of its own account that is still to come': sql`
+    select calls.id from calls join debits on debits.id = debit_id
+    where debits.owner_account_id <> calls.owner_account_id
+      or debits.status <> case calls.status when 'processing' then 'running' else 'announced' end`,
+  'the accounts hold what the bank collected': sql`
+    select owner_account_id from (
+      select owner_account_id, amount_cents as cents from account_entries where method = 'debit'
+      union all select owner_account_id, amount_cents from debits where status = 'collected'
+    ) as sides group by 1 having sum(cents) <> 0`,
 };
 
 /** By rule, the rows that break it. */

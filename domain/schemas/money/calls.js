@@ -50,6 +50,7 @@ export const Call = Type.Object({
   currency: Currency,
   dueDate: CalendarDate,
   status: OneOf(CALL_STATUSES),
+  debitOn: Nullable(Type.String({ ...CalendarDate, description: 'The day of the direct debit that will pay it.' })),
   paidAt: Nullable(Instant),
   paymentRef: Nullable(Type.String()),
   paymentId: Nullable(Id),
@@ -108,8 +109,9 @@ const UnpaidCall = Type.Object({
   id: Id,
   lotId: Nullable(Id),
   dueDate: CalendarDate,
-  amountCents: Type.Integer({ description: 'While it is processing, what the card is being charged.' }),
+  amountCents: Type.Integer({ description: 'While it is processing, what the card or the debit is taking.' }),
   isProcessing: Type.Boolean(),
+  debitOn: Type.Optional(Nullable(CalendarDate)),
 });
 
 export const Standing = Type.Object({
@@ -117,7 +119,7 @@ export const Standing = Type.Object({
   creditCents: Type.Integer({ description: 'Money that waits for a call that it can cover.' }),
   calls: Type.Array(UnpaidCall, { description: 'The earliest due first.' }),
   dueCents: Type.Integer({ description: 'Open, overdue and failed calls, later ones included.' }),
-  processingCents: Type.Integer({ description: 'What cards are being charged.' }),
+  processingCents: Type.Integer({ description: 'What cards, and debits that are with the bank, are taking.' }),
   nextDueDate: Nullable(Type.String({ ...CalendarDate, description: 'The earliest, even if it has passed.' })),
 });
 /** @typedef {Static<typeof Standing>} Standing */

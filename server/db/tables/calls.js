@@ -40,6 +40,8 @@
  * @property {JSONColumnType<BreakdownLine[] | null, string | null | undefined>} breakdown
  * @property {Generated<StoredCallStatus>} status
  * @property {string | null} attemptId
+ * @property {string | null} debitId
+ * @property {string | null} debitOn
  * @property {Decline | null} decline
  * @property {Date | null} paidAt
  * @property {string | null} issuedBy

@@ -6,6 +6,7 @@
  *   & import('./calls.js').Tables
  *   & import('./chasing.js').Tables
  *   & import('./contacts.js').Tables
+ *   & import('./debits.js').Tables
  *   & import('./council.js').Tables
  *   & import('./payeeChanges.js').Tables
  *   & import('./documents.js').Tables

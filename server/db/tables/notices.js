@@ -37,6 +37,7 @@
  * @property {number} previousCents
  * @property {number} processingCents
  * @property {NoticeContent | null} content
+ * @property {import('./debits.js').DebitNews | null} debitNews
  * @property {Exclude<Notice['status'], 'withdrawn'>} status
  * @property {Date} createdAt
  * @property {Date | null} printedAt

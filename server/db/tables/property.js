@@ -9,6 +9,7 @@
  * @property {string} managerName
  * @property {string} managerPhone
  * @property {string | null} iban
+ * @property {string | null} creditorId
  * @property {string | null} accountHolder
  * @property {Generated<CardPayee>} cardPayee
  * @property {string | null} stripeAccountId

@@ -6,6 +6,9 @@ import { budgetRoutes } from './budgets/routes.js';
 import { callRoutes } from './calls/routes.js';
 import { sweepCards } from './cards/sweep.js';
 import { webhookRoute } from './cards/webhook.js';
+import { DEBIT_MAIL_JOB, sendDebitMail } from './debits/mail.js';
+import { debitRunRoutes, mandateRoutes } from './debits/routes.js';
+import { sweepDebits } from './debits/sweep.js';
 import { ledgerRoutes } from './ledger/routes.js';
 import { settleIdleCredit } from './ledger/settle.js';
 import { sweepMails } from './letterMails.js';
@@ -25,6 +28,10 @@ export { selectUnpaidDues } from './calls/queries.js';
 export { findCallsToReturn, lockCallsOf, lockPassingCalls, previewCallHandOver, returnCalls } from './calls/sale.js';
 export { balanceOfHolding } from './calls/summary.js';
 export { withoutOpenAttempts } from './cards/attempts.js';
+export { findSentDebits, matchDebitCredit, matchReturnedDebit } from './debits/bankLines.js';
+export { followLots } from './debits/endings.js';
+export { confirmDebits, rejectDebit, unconfirmDebits, unrejectDebit } from './debits/outcomes.js';
+export { countDebitWork } from './debits/runs.js';
 export {
   findAccountsWithEntries,
   findBalances,
@@ -34,7 +41,7 @@ export {
 } from './ledger/differences.js';
 export { mergeMoney } from './ledger/merge.js';
 export { selectAccountsWithFigures, selectOwnStandings } from './ledger/standing.js';
-export { openBuyerNotices, openCancellations } from './notices/open.js';
+export { openCancellations, openNoticesOfCalls } from './notices/open.js';
 export { getPile } from './notices/pile.js';
 export { countOpenFlags } from './payments/summary.js';
 export * as paymentData from './personalData.js';
@@ -46,6 +53,8 @@ export default {
     callRoutes,
     batchRoutes,
     budgetRoutes,
+    mandateRoutes,
+    debitRunRoutes,
     ledgerRoutes,
     statementRoutes,
     noticeRoutes,
@@ -59,6 +68,8 @@ export default {
     // The next minute's run is the retry.
     { name: 'payments.sweep', cron: '* * * * *', retryLimit: 0, run: sweepCards },
     { name: 'payments.settleCredit', cron: '*/10 * * * *', run: settleIdleCredit },
+    { name: 'debits.sweep', cron: '*/10 * * * *', run: sweepDebits },
+    { name: DEBIT_MAIL_JOB, run: sendDebitMail },
     { name: MAKE_JOB, concurrency: 1, run: makeNotices },
     { name: MAIL_JOB, concurrency: 1, run: mailNotices },
     { name: 'notices.sweep', cron: '*/15 * * * *', run: (portal) => sweepMails(portal, [NOTICES, REMINDERS]) },

@@ -1,6 +1,7 @@
 import { anyOf } from '#server/db/anyOf.js';
 import { accountVisibleTo } from '#server/features/buildings/index.js';
 import { DECLINED_PAYER } from './calls/queries.js';
+import { eraseMandates, exportMandates } from './debits/personalData.js';
 import { eraseNoticeAddress, exportNotices } from './notices/personalData.js';
 import { moneyVisibleTo } from './visibility.js';
 
@@ -10,10 +11,11 @@ import { moneyVisibleTo } from './visibility.js';
 /**
  * The law keeps a payment's amount, date and reference. Who paid, why a card was declined and staff's notes go.
  * @param {Db} trx
- * @param {Portal} _portal
+ * @param {Portal} portal
  * @param {{ userId: string, pastAndPresentHoldingIds: string[] }} account
  */
-export async function erasePersonalData(trx, _portal, { userId, pastAndPresentHoldingIds }) {
+export async function erasePersonalData(trx, portal, { userId, pastAndPresentHoldingIds }) {
+  await eraseMandates(trx, portal, userId);
   const declined = trx
     .selectFrom('payments')
     .select('callId')
@@ -81,5 +83,5 @@ export async function exportPersonalData(db, userId) {
     .orderBy('date')
     .orderBy('position')
     .execute();
-  return { calls, payments, entries, notices: await exportNotices(db, userId) };
+  return { calls, payments, entries, notices: await exportNotices(db, userId), ...(await exportMandates(db, userId)) };
 }

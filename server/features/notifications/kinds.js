@@ -9,12 +9,13 @@
  * @typedef {Place & { type: string }} RequestParams
  *
  * @typedef {object} ParamsByKind
- * @property {{ label: string, dueDate: string }} callIssued
+ * @property {{ label: string, dueDate: string, status?: 'debited' }} callIssued
  * @property {{ dueDate: string }} callReminder
  * @property {{ label: string, status?: 'credited' }} callWithdrawn
  * @property {{ label: string, dueDate: string }} callCorrected
  * @property {{ label: string, status?: 'cancelled' }} accountCredited
  * @property {{ status?: 'restored' }} paymentReversed
+ * @property {{ dueDate: string, rejection: string, status?: 'restored' }} debitRejected
  * @property {{ reason: string, amountCents: number, status?: 'placed', buildingName?: string, lotNumber?: string }} paymentFlagged
  * @property {MeetingParams} meetingPublished
  * @property {MeetingParams & { formerStartsAt?: Date, status?: 'postponed' | 'advanced' | null }} meetingChanged

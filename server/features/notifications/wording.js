@@ -15,7 +15,7 @@ export const senderName = /** @type {import('kysely').RawBuilder<string | null>}
 ).as('senderName');
 
 /** Parameters that hold a code, which has its words under the parameter's name. */
-const CODED_PARAMS = ['type', 'category', 'reason'];
+const CODED_PARAMS = ['rejection', 'type', 'category', 'reason'];
 
 /**
  * @param {Notice} notice

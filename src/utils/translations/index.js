@@ -4,6 +4,7 @@ import callBatches from './money/callBatches';
 import chasing from './money/chasing';
 import conflicts from './conflicts';
 import contacts from './contacts';
+import debits from './money/debits';
 import documents from './documents';
 import imports from './imports';
 import incidentDesk from './building/incidentDesk';
@@ -38,6 +39,7 @@ export const onDemand = [
   conflicts,
   contacts,
   staff,
+  debits,
   documents,
   imports,
   incidentDesk,

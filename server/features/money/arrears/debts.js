@@ -8,11 +8,16 @@ import { IS_WAITING } from '#server/features/money/ledger/parts.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /**
- * Arrears go by the due date, so a declined call counts, as does one whose card payment is not confirmed yet.
+ * Arrears go by the due date, so a declined call counts, as does one whose card payment is not confirmed yet. One
+ * that is to be debited does not.
  * @param {Pick<Portal, 'db' | 'now'>} portal
  */
 export const selectLateCalls = ({ db, now }) =>
-  db.selectFrom('calls').where(IS_UNPAID).where('calls.dueDate', '<', parisDateOf(now()));
+  db
+    .selectFrom('calls')
+    .where(IS_UNPAID)
+    .where('calls.dueDate', '<', parisDateOf(now()))
+    .where('calls.debitId', 'is', null);
 
 /**
  * A subquery, `debts`, with a row for each owner account whose late calls come to more than its credit.

@@ -28,7 +28,8 @@ export async function passToHolders(trx, portal, callIds) {
 
   await postHandOvers(trx, moves, portal.now());
   await sql`
-    update calls set holding_id = "holdingId", owner_account_id = "ownerAccountId", status = 'open', decline = null
+    update calls set holding_id = "holdingId", owner_account_id = "ownerAccountId", status = 'open', decline = null,
+      debit_id = null, debit_on = null
     from jsonb_to_recordset(${JSON.stringify(moves)}::jsonb) as moves (id uuid, "holdingId" uuid, "ownerAccountId" uuid)
     where calls.id = moves.id`.execute(trx);
   await settleAccounts(trx, portal, uniq(moves.flatMap(({ formerId, ownerAccountId }) => [formerId, ownerAccountId])));

@@ -27,6 +27,10 @@ import { idsOf } from './status.js';
 
 /** @typedef {{ label: string, dueDate: string, issuedBy: string | null, nature?: Call['nature'] }} Terms */
 
+/** Credit may have settled one of an owner's new calls, whose others will be debited. @type {import('kysely').RawBuilder<boolean>} */
+const IS_NOT_BESIDE_DEBIT = sql`(status <> 'paid' or not exists (select from calls as other
+  where other.owner_account_id = calls.owner_account_id and other.batch_id = calls.batch_id and other.debit_id is not null))`;
+
 /**
  * Lets credit settle new calls, sends each account its notice, and tells each person once. An opening balance is no
  * news to its owner.
@@ -41,14 +45,23 @@ async function announce(trx, portal, calls, act) {
   await settleAccounts(trx, portal, uniq(calls.map(({ ownerAccountId }) => ownerAccountId)));
   if (act.kind === 'opening') return [];
   const mailedTo = await openNotices(trx, portal, { ...act, callIds: idsOf(calls) });
+  const dues = selectDues(trx).where('id', '=', anyOf(idsOf(calls)));
+  // Whoever has a call of this act to pay themselves is asked for that one; the others are told of their debit.
+  const dedupeKey = randomUUID();
+  const debited = dues.where('debitId', 'is not', null);
+  const debit = await debited.select('debitOn').limit(1).executeTakeFirst();
+  const shared = { exceptUserId: issuedBy, mailedTo, ...(debit && { dedupeKey }) };
   await notify(trx, portal, {
+    ...shared,
     kind: 'callIssued',
-    to: { dues: selectDues(trx).where('id', '=', anyOf(idsOf(calls))), covered: coveredByCredit },
-    exceptUserId: issuedBy,
+    to: { dues: dues.where('debitId', 'is', null).where(IS_NOT_BESIDE_DEBIT), covered: coveredByCredit },
     targetType: 'call',
     params: { label, dueDate },
-    mailedTo,
   });
+  if (debit?.debitOn) {
+    const params = { label, dueDate: debit.debitOn, status: /** @type {const} */ ('debited') };
+    await notify(trx, portal, { ...shared, kind: 'callIssued', to: { dues: debited }, targetType: 'call', params });
+  }
   return mailedTo;
 }
 

@@ -180,7 +180,7 @@ export const selectDues = (db) =>
   db.selectFrom('calls').select(['id as callId', 'ownerAccountId', 'holdingId', 'buildingId', 'amountCents']);
 
 /**
- * The calls to remind their owners of. One being paid by card is left out.
+ * The calls to remind their owners of. One being paid by card, or that will be debited, is left out.
  * @param {Db} db
  * @param {{ dueDate: CalendarDate, issuedBefore: Date }} which
  */
@@ -188,6 +188,7 @@ export const selectUnpaidDues = (db, { dueDate, issuedBefore }) =>
   selectDues(db)
     .where(IS_UNPAID)
     .where('status', '<>', 'processing')
+    .where('debitId', 'is', null)
     .where('dueDate', '=', dueDate)
     .where('createdAt', '<', issuedBefore)
     .where(isNotArchived('calls.buildingId'));

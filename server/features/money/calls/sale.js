@@ -3,7 +3,7 @@ import { totalOf } from '#domain/accounting/calls.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { freePartsOf } from '#server/features/money/ledger/parts.js';
 import { passToHolders } from './handOver.js';
-import { alreadyProcessing, idsOf, lockCallsWhere, moveCalls } from './status.js';
+import { alreadyProcessing, assertInNoRun, idsOf, lockCallsWhere, moveCalls } from './status.js';
 import { IS_UNPAID } from './summary.js';
 
 /** @import { CalendarDate } from '#domain/dates.js' */
@@ -40,7 +40,8 @@ const selectCallLines = (db, holdingIds) =>
 export async function previewCallHandOver(db, holdingIds, saleDate) {
   const lines = selectCallLines(db, holdingIds);
   const parts = divideAt(await lines.where(IS_UNPAID).execute(), saleDate);
-  const isProcessing = !!(await lines.where('status', '=', 'processing').limit(1).executeTakeFirst());
+  const underWay = await lines.select('debitId').where('status', '=', 'processing').execute();
+  const isProcessing = underWay.some(({ debitId, dueDate }) => !debitId || dueDate >= saleDate);
   return { ...parts, passingCents: totalOf(parts.passing), stayingCents: totalOf(parts.staying), isProcessing };
 }
 
@@ -56,8 +57,10 @@ export const lockCallsOf = (trx, holdingIds) =>
  */
 export async function lockPassingCalls(trx, holdingIds, saleDate) {
   const calls = await lockCallsOf(trx, holdingIds);
-  if (calls.some((call) => call.status === 'processing')) throw alreadyProcessing();
-  return divideAt(calls, saleDate).passing;
+  if (calls.some((call) => call.status === 'processing' && !call.debitId)) throw alreadyProcessing();
+  const { passing } = divideAt(calls, saleDate);
+  assertInNoRun(passing);
+  return passing;
 }
 
 /**

@@ -37,6 +37,7 @@ export async function lockCallsWhere(trx, which) {
       'dueDate',
       'status',
       'attemptId',
+      'debitId',
     ])
     .orderBy('id')
     .execute();
@@ -69,7 +70,7 @@ export async function lockVisibleCalls(trx, user, ids) {
 export async function moveCalls(trx, ids, status, changes) {
   const moved = await trx
     .updateTable('calls')
-    .set({ status, decline: null, paidAt: null, ...changes })
+    .set({ status, decline: null, paidAt: null, debitId: null, debitOn: null, ...changes })
     .where('id', '=', anyOf(ids))
     .where('status', '=', anyOf(statusesLeadingTo(status)))
     .returning('id')
@@ -92,6 +93,13 @@ export const detachAttempt = (trx, attemptId) =>
 export const alreadyProcessing = () =>
   new ApiError(409, 'already_processing', 'A card payment is under way for this call.');
 
+const debitUnderWay = () => new ApiError(409, 'debit_under_way', 'A direct debit is under way for this call.');
+
+/** The bank will take what its file says, whatever is done here. @param {LockedCall[]} calls */
+export function assertInNoRun(calls) {
+  if (calls.some(({ status, debitId }) => debitId && status === 'processing')) throw debitUnderWay();
+}
+
 /** @param {LockedCall[]} calls */
 export function assertUnsettled(calls) {
   if (calls.some((call) => call.status === 'paid'))
@@ -103,6 +111,7 @@ export function assertUnsettled(calls) {
 /** @param {LockedCall[]} calls */
 export function assertPayable(calls) {
   assertUnsettled(calls);
+  if (calls.some((call) => call.debitId)) throw new ApiError(409, 'paid_by_debit', 'This call will be debited.');
   if (!calls.every((call) => isPayable(call.status))) throw alreadyProcessing();
 }
 

@@ -10,7 +10,7 @@ import { notify, reviseDues } from '#server/features/notifications/index.js';
 import { assertValid } from '#server/http/errors.js';
 import { coveredByCredit } from './covered.js';
 import { findCall, selectDues } from './queries.js';
-import { assertUnsettled, idsOf, lockVisibleCalls, moveCalls } from './status.js';
+import { assertInNoRun, assertUnsettled, idsOf, lockVisibleCalls, moveCalls } from './status.js';
 import { IS_UNPAID } from './summary.js';
 
 /** @import { Db } from '#server/db/database.js' */
@@ -29,6 +29,7 @@ import { IS_UNPAID } from './summary.js';
  * @param {Withdrawal} withdrawal
  */
 export async function strikeCalls(trx, portal, calls, { withdrawnBy, reason, date }) {
+  assertInNoRun(calls);
   const withdrawn = await moveCalls(trx, idsOf(calls), 'cancelled', {
     withdrawnAt: portal.now(),
     withdrawnBy,

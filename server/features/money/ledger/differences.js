@@ -142,7 +142,7 @@ export async function hasMovedSince(db, entryIds, ignoredIds) {
       where owner_account_id in (select owner_account_id from posted) and position > (select min(position) from posted)
       except select unnest(${[...entryIds, ...ignoredIds]}::uuid[])
     ) or exists (
-      select from calls where owner_account_id in (select owner_account_id from posted) and attempt_id is not null
+      select from calls where owner_account_id in (select owner_account_id from posted) and (attempt_id is not null or status = 'processing')
         and status in ('open', 'processing', 'failed')
     ) as has_moved`;
   return (await query.execute(db)).rows[0].hasMoved;

@@ -1,3 +1,4 @@
+import { mergeMandates } from '#server/features/money/debits/endings.js';
 import { settleAccounts } from './settle.js';
 
 /**
@@ -12,4 +13,5 @@ export async function mergeMoney(trx, portal, { fromId, intoId }) {
     await trx.updateTable(table).set({ ownerAccountId: intoId }).where('ownerAccountId', '=', fromId).execute();
   }
   await settleAccounts(trx, portal, [intoId]);
+  await mergeMandates(trx, portal, { fromId, intoId });
 }

@@ -118,7 +118,7 @@ export async function previewReceipt(portal, staff, accountId, { amountCents, ca
   const named = callIds.map((id) => id.toLowerCase());
   // Recording cancels any card sheet that is open on a named call.
   const unpaid = (await findUnpaidCalls(db, [accountId])).map((call) =>
-    named.includes(call.id) ? { ...call, status: 'open', attemptId: null, heldCents: 0 } : call,
+    call.attemptId && named.includes(call.id) ? { ...call, status: 'open', attemptId: null, heldCents: 0 } : call,
   );
   const cents = amountCents + freeCreditOf(await findWaitingParts(db, [accountId]), unpaid);
   const settled = callsSettledBy(cents, unpaid, named);

@@ -19,13 +19,13 @@ import { cutParts, findWaitingParts, IS_WAITING } from './parts.js';
 export const findUnpaidCalls = (db, accountIds) =>
   db
     .selectFrom('calls')
-    .select(['id', 'ownerAccountId', 'amountCents', 'dueDate', 'status', 'attemptId', 'heldCents'])
+    .select(['id', 'ownerAccountId', 'amountCents', 'dueDate', 'status', 'attemptId', 'debitId', 'heldCents'])
     .where('ownerAccountId', '=', anyOf(accountIds))
     .where(IS_UNPAID)
     .execute();
 
 /**
- * Credit that no card payment is counting on.
+ * Credit that no card payment or debit is counting on.
  * @param {{ amountCents: number }[]} parts
  * @param {{ heldCents: number }[]} unpaid
  */

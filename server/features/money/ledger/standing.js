@@ -29,16 +29,16 @@ export const selectStandings = ({ calls, accountIds, today }) => sql`(
       min(due_date) filter (where payable > 0) as next_due_date,
       coalesce(json_agg(json_build_object(
         'id', id, 'lotId', (select lot_id from holdings where holdings.id = holding_id), 'dueDate', due_date,
-        'amountCents', payable + processing, 'isProcessing', payable = 0
+        'amountCents', payable + processing, 'isProcessing', payable = 0, 'debitOn', debit_on
       ) order by due_date, id) filter (where id is not null), '[]') as calls
     from (
-      select owner_account_id, id, holding_id, due_date,
+      select owner_account_id, id, holding_id, due_date, debit_on,
         case when status = 'processing' then 0 else amount_cents end as payable,
         case when status = 'processing' then amount_cents - held_cents else 0 end as processing,
         case when status = 'processing' then -held_cents else 0 end as credit
       from calls where ${IS_UNPAID} and ${calls}
       union all
-      select owner_account_id, null, null, null, 0, 0, amount_cents
+      select owner_account_id, null, null, null, null, 0, 0, amount_cents
       from payments where ${IS_WAITING} and owner_account_id = any(${accountIds})
     ) as sums
     group by owner_account_id

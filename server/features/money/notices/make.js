@@ -5,6 +5,7 @@ import { callReference, totalOf } from '#domain/accounting/calls.js';
 import { PARIS } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { accountVisibleTo, addresseeOf } from '#server/features/buildings/index.js';
+import { ANNOUNCEMENT, postponeDebits } from '#server/features/money/debits/announce.js';
 import { findLetterhead } from '#server/print/letterhead.js';
 import { wordAccountNotice, wordCallNotice } from './wording.js';
 
@@ -74,6 +75,7 @@ const firmOf = async ({ db, settings }) => ({ settings, letterheadVersion: (awai
  *   then takes that day's address, letterhead and bank details, and keeps its figures, less the calls that have gone.
  */
 export async function makeNotices(portal, { ids, forPost = false }) {
+  if (forPost) await postponeDebits(portal, ids);
   for (const some of chunk(ids, NOTICES_PER_STEP)) {
     const startedAt = performance.now();
     await makeSome(portal, some, forPost);
@@ -91,7 +93,7 @@ async function makeSome(portal, ids, forPost) {
     .innerJoin('buildings', 'buildings.id', 'ownerAccounts.buildingId')
     .select(['notices.id', 'kind', 'label', 'dueDate', 'notices.createdAt', 'amountCents'])
     .select([PREVIOUS_CENTS.as('previousCents'), REPLACED_AT.as('replacedAt')])
-    .select(['processingCents', 'reference', ...PARTIES])
+    .select(['processingCents', 'debitNews', ANNOUNCEMENT.as('debit'), 'reference', ...PARTIES])
     .select([LOCALE.as('locale'), linesOfCalls(STANDING_CALL_IDS).as('calls')])
     .where('notices.id', '=', anyOf(ids))
     .where(isToMake)
@@ -127,7 +129,7 @@ export async function makeCallNotices(portal, user, { ids, locale }) {
     .selectFrom('calls')
     .innerJoin('ownerAccounts', 'ownerAccounts.id', 'calls.ownerAccountId')
     .innerJoin('buildings', 'buildings.id', 'calls.buildingId')
-    .select(['calls.id', 'kind', 'label', 'dueDate', 'calls.createdAt', 'amountCents', 'status', ...PARTIES])
+    .select(['calls.id', 'kind', 'label', 'dueDate', 'calls.createdAt', 'amountCents', 'status', 'debitOn', ...PARTIES])
     .select(linesOfCalls(sql`array[calls.id]`).as('calls'))
     .select(accountVisibleTo(user, 'calls.ownerAccountId').as('seesAccount'))
     .where('calls.id', '=', anyOf(ids))

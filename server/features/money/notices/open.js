@@ -3,12 +3,14 @@ import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import { parisDateOf } from '#domain/dates.js';
 import { letterEmailsOf } from '#server/features/buildings/index.js';
+import { announceDebits } from '#server/features/money/debits/announce.js';
 import { selectStandings } from '#server/features/money/ledger/standing.js';
 import { draftCancellations } from './cancellations.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Call } from '#domain/schemas/money/calls.js' */
 /** @import { Db } from '#server/db/database.js' */
+/** @import { DebitTerms } from '#server/features/money/debits/announce.js' */
 /** @import { Portal } from '#server/portal.js' */
 /** @import { Cancellation } from './cancellations.js' */
 
@@ -35,9 +37,10 @@ const ADDRESSES_PER_JOB = 50;
  * @param {Portal} portal
  * @param {RawBuilder<unknown>} drafts A query with a row for each, in the columns of `draft` below. With a null
  *   `set_emails` it goes where the account's letters go.
+ * @param {DebitTerms} [debitTerms]
  * @returns {Promise<string[]>} The addresses that will get one by e-mail.
  */
-async function openDrafts(trx, portal, drafts) {
+async function openDrafts(trx, portal, drafts, debitTerms) {
   const now = portal.now();
   const standing = selectStandings({
     calls: sql`calls.owner_account_id = concerned.id`,
@@ -62,6 +65,7 @@ async function openDrafts(trx, portal, drafts) {
     )
     select to_json(array(select id from opened)) as notice_ids, to_json(array(select mails from mails)) as mails`;
   const [{ noticeIds, mails }] = (await insert.execute(trx)).rows;
+  await announceDebits(trx, portal, noticeIds, debitTerms);
 
   const toMake = chunk(noticeIds, NOTICES_AT_ONCE).map((ids) => ({ ids }));
   await portal.jobs.enqueueMany(trx, MAKE_JOB, toMake);
@@ -104,12 +108,14 @@ export const openCancellations = (trx, portal, cancellation) =>
   openDrafts(trx, portal, draftCancellations(portal, cancellation));
 
 /**
- * For calls that a sale has just passed on: one notice for each due date, so that none is asked for early.
+ * For calls that a sale has just passed on, or whose debit has changed: one notice for each due date, so that none is
+ * asked for early.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {string[]} callIds
+ * @param {DebitTerms} [debitTerms]
  */
-export const openBuyerNotices = (trx, portal, callIds) =>
+export const openNoticesOfCalls = (trx, portal, callIds, debitTerms) =>
   openDrafts(
     trx,
     portal,
@@ -117,4 +123,5 @@ export const openBuyerNotices = (trx, portal, callIds) =>
       select owner_account_id, null::uuid, 'call', string_agg(distinct label, ', '), due_date, array_agg(id),
         sum(amount_cents), '{}'::uuid[], null::text[]
       from calls where id = any(${callIds}::uuid[]) group by owner_account_id, due_date`,
+    debitTerms,
   );

@@ -4,6 +4,7 @@ import { isUnpaid } from '#domain/accounting/calls.js';
 import { formatDay } from '#domain/dateFormats.js';
 import { parisDateOf } from '#domain/dates.js';
 import { formatMoney } from '#domain/money.js';
+import { REJECTION_NAMES } from '#domain/names/debits.js';
 import { NATURE_NAMES } from '#domain/names/payments.js';
 import { formatPhone } from '#domain/phone.js';
 import { formatSharesIn, GENERAL_KEY } from '#domain/shares.js';
@@ -96,14 +97,31 @@ function word(facts, { settings, letterheadVersion }, { dueCents, ...outcome }) 
 }
 
 /**
- * @param {Facts & { previousCents: number, processingCents: number, replacedAt: Date | null }} facts
+ * @typedef {object} DebitFacts
+ * @property {import('#server/features/money/debits/announce.js').Announcement | null} debit
+ * @property {import('#server/db/tables/debits.js').DebitNews | null} debitNews
+ */
+
+/**
+ * @param {Locale} locale
+ * @param {string} key
+ * @param {{ date: string, amountCents: number, reason?: keyof typeof REJECTION_NAMES.fr | null }} debit
+ */
+function wordDebit(locale, key, debit) {
+  const [date, amount] = [formatDay(debit.date, locale), formatMoney(debit.amountCents, locale)];
+  const reason = debit.reason && REJECTION_NAMES[locale][debit.reason];
+  return textsIn(locale)(`debits.notice.${key}`, { replace: { ...debit, date, amount, reason } });
+}
+
+/**
+ * @param {Facts & DebitFacts & { previousCents: number, processingCents: number, replacedAt: Date | null }} facts
  * @param {Firm} firm
  */
 export function wordAccountNotice(facts, firm) {
-  const { locale, kind, amountCents, previousCents, processingCents, replacedAt } = facts;
+  const { locale, kind, amountCents, previousCents, processingCents, replacedAt, debit, debitNews } = facts;
   const t = wordsIn(locale);
   const money = (/** @type {number} */ cents) => formatMoney(cents, locale);
-  const balanceCents = amountCents + previousCents - processingCents;
+  const balanceCents = amountCents + previousCents - processingCents - (debit?.amountCents ?? 0);
   const dueCents = Math.max(balanceCents, 0);
   /** @type {NoticeContent['totals']} */
   const totals = [
@@ -111,14 +129,19 @@ export function wordAccountNotice(facts, firm) {
     [t('previous', {}, previousCents < 0 ? 'credit' : undefined), money(previousCents)],
   ];
   if (processingCents > 0) totals.push([t('processing'), money(-processingCents)]);
-  totals.push([
-    dueCents > 0 ? t('dueBy', { date: formatDay(facts.dueDate, locale) }) : t('nothingDue'),
-    money(dueCents),
-  ]);
+  if (debit) {
+    totals.push([wordDebit(locale, 'total', debit), money(dueCents > 0 ? -debit.amountCents : debit.amountCents)]);
+    if (dueCents > 0) totals.push([wordDebit(locale, 'rest', debit), money(dueCents)]);
+  } else {
+    const label = dueCents > 0 ? t('dueBy', { date: formatDay(facts.dueDate, locale) }) : t('nothingDue');
+    totals.push([label, money(dueCents)]);
+  }
   const isCancellation = kind === 'cancellation';
   const remark = [
     isCancellation && t('cancels'),
     replacedAt && t('replaces', { date: formatDay(parisDateOf(replacedAt), locale) }),
+    debitNews && wordDebit(locale, debitNews.event, debitNews),
+    debit && wordDebit(locale, 'announced', debit),
     balanceCents < 0 && t('creditLeft', { amount: money(-balanceCents) }),
   ]
     .filter(Boolean)
@@ -131,14 +154,15 @@ export function wordAccountNotice(facts, firm) {
 
 /**
  * One call as it stands today, with nothing of the rest of the account.
- * @param {Facts & { status: CallStatus }} facts
+ * @param {Facts & { status: CallStatus, debitOn: string | null }} facts
  * @param {Firm} firm
  */
 export function wordCallNotice(facts, firm) {
-  const { locale, status, amountCents } = facts;
+  const { locale, status, amountCents, debitOn } = facts;
   const t = wordsIn(locale);
-  const label = isUnpaid(status) ? t('dueBy', { date: formatDay(facts.dueDate, locale) }) : t(status);
-  const dueCents = isUnpaid(status) ? amountCents : 0;
+  const own = isUnpaid(status) ? t('dueBy', { date: formatDay(facts.dueDate, locale) }) : t(status);
+  const label = debitOn ? wordDebit(locale, 'total', { date: debitOn, amountCents }) : own;
+  const dueCents = isUnpaid(status) && !debitOn ? amountCents : 0;
   return word(facts, firm, { totals: [[label, formatMoney(amountCents, locale)]], remark: '', dueCents });
 }
 

@@ -23,6 +23,9 @@ import { findReceipt } from './queries.js';
 async function reverse(trx, portal, user, id, { reason, isThisCallOnly }) {
   const named = trx.selectFrom('payments').where('id', '=', id);
   if ((await lockBuildings(trx, named.select('buildingId'))).length === 0) throw notFound('payment');
+  if (await named.select('id').where('method', '=', 'debit').executeTakeFirst()) {
+    throw new ApiError(409, 'debit_receipt', 'Record a rejection of this debit, or take back its confirmation.');
+  }
   const parts = isThisCallOnly ? named : trx.selectFrom('payments').where('groupId', '=', named.select('groupId'));
   const reversal = { reversedBy: user.id, reason: reason.trim() };
   const reversed = await takeBack(trx, portal, idsOf(await parts.select('id').execute()), reversal);

@@ -20,6 +20,8 @@ export const COMBINED = [
   'distinct_owners.owner_account_id',
   'account_entries.owner_account_id',
   'calls.owner_account_id',
+  'debits.owner_account_id',
+  'mandates.owner_account_id',
   'notices.owner_account_id',
   'payments.owner_account_id',
 ];

@@ -4,9 +4,10 @@ import { normalizeEmail } from '#domain/email.js';
 import { receiverRules } from '#domain/property/sales.js';
 import { getStaffLot, insertOwnerAccounts, lockLot, requireCurrentHolding } from '#server/features/buildings/index.js';
 import {
+  followLots,
   lockPassingCalls,
-  openBuyerNotices,
   openCancellations,
+  openNoticesOfCalls,
   passToHolders,
   previewCallHandOver,
   withoutOpenAttempts,
@@ -112,7 +113,8 @@ export async function moveLot(portal, staffId, lotId, { id = randomUUID(), seen,
     const callIds = calls.map((call) => call.id);
     await passToHolders(trx, portal, callIds);
     await openCancellations(trx, portal, { callIds, formerAccountId: fromId });
-    await openBuyerNotices(trx, portal, callIds);
+    await openNoticesOfCalls(trx, portal, callIds);
+    await followLots(trx, portal, { fromId, intoId: receiver.id });
     await tellOfChanges(trx, portal, changes, { buildingId });
   });
   return getStaffLot(portal.db, lotId);

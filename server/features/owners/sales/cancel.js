@@ -4,6 +4,7 @@ import { anyOf } from '#server/db/anyOf.js';
 import { lockBuildings } from '#server/features/buildings/index.js';
 import {
   findCallsToReturn,
+  followLots,
   lockCallsOf,
   openCancellations,
   returnCalls,
@@ -147,6 +148,7 @@ async function writeCancellation(trx, portal, sale, { pairs, boughtIds, changes,
   await trx.deleteFrom('ownersSetAside').where('holdingId', '=', anyOf(soldIds)).execute();
   await trx.deleteFrom('saleMembers').where('saleId', '=', sale.id).execute();
   await trx.updateTable('sales').set({ cancelledAt: portal.now() }).where('id', '=', sale.id).execute();
+  await followLots(trx, portal, { fromId: sale.buyerId, intoId: sale.sellerId, undoesSaleOf: sale.recordedAt });
   if (sale.isNewBuyer) await voidIfUnused(trx, sale.buyerId);
   await tellOfChanges(trx, portal, changes, { buildingId: sale.buildingId, status: 'saleCancelled' });
 }

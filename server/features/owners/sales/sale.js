@@ -8,8 +8,9 @@ import { receiverRules, saleRules } from '#domain/property/sales.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { insertOwnerAccounts, lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
 import {
+  followLots,
   lockPassingCalls,
-  openBuyerNotices,
+  openNoticesOfCalls,
   passToHolders,
   previewCallHandOver,
   withoutOpenAttempts,
@@ -165,7 +166,8 @@ async function writeSale(trx, portal, { id, staffId, seller, saleDate }, plan) {
   await tellOfChanges(trx, portal, gains, { buildingId: seller.buildingId });
   const passingIds = summary.passing.map((call) => call.id);
   await passToHolders(trx, portal, passingIds);
-  await openBuyerNotices(trx, portal, passingIds);
+  await openNoticesOfCalls(trx, portal, passingIds);
+  await followLots(trx, portal, { fromId: seller.id, intoId: buyer.id });
 }
 
 /**
