@@ -9,6 +9,7 @@ const MAX_AMOUNT_LENGTH = 60;
 const SIDE = '(d|db|dr|dt|deb|debit(?:eur)?|du|c|cr|ct|cred|credit(?:eur)?)\\.?';
 const ONLY_A_SIDE = new RegExp(`^${SIDE}$`);
 const WITH_A_SIDE = new RegExp(`^${SIDE} ?(?=\\d)|(?<=[\\d ])\\(?${SIDE}\\)?$`);
+const WITH_EXPONENT = /^-?\d[.,]\d+E[+-]\d\d$/;
 const NEGATIVE = /^- ?(.+)$|^(.+?) ?-$|^\((.+)\)$/;
 
 /**
@@ -37,6 +38,7 @@ export function readAmount(cell) {
   }
   const written = textOf(cell);
   if (written.length > MAX_AMOUNT_LENGTH) throw new Unreadable('badAmount');
+  if (WITH_EXPONENT.test(written)) return readAmount(Number(written.replace(',', '.')));
   const text = foldText(written)
     .replace(/€|euros?|eur(?![a-z])(?<![dt]eur)/, ' ')
     .replace(/[−‐‑–—]/g, '-')

@@ -18,6 +18,7 @@ export const fr = {
   amountTooLarge: '« {{value}} » dépasse 20 millions d’euros. Vérifiez qu’il s’agit bien d’un montant.',
   noSide: 'Rien ne dit si cette opération est un débit ou un crédit (« {{value}} »). Exportez de nouveau le relevé.',
   bothSides: 'Cette ligne a un débit et un crédit. Ne gardez que l’un des deux.',
+  contrarySign: 'Ce débit n’a pas le signe des autres. S’il annule un débit, portez-le dans la colonne des crédits.',
   noAmount: 'Cette ligne a une date mais pas de montant. Complétez-la ou supprimez-la.',
   unbalanced:
     'Les opérations ({{linesCents}}) ne mènent pas du solde de départ ({{openingCents}}) au solde final ({{closingCents}}) : l’écart est de {{gapCents}}. Exportez de nouveau le relevé, sans filtre.',
@@ -60,6 +61,7 @@ export const en = {
   amountTooLarge: '“{{value}}” is more than 20 million euros. Check that it is an amount.',
   noSide: 'Nothing says whether this line is a debit or a credit (“{{value}}”). Export the statement again.',
   bothSides: 'This row has both a debit and a credit. Keep only one.',
+  contrarySign: 'This debit has not the sign of the others. If it takes a debit back, move it to the credit column.',
   noAmount: 'This row has a date but no amount. Complete it or remove it.',
   unbalanced:
     'The lines ({{linesCents}}) do not lead from the opening balance ({{openingCents}}) to the closing balance ({{closingCents}}): the gap is {{gapCents}}. Export the statement again, with no filter.',

@@ -50,7 +50,10 @@ function doubtOfPayer(best, others, evidence, directory) {
   const strangers = evidence.tokens.filter((token) => !token.isCommon && !isExplained(token, owner));
   if (others.some((other) => other.isKnown)) return 'sharedPayer';
   if (evidence.hasUnknownLot && !lot) return 'otherLot';
-  const isShared = (/** @type {Candidate} */ other) => other.name.strength >= Math.max(name.strength, SURNAME);
+  const ownWords = evidence.tokens.filter((token) => !token.isCommon && isOwnWord(token, owner));
+  const isShared = (/** @type {Candidate} */ other) =>
+    other.name.strength >= Math.max(name.strength, SURNAME) ||
+    (other.name.strength >= SURNAME && ownWords.every((token) => isOwnWord(token, other.owner)));
   const hasNamesake = others.some(isShared) || (name.strength === SURNAME && hasCommonWord(best, evidence, directory));
   if (hasNamesake && !(isKnown && evidence.isKnownByIban && hasAmount)) return 'namesakes';
   // People pay for a parent or a child: the sum is then that owner's.
@@ -58,10 +61,17 @@ function doubtOfPayer(best, others, evidence, directory) {
   if (!hasAmount && (isOthersSum || (evidence.owingCount > 0 && evidence.amountCents % ROUND_CENTS !== 0))) {
     return 'otherAmount';
   }
-  if (strangers.some(({ isForWhom }) => isForWhom) && !hasAmount) return 'thirdParty';
-  if (isKnown) return null;
-  if (!name.isPayer) return name.strength === PERSON && hasAmount ? null : name.strength ? 'thirdParty' : 'unconfirmed';
-  if (name.strength === PERSON) return !name.isContradicted || hasAmount ? null : 'unconfirmed';
+  const isForAnother = strangers.some(({ isForWhom }) => isForWhom) || others.some((other) => other.name.isForWhom);
+  if (isForAnother && !hasAmount) return 'thirdParty';
+  if (isKnown) {
+    const isDistinct = evidence.isKnownByIban || evidence.tokens.filter(({ isPayer }) => isPayer).length > 1;
+    return isDistinct || hasAmount || name.strength >= SURNAME ? null : 'unconfirmed';
+  }
+  if (!name.isPayer) {
+    if (name.strength === PERSON && hasAmount && (lot || name.isForWhom || evidence.isFromAgency)) return null;
+    return name.strength >= SURNAME ? 'thirdParty' : 'unconfirmed';
+  }
+  if (name.strength === PERSON) return hasAmount || !(name.isContradicted || name.isCut) ? null : 'unconfirmed';
   return name.strength === SURNAME && hasAmount && !name.isContradicted && !name.isCut ? null : 'unconfirmed';
 }
 

@@ -5,7 +5,7 @@ import { findOwnerReferences } from '#domain/wording.js';
 import { foldText } from '#domain/words.js';
 import { plainCode } from './directory.js';
 import { matchName, MAX_NAMESAKES, ownersNamed, readTokens } from './names.js';
-import { lotsNamedIn, payerKeysOf, tokensOf } from './wording.js';
+import { lotsNamedIn, namesACompany, outsiderIn, payerKeysOf, tokensOf } from './wording.js';
 
 /** @import { Directory, Listed } from './directory.js' */
 /** @import { BankLine } from './wording.js' */
@@ -96,6 +96,8 @@ export function gatherEvidence(line, directory) {
     tokens,
     amountCents: line.amountCents,
     owingCount: owing.length,
+    isFromAgency: outsiderIn(tokens) === 'agency',
+    isFromCompany: namesACompany(line.text),
     isKnownByIban: knownKey?.startsWith('iban:') ?? false,
     hasUnknownReference: references.some((reference) => !directory.byReference.has(reference)),
     hasUnknownLot: lots.some((lot) => lot.owners.length === 0),

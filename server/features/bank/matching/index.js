@@ -33,22 +33,32 @@ import { kindOf, outsiderIn, payerKeysOf, tokensOf } from './wording.js';
  */
 
 const MAX_OTHERS = 5;
-/** Each of the first three outweighs all that follows it. */
-const WEIGHTS = { reference: 400, code: 200, known: 20, person: 12, surname: 6, lot: 7, amount: 5, forWhom: 8 };
+/** A reference or a code outweighs all the rest. An agency pays for many, so having seen it before weighs little. */
+const WEIGHTS = {
+  reference: 400,
+  code: 200,
+  known: 20,
+  knownAgency: 4,
+  person: 12,
+  surname: 6,
+  lot: 7,
+  amount: 5,
+  forWhom: 8,
+};
 
-/** @param {Candidate} candidate */
-function weightOf({ reference, hasCode, isKnown, name, lot, hasAmount }) {
+/** @param {Candidate} candidate @param {Evidence} evidence */
+function weightOf({ reference, hasCode, isKnown, name, lot, hasAmount }, { isFromAgency }) {
   const isNamed = name.strength >= SURNAME;
   return (
     (reference ? WEIGHTS.reference : 0) +
     (hasCode ? WEIGHTS.code : 0) +
-    (isKnown ? WEIGHTS.known : 0) +
+    (isKnown ? WEIGHTS[isFromAgency ? 'knownAgency' : 'known'] : 0) +
     (name.strength === PERSON ? WEIGHTS.person : isNamed ? WEIGHTS.surname : 0) +
     (isNamed && name.isForWhom ? WEIGHTS.forWhom : 0) +
     (lot ? WEIGHTS.lot : 0) +
     (hasAmount ? WEIGHTS.amount + (lot ? 1 : 0) : 0) +
     // The fuller name, or the one with its initial, wins a tie.
-    (isNamed || (hasAmount && name.strength === FIRST_NAME) ? name.letters / 1000 : 0)
+    (isNamed || (hasAmount && name.strength === FIRST_NAME) ? (name.letters + Number(name.isWhole) / 2) / 1000 : 0)
   );
 }
 
@@ -84,7 +94,8 @@ const nobody = (kind, code, possible = []) => ({
  * @param {Evidence} evidence
  * @returns {Reason['code'] | null}
  */
-function refusalOf([best, second], { tokens, hasUnknownReference }) {
+function refusalOf([best, second], evidence) {
+  const { tokens, hasUnknownReference, isFromCompany } = evidence;
   const isItsOwn = (/** @type {Evidence['tokens'][number]} */ { whole }) =>
     whole.some((word) => best?.owner.words.has(word));
   const outsider = outsiderIn(tokens.filter((token) => !isItsOwn(token)));
@@ -93,7 +104,9 @@ function refusalOf([best, second], { tokens, hasUnknownReference }) {
   const isOwedSum = outsider === 'refund' && best?.hasAmount && (best.lot || best.name.strength >= SURNAME);
   if ((outsider === 'insurer' || outsider === 'refund') && !isClaimed && !isOwedSum) return outsider;
   if (!best) return hasUnknownReference ? 'unknownReference' : 'nothing';
-  if (!second || best.reference || weightOf(best) > weightOf(second)) return null;
+  // A supplier may bear an owner's surname.
+  if (isFromCompany && !isClaimed && !best.hasAmount && !best.lot && best.name.strength < PERSON) return 'nothing';
+  if (!second || best.reference || weightOf(best, evidence) > weightOf(second, evidence)) return null;
   return best.name.strength >= SURNAME ? 'namesakes' : 'nothing';
 }
 
@@ -108,9 +121,10 @@ function matchLine(line, directory) {
   if (kind !== 'transfer' && kind !== 'cheques') return nobody(kind, kind);
 
   const evidence = gatherEvidence(line, directory);
+  const weigh = (/** @type {Candidate} */ candidate) => weightOf(candidate, evidence);
   const isPossible = (/** @type {Candidate} */ candidate) =>
-    kind === 'cheques' ? candidate.reference || candidate.name.strength >= SURNAME : weightOf(candidate) > 0;
-  const ranked = orderBy(evidence.candidates.filter(isPossible), weightOf, 'desc');
+    kind === 'cheques' ? candidate.reference || candidate.name.strength >= SURNAME : weigh(candidate) > 0;
+  const ranked = orderBy(evidence.candidates.filter(isPossible), weigh, 'desc');
   const refusal = refusalOf(ranked, evidence);
   if (refusal) return nobody(kind, kind === 'cheques' ? kind : refusal, ranked);
 

@@ -15,7 +15,9 @@ import { PARTICLES, TITLES } from './wording.js';
  * @property {boolean} isPayer Whether the payer's name starts with it.
  * @property {boolean} isForWhom
  * @property {boolean} isContradicted Whether the payer's name holds something else too, such as another first name.
+ 
  * @property {boolean} isCut Whether it rests on a word cut short.
+ * @property {boolean} isWhole Whether no word of the name is missing.
  * @property {string} text
  */
 
@@ -109,12 +111,12 @@ function strengthOf(run, { words, surnames }) {
   );
   const seen = [...whole, ...cut];
   const isFirm = whole.length > 0 || run.some(({ word }) => word.length > 4);
-  if (seen.length === 0 || !isFirm) return { strength: 0, isCut: false };
-  const isCut = cut.length > 0;
+  const shape = { isCut: cut.length > 0 && whole.length < 2, isWhole: whole.length === words.length };
+  if (seen.length === 0 || !isFirm) return { strength: 0, ...shape };
   const ofSurname = seen.filter((word) => surnames.includes(word)).length;
-  if (surnames.length > 0 && ofSurname === 0) return { strength: FIRST_NAME, isCut };
-  if (seen.length > Math.max(1, ofSurname)) return { strength: PERSON, isCut };
-  return { strength: ofSurname > 0 || words.length === 1 || run[0].isPayer ? SURNAME : FIRST_NAME, isCut };
+  if (surnames.length > 0 && ofSurname === 0) return { strength: FIRST_NAME, ...shape };
+  if (seen.length > Math.max(1, ofSurname)) return { strength: PERSON, ...shape };
+  return { strength: SURNAME, ...shape };
 }
 
 /**
@@ -131,19 +133,30 @@ export function matchName(tokens, owner) {
   }
   const payer = tokens.filter(({ isPayer }) => isPayer);
   const isContradicted = !payer.every((token) => isExplained(token, owner));
-  let best = { strength: 0, letters: 0, isPayer: false, isForWhom: false, isContradicted, isCut: false, text: '' };
+  const isForWhom = runs.flat().some((token) => token.isForWhom);
+  let best = {
+    strength: 0,
+    letters: 0,
+    isPayer: false,
+    isForWhom,
+    isContradicted,
+    isCut: false,
+    isWhole: false,
+    text: '',
+  };
   for (const run of runs.filter((each) => each.some(({ isCommon, isPayer }) => !isCommon || isPayer))) {
     const text = run.map(({ word }) => word).join(' ');
     const isInPayer = run.some(({ isPayer }) => isPayer);
     for (const name of owner.names) {
-      const { strength: seen, isCut } = strengthOf(run, name);
+      const { strength: seen, ...shape } = strengthOf(run, name);
       // With no capitals to show the surname, one word of a payer's two may as well be a first name.
       const isUnclear = seen === SURNAME && name.surnames.length === 0 && name.words.length > 1 && isContradicted;
       const strength = isUnclear && isInPayer ? FIRST_NAME : seen;
-      if (strength < best.strength || (strength === best.strength && (!strength || text.length <= best.letters)))
-        continue;
-      const [isPayer, isForWhom] = [run.includes(payer[0]), run[0].isForWhom];
-      best = { strength, letters: text.length, isPayer, isForWhom, isContradicted, isCut, text: text.toUpperCase() };
+      const gain =
+        strength - best.strength || text.length - best.letters || Number(shape.isWhole) - Number(best.isWhole);
+      if (!strength || gain <= 0) continue;
+      const isPayer = run.includes(payer[0]);
+      best = { strength, letters: text.length, isPayer, isForWhom, isContradicted, ...shape, text: text.toUpperCase() };
     }
   }
   return best;

@@ -37,10 +37,10 @@ export const TITLES =
   consorts succession`);
 const BANK_WORDS = setOf(`vir virt virement vrt sepa sct inst instant instantane instantanee permanent perm recu recus
   recue en votre faveur vtre fav europeen euro web internet credit transfer from frm emetteur donneur ordre tiers par
-  un une occasionnel ponctuel immediat wero`);
-const PURPOSES =
-  setOf(`janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre janv jan fev
-  fevr avr juil sept oct nov dec mensualite mensuel mensuelle acompte provision provisions prov travaux tvx regul
+  re un une occasionnel ponctuel immediat wero ref reference lib libelle eid notprovided no cheque chq remise`);
+const MONTHS = setOf(`janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre janv jan fev
+  fevr avr juil sept oct nov dec`);
+const PURPOSES = setOf(`mensualite mensuel mensuelle acompte provision provisions prov travaux tvx regul
   regularisation echeance echeancier appels appt apt appart appartement cave parking box garage studio bat batiment
   compte cpte cpt code client coproprietaire syndicat rglt regl reglt versement trimestriel trimestrielle premier deuxieme
   troisieme quatrieme er eme annee exercice budget alur adf chg chges chgs retard arrieres arriere complement reste
@@ -79,7 +79,7 @@ export function kindOf({ amountCents, text, payerName, mandateReference, returnR
 }
 
 const isCommon = (/** @type {string} */ word) =>
-  isFiller(word) || PURPOSES.has(word) || BANK_WORDS.has(word) || FOR_WHOM.has(word) || /\d/.test(word);
+  isFiller(word) || [PURPOSES, MONTHS, BANK_WORDS, FOR_WHOM].some((words) => words.has(word)) || /\d/.test(word);
 
 /**
  * The words that may be names. Without a field for it, the payer's name is what follows the bank's own words, up to
@@ -96,12 +96,16 @@ export function tokensOf({ text, payerName }) {
   let particles = '';
   let isForWhom = false;
   let stage = named.length > 0 ? 'after' : 'before';
-  for (const [index, word] of [...named, ...rest.filter(Boolean)].slice(0, MAX_WORDS).entries()) {
-    if (PARTICLES.has(word)) particles += word;
-    if (PARTICLES.has(word) || TITLES.has(word) || word.length > MAX_WORD_LENGTH) continue;
-    const common = isCommon(word);
-    if (stage === 'before' && (FOR_WHOM.has(word) || word === 'motif')) stage = 'after';
-    if (stage === 'before' && !common) stage = 'payer';
+  const words = [...named, ...rest.filter(Boolean)].slice(0, MAX_WORDS);
+  for (const [index, word] of words.entries()) {
+    const endsName = index === named.length - 1 || isCommon(words[index + 1] ?? '0');
+    const isInitial = word.length === 1 && (stage === 'payer' || index < named.length) && endsName;
+    if (PARTICLES.has(word) && !isInitial) particles += word;
+    if (((PARTICLES.has(word) || TITLES.has(word)) && !isInitial) || word.length > MAX_WORD_LENGTH) continue;
+    // Some are called Janvier, or Mai.
+    const isNamedAsMonth = MONTHS.has(word) && stage === 'before' && (!endsName || TITLES.has(words[index - 1]));
+    const common = isCommon(word) && !isInitial && !isNamedAsMonth;
+    if (stage === 'before' && !BANK_WORDS.has(word) && !/\d/.test(word)) stage = 'payer';
     if (stage === 'payer' && common) stage = 'after';
     const isPayer = index < named.length || stage === 'payer';
     tokens.push({ word, joined: particles + word, isPayer, isCommon: common, isForWhom });
@@ -121,6 +125,9 @@ export function payerKeysOf({ payerIban }, tokens) {
   const name = words.some(({ length }) => length > 2) ? [`name:${[...new Set(words)].sort().join(' ')}`] : [];
   return payerIban ? [`iban:${payerIban}`, ...name] : name;
 }
+
+/** @param {string} text */
+export const namesACompany = (text) => /\b(?:sas|sasu|sarl|eurl|snc|ets)\b/i.test(text);
 
 /** The lot numbers after "lot" or "lots": "LOTS 1 ET 21", "LOT N°07". @param {string} text */
 export function lotsNamedIn(text) {

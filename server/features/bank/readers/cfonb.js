@@ -1,4 +1,5 @@
 // CFONB 120: records of fixed width. 01 opens a block, 04 is a movement, 05 adds to it and 07 closes the block.
+import { stripVTControlCharacters } from 'node:util';
 import { Unreadable } from '#server/tables/findings.js';
 import { accountOf, assertEuros, lineOf, readCompactDate, Tally, withinLimit } from './statement.js';
 
@@ -58,7 +59,8 @@ function readMovement({ row, record, complements }, tally) {
 
 /** Some banks put no line break between records. @param {string} text */
 const recordsOf = (text) =>
-  text
+  stripVTControlCharacters(text)
+    .replaceAll('\u00a0', ' ')
     .split(/\r\n?|\n/)
     .map((line) => line.replaceAll('\x1a', '').trim())
     .flatMap((line) => (line.length < 2 * RECORD_LENGTH - 16 ? line : (line.match(/[^]{1,120}/g) ?? [])));

@@ -42,8 +42,7 @@ function readTransaction({ DTPOSTED = '', TRNAMT = '', TRNTYPE, NAME, EXTDNAME, 
   if (!date || !cents) return [];
   // The standard has the amount carry the sign, but some banks leave it to the type.
   const isUnsignedDebit = TRNTYPE?.toUpperCase() === 'DEBIT' && cents > 0 && !TRNAMT.startsWith('+');
-  const name = EXTDNAME ?? NAME;
-  return [lineOf(date, isUnsignedDebit ? -cents : cents, name && MEMO?.startsWith(name) ? [MEMO] : [name, MEMO])];
+  return [lineOf(date, isUnsignedDebit ? -cents : cents, [EXTDNAME ?? NAME, MEMO])];
 }
 
 /**

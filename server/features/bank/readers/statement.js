@@ -1,4 +1,5 @@
 // What every reader gives, and the rules that they share.
+import { isValidIBAN } from 'ibantools';
 import compact from 'lodash/compact.js';
 import uniq from 'lodash/uniq.js';
 import { isCalendarDate } from '#domain/dates.js';
@@ -82,15 +83,17 @@ function given(text) {
  */
 export function lineOf(date, amountCents, wordings, details = {}) {
   const parts = uniq(compact(wordings.slice(0, IMPORT_LIMITS.columns).map(given)));
-  const isRepeated = (/** @type {string} */ part) => parts.some((other) => other.endsWith(` ${part}`));
+  const isRepeated = (/** @type {string} */ part) =>
+    parts.some((other) => other.endsWith(` ${part}`) || (other !== part && other.startsWith(part)));
   const text = tidy(parts.filter((part) => !isRepeated(part)).join(' '));
+  const iban = given(details.payerIban)?.replaceAll(' ', '').toUpperCase();
   const isReturn = amountCents < 0 && RETURNED.test(text);
   return {
     date,
     amountCents,
     text,
     payerName: given(details.payerName),
-    payerIban: given(details.payerIban)?.replaceAll(' ', '').toUpperCase() ?? null,
+    payerIban: iban && isValidIBAN(iban) ? iban : null,
     endToEndId: given(details.endToEndId) ?? given(END_TO_END.exec(text)?.[1]),
     mandateReference: given(details.mandateReference) ?? (isReturn ? given(MANDATE.exec(text)?.[1]) : null),
     returnReason: given(details.returnReason) ?? (isReturn ? given(REASON_CODE.exec(text)?.[0]) : null),

@@ -27,6 +27,10 @@ export const isDate = (cell) => hasDigit(cell) && DATE_READERS.some((read) => or
 /** @param {Cell} cell */
 export const isAmount = (cell) => hasDigit(cell) && orNull(() => readAmount(cell)) !== null;
 
+/** A date that has lost its format is a count of days: 46389 is 2 January 2027. @param {Cell} cell */
+export const withDateFormat = (cell) =>
+  /^[45]\d{4}$/.test(textOf(cell)) ? new Date(Date.UTC(1899, 11, 30 + Number(cell))) : cell;
+
 /** What stands for nothing is empty. @param {Row} row @param {number | undefined} column */
 export function cellAt({ cells }, column) {
   const cell = column === undefined ? '' : (cells[column] ?? '');

@@ -1,15 +1,20 @@
 // CSV and xlsx, in whatever layout the bank chose.
+import flow from 'lodash/flow.js';
 import memoize from 'lodash/memoize.js';
+import minBy from 'lodash/minBy.js';
+import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { accountOf, Tally } from '#server/features/bank/readers/statement.js';
+import { readAmount } from '#server/tables/amounts.js';
 import { textOf } from '#server/tables/cells.js';
 import { dateReader } from '#server/tables/dates.js';
 import { Unreadable } from '#server/tables/findings.js';
 import { readTables } from '#server/tables/index.js';
 import { followBalances, statedBalances } from './balances.js';
-import { cellAt, isAmount, isDate } from './cells.js';
+import { cellAt, isAmount, isDate, orNull, withDateFormat } from './cells.js';
 import { isFrench, VOCABULARY } from './headings.js';
 import { findLayout } from './layout.js';
+import { summaryKindOf } from './notes.js';
 import { findDateOrder, findSigns } from './questions.js';
 import { readSections } from './rows.js';
 
@@ -50,6 +55,23 @@ function accountIn({ identity, entries, stated }, tally) {
   });
 }
 
+/**
+ * Banks write debits all with a minus, or all without. One of the other kind may be a debit taken back.
+ * @param {Table['titles']} rows
+ * @param {number | undefined} column
+ */
+function contraryDebits(rows, column) {
+  const centsOf = (/** @type {Table['titles'][number]} */ row) =>
+    orNull(() => readAmount(cellAt(row, column)).cents) ?? 0;
+  const debits = rows.filter((row) => cellAt(row, column) !== '' && !summaryKindOf(row) && centsOf(row) !== 0);
+  return (
+    minBy(
+      partition(debits, (row) => centsOf(row) < 0),
+      'length',
+    ) ?? []
+  );
+}
+
 /** @param {Table} table @param {Ask} ask @param {Tally} tally */
 function readSheet(table, ask, tally) {
   const { headings, titles, rows } = bodyOf(table);
@@ -59,8 +81,10 @@ function readSheet(table, ask, tally) {
     rows.flatMap((row) => columns.map((column) => cellAt(row, column)));
   const hasDecimalCommas = cellsIn([layout.amount, layout.credit]).some((cell) => /,\d\d?(?!\d)/.test(textOf(cell)));
   const order = findDateOrder(cellsIn(layout.dates), isFrench(headings) || hasDecimalCommas, ask);
-  const readDate = memoize(dateReader([], order), textOf);
+  const readDate = memoize(flow(withDateFormat, dateReader([], order)), textOf);
   const sections = readSections(titles, rows, table.delimiter, { layout, headings, readDate, tally });
+
+  for (const { number } of contraryDebits(rows, layout.debit)) tally.report('contrarySign', { row: number });
 
   const isProven = (/** @type {Section} */ { entries, hasSides }) =>
     hasSides || followBalances(entries)?.closingCents !== undefined;

@@ -103,10 +103,12 @@ export function readSections(titles, rows, delimiter, context) {
     const day = cellAt(row, layout.date);
     const amounts = amountColumns.map((column) => cellAt(row, column)).filter((cell) => cell !== '');
     const wordings = layout.texts.map((column) => textOf(cellAt(row, column)));
-    const kind = summaryKindOf(row);
+    // "SOLDE COMPTE 450009" is an owner settling up.
+    const kind = amounts.length > 0 && wordings.some((text) => /\d{5}/.test(text)) ? null : summaryKindOf(row);
     const isBareAccount =
       headings.length === 0 && !wordings.some((text) => /\p{L}{2}/u.test(text)) && accountNamedIn(row);
-    if (kind || isBareAccount) readNote(row, kind, layout.debit);
+    if (isBareAccount) readNote(row, null);
+    if (kind || isBareAccount) readNote(row, kind ?? 'balance', layout.debit);
     else if (NOT_BOOKED.test(foldText(textOf(cellAt(row, layout.status))))) continue;
     else if (amounts.length > 0 && (amounts.some(isAmount) || isDate(day))) {
       if (row.isShifted) tally.report('shiftedRow', { row: row.number, params: { delimiter: String(delimiter) } });
