@@ -9,6 +9,7 @@ import * as imports from './imports.js';
 import * as invitations from './invitations.js';
 import * as notices from './notices.js';
 import * as notifications from './notifications.js';
+import * as ownerList from './ownerList.js';
 import * as payments from './payments.js';
 import * as print from './print.js';
 import * as signIn from './signIn.js';
@@ -24,6 +25,7 @@ const TEXTS = {
   invitations,
   notices,
   notifications,
+  ownerList,
   payments,
   print,
   signIn,

@@ -61,7 +61,7 @@ export const MENUS = {
 /** Pages that belong under an entry although their address is not under its own. @type {Record<string, string[]>} */
 const ALSO_UNDER = {
   Assistance: ['Incident', 'IncidentForm', 'IncidentConfirmation'],
-  Documents: ['DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
+  Documents: ['DocumentStanding', 'OwnerList', 'DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
   Payments: ['CallGroup', 'Receipt', 'Statement'],
   Profile: ['Privacy', 'DataDeletion'],
   StaffBuildings: [
@@ -75,6 +75,7 @@ const ALSO_UNDER = {
     'StaffLotMove',
   ],
   StaffCallBatches: ['StaffCalls', 'StaffCallForm'],
+  StaffDocuments: ['DocumentStanding', 'OwnerList'],
   StaffIncidents: ['Incident'],
   StaffPayments: ['Receipt'],
 };

@@ -1,4 +1,5 @@
 /** @typedef {Record<string, never>} None */
+/** @typedef {Pick<import('#domain/schemas/documents').DocumentQuery, 'lotId' | 'buildingId' | 'audience' | 'heading'>} DocumentFilters */
 
 /**
  * Every page by name, with the parameters that it takes. Its address and role are in src/routes/areas.
@@ -11,7 +12,9 @@
  * @property {{ requestId: string }} DocumentRequest
  * @property {{ lotId?: string, requestId?: string }} DocumentRequestForm
  * @property {None} DocumentRequests
- * @property {{ lotId?: string }} Documents
+ * @property {DocumentFilters & { publicationId?: string }} DocumentList
+ * @property {Omit<DocumentFilters, 'heading'>} Documents
+ * @property {{ buildingId: string }} DocumentStanding
  * @property {None} Home
  * @property {{ incidentId: string }} Incident
  * @property {{ incidentId: string }} IncidentConfirmation
@@ -22,6 +25,7 @@
  * @property {None} Meetings
  * @property {None} Notices
  * @property {{ open?: string }} Notifications
+ * @property {{ buildingId: string }} OwnerList
  * @property {{ ownerAccountId: string }} OwnerRecord
  * @property {{ lotId?: string, callId?: string, view?: string }} Payments
  * @property {None} Privacy
@@ -48,8 +52,9 @@
  * @property {{ buildingId?: string }} StaffContacts
  * @property {{ buildingId: string }} StaffCostKeys
  * @property {None} StaffDeletions
+ * @property {{ documentId: string }} StaffDocument
  * @property {{ buildingId?: string, lotId?: string }} StaffDocumentForm
- * @property {{ buildingId?: string, lotId?: string }} StaffDocuments
+ * @property {DocumentFilters} StaffDocuments
  * @property {{ buildingId: string }} StaffDuplicates
  * @property {None} StaffHome
  * @property {{ buildingId: string, kind?: 'lots' | 'balances' | 'adjustment' }} StaffImport
@@ -78,7 +83,7 @@
  * @property {None} StaffStatus
  * @property {None} StaffTeam
  * @property {None} StaffTill
- * @property {{ ownerAccountId?: string }} Statement
+ * @property {{ ownerAccountId?: string, view?: 'years' }} Statement
  * @property {{ lotId: string, tenantId?: string }} TenantForm
  * @property {{ lotId: string }} Tenants
  */

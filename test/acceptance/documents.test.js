@@ -60,12 +60,14 @@ check(
 check('staff publish a document to one lot', async ({ server, openApp }) => {
   const owner = await server.createOwner();
   const app = await openApp({ as: server.staff.user.email, path: `staff/documents?lotId=${owner.lot.id}` });
-  await app.tap('Publier un document');
-  await app.pick('Choisir un fichier', [picked]);
+  await app.tap('Déposer des documents');
+  await app.pick('Choisir des fichiers', [picked]);
+  await app.tap(/^Relevé d’été/);
   await app.type('Titre', 'Charges & travaux + 10 %');
-  await app.choose('Type de document', 'Relevé de compte');
-  await app.tap('Publier');
-  await app.seeEnabled(/Charges & travaux \+ 10 %.*PDF/);
+  await app.choose('Rubrique', 'Compte individuel');
+  await app.tap('Valider');
+  await app.tap('Publier le document');
+  await app.seeEnabled('Ouvrir Charges & travaux + 10 %');
   expect((await owner.ok.get('/documents')).items).toMatchObject([
     { title: 'Charges & travaux + 10 %', kind: 'statement', lotId: owner.lot.id, fileName: file.name },
   ]);

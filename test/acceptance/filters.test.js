@@ -17,12 +17,12 @@ check('a list’s filters give way to what is added outside them', async ({ serv
   await app.seeEnabled('Modifier Ascensoriste');
 
   await app.openLink(`staff/documents?lotId=${lot.id}`);
-  await app.choose('Type de document', 'Procès-verbal');
-  await app.tap('Publier un document');
+  await app.choose('Rubrique', 'Procès-verbaux');
+  await app.tap('Déposer des documents');
   const { name, type, content } = pdfFile('Ravalement.pdf');
-  await app.pick('Choisir un fichier', [{ name, mimeType: type, buffer: content }]);
-  await app.tap('Publier');
-  await app.see('Tous les types');
+  await app.pick('Choisir des fichiers', [{ name, mimeType: type, buffer: content }]);
+  await app.tap('Publier le document');
+  await app.see('Toutes les rubriques');
   await app.seeEnabled('Ravalement');
 
   await app.openLink('staff/buildings');

@@ -97,7 +97,7 @@ check('offline, filters and a lot’s pages come from the saved lists, as of tod
   await app.see('Quittance');
   await app.see('Ravalement');
   await app.notSee('Voisinage');
-  await app.choose('Type de document', 'Procès-verbal');
+  await app.tap(/^Procès-verbaux/);
   await app.notSee('Quittance');
   await app.see('Ravalement');
 

@@ -44,6 +44,14 @@ export default {
       return { path: `/document-headings?buildingId=${lot.buildingId}`, hidden: ['worksFund'] };
     },
   },
+  'GET /buildings/{id}/owner-list': {
+    allow: 'council',
+    request: ({ lot }) => ({ path: `/buildings/${lot.buildingId}/owner-list` }),
+  },
+  'GET /buildings/{id}/owner-list.csv': {
+    allow: 'council',
+    request: ({ lot }) => ({ path: `/buildings/${lot.buildingId}/owner-list.csv` }),
+  },
   'GET /document-standings': { allow: 'signedIn', request: () => ({ path: '/document-standings' }) },
   'PUT /buildings/{id}/exemptions/{heading}': onExemption({ json: { reason: 'None under way' } }),
   'DELETE /buildings/{id}/exemptions/{heading}': onExemption(),

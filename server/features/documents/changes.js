@@ -84,7 +84,13 @@ export async function replaceFile(portal, request, { id: given, seenRevision }) 
     if (fileDigest === file.fileDigest) return;
     assertAsSeen({ revision }, { revision: seenRevision });
     const document = (await describeDocuments(trx, portal, [id]))[id];
-    await tellOfChange(trx, portal, { readers: await findReaders(trx, portal, [id]), document, status: 'replaced' });
+    // The owners who asked for it were told through their request.
+    const answered = await trx.selectFrom('documentRequests').select('id').where('documentId', '=', id).execute();
+    const readers = (await findReaders(trx, portal, [id])).map((reader) => ({
+      ...reader,
+      wasTold: reader.wasTold || answered.length > 0,
+    }));
+    await tellOfChange(trx, portal, { readers, document, status: 'replaced' });
     await trx
       .updateTable('documents')
       .set({ ...file, revision: revision + 1, publishedAt: portal.now() })

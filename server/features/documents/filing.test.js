@@ -202,6 +202,8 @@ test("a seller's document stays theirs when it is corrected, and a misdelivered 
   const { owner, member } = await createBuilding();
   const request = await member.ok.post('/document-requests', { lotId: member.lot.id, type: 'statement' });
   const { documentId } = await t.staff.ok.upload(`/document-requests/${request.id}/deliver`, pdfFile());
+  await t.staff.ok.upload(`/documents/${documentId}/file`, pdfFile('b.pdf', 'corrected'));
+  assert.deepEqual(await heard(member), ['Document remplacé']);
   await change({ id: documentId }, { lotId: owner.lot.id });
   const { status, document } = await member.ok.get(`/document-requests/${request.id}`);
   assert.deepEqual([status, document], ['in_progress', null]);
@@ -277,6 +279,37 @@ test('a building stands by what its readers have: renewed, expired, exempt, and 
   assert.deepEqual([(await heard(other.member)).length, await heard(other.owner)], [3, []]);
   assert.equal((await selectFilesOfBuilding(t.db, buildingId).execute()).length, 8);
   await t.staff.ok.post('/documents/withdraw', { documentIds: papers.map(({ id }) => id) });
+});
+
+test('the list of owners holds names, capacities, lots and homes, and nothing else', async () => {
+  const { owner, buildingId, member } = await createBuilding();
+  await t.staff.ok.patch(`/owner-accounts/${owner.lot.ownerAccountId}`, {
+    name: '=Aubry',
+    code: 'CODE7',
+    email: 'private@example.com',
+    address: { lines: ['1 rue des Exemples'], postcode: '75011', city: 'Paris', country: null },
+    people: [{ name: 'Anne Aubry', capacity: 'usufructuary', email: 'private@example.com', phone: '06 12 34 56 78' }],
+  });
+  const sold = await t.createLot({ buildingId, ownerName: 'Vendeur Parti' });
+  await t.staff.ok.post(`/lots/${sold.id}/sales`, { ownerName: 'Mme Suivante', saleDate: TODAY });
+  const path = `/buildings/${buildingId}/owner-list`;
+  const items = await readAllPages(member, `${path}?`);
+  assert.equal(items.length, 3);
+  assert.deepEqual(
+    items.find(({ name }) => name === '=Aubry'),
+    {
+      name: '=Aubry',
+      people: [{ name: 'Anne Aubry', capacity: 'usufructuary' }],
+      address: ['1 rue des Exemples', '75011 Paris'],
+      lotNumbers: [owner.lot.number],
+    },
+  );
+  const sheet = String(await member.ok.get(`${path}.csv`));
+  assert.ok(
+    sheet.includes(`"'=Aubry";"${owner.lot.number}";"Anne Aubry (Usufruit)";"1 rue des Exemples, 75011 Paris"`),
+    sheet,
+  );
+  assert.doesNotMatch(sheet, /private|CODE7|56 ?78|Parti/);
 });
 
 test("1.0.0's documents keep exactly their readers, under the nearest heading", async (context) => {

@@ -43,6 +43,7 @@ export { mergeMoney } from './ledger/merge.js';
 export { selectAccountsWithFigures, selectOwnStandings } from './ledger/standing.js';
 export { openCancellations, openNoticesOfCalls } from './notices/open.js';
 export { getPile } from './notices/pile.js';
+export { readAll, sendSpreadsheet } from './spreadsheet.js';
 export { countOpenFlags } from './payments/summary.js';
 export * as paymentData from './personalData.js';
 

@@ -1,3 +1,4 @@
+import { ownerListRoutes } from './ownerList.js';
 import { mergingRoutes } from './merging/routes.js';
 import { recordRoutes } from './record/routes.js';
 import { ownerRoutes } from './routes.js';
@@ -7,4 +8,4 @@ export * as ownerData from './record/personalData.js';
 export { survivorOf } from './record/queries.js';
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [ownerRoutes, recordRoutes, saleRoutes, mergingRoutes] };
+export default { routes: [ownerRoutes, ownerListRoutes, recordRoutes, saleRoutes, mergingRoutes] };

@@ -14,9 +14,9 @@ export const describeFile = (/** @type {DocumentFile} */ { fileName, sizeBytes }
 
 /**
  * A tap downloads the document and opens it.
- * @param {{ document: DocumentFile, detail?: string, actions?: import('react').ReactNode }} props
+ * @param {{ document: DocumentFile, detail?: string, badge?: import('react').ReactNode, actions?: import('react').ReactNode }} props
  */
-export function DocumentRow({ document, detail, actions }) {
+export function DocumentRow({ document, detail, badge, actions }) {
   const { t } = useTranslation();
   const { openFile, isOpening, progress } = useOpenFile();
   const { title, fileUrl, fileName } = document;
@@ -25,6 +25,7 @@ export function DocumentRow({ document, detail, actions }) {
       icon={FileText}
       title={title}
       detail={[detail, describeFile(document)].filter(Boolean).join(' · ')}
+      badge={badge}
       trailingIcon={Download}
       onPress={() => openFile({ path: fileUrl, fileName })}
       actions={actions}

@@ -11,7 +11,7 @@ import { SelectField } from '#src/components/form/SelectField';
 import { TextField } from '#src/components/form/TextField';
 import { useCreation } from '#src/components/form/useCreation';
 import { formatFileSize } from '#src/utils/format';
-import { useDocumentKindOptions } from './DocumentKindSelect';
+import { useDocumentKindOptions } from './useDocumentKindOptions';
 
 /** @import { Rules } from '#domain/validation' */
 /** @import { DocumentUpload } from '#src/redux/documents/documents' */
@@ -19,7 +19,7 @@ import { useDocumentKindOptions } from './DocumentKindSelect';
 const FILE_TYPES = Object.values(DOCUMENT_FORMATS);
 
 /** @type {Rules} */
-const fileRules = {
+export const fileRules = {
   file: { presence: true, custom: { test: (file) => file?.size > MAX_DOCUMENT_BYTES && 'document_too_large' } },
 };
 
@@ -34,10 +34,8 @@ export const describeDocument = ({ title, kind, fileName, sizeBytes }) =>
  * @param {string} props.submitLabel
  * @param {(upload: DocumentUpload) => Promise<unknown>} props.onSubmit
  * @param {import('#src/components/form/useCreation').SavedWords} props.wordsForSaved
- * @param {Rules} [props.rules] For the fields in `children`.
- * @param {import('react').ReactNode} [props.children] Fields that come first.
  */
-export function DocumentUploadForm({ initialValues, submitLabel, onSubmit, wordsForSaved, rules, children }) {
+export function DocumentUploadForm({ initialValues, submitLabel, onSubmit, wordsForSaved }) {
   const { t } = useTranslation();
   const kindOptions = useDocumentKindOptions();
   const { id, describeSaved } = useCreation(wordsForSaved);
@@ -51,13 +49,12 @@ export function DocumentUploadForm({ initialValues, submitLabel, onSubmit, words
   return (
     <Form
       initialValues={initialValues}
-      validate={(values) => checkFields(values, { ...documentRules, ...fileRules, ...rules })}
+      validate={(values) => checkFields(values, { ...documentRules, ...fileRules })}
       onSubmit={send}
       describeSaved={describeSaved}
       submitLabel={submitLabel}
       submitIcon={Upload}
     >
-      {children}
       <FileField
         name="file"
         types={FILE_TYPES}

@@ -11,6 +11,9 @@ export function useTicks(items, isProposed) {
   const isTicked = (/** @type {Item} */ item) => touched[item.id] ?? isProposed(item);
   return {
     ticked: items.filter(isTicked),
+    /** Ticks these rows, and unticks the others. @param {Item[]} chosen */
+    tickOnly: (chosen) =>
+      setTouched(Object.fromEntries([...items.map(({ id }) => [id, false]), ...chosen.map(({ id }) => [id, true])])),
     /** The props of a row's `Toggle`. @param {Item} item */
     tickBoxOf: (item) => ({
       role: /** @type {const} */ ('checkbox'),

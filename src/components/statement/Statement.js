@@ -10,11 +10,11 @@ const VIEWS = /** @type {const} */ (['entries', 'years']);
 /**
  * An owner account's entries with their running balance, or its years, for the owner and for staff. It goes inside a
  * page that scrolls, with a `StatementPdfButton` wherever that page keeps its actions.
- * @param {Parameters<typeof Entries>[0]} props
+ * @param {Parameters<typeof Entries>[0] & { firstView?: (typeof VIEWS)[number] }} props
  */
-export function Statement({ ownerAccountId, ...entries }) {
+export function Statement({ ownerAccountId, firstView = 'entries', ...entries }) {
   const { t } = useTranslation();
-  const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('entries'));
+  const [view, setView] = useState(firstView);
   return (
     <Group gap="l">
       <Choice

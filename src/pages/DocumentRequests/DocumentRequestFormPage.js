@@ -5,7 +5,7 @@ import { Banner } from '#src/components/basics/Banner';
 import { showToast } from '#src/components/basics/Toast';
 import { useLotOptions } from '#src/components/buildings/LotSelect';
 import { WithLots } from '#src/components/buildings/WithLots';
-import { useDocumentKindOptions } from '#src/components/documents/DocumentKindSelect';
+import { useDocumentKindOptions } from '#src/components/documents/useDocumentKindOptions';
 import { RecordForm } from '#src/components/form/RecordForm';
 import { SelectField } from '#src/components/form/SelectField';
 import { TextField } from '#src/components/form/TextField';

@@ -8,6 +8,7 @@ import { ProgressBar } from '#src/components/basics/ProgressBar';
 import { Text } from '#src/components/basics/Text';
 import { describeFile } from '#src/components/documents/DocumentRow';
 import { useOpenFile } from '#src/components/files/useOpenFile';
+import { headingName } from '#src/components/filing/words';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
@@ -34,9 +35,10 @@ export default function DocumentPage({ route }) {
               {document.title}
             </Text>
             <View>
-              <Fact label={t('documents.kind')} value={t(`documents.kinds.${document.kind}`)} />
+              <Fact label={t('filing.heading')} value={headingName(document.heading)} />
               <Fact label={t('documents.place')} value={formatPlace(document)} />
               <Fact label={t('documents.publishedOn')} value={formatDate(document.publishedAt)} />
+              {!!document.expiresOn && <Fact label={t('filing.expiresOn')} value={formatDate(document.expiresOn)} />}
               <Fact label={t('documents.upload.file')} value={describeFile(document)} />
             </View>
             <OfflineNotice />

@@ -3,65 +3,98 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Group } from '#src/components/basics/Group';
 import { Row } from '#src/components/basics/Row';
 import { LotSelect } from '#src/components/buildings/LotSelect';
-import { DocumentKindSelect } from '#src/components/documents/DocumentKindSelect';
-import { DocumentRow } from '#src/components/documents/DocumentRow';
 import { RequestDocumentButton } from '#src/components/documents/RequestDocumentButton';
-import { PagedList } from '#src/components/lists/PagedList';
+import { NoResults } from '#src/components/lists/NoResults';
+import { itemsOf, PagedList } from '#src/components/lists/PagedList';
+import { SearchInput } from '#src/components/lists/SearchInput';
 import { OfflineNotice } from '#src/components/page/OfflineNotice';
+import { dataOf } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
-import { useMyDocuments } from '#src/redux/documents/documents';
+import { useMyDocuments } from '#src/redux/documents/browsing';
 import { useHasNoLot, useMyLots } from '#src/redux/home';
-import { formatDate } from '#src/utils/format';
-import { formatPlace } from '#src/utils/formatPlace';
 import { openPage } from '#src/utils/navigation';
+import { Headings } from './Headings';
+import { renderDocument } from './renderDocument';
 
-/** @import { Document, DocumentKind } from '#domain/schemas/documents' */
+const LATEST_SHOWN = 3;
 
-const renderDocument = (/** @type {Document} */ document) => (
-  <DocumentRow document={document} detail={`${formatPlace(document)}\n${formatDate(document.publishedAt)}`} />
-);
-
-/** @param {import('#src/utils/navigation').PageProps<'Documents'>} props */
+/**
+ * The latest documents, then the headings. A search takes the place of both.
+ * @param {import('#src/utils/navigation').PageProps<'Documents'>} props
+ */
 export default function DocumentsPage({ route, navigation }) {
-  const { lotId } = route.params;
+  const { lotId, buildingId, audience } = route.params;
   const { t } = useTranslation();
-  const [kind, setKind] = useState(/** @type {DocumentKind | undefined} */ (undefined));
-  const query = useMyDocuments({ lotId, kind });
+  const [text, setText] = useState('');
+  const query = useMyDocuments({ lotId, buildingId, audience, q: text || undefined });
+  const documents = itemsOf(dataOf(query));
   const hasNoLot = useHasNoLot();
-  const openRequests = sumBy(useMyLots(), 'openRequests');
+  const lots = useMyLots();
+  const openRequests = sumBy(lots, 'openRequests');
+  const isCouncilOnly = audience === 'council';
 
   return (
-    <Screen title={t('menu.Documents')} scrolls={false} action={!hasNoLot && <RequestDocumentButton lotId={lotId} />}>
+    <Screen
+      title={t(isCouncilOnly ? 'filing.councilDocuments' : 'menu.Documents')}
+      subtitle={lots.find((lot) => lot.buildingId === buildingId)?.building.name}
+      scrolls={false}
+      action={!hasNoLot && !isCouncilOnly && <RequestDocumentButton lotId={lotId} />}
+    >
       <PagedList
-        query={query}
+        query={text ? query : { ...query, hasNextPage: false }}
+        items={text ? documents : documents.slice(0, LATEST_SHOWN)}
         renderItem={renderDocument}
+        sectionOf={() => t(text ? 'filing.found' : 'filing.latest')}
         header={
           !hasNoLot && (
             <>
               <OfflineNotice message={t('documents.offline')} />
-              <Row
-                icon={Inbox}
-                title={t('documents.requests.mine')}
-                detail={openRequests > 0 ? t('documents.requests.openCount', { count: openRequests }) : null}
-                onPress={() => openPage('DocumentRequests')}
-              />
+              {!isCouncilOnly && (
+                <Row
+                  icon={Inbox}
+                  title={t('documents.requests.mine')}
+                  detail={openRequests > 0 ? t('documents.requests.openCount', { count: openRequests }) : null}
+                  onPress={() => openPage('DocumentRequests')}
+                />
+              )}
               <Group gap="s">
-                <LotSelect value={lotId} onChange={(chosen) => navigation.setParams({ lotId: chosen })} />
-                <DocumentKindSelect isLabelHidden value={kind} onChange={setKind} />
+                {!buildingId && (
+                  <LotSelect value={lotId} onChange={(chosen) => navigation.setParams({ lotId: chosen })} />
+                )}
+                <SearchInput label={t('filing.search')} onSearch={setText} />
               </Group>
             </>
           )
         }
+        footer={
+          !text && (
+            <>
+              {documents.length > LATEST_SHOWN && (
+                <Button
+                  variant="quiet"
+                  label={t('documents.seeAll')}
+                  onPress={() => openPage('DocumentList', { lotId, buildingId, audience })}
+                />
+              )}
+              <Headings place={{ lotId, buildingId }} isCouncilOnly={isCouncilOnly} />
+            </>
+          )
+        }
         empty={
-          <EmptyState
-            icon={FileText}
-            title={t(kind ? 'documents.emptyOfKind' : 'documents.emptyTitle')}
-            message={t(hasNoLot ? 'documents.noLots' : 'documents.emptyMessage')}
-          />
+          text ? (
+            <NoResults message={t('filing.searchAgain')} />
+          ) : (
+            <EmptyState
+              icon={FileText}
+              title={t('documents.emptyTitle')}
+              message={t(hasNoLot ? 'documents.noLots' : 'documents.emptyMessage')}
+            />
+          )
         }
       />
     </Screen>

@@ -67,7 +67,7 @@ export default function StatementPage({ route, navigation }) {
                   action={<CopyButton label={t('payments.transfer.copyReference')} text={account.reference} />}
                 />
               </View>
-              <Statement ownerAccountId={account.id} />
+              <Statement ownerAccountId={account.id} firstView={route.params?.view} />
             </>
           ) : (
             <EmptyState icon={ReceiptEuro} title={t('statement.noAccount')} message={t('statement.needsEveryLot')} />

@@ -1,6 +1,5 @@
 import { api, pagedList } from '#src/redux/api';
-import { useMyLots } from '#src/redux/home';
-import { savedUnfiltered, useFilteredOffline, useOnlyOffline } from '#src/redux/offline/filtered';
+import { savedUnfiltered } from '#src/redux/offline/filtered';
 import { useListedMeanwhile } from '#src/redux/offline/listed';
 
 /** @import { Document, DocumentQuery, NewDocument } from '#domain/schemas/documents' */
@@ -21,53 +20,33 @@ export function documentUploadTo(path, { file, onProgress, ...details }) {
   return { url: `${path}?${query}`, method: 'POST', upload: { file, onProgress } };
 }
 
-const documentsApi = api.enhanceEndpoints({ addTagTypes: ['Document', 'DocumentRequest', 'Meeting'] }).injectEndpoints({
-  endpoints: (build) => ({
-    getMyDocuments: /** @type {PagedEndpoint<Document, DocumentQuery>} */ (
-      pagedList(build, {
-        query: (params) => ({ url: '/documents', params }),
-        providesTags: savedUnfiltered('Document', ['lotId', 'kind']),
-      })
-    ),
-    getDocuments: /** @type {PagedEndpoint<Document, DocumentQuery>} */ (
-      pagedList(build, { query: (params) => ({ url: '/documents', params }), providesTags: ['Document'] })
-    ),
-    getDocument: /** @type {QueryEndpoint<Document, string>} */ (
-      build.query({ query: (id) => `/documents/${encodeURIComponent(id)}`, keepUnusedDataFor: 0 })
-    ),
-    publishDocument: /** @type {MutationEndpoint<Document, DocumentUpload>} */ (
-      build.mutation({ query: (upload) => documentUploadTo('/documents', upload), invalidatesTags: ['Document'] })
-    ),
-    withdrawDocument: /** @type {MutationEndpoint<null, string>} */ (
-      build.mutation({
-        query: (id) => ({ url: `/documents/${id}`, method: 'DELETE' }),
-        invalidatesTags: ['Document', 'DocumentRequest', 'Meeting'],
-      })
-    ),
-  }),
-});
+const FILTERS = ['lotId', 'buildingId', 'audience', 'heading', 'year', 'q', 'publicationId'];
+/** Offline, every heading is browsed from the first page of the whole list. */
+const PAGE_SIZE = 200;
 
-export const {
-  useGetMyDocumentsInfiniteQuery,
-  useGetDocumentsInfiniteQuery,
-  usePublishDocumentMutation,
-  useWithdrawDocumentMutation,
-} = documentsApi;
+export const documentsApi = api
+  .enhanceEndpoints({ addTagTypes: ['Document', 'DocumentRequest', 'Meeting'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getMyDocuments: /** @type {PagedEndpoint<Document, DocumentQuery>} */ (
+        pagedList(build, {
+          query: (params) => ({ url: '/documents', params: { ...params, limit: PAGE_SIZE } }),
+          providesTags: savedUnfiltered('Document', FILTERS),
+        })
+      ),
+      getDocument: /** @type {QueryEndpoint<Document, string>} */ (
+        build.query({ query: (id) => `/documents/${encodeURIComponent(id)}`, keepUnusedDataFor: 0 })
+      ),
+      withdrawDocument: /** @type {MutationEndpoint<null, string>} */ (
+        build.mutation({
+          query: (id) => ({ url: `/documents/${id}`, method: 'DELETE' }),
+          invalidatesTags: ['Document', 'DocumentRequest', 'Meeting'],
+        })
+      ),
+    }),
+  });
 
-/**
- * A lot's documents include those of its whole building.
- * @param {Pick<DocumentQuery, 'lotId' | 'kind'>} filters
- */
-export function useMyDocuments({ lotId, kind }) {
-  const buildingId = useMyLots().find(({ id }) => id === lotId)?.buildingId;
-  const isOfLot = (/** @type {Document} */ document) =>
-    document.lotId ? document.lotId === lotId : document.buildingId === buildingId;
-  return useFilteredOffline(
-    useGetMyDocumentsInfiniteQuery({ lotId, kind }),
-    documentsApi.endpoints.getMyDocuments.useInfiniteQueryState({}, useOnlyOffline()).currentData,
-    (document) => (!kind || document.kind === kind) && (!lotId || isOfLot(document)),
-  );
-}
+export const { useGetMyDocumentsInfiniteQuery, useWithdrawDocumentMutation } = documentsApi;
 
 /** @param {string} id */
 export const useDocument = (id) => useListedMeanwhile(documentsApi.useGetDocumentQuery(id), 'getMyDocuments', id);

@@ -8,6 +8,24 @@ export default {
       load: () => import('#src/pages/Documents/DocumentsPage'),
     },
     {
+      name: 'DocumentList',
+      path: 'documents/list',
+      role: 'coowner',
+      load: () => import('#src/pages/Documents/DocumentListPage'),
+    },
+    {
+      name: 'DocumentStanding',
+      path: 'document-standing/:buildingId',
+      role: 'both',
+      load: () => import('#src/pages/Standing/StandingPage'),
+    },
+    {
+      name: 'OwnerList',
+      path: 'owner-list/:buildingId',
+      role: 'both',
+      load: () => import('#src/pages/OwnerList/OwnerListPage'),
+    },
+    {
       name: 'Document',
       path: 'documents/:documentId',
       role: 'coowner',
@@ -54,6 +72,12 @@ export default {
       path: 'staff/documents/form',
       role: 'staff',
       load: () => import('#src/pages/staff/documents/StaffDocumentForm/StaffDocumentFormPage'),
+    },
+    {
+      name: 'StaffDocument',
+      path: 'staff/documents/:documentId',
+      role: 'staff',
+      load: () => import('#src/pages/staff/documents/StaffDocument/StaffDocumentPage'),
     },
   ],
 };

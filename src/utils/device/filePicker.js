@@ -10,12 +10,16 @@ import { getDocumentAsync } from 'expo-document-picker';
  */
 
 /**
- * @param {string[]} [types] MIME types; a browser also takes extensions.
+ * @param {string[] | undefined} types MIME types; a browser also takes extensions.
+ * @returns {Promise<PickedFile[]>}
+ */
+export async function pickFiles(types, multiple = true) {
+  const { assets } = await getDocumentAsync({ type: types, base64: false, multiple });
+  return (assets ?? []).map(({ uri, name, mimeType, size, file }) => ({ uri, name, mimeType, size, blob: file }));
+}
+
+/**
+ * @param {string[]} [types]
  * @returns {Promise<PickedFile | null>}
  */
-export async function pickFile(types) {
-  const { assets } = await getDocumentAsync({ type: types, base64: false });
-  if (!assets) return null;
-  const [{ uri, name, mimeType, size, file }] = assets;
-  return { uri, name, mimeType, size, blob: file };
-}
+export const pickFile = async (types) => (await pickFiles(types, false))[0] ?? null;

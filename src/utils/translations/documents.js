@@ -5,7 +5,6 @@ export default {
     documents: {
       one: 'Document',
       kind: 'Type de document',
-      allKinds: 'Tous les types',
       kinds: DOCUMENT_KIND_NAMES.fr,
       open: 'Ouvrir {{title}}',
       downloading: 'Téléchargement',
@@ -14,7 +13,6 @@ export default {
       openThis: 'Ouvrir le document',
       seeAll: 'Voir tous les documents',
       emptyTitle: 'Aucun document',
-      emptyOfKind: 'Aucun document de ce type',
       emptyMessage: 'Il vous en manque un ? Demandez-le au syndic : il apparaîtra ici.',
       noLots: 'Vous pourrez consulter et demander des documents dès qu’un lot sera rattaché à votre compte.',
       offline: 'Ouvrir ou demander un document nécessite une connexion.',
@@ -78,22 +76,6 @@ export default {
         titleHint: 'Sans titre, le nom du fichier est repris.',
         sending: 'Envoi du fichier',
       },
-      publish: {
-        title: 'Publier un document',
-        audience: 'Destinataires',
-        audiences: {
-          buildingId: 'Tout un immeuble',
-          lotId: 'Un seul lot',
-        },
-        audienceHints: {
-          buildingId: 'Tous ses copropriétaires le voient et sont prévenus.',
-          lotId: 'Seuls ses propriétaires actuels le voient.',
-        },
-        submit: 'Publier',
-        done: 'Document publié',
-        emptyMessage:
-          'Publiez le règlement de copropriété ou l’attestation d’assurance : ce sont autant de demandes en moins.',
-      },
       withdraw: {
         button: 'Retirer {{title}}',
         title: 'Retirer ce document ?',
@@ -119,7 +101,6 @@ export default {
     documents: {
       one: 'Document',
       kind: 'Document type',
-      allKinds: 'All types',
       kinds: DOCUMENT_KIND_NAMES.en,
       open: 'Open {{title}}',
       downloading: 'Downloading',
@@ -128,7 +109,6 @@ export default {
       openThis: 'Open the document',
       seeAll: 'See all documents',
       emptyTitle: 'No documents',
-      emptyOfKind: 'No documents of this type',
       emptyMessage: 'Missing one? Ask your manager for it, and it will appear here.',
       noLots: 'You can read and request documents as soon as a lot is linked to your account.',
       offline: 'Opening or requesting a document needs a connection.',
@@ -191,21 +171,6 @@ export default {
         title: 'Title',
         titleHint: 'If left empty, the file’s name is used.',
         sending: 'Sending the file',
-      },
-      publish: {
-        title: 'Publish a document',
-        audience: 'Recipients',
-        audiences: {
-          buildingId: 'A whole building',
-          lotId: 'One lot',
-        },
-        audienceHints: {
-          buildingId: 'All its co-owners see it and are notified.',
-          lotId: 'Only its current owners see it.',
-        },
-        submit: 'Publish',
-        done: 'Document published',
-        emptyMessage: 'Publish the building rules or the insurance certificate, and nobody will have to ask for them.',
       },
       withdraw: {
         button: 'Withdraw {{title}}',

@@ -6,6 +6,7 @@ import conflicts from './conflicts';
 import contacts from './contacts';
 import debits from './money/debits';
 import documents from './documents';
+import filing from './filing';
 import imports from './imports';
 import incidentDesk from './building/incidentDesk';
 import incidentReports from './incidentReports';
@@ -41,6 +42,7 @@ export const onDemand = [
   staff,
   debits,
   documents,
+  filing,
   imports,
   incidentDesk,
   incidentReports,

@@ -1,3 +1,5 @@
+import { CAPACITY_NAMES } from '#domain/names/capacities';
+
 export default {
   fr: {
     menu: { StaffOwners: 'Copropriétaires' },
@@ -35,13 +37,7 @@ export default {
       delivery: 'Envoi des avis',
       deliveries: { email: 'Par e-mail', post: 'Par courrier' },
       people: 'Personnes',
-      capacities: {
-        owner: 'Propriétaire',
-        joint: 'Indivisaire',
-        usufructuary: 'Usufruit',
-        bareOwner: 'Nue-propriété',
-        representative: 'Représentant',
-      },
+      capacities: CAPACITY_NAMES.fr,
       person: {
         title: 'Personne\u00a0{{rank}}',
         name: 'Nom de la personne {{rank}}',
@@ -154,13 +150,7 @@ export default {
       delivery: 'Notices are sent',
       deliveries: { email: 'By e-mail', post: 'By post' },
       people: 'People',
-      capacities: {
-        owner: 'Owner',
-        joint: 'Joint owner',
-        usufructuary: 'Usufructuary',
-        bareOwner: 'Bare owner',
-        representative: 'Representative',
-      },
+      capacities: CAPACITY_NAMES.en,
       person: {
         title: 'Person\u00a0{{rank}}',
         name: 'Name of person {{rank}}',

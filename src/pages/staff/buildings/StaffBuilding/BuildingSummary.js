@@ -4,6 +4,7 @@ import { formatPhone } from '#domain/phone';
 import { Button } from '#src/components/basics/Button';
 import { FactBand } from '#src/components/basics/FactBand';
 import { Group } from '#src/components/basics/Group';
+import { BuildingStanding } from '#src/components/filing/StandingRow';
 import { formatNumber, unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { BuildingNotices } from './BuildingNotices';
@@ -52,6 +53,7 @@ export function BuildingSummary({ building }) {
     <>
       <BuildingNotices building={building} />
       <FactBand facts={building.lotCount > 0 ? [...facts, ...totals] : facts} />
+      <BuildingStanding buildingId={building.id} />
       <PayeeChanges changes={building.payeeChanges} />
       <Group isInline gap="s">
         {PAGES.map((page) => (

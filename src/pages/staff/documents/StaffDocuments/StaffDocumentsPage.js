@@ -1,31 +1,47 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AUDIENCES, HEADINGS, MAX_DOCUMENTS_AT_ONCE } from '#domain/filing/headings';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
+import { Group } from '#src/components/basics/Group';
 import { IconButton } from '#src/components/basics/IconButton';
 import { ProgressBar } from '#src/components/basics/ProgressBar';
+import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { BuildingFilter } from '#src/components/buildings/BuildingFilter';
-import { DocumentKindSelect } from '#src/components/documents/DocumentKindSelect';
-import { DocumentRow } from '#src/components/documents/DocumentRow';
 import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocumentButton';
+import { describeFile } from '#src/components/documents/DocumentRow';
 import { useOpenFile } from '#src/components/files/useOpenFile';
+import { BuildingStanding } from '#src/components/filing/StandingRow';
+import { describeExpiry, headingName, headingOptions, readersOf } from '#src/components/filing/words';
+import { Choice } from '#src/components/inputs/Choice';
+import { Select } from '#src/components/inputs/Select';
+import { Toggle } from '#src/components/inputs/Toggle';
 import { FilterBar } from '#src/components/lists/FilterBar';
+import { NoResults } from '#src/components/lists/NoResults';
+import { itemsOf } from '#src/components/lists/PagedList';
+import { SearchInput } from '#src/components/lists/SearchInput';
 import { Table } from '#src/components/lists/Table';
+import { useTicks } from '#src/components/lists/useTicks';
 import { useWhenAdded } from '#src/components/lists/useWhenAdded';
 import { Screen } from '#src/components/page/Screen';
 import { useGetStaffLotQuery } from '#src/redux/buildings/buildings';
-import { useGetDocumentsInfiniteQuery } from '#src/redux/documents/documents';
+import { useGetDocumentsInfiniteQuery } from '#src/redux/documents/filing';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { formatShortDate } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 import { openPage } from '#src/utils/navigation';
+import { TickedActions } from './TickedActions';
 
-/** @import { Document, DocumentKind } from '#domain/schemas/documents' */
+/** @import { Document } from '#domain/schemas/documents' */
+
+const ALL = /** @type {const} */ ('all');
+const VIEWS = /** @type {const} */ ([ALL, ...AUDIENCES, 'drafts']);
 
 /** @param {{ document: Document }} props */
 function OpenButton({ document: { title, fileUrl, fileName } }) {
@@ -47,14 +63,33 @@ function OpenButton({ document: { title, fileUrl, fileName } }) {
 
 /** @param {import('#src/utils/navigation').PageProps<'StaffDocuments'>} props */
 export default function StaffDocumentsPage({ route, navigation }) {
-  const { buildingId, lotId } = route.params;
+  const { buildingId, lotId, heading, audience } = route.params;
   const { t } = useTranslation();
-  const [kind, setKind] = useState(/** @type {DocumentKind | undefined} */ (undefined));
+  const [text, setText] = useState('');
+  const [isDraftsOnly, setIsDraftsOnly] = useState(false);
   const { currentData: lot } = useGetStaffLotQuery(lotId ?? skipToken);
-  useWhenAdded('publishDocument', (added) => {
-    if (added.kind !== kind) setKind(undefined);
-    if (lotId && added.lotId !== lotId) navigation.setParams({ lotId: undefined, buildingId: added.buildingId });
-  });
+  const filters = { heading, audience, q: text || undefined, draft: isDraftsOnly || undefined };
+  const query = useGetDocumentsInfiniteQuery({ buildingId, lotId, ...filters });
+  const documents = itemsOf(query.currentData);
+  const { ticked, tickBoxOf, tickOnly } = useTicks(documents, () => false);
+  useWhenAdded('uploadDraft', () => isDraftsOnly && setIsDraftsOnly(false));
+
+  /** Loads the rest first, so that one act, and one notice, covers the whole list. */
+  async function tickAll() {
+    let all = query.currentData;
+    while (all?.pages.at(-1)?.next && itemsOf(all).length < MAX_DOCUMENTS_AT_ONCE) {
+      const { data, error } = await query.fetchNextPage();
+      if (error) return;
+      all = data;
+    }
+    tickOnly(itemsOf(all).slice(0, MAX_DOCUMENTS_AT_ONCE));
+  }
+
+  /** @param {(typeof VIEWS)[number]} view */
+  function show(view) {
+    setIsDraftsOnly(view === 'drafts');
+    navigation.setParams({ audience: view === ALL || view === 'drafts' ? undefined : view });
+  }
 
   return (
     <Screen
@@ -65,45 +100,90 @@ export default function StaffDocumentsPage({ route, navigation }) {
       action={
         <Button
           icon={Plus}
-          label={t('documents.publish.title')}
+          label={t('filing.deposit.title')}
           onPress={() => openPage('StaffDocumentForm', { buildingId, lotId })}
         />
       }
+      footer={ticked.length > 0 && <TickedActions ticked={ticked} onDone={() => tickOnly([])} />}
     >
       <Table
-        query={useGetDocumentsInfiniteQuery({ buildingId, lotId, kind })}
+        query={query}
         columns={[
-          { title: t('documents.upload.title'), flex: 2.4, render: ({ title }) => title },
-          { title: t('documents.kind'), flex: 1.8, render: (document) => t(`documents.kinds.${document.kind}`) },
-          { title: t('documents.place'), flex: 2, render: (document) => formatPlace(document) },
-          { title: t('documents.publishedOn'), flex: 1.2, render: ({ publishedAt }) => formatShortDate(publishedAt) },
+          {
+            title: t('documents.upload.title'),
+            flex: 2.8,
+            render: (document) => (
+              <Toggle
+                label={document.title}
+                detail={[describeFile(document), document.expiresOn && describeExpiry(document.expiresOn)]
+                  .filter(Boolean)
+                  .join(' · ')}
+                {...tickBoxOf(document)}
+              />
+            ),
+          },
+          { title: t('filing.heading'), flex: 1.7, render: (document) => headingName(document.heading) },
+          { title: t('documents.place'), flex: 1.6, render: (document) => formatPlace(document) },
+          {
+            title: t('filing.readBy'),
+            flex: 1.5,
+            render: (document) =>
+              document.isDraft ? <StatusBadge tone="waiting" label={t('filing.draft')} /> : readersOf(document),
+          },
+          { title: t('filing.date'), flex: 1.2, render: ({ datedOn }) => formatShortDate(datedOn) },
         ]}
-        actionsWidth={100}
+        actionsWidth={144}
         renderActions={(document) => (
           <>
             <OpenButton document={document} />
+            <IconButton
+              icon={Pencil}
+              label={t('filing.edit.button', { title: document.title })}
+              onPress={() => openPage('StaffDocument', { documentId: document.id })}
+            />
             <WithdrawDocumentButton document={document} />
           </>
         )}
-        renderNarrow={(document) => (
-          <DocumentRow
-            document={document}
-            detail={`${formatPlace(document)}\n${formatShortDate(document.publishedAt)}`}
-            actions={<WithdrawDocumentButton document={document} />}
-          />
-        )}
         header={
-          <FilterBar>
-            {!lotId && <BuildingFilter addedBy="publishDocument" buildingId={buildingId} />}
-            <DocumentKindSelect isLabelHidden value={kind} onChange={setKind} />
-          </FilterBar>
+          <>
+            {!!buildingId && <BuildingStanding buildingId={buildingId} />}
+            <FilterBar>
+              {!lotId && <BuildingFilter buildingId={buildingId} />}
+              <Select
+                label={t('filing.heading')}
+                isLabelHidden
+                options={[{ value: ALL, label: t('filing.allHeadings') }, ...headingOptions(HEADINGS)]}
+                value={heading ?? ALL}
+                onChange={(chosen) => navigation.setParams({ heading: chosen === ALL ? undefined : chosen })}
+              />
+              <SearchInput label={t('filing.search')} addedBy="uploadDraft" onSearch={setText} />
+            </FilterBar>
+            <Group isInline>
+              <Choice
+                label={t('filing.readBy')}
+                isLabelHidden
+                options={VIEWS.map((value) => ({ value, label: t(`filing.views.${value}`) }))}
+                value={isDraftsOnly ? 'drafts' : (audience ?? ALL)}
+                onChange={show}
+              />
+              {documents.length > 1 && (
+                <Button
+                  isCompact
+                  variant="quiet"
+                  label={t('filing.tickAll')}
+                  isBusy={query.isFetchingNextPage}
+                  onPress={tickAll}
+                />
+              )}
+            </Group>
+          </>
         }
         empty={
-          <EmptyState
-            icon={FileText}
-            title={t(kind ? 'documents.emptyOfKind' : 'documents.emptyTitle')}
-            message={t('documents.publish.emptyMessage')}
-          />
+          Object.values(filters).some(Boolean) ? (
+            <NoResults />
+          ) : (
+            <EmptyState icon={FileText} title={t('documents.emptyTitle')} message={t('filing.deposit.emptyMessage')} />
+          )
         }
       />
     </Screen>
