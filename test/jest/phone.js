@@ -7,11 +7,17 @@ import { phoneScreen } from './phoneScreen.js';
 const REAL_CLOCK_PARTS = ['nextTick', 'setImmediate', 'clearImmediate', 'queueMicrotask', 'hrtime'];
 const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
+/** In development, React takes a stack trace for each of the first 10,000 elements of a second, to word its warnings. */
+function recordNoOwnerStacks({ __CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE: internals }) {
+  Object.defineProperty(internals, 'recentlyCreatedOwnerStacks', { get: () => Infinity, set() {} });
+}
+
 /** Loads every module afresh, as a cold start does: only the device remembers anything. */
 function launch(now, launchUrl) {
   jest.resetModules();
   device.launchUrl = launchUrl;
-  const { createElement } = require('react');
+  const react = require('react');
+  recordNoOwnerStacks(react);
   const reactNative = require('react-native');
   const library = require('@testing-library/react-native/pure');
   // The testing library resets fake timers as it loads, so they start after it. They run at the real pace.
@@ -21,7 +27,7 @@ function launch(now, launchUrl) {
   const network = connectApp();
   // Replies come from a real server at their own pace, so nothing can wrap their updates in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  library.render(createElement(App));
+  library.render(react.createElement(App));
   return { library, reactNative, network };
 }
 

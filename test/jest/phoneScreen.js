@@ -15,11 +15,13 @@ export function phoneScreen(current) {
   }
 
   /** The native views under a node, in order. */
-  function viewsIn(node) {
-    if (typeof node === 'string') return [];
+  function viewsIn(node, found = []) {
+    if (typeof node === 'string') return found;
     const isView = typeof node.type === 'string';
-    if (isView && isHidden(node)) return [];
-    return [...(isView ? [node] : []), ...node.children.flatMap(viewsIn)];
+    if (isView && isHidden(node)) return found;
+    if (isView) found.push(node);
+    for (const child of node.children) viewsIn(child, found);
+    return found;
   }
 
   function textOf(node, isInText = false) {
@@ -56,8 +58,9 @@ export function phoneScreen(current) {
   return {
     text: () => [textOf(root()), ...viewsIn(root()).map(labelOf)].join(' '),
     controls() {
-      const sheet = viewsIn(root()).findLast(({ type }) => type === 'Modal');
-      const views = viewsIn(sheet ?? root()).filter((view) => view.type === 'TextInput' || ROLES.has(roleOf(view)));
+      const shown = viewsIn(root());
+      const sheet = shown.findLast(({ type }) => type === 'Modal');
+      const views = (sheet ? viewsIn(sheet) : shown).filter((view) => view.type === 'TextInput' || ROLES.has(roleOf(view)));
       return views.map(controlOf);
     },
   };

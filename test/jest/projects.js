@@ -37,6 +37,7 @@ function project(platform, patterns) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: patterns.map((pattern) => `<rootDir>/${pattern}`),
     testEnvironment: '<rootDir>/test/jest/environment.cjs',
+    runtime: join(rootDir, 'test/jest/runtime.cjs'),
     setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
     transform: { ...preset.transform, [scripts]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
