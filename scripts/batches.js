@@ -21,21 +21,27 @@ function deal(files, concurrency) {
 
 /**
  * Gives the exit status of `node --test`. The files that `isLong` picks start first, each in a process of its own.
+ * `shared` is a module whose top-level hooks apply to a whole process.
  * @param {string[]} files
- * @param {{ flags: string[], concurrency: number, isLong: (file: string) => boolean }} options
+ * @param {{ flags: string[], concurrency: number, isLong: (file: string) => boolean, shared?: URL }} options
  */
-export function runInBatches(files, { flags, concurrency: usualConcurrency, isLong }) {
+export function runInBatches(files, { flags, concurrency: usualConcurrency, isLong, shared }) {
   const asked = flags.findLast((flag) => flag.startsWith('--test-concurrency='))?.split('=')[1];
   const concurrency = Number(asked ?? usualConcurrency);
-  const shared = files.filter((file) => !isLong(file));
-  const batches = [...files.filter(isLong).map((file) => [file]), ...deal(shared, concurrency)];
+  const short = files.filter((file) => !isLong(file));
+  const batches = [...files.filter(isLong).map((file) => [file]), ...deal(short, concurrency)];
 
   const folder = mkdtempSync(join(tmpdir(), 'copro-batches-'));
   try {
     const entries = batches.map((batch, index) => {
       // Node starts files in the order of their names.
       const entry = join(folder, `${String(index).padStart(3, '0')}.mjs`);
-      writeFileSync(entry, `import { runBatch } from "${BATCH_RUNNER}";\nrunBatch(${JSON.stringify(batch)});\n`);
+      const lines = [
+        shared ? `import "${shared}";` : '',
+        `import { runBatch } from "${BATCH_RUNNER}";`,
+        `runBatch(${JSON.stringify(batch)});`,
+      ];
+      writeFileSync(entry, lines.join('\n'));
       return entry;
     });
     const command = ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...flags];

@@ -3,6 +3,9 @@ import { basename, dirname, resolve } from 'node:path';
 import { after, before, describe, mock } from 'node:test';
 import { pathToFileURL } from 'node:url';
 
+/** Long enough for the last results to be reported. */
+const REPORT_MS = 3000;
+
 /** @param {NodeJS.ProcessEnv} saved */
 function restoreEnvironment(saved) {
   for (const name of Object.keys(process.env)) if (!(name in saved)) delete process.env[name];
@@ -22,15 +25,23 @@ async function load(file) {
  */
 export function runBatch(files) {
   const environment = { ...process.env };
+  let hasLoadFailed = false;
+  /** @param {unknown} error */
+  function noteFailure(error) {
+    hasLoadFailed = true;
+    throw error;
+  }
   for (const file of files) {
     describe(dirname(file), () => {
       const turn = new Promise((begin) => before(() => begin(undefined)));
       after(() => {
         mock.reset();
         restoreEnvironment(environment);
+        // The `after` hooks of a file that failed to load never run, so its servers would keep this process alive.
+        if (hasLoadFailed && file === files.at(-1)) setTimeout(() => process.exit(1), REPORT_MS).unref();
       });
       // Node finds a test's suite from the asynchronous context in which it is declared.
-      describe(basename(file), () => turn.then(AsyncResource.bind(() => load(file))));
+      describe(basename(file), () => turn.then(AsyncResource.bind(() => load(file).catch(noteFailure))));
     });
   }
 }

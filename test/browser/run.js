@@ -1,8 +1,8 @@
 // Runs the acceptance checks and the browser's own tests in Chromium.
 // Arguments are test files or folders, flags of `node --test` written as --flag=value, and --no-build.
-import { spawnSync } from 'node:child_process';
 import { availableParallelism } from 'node:os';
-import { findTests } from '#scripts/suites.js';
+import { runInBatches } from '#scripts/batches.js';
+import { findTests, isLong } from '#scripts/suites.js';
 import { holdsCore } from '#test/harness/selection.js';
 import { prepareBrowserRun } from '#test/harness/webBuild.js';
 
@@ -13,11 +13,11 @@ const found = findTests(paths.length > 0 ? paths : ['test/acceptance', 'test/bro
 const files = process.env.CHECKS === 'core' ? found.filter(holdsCore) : found;
 
 prepareBrowserRun({ build: !args.includes('--no-build') });
-// A check keeps two cores busy: the browser's, and the server's.
-const command = [
-  '--test',
-  '--test-reporter=spec',
-  `--test-concurrency=${Math.ceil(availableParallelism() / 2)}`,
-  ...flags,
-];
-process.exitCode = spawnSync(process.execPath, [...command, ...files], { stdio: 'inherit' }).status ?? 1;
+process.exitCode = runInBatches(files, {
+  flags,
+  // A check keeps two cores busy: the browser's, and the server's.
+  concurrency: Math.ceil(availableParallelism() / 2),
+  isLong,
+  // It closes the browser when the process has no test left.
+  shared: new URL(import.meta.resolve('#test/harness/check.js')),
+});
