@@ -60,7 +60,9 @@ export function phoneScreen(current) {
     controls() {
       const shown = viewsIn(root());
       const sheet = shown.findLast(({ type }) => type === 'Modal');
-      const views = (sheet ? viewsIn(sheet) : shown).filter((view) => view.type === 'TextInput' || ROLES.has(roleOf(view)));
+      const views = (sheet ? viewsIn(sheet) : shown).filter(
+        (view) => view.type === 'TextInput' || ROLES.has(roleOf(view)),
+      );
       return views.map(controlOf);
     },
   };

@@ -43,7 +43,7 @@ export function createClient(baseUrl, { token, user } = {}) {
     name,
     async (...args) => {
       const { status, body } = await call(...args);
-      assert.ok(status < 300, `${name} ${args[0]} answered ${status}: ${JSON.stringify(body)}`);
+      if (status >= 300) assert.fail(`${name} ${args[0]} answered ${status}: ${JSON.stringify(body)}`);
       return body;
     },
   ]);

@@ -7,10 +7,12 @@ import { reservePort } from '#scripts/scratch/ports.js';
 import { endProcess, hasEnded, waitFor } from '#scripts/scratch/programs.js';
 
 const COPRO = fileURLToPath(new URL('../../server/cli/copro.js', import.meta.url));
+/** A test's embedded database is gone before optimising its code has paid off, so V8 optimises only the hottest part. */
+export const SHORT_LIFE_FLAG = '--wasm-tiering-budget=200000000';
 export const STAFF_EMAIL = 'manager@example.com';
 
 /** The process sees only `env`, so that no setting of the developer's own reaches it. */
-export function spawnCopro(args, env, { command = [process.execPath, COPRO], cwd } = {}) {
+export function spawnCopro(args, env, { command = [process.execPath, SHORT_LIFE_FLAG, COPRO], cwd } = {}) {
   const [program, ...leading] = command;
   const child = spawn(program, [...leading, ...args], { cwd, env: { PATH: process.env.PATH, ...env } });
   const kill = () => child.kill('SIGKILL');

@@ -6,12 +6,12 @@ import { join } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import pg from 'pg';
 import { createTestBucket } from './bucket.js';
+import { SHORT_LIFE_FLAG } from './copro.js';
 import { copyEmbedded, copyOnServer, emptyTemplate, migratedTemplate } from './templates.js';
 
 const serverUrl = process.env.TEST_DATABASE_URL;
 
-// A test's embedded database is gone before optimising its code has paid off, so only the hottest part is optimised.
-setFlagsFromString('--wasm-tiering-budget=200000000');
+setFlagsFromString(SHORT_LIFE_FLAG);
 
 /** In memory where there is room (a container has little), so that no commit waits for the disk. */
 function findScratchFolder() {

@@ -96,7 +96,9 @@ test('a token that the provider wants revoked is revoked, after any outage, and 
   context.mock.method(openId, 'finish', async (...answer) => ({ ...(await finish(...answer)), tokenToRevoke: 'r-1' }));
   const revoke = context.mock.method(openId, 'revoke', async () => {});
   revoke.mock.mockImplementationOnce(() => Promise.reject(new Error('Down')));
-  await deleteAccount(await t.createOwner());
+  const owner = await t.createOwner();
+  await t.as(owner.user.email);
+  await deleteAccount(owner);
 
   assert.equal((await t.drain()).length, 1);
   assert.deepEqual(await t.drain(), []);
