@@ -12,6 +12,7 @@ const FEATURES = [
   'buildings',
   'tenants',
   'documents',
+  'news',
   'meetings',
   'incidents',
   'users',

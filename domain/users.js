@@ -2,7 +2,7 @@
 
 export const ROLES = /** @type {const} */ (['coowner', 'staff']);
 export const LOCALES = /** @type {const} */ (['fr', 'en']);
-export const NOTIFICATION_CATEGORIES = /** @type {const} */ (['payments', 'meetings', 'requests', 'incidents']);
+export const NOTIFICATION_CATEGORIES = /** @type {const} */ (['payments', 'meetings', 'requests', 'incidents', 'news']);
 export const MAX_NAME_LENGTH = 120;
 
 const DAY_MS = 86_400_000;

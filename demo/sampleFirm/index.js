@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import * as budgets from './budgets.js';
+import * as building from './building.js';
 import * as calls from './calls.js';
 import * as contacts from './contacts.js';
 import * as core from './core.js';
@@ -32,6 +33,7 @@ const SUBJECTS = [
   documents,
   meetings,
   contacts,
+  building,
   incidents,
   notifications,
   performance,

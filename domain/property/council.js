@@ -6,6 +6,9 @@ import { DATE_FORMAT } from '#domain/dates.js';
 /** `left`: the member has lost their last lot in the building. */
 export const SEAT_STATUSES = /** @type {const} */ (['sitting', 'upcoming', 'ended', 'left']);
 
+/** @param {{ status: (typeof SEAT_STATUSES)[number] }} seat */
+export const isSeatOver = ({ status }) => status === 'ended' || status === 'left';
+
 const TERM_YEARS = 3;
 
 /**

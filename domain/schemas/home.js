@@ -1,4 +1,5 @@
 import { Type } from 'typebox';
+import { Headline } from './building/news.js';
 import { Standing } from './money/calls.js';
 import { CalendarDate, Id, Instant, Nullable } from './common.js';
 import { Lot } from './lots.js';
@@ -31,9 +32,13 @@ export const Home = Type.Object({
   dueNowCents: Type.Integer({ description: 'Over all the accounts.' }),
   hasStatement: Type.Boolean({ description: 'A member of an owner account, even with no lot left.' }),
   grants: Type.Array(Type.String(), {
-    description: 'One opaque entry for each right that opens records to this account. When one goes, drop every copy.',
+    description:
+      'One opaque entry for each right that opens records to this account. When one goes, drop every copy. One that ends in `@YYYY-MM-DD` goes after that day.',
   }),
   ...summary,
+  news: Type.Array(Headline, {
+    description: 'What matters today, newest first: once for each building that it is for.',
+  }),
   unreadNotifications: Type.Integer(),
 });
 /** @typedef {Static<typeof Home>} Home */

@@ -12,6 +12,7 @@ export const HISTORY_KINDS = /** @type {const} */ ([
   'requests',
   'incidents',
   'meetings',
+  'news',
   'budgets',
   'other',
 ]);

@@ -15,6 +15,7 @@ export const NotifPrefs = Type.Object({
   meetings: Type.Boolean(),
   requests: Type.Boolean(),
   incidents: Type.Boolean(),
+  news: Type.Optional(Type.Boolean({ description: 'On until it is set.' })),
 });
 /** @typedef {Static<typeof NotifPrefs>} NotifPrefs */
 

@@ -6,6 +6,7 @@ import imports from './imports/index.js';
 import incidents from './incidents/index.js';
 import meetings from './meetings/index.js';
 import money from './money/index.js';
+import news from './news/index.js';
 import notifications from './notifications/index.js';
 import operations from './operations/index.js';
 import owners from './owners/index.js';
@@ -30,6 +31,7 @@ export const features = [
   incidents,
   meetings,
   money,
+  news,
   notifications,
   operations,
   owners,

@@ -5,6 +5,7 @@ import { textsIn } from '#server/texts/index.js';
 import { addFirstPage } from './firstPage.js';
 import { loadLetterhead } from './letterhead.js';
 import { COLORS, MARGIN, takePen, WIDTH } from './pen.js';
+import { drawPosterHead, posterBodySize } from './poster.js';
 
 /** @import { Locale } from '#domain/schemas/users.js' */
 /** @import { Transfer } from '#domain/accounting/transferQr.js' */
@@ -151,6 +152,15 @@ export async function createLetterOn(letterhead, { title, locale: mainLocale, cr
       style('regular', 10, COLORS.plate).text(label, MARGIN, top + 15, box);
       style('bold', 26, COLORS.plate).text(figure, MARGIN, top + 31, box);
       pdf.y = top + 88;
+    },
+
+    /** To be read from a few steps away. @param {{ title: string, period: string, body: string }} poster */
+    poster({ body, ...head }) {
+      drawPosterHead(pdf, head);
+      const paragraphs = body.split(/\s*\n\s*/);
+      const size = posterBodySize(pdf, paragraphs);
+      for (const text of paragraphs) block(text, () => style('regular', size), { above: size / 2 });
+      pdf.y += 12;
     },
 
     section: (/** @type {string} */ text) => section(text),

@@ -153,6 +153,27 @@ export const fr = {
     title: 'Paiement par carte rétabli',
     body: '{{buildingName}} : son compte Stripe encaisse de nouveau.',
   },
+  announcementPublished: { title: 'Annonce : {{title}}', body: '{{gist}}' },
+  announcementCorrected: { title: 'Annonce corrigée : {{title}}', body: '{{gist}}' },
+  announcementWithdrawn: { title: 'Annonce retirée', body: 'Ne tenez pas compte de l’annonce « {{title}} ».' },
+  councilSeated: {
+    title: 'Vous siégez au conseil syndical',
+    title_chair: 'Vous présidez le conseil syndical',
+    body: '{{gist}}. L’espace du conseil s’ouvre depuis la page de votre immeuble.',
+  },
+  councilSeatChanged: {
+    title: 'Votre mandat au conseil syndical a changé',
+    body: '{{gist}}, comme membre.',
+    body_chair: '{{gist}}, à la présidence.',
+  },
+  councilSeatEnded: {
+    title: 'Votre mandat au conseil syndical a pris fin',
+    body: '{{buildingName}} : vous n’avez plus accès à l’espace du conseil.',
+  },
+  councilSeatRemoved: {
+    title: 'Votre mandat au conseil syndical est annulé',
+    body: '{{buildingName}} : le syndic a supprimé le mandat qui avait été saisi à votre nom.',
+  },
   payeeChanged: {
     title: 'Coordonnées de paiement modifiées',
     body: '{{buildingName}} : le compte qui reçoit les paiements a changé. Vérifiez ce changement.',
@@ -318,6 +339,27 @@ export const en = {
     body: '{{buildingName}}: its Stripe account cannot take payments. Only transfers are offered.',
   },
   cardsResumed: { title: 'Card payments resumed', body: '{{buildingName}}: its Stripe account takes payments again.' },
+  announcementPublished: { title: 'Announcement: {{title}}', body: '{{gist}}' },
+  announcementCorrected: { title: 'Announcement corrected: {{title}}', body: '{{gist}}' },
+  announcementWithdrawn: { title: 'Announcement withdrawn', body: 'Please disregard the announcement “{{title}}”.' },
+  councilSeated: {
+    title: 'You are on the owners’ council',
+    title_chair: 'You chair the owners’ council',
+    body: '{{gist}}. The council’s space opens from your building’s page.',
+  },
+  councilSeatChanged: {
+    title: 'Your term on the council has changed',
+    body: '{{gist}}, as a member.',
+    body_chair: '{{gist}}, as its chair.',
+  },
+  councilSeatEnded: {
+    title: 'Your term on the council has ended',
+    body: '{{buildingName}}: you no longer have access to the council’s space.',
+  },
+  councilSeatRemoved: {
+    title: 'Your term on the council was cancelled',
+    body: '{{buildingName}}: your manager has deleted the term that was entered in your name.',
+  },
   payeeChanged: {
     title: 'Payment details changed',
     body: '{{buildingName}}: the account that receives payments has changed. Please check this change.',

@@ -9,6 +9,12 @@ export const fr = {
   askIban: 'À demander à votre gestionnaire',
   reference: 'Référence à rappeler',
   scan: 'À scanner dans votre appli bancaire',
+  poster: {
+    heading: 'Avis aux résidents',
+    fileName: 'Affiche',
+    published: 'Le syndic, le {{date}}',
+    corrected: 'Le syndic, le {{date}}. Cet avis remplace le précédent.',
+  },
   sample: {
     title: 'Exemple de courrier',
     to: 'Nom du destinataire\nNuméro et voie\nCode postal et ville',
@@ -27,6 +33,12 @@ export const en = {
   askIban: 'Ask your manager',
   reference: 'Reference to quote',
   scan: 'Scan with your banking app',
+  poster: {
+    heading: 'Notice to residents',
+    fileName: 'Poster',
+    published: 'The management firm, {{date}}',
+    corrected: 'The management firm, {{date}}. This notice replaces the previous one.',
+  },
   sample: {
     title: 'Sample letter',
     to: 'Addressee’s name\nNumber and street\nPostcode and town',

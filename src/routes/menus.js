@@ -11,6 +11,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Phone from 'lucide-react-native/icons/phone';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -40,6 +41,7 @@ export const MENUS = {
       links: {
         StaffBuildings: Building,
         StaffInvitations: MailPlus,
+        StaffAnnouncements: Megaphone,
         StaffMeetings: CalendarDays,
         StaffDocuments: FileText,
         StaffContacts: Phone,

@@ -15,5 +15,13 @@ function pagesUnderHome(role, firstRoute) {
 
 test('a page opened by a link marks the entry that it belongs under', () => {
   expect(pagesUnderHome('staff', STAFF_HOME)).toEqual([]);
-  expect(pagesUnderHome('coowner', TABS_ROUTE)).toEqual(['Invitation', 'LotDetail', 'TenantForm', 'Tenants']);
+  expect(pagesUnderHome('coowner', TABS_ROUTE)).toEqual([
+    'Announcement',
+    'Building',
+    'Council',
+    'Invitation',
+    'LotDetail',
+    'TenantForm',
+    'Tenants',
+  ]);
 });

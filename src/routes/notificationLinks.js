@@ -9,7 +9,9 @@ import { openPage } from '#src/utils/navigation';
 /** @type {Record<Role, Record<string, Link | undefined>>} */
 const LINKS = {
   coowner: {
+    announcement: (announcementId) => ['Announcement', { announcementId }],
     balance: () => ['Payments'],
+    building: (buildingId) => ['Building', { buildingId }],
     call: (callId) => ['Payments', { callId }],
     callGroup: (groupId) => ['CallGroup', { groupId }],
     document: (documentId) => ['Document', { documentId }],
@@ -20,6 +22,7 @@ const LINKS = {
     incidentList: () => ['Assistance'],
     lotList: () => ['Home'],
     meeting: (meetingId) => ['Meeting', { meetingId }],
+    newsList: () => ['Home'],
     payment: (paymentId) => ['Receipt', { paymentId }],
     sharedIncident: (incidentId) => ['SharedIncident', { incidentId }],
   },

@@ -4,9 +4,12 @@
 /**
  * Every page by name, with the parameters that it takes. Its address and role are in src/routes/areas.
  * @typedef {object} PageParams
+ * @property {{ announcementId: string }} Announcement
  * @property {None} Assistance
+ * @property {{ buildingId: string }} Building
  * @property {{ groupId: string }} CallGroup
  * @property {None} Contacts
+ * @property {{ buildingId: string }} Council
  * @property {None} DataDeletion
  * @property {{ documentId: string }} Document
  * @property {{ requestId: string }} DocumentRequest
@@ -33,6 +36,9 @@
  * @property {{ paymentId: string }} Receipt
  * @property {{ incidentId: string }} SharedIncident
  * @property {{ buildingId?: string }} StaffAdjustment
+ * @property {{ announcementId: string }} StaffAnnouncement
+ * @property {{ announcementId?: string, buildingId?: string }} StaffAnnouncementForm
+ * @property {{ buildingId?: string }} StaffAnnouncements
  * @property {{ buildingId?: string }} StaffArrears
  * @property {{ batchId: string }} StaffBatchCorrection
  * @property {{ budgetId: string }} StaffBudget
@@ -51,6 +57,7 @@
  * @property {{ contactId?: string, buildingId?: string }} StaffContactForm
  * @property {{ buildingId?: string }} StaffContacts
  * @property {{ buildingId: string }} StaffCostKeys
+ * @property {{ buildingId: string }} StaffCouncil
  * @property {None} StaffDeletions
  * @property {{ documentId: string }} StaffDocument
  * @property {{ buildingId?: string, lotId?: string }} StaffDocumentForm

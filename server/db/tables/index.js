@@ -14,6 +14,7 @@
  *   & import('./incidents.js').Tables
  *   & import('./invitations.js').Tables
  *   & import('./meetings.js').Tables
+ *   & import('./news.js').Tables
  *   & import('./notices.js').Tables
  *   & import('./notifications.js').NotificationTables
  *   & import('./operations.js').OperationTables

@@ -23,6 +23,7 @@
 /**
  * The values a notice's text is made from. Each kind uses a few of them.
  * @typedef {Record<string, string | number> & { count?: number, amountCents?: number,
+ *   startsOn?: string, endsOn?: string,
  *   dueDate?: string, startsAt?: string, formerStartsAt?: string, publishedAt?: string, status?: string }} NoticeValues
  */
 

@@ -2,10 +2,13 @@ import { contactRoutes } from './contacts/routes.js';
 import { councilRoutes } from './council/routes.js';
 import { costKeyRoutes } from './keys/routes.js';
 import { lotRoutes } from './lots/routes.js';
+import { overviewRoutes } from './overview/routes.js';
 import { buildingRoutes } from './routes.js';
 
 export { assertNotArchived, isListedFor, isNotArchived } from './archive.js';
-export { councilVisibleTo, isSitting, selectCouncilMembers } from './council/sitting.js';
+export { restoreSeats } from './council/changes.js';
+export { findSeatsOf } from './council/queries.js';
+export { councilVisibleTo, isSitting, seatGrantsOf, selectCouncilMembers } from './council/sitting.js';
 export { checkCardAccount, listCardAlerts } from './cardAccounts.js';
 export { deleteCostKeys, findCostKeys, findKeysInUse, recordKeysOf } from './keys/keyStore.js';
 export { lockBuildings } from './locks.js';
@@ -53,4 +56,4 @@ export { getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from 
 /** @typedef {import('./lots/ownership.js').Viewer} Viewer */
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [buildingRoutes, lotRoutes, costKeyRoutes, contactRoutes, councilRoutes] };
+export default { routes: [buildingRoutes, lotRoutes, costKeyRoutes, contactRoutes, councilRoutes, overviewRoutes] };

@@ -2,6 +2,7 @@ import { filingRoutes } from './filingRoutes.js';
 import { requestRoutes } from './requests/routes.js';
 import { documentRoutes } from './routes.js';
 
+export { identify } from './formats/identify.js';
 export * as documentData from './personalData.js';
 export { announceDocuments } from './publishing.js';
 export { attachmentsOf, selectFilesOfBuilding } from './queries.js';

@@ -36,7 +36,8 @@ test("Home gives one's own lots and totals, and nobody else's", async () => {
   const later = await publish(flat, '2099-06-01T16:00:00.000Z');
   const meeting = await publish(shop, '2099-05-01T16:00:00.000Z');
 
-  const { user, portal, lots, grants, accounts, nextMeeting, ...totals } = await readHome(owner);
+  const { user, portal, lots, grants, accounts, nextMeeting, news, ...totals } = await readHome(owner);
+  assert.deepEqual(news, []);
   assert.deepEqual(
     grants.toSorted(),
     owner.lots.flatMap(({ holdingId, ownerAccountId }) => [holdingId, ownerAccountId]).sort(),

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { PARIS } from '#domain/dates.js';
-import { accountsOfMember, holdingsOwnedBy, lotFields } from '#server/features/buildings/index.js';
+import { accountsOfMember, holdingsOwnedBy, lotFields, seatGrantsOf } from '#server/features/buildings/index.js';
 import { openRequestCountOf } from '#server/features/documents/index.js';
 import { openIncidentCountOf } from '#server/features/incidents/index.js';
 import { nextMeetingOf } from '#server/features/meetings/index.js';
 import { balanceOfHolding, selectOwnStandings } from '#server/features/money/index.js';
+import { headlinesOf } from '#server/features/news/index.js';
 import { unreadCountOf } from '#server/features/notifications/index.js';
 import { userJson } from '#server/features/users/index.js';
 
@@ -12,12 +13,13 @@ import { userJson } from '#server/features/users/index.js';
 /** @import { PortalFacts } from '#domain/schemas/users.js' */
 
 const holdingId = sql.ref('holdings.id');
+const today = sql`own.today`;
 
 /**
  * Every right that opens records to a co-owner must be listed, since a device drops its copies only when one goes.
  * @param {RawBuilder<unknown>} userId
  */
-const grantsOf = (userId) => sql`(${holdingsOwnedBy(userId)} || ${accountsOfMember(userId)})::text[]`;
+const grantsOf = (userId) => sql`(own.holding_ids || own.account_ids)::text[] || ${seatGrantsOf(userId, today)}`;
 
 /**
  * All of Home in one statement, as JSON text that the server passes on without parsing.
@@ -37,13 +39,19 @@ export const selectHome = (userId, now, portalFacts) => sql`
     'nextDueDate', money.next_due_date,
     'accounts', coalesce(money.accounts, '[]'),
     'dueNowCents', coalesce(money.due_now_cents, 0),
-    'hasStatement', exists (select from account_members where user_id = users.id),
+    'hasStatement', own.account_ids <> '{}',
     'openRequests', coalesce(owned.requests, 0),
     'openIncidents', coalesce(owned.incidents, 0),
     'nextMeeting', owned.next_meeting,
+    'news', ${headlinesOf(sql`owned.building_ids`, today)},
     'unreadNotifications', ${unreadCountOf(sql.ref('users.id'))}
   )::text as home
   from users, lateral (
+    -- "offset 0" has each worked out once, however often it is used.
+    select ${holdingsOwnedBy(sql.ref('users.id'))} as holding_ids, ${accountsOfMember(sql.ref('users.id'))} as account_ids,
+      (${now}::timestamptz at time zone ${sql.lit(PARIS)})::date as today
+    offset 0
+  ) as own, lateral (
     select
       json_agg(
         json_build_object(
@@ -54,6 +62,7 @@ export const selectHome = (userId, now, portalFacts) => sql`
         order by buildings.name, buildings.id, lots.position
       ) as lots,
       (array_agg(next.meeting order by next.starts_at))[1] as next_meeting,
+      array_agg(lots.building_id) as building_ids,
       sum(open.requests) as requests,
       sum(open.incidents) as incidents
     from holdings
@@ -65,7 +74,7 @@ export const selectHome = (userId, now, portalFacts) => sql`
     cross join lateral (
       select ${openRequestCountOf(holdingId)} as requests, ${openIncidentCountOf(holdingId)} as incidents offset 0
     ) as open
-    where holdings.id = any(${holdingsOwnedBy(sql.ref('users.id'))})
+    where holdings.id = any(own.holding_ids)
   ) as owned, lateral (
     select
       json_agg(json_build_object(
@@ -76,6 +85,6 @@ export const selectHome = (userId, now, portalFacts) => sql`
       sum(due_cents) as due_cents,
       sum(processing_cents) as processing_cents,
       min(next_due_date) as next_due_date
-    from ${selectOwnStandings(sql.ref('users.id'), sql`(${now}::timestamptz at time zone ${sql.lit(PARIS)})::date`)} as standing
+    from ${selectOwnStandings(sql.ref('users.id'), today)} as standing
   ) as money
   where users.id = ${userId}::uuid`;

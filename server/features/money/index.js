@@ -9,6 +9,7 @@ import { webhookRoute } from './cards/webhook.js';
 import { DEBIT_MAIL_JOB, sendDebitMail } from './debits/mail.js';
 import { debitRunRoutes, mandateRoutes } from './debits/routes.js';
 import { sweepDebits } from './debits/sweep.js';
+import { councilFigureRoutes } from './council/routes.js';
 import { ledgerRoutes } from './ledger/routes.js';
 import { settleIdleCredit } from './ledger/settle.js';
 import { sweepMails } from './letterMails.js';
@@ -54,6 +55,7 @@ export default {
     callRoutes,
     batchRoutes,
     budgetRoutes,
+    councilFigureRoutes,
     mandateRoutes,
     debitRunRoutes,
     ledgerRoutes,

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
  * }>} Dues A subquery.
  * @typedef {(callId: RawBuilder<unknown>, userId: RawBuilder<unknown>) => RawBuilder<number>} Covered For a notice that
  *   asks for money: how much of a call this person need not pay.
- * @typedef {{ targetType: 'building' | 'document' | 'documentGroup' | 'documentRequest' | 'incident' | 'sharedIncident', targetId: string }} Target
+ * @typedef {{ targetType: 'announcement' | 'building' | 'document' | 'documentGroup' | 'documentRequest' | 'incident' | 'sharedIncident', targetId: string }} Target
  * @typedef {{ userId: string, holdingId: string | null, targetId?: string, params?: object }} Person An owner, with the
  *   holding that entitles them, and what their notice has of its own.
  * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { people: Person[] } | { staff: true } | { dues: Dues, covered?: Covered } | { toldOf: Target }} Audience

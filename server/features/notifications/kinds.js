@@ -6,6 +6,8 @@
  * @typedef {{ buildingName: string, lotNumber: string }} Place
  * @typedef {{ buildingName: string, lotNumber: string | null, category: string }} ReportParams
  * @typedef {{ buildingName: string, title: string, status?: string }} SharedIncidentParams
+ * @typedef {{ title: string, startsOn: string | null, endsOn: string | null, buildingName?: string }} NewsParams
+ * @typedef {{ buildingName: string, startsOn: string, endsOn: string, status?: 'chair' }} SeatParams
  * @typedef {Place & { type: string }} RequestParams
  *
  * @typedef {object} ParamsByKind
@@ -40,6 +42,13 @@
  * @property {{ buildingName: string, category: string }} sharedIncidentWithdrawn
  * @property {Place & { count: number, status?: 'saleCancelled' }} lotsGained
  * @property {Place & { count: number, status?: 'saleCancelled' }} lotsLost
+ * @property {NewsParams & { summary: string }} announcementPublished
+ * @property {NewsParams & { summary: string }} announcementCorrected
+ * @property {NewsParams} announcementWithdrawn
+ * @property {SeatParams} councilSeated
+ * @property {SeatParams} councilSeatChanged
+ * @property {SeatParams} councilSeatEnded
+ * @property {SeatParams} councilSeatRemoved
  * @property {{ buildingName: string }} payeeChanged
  * @property {{ buildingName: string }} cardsStopped
  * @property {{ buildingName: string }} cardsResumed

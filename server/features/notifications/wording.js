@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { formatDay, formatTime } from '#domain/dateFormats.js';
 import { formatMoney } from '#domain/money.js';
+import { namePeriod } from '#domain/names/periods.js';
 import { textsIn } from '#server/texts/index.js';
 
 /** @import { Locale } from '#domain/schemas/users.js' */
@@ -48,6 +49,8 @@ export function writeNotice({ kind, params, senderName: sender }, locale) {
     moment: startsAt && momentOf(startsAt),
     publicationMoment: publishedAt && momentOf(publishedAt),
     formerMoment: formerStartsAt && momentOf(formerStartsAt),
+    period: namePeriod(params, locale),
+    gist: [buildingName, namePeriod(params, locale), params.summary].filter(Boolean).join(' · '),
     origin: [place, sender].filter(Boolean).join(' · '),
   };
   const options = { count, context: status ?? cover, replace };

@@ -27,6 +27,7 @@ const KIND_OF_TABLE = {
   chat_rooms: 'incidents',
   meetings: 'meetings',
   budgets: 'budgets',
+  announcement_buildings: 'news',
 };
 
 /** @param {{ referrer: string }[]} references */

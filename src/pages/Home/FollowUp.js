@@ -1,4 +1,6 @@
 import i18next from 'i18next';
+import uniqBy from 'lodash/uniqBy';
+import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -32,7 +34,7 @@ function useNextMeeting(named, lot) {
 }
 
 /**
- * The next meeting, open requests, and the way to documents and numbers.
+ * The next meeting, open requests, and the way to the buildings, documents and numbers.
  * @param {{ home: Home, lot: HomeLot | undefined }} props
  */
 export function FollowUp({ home, lot }) {
@@ -78,6 +80,15 @@ export function FollowUp({ home, lot }) {
         title={t('menu.Documents')}
         onPress={() => openPage('Documents', lot && { lotId: lot.id })}
       />
+      {uniqBy(lot ? [lot] : lots, 'buildingId').map(({ building }) => (
+        <Row
+          key={building.id}
+          icon={Building}
+          title={t('home.building')}
+          detail={hasSeveralBuildings ? building.name : t('home.buildingDetail')}
+          onPress={() => openPage('Building', { buildingId: building.id })}
+        />
+      ))}
       <Row icon={Phone} title={t('menu.Contacts')} onPress={() => openPage('Contacts')} />
     </View>
   );

@@ -1,26 +1,24 @@
+import Building from 'lucide-react-native/icons/building';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
-import Phone from 'lucide-react-native/icons/phone';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { figureOn, narrowToLot } from '#domain/accounting/standing';
 import { parisDateOf } from '#domain/dates';
-import { formatPhone } from '#domain/phone';
 import { Fact } from '#src/components/basics/Fact';
 import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
-import { showErrorToast } from '#src/components/basics/Toast';
+import { ManagerSection } from '#src/components/buildings/ManagerSection';
 import { wordFigure } from '#src/components/money/FigurePlate';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { AS_LOADED } from '#src/redux/api';
 import { useGetLotQuery } from '#src/redux/buildings/lots';
 import { useGetHomeQuery, useMyLots } from '#src/redux/home';
-import { dial } from '#src/utils/device/dialler';
-import { formatFloor, formatLot, formatNumber, formatShareKey, unbroken } from '#src/utils/format';
+import { formatFloor, formatLot, formatNumber, formatShareKey } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
 /** @typedef {import('#domain/schemas/lots').Lot & { totalShares?: number }} ShownLot */
@@ -49,23 +47,6 @@ function Description({ lot }) {
         <Fact key={key} label={t('lotDetail.keyShares', { key: formatShareKey(key) })} value={formatNumber(count)} />
       ))}
       <Fact label={t('lotDetail.owner')} value={lot.ownerName || t('lotDetail.notGiven')} />
-    </Section>
-  );
-}
-
-/** @param {{ building: ShownLot['building'] }} props */
-function Manager({ building: { managerName, managerPhone } }) {
-  const { t } = useTranslation();
-  const phone = unbroken(formatPhone(managerPhone));
-  return (
-    <Section title={t('lotDetail.manager')}>
-      <Row
-        title={managerName}
-        detail={phone}
-        trailingIcon={Phone}
-        spokenLabel={t('lotDetail.call', { name: managerName, phone })}
-        onPress={() => dial(managerPhone).catch(showErrorToast)}
-      />
     </Section>
   );
 }
@@ -113,9 +94,14 @@ export default function LotDetailPage({ route }) {
                 title={t('lotDetail.reportIncident')}
                 onPress={() => openPage('IncidentForm', { lotId })}
               />
+              <Row
+                icon={Building}
+                title={t('menu.Building')}
+                onPress={() => openPage('Building', { buildingId: lot.buildingId })}
+              />
             </View>
             <Description lot={lot} />
-            <Manager building={lot.building} />
+            <ManagerSection building={lot.building} />
           </>
         )}
       </QueryState>

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Euro from 'lucide-react-native/icons/euro';
 import FileText from 'lucide-react-native/icons/file-text';
 import MailOpen from 'lucide-react-native/icons/mail-open';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Siren from 'lucide-react-native/icons/siren';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -25,6 +26,7 @@ const ICON_BY_KIND = { messageReceived: MessageSquare, urgentIncidentReported: S
 
 /** @type {Record<Notification['targetType'], Icon>} */
 const ICON_BY_TARGET = {
+  announcement: Megaphone,
   building: Building,
   call: Euro,
   balance: Euro,
@@ -39,6 +41,7 @@ const ICON_BY_TARGET = {
   sharedIncident: Wrench,
   lotList: Building,
   meeting: CalendarDays,
+  newsList: Megaphone,
   payment: Euro,
   requestList: FileText,
 };

@@ -23,10 +23,10 @@ const LANGUAGES = [
   { value: 'en', label: 'English' },
 ];
 
-/** Staff are never told of meetings: they publish them. */
+/** Staff are never told of meetings or news: they publish them. */
 const CATEGORIES_BY_ROLE = {
   coowner: NOTIFICATION_CATEGORIES,
-  staff: NOTIFICATION_CATEGORIES.filter((category) => category !== 'meetings'),
+  staff: NOTIFICATION_CATEGORIES.filter((category) => category !== 'meetings' && category !== 'news'),
 };
 
 /** @param {{ category: keyof NotifPrefs }} props */
@@ -49,7 +49,7 @@ function CategoryToggle({ category }) {
     <Toggle
       label={t(`profile.categories.${category}`)}
       detail={t(`profile.categoryDetails.${role}.${category}`)}
-      value={wanted ?? notifPrefs[category]}
+      value={wanted ?? notifPrefs[category] ?? true}
       disabled={!isOnline}
       onChange={change}
     />

@@ -4,8 +4,10 @@ import { statusOf } from '#src/utils/errors';
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
 /** @import { ApiState } from './offlineCopy' */
 
-/** Home no longer lists one of the account's rights. Any reply may hold what that right opened. */
-export const accessLost = createAction('session/accessLost');
+/** Home no longer lists one of the account's rights. Any reply may hold what that right opened, but for those of the endpoints given. */
+export const accessLost = createAction('session/accessLost', (/** @type {string[]} */ spared = []) => ({
+  payload: ['getHome', ...spared],
+}));
 
 const keyOf = (/** @type {UnknownAction} */ action) => Object(action.meta).arg.queryCacheKey;
 
@@ -28,7 +30,7 @@ export function withoutLostReplies(cache, action) {
   if (!isAllLost && !isNewlyMissing(action, cache)) return cache;
   return createNextState(cache, ({ queries }) => {
     for (const [key, entry] of Object.entries(queries)) {
-      const isLost = isAllLost ? entry?.endpointName !== 'getHome' : key === keyOf(action);
+      const isLost = isAllLost ? !action.payload.includes(entry?.endpointName ?? '') : key === keyOf(action);
       if (entry && isLost) Object.assign(entry, { data: undefined, fulfilledTimeStamp: undefined });
     }
   });

@@ -1,3 +1,4 @@
+import building from './building';
 import callBatches from './callBatches';
 import contacts from './contacts';
 import documents from './documents';
@@ -29,6 +30,7 @@ import tenants from './tenants';
 
 const areas = [
   profile,
+  building,
   callBatches,
   contacts,
   staff,

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useHasHomeSettled } from '#src/redux/home';
 import { keepAppOffline } from '#src/utils/device/runtime/appShell';
 import DraftSender from './DraftSender';
+import GrantsWatcher from './GrantsWatcher';
 import ListsPrefetch from './ListsPrefetch';
 import NoticeWatcher from './NoticeWatcher';
 import OutboxSender from './OutboxSender';
@@ -10,7 +11,7 @@ import PerformanceReporter from './PerformanceReporter';
 import PushListener from './PushListener';
 
 const FOR_EVERYONE = [OutboxSender, PushListener, NoticeWatcher, PerformanceReporter];
-const FOR_COOWNERS = [ListsPrefetch, PaymentsWatcher, DraftSender, ...FOR_EVERYONE];
+const FOR_COOWNERS = [GrantsWatcher, ListsPrefetch, PaymentsWatcher, DraftSender, ...FOR_EVERYONE];
 
 /**
  * Starts what runs beside the pages (offline copies, drafts, push) once Home's one request is out of the way.

@@ -5,6 +5,7 @@ import chasing from './money/chasing';
 import conflicts from './conflicts';
 import contacts from './contacts';
 import debits from './money/debits';
+import council from './building/council';
 import documents from './documents';
 import filing from './filing';
 import imports from './imports';
@@ -15,6 +16,7 @@ import letterhead from './letterhead';
 import meetings from './meetings';
 import moneyIn from './money/moneyIn';
 import moneyReports from './money/moneyReports';
+import news from './building/news';
 import notices from './money/notices';
 import notifications from './notifications';
 import operations from './operations';
@@ -39,6 +41,7 @@ export const onDemand = [
   chasing,
   conflicts,
   contacts,
+  council,
   staff,
   debits,
   documents,
@@ -51,6 +54,7 @@ export const onDemand = [
   meetings,
   moneyIn,
   moneyReports,
+  news,
   notices,
   notifications,
   operations,

@@ -59,6 +59,7 @@ export default {
       categories: {
         payments: 'Paiements',
         meetings: 'Assemblées générales',
+        news: 'Annonces de l’immeuble',
         requests: 'Demandes de documents',
         incidents: 'Demandes d’assistance',
       },
@@ -66,6 +67,7 @@ export default {
         coowner: {
           payments: 'Appels de fonds et rappels d’échéance',
           meetings: 'Dates, changements et rappels',
+          news: 'Coupures, travaux et informations du syndic',
           requests: 'Suivi des demandes et nouveaux documents',
           incidents: 'Suivi et nouveaux messages',
         },
@@ -149,6 +151,7 @@ export default {
       categories: {
         payments: 'Payments',
         meetings: 'General meetings',
+        news: 'Building announcements',
         requests: 'Document requests',
         incidents: 'Assistance requests',
       },
@@ -156,6 +159,7 @@ export default {
         coowner: {
           payments: 'Calls for funds and due-date reminders',
           meetings: 'Dates, changes and reminders',
+          news: 'Cuts, works and word from your manager',
           requests: 'Replies to your requests, and new documents',
           incidents: 'Updates and new messages',
         },

@@ -34,3 +34,13 @@ export const councilVisibleTo = (user, column, today) =>
  */
 export const selectCouncilMembers = (db, today) =>
   db.selectFrom('councilSeats').select(['councilSeats.buildingId', 'councilSeats.userId']).where(isSitting(today));
+
+/**
+ * A user's seats as Home's grants. Each ends in its last day, so that a device which is offline then can drop its copies.
+ * @param {unknown} userId
+ * @param {unknown} today
+ * @returns {RawBuilder<string[]>}
+ */
+export const seatGrantsOf = (userId, today) => sql`array(
+  select building_id::text || to_char(ends_on, '"@"YYYY-MM-DD') from council_seats
+  where council_seats.user_id = ${userId} and ${isSitting(today)})`;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { lockBuildings } from '#server/features/buildings/index.js';
+import { lockBuildings, restoreSeats } from '#server/features/buildings/index.js';
 import {
   findCallsToReturn,
   followLots,
@@ -136,6 +136,7 @@ async function writeCancellation(trx, portal, sale, { pairs, boughtIds, changes,
   await restoreInvitations(trx, soldIds);
   const rest = changes.map((change) => (change.person.userId ? change : { ...change, gained: [] }));
   await applyChanges(trx, portal, rest);
+  await restoreSeats(trx, sale.buildingId, soldIds);
   const invited = changes.filter(({ person, lost }) => !person.userId && lost.length > 0);
   await dropInvitationsOf(
     trx,

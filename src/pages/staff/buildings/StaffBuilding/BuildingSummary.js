@@ -9,15 +9,18 @@ import { formatNumber, unbroken } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { BuildingNotices } from './BuildingNotices';
 import { PayeeChanges } from './PayeeChanges';
+import { PhotoButton } from './PhotoButton';
 
 const PAGES = /** @type {const} */ ([
   'StaffOwners',
+  'StaffCouncil',
   'StaffCostKeys',
   'StaffBudgets',
   'StaffCallBatches',
   'StaffCalls',
   'StaffArrears',
   'StaffPayments',
+  'StaffAnnouncements',
   'StaffMeetings',
   'StaffDocuments',
   'StaffIncidents',
@@ -66,6 +69,7 @@ export function BuildingSummary({ building }) {
             onPress={() => openPage(page, { buildingId: building.id })}
           />
         ))}
+        <PhotoButton buildingId={building.id} />
       </Group>
     </>
   );

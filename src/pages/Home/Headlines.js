@@ -1,0 +1,36 @@
+import uniqBy from 'lodash/uniqBy';
+import { useTranslation } from 'react-i18next';
+import { parisDateOf } from '#domain/dates';
+import { Section } from '#src/components/basics/Section';
+import { NewsRow } from '#src/components/news/NewsRow';
+import { openPage } from '#src/utils/navigation';
+
+/** @import { Home, HomeLot } from '#domain/schemas/home' */
+
+/**
+ * The announcements that matter today. A saved Home may hold some that are over, or predate news altogether.
+ * @param {{ home: Home, lot: HomeLot | undefined }} props
+ */
+export function Headlines({ home: { news = [], lots }, lot }) {
+  const { t } = useTranslation();
+  const today = parisDateOf(new Date());
+  const current = news.filter(
+    ({ shownUntil, buildingId }) => shownUntil >= today && (!lot || lot.buildingId === buildingId),
+  );
+  if (current.length === 0) return null;
+  const names = new Map(lots.map(({ building }) => [building.id, building.name]));
+  const placeOf = (/** @type {string} */ id) =>
+    current.flatMap((item) => (item.id === id ? names.get(item.buildingId) : [])).join(', ');
+  return (
+    <Section title={t('home.news')}>
+      {uniqBy(current, 'id').map((item) => (
+        <NewsRow
+          key={item.id}
+          announcement={item}
+          note={names.size > 1 && placeOf(item.id)}
+          onPress={() => openPage('Announcement', { announcementId: item.id })}
+        />
+      ))}
+    </Section>
+  );
+}

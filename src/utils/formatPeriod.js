@@ -1,0 +1,5 @@
+import i18next from 'i18next';
+import { namePeriod } from '#domain/names/periods';
+
+/** Du 3 mars 2027 au 5 mars 2027 @param {import('#domain/property/news').Period} period */
+export const formatPeriod = (period) => namePeriod(period, i18next.language === 'en' ? 'en' : 'fr');
