@@ -118,7 +118,7 @@ check('a page that is out of date neither reopens a closed incident nor writes i
   await setStatus('closed');
   await app.tap('Envoyer le message');
   await app.see('Non envoyé');
-  await app.see('Cet incident est clos');
+  await app.see('Cette demande est close');
   expect(written()).toEqual(['Premier']);
 });
 

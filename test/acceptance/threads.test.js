@@ -122,7 +122,7 @@ check('an owner closes their incident once it is resolved', async (world) => {
 
   await app.tap('Clore la demande');
   await app.tap('Oui, clore');
-  await app.see('Cet incident est clos');
+  await app.see('Cette demande est close');
   expect((await owner.ok.get(`/incidents/${incident.id}`)).status).toBe('closed');
   await app.tap('Retour');
   await app.see('Demandes closes');

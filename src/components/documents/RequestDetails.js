@@ -20,7 +20,7 @@ export function RequestDetails({ request, documentActions }) {
   const { t } = useTranslation();
   return (
     <>
-      <RequestStatusBadge status={request.status} />
+      <RequestStatusBadge request={request} />
       {request.document && (
         <Section title={t('documents.requests.deliveredDocument')}>
           <DocumentRow document={request.document} detail={formatDate(request.updatedAt)} actions={documentActions} />

@@ -11,7 +11,7 @@ export function RequestRow({ request, onPress }) {
     <Row
       title={t(`documents.kinds.${request.type}`)}
       detail={`${formatPlace(request)}\n${formatDate(request.createdAt)}`}
-      badge={<RequestStatusBadge status={request.status} />}
+      badge={<RequestStatusBadge request={request} />}
       onPress={onPress}
     />
   );

@@ -8,8 +8,9 @@ const TONES = /** @type {const} */ ({
   rejected: 'danger',
 });
 
-/** @param {{ status: import('#domain/documents').RequestStatus }} props */
-export function RequestStatusBadge({ status }) {
+/** @param {{ request: import('#domain/schemas/documents').DocumentRequest }} props */
+export function RequestStatusBadge({ request: { status, staffMessage } }) {
   const { t } = useTranslation();
-  return <StatusBadge tone={TONES[status]} label={t(`documents.requests.statuses.${status}`)} />;
+  const isInWords = status === 'delivered' && !!staffMessage;
+  return <StatusBadge tone={TONES[status]} label={t(isInWords ? 'wordAnswers.status' : `documents.requests.statuses.${status}`)} />;
 }

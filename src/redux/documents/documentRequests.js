@@ -53,6 +53,18 @@ const requestsApi = api.enhanceEndpoints({ addTagTypes: ['DocumentRequest', 'Doc
           invalidatesTags: ['DocumentRequest', 'Document'],
         })
       ),
+    answerRequest: /** @type {MutationEndpoint<DocumentRequest, { id: string } & Rejection>} */ (
+      build.mutation({
+        query: ({ id, ...body }) => ({ url: `${pathOf(id)}/answer`, method: 'POST', body }),
+        invalidatesTags: ['DocumentRequest'],
+      })
+    ),
+    withdrawAnswer: /** @type {MutationEndpoint<DocumentRequest, string>} */ (
+      build.mutation({
+        query: (id) => ({ url: `${pathOf(id)}/answer`, method: 'DELETE' }),
+        invalidatesTags: ['DocumentRequest'],
+      })
+    ),
     rejectRequest: /** @type {MutationEndpoint<DocumentRequest, { id: string } & Rejection>} */ (
       build.mutation({
         query: ({ id, ...body }) => ({ url: `${pathOf(id)}/reject`, method: 'POST', body }),
@@ -71,6 +83,8 @@ export const {
   useWithdrawRequestMutation,
   useTakeRequestMutation,
   useDeliverRequestMutation,
+  useAnswerRequestMutation,
+  useWithdrawAnswerMutation,
   useRejectRequestMutation,
 } = requestsApi;
 

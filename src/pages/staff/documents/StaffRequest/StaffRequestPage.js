@@ -24,6 +24,7 @@ import {
   useTakeRequestMutation,
 } from '#src/redux/documents/documentRequests';
 import { useIsOnline } from '#src/redux/offline/connection';
+import { WithdrawAnswerButton, WordAnswerForm } from './WordAnswer';
 
 /** @import { DocumentRequest } from '#domain/schemas/documents' */
 
@@ -92,11 +93,15 @@ function RejectionForm({ request, asSeen }) {
   );
 }
 
+/** @type {Record<string, (props: RequestProps) => import('react').ReactNode>} */
+const FORMS = { deliver: DeliveryForm, words: WordAnswerForm, reject: RejectionForm };
+
 /** @param {RequestProps} props */
 function Answer({ request, asSeen }) {
   const { t } = useTranslation();
   const [answer, setAnswer] = useState('deliver');
   const { guards, tryClosing } = useCloseGuards();
+  const AnswerForm = FORMS[request.soldOn ? 'reject' : answer];
 
   return (
     <Group gap="page">
@@ -109,17 +114,13 @@ function Answer({ request, asSeen }) {
         <Choice
           label={t('documents.queue.answer')}
           isLabelHidden
-          options={['deliver', 'reject'].map((value) => ({ value, label: t(`documents.queue.answers.${value}`) }))}
+          options={Object.keys(FORMS).map((value) => ({ value, label: t(value === 'words' ? 'wordAnswers.option' : `documents.queue.answers.${value}`) }))}
           value={answer}
           onChange={(chosen) => chosen === answer || tryClosing(() => setAnswer(chosen))}
         />
       )}
       <CloseGuardsContext value={guards}>
-        {answer === 'deliver' && !request.soldOn ? (
-          <DeliveryForm request={request} asSeen={asSeen} />
-        ) : (
-          <RejectionForm request={request} asSeen={asSeen} />
-        )}
+<AnswerForm request={request} asSeen={asSeen} />
       </CloseGuardsContext>
     </Group>
   );
@@ -159,6 +160,7 @@ export default function StaffRequestPage({ route }) {
             request={request}
             documentActions={request.document && <WithdrawDocumentButton document={request.document} />}
           />
+          {request.status === 'delivered' && !request.document && <WithdrawAnswerButton requestId={request.id} />}
           <OwnerLink ownerAccountId={request.ownerAccountId} />
           <Actions key={request.id} request={request} />
         </>

@@ -34,7 +34,7 @@ export default function StaffRequestsPage() {
           {
             title: t('staff.terms.status'),
             flex: 1.1,
-            render: ({ status }) => <RequestStatusBadge status={status} />,
+            render: (request) => <RequestStatusBadge request={request} />,
           },
         ]}
         onPressRow={open}
