@@ -78,8 +78,23 @@ check('a cached Home waits for no request', async (setting) => {
 check('a start refreshes each saved list once', async (setting) => {
   const app = await openHome(setting);
   const page = app.page();
-  const lists = ['/balances', '/calls?unpaid=true', '/incidents', '/meetings?when=upcoming', '/home', '/payments'];
-  for (const endpoint of ['getBalances', 'getMyCalls', 'getMyIncidents', 'getMyMeetings', 'getMyPayments'])
+  const lists = [
+    '/balances',
+    '/calls?unpaid=true',
+    '/incidents',
+    '/meetings?when=upcoming',
+    '/home',
+    '/payments',
+    '/shared-incidents',
+  ];
+  for (const endpoint of [
+    'getBalances',
+    'getMyCalls',
+    'getMyIncidents',
+    'getMyMeetings',
+    'getMyPayments',
+    'getSharedIncidents',
+  ])
     await seeSaved(app, endpoint);
   const address = page.url();
   await page.goto('about:blank');

@@ -33,7 +33,12 @@ export default [
   { name: 'incident-attached', as: 'neighbour', path: `incidents/${sampleId('incident lift duplicate')}` },
   { name: 'staff-incident-form', as: 'manager', path: 'staff/incidents/new' },
   { name: 'staff-incident-shared', as: 'manager', path: staffLift },
-  { name: 'staff-incident-notes', as: 'manager', path: staffLift, steps: (app) => app.tap(/Notes internes|Private notes/) },
+  {
+    name: 'staff-incident-notes',
+    as: 'manager',
+    path: staffLift,
+    steps: (app) => app.tap(/Notes internes|Private notes/),
+  },
   { name: 'staff-incident-assign', as: 'manager', path: urgentLift, steps: (app) => app.tap(/Confier à|Give to/) },
   { name: 'staff-incident-share', as: 'manager', path: leak, steps: (app) => app.tap(/Partager avec|Share with/) },
   { name: 'staff-incidents', as: 'manager', path: 'staff/incidents' },

@@ -12,5 +12,10 @@ const TONES = /** @type {const} */ ({
 export function RequestStatusBadge({ request: { status, staffMessage } }) {
   const { t } = useTranslation();
   const isInWords = status === 'delivered' && !!staffMessage;
-  return <StatusBadge tone={TONES[status]} label={t(isInWords ? 'wordAnswers.status' : `documents.requests.statuses.${status}`)} />;
+  return (
+    <StatusBadge
+      tone={TONES[status]}
+      label={t(isInWords ? 'wordAnswers.status' : `documents.requests.statuses.${status}`)}
+    />
+  );
 }

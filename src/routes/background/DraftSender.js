@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { keepSendingDraft } from '#src/redux/incidents/draftActions';
 import { selectDrafts } from '#src/redux/incidents/drafts';
 import { useGetMyIncidentsInfiniteQuery } from '#src/redux/incidents/incidents';
+import { useGetSharedIncidentsInfiniteQuery } from '#src/redux/incidents/sharedIncidents';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useAppDispatch } from '#src/redux/store';
 import { onSessionEnd } from '#src/redux/users/signOut';
@@ -19,8 +20,9 @@ function Sending({ id }) {
 export default function DraftSender() {
   const drafts = useSelector(selectDrafts);
   const isOnline = useIsOnline();
-  // Also keeps the list on the device for when there is no network.
+  // Also keeps the lists on the device for when there is no network.
   useGetMyIncidentsInfiniteQuery();
+  useGetSharedIncidentsInfiniteQuery(undefined);
 
   useEffect(
     () =>

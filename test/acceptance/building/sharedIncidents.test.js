@@ -48,7 +48,9 @@ check('an owner is shown what is known before reporting it, offline too, and say
   const { server, openApp } = world;
   const first = await server.createOwner();
   const owner = await neighbourOf(server, first);
-  const shared = await server.staff.ok.post(`/incidents/${(await report(first)).id}/share`, { title: 'Cabine bloquée' });
+  const shared = await server.staff.ok.post(`/incidents/${(await report(first)).id}/share`, {
+    title: 'Cabine bloquée',
+  });
   await server.staff.ok.post(`/shared-incidents/${shared.id}/updates`, { body: 'Pièce commandée.' });
   const followers = async () => (await server.staff.ok.get(`/shared-incidents/${shared.id}/followers`)).items;
 

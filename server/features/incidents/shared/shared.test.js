@@ -134,8 +134,19 @@ test("nothing of an owner's, nor of staff's notes, reaches a follower", async ()
   assert.equal((await shareIncident(t, phonedIn)).id, phonedIn.id);
   await staff.ok.post(`${path}/updates`, { body: 'Demain.' });
 
-  const lists = ['/incidents', `/incidents?sharedIncidentId=${shared.id}`, `/incidents?buildingId=${shared.buildingId}`];
-  const readable = [...lists, '/shared-incidents', path, `/shared-incidents/${phonedIn.id}`, '/notifications', '/me/export'];
+  const lists = [
+    '/incidents',
+    `/incidents?sharedIncidentId=${shared.id}`,
+    `/incidents?buildingId=${shared.buildingId}`,
+  ];
+  const readable = [
+    ...lists,
+    '/shared-incidents',
+    path,
+    `/shared-incidents/${phonedIn.id}`,
+    '/notifications',
+    '/me/data',
+  ];
   const allSeenBy = async (person) => JSON.stringify(await Promise.all(readable.map((url) => person.ok.get(url))));
   for (const person of [second, follower]) {
     const seen = await allSeenBy(person);
@@ -151,7 +162,7 @@ test("nothing of an owner's, nor of staff's notes, reaches a follower", async ()
   assert.doesNotMatch(await allSeenBy(first), /Note interne/);
   assert.equal((await first.ok.get(own)).noteCount, null);
   assert.equal((await follower.ok.get('/home')).openIncidents, 0);
-  assert.equal((await follower.ok.get('/me/export')).followedIncidents[0].incidentId, shared.id);
+  assert.equal((await follower.ok.get('/me/data')).followedIncidents[0].incidentId, shared.id);
 
   const history = await Array.fromAsync(readIncidentsOfBuilding(t.db, shared.buildingId));
   const { messages, photos } = history.find(({ id }) => id === reports[0].id);
@@ -161,7 +172,10 @@ test("nothing of an owner's, nor of staff's notes, reaches a follower", async ()
 
 test('it outlives its first reporter and a sale, and a seller stops following', async () => {
   const { first, second, follower, bystander, reports, shared, path } = await breakDown();
-  const lots = [await t.createLot({ buildingId: shared.buildingId }), await t.createLot({ buildingId: shared.buildingId })];
+  const lots = [
+    await t.createLot({ buildingId: shared.buildingId }),
+    await t.createLot({ buildingId: shared.buildingId }),
+  ];
   const staying = await t.createOwner({ lots });
   await staying.ok.post(`${path}/following`);
   for (const { id } of [shared, reports[0]]) await staff.ok.post(`/incidents/${id}/notes`, { body: 'Note' });
@@ -212,7 +226,11 @@ test('a mistake is undone by detaching, retitling or unsharing, and those who we
 test('attaching is all or none, and two colleagues who share at the same time make one incident', async () => {
   const { first, shared, path, move, bystander } = await breakDown();
   const fine = await fileIncident(first);
-  const question = await first.ok.post('/incidents', { lotId: first.lot.id, kind: 'question', description: 'Quand est l’AG ?' });
+  const question = await first.ok.post('/incidents', {
+    lotId: first.lot.id,
+    kind: 'question',
+    description: 'Quand est l’AG ?',
+  });
   const elsewhere = await fileIncident(await t.createOwner());
   for (const { id } of [question, elsewhere, shared]) {
     assert.equal(await refusalOf(staff.post(`${path}/incidents`, { incidentIds: [fine.id, id] })), '409 not_shareable');
@@ -226,7 +244,12 @@ test('attaching is all or none, and two colleagues who share at the same time ma
   const made = replies.find(({ status }) => status === 200).body;
   assert.equal((await shareAs(made.title, fine, twin)).body.id, made.id);
 
-  const rows = Array.from({ length: MAX_UPDATES }, () => ({ id: randomUUID(), incidentId: shared.id, body: 'x', createdAt: new Date() }));
+  const rows = Array.from({ length: MAX_UPDATES }, () => ({
+    id: randomUUID(),
+    incidentId: shared.id,
+    body: 'x',
+    createdAt: new Date(),
+  }));
   await t.db.insertInto('incidentUpdates').values(rows).execute();
   assert.equal(await refusalOf(staff.post(`${path}/updates`, { body: 'Encore' })), '409 too_many_updates');
   await move('resolved');
@@ -243,7 +266,12 @@ async function hire() {
 
 test('what staff enter outlives its typist, and who reported it is for staff until the owner is erased', async () => {
   const [colleague, owner] = [await hire(), await t.createOwner()];
-  const report = { category: 'leak', urgency: 'normal', description: 'Fuite signalée par téléphone.', reportedBy: 'Le gardien' };
+  const report = {
+    category: 'leak',
+    urgency: 'normal',
+    description: 'Fuite signalée par téléphone.',
+    reportedBy: 'Le gardien',
+  };
   const ofLot = await colleague.ok.post('/incidents', { ...report, lotId: owner.lot.id });
   const common = { ...report, id: randomUUID(), urgency: 'urgent', buildingId: owner.lot.buildingId };
   for (const _ of [1, 2]) await colleague.ok.post('/incidents', common);
@@ -254,7 +282,7 @@ test('what staff enter outlives its typist, and who reported it is for staff unt
   assert.match((await newsOf(owner)).join(), /^Le syndic a enregistré une demande pour votre lot[^|]*\|[^|]*$/);
   const seen = (await owner.ok.get('/incidents')).items.map(({ id, reportedBy }) => [id, reportedBy]);
   assert.deepEqual(seen, [[ofLot.id, null]]);
-  assert.equal((await owner.ok.get('/me/export')).incidents[0].id, ofLot.id);
+  assert.equal((await owner.ok.get('/me/data')).incidents[0].id, ofLot.id);
   assert.equal(await refusalOf(staff.post(`/incidents/${common.id}/chat`, {})), '409 thread_has_no_owner');
   await colleague.ok.post(`/incidents/${ofLot.id}/notes`, { body: 'Rappeler' });
 
@@ -275,7 +303,9 @@ test('a colleague who is given an incident alone hears of it, until they leave',
   const path = `/incidents/${incident.id}`;
   const thread = await joinThread(owner, incident);
   const kindsFor = async (person) =>
-    (await person.ok.get('/notifications?limit=200')).items.filter(({ targetId }) => targetId === incident.id).map(({ kind }) => kind);
+    (await person.ok.get('/notifications?limit=200')).items
+      .filter(({ targetId }) => targetId === incident.id)
+      .map(({ kind }) => kind);
   const say = async (text) => (await thread.say(text)) && t.standIns.chat.webhooks.settled();
 
   assert.equal(await refusalOf(staff.post(`${path}/assign`, { assigneeId: owner.user.id })), '409 not_a_colleague');
@@ -312,7 +342,12 @@ test('a document request is delivered in words, and the answer can be taken back
   const stateOf = async () => {
     const { status, staffMessage, document } = await owner.ok.get(path);
     const { items } = await owner.ok.get('/notifications');
-    return [status, staffMessage, document, ...items.filter(({ targetId }) => targetId === id).map(({ title }) => title)];
+    return [
+      status,
+      staffMessage,
+      document,
+      ...items.filter(({ targetId }) => targetId === id).map(({ title }) => title),
+    ];
   };
   assert.deepEqual((await staff.post(`${path}/answer`, { message: ' ' })).body.fields, { message: 'required' });
   for (const _ of [1, 2]) await staff.ok.post(`${path}/answer`, { message: 'Voyez votre notaire.' });

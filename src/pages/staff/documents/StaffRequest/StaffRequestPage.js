@@ -114,13 +114,16 @@ function Answer({ request, asSeen }) {
         <Choice
           label={t('documents.queue.answer')}
           isLabelHidden
-          options={Object.keys(FORMS).map((value) => ({ value, label: t(value === 'words' ? 'wordAnswers.option' : `documents.queue.answers.${value}`) }))}
+          options={Object.keys(FORMS).map((value) => ({
+            value,
+            label: t(value === 'words' ? 'wordAnswers.option' : `documents.queue.answers.${value}`),
+          }))}
           value={answer}
           onChange={(chosen) => chosen === answer || tryClosing(() => setAnswer(chosen))}
         />
       )}
       <CloseGuardsContext value={guards}>
-<AnswerForm request={request} asSeen={asSeen} />
+        <AnswerForm request={request} asSeen={asSeen} />
       </CloseGuardsContext>
     </Group>
   );
