@@ -26,7 +26,7 @@ check('twelve reports become one incident, and an update reaches them all in fou
   expect((await server.staff.ok.get(`/incidents/${leak.id}`)).sharedIncidentId).toBe(null);
 
   await app.openLink('staff');
-  await app.tap(/^Incidents/);
+  await app.tap(/Incidents$/);
   await app.tap(/Ascenseur en panne/);
   await app.type('Donner des nouvelles', 'Réparé lundi.');
   await app.tap('Envoyer à tous');

@@ -20,6 +20,9 @@ const refusalOf = async (request) => {
   return `${status} ${body.code}`;
 };
 
+/** As after a lost reply. */
+const twice = (send) => send().then(send);
+
 /** Oldest first. */
 async function newsOf(person, kind = /./) {
   const { items } = await person.ok.get('/notifications?limit=200');
@@ -64,7 +67,7 @@ test('one update reaches each follower once, and can be sent again, corrected an
   assert.equal((await staff.post(`${path}/updates`, { ...update, body: 'Autre' })).body.code, 'already_saved');
 
   const correction = { body: 'Réparé mardi.', seen: { body: update.body } };
-  for (const _ of [1, 2]) await staff.ok.patch(`${path}/updates/${update.id}`, correction);
+  await twice(() => staff.ok.patch(`${path}/updates/${update.id}`, correction));
   await expectAll(/^Information corrigée [^|]+\| [^|]+ : Réparé mardi\.$/);
   const stale = staff.patch(`${path}/updates/${update.id}`, { ...correction, body: 'Jeudi.' });
   assert.equal(await refusalOf(stale), '409 changed_meanwhile');
@@ -74,7 +77,7 @@ test('one update reaches each follower once, and can be sent again, corrected an
 
   // Whoever got it hears that it is withdrawn, following or not.
   await follower.ok.delete(`${path}/following`);
-  for (const _ of [1, 2]) await staff.ok.delete(`${path}/updates/${update.id}`);
+  await twice(() => staff.ok.delete(`${path}/updates/${update.id}`));
   await expectAll(/^Information retirée [^|]+\| [^|]+ne tenez pas compte[^|]+$/);
   assert.deepEqual((await first.ok.get(path)).updates, []);
 
@@ -164,7 +167,8 @@ test("nothing of an owner's, nor of staff's notes, reaches a follower", async ()
   assert.equal((await follower.ok.get('/home')).openIncidents, 0);
   assert.equal((await follower.ok.get('/me/data')).followedIncidents[0].incidentId, shared.id);
 
-  const history = await Array.fromAsync(readIncidentsOfBuilding(t.db, shared.buildingId));
+  const history = [];
+  for await (const incident of readIncidentsOfBuilding(t.db, shared.buildingId)) history.push(incident);
   const { messages, photos } = history.find(({ id }) => id === reports[0].id);
   assert.deepEqual([history.length, messages[0].body, photos.length], [4, 'Message confidentiel', 1]);
   assert.doesNotMatch(JSON.stringify(history), /Note interne/);
@@ -199,7 +203,7 @@ test('it outlives its first reporter and a sale, and a seller stops following', 
 
 test('a mistake is undone by detaching, retitling or unsharing, and those who were told hear of it', async () => {
   const { first, second, follower, reports, shared, path } = await breakDown();
-  for (const _ of [1, 2]) await staff.ok.delete(`${path}/incidents/${reports[1].id}`);
+  await twice(() => staff.ok.delete(`${path}/incidents/${reports[1].id}`));
   assert.equal((await newsOf(second)).filter((text) => text.includes('suivie à part')).length, 1);
   assert.equal((await second.ok.get(path)).isFollowing, false);
   assert.deepEqual((await queueOf(first)).sort(), [shared.id, reports[1].id].sort());
@@ -274,7 +278,7 @@ test('what staff enter outlives its typist, and who reported it is for staff unt
   };
   const ofLot = await colleague.ok.post('/incidents', { ...report, lotId: owner.lot.id });
   const common = { ...report, id: randomUUID(), urgency: 'urgent', buildingId: owner.lot.buildingId };
-  for (const _ of [1, 2]) await colleague.ok.post('/incidents', common);
+  await twice(() => colleague.ok.post('/incidents', common));
   assert.deepEqual((await staff.post('/incidents', report)).body.fields, { buildingId: 'required' });
   assert.equal((await staff.post('/incidents', { ...report, buildingId: randomUUID() })).status, 404);
   assert.deepEqual((await owner.post('/incidents', common)).body.fields, { lotId: 'required' });
@@ -310,7 +314,7 @@ test('a colleague who is given an incident alone hears of it, until they leave',
 
   assert.equal(await refusalOf(staff.post(`${path}/assign`, { assigneeId: owner.user.id })), '409 not_a_colleague');
   const assignment = { assigneeId: colleague.user.id, seen: { assigneeId: null } };
-  for (const _ of [1, 2]) await staff.ok.post(`${path}/assign`, assignment);
+  await twice(() => staff.ok.post(`${path}/assign`, assignment));
   const stale = staff.post(`${path}/assign`, { ...assignment, assigneeId: staff.user.id });
   assert.equal(await refusalOf(stale), '409 changed_meanwhile');
   assert.equal((await owner.ok.get(path)).assigneeId, null);
@@ -350,9 +354,9 @@ test('a document request is delivered in words, and the answer can be taken back
     ];
   };
   assert.deepEqual((await staff.post(`${path}/answer`, { message: ' ' })).body.fields, { message: 'required' });
-  for (const _ of [1, 2]) await staff.ok.post(`${path}/answer`, { message: 'Voyez votre notaire.' });
+  await twice(() => staff.ok.post(`${path}/answer`, { message: 'Voyez votre notaire.' }));
   assert.deepEqual(await stateOf(), ['delivered', 'Voyez votre notaire.', null, 'Le syndic a répondu à votre demande']);
   assert.equal(await refusalOf(staff.post(`${path}/answer`, { message: 'Autre' })), '409 request_moved_on');
-  for (const _ of [1, 2]) await staff.ok.delete(`${path}/answer`);
+  await twice(() => staff.ok.delete(`${path}/answer`));
   assert.deepEqual(await stateOf(), ['in_progress', null, null, 'La réponse du syndic a été retirée']);
 });
