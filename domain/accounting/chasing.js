@@ -1,7 +1,6 @@
 import { addDays } from '#domain/dates.js';
 
 /** @import { ChaseStep, ReachedStep } from '#domain/schemas/money/chasing.js' */
-/** @import { Rules } from '#domain/validation.js' */
 
 export const CHASE_STEPS = /** @type {const} */ (['reminder', 'demand']);
 export const CHASE_STATUSES = /** @type {const} */ (['sending', 'emailed', 'toPost', 'posted', 'cancelled']);
@@ -25,10 +24,3 @@ export function nextStep(reached, today) {
   const isUnanswered = reached.sentOn !== null && addDays(reached.sentOn, DAYS_AFTER_REMINDER) <= today;
   return isUnanswered && !reached.hasDemand ? 'demand' : null;
 }
-
-/** @param {string} today @returns {Rules[string]} */
-export const pastDateRules = (today) => ({
-  presence: true,
-  calendarDate: true,
-  custom: { test: (date) => date > today && 'date_in_future' },
-});

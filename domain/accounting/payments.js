@@ -58,10 +58,17 @@ export const declineOf = (error) => ({
   message: error.message ?? null,
 });
 
+/** @param {string} today @returns {Rules[string]} */
+export const pastDateRules = (today) => ({
+  presence: true,
+  calendarDate: true,
+  custom: { test: (date) => date > today && 'date_in_future' },
+});
+
 /** A transfer or cheque, as staff record it. @param {CalendarDate} today @returns {Rules} */
 export const recordedPaymentRules = (today) => ({
   method: { presence: true, inclusion: RECORDED_METHODS },
-  date: { presence: true, calendarDate: true, custom: { test: (date) => date > today && 'date_in_future' } },
+  date: pastDateRules(today),
   reference: { length: { maximum: MAX_PAYMENT_REFERENCE_LENGTH } },
   note: { length: { maximum: MAX_REASON_LENGTH } },
 });

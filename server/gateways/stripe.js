@@ -55,7 +55,9 @@ export const isAboutRequest = (error) => isStripeError(error) && [400, 403, 404]
  * The account does not exist, or is no longer connected to the platform. Stripe does not promise a code with that 403.
  * @param {unknown} error
  */
-export const isUnknownAccount = (error) => isStripeError(error) && (error.code === 'account_invalid' || error.message.includes('does not have access to account'));
+export const isUnknownAccount = (error) =>
+  isStripeError(error) &&
+  (error.code === 'account_invalid' || error.message.includes('does not have access to account'));
 
 /** @param {unknown} error */
 export const isKeyRefused = (error) => isStripeError(error) && [401, 403].includes(Number(error.statusCode));

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { MAX_OWNERS_CHASED, pastDateRules } from '#domain/accounting/chasing.js';
+import { MAX_OWNERS_CHASED } from '#domain/accounting/chasing.js';
+import { pastDateRules } from '#domain/accounting/payments.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { isNotArchived } from '#server/features/buildings/index.js';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import difference from 'lodash/difference.js';
-import sortBy from 'lodash/sortBy.js';
 import { totalOf } from '#domain/accounting/calls.js';
 import { receiptRules } from '#domain/accounting/entries.js';
 import { recordedPaymentRules } from '#domain/accounting/payments.js';
 import { callsSettledBy } from '#domain/accounting/settlement.js';
+import { figureOn } from '#domain/accounting/standing.js';
 import { parisDateOf } from '#domain/dates.js';
 import { lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
 import { describeCalls } from '#server/features/money/calls/queries.js';
@@ -93,15 +93,10 @@ export function recordReceipt(portal, staff, ownerAccountId, receipt) {
     const account = await lockOwnerAccount(trx, ownerAccountId);
     if (named.some((call) => call.ownerAccountId !== account.id)) throw notFound('call of this owner');
     // This money goes to the named calls before any earlier credit does, so that a bounce reopens those.
-    const parts = [];
-    let left = receipt.amountCents;
-    for (const call of sortBy(named, ['dueDate', 'amountCents', 'id'])) {
-      if (call.amountCents > left) continue;
-      parts.push(partFor(call));
-      left -= call.amountCents;
-    }
-    if (left > 0) parts.push({ ownerAccountId: account.id, amountCents: left });
-    return { buildingId: account.buildingId, parts };
+    const parts = callsSettledBy(receipt.amountCents, named, idsOf(named)).map(partFor);
+    const amountCents = receipt.amountCents - totalOf(parts);
+    const rest = amountCents > 0 ? [{ ownerAccountId: account.id, amountCents }] : [];
+    return { buildingId: account.buildingId, parts: [...parts, ...rest] };
   });
 }
 
@@ -123,10 +118,14 @@ export async function previewReceipt(portal, staff, accountId, { amountCents, ca
   const cents = amountCents + freeCreditOf(await findWaitingParts(db, [accountId]), unpaid);
   const settled = callsSettledBy(cents, unpaid, named);
   const creditCents = cents - totalOf(settled);
-  const today = parisDateOf(portal.now());
-  const fallen = difference(unpaid, settled).filter(
-    ({ status, dueDate }) => status !== 'processing' && dueDate <= today,
-  );
-  const dueNowCents = Math.max(0, totalOf(fallen) - creditCents);
+  // As on the owner's page for staff, a call counts until its debit has gone to the bank.
+  const calls = difference(unpaid, settled).map((call) => ({
+    ...call,
+    lotId: null,
+    debitOn: null,
+    isProcessing: call.status === 'processing',
+  }));
+  const figure = figureOn([{ calls, creditCents }], parisDateOf(portal.now()));
+  const dueNowCents = figure.kind === 'due' ? figure.amountCents : 0;
   return { settled: await describeCalls(portal, staff, idsOf(settled)), creditCents, dueNowCents };
 }

@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { pastDateRules } from '#domain/accounting/chasing';
+import { pastDateRules } from '#domain/accounting/payments';
 import { parisDateOf } from '#domain/dates';
 import { checkFields } from '#domain/validation';
 import { EmptyState } from '#src/components/basics/EmptyState';

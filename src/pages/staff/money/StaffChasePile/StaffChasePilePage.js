@@ -3,7 +3,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { pastDateRules } from '#domain/accounting/chasing';
+import { pastDateRules } from '#domain/accounting/payments';
 import { parisDateOf } from '#domain/dates';
 import { checkFields } from '#domain/validation';
 import { EmptyState } from '#src/components/basics/EmptyState';
