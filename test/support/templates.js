@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pino from 'pino';
 import { ROOT } from '#scripts/bootstrap.js';
 import { connectDatabase, databaseFolderOf } from '#server/db/database.js';
@@ -14,6 +15,7 @@ const MIGRATIONS = join(ROOT, 'server/db/migrations');
 const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 /** Clearing the default 128 MB takes a third of a start. */
 const SMALL_CACHE = `alter system set shared_buffers = '16MB'`;
+const LONGEST_WAIT_SECONDS = 30;
 const log = pino({ level: 'silent' });
 
 /** A template's `key` changes with all that its content depends on. */
@@ -55,18 +57,27 @@ function copyFolder(from, to) {
     (entry.isDirectory() ? copyFolder : copyFileSync)(join(from, entry.name), join(to, entry.name));
 }
 
+/** In a fresh clone every process wants the same template at once. The first to ask builds it, and the others wait. */
+async function waitIfBeingBuilt(folder) {
+  for (let seconds = 0; seconds < LONGEST_WAIT_SECONDS && !existsSync(folder); seconds += 0.25) {
+    // This gives a path only to the process that made the folder.
+    if (await mkdir(`${folder}.lock`, { recursive: true })) return;
+    await sleep(250);
+  }
+}
+
 /** Puts an embedded database in a data folder. */
 export async function copyEmbedded(template, dataDir) {
   const folder = join(CACHE, template.key);
+  await waitIfBeingBuilt(folder);
   if (!existsSync(folder)) {
-    await mkdir(CACHE, { recursive: true });
     const scratch = await mkdtemp(`${folder}-`);
     try {
       await build(template, { dataDir: scratch });
       // Another test file may have got there first.
       await rename(databaseFolderOf(scratch), folder).catch((error) => existsSync(folder) || Promise.reject(error));
     } finally {
-      await rm(scratch, { recursive: true });
+      for (const made of [scratch, `${folder}.lock`]) await rm(made, { recursive: true, force: true });
     }
   }
   copyFolder(folder, databaseFolderOf(dataDir));
