@@ -81,6 +81,17 @@ const besideTheCommand = {
   rules: { 'no-restricted-syntax': ['error', 'ImportDeclaration[source.value=/^\\.\\Wcli/]'] },
 };
 
+/** There is no React in these, and its rules took a quarter of their time. */
+const withoutReact = {
+  files: ['{bench,demo,domain,server}/**'],
+  rules: Object.fromEntries(
+    expo
+      .flatMap(({ rules = {} }) => Object.keys(rules))
+      .filter((name) => name.startsWith('react'))
+      .map((name) => [name, 'off']),
+  ),
+};
+
 export default defineConfig([
   { ignores: ['dist/', 'data/', 'android/', 'ios/', '.expo/', '.cache/', 'screenshots/'] },
   expo,
@@ -103,6 +114,7 @@ export default defineConfig([
   },
   ...importRules,
   besideTheCommand,
+  withoutReact,
   { files: NODE_CODE, languageOptions: { globals: globals.node } },
   { files: ['src/**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },
 ]);
