@@ -96,7 +96,7 @@ export async function listIncidents(db, user, filters) {
   const isQueue = user.role === 'staff' && (status ? PENDING_STATUSES.includes(status) : !sharedIncidentId);
   // The page is chosen on ids alone, so that names and photos are looked up for its rows only.
   let query = db.selectFrom('incidents').select('id').where(holdingVisibleTo(user, 'holdingId'));
-  if (isQueue) query = query.where(lotId || ownerAccountId || sharedIncidentId ? isPending : isQueued);
+  if (isQueue) query = query.where(lotId || ownerAccountId || sharedIncidentId || assigneeId ? isPending : isQueued);
   if (sharedIncidentId) query = query.where('sharedIncidentId', '=', sharedIncidentId);
   if (assigneeId && user.role === 'staff') query = query.where('assigneeId', '=', assigneeId);
   if (status) query = query.where('status', '=', sql.lit(status));

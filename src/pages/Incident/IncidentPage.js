@@ -4,20 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { nameOfIncident } from '#src/components/incidents/IncidentRow';
 import { dataOf, PendingState, useRefreshOnReturn } from '#src/components/page/QueryState';
 import { Screen, usePageColumn } from '#src/components/page/Screen';
+import { useIsWide } from '#src/components/theme';
 import { useIncident } from '#src/redux/incidents/incidents';
 import { formatPlace } from '#src/utils/formatPlace';
 import { Composer } from './Composer';
 import { Report } from './Report';
+import { Shortcuts } from './Shortcuts';
 import { SharedParts } from './staff/SharedParts';
 import { StatusBar } from './StatusBar';
 import { Thread } from './Thread';
 
-/** @param {{ incident: import('#domain/schemas/incidents').Incident }} props */
-function AboveThread({ incident }) {
-  return (
+/**
+ * The shortcuts stay in view at a desk. On a phone they scroll with the thread, which the keyboard would leave no room.
+ * @param {{ incident: import('#domain/schemas/incidents').Incident }} props
+ */
+function Conversation({ incident }) {
+  const isWide = useIsWide();
+  const shortcuts = <Shortcuts incident={incident} />;
+  return (<>
     <View style={usePageColumn()}>
       <StatusBar incident={incident} />
+{isWide && shortcuts}
     </View>
+<Thread incident={incident} header={!isWide && shortcuts} /></>
   );
 }
 
@@ -44,7 +53,7 @@ export default function IncidentPage({ route }) {
         title={nameOfIncident(incident)}
         subtitle={`${t('incidents.entry.places.common')} · ${incident.buildingName}`}
       >
-        <StatusBar incident={incident} />
+<View><StatusBar incident={incident} /><Shortcuts incident={incident} /></View>
         {description !== null && <Report incident={incident} />}
         {title !== null && <SharedParts incident={incident} />}
       </Screen>
@@ -58,8 +67,7 @@ export default function IncidentPage({ route }) {
       scrolls={false}
       footer={<Composer incident={incident} />}
     >
-      <AboveThread incident={incident} />
-      <Thread incident={incident} />
+<Conversation incident={incident} />
     </Screen>
   );
 }

@@ -14,8 +14,6 @@ import { moveIncident } from '#src/redux/incidents/incidents';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { useAppDispatch } from '#src/redux/store';
 import { useUser } from '#src/redux/users/session';
-import { SharedLink } from './SharedLink';
-import { StaffTools } from './staff/StaffTools';
 
 /** @import { Incident } from '#domain/schemas/incidents' */
 
@@ -81,8 +79,6 @@ export function StatusBar({ incident }) {
           />
         )}
       </Group>
-      {user.role === 'staff' && <StaffTools incident={incident} />}
-      <SharedLink incident={incident} />
       {isMoving && <MoveSheet incident={incident} words={words} onClose={() => setIsMoving(false)} />}
     </View>
   );

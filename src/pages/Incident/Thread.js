@@ -23,9 +23,9 @@ const renderEntry = (/** @type {{ item: Entry }} */ { item }) => <ThreadEntry en
 
 /**
  * Opens on the last message and follows new ones, unless the reader has scrolled back.
- * @param {{ incident: import('#domain/schemas/incidents').Incident }} props
+ * @param {{ incident: import('#domain/schemas/incidents').Incident, header: import('react').ReactNode }} props
  */
-export function Thread({ incident }) {
+export function Thread({ incident, header }) {
   const { t } = useTranslation();
   const { entries, stored } = useThreadEntries(incident.id);
   useMarkThreadRead(incident, entries);
@@ -71,6 +71,7 @@ export function Thread({ incident }) {
       contentContainerStyle={[usePageColumn(), styles.content]}
       ListHeaderComponent={
         <Group gap="l">
+          {header}
           <Report incident={incident} />
           <SectionTitle title={t('incidents.thread.title')} />
           {stored.hasNextPage && (

@@ -97,7 +97,7 @@ check('staff enter a leak that was phoned in, take it, and answer a request in w
   await app.tap('Saisir un incident');
   await app.choose('Catégorie', 'Fuite d’eau');
   await app.type('Description', 'De l’eau dans la cave.');
-  await app.type('Signalé par (facultatif)', 'le gardien');
+  await app.type(/^Signalé par/, 'le gardien');
   await app.tap('Enregistrer l’incident');
   await app.see('Signalé par le gardien');
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PENDING_STATUSES, sharingRules } from '#domain/incidents';
 import { checkFields } from '#domain/validation';
 import { Button } from '#src/components/basics/Button';
@@ -44,14 +45,14 @@ function AlreadyShared({ incident, onClose }) {
           key={id}
           title={title}
           actions={
-            <Button
+            <View><Button
               isCompact
               variant="secondary"
               label={t('incidents.sharing.attachTo')}
               spokenLabel={t('incidents.sharing.attachToSpoken', { title })}
               isBusy={busyId === id}
               onPress={() => attachTo(id).catch(showErrorToast)}
-            />
+            /></View>
           }
         />
       ))}
