@@ -107,7 +107,9 @@ export const DocumentRequest = Type.Object({
   status: OneOf(REQUEST_STATUSES),
   documentId: Nullable(Id),
   document: Nullable(DocumentFile),
-  staffMessage: Nullable(Type.String({ description: 'Why the request was rejected.' })),
+  staffMessage: Nullable(
+    Type.String({ description: 'Why it was rejected, or the answer if it was delivered in words.' }),
+  ),
   revision: Type.Integer({ description: 'Grows with each edit by a co-owner.' }),
   createdAt: Instant,
   updatedAt: Instant,

@@ -21,12 +21,14 @@ import { Thread } from './Thread';
 function Conversation({ incident }) {
   const isWide = useIsWide();
   const shortcuts = <Shortcuts incident={incident} />;
-  return (<>
-    <View style={usePageColumn()}>
-      <StatusBar incident={incident} />
-{isWide && shortcuts}
-    </View>
-<Thread incident={incident} header={!isWide && shortcuts} /></>
+  return (
+    <>
+      <View style={usePageColumn()}>
+        <StatusBar incident={incident} />
+        {isWide && shortcuts}
+      </View>
+      <Thread incident={incident} header={!isWide && shortcuts} />
+    </>
   );
 }
 
@@ -53,7 +55,10 @@ export default function IncidentPage({ route }) {
         title={nameOfIncident(incident)}
         subtitle={`${t('incidents.entry.places.common')} · ${incident.buildingName}`}
       >
-<View><StatusBar incident={incident} /><Shortcuts incident={incident} /></View>
+        <View>
+          <StatusBar incident={incident} />
+          <Shortcuts incident={incident} />
+        </View>
         {description !== null && <Report incident={incident} />}
         {title !== null && <SharedParts incident={incident} />}
       </Screen>
@@ -67,7 +72,7 @@ export default function IncidentPage({ route }) {
       scrolls={false}
       footer={<Composer incident={incident} />}
     >
-<Conversation incident={incident} />
+      <Conversation incident={incident} />
     </Screen>
   );
 }

@@ -78,7 +78,7 @@ export default {
         '{{name}} a aussi les lots\u00a0{{numbers}}. Sans eux, l’invité ne verra ni le relevé ni les avis.',
       addOtherLots_one: 'Ajouter ce lot',
       addOtherLots_other: 'Ajouter ces lots',
-      openItems: 'Demandes et incidents en cours',
+      openItems: 'Demandes en cours',
       nothingOpen: 'Rien en cours.',
       showMore: 'Afficher la suite',
       searchExamples:
@@ -192,7 +192,7 @@ export default {
         '{{name}} also has lots\u00a0{{numbers}}. Without them, the person will see neither the statement nor the notices.',
       addOtherLots_one: 'Add this lot',
       addOtherLots_other: 'Add these lots',
-      openItems: 'Open requests and incidents',
+      openItems: 'Open requests',
       nothingOpen: 'Nothing is open.',
       showMore: 'Show more',
       searchExamples: 'Search by name, e-mail, phone, code, reference, lot or building, for example “Tilleuls 12”.',

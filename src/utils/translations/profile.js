@@ -74,7 +74,7 @@ export default {
         staff: {
           payments: 'Remboursements, litiges et paiements à vérifier',
           requests: 'Nouvelles demandes',
-          incidents: 'Nouveaux incidents et messages. Les urgences vous sont toujours signalées.',
+          incidents: 'Nouvelles demandes et messages. Les urgences vous sont toujours signalées.',
         },
       },
       myData: 'Mes données',
@@ -166,7 +166,7 @@ export default {
         staff: {
           payments: 'Refunds, disputes and payments to check',
           requests: 'New requests',
-          incidents: 'New incidents and messages. You are always told of urgent ones.',
+          incidents: 'New requests and messages. You are always told of urgent ones.',
         },
       },
       myData: 'My data',

@@ -45,14 +45,16 @@ function AlreadyShared({ incident, onClose }) {
           key={id}
           title={title}
           actions={
-            <View><Button
-              isCompact
-              variant="secondary"
-              label={t('incidents.sharing.attachTo')}
-              spokenLabel={t('incidents.sharing.attachToSpoken', { title })}
-              isBusy={busyId === id}
-              onPress={() => attachTo(id).catch(showErrorToast)}
-            /></View>
+            <View>
+              <Button
+                isCompact
+                variant="secondary"
+                label={t('incidents.sharing.attachTo')}
+                spokenLabel={t('incidents.sharing.attachToSpoken', { title })}
+                isBusy={busyId === id}
+                onPress={() => attachTo(id).catch(showErrorToast)}
+              />
+            </View>
           }
         />
       ))}

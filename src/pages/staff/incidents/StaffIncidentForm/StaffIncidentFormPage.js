@@ -48,7 +48,12 @@ function Fields() {
         multiline
         limit={MAX_DESCRIPTION_LENGTH}
       />
-      <TextField name="reportedBy" isOptional label={t('incidents.entry.reportedBy')} hint={t('incidents.entry.reportedByHint')} />
+      <TextField
+        name="reportedBy"
+        isOptional
+        label={t('incidents.entry.reportedBy')}
+        hint={t('incidents.entry.reportedByHint')}
+      />
     </>
   );
 }
