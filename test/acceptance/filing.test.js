@@ -62,7 +62,7 @@ check(
     await app.notSee('Choisissez sa rubrique');
     await app.tap('Enregistrer les 3 brouillons');
     await app.see('Ce fichier n’est pas dans un format accepté.');
-    await app.tap('Retirer Diagnostic');
+    await app.tap(/^Retirer.*Diagnostic/);
     await app.tap('Enregistrer les 2 brouillons');
 
     await app.tap('Tout cocher');

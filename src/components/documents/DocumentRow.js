@@ -25,11 +25,11 @@ export function DocumentRow({ document, detail, badge, actions }) {
       icon={FileText}
       title={title}
       detail={[detail, describeFile(document)].filter(Boolean).join(' · ')}
-      badge={badge}
       trailingIcon={Download}
       onPress={() => openFile({ path: fileUrl, fileName })}
       actions={actions}
     >
+      {badge}
       {isOpening && <ProgressBar label={t('documents.downloading')} fraction={progress} />}
     </Row>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EXEMPTABLE_HEADINGS, exemptionRules, MAX_EXEMPTION_LENGTH } from '#domain/filing/headings';
 import { checkFields } from '#domain/validation';
 import { Button } from '#src/components/basics/Button';
@@ -34,7 +35,7 @@ function ExemptionButton({ line: { heading, status }, buildingId }) {
   const save = (/** @type {string | null} */ reason) => setExemption({ buildingId, heading, reason }).unwrap();
   const label = t(status === 'exempt' ? 'filing.exemption.end' : 'filing.exemption.start');
   return (
-    <>
+    <View>
       <Button
         isCompact
         variant="quiet"
@@ -58,7 +59,7 @@ function ExemptionButton({ line: { heading, status }, buildingId }) {
           />
         </Form>
       </Sheet>
-    </>
+    </View>
   );
 }
 

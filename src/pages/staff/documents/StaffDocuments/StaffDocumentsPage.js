@@ -13,6 +13,7 @@ import { Group } from '#src/components/basics/Group';
 import { IconButton } from '#src/components/basics/IconButton';
 import { ProgressBar } from '#src/components/basics/ProgressBar';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
+import { Text } from '#src/components/basics/Text';
 import { BuildingFilter } from '#src/components/buildings/BuildingFilter';
 import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocumentButton';
 import { describeFile } from '#src/components/documents/DocumentRow';
@@ -127,8 +128,12 @@ export default function StaffDocumentsPage({ route, navigation }) {
           {
             title: t('filing.readBy'),
             flex: 1.5,
-            render: (document) =>
-              document.isDraft ? <StatusBadge tone="waiting" label={t('filing.draft')} /> : readersOf(document),
+            render: (document) => (
+              <Group gap="xs">
+                <Text variant="detail">{readersOf(document)}</Text>
+                {document.isDraft && <StatusBadge tone="waiting" label={t('filing.draft')} />}
+              </Group>
+            ),
           },
           { title: t('filing.date'), flex: 1.2, render: ({ datedOn }) => formatShortDate(datedOn) },
         ]}
@@ -159,13 +164,15 @@ export default function StaffDocumentsPage({ route, navigation }) {
               <SearchInput label={t('filing.search')} addedBy="uploadDraft" onSearch={setText} />
             </FilterBar>
             <Group isInline>
-              <Choice
-                label={t('filing.readBy')}
-                isLabelHidden
-                options={VIEWS.map((value) => ({ value, label: t(`filing.views.${value}`) }))}
-                value={isDraftsOnly ? 'drafts' : (audience ?? ALL)}
-                onChange={show}
-              />
+              <View style={{ maxWidth: '100%' }}>
+                <Choice
+                  label={t('filing.readBy')}
+                  isLabelHidden
+                  options={VIEWS.map((value) => ({ value, label: t(`filing.views.${value}`) }))}
+                  value={isDraftsOnly ? 'drafts' : (audience ?? ALL)}
+                  onChange={show}
+                />
+              </View>
               {documents.length > 1 && (
                 <Button
                   isCompact
