@@ -1,13 +1,16 @@
+import { writeFile } from 'node:fs/promises';
 import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import pick from 'lodash/pick.js';
 import { buildApp } from '#server/app.js';
+import { hasCode } from '#server/disk.js';
 import { setUpWorkspace } from '#server/features/incidents/chat/setup.js';
 import { createLog } from '#server/log.js';
 import { openPortal } from '#server/portal.js';
 import { readSettings } from '#server/settings.js';
 import { holdPort } from './holdPort.js';
+import { makeSampleStatement, STATEMENT_FILE_NAME } from './sampleFirm/bankStatement.js';
 import { seedSampleFirm } from './sampleFirm/index.js';
 import { FIRM_NAME } from './sampleFirm/property.js';
 import { SAMPLE_ACCOUNTS } from './sampleFirm/users.js';
@@ -66,6 +69,11 @@ export async function startDemo({ env = {}, host = LOOPBACK, port, dataDir }) {
     started.push(portal.close);
     if (portal.chat) await setUpWorkspace(portal.chat, settings);
     await seedSampleFirm(portal);
+    const statementPath = join(dataDir, STATEMENT_FILE_NAME);
+    // Written once: with new dates, its lines would be new ones.
+    await writeFile(statementPath, await makeSampleStatement(portal), { flag: 'wx' }).catch((error) => {
+      if (!hasCode(error, 'EEXIST')) throw error;
+    });
 
     const app = await buildApp(portal);
     if (!env.PUBLIC_URL) keepPagesAt(app, url);
@@ -78,7 +86,7 @@ export async function startDemo({ env = {}, host = LOOPBACK, port, dataDir }) {
       email,
       description: description.en,
     }));
-    return { url, mailboxUrl: standIns.mail.url, accounts, app, portal, standIns, stop };
+    return { url, mailboxUrl: standIns.mail.url, accounts, statementPath, app, portal, standIns, stop };
   } catch (error) {
     await stop();
     throw error;

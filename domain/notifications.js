@@ -5,6 +5,7 @@ export const NOTIFICATION_CATEGORY_BY_KIND = /** @type {const} */ ({
   callWithdrawn: 'payments',
   callCorrected: 'payments',
   accountCredited: 'payments',
+  paymentReceived: 'payments',
   paymentReversed: 'payments',
   debitRejected: 'payments',
   paymentFlagged: 'payments',

@@ -12,6 +12,7 @@ export const fr = {
   refundReversed: 'Remboursement annulé',
   cardRefund: 'Remboursement sur la carte',
   cardDispute: 'Paiement par carte contesté et repris par la banque',
+  statementUndone: 'Ligne de relevé bancaire reprise',
   refundedAndReversed: 'Somme remboursée sur un règlement annulé',
 };
 
@@ -30,5 +31,6 @@ export const en = {
   refundReversed: 'Refund reversed',
   cardRefund: 'Refund to the card',
   cardDispute: 'Card payment disputed and taken back by the bank',
+  statementUndone: 'Bank statement line taken back',
   refundedAndReversed: 'Sum refunded from a reversed payment',
 };

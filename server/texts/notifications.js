@@ -48,6 +48,10 @@ export const fr = {
     body_cancelled:
       '{{label}}, {{buildingName}} : le syndic a annulé ce crédit de {{amount}}. Il ne compte plus dans votre solde.',
   },
+  paymentReceived: {
+    title: 'Règlement reçu',
+    body: '{{buildingName}} : le syndic a reçu {{amount}}. Cette somme compte dans votre solde.',
+  },
   paymentReversed: {
     title: 'Paiement annulé',
     title_restored: 'Paiement rétabli',
@@ -241,6 +245,10 @@ export const en = {
     body: '{{label}}, {{buildingName}}: your account is credited with {{amount}}.',
     body_cancelled:
       '{{label}}, {{buildingName}}: your manager has cancelled this credit of {{amount}}. It no longer counts towards your balance.',
+  },
+  paymentReceived: {
+    title: 'Payment received',
+    body: '{{buildingName}}: your manager has received {{amount}}. It counts towards your balance.',
   },
   paymentReversed: {
     title: 'Payment reversed',

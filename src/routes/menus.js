@@ -10,6 +10,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Landmark from 'lucide-react-native/icons/landmark';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Phone from 'lucide-react-native/icons/phone';
@@ -51,6 +52,7 @@ export const MENUS = {
       title: 'money',
       links: {
         StaffCallBatches: ReceiptEuro,
+        StaffBank: Landmark,
         StaffTill: Banknote,
         StaffArrears: ClockAlert,
         StaffPayments: CreditCard,

@@ -44,6 +44,8 @@
  * @property {{ budgetId: string }} StaffBudget
  * @property {{ buildingId?: string, budgetId?: string, copyOf?: string }} StaffBudgetForm
  * @property {{ buildingId?: string, view?: string }} StaffBudgets
+ * @property {None} StaffBank
+ * @property {{ buildingId: string }} StaffBankLines
  * @property {{ buildingId: string }} StaffBuilding
  * @property {{ buildingId?: string }} StaffBuildingForm
  * @property {None} StaffBuildings

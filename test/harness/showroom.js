@@ -61,7 +61,8 @@ export async function openShowroom() {
 
   async function locate(screen) {
     const token = screen.as && (await createSession(portal.db, USERS[screen.as].id, portal.now()));
-    const path = typeof screen.path === 'function' ? await screen.path(createClient(url, { token }).ok) : screen.path;
+    const path =
+      typeof screen.path === 'function' ? await screen.path(createClient(url, { token }).ok, demo) : screen.path;
     return { token, path };
   }
 

@@ -34,7 +34,8 @@ export async function up(db) {
       text text,
       payer_name text,
       payer_iban text,
-      payer_key text,
+      -- The ways to know the payer again, the firmest first.
+      payer_keys text[] not null,
       end_to_end_id text,
       mandate_reference text,
       return_reason text,
@@ -45,23 +46,30 @@ export async function up(db) {
       decision text,
       decided_at timestamptz
     );
-    create index bank_lines_by_date on bank_lines (building_id, date);
+    create index bank_lines_by_date on bank_lines (building_id, date, position);
     create index bank_lines_by_status on bank_lines (building_id, status, date, position);
     create index bank_lines_open on bank_lines (building_id) include (date, amount_cents) where status = 'open';
     create index bank_lines_of_import on bank_lines (import_id, status);
-    create index bank_lines_of_payer on bank_lines (building_id, payer_key) where status = 'confirmed';
     create index bank_lines_of_twin on bank_lines (twin_id) where twin_id is not null;
 
     -- Owners are read from the payments, so that a merge or a sale has nothing to move here.
     create table bank_line_receipts (
       line_id uuid not null references bank_lines on delete cascade,
-      group_id uuid not null,
-      -- What confirming the line did to this payment.
-      effect text not null check (effect in ('created', 'recognised', 'rejected')),
-      primary key (line_id, group_id)
+      group_id uuid primary key,
+      -- False for a receipt that staff had entered by hand.
+      is_created boolean not null
     );
-    create index bank_line_receipts_of_group on bank_line_receipts (group_id);
-    create unique index bank_line_receipts_once on bank_line_receipts (group_id) where effect <> 'rejected';
+    create index bank_line_receipts_of_line on bank_line_receipts (line_id);
+
+    create table bank_line_debits (
+      line_id uuid not null references bank_lines on delete cascade,
+      debit_id uuid not null,
+      is_return boolean not null,
+      -- False if staff had already confirmed or rejected the debit.
+      is_applied boolean not null,
+      primary key (debit_id, is_return)
+    );
+    create index bank_line_debits_of_line on bank_line_debits (line_id);
 
     -- An act done in several transactions notes here what owners must hear, and tells them once at its end.
     create table bank_untold (

@@ -28,7 +28,7 @@
  * @property {string | null} text
  * @property {string | null} payerName
  * @property {string | null} payerIban
- * @property {string | null} payerKey
+ * @property {string[]} payerKeys
  * @property {string | null} endToEndId
  * @property {string | null} mandateReference
  * @property {string | null} returnReason
@@ -42,7 +42,8 @@
  * @typedef {object} Tables
  * @property {BankImportsTable} bankImports
  * @property {BankLinesTable} bankLines
- * @property {{ lineId: string, groupId: string, effect: 'created' | 'recognised' | 'rejected' }} bankLineReceipts
+ * @property {{ lineId: string, groupId: string, isCreated: boolean }} bankLineReceipts
+ * @property {{ lineId: string, debitId: string, isReturn: boolean, isApplied: boolean }} bankLineDebits
  * @property {{ actId: string, paymentId: string, groupId: string, isReversal: boolean }} bankUntold
  */
 

@@ -2,6 +2,7 @@ import { forgetOldJournals } from './records.js';
 import { routes } from './routes.js';
 
 export * as importData from './personalData.js';
+export { findLastBalancesDate } from './records.js';
 
 /** @type {import('#server/features/index.js').Feature} */
 export default {

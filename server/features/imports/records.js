@@ -68,6 +68,22 @@ export async function listImports(db, buildingId) {
 }
 
 /**
+ * The day of the latest balances that the building took from the firm's books.
+ * @param {Db} db
+ * @param {string} buildingId
+ */
+export async function findLastBalancesDate(db, buildingId) {
+  const { date } = await db
+    .selectFrom('imports')
+    .select((eb) => eb.fn.max('date').as('date'))
+    .where('buildingId', '=', buildingId)
+    .where('kind', '<>', 'adjustment')
+    .where('undoneAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return date;
+}
+
+/**
  * A journal holds the addresses that its import replaced, so it is not kept for ever.
  * @param {Portal} portal
  */

@@ -41,7 +41,10 @@ export {
   reverseDifferences,
 } from './ledger/differences.js';
 export { mergeMoney } from './ledger/merge.js';
+export { receive } from './ledger/receive.js';
+export { findUnpaidCalls } from './ledger/settle.js';
 export { selectAccountsWithFigures, selectOwnStandings } from './ledger/standing.js';
+export { reverseParts } from './ledger/takeBack.js';
 export { openCancellations, openNoticesOfCalls } from './notices/open.js';
 export { getPile } from './notices/pile.js';
 export { readAll, sendSpreadsheet } from './spreadsheet.js';

@@ -16,6 +16,7 @@
  * @property {{ label: string, status?: 'credited' }} callWithdrawn
  * @property {{ label: string, dueDate: string }} callCorrected
  * @property {{ label: string, status?: 'cancelled' }} accountCredited
+ * @property {{}} paymentReceived
  * @property {{ status?: 'restored' }} paymentReversed
  * @property {{ dueDate: string, rejection: string, status?: 'restored' }} debitRejected
  * @property {{ reason: string, amountCents: number, status?: 'placed', buildingName?: string, lotNumber?: string }} paymentFlagged

@@ -1,3 +1,4 @@
+import { bankData } from '#server/features/bank/index.js';
 import { parisDateOf } from '#domain/dates.js';
 import { findSeatsOf, lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
 import { documentData } from '#server/features/documents/index.js';
@@ -20,6 +21,7 @@ const ERASED_IN_ORDER = [
   incidentData,
   documentData,
   tenantData,
+  bankData,
   paymentData,
   ownerData,
   importData,
@@ -95,6 +97,7 @@ export async function exportOwnData({ db, settings, now }, userId) {
     councilSeats: await findSeatsOf(db, userId, parisDateOf(now())),
     ...(await ownerData.exportPersonalData(db, userId)),
     ...(await paymentData.exportPersonalData(db, userId)),
+    ...(await bankData.exportPersonalData(db, userId)),
     ...(await tenantData.exportPersonalData(db, userId)),
     ...(await documentData.exportPersonalData(db, userId)),
     ...(await incidentData.exportPersonalData(db, userId)),

@@ -5,6 +5,16 @@ import { Text } from '#src/components/basics/Text';
 import { Touchable } from '#src/components/basics/Touchable';
 import { makeStyles, radius, size, space } from '#src/components/theme';
 
+/** The box alone, for a control that lays out its own line. @param {{ value: boolean, disabled?: boolean }} props */
+export function TickBox({ value, disabled }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, value && styles.on, disabled && styles.disabled]}>
+      {value && <Glyph icon={Check} color="onAction" size={size.smallIcon} />}
+    </View>
+  );
+}
+
 /**
  * A yes or no on a line that is tappable from end to end: a switch for a setting, a tick box for a selection.
  * @param {object} props
@@ -27,11 +37,7 @@ export function Toggle({ label, detail, value, onChange, role = 'switch', disabl
       onPress={() => onChange(!value)}
       style={styles.line}
     >
-      {role === 'checkbox' && (
-        <View style={[styles.box, value && styles.on, disabled && styles.disabled]}>
-          {value && <Glyph icon={Check} color="onAction" size={size.smallIcon} />}
-        </View>
-      )}
+      {role === 'checkbox' && <TickBox value={value} disabled={disabled} />}
       <View style={styles.words}>
         <Text variant="strong">{label}</Text>
         {!!detail && (

@@ -1,4 +1,5 @@
 import building from './building';
+import bank from './bank';
 import callBatches from './callBatches';
 import contacts from './contacts';
 import documents from './documents';
@@ -31,6 +32,7 @@ import tenants from './tenants';
 const areas = [
   profile,
   building,
+  bank,
   callBatches,
   contacts,
   staff,

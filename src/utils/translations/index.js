@@ -1,3 +1,4 @@
+import bank from './money/bank';
 import budgets from './money/budgets';
 import buildings from './buildings';
 import callBatches from './money/callBatches';
@@ -35,6 +36,7 @@ import till from './money/till';
 
 export const onDemand = [
   profile,
+  bank,
   budgets,
   buildings,
   callBatches,

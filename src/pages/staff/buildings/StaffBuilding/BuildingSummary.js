@@ -18,6 +18,7 @@ const PAGES = /** @type {const} */ ([
   'StaffBudgets',
   'StaffCallBatches',
   'StaffCalls',
+  'StaffBankLines',
   'StaffArrears',
   'StaffPayments',
   'StaffAnnouncements',
