@@ -75,18 +75,31 @@ function titleOf(name) {
   return title.charAt(0).toUpperCase() + title.slice(1);
 }
 
-/**
- * What a file's name says of it. A name that is unclear gets no heading, so that someone must choose who reads it.
- * @param {string} fileName
- */
-export function proposeFiling(fileName) {
-  const name = withoutExtension(fileName.normalize());
+/** Folded, with "CarnetEntretien2026" in three. @param {string} name */
+function wordsIn(name) {
   const parted = name
+    .normalize()
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
     .replace(/(\p{L})(\d)/gu, '$1 $2')
     .replace(/(\d)(\p{L})/gu, '$1 $2');
-  const words = wordsOf(parted).join(' ');
-  const heading = headingIn(words);
+  return wordsOf(parted).join(' ');
+}
+
+/** @param {string} words */
+const soundsRestricted = (words) =>
+  [FOR_THE_COUNCIL, MAYBE_PRIVATE, LIABILITY_COVER].some((pattern) => pattern.test(words)) ||
+  !!firstMatch(RESTRICTED, words);
+
+/**
+ * What a file's name says of it. A name that is unclear gets no heading, so that someone must choose who reads it, and
+ * so does a contract found in a folder of lawsuits.
+ * @param {string} fileName
+ * @param {string} [folder]
+ */
+export function proposeFiling(fileName, folder = '') {
+  const name = withoutExtension(fileName.normalize());
+  const words = wordsIn(name);
+  const heading = soundsRestricted(wordsIn(folder)) && !soundsRestricted(words) ? null : headingIn(words);
   const { datedOn, expiresOn, periodEnd } = datesIn(words);
   return {
     title: titleOf(name),

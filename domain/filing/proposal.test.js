@@ -51,6 +51,15 @@ test('headings and dates are proposed from French names, and none from an unclea
   }
 });
 
+test("a folder of the council's or of one owner keeps a plain name from everyone", () => {
+  const folders = ['/Archives/2026/', '/Contentieux/', '/Les Lilas/Lot 12/', '/Conseil syndical/'];
+  assert.deepEqual(
+    folders.map((folder) => proposeFiling('Contrat eau.pdf', folder).heading),
+    ['contracts', null, null, null],
+  );
+  assert.equal(proposeFiling('Jugement.pdf', '/Contentieux/').heading, 'lawsuits');
+});
+
 test('a title is the name, made readable', () => {
   const names = ['fiche-synthetique-2026.pdf', 'PV_AG_2026-06-15 (1).PDF', 'Procès-verbal d’été.pdf'];
   assert.deepEqual(

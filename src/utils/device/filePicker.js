@@ -4,6 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
  * @typedef {object} PickedFile
  * @property {string} uri
  * @property {string} name
+ * @property {string} [folder] Its path inside a folder that was dropped.
  * @property {string} [mimeType]
  * @property {number} [size]
  * @property {Blob} [blob] The bytes, in a browser. A phone reads them from `uri`.

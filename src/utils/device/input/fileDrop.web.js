@@ -1,15 +1,23 @@
+/** @import { PickedFile } from '#src/utils/device/filePicker' */
+
 /** What Windows and macOS leave in folders. */
 const SYSTEM_FILE = /^(\.|~\$|thumbs\.db$|desktop\.ini$)/i;
 
 export const canDropFiles = true;
 
+/** @param {File} blob @param {string} [folder] @returns {PickedFile} */
+const picked = (blob, folder) => ({ uri: '', name: blob.name, folder, mimeType: blob.type, size: blob.size, blob });
+
 /**
  * @param {FileSystemEntry} entry
- * @returns {Promise<File[]>}
+ * @returns {Promise<PickedFile[]>}
  */
 async function filesUnder(entry) {
   if (SYSTEM_FILE.test(entry.name)) return [];
-  if (entry.isFile) return [await new Promise((ok, fail) => /** @type {FileSystemFileEntry} */ (entry).file(ok, fail))];
+  if (entry.isFile) {
+    const file = await new Promise((ok, fail) => /** @type {FileSystemFileEntry} */ (entry).file(ok, fail));
+    return [picked(file, entry.fullPath.slice(0, -entry.name.length))];
+  }
   const reader = /** @type {FileSystemDirectoryEntry} */ (entry).createReader();
   const files = [];
   for (;;) {
@@ -24,7 +32,9 @@ async function filesUnder(entry) {
 /** Items can only be read during the event, so nothing is awaited before. @param {DataTransferItem} item */
 function filesOf(item) {
   const entry = item.webkitGetAsEntry();
-  return entry?.isDirectory ? filesUnder(entry) : (item.getAsFile() ?? []);
+  if (entry?.isDirectory) return filesUnder(entry);
+  const file = item.getAsFile();
+  return file ? [picked(file)] : [];
 }
 
 /** @param {import('./fileDrop').DropHandlers} handlers */
@@ -46,11 +56,7 @@ export function watchFileDrops({ onOver, onFiles, onError }) {
   on('dragleave', ({ relatedTarget }) => relatedTarget || onOver(false));
   on('drop', ({ dataTransfer }) => {
     onOver(false);
-    Promise.all([...(dataTransfer?.items ?? [])].map(filesOf)).then(
-      (found) =>
-        onFiles(found.flat().map((blob) => ({ uri: '', name: blob.name, mimeType: blob.type, size: blob.size, blob }))),
-      onError,
-    );
+    Promise.all([...(dataTransfer?.items ?? [])].map(filesOf)).then((found) => onFiles(found.flat()), onError);
   });
   return () => watching.abort();
 }

@@ -1,5 +1,5 @@
 import Upload from 'lucide-react-native/icons/upload';
-import uniqBy from 'lodash/uniqBy';
+import differenceBy from 'lodash/differenceBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { audienceBoundTo, HEADINGS, isFirmHeading, MAX_DOCUMENTS_AT_ONCE } from '#domain/filing/headings';
@@ -46,7 +46,10 @@ export default function StaffDocumentFormPage({ route }) {
 
   /** @param {import('#src/utils/device/filePicker').PickedFile[]} files */
   function add(files) {
-    const all = uniqBy([...entries, ...files.map(entryOf)], ({ file }) => `${file.size} ${file.name}`);
+    const added = differenceBy(files.map(entryOf), entries, ({ file }) =>
+      [file.folder, file.name, file.size].join('/'),
+    );
+    const all = [...entries, ...added];
     if (all.length > MAX_DOCUMENTS_AT_ONCE) showToast(t('filing.deposit.tooMany', { limit: MAX_DOCUMENTS_AT_ONCE }));
     else setEntries(all);
   }

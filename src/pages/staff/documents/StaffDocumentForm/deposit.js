@@ -12,7 +12,7 @@ import { newId } from '#src/utils/ids';
 
 /** @param {PickedFile} file */
 export function entryOf(file) {
-  const proposal = proposeFiling(file.name);
+  const proposal = proposeFiling(file.name, file.folder);
   const lotId = /** @type {string | undefined} */ (undefined);
   return { id: newId(), file, ...proposal, datedOn: proposal.datedOn ?? parisDateOf(new Date()), lotId };
 }

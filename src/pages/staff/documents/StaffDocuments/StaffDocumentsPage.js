@@ -16,13 +16,11 @@ import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { Text } from '#src/components/basics/Text';
 import { BuildingFilter } from '#src/components/buildings/BuildingFilter';
 import { WithdrawDocumentButton } from '#src/components/documents/WithdrawDocumentButton';
-import { describeFile } from '#src/components/documents/DocumentRow';
 import { useOpenFile } from '#src/components/files/useOpenFile';
 import { BuildingStanding } from '#src/components/filing/StandingRow';
-import { describeExpiry, headingName, headingOptions, readersOf } from '#src/components/filing/words';
+import { headingName, headingOptions, readersOf } from '#src/components/filing/words';
 import { Choice } from '#src/components/inputs/Choice';
 import { Select } from '#src/components/inputs/Select';
-import { Toggle } from '#src/components/inputs/Toggle';
 import { FilterBar } from '#src/components/lists/FilterBar';
 import { NoResults } from '#src/components/lists/NoResults';
 import { itemsOf } from '#src/components/lists/PagedList';
@@ -38,6 +36,7 @@ import { formatShortDate } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 import { openPage } from '#src/utils/navigation';
 import { TickedActions } from './TickedActions';
+import { TitleTick } from './TitleTick';
 
 /** @import { Document } from '#domain/schemas/documents' */
 
@@ -113,15 +112,7 @@ export default function StaffDocumentsPage({ route, navigation }) {
           {
             title: t('documents.upload.title'),
             flex: 2.8,
-            render: (document) => (
-              <Toggle
-                label={document.title}
-                detail={[describeFile(document), document.expiresOn && describeExpiry(document.expiresOn)]
-                  .filter(Boolean)
-                  .join(' · ')}
-                {...tickBoxOf(document)}
-              />
-            ),
+            render: (document) => <TitleTick document={document} {...tickBoxOf(document)} />,
           },
           { title: t('filing.heading'), flex: 1.7, render: (document) => headingName(document.heading) },
           { title: t('documents.place'), flex: 1.6, render: (document) => formatPlace(document) },
