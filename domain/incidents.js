@@ -32,7 +32,7 @@ export const PHOTO_QUALITY = 0.7;
 export const MAX_MESSAGE_LENGTH = 5000;
 export const MAX_UPDATE_LENGTH = 1000;
 export const MAX_UPDATES = 50;
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NOTE_LENGTH = 2000;
 export const MAX_ATTACHED_AT_ONCE = 200;
 /** How long owners still find a shared incident in the list once it is resolved. */
 export const DAYS_LISTED_AFTER_RESOLVING = 7;
