@@ -66,7 +66,7 @@ export const MENUS = {
 const ALSO_UNDER = {
   Assistance: ['Incident', 'IncidentForm', 'IncidentConfirmation'],
   Documents: ['DocumentStanding', 'OwnerList', 'DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
-  Payments: ['CallGroup', 'Receipt', 'Statement'],
+  Payments: ['CallGroup', 'Receipt', 'Statement', 'MandateForm'],
   Profile: ['Privacy', 'DataDeletion'],
   StaffBuildings: [
     'StaffBuildingForm',
@@ -77,6 +77,8 @@ const ALSO_UNDER = {
     'StaffSaleCancellation',
     'StaffMerge',
     'StaffLotMove',
+    'MandateForm',
+    'StaffDebitRun',
   ],
   StaffCallBatches: ['StaffCalls', 'StaffCallForm'],
   StaffDocuments: ['DocumentStanding', 'OwnerList'],

@@ -56,6 +56,10 @@
  * @property {{ buildingId?: string, lotId?: string, batchId?: string, ownerOf?: string }} StaffCalls
  * @property {{ buildingId: string, step?: string }} StaffChase
  * @property {{ buildingId?: string }} StaffChasePile
+ * @property {None} Mandate
+ * @property {{ ownerAccountId: string }} MandateForm
+ * @property {{ buildingId: string }} StaffDebits
+ * @property {{ runId: string }} StaffDebitRun
  * @property {{ contactId?: string, buildingId?: string }} StaffContactForm
  * @property {{ buildingId?: string }} StaffContacts
  * @property {{ buildingId: string }} StaffCostKeys

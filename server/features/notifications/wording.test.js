@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { REJECTION_CODES } from '#domain/accounting/debits.js';
 import { FLAG_KINDS } from '#domain/accounting/payments.js';
 import { DOCUMENT_KINDS } from '#domain/documents.js';
 import { INCIDENT_CATEGORIES, INCIDENT_STATUSES } from '#domain/incidents.js';
@@ -22,6 +23,7 @@ const params = {
   type: 'minutes',
   category: 'leak',
   reason: 'refund',
+  rejection: 'AM04',
 };
 const variants = [
   { count: 3 },
@@ -29,6 +31,8 @@ const variants = [
   ...DOCUMENT_KINDS.map((type) => ({ type })),
   ...INCIDENT_CATEGORIES.map((category) => ({ category })),
   ...FLAG_KINDS.map((reason) => ({ reason })),
+  ...REJECTION_CODES.map((rejection) => ({ rejection })),
+  ...['debited', 'restored'].map((status) => ({ status })),
 ];
 
 test('every kind has words for every code, in both languages', () => {

@@ -9,6 +9,7 @@ import { Section } from '#src/components/basics/Section';
 import { Text } from '#src/components/basics/Text';
 import { DownloadButton } from '#src/components/files/DownloadButton';
 import { formatDate, formatLot, formatMoney, formatNumber, formatShareKey } from '#src/utils/format';
+import { wordDebit } from './FigurePlate';
 import { CallBadge } from './MoneyBadges';
 
 /** @import { Call } from '#domain/schemas/money/calls' */
@@ -16,6 +17,12 @@ import { CallBadge } from './MoneyBadges';
 /** @param {Call} call */
 export const formatLotOf = ({ lotNumber: number, lotType: type }) =>
   number && type ? formatLot({ number, type }) : i18next.t('payments.wholeAccount');
+
+/** @param {Call} call */
+export const formatDueOf = ({ debitOn, dueDate, amountCents }) =>
+  debitOn
+    ? wordDebit(i18next.t, 'detail', { date: debitOn, amountCents })
+    : i18next.t('payments.dueOn', { date: formatDate(dueDate) });
 
 /** The top of a call's sheet: how much, by when, for which lot. @param {{ call: Call }} props */
 export function CallHeading({ call }) {
@@ -29,9 +36,7 @@ export function CallHeading({ call }) {
         </View>
       </Group>
       <Text variant="strong">
-        {call.paidAt
-          ? t('payments.paidOn', { date: formatDate(call.paidAt) })
-          : t('payments.dueOn', { date: formatDate(call.dueDate) })}
+        {call.paidAt ? t('payments.paidOn', { date: formatDate(call.paidAt) }) : formatDueOf(call)}
       </Text>
       <Text variant="detail" color="secondary">{`${formatLotOf(call)} · ${call.buildingName}`}</Text>
     </View>

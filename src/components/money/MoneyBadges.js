@@ -30,6 +30,7 @@ const PAYMENT_TONES = {
 /** A call saved on the device turns overdue too, and a decline does not hide it. @param {{ call: Call }} props */
 export function CallBadge({ call }) {
   const { t } = useTranslation();
+  if (call.debitOn) return <StatusBadge label={t('payments.debitBadge')} tone="info" />;
   const today = parisDateOf(new Date());
   const status = statusOn(call, today);
   const label = status === 'failed' && call.dueDate < today ? 'failedAndOverdue' : status;

@@ -66,7 +66,10 @@ export function Settlement({ ownerAccountId, named }) {
     >
       <CallLines calls={settled} />
       {isShort && <Text variant="detail">{t('till.preview.short')}</Text>}
-      {named.some(({ status }) => status === 'processing') && (
+      {named.some(({ status, debitOn }) => status === 'processing' && debitOn) && (
+        <Text variant="detail">{t('debits.underWay')}</Text>
+      )}
+      {named.some(({ status, debitOn }) => status === 'processing' && !debitOn) && (
         <Text variant="detail">{t('till.preview.cardUnderWay')}</Text>
       )}
     </Banner>

@@ -41,6 +41,7 @@ export function CallSheet({ callId, onPaying, onClose }) {
   const payment = useCardPayment([callId], onClose, onPaying);
   const call = dataOf(query);
   const paymentId = call?.paymentId;
+  const isOwnToPay = !!call && isUnpaid(call.status) && !call.debitOn;
   const balancesQuery = useGetBalancesQuery({});
   const balance = balancesQuery.data?.items.find(({ ownerAccountId }) => ownerAccountId === call?.ownerAccountId);
   const underWay = balance?.calls.find(({ id, isProcessing }) => id === callId && isProcessing);
@@ -64,14 +65,15 @@ export function CallSheet({ callId, onPaying, onClose }) {
           <StaleNotice query={query} />
           <CallHeading call={call} />
           {!call.canRelease && <DeclineBanner decline={call.decline} />}
-          {(call.status === 'processing' || call.canRelease) &&
+          {!!call.debitOn && <Banner message={t('payments.debitExplained')} />}
+          {((call.status === 'processing' && isOwnToPay) || call.canRelease) &&
             !payment.isBusy &&
             !payment.isChecking &&
             !query.isFetching && <ProcessingBanner call={call} payment={payment} />}
           {call.status === 'cancelled' && <Banner tone="neutral" message={t('payments.withdrawn')} />}
           <ErrorBanner error={payment.error} />
-          {isUnpaid(call.status) && <CreditTaken calledCents={call.amountCents} amountCents={amountCents} />}
-          {isUnpaid(call.status) && (
+          {isOwnToPay && <CreditTaken calledCents={call.amountCents} amountCents={amountCents} />}
+          {isOwnToPay && (
             <PayButton
               payment={payment}
               amountCents={amountCents}
@@ -80,7 +82,7 @@ export function CallSheet({ callId, onPaying, onClose }) {
             />
           )}
           {!!paymentId && <Button label={t('payments.seeReceipt')} onPress={openReceipt} />}
-          {isPayable(call.status) && !call.canRelease && (
+          {isOwnToPay && isPayable(call.status) && !call.canRelease && (
             <TransferDetails amountCents={amountCents} payee={call} reference={call.ownerReference} />
           )}
           <CallBreakdown call={call} />

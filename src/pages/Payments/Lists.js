@@ -9,7 +9,7 @@ import { EmptyState } from '#src/components/basics/EmptyState';
 import { Row } from '#src/components/basics/Row';
 import { Text } from '#src/components/basics/Text';
 import { itemsOf, PagedList } from '#src/components/lists/PagedList';
-import { formatLotOf } from '#src/components/money/CallDetails';
+import { formatDueOf, formatLotOf } from '#src/components/money/CallDetails';
 import { labelOf } from '#src/components/money/labelOf';
 import { CallBadge, PaymentBadge } from '#src/components/money/MoneyBadges';
 import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
@@ -42,9 +42,9 @@ const CallRow = ({ call, isDated, onOpen }) => (
     <Text variant="detail" color="secondary">
       {call.buildingName}
     </Text>
-    {isDated && (
+    {(isDated || !!call.debitOn) && (
       <Text variant="detail" color="secondary">
-        {dueOn(call)}
+        {formatDueOf(call)}
       </Text>
     )}
   </Row>
@@ -55,6 +55,7 @@ const dateSectionOf = (/** @type {Call | Balance} */ item) => ('id' in item ? du
 /** @param {Call | Balance} item */
 function unpaidSectionOf(item) {
   if (!('id' in item)) return i18next.t('payments.byBuilding');
+  if (item.debitOn) return i18next.t('payments.byDebit');
   return i18next.t(item.dueDate > parisDateOf(new Date()) ? 'payments.toCome' : 'payments.dueNow');
 }
 

@@ -6,6 +6,7 @@ import { AS_LOADED } from '#src/redux/api';
 import { useGetHomeQuery } from '#src/redux/home';
 import { useEntries, useGetMyAccountsQuery, useYears } from '#src/redux/money/statements';
 import { openPage } from '#src/utils/navigation';
+import { MandateLink } from './MandateLink';
 
 /** The device has little room. Further statements are saved when they are opened. */
 const MOST_SAVED_AHEAD = 5;
@@ -34,6 +35,7 @@ export function StatementLink({ ownerAccountId }) {
     <>
       <Row icon={ScrollText} title={t('home.statement')} onPress={() => openPage('Statement', { ownerAccountId })} />
       <Row icon={Mail} title={t('notices.mine.title')} onPress={() => openPage('Notices')} />
+      <MandateLink />
     </>
   );
 }

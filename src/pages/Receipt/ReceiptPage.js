@@ -137,7 +137,7 @@ export default function ReceiptPage({ route }) {
         {(receipt) => (
           <>
             <ReceiptContent receipt={receipt} isStaff={isStaff} />
-            {isStaff && stands && <ReverseButton receipt={receipt} />}
+            {isStaff && stands && receipt.payment.method !== 'debit' && <ReverseButton receipt={receipt} />}
           </>
         )}
       </QueryState>

@@ -2,6 +2,7 @@ import building from './building';
 import bank from './bank';
 import callBatches from './callBatches';
 import contacts from './contacts';
+import debits from './debits';
 import documents from './documents';
 import incidents from './incidents';
 import meetings from './meetings';
@@ -36,6 +37,7 @@ const areas = [
   callBatches,
   contacts,
   staff,
+  debits,
   documents,
   incidents,
   meetings,

@@ -60,6 +60,13 @@ export default {
         settled: 'Vous êtes à jour',
         lotSettled: 'Rien à régler pour ce lot',
       },
+      debit: {
+        title: 'Prochain prélèvement',
+        detail: 'Sera prélevé le {{date}}',
+        detail_past: 'Prélèvement du {{date}} en cours',
+        note: '{{amount}} seront prélevés le {{date}}',
+        note_past: '{{amount}} en cours de prélèvement',
+      },
       lessCredit: '{{called}} appelés, moins {{credit}} de crédit',
       notes: {
         processingCents: '{{amount}} en cours de traitement',
@@ -128,6 +135,13 @@ export default {
         nothingToPay: 'You have nothing to pay',
         settled: 'You are up to date',
         lotSettled: 'Nothing to pay for this lot',
+      },
+      debit: {
+        title: 'Next direct debit',
+        detail: 'Will be debited on {{date}}',
+        detail_past: 'The debit of {{date}} is under way',
+        note: '{{amount}} will be debited on {{date}}',
+        note_past: '{{amount}} being debited',
       },
       lessCredit: '{{called}} called, less {{credit}} of credit',
       notes: {

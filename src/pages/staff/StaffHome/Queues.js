@@ -8,6 +8,7 @@ import { Plate } from '#src/components/basics/Plate';
 import { Text } from '#src/components/basics/Text';
 import { Touchable } from '#src/components/basics/Touchable';
 import { CardAlertBanner } from '#src/components/buildings/CardAlertBanner';
+import { DebitWork } from '#src/components/debits/DebitWork';
 import { space, useIsWide } from '#src/components/theme';
 import { formatNumber } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
@@ -119,6 +120,7 @@ export function Queues({ counts }) {
           />
         </Banner>
       )}
+      <DebitWork />
     </>
   );
 }

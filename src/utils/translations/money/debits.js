@@ -22,6 +22,8 @@ export default {
       setUp: 'Mettre en place le prélèvement',
       setUp_staff: 'Saisir un mandat papier',
       none: 'Aucun mandat',
+      underWay:
+        'Un prélèvement est déjà parti à la banque pour cet appel : ce règlement ne le soldera que s’il est rejeté.',
       noCreditor: 'Aucun mandat. Il faut d’abord l’identifiant créancier de l’immeuble.',
       account: 'Compte bancaire',
       holder: 'Titulaire du compte',
@@ -204,6 +206,7 @@ export default {
       setUp: 'Set up direct debit',
       setUp_staff: 'Enter a paper mandate',
       none: 'No mandate',
+      underWay: 'A debit has already gone to the bank for this call: this payment settles it only if that is rejected.',
       noCreditor: 'No mandate. The building needs its creditor id first.',
       account: 'Bank account',
       holder: 'Account holder',

@@ -21,6 +21,7 @@ const PAGES = /** @type {const} */ ([
   'StaffBankLines',
   'StaffArrears',
   'StaffPayments',
+  'StaffDebits',
   'StaffAnnouncements',
   'StaffMeetings',
   'StaffDocuments',

@@ -13,6 +13,7 @@ import { OwnerDetails } from './OwnerDetails';
 import { OwnerDuplicates } from './OwnerDuplicates';
 import { OwnerLots } from './OwnerLots';
 import { OwnerManage } from './OwnerManage';
+import { OwnerMandate } from './OwnerMandate';
 import { OwnerNotes } from './OwnerNotes';
 import { OwnerOpenItems } from './OwnerOpenItems';
 import { OwnerTenants } from './OwnerTenants';
@@ -49,6 +50,7 @@ export default function StaffOwnerPage({ route, navigation }) {
             </>
             <>
               <OwnerStatement owner={owner} />
+              <OwnerMandate ownerAccountId={owner.id} />
               <OwnerChasing owner={owner} />
               <OwnerNotes owner={owner} />
               <OwnerOpenItems owner={owner} />
