@@ -61,21 +61,17 @@ async function* hashing(chunks, hash) {
 }
 
 /**
- * Streams the request's file to storage, then records it in a transaction. One that is not recorded is removed.
+ * Streams the request's file to storage and tells what it is. One that is refused is removed.
  * @param {Portal} portal
  * @param {FastifyRequest} request
- * @param {string} id The document's.
- * @param {(trx: Db, stored: { name: string, file: {
- *   fileKey: string, fileName: string, contentType: string, sizeBytes: number, fileDigest: string,
- * } }) => Promise<unknown>} record
  */
-export async function withStoredFile(portal, request, id, record) {
+export async function storeFile({ storage, log }, request) {
   const { fileName, stream, readFields } = await openUpload(request, { maxBytes: MAX_DOCUMENT_BYTES });
   const hash = createHash('sha256');
-  const { key, sizeBytes } = await portal.storage.save(Readable.from(hashing(stream, hash), { objectMode: false }));
+  const { key, sizeBytes } = await storage.save(Readable.from(hashing(stream, hash), { objectMode: false }));
   try {
     assertNoDetailsIn(readFields());
-    const { ext, mime } = await identify(portal.storage, { key, sizeBytes });
+    const { ext, mime } = await identify(storage, { key, sizeBytes });
     const name = blankToNull(withoutExtension(fileName)) ?? 'document';
     // The content decides the extension, so that no device opens the file as something else.
     const file = {
@@ -85,7 +81,25 @@ export async function withStoredFile(portal, request, id, record) {
       sizeBytes,
       fileDigest: hash.digest('hex'),
     };
-    await portal.db.transaction().execute((trx) => record(trx, { name, file }));
+    return { name, file };
+  } catch (error) {
+    await storage.remove(key).catch((err) => log.warn({ err, key }, 'upload not cleaned up'));
+    throw error;
+  }
+}
+
+/**
+ * Stores the request's file, then records it in a transaction. One that is not recorded is removed.
+ * @param {Portal} portal
+ * @param {FastifyRequest} request
+ * @param {string} id The document's.
+ * @param {(trx: Db, stored: Awaited<ReturnType<typeof storeFile>>) => Promise<unknown>} record
+ */
+export async function withStoredFile(portal, request, id, record) {
+  const stored = await storeFile(portal, request);
+  const key = stored.file.fileKey;
+  try {
+    await portal.db.transaction().execute((trx) => record(trx, stored));
   } finally {
     await removeUnlessRecorded(portal, id, key).catch((err) => portal.log.warn({ err, key }, 'upload not cleaned up'));
   }

@@ -14,6 +14,7 @@ import { userJson } from '#server/features/users/index.js';
 
 const holdingId = sql.ref('holdings.id');
 const today = sql`own.today`;
+const owner = { id: sql.ref('users.id'), holdingIds: sql`own.holding_ids`, accountIds: sql`own.account_ids` };
 
 /**
  * Every right that opens records to a co-owner must be listed, since a device drops its copies only when one goes.
@@ -85,6 +86,6 @@ export const selectHome = (userId, now, portalFacts) => sql`
       sum(due_cents) as due_cents,
       sum(processing_cents) as processing_cents,
       min(next_due_date) as next_due_date
-    from ${selectOwnStandings(sql.ref('users.id'), today)} as standing
+    from ${selectOwnStandings(owner, today)} as standing
   ) as money
   where users.id = ${userId}::uuid`;

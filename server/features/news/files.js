@@ -1,9 +1,6 @@
-import { MAX_DOCUMENT_BYTES } from '#domain/documents.js';
-import { blankToNull } from '#domain/text.js';
-import { identify } from '#server/features/documents/index.js';
+import { storeFile } from '#server/features/documents/index.js';
 import { REMOVE_JOB } from '#server/features/operations/index.js';
 import { invalidFields } from '#server/http/errors.js';
-import { openUpload } from '#server/http/files.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -15,18 +12,11 @@ const UNUSED_FILE_LIFE_MS = 7 * 86_400_000;
  * @param {Portal} portal
  * @param {import('fastify').FastifyRequest} request
  */
-export async function receiveFile({ db, storage, now }, request) {
-  const { fileName, stream } = await openUpload(request, { maxBytes: MAX_DOCUMENT_BYTES });
-  const { key, sizeBytes } = await storage.save(stream);
-  const { ext, mime } = await identify(storage, { key, sizeBytes }).catch(async (error) => {
-    await storage.remove(key);
-    throw error;
-  });
-  // The content decides the extension, so that no device opens the file as something else.
-  const name = blankToNull(fileName.replace(/\.[a-z]{3,4}$/i, '')) ?? 'document';
-  return db
+export async function receiveFile(portal, request) {
+  const { fileDigest, ...file } = (await storeFile(portal, request)).file;
+  return portal.db
     .insertInto('announcementFiles')
-    .values({ fileKey: key, fileName: `${name}.${ext}`, contentType: mime, sizeBytes, uploadedAt: now() })
+    .values({ ...file, uploadedAt: portal.now() })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -22,7 +22,7 @@ const announce = ({ lot }, fields) =>
 const toldOf = async (owner, { id }) => (await noticesAbout(owner, id)).map(({ title, body }) => `${title} | ${body}`);
 const headlinesOf = async (owner) => (await owner.ok.get('/home')).news;
 const storedFiles = () => Readable.from(t.portal.storage.list()).toArray();
-const sendFile = (words) => t.staff.ok.upload('/announcement-files', pdfFile('Devis.exe', words));
+const sendFile = (words) => t.staff.ok.upload('/announcement-files', pdfFile('Devis.png', words));
 
 test('news for several buildings tells each person once, and shows them only their own buildings', async () => {
   const both = await t.createOwner({ lots: [await t.createLot(), await t.createLot()] });

@@ -16,7 +16,7 @@ export function BuildingNews({ query }) {
   useRefreshOnReturn(query);
   const news = itemsOf(query.currentData);
   return (
-    <Section title={t('home.news')}>
+    <Section title={t('news.title')}>
       {!query.currentData && <PendingState query={query} />}
       {query.currentData && news.length === 0 && <Note text={t('news.none')} />}
       {news.map((item) => (

@@ -16,6 +16,7 @@ import { selectDrafts } from '#src/redux/incidents/drafts';
 import { useListedAsUpcoming } from '#src/redux/meetings';
 import { formatDateTime } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
+import { Headlines } from './Headlines';
 
 /** @import { Home, HomeLot } from '#domain/schemas/home' */
 
@@ -34,7 +35,7 @@ function useNextMeeting(named, lot) {
 }
 
 /**
- * The next meeting, open requests, and the way to the buildings, documents and numbers.
+ * News, the next meeting, open requests, and the way to the buildings, documents and numbers.
  * @param {{ home: Home, lot: HomeLot | undefined }} props
  */
 export function FollowUp({ home, lot }) {
@@ -51,6 +52,7 @@ export function FollowUp({ home, lot }) {
 
   return (
     <View>
+      <Headlines home={home} lot={lot} />
       <Row
         icon={CalendarDays}
         title={t('home.nextMeeting')}

@@ -1,7 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { parisDateOf } from '#domain/dates';
-import { Section } from '#src/components/basics/Section';
 import { NewsRow } from '#src/components/news/NewsRow';
 import { openPage } from '#src/utils/navigation';
 
@@ -12,7 +11,6 @@ import { openPage } from '#src/utils/navigation';
  * @param {{ home: Home, lot: HomeLot | undefined }} props
  */
 export function Headlines({ home: { news = [], lots }, lot }) {
-  const { t } = useTranslation();
   const today = parisDateOf(new Date());
   const current = news.filter(
     ({ shownUntil, buildingId }) => shownUntil >= today && (!lot || lot.buildingId === buildingId),
@@ -22,7 +20,7 @@ export function Headlines({ home: { news = [], lots }, lot }) {
   const placeOf = (/** @type {string} */ id) =>
     current.flatMap((item) => (item.id === id ? names.get(item.buildingId) : [])).join(', ');
   return (
-    <Section title={t('home.news')}>
+    <View>
       {uniqBy(current, 'id').map((item) => (
         <NewsRow
           key={item.id}
@@ -31,6 +29,6 @@ export function Headlines({ home: { news = [], lots }, lot }) {
           onPress={() => openPage('Announcement', { announcementId: item.id })}
         />
       ))}
-    </Section>
+    </View>
   );
 }

@@ -22,7 +22,6 @@ import { formatLot, formatMoney } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { BalancePlate } from './BalancePlate';
 import { describeUnread, FollowUp } from './FollowUp';
-import { Headlines } from './Headlines';
 
 /** @import { Home, HomeLot } from '#domain/schemas/home' */
 
@@ -104,7 +103,6 @@ export default function HomePage() {
             <Group gap="l">
               <LotSelect value={chosenLot?.id} onChange={setLotId} />
               <BalancePlate accounts={home.accounts} lot={chosenLot} />
-              <Headlines home={home} lot={chosenLot} />
               {!hasSold && <FollowUp home={home} lot={chosenLot} />}
             </Group>
           )

@@ -4,7 +4,13 @@ import { notFound } from '#server/http/errors.js';
 /** @import { RawBuilder, SelectQueryBuilder, SqlBool } from 'kysely' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Tables } from '#server/db/tables/index.js' */
-/** @typedef {{ id: string | RawBuilder<unknown>, role: import('#server/http/fastify.js').SignedInUser['role'] }} Reader One whose id may be a column. */
+/**
+ * @typedef {object} Reader
+ * @property {string | RawBuilder<unknown>} id It may be a column.
+ * @property {import('#server/http/fastify.js').SignedInUser['role']} role
+ * @property {RawBuilder<unknown>} [holdingIds] `holdingsOwnedBy(id)`, where the statement has it already.
+ * @property {RawBuilder<unknown>} [accountIds] The same for `accountsOfMember(id)`.
+ */
 /** @typedef {Pick<import('#server/http/fastify.js').SignedInUser, 'id' | 'role'>} Viewer */
 
 /**
@@ -21,7 +27,7 @@ export const holdingsOwnedBy = (userId) => sql`array(select holding_id from hold
  * @returns {RawBuilder<SqlBool>}
  */
 export const holdingVisibleTo = (user, column) =>
-  user.role === 'staff' ? sql`true` : sql`${sql.ref(column)} = any(${holdingsOwnedBy(user.id)})`;
+  user.role === 'staff' ? sql`true` : sql`${sql.ref(column)} = any(${user.holdingIds ?? holdingsOwnedBy(user.id)})`;
 
 /**
  * Staff see every building; a co-owner sees those where they hold a lot.

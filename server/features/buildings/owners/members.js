@@ -22,7 +22,7 @@ export const accountsOfMember = (userId) =>
  * @returns {RawBuilder<SqlBool>}
  */
 export const accountVisibleTo = (user, column) =>
-  user.role === 'staff' ? sql`true` : sql`${sql.ref(column)} = any(${accountsOfMember(user.id)})`;
+  user.role === 'staff' ? sql`true` : sql`${sql.ref(column)} = any(${user.accountIds ?? accountsOfMember(user.id)})`;
 
 /**
  * Puts the changes to an account's lots and members in a row. Lock holdings first.

@@ -27,7 +27,7 @@ export async function listBalances(portal, user, { lotId, groupId }) {
     where calls.owner_account_id = standing.owner_account_id and attempt_id is not null
       and ${IS_UNPAID} and ${moneyVisibleTo(user, 'calls')} and ${only})`;
   const accounts = await portal.db
-    .selectFrom(selectOwnStandings(user.id, sql`${today}::date`, only).as('standing'))
+    .selectFrom(selectOwnStandings(user, sql`${today}::date`, only).as('standing'))
     .innerJoin('ownerAccounts', 'ownerAccounts.id', 'standing.ownerAccountId')
     .innerJoin('buildings', 'buildings.id', 'ownerAccounts.buildingId')
     .selectAll('standing')

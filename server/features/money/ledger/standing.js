@@ -46,14 +46,14 @@ export const selectStandings = ({ calls, accountIds, today }) => sql`(
 
 /**
  * The same for a co-owner: the calls that they see, and the credit of the accounts of which they are a member.
- * @param {string | RawBuilder<unknown>} userId
+ * @param {Omit<import('#server/features/buildings/index.js').Reader, 'role'>} owner
  * @param {Expression<unknown>} today
  * @param {Expression<SqlBool>} [only] Narrows the calls.
  */
-export const selectOwnStandings = (userId, today, only = sql`true`) =>
+export const selectOwnStandings = (owner, today, only = sql`true`) =>
   selectStandings({
-    calls: sql`${unpaidVisibleTo({ id: userId, role: 'coowner' })} and ${only}`,
-    accountIds: accountsOfMember(userId),
+    calls: sql`${unpaidVisibleTo({ ...owner, role: 'coowner' })} and ${only}`,
+    accountIds: owner.accountIds ?? accountsOfMember(owner.id),
     today,
   });
 

@@ -1,6 +1,7 @@
 export default {
   fr: {
     news: {
+      title: 'Annonces',
       one: 'Annonce',
       none: 'Aucune annonce pour le moment.',
       older: 'Annonces plus anciennes',
@@ -60,6 +61,7 @@ export default {
   },
   en: {
     news: {
+      title: 'Announcements',
       one: 'Announcement',
       none: 'No announcement for now.',
       older: 'Older announcements',

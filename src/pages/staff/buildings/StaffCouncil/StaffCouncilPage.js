@@ -94,7 +94,7 @@ export default function StaffCouncilPage({ route }) {
         query={query}
         columns={[
           { title: t('council.staff.member'), flex: 1.4, render: ({ name }) => name },
-          { title: t('council.staff.email'), flex: 1.8, render: ({ email }) => email },
+          { title: t('council.staff.email'), flex: 2.2, render: ({ email }) => email },
           {
             title: t('council.staff.office'),
             render: ({ isChair }) => t(isChair ? 'council.staff.chair' : 'council.staff.plain'),
