@@ -21,6 +21,7 @@ const FEATURES = [
   'removals',
   'imports',
   'bank',
+  'handOver',
   'privacy',
   'reminders',
   'home',

@@ -37,6 +37,7 @@ export const COLUMN_ROLES = /** @type {const} */ ([
   'ownerTitle',
   'ownerName',
   'ownerFirstName',
+  'accountName',
   'capacity',
   'email',
   'phone',
@@ -70,6 +71,7 @@ export const BALANCE_LIST_ROLES = [
 
 /** @type {ColumnRole[]} The roles that only one column can have. */
 export const SINGLE_COLUMN_ROLES = [
+  'accountName',
   'number',
   'shares',
   'type',

@@ -1,6 +1,7 @@
 import bank from './bank/index.js';
 import buildings from './buildings/index.js';
 import documents from './documents/index.js';
+import handOver from './handOver/index.js';
 import home from './home/index.js';
 import imports from './imports/index.js';
 import incidents from './incidents/index.js';
@@ -26,6 +27,7 @@ export const features = [
   bank,
   buildings,
   documents,
+  handOver,
   home,
   imports,
   incidents,

@@ -18,6 +18,7 @@ export default {
   'DELETE /buildings/{id}': staffOnly(async ({ createLot }) => ({
     path: `/buildings/${(await createLot()).buildingId}`,
   })),
+  'GET /buildings/{id}/hand-over': inBuilding('/hand-over'),
   'PUT /buildings/{id}/archive': inBuilding('/archive'),
   'DELETE /buildings/{id}/archive': inBuilding('/archive'),
 };

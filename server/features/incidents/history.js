@@ -1,4 +1,4 @@
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
 import omit from 'lodash/omit.js';
 import { paginate } from '#server/http/paging.js';
 import { selectIncidents } from './queries.js';
@@ -6,6 +6,14 @@ import { updatesOfIncident } from './shared/queries.js';
 
 const BATCH_SIZE = 100;
 const FIRMS_OWN = /** @type {const} */ (['assigneeId', 'assigneeName', 'enteredBy', 'enteredByName', 'noteCount']);
+
+/** @type {import('kysely').RawBuilder<{ authorName: string, body: string, sentAt: string }[]>} */
+const MESSAGES = sql`(
+  select coalesce(json_agg(json_build_object('authorName', display_name, 'body', body, 'sentAt', sent_at) order by sent_at), '[]')
+  from messages join users on users.id = author_id where incident_id = incidents.id)`;
+
+/** @type {import('kysely').RawBuilder<string[]>} */
+const PHOTO_KEYS = sql`array(select file_key::text from incident_photos where incident_id = incidents.id order by position)`;
 
 /**
  * Every incident of a building, oldest first, with its updates, messages and photos' keys in storage. It holds one
@@ -15,24 +23,7 @@ const FIRMS_OWN = /** @type {const} */ (['assigneeId', 'assigneeName', 'enteredB
  */
 export async function* readIncidentsOfBuilding(db, buildingId) {
   const query = selectIncidents(db)
-    .select((eb) => [
-      updatesOfIncident.as('updates'),
-      jsonArrayFrom(
-        eb
-          .selectFrom('messages')
-          .innerJoin('users', 'users.id', 'messages.authorId')
-          .select(['users.displayName as authorName', 'authorRole', 'body', 'sentAt'])
-          .whereRef('incidentId', '=', 'incidents.id')
-          .orderBy('sentAt'),
-      ).as('messages'),
-      jsonArrayFrom(
-        eb
-          .selectFrom('incidentPhotos')
-          .select('fileKey')
-          .whereRef('incidentId', '=', 'incidents.id')
-          .orderBy('position'),
-      ).as('photos'),
-    ])
+    .select([updatesOfIncident.as('updates'), MESSAGES.as('messages'), PHOTO_KEYS.as('photoKeys')])
     .where('incidents.buildingId', '=', buildingId);
   /** @type {string | undefined} */
   let cursor;

@@ -1,6 +1,6 @@
 import { routes } from './routes.js';
 
-export { findMeetingsBetween } from './queries.js';
+export { findMeetingsBetween, selectMeetings } from './queries.js';
 export { nextMeetingOf } from './summary.js';
 
 /** @type {import('#server/features/index.js').Feature} */

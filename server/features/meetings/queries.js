@@ -18,7 +18,7 @@ const buildingName = /** @type {import('kysely').RawBuilder<string>} */ (
  * @param {Db} db
  * @param {Viewer} user
  */
-const selectMeetings = (db, user) =>
+export const selectMeetings = (db, user) =>
   db
     .selectFrom('meetings')
     .selectAll('meetings')

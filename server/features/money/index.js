@@ -43,11 +43,12 @@ export {
 export { mergeMoney } from './ledger/merge.js';
 export { receive } from './ledger/receive.js';
 export { findUnpaidCalls } from './ledger/settle.js';
+export { readEntries } from './ledger/statement.js';
 export { selectAccountsWithFigures, selectOwnStandings } from './ledger/standing.js';
 export { reverseParts } from './ledger/takeBack.js';
 export { openCancellations, openNoticesOfCalls } from './notices/open.js';
 export { getPile } from './notices/pile.js';
-export { readAll, sendSpreadsheet } from './spreadsheet.js';
+export { dateCell, moneyCell, readAll, sendSpreadsheet, streamSpreadsheet } from './spreadsheet.js';
 export { countOpenFlags } from './payments/summary.js';
 export * as paymentData from './personalData.js';
 

@@ -41,9 +41,12 @@ export async function* readAll(query, by) {
   } while (cursor);
 }
 
+/**
+ * A failure destroys the stream, on which Fastify logs it and cuts the download short.
+ * @param {AsyncIterable<unknown[]> | Iterable<unknown[]>} rows
+ */
+export const streamSpreadsheet = (rows) => pipeline(rows, stringify(FRENCH_EXCEL), () => {});
+
 /** @param {FastifyReply} reply @param {string} name @param {AsyncIterable<unknown[]>} rows */
-export function sendSpreadsheet(reply, name, rows) {
-  // A failure destroys the stream, on which Fastify logs it and cuts the download short.
-  const body = pipeline(rows, stringify(FRENCH_EXCEL), () => {});
-  return sendFile(reply, { body, fileName: `${name}.csv`, contentType: 'text/csv; charset=utf-8' });
-}
+export const sendSpreadsheet = (reply, name, rows) =>
+  sendFile(reply, { body: streamSpreadsheet(rows), fileName: `${name}.csv`, contentType: 'text/csv; charset=utf-8' });

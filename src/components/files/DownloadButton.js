@@ -8,9 +8,9 @@ import { useIsOnline } from '#src/redux/offline/connection';
 
 /**
  * Fetches a file that the server makes on demand. A failure is shown in place, since a sheet would hide a toast.
- * @param {{ path: string, fileName: string } & Omit<Parameters<typeof Button>[0], 'onPress'>} props
+ * @param {{ path: string, fileName: string, isLarge?: boolean } & Omit<Parameters<typeof Button>[0], 'onPress'>} props
  */
-export function DownloadButton({ path, fileName, ...button }) {
+export function DownloadButton({ path, fileName, isLarge, ...button }) {
   const isOnline = useIsOnline();
   const isOverSheet = useIsInSheet();
   const [openFile, { isLoading, error }] = useOpenFileMutation();
@@ -21,7 +21,7 @@ export function DownloadButton({ path, fileName, ...button }) {
         icon={Download}
         isBusy={isLoading}
         disabled={!isOnline}
-        onPress={() => openFile({ path, fileName, isOverSheet })}
+        onPress={() => openFile({ path, fileName, isOverSheet, isLarge })}
         {...button}
       />
       <ErrorBanner error={error} />

@@ -6,11 +6,12 @@ import { getAuthHeaders } from './keychain';
 /**
  * @typedef {(fraction: number) => void} OnProgress
  * @typedef {{ file: import('./filePicker').PickedFile, fields?: Record<string, string>, onProgress?: OnProgress, timeoutMs?: number }} Upload
- * @typedef {{ fileName: string, isOverSheet?: boolean, onProgress?: OnProgress }} Download
+ * @typedef {{ fileName: string, isOverSheet?: boolean, isLarge?: boolean, onProgress?: OnProgress }} Download
  * @typedef {{ status: number, text: string }} Reply A transfer that gets no reply rejects.
  */
 
 const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+const LARGE_TIMEOUT_MS = 120 * 60_000;
 
 const downloadsFolder = () => `${BlobUtil.fs.dirs.CacheDir}/downloads`;
 
@@ -57,13 +58,14 @@ function openInViewer(path, { mimeType, isOverSheet }) {
  * @param {Download} download
  * @returns {Promise<Reply>}
  */
-export async function downloadFile(url, { fileName, isOverSheet, onProgress }) {
+export async function downloadFile(url, { fileName, isOverSheet, isLarge, onProgress }) {
+  const timeout = isLarge ? LARGE_TIMEOUT_MS : TRANSFER_TIMEOUT_MS;
   const path = `${downloadsFolder()}/${newId()}/${fileName.replace(/[/\\:]/g, '-')}`;
-  const transfer = BlobUtil.config({ path, timeout: TRANSFER_TIMEOUT_MS })
+  const transfer = BlobUtil.config({ path, timeout })
     .fetch('GET', url, getAuthHeaders())
     .progress(reportTo(onProgress));
   // On Android, the library's own limit covers connecting but not reading.
-  const deadline = setTimeout(() => transfer.cancel(), TRANSFER_TIMEOUT_MS);
+  const deadline = setTimeout(() => transfer.cancel(), timeout);
   const response = await transfer.finally(() => clearTimeout(deadline));
   const { status, headers } = response.info();
   if (status !== 200) return { status, text: await BlobUtil.fs.readFile(path, 'utf8') };

@@ -42,12 +42,19 @@ export async function uploadFile(url, method, { file, fields = {}, onProgress, t
  * @param {Download} download
  * @returns {Promise<Reply>}
  */
-export async function downloadFile(url, { fileName, onProgress }) {
+export async function downloadFile(url, { fileName, isLarge, onProgress }) {
+  const save = (/** @type {string} */ href) =>
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  if (isLarge) {
+    // The browser then writes it to disk as it comes, and reports on it.
+    save(url);
+    return { status: 200, text: '' };
+  }
   const { status, blob } = await transfer(url, { method: 'GET', onProgress });
   if (status !== 200) return { status, text: await blob.text() };
 
   const href = URL.createObjectURL(blob);
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  save(href);
   setTimeout(() => URL.revokeObjectURL(href), KEEP_OBJECT_URL_MS);
   return { status, text: '' };
 }

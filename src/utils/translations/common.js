@@ -1,3 +1,5 @@
+import { LOT_TYPE_NAMES } from '#domain/names/lotTypes';
+
 export default {
   fr: {
     common: {
@@ -94,7 +96,7 @@ export default {
       label: 'Lot',
       none: 'Aucun lot',
       number: 'Lot {{number}}',
-      types: { apartment: 'Appartement', parking: 'Parking', cellar: 'Cave', commercial: 'Local commercial' },
+      types: LOT_TYPE_NAMES.fr,
       upperFloor_ordinal_one: '{{count}}er étage',
       upperFloor_ordinal_other: '{{count}}e étage',
     },
@@ -195,7 +197,7 @@ export default {
       label: 'Lot',
       none: 'No lots',
       number: 'Lot {{number}}',
-      types: { apartment: 'Apartment', parking: 'Parking space', cellar: 'Cellar', commercial: 'Commercial unit' },
+      types: LOT_TYPE_NAMES.en,
       upperFloor_ordinal_one: '{{count}}st floor',
       upperFloor_ordinal_two: '{{count}}nd floor',
       upperFloor_ordinal_few: '{{count}}rd floor',

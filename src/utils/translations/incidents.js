@@ -1,3 +1,4 @@
+import { INCIDENT_STATUS_NAMES } from '#domain/names/incidentStatuses';
 // Following an incident: its names, lists, thread and statuses.
 import { INCIDENT_CATEGORY_NAMES } from '#domain/names/incidentCategories';
 
@@ -13,11 +14,7 @@ export default {
       categories: INCIDENT_CATEGORY_NAMES.fr,
       urgencies: { normal: 'Normal', urgent: 'Urgent' },
       statuses: {
-        open: 'Signalé',
-        acknowledged: 'Pris en compte',
-        in_progress: 'En cours',
-        resolved: 'Résolu',
-        closed: 'Clos',
+        ...INCIDENT_STATUS_NAMES.fr,
         open_question: 'Envoyée',
         acknowledged_question: 'Prise en compte',
         resolved_question: 'Réponse donnée',
@@ -111,11 +108,7 @@ export default {
       categories: INCIDENT_CATEGORY_NAMES.en,
       urgencies: { normal: 'Normal', urgent: 'Urgent' },
       statuses: {
-        open: 'Open',
-        acknowledged: 'Acknowledged',
-        in_progress: 'In progress',
-        resolved: 'Resolved',
-        closed: 'Closed',
+        ...INCIDENT_STATUS_NAMES.en,
         open_question: 'Sent',
         acknowledged_question: 'Acknowledged',
         resolved_question: 'Answered',

@@ -18,6 +18,15 @@ export default {
         'Les tantièmes de {{count, number}}\u00a0lots dans cette clé ({{total}} au total) seront effacés. Les appels de fonds déjà émis gardent leur détail.',
       removed: 'Clé supprimée',
     },
+    handOver: {
+      title: 'Transmettre l’immeuble',
+      contents:
+        'Un seul fichier zip, qui s’ouvre sans le portail : copropriétaires, lots, clés et soldes du jour, écritures de chaque compte, documents par rubrique, assemblées et demandes.',
+      leftOut: 'Les notes internes du cabinet, les locataires et les mandats de prélèvement n’y sont pas.',
+      after:
+        'Le télécharger ne change rien ici. Une fois l’immeuble parti, archivez-le pour arrêter les appels et les relances.',
+      download: 'Télécharger le dossier (zip)',
+    },
     removals: {
       confirm: 'Supprimer définitivement',
       final: 'Cette suppression ne s’annule pas.',
@@ -102,6 +111,14 @@ export default {
       removeMessage_other:
         'The shares of {{count, number}}\u00a0lots in this key ({{total}} in all) will be erased. Calls already issued keep their breakdown.',
       removed: 'Key removed',
+    },
+    handOver: {
+      title: 'Hand the building over',
+      contents:
+        'One zip file, in French, that opens without the portal: owners, lots, keys and today’s balances, every account’s entries, documents by heading, meetings and requests.',
+      leftOut: 'The firm’s private notes, tenants and direct debit mandates are not in it.',
+      after: 'Downloading it changes nothing here. Once the building has left, archive it to stop calls and reminders.',
+      download: 'Download the file (zip)',
     },
     removals: {
       confirm: 'Delete for good',

@@ -87,8 +87,10 @@ export async function planBalanceImport(db, upload, reading) {
   const { buildingId, options } = upload;
   const plan = emptyPlan();
   const { problems, warnings, questions } = plan;
-  // An account that never held a lot is what an undone import left.
-  const accounts = (await findAccounts(db, buildingId)).filter(({ lots }) => lots.length > 0);
+  // A bare name that never held a lot is what an undone import left.
+  const accounts = (await findAccounts(db, buildingId)).filter(
+    ({ lots, code, people }) => code || lots.length + people.length > 0,
+  );
   const ownerOf = ownerFinder(accounts, await findMerged(db, buildingId));
   /** @type {Map<Identity, BalanceRow[]>} */
   const listed = new Map();

@@ -43,6 +43,9 @@ export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
   const withCode = indexAccounts(accounts, codeKeysOf);
   const named = indexAccounts(accounts, ({ name, lots }) => (name && lots.length > 0 ? [ownerNameKey(name)] : []));
   const sellersOf = indexAccounts(accounts, ({ lots }) => lots.flatMap(({ id, isSold }) => (isSold ? id : [])));
+  const departed = indexAccounts(accounts, ({ name, lots }) =>
+    name && lots.every(({ isSold }) => isSold) ? [ownerNameKey(name)] : [],
+  );
   /** @type {Map<Account, Match>} */
   const claims = new Map();
 
@@ -76,7 +79,7 @@ export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
       return match;
     }
     const params = { code: owner.code ?? '', current: account.name };
-    warnings.push(finding('codeLeftOut', { row: rowsOf(owner)[0].row, value: owner.name ?? '', params }));
+    warnings.push(finding('codeLeftOut', { row: rowsOf(owner)[0]?.row, value: owner.name ?? '', params }));
     return { ...match, code: null };
   }
 
@@ -122,6 +125,12 @@ export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
         const params = { number: row.lot.number, current: account.name };
         warnings.push(finding(code, { row: row.row, value: row.lot.ownerName ?? '', params }));
       }
+    }
+    if (owner.lotNumbers.length === 0 && match.accounts.length === 0) {
+      const seller = departed(ownerNameKey(owner.name ?? '')).find(
+        (account) => !claims.has(account) && !(account.code && owner.code),
+      );
+      if (seller) claim(match, seller);
     }
     // A lot with no owner yet has an account with no name, which must not be preferred to the owner's own.
     const isBlank = (/** @type {Account} */ { name, code }) => Number(!name && !code);

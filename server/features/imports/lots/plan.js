@@ -61,9 +61,10 @@ async function invitable(db, invitations) {
 async function planBalances(db, upload, { balanceDate }, owners, deletedIds) {
   const listed = owners.filter(({ owner }) => owner.balanceCents !== null);
   if (listed.length === 0) return { balances: null, problems: [] };
-  const [placed, unplaced] = partition(
-    listed,
-    ({ rows, accounts }) => rows.length > 0 || accounts[0]?.lots.some(({ id }) => !deletedIds.has(id)),
+  const [placed, unplaced] = partition(listed, ({ owner, rows, records, accounts }) =>
+    owner.lotNumbers.length === 0
+      ? records.length > 0
+      : rows.length > 0 || accounts[0]?.lots.some(({ id }) => !deletedIds.has(id)),
   );
   const wanted = placed.map(({ owner, records }) => ({ accounts: records, cents: owner.balanceCents ?? 0 }));
   const { problems, ...comparison } = await compareBalances(db, upload, { wanted, balanceDate });

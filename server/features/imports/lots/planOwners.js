@@ -31,6 +31,9 @@ export const blankRecord = () => ({
   people: [],
 });
 
+/** A seller is taken over for the sake of their balance. @param {Match['owner']} owner */
+const isSellerInAccount = ({ lotNumbers, balanceCents }) => lotNumbers.length === 0 && Boolean(balanceCents);
+
 /** @param {PostalAddress | null} address */
 export const addressOnOneLine = (address) => address && addressLinesOf(address).join(', ');
 
@@ -187,7 +190,7 @@ export function planOwners(matches, { knownEmailsOf, hasEntries }) {
       changes.push(...changesOf(account, record));
       return record;
     });
-    const isNew = kept.length === 0 && rows.some(({ current }) => !current);
+    const isNew = kept.length === 0 && (isSellerInAccount(owner) || rows.some(({ current }) => !current));
     if (isNew) records.push(mergeRecord(blankRecord(), match, true));
     if (isNew) created.push(records[0]);
 

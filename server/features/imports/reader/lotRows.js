@@ -3,7 +3,7 @@ import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { textOf } from '#server/tables/cells.js';
 import { finding, Unreadable } from '#server/tables/findings.js';
 import { createLotReader } from './lotReader.js';
-import { readHolder } from './owners/holders.js';
+import { isSeller, readHolder } from './owners/holders.js';
 import { kindOfRepeat } from './owners/jointRows.js';
 import { isStray, kindOfRow } from './rowKinds.js';
 import { rowReaders } from './rowReader.js';
@@ -45,6 +45,8 @@ export function readLotRows({ rows, columns, delimiter }, notes, corrections) {
   const listed = [];
   /** @type {Map<string, ListedLot>} */
   const byNumber = new Map();
+  /** @type {Holder[]} */
+  const sellers = [];
   const totalWarnings = [];
   let lotCount = 0;
   /** @type {ListedLot | undefined} The lot that a row about an owner alone would continue. */
@@ -104,6 +106,7 @@ export function readLotRows({ rows, columns, delimiter }, notes, corrections) {
    */
   function takeOwner(reader, isBareName) {
     const holder = readHolder(reader, corrections);
+    if (isSeller(reader)) return void sellers.push(holder);
     const lot = open?.holders[0].names.length || holder.names.length === 0 ? open : undefined;
     addHolder(lot?.holders ?? (heading ??= []), holder);
     if (lot && isBareName) {
@@ -145,7 +148,8 @@ export function readLotRows({ rows, columns, delimiter }, notes, corrections) {
     if (isShifted) problems.push(finding('shiftedRow', { row, params: { delimiter: delimiter ?? '' } }));
     else if (isOwner) takeOwner(readerOf(listRow), kind === 'name');
     else takeLot(readerOf(listRow));
-    if (byNumber.size > IMPORT_LIMITS.rows) throw new Unreadable('tooManyRows', { max: IMPORT_LIMITS.rows });
+    if (byNumber.size + sellers.length > IMPORT_LIMITS.rows)
+      throw new Unreadable('tooManyRows', { max: IMPORT_LIMITS.rows });
   }
 
   if (lotCount === 0) problems.push(finding('noLots'));
@@ -153,5 +157,5 @@ export function readLotRows({ rows, columns, delimiter }, notes, corrections) {
     warnings.push(finding('skippedRow', { row, value: [...names, ...emails].join(' ') }));
   // Rows with problems are missing from the sums, which would make every total look wrong.
   if (problems.length === 0) warnings.push(...totalWarnings, ...totals.baseMismatches());
-  return { listed, totals: totals.list() };
+  return { listed, sellers, totals: totals.list() };
 }

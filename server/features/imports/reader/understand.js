@@ -26,8 +26,8 @@ function readList({ rows, delimiter }, written, corrections) {
   if (keyProblems.length > 0) return { problems: keyProblems };
 
   const notes = createNotes(corrections);
-  const { listed, totals } = readLotRows(list, notes, corrections);
-  const { entries, owners } = understandOwners(listed, list.columns, notes, corrections);
+  const { listed, sellers, totals } = readLotRows(list, notes, corrections);
+  const { entries, owners } = understandOwners({ listed, sellers }, list.columns, notes, corrections);
   const { problems, warnings, questions } = notes;
   const lotRows = new Set(listed.map(({ row }) => row));
   for (const { index, heading } of written.filter((column) => namesABuilding(column.heading))) {

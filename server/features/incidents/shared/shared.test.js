@@ -169,8 +169,8 @@ test("nothing of an owner's, nor of staff's notes, reaches a follower", async ()
 
   const history = [];
   for await (const incident of readIncidentsOfBuilding(t.db, shared.buildingId)) history.push(incident);
-  const { messages, photos } = history.find(({ id }) => id === reports[0].id);
-  assert.deepEqual([history.length, messages[0].body, photos.length], [4, 'Message confidentiel', 1]);
+  const { messages, photoKeys } = history.find(({ id }) => id === reports[0].id);
+  assert.deepEqual([history.length, messages[0].body, photoKeys.length], [4, 'Message confidentiel', 1]);
   assert.doesNotMatch(JSON.stringify(history), /Note interne/);
 });
 

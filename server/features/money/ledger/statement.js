@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { requireOwnerAccount } from '#server/features/buildings/index.js';
+import { readAll } from '#server/features/money/spreadsheet.js';
 import { paginate } from '#server/http/paging.js';
 import { textsIn } from '#server/texts/index.js';
 
@@ -46,13 +47,15 @@ export const isStandingRefund = (entries) => sql`(${sql.ref(`${entries}.kind`)} 
  * An account's entries, each with the balance after it.
  * @param {Db} db
  * @param {string} accountId
+ * @param {number} [lastPosition]
  */
-function selectEntries(db, accountId) {
+function selectEntries(db, accountId, lastPosition) {
   const all = db
     .selectFrom('accountEntries')
     .selectAll()
     .select(RUNNING_BALANCE.as('balanceCents'))
-    .where('ownerAccountId', '=', accountId);
+    .where('ownerAccountId', '=', accountId)
+    .$if(lastPosition !== undefined, (entries) => entries.where('position', '<=', Number(lastPosition)));
   return db
     .selectFrom(all.as('entries'))
     .select(['id', 'date', 'kind', 'label', 'method', 'amountCents', 'balanceCents'])
@@ -74,6 +77,18 @@ export async function listEntries(db, user, accountId, { from, to, ...page }) {
   if (to) query = query.where('date', '<=', to);
   const { items, next } = await paginate(query, page, { by: ['date', 'position'], direction: 'desc' });
   return { items: items.map((entry) => ({ ...entry, label: wordEntry(entry, user.locale) })), next };
+}
+
+/**
+ * All of an account's entries up to a point in the ledger, the earliest first.
+ * @param {Db} db
+ * @param {string} accountId
+ * @param {number} lastPosition
+ * @param {Locale} locale
+ */
+export async function* readEntries(db, accountId, lastPosition, locale) {
+  for await (const entry of readAll(selectEntries(db, accountId, lastPosition), ['date', 'position']))
+    yield { ...entry, label: wordEntry(entry, locale) };
 }
 
 /**

@@ -12,7 +12,7 @@ import { courtesiesOf, shareAName } from './people.js';
  * @import { Holder } from './holders.js'
  */
 
-/** @typedef {{ row: number, lot: { number: string }, holders: Holder[] }} Holding A lot, and its rows about owners. */
+/** @typedef {{ row: number, lot: { number: string } | null, holders: Holder[] }} Holding A lot, or none for a seller, and its rows about owners. */
 /** @typedef {ReturnType<typeof identityOf>} Identity */
 
 /** @type {Record<string, string>} */
@@ -51,7 +51,9 @@ function identityOf(holding) {
       .sort()
       .join('+'),
     // "M. et Mme Paul Témoin" are not Paul Témoin.
-    name: (uniq(people.map(personKey)).sort().join('+') || emails[0] || '') + (courtesies.length > 1 ? '+spouse' : ''),
+    name:
+      (uniq(people.map(personKey)).sort().join('+') || ownerNameKey(holders[0].accountName ?? '') || emails[0] || '') +
+      (courtesies.length > 1 ? '+spouse' : ''),
     /** Two lots conflict when both give one of these and have no value of it in common. */
     facts: [
       emails,
@@ -150,13 +152,16 @@ export function groupOwners(holdings, hasBalances, notes, corrections) {
     const lots = owned.map((holding) => holding.holders);
     const holders = lots.flat();
     const fullest = sortBy(lots, (rows) => -peopleOf(rows).length)[0];
-    const name =
-      peopleOf(fullest)
-        .map((person) => person.name)
-        .join(' / ') || null;
     const first = /** @type {<T>(pick: (holder: Holder) => T | null | undefined) => T | null} */ (
       (pick) => holders.map(pick).find(Boolean) ?? null
     );
+    const name =
+      first(({ accountName }) => accountName) ??
+      (peopleOf(fullest)
+        .map((person) => person.name)
+        .join(' / ') ||
+        null);
+    const lotNumbers = owned.flatMap(({ lot }) => lot?.number ?? []);
     const coded = lots.find((rows) => rows.some(({ code }) => code)) ?? [];
     return {
       code: uniq(coded.flatMap(({ code }) => code ?? [])).join(' / ') || null,
@@ -166,8 +171,8 @@ export function groupOwners(holdings, hasBalances, notes, corrections) {
       email: first(({ emails }) => emails[0]),
       phone: first(({ phone }) => phone),
       delivery: first(({ delivery }) => delivery),
-      balanceCents: hasBalances ? balanceOf(lots, name ?? owned[0].lot.number, notes, corrections) : null,
-      lotNumbers: owned.map(({ lot }) => lot.number),
+      balanceCents: hasBalances ? balanceOf(lots, name ?? lotNumbers[0] ?? '', notes, corrections) : null,
+      lotNumbers,
     };
   });
 }

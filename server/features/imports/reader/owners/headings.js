@@ -56,6 +56,7 @@ export function ownerMeaning(heading, said) {
   const isAbout = (/** @type {Set<string>} */ subject, /** @type {Set<string>[]} */ ...others) =>
     has(subject) && hasOnly(subject, OWNER, PARTY, ...others);
 
+  if (says(/^(?:titre compte|account title)$/)) return meaning('accountName');
   if (isAbout(DELIVERY, OF_A_DELIVERY, BY_EMAIL)) return meaning('delivery');
   if (has(PHONE) && !says(/\bfax\b/))
     return meaning('phone', says(/portable|mobile|gsm|cell/) ? RANK.certain : RANK.likely);

@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { wordsOf } from '#domain/words.js';
+import { textOf } from '#server/tables/cells.js';
 import { readBalance } from './balances.js';
 import { readCapacity, readCode, readDelivery, readDetail, readPhone, toAddress } from './details.js';
 import { readEmails, readName, splitEmails, withTitle } from './people.js';
@@ -15,6 +17,7 @@ import { readEmails, readName, splitEmails, withTitle } from './people.js';
  * @typedef {object} Holder
  * @property {number} row
  * @property {string | null} code
+ * @property {string | null} accountName Without it, an account is named after its people.
  * @property {string[]} names As the file has them, with no title added.
  * @property {Person[]} people
  * @property {string[]} emails
@@ -23,6 +26,12 @@ import { readEmails, readName, splitEmails, withTitle } from './people.js';
  * @property {Delivery | null} delivery
  * @property {number | null} balanceCents
  */
+
+const SELLER = /^(?:vend(?:eur|euse)s?|ancien(?:ne)?s? (?:co ?)?prop\w*|sellers?|former (?:co )?owners?)$/;
+
+/** Whether the row has no lot, and names someone who has sold and may still have a balance. @param {RowReader} reader */
+export const isSeller = ({ one }) =>
+  !one('number', textOf) && Boolean(one('capacity', (cell) => SELLER.test(wordsOf(textOf(cell)).join(' '))));
 
 /**
  * @param {RowReader} reader
@@ -35,7 +44,7 @@ export function readHolder(reader, corrections) {
   const firstNames = each('ownerFirstName', readName);
   const titles = each('ownerTitle', readDetail);
   const emailCells = each('email', readEmails);
-  const capacity = one('capacity', readCapacity);
+  const capacity = isSeller(reader) ? null : one('capacity', readCapacity);
   const phones = sortBy(columnsOf('phone'), ({ rank }) => -rank).map((column) => take(column, readPhone));
   const phone = phones.find(Boolean) ?? null;
   const emails = uniq([...emailCells, ...lastNames.map((cell) => cell?.emails)].flatMap((some) => some ?? []));
@@ -61,6 +70,7 @@ export function readHolder(reader, corrections) {
   return {
     row,
     code: one('ownerCode', readCode),
+    accountName: one('accountName', readName),
     names: named.map(({ name }) => name),
     people,
     emails,
@@ -77,5 +87,5 @@ export function readHolder(reader, corrections) {
 }
 
 /** @param {Holder} holder */
-export const namesNobody = ({ code, names, emails, phone, address }) =>
-  names.length + emails.length === 0 && !code && !phone && !address;
+export const namesNobody = ({ code, accountName, names, emails, phone, address }) =>
+  names.length + emails.length === 0 && !accountName && !code && !phone && !address;

@@ -43,18 +43,19 @@ function carryNames(listed, { questions }, corrections) {
 }
 
 /**
- * Says who owns the lots that were read.
- * @param {ListedLot[]} listed
+ * Says who owns the lots that were read, and who has sold theirs.
+ * @param {{ listed: ListedLot[], sellers: ListedLot['holders'] }} rows
  * @param {Column[]} columns
  * @param {Notes} notes
  * @param {Corrections} corrections
  */
-export function understandOwners(listed, columns, notes, corrections) {
+export function understandOwners({ listed, sellers }, columns, notes, corrections) {
   const { problems, warnings, questions } = notes;
   const holdings = carryNames(listed, notes, corrections);
   const hasBalances = columns.some(({ role, values }) => BALANCE_ROLES.includes(role) && values.length > 0);
   const isSignKnown = !questions.includes('positiveBalance') || Boolean(corrections.positiveBalance);
-  const owners = groupOwners(holdings, hasBalances && isSignKnown, notes, corrections);
+  const sold = sellers.map((holder) => ({ row: holder.row, lot: null, holders: [holder] }));
+  const owners = groupOwners([...holdings, ...sold], hasBalances && isSignKnown, notes, corrections);
   const ownerOfLot = new Map(owners.flatMap((owner) => owner.lotNumbers.map((number) => [number, owner])));
 
   const entries = holdings.map(({ row, lot, holders }) => {

@@ -21,6 +21,7 @@ import { useGetBuildingLotsInfiniteQuery, useGetBuildingQuery } from '#src/redux
 import { formatFloor, formatNumber } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { BuildingSummary } from './BuildingSummary';
+import { HandOverButton } from './HandOverButton';
 import { RemoveBuildingSheet } from './RemoveBuildingSheet';
 
 /** @param {import('#src/utils/navigation').PageProps<'StaffBuilding'>} props */
@@ -78,6 +79,7 @@ export default function StaffBuildingPage({ route }) {
           {!building.archivedAt && (
             <IconButton icon={Archive} label={t('removals.building.open')} onPress={() => setIsRemoving(true)} />
           )}
+          <HandOverButton building={building} />
           <IconButton icon={Pencil} label={t('staff.building.editTitle')} onPress={open('StaffBuildingForm')} />
         </>
       }
