@@ -14,7 +14,8 @@ const LOCALE = 'fr';
 const t = textsIn(LOCALE);
 
 /**
- * A page for each building. It runs in the worker.
+ * A page for each building.
+ * @public The worker calls it by name.
  * @param {import('#server/print/letterhead.js').Letterhead} letterhead
  * @param {StoredAnnouncement} announcement
  */
