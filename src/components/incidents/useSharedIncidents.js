@@ -1,5 +1,6 @@
 import { itemsOf } from '#src/components/lists/PagedList';
 import { useRefreshOnReturn } from '#src/components/page/QueryState';
+import { useRefetchIfFocused } from '#src/components/page/useRefetchIfFocused';
 import { useGetSharedIncidentsInfiniteQuery } from '#src/redux/incidents/sharedIncidents';
 import { useUser } from '#src/redux/users/session';
 
@@ -8,7 +9,10 @@ import { useUser } from '#src/redux/users/session';
  * @param {string} [buildingId]
  */
 export function useSharedIncidents(buildingId) {
-  const query = useGetSharedIncidentsInfiniteQuery(useUser().role === 'staff' ? buildingId : undefined);
+  const query = useGetSharedIncidentsInfiniteQuery(
+    useUser().role === 'staff' ? buildingId : undefined,
+    useRefetchIfFocused(),
+  );
   useRefreshOnReturn(query);
   return {
     query,
