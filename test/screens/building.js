@@ -4,9 +4,9 @@ const building = `buildings/${BUILDINGS.tilleuls.id}`;
 const water = sampleId('announcement water');
 
 export default [
-  { name: 'building', as: 'owner', path: building },
-  { name: 'building-of-member', as: 'neighbour', path: building },
-  { name: 'building-council', as: 'neighbour', path: `${building}/council` },
+  { name: 'my-building', as: 'owner', path: building },
+  { name: 'my-building-as-member', as: 'neighbour', path: building },
+  { name: 'my-council', as: 'neighbour', path: `${building}/council` },
   { name: 'announcement', as: 'owner', path: `news/${water}` },
   { name: 'staff-announcements', as: 'manager', path: 'staff/news' },
   { name: 'staff-announcement', as: 'manager', path: `staff/news/${water}` },
