@@ -63,10 +63,7 @@ function doubtOfPayer(best, others, evidence, directory) {
   }
   const isForAnother = strangers.some(({ isForWhom }) => isForWhom) || others.some((other) => other.name.isForWhom);
   if (isForAnother && !hasAmount) return 'thirdParty';
-  if (isKnown) {
-    const isDistinct = evidence.isKnownByIban || evidence.tokens.filter(({ isPayer }) => isPayer).length > 1;
-    return isDistinct || hasAmount || name.strength >= SURNAME ? null : 'unconfirmed';
-  }
+  if (isKnown) return evidence.isDistinctPayer || hasAmount || name.strength >= SURNAME ? null : 'unconfirmed';
   if (!name.isPayer) {
     if (name.strength === PERSON && hasAmount && (lot || name.isForWhom || evidence.isFromAgency)) return null;
     return name.strength >= SURNAME ? 'thirdParty' : 'unconfirmed';

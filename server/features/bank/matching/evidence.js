@@ -61,7 +61,8 @@ export function gatherEvidence(line, directory) {
   const referenced = references.flatMap((reference) => directory.byReference.all(reference));
   const coded = codesIn(written).flatMap((code) => few(directory.byCode.all(code)));
   const knownKey = payerKeysOf(line, tokens).find((key) => directory.byPayer.has(key));
-  const known = few(directory.byPayer.all(knownKey ?? ''));
+  const isKnownByIban = knownKey?.startsWith('iban:') ?? false;
+const known = few(directory.byPayer.all(knownKey ?? ''));
   const lots = lotsNamedIn(line.text).map((number) => ({
     number,
     owners: few(directory.byLot.all(plainCode(number))),
@@ -98,7 +99,8 @@ export function gatherEvidence(line, directory) {
     owingCount: owing.length,
     isFromAgency: outsiderIn(tokens) === 'agency',
     isFromCompany: namesACompany(line.text),
-    isKnownByIban: knownKey?.startsWith('iban:') ?? false,
+    isKnownByIban,
+isDistinctPayer: isKnownByIban || tokens.filter(({ isPayer }) => isPayer).length > 1,
     hasUnknownReference: references.some((reference) => !directory.byReference.has(reference)),
     hasUnknownLot: lots.some((lot) => lot.owners.length === 0),
   };

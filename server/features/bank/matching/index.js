@@ -33,12 +33,12 @@ import { kindOf, outsiderIn, payerKeysOf, tokensOf } from './wording.js';
  */
 
 const MAX_OTHERS = 5;
-/** A reference or a code outweighs all the rest. An agency pays for many, so having seen it before weighs little. */
+/** A reference or a code outweighs all the rest. To have seen an agency before, or a bare surname, weighs little. */
 const WEIGHTS = {
   reference: 400,
   code: 200,
   known: 20,
-  knownAgency: 4,
+  vaguelyKnown: 4,
   person: 12,
   surname: 6,
   lot: 7,
@@ -47,12 +47,12 @@ const WEIGHTS = {
 };
 
 /** @param {Candidate} candidate @param {Evidence} evidence */
-function weightOf({ reference, hasCode, isKnown, name, lot, hasAmount }, { isFromAgency }) {
+function weightOf({ reference, hasCode, isKnown, name, lot, hasAmount }, { isFromAgency, isDistinctPayer }) {
   const isNamed = name.strength >= SURNAME;
   return (
     (reference ? WEIGHTS.reference : 0) +
     (hasCode ? WEIGHTS.code : 0) +
-    (isKnown ? WEIGHTS[isFromAgency ? 'knownAgency' : 'known'] : 0) +
+    (isKnown ? WEIGHTS[isFromAgency || !isDistinctPayer ? 'vaguelyKnown' : 'known'] : 0) +
     (name.strength === PERSON ? WEIGHTS.person : isNamed ? WEIGHTS.surname : 0) +
     (isNamed && name.isForWhom ? WEIGHTS.forWhom : 0) +
     (lot ? WEIGHTS.lot : 0) +

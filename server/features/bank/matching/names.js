@@ -1,12 +1,12 @@
 // Finds owners' names in a wording, where they come cut short, reordered, joined or split.
 import uniq from 'lodash/uniq.js';
-import { pairOf } from './directory.js';
+import { looseOf, pairOf } from './directory.js';
 import { PARTICLES, TITLES } from './wording.js';
 
 /** @import { Directory, Listed, Name } from './directory.js' */
 /** @import { Token } from './wording.js' */
 
-/** @typedef {Token & { whole: string[], cut: string[] }} Read With the names' words that it spells, or begins. */
+/** @typedef {Token & { whole: string[], cut: string[] }} Read With the names' words that it spells, and those that it begins or nearly spells. */
 
 /**
  * @typedef {object} NameMatch
@@ -56,7 +56,8 @@ export function readTokens(tokens, directory) {
     const [before, after] = [tokens[at - 1]?.word ?? '', tokens[at + 1]?.word ?? ''];
     const whole = uniq([word, joined, joined.replace(/^de/, ''), before + word, word + after]).filter(isKnown);
     if (isCommon) return { ...token, whole, cut: [] };
-    const cut = directory.byStart.all(word).slice(0, MAX_NAMESAKES);
+    const misspelt = whole.length > 0 ? [] : directory.byLoose.all(looseOf(word));
+const cut = [misspelt, directory.byStart.all(word)].flatMap((words) => words.slice(0, MAX_NAMESAKES));
     return { ...token, whole: whole.length > 0 ? whole : (split(word, directory) ?? []), cut };
   });
 }
@@ -151,7 +152,7 @@ export function matchName(tokens, owner) {
       const { strength: seen, ...shape } = strengthOf(run, name);
       // With no capitals to show the surname, one word of a payer's two may as well be a first name.
       const isUnclear = seen === SURNAME && name.surnames.length === 0 && name.words.length > 1 && isContradicted;
-      const strength = isUnclear && isInPayer ? FIRST_NAME : seen;
+      const strength = isUnclear && isInPayer && !name.isCompany ? FIRST_NAME : seen;
       const gain =
         strength - best.strength || text.length - best.letters || Number(shape.isWhole) - Number(best.isWhole);
       if (!strength || gain <= 0) continue;

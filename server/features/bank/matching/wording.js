@@ -21,7 +21,7 @@ import { foldText, wordsOf } from '#domain/words.js';
  * @property {string} joined With the particles before it: "legoff" for "LE GOFF".
  * @property {boolean} isPayer Whether it is part of the payer's name, as far as can be told.
  * @property {boolean} isCommon Whether any transfer might hold it.
- * @property {boolean} isForWhom Whether it comes after "pour".
+ * @property {boolean} isForWhom Whether it comes after a word such as "pour".
  */
 
 const MAX_WORDS = 40;
@@ -37,15 +37,15 @@ export const TITLES =
   consorts succession`);
 const BANK_WORDS = setOf(`vir virt virement vrt sepa sct inst instant instantane instantanee permanent perm recu recus
   recue en votre faveur vtre fav europeen euro web internet credit transfer from frm emetteur donneur ordre tiers par
-  re un une occasionnel ponctuel immediat wero ref reference lib libelle eid notprovided no cheque chq remise`);
+  re evi un une occasionnel ponctuel immediat wero ref reference lib libelle eid notprovided no cheque chq remise`);
 const MONTHS = setOf(`janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre janv jan fev
   fevr avr juil sept oct nov dec`);
 const PURPOSES = setOf(`mensualite mensuel mensuelle acompte provision provisions prov travaux tvx regul
-  regularisation echeance echeancier appels appt apt appart appartement cave parking box garage studio bat batiment
+  regularisation echeance echeancier appels cave parking box garage bat batiment
   compte cpte cpt code client coproprietaire syndicat rglt regl reglt versement trimestriel trimestrielle premier deuxieme
   troisieme quatrieme er eme annee exercice budget alur adf chg chges chgs retard arrieres arriere complement reste
   eur euros no num numero cp af not provided refdo reference references id info date immeuble res merci`);
-const FOR_WHOM = setOf('pour pr pc');
+const FOR_WHOM = setOf('pour pr pc appt apt appart appartement studio locataire');
 
 const DEBIT = '(?:prlv\\w*|prelev\\w*|prelvt|prel|sdd|direct debits?)';
 const CHEQUE = '(?:cheques?|chqs?|chques?|cheq|ch)';
@@ -78,6 +78,10 @@ export function kindOf({ amountCents, text, payerName, mandateReference, returnR
   return IS_CHEQUES.test(words) ? 'cheques' : 'transfer';
 }
 
+/** "S.C.I." is one word. @param {string} text */
+export const spokenWordsOf = (text) =>
+  wordsOf(text.replace(/(?<!\p{L})(?:\p{L}\.){3,8}/gu, (letters) => `${letters.replaceAll('.', '')} `));
+
 const isCommon = (/** @type {string} */ word) =>
   isFiller(word) || [PURPOSES, MONTHS, BANK_WORDS, FOR_WHOM].some((words) => words.has(word)) || /\d/.test(word);
 
@@ -88,8 +92,8 @@ const isCommon = (/** @type {string} */ word) =>
  * @returns {Token[]}
  */
 export function tokensOf({ text, payerName }) {
-  const named = wordsOf(payerName ?? '');
-  const written = wordsOf(text.replace(/\bP\/[CO]\b/gi, 'pour'));
+  const named = spokenWordsOf(payerName ?? '');
+  const written = spokenWordsOf(text.replace(/\bP\/[CO]\b/gi, 'pour'));
   const rest = named.length > 0 ? ` ${written.join(' ')} `.replace(` ${named.join(' ')} `, ' ').split(' ') : written;
   /** @type {Token[]} */
   const tokens = [];
@@ -141,7 +145,7 @@ export function lotsNamedIn(text) {
 const OUTSIDERS = /** @type {const} */ ([
   [
     'insurer',
-    /^(?:assur\w*|mutuelles?|sinistres?|sin|indemn\w*|dde|degats?|franchise|iard|courtage|axa|allianz|generali|groupama|gan|maif|macif|maaf|matmut|mma|gmf|pacifica|sada|smabtp|swisslife|abeille|areas|covea)$/,
+    /^(?:assur\w*|mutuelles?|sinistres?|sin|indemn\w*|dde|degats?|franchise|iard|courtage|axa|allianz|generali|groupama|gan|maif|macif|maaf|matmut|mma|gmf|pacifica|sada|smabtp|swisslife|smacl|sogessur|thelem|recours|abeille|areas|covea)$/,
   ],
   [
     'notary',
@@ -149,7 +153,7 @@ const OUTSIDERS = /** @type {const} */ ([
   ],
   [
     'refund',
-    /^(?:rembours\w*|remb|rembt|rbt|rbst|avoir|trop|subvention|anah|dgfip|tresor|urssaf|edf|engie|veolia|suez|livret|loyers?|redevance|caution|badges?|vigik)$/,
+    /^(?:rembours\w*|remb|rembt|rbt|rbst|avoir|trop|subvention|aide|ville|mairie|telecommandes?|anah|dgfip|tresor|urssaf|edf|engie|veolia|suez|livret|loyers?|redevance|caution|badges?|vigik)$/,
   ],
   [
     'agency',
