@@ -5,7 +5,7 @@ import { findOwnerReferences } from '#domain/wording.js';
 import { foldText } from '#domain/words.js';
 import { plainCode } from './directory.js';
 import { matchName, MAX_NAMESAKES, ownersNamed, readTokens } from './names.js';
-import { lotsNamedIn, namesACompany, outsiderIn, payerKeysOf, tokensOf } from './wording.js';
+import { lotsNamedIn, namesACompany, namesAPerson, outsiderIn, payerKeysOf, tokensOf } from './wording.js';
 
 /** @import { Directory, Listed } from './directory.js' */
 /** @import { BankLine } from './wording.js' */
@@ -98,7 +98,8 @@ const known = few(directory.byPayer.all(knownKey ?? ''));
     amountCents: line.amountCents,
     owingCount: owing.length,
     isFromAgency: outsiderIn(tokens) === 'agency',
-    isFromCompany: namesACompany(line.text),
+    isFromPerson: namesAPerson(line.payerName ?? line.text),
+isFromCompany: namesACompany(line.text),
     isKnownByIban,
 isDistinctPayer: isKnownByIban || tokens.filter(({ isPayer }) => isPayer).length > 1,
     hasUnknownReference: references.some((reference) => !directory.byReference.has(reference)),

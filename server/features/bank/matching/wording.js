@@ -133,6 +133,9 @@ export function payerKeysOf({ payerIban }, tokens) {
 /** @param {string} text */
 export const namesACompany = (text) => /\b(?:sas|sasu|sarl|eurl|snc|ets)\b/i.test(text);
 
+/** @param {string} text */
+export const namesAPerson = (text) => /\b(?:m|mr|mme|mlle|mle|melle|monsieur|madame|mademoiselle)\b/i.test(text);
+
 /** The lot numbers after "lot" or "lots": "LOTS 1 ET 21", "LOT N°07". @param {string} text */
 export function lotsNamedIn(text) {
   const lists = foldText(text).matchAll(

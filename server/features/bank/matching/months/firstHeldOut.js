@@ -2,7 +2,7 @@
 const list = (/** @type {string} */ text) => text.split(/,\s+/);
 
 /** @type {import('./generate.js').Stock} */
-export const HELD_OUT = {
+export const FIRST_HELD_OUT = {
   surnames: list(`Abadie, Etcheverry, Kerbrat, Le Bihan, Le Floc'h, Schmitt, Schmidt, Weber, Klein, Rossi, Rossignol, Ferrari,
     Pereira, Ferreira, De Oliveira, Gonçalves, Traoré, Diallo, Camara, N'Diaye, Benali, Ben Ali, El Amrani, Haddad, Cohen,
     Lévy, Tran, Pham, Wang, Li, Kowalski, Van Damme, O'Neill, Charpentier, Charles, Carré, Carrel, Delmas, Delattre, Vidal,
