@@ -40,14 +40,21 @@ class Index extends Map {
 }
 
 /** N'Diaye and O'Neill are one word. @param {string} text */
-const nameWordsOf = (text) => spokenWordsOf(text.replace(/\b([NO])['’]/gi, '$1')).filter((word) => word.length > 1 && !PARTICLES.has(word) && !TITLES.has(word));
+const nameWordsOf = (text) =>
+  spokenWordsOf(text.replace(/\b([NO])['’]/gi, '$1')).filter(
+    (word) => word.length > 1 && !PARTICLES.has(word) && !TITLES.has(word),
+  );
 
 /** French lists put the surname in capitals. @param {string} text @returns {Name} */
 function nameOf(text) {
   const words = uniq(nameWordsOf(text)).slice(0, MAX_NAME_WORDS);
   const capitals = nameWordsOf((text.match(/(?<!\p{L})(?:[NO]['’])?\p{Lu}{2,}(?!\p{L})/gu) ?? []).join(' '));
   const surnames = words.filter((word) => capitals.includes(word));
-  return { words, isCompany: namesACompany(text), surnames: surnames.length < words.length || words.length === 1 ? surnames : [] };
+  return {
+    words,
+    isCompany: namesACompany(text),
+    surnames: surnames.length < words.length || words.length === 1 ? surnames : [],
+  };
 }
 
 /** What an owner may well pay: what is due, the balance, a call, one day's calls, or the oldest so many. @param {Owner} owner */
@@ -66,7 +73,11 @@ function amountsOf({ dueNowCents, balanceCents, openCalls }) {
 export const pairOf = (one, other) => (one < other ? `${one} ${other}` : `${other} ${one}`);
 
 /** What is left when doubled letters are single, and "ue" stands for "ü": Colette is Collette. @param {string} word */
-export const looseOf = (word) => word.replace(/(?<=[aou])e(?=.)/g, '').replace(/(.)\1+/g, '$1').replaceAll('y', 'i');
+export const looseOf = (word) =>
+  word
+    .replace(/(?<=[aou])e(?=.)/g, '')
+    .replace(/(.)\1+/g, '$1')
+    .replaceAll('y', 'i');
 
 /** A code or a lot's number, however it is spaced or padded. @param {string} text */
 export const plainCode = (text) =>
@@ -91,8 +102,8 @@ export function directoryOf(owners, knownPayers) {
     byWordAndAmount: index(),
     /** @type {Index<string>} The names' words, by each way to cut them short. */
     byStart: new Index(),
-/** @type {Index<string>} */
-byLoose: new Index(),
+    /** @type {Index<string>} */
+    byLoose: new Index(),
     /** @type {Map<string, { owner: Listed, callId: string }>} */
     calls: new Map(),
   };
@@ -119,7 +130,7 @@ byLoose: new Index(),
   }
   for (const word of /** @type {Iterable<string>} */ (directory.byWord.keys())) {
     directory.byLoose.add(looseOf(word), word);
-for (let end = SHORTEST_START; end < word.length; end += 1) directory.byStart.add(word.slice(0, end), word);
+    for (let end = SHORTEST_START; end < word.length; end += 1) directory.byStart.add(word.slice(0, end), word);
   }
   for (const { key, ownerAccountId } of sortBy(knownPayers, 'ownerAccountId')) {
     const owner = byId.get(ownerAccountId);

@@ -64,8 +64,8 @@ function doubtOfPayer(best, others, evidence, directory) {
   const isForAnother = strangers.some(({ isForWhom }) => isForWhom) || others.some((other) => other.name.isForWhom);
   if (isForAnother && !hasAmount) return 'thirdParty';
   // A payer with no title may be an agency, which pays for others too.
-const isOnePerson = evidence.isDistinctPayer && evidence.isFromPerson;
-if (isKnown) return isOnePerson || hasAmount || lot || name.strength >= SURNAME ? null : 'unconfirmed';
+  const isOnePerson = evidence.isDistinctPayer && evidence.isFromPerson;
+  if (isKnown) return isOnePerson || hasAmount || lot || name.strength >= SURNAME ? null : 'unconfirmed';
   if (!name.isPayer) {
     if (name.strength === PERSON && hasAmount && (lot || name.isForWhom || evidence.isFromAgency)) return null;
     return name.strength >= SURNAME ? 'thirdParty' : 'unconfirmed';

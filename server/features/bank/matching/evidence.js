@@ -62,7 +62,7 @@ export function gatherEvidence(line, directory) {
   const coded = codesIn(written).flatMap((code) => few(directory.byCode.all(code)));
   const knownKey = payerKeysOf(line, tokens).find((key) => directory.byPayer.has(key));
   const isKnownByIban = knownKey?.startsWith('iban:') ?? false;
-const known = few(directory.byPayer.all(knownKey ?? ''));
+  const known = few(directory.byPayer.all(knownKey ?? ''));
   const lots = lotsNamedIn(line.text).map((number) => ({
     number,
     owners: few(directory.byLot.all(plainCode(number))),
@@ -99,9 +99,9 @@ const known = few(directory.byPayer.all(knownKey ?? ''));
     owingCount: owing.length,
     isFromAgency: outsiderIn(tokens) === 'agency',
     isFromPerson: namesAPerson(line.payerName ?? line.text),
-isFromCompany: namesACompany(line.text),
+    isFromCompany: namesACompany(line.text),
     isKnownByIban,
-isDistinctPayer: isKnownByIban || tokens.filter(({ isPayer }) => isPayer).length > 1,
+    isDistinctPayer: isKnownByIban || tokens.filter(({ isPayer }) => isPayer).length > 1,
     hasUnknownReference: references.some((reference) => !directory.byReference.has(reference)),
     hasUnknownLot: lots.some((lot) => lot.owners.length === 0),
   };

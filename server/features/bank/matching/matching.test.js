@@ -46,7 +46,10 @@ test('the strongest evidence wins, and what contradicts it leaves a doubt', () =
   assert.equal(verdict('VIR M GARNIER 450006'), '450006 sure code');
   assert.equal(verdict('VIR SOPHIE TEMOIN COMPTE 450001', 1, sophie), '450001 code unconfirmed');
   assert.equal(verdict('VIR MME SOPHIE TEMOIN', 1, sophie), '450009 sure knownPayer');
-assert.equal(verdict('VIR BEL HABITAT', 1, known({ text: 'VIR BEL HABITAT' }, '450009')), '450009 knownPayer unconfirmed');
+  assert.equal(
+    verdict('VIR BEL HABITAT', 1, known({ text: 'VIR BEL HABITAT' }, '450009')),
+    '450009 knownPayer unconfirmed',
+  );
   assert.equal(verdict('VIR SOPHIE TEMOIN POUR GARNIER', 1, sophie), '450009 knownPayer otherName');
   assert.equal(verdict('VIR INCONNU LOT N°06'), '450006 lot unconfirmed');
   assert.equal(verdict('VIR INCONNU', 73_380), '450011 amount unconfirmed');

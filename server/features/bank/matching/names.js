@@ -57,7 +57,7 @@ export function readTokens(tokens, directory) {
     const whole = uniq([word, joined, joined.replace(/^de/, ''), before + word, word + after]).filter(isKnown);
     if (isCommon) return { ...token, whole, cut: [] };
     const misspelt = whole.length > 0 ? [] : directory.byLoose.all(looseOf(word));
-const cut = [misspelt, directory.byStart.all(word)].flatMap((words) => words.slice(0, MAX_NAMESAKES));
+    const cut = [misspelt, directory.byStart.all(word)].flatMap((words) => words.slice(0, MAX_NAMESAKES));
     return { ...token, whole: whole.length > 0 ? whole : (split(word, directory) ?? []), cut };
   });
 }

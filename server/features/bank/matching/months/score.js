@@ -13,7 +13,7 @@ const cents = (/** @type {string} */ euros) => Math.round(Number(euros) * 100);
  */
 
 /** An owner's code is also their id, and gives their reference. @param {string} code */
-export const referenceOf = (code) => `CP${code.padStart(8, '1').slice(-8)}`;
+const referenceOf = (code) => `CP${code.padStart(8, '1').slice(-8)}`;
 
 /**
  * @param {string} code

@@ -3,16 +3,28 @@ const list = (/** @type {string} */ text) => text.split(/,\s+/);
 
 /** @type {import('./generate.js').Stock} */
 export const SECOND_HELD_OUT = {
-  surnames: list(`Albertini, Albert, Bacquet, Baquet, Barbe, Barbier, Bouchard, Boucher, Bouchet, Caron, Carlier, Chauvin,
+  surnames:
+    list(`Albertini, Albert, Bacquet, Baquet, Barbe, Barbier, Bouchard, Boucher, Bouchet, Caron, Carlier, Chauvin,
     Chauvet, Costa, Da Costa, Delorme, Deschamps, Devaux, Fabre, Favre, Ferrand, Gomez, Gomes, Grondin, Hoarau, Huynh, Imbert,
     Jourdan, Jourdain, Kaya, Keïta, Lacroix, La Fontaine, Langlois, Le Corre, Le Gall, Leclerc, Leclercq, Lopez, M'Barek,
     Maury, Mendy, Navarro, Ollivier, Payet, Pelletier, Peltier, Rey, Reynaud, Salmon, Sanchez, Seguin, Sow, Thibault, Valentin,
     Vallée, Vallet, Verger, Yilmaz, Zhang, Aït Ahmed, Saint-Martin, Barbier-Rey, Gérard, Benoît, Rémy, Roger, Marty, Bailly`),
-  firstNames: list(`Adèle, Agnès, Albert, Alexandre, Alexandra, Benoît, Bruno, Carole, Caroline, Cédric, Denise, Didier, Fabien,
+  firstNames:
+    list(`Adèle, Agnès, Albert, Alexandre, Alexandra, Benoît, Bruno, Carole, Caroline, Cédric, Denise, Didier, Fabien,
     Fabienne, Florence, Florent, Gérard, Hervé, Jean-Luc, Joël, Joëlle, Leïla, Marie-France, Mehmet, Moussa, Nadia, Pascal,
     Pascale, Patrice, Patricia, Rémy, Roger, Serge, Stéphane, Stéphanie, Thibault, Valentin, Valérie, Yasmine, Yvette`),
   companies: list(`SCI DU MOULIN NEUF, SCI Les Quatre Vents, EURL Optique Centrale, Indivision FAUCHEUX, SCI K2`),
-  purposes: ['', '', 'Q3 2027', 'chges copro juillet', 'Le Clos Fleuri', 'appel no 3', 'fonds alur', 'chaudiere', 'reliquat'],
+  purposes: [
+    '',
+    '',
+    'Q3 2027',
+    'chges copro juillet',
+    'Le Clos Fleuri',
+    'appel no 3',
+    'fonds alur',
+    'chaudiere',
+    'reliquat',
+  ],
   agencies: list('SQUARE HABITAT, LAMY LOCATION, ATMP DU RHONE'),
   banks: [
     (payer, purpose) => `VIREMENT SEPA RECU ${payer} LIB: ${purpose}`,
