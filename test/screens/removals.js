@@ -29,6 +29,7 @@ export default [
     path: building,
     steps: ask(/^(Archiver ou supprimer|Archive or delete)/, /historique|has history/),
   },
+  { name: 'building-hand-over', path: building, steps: ask(/^(Transmettre l’immeuble|Hand the building over)/, /zip/) },
   {
     name: 'buildings-archived',
     path: 'staff/buildings',

@@ -1,4 +1,4 @@
-import { check, expect } from '#test/harness/check.js';
+import { check, eventually, expect } from '#test/harness/check.js';
 import { moneySteps } from '#test/support/money.js';
 
 const openAsStaff = ({ server, openApp }, path) => openApp({ as: server.staff.user.email, path });
@@ -52,6 +52,10 @@ check('a building that gets history meanwhile is archived instead, found again a
   await app.see('Il a un historique (appels de fonds)');
   await app.tap(/^Archiver$/);
   await app.see('Archivé le');
+  await app.tap('Transmettre l’immeuble');
+  await app.tap('Télécharger le dossier (zip)');
+  await eventually(async () => expect((await app.openedFiles())[0]?.name).toMatch(/^Villa Ancienne.*\.zip$/));
+  await app.tap('Fermer');
 
   await app.tap('Retour');
   await app.tap('Archivés');
