@@ -36,7 +36,10 @@ function StaffShortcuts({ incident: { reporterPhone, reporterDisplayPhone, lotId
   return (
     <Group isInline gap="s">
       {!!reporterPhone && (
-        <CallButton phone={reporterPhone} label={t('incidents.thread.call', { phone: reporterDisplayPhone })} />
+        <CallButton
+          phone={reporterPhone}
+          label={t('incidents.thread.call', { phone: unbroken(reporterDisplayPhone ?? reporterPhone) })}
+        />
       )}
       <Button
         isCompact
