@@ -4,6 +4,7 @@ import * as building from './building.js';
 import * as calls from './calls.js';
 import * as contacts from './contacts.js';
 import * as core from './core.js';
+import * as debits from './debits.js';
 import * as documents from './documents.js';
 import * as incidents from './incidents.js';
 import * as meetings from './meetings.js';
@@ -29,6 +30,7 @@ const SUBJECTS = [
   budgets,
   tenants,
   sales,
+  debits,
   notices,
   documents,
   meetings,

@@ -106,7 +106,7 @@ const abroad = (check) => ({
 const checkLatin = (text) => !/[a-z]/i.test((text ?? '').normalize('NFD')) && 'latin_letters';
 
 /** @type {Rules} */
-export const mandateRules = {
+const mandateRules = {
   debtorName: { presence: true, length: { maximum: MAX_ACCOUNT_HOLDER_LENGTH }, custom: { test: checkLatin } },
   iban: { presence: true, custom: { test: checkIban } },
   bic: abroad((bic, iban) => !isBicOf(normalizeCode(bic), iban) && 'invalid_bic'),

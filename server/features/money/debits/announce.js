@@ -7,9 +7,9 @@ import { totalOf } from '#domain/accounting/calls.js';
 import { debitDateFor, lapseDateOf } from '#domain/accounting/debits.js';
 import { parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { isNotArchived, lockBuildings } from '#server/features/buildings/index.js';
+import { lockBuildings } from '#server/features/buildings/index.js';
 import { idsOf } from '#server/features/money/calls/status.js';
-import { chargesOf, CREDITOR, findWaiting, LAST_USED_ON } from './queries.js';
+import { chargesOf, findWaiting, LAST_USED_ON, TAKES_DEBITS } from './queries.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
@@ -34,7 +34,7 @@ const findNotices = (db, ids) =>
     .innerJoin('buildings', 'buildings.id', 'mandates.buildingId')
     .select(['notices.id', 'notices.ownerAccountId', 'kind', 'dueDate', 'callIds', 'buildingId'])
     .select(['mandates.id as mandateId', LAST_USED_ON.as('lastUsedOn')])
-    .select(sql`${CREDITOR} is not null and ${isNotArchived('buildings.id')}`.as('takesDebits'))
+    .select(TAKES_DEBITS.as('takesDebits'))
     .where('notices.id', '=', anyOf(ids))
     .where('mandates.endedAt', 'is', null)
     .execute();
@@ -99,27 +99,37 @@ export async function announceDebits(trx, portal, noticeIds, { news, asksToPay }
 }
 
 /**
- * A notice on the pile tells nobody until it is printed, so its debit's days of notice count from then.
+ * A notice on the pile tells nobody until it is printed. So its debit's days of notice count from then, and like the
+ * notice it leaves out the calls that have gone meanwhile.
  * @param {Portal} portal
  * @param {string[]} noticeIds About to be printed for the post.
  */
-export async function postponeDebits({ db, now }, noticeIds) {
+export async function refreshDebitsToPost({ db, now }, noticeIds) {
   const today = parisDateOf(now());
-  const date = debitDateFor(today, today);
   /** @param {Db} reader */
-  const tooSoon = (reader) =>
+  const selectUntold = (reader) =>
     reader
       .selectFrom('debits')
       .innerJoin('notices', 'notices.id', 'debits.noticeId')
       .where('noticeId', '=', anyOf(noticeIds))
       .where('notices.status', '=', 'toPost')
-      .where('debits.status', '=', 'announced')
-      .where('date', '<', date);
-  if (!(await tooSoon(db).select('debits.id').limit(1).executeTakeFirst())) return;
+      .where('debits.status', '=', 'announced');
+  if (!(await selectUntold(db).select('debits.id').limit(1).executeTakeFirst())) return;
   await db.transaction().execute(async (trx) => {
-    await lockBuildings(trx, tooSoon(trx).select('buildingId'));
-    const ids = anyOf(idsOf(await tooSoon(trx).select('debits.id').execute()));
-    await trx.updateTable('debits').set({ date }).where('id', '=', ids).execute();
-    await trx.updateTable('calls').set({ debitOn: date }).where('debitId', '=', ids).execute();
+    await lockBuildings(trx, selectUntold(trx).select('buildingId'));
+    const ids = idsOf(await selectUntold(trx).select('debits.id').execute());
+    await sql`
+      with left_over as (
+        select debits.id, array_agg(calls.id) filter (where stands) as call_ids,
+          announced_cents - coalesce(sum(calls.amount_cents) filter (where not stands), 0) as cents
+        from debits join calls on calls.id = any(debits.call_ids),
+          lateral (select calls.status <> 'cancelled' and calls.owner_account_id = debits.owner_account_id as stands) as own
+        where debits.id = any(${ids}::uuid[]) group by debits.id
+      ), refreshed as (
+        update debits set date = greatest(date, ${debitDateFor(today, today)}::date), call_ids = left_over.call_ids,
+          announced_cents = cents, amount_cents = cents
+        from left_over where debits.id = left_over.id and cents > 0 returning debits.id, date
+      )
+      update calls set debit_on = date from refreshed where debit_id = refreshed.id`.execute(trx);
   });
 }

@@ -188,6 +188,23 @@ test('a notice by post holds its debit back until it has gone, 14 days ahead', a
   assert.match(await fileOf(await prepare({ lot })), /RCUR<\/SeqTp>.*<MndtId>ANCIEN-12<\/MndtId><DtOfSgntr>2019-05-02/);
 });
 
+test('a printed notice leaves a cancelled call out of its debit, and an archived building debits nobody', async () => {
+  const lot = await t.createLot();
+  const lots = [lot, await t.createLot({ sameOwnerAs: lot })];
+  await makeCreditor(staff, lot.buildingId);
+  await staff.ok.post(`${pathOf({ lot })}/mandates`, mandateFields({ signedOn: dayFromNow(0) }));
+  const batchId = await issueBatch(lots);
+  const [withdrawn, kept] = (await staff.ok.get(`/calls?batchId=${batchId}`)).items;
+  await staff.ok.post(`/calls/${withdrawn.id}/withdraw`, { reason: 'Erreur' });
+  const [page] = await readPdf(await staff.ok.get(`/notice-pile/file?batchId=${batchId}`));
+  assert.match(page, /100,00 € seront prélevés/);
+  assert.doesNotMatch(page, /en votre faveur/);
+
+  await t.db.updateTable('buildings').set({ archivedAt: t.clock.now() }).where('id', '=', lot.buildingId).execute();
+  await sweep();
+  assert.equal((await read(kept)).debitOn, null);
+});
+
 test('a debit never exceeds its notice, and the owner hears of one that will not happen', async () => {
   const owner = await newOwner();
   const cheque = await pay(owner, 5000);

@@ -33,7 +33,7 @@ export const markEnded = (trx, portal, id, ending) =>
 export async function endMandate(trx, portal, id, ending) {
   const ended = await markEnded(trx, portal, id, ending);
   if (!ended) return;
-  await dropStaleDebits(trx, portal, ended);
+  await dropStaleDebits(trx, portal, { accountIds: [ended.ownerAccountId] });
   await mailAbout(trx, portal, { event: 'ended', mandateId: id });
 }
 
@@ -71,7 +71,7 @@ export async function followLots(trx, portal, { fromId, intoId, undoesSaleOf }) 
     .where(hasLot(sql.val(fromId)), '=', false)
     .executeTakeFirst();
   if (idle) await endMandate(trx, portal, idle.id, 'noLot');
-  else await dropStaleDebits(trx, portal, { ownerAccountId: fromId });
+  else await dropStaleDebits(trx, portal, { accountIds: [fromId] });
   if (undoesSaleOf) await reviveMandate(trx, portal, intoId, { ending: 'noLot', since: undoesSaleOf });
   await announceUpcoming(trx, portal, intoId);
 }
@@ -90,6 +90,6 @@ export async function mergeMandates(trx, portal, { fromId, intoId }) {
     await trx.updateTable(table).set({ ownerAccountId: intoId }).where('ownerAccountId', '=', fromId).execute();
   }
   if (spare) await mailAbout(trx, portal, { event: 'ended', mandateId: spare.id });
-  await dropStaleDebits(trx, portal, { ownerAccountId: intoId });
+  await dropStaleDebits(trx, portal, { accountIds: [intoId] });
   await announceUpcoming(trx, portal, intoId);
 }

@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import omit from 'lodash/omit.js';
@@ -10,15 +12,16 @@ import {
 } from '#domain/accounting/debits.js';
 import { parisDateOf } from '#domain/dates.js';
 import { normalizeIban } from '#domain/property/buildings.js';
+import { anyOf } from '#server/db/anyOf.js';
 import {
   accountVisibleTo,
   assertNotArchived,
-  isNotArchived,
   lockBuildings,
   lockOwnerAccount,
   requireOwnerAccount,
   selectOwnerAccounts,
 } from '#server/features/buildings/index.js';
+import { idsOf } from '#server/features/money/calls/status.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid, invalidFields, notFound } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
@@ -26,7 +29,7 @@ import { requireCreditor } from './creditor.js';
 import { announceUpcoming } from './drop.js';
 import { endMandate, markEnded, selectInForce } from './endings.js';
 import { mailAbout } from './mail.js';
-import { CREDITOR, findAnnounced, selectDebits } from './queries.js';
+import { CREDITOR, findAnnounced, selectDebits, TAKES_DEBITS } from './queries.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { NewMandate } from '#domain/schemas/money/debits.js' */
@@ -52,19 +55,20 @@ const getMandate = (db, user, id) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('mandate'));
 
-/** @param {Db} db @param {string} ownerAccountId */
-async function findLastDebits(db, ownerAccountId) {
-  const announced = new Map((await findAnnounced(db, { ownerAccountId })).map((debit) => [debit.id, debit]));
+/** By account, the latest first. @param {Db} db @param {string[]} accountIds */
+async function findDebitsOf(db, accountIds) {
+  if (accountIds.length === 0) return {};
+  const announced = keyBy(await findAnnounced(db, { accountIds }), 'id');
   const debits = await selectDebits(db)
-    .where('debits.ownerAccountId', '=', ownerAccountId)
+    .where('debits.ownerAccountId', '=', anyOf(accountIds))
     .where('status', '<>', 'dropped')
     .orderBy('debits.date', 'desc')
     .orderBy('debits.id')
-    .limit(DEBITS_SHOWN)
     .execute();
-  return debits
-    .filter(({ id }) => !announced.get(id)?.isStale)
-    .map((debit) => ({ ...debit, amountCents: (announced.get(debit.id) ?? debit).amountCents }));
+  const current = debits
+    .filter(({ id }) => !announced[id]?.isStale)
+    .map((debit) => ({ ...debit, amountCents: (announced[debit.id] ?? debit).amountCents }));
+  return groupBy(current, 'ownerAccountId');
 }
 
 /**
@@ -77,24 +81,24 @@ export async function listMandates(db, user, accountId) {
   if (accountId) await requireOwnerAccount(db, user, accountId);
   else if (user.role === 'staff') throw invalidFields({ ownerAccountId: 'required' });
   const accounts = await selectOwnerAccounts(db, user)
-    .select([CREDITOR.as('creditor'), isNotArchived('buildings.id').as('isManaged')])
+    .select([CREDITOR.as('creditor'), TAKES_DEBITS.as('takesDebits')])
     .$if(!!accountId, (all) => all.where('ownerAccounts.id', '=', String(accountId)))
     .orderBy('buildings.name')
     .orderBy('ownerAccounts.reference')
     .execute();
+  const ofAccounts = selectMandates(db, user).where('ownerAccountId', '=', anyOf(idsOf(accounts)));
+  const mandatesOf = groupBy(await ofAccounts.orderBy('createdAt', 'desc').execute(), 'ownerAccountId');
+  const debitsOf = await findDebitsOf(db, Object.keys(mandatesOf));
   const items = [];
-  for (const { id, name, buildingId, buildingName, creditor, isManaged, lotIds } of accounts) {
-    const canSign = Boolean(creditor && isManaged && lotIds.length > 0);
-    const mandates = await selectMandates(db, user)
-      .where('ownerAccountId', '=', id)
-      .orderBy('createdAt', 'desc')
-      .execute();
+  for (const { id, name, buildingId, buildingName, creditor, takesDebits, lotIds } of accounts) {
+    const canSign = takesDebits && lotIds.length > 0;
+    const mandates = mandatesOf[id] ?? [];
     if (!accountId && !canSign && mandates.length === 0) continue;
     items.push({
       ...{ ownerAccountId: id, ownerName: name, buildingId, buildingName, creditor, canSign },
       mandate: mandates.find(({ endedAt }) => !endedAt) ?? null,
       formerMandates: mandates.filter(({ endedAt }) => endedAt),
-      debits: mandates.length > 0 ? await findLastDebits(db, id) : [],
+      debits: debitsOf[id]?.slice(0, DEBITS_SHOWN) ?? [],
     });
   }
   return { items, next: null };

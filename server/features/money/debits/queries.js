@@ -3,6 +3,8 @@ import groupBy from 'lodash/groupBy.js';
 import { NOTICE_DAYS } from '#domain/accounting/debits.js';
 import { chargesOfDebits } from '#domain/accounting/standing.js';
 import { PARIS } from '#domain/dates.js';
+import { anyOf } from '#server/db/anyOf.js';
+import { isNotArchived } from '#server/features/buildings/index.js';
 import { findWaitingParts } from '#server/features/money/ledger/parts.js';
 import { findUnpaidCalls, freeCreditOf } from '#server/features/money/ledger/settle.js';
 
@@ -14,6 +16,9 @@ import { findUnpaidCalls, freeCreditOf } from '#server/features/money/ledger/set
 export const CREDITOR = sql`case when num_nulls(buildings.creditor_id, buildings.iban, buildings.account_holder) = 0
   then jsonb_build_object('creditorId', buildings.creditor_id, 'name', buildings.account_holder,
     'address', buildings.address, 'iban', buildings.iban) end`;
+
+/** @type {RawBuilder<boolean>} */
+export const TAKES_DEBITS = sql`${CREDITOR} is not null and ${isNotArchived('buildings.id')}`;
 
 /** Of the `mandates` row in scope. A rejected debit was a use too. @type {RawBuilder<string>} */
 export const LAST_USED_ON = sql`greatest(mandates.signed_on, mandates.used_before_on,
@@ -66,19 +71,20 @@ const WAS_POSTED_LATE = sql`notices.status = 'posted' and debits.date - ${sql.li
 /**
  * Announced debits, each with what it would take today. One is `isStale` when it can no longer go as announced.
  * @param {Db} db
- * @param {{ buildingId: string } | { ownerAccountId: string }} scope
+ * @param {{ buildingId: string } | { accountIds: string[] }} scope
  */
 export async function findAnnounced(db, scope) {
   const debits = await db
     .selectFrom('debits')
     .innerJoin('notices', 'notices.id', 'debits.noticeId')
+    .innerJoin('buildings', 'buildings.id', 'debits.buildingId')
     .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
     .select(['debits.id', 'debits.ownerAccountId', 'mandateId', 'debits.callIds', 'date', 'announcedCents', 'endedAt'])
-    .select([IS_SENT.as('isSent'), WAS_POSTED_LATE.as('wasPostedLate')])
+    .select([TAKES_DEBITS.as('takesDebits'), IS_SENT.as('isSent'), WAS_POSTED_LATE.as('wasPostedLate')])
     .where((eb) =>
       'buildingId' in scope
         ? eb('debits.buildingId', '=', scope.buildingId)
-        : eb('debits.ownerAccountId', '=', scope.ownerAccountId),
+        : eb('debits.ownerAccountId', '=', anyOf(scope.accountIds)),
     )
     .where('debits.status', '=', sql.lit('announced'))
     .orderBy('date')
@@ -91,7 +97,12 @@ export async function findAnnounced(db, scope) {
   const charges = new Map(Object.values(waiting).flatMap((own) => chargesOf(own).map((one) => [one.key, one])));
   return debits.map((debit) => {
     const { calls = [], amountCents = 0 } = charges.get(debit.id) ?? {};
-    const isStale = amountCents === 0 || amountCents > debit.announcedCents || debit.wasPostedLate || !!debit.endedAt;
+    const isStale =
+      amountCents === 0 ||
+      amountCents > debit.announcedCents ||
+      debit.wasPostedLate ||
+      !!debit.endedAt ||
+      !debit.takesDebits;
     return { ...debit, calls, amountCents, isStale };
   });
 }

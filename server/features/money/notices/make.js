@@ -5,7 +5,7 @@ import { callReference, totalOf } from '#domain/accounting/calls.js';
 import { PARIS } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { accountVisibleTo, addresseeOf } from '#server/features/buildings/index.js';
-import { ANNOUNCEMENT, postponeDebits } from '#server/features/money/debits/announce.js';
+import { ANNOUNCEMENT, refreshDebitsToPost } from '#server/features/money/debits/announce.js';
 import { findLetterhead } from '#server/print/letterhead.js';
 import { wordAccountNotice, wordCallNotice } from './wording.js';
 
@@ -75,7 +75,7 @@ const firmOf = async ({ db, settings }) => ({ settings, letterheadVersion: (awai
  *   then takes that day's address, letterhead and bank details, and keeps its figures, less the calls that have gone.
  */
 export async function makeNotices(portal, { ids, forPost = false }) {
-  if (forPost) await postponeDebits(portal, ids);
+  if (forPost) await refreshDebitsToPost(portal, ids);
   for (const some of chunk(ids, NOTICES_PER_STEP)) {
     const startedAt = performance.now();
     await makeSome(portal, some, forPost);

@@ -6,6 +6,7 @@ import { useStatementImport } from '#src/components/bank/useStatementImport';
 import { Note } from '#src/components/basics/Note';
 import { Row } from '#src/components/basics/Row';
 import { Section, SectionTitle } from '#src/components/basics/Section';
+import { DebitWork } from '#src/components/debits/DebitWork';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetLinesToReviewQuery } from '#src/redux/money/bank';
@@ -47,6 +48,7 @@ export default function StaffBankPage() {
           <>
             <ImportOutcome upload={upload} />
             <Waiting />
+            <DebitWork />
             <SectionTitle title={t('bank.views.imports')} />
           </>
         }
