@@ -1,4 +1,4 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { setImmediate as letRequestsIn, setTimeout as sleep } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import { requireBuilding } from '#server/features/buildings/index.js';
 import { paginate } from '#server/http/paging.js';
@@ -19,7 +19,9 @@ export const underLock = (portal, buildingId, work) =>
   });
 
 /** What moves money costs about a millisecond a line. */
-const LINES_AT_ONCE = 100;
+const LINES_AT_ONCE = 50;
+/** Long enough for a waiting request's queries to pass together, rather than each behind another transaction. */
+const PAUSE_MS = 15;
 
 /**
  * Works in short transactions, since the embedded database answers nobody else during one.
@@ -32,8 +34,8 @@ const LINES_AT_ONCE = 100;
 export async function inChunks(portal, buildingId, items, work) {
   const results = [];
   for (const some of chunk(items, LINES_AT_ONCE)) {
+    if (results.length > 0) await sleep(PAUSE_MS);
     results.push(await underLock(portal, buildingId, (trx) => work(trx, some)));
-    await letRequestsIn();
   }
   return results;
 }
