@@ -1,5 +1,5 @@
 import { addDays, parisDateOf } from '#domain/dates.js';
-import { BUILDINGS, lotOf } from './property.js';
+import { BUILDINGS, lotOf, USERS } from './property.js';
 
 export const STATEMENT_FILE_NAME = 'releve-exemple-tilleuls.csv';
 
@@ -28,7 +28,7 @@ export async function makeSampleStatement({ db, now }) {
     [4, diallo.quarterCents, `VIR SEPA RECU /DE M MOUSSA DIALLO /MOTIF ${diallo.reference}`],
     [4, -18_640, 'PRLV SEPA ASCENSEURS EXEMPLE SAS FACTURE 1187'],
     [3, 2 * garnier.quarterCents, 'VIR SEPA RECU /DE AGENCE DU CENTRE GERANCE /MOTIF CHARGES LOT 8'],
-    [3, 15_000, 'VIR PERMANENT MME HELENE MARTIN PROVISION'],
+    [3, 15_000, `VIR PERMANENT MME ${USERS.owner.name.toUpperCase()} PROVISION`],
     [3, 10_000, 'VIR INST MLLE LEFEVRE SOPHIE ACOMPTE'],
     [2, fournil.quarterCents + 5000, 'VIR SEPA RECU /DE SCI DU FOURNIL /MOTIF APPEL DE FONDS'],
     [2, 74_210, 'VIR SEPA RECU /DE MUTUELLE EXEMPLE ASSURANCES /MOTIF INDEMNITE SINISTRE CHEVALIER'],

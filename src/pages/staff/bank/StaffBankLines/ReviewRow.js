@@ -34,6 +34,7 @@ export function ReviewRow({ line, review, onOpen }) {
     refusal && t(`bank.refusals.${refusal.reason}`),
   ];
   const choose = () => onOpen(kind === 'cheques' && !allocation ? 'split' : 'choose');
+  const amount = <Text variant="figure">{formatMoney(line.amountCents)}</Text>;
   const proposal = (
     <>
       <Text variant="label" color={canChoose ? 'action' : 'text'}>
@@ -73,13 +74,14 @@ export function ReviewRow({ line, review, onOpen }) {
         )}
         <View style={styles.wording}>
           <Text variant="detail">{wordingOf(line)}</Text>
-          <Text variant="detail" color="secondary">
-            {formatShortDate(line.date)}
-          </Text>
+          <View style={styles.figures}>
+            <Text variant="detail" color="secondary">
+              {formatShortDate(line.date)}
+            </Text>
+            {!isWide && amount}
+          </View>
         </View>
-        <Text variant="figure" align="right">
-          {formatMoney(line.amountCents)}
-        </Text>
+        {isWide && amount}
       </View>
       <View style={[styles.inLine, isWide ? styles.target : styles.under]}>
         {canChoose ? (
@@ -108,11 +110,21 @@ const useStyles = makeStyles((colors) => ({
   inLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   movement: { flex: 1, paddingRight: space.m },
   target: { flex: 1 },
-  under: { paddingLeft: size.target - space.xs },
+  under: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingLeft: size.target - space.xs },
   tick: { width: size.target, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
-  wording: { flex: 1, paddingVertical: space.xs },
+  wording: { flex: 1, paddingVertical: space.xs, paddingRight: space.s },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
   proposal: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // With large text, the buttons drop under it.
+    flexBasis: forText(130),
     justifyContent: 'center',
     paddingHorizontal: space.s,
     paddingVertical: space.xs,

@@ -105,7 +105,12 @@ function SplitFields({ buildingId, line, review, receipts }) {
 /** Shares a line between owners, and between receipts that are already entered. @param {EditorProps} props */
 export function SplitSheet({ buildingId, line, review, onChoose, onClose }) {
   const { t, i18n } = useTranslation();
-  const receipts = review.receipts.filter((one) => one.amountCents <= line.amountCents && isNear(one, line));
+  const receipts = review.receipts.filter(
+    (one) =>
+      one.amountCents <= line.amountCents &&
+      isNear(one, line) &&
+      (line.kind !== 'cheques' || one.method === 'cheque' || line.allocation?.receiptIds?.includes(one.id)),
+  );
   const [initialValues] = useState(() => {
     const { shares = [], receiptIds = [] } = line.allocation ?? {};
     const asTyped = (/** @type {number} */ cents) =>

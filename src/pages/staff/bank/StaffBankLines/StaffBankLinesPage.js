@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LINE_STATUSES } from '#domain/accounting/bankLines';
 import { ImportButton } from '#src/components/bank/ImportButton';
 import { ImportList } from '#src/components/bank/ImportList';
@@ -32,13 +32,15 @@ function BankLines({ buildingId }) {
   const header = (
     <>
       <Group isInline style={styles.bar}>
-        <Choice
-          label={t('bank.view')}
-          isLabelHidden
-          options={VIEWS.map((value) => ({ value, label: t(`bank.views.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
+        <View style={styles.views}>
+          <Choice
+            label={t('bank.view')}
+            isLabelHidden
+            options={VIEWS.map((value) => ({ value, label: t(`bank.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </View>
         {isReviewing && <ImportButton isCompact upload={upload} />}
       </Group>
       <ImportOutcome upload={upload} />
@@ -78,4 +80,4 @@ export default function StaffBankLinesPage({ route: { params } }) {
   return <BankLines key={params.buildingId} buildingId={params.buildingId} />;
 }
 
-const styles = StyleSheet.create({ bar: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ bar: { justifyContent: 'space-between' }, views: { maxWidth: '100%' } });

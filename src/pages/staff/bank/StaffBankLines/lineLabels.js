@@ -51,7 +51,15 @@ export function describeAllocation(line, review) {
   if (!allocation) {
     const several = otherIds.length > 0 && i18next.t('bank.oneOf', { names: namesOf(otherIds, review) });
     return {
-      title: i18next.t(kind === 'payout' ? 'bank.payout' : isChoosable(line) ? 'bank.choose.open' : 'bank.views.out'),
+      title: i18next.t(
+        kind === 'payout'
+          ? 'bank.payout'
+          : kind === 'cheques'
+            ? 'bank.split.title'
+            : isChoosable(line)
+              ? 'bank.choose.open'
+              : 'bank.views.out',
+      ),
       detail: [debits.length > 0 ? i18next.t('bank.severalDebits') : describeReason(reason), several]
         .filter(Boolean)
         .join(' · '),
