@@ -43,9 +43,22 @@ const NEWS = [
   },
 ];
 
-/** The councils and the news. @type {import('./index.js').Seed} */
+/** The managers, the councils and the news. @type {import('./index.js').Seed} */
 export async function seed(trx, portal) {
   const today = parisDateOf(portal.now());
+  await trx
+    .insertInto('buildingManagers')
+    .values([
+      { buildingId: tilleuls.id, userId: USERS.manager.id },
+      { buildingId: belvedere.id, userId: USERS.manager.id },
+      { buildingId: artisans.id, userId: USERS.assistant.id },
+    ])
+    .execute();
+  const holiday = { startsOn: addDays(today, 20), endsOn: addDays(today, 34) };
+  await trx
+    .insertInto('absences')
+    .values({ id: sampleId('holiday'), userId: USERS.assistant.id, standInId: USERS.manager.id, ...holiday })
+    .execute();
   for (const { building, user, age, isChair = false } of SEATS) {
     const startsOn = addDays(today, -age);
     const seat = { id: sampleId(`seat ${user.email}`), buildingId: building.id, userId: user.id, isChair };

@@ -36,12 +36,17 @@ export const lotNumberKey = (number) =>
     .replace(/\s/g, '')
     .replace(/^0+(?=\d)/, '');
 
+/** The manager whom owners see. @type {Rules} */
+export const shownManagerRules = {
+  managerName: { presence: true, length: { maximum: 120 } },
+  managerPhone: { presence: true, phone: true },
+};
+
 /** @type {Rules} */
 export const buildingRules = {
   name: { presence: true, length: { maximum: 120 } },
   address: { presence: true, length: { maximum: 300 } },
-  managerName: { presence: true, length: { maximum: 120 } },
-  managerPhone: { presence: true, phone: true },
+  ...shownManagerRules,
   iban: { custom: { test: (iban) => Boolean(iban?.trim()) && !isValidIBAN(normalizeIban(iban)) && 'invalid_iban' } },
   accountHolder: { length: { maximum: MAX_ACCOUNT_HOLDER_LENGTH } },
   cardPayee: { presence: true, inclusion: CARD_PAYEES },

@@ -35,6 +35,15 @@ export const Text = (maxLength) => Type.String({ maxLength });
  */
 export const OneOf = (values) => Type.Unsafe({ type: 'string', enum: [...values] });
 
+/** The filter of each of the staff's queues. */
+export const ScopeQuery = Type.Object({
+  scope: Type.Optional({
+    ...OneOf(['all', 'mine']),
+    description: 'For staff, `mine` keeps what they are in charge of today. The default is the whole firm.',
+  }),
+});
+/** @typedef {Static<typeof ScopeQuery>} ScopeQuery */
+
 /**
  * A list of types, because a union would make the serialiser validate every value that it writes.
  * @template {TSchema} Schema

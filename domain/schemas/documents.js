@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { DOCUMENT_KINDS, REQUEST_STATUSES } from '#domain/documents.js';
 import { MAX_DOCUMENTS_AT_ONCE } from '#domain/filing/headings.js';
 import { SearchText } from './buildings.js';
-import { CalendarDate, ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
+import { CalendarDate, ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, ScopeQuery, Seen } from './common.js';
 import { Audience, Heading } from './filing.js';
 import { lotLabelFields } from './lots.js';
 
@@ -125,6 +125,7 @@ export const DocumentRequestChanges = ChangesTo(RequestFields, DocumentRequest);
 /** @typedef {Static<typeof DocumentRequestChanges>} DocumentRequestChanges */
 
 export const DocumentRequestQuery = PageQuery({
+  ...ScopeQuery.properties,
   open: Type.Optional(Type.Boolean({ description: 'True gives the queue, oldest first; false, those answered.' })),
   lotId: Type.Optional(Id),
   ownerAccountId: Type.Optional(Id),

@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { INCIDENT_CATEGORIES, INCIDENT_KINDS, INCIDENT_STATUSES, INCIDENT_URGENCIES } from '#domain/incidents.js';
-import { Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
+import { Field, Id, Instant, Nullable, OneOf, PageQuery, ScopeQuery, Seen } from './common.js';
 import { lotLabelFields } from './lots.js';
 import { Role } from './users.js';
 
@@ -63,6 +63,8 @@ export const IncidentChanges = Type.Object({ status: Status, seen: Seen(Incident
 /** @typedef {Static<typeof IncidentChanges>} IncidentChanges */
 
 export const IncidentQuery = PageQuery({
+  ...ScopeQuery.properties,
+  unanswered: Type.Optional(Type.Boolean({ description: 'Only those whose last message is a co-owner’s.' })),
   status: Type.Optional(Status),
   buildingId: Type.Optional(Id),
   lotId: Type.Optional(Id),

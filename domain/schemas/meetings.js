@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { MEETING_KINDS } from '#domain/meetings.js';
-import { ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, Seen } from './common.js';
+import { ChangesTo, Field, Id, Instant, Nullable, OneOf, PageQuery, ScopeQuery, Seen } from './common.js';
 import { DocumentFile } from './documents.js';
 
 /** @import { Static } from 'typebox' */
@@ -45,6 +45,8 @@ export const Cancellation = Type.Object({ seen: Seen(Meeting, ['revision']) });
 /** @typedef {Static<typeof Cancellation>} Cancellation */
 
 export const MeetingQuery = PageQuery({
+  ...ScopeQuery.properties,
+  isNear: Type.Optional(Type.Boolean({ description: 'Only those to be held within 30 days.' })),
   when: Type.Optional(OneOf(['upcoming', 'past'])),
   buildingId: Type.Optional(Id),
 });

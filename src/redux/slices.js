@@ -3,6 +3,7 @@ import { outboxSlice, selectOutbox } from './incidents/outbox';
 import { threadsSlice } from './incidents/threads';
 import { carriedOverSlice } from './money/carriedOver';
 import { noticesReadSlice } from './noticesRead';
+import { scopeSlice } from './scope';
 
 /**
  * State that belongs to the signed-in account, and goes with it.
@@ -20,6 +21,7 @@ export const accountSlices = [
   { slice: threadsSlice },
   { slice: carriedOverSlice },
   { slice: noticesReadSlice, isSaved: true },
+  { slice: scopeSlice, isSaved: true },
 ];
 
 /** @param {unknown} state */

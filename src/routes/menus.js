@@ -1,22 +1,16 @@
-import Activity from 'lucide-react-native/icons/activity';
-import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
-import Gauge from 'lucide-react-native/icons/gauge';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Landmark from 'lucide-react-native/icons/landmark';
-import MailPlus from 'lucide-react-native/icons/mail-plus';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import Phone from 'lucide-react-native/icons/phone';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
-import UserX from 'lucide-react-native/icons/user-x';
-import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { TABS_ROUTE } from '#src/utils/navigation';
 import { screensOf } from './areas';
@@ -36,29 +30,10 @@ export const MENUS = {
   ],
   staff: [
     { links: { StaffHome: House, Notifications: Bell } },
-    { title: 'queues', links: { StaffIncidents: Wrench, StaffRequests: Inbox, StaffDeletions: UserX } },
-    {
-      title: 'property',
-      links: {
-        StaffBuildings: Building,
-        StaffInvitations: MailPlus,
-        StaffAnnouncements: Megaphone,
-        StaffMeetings: CalendarDays,
-        StaffDocuments: FileText,
-        StaffContacts: Phone,
-      },
-    },
-    {
-      title: 'money',
-      links: {
-        StaffCallBatches: ReceiptEuro,
-        StaffBank: Landmark,
-        StaffTill: Banknote,
-        StaffArrears: ClockAlert,
-        StaffPayments: CreditCard,
-      },
-    },
-    { title: 'firm', links: { StaffTeam: Users, StaffStatus: Activity, StaffPerformance: Gauge, Profile: CircleUser } },
+    { title: 'queues', links: { StaffIncidents: Wrench, StaffRequests: Inbox } },
+    { title: 'property', links: { StaffBuildings: Building, StaffMeetings: CalendarDays } },
+    { title: 'money', links: { StaffCallBatches: ReceiptEuro, StaffBank: Landmark, StaffArrears: ClockAlert } },
+    { links: { StaffFirm: Briefcase, Profile: CircleUser } },
   ],
 };
 
@@ -68,7 +43,21 @@ const ALSO_UNDER = {
   Documents: ['DocumentStanding', 'OwnerList', 'DocumentRequests', 'DocumentRequest', 'DocumentRequestForm'],
   Payments: ['CallGroup', 'Receipt', 'Statement', 'MandateForm'],
   Profile: ['Privacy', 'DataDeletion'],
+  StaffBank: ['StaffTill', 'StaffPayments', 'Receipt', 'StaffDebitQueue'],
   StaffBuildings: [
+    'StaffAnnouncements',
+    'StaffAnnouncement',
+    'StaffAnnouncementForm',
+    'StaffContacts',
+    'StaffContactForm',
+    'StaffDocuments',
+    'StaffDocument',
+    'StaffDocumentForm',
+    'StaffExpiringPapers',
+    'DocumentStanding',
+    'OwnerList',
+    'StaffInvitations',
+    'StaffInvitationForm',
     'StaffBuildingForm',
     'StaffLot',
     'StaffOwner',
@@ -81,9 +70,8 @@ const ALSO_UNDER = {
     'StaffDebitRun',
   ],
   StaffCallBatches: ['StaffCalls', 'StaffCallForm'],
-  StaffDocuments: ['DocumentStanding', 'OwnerList'],
+  StaffFirm: ['StaffTeam', 'StaffLetterhead', 'StaffDeletions', 'StaffStatus', 'StaffPerformance'],
   StaffIncidents: ['Incident'],
-  StaffPayments: ['Receipt'],
 };
 
 /**

@@ -64,11 +64,14 @@
  * @property {{ buildingId?: string }} StaffContacts
  * @property {{ buildingId: string }} StaffCostKeys
  * @property {{ buildingId: string }} StaffCouncil
+ * @property {None} StaffDebitQueue
  * @property {None} StaffDeletions
  * @property {{ documentId: string }} StaffDocument
  * @property {{ buildingId?: string, lotId?: string }} StaffDocumentForm
  * @property {DocumentFilters} StaffDocuments
  * @property {{ buildingId: string }} StaffDuplicates
+ * @property {None} StaffExpiringPapers
+ * @property {None} StaffFirm
  * @property {None} StaffHome
  * @property {{ buildingId: string, kind?: 'lots' | 'balances' | 'adjustment' }} StaffImport
  * @property {{ buildingId?: string, lotId?: string }} StaffIncidentForm
@@ -81,7 +84,7 @@
  * @property {{ lotId: string }} StaffLotMove
  * @property {{ meetingId: string }} StaffMeeting
  * @property {{ meetingId?: string, buildingId?: string }} StaffMeetingForm
- * @property {{ buildingId?: string }} StaffMeetings
+ * @property {{ buildingId?: string, view?: 'near' }} StaffMeetings
  * @property {{ ownerAccountId: string, otherIds?: string }} StaffMerge
  * @property {{ batchId?: string, ownerAccountId?: string }} StaffNotices
  * @property {{ ownerAccountId: string }} StaffOwner
@@ -89,6 +92,7 @@
  * @property {{ buildingId: string }} StaffOwners
  * @property {{ buildingId?: string }} StaffPayments
  * @property {None} StaffPerformance
+ * @property {{ of?: string }} StaffPortfolios
  * @property {{ requestId: string }} StaffRequest
  * @property {None} StaffRequests
  * @property {{ ownerAccountId: string, lotId?: string }} StaffSale

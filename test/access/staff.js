@@ -1,4 +1,4 @@
-import { parisDateOf } from '#domain/dates.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
 
 const BUILDING = {
   name: 'Résidence des Lilas',
@@ -11,7 +11,23 @@ const file = { name: 'lots.csv', content: 'Lot;Type;Tantièmes\nA1;Cave;10' };
 
 const staffOnly = (request) => ({ allow: 'staff', request });
 
+let absencesPlanned = 0;
+function newAbsence({ staff }) {
+  const day = addDays('2060-01-01', absencesPlanned++);
+  return { userId: staff.user.id, startsOn: day, endsOn: day };
+}
+
 export default {
+  'GET /staff/expiring-papers': staffOnly(() => ({ path: '/staff/expiring-papers' })),
+  'GET /staff/managers': staffOnly(() => ({ path: '/staff/managers' })),
+  'POST /staff/managers': staffOnly(({ staff, lot }) => ({
+    path: '/staff/managers',
+    json: { buildingIds: [lot.buildingId], addIds: [staff.user.id] },
+  })),
+  'POST /staff/absences': staffOnly((world) => ({ path: '/staff/absences', json: newAbsence(world) })),
+  'DELETE /staff/absences/{id}': staffOnly(async (world) => ({
+    path: `/staff/absences/${(await world.staff.ok.post('/staff/absences', newAbsence(world))).id}`,
+  })),
   'GET /staff/home': staffOnly(() => ({ path: '/staff/home' })),
   'GET /staff/search': staffOnly(() => ({ path: '/staff/search?q=exemple' })),
   'GET /buildings': staffOnly(() => ({ path: '/buildings' })),

@@ -54,6 +54,20 @@ export default [
       await search('tilleuls', 'Lot 12')(app);
     },
   },
+  { name: 'building-managers', path: building, steps: (app) => app.tap(/^(Suivi par|Managed by)/) },
+  { name: 'firm', path: 'staff/firm' },
+  { name: 'portfolios', path: 'staff/firm/managers' },
+  {
+    name: 'portfolios-hand-over',
+    path: 'staff/firm/managers',
+    async steps(app) {
+      await app.tap(/^(Cocher les|Tick all)/);
+      await app.tap(/^(Confier 3|Give 3)/);
+    },
+  },
+  { name: 'expiring-papers', path: 'staff/expiring-papers' },
+  { name: 'debit-queue', path: 'staff/debits' },
+  { name: 'team-absence', path: 'staff/team', steps: (app) => app.tap(/(absence pour|absence for) Claire/) },
   { name: 'team', path: 'staff/team' },
   { name: 'team-invitation', path: 'staff/team', steps: (app) => app.tap(/Inviter un collègue|Invite a colleague/) },
 ].map((screen) => ({ as: 'manager', ...screen }));

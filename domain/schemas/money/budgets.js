@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { BUDGET_NATURES, INSTALMENT_STATUSES, LATE_CHOICES, MAX_INSTALMENTS } from '#domain/accounting/budgets.js';
 import { MAX_BATCH_LINES } from '#domain/accounting/callBatches.js';
 import { BatchLine } from './callBatches.js';
-import { CalendarDate, Field, Id, Nullable, OneOf, PageQuery, Seen } from '#domain/schemas/common.js';
+import { CalendarDate, Field, Id, Nullable, OneOf, PageQuery, ScopeQuery, Seen } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -65,6 +65,8 @@ export const InstalmentIssue = Type.Object({ seen: Seen(Instalment, ['amounts'])
 /** @typedef {Static<typeof InstalmentIssue>} InstalmentIssue */
 
 export const BudgetQuery = PageQuery({
+  ...ScopeQuery.properties,
+  isNear: Type.Optional(Type.Boolean({ description: 'Only those with an instalment that goes out within 7 days.' })),
   buildingId: Type.Optional(Id),
   isStuck: Type.Optional(Type.Boolean({ description: 'Only those with an instalment that waits for staff.' })),
 });

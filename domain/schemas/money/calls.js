@@ -1,7 +1,17 @@
 import { Type } from 'typebox';
 import { CALL_KINDS, CALL_STATUSES, NATURES } from '#domain/accounting/calls.js';
 import { LatePayer, ReachedStep } from './chasing.js';
-import { CalendarDate, Field, Id, Instant, Nullable, OneOf, PageOf, PageQuery } from '#domain/schemas/common.js';
+import {
+  CalendarDate,
+  Field,
+  Id,
+  Instant,
+  Nullable,
+  OneOf,
+  PageOf,
+  PageQuery,
+  ScopeQuery,
+} from '#domain/schemas/common.js';
 import { Building, moneyLabelFields, LotType } from '#domain/schemas/lots.js';
 
 /** @import { Static } from 'typebox' */
@@ -156,6 +166,6 @@ export const ArrearsRow = Type.Object({
 });
 /** @typedef {Static<typeof ArrearsRow>} ArrearsRow */
 
-export const ArrearsFilter = Type.Object({ buildingId: Type.Optional(Id) });
+export const ArrearsFilter = Type.Object({ ...ScopeQuery.properties, buildingId: Type.Optional(Id) });
 export const Arrears = Type.Object({ ...PageOf(ArrearsRow).properties, ...arrearsTotals });
 /** @typedef {Static<typeof Arrears>} Arrears */

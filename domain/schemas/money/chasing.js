@@ -6,7 +6,7 @@ import {
   HOLD_REASONS,
   MAX_OWNERS_CHASED,
 } from '#domain/accounting/chasing.js';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery } from '#domain/schemas/common.js';
+import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, ScopeQuery } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -81,7 +81,7 @@ export const ChaseLetter = Type.Object({
 });
 /** @typedef {Static<typeof ChaseLetter>} ChaseLetter */
 
-export const PileQuery = Type.Object({ buildingId: Type.Optional(Id) });
+export const PileQuery = Type.Object({ ...ScopeQuery.properties, buildingId: Type.Optional(Id) });
 
 export const ChaseLetterQuery = PageQuery({
   ...PileQuery.properties,

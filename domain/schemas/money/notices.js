@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, Seen } from '#domain/schemas/common.js';
+import { CalendarDate, Id, Instant, Nullable, OneOf, PageQuery, ScopeQuery, Seen } from '#domain/schemas/common.js';
 
 /** @import { Static } from 'typebox' */
 
@@ -31,6 +31,7 @@ export const Notice = Type.Object({
 /** @typedef {Static<typeof Notice>} Notice */
 
 export const NoticeQuery = PageQuery({
+  ...ScopeQuery.properties,
   ownerAccountId: Type.Optional(Id),
   batchId: Type.Optional(Id),
   status: Type.Optional(NoticeStatus),
@@ -39,7 +40,7 @@ export const NoticeQuery = PageQuery({
 
 export const NoticeChanges = Type.Object({ isPosted: Type.Boolean() });
 
-export const PileQuery = Type.Object({ batchId: Type.Optional(Id) });
+export const PileQuery = Type.Object({ ...ScopeQuery.properties, batchId: Type.Optional(Id) });
 
 export const Pile = Type.Object({
   count: Type.Integer(),

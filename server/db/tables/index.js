@@ -13,6 +13,7 @@
  *   & import('./imports.js').Tables
  *   & import('./incidents.js').Tables
  *   & import('./invitations.js').Tables
+ *   & import('./managers.js').Tables
  *   & import('./meetings.js').Tables
  *   & import('./news.js').Tables
  *   & import('./notices.js').Tables

@@ -5,6 +5,7 @@ import { paginate } from '#server/http/paging.js';
 /** @import { RawBuilder } from 'kysely' */
 /** @import { BankLine, LineQuery } from '#domain/schemas/money/bankLines.js' */
 /** @import { Db } from '#server/db/database.js' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 /** Spelled as the partial index is. @type {RawBuilder<boolean>} */
 export const IS_OPEN = sql`bank_lines.status = 'open'`;
@@ -12,8 +13,9 @@ export const IS_OPEN = sql`bank_lines.status = 'open'`;
 /**
  * The buildings that have lines to review, the longest waiting first.
  * @param {Db} db
+ * @param {Scope} inScope
  */
-export async function countLinesToReview(db) {
+export async function countLinesToReview(db, inScope) {
   /** @type {RawBuilder<number>} */
   const count = sql`count(*)`;
   return db
@@ -23,6 +25,7 @@ export async function countLinesToReview(db) {
     .select((eb) => eb.fn.min('date').as('oldestDate'))
     .where(IS_OPEN)
     .where(isNotArchived('bankLines.buildingId'))
+    .where(inScope('bankLines.buildingId'))
     .groupBy(['buildingId', 'buildings.name'])
     .orderBy('oldestDate')
     .orderBy('buildingName')

@@ -1,5 +1,5 @@
 import { Value } from 'typebox/value';
-import { IdParams, NoContent, PageOf } from '#domain/schemas/common.js';
+import { IdParams, NoContent, PageOf, ScopeQuery } from '#domain/schemas/common.js';
 import {
   BankImport,
   BankImportQuery,
@@ -14,6 +14,7 @@ import {
   ReviewQuery,
 } from '#domain/schemas/money/bankLines.js';
 import { StatementAnswers, StatementImported, StatementPreview } from '#domain/schemas/money/bankStatements.js';
+import { scopeOf } from '#server/features/buildings/index.js';
 import { invalidFields } from '#server/http/errors.js';
 import { readUpload } from '#server/http/files.js';
 import { importStatement, previewStatement } from './importing/statements.js';
@@ -114,9 +115,13 @@ export function lineRoutes(app, portal) {
     '/staff/bank',
     {
       config,
-      schema: { summary: 'Count the statement lines to review, by building', response: { 200: LinesToReview } },
+      schema: {
+        summary: 'Count the statement lines to review, by building',
+        querystring: ScopeQuery,
+        response: { 200: LinesToReview },
+      },
     },
-    async () => ({ items: await countLinesToReview(portal.db) }),
+    async ({ user, query }) => ({ items: await countLinesToReview(portal.db, scopeOf(portal, user, query)) }),
   );
 
   app.get(

@@ -6,11 +6,13 @@ import { isKeyRefused } from '#server/gateways/stripe.js';
 import { invalidFields } from '#server/http/errors.js';
 import { asRefusal } from '#server/http/stripeRefusal.js';
 import { waitForTurn } from '#server/waitForTurn.js';
+import { staffInChargeOf } from './managers/inCharge.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { CardAlert } from '#domain/schemas/buildings.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { Scope } from '#server/features/buildings/managers/inCharge.js' */
 
 /** @typedef {Awaited<ReturnType<typeof listCardPayees>>} CardPayees */
 
@@ -72,7 +74,7 @@ export async function checkCardAccount(portal, accountId) {
     for (const { id, name } of changed) {
       await notify(trx, portal, {
         kind: problem ? 'cardsStopped' : 'cardsResumed',
-        to: { staff: true },
+        to: staffInChargeOf(portal, id),
         targetType: 'building',
         targetId: id,
         params: { buildingName: name },
@@ -86,14 +88,14 @@ export async function checkCardAccount(portal, accountId) {
  * Each standing alert, with how many buildings it concerns and the first of them.
  * @param {Portal} portal
  */
-export async function listCardAlerts({ db, settings: { stripe } }) {
+export async function listCardAlerts({ db, settings: { stripe } }, /** @type {Scope} */ inScope) {
   if (!stripe) return [];
   /** @type {RawBuilder<{ kind: CardAlert, count: number, buildingId: string, buildingName: string }>} */
   const alerts = sql`
     select distinct on (kind) kind, count(*) over (partition by kind) as count, id as building_id, name as building_name
     from buildings, unnest(array[${CARD_ALERT},
       case when card_payee = 'connected' and ${!stripe.connectWebhookSecret} then 'noSecret' end]) as kind
-    where kind is not null and (archived_at is null or kind = 'shared')
+    where kind is not null and (archived_at is null or kind = 'shared') and ${inScope('buildings.id')}
     order by kind, name, id`;
   return (await alerts.execute(db)).rows;
 }

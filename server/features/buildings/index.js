@@ -2,6 +2,7 @@ import { contactRoutes } from './contacts/routes.js';
 import { councilRoutes } from './council/routes.js';
 import { costKeyRoutes } from './keys/routes.js';
 import { lotRoutes } from './lots/routes.js';
+import { managerRoutes } from './managers/routes.js';
 import { overviewRoutes } from './overview/routes.js';
 import { buildingRoutes } from './routes.js';
 
@@ -27,6 +28,9 @@ export {
   selectHeldLots,
 } from './lots/ownership.js';
 export { lotFields } from './lots/queries.js';
+export { lockColleagues, releaseBuildingsOf } from './managers/changes.js';
+export { scopeOf, staffInChargeOf, WHOLE_FIRM } from './managers/inCharge.js';
+export { dutiesOn, findAbsencesAround, findAbsencesOf } from './managers/queries.js';
 export {
   accountMatches,
   BUILDING_ORDER,
@@ -54,6 +58,9 @@ export { getStaffLot, requireBuilding, selectBuildingRows, selectLotRows } from 
 /** @typedef {import('./lots/lotStore.js').HeldLot} HeldLot */
 /** @typedef {import('./lots/ownership.js').Reader} Reader */
 /** @typedef {import('./lots/ownership.js').Viewer} Viewer */
+/** @typedef {import('./managers/inCharge.js').Scope} Scope */
 
 /** @type {import('#server/features/index.js').Feature} */
-export default { routes: [buildingRoutes, lotRoutes, costKeyRoutes, contactRoutes, councilRoutes, overviewRoutes] };
+export default {
+  routes: [buildingRoutes, lotRoutes, costKeyRoutes, contactRoutes, councilRoutes, managerRoutes, overviewRoutes],
+};

@@ -36,31 +36,20 @@ const isUnrenewed = sql`(documents.expires_on is not null and not case when docu
   then ${hasSuccessor(sql`later.building_id is null`)}
   else ${hasSuccessor(sql`later.building_id = documents.building_id`)} end)`;
 
-/** @param {RawBuilder<unknown>} condition @returns {RawBuilder<number>} */
-const countWhere = (condition) => sql`count(*) filter (where ${condition})::int`;
-
 /** What a building's owners or its council read. @param {Db} db */
 const selectSharedPapers = (db) =>
   db.selectFrom('documents').where('documents.holdingId', 'is', null).where('documents.isDraft', '=', false);
 
 /**
- * A row for each building with papers that have expired or soon will, and one with no building for the firm's own.
- * Run it, or use it as a subquery.
+ * The papers that have expired or soon will, the firm's own included.
  * @param {Db} db
  * @param {string} today
  */
 export const selectExpiringPapers = (db, today) =>
   selectSharedPapers(db)
-    .select((eb) => [
-      'documents.buildingId',
-      countWhere(sql`expires_on < ${today}`).as('expiredCount'),
-      countWhere(sql`expires_on >= ${today}`).as('expiringCount'),
-      eb.fn.min('expiresOn').as('firstExpiresOn'),
-    ])
     .where('expiresOn', '<=', addDays(today, EXPIRY_WARNING_DAYS))
     .where(isUnrenewed)
-    .where((eb) => eb('documents.buildingId', 'is', null).or(isNotArchived('documents.buildingId')))
-    .groupBy('documents.buildingId');
+    .where((eb) => eb('documents.buildingId', 'is', null).or(isNotArchived('documents.buildingId')));
 
 /**
  * Where each building stands against the 18 headings: any for staff, and for an owner those on whose council they sit.

@@ -18,6 +18,15 @@ test('staff home counts what waits, from an empty portal on', async () => {
     stuckInstalments: 0,
     noticesToPost: 0,
     lettersToPost: 0,
+    isDivided: false,
+    absences: [],
+    unansweredThreads: 0,
+    bankLines: 0,
+    debitRuns: 0,
+    budgetsNear: 0,
+    buildingsInArrears: 0,
+    meetingsNear: 0,
+    expiringPapers: 0,
   };
   assert.deepEqual(await t.staff.ok.get('/staff/home'), { hasBuildings: false, ...empty });
 

@@ -90,7 +90,11 @@ test('the queue is urgent first, then oldest first, across pages, by building an
     items.map(({ id }) => id),
     [1, 3, 0, 2].map((position) => filed[position].id),
   );
-  assert.deepEqual(await countOpenIncidents(t.db), { total: countBefore.total + 4, urgent: countBefore.urgent + 2 });
+  assert.deepEqual(await countOpenIncidents(t.db), {
+    total: countBefore.total + 4,
+    urgent: countBefore.urgent + 2,
+    unanswered: countBefore.unanswered,
+  });
 });
 
 test("an owner's list has the newest first and the closed ones last, across pages", async () => {

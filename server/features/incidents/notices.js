@@ -1,5 +1,7 @@
 import { subjectOf } from '#domain/incidents.js';
+import { staffInChargeOf } from '#server/features/buildings/index.js';
 import { notify } from '#server/features/notifications/index.js';
+import { ASSIGNEE } from './summary.js';
 
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Audience } from '#server/features/notifications/index.js' */
@@ -22,21 +24,19 @@ export const describeIncident = (incident) => ({
 });
 
 /**
- * The one place that chooses who among staff hears of an incident: whoever was given it, or the shared incident to
- * which it is attached, and otherwise everyone. An urgent report always goes to everyone.
+ * Those in whose queue it is.
  * @param {Db} trx
+ * @param {Portal} portal
  * @param {Subject} incident
- * @param {{ isUrgent: boolean }} news
  * @returns {Promise<Audience>}
  */
-async function staffToAlert(trx, incident, { isUrgent }) {
+async function staffToAlert(trx, portal, incident) {
   const { assigneeId } = await trx
     .selectFrom('incidents')
-    .leftJoin('incidents as shared', 'shared.id', 'incidents.sharedIncidentId')
-    .select(({ fn }) => fn.coalesce('incidents.assigneeId', 'shared.assigneeId').as('assigneeId'))
+    .select(ASSIGNEE.as('assigneeId'))
     .where('incidents.id', '=', incident.id)
     .executeTakeFirstOrThrow();
-  return assigneeId && !isUrgent ? { userIds: [assigneeId] } : { staff: true };
+  return staffInChargeOf(portal, incident.buildingId, assigneeId);
 }
 
 /**
@@ -55,7 +55,7 @@ export async function notifyOtherSide(trx, portal, incident, { kind, details, ac
   const notice = { kind, params, exceptUserId: actor.id, senderId, targetId: id };
   const tell = (/** @type {Audience} */ to) => notify(trx, portal, { ...notice, targetType: 'incident', to });
   if (holdingId) await tell({ holdingIds: [holdingId] });
-  if (senderId || isUrgent) await tell(await staffToAlert(trx, incident, { isUrgent }));
+  if (senderId || isUrgent) await tell(await staffToAlert(trx, portal, incident));
 }
 
 /** @param {Db} trx @param {Portal} portal @param {IncidentRecord} incident @param {Actor} actor */

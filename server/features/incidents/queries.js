@@ -6,12 +6,13 @@ import { anyOf } from '#server/db/anyOf.js';
 import { holdingVisibleTo, isOfAccount, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
-import { isPending, isQueued, isUnanswered } from './summary.js';
+import { ASSIGNEE, isPending, isQueued, isUnanswered } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { IncidentQuery } from '#domain/schemas/incidents.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 /** @type {RawBuilder<string[]>} */
 export const photoIdsOfIncident = sql`array(select id::text from incident_photos where incident_id = incidents.id order by position)`;
@@ -90,12 +91,15 @@ function toIncident(user, row) {
  * @param {Db} db
  * @param {SignedInUser} user
  * @param {IncidentQuery} filters
+ * @param {Scope} inScope
  */
-export async function listIncidents(db, user, filters) {
-  const { status, buildingId, lotId, ownerAccountId, sharedIncidentId, assigneeId, ...page } = filters;
+export async function listIncidents(db, user, filters, inScope) {
+  const { status, buildingId, lotId, ownerAccountId, sharedIncidentId, assigneeId, unanswered, ...page } = filters;
   const isQueue = user.role === 'staff' && (status ? PENDING_STATUSES.includes(status) : !sharedIncidentId);
   // The page is chosen on ids alone, so that names and photos are looked up for its rows only.
   let query = db.selectFrom('incidents').select('id').where(holdingVisibleTo(user, 'holdingId'));
+  query = query.where(inScope('incidents.buildingId', ASSIGNEE));
+  if (unanswered) query = query.where(isUnanswered);
   if (isQueue) query = query.where(lotId || ownerAccountId || sharedIncidentId || assigneeId ? isPending : isQueued);
   if (sharedIncidentId) query = query.where('sharedIncidentId', '=', sharedIncidentId);
   if (assigneeId && user.role === 'staff') query = query.where('assigneeId', '=', assigneeId);

@@ -8,6 +8,7 @@ import {
   PhotoParams,
   PhotoQuery,
 } from '#domain/schemas/incidents.js';
+import { scopeOf } from '#server/features/buildings/index.js';
 import { sendFile } from '#server/http/files.js';
 import { fileIncident, moveIncident } from './lifecycle.js';
 import { addPhoto, requirePhoto } from './photos.js';
@@ -27,7 +28,7 @@ export function incidentRoutes(app, portal) {
         response: { 200: PageOf(Incident) },
       },
     },
-    ({ user, query }) => listIncidents(portal.db, user, query),
+    ({ user, query }) => listIncidents(portal.db, user, query, scopeOf(portal, user, query)),
   );
 
   app.post(

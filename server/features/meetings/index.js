@@ -1,7 +1,7 @@
 import { routes } from './routes.js';
 
 export { findMeetingsBetween, selectMeetings } from './queries.js';
-export { nextMeetingOf } from './summary.js';
+export { countMeetingsNear, nextMeetingOf } from './summary.js';
 
 /** @type {import('#server/features/index.js').Feature} */
 export default { routes: [routes] };

@@ -3,11 +3,11 @@ import { buildingVisibleTo, isListedFor, isNotArchived } from '#server/features/
 import { attachmentsOf } from '#server/features/documents/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
-import { upcomingAfter } from './summary.js';
+import { isNearMeeting, upcomingAfter } from './summary.js';
 
 /** @import { MeetingQuery } from '#domain/schemas/meetings.js' */
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Scope, Viewer } from '#server/features/buildings/index.js' */
 
 /** Given a join, the planner expects many meetings and reads every building. */
 const buildingName = /** @type {import('kysely').RawBuilder<string>} */ (
@@ -37,9 +37,11 @@ const withDocumentIds = (meeting) => ({ ...meeting, documentIds: meeting.documen
  * @param {Viewer} user
  * @param {MeetingQuery} query
  * @param {Date} now
+ * @param {Scope} inScope
  */
-export async function listMeetings(db, user, { when, buildingId, ...page }, now) {
-  let meetings = selectMeetings(db, user);
+export async function listMeetings(db, user, { when, buildingId, isNear, ...page }, now, inScope) {
+  let meetings = selectMeetings(db, user).where(inScope('meetings.buildingId'));
+  if (isNear) meetings = meetings.where(isNearMeeting(now));
   if (when) meetings = meetings.where('meetings.startsAt', when === 'upcoming' ? '>' : '<=', upcomingAfter(now));
   if (buildingId) meetings = meetings.where('meetings.buildingId', '=', buildingId);
   else meetings = meetings.where(isListedFor(user, 'meetings.buildingId'));

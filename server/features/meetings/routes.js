@@ -1,6 +1,7 @@
 import { IdParams, PageOf } from '#domain/schemas/common.js';
 import { UploadDetails } from '#domain/schemas/documents.js';
 import { Cancellation, Meeting, MeetingChanges, MeetingQuery, NewMeeting } from '#domain/schemas/meetings.js';
+import { scopeOf } from '#server/features/buildings/index.js';
 import { sendFile } from '#server/http/files.js';
 import { calendarFileOf } from './calendarFile.js';
 import { attachToMeeting, cancelMeeting, correctMeeting, publishMeeting } from './changes.js';
@@ -14,7 +15,7 @@ export function routes(app, portal) {
   app.get(
     '/meetings',
     { schema: { summary: 'List general meetings', querystring: MeetingQuery, response: { 200: PageOf(Meeting) } } },
-    ({ user, query }) => listMeetings(db, user, query, portal.now()),
+    ({ user, query }) => listMeetings(db, user, query, portal.now(), scopeOf(portal, user, query)),
   );
 
   app.get('/meetings/:id', { schema: { summary: 'Read a meeting', ...oneMeeting } }, ({ user, params }) =>

@@ -1,8 +1,12 @@
 import { sql } from 'kysely';
+import { addDays, parisDateOf, parisInstant } from '#domain/dates.js';
 import { MEETING_DURATION_MS } from '#domain/meetings.js';
+import { NEAR_MEETING_DAYS } from '#domain/property/desk.js';
 import { instantJson } from '#server/db/instantJson.js';
+import { isNotArchived } from '#server/features/buildings/index.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 /**
  * Meetings that start after this instant are not over yet.
@@ -10,6 +14,23 @@ import { instantJson } from '#server/db/instantJson.js';
  * @returns {RawBuilder<Date>}
  */
 export const upcomingAfter = (now) => sql`(${now}::timestamptz - interval ${sql.lit(`${MEETING_DURATION_MS} ms`)})`;
+
+/** @param {Date} now @returns {RawBuilder<boolean>} */
+export const isNearMeeting = (now) => sql`(
+  meetings.cancelled_at is null and meetings.starts_at > ${upcomingAfter(now)}
+  and meetings.starts_at < ${parisInstant(addDays(parisDateOf(now), NEAR_MEETING_DAYS + 1), '00:00')})`;
+
+/** @param {import('#server/portal.js').Portal} portal @param {Scope} inScope */
+export async function countMeetingsNear({ db, now }, inScope) {
+  const { count } = await db
+    .selectFrom('meetings')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where(isNearMeeting(now()))
+    .where(isNotArchived('meetings.buildingId'))
+    .where(inScope('meetings.buildingId'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
 
 /**
  * A subquery that gives a building's next meeting, if it has one: `starts_at`, and `meeting` as JSON.

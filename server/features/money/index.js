@@ -21,8 +21,9 @@ import { ownerRoutes } from './payments/routes.js';
 import { staffRoutes } from './payments/staffRoutes.js';
 import { statementRoutes } from './statements/routes.js';
 
+export { countBuildingsInArrears } from './arrears/arrears.js';
 export { countLettersToPost } from './arrears/letters.js';
-export { countStuckInstalments } from './budgets/queries.js';
+export { countBudgetsNear, countStuckInstalments } from './budgets/queries.js';
 export { coveredByCredit } from './calls/covered.js';
 export { passToHolders } from './calls/handOver.js';
 export { selectUnpaidDues } from './calls/queries.js';

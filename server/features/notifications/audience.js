@@ -12,7 +12,8 @@ import { sql } from 'kysely';
  * @typedef {{ targetType: 'announcement' | 'building' | 'document' | 'documentGroup' | 'documentRequest' | 'incident' | 'sharedIncident', targetId: string }} Target
  * @typedef {{ userId: string, holdingId: string | null, targetId?: string, params?: object }} Person An owner, with the
  *   holding that entitles them, and what their notice has of its own.
- * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { people: Person[] } | { staff: true } | { dues: Dues, covered?: Covered } | { toldOf: Target }} Audience
+ * @typedef {{ holdingIds: string[] } | { buildingId: string } | { userIds: string[] } | { people: Person[] } | { staff: true | RawBuilder<unknown> } | { dues: Dues, covered?: Covered } | { toldOf: Target }} Audience
+ *   `staff` is all of them, or a condition on `users`.
  */
 
 const sameForAll = sql`null::uuid as target_id, '{}'::jsonb as params`;
@@ -36,7 +37,7 @@ export function selectAudience(to) {
   }
   return sql`
     select id as user_id, null::uuid as holding_id, ${sameForAll} from users
-    where ${'userIds' in to ? sql`id = any(${to.userIds}::uuid[])` : sql`role = 'staff'`}
+    where ${'userIds' in to ? sql`id = any(${to.userIds}::uuid[])` : sql`role = 'staff' and ${to.staff}`}
     for key share`;
 }
 

@@ -1,6 +1,6 @@
 import { bankData } from '#server/features/bank/index.js';
 import { parisDateOf } from '#domain/dates.js';
-import { findSeatsOf, lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
+import { findAbsencesOf, findSeatsOf, lockBuildings, OWNER_NAME } from '#server/features/buildings/index.js';
 import { documentData } from '#server/features/documents/index.js';
 import { importData } from '#server/features/imports/index.js';
 import { incidentData } from '#server/features/incidents/index.js';
@@ -94,6 +94,7 @@ export async function exportOwnData({ db, settings, now }, userId) {
     account: await userData.exportPersonalData(db, userId),
     invitations: await invitationData.exportPersonalData(db, userId),
     lots: await findOwnedLots(db, userId),
+    absences: await findAbsencesOf(db, userId),
     councilSeats: await findSeatsOf(db, userId, parisDateOf(now())),
     ...(await ownerData.exportPersonalData(db, userId)),
     ...(await paymentData.exportPersonalData(db, userId)),

@@ -1,6 +1,7 @@
+import { StaffMember } from '#domain/schemas/building/managers.js';
 import { OwnerParams } from '#domain/schemas/buildings.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
-import { Person, ProfileChanges, User } from '#domain/schemas/users.js';
+import { ProfileChanges, User } from '#domain/schemas/users.js';
 import { unlinkFromAccount, unlinkOwner } from './lotAccess.js';
 import { listStaff, removeStaff } from './team.js';
 import { getUser, updateProfile } from './users.js';
@@ -21,9 +22,9 @@ export function userRoutes(app, portal) {
     '/staff/members',
     {
       config: { access: 'staff' },
-      schema: { summary: "The firm's staff", querystring: PageQuery({}), response: { 200: PageOf(Person) } },
+      schema: { summary: "The firm's staff", querystring: PageQuery({}), response: { 200: PageOf(StaffMember) } },
     },
-    ({ query }) => listStaff(portal.db, query),
+    ({ query }) => listStaff(portal, query),
   );
 
   app.delete(

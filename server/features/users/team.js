@@ -1,3 +1,5 @@
+import { parisDateOf } from '#domain/dates.js';
+import { dutiesOn, releaseBuildingsOf } from '#server/features/buildings/index.js';
 import { releaseIncidentsOf, revokeChatTokens, syncRoomMembers } from '#server/features/incidents/index.js';
 import { removeStaffNotices } from '#server/features/notifications/index.js';
 import { ApiError, notFound } from '#server/http/errors.js';
@@ -12,10 +14,11 @@ import { endSessions, markSessionsEnded } from './signIn/sessions.js';
 const selectStaff = (db) => db.selectFrom('users').select(['id', 'email', 'displayName']).where('role', '=', 'staff');
 
 /**
- * @param {Db} db
+ * @param {Portal} portal
  * @param {{ cursor?: string, limit?: number }} page
  */
-export const listStaff = (db, page) => paginate(selectStaff(db), page, { by: ['displayName', 'id'] });
+export const listStaff = ({ db, now }, page) =>
+  paginate(selectStaff(db).select(dutiesOn(parisDateOf(now()))), page, { by: ['displayName', 'id'] });
 
 /**
  * Takes the staff role away. The account stays, as a co-owner's with no lots, because money records name who made them.
@@ -35,6 +38,7 @@ export async function dismiss(trx, portal, userId) {
   await endSessions(trx, { userId });
   await revokeStaffInvitationsFrom(trx, userId);
   await removeStaffNotices(trx, userId);
+  await releaseBuildingsOf(trx, userId);
   await releaseIncidentsOf(trx, userId);
   await syncRoomMembers(trx, portal, { userId });
   await revokeChatTokens(trx, portal, userId);

@@ -5,6 +5,7 @@ import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
 import { showToast } from '#src/components/basics/Toast';
+import { useScope } from '#src/components/desk/ScopeChoice';
 import { useSeen } from '#src/components/form/useSeen';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { useRefreshOnReturn } from '#src/components/page/QueryState';
@@ -16,6 +17,7 @@ import { useIsOnline } from '#src/redux/offline/connection';
 function PostingSheet({ batchId, printedCount, onClose }) {
   const { t } = useTranslation();
   const [postPile] = usePostPileMutation();
+  const scope = useScope(batchId);
   const withSeen = useSeen({ printedCount });
   return (
     <ConfirmSheet
@@ -24,7 +26,7 @@ function PostingSheet({ batchId, printedCount, onClose }) {
       message={t('notices.pile.confirmMessage')}
       confirmLabel={t('notices.pile.confirm')}
       onConfirm={() =>
-        withSeen((seen) => postPile({ batchId, seen }).unwrap()).then(() => showToast(t('notices.pile.done')))
+        withSeen((seen) => postPile({ batchId, scope, seen }).unwrap()).then(() => showToast(t('notices.pile.done')))
       }
       onClose={onClose}
     />
@@ -32,13 +34,14 @@ function PostingSheet({ batchId, printedCount, onClose }) {
 }
 
 /**
- * What waits to be posted, of one batch or of the whole firm: print it, then say that it has gone.
+ * What waits to be posted, of one batch or of the buildings in scope: print it, then say that it has gone.
  * @param {{ batchId?: string, expectedCount?: number }} props The pile is read again when that count changes.
  */
 export function NoticePile({ batchId, expectedCount }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const query = useGetPileQuery({ batchId });
+  const scope = useScope(batchId);
+  const query = useGetPileQuery({ batchId, scope });
   useRefreshOnReturn(query);
   const { refetch } = query;
   useEffect(() => void (expectedCount !== undefined && refetch()), [expectedCount, refetch]);
@@ -59,7 +62,7 @@ export function NoticePile({ batchId, expectedCount }) {
               label={t(printedCount < count ? 'notices.pile.print' : 'notices.pile.printAgain')}
               isBusy={printing.isLoading}
               disabled={!isOnline}
-              onPress={() => printPile({ batchId, fileName: `${t('notices.pile.title')}.pdf` })}
+              onPress={() => printPile({ batchId, scope, fileName: `${t('notices.pile.title')}.pdf` })}
             />
             {printedCount > 0 && (
               <Button

@@ -24,8 +24,8 @@ export const {
   useReopenBankLineMutation,
 } = callsApi.injectEndpoints({
   endpoints: (build) => ({
-    getLinesToReview: /** @type {QueryEndpoint<LinesToReview>} */ (
-      build.query({ query: () => '/staff/bank', ...keptBriefly })
+    getLinesToReview: /** @type {QueryEndpoint<LinesToReview, import('#domain/schemas/common').ScopeQuery>} */ (
+      build.query({ query: (params) => ({ url: '/staff/bank', params }), ...keptBriefly })
     ),
     getBankImports: /** @type {PagedEndpoint<BankImport, { buildingId?: string }>} */ (
       pagedList(build, { query: (params) => ({ url: '/bank-imports', params }), ...keptBriefly })

@@ -32,9 +32,10 @@ export const callsApi = api.enhanceEndpoints({ addTagTypes: [CALLS] }).injectEnd
     getCall: /** @type {QueryEndpoint<Call, string>} */ (
       build.query({ query: (id) => `/calls/${encodeURIComponent(id)}`, ...keptBriefly })
     ),
-    getArrears: /** @type {PagedEndpoint<ArrearsRow, { buildingId?: string }>} */ (
-      pagedList(build, { query: (params) => ({ url: '/staff/arrears', params }), ...keptBriefly })
-    ),
+    getArrears:
+      /** @type {PagedEndpoint<ArrearsRow, { buildingId?: string } & import('#domain/schemas/common').ScopeQuery>} */ (
+        pagedList(build, { query: (params) => ({ url: '/staff/arrears', params }), ...keptBriefly })
+      ),
     issueCall: /** @type {MutationEndpoint<Call, NewCall>} */ (
       build.mutation({ query: (body) => post('/calls', body), invalidatesTags: MONEY_TAGS })
     ),

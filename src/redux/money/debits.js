@@ -28,8 +28,8 @@ export const {
     getDebitRun: /** @type {QueryEndpoint<DebitRun, string>} */ (
       build.query({ query: (id) => `/debit-runs/${encodeURIComponent(id)}`, ...keptBriefly })
     ),
-    getDebitWork: /** @type {QueryEndpoint<Page<DebitWork>>} */ (
-      build.query({ query: () => '/staff/debits', ...keptBriefly })
+    getDebitWork: /** @type {QueryEndpoint<Page<DebitWork>, import('#domain/schemas/common').ScopeQuery>} */ (
+      build.query({ query: (params) => ({ url: '/staff/debits', params }), ...keptBriefly })
     ),
     giveMandate: /** @type {MutationEndpoint<Mandate, NewMandate & { ownerAccountId: string }>} */ (
       build.mutation({

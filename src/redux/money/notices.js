@@ -14,13 +14,13 @@ const noticesApi = callsApi.injectEndpoints({
     getNoticeProgress: /** @type {QueryEndpoint<NoticeProgress, string>} */ (
       build.query({ query: (id) => `/call-batches/${encodeURIComponent(id)}/notice-progress`, ...keptBriefly })
     ),
-    getPile: /** @type {QueryEndpoint<Pile, { batchId?: string }>} */ (
+    getPile: /** @type {QueryEndpoint<Pile, Omit<Posting, 'seen'>>} */ (
       build.query({ query: (params) => ({ url: '/notice-pile', params }), ...keptBriefly })
     ),
-    printPile: /** @type {MutationEndpoint<null, { batchId?: string, fileName: string }>} */ (
+    printPile: /** @type {MutationEndpoint<null, { batchId?: string, scope: string, fileName: string }>} */ (
       build.mutation({
-        query: ({ batchId, fileName }) => ({
-          url: `/notice-pile/file${batchId ? `?batchId=${encodeURIComponent(batchId)}` : ''}`,
+        query: ({ batchId, scope, fileName }) => ({
+          url: `/notice-pile/file?${new URLSearchParams(batchId ? { batchId } : { scope })}`,
           download: { fileName },
         }),
         invalidatesTags,

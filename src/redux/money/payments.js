@@ -20,8 +20,11 @@ export const paymentsApi = callsApi.injectEndpoints({
     getPeriodTotals: /** @type {QueryEndpoint<PeriodTotals, Period>} */ (
       build.query({ query: (params) => ({ url: '/staff/payments/totals', params }), ...keptBriefly })
     ),
-    getFlags: /** @type {QueryEndpoint<Page<Flag>>} */ (
-      build.query({ query: () => '/staff/payment-flags?limit=5', ...keptBriefly })
+    getFlags: /** @type {QueryEndpoint<Page<Flag>, import('#domain/schemas/common').ScopeQuery>} */ (
+      build.query({
+        query: (params) => ({ url: '/staff/payment-flags', params: { ...params, limit: 5 } }),
+        ...keptBriefly,
+      })
     ),
     startPayment: /** @type {MutationEndpoint<StartedPayment, { callIds: string[], amountCents: number }>} */ (
       build.mutation({

@@ -1,6 +1,6 @@
 import { api, pagedList } from '#src/redux/api';
 
-/** @import { Person } from '#domain/schemas/users' */
+/** @import { StaffMember } from '#domain/schemas/building/managers' */
 /** @import { Invitation, InvitationQuery, NewInvitation } from '#domain/schemas/invitations' */
 /** @import { MutationEndpoint, PagedEndpoint } from '#src/redux/api' */
 
@@ -32,7 +32,7 @@ export const {
     revokeInvitation: /** @type {MutationEndpoint<Invitation, string>} */ (
       build.mutation({ query: (id) => ({ url: `/invitations/${id}/revoke`, method: 'POST' }), ...writes })
     ),
-    getStaffMembers: /** @type {PagedEndpoint<Person>} */ (
+    getStaffMembers: /** @type {PagedEndpoint<StaffMember>} */ (
       pagedList(build, { query: () => ({ url: '/staff/members' }), providesTags: ['Invitation'] })
     ),
     removeStaffMember: /** @type {MutationEndpoint<null, string>} */ (

@@ -25,5 +25,11 @@ export default {
       role: 'staff',
       load: () => import('#src/pages/staff/money/StaffDebitRun/StaffDebitRunPage'),
     },
+    {
+      name: 'StaffDebitQueue',
+      path: 'staff/debits',
+      role: 'staff',
+      load: () => import('#src/pages/staff/money/StaffDebitQueue/StaffDebitQueuePage'),
+    },
   ],
 };

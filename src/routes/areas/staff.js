@@ -67,5 +67,23 @@ export default {
       role: 'staff',
       load: () => import('#src/pages/staff/firm/StaffTeam/StaffTeamPage'),
     },
+    {
+      name: 'StaffFirm',
+      path: 'staff/firm',
+      role: 'staff',
+      load: () => import('#src/pages/staff/firm/StaffFirm/StaffFirmPage'),
+    },
+    {
+      name: 'StaffPortfolios',
+      path: 'staff/firm/managers',
+      role: 'staff',
+      load: () => import('#src/pages/staff/firm/StaffPortfolios/StaffPortfoliosPage'),
+    },
+    {
+      name: 'StaffExpiringPapers',
+      path: 'staff/expiring-papers',
+      role: 'staff',
+      load: () => import('#src/pages/staff/documents/StaffExpiringPapers/StaffExpiringPapersPage'),
+    },
   ],
 };

@@ -7,6 +7,7 @@ import conflicts from './conflicts';
 import contacts from './contacts';
 import debits from './money/debits';
 import council from './building/council';
+import desk from './building/desk';
 import documents from './documents';
 import filing from './filing';
 import imports from './imports';
@@ -46,6 +47,7 @@ export const onDemand = [
   council,
   staff,
   debits,
+  desk,
   documents,
   filing,
   imports,

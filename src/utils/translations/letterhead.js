@@ -1,7 +1,6 @@
 export default {
   fr: {
     letterhead: {
-      settings: 'Réglages du cabinet',
       title: 'En-tête des courriers',
       summary: 'Adresse, carte professionnelle et logo du cabinet',
       intro: 'Un changement vaut pour les courriers à venir. Les avis déjà émis gardent leur en-tête.',
@@ -24,7 +23,6 @@ export default {
   },
   en: {
     letterhead: {
-      settings: 'The firm’s settings',
       title: 'Letterhead',
       summary: 'The firm’s address, licence and logo',
       intro: 'A change applies to the letters to come. Notices already issued keep their letterhead.',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { MAX_OPEN_REQUESTS, requestDetailRules } from '#domain/documents.js';
 import { blankToNull } from '#domain/text.js';
-import { requireHolding } from '#server/features/buildings/index.js';
+import { requireHolding, staffInChargeOf } from '#server/features/buildings/index.js';
 import { notify, withdrawNotices } from '#server/features/notifications/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError, assertValid } from '#server/http/errors.js';
@@ -59,7 +59,7 @@ export async function submitRequest(trx, portal, user, { id = randomUUID(), lotI
   const request = await requireRequest(trx, user, id);
   await notify(trx, portal, {
     kind: 'requestSubmitted',
-    to: { staff: true },
+    to: staffInChargeOf(portal, request.buildingId),
     senderId: user.id,
     targetType: 'documentRequest',
     targetId: id,

@@ -9,7 +9,7 @@ import { isOpenRequest } from './summary.js';
 /** @import { RequestAction, RequestStatus } from '#domain/documents.js' */
 /** @import { DocumentRequestQuery } from '#domain/schemas/documents.js' */
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Scope, Viewer } from '#server/features/buildings/index.js' */
 
 /**
  * @param {Db} db
@@ -31,9 +31,10 @@ const selectRequests = (db, user) =>
  * @param {Db} db
  * @param {Viewer} user
  * @param {DocumentRequestQuery} query
+ * @param {Scope} inScope
  */
-export function listRequests(db, user, { open, lotId, ownerAccountId, ...page }) {
-  let requests = selectRequests(db, user);
+export function listRequests(db, user, { open, lotId, ownerAccountId, ...page }, inScope) {
+  let requests = selectRequests(db, user).where(inScope('lots.buildingId'));
   if (open !== undefined) requests = requests.where((eb) => (open ? isOpenRequest : eb.not(isOpenRequest)));
   if (lotId) requests = requests.where('holdings.lotId', '=', lotId);
   if (ownerAccountId) requests = requests.where(isOfAccount('documentRequests.holdingId', ownerAccountId));

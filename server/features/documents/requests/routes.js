@@ -8,6 +8,7 @@ import {
   Rejection,
   Taking,
 } from '#domain/schemas/documents.js';
+import { scopeOf } from '#server/features/buildings/index.js';
 import { answerRequest, deliverRequest, rejectRequest, takeRequest, withdrawAnswer } from './answering.js';
 import { editRequest, submitRequest, withdrawRequest } from './asking.js';
 import { listRequests, requireRequest } from './queries.js';
@@ -26,7 +27,7 @@ export function requestRoutes(app, portal) {
         response: { 200: PageOf(DocumentRequest) },
       },
     },
-    ({ user, query }) => listRequests(db, user, query),
+    ({ user, query }) => listRequests(db, user, query, scopeOf(portal, user, query)),
   );
 
   app.get(

@@ -1,7 +1,7 @@
+import { lockColleagues, staffInChargeOf } from '#server/features/buildings/index.js';
 import { describeIncident } from '#server/features/incidents/notices.js';
 import { lockIncident, requireIncident } from '#server/features/incidents/queries.js';
 import { notify } from '#server/features/notifications/index.js';
-import { ApiError } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
 
 /** @import { Assignment } from '#domain/schemas/incidents.js' */
@@ -9,25 +9,16 @@ import { assertAsSeen } from '#server/http/seen.js';
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
 
-/** Keeps their removal waiting until the commit. @param {Db} trx @param {string} userId */
-const lockColleague = (trx, userId) =>
-  trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('role', '=', 'staff')
-    .forShare()
-    .executeTakeFirstOrThrow(() => new ApiError(409, 'not_a_colleague', 'This person is not on the staff.'));
-
 /**
- * Gives an incident to a colleague, or with null back to everyone.
+ * Gives an incident to a colleague, or with null back to its building's managers.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {SignedInUser} user
  * @param {{ id: string } & Assignment} assignment
  */
 export async function assign(trx, portal, user, { id, seen, ...given }) {
-  const assigneeId = given.assigneeId && (await lockColleague(trx, given.assigneeId)).id;
+  const assigneeId = given.assigneeId && given.assigneeId.toLowerCase();
+  if (assigneeId) await lockColleagues(trx, [assigneeId]);
   const incident = await lockIncident(trx, user, id);
   if (incident.assigneeId === assigneeId) return incident;
   assertAsSeen(incident, seen);
@@ -37,7 +28,7 @@ export async function assign(trx, portal, user, { id, seen, ...given }) {
   const tell = (userId, status) =>
     notify(trx, portal, {
       kind: 'incidentAssigned',
-      to: { userIds: [userId] },
+      to: staffInChargeOf(portal, incident.buildingId, userId),
       exceptUserId: user.id,
       targetType: 'incident',
       targetId: id,
@@ -48,7 +39,7 @@ export async function assign(trx, portal, user, { id, seen, ...given }) {
   return requireIncident(trx, user, id);
 }
 
-/** For someone who leaves the staff: their incidents return to everyone. @param {Db} trx @param {string} userId */
+/** For someone who leaves the staff: their incidents return to their buildings' managers. @param {Db} trx @param {string} userId */
 export async function releaseIncidentsOf(trx, userId) {
   await trx.updateTable('incidents').set({ assigneeId: null }).where('assigneeId', '=', userId).execute();
 }

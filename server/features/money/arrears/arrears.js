@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { callReference } from '#domain/accounting/calls.js';
 import { daysBetween, parisDateOf } from '#domain/dates.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { isNotArchived } from '#server/features/buildings/index.js';
+import { isNotArchived, WHOLE_FIRM } from '#server/features/buildings/index.js';
 import { dateCell, moneyCell, readAll, ROWS_PER_QUERY } from '#server/features/money/spreadsheet.js';
 import { paginate } from '#server/http/paging.js';
 import { debtsFrom, OBSTACLE, REACHED, selectLateCalls } from './debts.js';
@@ -10,15 +10,17 @@ import { debtsFrom, OBSTACLE, REACHED, selectLateCalls } from './debts.js';
 /** @import { RawBuilder } from 'kysely' */
 /** @import { TFunction } from 'i18next' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 /**
  * @param {Portal} portal
  * @param {string | undefined} buildingId Without one, the whole firm but for its archived buildings.
+ * @param {Scope} [inScope]
  */
-const lateCallsIn = (portal, buildingId) =>
-  selectLateCalls(portal).where((eb) =>
-    buildingId ? eb('calls.buildingId', '=', buildingId) : isNotArchived('calls.buildingId'),
-  );
+const lateCallsIn = (portal, buildingId, inScope = WHOLE_FIRM) =>
+  selectLateCalls(portal)
+    .where(inScope('calls.buildingId'))
+    .where((eb) => (buildingId ? eb('calls.buildingId', '=', buildingId) : isNotArchived('calls.buildingId')));
 
 const TOTALS = [
   /** @type {RawBuilder<number>} */ (sql`coalesce(sum(total_cents), 0)::bigint`).as('totalCents'),
@@ -44,10 +46,10 @@ function byOwner(portal, buildingId) {
     .select([REACHED.as('reached'), OBSTACLE.as('obstacle')]);
 }
 
-/** @param {Portal} portal @param {string} [buildingId] */
-const byBuilding = (portal, buildingId) =>
+/** @param {Portal} portal @param {string | undefined} buildingId @param {Scope} inScope */
+const byBuilding = (portal, buildingId, inScope) =>
   portal.db
-    .selectFrom(debtsFrom(lateCallsIn(portal, buildingId)))
+    .selectFrom(debtsFrom(lateCallsIn(portal, buildingId, inScope)))
     .innerJoin('buildings', 'buildings.id', 'debts.buildingId')
     .select(['buildings.id', 'buildings.name', ...TOTALS])
     .select(({ fn }) => fn.min('oldestDueDate').as('oldestDueDate'))
@@ -57,21 +59,41 @@ const byBuilding = (portal, buildingId) =>
  * The firm's arrears by building, or one building's by owner, the largest first.
  * @param {Portal} portal
  * @param {{ buildingId?: string, cursor?: string, limit?: number }} filters
+ * @param {Scope} [scope] Narrows the firm's list only.
  */
-export async function listArrears(portal, filters) {
+export async function listArrears(portal, filters, scope = WHOLE_FIRM) {
   const { db } = portal;
   const { buildingId } = filters;
-  const rows = buildingId ? byOwner(portal, buildingId).as('arrears') : byBuilding(portal).as('arrears');
+  const rows = buildingId
+    ? byOwner(portal, buildingId).as('arrears')
+    : byBuilding(portal, undefined, scope).as('arrears');
   const { items, next } = await paginate(db.selectFrom(rows).selectAll(), filters, {
     by: ['totalCents', 'id'],
     direction: 'desc',
   });
   const totals = await db
-    .selectFrom(debtsFrom(lateCallsIn(portal, buildingId)))
+    .selectFrom(debtsFrom(lateCallsIn(portal, buildingId, buildingId ? WHOLE_FIRM : scope)))
     .select(TOTALS)
     .executeTakeFirstOrThrow();
   const ofBuilding = { lotNumbers: [], isFormerOwner: false, reached: null, obstacle: null };
   return { items: items.map((row) => ({ ...ofBuilding, ...row })), next, ...totals };
+}
+
+/**
+ * The rows of the firm's arrears. Each building stops at its first debtor, so no late call is summed in vain.
+ * @param {Portal} portal
+ * @param {Scope} inScope
+ */
+export async function countBuildingsInArrears(portal, inScope) {
+  const ofSameOwner = selectLateCalls(portal).where(sql`calls.owner_account_id`, '=', sql`late_call.owner_account_id`);
+  const lateCalls = selectLateCalls(portal)
+    .select('ownerAccountId')
+    .where(sql`calls.building_id`, '=', sql`buildings.id`);
+  /** @type {RawBuilder<{ count: number }>} */
+  const counting = sql`
+    select count(*) from buildings where archived_at is null and ${inScope('buildings.id')} and (
+      select true from ${lateCalls} as late_call where (select true from ${debtsFrom(ofSameOwner)}) limit 1)`;
+  return (await counting.execute(portal.db)).rows[0].count;
 }
 
 /**
@@ -109,13 +131,17 @@ const EXPORT_ORDER = [
  * @param {Portal} portal
  * @param {TFunction} t
  * @param {string | undefined} buildingId
+ * @param {Scope} [inScope]
  */
-export async function* arrearsRows(portal, t, buildingId) {
+export async function* arrearsRows(portal, t, buildingId, inScope = WHOLE_FIRM) {
   const today = parisDateOf(portal.now());
   const columns = ['building', 'owner', 'code', 'lot', 'soldOn', 'call', 'reference', 'dueDate', 'daysLate', 'amount'];
   yield columns.map((column) => t(`payments.columns.${column}`));
 
-  const buildings = await byBuilding(portal, buildingId).orderBy('buildings.name').orderBy('buildings.id').execute();
+  const buildings = await byBuilding(portal, buildingId, inScope)
+    .orderBy('buildings.name')
+    .orderBy('buildings.id')
+    .execute();
   let lastAccountId;
   for (const buildingIds of packBuildings(buildings)) {
     const late = selectLateCalls(portal).where('calls.buildingId', '=', anyOf(buildingIds));

@@ -14,6 +14,7 @@ import { printLetters } from './letterPdf.js';
 /** @import { ChaseLetterQuery, Posting } from '#domain/schemas/money/chasing.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 /**
  * The letter in scope asks for what is no longer to be asked.
@@ -35,13 +36,17 @@ export function isOvertaken(portal) {
 /** @param {Portal} portal @returns {RawBuilder<boolean>} */
 const isOutdated = (portal) => sql`(chase_letters.status = 'toPost' and ${isOvertaken(portal)})`;
 
-/** @param {Portal} portal */
-const selectPile = (portal) =>
-  portal.db.selectFrom('chaseLetters').where('status', '=', sql.lit('toPost')).where(isOvertaken(portal), '=', false);
+/** @param {Portal} portal @param {Scope} inScope */
+const selectPile = (portal, inScope) =>
+  portal.db
+    .selectFrom('chaseLetters')
+    .where(inScope('chaseLetters.buildingId'))
+    .where('status', '=', sql.lit('toPost'))
+    .where(isOvertaken(portal), '=', false);
 
-/** @param {Portal} portal */
-export async function countLettersToPost(portal) {
-  const pile = selectPile(portal).select(({ fn }) => fn.countAll().as('count'));
+/** @param {Portal} portal @param {Scope} inScope */
+export async function countLettersToPost(portal, inScope) {
+  const pile = selectPile(portal, inScope).select(({ fn }) => fn.countAll().as('count'));
   return Number((await pile.executeTakeFirstOrThrow()).count);
 }
 
@@ -49,14 +54,16 @@ export async function countLettersToPost(portal) {
  * The latest first.
  * @param {Portal} portal
  * @param {ChaseLetterQuery} filters
+ * @param {Scope} inScope
  */
-export function listLetters(portal, { buildingId, ownerAccountId, toPost, ...page }) {
+export function listLetters(portal, { buildingId, ownerAccountId, toPost, ...page }, inScope) {
   let query = portal.db
     .selectFrom('chaseLetters')
     .innerJoin('ownerAccounts', 'ownerAccounts.id', 'chaseLetters.ownerAccountId')
     .innerJoin('buildings', 'buildings.id', 'chaseLetters.buildingId')
     .select(['chaseLetters.id', 'ownerAccountId', 'step', 'status', 'sentOn', 'amountCents', 'chaseLetters.createdAt'])
-    .select(['ownerAccounts.name as ownerName', 'buildings.name as buildingName', isOutdated(portal).as('isOutdated')]);
+    .select(['ownerAccounts.name as ownerName', 'buildings.name as buildingName', isOutdated(portal).as('isOutdated')])
+    .where(inScope('chaseLetters.buildingId'));
   if (buildingId) query = query.where('chaseLetters.buildingId', '=', buildingId);
   if (ownerAccountId) query = query.where('ownerAccountId', '=', ownerAccountId);
   if (toPost) query = query.where('status', '=', sql.lit('toPost'));
@@ -78,9 +85,10 @@ export async function printLetter(portal, id) {
  * @param {Portal} portal
  * @param {import('#domain/schemas/users.js').Locale} locale
  * @param {string | undefined} buildingId
+ * @param {Scope} inScope
  */
-export async function printPile(portal, locale, buildingId) {
-  let query = selectPile(portal).selectAll();
+export async function printPile(portal, locale, buildingId, inScope) {
+  let query = selectPile(portal, inScope).selectAll();
   if (buildingId) query = query.where('buildingId', '=', buildingId);
   const letters = await query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(MAX_OWNERS_CHASED).execute();
   if (letters.length === 0) throw new ApiError(409, 'no_letter_to_post', 'No letter is waiting to be posted.');

@@ -13,7 +13,7 @@ import {
   Posting,
 } from '#domain/schemas/money/chasing.js';
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
-import { requireOwnerAccount } from '#server/features/buildings/index.js';
+import { requireOwnerAccount, scopeOf } from '#server/features/buildings/index.js';
 import { sendSpreadsheet } from '#server/features/money/spreadsheet.js';
 import { sendFile } from '#server/http/files.js';
 import { textsIn } from '#server/texts/index.js';
@@ -36,7 +36,7 @@ export function arrearsRoutes(app, portal) {
         response: { 200: Arrears },
       },
     },
-    ({ query }) => listArrears(portal, query),
+    ({ user, query }) => listArrears(portal, query, scopeOf(portal, user, query)),
   );
 
   app.get(
@@ -51,7 +51,7 @@ export function arrearsRoutes(app, portal) {
     ({ user, query }, reply) => {
       const t = textsIn(user.locale);
       const name = t('payments.files.arrears', { date: parisDateOf(portal.now()) });
-      return sendSpreadsheet(reply, name, arrearsRows(portal, t, query.buildingId));
+      return sendSpreadsheet(reply, name, arrearsRows(portal, t, query.buildingId, scopeOf(portal, user, query)));
     },
   );
 
@@ -94,13 +94,14 @@ export function arrearsRoutes(app, portal) {
         response: { 200: PageOf(ChaseLetter) },
       },
     },
-    ({ query }) => listLetters(portal, query),
+    ({ user, query }) => listLetters(portal, query, scopeOf(portal, user, query)),
   );
 
   app.get(
     '/chase-letters/pile',
     { config, schema: { summary: 'The letters to post, as one PDF', querystring: PileQuery } },
-    async ({ user, query }, reply) => sendFile(reply, await printPile(portal, user.locale, query.buildingId)),
+    async ({ user, query }, reply) =>
+      sendFile(reply, await printPile(portal, user.locale, query.buildingId, scopeOf(portal, user, query))),
   );
 
   app.get(

@@ -3,10 +3,11 @@ import groupBy from 'lodash/groupBy.js';
 import sum from 'lodash/sum.js';
 import { catchUpDateOn, issueDateOf, isToCall, spreadBudget, STUCK_STATUSES } from '#domain/accounting/budgets.js';
 import { totalOf } from '#domain/accounting/calls.js';
-import { parisDateOf } from '#domain/dates.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
+import { NEAR_ISSUE_DAYS } from '#domain/property/desk.js';
 import { GENERAL_KEY } from '#domain/shares.js';
 import { anyOf } from '#server/db/anyOf.js';
-import { isNotArchived } from '#server/features/buildings/index.js';
+import { isNotArchived, WHOLE_FIRM } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
 
@@ -15,6 +16,7 @@ import { paginate } from '#server/http/paging.js';
 /** @import { BudgetQuery, Instalment } from '#domain/schemas/money/budgets.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 /**
  * Instalments with their batch and status. Lateness is worked out at each reading, so a clock that is put right leaves
@@ -54,9 +56,27 @@ export function selectInstalments(db, today) {
 const selectStuck = (db, today) =>
   selectInstalments(db, today).where('status', 'in', STUCK_STATUSES).where(isNotArchived('instalment.buildingId'));
 
-/** @param {Portal} portal */
-export async function countStuckInstalments({ db, now }) {
-  const counting = selectStuck(db, parisDateOf(now())).select((eb) => eb.fn.countAll().as('count'));
+/** Those that will be issued unasked in the next few days. @param {Db} db @param {CalendarDate} today */
+const selectNear = (db, today) =>
+  selectInstalments(db, today)
+    .where(sql`due_date - lead_days`, '<=', sql`${addDays(today, NEAR_ISSUE_DAYS)}::date`)
+    .where('dueDate', '>=', catchUpDateOn(today))
+    .where('status', '=', 'planned')
+    .where(isNotArchived('instalment.buildingId'));
+
+/** @param {Portal} portal @param {Scope} inScope */
+export async function countBudgetsNear({ db, now }, inScope) {
+  const counting = selectNear(db, parisDateOf(now()))
+    .where(inScope('instalment.buildingId'))
+    .select((eb) => eb.fn.count('budgetId').distinct().as('count'));
+  return Number((await counting.executeTakeFirstOrThrow()).count);
+}
+
+/** @param {Portal} portal @param {Scope} inScope */
+export async function countStuckInstalments({ db, now }, inScope) {
+  const counting = selectStuck(db, parisDateOf(now()))
+    .where(inScope('instalment.buildingId'))
+    .select((eb) => eb.fn.countAll().as('count'));
   return Number((await counting.executeTakeFirstOrThrow()).count);
 }
 
@@ -134,12 +154,14 @@ export async function getBudget(portal, id) {
 /**
  * @param {Portal} portal
  * @param {BudgetQuery} filters
+ * @param {Scope} [inScope]
  */
-export async function listBudgets(portal, { buildingId, isStuck, ...page }) {
-  let query = selectBudgets(portal.db);
+export async function listBudgets(portal, { buildingId, isStuck, isNear, ...page }, inScope = WHOLE_FIRM) {
+  const today = parisDateOf(portal.now());
+  let query = selectBudgets(portal.db).where(inScope('budgets.buildingId'));
   query = buildingId ? query.where('buildingId', '=', buildingId) : query.where(isNotArchived('budgets.buildingId'));
-  if (isStuck)
-    query = query.where('budgets.id', 'in', selectStuck(portal.db, parisDateOf(portal.now())).select('budgetId'));
+  if (isStuck) query = query.where('budgets.id', 'in', selectStuck(portal.db, today).select('budgetId'));
+  if (isNear) query = query.where('budgets.id', 'in', selectNear(portal.db, today).select('budgetId'));
   const { items, next } = await paginate(query, page, { by: ['budgets.createdAt', 'budgets.id'], direction: 'desc' });
   return { items: await describeBudgets(portal, items), next };
 }

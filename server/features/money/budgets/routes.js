@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
 import { Budget, BudgetChanges, BudgetQuery, InstalmentIssue, NewBudget } from '#domain/schemas/money/budgets.js';
 import { Id, IdParams, NoContent, PageOf } from '#domain/schemas/common.js';
+import { scopeOf } from '#server/features/buildings/index.js';
 import { changeBudget, createBudget, deleteBudget, stopBudget } from './changes.js';
 import { issueInstalmentNow } from './instalments.js';
 import { getBudget, listBudgets } from './queries.js';
@@ -16,7 +17,7 @@ export function budgetRoutes(app, portal) {
       config,
       schema: { summary: 'Budgets, newest first', querystring: BudgetQuery, response: { 200: PageOf(Budget) } },
     },
-    ({ query }) => listBudgets(portal, query),
+    ({ user, query }) => listBudgets(portal, query, scopeOf(portal, user, query)),
   );
 
   app.post(

@@ -1,3 +1,4 @@
+import { staffInChargeOf } from '#server/features/buildings/index.js';
 import { notify } from '#server/features/notifications/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
@@ -6,6 +7,7 @@ import { paginate } from '#server/http/paging.js';
 /** @import { Db } from '#server/db/database.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 /**
  * Asks staff to look at something, once however often Stripe reports it. Only a refund that has grown comes back.
@@ -39,12 +41,12 @@ export async function raiseFlag(trx, portal, flag) {
     .leftJoin('holdings', 'holdings.id', 'payments.holdingId')
     .leftJoin('lots', 'lots.id', 'holdings.lotId')
     .innerJoin('buildings', 'buildings.id', 'payments.buildingId')
-    .select(['buildings.name as buildingName', 'lots.number as lotNumber', 'payments.userId'])
+    .select(['buildings.name as buildingName', 'lots.number as lotNumber', 'payments.userId', 'payments.buildingId'])
     .where('payments.id', '=', paymentId)
     .executeTakeFirst();
   await notify(trx, portal, {
     kind: 'paymentFlagged',
-    to: { staff: true },
+    to: staffInChargeOf(portal, origin?.buildingId ?? null),
     senderId: origin?.userId,
     targetType: 'payment',
     targetId: paymentId ?? raised.id,
@@ -73,7 +75,7 @@ export const lowerRefundFlag = (trx, portal, intentId, amountCents) =>
     .execute();
 
 /** @param {Db} db @param {{ cursor?: string, limit?: number }} page */
-export function listOpenFlags(db, page) {
+export function listOpenFlags(db, page, /** @type {Scope} */ inScope) {
   const flags = db
     .selectFrom('paymentFlags')
     .leftJoin('payments', 'payments.id', 'paymentFlags.paymentId')
@@ -82,7 +84,8 @@ export function listOpenFlags(db, page) {
     .select(['paymentFlags.id', 'kind', 'paymentFlags.amountCents', 'intentId as processorIntentId', 'raisedAt'])
     .select(['isRecorded', 'payments.ownerAccountId'])
     .select(['paymentId', 'ownerAccounts.name as ownerName', 'buildings.name as buildingName'])
-    .where('closedAt', 'is', null);
+    .where('closedAt', 'is', null)
+    .where(inScope('payments.buildingId'));
   return paginate(flags, page, { by: ['raisedAt', 'paymentFlags.id'] });
 }
 

@@ -1,5 +1,5 @@
 import { parisDateOf } from '#domain/dates.js';
-import { IdParams, PageOf } from '#domain/schemas/common.js';
+import { IdParams, PageOf, ScopeQuery } from '#domain/schemas/common.js';
 import {
   AccountDebits,
   BuildingDebits,
@@ -13,6 +13,7 @@ import {
   NewMandate,
   Rejection,
 } from '#domain/schemas/money/debits.js';
+import { scopeOf } from '#server/features/buildings/index.js';
 import { idsOf } from '#server/features/money/calls/status.js';
 import { ApiError } from '#server/http/errors.js';
 import { sendFile } from '#server/http/files.js';
@@ -97,9 +98,13 @@ export function debitRunRoutes(app, portal) {
     '/staff/debits',
     {
       config,
-      schema: { summary: 'The runs to prepare or confirm, by building', response: { 200: PageOf(DebitWork) } },
+      schema: {
+        summary: 'The runs to prepare or confirm, by building',
+        querystring: ScopeQuery,
+        response: { 200: PageOf(DebitWork) },
+      },
     },
-    async () => ({ items: await countDebitWork(portal), next: null }),
+    async ({ user, query }) => ({ items: await countDebitWork(portal, scopeOf(portal, user, query)), next: null }),
   );
 
   app.get(

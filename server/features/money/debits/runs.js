@@ -21,6 +21,7 @@ import { reserveCalls } from './reserve.js';
 /** @import { DebitWork, NewDebitRun, RunSummary } from '#domain/schemas/money/debits.js' */
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 const RUNS_SHOWN = 100;
 
@@ -89,14 +90,14 @@ export async function getBuildingDebits(db, buildingId) {
  * The buildings with a file to make, or with one whose date has come and that is not confirmed.
  * @param {Pick<Portal, 'db' | 'now'>} portal
  */
-export async function countDebitWork({ db, now }) {
+export async function countDebitWork({ db, now }, /** @type {Scope} */ inScope) {
   const today = parisDateOf(now());
   /** @type {RawBuilder<DebitWork>} */
   const query = sql`
     select buildings.id as building_id, buildings.name as building_name,
       count(distinct debits.date) filter (where debits.status = 'announced') as to_prepare, count(distinct run_id) as to_confirm
     from debits join buildings on buildings.id = debits.building_id
-    where debits.status in ('announced', 'running') and case debits.status
+    where debits.status in ('announced', 'running') and ${inScope('buildings.id')} and case debits.status
       when 'running' then (select date from debit_runs where id = run_id) <= ${today}
       else debits.date <= ${addDays(today, FILE_DAYS)} and ${isNotArchived('buildings.id')}
         and exists (select from calls where debit_id = debits.id) end

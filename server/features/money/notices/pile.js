@@ -9,15 +9,15 @@ import { getNotice, selectPile } from './queries.js';
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Posting } from '#domain/schemas/money/notices.js' */
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Scope, Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */
 
 /** @param {RawBuilder<unknown>} condition @returns {RawBuilder<number>} */
 const countWhere = (condition) => sql`count(*) filter (where ${condition})`;
 
-/** @param {Db} db @param {string} [batchId] */
-export const getPile = (db, batchId) =>
-  selectPile(db, batchId)
+/** @param {Db} db @param {string | undefined} batchId @param {Scope} inScope */
+export const getPile = (db, batchId, inScope) =>
+  selectPile(db, batchId, inScope)
     .innerJoin('ownerAccounts', 'ownerAccounts.id', 'notices.ownerAccountId')
     .select([
       countWhere(sql`true`).as('count'),
@@ -30,10 +30,11 @@ export const getPile = (db, batchId) =>
  * Marks as posted what was printed of the pile. With nothing left to mark, it has been done already.
  * @param {Portal} portal
  * @param {Posting} posting
+ * @param {Scope} inScope
  */
-export const postPile = ({ db, now }, { batchId, seen }) =>
+export const postPile = ({ db, now }, { batchId, seen }, inScope) =>
   db.transaction().execute(async (trx) => {
-    const printed = await selectPile(trx, batchId)
+    const printed = await selectPile(trx, batchId, inScope)
       .select('id')
       .where('printedAt', 'is not', null)
       .orderBy('id')
@@ -45,7 +46,7 @@ export const postPile = ({ db, now }, { batchId, seen }) =>
       .set({ status: 'posted', postedAt: now() })
       .where('id', '=', anyOf(idsOf(printed)))
       .execute();
-    return getPile(trx, batchId);
+    return getPile(trx, batchId, inScope);
   });
 
 /**

@@ -18,6 +18,7 @@ import { IS_CANCELLED, selectInPrintOrder, selectPile, selectVisibleNotices } fr
 /** @import { NoticeContent } from '#server/db/tables/notices.js' */
 /** @import { SignedInUser } from '#server/http/fastify.js' */
 /** @import { Portal } from '#server/portal.js' */
+/** @import { Scope } from '#server/features/buildings/index.js' */
 
 const contentType = 'application/pdf';
 
@@ -166,10 +167,11 @@ export async function printBatchNotices(portal, staff, { batchId, byPost }) {
 /**
  * Notes what it printed, so that a notice that joins the pile afterwards is not marked as posted with it.
  * @param {Portal} portal
- * @param {string} [batchId]
+ * @param {string | undefined} batchId
+ * @param {Scope} inScope
  */
-export async function printPile(portal, batchId) {
-  const ids = idsOf(await selectInPrintOrder(selectPile(portal.db, batchId)).execute());
+export async function printPile(portal, batchId, inScope) {
+  const ids = idsOf(await selectInPrintOrder(selectPile(portal.db, batchId, inScope)).execute());
   return printMany(portal, {
     title: textsIn('fr')('notices.titleOfPile'),
     ids,

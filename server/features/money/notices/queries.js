@@ -6,7 +6,7 @@ import { paginate } from '#server/http/paging.js';
 /** @import { RawBuilder, SqlBool } from 'kysely' */
 /** @import { Notice, NoticeProgress, NoticeQuery } from '#domain/schemas/money/notices.js' */
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Viewer } from '#server/features/buildings/index.js' */
+/** @import { Scope, Viewer } from '#server/features/buildings/index.js' */
 
 /**
  * One that gives credit has no call, and follows that credit. One that is still to go does not ask for calls that are now
@@ -54,9 +54,16 @@ const statusIs = (status) =>
 export const selectVisibleNotices = (db, user) =>
   db.selectFrom('notices').where(accountVisibleTo(user, 'notices.ownerAccountId'));
 
-/** @param {Db} db @param {string} [batchId] */
-export function selectPile(db, batchId) {
-  const pile = db.selectFrom('notices').where(statusIs('toPost'));
+/** @param {Db} db @param {string | undefined} batchId @param {Scope} inScope */
+export function selectPile(db, batchId, inScope) {
+  const pile = db
+    .selectFrom('notices')
+    .where(statusIs('toPost'))
+    .where(
+      /** @type {RawBuilder<SqlBool>} */ (
+        sql`(select ${inScope('buildingId')} from owner_accounts where id = notices.owner_account_id)`
+      ),
+    );
   return batchId ? pile.where('batchId', '=', batchId) : pile;
 }
 
@@ -92,9 +99,10 @@ export const getNotice = (db, user, id) =>
  * @param {Db} db
  * @param {Viewer} user
  * @param {NoticeQuery} query
+ * @param {Scope} inScope
  */
-export function listNotices(db, user, { ownerAccountId, batchId, status, ...page }) {
-  let notices = selectNotices(db, user);
+export function listNotices(db, user, { ownerAccountId, batchId, status, ...page }, inScope) {
+  let notices = selectNotices(db, user).where(inScope('buildings.id'));
   if (ownerAccountId) notices = notices.where('ownerAccountId', '=', ownerAccountId);
   if (status) notices = notices.where(statusIs(status));
   if (!batchId) return paginate(notices, page, { by: ['notices.createdAt', 'notices.id'], direction: 'desc' });

@@ -9,6 +9,7 @@ import {
   PileQuery,
   Posting,
 } from '#domain/schemas/money/notices.js';
+import { scopeOf } from '#server/features/buildings/index.js';
 import { getBatch } from '#server/features/money/batches/batches.js';
 import { sendFile } from '#server/http/files.js';
 import { getPile, postPile, setPosted } from './pile.js';
@@ -29,7 +30,7 @@ export function noticeRoutes(app, portal) {
         response: { 200: PageOf(Notice) },
       },
     },
-    ({ user, query }) => listNotices(db, user, query),
+    ({ user, query }) => listNotices(db, user, query, scopeOf(portal, user, query)),
   );
 
   app.get(
@@ -58,19 +59,20 @@ export function noticeRoutes(app, portal) {
       config,
       schema: { summary: 'How many notices wait to be posted', querystring: PileQuery, response: { 200: Pile } },
     },
-    ({ query }) => getPile(db, query.batchId),
+    ({ user, query }) => getPile(db, query.batchId, scopeOf(portal, user, query)),
   );
 
   app.get(
     '/notice-pile/file',
     { config, schema: { summary: 'The pile as one PDF; its notices then count as printed', querystring: PileQuery } },
-    async ({ query }, reply) => sendFile(reply, await printPile(portal, query.batchId)),
+    async ({ user, query }, reply) =>
+      sendFile(reply, await printPile(portal, query.batchId, scopeOf(portal, user, query))),
   );
 
   app.post(
     '/notice-pile/posted',
     { config, schema: { summary: 'Mark the printed notices as posted', body: Posting, response: { 200: Pile } } },
-    ({ body }) => postPile(portal, body),
+    ({ user, body }) => postPile(portal, body, scopeOf(portal, user, body)),
   );
 
   app.get(

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { periodRules } from '#domain/accounting/payments.js';
 import { Call } from '#domain/schemas/money/calls.js';
-import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
+import { IdParams, NoContent, PageOf, PageQuery, ScopeQuery } from '#domain/schemas/common.js';
 import {
   CallWithdrawal,
   Flag,
@@ -14,6 +14,7 @@ import {
   Reversal,
   ReversalPreview,
 } from '#domain/schemas/money/payments.js';
+import { scopeOf } from '#server/features/buildings/index.js';
 import { withdrawCall } from '#server/features/money/calls/withdraw.js';
 import { closeFlag, listOpenFlags } from '#server/features/money/cards/flags.js';
 import { recordPayment } from '#server/features/money/ledger/receipts.js';
@@ -108,11 +109,11 @@ export function staffRoutes(app, portal) {
       config,
       schema: {
         summary: 'Refunds, disputes and stray money to look at',
-        querystring: PageQuery({}),
+        querystring: PageQuery(ScopeQuery.properties),
         response: { 200: PageOf(Flag) },
       },
     },
-    ({ query }) => listOpenFlags(portal.db, query),
+    ({ user, query }) => listOpenFlags(portal.db, query, scopeOf(portal, user, query)),
   );
 
   app.post(

@@ -8,7 +8,6 @@ import { Plate } from '#src/components/basics/Plate';
 import { Text } from '#src/components/basics/Text';
 import { Touchable } from '#src/components/basics/Touchable';
 import { CardAlertBanner } from '#src/components/buildings/CardAlertBanner';
-import { DebitWork } from '#src/components/debits/DebitWork';
 import { space, useIsWide } from '#src/components/theme';
 import { formatNumber } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
@@ -68,59 +67,6 @@ export function Queues({ counts }) {
           )}
         </CardAlertBanner>
       ))}
-      {counts.stuckInstalments > 0 && (
-        <Banner
-          tone="danger"
-          title={t('budgets.stuck', { count: counts.stuckInstalments })}
-          message={t('budgets.stuckHome')}
-        >
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('budgets.seeStuck')}
-            onPress={() => openPage('StaffBudgets', { view: 'stuck' })}
-          />
-        </Banner>
-      )}
-      {counts.noticesToPost > 0 && (
-        <Banner
-          tone="waiting"
-          title={t('notices.pile.count', { count: counts.noticesToPost })}
-          message={t('notices.pile.why')}
-        >
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('notices.pile.see')}
-            onPress={() => openPage('StaffNotices')}
-          />
-        </Banner>
-      )}
-      {counts.lettersToPost > 0 && (
-        <Banner tone="waiting" title={t('chasing.pile.title')} message={t('chasing.pile.waiting')}>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('chasing.pile.open')}
-            onPress={() => openPage('StaffChasePile')}
-          />
-        </Banner>
-      )}
-      {counts.paymentFlags > 0 && (
-        <Banner
-          tone="waiting"
-          title={t('staff.home.flags', { count: counts.paymentFlags })}
-          message={t('staff.home.flagsMessage')}
-        >
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('staff.home.seeFlags')}
-            onPress={() => openPage('StaffPayments')}
-          />
-        </Banner>
-      )}
-      <DebitWork />
     </>
   );
 }

@@ -10,6 +10,7 @@ export default {
       noneStuck: 'Aucune échéance à traiter',
       emptyMessage: 'Saisissez le budget voté une seule fois : ses appels de fonds sont émis automatiquement.',
       views: {
+        near: 'Sous 7 jours',
         all: 'Tous',
         stuck: 'À traiter',
       },
@@ -27,8 +28,7 @@ export default {
       stuck_one: '{{count}} échéance de budget n’est pas émise',
       stuck_other: '{{count}} échéances de budget ne sont pas émises',
       stuckAdvice: 'Rien ne partira sans vous. Ouvrez l’échéance pour l’émettre, ou modifiez le budget.',
-      stuckHome: 'Les copropriétaires concernés n’ont pas cet appel de fonds.',
-      seeStuck: 'Voir les budgets',
+      noneNear: 'Aucun appel ne part dans les 7 jours',
       uneven:
         'Après la correction d’un appel, les échéances ne correspondent plus aux postes. Modifiez le budget : ajustez le poste ou ajoutez une échéance.',
       statuses: {
@@ -141,6 +141,7 @@ export default {
       noneStuck: 'No instalment needs attention',
       emptyMessage: 'Enter the voted budget once: its calls for funds are then issued automatically.',
       views: {
+        near: 'Within 7 days',
         all: 'All',
         stuck: 'Needing attention',
       },
@@ -158,8 +159,7 @@ export default {
       stuck_one: '{{count}} budget instalment is not issued',
       stuck_other: '{{count}} budget instalments are not issued',
       stuckAdvice: 'Nothing will go out without you. Open the instalment to issue it, or edit the budget.',
-      stuckHome: 'The co-owners concerned do not have this call for funds.',
-      seeStuck: 'See the budgets',
+      noneNear: 'No call goes out within 7 days',
       uneven:
         'Since a call was corrected, the instalments no longer add up to the items. Edit the budget: adjust the item or add an instalment.',
       statuses: {

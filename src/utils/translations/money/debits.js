@@ -94,7 +94,6 @@ export default {
         rejected_other: '{{count}} rejets',
       },
       work: {
-        title: 'Prélèvements à traiter',
         toPrepare_one: '{{count}} fichier à préparer',
         toPrepare_other: '{{count}} fichiers à préparer',
         toConfirm_one: '{{count}} remise à confirmer',
@@ -276,7 +275,6 @@ export default {
         rejected_other: '{{count}} rejections',
       },
       work: {
-        title: 'Direct debits to see to',
         toPrepare_one: '{{count}} file to prepare',
         toPrepare_other: '{{count}} files to prepare',
         toConfirm_one: '{{count}} run to confirm',

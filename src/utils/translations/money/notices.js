@@ -62,7 +62,6 @@ export default {
         confirm: 'Oui, c’est posté',
         done: 'Envoi postal noté',
         see: 'Voir le courrier',
-        why: 'Ces copropriétaires ne les ont pas reçus par e-mail.',
       },
       batch: {
         title: 'Avis',
@@ -144,7 +143,6 @@ export default {
         confirm: 'Yes, posted',
         done: 'Posting recorded',
         see: 'See the letters',
-        why: 'These co-owners did not get them by e-mail.',
       },
       batch: {
         title: 'Notices',

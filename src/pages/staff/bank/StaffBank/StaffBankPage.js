@@ -6,7 +6,8 @@ import { useStatementImport } from '#src/components/bank/useStatementImport';
 import { Note } from '#src/components/basics/Note';
 import { Row } from '#src/components/basics/Row';
 import { Section, SectionTitle } from '#src/components/basics/Section';
-import { DebitWork } from '#src/components/debits/DebitWork';
+import { PageLinks } from '#src/components/desk/PageLinks';
+import { ScopeChoice, useScope } from '#src/components/desk/ScopeChoice';
 import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetLinesToReviewQuery } from '#src/redux/money/bank';
@@ -17,7 +18,7 @@ function Waiting() {
   const { t } = useTranslation();
   return (
     <Section title={t('bank.views.open')}>
-      <QueryState query={useGetLinesToReviewQuery()}>
+      <QueryState query={useGetLinesToReviewQuery({ scope: useScope() })}>
         {({ items }) =>
           items.length === 0 ? (
             <Note text={t('bank.nothingToReview')} />
@@ -47,8 +48,9 @@ export default function StaffBankPage() {
         header={
           <>
             <ImportOutcome upload={upload} />
+            <PageLinks title={t('desk.links.moneyIn')} pages={['StaffTill', 'StaffDebitQueue', 'StaffPayments']} />
+            <ScopeChoice />
             <Waiting />
-            <DebitWork />
             <SectionTitle title={t('bank.views.imports')} />
           </>
         }

@@ -1,33 +1,22 @@
 import { friendlyFormatIBAN } from 'ibantools';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatPhone } from '#domain/phone';
-import { Button } from '#src/components/basics/Button';
 import { FactBand } from '#src/components/basics/FactBand';
-import { Group } from '#src/components/basics/Group';
+import { PageLinks } from '#src/components/desk/PageLinks';
 import { BuildingStanding } from '#src/components/filing/StandingRow';
 import { formatNumber, unbroken } from '#src/utils/format';
-import { openPage } from '#src/utils/navigation';
 import { BuildingNotices } from './BuildingNotices';
+import { Managers } from './Managers';
 import { PayeeChanges } from './PayeeChanges';
 import { PhotoButton } from './PhotoButton';
 
-const PAGES = /** @type {const} */ ([
-  'StaffOwners',
-  'StaffCouncil',
-  'StaffCostKeys',
-  'StaffBudgets',
-  'StaffCallBatches',
-  'StaffCalls',
-  'StaffBankLines',
-  'StaffArrears',
-  'StaffPayments',
-  'StaffDebits',
-  'StaffAnnouncements',
-  'StaffMeetings',
-  'StaffDocuments',
-  'StaffIncidents',
-  'StaffContacts',
-]);
+const SUBJECTS = /** @type {const} */ ({
+  ownership: ['StaffOwners', 'StaffCouncil', 'StaffCostKeys'],
+  calls: ['StaffBudgets', 'StaffCallBatches', 'StaffCalls'],
+  moneyIn: ['StaffBankLines', 'StaffDebits', 'StaffArrears', 'StaffPayments'],
+  life: ['StaffIncidents', 'StaffAnnouncements', 'StaffMeetings', 'StaffDocuments', 'StaffContacts'],
+});
 
 /** @param {{ building: import('#domain/schemas/buildings').BuildingDetail }} props */
 export function BuildingSummary({ building }) {
@@ -58,21 +47,16 @@ export function BuildingSummary({ building }) {
     <>
       <BuildingNotices building={building} />
       <FactBand facts={building.lotCount > 0 ? [...facts, ...totals] : facts} />
-      <BuildingStanding buildingId={building.id} />
       <PayeeChanges changes={building.payeeChanges} />
-      <Group isInline gap="s">
-        {PAGES.map((page) => (
-          <Button
-            key={page}
-            isCompact
-            variant="secondary"
-            label={t(`menu.${page}`)}
-            spokenLabel={`${t(`menu.${page}`)}, ${building.name}`}
-            onPress={() => openPage(page, { buildingId: building.id })}
-          />
+      <View>
+        {Object.entries(SUBJECTS).map(([subject, pages]) => (
+          <PageLinks key={subject} title={t(`desk.links.${subject}`)} pages={pages} building={building}>
+            {subject === 'ownership' && <PhotoButton buildingId={building.id} />}
+          </PageLinks>
         ))}
-        <PhotoButton buildingId={building.id} />
-      </Group>
+        <Managers buildingId={building.id} />
+        <BuildingStanding buildingId={building.id} />
+      </View>
     </>
   );
 }

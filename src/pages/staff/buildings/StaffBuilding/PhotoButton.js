@@ -65,7 +65,7 @@ export function PhotoButton({ buildingId }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button isCompact variant="secondary" label={t('building.staff.photo')} onPress={() => setIsOpen(true)} />
+      <Button isCompact variant="quiet" label={t('building.staff.photo')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet isOpen title={t('building.photo')} onClose={() => setIsOpen(false)}>
           <Photo buildingId={buildingId} />

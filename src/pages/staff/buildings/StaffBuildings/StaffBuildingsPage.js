@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { BuildingRow } from '#src/components/buildings/BuildingRow';
+import { PageLinks } from '#src/components/desk/PageLinks';
 import { Choice } from '#src/components/inputs/Choice';
 import { FilterBar } from '#src/components/lists/FilterBar';
 import { NoResults } from '#src/components/lists/NoResults';
@@ -34,16 +35,22 @@ export default function StaffBuildingsPage() {
       <Table
         query={query}
         header={
-          <FilterBar>
-            <SearchInput addedBy="createBuilding" label={t('staff.buildings.search')} onSearch={setText} />
-            <Choice
-              label={t('removals.archive.filter')}
-              isLabelHidden
-              options={['managed', 'archived'].map((value) => ({ value, label: t(`removals.archive.${value}`) }))}
-              value={shown}
-              onChange={setShown}
+          <>
+            <PageLinks
+              title={t('desk.links.allBuildings')}
+              pages={['StaffDocuments', 'StaffAnnouncements', 'StaffInvitations', 'StaffContacts']}
             />
-          </FilterBar>
+            <FilterBar>
+              <SearchInput addedBy="createBuilding" label={t('staff.buildings.search')} onSearch={setText} />
+              <Choice
+                label={t('removals.archive.filter')}
+                isLabelHidden
+                options={['managed', 'archived'].map((value) => ({ value, label: t(`removals.archive.${value}`) }))}
+                value={shown}
+                onChange={setShown}
+              />
+            </FilterBar>
+          </>
         }
         columns={[
           { title: t('staff.terms.building'), flex: 3, render: ({ name }) => name },

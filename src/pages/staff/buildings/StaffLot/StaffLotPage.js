@@ -6,13 +6,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '#src/components/basics/Columns';
 import { Fact } from '#src/components/basics/Fact';
 import { IconButton } from '#src/components/basics/IconButton';
-import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { ownerOf } from '#src/components/buildings/LotRow';
@@ -22,10 +20,11 @@ import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { LotTenants } from '#src/components/tenants/LotTenants';
 import { useGetStaffLotQuery } from '#src/redux/buildings/buildings';
-import { formatDate, formatFloor, formatLot, formatNumber } from '#src/utils/format';
+import { formatDate, formatFloor, formatNumber } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 import { DeleteLotSheet } from './DeleteLotSheet';
 import { LotAccess } from './LotAccess';
+import { LotOwner } from './LotOwner';
 
 /** @import { StaffLot } from '#domain/schemas/buildings' */
 
@@ -55,7 +54,6 @@ function LotLinks({ lot }) {
     openPage(page, { lotId: lot.id });
   return (
     <Section title={t('staff.building.manage')}>
-      <Row icon={UserRound} title={t('owners.open')} onPress={() => openOwner(lot.ownerAccountId)} />
       <Row icon={Banknote} title={t('staff.lot.calls')} onPress={open('StaffCalls')} />
       <Row icon={Euro} title={t('staff.terms.lotCall')} onPress={open('StaffCallForm')} />
       <Row icon={FileText} title={t('menu.StaffDocuments')} onPress={open('StaffDocuments')} />
@@ -87,6 +85,7 @@ export default function StaffLotPage({ route }) {
   return (
     <Screen
       title={loaded ? t('lots.number', { number: loaded.number }) : t('lots.label')}
+      subtitle={loaded && `${t(`lots.types.${loaded.type}`)} · ${loaded.buildingName}`}
       isFullWidth
       tools={loaded && <IconButton icon={Pencil} label={t('staff.lot.editTitle')} onPress={edit} />}
       onRefresh={query.refetch}
@@ -94,7 +93,7 @@ export default function StaffLotPage({ route }) {
       <QueryState query={query}>
         {(lot) => (
           <>
-            <Plate overline={lot.buildingName} title={formatLot(lot)} detail={ownerOf(lot)} />
+            <LotOwner ownerAccountId={lot.ownerAccountId} />
             <Columns>
               <>
                 <LotAccess lot={lot} />

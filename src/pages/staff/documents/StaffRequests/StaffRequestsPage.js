@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { ownerOf } from '#src/components/buildings/LotRow';
+import { ScopeChoice, useScope } from '#src/components/desk/ScopeChoice';
 import { RequestRow } from '#src/components/documents/RequestRow';
 import { RequestStatusBadge } from '#src/components/documents/RequestStatusBadge';
 import { Choice } from '#src/components/inputs/Choice';
@@ -25,7 +26,7 @@ export default function StaffRequestsPage() {
   return (
     <Screen title={t('menu.StaffRequests')} scrolls={false} isFullWidth>
       <Table
-        query={useGetRequestQueueInfiniteQuery({ open: view === 'open' })}
+        query={useGetRequestQueueInfiniteQuery({ open: view === 'open', scope: useScope() })}
         columns={[
           { title: t('documents.kind'), flex: 2, render: ({ type }) => t(`documents.kinds.${type}`) },
           { title: t('lots.label'), flex: 2, render: formatPlace },
@@ -40,13 +41,16 @@ export default function StaffRequestsPage() {
         onPressRow={open}
         renderNarrow={(request) => <RequestRow request={request} onPress={() => open(request)} />}
         header={
-          <Choice
-            label={t('staff.terms.status')}
-            isLabelHidden
-            options={VIEWS.map((value) => ({ value, label: t(`documents.queue.views.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
+          <>
+            <ScopeChoice />
+            <Choice
+              label={t('staff.terms.status')}
+              isLabelHidden
+              options={VIEWS.map((value) => ({ value, label: t(`documents.queue.views.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+          </>
         }
         empty={
           <EmptyState

@@ -1,4 +1,4 @@
-import Stamp from 'lucide-react-native/icons/stamp';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { invitationRules } from '#domain/invitations';
 import { checkFields } from '#domain/validation';
 import { Button } from '#src/components/basics/Button';
+import { IconButton } from '#src/components/basics/IconButton';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { showToast } from '#src/components/basics/Toast';
+import { useTeam } from '#src/components/desk/useTeam';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
 import { itemsOf, PagedList } from '#src/components/lists/PagedList';
@@ -21,12 +23,13 @@ import { useInvitationCreation } from '#src/components/users/useInvitationCreati
 import {
   useCreateInvitationMutation,
   useGetInvitationsInfiniteQuery,
-  useGetStaffMembersInfiniteQuery,
   useRemoveStaffMemberMutation,
 } from '#src/redux/users/invitations';
 import { useUser } from '#src/redux/users/session';
 import { openPage } from '#src/utils/navigation';
+import { Absences, AbsenceSheet } from './Absences';
 
+/** @import { StaffMember } from '#domain/schemas/building/managers' */
 /** @import { NewInvitation } from '#domain/schemas/invitations' */
 
 /** @param {{ onDone: () => void }} props */
@@ -58,8 +61,8 @@ function ColleagueForm({ onDone }) {
   );
 }
 
-/** @param {{ member: import('#domain/schemas/users').Person, isLast: boolean }} props */
-function MemberRow({ member: { id, displayName: name, email }, isLast }) {
+/** @param {{ member: StaffMember, isLast: boolean, onAbsence: () => void }} props */
+function MemberRow({ member: { id, displayName: name, email, buildingCount }, isLast, onAbsence }) {
   const { t } = useTranslation();
   const isSelf = useUser().id === id;
   const [remove] = useRemoveStaffMemberMutation();
@@ -67,17 +70,22 @@ function MemberRow({ member: { id, displayName: name, email }, isLast }) {
     <Row
       title={isSelf ? t('staff.team.you', { name }) : name}
       detail={email}
+      value={t('desk.managers.count', { count: buildingCount })}
+      onPress={() => openPage('StaffPortfolios', buildingCount > 0 ? { of: id } : {})}
       actions={
         !isLast && (
-          <RemoveButton
-            icon={UserMinus}
-            label={t('staff.team.removeSpoken', { name })}
-            title={t(isSelf ? 'staff.team.leaveTitle' : 'staff.team.removeTitle', { name })}
-            message={t(isSelf ? 'staff.team.leaveMessage' : 'staff.team.removeMessage')}
-            confirmLabel={t(isSelf ? 'staff.team.leave' : 'staff.team.remove')}
-            doneMessage={t(isSelf ? 'staff.team.left' : 'staff.team.removed')}
-            onRemove={() => remove(id).unwrap()}
-          />
+          <>
+            <IconButton icon={CalendarOff} label={t('desk.absences.add', { name })} onPress={onAbsence} />
+            <RemoveButton
+              icon={UserMinus}
+              label={t('staff.team.removeSpoken', { name })}
+              title={t(isSelf ? 'staff.team.leaveTitle' : 'staff.team.removeTitle', { name })}
+              message={t(isSelf ? 'staff.team.leaveMessage' : 'staff.team.removeMessage')}
+              confirmLabel={t(isSelf ? 'staff.team.leave' : 'staff.team.remove')}
+              doneMessage={t(isSelf ? 'staff.team.left' : 'staff.team.removed')}
+              onRemove={() => remove(id).unwrap()}
+            />
+          </>
         )
       }
     />
@@ -86,12 +94,13 @@ function MemberRow({ member: { id, displayName: name, email }, isLast }) {
 
 export default function StaffTeamPage() {
   const { t } = useTranslation();
-  const members = useGetStaffMembersInfiniteQuery();
+  const { query: members, members: team } = useTeam();
+  const [absent, setAbsent] = useState(/** @type {StaffMember | null} */ (null));
   const pending = useGetInvitationsInfiniteQuery({ role: 'staff', status: 'pending' });
   useRefreshOnReturn(pending);
   const invitations = itemsOf(pending.currentData);
   const [isInviting, setIsInviting] = useState(false);
-  const isAlone = itemsOf(members.currentData).length === 1;
+  const isAlone = team.length === 1;
   const close = () => setIsInviting(false);
 
   return (
@@ -104,9 +113,10 @@ export default function StaffTeamPage() {
         query={members}
         header={!!pending.error && !members.error && <StaleNotice query={pending} />}
         sectionOf={() => t('staff.team.members')}
-        renderItem={(member) => <MemberRow member={member} isLast={isAlone} />}
+        renderItem={(member) => <MemberRow member={member} isLast={isAlone} onAbsence={() => setAbsent(member)} />}
         footer={
           <>
+            <Absences team={team} />
             {invitations.length > 0 && (
               <Section title={t('staff.team.invited')}>
                 {invitations.map((invitation) => (
@@ -114,17 +124,10 @@ export default function StaffTeamPage() {
                 ))}
               </Section>
             )}
-            <Section title={t('letterhead.settings')}>
-              <Row
-                icon={Stamp}
-                title={t('letterhead.title')}
-                detail={t('letterhead.summary')}
-                onPress={() => openPage('StaffLetterhead')}
-              />
-            </Section>
           </>
         }
       />
+      {absent && <AbsenceSheet member={absent} onClose={() => setAbsent(null)} />}
       <Sheet isOpen={isInviting} title={t('staff.team.add')} onClose={close}>
         <ColleagueForm onDone={close} />
       </Sheet>

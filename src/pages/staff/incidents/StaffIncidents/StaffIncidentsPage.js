@@ -5,6 +5,7 @@ import { INCIDENT_STATUSES } from '#domain/incidents';
 import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
+import { useScope } from '#src/components/desk/ScopeChoice';
 import { IncidentBadges } from '#src/components/incidents/IncidentBadges';
 import { IncidentRow, nameOfIncident } from '#src/components/incidents/IncidentRow';
 import { Select } from '#src/components/inputs/Select';
@@ -22,6 +23,7 @@ import { openPage } from '#src/utils/navigation';
 /** @import { Incident } from '#domain/schemas/incidents' */
 
 const PENDING = 'pending';
+const UNANSWERED = 'unanswered';
 
 /**
  * @param {import('i18next').TFunction} t
@@ -55,7 +57,9 @@ export default function StaffIncidentsPage({ route, navigation }) {
   const status = INCIDENT_STATUSES.find((known) => known === route.params.status);
   const user = useUser();
   const assigneeId = route.params.given === 'me' ? user.id : undefined;
-  const query = useGetIncidentQueueInfiniteQuery({ buildingId, status, assigneeId }, WHILE_IN_VIEW);
+  const unanswered = route.params.status === UNANSWERED || undefined;
+  const scope = useScope(buildingId ?? assigneeId);
+  const query = useGetIncidentQueueInfiniteQuery({ buildingId, status, assigneeId, unanswered, scope }, WHILE_IN_VIEW);
 
   return (
     <Screen
@@ -76,15 +80,16 @@ export default function StaffIncidentsPage({ route, navigation }) {
         onPressRow={({ id }) => openPage('Incident', { incidentId: id })}
         renderNarrow={(incident) => <IncidentRow incident={incident} />}
         header={
-          <BuildingFilterBar buildingId={buildingId}>
+          <BuildingFilterBar isQueue={!assigneeId} buildingId={buildingId}>
             <Select
               isLabelHidden
               label={t('staff.terms.status')}
               options={[
                 { value: PENDING, label: t('incidents.queue.pending') },
+                { value: UNANSWERED, label: t('desk.filters.unanswered') },
                 ...INCIDENT_STATUSES.map((value) => ({ value, label: t(`incidents.statuses.${value}`) })),
               ]}
-              value={status ?? PENDING}
+              value={unanswered ? UNANSWERED : (status ?? PENDING)}
               onChange={(chosen) => navigation.setParams({ status: chosen === PENDING ? undefined : chosen })}
             />
             <Toggle
@@ -96,7 +101,7 @@ export default function StaffIncidentsPage({ route, navigation }) {
           </BuildingFilterBar>
         }
         empty={
-          status || buildingId || assigneeId ? (
+          status || unanswered || buildingId || assigneeId ? (
             <NoResults />
           ) : (
             <EmptyState

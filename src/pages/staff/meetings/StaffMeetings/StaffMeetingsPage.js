@@ -6,6 +6,8 @@ import { Button } from '#src/components/basics/Button';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
+import { useScope } from '#src/components/desk/ScopeChoice';
+import { Toggle } from '#src/components/inputs/Toggle';
 import { Table } from '#src/components/lists/Table';
 import { useWhenAdded } from '#src/components/lists/useWhenAdded';
 import { MeetingPeriodChoice } from '#src/components/meetings/MeetingPeriodChoice';
@@ -33,11 +35,16 @@ function MeetingBadge({ meeting, when }) {
 }
 
 /** @param {import('#src/utils/navigation').PageProps<'StaffMeetings'>} props */
-export default function StaffMeetingsPage({ route }) {
+export default function StaffMeetingsPage({ route, navigation }) {
   const { buildingId } = route.params;
   const { t } = useTranslation();
   const [when, setWhen] = useState(/** @type {MeetingPeriod} */ ('upcoming'));
-  useWhenAdded('publishMeeting', () => setWhen('upcoming'));
+  useWhenAdded('publishMeeting', () => {
+    setWhen('upcoming');
+    navigation.setParams({ view: undefined });
+  });
+  const isNear = when === 'upcoming' && route.params.view === 'near';
+  const scope = useScope(buildingId);
   return (
     <Screen
       title={t('menu.StaffMeetings')}
@@ -52,7 +59,7 @@ export default function StaffMeetingsPage({ route }) {
       }
     >
       <Table
-        query={useGetMeetingsInfiniteQuery({ when, buildingId })}
+        query={useGetMeetingsInfiniteQuery({ when, buildingId, isNear: isNear || undefined, scope })}
         columns={[
           { title: t('meetings.staff.date'), flex: 1.6, render: ({ startsAt }) => formatDateTime(startsAt) },
           { title: t('staff.terms.building'), flex: 1.4, render: ({ buildingName }) => buildingName },
@@ -69,8 +76,16 @@ export default function StaffMeetingsPage({ route }) {
           />
         )}
         header={
-          <BuildingFilterBar addedBy="publishMeeting" buildingId={buildingId}>
+          <BuildingFilterBar isQueue addedBy="publishMeeting" buildingId={buildingId}>
             <MeetingPeriodChoice value={when} onChange={setWhen} />
+            {when === 'upcoming' && (
+              <Toggle
+                role="checkbox"
+                label={t('desk.filters.meetingsNear')}
+                value={isNear}
+                onChange={(isOn) => navigation.setParams({ view: isOn ? 'near' : undefined })}
+              />
+            )}
           </BuildingFilterBar>
         }
         empty={

@@ -3,6 +3,7 @@ import { CHASE_STEPS } from '#domain/accounting/chasing';
 import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
+import { useScope } from '#src/components/desk/ScopeChoice';
 import { itemsOf } from '#src/components/lists/PagedList';
 import { useGetChaseLettersInfiniteQuery } from '#src/redux/money/chasing';
 import { openPage } from '#src/utils/navigation';
@@ -10,7 +11,7 @@ import { openPage } from '#src/utils/navigation';
 /** @param {{ buildingId?: string, hasLatePayers: boolean }} props */
 export function ChaseActions({ buildingId, hasLatePayers }) {
   const { t } = useTranslation();
-  const pile = useGetChaseLettersInfiniteQuery({ buildingId, toPost: true, limit: 1 });
+  const pile = useGetChaseLettersInfiniteQuery({ buildingId, scope: useScope(buildingId), toPost: true, limit: 1 });
   return (
     <>
       {itemsOf(pile.currentData).length > 0 && (

@@ -6,14 +6,15 @@ import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
 import { ownerOf } from '#src/components/buildings/LotRow';
+import { useScope } from '#src/components/desk/ScopeChoice';
 import { DownloadButton } from '#src/components/files/DownloadButton';
 import { Table } from '#src/components/lists/Table';
 import { TwoLines } from '#src/components/lists/TwoLines';
 import { formatStep } from '#src/components/money/chasing';
+import { openOwner } from '#src/components/owners/ownerLabels';
 import { Screen } from '#src/components/page/Screen';
 import { useGetArrearsInfiniteQuery } from '#src/redux/money/calls';
 import { formatDate, formatMoney, formatNumber, formatShortDate } from '#src/utils/format';
-import { openPage } from '#src/utils/navigation';
 import { ChaseActions } from './ChaseActions';
 
 /** @import { Arrears, ArrearsRow } from '#domain/schemas/money/calls' */
@@ -25,15 +26,14 @@ const listInOrder = (numbers) => [...numbers].sort((a, b) => a.localeCompare(b, 
 export default function StaffArrearsPage({ route, navigation }) {
   const { t } = useTranslation();
   const { buildingId } = route.params;
-  const query = useGetArrearsInfiniteQuery({ buildingId });
+  const scope = useScope(buildingId);
+  const query = useGetArrearsInfiniteQuery({ buildingId, scope });
   const totals = /** @type {Arrears | undefined} */ (query.currentData?.pages[0]);
   const today = parisDateOf(new Date());
 
   const nameOf = (/** @type {ArrearsRow} */ { name }) => ownerOf({ ownerName: name });
   const open = (/** @type {ArrearsRow} */ row) =>
-    buildingId
-      ? openPage('StaffCalls', { buildingId, ownerOf: row.id })
-      : navigation.push('StaffArrears', { buildingId: row.id });
+    buildingId ? openOwner(row.id) : navigation.push('StaffArrears', { buildingId: row.id });
   const stepOf = (/** @type {ArrearsRow} */ { obstacle, reached }) =>
     obstacle ? t(`chasing.obstacles.${obstacle}`) : formatStep(reached);
   /** @param {ArrearsRow} row */
@@ -55,7 +55,7 @@ export default function StaffArrearsPage({ route, navigation }) {
         <DownloadButton
           variant="primary"
           label={t('moneyIn.export')}
-          path={`/staff/arrears/export?${new URLSearchParams(buildingId ? { buildingId } : {})}`}
+          path={`/staff/arrears/export?${new URLSearchParams(buildingId ? { buildingId } : { scope })}`}
           fileName={`${t('moneyIn.arrears.file', { date: today })}.csv`}
         />
       }
@@ -64,7 +64,7 @@ export default function StaffArrearsPage({ route, navigation }) {
         query={query}
         header={
           <>
-            <BuildingFilterBar buildingId={buildingId} />
+            <BuildingFilterBar isQueue buildingId={buildingId} />
             {!!totals?.callCount && (
               <Plate
                 overline={t('moneyIn.arrears.total', { date: formatDate(today) })}

@@ -7,6 +7,7 @@ import { EmptyState } from '#src/components/basics/EmptyState';
 import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
+import { useScope } from '#src/components/desk/ScopeChoice';
 import { Choice } from '#src/components/inputs/Choice';
 import { Table } from '#src/components/lists/Table';
 import { Screen } from '#src/components/page/Screen';
@@ -33,7 +34,12 @@ function NextStep({ budget: { instalments, isArchived } }) {
 export default function StaffBudgetsPage({ route, navigation }) {
   const { t } = useTranslation();
   const { buildingId, view = 'all' } = route.params;
-  const query = useGetBudgetsInfiniteQuery({ buildingId, isStuck: view === 'stuck' });
+  const query = useGetBudgetsInfiniteQuery({
+    buildingId,
+    isStuck: view === 'stuck',
+    isNear: view === 'near',
+    scope: useScope(buildingId),
+  });
 
   return (
     <Screen
@@ -47,11 +53,11 @@ export default function StaffBudgetsPage({ route, navigation }) {
       <Table
         query={query}
         header={
-          <BuildingFilterBar addedBy="createBudget" buildingId={buildingId}>
+          <BuildingFilterBar isQueue addedBy="createBudget" buildingId={buildingId}>
             <Choice
               isLabelHidden
               label={t('staff.terms.followUp')}
-              options={['all', 'stuck'].map((value) => ({ value, label: t(`budgets.views.${value}`) }))}
+              options={['all', 'near', 'stuck'].map((value) => ({ value, label: t(`budgets.views.${value}`) }))}
               value={view}
               onChange={(chosen) => navigation.setParams({ view: chosen })}
             />
@@ -60,7 +66,9 @@ export default function StaffBudgetsPage({ route, navigation }) {
         empty={
           <EmptyState
             icon={CalendarClock}
-            title={t(view === 'stuck' ? 'budgets.noneStuck' : 'budgets.emptyTitle')}
+            title={t(
+              view === 'stuck' ? 'budgets.noneStuck' : view === 'near' ? 'budgets.noneNear' : 'budgets.emptyTitle',
+            )}
             message={t('budgets.emptyMessage')}
           />
         }

@@ -1,6 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { pastDateRules } from '#domain/accounting/payments';
@@ -9,11 +8,13 @@ import { checkFields } from '#domain/validation';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { showToast } from '#src/components/basics/Toast';
 import { ownerOf } from '#src/components/buildings/LotRow';
+import { ScopeChoice, useScope } from '#src/components/desk/ScopeChoice';
 import { DownloadButton } from '#src/components/files/DownloadButton';
 import { DateField } from '#src/components/form/DateField';
 import { Form } from '#src/components/form/Form';
 import { Toggle } from '#src/components/inputs/Toggle';
 import { itemsOf } from '#src/components/lists/PagedList';
+import { useEveryPage } from '#src/components/lists/useEveryPage';
 import { useTicks } from '#src/components/lists/useTicks';
 import { CancelLetterButton } from '#src/components/money/chasing';
 import { QueryState } from '#src/components/page/QueryState';
@@ -26,6 +27,7 @@ import { formatMoney } from '#src/utils/format';
 /** @param {{ buildingId?: string, letters: ChaseLetter[] }} props */
 function Pile({ buildingId, letters }) {
   const { t } = useTranslation();
+  const scope = useScope();
   const [recordPosting] = useRecordPostingMutation();
   const { ticked, tickBoxOf } = useTicks(letters, (letter) => !letter.isOutdated);
   const today = parisDateOf(new Date());
@@ -41,7 +43,7 @@ function Pile({ buildingId, letters }) {
       <DownloadButton
         icon={Printer}
         label={t('chasing.pile.print')}
-        path={`/chase-letters/pile?${new URLSearchParams(buildingId ? { buildingId } : {})}`}
+        path={`/chase-letters/pile?${new URLSearchParams(buildingId ? { buildingId } : { scope })}`}
         fileName={`${t('chasing.pile.title')}.pdf`}
       />
       <View>
@@ -79,15 +81,12 @@ function Pile({ buildingId, letters }) {
 export default function StaffChasePilePage({ route }) {
   const { t } = useTranslation();
   const { buildingId } = route.params;
-  const query = useGetChaseLettersInfiniteQuery({ buildingId, toPost: true, limit: 200 });
+  const query = useGetChaseLettersInfiniteQuery({ buildingId, scope: useScope(buildingId), toPost: true, limit: 200 });
   // Every letter that is printed must be in view.
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(
-    () => void (hasNextPage && !isFetching && !isError && fetchNextPage()),
-    [hasNextPage, isFetching, isError, fetchNextPage],
-  );
+  useEveryPage(query);
   return (
     <Screen title={t('chasing.pile.title')}>
+      {!buildingId && <ScopeChoice />}
       <QueryState query={query}>
         {(data) =>
           itemsOf(data).length > 0 ? (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#src/components/basics/EmptyState';
 import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
+import { ScopeChoice, useScope } from '#src/components/desk/ScopeChoice';
 import { itemsOf } from '#src/components/lists/PagedList';
 import { Table } from '#src/components/lists/Table';
 import { TwoLines } from '#src/components/lists/TwoLines';
@@ -28,7 +29,8 @@ export default function StaffNoticesPage({ route }) {
   const { t } = useTranslation();
   const { batchId, ownerAccountId } = route.params;
   const isPile = !batchId && !ownerAccountId;
-  const query = useGetNoticesInfiniteQuery(isPile ? { status: 'toPost' } : { batchId, ownerAccountId });
+  const scope = useScope();
+  const query = useGetNoticesInfiniteQuery(isPile ? { status: 'toPost', scope } : { batchId, ownerAccountId });
   const [opened, setOpened] = useState(/** @type {Notice | null} */ (null));
   const nameOf = (/** @type {Notice} */ notice) => notice.ownerName || t('notices.unknownOwner');
   const [first] = itemsOf(query.currentData);
@@ -43,7 +45,14 @@ export default function StaffNoticesPage({ route }) {
     >
       <Table
         query={query}
-        header={!ownerAccountId && <NoticePile batchId={batchId} />}
+        header={
+          !ownerAccountId && (
+            <>
+              {isPile && <ScopeChoice />}
+              <NoticePile batchId={batchId} />
+            </>
+          )
+        }
         empty={
           <EmptyState
             icon={Mail}

@@ -4,6 +4,7 @@ import { Banner } from '#src/components/basics/Banner';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
 import { Text } from '#src/components/basics/Text';
+import { ScopeChoice, useScope } from '#src/components/desk/ScopeChoice';
 import { openOwner } from '#src/components/owners/ownerLabels';
 import { StaleNotice, useRefreshOnReturn } from '#src/components/page/QueryState';
 import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
@@ -63,11 +64,14 @@ function FlagBanner({ flag }) {
 /** What Stripe reported that needs a person, the oldest first, whatever period the page shows. */
 export function Flags() {
   const { t } = useTranslation();
-  const query = useGetFlagsQuery();
+  const query = useGetFlagsQuery({ scope: useScope() });
   useRefreshOnReturn(query);
+  // The journal below is the whole firm's, so the choice is shown only with something to choose from.
+  const hasAny = !!useGetFlagsQuery({ scope: 'all' }).data?.items.length;
   return (
     <>
       <StaleNotice query={query} />
+      {hasAny && <ScopeChoice />}
       {query.data?.items.map((flag) => (
         <FlagBanner key={flag.id} flag={flag} />
       ))}

@@ -1,7 +1,9 @@
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#src/components/basics/EmptyState';
+import { IconButton } from '#src/components/basics/IconButton';
 import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { StatusBadge } from '#src/components/basics/StatusBadge';
@@ -58,6 +60,13 @@ export default function StaffPaymentsPage({ route }) {
     else if (kind === 'refund' && !isReversed) setRefund(movement);
     else openOwner(ownerAccountId);
   }
+  const ownerButtonOf = (/** @type {Movement} */ row) => (
+    <IconButton
+      icon={UserRound}
+      label={t('desk.ownerOf', { name: ownerOf(row) })}
+      onPress={() => openOwner(row.ownerAccountId)}
+    />
+  );
   const placeOf = (/** @type {Movement} */ { buildingName, ownerCode }) =>
     [buildingName, ownerCode].filter(Boolean).join(' · ');
   const badgeOf = (/** @type {Movement} */ { isReversed }) =>
@@ -107,12 +116,15 @@ export default function StaffPaymentsPage({ route }) {
           { title: t('staff.terms.status'), flex: 1.5, render: badgeOf },
         ]}
         onPressRow={open}
+        actionsWidth={48}
+        renderActions={ownerButtonOf}
         renderNarrow={(row) => (
           <Row
             title={ownerOf(row)}
             detail={`${placeOf(row)}\n${formatDate(row.date)} · ${movementOf(row)}`}
             value={formatMoney(row.amountCents)}
             badge={badgeOf(row)}
+            actions={ownerButtonOf(row)}
             onPress={() => open(row)}
           />
         )}

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
-import { Plate } from '#src/components/basics/Plate';
 import { SectionTitle } from '#src/components/basics/Section';
+import { OwnerPlate } from '#src/components/owners/OwnerPlate';
 import { Statement } from '#src/components/statement/Statement';
 import { StatementPdfButton } from '#src/components/statement/StatementPdfButton';
 import { ReceiptSheet } from '#src/components/till/ReceiptSheet';
 import { ReverseRefundSheet } from '#src/components/till/ReverseRefundSheet';
 import { StaffCallSheet } from '#src/components/till/StaffCallSheet';
-import { formatMoney } from '#src/utils/format';
 import { CorrectionSheet } from './CorrectionSheet';
 import { NotarySheet } from './NotarySheet';
 
@@ -22,26 +21,15 @@ const ENTRIES_SHOWN = 6;
 export function OwnerBalance({ owner }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(/** @type {'receipt' | import('./CorrectionSheet').CorrectionKind | null} */ (null));
-  const { dueNowCents, creditCents, balanceCents } = owner;
-  const isInCredit = dueNowCents === 0 && balanceCents < 0;
-  const toComeCents = balanceCents - dueNowCents;
-  const details = [
-    !isInCredit && creditCents > 0 && t('till.balance.credit', { amount: formatMoney(creditCents) }),
-    toComeCents > 0 && t('till.balance.withLater', { amount: formatMoney(balanceCents) }),
-  ];
   const kinds = /** @type {const} */ (['creditNote', 'fee', 'refund']).filter(
-    (kind) => kind !== 'refund' || creditCents > 0,
+    (kind) => kind !== 'refund' || owner.creditCents > 0,
   );
   const sheet = { ownerAccountId: owner.id, onClose: () => setOpen(null) };
   return (
     <Group>
-      <Plate
-        overline={t(isInCredit ? 'till.balance.inCredit' : 'till.balance.dueNow')}
-        amount={formatMoney(isInCredit ? -balanceCents : dueNowCents)}
-        detail={details.filter(Boolean).join('\n')}
-      >
+      <OwnerPlate owner={owner}>
         <Button label={t('till.record.open')} onPress={() => setOpen('receipt')} />
-      </Plate>
+      </OwnerPlate>
       <Group isInline gap="s">
         {kinds.map((kind) => (
           <Button
