@@ -56,10 +56,11 @@ export async function writeBundle(folder) {
     },
     moduleTypes: { '.js': 'jsx' },
     plugins: [WITHOUT_STOCK_ICONS, BY_COMPONENT],
-    // Expo's sources import types as if they were values. `tsc` checks the app's own imports.
+    // Expo's sources import types as if they were values. An export missing from the project's own files is an error.
     shimMissingExports: true,
     onLog: (level, log, report) => {
-      const isExpected = HARMLESS.includes(log.code ?? '') || log.code === 'SHIMMED_EXPORT';
+      const isLibraryShim = log.code === 'SHIMMED_EXPORT' && log.message.includes('node_modules');
+      const isExpected = HARMLESS.includes(log.code ?? '') || isLibraryShim;
       if (!isExpected) report(level === 'warn' ? 'error' : level, log);
     },
     transform: {

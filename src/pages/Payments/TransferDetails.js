@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from 'react-native-svg';
 import { payeeName } from '#domain/accounting/calls';
 import { drawTransferQr } from '#domain/accounting/transferQr';
 import { CopyButton } from '#src/components/basics/CopyButton';
