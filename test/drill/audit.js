@@ -7,13 +7,14 @@ import { createLog } from '#server/log.js';
 import { openPortal } from '#server/portal.js';
 import { readSettings } from '#server/settings.js';
 import { auditBooks, compareWithStripe } from '#test/support/books.js';
+import { DEBTOR_IBAN } from '#test/support/debits.js';
 
 /** Past the time after which an abandoned card sheet is given up. */
 const LATER_MS = 35 * 60_000;
 const NO_RATE_LIMITS = { windowMs: 1000, perAccount: 1e9, perAddress: 1e9 };
 
 /** Opens the data in this process, a while later, and lets the sweeps and retries run as they would have. */
-async function reopenLater({ env, ports, standIns }) {
+export async function reopenLater({ env, ports, standIns }) {
   const portal = await openPortal(readSettings(env), {
     log: createLog({ logLevel: 'silent' }),
     now: () => new Date(Date.now() + LATER_MS),
@@ -26,10 +27,11 @@ async function reopenLater({ env, ports, standIns }) {
   await sql`update pgboss.job set state = 'retry' where state = 'active'`.execute(portal.db);
   for (const name of ['payments.sweep', 'chat.sweep']) await portal.jobs.run(name);
   const jobFailures = await portal.jobs.drain();
+  await portal.jobs.run('notices.sweep');
   return { portal, jobFailures, close: () => app.close().then(portal.close) };
 }
 
-async function findLostWrites({ staff, ledger }) {
+export async function findLostWrites({ staff, ledger }) {
   const lost = [];
   const read = async (path) => (await staff.get(path)).body;
   for (const { id, amountCents } of ledger.calls) {
@@ -51,14 +53,11 @@ async function findLostWrites({ staff, ledger }) {
   return lost;
 }
 
-/** Each check, with what breaks it. The servers must have been stopped. */
-export async function audit(site, world) {
-  const { ledger, staff, owners, books } = world;
-  const { stripe, push } = site.standIns;
-  const { portal, jobFailures, close } = await reopenLater(site);
-  const find = async (query) => (await query.execute(portal.db)).rows.map((row) => JSON.stringify(row));
-  const logs = site.servers.flatMap(({ runs }) => runs.map(({ stdout, stderr }) => stdout + stderr)).join('');
-  const done = {
+export const LOST_WRITES = 'every acknowledged write is there';
+
+/** How much work of each kind has been acknowledged. */
+export function countWork({ ledger, books, desks, mailbox, standIns: { stripe, push } }) {
+  return {
     calls: ledger.calls.length,
     'card charges': stripe.charges().length,
     cheques: ledger.cheques.length,
@@ -69,22 +68,42 @@ export async function audit(site, world) {
     messages: sumBy(ledger.incidents, 'messages.length'),
     documents: ledger.documents.length,
     pushes: push.messages.length,
+    ...Object.assign({}, ...desks.map(({ done }) => done)),
+    'e-mails sent again': mailbox.countRepeats(),
   };
+}
+
+export const findMissingWork = (world) =>
+  Object.entries(countWork(world)).flatMap(([kind, count]) => (count === 0 ? kind : []));
+
+/** Each check, with what breaks it. The servers must have been stopped. */
+export async function audit(site, world) {
+  const { ledger, signedIn, books, desks, mailbox } = world;
+  const { stripe } = site.standIns;
+  mailbox.stopFailing();
+  const { portal, jobFailures, close } = await reopenLater(site);
+  const rowsOf = async (query) => (await query.execute(portal.db)).rows;
+  const find = async (query) => (await rowsOf(query)).map((row) => JSON.stringify(row));
+  const logs = site.servers.flatMap(({ runs }) => runs.map(({ stdout, stderr }) => stdout + stderr)).join('');
 
   try {
     const checks = {
-      'there was something of each kind to check': Object.keys(done).filter((kind) => done[kind] === 0),
+      'there was something of each kind to check': findMissingWork(world),
       'no valid request was refused': ledger.errors,
-      'every acknowledged write is there': await findLostWrites(world),
+      [LOST_WRITES]: await findLostWrites(world),
       ...(await auditBooks(portal.db)),
       'each balance is the one kept outside the portal': await books.findDifferences(),
       [`card payments equal Stripe’s ${sumBy(stripe.charges(), 'amount')} cents, less what went back`]:
         await compareWithStripe(portal.db, stripe),
+      ...Object.assign({}, ...(await Promise.all(desks.map((desk) => desk.audit({ rowsOf, find }))))),
+      'an e-mail is repeated only under its own Message-ID': mailbox.findDoubles(),
       'no call is stuck in processing': await find(sql`select id from calls where status = 'processing'`),
       'no incident is doubled': await find(sql`select description from incidents group by 1 having count(*) > 1`),
-      // One payment may lose the same amount twice, so those notifications are counted against their alerts instead.
+      // The same sum may come or go twice, so those notifications are counted by the desks that know how often it did.
       'no notification is doubled': await find(sql`
-        select kind, target_id from notifications where kind not in ('paymentFlagged', 'paymentReversed')
+        select kind, target_id from notifications
+        where kind not in ('paymentFlagged', 'paymentReversed', 'debitRejected')
+          and (kind, target_type) <> ('paymentReceived', 'balance')
         group by user_id, kind, target_id, params having count(*) > 1`),
       'staff heard once of each alert': await find(sql`
         select user_id from notifications where kind = 'paymentFlagged' and params ->> 'reason' <> 'refund'
@@ -98,11 +117,12 @@ export async function audit(site, world) {
         ...(await find(sql`select id, kind from notifications where not delivered`)),
       ],
       'no server crashed by itself': logs.match(/.*"msg":"crashed".*/g) ?? [],
-      'the logs hold no token or e-mail': [staff, ...owners]
+      'the logs hold no token, e-mail or IBAN': signedIn
         .flatMap(({ token, user }) => [token, user.email])
+        .concat(DEBTOR_IBAN)
         .filter((secret) => logs.includes(secret)),
     };
-    return { done, checks };
+    return checks;
   } finally {
     await close();
   }

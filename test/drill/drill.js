@@ -1,23 +1,45 @@
 // `npm run drill`: real server processes under load, while everything around them fails. See docs/deployment.md.
 import { Option, program } from 'commander';
-import { audit } from './audit.js';
+import { waitFor } from '#scripts/scratch/programs.js';
+import { audit, countWork, findMissingWork } from './audit.js';
+import { loseWrites } from './brokenGuard.js';
 import * as faults from './faults.js';
 import { gatherPeople, setToWork } from './people.js';
 import { createRandom } from './random.js';
+import { PATIENCE_MS } from './requests.js';
 import { createSite } from './site.js';
 
-const { seed, short, only, breakGuard } = program
-  .option('--short', 'kill the server 8 times instead of 50')
+const {
+  seed,
+  short,
+  kills: killCount,
+  only,
+  breakGuard,
+} = program
+  .option('--short', 'a few chosen kills on each database')
+  .addOption(new Option('--kills <count>', 'on each database').argParser(Number).default(200).conflicts('short'))
   .option('--seed <text>', 'chooses the faults and what people do', '1')
   .addOption(new Option('--only <database>').choices(['embedded', 'postgres']))
   .option('--break-guard', 'let the embedded database acknowledge a commit before writing it; the drill must then fail')
   .parse()
   .opts();
 
-const KILLS = short ? 8 : 50;
+/** A restart is what costs, so the short drill shares these moments out between the databases. */
+const SHORT_MOMENTS = {
+  embedded: [
+    { name: 'a statement’s confirmation', isAtCommit: true },
+    { name: 'an instalment' },
+    { name: 'a run’s confirmation', isAtCommit: true },
+  ],
+  postgres: [
+    { name: 'a statement’s confirmation' },
+    { name: 'an instalment', isAtCommit: true },
+    { name: 'a card’s outcome' },
+  ],
+};
 /** Longer than any gateway waits. */
 const LONG_HANG_MS = 35_000;
-const TIME_LIMIT_MS = (short ? 10 : 30) * 60_000;
+const TIME_LIMIT_MS = (short ? 10 : 30 + killCount / 2) * 60_000;
 
 function createNotes(say) {
   const kills = [];
@@ -28,19 +50,35 @@ function createNotes(say) {
   };
 }
 
-async function inflictFaults(drill) {
-  const { site, random, note } = drill;
+const upsetDatabase = (drill) => (drill.site.postgres ? faults.crashPostgres : faults.fillDatabaseDisk)(drill);
+
+async function upsetEveryWay(drill) {
   for (const name of faults.SERVICE_FAULT_NAMES) await faults.upsetServices(drill, name);
-  if (!short) await faults.upsetServices(drill, 'hang', LONG_HANG_MS);
+}
+
+async function inflictFewFaults(drill) {
+  const { site, database } = drill;
+  await Promise.all([upsetEveryWay(drill), faults.fillStorage(drill)]);
+  await (site.postgres ? faults.killDuringImport(drill) : faults.killDuringBackup(drill));
+  await upsetDatabase(drill);
+  for (const moment of SHORT_MOMENTS[database]) await faults.killAt(drill, moment);
+}
+
+async function inflictFaults(drill) {
+  const { random, note } = drill;
+  await upsetEveryWay(drill);
+  await faults.upsetServices(drill, 'hang', LONG_HANG_MS);
   await faults.fillStorage(drill);
   await faults.killDuringImport(drill);
   await faults.killDuringBackup(drill);
 
-  const upsetDatabase = site.postgres ? faults.crashPostgres : faults.fillDatabaseDisk;
-  for (let round = 0; note.kills.length < KILLS; round += 1) {
+  let moments = [];
+  for (let round = 0; note.kills.length < killCount; round += 1) {
     if (round % 10 === 0) await upsetDatabase(drill);
-    await faults.killAtRandom(drill);
-    if (random.between(0, 1) === 0) await faults.upsetServices(drill, random.pick(faults.SERVICE_FAULT_NAMES));
+    if (moments.length === 0) moments = [...faults.MOMENTS];
+    if (random.between(0, 1) === 0) await faults.killAtRandom(drill);
+    else await faults.killAt(drill, moments.splice(random.between(0, moments.length - 1), 1)[0]);
+    if (random.between(0, 3) === 0) await faults.upsetServices(drill, random.pick(faults.SERVICE_FAULT_NAMES));
   }
 }
 
@@ -49,27 +87,41 @@ const describeCounts = (counts) =>
     .map(([name, count]) => `${name}: ${count}`)
     .join(', ');
 
+async function endure(drill) {
+  const { site, say } = drill;
+  await site.setUpChat();
+  if (!drill.isMigrated) await faults.killDuringFirstStart(drill);
+  await Promise.all(site.servers.map((server) => server.start()));
+  const world = (drill.world = await gatherPeople(site));
+  const stopWork = setToWork(world, seed);
+  await (short ? inflictFewFaults(drill) : inflictFaults(drill));
+  // The audit names whatever never came.
+  await waitFor('work of every kind', () => findMissingWork(world).length === 0, PATIENCE_MS).catch(() => {});
+  await stopWork();
+  await Promise.all(site.servers.map((server) => server.stop('SIGTERM')));
+
+  const checks = await audit(site, world);
+  say(`done: ${describeCounts({ kills: drill.note.kills.length, ...countWork(world) })}`);
+  say(`requests repeated after: ${describeCounts(world.ledger.setbacks)}`);
+  return checks;
+}
+
 async function runDrill(database) {
   const say = (line) => console.log(`${database.padEnd(8)} ${process.uptime().toFixed(0).padStart(4)} s  ${line}`);
-  const site = await createSite({ isEmbedded: database === 'embedded' });
-  const drill = { site, random: createRandom(seed, database), note: createNotes(say) };
+  const isEmbedded = database === 'embedded';
+  // Making an embedded database costs as much as several restarts.
+  const isMigrated = isEmbedded && Boolean(short || breakGuard);
+  const site = await createSite({ isEmbedded, isMigrated });
+  const drill = { site, database, isMigrated, say, random: createRandom(seed, database), note: createNotes(say) };
   try {
-    await (breakGuard ? site.servers[0].start() : faults.killDuringFirstStart(drill));
-    drill.world = await gatherPeople(site);
-    const stopWork = setToWork(drill.world, seed);
-    await (breakGuard ? faults.killWithGuardBroken(drill) : inflictFaults(drill));
-    await stopWork();
-    await Promise.all(site.servers.map((server) => server.stop('SIGTERM')));
-
-    const { done, checks } = await audit(site, drill.world);
-    say(`done: ${describeCounts(done)}`);
-    say(`requests repeated after: ${describeCounts(drill.world.ledger.setbacks)}`);
+    const checks = await (breakGuard ? loseWrites(drill) : endure(drill));
     for (const [claim, problems] of Object.entries(checks)) {
       say(problems.length === 0 ? `ok      ${claim}` : `FAILED  ${claim}: ${problems.length}, such as ${problems[0]}`);
     }
     return Object.values(checks).every((problems) => problems.length === 0);
   } catch (error) {
     say(`FAILED  ${error.stack}`);
+    console.log(drill.world?.ledger.errors.slice(0, 5));
     for (const { runs } of site.servers) console.log(runs.at(-1)?.stdout.slice(-2000), runs.at(-1)?.stderr);
     return false;
   } finally {

@@ -1,25 +1,44 @@
 // Each fault leaves every server running again, and throws if the portal did not take it as it should.
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { waitFor } from '#scripts/scratch/programs.js';
 import { checkBackup } from '#server/backups/read.js';
 import { buildingFields } from '#test/support/copro.js';
 import { pdfFile } from '#test/support/records.js';
+import { PATIENCE_MS } from './requests.js';
 
 const IMPORTED_LOTS = 500;
 const SERVICE_FAULT_MS = 1500;
 
 /** The statements after which a crash does the most harm: half-way through a change, or before its reply. */
-const WORST_MOMENTS = [
-  '^commit',
-  'insert into "card_attempts"',
-  'update "card_attempts"',
-  'update "payments"',
-  'insert into "incidents"',
-  'insert into "documents"',
-  'INSERT INTO pgboss.job',
+const WORST_MOMENTS = {
+  'a new card attempt': 'insert into "card_attempts"',
+  'a card’s outcome': 'update "card_attempts"',
+  'a payment’s change': 'update "payments"',
+  'a refund’s alert': 'insert into "payment_flags"',
+  'an incident': 'insert into "incidents"',
+  'a document': 'insert into "documents"',
+  'a new job': 'INSERT INTO pgboss.job',
+  'a statement’s import': 'insert into bank_lines',
+  'a statement’s confirmation': 'insert into bank_untold',
+  'a statement’s undoing': 'delete from "bank_line_receipts"',
+  'the news of a statement': 'delete from "bank_untold" where "act_id"',
+  'a budget': 'insert into "budgets"',
+  'an instalment': 'update "instalments" set "problem"',
+  'a notice': 'insert into notices',
+  'a mandate': 'insert into "mandates"',
+  'a debit run': 'insert into "debit_runs"',
+  'a run’s confirmation': `update debits set status = 'collected'`,
+  'a debit’s rejection': 'update "debits" set "status" = \\$1, "reason"',
+};
+/** These have no transaction to wait for. */
+const LONE_MOMENTS = { 'a commit': '^commit', 'a notice’s e-mail': 'update "notice_mails"' };
+export const MOMENTS = [
+  ...Object.keys(LONE_MOMENTS).map((name) => ({ name })),
+  ...Object.keys(WORST_MOMENTS).flatMap((name) => [{ name }, { name, isAtCommit: true }]),
 ];
 
 const everyServer = ({ servers }, act) => Promise.all(servers.map(act));
@@ -40,37 +59,23 @@ export async function killDuringFirstStart({ site, note }) {
     await server.ended(moment);
     note.kill(moment);
   }
-  await everyServer(site, (each) => each.start());
 }
 
 export async function killAtRandom({ site, random, note }) {
   const server = random.pick(site.servers);
   await delay(random.between(300, 1200));
-  if (random.between(0, 2) === 0) {
-    await server.stop('SIGKILL');
-    note.kill('at a random instant');
-  } else {
-    server.order({ killAfter: random.pick(WORST_MOMENTS) });
-    await server.ended('at its worst moment');
-    note.kill('in the middle of a write');
-  }
+  await server.stop('SIGKILL');
+  note.kill('at a random instant');
   await server.start();
 }
 
-export async function killWithGuardBroken({
-  site: {
-    servers: [server],
-  },
-  world: { ledger },
-  note,
-}) {
-  await server.stop('SIGTERM');
-  await server.start({ isGuardBroken: true });
-  const callsBefore = ledger.calls.length;
-  await waitFor('a few more calls', () => ledger.calls.length > callsBefore + 5);
-  await server.stop('SIGKILL');
-  note.kill('with synchronous commits off');
-  await server.start();
+/** Kills the first server to reach the moment, there and then or once it has committed. */
+export async function killAt({ site, note }, { name, isAtCommit }) {
+  const killAfter = WORST_MOMENTS[name] ?? LONE_MOMENTS[name];
+  const warrant = join(site.folder, randomUUID());
+  writeFileSync(warrant, '');
+  await everyServer(site, (server) => server.order({ killAfter, isAtCommit, warrant }));
+  await restartDead(site, note, `${isAtCommit ? 'just after' : 'in the middle of'} ${name}`);
 }
 
 export async function killDuringImport({ site, world: { colleague }, note }) {
@@ -86,17 +91,17 @@ export async function killDuringImport({ site, world: { colleague }, note }) {
   await everyServer(site, (server) => server.order({ killAfter: 'insert into "?lots' }));
   await delay(200);
   await assert.rejects(upload());
-  await restartDead(site, () => note.kill('during an import'));
+  await restartDead(site, note, 'during an import');
   assert.equal(await countLots(), 0, 'An interrupted import left lots behind.');
   await upload();
   assert.equal(await countLots(), IMPORTED_LOTS);
 }
 
-async function restartDead(site, onDeath) {
+async function restartDead(site, note, moment) {
   const isDead = ({ runs }) => runs.at(-1).child.signalCode !== null;
-  await waitFor('a server to die', () => site.servers.some(isDead));
+  await waitFor(`a server to die ${moment}`, () => site.servers.some(isDead), PATIENCE_MS);
   await everyServer(site, (server) => server.order({}));
-  onDeath();
+  note.kill(moment);
   await Promise.all(site.servers.filter(isDead).map((server) => server.start()));
 }
 
@@ -107,7 +112,7 @@ export async function killDuringBackup({ site, note }) {
   if (!site.postgres) site.servers[0].order(orders);
   assert.notEqual((await site.command.spawn(['backup', path], orders).ended).code, 0);
   if (site.postgres) note.kill('during a backup');
-  else await restartDead(site, () => note.kill('during a backup'));
+  else await restartDead(site, note, 'during a backup');
   assert.ok(!existsSync(path), 'An interrupted backup left a file that looks whole.');
 
   const { code, stderr } = await site.command.spawn(['backup', path]).ended;

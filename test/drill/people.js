@@ -4,36 +4,25 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { signIn } from '#demo/signIn.js';
 import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
 import { addDays, parisDateOf } from '#domain/dates.js';
+import { newBankAccount } from '#test/support/bank.js';
 import { keepBooks } from '#test/support/bookkeeping.js';
 import { createClient } from '#test/support/client.js';
 import { buildingFields, STAFF_EMAIL } from '#test/support/copro.js';
 import { createPhoto, joinThread, newIncident } from '#test/support/incidents.js';
 import { pdfFile } from '#test/support/records.js';
+import { collectDebits } from './money/debits.js';
+import { watchMailbox } from './money/mailbox.js';
+import { reverseMoney } from './money/reversals.js';
+import { callBudgets } from './money/budgets.js';
+import { matchStatements } from './money/statements.js';
 import { createRandom } from './random.js';
+import { achieve, createLedger, insist } from './requests.js';
 
 const OWNER_COUNT = 4;
 /** In a building of their own, whose lots are sold and whose owners are merged. */
 const BOOKED_OWNER_COUNT = 6;
-const PATIENCE_MS = 180_000;
 
-/** Repeats a request, as the app does, until the portal accepts or refuses it. */
-async function insist(ledger, send) {
-  for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline && !ledger.isAbandoned; await delay(150)) {
-    const reply = await send().catch(() => ({ status: 'cut' }));
-    if (reply.status < 500 && reply.status !== 429) return reply;
-    ledger.setbacks[reply.status] = (ledger.setbacks[reply.status] ?? 0) + 1;
-  }
-  throw new Error('The portal stopped answering.');
-}
-
-/** The same, for a request that the portal has no reason to refuse. */
-async function achieve(ledger, what, send) {
-  const { status, body } = await insist(ledger, send);
-  if (status >= 300) throw new Error(`${what} was refused with ${status} ${body.code}.`);
-  return body;
-}
-
-async function issueCall({ ledger, staff }, lot, random) {
+export async function issueCall({ ledger, staff }, lot, random) {
   const dueDate = addDays(parisDateOf(new Date()), 30);
   const call = { id: randomUUID(), lotId: lot.id, label: 'Charges', amountCents: random.between(100, 99_999), dueDate };
   await achieve(ledger, 'A call', () => staff.post('/calls', call));
@@ -103,37 +92,65 @@ async function receiveDocument({ ledger, staff }, owner) {
   ledger.documents.push({ id, content: file.content });
 }
 
-export async function gatherPeople({ url, standIns }) {
-  const as = async (email) => createClient(url, await signIn(url, email));
-  const staff = await as(STAFF_EMAIL);
-  // The faults make requests of their own, which must not meet the busy manager's rate limit.
-  await staff.ok.post('/invitations', { email: 'colleague@example.com', role: 'staff' });
-  const colleague = await as('colleague@example.com');
-  await staff.ok.post('/invitations', { email: 'bookkeeper@example.com', role: 'staff' });
-  async function peopleBuilding(name, count) {
-    const building = await staff.ok.post('/buildings', { ...buildingFields(), name });
-    const people = [];
-    for (let n = 1; n <= count; n += 1) {
-      const fields = { number: `${n}`, type: 'apartment', shares: 100 };
-      const lot = await staff.ok.post(`/buildings/${building.id}/lots`, fields);
-      await staff.ok.post('/invitations', { email: `${name}${n}@example.com`, lotIds: [lot.id] });
-      people.push({ ...(await as(`${name}${n}@example.com`)), lot });
-    }
-    return people;
+/** A building with an owner, signed in, for each lot. */
+export async function peopleBuilding({ url, staff }, name, count, fields) {
+  const building = await staff.ok.post('/buildings', buildingFields({ name, ...fields }));
+  const people = [];
+  for (let n = 1; n <= count; n += 1) {
+    const lot = await staff.ok.post(`/buildings/${building.id}/lots`, {
+      number: `${n}`,
+      type: 'apartment',
+      shares: 100,
+    });
+    await staff.ok.post('/invitations', { email: `${name}${n}@example.com`, lotIds: [lot.id] });
+    people.push({ ...(await signInAs(url, `${name}${n}@example.com`)), lot });
   }
-  const owners = await peopleBuilding('owner', OWNER_COUNT);
+  return people;
+}
+
+export const signInAs = async (url, email = STAFF_EMAIL) => createClient(url, await signIn(url, email));
+
+export async function gatherPeople({ url, standIns }) {
+  const staff = await signInAs(url);
+  // Each has a rate limit of their own, and the faults must not meet the busy manager's.
+  async function hire(name) {
+    await staff.ok.post('/invitations', { email: `${name}@example.com`, role: 'staff' });
+    return signInAs(url, `${name}@example.com`);
+  }
+  const [colleague, bookkeeper, accountant] = await Promise.all(['colleague', 'bookkeeper', 'accountant'].map(hire));
+  const { number, iban } = newBankAccount();
+  const people = (...details) => peopleBuilding({ url, staff }, ...details);
+  const [owners, debtors, payers, members, [refunded]] = await Promise.all([
+    people('owner', OWNER_COUNT),
+    people('debtor', BOOKED_OWNER_COUNT),
+    people('payer', 2, { iban }),
+    people('member', 2),
+    people('refunded', 1),
+  ]);
   for (const person of [staff, ...owners]) {
     await person.ok.put('/me/push-tokens', { token: standIns.push.registerDevice(), platform: 'android' });
   }
-  const ledger = { calls: [], cheques: [], incidents: [], documents: [], setbacks: {}, errors: [], isAbandoned: false };
+  const ledger = createLedger();
+  const { stripe } = standIns;
+  const today = parisDateOf(new Date());
   const books = keepBooks({
-    staff: await as('bookkeeper@example.com'),
-    owners: await peopleBuilding('debtor', BOOKED_OWNER_COUNT),
-    stripe: standIns.stripe,
-    today: parisDateOf(new Date()),
+    staff: bookkeeper,
+    owners: debtors,
+    stripe,
+    today,
     send: (request) => insist(ledger, request),
   });
-  return { staff, colleague, owners, ledger, books, standIns, photo: await createPhoto() };
+  const office = { ledger, staff: accountant, today };
+  const mailbox = watchMailbox(standIns.mail);
+  const budgets = callBudgets(office, { owners: members, mailbox });
+  const desks = [
+    matchStatements(office, { owners: payers, accountNumber: number }),
+    budgets,
+    await collectDebits(office, { owners: members, mailbox, budgets }),
+    reverseMoney(office, { owner: refunded, stripe }),
+  ];
+  const signedIn = [staff, accountant, ...owners, ...payers, ...members];
+  return { staff, colleague, owners, signedIn, ledger, books, desks, mailbox, standIns, photo: await createPhoto() };
 }
 
 /** @returns a function that lets each finish what they are doing, and stops them */
@@ -147,15 +164,19 @@ export function setToWork(world, seed) {
       await delay(random.between(50, 250));
     }
   });
-  const keepingBooks = ['first', 'second'].map(async (name) => {
-    const random = createRandom(seed, `${name} bookkeeper`);
+  async function keepAt(name, act, pause) {
+    const random = createRandom(seed, name);
     while (isWorking) {
-      await world.books.act(random.pick).catch((error) => world.ledger.errors.push(error.message));
-      await delay(random.between(100, 400));
+      await act(random).catch((error) => world.ledger.errors.push(error.message));
+      await delay(random.between(...pause));
     }
-  });
+  }
+  const keepingBooks = ['first', 'second'].map((name) =>
+    keepAt(`${name} bookkeeper`, ({ pick }) => world.books.act(pick), [100, 400]),
+  );
+  const atDesks = world.desks.map(({ act, pauseMs = [300, 900] }, index) => keepAt(`desk ${index}`, act, pauseMs));
   return () => {
     isWorking = false;
-    return Promise.all([...working, ...keepingBooks]);
+    return Promise.all([...working, ...keepingBooks, ...atDesks]);
   };
 }

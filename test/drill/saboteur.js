@@ -1,22 +1,46 @@
 // Loaded into each copro process of the drill with --import. The product itself has no fault switches.
 // It obeys the JSON file named by DRILL_ORDERS:
 //   killAfter        a pattern: kill -9 this process once a statement that matches it has run
+//   isAtCommit       wait for that statement's transaction to commit, so that only the reply is lost
+//   warrant          a file: of several processes with these orders, only the one that removes it dies
 //   isStorageFull    uploads fail part-way, as on a full disk
 //   isDiskFull       so do the embedded database's writes
-//   isGuardBroken    at start only: the embedded database acknowledges a commit before writing it
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import pg from 'pg';
+import './controls.js';
 
 const readOrders = () => JSON.parse(fs.readFileSync(process.env.DRILL_ORDERS, 'utf8'));
 let orders = readOrders();
 setInterval(() => (orders = readOrders()), 25).unref();
 
+function die() {
+  try {
+    if (orders.warrant) fs.unlinkSync(orders.warrant);
+  } catch {
+    return;
+  }
+  process.kill(process.pid, 'SIGKILL');
+}
+
+const doomedClients = new WeakSet();
+function isFatal(client, text) {
+  if (/^(begin|commit|rollback)$/i.test(text) && doomedClients.delete(client)) {
+    return /^commit/i.test(text) && orders.isAtCommit;
+  }
+  if (!orders.killAfter || !new RegExp(orders.killAfter).test(text)) return false;
+  if (orders.isAtCommit) doomedClients.add(client);
+  return !orders.isAtCommit;
+}
+
 const { query } = pg.Client.prototype;
 pg.Client.prototype.query = function (statement, ...rest) {
   const result = query.call(this, statement, ...rest);
-  if (!orders.killAfter || !new RegExp(orders.killAfter).test(statement.text ?? statement)) return result;
-  return result.then(() => process.kill(process.pid, 'SIGKILL'));
+  if (!isFatal(this, statement.text ?? statement)) return result;
+  return result.then((reply) => {
+    if (orders.killAfter) die();
+    return reply;
+  });
 };
 
 const noSpace = () => Object.assign(new Error('ENOSPC: no space left on device, write'), { code: 'ENOSPC' });
@@ -38,8 +62,3 @@ fs.writeSync = (descriptor, ...rest) => {
   return writeSync(descriptor, ...rest);
 };
 syncBuiltinESMExports();
-
-if (orders.isGuardBroken) {
-  const { PGlite } = await import('@electric-sql/pglite');
-  PGlite.defaultStartParams.push('-c', 'synchronous_commit=off');
-}

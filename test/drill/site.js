@@ -7,6 +7,7 @@ import { startScratchPostgres } from '#scripts/scratch/postgres.js';
 import { waitFor } from '#scripts/scratch/programs.js';
 import { startBalancer } from '#test/support/balancer.js';
 import { prepareServices, READY, runCopro, spawnCopro } from '#test/support/copro.js';
+import { copyEmbedded, migratedTemplate } from '#test/support/templates.js';
 
 const SABOTEUR = new URL('saboteur.js', import.meta.url).href;
 
@@ -26,7 +27,7 @@ function createProcess(ordersFile, env) {
     order,
     spawn,
     runs,
-    start: (orders) => spawn(['serve'], orders).printed(READY),
+    start: () => spawn(['serve']).printed(READY),
     stop: async (signal) => runs.at(-1)?.stop(signal),
     ended: (why) =>
       waitFor(`the process to end ${why}`, () => runs.at(-1).child.signalCode ?? runs.at(-1).child.exitCode),
@@ -34,7 +35,7 @@ function createProcess(ordersFile, env) {
 }
 
 /** An installation: one server on the embedded database, or two on PostgreSQL, behind a load balancer. */
-export async function createSite({ isEmbedded }) {
+export async function createSite({ isEmbedded, isMigrated }) {
   const folder = await mkdtemp(join(tmpdir(), 'copro-drill-'));
   const postgres = isEmbedded ? undefined : await startScratchPostgres();
   const { url, standIns, env: serviceEnv } = await prepareServices();
@@ -43,10 +44,10 @@ export async function createSite({ isEmbedded }) {
     COPRO_DATA: join(folder, 'data'),
     ...(postgres && { DATABASE_URL: postgres.url }),
   };
+  if (isMigrated) await copyEmbedded(await migratedTemplate(), env.COPRO_DATA);
   const ports = await reservePorts(isEmbedded ? 1 : 2);
   const balancer = await startBalancer(Number(env.PORT), ports);
   const servers = ports.map((port) => createProcess(join(folder, `${port}.json`), { ...env, PORT: String(port) }));
-  await runCopro(['setup-chat'], env);
 
   return {
     folder,
@@ -57,6 +58,7 @@ export async function createSite({ isEmbedded }) {
     standIns,
     servers,
     command: createProcess(join(folder, 'command.json'), env),
+    setUpChat: () => runCopro(['setup-chat'], env),
     async remove() {
       await Promise.all(servers.map((server) => server.stop('SIGKILL')));
       await Promise.all([balancer.stop(), standIns.stop(), postgres?.stop()]);
