@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { lotsOf, nameOf } from '#src/components/owners/ownerLabels';
-import { OwnerLink } from '#src/components/owners/OwnerLink';
+import { Button } from '#src/components/basics/Button';
+import { lotsOf, nameOf, openOwner } from '#src/components/owners/ownerLabels';
 import { OwnerPlate } from '#src/components/owners/OwnerPlate';
 import { QueryState } from '#src/components/page/QueryState';
 import { useGetStaffOwnerQuery } from '#src/redux/buildings/owners';
@@ -16,7 +16,7 @@ export function LotOwner({ ownerAccountId }) {
           title={nameOf(owner)}
           note={owner.lotNumbers.length > 1 && t('desk.lot.wholeAccount', { lots: lotsOf(owner) })}
         >
-          <OwnerLink ownerAccountId={ownerAccountId} />
+          <Button label={t('owners.open')} onPress={() => openOwner(ownerAccountId)} />
         </OwnerPlate>
       )}
     </QueryState>
