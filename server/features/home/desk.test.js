@@ -183,6 +183,8 @@ test('each count of Home is the length of its list, in either scope', async () =
     await fileIncident(owner);
     await owner.ok.post('/document-requests', { lotId: owner.lot.id, type: 'statement' });
     const byPost = await t.createLot({ buildingId, ownerName: 'SCI Sans Courriel' });
+    const address = { lines: ['3 rue des Essais'], postcode: '69003', city: 'Lyon', country: null };
+    await anne.ok.patch(`/owner-accounts/${byPost.ownerAccountId}`, { address });
     await issue(byPost, { dueDate: dayFromNow(-40) });
     const chase = { step: 'reminder', owners: [{ id: byPost.ownerAccountId }] };
     await anne.ok.post(`/buildings/${buildingId}/chase-letters`, chase);

@@ -20,7 +20,7 @@ check('a cheque is recorded and bounces, for a lot whose owner has no name', asy
   const call = await lateCall(server, { name: 'Les Lilas', ownerName: '', label: 'Toiture' });
   const app = await openApp({ as: server.staff.user.email, path: 'staff/arrears' });
   await app.tap('Les Lilas');
-  await app.tap('Propriétaire non renseigné');
+  await app.tap('Appels à régler : Propriétaire non renseigné');
   await app.tap('Toiture');
   await app.tap('Saisir un règlement');
   await app.type('Montant reçu', '450');
@@ -82,6 +82,9 @@ check('arrears join an owner’s lots, in order, and keep a namesake’s calls a
   const app = await openApp({ as: server.staff.user.email, path: 'staff/arrears' });
   await app.tap('Les Lilas');
   await app.tap('Lots 2, 12');
+  await app.see('Solde');
+  await app.tap('Retour');
+  await app.tap(/^Appels à régler : XXX/);
   await app.see('Badge du lot 12');
   await app.see('Badge du lot 2');
   await app.notSee('Badge du lot 7');

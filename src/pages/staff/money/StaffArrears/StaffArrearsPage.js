@@ -1,7 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import { useTranslation } from 'react-i18next';
 import { parisDateOf } from '#domain/dates';
 import { EmptyState } from '#src/components/basics/EmptyState';
+import { IconButton } from '#src/components/basics/IconButton';
 import { Plate } from '#src/components/basics/Plate';
 import { Row } from '#src/components/basics/Row';
 import { BuildingFilterBar } from '#src/components/buildings/BuildingFilterBar';
@@ -15,6 +17,7 @@ import { openOwner } from '#src/components/owners/ownerLabels';
 import { Screen } from '#src/components/page/Screen';
 import { useGetArrearsInfiniteQuery } from '#src/redux/money/calls';
 import { formatDate, formatMoney, formatNumber, formatShortDate } from '#src/utils/format';
+import { openPage } from '#src/utils/navigation';
 import { ChaseActions } from './ChaseActions';
 
 /** @import { Arrears, ArrearsRow } from '#domain/schemas/money/calls' */
@@ -34,6 +37,9 @@ export default function StaffArrearsPage({ route, navigation }) {
   const nameOf = (/** @type {ArrearsRow} */ { name }) => ownerOf({ ownerName: name });
   const open = (/** @type {ArrearsRow} */ row) =>
     buildingId ? openOwner(row.id) : navigation.push('StaffArrears', { buildingId: row.id });
+  const callsButtonOf = (/** @type {ArrearsRow} */ row) => (
+    <IconButton icon={ReceiptEuro} label={t('desk.callsOf', { name: nameOf(row) })} onPress={() => openPage('StaffCalls', { buildingId, ownerOf: row.id })} />
+  );
   const stepOf = (/** @type {ArrearsRow} */ { obstacle, reached }) =>
     obstacle ? t(`chasing.obstacles.${obstacle}`) : formatStep(reached);
   /** @param {ArrearsRow} row */
@@ -92,6 +98,8 @@ export default function StaffArrearsPage({ route, navigation }) {
           },
         ]}
         onPressRow={open}
+ actionsWidth={48}
+ renderActions={buildingId ? callsButtonOf : undefined}
         renderNarrow={(row) => (
           <Row
             title={nameOf(row)}
@@ -103,7 +111,8 @@ export default function StaffArrearsPage({ route, navigation }) {
               .filter(Boolean)
               .join('\n')}
             value={formatMoney(row.totalCents)}
-            onPress={() => open(row)}
+actions={!!buildingId && callsButtonOf(row)}
+ onPress={() => open(row)}
           />
         )}
         empty={
