@@ -82,9 +82,9 @@ check('arrears join an owner’s lots, in order, and keep a namesake’s calls a
   const app = await openApp({ as: server.staff.user.email, path: 'staff/arrears' });
   await app.tap('Les Lilas');
   await app.tap('Lots 2, 12');
-  await app.see('Solde');
+  await app.see('Relevé de compte');
   await app.tap('Retour');
-  await app.tap(/^Appels à régler : XXX/);
+  await app.tap('Appels à régler : Paul Exemple, 30,00');
   await app.see('Badge du lot 12');
   await app.see('Badge du lot 2');
   await app.notSee('Badge du lot 7');

@@ -38,7 +38,7 @@ export default function StaffArrearsPage({ route, navigation }) {
   const open = (/** @type {ArrearsRow} */ row) =>
     buildingId ? openOwner(row.id) : navigation.push('StaffArrears', { buildingId: row.id });
   const callsButtonOf = (/** @type {ArrearsRow} */ row) => (
-    <IconButton icon={ReceiptEuro} label={t('desk.callsOf', { name: nameOf(row) })} onPress={() => openPage('StaffCalls', { buildingId, ownerOf: row.id })} />
+    <IconButton icon={ReceiptEuro} label={t('desk.callsOf', { name: nameOf(row), amount: formatMoney(row.totalCents) })} onPress={() => openPage('StaffCalls', { buildingId, ownerOf: row.id })} />
   );
   const stepOf = (/** @type {ArrearsRow} */ { obstacle, reached }) =>
     obstacle ? t(`chasing.obstacles.${obstacle}`) : formatStep(reached);
