@@ -201,7 +201,7 @@ test('each count of Home is the length of its list, in either scope', async () =
       const lines = [{ key: 'general', nature: 'budget', amountCents: 1000 }];
       await anne.ok.post('/budgets', {
         buildingId,
-        label: 'Budget',
+        label: `Budget ${days}`,
         lines,
         instalments: [{ dueDate: dayFromNow(21 + days) }],
       });

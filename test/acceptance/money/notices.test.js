@@ -11,7 +11,7 @@ check('staff are told of a notice to post, print it and mark it posted', async (
   const lot = await server.createLot({ ownerName: 'Mme Courrier' });
   await moneySteps(server).issueBatch([lot]);
   const app = await openApp({ as: server.staff.user.email });
-  await app.tap('Voir le courrier');
+  await app.tap('1 avis à poster');
   await app.see(/Pas d’adresse postale/);
   await app.tap('Imprimer (PDF)');
   await seePdfOpened(app);

@@ -49,7 +49,7 @@ export default {
       },
       lot: { wholeAccount: 'Pour l’ensemble du compte · {{lots}}' },
       ownerOf: 'Fiche de {{name}}',
- callsOf: 'Appels à régler : {{name}}, {{amount}}',
+      callsOf: 'Appels à régler : {{name}}, {{amount}}',
       debits: {
         empty: 'Aucun prélèvement à traiter',
         emptyMessage: 'Les mandats et les remises passées sont sur la page de chaque immeuble.',
@@ -175,7 +175,7 @@ export default {
       },
       lot: { wholeAccount: 'For the whole account · {{lots}}' },
       ownerOf: 'Record of {{name}}',
- callsOf: 'Calls to pay: {{name}}, {{amount}}',
+      callsOf: 'Calls to pay: {{name}}, {{amount}}',
       debits: {
         empty: 'No direct debit to see to',
         emptyMessage: 'Mandates and past runs are on each building’s page.',

@@ -38,7 +38,11 @@ export default function StaffArrearsPage({ route, navigation }) {
   const open = (/** @type {ArrearsRow} */ row) =>
     buildingId ? openOwner(row.id) : navigation.push('StaffArrears', { buildingId: row.id });
   const callsButtonOf = (/** @type {ArrearsRow} */ row) => (
-    <IconButton icon={ReceiptEuro} label={t('desk.callsOf', { name: nameOf(row), amount: formatMoney(row.totalCents) })} onPress={() => openPage('StaffCalls', { buildingId, ownerOf: row.id })} />
+    <IconButton
+      icon={ReceiptEuro}
+      label={t('desk.callsOf', { name: nameOf(row), amount: formatMoney(row.totalCents) })}
+      onPress={() => openPage('StaffCalls', { buildingId, ownerOf: row.id })}
+    />
   );
   const stepOf = (/** @type {ArrearsRow} */ { obstacle, reached }) =>
     obstacle ? t(`chasing.obstacles.${obstacle}`) : formatStep(reached);
@@ -98,8 +102,8 @@ export default function StaffArrearsPage({ route, navigation }) {
           },
         ]}
         onPressRow={open}
- actionsWidth={48}
- renderActions={buildingId ? callsButtonOf : undefined}
+        actionsWidth={48}
+        renderActions={buildingId ? callsButtonOf : undefined}
         renderNarrow={(row) => (
           <Row
             title={nameOf(row)}
@@ -111,8 +115,8 @@ export default function StaffArrearsPage({ route, navigation }) {
               .filter(Boolean)
               .join('\n')}
             value={formatMoney(row.totalCents)}
-actions={!!buildingId && callsButtonOf(row)}
- onPress={() => open(row)}
+            actions={!!buildingId && callsButtonOf(row)}
+            onPress={() => open(row)}
           />
         )}
         empty={
