@@ -106,7 +106,9 @@ test("no read shows the buyer anything of the seller's, or the seller anything o
 });
 
 const NEVER_PASSES = /^\S+ \/(incidents|document-requests|documents)\/\{id\}/;
-const STAYS_WITH_SELLER = /^\S+ \/(owner-accounts|payments|notices|chase-letters)\/\{id\}/;
+const STAYS_WITH_SELLER = /^\S+ \/((owner-accounts|payments|notices|chase-letters)\/\{id\}|mandates)/;
+/** An account with no lot can be given none. */
+const NEW_MANDATE = 'POST /owner-accounts/{id}/mandates';
 
 for (const [route, { allow, request }] of Object.entries(cases)) {
   // Releasing needs a payment under way, which a sale waits for.
@@ -118,6 +120,6 @@ for (const [route, { allow, request }] of Object.entries(cases)) {
     const statusFor = async (caller) => (await send(caller, route.split(' ')[0], prepared)).status;
     const stays = STAYS_WITH_SELLER.test(route);
     if (stays || NEVER_PASSES.test(route)) assert.equal(await statusFor(buyer), 404);
-    assert.equal(await statusFor(seller), stays ? 200 : 404);
+    assert.equal(await statusFor(seller), route === NEW_MANDATE ? 409 : stays ? 200 : 404);
   });
 }

@@ -43,6 +43,7 @@ export const ReceiptPreview = Type.Object({
   settled: Type.Array(Call, { description: "The calls that it would settle, with the account's credit." }),
   creditCents: Type.Integer({ description: 'What would then wait as credit.' }),
   dueNowCents: Type.Integer({ description: 'What would then be due now.' }),
+  sameAmountOn: Nullable(CalendarDate),
 });
 /** @typedef {Static<typeof ReceiptPreview>} ReceiptPreview */
 

@@ -11,7 +11,7 @@ import { useFormValue } from '#src/components/form/useFormField';
 import { Toggle } from '#src/components/inputs/Toggle';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { usePreviewReceiptQuery } from '#src/redux/money/till';
-import { formatMoney } from '#src/utils/format';
+import { formatDate, formatMoney } from '#src/utils/format';
 import { CallLines } from './CallLines';
 import { centsOf, detailOf } from './tillLabels';
 
@@ -49,7 +49,7 @@ export function Settlement({ ownerAccountId, named }) {
   if (query.error) return <ErrorBanner error={query.error} />;
   if (skip || !shown) return <Banner tone="neutral" message={t('till.preview.hint')} />;
 
-  const { settled, creditCents, dueNowCents } = shown;
+  const { settled, creditCents, dueNowCents, sameAmountOn } = shown;
   const isShort = named.some((call) => !settled.some(({ id }) => id === call.id));
   const outcome = [
     creditCents > 0 && t('till.preview.credit', { amount: formatMoney(creditCents) }),
@@ -57,13 +57,16 @@ export function Settlement({ ownerAccountId, named }) {
   ];
   return (
     <Banner
-      tone={isShort ? 'waiting' : 'info'}
+      tone={isShort || sameAmountOn ? 'waiting' : 'info'}
       title={t(settled.length > 0 ? 'till.preview.settles' : 'till.preview.settlesNone', {
         count: settled.length,
         amount: formatMoney(shown.amountCents),
       })}
       message={outcome.filter(Boolean).join(' ')}
     >
+      {!!sameAmountOn && (
+        <Text variant="strong">{t('till.preview.sameAmount', { date: formatDate(sameAmountOn) })}</Text>
+      )}
       <CallLines calls={settled} />
       {isShort && <Text variant="detail">{t('till.preview.short')}</Text>}
       {named.some(({ status, debitOn }) => status === 'processing' && debitOn) && (

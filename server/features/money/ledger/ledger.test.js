@@ -42,6 +42,7 @@ test('300 € against 770,64 € leaves the call unpaid and 470,64 € due, whic
     settled: [],
     creditCents: 30_000,
     dueNowCents: 47_064,
+    sameAmountOn: null,
   });
   await receive(lot, 30_000, { reference: '4100231' });
   assert.deepEqual([await statuses(call), await figures(lot, owner)], [['overdue'], [47_064, 47_064, 30_000]]);
@@ -56,6 +57,15 @@ test('300 € against 770,64 € leaves the call unpaid and 470,64 € due, whic
     ['Chèque 4100231', -30_000, 47_064],
     ['Virement', -47_064, 0],
   ]);
+});
+
+test('the preview warns of a standing receipt of the same amount, but not of last month’s', async () => {
+  const lot = await t.createLot();
+  const warningFor = async (amountCents) => (await post(lot, 'receipts/preview', { amountCents })).sameAmountOn;
+  await receive(lot, 100, { date: day(-30) });
+  await receive(lot, 200, { date: day(-3) });
+  await bounce(await receive(lot, 300));
+  assert.deepEqual(await Promise.all([100, 200, 300, 400].map(warningFor)), [null, day(-3), null, null]);
 });
 
 test('a credit of 230,10 € settles the next call of 200 € and leaves 30,10 €, which alone can be refunded', async () => {

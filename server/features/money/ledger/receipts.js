@@ -5,7 +5,7 @@ import { receiptRules } from '#domain/accounting/entries.js';
 import { recordedPaymentRules } from '#domain/accounting/payments.js';
 import { callsSettledBy } from '#domain/accounting/settlement.js';
 import { figureOn } from '#domain/accounting/standing.js';
-import { parisDateOf } from '#domain/dates.js';
+import { addDays, parisDateOf } from '#domain/dates.js';
 import { lockOwnerAccount, requireOwnerAccount } from '#server/features/buildings/index.js';
 import { describeCalls } from '#server/features/money/calls/queries.js';
 import { assertOneBuilding, assertUnsettled, idsOf, lockVisibleCalls } from '#server/features/money/calls/status.js';
@@ -100,6 +100,36 @@ export function recordReceipt(portal, staff, ownerAccountId, receipt) {
   });
 }
 
+/** Short of a month, so that a standing order raises no doubt. */
+const SAME_AMOUNT_DAYS = 20;
+
+/**
+ * A colleague, or a bank statement, may have recorded this money already.
+ * @param {Portal} portal
+ * @param {string} accountId
+ * @param {number} amountCents
+ */
+async function findSameAmount({ db, now }, accountId, amountCents) {
+  const receipt = await db
+    .selectFrom('accountEntries')
+    .select('date')
+    .where('ownerAccountId', '=', accountId)
+    .where('date', '>=', addDays(parisDateOf(now()), -SAME_AMOUNT_DAYS))
+    .where('kind', '=', 'receipt')
+    .where('amountCents', '=', -amountCents)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('payments')
+          .select('id')
+          .whereRef('groupId', '=', 'accountEntries.groupId')
+          .where('status', '=', 'succeeded'),
+      ),
+    )
+    .orderBy('date', 'desc')
+    .executeTakeFirst();
+  return receipt?.date ?? null;
+}
+
 /**
  * @param {Portal} portal
  * @param {SignedInUser} staff
@@ -127,5 +157,6 @@ export async function previewReceipt(portal, staff, accountId, { amountCents, ca
   }));
   const figure = figureOn([{ calls, creditCents }], parisDateOf(portal.now()));
   const dueNowCents = figure.kind === 'due' ? figure.amountCents : 0;
-  return { settled: await describeCalls(portal, staff, idsOf(settled)), creditCents, dueNowCents };
+  const sameAmountOn = await findSameAmount(portal, accountId, amountCents);
+  return { settled: await describeCalls(portal, staff, idsOf(settled)), creditCents, dueNowCents, sameAmountOn };
 }

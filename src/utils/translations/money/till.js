@@ -27,6 +27,8 @@ export default {
         credit: 'Il restera {{amount}} au crédit du compte.',
         due: 'Exigible ensuite : {{amount}}.',
         nothingDue: 'Plus rien ne sera exigible.',
+        sameAmount:
+          'Un règlement du même montant est déjà enregistré, daté du {{date}}. Vérifiez que ce n’est pas le même.',
         short: 'Le montant ne couvre pas tous les appels désignés.',
         cardUnderWay:
           'Un paiement par carte est en cours. Il sera d’abord annulé ; s’il a déjà abouti, ce règlement sera refusé.',
@@ -134,6 +136,8 @@ export default {
         credit: '{{amount}} will wait as credit.',
         due: 'Then due now: {{amount}}.',
         nothingDue: 'Nothing will then be due.',
+        sameAmount:
+          'A payment of the same amount, dated {{date}}, is already recorded. Check that this is not the same one.',
         short: 'The amount does not cover all the named calls.',
         cardUnderWay:
           'A card payment is under way. It will be cancelled first; if it has already gone through, this payment will be refused.',
