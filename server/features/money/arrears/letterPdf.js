@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import memoize from 'lodash/memoize.js';
 import { totalOf } from '#domain/accounting/calls.js';
 import { DAYS_AFTER_DEMAND } from '#domain/accounting/chasing.js';
@@ -75,9 +74,8 @@ export async function printLetters(portal, letters, title) {
   const name = title ?? `${textsIn(content.locale)(`chasing.${step}.title`).split(/\s?:/)[0]} ${content.date}`;
   const pdf = await createLetter(portal, { title: name, locale: content.locale });
   const letterheadOf = memoize((/** @type {number} */ version) => loadLetterhead(portal, version));
-  for (const letter of letters) {
-    write(pdf, letter, await letterheadOf(letter.content.letterheadVersion));
-    await setImmediate();
-  }
-  return { body: pdf.finish(), fileName: `${name}.pdf`, contentType: 'application/pdf' };
+  const body = pdf.finish(letters, async (letter) =>
+    write(pdf, letter, await letterheadOf(letter.content.letterheadVersion)),
+  );
+  return { body, fileName: `${name}.pdf`, contentType: 'application/pdf' };
 }

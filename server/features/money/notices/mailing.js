@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { outcomeOf, sendMails } from '#server/features/money/letterMails.js';
-import { runInWorker } from '#server/worker.js';
 import { lockedIds } from './make.js';
 import { renderNotices, titleOf } from './pdf.js';
 import { letterheadsFrom, readKeptNotices } from './printing.js';
@@ -10,11 +9,7 @@ import { wordMail } from './wording.js';
 /** @import { LetterKind } from '#server/features/money/letterMails.js' */
 /** @import { Portal } from '#server/portal.js' */
 
-/** @typedef {Awaited<ReturnType<typeof readKeptNotices>>[number] & { file: Uint8Array }} Attached */
-
-/** Starting a worker costs more than this many files. */
-const MOST_WITHOUT_WORKER = 4;
-const WORKER_LIMITS = { seconds: 300 };
+/** @typedef {Awaited<ReturnType<typeof readKeptNotices>>[number] & { file: Buffer }} Attached */
 
 /** @type {LetterKind['conclude']} */
 const concludeNotices = ({ db }, noticeIds) =>
@@ -29,11 +24,7 @@ const concludeNotices = ({ db }, noticeIds) =>
 /** @param {Portal} portal @param {string[]} ids @returns {Promise<Map<string, Attached>>} */
 async function attach(portal, ids) {
   const notices = await Promise.all((await readKeptNotices(portal, ids)).map(letterheadsFrom(portal)));
-  const module = new URL('./pdf.js', import.meta.url).href;
-  const files =
-    notices.length > MOST_WITHOUT_WORKER
-      ? await runInWorker({ module, name: 'renderNotices', args: [notices] }, WORKER_LIMITS)
-      : await renderNotices(notices);
+  const files = await renderNotices(notices);
   return new Map(notices.map((notice, index) => [notice.id, { ...notice, file: files[index] }]));
 }
 
@@ -49,7 +40,7 @@ export const NOTICES = {
       const notices = noticeIds.map((id) => /** @type {Attached} */ (attached.get(id)));
       const attachments = notices.map(({ content, file }) => ({
         filename: `${titleOf(content).replace(/[/\\]/g, '-')}.pdf`,
-        content: Buffer.from(file),
+        content: file,
       }));
       return { ...wordMail(notices), attachments };
     };

@@ -32,15 +32,15 @@ export function writeNotice(letter, { content, letterhead }) {
 }
 
 /**
- * One file for each. It needs no database, so that it can run in a worker.
+ * One file for each.
  * @param {Printable[]} notices
- * @returns {Promise<Uint8Array[]>}
+ * @returns {Promise<Buffer[]>}
  */
 export async function renderNotices(notices) {
   const files = [];
   for (const notice of notices) {
     const { content, letterhead, createdAt } = notice;
-    const letter = await createLetterOn(letterhead, { title: titleOf(content), locale: content.locale, createdAt });
+    const letter = createLetterOn(letterhead, { title: titleOf(content), locale: content.locale, createdAt });
     writeNotice(letter, notice);
     files.push(await buffer(letter.finish()));
   }
