@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { OperatorError } from '#server/operatorError.js';
+import { mapInTurns } from '#server/pace.js';
 import { lockFolder } from './embedded/folderLock.js';
 import { scheduleUpkeep } from './embedded/upkeep.js';
 import { assertOwnKind, claimData, holdsPortalData } from './installation.js';
@@ -33,6 +34,14 @@ const SET_UP_LOCK = 0x636f70726f;
 /** @param {string} dataDir */
 export const databaseFolderOf = (dataDir) => resolve(dataDir, 'database');
 
+/** Renaming the columns of a long result takes longer than the query. */
+class PacedCamelCasePlugin extends CamelCasePlugin {
+  /** @type {CamelCasePlugin['transformResult']} */
+  async transformResult({ result }) {
+    return { ...result, rows: await mapInTurns(result.rows, (row) => this.mapRow(row)) };
+  }
+}
+
 /**
  * @param {Pool} pool
  * @returns {Db}
@@ -40,7 +49,7 @@ export const databaseFolderOf = (dataDir) => resolve(dataDir, 'database');
 const createDb = (pool) =>
   new Kysely({
     dialect: new PostgresDialect({ pool: withPreparedSelects(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new PacedCamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 
 /**

@@ -9,7 +9,18 @@ import { loadLetterhead } from './letterhead.js';
 /** @import { Step } from './press.js' */
 
 /** @type {(keyof Blocks)[]} */
-const BLOCK_NAMES = ['addPage', 'plate', 'poster', 'section', 'paragraph', 'smallPrint', 'facts', 'howToPay', 'table', 'totals'];
+const BLOCK_NAMES = [
+  'addPage',
+  'plate',
+  'poster',
+  'section',
+  'paragraph',
+  'smallPrint',
+  'facts',
+  'howToPay',
+  'table',
+  'totals',
+];
 /** Letters take turns, so that a receipt does not wait for a pile of notices. */
 const STEPS_PER_TURN = 20;
 
@@ -30,7 +41,10 @@ export function createLetterOn(letterhead, options) {
   const id = randomUUID();
   /** @type {Step[]} */
   const steps = [];
-  const note = (/** @type {keyof Blocks} */ name) => (/** @type {unknown[]} */ ...args) => void steps.push([name, args]);
+  const note =
+    (/** @type {keyof Blocks} */ name) =>
+    (/** @type {unknown[]} */ ...args) =>
+      void steps.push([name, args]);
 
   async function* drawFullTurns() {
     while (steps.length >= STEPS_PER_TURN) yield press.call('draw', id, steps.splice(0, STEPS_PER_TURN));
@@ -53,7 +67,9 @@ export function createLetterOn(letterhead, options) {
   }
 
   return {
-    .../** @type {Blocks} */ (/** @type {unknown} */ (Object.fromEntries(BLOCK_NAMES.map((name) => [name, note(name)])))),
+    .../** @type {Blocks} */ (
+      /** @type {unknown} */ (Object.fromEntries(BLOCK_NAMES.map((name) => [name, note(name)])))
+    ),
 
     /**
      * A long run of pages is written only as fast as the file is taken, and stops if its reader leaves.

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { anyOf } from '#server/db/anyOf.js';
+import { groupInTurns } from '#server/pace.js';
 import { codeKey } from './reader/owners/grouping.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -46,15 +47,8 @@ export const findAccounts = (db, buildingId) =>
  * @param {Indexed[]} accounts
  * @param {(account: Indexed) => string[]} keysOf
  */
-export function indexAccounts(accounts, keysOf) {
-  /** @type {Map<string, Indexed[]>} */
-  const index = new Map();
-  for (const account of accounts) {
-    for (const key of new Set(keysOf(account))) {
-      if (!index.has(key)) index.set(key, []);
-      index.get(key)?.push(account);
-    }
-  }
+export async function indexAccounts(accounts, keysOf) {
+  const index = await groupInTurns(accounts, keysOf);
   return (/** @type {string} */ key) => index.get(key) ?? [];
 }
 

@@ -7,6 +7,7 @@ import { requireBuilding } from '#server/features/buildings/index.js';
 import { isAlreadyCreated } from '#server/http/createOnce.js';
 import { ApiError } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
+import { eachInTurns } from '#server/pace.js';
 import { describeFindings } from '#server/tables/describe.js';
 import { postComparison, totalsOf } from './balances/compare.js';
 import { planBalanceImport } from './balances/plan.js';
@@ -50,11 +51,17 @@ async function read(portal, upload) {
  * Stands for all that a preview says will happen, whether or not it had room to list it.
  * @param {Plan} plan
  */
-function digestOf({ counts, totals, lots, owners, changes, offers, gains, balances }) {
-  const posted = balances?.isPosted && [balances.date, balances.labels, balances.lines];
-  const accepted = offers.map(({ items }) => items.filter(({ isAccepted }) => isAccepted));
-  const shown = JSON.stringify([counts, totals, lots, owners, changes, accepted.flat(), gains, posted]);
-  return createHash('sha256').update(shown).digest('base64url');
+async function digestOf({ counts, totals, lots, owners, changes, offers, gains, balances }) {
+  const posted = balances?.isPosted ? [[balances.date, balances.labels], balances.lines] : [];
+  const accepted = offers.flatMap(({ items }) => items.filter(({ isAccepted }) => isAccepted));
+  const digest = createHash('sha256');
+  /** @type {unknown[][]} */
+  const lists = [[counts], totals, lots, owners, changes, accepted, gains, ...posted];
+  for (const list of lists) {
+    digest.update(`[${list.length}]`);
+    await eachInTurns(list, (item) => digest.update(JSON.stringify(item)));
+  }
+  return digest.digest('base64url');
 }
 
 /**
@@ -81,7 +88,7 @@ export async function previewImport(portal, { locale }, upload) {
 
   return {
     ...plan.counts,
-    plan: digestOf(plan),
+    plan: await digestOf(plan),
     questions: [...reading.questions, ...plan.questions],
     sheets: reading.sheets,
     sheet: reading.sheet,
@@ -131,7 +138,7 @@ export async function commitImport(portal, user, upload) {
 
     const before = 'entries' in reading ? await lockRows(trx, buildingId) : null;
     const plan = await planWith(trx);
-    assertAsSeen({ plan: digestOf(plan) }, seen, { code: 'import_changed' });
+    assertAsSeen({ plan: await digestOf(plan) }, seen, { code: 'import_changed' });
     assertNone(plan.problems);
     await plan.writeLots?.(trx, portal, user.id);
     const journal = before ? await journalSince(trx, buildingId, before) : EMPTY_JOURNAL;

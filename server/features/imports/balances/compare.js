@@ -2,6 +2,7 @@ import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import { MAX_AMOUNT_CENTS } from '#domain/money.js';
 import { findAccountsWithEntries, findBalances, postDifferences } from '#server/features/money/index.js';
+import { mapInTurns } from '#server/pace.js';
 import { finding } from '#server/tables/findings.js';
 import { textsIn } from '#server/texts/index.js';
 
@@ -65,7 +66,7 @@ export async function compareBalances(db, { buildingId, fileDigest, options, tod
     accountIds,
     undone.flatMap(({ entryIds }) => entryIds),
   );
-  const compared = wanted.map(({ accounts, cents }) => {
+  const compared = await mapInTurns(wanted, ({ accounts, cents }) => {
     const [{ id, name, code }] = accounts;
     const portalCents = sum(accounts.map((account) => balances.get(account.id) ?? 0));
     const isOpening = !isAdjustment && !accounts.some((account) => withEntries.has(account.id));

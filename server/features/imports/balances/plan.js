@@ -11,6 +11,7 @@ import { areAlike } from '#server/features/imports/names.js';
 import { emptyPlan } from '#server/features/imports/plan.js';
 import { codeKey } from '#server/features/imports/reader/owners/grouping.js';
 import { findBalances } from '#server/features/money/index.js';
+import { eachInTurns, mapInTurns } from '#server/pace.js';
 import { finding } from '#server/tables/findings.js';
 import { compareBalances } from './compare.js';
 
@@ -41,21 +42,23 @@ const tellApart = ({ code, reference, account: { lots } }) =>
  * A row is an owner's by their code or payment reference, or else by a name that only they bear. Nothing is guessed.
  * @param {Account[]} accounts
  * @param {Awaited<ReturnType<typeof findMerged>>} merged
- * @returns {(row: BalanceRow) => Identity | Finding}
+ * @returns {Promise<(row: BalanceRow) => Identity | Finding>}
  */
-function ownerFinder(accounts, merged) {
+async function ownerFinder(accounts, merged) {
   const byId = keyBy(accounts, 'id');
   /** @type {Identity[]} */
-  const present = accounts.map((account) => ({ ...pick(account, 'code', 'reference', 'name'), account }));
+  const present = await mapInTurns(accounts, (account) => ({ ...pick(account, 'code', 'reference', 'name'), account }));
   /** @type {Identity[]} */
   const former = merged.flatMap(({ mergedInto, ...was }) => {
     const account = byId[String(mergedInto)];
     return account ? { ...was, account } : [];
   });
-  const [withCode, withFormerCode] = [present, former].map((identities) =>
-    indexAccounts(identities, (identity) => [...codeKeysOf(identity), codeKey(identity.reference)]),
+  const [withCode, withFormerCode] = await Promise.all(
+    [present, former].map((identities) =>
+      indexAccounts(identities, (identity) => [...codeKeysOf(identity), codeKey(identity.reference)]),
+    ),
   );
-  const named = indexAccounts(present, ({ name }) => (name ? [ownerNameKey(name)] : []));
+  const named = await indexAccounts(present, ({ name }) => (name ? [ownerNameKey(name)] : []));
   /** @param {string} key */
   const codedAs = (key) => (withCode(key).length > 0 ? withCode(key) : uniqBy(withFormerCode(key), 'account'));
   return ({ row, code, name }) => {
@@ -91,17 +94,17 @@ export async function planBalanceImport(db, upload, reading) {
   const accounts = (await findAccounts(db, buildingId)).filter(
     ({ lots, code, people }) => code || lots.length + people.length > 0,
   );
-  const ownerOf = ownerFinder(accounts, await findMerged(db, buildingId));
+  const ownerOf = await ownerFinder(accounts, await findMerged(db, buildingId));
   /** @type {Map<Identity, BalanceRow[]>} */
   const listed = new Map();
-  for (const row of reading.rows) {
+  await eachInTurns(reading.rows, (row) => {
     const found = ownerOf(row);
     if ('account' in found) (listed.get(found) ?? listed.set(found, []).get(found))?.push(row);
     else if (found.code === 'unknownOwner' && row.cents === 0) warnings.push({ ...found, code: 'unknownButSettled' });
     else problems.push(found);
-  }
+  });
 
-  const stated = [...listed].map(([identity, rows]) => {
+  const stated = await mapInTurns(listed, ([identity, rows]) => {
     const amounts = rows.flatMap(({ cents }) => cents || []);
     const details = { row: rows.at(-1)?.row, value: identity.name, params: { firstRow: rows[0].row } };
     // Two codes under one name are two owners, of whom the portal knows one.

@@ -3,6 +3,7 @@ import { ownerNameKey } from '#domain/property/owners.js';
 import { codeKeysOf, indexAccounts } from '#server/features/imports/accounts.js';
 import { areAlike } from '#server/features/imports/names.js';
 import { codeKey } from '#server/features/imports/reader/owners/grouping.js';
+import { eachInTurns, mapInTurns } from '#server/pace.js';
 import { finding } from '#server/tables/findings.js';
 
 /** @import { Account } from '#server/features/imports/accounts.js' */
@@ -30,20 +31,24 @@ import { finding } from '#server/tables/findings.js';
  * @param {Building} building
  * @param {Offers} offers
  */
-export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
+export async function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
   /** @type {Finding[]} */
   const warnings = [];
   const rowOf = new Map(rows.map((row) => [row.lot.number, row]));
   const rowsOf = (/** @type {ImportedOwner} */ owner) => owner.lotNumbers.flatMap((number) => rowOf.get(number) ?? []);
-  const listedOwnerOf = new Map(owners.flatMap((owner) => rowsOf(owner).map(({ current }) => [current?.id, owner])));
+  /** @type {Map<string | undefined, ImportedOwner>} */
+  const listedOwnerOf = new Map();
+  await eachInTurns(owners, (owner) => rowsOf(owner).forEach(({ current }) => listedOwnerOf.set(current?.id, owner)));
   const spellingsOf = memoize(
     (/** @type {ImportedOwner} */ owner) => new Set([owner.name, ...rowsOf(owner).map(({ lot }) => lot.ownerName)]),
   );
-  const withId = indexAccounts(accounts, ({ id }) => [id]);
-  const withCode = indexAccounts(accounts, codeKeysOf);
-  const named = indexAccounts(accounts, ({ name, lots }) => (name && lots.length > 0 ? [ownerNameKey(name)] : []));
-  const sellersOf = indexAccounts(accounts, ({ lots }) => lots.flatMap(({ id, isSold }) => (isSold ? id : [])));
-  const departed = indexAccounts(accounts, ({ name, lots }) =>
+  const withId = await indexAccounts(accounts, ({ id }) => [id]);
+  const withCode = await indexAccounts(accounts, codeKeysOf);
+  const named = await indexAccounts(accounts, ({ name, lots }) =>
+    name && lots.length > 0 ? [ownerNameKey(name)] : [],
+  );
+  const sellersOf = await indexAccounts(accounts, ({ lots }) => lots.flatMap(({ id, isSold }) => (isSold ? id : [])));
+  const departed = await indexAccounts(accounts, ({ name, lots }) =>
     name && lots.every(({ isSold }) => isSold) ? [ownerNameKey(name)] : [],
   );
   /** @type {Map<Account, Match>} */
@@ -112,8 +117,8 @@ export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
     return match.respelled.has(account.id) ? null : 'ownerChanged';
   }
 
-  const matches = owners.map(matchByCode);
-  for (const match of matches) {
+  const matches = await mapInTurns(owners, matchByCode);
+  await eachInTurns(matches, (match) => {
     const { owner } = match;
     for (const row of rowsOf(owner)) {
       const [account] = row.current ? withId(row.current.ownerAccountId) : [];
@@ -135,13 +140,13 @@ export function matchOwners(owners, rows, { accounts, knownEmailsOf }, offers) {
     // A lot with no owner yet has an account with no name, which must not be preferred to the owner's own.
     const isBlank = (/** @type {Account} */ { name, code }) => Number(!name && !code);
     match.accounts.sort((first, second) => isBlank(first) - isBlank(second));
-  }
+  });
 
-  for (const { owner, accounts: own, rows: ownRows } of matches) {
+  await eachInTurns(matches, ({ owner, accounts: own, rows: ownRows }) => {
     const isNew = own.length === 0 && ownRows.some(({ current }) => !current);
     if (isNew && owner.name && !owner.code && named(ownerNameKey(owner.name)).some((other) => !claims.has(other))) {
       warnings.push(finding('newNamesake', { row: ownRows[0].row, value: owner.name }));
     }
-  }
+  });
   return { matches, warnings };
 }

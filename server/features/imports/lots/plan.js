@@ -6,6 +6,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { compareBalances } from '#server/features/imports/balances/compare.js';
 import { findHistoryOfLots } from '#server/features/removals/index.js';
 import { findUsersByEmail, invitationData } from '#server/features/users/index.js';
+import { mapInTurns } from '#server/pace.js';
 import { finding } from '#server/tables/findings.js';
 import { readBuilding } from './building.js';
 import { matchOwners } from './matchOwners.js';
@@ -77,7 +78,7 @@ async function planBalances(db, upload, { balanceDate }, owners, deletedIds) {
 
 /** @param {PlannedOwner[]} owners */
 const describeOwners = (owners) =>
-  owners.flatMap(({ records, rows, isNew }) => {
+  mapInTurns(owners, ({ records, rows, isNew }) => {
     const ids = new Set(records.map(({ id }) => id));
     const held = groupBy(rows, ({ current }) =>
       current && ids.has(current.ownerAccountId) ? current.ownerAccountId : records[0].id,
@@ -99,7 +100,7 @@ export async function planLotImport(db, upload, reading) {
   const { buildingId, options } = upload;
   const building = await readBuilding(db, buildingId);
   const offers = createOffers(options.accept ?? []);
-  const matched = matchLots(reading.entries, building);
+  const matched = await matchLots(reading.entries, building);
   const { rows } = matched;
   // A row with a problem was not read, and its lot is not absent.
   const isWhole = reading.problems.length === 0;
@@ -107,10 +108,10 @@ export async function planLotImport(db, upload, reading) {
     db,
     matched.absent.map(({ id }) => id),
   );
-  const lots = planLots(matched, building, new Set(history.keys()), offers);
-  const { matches, warnings } = matchOwners(reading.owners, rows, building, offers);
-  const owners = planOwners(matches, building);
-  const access = planAccess(owners.owners, building, offers);
+  const lots = await planLots(matched, building, new Set(history.keys()), offers);
+  const { matches, warnings } = await matchOwners(reading.owners, rows, building, offers);
+  const owners = await planOwners(matches, building);
+  const access = await planAccess(owners.owners, building, offers);
   const { invitations, erasedWarnings } = await invitable(db, access.invitations);
   const deletedIds = new Set(lots.deleted.map(({ id }) => id));
   const { balances, problems } = await planBalances(db, upload, reading, owners.owners, deletedIds);
@@ -161,7 +162,7 @@ export async function planLotImport(db, upload, reading) {
     totals: lots.totals,
     lots: reading.entries.map(({ lot }) => lot),
     untypedCount: rows.filter(({ lot, current }) => !current && !lot.type).length,
-    owners: describeOwners(owners.owners),
+    owners: (await describeOwners(owners.owners)).flat(),
     changes: [...lots.changes, ...owners.changes],
     offers: offered,
     gains: [

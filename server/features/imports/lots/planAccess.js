@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
+import { eachInTurns, groupInTurns, mapInTurns } from '#server/pace.js';
 
 /** @import { Building } from './building.js' */
 /** @import { Offers } from './offers.js' */
@@ -8,8 +9,8 @@ import uniq from 'lodash/uniq.js';
 /** @typedef {{ email: string, holdingId: string, number: string }} Pair */
 
 /** @param {Pair[]} pairs */
-const byEmail = (pairs) =>
-  Object.values(groupBy(pairs, 'email')).map((group) => ({
+const byEmail = async (pairs) =>
+  mapInTurns((await groupInTurns(pairs, ({ email }) => [email])).values(), (group) => ({
     email: group[0].email,
     holdingIds: group.map(({ holdingId }) => holdingId),
     lotNumbers: group.map(({ number }) => number),
@@ -21,7 +22,7 @@ const byEmail = (pairs) =>
  * @param {Building} building
  * @param {Offers} offers
  */
-export function planAccess(owners, { knownEmailsOf, accessTo, membersOf }, offers) {
+export async function planAccess(owners, { knownEmailsOf, accessTo, membersOf }, offers) {
   /** @type {Pair[]} */
   const invited = [];
   /** @type {Pair[]} */
@@ -29,7 +30,7 @@ export function planAccess(owners, { knownEmailsOf, accessTo, membersOf }, offer
   /** @type {Building['access']} */
   const revoked = [];
 
-  for (const { owner, records, rows, movedLots } of owners) {
+  await eachInTurns(owners, ({ owner, records, rows, movedLots }) => {
     const members = membersOf(records[0]?.id);
     const moved = new Set(movedLots);
     const listed = new Set(rows.flatMap(({ lot }) => lot.emails));
@@ -53,11 +54,11 @@ export function planAccess(owners, { knownEmailsOf, accessTo, membersOf }, offer
       const details = { subject: email, instead, lotNumbers: uniq(group.map(({ number }) => number)) };
       if (offers.isAccepted('revoke', `${group[0].holdingId}:${email}`, details)) revoked.push(...group);
     }
-  }
+  });
 
   // Whoever loses one of an account's lots is no longer given those that join it.
   const accountOf = new Map(owners.flatMap(({ records, rows }) => rows.map((row) => [row.holdingId, records[0]?.id])));
   const leaving = new Set(revoked.map(({ email, ownerAccountId }) => `${email} ${ownerAccountId}`));
   const staying = given.filter(({ email, holdingId }) => !leaving.has(`${email} ${accountOf.get(holdingId)}`));
-  return { invitations: byEmail(invited), given: byEmail(staying), revoked };
+  return { invitations: await byEmail(invited), given: await byEmail(staying), revoked };
 }

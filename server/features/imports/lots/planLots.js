@@ -10,6 +10,7 @@ import { lotNumberKey } from '#domain/property/buildings.js';
 import { SHARE_DECIMALS } from '#domain/shares.js';
 import { foldText } from '#domain/words.js';
 import { keySpeller } from '#server/features/buildings/index.js';
+import { eachInTurns, mapInTurns } from '#server/pace.js';
 
 /** @import { ImportChange } from '#domain/schemas/imports.js' */
 /** @import { ImportedLot } from '#server/features/imports/reader/lotReader.js' */
@@ -25,11 +26,11 @@ import { keySpeller } from '#server/features/buildings/index.js';
  * @param {{ row: number, lot: ImportedLot }[]} entries
  * @param {Building} building
  */
-export function matchLots(entries, { lots }) {
-  const unseen = new Map(lots.map((lot) => [lotNumberKey(lot.number), lot]));
+export async function matchLots(entries, { lots }) {
+  const unseen = new Map(await mapInTurns(lots, (lot) => /** @type {const} */ ([lotNumberKey(lot.number), lot])));
   const spell = memoize(keySpeller(lots));
   /** @type {LotRow[]} */
-  const rows = entries.map(({ row, lot }) => {
+  const rows = await mapInTurns(entries, ({ row, lot }) => {
     const current = unseen.get(lotNumberKey(lot.number));
     unseen.delete(lotNumberKey(lot.number));
     const keys = mapKeys(lot.keys, (_, name) => spell(name));
@@ -74,12 +75,12 @@ function changesOf(before, after) {
 
 /**
  * What becomes of the building's lots and keys, and the totals that it will have. A blank never erases what is known.
- * @param {ReturnType<typeof matchLots>} matched
+ * @param {Awaited<ReturnType<typeof matchLots>>} matched
  * @param {Building} building
  * @param {Set<string>} withHistory The absent lots that cannot be deleted.
  * @param {Offers} offers
  */
-export function planLots({ rows, absent }, { lots, removableKeys }, withHistory, offers) {
+export async function planLots({ rows, absent }, { lots, removableKeys }, withHistory, offers) {
   const listed = rows.map(({ lot }) => lot);
   const listedKeys = keysOf(listed);
   const droppedKeys = removableKeys.filter(
@@ -92,8 +93,9 @@ export function planLots({ rows, absent }, { lots, removableKeys }, withHistory,
   const deleted = [];
   /** @type {[Lot, Lot][]} */
   const kept = [];
+  /** @type {string[]} */
   const left = [];
-  for (const lot of absent) {
+  await eachInTurns(absent, (lot) => {
     const hasHistory = withHistory.has(lot.id);
     const emptied = { ...lot, shares: 0, keys: mapValues(lot.keys, () => 0) };
     const isGone = hasHistory && isEqual(lot, emptied);
@@ -102,9 +104,9 @@ export function planLots({ rows, absent }, { lots, removableKeys }, withHistory,
     if (isDropped && !hasHistory) deleted.push(lot);
     else kept.push([lot, isDropped ? emptied : lot]);
     if (!isDropped) left.push(lot.number);
-  }
-  for (const { lot, current } of rows) {
-    if (!current) continue;
+  });
+  await eachInTurns(rows, ({ lot, current }) => {
+    if (!current) return;
     const { type, floor, surfaceM2, shares, keys } = lot;
     const given = {
       type: type ?? current.type,
@@ -112,16 +114,16 @@ export function planLots({ rows, absent }, { lots, removableKeys }, withHistory,
       surfaceM2: surfaceM2 ?? current.surfaceM2,
     };
     kept.push([current, { ...current, ...given, shares, keys: { ...current.keys, ...keys } }]);
-  }
+  });
 
-  const changed = kept.filter(([before, after]) => !isEqual(before, after));
+  const changed = (await mapInTurns(kept, (pair) => (isEqual(...pair) ? [] : [pair]))).flat();
   const after = [...kept.map((pair) => pair[1]), ...rows.flatMap(({ lot, current }) => (current ? [] : lot))];
   return {
     updated: changed.map((pair) => pair[1]),
     deleted,
     droppedKeyIds: droppedKeys.map(({ id }) => id),
     leftNumbers: left,
-    changes: changed.flatMap((pair) => changesOf(...pair)),
+    changes: (await mapInTurns(changed, (pair) => changesOf(...pair))).flat(),
     totals: [null, ...uniq([...listedKeys, ...keysOf(lots)])].map((key) => ({
       key,
       before: totalOf(lots, key),

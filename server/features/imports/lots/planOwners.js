@@ -7,6 +7,7 @@ import { ownerNameKey } from '#domain/property/owners.js';
 import { addressLinesOf, tidyAddress } from '#domain/property/postalAddress.js';
 import { foldText } from '#domain/words.js';
 import { codeKey } from '#server/features/imports/reader/owners/grouping.js';
+import { mapInTurns } from '#server/pace.js';
 import { finding } from '#server/tables/findings.js';
 
 /** @import { ImportChange } from '#domain/schemas/imports.js' */
@@ -148,7 +149,7 @@ function changesOf(before, after) {
  * @param {Match[]} matches
  * @param {Building} building
  */
-export function planOwners(matches, { knownEmailsOf, hasEntries }) {
+export async function planOwners(matches, { knownEmailsOf, hasEntries }) {
   /** @type {OwnerRecord[]} */
   const created = [];
   /** @type {OwnerRecord[]} */
@@ -158,7 +159,7 @@ export function planOwners(matches, { knownEmailsOf, hasEntries }) {
   /** @type {Finding[]} */
   const warnings = [];
 
-  const owners = matches.map((match) => {
+  const owners = await mapInTurns(matches, (match) => {
     const { owner, rows } = match;
     const held = groupBy(
       rows.flatMap(({ current }) => current ?? []),
@@ -210,4 +211,4 @@ export function planOwners(matches, { knownEmailsOf, hasEntries }) {
   return { owners, created, updated, changes, warnings };
 }
 
-/** @typedef {ReturnType<typeof planOwners>['owners'][number]} PlannedOwner */
+/** @typedef {Awaited<ReturnType<typeof planOwners>>['owners'][number]} PlannedOwner */

@@ -6,8 +6,8 @@ import { totalOf } from '#domain/accounting/calls.js';
 import { REJECTION_CODES } from '#domain/accounting/debits.js';
 import { addDays } from '#domain/dates.js';
 import { idsOf } from '#server/features/money/calls/status.js';
-import { endToEndIdOf } from './bankFile.js';
 import { selectDebits } from './queries.js';
+import { endToEndIdOf } from './references.js';
 
 /** @import { Db } from '#server/db/database.js' */
 

@@ -1,4 +1,3 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import memoize from 'lodash/memoize.js';
@@ -53,11 +52,11 @@ export async function readKeptNotices(portal, ids, { forPost } = {}) {
 /** @param {Portal} portal @param {{ content: NoticeContent, createdAt?: Date }} notice */
 async function printOne(portal, notice) {
   const [file] = await renderNotices([await letterheadsFrom(portal)(notice)]);
-  return { body: Buffer.from(file), fileName: `${titleOf(notice.content)}.pdf`, contentType };
+  return { body: file, fileName: `${titleOf(notice.content)}.pdf`, contentType };
 }
 
 /**
- * The pages are written while the file is sent, one a turn of the event loop, so that a large building holds nobody up.
+ * The pages are written while the file is sent.
  * @param {Portal} portal
  * @param {object} run
  * @param {string} run.title
@@ -69,19 +68,12 @@ async function printMany(portal, { title, ids, read, onWritten }) {
   if (ids.length === 0) throw new ApiError(409, 'no_notices', 'There is no notice to print.');
   const letter = await createLetter(portal, { title, locale: 'fr' });
   const withLetterhead = letterheadsFrom(portal);
-  async function writePages() {
-    for (const some of chunk(ids, NOTICES_AT_ONCE)) {
-      for (const notice of await read(some)) {
-        await letRequestsIn();
-        if (letter.stream.destroyed) return;
-        writeNotice(letter, await withLetterhead(notice));
-      }
-    }
+  async function* readAll() {
+    for (const some of chunk(ids, NOTICES_AT_ONCE)) yield* await read(some);
     await onWritten?.();
-    letter.finish();
   }
-  writePages().catch((error) => letter.stream.destroy(error));
-  return { body: letter.stream, fileName: `${title}.pdf`, contentType };
+  const body = letter.finish(readAll(), async (notice) => writeNotice(letter, await withLetterhead(notice)));
+  return { body, fileName: `${title}.pdf`, contentType };
 }
 
 /** @param {Portal} portal @param {SignedInUser} user @param {string} id */
