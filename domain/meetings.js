@@ -5,7 +5,7 @@ import { daysBetween, parisDateOf } from './dates.js';
 
 export const MEETING_KINDS = /** @type {const} */ (['ordinary', 'extraordinary']);
 export const LEGAL_NOTICE_DAYS = 21;
-const MAX_AGENDA_ITEMS = 200;
+export const MAX_AGENDA_ITEMS = 200;
 const MAX_AGENDA_ITEM_LENGTH = 1000;
 export const MAX_ATTACHMENTS = 30;
 

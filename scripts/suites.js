@@ -2,7 +2,16 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-export const SERVER_FOLDERS = ['bench', 'demo', 'domain', 'scripts', 'server', 'test/access', 'test/operations'];
+export const SERVER_FOLDERS = [
+  'bench',
+  'demo',
+  'domain',
+  'scripts',
+  'server',
+  'test/access',
+  'test/docs',
+  'test/operations',
+];
 
 /** These try every route or view, or start whole servers and commands. */
 const LONG = /^(demo.launch|test.operations|test.access.access|test.browser.accessibility)\b/;

@@ -18,7 +18,7 @@ import { serveWebApp } from './http/webApp.js';
 /** @import { Portal } from './portal.js' */
 
 /** Long enough for a 50 MB upload on a slow line. */
-const REQUEST_TIMEOUT_MS = 15 * 60_000;
+export const REQUEST_TIMEOUT_MS = 15 * 60_000;
 const SMALLEST_COMPRESSED_BYTES = 16 * 1024;
 
 /**

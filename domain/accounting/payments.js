@@ -31,13 +31,13 @@ export const FLAG_KINDS = /** @type {const} */ ([
  */
 
 /** The least that Stripe charges in euros. */
-const MIN_CARD_CENTS = 50;
+export const MIN_CARD_CENTS = 50;
 export const MAX_CALLS_PER_PAYMENT = 500;
 const MAX_PAYMENT_REFERENCE_LENGTH = 140;
 /** A bank's wording adds its own words to the 140 characters that the payer wrote. */
 export const MAX_WORDING_LENGTH = 400;
 /** How long a card sheet may stay open before its attempt is given up. */
-const ATTEMPT_MINUTES = 30;
+export const ATTEMPT_MINUTES = 30;
 
 /** @param {Date} startedAt @param {Date} now */
 export const isAttemptExpired = (startedAt, now) => now.getTime() - startedAt.getTime() >= ATTEMPT_MINUTES * 60_000;

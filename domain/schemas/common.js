@@ -9,7 +9,7 @@ import { CALENDAR_DATE_PATTERN } from '#domain/dates.js';
  */
 
 export const DEFAULT_PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 export const ID_PATTERN = '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$';
 /** Keeps out leap seconds and offsets that the `date-time` format allows and `Date` cannot read. */

@@ -14,7 +14,7 @@ import { stopOnSignal } from './shutdown.js';
 
 /** @import { Environment } from '#server/settingsReader.js' */
 
-const REQUEST_GRACE_MS = 20_000;
+export const REQUEST_GRACE_MS = 20_000;
 
 /**
  * Stops listening and lets the requests under way finish, for a while.

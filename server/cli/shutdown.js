@@ -1,5 +1,5 @@
 /** Under systemd's default of 90 s, after which it would kill the process. */
-const FORCED_EXIT_MS = 60_000;
+export const FORCED_EXIT_MS = 60_000;
 
 /**
  * Stops in good order on Ctrl-C or SIGTERM. Repeats are ignored, since npm passes on a signal that the terminal has

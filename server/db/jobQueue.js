@@ -10,7 +10,7 @@ import { withConnection } from './pool.js';
 
 /** A running job's lease. One that is not renewed belonged to a process that died, and is run again. */
 export const LEASE_SECONDS = 30;
-const LONGEST_BACK_OFF_SECONDS = 15 * 60;
+export const LONGEST_BACK_OFF_SECONDS = 15 * 60;
 const DAY_SECONDS = 86_400;
 /** Where pg-boss puts a round that is due, before passing it to the job's own queue. */
 const ROUNDS_QUEUE = '__pgboss__send-it';

@@ -27,9 +27,9 @@ import { createJobRunner } from './jobRunner.js';
  */
 
 /** About a day of attempts. A cron job needs few, since its next round comes anyway. */
-const DEFAULT_RETRY_LIMIT = 100;
+export const DEFAULT_RETRY_LIMIT = 100;
 const CRON_RETRY_LIMIT = 2;
-const ATTEMPTS_BEFORE_SHOWN = 3;
+export const ATTEMPTS_BEFORE_SHOWN = 3;
 
 /** @param {JobDefinition} definition */
 const retryLimitOf = ({ retryLimit, cron }) => retryLimit ?? (cron ? CRON_RETRY_LIMIT : DEFAULT_RETRY_LIMIT);

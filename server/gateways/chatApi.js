@@ -1,4 +1,4 @@
-const TIMEOUT_MS = 8000;
+export const TIMEOUT_MS = 8000;
 
 /**
  * @typedef {object} ChatSettings

@@ -16,7 +16,7 @@ import SMTPConnection from 'nodemailer/lib/smtp-connection';
  * @typedef {{ code?: string, command?: string, response?: string, responseCode?: number }} SmtpError
  */
 
-const CONNECT_TIMEOUT_MS = 15_000;
+export const CONNECT_TIMEOUT_MS = 15_000;
 /** RFC 5321, 4.5.3.2. A sender that hangs up sooner on a slow server delivers the message twice. */
 const SMTP_TIMEOUTS = { greetingTimeout: 5 * 60_000, socketTimeout: 10 * 60_000 };
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];

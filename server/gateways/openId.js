@@ -23,7 +23,7 @@ import { dialectOf, signAppleSecret } from './openIdDialects.js';
  * @typedef {ReturnType<typeof createOpenId>} OpenId
  */
 
-const TIMEOUT_SECONDS = 10;
+export const TIMEOUT_SECONDS = 10;
 const MAX_CLAIM_LENGTH = 255;
 
 /** @param {unknown} claim */

@@ -2,7 +2,7 @@ import { importPKCS8, SignJWT } from 'jose';
 import { PUSH_CHANNEL_ID } from '#domain/notifications.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 const QUOTA_PAUSE_SECONDS = 60;
 // FCM and APNs take 4,096 bytes in all. Even escaped, these leave room for the rest.
 const TITLE_BYTES = 300;

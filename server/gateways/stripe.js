@@ -5,7 +5,7 @@ import { MOVEMENT_EVENTS, readEvent, readIntent, readReturn, readReversal } from
 /** @import { AccountId, CardReturn, StripeNews } from './stripeEvents.js' */
 
 // An owner waits on these requests, so two short tries beat the client's three of 80 seconds.
-const TIMEOUT_MS = 5000;
+export const TIMEOUT_MS = 5000;
 const RETRIES = 1;
 /** How long before it is decided a dispute may have been opened. */
 const DISPUTE_SECONDS = 120 * 86_400;

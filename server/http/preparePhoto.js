@@ -16,7 +16,7 @@ const MAX_WAITING = 50;
  * A plain JPEG, which is all that the app sends, is shrunk while it is read. Any other picture may be held whole, at
  * up to 10 bytes a pixel, and takes more memory the longer its rows are.
  */
-const LARGEST = {
+export const LARGEST = {
   plainJpeg: { pixels: 110_000_000, side: 65_535 },
   other: { pixels: PHOTO_SIDE_PIXELS ** 2, side: 2 * PHOTO_SIDE_PIXELS },
 };

@@ -7,7 +7,7 @@ import { findLockDownGaps, findWrongSettings } from './lockDown.js';
 const WEBHOOK_NAME = 'Copro portal';
 
 /** The default is 10 a minute, and a whole office or building can share one address. */
-const CALLS_PER_MINUTE = 600;
+export const CALLS_PER_MINUTE = 600;
 
 /** @param {WorkspaceSettings} settings */
 function describeWebhook({ publicUrl, chat }) {

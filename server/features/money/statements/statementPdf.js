@@ -18,7 +18,7 @@ import { listYears } from './years.js';
 /** @import { Portal } from '#server/portal.js' */
 /** @import { Letter } from '#server/print/letter.js' */
 
-const MAX_PRINTED_ENTRIES = 3000;
+export const MAX_PRINTED_ENTRIES = 3000;
 /** A long statement takes seconds, during which other requests must be answered. */
 const ROWS_PER_TURN = 40;
 

@@ -17,9 +17,9 @@ import { admitByCode, staffMayUseCodes } from './admit.js';
 
 export const CODE_MAIL_JOB = 'signInCodes.mail';
 
-const TRIES = 5;
-const SENDS_AN_HOUR = 5;
-const SENDS_A_DAY = 10;
+export const TRIES = 5;
+export const SENDS_AN_HOUR = 5;
+export const SENDS_A_DAY = 10;
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
 

@@ -11,8 +11,8 @@ import { createSession } from './sessions.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /** Time to create an account at the provider, and confirm its e-mail. */
-const PROVIDER_TIME_MS = 60 * 60_000;
-const CODE_TIME_MS = 2 * 60_000;
+export const PROVIDER_TIME_MS = 60 * 60_000;
+export const CODE_TIME_MS = 2 * 60_000;
 /** The standard's word, then Apple's. */
 const CANCELLED = ['access_denied', 'user_cancelled_authorize'];
 
