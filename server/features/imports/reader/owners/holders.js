@@ -31,7 +31,7 @@ const SELLER = /^(?:vend(?:eur|euse)s?|ancien(?:ne)?s? (?:co ?)?prop\w*|sellers?
 
 /** Whether the row has no lot, and names someone who has sold and may still have a balance. @param {RowReader} reader */
 export const isSeller = ({ one }) =>
-  !one('number', textOf) && Boolean(one('capacity', (cell) => SELLER.test(wordsOf(textOf(cell)).join(' '))));
+  Boolean(one('capacity', (cell) => SELLER.test(wordsOf(textOf(cell)).join(' ')))) && !one('number', textOf);
 
 /**
  * @param {RowReader} reader
