@@ -119,3 +119,16 @@ test('every field error has a text', () => {
     ),
   ).toEqual([]);
 });
+
+test.each(['guide-coproprietaire', 'guide-cabinet'])(
+  'every name in bold in %s is a French text of the app',
+  (guide) => {
+    const plain = (text) => text.replace(/{{.+?}}/g, '…').replace(/\s+/g, ' ');
+    // The names of pages in the performance report are not what those pages show.
+    const shown = textsIn('fr').filter(([key]) => !key.startsWith('performance.pageNames.'));
+    const bold = [...readFileSync(`docs/${guide}.md`, 'utf8').matchAll(/\*\*(.+?)\*\*/gs)].map(([, name]) =>
+      plain(name),
+    );
+    expect(missingFrom(new Set(shown.map(([, text]) => plain(text))), bold)).toEqual([]);
+  },
+);
