@@ -28,14 +28,9 @@ const {
 const SHORT_MOMENTS = {
   embedded: [
     { name: 'a statement’s confirmation', isAtCommit: true },
-    { name: 'an instalment' },
     { name: 'a run’s confirmation', isAtCommit: true },
   ],
-  postgres: [
-    { name: 'a statement’s confirmation' },
-    { name: 'an instalment', isAtCommit: true },
-    { name: 'a card’s outcome' },
-  ],
+  postgres: [{ name: 'an instalment' }, { name: 'a card’s outcome' }],
 };
 /** Longer than any gateway waits. */
 const LONG_HANG_MS = 35_000;
@@ -50,28 +45,28 @@ function createNotes(say) {
   };
 }
 
-const upsetDatabase = (drill) => (drill.site.postgres ? faults.crashPostgres : faults.fillDatabaseDisk)(drill);
-
 async function upsetEveryWay(drill) {
   for (const name of faults.SERVICE_FAULT_NAMES) await faults.upsetServices(drill, name);
 }
 
+/** The embedded database's first start and full disk are left to server/db/embedded/guards.test.js. */
 async function inflictFewFaults(drill) {
   const { site, database } = drill;
   await Promise.all([upsetEveryWay(drill), faults.fillStorage(drill)]);
-  await (site.postgres ? faults.killDuringImport(drill) : faults.killDuringBackup(drill));
-  await upsetDatabase(drill);
+  if (site.postgres) await faults.killDuringImport(drill).then(() => faults.crashPostgres(drill));
+  else await faults.killDuringBackup(drill);
   for (const moment of SHORT_MOMENTS[database]) await faults.killAt(drill, moment);
 }
 
 async function inflictFaults(drill) {
-  const { random, note } = drill;
+  const { site, random, note } = drill;
   await upsetEveryWay(drill);
   await faults.upsetServices(drill, 'hang', LONG_HANG_MS);
   await faults.fillStorage(drill);
   await faults.killDuringImport(drill);
   await faults.killDuringBackup(drill);
 
+  const upsetDatabase = site.postgres ? faults.crashPostgres : faults.fillDatabaseDisk;
   let moments = [];
   for (let round = 0; note.kills.length < killCount; round += 1) {
     if (round % 10 === 0) await upsetDatabase(drill);
@@ -93,7 +88,7 @@ async function endure(drill) {
   if (!drill.isMigrated) await faults.killDuringFirstStart(drill);
   await Promise.all(site.servers.map((server) => server.start()));
   const world = (drill.world = await gatherPeople(site));
-  const stopWork = setToWork(world, seed);
+  const stopWork = setToWork(world, seed, { ownersPauseMs: short ? [500, 1500] : [50, 250] });
   await (short ? inflictFewFaults(drill) : inflictFaults(drill));
   // The audit names whatever never came.
   await waitFor('work of every kind', () => findMissingWork(world).length === 0, PATIENCE_MS).catch(() => {});

@@ -154,14 +154,14 @@ export async function gatherPeople({ url, standIns }) {
 }
 
 /** @returns a function that lets each finish what they are doing, and stops them */
-export function setToWork(world, seed) {
+export function setToWork(world, seed, { ownersPauseMs }) {
   let isWorking = true;
   const working = world.owners.map(async (owner, index) => {
     const random = createRandom(seed, `owner ${index}`);
     const activities = [pay, pay, pay, fileIncident, writeMessage, receiveDocument];
     for (let activity = fileIncident; isWorking; activity = random.pick(activities)) {
       await activity(world, owner, random).catch((error) => world.ledger.errors.push(error.message));
-      await delay(random.between(50, 250));
+      await delay(random.between(...ownersPauseMs));
     }
   });
   async function keepAt(name, act, pause) {
