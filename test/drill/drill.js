@@ -106,7 +106,7 @@ async function runDrill(database) {
   const isEmbedded = database === 'embedded';
   // Making an embedded database costs as much as several restarts.
   const isMigrated = isEmbedded && Boolean(short || breakGuard);
-  const site = await createSite({ isEmbedded, isMigrated });
+  const site = await createSite({ isEmbedded, isMigrated, hasStandby: !short && !breakGuard });
   const drill = { site, database, isMigrated, say, random: createRandom(seed, database), note: createNotes(say) };
   try {
     const checks = await (breakGuard ? loseWrites(drill) : endure(drill));

@@ -5,6 +5,7 @@
 //   warrant          a file: of several processes with these orders, only the one that removes it dies
 //   isStorageFull    uploads fail part-way, as on a full disk
 //   isDiskFull       so do the embedded database's writes
+import { once } from 'node:events';
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import pg from 'pg';
@@ -62,3 +63,11 @@ fs.writeSync = (descriptor, ...rest) => {
   return writeSync(descriptor, ...rest);
 };
 syncBuiltinESMExports();
+
+// A standby loads the code, which is half of a start, and touches nothing until it is told to go on.
+if (process.env.DRILL_STANDBY) {
+  delete process.env.DRILL_STANDBY;
+  await import('#server/cli/serve.js');
+  await once(process.stdin, 'data');
+  process.stdin.destroy();
+}

@@ -12,22 +12,35 @@ import { copyEmbedded, migratedTemplate } from '#test/support/templates.js';
 const SABOTEUR = new URL('saboteur.js', import.meta.url).href;
 
 /** A `copro` process that can be given orders, and started again as systemd would. */
-function createProcess(ordersFile, env) {
+function createProcess(ordersFile, env, { hasStandby } = {}) {
   const runs = [];
   function order(orders) {
     writeFileSync(`${ordersFile}.new`, JSON.stringify(orders));
     renameSync(`${ordersFile}.new`, ordersFile);
   }
+  const launch = (args, more) =>
+    spawnCopro(args, { ...env, NODE_OPTIONS: `--import=${SABOTEUR}`, DRILL_ORDERS: ordersFile, ...more });
   function spawn(args, orders = {}) {
     order(orders);
-    runs.push(spawnCopro(args, { ...env, NODE_OPTIONS: `--import=${SABOTEUR}`, DRILL_ORDERS: ordersFile }));
+    runs.push(launch(args));
     return runs.at(-1);
+  }
+  let standby;
+  function start() {
+    if (!hasStandby) return spawn(['serve']).printed(READY);
+    const launchStandby = () => launch(['serve'], { DRILL_STANDBY: 'yes' });
+    order({});
+    runs.push(standby ?? launchStandby());
+    runs.at(-1).child.stdin.end('go');
+    standby = launchStandby();
+    return runs.at(-1).printed(READY);
   }
   return {
     order,
     spawn,
     runs,
-    start: () => spawn(['serve']).printed(READY),
+    start,
+    dismissStandby: async () => standby?.stop('SIGKILL'),
     stop: async (signal) => runs.at(-1)?.stop(signal),
     ended: (why) =>
       waitFor(`the process to end ${why}`, () => runs.at(-1).child.signalCode ?? runs.at(-1).child.exitCode),
@@ -35,7 +48,7 @@ function createProcess(ordersFile, env) {
 }
 
 /** An installation: one server on the embedded database, or two on PostgreSQL, behind a load balancer. */
-export async function createSite({ isEmbedded, isMigrated }) {
+export async function createSite({ isEmbedded, isMigrated, hasStandby }) {
   const folder = await mkdtemp(join(tmpdir(), 'copro-drill-'));
   const postgres = isEmbedded ? undefined : await startScratchPostgres();
   const { url, standIns, env: serviceEnv } = await prepareServices();
@@ -47,7 +60,9 @@ export async function createSite({ isEmbedded, isMigrated }) {
   if (isMigrated) await copyEmbedded(await migratedTemplate(), env.COPRO_DATA);
   const ports = await reservePorts(isEmbedded ? 1 : 2);
   const balancer = await startBalancer(Number(env.PORT), ports);
-  const servers = ports.map((port) => createProcess(join(folder, `${port}.json`), { ...env, PORT: String(port) }));
+  const servers = ports.map((port) =>
+    createProcess(join(folder, `${port}.json`), { ...env, PORT: String(port) }, { hasStandby }),
+  );
 
   return {
     folder,
@@ -60,7 +75,7 @@ export async function createSite({ isEmbedded, isMigrated }) {
     command: createProcess(join(folder, 'command.json'), env),
     setUpChat: () => runCopro(['setup-chat'], env),
     async remove() {
-      await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+      await Promise.all(servers.flatMap((server) => [server.stop('SIGKILL'), server.dismissStandby()]));
       await Promise.all([balancer.stop(), standIns.stop(), postgres?.stop()]);
       await rm(folder, { recursive: true, force: true });
     },
