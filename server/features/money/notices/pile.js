@@ -4,7 +4,7 @@ import { idsOf } from '#server/features/money/calls/status.js';
 import { ApiError } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
 import { makeNotices } from './make.js';
-import { getNotice, selectPile } from './queries.js';
+import { getNotice, OWNER_OF_NOTICE, selectPile } from './queries.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Posting } from '#domain/schemas/money/notices.js' */
@@ -18,7 +18,7 @@ const countWhere = (condition) => sql`count(*) filter (where ${condition})`;
 /** @param {Db} db @param {string | undefined} batchId @param {Scope} inScope */
 export const getPile = (db, batchId, inScope) =>
   selectPile(db, batchId, inScope)
-    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'notices.ownerAccountId')
+    .crossJoinLateral(OWNER_OF_NOTICE)
     .select([
       countWhere(sql`true`).as('count'),
       countWhere(sql`printed_at is not null`).as('printedCount'),

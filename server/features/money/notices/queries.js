@@ -67,13 +67,18 @@ export function selectPile(db, batchId, inScope) {
   return batchId ? pile.where('batchId', '=', batchId) : pile;
 }
 
+/** Looked up for each notice. Given a join, the planner expects a pile of one, and reads every owner for each. */
+export const OWNER_OF_NOTICE = sql`(
+  select name, address, building_id from owner_accounts where id = notices.owner_account_id limit 1
+)`.as('owner_accounts');
+
 /**
  * Those with no address come last, to be addressed by hand.
  * @param {ReturnType<typeof selectPile>} notices
  */
 export const selectInPrintOrder = (notices) =>
   notices
-    .innerJoin('ownerAccounts', 'ownerAccounts.id', 'notices.ownerAccountId')
+    .crossJoinLateral(OWNER_OF_NOTICE)
     .select('notices.id')
     .orderBy(sql`owner_accounts.address is null, building_id, fold_text(name), owner_account_id, notices.created_at`);
 
