@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
+import sharp from 'sharp';
 import { getDocumentProxy } from 'unpdf';
 import { createLetterOn } from './letter.js';
 
 async function print(text) {
-  const letter = await createLetterOn({ firmName: 'Cabinet Exemple' }, { title: 'Reçu', locale: 'fr' });
+  const letter = createLetterOn({ firmName: 'Cabinet Exemple' }, { title: 'Reçu', locale: 'fr' });
   letter.addPage('Reçu');
   letter.facts([
     ['Copropriétaire', text],
@@ -51,4 +53,32 @@ test('a long mixed text wraps inside its column, above the next row', async () =
   const { value, next } = await print(`${'王小明'.repeat(20)} ${'W'.repeat(60)} ${'محمد بن يوسف '.repeat(9)}`);
   assert.ok(new Set(value.map(({ y }) => y)).size >= 5);
   for (const { x, y, width } of value) assert.ok(x + width < 595.28 - 56 && y > next.y + 10);
+});
+
+function printPages(count, logo) {
+  const letter = createLetterOn({ firmName: 'Cabinet Exemple' }, { title: 'Pile', locale: 'fr' });
+  const written = [];
+  const body = letter.finish([...Array(count).keys()], (n) => {
+    written.push(n);
+    letter.addPage(`Page ${n}`, { letterhead: { firmName: 'Cabinet Exemple', logo } });
+  });
+  return { body, written };
+}
+
+test('piles printed at once keep their own pages, and embed their logo once', async () => {
+  const create = { width: 60, height: 20, channels: 3, background: 'navy' };
+  const logo = await sharp({ create }).png().toBuffer();
+  const counts = [45, 70];
+  const files = await Promise.all(counts.map((count) => buffer(printPages(count, logo).body)));
+  for (const [index, bytes] of files.entries()) {
+    assert.equal(bytes.toString('latin1').match(/\/Subtype \/Image/g).length, 1);
+    assert.equal((await getDocumentProxy(new Uint8Array(bytes))).numPages, counts[index]);
+  }
+});
+
+test('a pile is written no further once its reader has left', async () => {
+  const { body, written } = printPages(5000, null);
+  body.once('data', () => body.destroy());
+  await once(body, 'close');
+  assert.ok(written.length < 500);
 });
