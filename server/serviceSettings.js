@@ -33,7 +33,7 @@ function readAppleKey(read, prefix) {
 /** @param {SettingsReader} read */
 export function readOpenId(read) {
   if (!read.hasAny('OIDC_PROVIDERS') && read.hasAny('SMTP_URL')) return [];
-  read.required('OIDC_PROVIDERS', 'a sign-in provider such as "google", or else SMTP_URL for codes (docs/sign-in.md)');
+  read.required('OIDC_PROVIDERS', 'a sign-in provider such as "google", or else SMTP_URL for codes (docs/services.md)');
   const ids = [...new Set(read.list('OIDC_PROVIDERS').map((id) => id.toLowerCase()))];
   const areIdsPlain = ids.length > 0 && ids.every((id) => /^[a-z][a-z\d_]{0,29}$/.test(id));
   read.check('OIDC_PROVIDERS', areIdsPlain, 'must list short names of letters and digits, separated by commas.');

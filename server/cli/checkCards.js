@@ -31,7 +31,7 @@ export async function checkCards(settings, payees) {
     faults.push(`${sharing.length} buildings share the portal’s own account. ${rule}: ${sharing.join(', ')}.`);
   }
   if (!settings.connectWebhookSecret && (await payees).length > sharing.length) {
-    faults.push('Buildings have connected accounts. Set STRIPE_CONNECT_WEBHOOK_SECRET (docs/payments.md).');
+    faults.push('Buildings have connected accounts. Set STRIPE_CONNECT_WEBHOOK_SECRET (docs/services.md).');
   }
   if (faults.length > 0) throw new Error(faults.join('\n        '));
 }

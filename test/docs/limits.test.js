@@ -22,6 +22,7 @@ import { MAX_AMOUNT_CENTS } from '#domain/money.js';
 import { PERFORMANCE_DAYS_KEPT } from '#domain/performance.js';
 import { DELETION_DAYS } from '#domain/privacy.js';
 import { LOT_LIMITS } from '#domain/property/buildings.js';
+import { MAX_BUILDINGS_HANDED_OVER, MAX_PLANNED_ABSENCES } from '#domain/property/desk.js';
 import { IMPORT_LIMITS } from '#domain/property/imports.js';
 import { MAX_HEADLINES, MAX_NEWS_BUILDINGS } from '#domain/property/news.js';
 import { MAX_LOTS_PER_SALE } from '#domain/property/sales.js';
@@ -77,6 +78,7 @@ const LIMITS = {
   'Documents published or withdrawn at once': [MAX_DOCUMENTS_AT_ONCE],
   'Open document requests': [MAX_OPEN_REQUESTS],
   'An announcement': [MAX_NEWS_BUILDINGS, MAX_HEADLINES],
+  Managers: [MAX_BUILDINGS_HANDED_OVER, MAX_PLANNED_ABSENCES],
   'A meeting': [MAX_AGENDA_ITEMS, MAX_ATTACHMENTS],
   'An incident': [MAX_PHOTOS, MAX_UPDATES, MAX_ATTACHED_AT_ONCE],
   Requests: [RATE_LIMITS.windowMs, RATE_LIMITS.perAccount, RATE_LIMITS.perAddress],

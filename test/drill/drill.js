@@ -1,4 +1,4 @@
-// `npm run drill`: real server processes under load, while everything around them fails. See docs/deployment.md.
+// `npm run drill`: real server processes under load, while everything around them fails. See docs/testing.md.
 import { Option, program } from 'commander';
 import { waitFor } from '#scripts/scratch/programs.js';
 import { audit, countWork, findMissingWork } from './audit.js';
