@@ -11,6 +11,9 @@ export const SESSION_IDLE_MS = { coowner: 365 * DAY_MS, staff: 14 * DAY_MS };
 /** Its use is noted no more often than this, so that reads do not become writes. */
 export const SESSION_RENEWAL_MS = 3_600_000;
 
+/** Sent with the app's requests. Raise it when an earlier app would show a wrong balance, or could not pay. */
+export const APP_EDITION = { header: 'x-copro-app', value: '2' };
+
 /** Where the server sends the phone's browser back once the provider has answered. */
 export const APP_SIGN_IN_REDIRECT = 'copro://auth';
 

@@ -5,6 +5,7 @@ const PAGE = '/app/index.html';
 const POLICY = 'content-security-policy';
 const POLICY_CACHE = 'copro-policy';
 const LAST_POLICY = '/app/policy';
+const SIGN_IN_RETURN = '/app/auth';
 const PATIENCE_MS = 1000;
 
 async function fetchPage() {
@@ -34,4 +35,27 @@ self.addEventListener('fetch', (event) => {
   event.respondWith(
     Promise.race([fetching, givingUp]).then(async (page) => page ?? (await storedPage()) ?? fetch(event.request)),
   );
+});
+
+// The worker of 1.0.0 answers a reload with the old app, and only then is replaced. So its successor loads the tabs
+// in sight again. The browser asks first wherever something typed would be lost.
+let isReplacingFirstWorker = false;
+
+self.addEventListener('install', (event) => {
+  if (self.registration.active)
+    event.waitUntil(caches.has(POLICY_CACHE).then((isKnown) => (isReplacingFirstWorker = !isKnown)));
+});
+
+async function reloadTabs() {
+  const tabs = await self.clients.matchAll();
+  for (const tab of tabs.filter(({ visibilityState }) => visibilityState === 'visible')) {
+    // A return from sign-in can be used only once.
+    const url = new URL(tab.url).pathname === SIGN_IN_RETURN ? '/app/' : tab.url;
+    // Not awaited: a page is fetched only once this worker is active.
+    tab.navigate(url).catch(() => {});
+  }
+}
+
+self.addEventListener('activate', (event) => {
+  event.waitUntil(caches.open(POLICY_CACHE).then(() => isReplacingFirstWorker && reloadTabs()));
 });

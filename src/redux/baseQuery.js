@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { fetchBaseQuery } from '@reduxjs/toolkit/query';
+import { APP_EDITION } from '#domain/users';
 import { downloadFile, uploadFile } from '#src/utils/device/files';
 import { getAuthHeaders } from '#src/utils/device/keychain';
 import { getServerUrl } from '#src/utils/device/runtime/server';
@@ -66,7 +67,8 @@ async function send({ upload, download, ...request }, queryApi) {
     );
   }
 
-  const { data, error, meta } = await fetchJson({ ...request, url, headers: getAuthHeaders() }, queryApi, {});
+  const headers = { ...getAuthHeaders(), [APP_EDITION.header]: APP_EDITION.value };
+  const { data, error, meta } = await fetchJson({ ...request, url, headers }, queryApi, {});
   if (!error) return readReply(meta?.response?.status ?? 200, String(data));
   if (typeof error.status === 'number') return readReply(error.status, String(error.data));
   return { error: { code: error.status === 'TIMEOUT_ERROR' ? 'timeout' : 'offline' } };

@@ -77,7 +77,7 @@ check('a returning browser takes the server’s present policy, and opens / offl
   expect(app.page().url()).toBe(`${server.url}/app/`);
 });
 
-check('a browser that still has the worker of 1.0.0 takes it too', async (setting) => {
+check('with the worker of 1.0.0, one reload is enough, and a form half typed is kept', async (setting) => {
   const { server } = setting;
   const chatHost = new URL(server.portal.settings.chat.url).host;
   const firstWorker = await buildFirstWorker();
@@ -87,12 +87,25 @@ check('a browser that still has the worker of 1.0.0 takes it too', async (settin
       response.writeHead(200, { 'content-type': 'text/javascript', 'cache-control': 'no-cache' }).end(firstWorker);
   });
   const app = await openWithWorkers(setting);
-  beforeUpgrade.isOn = false;
 
-  await app.page().addInitScript(() => {
-    window.workerReplaced = new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = () => resolve()));
-  });
-  expect(await policyAfterReload(app)).not.toContain(chatHost);
-  await app.page().evaluate(() => window.workerReplaced);
+  const page = app.page();
+  const policies = [];
+  page.on(
+    'response',
+    (response) => response.request().isNavigationRequest() && policies.push(response.headers()[POLICY]),
+  );
+  const other = await page.context().newPage();
+  await other.goto(`${server.url}/app/incidents/new`);
+  await other.getByLabel('Description').pressSequentially('Pas fini');
+  const asked = other.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+
+  beforeUpgrade.isOn = false;
+  await page.reload({ waitUntil: 'commit' });
+  await eventually(() => expect(policies).toHaveLength(2));
+  expect(policies[0]).not.toContain(chatHost);
+  await app.see('Total à régler');
+  await asked;
+  expect(await other.getByLabel('Description').inputValue()).toBe('Pas fini');
+  // On a machine too slow for the worker's patience, it is the next load that has it.
   await eventually(async () => expect(await policyAfterReload(app)).toContain(chatHost));
 });

@@ -1,5 +1,6 @@
 import { Balance, BalanceQuery, Call, CallQuery, Calls, NewCall } from '#domain/schemas/money/calls.js';
 import { IdParams, PageOf } from '#domain/schemas/common.js';
+import { assertNoCredit, isOutdatedTab } from '#server/http/outdatedTab.js';
 import { listBalances } from './balances.js';
 import { issueCall } from './issue.js';
 import { findCall, listCalls } from './queries.js';
@@ -43,6 +44,10 @@ export function callRoutes(app, portal) {
         response: { 200: PageOf(Balance) },
       },
     },
-    ({ user, query }) => listBalances(portal, user, query),
+    async (request) => {
+      const balances = await listBalances(portal, request.user, request.query);
+      if (isOutdatedTab(request)) assertNoCredit(balances.items);
+      return balances;
+    },
   );
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { TEST_CARDS } from '#demo/standIns/stripe/index.js';
+import { APP_EDITION } from '#domain/users.js';
 import { exportPersonalData } from '#server/features/money/personalData.js';
 import { moneySteps } from '#test/support/money.js';
 import { startTestPortal } from '#test/support/portal.js';
@@ -37,6 +38,27 @@ test('a call is processing from Pay until Stripe reports success, then has a rec
   const pdf = await owner.ok.get(`/payments/${payment.id}/receipt`);
   assert.equal(pdf.subarray(0, 5).toString(), '%PDF-');
   assert.deepEqual(refusalOf(await owner.post(`/calls/${call.id}/pay`)), [409, 'already_paid']);
+});
+
+test('a tab opened before the upgrade is told to reload, where it could not pay or would leave out credit', async () => {
+  const { owner, call } = await ownerWithCalls();
+  const oldTab = { 'sec-fetch-site': 'same-origin' };
+  const newTab = { ...oldTab, [APP_EDITION.header]: APP_EDITION.value };
+  const readAs = (headers) =>
+    Promise.all(['/home', '/balances'].map(async (path) => (await owner.request('GET', path, { headers })).status));
+  const payAs = (headers) => owner.request('POST', `/calls/${call.id}/pay`, { json: {}, headers });
+  assert.deepEqual(await readAs(oldTab), [200, 200]);
+  assert.deepEqual(refusalOf(await payAs(oldTab)), [409, 'conflict']);
+  assert.equal(await statusOf(call), 'open');
+
+  await t.staff.ok.post(`/owner-accounts/${owner.lot.ownerAccountId}/receipts`, {
+    amountCents: 5000,
+    method: 'cheque',
+  });
+  assert.deepEqual(await readAs(oldTab), [409, 409]);
+  for (const headers of [newTab, {}]) assert.deepEqual(await readAs(headers), [200, 200]);
+  assert.equal((await payAs(newTab)).body.amountCents, 40_000);
+  await release(owner, call);
 });
 
 for (const wasDeclined of [false, true]) {

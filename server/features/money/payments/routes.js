@@ -10,6 +10,7 @@ import {
 } from '#domain/schemas/money/payments.js';
 import { releaseCall, startCardPayment } from '#server/features/money/cards/pay.js';
 import { sendFile } from '#server/http/files.js';
+import { isOutdatedTab, reloadFirst } from '#server/http/outdatedTab.js';
 import { findReceipt, listPayments } from './queries.js';
 import { printReceipt } from './receiptPdf.js';
 
@@ -29,7 +30,12 @@ export function ownerRoutes(app, portal) {
         response: { 200: StartedPayment },
       },
     },
-    ({ user, params, body }) => startCardPayment(portal, user, [params.id, ...(body.callIds ?? [])], body.seen),
+    (request) => {
+      // Its card sheet would look for the payment on the wrong Stripe account, and fail at every try.
+      if (isOutdatedTab(request)) throw reloadFirst();
+      const { user, params, body } = request;
+      return startCardPayment(portal, user, [params.id, ...(body.callIds ?? [])], body.seen);
+    },
   );
 
   app.post(
