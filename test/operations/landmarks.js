@@ -21,3 +21,16 @@ export async function readLandmarks(owner) {
   }
   return landmarks;
 }
+
+/** Each owner's balance as staff see it, since 2.0.0. */
+export async function readAccountLandmarks(staff) {
+  const balances = {};
+  for (const building of (await staff.ok.get('/buildings')).items) {
+    const { items } = await staff.ok.get(`/owner-accounts?buildingId=${building.id}&limit=200`);
+    for (const { id } of items) {
+      const { reference, balanceCents } = await staff.ok.get(`/owner-accounts/${id}`);
+      balances[reference] = balanceCents;
+    }
+  }
+  return balances;
+}
