@@ -7,7 +7,9 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
-const WEB_INPUTS = ['App.js', 'domain', 'package-lock.json', 'public', 'scripts', 'src'];
+export const OWNER_GUIDE = 'docs/guide-coproprietaire.md';
+
+const WEB_INPUTS = ['App.js', OWNER_GUIDE, 'domain', 'package-lock.json', 'public', 'scripts', 'src'];
 const WEB_STAMP = join(ROOT, 'dist/web.stamp');
 
 /** @param {string} path */

@@ -30,7 +30,7 @@ check(
 );
 
 check(
-  'an owner reads what is collected, downloads their data, and withdraws a deletion request',
+  'an owner reads what is collected, downloads their data, withdraws a deletion request, and opens the guide',
   async ({ server, openApp }) => {
     const owner = await server.createOwner();
     await owner.ok.post('/me/deletion-request');
@@ -48,5 +48,11 @@ check(
     await app.seeEnabled('Demander la suppression');
     await app.see('Votre demande est annulée');
     expect((await server.staff.ok.get('/staff/deletion-requests')).items).toEqual([]);
+
+    await app.tap('Retour');
+    await app.see('Ce qui est enregistré');
+    await app.tap('Retour');
+    await app.tap('Guide du copropriétaire');
+    await eventually(async () => expect(await app.openedUrls()).toContain(`${server.url}/app/guide.html`));
   },
 );

@@ -8,6 +8,7 @@ import { Text } from '#src/components/basics/Text';
 import { Form } from '#src/components/form/Form';
 import { TextField } from '#src/components/form/TextField';
 import { SignedOutScreen } from '#src/components/page/SignedOutScreen';
+import { GuideLink } from '#src/components/users/GuideLink';
 import NotLinkedPage from '#src/pages/NotLinked/NotLinkedPage';
 import { useAppDispatch } from '#src/redux/store';
 import { requestCode } from '#src/redux/users/signIn';
@@ -56,6 +57,7 @@ export default function EmailSignInPage({ invitation, onStart, onBack }) {
         <TextField name="email" kind="email" autoComplete="email" autoFocus label={t('emailSignIn.email')} />
       </Form>
       <Button variant="quiet" label={t('emailSignIn.back')} onPress={onBack} />
+      <GuideLink />
     </SignedOutScreen>
   );
 }

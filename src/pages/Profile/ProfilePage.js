@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '#src/components/basics/Row';
 import { Section } from '#src/components/basics/Section';
 import { Screen } from '#src/components/page/Screen';
+import { GuideLink } from '#src/components/users/GuideLink';
 import { useUser } from '#src/redux/users/session';
 import { formatDate } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
@@ -17,6 +18,7 @@ export default function ProfilePage() {
   const { email, role, deletionRequestedAt } = useUser();
   return (
     <Screen title={t('menu.Profile')} subtitle={email}>
+      {role === 'coowner' && <GuideLink />}
       <DetailsForm />
       {role === 'coowner' && <OwnRecords />}
       <Preferences />

@@ -41,6 +41,7 @@ export default {
       too_many_codes_today: 'Trop de codes ont été demandés. Saisissez le dernier reçu, ou réessayez demain.',
     },
     fieldErrors: { not_a_code: 'Saisissez les {{limit}} chiffres du code reçu par e-mail.' },
+    guide: { title: 'Guide du copropriétaire', detail: 'Le mode d’emploi, pas à pas' },
     invitationLink: {
       title: 'Invitation',
       heading: 'Votre syndic vous invite',
@@ -133,6 +134,7 @@ export default {
       too_many_codes_today: 'Too many codes were requested. Enter the last one you got, or try again tomorrow.',
     },
     fieldErrors: { not_a_code: 'Enter the {{limit}} digits of the code in the e-mail.' },
+    guide: { title: 'Co-owner’s guide (in French)', detail: 'How to use the portal, step by step' },
     invitationLink: {
       title: 'Invitation',
       heading: 'Your management firm has invited you',
