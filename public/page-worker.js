@@ -2,6 +2,7 @@
 // day it was stored, which knows nothing of a chat server or Stripe account set up since. So the server is asked first.
 
 const PAGE = '/app/index.html';
+const GUIDE = '/app/guide.html';
 const POLICY = 'content-security-policy';
 const POLICY_CACHE = 'copro-policy';
 const LAST_POLICY = '/app/policy';
@@ -27,7 +28,8 @@ async function storedPage() {
 }
 
 self.addEventListener('fetch', (event) => {
-  if (event.request.mode !== 'navigate') return;
+  // The guide is a page of its own, stored with the app's other files.
+  if (event.request.mode !== 'navigate' || new URL(event.request.url).pathname === GUIDE) return;
   const fetching = fetchPage().catch(() => undefined);
   const givingUp = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS));
   // A late answer still gives the next load its policy.

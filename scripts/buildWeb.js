@@ -7,6 +7,7 @@ import { generateSW } from 'workbox-build';
 import { ROOT } from './bootstrap.js';
 import { writeBundle } from './web/bundle.js';
 import { writeFonts } from './web/fonts.js';
+import { writeGuide } from './web/guide.js';
 
 const BASE_URL = '/app';
 const COMPRESSIBLE = /\.(js|html|json|svg)$/;
@@ -18,10 +19,12 @@ const gzip = promisify(zlib.gzip);
 async function writeApp(folder) {
   await cp(join(ROOT, 'public'), folder, { recursive: true });
   const { entry, imports } = await writeBundle(folder);
+  const fontTags = await writeFonts(folder, BASE_URL);
+  await writeGuide(folder, fontTags);
   const tags = [
     `<script type="module" src="${BASE_URL}/${entry}"></script>`,
     ...imports.map((file) => `<link rel="modulepreload" href="${BASE_URL}/${file}" />`),
-    ...(await writeFonts(folder, BASE_URL)),
+    ...fontTags,
   ];
   const page = join(folder, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags.join('')}</head>`));
