@@ -121,6 +121,14 @@ test('a mandate is checked, is for members alone, and is confirmed by e-mail at 
   assert.equal(await codeOf(owner.post(`/mandates/${id}/end`)), 'mandate_changed');
   const { mandate } = await stateOf(owner);
   assert.match(await mailsOf(owner, () => owner.ok.post(`/mandates/${mandate.id}/end`)), /a pris fin : à la demande/);
+
+  const coHeir = await t.createOwner({ lots: [owner.lot, ofOneLot.lot] });
+  const ibanFor = async (reader) =>
+    (await readPdf(await reader.ok.get(`/mandates/${id}/file`)))[0].match(/IBAN (.*) Pour/)[1];
+  assert.deepEqual(
+    [await ibanFor(coHeir), await ibanFor(staff)],
+    ['FR•• •••• 2606', 'FR14 2004 1010 0505 0001 3M02 606'],
+  );
 });
 
 test('the notice announces the total less credit, and the owner is neither asked, reminded nor late', async () => {

@@ -7,7 +7,8 @@ import { createLetter } from '#server/print/letter.js';
 import { textsIn } from '#server/texts/index.js';
 
 /**
- * The creditor's proof, in the language in which it was signed. With the bank's file, the only place that shows the IBAN.
+ * The creditor's proof, in the language in which it was signed. With the bank's file, the only place that shows the IBAN:
+ * to staff and to its signer. The other members of the account may be co-heirs or a former spouse.
  * @param {import('#server/portal.js').Portal} portal
  * @param {import('#server/features/buildings/index.js').Viewer} user
  * @param {string} id
@@ -44,10 +45,11 @@ export async function printMandate(portal, user, id) {
   ]);
   pdf.section(t('debtor'));
   const { abroad } = debtor;
+  const readsAll = user.role === 'staff' || user.id === mandate.createdBy;
   pdf.facts([
     [t('name'), debtor.name],
-    [t('address'), abroad ? [abroad.street, abroad.city, abroad.country].join(', ') : null],
-    ['IBAN', friendlyFormatIBAN(debtor.iban)],
+    [t('address'), abroad && readsAll ? [abroad.street, abroad.city, abroad.country].join(', ') : null],
+    ['IBAN', readsAll ? friendlyFormatIBAN(debtor.iban) : mandate.maskedIban],
     ['BIC', abroad?.bic ?? null],
     [t('owner'), mandate.ownerName],
   ]);
