@@ -93,7 +93,16 @@ export const DocumentIds = Type.Object({
   documentIds: Type.Array(Id, { minItems: 1, maxItems: MAX_DOCUMENTS_AT_ONCE }),
 });
 
-export const Publication = Type.Object({ ...DocumentIds.properties, notify: Type.Optional(Type.Boolean()) });
+export const Publication = Type.Object({
+  ...DocumentIds.properties,
+  notify: Type.Optional(Type.Boolean()),
+  seen: Type.Optional(
+    Type.Array(Type.Pick(Document, ['id', 'audience', 'buildingId', 'lotId']), {
+      maxItems: MAX_DOCUMENTS_AT_ONCE,
+      description: 'Who was to read each. If one has moved or gone since, none is published.',
+    }),
+  ),
+});
 /** @typedef {Static<typeof Publication>} Publication */
 
 export const DocumentRequest = Type.Object({

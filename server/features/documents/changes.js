@@ -82,7 +82,7 @@ export async function replaceFile(portal, request, { id: given, seenRevision }) 
     const { fileKey, fileDigest, revision } = await lockDocument(trx, portal, request.user, id);
     // Sent again after a lost reply.
     if (fileDigest === file.fileDigest) return;
-    assertAsSeen({ revision }, { revision: seenRevision });
+    assertAsSeen({ revision }, { revision: seenRevision }, { code: 'file_replaced' });
     const document = (await describeDocuments(trx, portal, [id]))[id];
     // The owners who asked for it were told through their request.
     const answered = await trx.selectFrom('documentRequests').select('id').where('documentId', '=', id).execute();

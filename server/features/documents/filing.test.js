@@ -166,6 +166,21 @@ test('500 files give each person one notice, which counts and opens what they re
   );
 });
 
+test('a draft is not published to readers whom its publisher never saw', async () => {
+  const { owner, buildingId } = await createBuilding();
+  const draft = await file({ buildingId, audience: 'council', draft: true });
+  const publishAs = async ({ id, audience, lotId }) =>
+    (await t.staff.post('/documents/publish', { documentIds: [id], seen: [{ id, audience, buildingId, lotId }] })).body;
+  await change(draft, { audience: 'building' });
+  assert.equal((await publishAs(draft)).code, 'drafts_changed');
+  assert.deepEqual(await titlesOf(owner), []);
+
+  const moved = { ...draft, audience: 'building' };
+  assert.deepEqual([await publishAs(moved), await publishAs(moved)], [{ count: 1 }, { count: 0 }]);
+  await t.staff.ok.delete(`/documents/${draft.id}`);
+  assert.equal((await publishAs(moved)).code, 'drafts_changed');
+});
+
 test('those who were told of nothing hear of no move and no withdrawal', async () => {
   const { owner, buildingId } = await createBuilding();
   const [quiet, draft] = [await file({ buildingId, notify: false }), await file({ buildingId, draft: true })];
@@ -220,7 +235,8 @@ test('a file is replaced at the same address, once however often it is sent', as
   const [second, third] = ['second', 'third'].map((words) => pdfFile(`${words}.pdf`, words));
   await t.staff.ok.upload(`${fileUrl}?seenRevision=0`, second);
   await t.staff.ok.upload(`${fileUrl}?seenRevision=0`, second);
-  assert.equal((await t.staff.upload(`${fileUrl}?seenRevision=0`, third)).status, 409);
+  const refusal = await t.staff.upload(`${fileUrl}?seenRevision=0`, third);
+  assert.deepEqual([refusal.status, refusal.body.code], [409, 'file_replaced']);
   await t.drain();
   assert.deepEqual(await owner.ok.get(`/documents/${id}/file`), second.content);
   assert.deepEqual(await heard(owner), ['Document remplacé', 'Nouveau document']);

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import isMatch from 'lodash/isMatch.js';
+import keyBy from 'lodash/keyBy.js';
 import uniq from 'lodash/uniq.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { withdrawNotices } from '#server/features/notifications/index.js';
 import { REMOVE_JOB } from '#server/features/operations/index.js';
-import { notFound } from '#server/http/errors.js';
+import { ApiError, notFound } from '#server/http/errors.js';
 import { findPlace } from './placing.js';
+import { selectWithPlace } from './queries.js';
 import { findReaders } from './readers.js';
 import { reopenRequestAnsweredBy } from './requests/answering.js';
 import { describeDocuments, tellOfPublication, tellOfWithdrawal } from './telling.js';
@@ -54,14 +57,23 @@ export async function publishDocument(portal, request, { draft = false, notify =
   });
 }
 
+/** @param {Db} trx @param {NonNullable<Publication['seen']>} seen */
+async function assertSameReaders(trx, seen) {
+  const found = selectWithPlace(trx).where('documents.id', '=', anyOf(seen.map(({ id }) => id)));
+  const byId = keyBy(await found.execute(), 'id');
+  if (seen.every((place) => isMatch(byId[place.id], place))) return;
+  throw new ApiError(409, 'drafts_changed', 'One of these has been moved or withdrawn since it was read.');
+}
+
 /**
  * Publishes all the drafts or none. One that is published already is left alone, so a second sending tells nobody.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Publication} publication
  */
-export async function publishDrafts(trx, portal, { documentIds, notify = true }) {
+export async function publishDrafts(trx, portal, { documentIds, notify = true, seen }) {
   const documents = await lockDocuments(trx, documentIds);
+  if (seen) await assertSameReaders(trx, seen);
   if (documents.length < uniq(documentIds.map((id) => id.toLowerCase())).length) throw notFound('document');
   const ids = documents.filter(({ isDraft }) => isDraft).map(({ id }) => id);
   const published = { isDraft: false, publishedAt: portal.now() };

@@ -40,7 +40,7 @@ export const attachmentsOf = (meetingId) => sql`(
 const selectDocuments = (db, user) => selectWithPlace(db).select(fileUrl.as('fileUrl')).where(isReadBy(db, user));
 
 /** @param {Db} db */
-const selectWithPlace = (db) =>
+export const selectWithPlace = (db) =>
   db
     .selectFrom('documents')
     .leftJoin('buildings', 'buildings.id', 'documents.buildingId')

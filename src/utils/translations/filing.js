@@ -117,6 +117,7 @@ export default {
           'Si vous le déplacez, ceux qui en avaient été prévenus l’apprennent, et ses nouveaux lecteurs sont prévenus. S’il change de lecteurs, il quitte son assemblée, et la demande à laquelle il répondait redevient à traiter.',
       },
       replace: {
+        current: 'Fichier actuel',
         title: 'Remplacer le fichier',
         message:
           'L’ancien fichier sera supprimé. Ceux qui avaient été prévenus du document apprendront qu’il a une nouvelle version.',
@@ -162,6 +163,10 @@ export default {
       },
     },
     errors: {
+      drafts_changed:
+        'Rien n’a été publié : un de ces documents a changé de lecteurs ou a été retiré entre-temps. Revenez à la liste et vérifiez.',
+      file_replaced:
+        'Le fichier a déjà été remplacé entre-temps, et celui-ci n’a pas été enregistré. Envoyez-le de nouveau pour qu’il prenne sa place.',
       files_to_check: 'Rien n’a été envoyé : corrigez ou retirez les fichiers signalés en haut de la liste.',
       files_not_sent:
         'Certains fichiers ne sont pas arrivés, et rien n’est publié. Ceux qui sont arrivés attendent en brouillon. Réessayez, ou retirez les fichiers signalés : aucun ne sera en double.',
@@ -282,6 +287,7 @@ export default {
           'If you move it, whoever was told of it hears so, and its new readers are told. If its readers change, it leaves its meeting, and the request that it answered returns to the queue.',
       },
       replace: {
+        current: 'Current file',
         title: 'Replace the file',
         message: 'The old file will be deleted. Whoever was told of the document hears that it has a new version.',
         confirm: 'Send the new file',
@@ -326,6 +332,10 @@ export default {
       },
     },
     errors: {
+      drafts_changed:
+        'Nothing was published: one of these documents has other readers now, or was withdrawn. Go back to the list and check.',
+      file_replaced:
+        'The file has been replaced meanwhile, and this one was not saved. Send it again for it to take that one’s place.',
       files_to_check: 'Nothing was sent: correct or remove the files marked at the top of the list.',
       files_not_sent:
         'Some files did not arrive, and nothing is published. Those that did are kept as drafts. Try again, or remove the marked files: none will be doubled.',

@@ -6,6 +6,7 @@ import { DOCUMENT_FORMATS, filedDocumentRules } from '#domain/documents';
 import { audienceBoundTo, filingRules, isFirmHeading } from '#domain/filing/headings';
 import { checkFields } from '#domain/validation';
 import { Button } from '#src/components/basics/Button';
+import { Fact } from '#src/components/basics/Fact';
 import { Group } from '#src/components/basics/Group';
 import { Note } from '#src/components/basics/Note';
 import { Text } from '#src/components/basics/Text';
@@ -47,13 +48,14 @@ function toFields({ buildingId, lotId, expiresOn, ...values }) {
 }
 
 /** @param {{ document: Document, onClose: () => void }} props */
-function ReplaceSheet({ document: { id, revision }, onClose }) {
+function ReplaceSheet({ document: { id, revision, fileName }, onClose }) {
   const { t } = useTranslation();
   const [replace] = useReplaceFileMutation();
   const asSeen = useSeen({ revision });
   return (
     <Sheet isOpen title={t('filing.replace.title')} onClose={onClose}>
       <Text>{t('filing.replace.message')}</Text>
+      <Fact label={t('filing.replace.current')} value={fileName} />
       <Form
         submitLabel={t('filing.replace.confirm')}
         validate={(/** @type {{ file: import('#src/utils/device/filePicker').PickedFile }} */ values) =>

@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy';
+import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/basics/Button';
@@ -30,7 +31,8 @@ export function TickedActions({ ticked, onDone }) {
   const count = documentIds.length;
 
   async function confirm() {
-    await (isPublishing ? publish({ documentIds, notify }) : withdraw(documentIds)).unwrap();
+    const seen = asked?.documents.map((draft) => pick(draft, 'id', 'audience', 'buildingId', 'lotId'));
+    await (isPublishing ? publish({ documentIds, notify, seen }) : withdraw(documentIds)).unwrap();
     showToast(t(isPublishing ? 'filing.published' : 'filing.withdrawn', { count }));
     onDone();
   }
