@@ -51,6 +51,12 @@ export const isShareable = ({ kind, status, title, sharedIncidentId }) =>
   kind === 'incident' && PENDING_STATUSES.includes(status) && title === null && sharedIncidentId === null;
 
 /**
+ * Staff correct what they typed, never an owner's words, and do not bring back what was erased.
+ * @param {{ isEnteredByStaff: boolean, description: string | null }} incident
+ */
+export const isCorrectable = ({ isEnteredByStaff, description }) => isEnteredByStaff && description !== null;
+
+/**
  * Where staff can move an incident, the usual next step first.
  * @type {Record<IncidentStatus, readonly IncidentStatus[]>}
  */
@@ -83,11 +89,13 @@ const reportRules = {
 /** @type {Rules} */
 export const incidentRules = { lotId: { presence: true }, ...reportRules };
 
+/** @type {Rules} */
+export const entryRules = { ...reportRules, reportedBy: { length: { maximum: 200 } } };
+
 /** Staff name a lot, or a building for its common parts. @type {Rules} */
 export const enteredIncidentRules = {
-  ...reportRules,
+  ...entryRules,
   buildingId: { custom: { test: (buildingId, { lotId }) => !buildingId && !lotId && 'required' } },
-  reportedBy: { length: { maximum: 200 } },
 };
 
 /** @type {Rules} */

@@ -62,6 +62,15 @@ export const NewIncident = Type.Object({
 export const IncidentChanges = Type.Object({ status: Status, seen: Seen(Incident, ['status']) });
 /** @typedef {Static<typeof IncidentChanges>} IncidentChanges */
 
+export const EntryCorrection = Type.Object({
+  category: Type.Optional(Category),
+  urgency: Type.Optional(Urgency),
+  description: Type.Optional(Field),
+  reportedBy: Type.Optional(Nullable(Field)),
+  seen: Seen(Incident, ['category', 'urgency', 'description', 'reportedBy']),
+});
+/** @typedef {Static<typeof EntryCorrection>} EntryCorrection */
+
 export const IncidentQuery = PageQuery({
   ...ScopeQuery.properties,
   unanswered: Type.Optional(Type.Boolean({ description: 'Only those whose last message is a co-owner’s.' })),

@@ -3,6 +3,7 @@ export const fr = {
   incidentReported: {
     title: 'Nouvelle demande d’assistance',
     title_entered: 'Le syndic a enregistré une demande pour votre lot',
+    title_corrected: 'Le syndic a corrigé une demande de votre lot',
     body: '{{category}} : {{origin}}.',
   },
   urgentIncidentReported: { title: 'Demande urgente', body: '{{category}} : {{origin}}.' },
@@ -55,6 +56,7 @@ export const en = {
   incidentReported: {
     title: 'New request for help',
     title_entered: 'Your manager has recorded a request for your lot',
+    title_corrected: 'Your manager has corrected a request for your lot',
     body: '{{category}}: {{origin}}.',
   },
   urgentIncidentReported: { title: 'Urgent request', body: '{{category}}: {{origin}}.' },

@@ -1,4 +1,4 @@
-import { fileIncident, shareIncident } from '#test/support/incidents.js';
+import { fileIncident, newIncident, shareIncident } from '#test/support/incidents.js';
 
 const NOTE = 'What staff noted on the incident';
 
@@ -57,6 +57,13 @@ export default {
   'PATCH /shared-incidents/{id}/updates/{updateId}': onUpdate({ json: { body: 'Après-demain' } }),
   'DELETE /shared-incidents/{id}/updates/{updateId}': onUpdate(),
   'POST /incidents/{id}/share': forStaff((path) => ({ path: `${path}/share`, json: { title: 'Fuite' } })),
+  'PATCH /incidents/{id}/entry': {
+    allow: 'staff',
+    async request({ owner, staff }) {
+      const { id } = await staff.ok.post('/incidents', newIncident(owner));
+      return { path: `/incidents/${id}/entry`, json: { reportedBy: 'Le gardien' } };
+    },
+  },
   'POST /incidents/{id}/assign': forStaff((path, { staff }) => ({
     path: `${path}/assign`,
     json: { assigneeId: staff.user.id },

@@ -39,6 +39,12 @@ export default [
     path: staffLift,
     steps: (app) => app.tap(/Notes internes|Private notes/),
   },
+  {
+    name: 'staff-incident-correct',
+    as: 'manager',
+    path: staffLift,
+    steps: (app) => app.tap(/Corriger la saisie|Correct the entry/),
+  },
   { name: 'staff-incident-assign', as: 'manager', path: urgentLift, steps: (app) => app.tap(/Confier à|Give to/) },
   { name: 'staff-incident-share', as: 'manager', path: leak, steps: (app) => app.tap(/Partager avec|Share with/) },
   { name: 'staff-incidents', as: 'manager', path: 'staff/incidents' },

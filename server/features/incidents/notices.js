@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { subjectOf } from '#domain/incidents.js';
 import { staffInChargeOf } from '#server/features/buildings/index.js';
 import { notify } from '#server/features/notifications/index.js';
@@ -11,7 +12,7 @@ import { ASSIGNEE } from './summary.js';
 /**
  * @typedef {Pick<IncidentRecord, 'id' | 'holdingId' | 'buildingId' | 'kind' | 'category' | 'buildingName' | 'lotNumber'>} Subject
  * @typedef {{ id: string, role: string }} Actor
- * @typedef {{ kind: 'incidentReported' | 'urgentIncidentReported', details?: { status: 'entered' } }
+ * @typedef {{ kind: 'incidentReported' | 'urgentIncidentReported', details?: { status: 'entered' | 'corrected' } }
  *   | { kind: 'incidentStatusChanged', details: { status: string } }
  *   | { kind: 'messageReceived', details: { excerpt: string, sentAt: Date, status?: 'reopened' } }} IncidentEvent
  */
@@ -24,19 +25,30 @@ export const describeIncident = (incident) => ({
 });
 
 /**
- * Those in whose queue it is.
+ * Those in whose queue it is. If it was given to someone who has turned these alerts off, its building's managers
+ * hear instead: an owner's message must not wait on one person's setting.
  * @param {Db} trx
  * @param {Portal} portal
  * @param {Subject} incident
+ * @param {boolean} isUrgent Nobody can turn that off.
  * @returns {Promise<Audience>}
  */
-async function staffToAlert(trx, portal, incident) {
+async function staffToAlert(trx, portal, incident, isUrgent) {
   const { assigneeId } = await trx
     .selectFrom('incidents')
     .select(ASSIGNEE.as('assigneeId'))
     .where('incidents.id', '=', incident.id)
     .executeTakeFirstOrThrow();
-  return staffInChargeOf(portal, incident.buildingId, assigneeId);
+  const inCharge = staffInChargeOf(portal, incident.buildingId, assigneeId);
+  if (!assigneeId || isUrgent) return inCharge;
+  const listener = await trx
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'staff')
+    .where(inCharge.staff)
+    .where(sql`notif_prefs ->> 'incidents'`, 'is distinct from', 'false')
+    .executeTakeFirst();
+  return listener ? inCharge : staffInChargeOf(portal, incident.buildingId);
 }
 
 /**
@@ -55,7 +67,7 @@ export async function notifyOtherSide(trx, portal, incident, { kind, details, ac
   const notice = { kind, params, exceptUserId: actor.id, senderId, targetId: id };
   const tell = (/** @type {Audience} */ to) => notify(trx, portal, { ...notice, targetType: 'incident', to });
   if (holdingId) await tell({ holdingIds: [holdingId] });
-  if (senderId || isUrgent) await tell(await staffToAlert(trx, portal, incident));
+  if (senderId || isUrgent) await tell(await staffToAlert(trx, portal, incident, isUrgent));
 }
 
 /** @param {Db} trx @param {Portal} portal @param {IncidentRecord} incident @param {Actor} actor */

@@ -32,7 +32,7 @@
  * @property {{ status: 'moved' | 'replaced', buildingName: string, publishedAt: Date }} documentChanged
  * @property {{}} documentWithdrawn Each person has their own: `type`, `buildingName` and `publishedAt`, or a `count`
  *   with the status `several`.
- * @property {ReportParams & { status?: 'entered' }} incidentReported
+ * @property {ReportParams & { status?: 'entered' | 'corrected' }} incidentReported
  * @property {ReportParams} urgentIncidentReported
  * @property {ReportParams & { status: string }} incidentStatusChanged
  * @property {ReportParams & { excerpt: string, sentAt: Date, status?: 'reopened' }} messageReceived

@@ -3,7 +3,7 @@ import { pathOf } from './incidents';
 import { sharedPathOf } from './sharedIncidents';
 
 /** @import { Follower, NewUpdate, Retitling, SharedIncident, Sharing, UpdateCorrection } from '#domain/schemas/building/sharedIncidents' */
-/** @import { Assignment, Incident, IncidentNote, NewIncident, NewNote } from '#domain/schemas/incidents' */
+/** @import { Assignment, EntryCorrection, Incident, IncidentNote, NewIncident, NewNote } from '#domain/schemas/incidents' */
 /** @import { MutationEndpoint, PagedEndpoint } from '#src/redux/api' */
 
 /** @typedef {{ incidentId: string }} On */
@@ -31,6 +31,7 @@ const itemOf = (listUrlOf) => (/** @type {On & { id: string }} */ arg) => `${lis
 
 export const {
   useEnterIncidentMutation,
+  useCorrectEntryMutation,
   useAssignIncidentMutation,
   useGetIncidentNotesInfiniteQuery,
   useAddIncidentNoteMutation,
@@ -48,6 +49,9 @@ export const {
   endpoints: (build) => ({
     enterIncident: /** @type {MutationEndpoint<Incident, NewIncident>} */ (
       build.mutation(sending('POST', () => '/incidents'))
+    ),
+    correctEntry: /** @type {MutationEndpoint<Incident, On & EntryCorrection>} */ (
+      build.mutation(sending('PATCH', under('/entry')))
     ),
     assignIncident: /** @type {MutationEndpoint<Incident, On & Assignment>} */ (
       build.mutation(sending('POST', under('/assign')))

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MAX_UPDATES } from '#domain/incidents.js';
 import { readIncidentsOfBuilding } from '#server/features/incidents/index.js';
-import { createPhoto, fileIncident, joinThread, shareIncident } from '#test/support/incidents.js';
+import { createPhoto, fileIncident, joinThread, newIncident, shareIncident } from '#test/support/incidents.js';
 import { startTestPortal } from '#test/support/portal.js';
 
 const t = await startTestPortal();
@@ -301,7 +301,29 @@ test('what staff enter outlives its typist, and who reported it is for staff unt
   assert.deepEqual(await factsOf(common), [report.description, 'Le gardien', 0, null]);
 });
 
-test('a colleague who is given an incident alone hears of it, until they leave', async () => {
+test('staff correct their own entry, and its owners hear of what they can read', async () => {
+  const [colleague, owner] = [await hire(), await t.createOwner()];
+  const entered = await staff.ok.post('/incidents', newIncident(owner, { reportedBy: 'Mme Voisine' }));
+  const correct = (changes, { id } = entered) => staff.patch(`/incidents/${id}/entry`, changes);
+  const titlesFor = async (person) => (await newsOf(person)).map((news) => news.split(' | ')[0]);
+
+  assert.equal((await correct({ reportedBy: ' ', seen: { reportedBy: 'Mme Voisine' } })).body.reportedBy, null);
+  assert.equal((await titlesFor(owner)).length, 1);
+  const rewording = { description: 'Le plafond de la cave.', seen: { description: entered.description } };
+  for (const _attempt of [1, 2]) assert.equal((await correct(rewording)).status, 200);
+  assert.deepEqual((await titlesFor(owner)).slice(1), ['Le syndic a corrigé une demande de votre lot']);
+  assert.equal((await owner.ok.get(`/incidents/${entered.id}`)).description, rewording.description);
+  assert.equal(await refusalOf(correct({ ...rewording, description: 'Une autre version.' })), '409 changed_meanwhile');
+  assert.deepEqual((await correct({ description: '' })).body.fields, { description: 'required' });
+
+  await correct({ urgency: 'urgent' });
+  assert.deepEqual(await titlesFor(colleague), ['Demande urgente']);
+  assert.equal(await refusalOf(correct({ category: 'lift' }, await fileIncident(owner))), '409 not_correctable');
+  await erase(owner);
+  assert.equal(await refusalOf(correct({ description: entered.description })), '409 not_correctable');
+});
+
+test('a colleague who is given an incident alone hears of it, until they turn that off or leave', async () => {
   const [colleague, owner] = [await hire(), await t.createOwner()];
   const incident = await fileIncident(owner);
   const path = `/incidents/${incident.id}`;
@@ -323,10 +345,15 @@ test('a colleague who is given an incident alone hears of it, until they leave',
   assert.deepEqual(await kindsFor(colleague), ['messageReceived', 'incidentAssigned', 'incidentReported']);
   assert.deepEqual(await kindsFor(staff), ['incidentReported']);
 
+  await colleague.ok.patch('/me', { notifPrefs: { incidents: false } });
+  await say('Vous êtes là ?');
+  assert.deepEqual(await kindsFor(staff), ['messageReceived', 'incidentReported']);
+
+  await colleague.ok.patch('/me', { notifPrefs: { incidents: true } });
   await staff.ok.delete(`/staff/members/${colleague.user.id}`);
   await say('Quelqu’un ?');
   assert.equal((await staff.ok.get(path)).assigneeId, null);
-  assert.deepEqual(await kindsFor(staff), ['messageReceived', 'incidentReported']);
+  assert.deepEqual(await kindsFor(staff), ['messageReceived', 'messageReceived', 'incidentReported']);
 });
 
 test('a question is never urgent, and is not called an incident', async () => {

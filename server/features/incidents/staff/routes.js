@@ -1,13 +1,29 @@
 import { IdParams, NoContent, PageOf, PageQuery } from '#domain/schemas/common.js';
-import { Assignment, Incident, IncidentNote, NewNote, NoteParams } from '#domain/schemas/incidents.js';
+import { Assignment, EntryCorrection, Incident, IncidentNote, NewNote, NoteParams } from '#domain/schemas/incidents.js';
 import { requireIncident } from '#server/features/incidents/queries.js';
 import { assign } from './assigning.js';
+import { correctEntry } from './correcting.js';
 import { addNote, deleteNote, listNotes } from './notes.js';
 
 /** @type {import('#server/features/index.js').Routes} */
 export function staffIncidentRoutes(app, portal) {
   const { db } = portal;
   const config = /** @type {const} */ ({ access: 'staff' });
+
+  app.patch(
+    '/incidents/:id/entry',
+    {
+      config,
+      schema: {
+        summary: 'Correct an incident that staff entered, or remove who reported it',
+        params: IdParams,
+        body: EntryCorrection,
+        response: { 200: Incident },
+      },
+    },
+    ({ user, params, body }) =>
+      db.transaction().execute((trx) => correctEntry(trx, portal, user, { ...body, id: params.id })),
+  );
 
   app.post(
     '/incidents/:id/assign',

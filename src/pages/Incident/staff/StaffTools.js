@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isShareable, PENDING_STATUSES } from '#domain/incidents';
+import { isCorrectable, isShareable, PENDING_STATUSES } from '#domain/incidents';
 import { Button } from '#src/components/basics/Button';
 import { Group } from '#src/components/basics/Group';
 import { useIsOnline } from '#src/redux/offline/connection';
 import { AssignSheet } from './AssignSheet';
+import { CorrectSheet } from './CorrectSheet';
 import { NotesSheet } from './NotesSheet';
 import { AttachSheet, RetitleSheet, UnshareSheet } from './SharedSheets';
 import { ShareSheet } from './ShareSheet';
@@ -15,6 +16,7 @@ import { ShareSheet } from './ShareSheet';
 const SHEETS = {
   assign: AssignSheet,
   notes: NotesSheet,
+  correct: CorrectSheet,
   share: ShareSheet,
   attach: AttachSheet,
   retitle: RetitleSheet,
@@ -45,6 +47,7 @@ export function StaffTools({ incident }) {
     <Group isInline gap="xs">
       {tool('assign', name ? t('incidents.assign.given', { name }) : t('incidents.assign.action'))}
       {tool('notes', noteCount ? t('incidents.notes.counted', { number: noteCount }) : t('incidents.notes.title'))}
+      {isCorrectable(incident) && tool('correct', t('incidents.entry.correct'))}
       {isShareable(incident) && tool('share', t('incidents.sharing.action'))}
       {isShared && PENDING_STATUSES.includes(status) && tool('attach', t('incidents.sharing.attach'))}
       {isShared && tool('retitle', t('incidents.sharing.retitle'))}

@@ -15,7 +15,11 @@ export default {
         reportedByHint: 'Nom et téléphone. Visible du cabinet seulement.',
         submit: 'Enregistrer l’incident',
         done: 'Incident enregistré.',
-        alreadySaved: 'Ouvrez-le pour y ajouter une note, ou pour le clore s’il est faux.',
+        alreadySaved: 'Ouvrez-le pour le corriger.',
+        correct: 'Corriger la saisie',
+        corrected: 'Saisie corrigée.',
+        wrongPlace:
+          'Si le lieu est faux : remplacez la description, passez l’incident à « Clos », puis saisissez-le de nouveau.',
       },
       assign: {
         action: 'Confier à…',
@@ -107,6 +111,7 @@ export default {
     },
     errors: {
       incident_over: 'Cet incident est déjà résolu ou clos.',
+      not_correctable: 'Ce texte n’a pas été saisi par le cabinet, ou a été effacé : il ne peut pas être corrigé.',
       not_shareable: 'Une de ces demandes a été résolue ou rattachée entre-temps. Vérifiez la liste, puis réessayez.',
       too_many_updates: 'Cet incident a trop de nouvelles. Retirez-en une ancienne.',
       not_a_colleague: 'Cette personne ne fait plus partie de l’équipe.',
@@ -127,7 +132,10 @@ export default {
         reportedByHint: 'Name and phone. Only staff see this.',
         submit: 'Save the incident',
         done: 'Incident saved.',
-        alreadySaved: 'Open it to add a note, or to close it if it is wrong.',
+        alreadySaved: 'Open it to correct it.',
+        correct: 'Correct the entry',
+        corrected: 'Entry corrected.',
+        wrongPlace: 'If the place is wrong: replace the description, close the incident, then enter it again.',
       },
       assign: {
         action: 'Give to…',
@@ -219,6 +227,7 @@ export default {
     },
     errors: {
       incident_over: 'This incident is already resolved or closed.',
+      not_correctable: 'This text was not entered by staff, or has been erased, so it cannot be corrected.',
       not_shareable:
         'One of these requests has been resolved or attached in the meantime. Check the list, then try again.',
       too_many_updates: 'This incident has too many updates. Withdraw an old one.',

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { enteredIncidentRules, MAX_DESCRIPTION_LENGTH } from '#domain/incidents';
+import { enteredIncidentRules } from '#domain/incidents';
 import { checkFields } from '#domain/validation';
 import { showToast } from '#src/components/basics/Toast';
 import { BuildingField } from '#src/components/buildings/BuildingField';
 import { LotField } from '#src/components/buildings/LotField';
 import { ChoiceField } from '#src/components/form/ChoiceField';
 import { Form } from '#src/components/form/Form';
-import { TextField } from '#src/components/form/TextField';
 import { useCreation } from '#src/components/form/useCreation';
 import { useFormValue } from '#src/components/form/useFormField';
 import { CategoryFields } from '#src/components/incidents/CategoryFields';
+import { EntryFields } from '#src/components/incidents/EntryFields';
 import { Screen } from '#src/components/page/Screen';
 import { useEnterIncidentMutation } from '#src/redux/incidents/staffIncidents';
 import { formatPlace } from '#src/utils/formatPlace';
@@ -41,19 +41,7 @@ function Fields() {
       />
       {place === 'lot' ? <LotField name="lotId" /> : <BuildingField name="buildingId" />}
       <CategoryFields />
-      <TextField
-        name="description"
-        label={t('incidents.form.description')}
-        hint={t(place === 'lot' ? 'incidents.entry.readByOwners' : 'incidents.entry.staffOnly')}
-        multiline
-        limit={MAX_DESCRIPTION_LENGTH}
-      />
-      <TextField
-        name="reportedBy"
-        isOptional
-        label={t('incidents.entry.reportedBy')}
-        hint={t('incidents.entry.reportedByHint')}
-      />
+      <EntryFields isOfLot={place === 'lot'} />
     </>
   );
 }
