@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { Appearance, Dimensions, StyleSheet, useWindowDimensions } from 'react-native';
 import { getTextScale } from '#src/utils/device/input/textScale';
 
 const light = {
@@ -82,6 +82,7 @@ export const widths = {
   sidebar: forText(256),
   sheet: forText(520),
   wideFrom: forText(900),
+  crampedUnder: forText(190),
 };
 export const fonts = { regular: 'Barlow', strong: 'BarlowSemiBold', display: 'BarlowSemiCondensed' };
 
@@ -114,6 +115,19 @@ export const useColors = () => (useIsDark() ? dark : light);
 
 /** True where there is room for a sidebar and tables. */
 export const useIsWide = () => useWindowDimensions().width >= widths.wideFrom;
+
+/** On a cramped screen, text that does not scroll grows no more than this, to leave room for the page. */
+export const CRAMPED_GROWTH = 1.25;
+
+/** @param {() => void} onChange */
+function watchWindow(onChange) {
+  const subscription = Dimensions.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** True for very large text on a small phone, where a line holds one long word and ornaments must give way. */
+export const useIsCramped = () =>
+  useSyncExternalStore(watchWindow, () => Dimensions.get('window').width < widths.crampedUnder);
 
 /**
  * Builds a style sheet once for each palette, and returns the hook that picks the current one.

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Glyph } from '#src/components/basics/Glyph';
 import { Text } from '#src/components/basics/Text';
 import { Touchable } from '#src/components/basics/Touchable';
@@ -18,11 +18,15 @@ import { OnDemandPage } from './OnDemandPage';
 
 const Tab = createBottomTabNavigator();
 const NO_PARAMS = {};
+/** The width in which the longest label just fits its quarter, at the usual text size. */
+const LABELS_WIDTH = 300;
+const MAX_LABEL_GROWTH = 1.3;
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const growth = Math.max(1, Math.min(MAX_LABEL_GROWTH, useWindowDimensions().width / LABELS_WIDTH));
   if (useIsWide()) return null;
   return (
     <View role="tablist" {...chooseWithArrows()} style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -41,7 +45,7 @@ function TabBar({ state, navigation, insets }) {
           >
             <View style={[styles.mark, isCurrent && styles.currentMark]} />
             <Glyph icon={TAB_ICONS[name]} color={color} size={space.xl} />
-            <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={growth}>
               {t(`menu.${name}`)}
             </Text>
           </Touchable>

@@ -66,6 +66,8 @@ function findCrampedText() {
         problems.push(`cut in two: "${word}" in "${node.data}"`);
     }
   }
+  for (const label of document.querySelectorAll('[role=tab] [dir=auto]'))
+    if (isShown(label) && label.scrollWidth > label.clientWidth) problems.push(`cut short: ${label.textContent}`);
   const scrollers = [...document.querySelectorAll('div, main')].filter(
     (element) => isShown(element) && /auto|scroll/.test(window.getComputedStyle(element).overflowY),
   );
@@ -130,7 +132,7 @@ describe('accessibility', { concurrency: 2 }, () => {
           .evaluate((title) => window.getComputedStyle(title).fontSize);
         assert.equal(titleSize, '42px');
         const problems = [];
-        for (const viewport of [VIEWPORTS.phone, ...(screen.as === 'manager' ? STAFF_WINDOWS : [])]) {
+        for (const viewport of [VIEWPORTS.phone, ...(screen.as === 'manager' ? STAFF_WINDOWS : [VIEWPORTS.narrow])]) {
           if (viewport !== VIEWPORTS.phone) await page.setViewportSize(viewport).then(settle);
           const found = [...(await page.evaluate(findLayoutProblems)), ...(await page.evaluate(findCrampedText))];
           problems.push(...found.map((problem) => `[${viewport.width}] ${problem}`));

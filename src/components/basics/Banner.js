@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tones, useColors } from '#src/components/theme';
+import { radius, space, tones, useColors, useIsCramped } from '#src/components/theme';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 
@@ -20,13 +20,14 @@ const ICONS = { neutral: Info, info: Info, success: CircleCheck, waiting: Triang
  */
 export function Banner({ message, title, tone = 'info', icon = ICONS[tone], children }) {
   const { ink, tint } = tones[tone];
+  const isCramped = useIsCramped();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: useColors()[tint] }]}
     >
-      <Glyph icon={icon} color={ink} />
+      {!isCramped && <Glyph icon={icon} color={ink} />}
       <View style={styles.body}>
         <View style={styles.words}>
           {!!title && (

@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radius, size, space, useColors } from '#src/components/theme';
+import { radius, size, space, useColors, useIsCramped } from '#src/components/theme';
 import { Glyph } from './Glyph';
 import { OnPlateContext, Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,6 +33,7 @@ const LOOKS = {
 export function Button({ label, onPress, spokenLabel, variant = 'primary', icon, isBusy, disabled, isCompact }) {
   const colors = useColors();
   const isOnPlate = useContext(OnPlateContext);
+  const isCramped = useIsCramped();
   const usual = LOOKS[isOnPlate ? 'onPlate' : variant];
   const look = disabled ? LOOKS[usual.border === 'clear' ? 'quietDisabled' : 'disabled'] : usual;
   return (
@@ -45,11 +46,15 @@ export function Button({ label, onPress, spokenLabel, variant = 'primary', icon,
       style={[
         styles.button,
         isCompact && styles.compact,
+        isCompact && isOnPlate && styles.centred,
+        isCramped && styles.cramped,
         { backgroundColor: colors[look.fill], borderColor: colors[look.border] },
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[look.ink]} />}
-      {!isBusy && icon && <Glyph icon={icon} color={look.ink} size={isCompact ? size.smallIcon : size.icon} />}
+      {!isBusy && !isCramped && icon && (
+        <Glyph icon={icon} color={look.ink} size={isCompact ? size.smallIcon : size.icon} />
+      )}
       <Text variant={isCompact ? 'label' : 'strong'} color={look.ink} align="center" style={styles.label}>
         {label}
       </Text>
@@ -71,5 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   compact: { minHeight: size.target, alignSelf: 'flex-start', paddingHorizontal: space.m },
+  centred: { alignSelf: 'center' },
+  cramped: { paddingHorizontal: space.s },
   label: { flexShrink: 1 },
 });

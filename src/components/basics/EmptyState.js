@@ -16,11 +16,11 @@ export function EmptyState({ icon, title, message, children }) {
           <Glyph icon={icon} color="action" size={space.xxl} />
         </View>
       </View>
-      <Text variant="heading" align="center">
+      <Text variant="heading" align="center" style={styles.words}>
         {title}
       </Text>
       {!!message && (
-        <Text color="secondary" align="center">
+        <Text color="secondary" align="center" style={styles.words}>
           {message}
         </Text>
       )}
@@ -51,5 +51,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.action,
     borderRadius: radius.control,
   },
+  words: { maxWidth: '100%' },
   actions: { maxWidth: '100%', marginTop: space.m, gap: space.m },
 }));

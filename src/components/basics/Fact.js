@@ -39,5 +39,5 @@ const useStyles = makeStyles((colors) => ({
     columnGap: space.l,
     paddingVertical: space.m,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 }));

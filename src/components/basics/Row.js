@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { makeStyles, size, space } from '#src/components/theme';
+import { makeStyles, size, space, useIsCramped } from '#src/components/theme';
 import { getTextScale } from '#src/utils/device/input/textScale';
 import { Glyph } from './Glyph';
 import { Text, WordGap } from './Text';
@@ -43,11 +43,14 @@ export function Row({
   children,
 }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  const line = [styles.content, isCramped && styles.wholeLine];
   const gap = !!spokenLabel && <WordGap />;
   const content = (
     <>
-      {leading ?? (icon && <Glyph icon={icon} color="action" />)}
+      {!isCramped && (leading ?? (icon && <Glyph icon={icon} color="action" />))}
       <View style={styles.body}>
+        {isCramped && leading}
         <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * getTextScale() }]}>
           {gap}
           <Text variant="strong" color={disabled ? 'secondary' : undefined}>
@@ -77,13 +80,13 @@ export function Row({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCramped && !!actions && styles.actionsUnder]}>
       {onPress ? (
-        <Touchable aria-label={spokenLabel} disabled={disabled} onPress={onPress} style={styles.content}>
+        <Touchable aria-label={spokenLabel} disabled={disabled} onPress={onPress} style={line}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={line}>{content}</View>
       )}
       {actions}
     </View>
@@ -106,6 +109,8 @@ const useStyles = makeStyles((colors) => ({
     gap: space.m,
     paddingVertical: space.m,
   },
+  wholeLine: { flexBasis: '100%' },
+  actionsUnder: { flexWrap: 'wrap', paddingBottom: space.m },
   // The figures drop under the words when large text leaves no room for both.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m, rowGap: space.xs },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },

@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '#src/components/basics/Text';
-import { makeStyles, radius, size, space, typography } from '#src/components/theme';
+import { makeStyles, radius, size, space, typography, useIsCramped } from '#src/components/theme';
 import { OWN_TEXT_SCALE } from '#src/utils/device/input/textScale';
 
 /**
@@ -26,6 +26,7 @@ export const FieldsContext = createContext(
 export function Labelled({ label, isLabelHidden, isOptional, hint, error, counter, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const line = [styles.line, useIsCramped() && styles.wrapped];
   const fields = useContext(FieldsContext);
   const view = useRef(null);
   const errorText = useRef(null);
@@ -38,7 +39,7 @@ export function Labelled({ label, isLabelHidden, isOptional, hint, error, counte
   return (
     <View ref={view} style={styles.field}>
       {!isLabelHidden && (
-        <View style={styles.line}>
+        <View style={line}>
           <Text variant="label" style={styles.words}>
             {label}
           </Text>
@@ -56,7 +57,7 @@ export function Labelled({ label, isLabelHidden, isOptional, hint, error, counte
         </Text>
       )}
       {!!(hint || counter) && (
-        <View style={styles.line}>
+        <View style={line}>
           <Text variant="detail" color="secondary" style={styles.words}>
             {hint}
           </Text>
@@ -74,6 +75,7 @@ export function Labelled({ label, isLabelHidden, isOptional, hint, error, counte
 const useStyles = makeStyles(() => ({
   field: { gap: 6 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.m },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   words: { flexShrink: 1 },
   counter: { flexShrink: 0 },
 }));

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '#src/components/basics/IconButton';
 import { Text } from '#src/components/basics/Text';
-import { makeStyles, size, space, useIsWide, widths } from '#src/components/theme';
+import { CRAMPED_GROWTH, makeStyles, size, space, useIsCramped, useIsWide, widths } from '#src/components/theme';
 import { focusTitle } from '#src/utils/device/input/focus';
 import { Scroller } from './Scroller';
 import { usePageTiming } from './usePageTiming';
@@ -50,9 +50,17 @@ export function Screen({ title, subtitle, tools, action, footer, scrolls = true,
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
   const refreshControl = usePullToRefresh(onRefresh);
   const column = isFullWidth ? columns.table : columns.page;
   const pinnedAction = !isWide && action;
+  const pinned = isCramped && { maxFontSizeMultiplier: CRAMPED_GROWTH };
+  const scrollsSubtitle = isCramped && scrolls;
+  const subtitleText = !!subtitle && (
+    <Text variant="detail" color="secondary" {...(!scrollsSubtitle && { numberOfLines: 3, ...pinned })}>
+      {subtitle}
+    </Text>
+  );
 
   const titleRef = useRef(null);
 
@@ -73,14 +81,10 @@ export function Screen({ title, subtitle, tools, action, footer, scrolls = true,
           </View>
         )}
         <View style={styles.fill}>
-          <Text ref={titleRef} variant="title" headingLevel={1} numberOfLines={3}>
+          <Text ref={titleRef} variant="title" headingLevel={1} numberOfLines={3} {...pinned}>
             {title}
           </Text>
-          {!!subtitle && (
-            <Text variant="detail" color="secondary" numberOfLines={3}>
-              {subtitle}
-            </Text>
-          )}
+          {!scrollsSubtitle && subtitleText}
         </View>
         {tools}
         {isWide && !!action && <View style={styles.wideAction}>{action}</View>}
@@ -88,6 +92,7 @@ export function Screen({ title, subtitle, tools, action, footer, scrolls = true,
       <ColumnContext value={column}>
         {scrolls ? (
           <Scroller refreshControl={refreshControl} contentContainerStyle={[column, styles.content]}>
+            {scrollsSubtitle && subtitleText}
             {children}
           </Scroller>
         ) : (

@@ -9,7 +9,7 @@ import { Banner } from '#src/components/basics/Banner';
 import { IconButton } from '#src/components/basics/IconButton';
 import { Text } from '#src/components/basics/Text';
 import { Input } from '#src/components/inputs/Input';
-import { size, space } from '#src/components/theme';
+import { CRAMPED_GROWTH, size, space, useIsCramped } from '#src/components/theme';
 import { postMessage, useThreadConnection } from '#src/redux/incidents/threadConnections';
 import { selectThread, textLeftUnsent } from '#src/redux/incidents/threads';
 import { useIsOnline } from '#src/redux/offline/connection';
@@ -57,6 +57,7 @@ function useTypedText(incidentId) {
 export function Composer({ incident }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isCramped = useIsCramped();
   const obstacle = useObstacle(incident);
   const reopens = useUser().role === 'coowner' && incident.status === 'resolved' && !obstacle;
   const [text, setText] = useTypedText(incident.id);
@@ -84,7 +85,7 @@ export function Composer({ incident }) {
         />
       )}
       {reopens && (
-        <Text variant="detail" color="secondary">
+        <Text variant="detail" color="secondary" maxFontSizeMultiplier={isCramped ? CRAMPED_GROWTH : undefined}>
           {t('incidents.thread.reopens')}
         </Text>
       )}

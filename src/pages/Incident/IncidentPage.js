@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { nameOfIncident } from '#src/components/incidents/IncidentRow';
 import { dataOf, PendingState, useRefreshOnReturn } from '#src/components/page/QueryState';
 import { Screen, usePageColumn } from '#src/components/page/Screen';
-import { useIsWide } from '#src/components/theme';
+import { useIsCramped, useIsWide } from '#src/components/theme';
 import { useIncident } from '#src/redux/incidents/incidents';
 import { formatPlace } from '#src/utils/formatPlace';
 import { Composer } from './Composer';
@@ -16,18 +16,27 @@ import { Thread } from './Thread';
 
 /**
  * The shortcuts stay in view at a desk. On a phone they scroll with the thread, which the keyboard would leave no room.
+ * On a cramped one, so does the status.
  * @param {{ incident: import('#domain/schemas/incidents').Incident }} props
  */
 function Conversation({ incident }) {
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
+  const status = <StatusBar incident={incident} />;
   const shortcuts = <Shortcuts incident={incident} />;
+  const header = (
+    <>
+      {isCramped && status}
+      {shortcuts}
+    </>
+  );
   return (
     <>
       <View style={usePageColumn()}>
-        <StatusBar incident={incident} />
+        {!isCramped && status}
         {isWide && shortcuts}
       </View>
-      <Thread incident={incident} header={!isWide && shortcuts} />
+      <Thread incident={incident} header={!isWide && header} />
     </>
   );
 }
