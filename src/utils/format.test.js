@@ -28,7 +28,7 @@ describe('in French', () => {
       '1er sous-sol',
       '2e sous-sol',
     ]);
-    expect([10, 2048, 1_600_000].map(formatFileSize)).toEqual(['1 Ko', '2 Ko', '1,5 Mo']);
+    expect([10, 2048, 1_600_000].map(formatFileSize)).toEqual(['1\u00a0Ko', '2\u00a0Ko', '1,5\u00a0Mo']);
   });
 
   test('an instant is shown in Paris time, in winter and in summer', () => {

@@ -109,6 +109,7 @@ check(
     await app.tap('Retour');
     await app.tap(/^Liste des copropriétaires/);
     await app.see(`Lot ${member.lot.number}`);
+    await app.see(/Liste des copropriétaires ?Résidence Exemple \d+ ?Réservée/);
     await app.tap('Retour');
     await seeSaved(app, 'Novembre secret');
     expect(await savedBy(app)).not.toMatch(/Brouillon|getOwnerList/);

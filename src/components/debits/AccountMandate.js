@@ -9,6 +9,7 @@ import { Fact } from '#src/components/basics/Fact';
 import { Group } from '#src/components/basics/Group';
 import { Note } from '#src/components/basics/Note';
 import { Row } from '#src/components/basics/Row';
+import { SectionTitle } from '#src/components/basics/Section';
 import { Text } from '#src/components/basics/Text';
 import { showToast } from '#src/components/basics/Toast';
 import { DownloadButton } from '#src/components/files/DownloadButton';
@@ -54,6 +55,7 @@ function StopButton({ mandate, debits, isCompact }) {
         }}
         onClose={() => setIsOpen(false)}
       >
+        <Fact label={t('debits.account')} value={`${mandate.maskedIban} · ${mandate.debtorName}`} />
         {debits
           .filter(({ status }) => status === 'running')
           .map(({ id, amountCents, date }) => (
@@ -119,6 +121,7 @@ export function AccountMandate({ account, isStaff }) {
         {mandate && <StopButton mandate={mandate} debits={debits} isCompact={isStaff} />}
       </Group>
       <View>
+        {!isStaff && debits.length > 0 && <SectionTitle title={t('debits.yours')} />}
         {debits.map((debit) => (
           <Row
             key={debit.id}

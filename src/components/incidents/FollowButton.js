@@ -3,6 +3,7 @@ import { Button } from '#src/components/basics/Button';
 import { showErrorToast, showToast } from '#src/components/basics/Toast';
 import { useSetFollowingMutation } from '#src/redux/incidents/sharedIncidents';
 import { useIsOnline } from '#src/redux/offline/connection';
+import { codeOf } from '#src/utils/errors';
 
 /**
  * "Moi aussi", or the way to take it back.
@@ -14,7 +15,9 @@ export function FollowButton({ incident: { id, isFollowing }, isCompact, onFollo
   const [setFollowing, { isLoading }] = useSetFollowingMutation();
 
   async function toggle() {
-    await setFollowing({ id, isFollowing: !isFollowing }).unwrap();
+    const send = () => setFollowing({ id, isFollowing: !isFollowing }).unwrap();
+    // A lost reply is not left to the person: the button turns into its opposite, so trying again would undo it.
+    await send().catch((error) => (codeOf(error) === 'unanswered' ? send() : Promise.reject(error)));
     showToast(t(isFollowing ? 'incidents.shared.unfollowed' : 'incidents.shared.nowFollowing'));
     if (!isFollowing) onFollowed?.();
   }

@@ -1,5 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '#src/components/basics/EmptyState';
 import { Fact } from '#src/components/basics/Fact';
 import { Note } from '#src/components/basics/Note';
 import { Plate } from '#src/components/basics/Plate';
@@ -9,6 +11,7 @@ import { QueryState } from '#src/components/page/QueryState';
 import { Screen } from '#src/components/page/Screen';
 import { useGetCouncilFiguresQuery } from '#src/redux/buildings/council';
 import { useMyLots } from '#src/redux/home';
+import { statusOf } from '#src/utils/errors';
 import { formatMoney } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
 
@@ -35,6 +38,13 @@ export default function CouncilPage({ route }) {
   const { buildingId } = route.params;
   const query = useGetCouncilFiguresQuery(buildingId);
   const name = useMyLots().find((lot) => lot.buildingId === buildingId)?.building.name;
+  if (statusOf(query.error) === 404) {
+    return (
+      <Screen title={t('menu.Council')} subtitle={name} onRefresh={query.refetch}>
+        <EmptyState icon={Landmark} title={t('council.noSeat')} message={t('council.noSeatMessage')} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('menu.Council')} subtitle={name} onRefresh={query.refetch}>
       <Row

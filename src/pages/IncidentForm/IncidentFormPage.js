@@ -31,7 +31,11 @@ const validate = (values) => checkFields(values, incidentRules);
  * @returns {Partial<Values>}
  */
 function initialValuesFor(lots, lotId, refused, isQuestion) {
-  const lot = lots.length === 1 ? lots[0] : lots.find(({ id }) => id === (refused?.report.lotId ?? lotId));
+  // A question goes to the building's manager whichever lot it names.
+  const isAnyLotRight = isQuestion
+    ? lots.every(({ buildingId }) => buildingId === lots[0].buildingId)
+    : lots.length === 1;
+  const lot = lots.find(({ id }) => id === (refused?.report.lotId ?? lotId)) ?? (isAnyLotRight ? lots[0] : undefined);
   const photoIds = refused?.photoIds.filter((id) => !refused.sentPhotoIds.includes(id)) ?? [];
   return {
     urgency: 'normal',

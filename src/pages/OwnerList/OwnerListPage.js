@@ -8,6 +8,7 @@ import { DownloadButton } from '#src/components/files/DownloadButton';
 import { headingName } from '#src/components/filing/words';
 import { PagedList } from '#src/components/lists/PagedList';
 import { Screen } from '#src/components/page/Screen';
+import { useGetStandingQuery } from '#src/redux/documents/browsing';
 import { useGetOwnerListInfiniteQuery } from '#src/redux/documents/filing';
 
 /** @import { ListedOwner } from '#domain/schemas/filing' */
@@ -29,11 +30,13 @@ export default function OwnerListPage({ route }) {
   const { buildingId } = route.params;
   const { t } = useTranslation();
   const query = useGetOwnerListInfiniteQuery(buildingId);
+  const buildingName = useGetStandingQuery(buildingId).currentData?.items[0]?.buildingName;
   const title = headingName('ownerList');
   const path = `/buildings/${encodeURIComponent(buildingId)}/owner-list.csv`;
   return (
     <Screen
       title={title}
+      subtitle={buildingName}
       scrolls={false}
       action={
         query.currentData && (

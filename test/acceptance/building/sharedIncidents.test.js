@@ -68,16 +68,21 @@ check('an owner is shown what is known before reporting it, offline too, and say
 
   await app.goOnline();
   await app.seeEnabled('Moi aussi');
+  const lost = app.loseReply('POST', '/following');
   await app.tap('Moi aussi');
+  await lost.happened();
   await app.see('Vous suivez cet incident');
+  await app.seeEnabled('Ne plus suivre');
+  expect(await app.text()).not.toContain('réessayez');
   expect(await followers()).toHaveLength(1);
   await app.tap('Ne plus suivre');
   await app.seeEnabled('Moi aussi');
   expect(await followers()).toHaveLength(0);
 });
 
-check('an owner asks a question, with no category and no urgency', async ({ server, openApp }) => {
-  const owner = await server.createOwner();
+check('an owner asks a question, with no lot, category or urgency to choose', async ({ server, openApp }) => {
+  const flat = await server.createLot();
+  const owner = await server.createOwner({ lots: [flat, await server.createLot({ sameOwnerAs: flat })] });
   const app = await openApp({ as: owner.user.email });
   await app.tap('Assistance');
   await app.tap(/Poser une question/);
@@ -100,6 +105,13 @@ check('staff enter a leak that was phoned in, take it, and answer a request in w
   await app.type(/^Signalé par/, 'le gardien');
   await app.tap('Enregistrer l’incident');
   await app.see('Signalé par le gardien');
+  await app.tap('Corriger la saisie');
+  await app.type('Description', 'De l’eau dans le local à vélos.');
+  await app.type(/^Signalé par/, '');
+  await app.tap('Enregistrer');
+  await app.see('Saisie corrigée');
+  await app.notSee('le gardien');
+  await app.see('local à vélos');
 
   await app.tap('Confier à…');
   await app.tap(new RegExp(staff.user.displayName), { role: 'radio' });

@@ -112,5 +112,11 @@ check(
     await app.tap(/^Mon immeuble/);
     await app.see(/Passée.*Claire Exemple/s);
     await app.notSee('Espace du conseil syndical');
+
+    await server.staff.ok.post(`/council-seats/${member.seat.id}/end`, {});
+    await app.goOnline();
+    await app.openLink(`buildings/${buildingId}/council`);
+    await app.see('Vous ne siégez pas au conseil');
+    await app.notSee('Documents du conseil');
   },
 );

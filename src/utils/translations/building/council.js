@@ -25,6 +25,9 @@ export default {
       arrearsDetail: 'Appels échus et non réglés, crédits déduits',
       budgetTotal: 'Total',
       called: 'Déjà appelé : {{amount}}',
+      noSeat: 'Vous ne siégez pas au conseil',
+      noSeatMessage:
+        'Cet espace est réservé à ses membres, pendant leur mandat. En cas d’erreur, joignez votre syndic.',
       noBudget: 'Le syndic n’a pas encore saisi de budget.',
       staff: {
         add: 'Ajouter un membre',
@@ -95,6 +98,8 @@ export default {
       arrearsDetail: 'Calls past due and unpaid, less credit',
       budgetTotal: 'Total',
       called: 'Called so far: {{amount}}',
+      noSeat: 'You do not sit on the council',
+      noSeatMessage: 'This area is for its members, during their term. If that is a mistake, contact your manager.',
       noBudget: 'Your manager has not entered a budget yet.',
       staff: {
         add: 'Add a member',

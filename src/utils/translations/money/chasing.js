@@ -39,7 +39,7 @@ export default {
       done: 'Par e-mail : {{emailCount}}. À poster : {{postCount}}.',
       alreadySent: 'Vérifiez dans les impayés qui a été relancé.',
       pile: {
-        title: 'Courriers à poster',
+        title: 'Relances à poster',
         waiting: 'Des relances ou des mises en demeure attendent d’être postées.',
         open: 'Voir les courriers',
         print: 'Imprimer les courriers',
@@ -118,7 +118,7 @@ export default {
       done: 'By e-mail: {{emailCount}}. To post: {{postCount}}.',
       alreadySent: 'Check in the arrears who was written to.',
       pile: {
-        title: 'Letters to post',
+        title: 'Reminders to post',
         waiting: 'Reminders or formal demands are waiting to be posted.',
         open: 'See the letters',
         print: 'Print the letters',

@@ -36,6 +36,7 @@ export default {
       change: 'Changer de compte bancaire',
       former: 'Ancien mandat {{reference}}',
       ended: 'A pris fin le {{date}} : {{ending}}',
+      yours: 'Vos prélèvements',
       rejected: 'Motif : {{reason}}',
       stop: {
         open: 'Arrêter le prélèvement',
@@ -218,6 +219,7 @@ export default {
       change: 'Change bank account',
       former: 'Former mandate {{reference}}',
       ended: 'Ended on {{date}}: {{ending}}',
+      yours: 'Your debits',
       rejected: 'Reason: {{reason}}',
       stop: {
         open: 'Stop direct debit',
