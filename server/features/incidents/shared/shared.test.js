@@ -310,7 +310,7 @@ test('staff correct their own entry, and its owners hear of what they can read',
   assert.equal((await correct({ reportedBy: ' ', seen: { reportedBy: 'Mme Voisine' } })).body.reportedBy, null);
   assert.equal((await titlesFor(owner)).length, 1);
   const rewording = { description: 'Le plafond de la cave.', seen: { description: entered.description } };
-  for (const _attempt of [1, 2]) assert.equal((await correct(rewording)).status, 200);
+  await twice(() => staff.ok.patch(`/incidents/${entered.id}/entry`, rewording));
   assert.deepEqual((await titlesFor(owner)).slice(1), ['Le syndic a corrigé une demande de votre lot']);
   assert.equal((await owner.ok.get(`/incidents/${entered.id}`)).description, rewording.description);
   assert.equal(await refusalOf(correct({ ...rewording, description: 'Une autre version.' })), '409 changed_meanwhile');
