@@ -30,7 +30,7 @@ check('a linked call never opens over another tab, however slowly its page loads
   const page = app.page();
   let letCodeArrive;
   const mayArrive = new Promise((resolve) => (letCodeArrive = resolve));
-  await page.route('**/PaymentsPage-*', (route) => mayArrive.then(() => route.continue()));
+  await page.route('**/assets/pages-*', (route) => mayArrive.then(() => route.continue()));
   await page.goto(`${server.url}/app/payments?callId=${call.id}`, { waitUntil: 'commit' });
   await app.tap('Accueil', { role: 'tab' });
 

@@ -1,5 +1,4 @@
 import i18next from 'i18next';
-import uniqBy from 'lodash/uniqBy';
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -16,6 +15,7 @@ import { selectDrafts } from '#src/redux/incidents/drafts';
 import { useListedAsUpcoming } from '#src/redux/meetings';
 import { formatDateTime } from '#src/utils/format';
 import { openPage } from '#src/utils/navigation';
+import { oneForEach } from '#src/utils/oneForEach';
 import { Headlines } from './Headlines';
 
 /** @import { Home, HomeLot } from '#domain/schemas/home' */
@@ -82,7 +82,7 @@ export function FollowUp({ home, lot }) {
         title={t('menu.Documents')}
         onPress={() => openPage('Documents', lot && { lotId: lot.id })}
       />
-      {uniqBy(lot ? [lot] : lots, 'buildingId').map(({ building }) => (
+      {oneForEach(lot ? [lot] : lots, ({ buildingId }) => buildingId).map(({ building }) => (
         <Row
           key={building.id}
           icon={Building}

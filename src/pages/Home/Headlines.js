@@ -1,8 +1,8 @@
-import uniqBy from 'lodash/uniqBy';
 import { View } from 'react-native';
 import { parisDateOf } from '#domain/dates';
 import { NewsRow } from '#src/components/news/NewsRow';
 import { openPage } from '#src/utils/navigation';
+import { oneForEach } from '#src/utils/oneForEach';
 
 /** @import { Home, HomeLot } from '#domain/schemas/home' */
 
@@ -21,7 +21,7 @@ export function Headlines({ home: { news = [], lots }, lot }) {
     current.flatMap((item) => (item.id === id ? names.get(item.buildingId) : [])).join(', ');
   return (
     <View>
-      {uniqBy(current, 'id').map((item) => (
+      {oneForEach(current, ({ id }) => id).map((item) => (
         <NewsRow
           key={item.id}
           announcement={item}

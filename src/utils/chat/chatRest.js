@@ -1,3 +1,5 @@
+import { oneForEach } from '#src/utils/oneForEach';
+
 /**
  * @typedef {{ url: string, roomId: string, chatUserId: string, token: string }} RoomAccess
  * @typedef {{ id: string, chatUserId: string, body: string, sentAt: string }} ChatMessage
@@ -61,7 +63,7 @@ export async function readHistory(access) {
     entries.push(...page.messages);
   }
   // A message that arrives between two pages pushes another onto the next page again.
-  return [...new Map(toMessages(entries).map((message) => [message.id, message])).values()].reverse();
+  return oneForEach(toMessages(entries), ({ id }) => id).reverse();
 }
 
 /** @param {unknown} error */
