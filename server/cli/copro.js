@@ -89,7 +89,11 @@ program
   .action(async () => void (await (await import('./setupChat.js')).setupChat(env)));
 
 try {
+  // Node's fetch can miss that a service hung up at once, and its timeout does not keep the process alive: the command
+  // would end without a word.
+  const keepAlive = setInterval(() => {}, 60_000);
   await program.parseAsync();
+  clearInterval(keepAlive);
 } catch (error) {
   // A system error, such as a folder that cannot be written, says all in its message.
   const isExplained = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
