@@ -11,7 +11,7 @@ export const IMPORT_LIMITS = {
 export const IMPORT_KINDS = /** @type {const} */ (['lots', 'balances', 'adjustment']);
 
 /** What an import of lots does only if staff say so. */
-export const OFFER_KINDS = /** @type {const} */ (['dropLot', 'dropKey', 'respell', 'revoke']);
+export const OFFER_KINDS = /** @type {const} */ (['dropLot', 'dropKey', 'respell', 'revoke', 'addSeller']);
 
 /** What can have been built on an import, which then stays. */
 export const UNDO_OBSTACLES = /** @type {const} */ ([

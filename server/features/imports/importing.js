@@ -136,7 +136,8 @@ export async function commitImport(portal, user, upload) {
     if (await isAlreadyCreated(trx, { table: 'imports', id, userId: user.id, content, read: saved })) return saved();
     await requireBuilding(trx, buildingId, { lock: true });
 
-    const before = 'entries' in reading ? await lockRows(trx, buildingId) : null;
+    const mayWriteRows = 'entries' in reading || Boolean(options.accept?.length);
+    const before = mayWriteRows ? await lockRows(trx, buildingId) : null;
     const plan = await planWith(trx);
     assertAsSeen({ plan: await digestOf(plan) }, seen, { code: 'import_changed' });
     assertNone(plan.problems);

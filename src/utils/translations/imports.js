@@ -152,6 +152,13 @@ export default {
           label: 'Retirer l’accès de {{subject}}',
           detail: '{{lots}}. Le fichier indique {{instead}}. Sinon, cette adresse garde son accès.',
         },
+        addSeller: {
+          title: 'Comptes sans lot',
+          all: 'Ajouter ces {{count, number}} anciens copropriétaires',
+          label: 'Ajouter « {{subject}} » comme ancien copropriétaire',
+          detail:
+            'Pour un vendeur dont le compte n’est pas soldé. S’il a encore un lot, corrigez plutôt son nom ou son code.',
+        },
       },
       lotNumbers_one: 'Lot {{numbers}}',
       lotNumbers_other: 'Lots {{numbers}}',
@@ -434,6 +441,13 @@ export default {
           all: 'Revoke these {{count, number}} addresses',
           label: 'Revoke {{subject}}',
           detail: '{{lots}}. The file gives {{instead}}. Otherwise this address keeps its access.',
+        },
+        addSeller: {
+          title: 'Accounts with no lot',
+          all: 'Add these {{count, number}} former owners',
+          label: 'Add “{{subject}}” as a former owner',
+          detail:
+            'For a seller whose account is not settled. If they still have a lot, correct their name or code instead.',
         },
       },
       lotNumbers_one: 'Lot {{numbers}}',

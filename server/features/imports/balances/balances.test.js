@@ -251,3 +251,39 @@ test('a sale is not cancelled under an adjustment imported for its buyer, until 
   await undo(imported);
   assert.deepEqual(await obstacles(), []);
 });
+
+test('a seller who has not settled is taken over with the balances if staff accept, once, and can be undone', async () => {
+  const { run, preview, owners } = await building();
+  const file =
+    'Compte;Nom;Solde dû\n450002;Karl Essai;10\n450099;Odile Partie;733,18\n;Luc Parti;-5\n450098;Léa Soldée;0';
+  const offered = await preview(file, BALANCES);
+  assert.deepEqual(codesOf(offered.problems), [
+    [3, 'unknownOwner'],
+    [4, 'unknownOwner'],
+  ]);
+  const [{ kind, items }] = offered.offers;
+  assert.deepEqual([kind, items.map(({ subject }) => subject)], ['addSeller', ['450099 Odile Partie', 'Luc Parti']]);
+  assert.deepEqual(codesOf((await preview(file, { ...BALANCES, accept: [items[0].id] })).problems), [
+    [4, 'unknownOwner'],
+  ]);
+  assert.deepEqual((await preview(file, { kind: 'adjustment', accept: [kind] })).offers, []);
+
+  const sellers = async () =>
+    (await owners())
+      .flatMap(({ lotIds, name, code, balanceCents }) => (lotIds.length ? [] : [[name, code, balanceCents]]))
+      .sort();
+  const done = await run(file, { ...BALANCES, accept: [kind] });
+  assert.deepEqual([done.ownersCreated, done.entries], [2, 3]);
+  assert.deepEqual(await sellers(), [
+    ['Luc Parti', null, -500],
+    ['Odile Partie', '450099', 73318],
+  ]);
+  const again = await run(file, { ...BALANCES, accept: [kind] });
+  assert.deepEqual([again.id, again.offers], [null, []]);
+
+  await t.staff.ok.post(`/imports/${done.id}/undo`);
+  assert.deepEqual(await sellers(), [
+    ['Luc Parti', null, 0],
+    ['Odile Partie', null, 0],
+  ]);
+});

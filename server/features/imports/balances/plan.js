@@ -6,7 +6,9 @@ import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { ownerNameKey } from '#domain/property/owners.js';
-import { codeKeysOf, findAccounts, indexAccounts } from '#server/features/imports/accounts.js';
+import { codeKeysOf, findAccounts, indexAccounts, saveOwnerRecords } from '#server/features/imports/accounts.js';
+import { createOffers } from '#server/features/imports/lots/offers.js';
+import { blankRecord } from '#server/features/imports/lots/planOwners.js';
 import { areAlike } from '#server/features/imports/names.js';
 import { emptyPlan } from '#server/features/imports/plan.js';
 import { codeKey } from '#server/features/imports/reader/owners/grouping.js';
@@ -16,7 +18,7 @@ import { finding } from '#server/tables/findings.js';
 import { compareBalances } from './compare.js';
 
 /** @import { Db } from '#server/db/database.js' */
-/** @import { Account } from '#server/features/imports/accounts.js' */
+/** @import { Account, OwnerRecord } from '#server/features/imports/accounts.js' */
 /** @import { Plan, Upload } from '#server/features/imports/plan.js' */
 /** @import { BalanceReading, BalanceRow } from '#server/features/imports/reader/reading.js' */
 /** @import { Finding } from '#server/tables/findings.js' */
@@ -80,6 +82,30 @@ async function ownerFinder(accounts, merged) {
 }
 
 /**
+ * A list of balances also has those who sold before the take-over and have not settled. They have no lot to be imported
+ * with, so each unknown name is offered as a seller.
+ * @param {string[]} accepted
+ */
+function createSellers(accepted) {
+  const offers = createOffers(accepted);
+  /** @type {Map<string, { name: string, code: string | null, account: OwnerRecord }>} */
+  const added = new Map();
+  return {
+    /** The same for each row of theirs, if staff have accepted them. @param {BalanceRow} row */
+    find({ code, name }) {
+      if (!name) return undefined;
+      const key = code ? codeKey(code) : ownerNameKey(name);
+      if (!offers.isAccepted('addSeller', key, { subject: [code, name].filter(Boolean).join(' ') })) return undefined;
+      const people = [{ name, capacity: /** @type {const} */ ('owner'), email: null, phone: null }];
+      if (!added.has(key)) added.set(key, { name, code, account: { ...blankRecord(), name, code, people } });
+      return added.get(key);
+    },
+    offers: offers.list,
+    records: () => [...added.values()].map(({ account }) => account),
+  };
+}
+
+/**
  * Works out what importing a list of balances, or of adjustments, would post.
  * @param {Db} db
  * @param {Upload & { today: string }} upload
@@ -95,10 +121,13 @@ export async function planBalanceImport(db, upload, reading) {
     ({ lots, code, people }) => code || lots.length + people.length > 0,
   );
   const ownerOf = await ownerFinder(accounts, await findMerged(db, buildingId));
-  /** @type {Map<Identity, BalanceRow[]>} */
+  const sellers = createSellers(options.accept ?? []);
+  /** @type {Map<{ name: string, code: string | null, account: OwnerRecord }, BalanceRow[]>} */
   const listed = new Map();
   await eachInTurns(reading.rows, (row) => {
-    const found = ownerOf(row);
+    const known = ownerOf(row);
+    const mayHaveSold = options.kind === 'balances' && !('account' in known) && known.code === 'unknownOwner';
+    const found = (mayHaveSold && row.cents !== 0 && sellers.find(row)) || known;
     if ('account' in found) (listed.get(found) ?? listed.set(found, []).get(found))?.push(row);
     else if (found.code === 'unknownOwner' && row.cents === 0) warnings.push({ ...found, code: 'unknownButSettled' });
     else problems.push(found);
@@ -130,6 +159,13 @@ export async function planBalanceImport(db, upload, reading) {
     );
     for (const { id, name } of absent) if (theirs.get(id)) warnings.push(finding('absentOwner', { value: name }));
   }
-  const counts = { ...plan.counts, entries: balances.differences.length };
-  return { ...plan, counts, balances, problems: [...found, ...problems] };
+  const records = sellers.records();
+  return {
+    ...plan,
+    counts: { ...plan.counts, ownersCreated: records.length, entries: balances.differences.length },
+    offers: sellers.offers(),
+    balances,
+    problems: [...found, ...problems],
+    writeLots: records.length > 0 ? (trx) => saveOwnerRecords(trx, buildingId, records) : null,
+  };
 }
