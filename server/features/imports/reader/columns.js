@@ -9,6 +9,7 @@ import { isGarbled } from '#server/tables/garbled.js';
 import { keyNameOf } from './headings.js';
 import { readLotType } from './lotTypes.js';
 import { capacityNamedBy } from './owners/details.js';
+import { namesASeller } from './owners/holders.js';
 import { courtesiesOf } from './owners/people.js';
 import { RANK } from './vocabulary.js';
 
@@ -71,7 +72,11 @@ function guessRole(heading, values, meaning) {
     return instead('ownerCode');
   if (role === 'ownerCode' && opensWith((text) => /^\D+ \D+$/.test(text))) return { role: 'ownerName', rank: 0 };
   if (role === 'address' && opensWith((text) => text.includes('@'))) return instead('email');
-  if (role === 'capacity' && values.length > 0 && !opening.some(capacityNamedBy)) {
+  if (
+    role === 'capacity' &&
+    values.length > 0 &&
+    !opening.some((text) => capacityNamedBy(text) || namesASeller(text))
+  ) {
     return opensWith((text) => courtesiesOf(text).length) ? instead('ownerTitle') : ignored;
   }
   if (

@@ -10,7 +10,7 @@ const OF_A_LOT = words('lot lots unit bien biens local locaux logement property'
 const DEEDS = words('copropriete copro rcp rc edd reglement');
 const SHARES = words(`tantieme tantiemes tantiem tantie tanti tant tants ttm millieme milliemes mill mil dixmilliemes
   quote quotes quotepart quotite quotites qp part parts share shares thousandths entitlement entitlements`);
-const KEY = words('cle cles clef clefs key keys repartition grille charge charges');
+const KEY = words('cle cles clef clefs key keys repartition grille charge charges ch chg chges');
 const SHARES_FILLER = words('nb nbr nbre nombre dix cent sur out e eme emes ieme iemes ths lot unit');
 const GENERAL = words(`general generale generales generaux gen gene gener gal gale gales gaux gnx grx commun communs
   commune communes common cg ccg pcg principale principaux main courantes`);
@@ -104,7 +104,7 @@ export function namesABuilding(heading) {
 
 const BASE = /[([]?(?:\/|\bsur\b|\bout of\b) ?\d[\d .,]*(?:i?[eè]m?e?s?)?[)\]]?$/i;
 const KIND_OF_KEY =
-  /^(?:(?:tanti[eè]mes?|tant|nb|nombre|milli[eè]mes?|quotes?[- ]parts?|qp|shares?|cl[eé]f?s?|keys?|charges?|r[eé]partition|grille|sp[eé]cia(?:ux|les?)|de|du|des|n[°ºo]|\d+)(?:[ _.()–—-]+|$)|d['’])+/i;
+  /^(?:(?:tanti[eè]mes?|tant|nb|nombre|milli[eè]mes?|quotes?[- ]parts?|qp|shares?|cl[eé]f?s?|keys?|charges?|ch(?=\.)|r[eé]partition|grille|sp[eé]cia(?:ux|les?)|de|du|des|n[°ºo]|\d+)(?:[ _.()–—-]+|$)|d['’])+/i;
 
 /**
  * "Clé 2 : ascenseur" and "Tantièmes ascenseur (/1000)" both name the key "ascenseur".

@@ -12,7 +12,7 @@ const NAMES = {
   cellar: `cave, cellier, grenier, combles, debarras, remise, reserve, cagibi, cellar, storage, storeroom, store room, basement,
     attic, locker, local velo, local rangement, local stockage, box rangement, box stockage`,
   commercial: `commerce, commercial, commerciale, boutique, magasin, bureau, bureaux, atelier, entrepot, restaurant,
-    cabinet, professionnel, shop, office, retail, business, local commercial, local commerce, local professionnel, local activite,
+    cabinet, professionnel, shop, office, retail, business, local commercial, local commerce, local cial, local professionnel, local activite,
     local usage commercial, local usage professionnel, local bureau, locaux commerciaux`,
 };
 

@@ -25,7 +25,8 @@ const HEADINGS = {
     | Tantièmes (/10000) | Tantièmes / 10 000èmes | Millièmes généraux | Tantièmes de copropriété | Charges générales
     | Quote-part des parties communes | Clé 1 : charges générales | Clé générale | Tantièmes CG | General shares
     | 10 000èmes | Share of common areas | Key: general | Shares (out of 10,000) | Charges communes générales
-    | Quote-part dans la propriété du sol et des parties communes | Unit entitlement | Common interest | Nouveaux tantièmes | NB_TANTIEMES`,
+    | Quote-part dans la propriété du sol et des parties communes | Unit entitlement | Common interest | Nouveaux tantièmes | NB_TANTIEMES
+    | Ch. générales /10000 | Chges communes`,
   type: 'Type | Nature | Type de lot | Nature du bien | Catégorie | Désignation | Usage | Unit type | TypeLot | LIB_TYPE_LOT',
   floor: 'Étage | ETAGE | Etg | Ét. | Niveau | N° étage | Floor | Level | Floor no.',
   surfaceM2:
@@ -100,7 +101,12 @@ const VALUES = [
   ],
   ['Type', 'type', 'parking', 'Box | Garag | Parki | Pkg | Place de parking | Emplacement | Parking ext. | Car park'],
   ['Type', 'type', 'cellar', 'Caves | Cellier | Grenier | Débarras | Storage | Local à vélos'],
-  ['Type', 'type', 'commercial', 'Local | Loc. comm. | Commerce | Boutique | Bureaux | Local d’activité | Shop'],
+  [
+    'Type',
+    'type',
+    'commercial',
+    'Local | Loc. comm. | Local cial | Commerce | Boutique | Bureaux | Local d’activité | Shop',
+  ],
   ['Type', 'type', 'unknownType', 'Péniche | Local poubelles | Jardin de l’appartement | C | 4'],
   ['Étage', 'floor', 0, '0 | RDC | R.D.C. | RdC | Rez-de-chaussée | rez de jardin | RDJ | RC | Ground floor | G | -0'],
   [
@@ -202,5 +208,21 @@ test('any text under any header gives lots or problems, and loses no numbered ro
       assert.equal(new Set([...entries, ...problems].map(({ row }) => row)).size, rows.length);
     }),
     { seed: 1, numRuns: 40 },
+  );
+});
+
+test('a capacity that only sellers have is read, and an abbreviated charge names its key', async () => {
+  const { columns, entries, owners, problems } = await read(
+    'Lot;Tantièmes;Ch. ascenseur;Nom;Qualité;Solde dû',
+    '1;10;5;Ana Témoin;;',
+    ';;;Odile Partie;Vendeur;12',
+  );
+  assert.deepEqual([problems, columns[4].role, entries[0].lot.keys], [[], 'capacity', { ascenseur: 5 }]);
+  assert.deepEqual(
+    owners.map(({ name, lotNumbers }) => [name, lotNumbers]),
+    [
+      ['Ana Témoin', ['1']],
+      ['Odile Partie', []],
+    ],
   );
 });

@@ -29,9 +29,12 @@ import { readEmails, readName, splitEmails, withTitle } from './people.js';
 
 const SELLER = /^(?:vend(?:eur|euse)s?|ancien(?:ne)?s? (?:co ?)?prop\w*|sellers?|former (?:co )?owners?)$/;
 
+/** @param {string} capacity */
+export const namesASeller = (capacity) => SELLER.test(wordsOf(capacity).join(' '));
+
 /** Whether the row has no lot, and names someone who has sold and may still have a balance. @param {RowReader} reader */
 export const isSeller = ({ one }) =>
-  Boolean(one('capacity', (cell) => SELLER.test(wordsOf(textOf(cell)).join(' ')))) && !one('number', textOf);
+  Boolean(one('capacity', (cell) => namesASeller(textOf(cell)))) && !one('number', textOf);
 
 /**
  * @param {RowReader} reader
