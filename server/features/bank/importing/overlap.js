@@ -89,6 +89,7 @@ export function findOverlap(stored, lines, format) {
 
   pair('knownId', (line) => [`${slotOf(line)} ${line.whole} ${line.iban} ${line.endToEndId}`]);
   pair('knownId', (line) => [`${slotOf(line)} ${line.whole}`]);
+  pair('knownId', (line) => [`${slotOf(line)} ${line.unbroken}`]);
   pair('knownId', (line) => (line.words.length > 0 ? [`${slotOf(line)} ${line.words.toSorted()}`] : []));
   pair('knownId', inSlot, (earlier, _, { isCut, isContained }) => isCut || (isContained && earlier.format !== format));
 

@@ -88,3 +88,9 @@ test('any two exports of an account, in two formats, hold each movement once', (
   );
   fc.assert(property, { seed: 44, numRuns: 300 });
 });
+
+test('a wording is known again wherever a field’s end has broken it', () => {
+  const text = 'VIR SCI LES 3 MOUETTES 4501002 CLOS DUGUAY';
+  for (let end = 1; end < text.length; end += 1)
+    assert.deepEqual(compare([text], [`${text.slice(0, end)} ${text.slice(end)}`]), ['#0'], `at ${end}`);
+});

@@ -39,6 +39,8 @@ export function wordingOf({ text, payerName, payerIban, endToEndId }) {
   );
   return {
     whole: all.join(' '),
+    // OFX and CFONB go on in another field, even in the middle of a word.
+    unbroken: all.join(''),
     words,
     joined: telling.join(''),
     iban: payerIban || null,
