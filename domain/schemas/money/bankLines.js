@@ -121,6 +121,7 @@ export const BankLine = Type.Object({
   receipts: Type.Array(
     Type.Object({
       ownerName: Type.String(),
+      lotNumbers: Type.Array(Type.String()),
       amountCents: Type.Integer(),
       effect: OneOf(/** @type {const} */ (['created', 'recognised', 'collected', 'rejected'])),
       isReversed: Type.Boolean(),

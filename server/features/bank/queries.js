@@ -57,16 +57,22 @@ export function listImports(db, { buildingId, ...page }) {
   return paginate(imports, page, { by: ['bankImports.createdAt', 'bankImports.id'], direction: 'desc' });
 }
 
+/** They tell namesakes apart. */
+const LOT_NUMBERS = sql`(
+  select coalesce(array_agg(number order by position), '{}') from holdings join lots on lots.id = lot_id
+  where holdings.owner_account_id = receipts.owner_account_id and ended_on is null)`;
+
 /** @type {RawBuilder<BankLine['receipts']>} */
 const RECEIPTS = sql`(
-  select coalesce(json_agg(receipts order by "ownerName"), '[]') from (
-    select (select name from owner_accounts where id = owner_account_id) as "ownerName",
+  select coalesce(json_agg(json_build_object('ownerName', name, 'lotNumbers', ${LOT_NUMBERS}, 'effect', effect,
+    'amountCents', "amountCents", 'isReversed', "isReversed") order by name), '[]') from (
+    select owner_account_id, (select name from owner_accounts where id = owner_account_id),
       case when is_created then 'created' else 'recognised' end as effect,
       sum(payments.amount_cents) as "amountCents", bool_and(payments.status = 'reversed') as "isReversed"
     from bank_line_receipts join payments using (group_id) where line_id = bank_lines.id
     group by group_id, owner_account_id, is_created
     union all
-    select (select name from owner_accounts where id = owner_account_id),
+    select owner_account_id, (select name from owner_accounts where id = owner_account_id),
       case when not is_applied then 'recognised' when is_return then 'rejected' else 'collected' end,
       debits.amount_cents, debits.status = 'rejected' and not is_return
     from bank_line_debits join debits on debits.id = debit_id where line_id = bank_lines.id

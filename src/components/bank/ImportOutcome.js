@@ -91,7 +91,8 @@ export function ImportOutcome({ upload }) {
   if (data) return <Imported title={title} imported={data} />;
   if (codeOf(error) === 'statement_unclear') return <Doubts title={title} upload={upload} />;
   if (codeOf(error) === 'statement_other_account') return <OtherAccount title={title} upload={upload} />;
-  if (codeOf(error) !== 'statement_needs_building') return <ErrorBanner error={error} />;
+  if (codeOf(error) !== 'statement_needs_building')
+    return <ErrorBanner error={error} onRetry={request && (() => sendAgain({}))} />;
   return (
     <>
       <Banner tone="waiting" title={title} message={describeError(error)} />

@@ -48,10 +48,21 @@ check('a month of 60 transfers is recorded in under 20 actions, and can be undon
   await act('tap', /^VIDAL Marc/);
   await act('tap', /^Écarter : VIR STRIPE/);
   await app.see('À décider (3)');
+  const { lines } = await staff.ok.get(`/buildings/${buildingId}/bank-lines/review`);
+  const overtaken = lines.find(({ text }) => text === 'VIR TESSIER');
+  await staff.ok.post(`/bank-lines/${overtaken.id}/set-aside`);
   app.loseReply('POST', `/buildings/${buildingId}/bank-lines/confirm`);
   await act('tap', /^Valider 60 lignes/);
   await app.see('Aucune ligne à vérifier');
   expect(actions).toBeLessThan(20);
+  await app.tap('Réessayer');
+  await app.see(/1 ligne n’a pas été validée.*Un collègue.*VIR TESSIER · 258,00/);
+  await app.tap('Écartées', { role: 'radio' });
+  await app.tap(/^Reprendre : VIR TESSIER/);
+  await app.tap('À vérifier', { role: 'radio' });
+  await app.tap(/^VIR TESSIER/, { role: 'checkbox' });
+  await app.tap(/^Valider 1 ligne/);
+  await app.see('1 ligne validée');
   const paid = new Map((await listOwners()).map(({ name, balanceCents }) => [name, -balanceCents]));
   expect(people.map(({ surname, first }) => paid.get(`${surname} ${first}`))).toEqual(rows.map(([, cents]) => cents));
 
@@ -70,11 +81,16 @@ check('a file’s question is answered, and a cheque deposit is split', async ({
   const nguyen = await server.createLot({ buildingId, ownerName: 'NGUYEN Lan' });
   const cheque = { amountCents: 30_000, method: 'cheque', date: '2025-03-01' };
   await staff.ok.post(`/owner-accounts/${colin.ownerAccountId}/receipts`, cheque);
-  const content = 'Date,Description,Amount\n03/04/2025,REMISE CHEQUES 12,870.00\n03/05/2025,PRLV EDF,-5.00';
+  for (const number of ['71', '72']) await server.createLot({ buildingId, number, ownerName: 'ROCHE Paul' });
+  const content =
+    'Date,Description,Amount\n03/04/2025,VIR PAUL ROCHE,9.00\n03/04/2025,REMISE CHEQUES 12,870.00\n03/05/2025,PRLV EDF,-5.00';
 
   const app = await openApp({ as: staff.user.email, path: `staff/bank/${buildingId}` });
+  app.loseReply('POST', `/buildings/${buildingId}/statements`);
   await app.pick('Importer un relevé', [fileOf({ name: 'export.csv', content })]);
+  await app.tap('Réessayer');
   await app.tap('Le mois, puis le jour', { role: 'radio' });
+  await app.see(/peut-être ROCHE Paul \(Lot 7[12]\), ROCHE Paul \(Lot 7[12]\)/);
   await app.tap(/^Répartir : REMISE/);
   await app.tap(/^COLIN Marc/, { role: 'checkbox' });
   await app.tap(/^Copropriétaire 1/);
@@ -90,6 +106,7 @@ check('a file’s question is answered, and a cheque deposit is split', async ({
   expect([await balanceOf(colin), await balanceOf(nguyen)]).toEqual([-30_000, -57_000]);
 
   await app.tap('Validées', { role: 'radio' });
+  await app.see(`NGUYEN Lan · Lot ${nguyen.number}`);
   await app.tap(/^Reprendre : REMISE/);
   await app.tap('Remettre à vérifier');
   await app.see('Ligne remise à vérifier');

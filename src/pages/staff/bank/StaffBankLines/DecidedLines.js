@@ -7,7 +7,7 @@ import { EmptyState } from '#src/components/basics/EmptyState';
 import { Text } from '#src/components/basics/Text';
 import { showToast } from '#src/components/basics/Toast';
 import { Table } from '#src/components/lists/Table';
-import { nameOf } from '#src/components/owners/ownerLabels';
+import { lotsOf, nameOf } from '#src/components/owners/ownerLabels';
 import { ErrorBanner } from '#src/components/page/ErrorBanner';
 import { ConfirmSheet } from '#src/components/sheets/ConfirmSheet';
 import { useGetBankLinesInfiniteQuery, useReopenBankLineMutation } from '#src/redux/money/bank';
@@ -40,9 +40,10 @@ export function DecidedLines({ buildingId, status, header }) {
     receipts.length > RECEIPTS_SHOWN
       ? t('bank.split.summary', { count: receipts.length })
       : receipts
-          .map(({ ownerName, amountCents, effect, isReversed }) =>
+          .map(({ ownerName, lotNumbers, amountCents, effect, isReversed }) =>
             [
               nameOf({ name: ownerName }),
+              lotsOf({ lotNumbers }),
               receipts.length > 1 && formatMoney(amountCents),
               effect === 'rejected' ? t('bank.effects.rejected') : isReversed && t('bank.effects.reversed'),
               effect === 'recognised' && t('bank.effects.recognised'),

@@ -12,8 +12,11 @@ import { OfflineNotice } from '#src/components/page/OfflineNotice';
 import { HAS_MOUSE } from '#src/utils/device/input/pointer';
 import { rowKeysProps } from '#src/utils/device/input/rowKeys';
 import { ChooseSheet } from './ChooseSheet';
+import { summaryOf } from './lineLabels';
 import { ReviewRow } from './ReviewRow';
 import { SplitSheet } from './SplitSheet';
+
+const REFUSALS_SHOWN = 10;
 
 /** @param {{ buildingId: string, review: import('./useReview').Review, header: import('react').ReactNode }} props */
 export function ReviewList({ buildingId, review, header }) {
@@ -43,13 +46,20 @@ export function ReviewList({ buildingId, review, header }) {
             <>
               {header}
               <OfflineNotice />
-              <ErrorBanner error={review.error} />
+              <ErrorBanner error={review.error} onRetry={review.retry} />
               {refused.length > 0 && (
                 <Banner
                   tone="danger"
                   title={t('bank.confirm.refused', { count: refused.length })}
                   message={uniq(refused.map(({ reason }) => t(`bank.refusals.${reason}`))).join(' ')}
-                />
+                >
+                  {refused.slice(0, REFUSALS_SHOWN).map(({ line }) => (
+                    <Text key={line.id} variant="detail">
+                      {summaryOf(line)}
+                    </Text>
+                  ))}
+                  {refused.length > REFUSALS_SHOWN && <Text variant="detail">…</Text>}
+                </Banner>
               )}
               {unlistedCount > 0 && <Banner message={t('bank.unlisted', { count: unlistedCount })} />}
               {HAS_MOUSE && lines.length > 0 && (

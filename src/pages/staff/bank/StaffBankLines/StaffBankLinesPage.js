@@ -38,7 +38,11 @@ function BankLines({ buildingId }) {
             isLabelHidden
             options={VIEWS.map((value) => ({ value, label: t(`bank.views.${value}`) }))}
             value={view}
-            onChange={setView}
+            onChange={(chosen) => {
+              // A line that is reopened there must not be confirmed again by a late retry.
+              review.forgetFailure();
+              setView(chosen);
+            }}
           />
         </View>
         {isReviewing && <ImportButton isCompact upload={upload} />}

@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
 import { lotsOf, nameOf } from '#src/components/owners/ownerLabels';
 import { formatMoney, formatShortDate } from '#src/utils/format';
@@ -17,7 +18,11 @@ export const summaryOf = (line) =>
 
 /** @param {string[]} ids @param {Review} review */
 export function namesOf(ids, { ownerById }) {
-  const names = uniq(ids).map((id) => (ownerById[id] ? nameOf(ownerById[id]) : '…'));
+  const owners = uniq(ids).map((id) => ownerById[id]);
+  const bearers = countBy(owners, 'name');
+  const names = owners.map((owner) =>
+    !owner ? '…' : bearers[owner.name] > 1 ? `${nameOf(owner)} (${lotsOf(owner)})` : nameOf(owner),
+  );
   return [...names.slice(0, NAMES_SHOWN), ...(names.length > NAMES_SHOWN ? ['…'] : [])].join(', ');
 }
 

@@ -1,6 +1,7 @@
 import intersection from 'lodash/intersection';
 import keyBy from 'lodash/keyBy';
 import omit from 'lodash/omit';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { useMemo, useState } from 'react';
@@ -16,6 +17,7 @@ import { useIsOnline } from '#src/redux/offline/connection';
  * What staff did to a line. It holds what they saw, since a proposal may change when the list is refreshed.
  * @typedef {{ allocation: Allocation, isTicked: boolean, isOwn: boolean, receipts: EnteredReceipt[] }} Choice
  * @typedef {ReviewedLine & { allocation: Allocation | null, isTicked: boolean, isOwn: boolean }} Line
+ * @typedef {{ decided: Line[], seen: { receiptIds: string[] } }} Decisions
  * @typedef {ReturnType<typeof useReview>} Review
  */
 
@@ -33,8 +35,8 @@ export function useReview(buildingId) {
   const [send, { isLoading: isConfirming }] = useConfirmBankLinesMutation();
   const [sendAside] = useSetBankLineAsideMutation();
   const [choices, setChoices] = useState(/** @type {Record<string, Choice | undefined>} */ ({}));
-  const [refused, setRefused] = useState(/** @type {Confirmed['refused']} */ ([]));
-  const [error, setError] = useState(/** @type {unknown} */ (null));
+  const [refused, setRefused] = useState(/** @type {(Confirmed['refused'][number] & { line: Line })[]} */ ([]));
+  const [failure, setFailure] = useState(/** @type {{ error: unknown, decisions?: Decisions } | null} */ (null));
   // They leave at once, not when the list comes back.
   const [gone, setGone] = useState({ from: NOTHING, ids: /** @type {string[]} */ ([]) });
   const data = query.currentData ?? NOTHING;
@@ -59,41 +61,53 @@ export function useReview(buildingId) {
   const canConfirm = isOnline && ticked.length > 0;
 
   /** @param {string} id @param {Omit<Choice, 'receipts'>} choice */
-  const note = (id, choice) => setChoices((earlier) => ({ ...earlier, [id]: { ...choice, receipts } }));
+  function note(id, choice) {
+    // What was sent is no longer what staff want.
+    setFailure(null);
+    setChoices((earlier) => ({ ...earlier, [id]: { ...choice, receipts } }));
+  }
   /** @param {string[]} ids */
   function remove(ids) {
     setGone((earlier) => ({ from: data, ids: earlier.from === data ? [...earlier.ids, ...ids] : ids }));
     setChoices((earlier) => omit(earlier, ids));
   }
 
+  /** Sending the same decisions again records nothing twice, and says what became of each. @param {Decisions} decisions */
+  async function submit(decisions) {
+    const { decided, seen } = decisions;
+    const outcome = await send({
+      buildingId,
+      lines: decided.map(({ id, allocation }) => ({ id, ...allocation })),
+      seen,
+    });
+    setFailure(outcome.error ? { error: outcome.error, decisions } : null);
+    const refusalOf = keyBy(outcome.data?.refused, 'id');
+    const [turnedDown, done] = partition(decided, ({ id }) => refusalOf[id]);
+    setRefused(turnedDown.map((line) => ({ ...refusalOf[line.id], line })));
+    if (!outcome.data) return;
+    setChoices((earlier) => omit(earlier, Object.keys(refusalOf)));
+    remove(done.map(({ id }) => id));
+    const count = outcome.data.confirmedCount + outcome.data.repeatedCount;
+    if (count > 0) showToast(t('bank.confirm.done', { count }));
+  }
+
   async function confirm() {
     if (!canConfirm || isConfirming) return;
     const seenLists = uniq(ticked.map(({ id }) => choices[id]?.receipts ?? receipts));
     const seen = { receiptIds: intersection(...seenLists.map((list) => list.map(({ id }) => id))) };
-    const outcome = await send({
-      buildingId,
-      lines: ticked.map(({ id, allocation }) => ({ id, ...allocation })),
-      seen,
-    });
-    setError(outcome.error);
-    setRefused(outcome.data?.refused ?? []);
-    if (!outcome.data) return;
-    const refusedIds = outcome.data.refused.map(({ id }) => id);
-    setChoices((earlier) => omit(earlier, refusedIds));
-    remove(ticked.map(({ id }) => id).filter((id) => !refusedIds.includes(id)));
-    const count = outcome.data.confirmedCount + outcome.data.repeatedCount;
-    if (count > 0) showToast(t('bank.confirm.done', { count }));
+    await submit({ decided: ticked, seen });
   }
 
   /** @param {Line} line */
   async function setAside({ id }) {
     const outcome = await sendAside(id);
-    setError(outcome.error);
+    setFailure(outcome.error ? { error: outcome.error } : null);
     if (outcome.error) return;
     remove([id]);
     showToast(t('bank.aside.done'));
   }
 
+  const unanswered = failure?.decisions;
   return {
     query,
     lines,
@@ -104,7 +118,9 @@ export function useReview(buildingId) {
     ticked: { count: ticked.length, cents: totalOf(ticked) },
     hasOwnChoices: lines.some(({ isOwn }) => isOwn),
     refused,
-    error,
+    error: failure?.error,
+    retry: unanswered && (() => submit(unanswered)),
+    forgetFailure: () => setFailure(null),
     isOnline,
     isConfirming,
     canConfirm,
