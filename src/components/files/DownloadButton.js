@@ -8,9 +8,9 @@ import { useIsOnline } from '#src/redux/offline/connection';
 
 /**
  * Fetches a file that the server makes on demand. A failure is shown in place, since a sheet would hide a toast.
- * @param {{ path: string, fileName: string, isLarge?: boolean } & Omit<Parameters<typeof Button>[0], 'onPress'>} props
+ * @param {{ path: string, fileName: string, isLarge?: boolean, onFailure?: () => void } & Omit<Parameters<typeof Button>[0], 'onPress'>} props
  */
-export function DownloadButton({ path, fileName, isLarge, ...button }) {
+export function DownloadButton({ path, fileName, isLarge, onFailure, ...button }) {
   const isOnline = useIsOnline();
   const isOverSheet = useIsInSheet();
   const [openFile, { isLoading, error }] = useOpenFileMutation();
@@ -21,7 +21,10 @@ export function DownloadButton({ path, fileName, isLarge, ...button }) {
         icon={Download}
         isBusy={isLoading}
         disabled={!isOnline}
-        onPress={() => openFile({ path, fileName, isOverSheet, isLarge })}
+        onPress={async () => {
+          const outcome = await openFile({ path, fileName, isOverSheet, isLarge });
+          if (outcome.error) onFailure?.();
+        }}
         {...button}
       />
       <ErrorBanner error={error} />

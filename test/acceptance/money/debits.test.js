@@ -54,8 +54,30 @@ check('staff set a building up, prepare its file and record a rejection', async 
   await app.see(/1 prélèvement, soit 770,64/);
   await app.tap('Préparer le fichier');
   await app.seeEnabled('Télécharger le fichier');
+  const latestRun = async () => {
+    const { runs } = await staff.ok.get(`/buildings/${buildingId}/debits`);
+    return staff.ok.get(`/debit-runs/${runs.find(({ status }) => status !== 'cancelled').id}`);
+  };
+  await staff.ok.post(`/debit-runs/${(await latestRun()).id}/cancel`);
+  await app.tap('Télécharger le fichier');
+  await app.see('Ne déposez pas ce fichier');
+  await app.tap('Retour');
+  await app.tap(/^Préparer le fichier/);
+  await app.tap('Préparer le fichier');
+  await app.see('Déposez ce fichier');
+
+  const { id: runId } = await latestRun();
+  const date = parisDateOf(server.clock.now());
+  await server.db.updateTable('debitRuns').set({ date }).where('id', '=', runId).execute();
+  await app.restart({ at: `staff/debit-runs/${runId}` });
+  await app.see('Ne déposez pas ce fichier une seconde fois');
   await app.tap(/^Rejet, Zoé Témoin/);
   await app.choose('Motif donné par la banque', /^AM04/);
+  const [debit] = (await latestRun()).debits;
+  await staff.ok.post(`/debits/${debit.id}/reject`, { reason: 'MS02' });
+  await app.tap('Enregistrer le rejet');
+  await app.see('déjà enregistré, avec un autre motif');
+  await staff.ok.post(`/debits/${debit.id}/unreject`);
   await app.tap('Enregistrer le rejet');
   await app.see('Le rejet est enregistré.');
   expect(await staff.ok.get(`/calls/${call.id}`)).toMatchObject({ status: 'open', debitOn: null });

@@ -169,7 +169,17 @@ export function debitRunRoutes(app, portal) {
     '/debits/:id/reject',
     { config, schema: { summary: "Record the bank's rejection", params, body: Rejection, response: { 200: Debit } } },
     ({ user, params: { id }, body }) =>
-      changeDebit(id, (trx) => rejectDebit(trx, portal, { debitId: id, reason: body.reason, staffId: user.id })),
+      changeDebit(id, async (trx) => {
+        if (await rejectDebit(trx, portal, { debitId: id, reason: body.reason, staffId: user.id })) return;
+        // The owner has been told the first reason, which may also have ended the mandate.
+        const { reason } = await trx
+          .selectFrom('debits')
+          .select('reason')
+          .where('id', '=', id)
+          .executeTakeFirstOrThrow();
+        if (reason !== body.reason)
+          throw new ApiError(409, 'rejected_otherwise', `This debit is already rejected, for ${reason}.`);
+      }),
   );
 
   app.post(

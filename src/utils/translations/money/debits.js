@@ -107,6 +107,7 @@ export default {
         advice: {
           prepared:
             'Déposez ce fichier une seule fois sur le site de la banque, au plus tard le jour ouvré qui précède le {{date}}. Le relevé, ou vous-même, confirmerez ensuite l’encaissement.',
+          due: 'La date est arrivée : importez le relevé, ou confirmez l’encaissement. Ne déposez pas ce fichier une seconde fois. S’il n’a jamais été déposé, annulez la remise et refaites-la.',
           confirmed: 'Un rejet peut encore arriver : enregistrez-le sur sa ligne, ou importez le relevé.',
           cancelled:
             'Ne déposez pas ce fichier. Ses prélèvements attendent un nouveau fichier, sur la page de l’immeuble.',
@@ -164,6 +165,7 @@ export default {
       nothing_to_debit: 'Aucun prélèvement n’attend plus à cette date. Un collègue a peut-être préparé le fichier.',
       paid_by_debit: 'Cet appel sera prélevé : vous n’avez pas à le payer.',
       run_changed: 'Les prélèvements de cette date ont changé. Vérifiez le nouveau total, puis confirmez.',
+      rejected_otherwise: 'Ce rejet est déjà enregistré, avec un autre motif. Pour en changer, annulez-le d’abord.',
       run_closed: 'Cette remise est déjà confirmée ou annulée.',
       run_not_due: 'La date du prélèvement n’est pas encore arrivée.',
       run_too_early: 'Le fichier se prépare au plus tôt 14 jours avant sa date.',
@@ -289,6 +291,7 @@ export default {
         advice: {
           prepared:
             'Upload this file once on the bank’s site, by the last working day before {{date}}. The statement, or you, will then confirm that the money came.',
+          due: 'The date has come: import the statement, or confirm that the money came. Do not upload this file a second time. If it was never uploaded, cancel the run and make it again.',
           confirmed: 'A rejection may still come: record it on its line, or import the statement.',
           cancelled: 'Do not upload this file. Its debits wait for a new one, on the building’s page.',
         },
@@ -344,6 +347,7 @@ export default {
       nothing_to_debit: 'No debit is waiting for this date any more. A colleague may have prepared the file.',
       paid_by_debit: 'This call will be debited: you need not pay it.',
       run_changed: 'The debits of this date have changed. Check the new total, then confirm.',
+      rejected_otherwise: 'This rejection is already recorded, with another reason. To change it, take it back first.',
       run_closed: 'This run is already confirmed or cancelled.',
       run_not_due: 'The date of the debit has not come yet.',
       run_too_early: 'The file is prepared at most 14 days before its date.',

@@ -15,8 +15,8 @@ import { formatDate, formatMoney, formatNumber } from '#src/utils/format';
 
 /** @typedef {'confirm' | 'unconfirm' | 'cancel'} Action */
 
-/** @param {{ run: import('#domain/schemas/money/debits').DebitRun }} props */
-export function RunHeader({ run: { id, date, status, count, totalCents, buildingName, debits } }) {
+/** @param {{ run: import('#domain/schemas/money/debits').DebitRun, onRefresh: () => void }} props */
+export function RunHeader({ run: { id, date, status, count, totalCents, buildingName, debits }, onRefresh }) {
   const { t } = useTranslation();
   const [changeRun] = useChangeDebitRunMutation();
   const [asked, setAsked] = useState(/** @type {Action | null} */ (null));
@@ -36,7 +36,9 @@ export function RunHeader({ run: { id, date, status, count, totalCents, building
   return (
     <Group>
       <FactBand facts={facts} />
-      <Text>{t(`debits.run.advice.${status}`, { date: formatDate(date) })}</Text>
+      <Text>
+        {t(`debits.run.advice.${status === 'prepared' && isDue ? 'due' : status}`, { date: formatDate(date) })}
+      </Text>
       {isUntouched && !isDue && running.some(({ isMandateEnded }) => isMandateEnded) && (
         <Banner tone="waiting" message={t('debits.run.mandateEnded')} />
       )}
@@ -49,6 +51,7 @@ export function RunHeader({ run: { id, date, status, count, totalCents, building
             label={t('debits.run.download')}
             path={`/debit-runs/${id}/file`}
             fileName={t('debits.run.file', { buildingName: buildingName.slice(0, 40), date })}
+            onFailure={onRefresh}
           />
         )}
         {isUntouched && button('cancel', 'quietDanger')}

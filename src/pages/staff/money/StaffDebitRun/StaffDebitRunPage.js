@@ -72,7 +72,7 @@ export default function StaffDebitRunPage({ route }) {
         <Table
           items={run.debits}
           columns={columns}
-          header={<RunHeader run={run} />}
+          header={<RunHeader run={run} onRefresh={query.refetch} />}
           onPressRow={openOwner}
           renderActions={renderActions}
         />
