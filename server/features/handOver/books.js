@@ -48,7 +48,10 @@ export const readBooks = (db, buildingId, today) =>
     /** @type {import('kysely').RawBuilder<string[]>} */
     const emails = sql`array(
       select lower(email) from holding_owners join users on users.id = user_id
-      where holding_id = holdings.id and is_email_verified order by 1)`;
+      where holding_id = holdings.id and is_email_verified
+      union
+      select lower(email) from invitation_holdings join invitations on invitations.id = invitation_id
+      where holding_id = holdings.id and invitations.status = 'pending' order by 1)`;
     const lots = await trx
       .selectFrom('lots')
       .innerJoin('holdings', 'holdings.lotId', 'lots.id')
@@ -56,6 +59,7 @@ export const readBooks = (db, buildingId, today) =>
       .where('buildingId', '=', buildingId)
       .where('endedOn', 'is', null)
       .orderBy('position')
+      .orderBy('lots.id')
       .execute();
     return { today, accounts, lots, keyNames: (await findCostKeys(trx, buildingId)).map(({ name }) => name) };
   });
@@ -77,7 +81,7 @@ const codeOf = ({ code, reference }) => code ?? reference;
 /**
  * A row for each of the account's people.
  * @param {Books['accounts'][number]} account
- * @param {string[]} [emails] Of those who have the lot. A seller has none.
+ * @param {string[]} [emails] Of those who have the lot, or are invited to it. A seller has none.
  */
 function ownerCells(account, emails) {
   const { name, people, address, delivery, balanceCents } = account;

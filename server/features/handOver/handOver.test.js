@@ -84,7 +84,20 @@ test('the list of owners and balances imports into an empty building with the sa
   await assertImportsAlike(building);
 });
 
-test('so do the sample lists', async () => {
+test('it has the address of a buyer who has not signed in yet, and none that was revoked', async () => {
+  const lot = await t.createLot();
+  const sale = { lotIds: [lot.id], ownerName: 'Lucie Nouvelle', email: 'lucie@example.com', saleDate: dayFromNow(0) };
+  await t.staff.ok.post(`/owner-accounts/${lot.ownerAccountId}/sales`, sale);
+  const mistake = await t.staff.ok.post('/invitations', { email: 'erreur@example.com', lotIds: [lot.id] });
+  await t.staff.ok.post(`/invitations/${mistake.id}/revoke`);
+  const rows = rowsOf((await download({ id: lot.buildingId }))['Copropriétaires.csv']);
+  assert.deepEqual(
+    rows.map((row) => row['E-mail']),
+    ['lucie@example.com'],
+  );
+});
+
+test('the sample lists import with the same result too', async () => {
   for (const name of ['tilleuls.csv', 'accounting-export.csv']) {
     const building = await newImportBuilding(t);
     await building.run(importFixture(name), { defaultType: 'apartment' });
