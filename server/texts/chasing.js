@@ -22,6 +22,7 @@ export const fr = {
   credit: 'Crédit déjà sur votre compte, déduit du total : {{amount}}.',
   columns: { dueDate: 'Échéance', label: 'Appel', nature: 'Nature', lot: 'Lot', amount: 'Montant' },
   subtotal: 'Sous-total',
+  signature: 'Pour le syndic : {{name}}, votre gestionnaire, qui vous répond au {{phone}}.',
   pile: 'Courriers à poster',
   mail: {
     subject: 'Rappel : {{amount}} à régler, {{buildingName}}',
@@ -54,6 +55,7 @@ export const en = {
   credit: 'Credit already on your account, taken off the total: {{amount}}.',
   columns: { dueDate: 'Due', label: 'Call', nature: 'Nature', lot: 'Lot', amount: 'Amount' },
   subtotal: 'Subtotal',
+  signature: 'For the managing agent: {{name}}, your manager, whom you can call on {{phone}}.',
   pile: 'Letters to post',
   mail: {
     subject: 'Reminder: {{amount}} to pay, {{buildingName}}',

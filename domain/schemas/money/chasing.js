@@ -44,7 +44,11 @@ export const LatePayer = Type.Object({
 });
 /** @typedef {Static<typeof LatePayer>} LatePayer */
 
-export const LatePayers = Type.Object({ buildingName: Type.String(), items: Type.Array(LatePayer) });
+export const LatePayers = Type.Object({
+  buildingName: Type.String(),
+  yearStart: CalendarDate,
+  items: Type.Array(LatePayer),
+});
 /** @typedef {Static<typeof LatePayers>} LatePayers */
 
 export const NewChase = Type.Object({
@@ -53,7 +57,7 @@ export const NewChase = Type.Object({
   yearStart: Type.Optional(
     Type.String({
       ...CalendarDate,
-      description: 'Of the financial year; 1 January by default. Older debts stand apart.',
+      description: 'Of the financial year; by default, as the list of late payers gives it. Older debts stand apart.',
     }),
   ),
   owners: Type.Array(

@@ -13,6 +13,7 @@
  * @property {string} buildingAddress
  * @property {string | null} accountHolder
  * @property {string | null} iban
+ * @property {{ name: string, phone: string }} [manager]
  * @property {string} reference
  * @property {ClaimLine[]} provisions
  * @property {ClaimLine[]} others

@@ -55,6 +55,30 @@ async function findLatePayers(portal, buildingId, step) {
 }
 
 /**
+ * 1 January, unless the running budget goes on into the next calendar year: then its first due date.
+ * @param {Db} db
+ * @param {string} buildingId
+ * @param {string} today
+ */
+async function findYearStart(db, buildingId, today) {
+  /** @type {RawBuilder<string>} */
+  const first = sql`min(due_date)`;
+  const budget = await db
+    .selectFrom('budgets')
+    .innerJoin('instalments', 'instalments.budgetId', 'budgets.id')
+    .select(first.as('firstDueDate'))
+    .where('budgets.buildingId', '=', buildingId)
+    .where(sql`exists (select from budget_lines where budget_id = budgets.id and nature = 'budget')`, '=', true)
+    .groupBy('budgets.id')
+    .having(first, '<=', today)
+    .having(sql`${first} + interval '1 year'`, '>', sql`${today}::date`)
+    .having(sql`extract(year from max(due_date))`, '>', sql`extract(year from ${first})`)
+    .orderBy('firstDueDate', 'desc')
+    .executeTakeFirst();
+  return budget?.firstDueDate ?? `${today.slice(0, 4)}-01-01`;
+}
+
+/**
  * @param {Portal} portal
  * @param {string} buildingId
  * @param {ChaseStep} step
@@ -62,7 +86,8 @@ async function findLatePayers(portal, buildingId, step) {
 export async function previewChase(portal, buildingId, step) {
   const { name } = await requireBuilding(portal.db, buildingId);
   await assertNotArchived(portal.db, [buildingId]);
-  return { buildingName: name, items: await findLatePayers(portal, buildingId, step) };
+  const yearStart = await findYearStart(portal.db, buildingId, parisDateOf(portal.now()));
+  return { buildingName: name, yearStart, items: await findLatePayers(portal, buildingId, step) };
 }
 
 /**
@@ -108,10 +133,10 @@ async function countRound(db, roundId) {
  * @param {string} buildingId
  * @param {NewChase} chase
  */
-export function chaseOwners(portal, staffId, buildingId, { id = randomUUID(), ...chase }) {
+export async function chaseOwners(portal, staffId, buildingId, { id = randomUUID(), ...chase }) {
   const createdAt = portal.now();
   const date = parisDateOf(createdAt);
-  const { step, yearStart = `${date.slice(0, 4)}-01-01` } = chase;
+  const { step, yearStart = await findYearStart(portal.db, buildingId, date) } = chase;
   assertValid({ yearStart }, { yearStart: pastDateRules(date) });
   const owners = uniqBy(chase.owners, (owner) => owner.id.toLowerCase());
 
@@ -141,7 +166,8 @@ export function chaseOwners(portal, staffId, buildingId, { id = randomUUID(), ..
     );
     const { name: buildingName, address: buildingAddress, accountHolder, iban } = building;
     const { version: letterheadVersion } = await findLetterhead(trx);
-    const shared = { date, letterheadVersion, buildingName, buildingAddress, accountHolder, iban };
+    const manager = { name: building.managerName, phone: building.managerPhone };
+    const shared = { date, letterheadVersion, buildingName, buildingAddress, accountHolder, iban, manager };
     await trx.insertInto('chaseRounds').values({ id, createdBy: staffId, createdAt }).execute();
     const letters = await trx
       .insertInto('chaseLetters')

@@ -119,7 +119,7 @@ test('a formal demand follows an unanswered reminder, states each provision apar
     text,
     /Provisions de l’exercice en cours.*01\/04\/2027 Charges .*450,00 €.*Exercices précédents.*Toiture .*1 200,00 €/,
   );
-  assert.match(text, /300,00 €.*Total à régler 1 350,00 €.*19-2/);
+  assert.match(text, /300,00 €.*Total à régler 1 350,00 €.*19-2.*Claire Exemple.*01 99 00 12 34/);
 
   const charge = () =>
     t.staff.post(`${accountPath(lot)}/fees`, { amountCents: 4000, reason: 'Mise en demeure', isRecovery: true });
@@ -134,6 +134,29 @@ test('a formal demand follows an unanswered reminder, states each provision apar
   assert.equal((await charge()).status, 201);
   const [row] = (await t.staff.ok.get(`/staff/arrears?buildingId=${buildingId}`)).items;
   assert.deepEqual([row.totalCents, row.reached.step, row.reached.sentOn], [135_000, 'demand', '2027-05-25']);
+});
+
+test('the current year is that of the running budget, which may have begun in the last calendar year', async () => {
+  const { buildingId, lots, list, chase } = await lateOwners({ 'Zoé Témoin': { address: ADDRESS } });
+  await issue(lots['Zoé Témoin'], { label: 'Automne', dueDate: '2026-10-01', nature: 'budget' });
+  const yearStart = async () => (await t.staff.ok.get(`/buildings/${buildingId}/late-payers?step=demand`)).yearStart;
+  const vote = (nature, ...dueDates) =>
+    t.staff.ok.post('/budgets', {
+      buildingId,
+      label: 'Budget',
+      lines: [{ key: 'general', nature, amountCents: 40_000 }],
+      instalments: dueDates.map((dueDate) => ({ dueDate, choice: 'calledElsewhere' })),
+    });
+  await vote('works', '2026-11-01', '2027-02-01');
+  await vote('budget', '2025-07-01', '2026-04-01');
+  assert.equal(await yearStart(), '2027-01-01');
+  await vote('budget', '2026-07-01', '2027-04-01');
+  assert.equal(await yearStart(), '2026-07-01');
+
+  await chase('demand', await list('demand'));
+  const text = (await readPdf(await t.staff.ok.get(`/chase-letters/pile?buildingId=${buildingId}`))).join(' ');
+  assert.match(text, /Provisions de l’exercice en cours.*Automne/);
+  assert.doesNotMatch(text, /Exercices précédents et/);
 });
 
 test('a letter overtaken by a payment is not printed, and an old letter is no step in a new debt', async () => {

@@ -4,6 +4,7 @@ import { DAYS_AFTER_DEMAND } from '#domain/accounting/chasing.js';
 import { DATE_PATTERNS, formatDay, formatWhen } from '#domain/dateFormats.js';
 import { formatMoney } from '#domain/money.js';
 import { NATURE_NAMES } from '#domain/names/payments.js';
+import { formatPhone } from '#domain/phone.js';
 import { createLetter } from '#server/print/letter.js';
 import { loadLetterhead } from '#server/print/letterhead.js';
 import { textsIn } from '#server/texts/index.js';
@@ -20,7 +21,7 @@ import { textsIn } from '#server/texts/index.js';
  * @param {import('#server/print/letterhead.js').Letterhead} letterhead
  */
 function write(pdf, { step, amountCents, content }, letterhead) {
-  const { locale, to, provisions, others, creditCents } = content;
+  const { locale, to, provisions, others, creditCents, manager } = content;
   /** @type {(key: string, values?: object) => string} */
   const t = (key, values) => textsIn(locale)(`chasing.${key}`, { ...values });
   const euros = (/** @type {number} */ cents) => formatMoney(cents, locale);
@@ -62,6 +63,7 @@ function write(pdf, { step, amountCents, content }, letterhead) {
   pdf.plate(t('total'), euros(amountCents));
   pdf.paragraph(t(`${step}.closing`));
   pdf.howToPay({ ...content, amountCents });
+  if (manager) pdf.paragraph(t('signature', { name: manager.name, phone: formatPhone(manager.phone) }));
 }
 
 /**

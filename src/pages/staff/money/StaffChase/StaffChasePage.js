@@ -26,8 +26,8 @@ import { openPage, useExits } from '#src/utils/navigation';
 
 /** @import { ChaseStep, LatePayer } from '#domain/schemas/money/chasing' */
 
-/** @param {{ buildingId: string, step: ChaseStep, payers: LatePayer[] }} props */
-function ChaseForm({ buildingId, step, payers }) {
+/** @param {{ buildingId: string, step: ChaseStep, payers: LatePayer[], usualYearStart: string }} props */
+function ChaseForm({ buildingId, step, payers, usualYearStart }) {
   const { t } = useTranslation();
   const { goBack, replacePage } = useExits();
   const [chase] = useChaseOwnersMutation();
@@ -56,7 +56,7 @@ function ChaseForm({ buildingId, step, payers }) {
     <>
       <Text>{t(`chasing.intro.${step}`)}</Text>
       <Form
-        initialValues={{ yearStart: `${today.slice(0, 4)}-01-01` }}
+        initialValues={{ yearStart: usualYearStart }}
         validate={(values) => checkFields(values, { yearStart: pastDateRules(today) })}
         submitLabel={t(`chasing.confirm.${step}`, { count: ticked.length })}
         isSubmitDisabled={ticked.length === 0}
@@ -102,9 +102,9 @@ export default function StaffChasePage({ route }) {
   return (
     <Screen title={t(`chasing.start.${step}`)} subtitle={query.currentData?.buildingName}>
       <QueryState query={query}>
-        {({ items }) =>
+        {({ items, yearStart }) =>
           items.length > 0 ? (
-            <ChaseForm buildingId={buildingId} step={step} payers={items} />
+            <ChaseForm buildingId={buildingId} step={step} payers={items} usualYearStart={yearStart} />
           ) : (
             <EmptyState
               icon={CircleCheck}
