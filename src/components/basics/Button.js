@@ -46,7 +46,6 @@ export function Button({ label, onPress, spokenLabel, variant = 'primary', icon,
       style={[
         styles.button,
         isCompact && styles.compact,
-        isCompact && isOnPlate && styles.centred,
         isCramped && styles.cramped,
         { backgroundColor: colors[look.fill], borderColor: colors[look.border] },
       ]}
@@ -76,7 +75,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   compact: { minHeight: size.target, alignSelf: 'flex-start', paddingHorizontal: space.m },
-  centred: { alignSelf: 'center' },
   cramped: { paddingHorizontal: space.s },
   label: { flexShrink: 1 },
 });
