@@ -1,5 +1,27 @@
+import pLimit from 'p-limit';
+import { ApiError } from '#server/http/errors.js';
 import { runInWorker, WorkerLimitError } from '#server/worker.js';
 import { finding } from './findings.js';
+
+/** A few thousand rows. */
+const LARGE_FILE_BYTES = 200 * 1024;
+const MAX_LARGE_FILES_WAITING = 5;
+const oneByOne = pLimit(1);
+
+/**
+ * What is made of a large file takes a hundred times its size in memory until the reply, so they go one at a time.
+ * @template {{ content: Buffer }} Upload
+ * @template Result
+ * @param {Upload} upload
+ * @param {(upload: Upload) => Promise<Result>} work
+ */
+export async function inTurnIfLarge(upload, work) {
+  if (upload.content.length < LARGE_FILE_BYTES) return work(upload);
+  if (oneByOne.pendingCount >= MAX_LARGE_FILES_WAITING) {
+    throw new ApiError(429, 'too_fast', 'Too many large files are waiting to be read.');
+  }
+  return oneByOne(work, upload);
+}
 
 /**
  * Runs a reader of files in a worker. A file that takes too long or too much memory gives a problem like any other.

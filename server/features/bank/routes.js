@@ -17,6 +17,7 @@ import { StatementAnswers, StatementImported, StatementPreview } from '#domain/s
 import { scopeOf } from '#server/features/buildings/index.js';
 import { invalidFields } from '#server/http/errors.js';
 import { readUpload } from '#server/http/files.js';
+import { inTurnIfLarge } from '#server/tables/inWorker.js';
 import { importStatement, previewStatement } from './importing/statements.js';
 import { undoImport } from './importing/undo.js';
 import { countLinesToReview, listImports, listLines } from './queries.js';
@@ -63,19 +64,26 @@ export function statementRoutes(app, portal) {
         response: { 200: StatementPreview },
       },
     },
-    async (request) => previewStatement(portal, request.user, request.params.id, await uploadOf(request)),
+    async (request) =>
+      inTurnIfLarge(await uploadOf(request), (upload) =>
+        previewStatement(portal, request.user, request.params.id, upload),
+      ),
   );
 
   app.post(
     '/buildings/:id/statements',
     { config, schema: { summary: "Import a building's bank statement for review", params: IdParams, ...importing } },
-    async (request) => importStatement(portal, request.user, request.params.id, await uploadOf(request)),
+    async (request) =>
+      inTurnIfLarge(await uploadOf(request), (upload) =>
+        importStatement(portal, request.user, request.params.id, upload),
+      ),
   );
 
   app.post(
     '/statements',
     { config, schema: { summary: 'Import a bank statement for the buildings whose accounts it names', ...importing } },
-    async (request) => importStatement(portal, request.user, undefined, await uploadOf(request)),
+    async (request) =>
+      inTurnIfLarge(await uploadOf(request), (upload) => importStatement(portal, request.user, undefined, upload)),
   );
 
   app.get(

@@ -5,6 +5,7 @@ import { IdParams, NoContent } from '#domain/schemas/common.js';
 import { ImportOptions, ImportPreview, ImportRecords, ImportResult } from '#domain/schemas/imports.js';
 import { invalidFields } from '#server/http/errors.js';
 import { readUpload } from '#server/http/files.js';
+import { inTurnIfLarge } from '#server/tables/inWorker.js';
 import { commitImport, previewImport } from './importing.js';
 import { listImports } from './records.js';
 import { undoImport } from './undo/undo.js';
@@ -48,7 +49,10 @@ export function routes(app, portal) {
         response: { 200: ImportPreview },
       },
     },
-    async (request) => previewImport(portal, request.user, await uploadOf(request, request.params.id)),
+    async (request) =>
+      inTurnIfLarge(await uploadOf(request, request.params.id), (upload) =>
+        previewImport(portal, request.user, upload),
+      ),
   );
 
   app.post(
@@ -63,7 +67,8 @@ export function routes(app, portal) {
         response: { 200: ImportResult },
       },
     },
-    async (request) => commitImport(portal, request.user, await uploadOf(request, request.params.id)),
+    async (request) =>
+      inTurnIfLarge(await uploadOf(request, request.params.id), (upload) => commitImport(portal, request.user, upload)),
   );
 
   app.get(
