@@ -3,8 +3,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 /** Regions whose numbers are dialled in France as ten digits with no prefix. */
 const OVERSEAS_REGIONS = /** @type {const} */ (['GP', 'MQ', 'GF', 'RE', 'YT', 'PM']);
-/** Service numbers (08, 09) are shared with the mainland, and keep its prefix. */
-const LINE_NUMBER = /^[1-7]\d{8}$/;
+/** How their lines begin; trying each region is slow. Service numbers (08, 09) keep the mainland’s prefix. */
+const OVERSEAS_LINE = /^(?:26|50|59|63|69|70)\d{7}$/;
 /** Set aside by the French regulator for fiction, so samples use it. The library's metadata leaves it out. */
 const SAMPLE_MOBILE = /^\+3363998\d{4}$/;
 // Phones wrap a copied number in invisible direction marks.
@@ -25,7 +25,7 @@ export function parsePhone(text) {
 
 /** @param {string} digits What follows the leading 0. */
 function findOverseasLine(digits) {
-  if (!LINE_NUMBER.test(digits)) return undefined;
+  if (!OVERSEAS_LINE.test(digits)) return undefined;
   const candidates = OVERSEAS_REGIONS.map((region) => parsePhoneNumberFromString(`0${digits}`, region));
   return candidates.find((candidate) => candidate?.isValid());
 }
