@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { anyOf } from '#server/db/anyOf.js';
+import { anyOf, readByIds } from '#server/db/anyOf.js';
 import { groupInTurns } from '#server/pace.js';
 import { codeKey } from './reader/owners/grouping.js';
 
@@ -32,15 +32,15 @@ const OWN_CHOICES = sql`array(
  * @param {Db} db
  * @param {string} buildingId
  */
-export const findAccounts = (db, buildingId) =>
-  db
-    .selectFrom('ownerAccounts')
-    .selectAll()
-    .select([PEOPLE.as('people'), LOTS.as('lots'), OWN_CHOICES.as('ownChoices')])
-    .where('buildingId', '=', buildingId)
-    .where('mergedInto', 'is', null)
-    .orderBy('reference')
-    .execute();
+export async function findAccounts(db, buildingId) {
+  const inOrder = db.selectFrom('ownerAccounts').orderBy('reference');
+  const all = await inOrder.select('id').where('buildingId', '=', buildingId).where('mergedInto', 'is', null).execute();
+  const details = inOrder.selectAll().select([PEOPLE.as('people'), LOTS.as('lots'), OWN_CHOICES.as('ownChoices')]);
+  return readByIds(
+    all.map(({ id }) => id),
+    (ids) => details.where('id', '=', anyOf(ids)).execute(),
+  );
+}
 
 /**
  * @template Indexed

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
-import { anyOf } from '#server/db/anyOf.js';
+import { anyOf, readByIds } from '#server/db/anyOf.js';
 import { readInPages } from '#server/features/bank/chunks.js';
 import { findUnpaidCalls, selectAccountsWithFigures } from '#server/features/money/index.js';
 
@@ -30,18 +30,18 @@ export async function findOwners(portal, buildingId) {
     .where('buildingId', '=', buildingId)
     .orderBy('name')
     .execute();
-  const owners = [];
-  for (const some of chunk(all, OWNERS_AT_ONCE)) {
-    const ids = some.map(({ id }) => id);
-    const accounts = await selectAccountsWithFigures(portal, ANY_STAFF)
-      .select(PEOPLE_NAMES.as('peopleNames'))
-      .where('ownerAccounts.id', '=', anyOf(ids))
-      .orderBy('ownerAccounts.name')
-      .execute();
-    const calls = groupBy(await findUnpaidCalls(db, ids), 'ownerAccountId');
-    owners.push(...accounts.map((account) => ({ ...account, openCalls: calls[account.id] ?? [] })));
-  }
-  return owners;
+  return readByIds(
+    all.map(({ id }) => id),
+    async (ids) => {
+      const accounts = await selectAccountsWithFigures(portal, ANY_STAFF)
+        .select(PEOPLE_NAMES.as('peopleNames'))
+        .where('ownerAccounts.id', '=', anyOf(ids))
+        .orderBy('ownerAccounts.name')
+        .execute();
+      const calls = groupBy(await findUnpaidCalls(db, ids), 'ownerAccountId');
+      return accounts.map((account) => ({ ...account, openCalls: calls[account.id] ?? [] }));
+    },
+  );
 }
 
 /**

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { foldText } from '#domain/words.js';
+import { anyOf, readByIds } from '#server/db/anyOf.js';
 import { recordKeysOf } from '#server/features/buildings/keys/keyStore.js';
 import { giveLotsToMembers } from '#server/features/buildings/owners/members.js';
 import { fromHeldLots } from '#server/features/buildings/queries.js';
@@ -26,13 +27,22 @@ import { fromHeldLots } from '#server/features/buildings/queries.js';
  * @param {Db} db
  * @param {string} buildingId
  */
-export const findHeldLots = (db, buildingId) =>
-  fromHeldLots(db)
-    .select(['lots.id', 'holdings.id as holdingId', 'number', 'type', 'floor', 'surfaceM2', 'shares', 'keys'])
-    .select(['ownerAccountId', 'ownerName', 'startedOn'])
+export async function findHeldLots(db, buildingId) {
+  const all = await db
+    .selectFrom('lots')
+    .select('id')
     .where('buildingId', '=', buildingId)
     .orderBy('position')
     .execute();
+  const details = fromHeldLots(db)
+    .select(['lots.id', 'holdings.id as holdingId', 'number', 'type', 'floor', 'surfaceM2', 'shares', 'keys'])
+    .select(['ownerAccountId', 'ownerName', 'startedOn'])
+    .orderBy('position');
+  return readByIds(
+    all.map(({ id }) => id),
+    (ids) => details.where('lots.id', '=', anyOf(ids)).execute(),
+  );
+}
 
 /**
  * Gives a key the spelling that the building already has, so that "ascenseur" and "Ascenseur" stay one key.

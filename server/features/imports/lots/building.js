@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
-import { anyOf } from '#server/db/anyOf.js';
+import { anyOf, readByIds } from '#server/db/anyOf.js';
 import { findCostKeys, findHeldLots, findKeysInUse } from '#server/features/buildings/index.js';
 import { findAccounts } from '#server/features/imports/accounts.js';
 import { findAccountsWithEntries } from '#server/features/money/index.js';
@@ -23,22 +23,26 @@ export async function readBuilding(db, buildingId) {
   );
   const accountIds = accounts.map(({ id }) => id);
   const holdingIds = lots.map(({ holdingId }) => holdingId);
-  const withEntries = await findAccountsWithEntries(db, accountIds);
-  const invitations = await findInvitations(db, holdingIds);
-  const links = await db
-    .selectFrom('holdingOwners')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['holdingId', 'userId', 'email'])
-    .where('holdingId', '=', anyOf(holdingIds))
-    .orderBy('email')
-    .execute();
-  const members = await db
-    .selectFrom('accountMembers')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['ownerAccountId', 'email'])
-    .where('ownerAccountId', '=', anyOf(accountIds))
-    .orderBy('email')
-    .execute();
+  const withEntries = new Set(await readByIds(accountIds, (ids) => findAccountsWithEntries(db, ids)));
+  const invitations = await readByIds(holdingIds, (ids) => findInvitations(db, ids));
+  const links = await readByIds(holdingIds, (ids) =>
+    db
+      .selectFrom('holdingOwners')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['holdingId', 'userId', 'email'])
+      .where('holdingId', '=', anyOf(ids))
+      .orderBy('email')
+      .execute(),
+  );
+  const members = await readByIds(accountIds, (ids) =>
+    db
+      .selectFrom('accountMembers')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['ownerAccountId', 'email'])
+      .where('ownerAccountId', '=', anyOf(ids))
+      .orderBy('email')
+      .execute(),
+  );
 
   const accountOf = Object.fromEntries(lots.map(({ holdingId, ownerAccountId }) => [holdingId, ownerAccountId]));
   const invitationsByHolding = groupBy(invitations, 'holdingId');
