@@ -1,3 +1,6 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+import once from 'lodash/once.js';
 import pLimit from 'p-limit';
 import { ApiError } from '#server/http/errors.js';
 import { runInWorker, WorkerLimitError } from '#server/worker.js';
@@ -7,6 +10,12 @@ import { finding } from './findings.js';
 const LARGE_FILE_BYTES = 200 * 1024;
 const MAX_LARGE_FILES_WAITING = 5;
 const oneByOne = pLimit(1);
+
+/** @type {() => (options: object) => Promise<void>} */
+const garbageCollector = once(() => {
+  setFlagsFromString('--expose-gc');
+  return runInNewContext('gc');
+});
 
 /**
  * What is made of a large file takes a hundred times its size in memory until the reply, so they go one at a time.
@@ -20,7 +29,10 @@ export async function inTurnIfLarge(upload, work) {
   if (oneByOne.pendingCount >= MAX_LARGE_FILES_WAITING) {
     throw new ApiError(429, 'too_fast', 'Too many large files are waiting to be read.');
   }
-  return oneByOne(work, upload);
+  return oneByOne(() =>
+    // V8 would keep this file's garbage until the heap next grows, and the next file's worker would come on top of it.
+    work(upload).finally(() => garbageCollector()({ type: 'major', execution: 'async' })),
+  );
 }
 
 /**
