@@ -2,9 +2,9 @@ import { isMainThread, parentPort, Worker, workerData } from 'node:worker_thread
 import pLimit from 'p-limit';
 import { slice, unslice } from './slices.js';
 
-const AT_ONCE = 2;
-const MAX_WAITING = 20;
-const DEFAULT_LIMITS = { seconds: 30, heapMb: 256 };
+export const AT_ONCE = 2;
+export const MAX_WAITING = 20;
+export const DEFAULT_LIMITS = { seconds: 30, heapMb: 256 };
 const KEPT_IDLE_MS = 10_000;
 const inTurn = pLimit(AT_ONCE);
 

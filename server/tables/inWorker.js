@@ -7,8 +7,8 @@ import { runInWorker, WorkerLimitError } from '#server/worker.js';
 import { finding } from './findings.js';
 
 /** A few thousand rows. */
-const LARGE_FILE_BYTES = 200 * 1024;
-const MAX_LARGE_FILES_WAITING = 5;
+export const LARGE_FILE_BYTES = 200 * 1024;
+export const MAX_LARGE_FILES_WAITING = 5;
 const oneByOne = pLimit(1);
 
 /** @type {() => (options: object) => Promise<void>} */

@@ -51,6 +51,8 @@ import { TIMEOUT_MS as STRIPE_MS } from '#server/gateways/stripe.js';
 import { MAX_BODY_BYTES } from '#server/http/input.js';
 import { LARGEST } from '#server/http/preparePhoto.js';
 import { RATE_LIMITS } from '#server/http/rateLimits.js';
+import { LARGE_FILE_BYTES, MAX_LARGE_FILES_WAITING } from '#server/tables/inWorker.js';
+import { AT_ONCE, DEFAULT_LIMITS, MAX_WAITING } from '#server/worker.js';
 
 const [SECOND, MINUTE, HOUR, DAY] = [1000, 60_000, 3_600_000, 86_400_000];
 const UNITS = { '€': 100, kB: 1024, MB: 1024 ** 2, second: SECOND, minute: MINUTE, hour: HOUR, day: DAY };
@@ -63,6 +65,14 @@ const LIMITS = {
   'A photo': [MAX_PHOTO_BYTES, LARGEST.plainJpeg.pixels, LARGEST.other.pixels, PHOTO_SIDE_PIXELS],
   'A spreadsheet': ['fileBytes', 'unpackedBytes', 'rows', 'records', 'columns'].map((key) => IMPORT_LIMITS[key]),
   'A bank statement': ['fileBytes', 'lines', 'accounts', 'nesting', 'amountCents'].map((key) => STATEMENT_LIMITS[key]),
+  'Reading a file': [
+    DEFAULT_LIMITS.seconds * SECOND,
+    DEFAULT_LIMITS.heapMb * UNITS.MB,
+    AT_ONCE,
+    MAX_WAITING,
+    LARGE_FILE_BYTES,
+    MAX_LARGE_FILES_WAITING,
+  ],
   'Free disk space': [RESERVED_BYTES],
   'A call or a card payment': [MAX_AMOUNT_CENTS, MIN_CARD_CENTS],
   "A lot's shares": [LOT_LIMITS.shares, SHARE_DECIMALS, LOT_LIMITS.keys],
