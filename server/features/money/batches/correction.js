@@ -32,7 +32,8 @@ import { assertAsPreviewed, splitDraft } from './split.js';
  * @param {CorrectionDraft} draft
  */
 async function splitCorrection(db, batch, draft) {
-  if (batch.approvedOn) throw new ApiError(409, 'not_correctable', 'Cancel an adjustment, then enter it again.');
+  if (batch.approvedOn)
+    throw new ApiError(409, 'adjustment_not_correctable', 'Cancel an adjustment, then enter it again.');
   if (batch.cancelledAt) throw new ApiError(409, 'batch_cancelled', 'This batch has been cancelled or corrected.');
   const split = await splitDraft(db, { ...draft, buildingId: batch.buildingId });
   const sold = await db

@@ -126,7 +126,7 @@ export default {
       before_approval: 'L’échéance ne peut pas précéder l’approbation.',
     },
     errors: {
-      not_correctable: 'Une régularisation ne se corrige pas : annulez-la, puis saisissez-la de nouveau.',
+      adjustment_not_correctable: 'Une régularisation ne se corrige pas : annulez-la, puis saisissez-la de nouveau.',
       batch_cancelled: 'Cette émission a déjà été corrigée ou annulée. Rien n’a changé.',
       due_date_after_sale: 'Un lot a été vendu entre les deux échéances : l’appel du vendeur passerait à l’acquéreur.',
       nothing_to_adjust: 'Ces montants s’annulent pour tous les copropriétaires.',
@@ -260,7 +260,7 @@ export default {
       before_approval: 'The due date cannot come before the approval.',
     },
     errors: {
-      not_correctable: 'An adjustment cannot be corrected: cancel it, then enter it again.',
+      adjustment_not_correctable: 'An adjustment cannot be corrected: cancel it, then enter it again.',
       batch_cancelled: 'This batch has already been corrected or cancelled. Nothing has changed.',
       due_date_after_sale: 'A lot was sold between the two due dates: the seller’s call would pass to the buyer.',
       nothing_to_adjust: 'These amounts cancel out for every co-owner.',
