@@ -294,6 +294,15 @@ test('a payer is remembered through a merge, and forgotten when the line is undo
   assert.deepEqual([await proposed(), await balanceOf(lots[0])], [null, 0]);
 });
 
+test('a standing order that quotes a merged owner’s reference goes to the account that was kept', async () => {
+  const { id, lots } = await buildingOf('COLIN Marc', 'M. COLIN');
+  const { reference } = await staff.ok.get(`/owner-accounts/${lots[1].ownerAccountId}`);
+  await staff.ok.post(`/owner-accounts/${lots[0].ownerAccountId}/merges`, { otherIds: [lots[1].ownerAccountId] });
+  await drop(id, csvOf([[DAY, 5000, `VIR PERMANENT ${reference}`]]));
+  const [{ ownerAccountId, isSure, reason }] = (await reviewOf(id)).lines;
+  assert.deepEqual([ownerAccountId, isSure, reason.value], [lots[0].ownerAccountId, true, reference]);
+});
+
 test('undoing an import keeps for review the lines that a later file also holds', async () => {
   const { id, lots } = await buildingOf('COLIN Marc');
   const rows = [1, 2, 3].map((day) => [`2027-01-1${day}`, day * 1000, 'VIR SEPA COLIN MARC']);

@@ -12,6 +12,7 @@ import { namesACompany, PARTICLES, spokenWordsOf, TITLES } from './wording.js';
  * @property {string[]} peopleNames
  * @property {string | null} code The firm's own.
  * @property {string | null} reference
+ * @property {string[]} [formerReferences] Of the accounts merged into it, which a standing order goes on quoting.
  * @property {string[]} lotNumbers
  * @property {number} dueNowCents
  * @property {number} balanceCents Positive when owed.
@@ -113,7 +114,8 @@ export function directoryOf(owners, knownPayers) {
     const names = uniq([given.name, ...given.peopleNames]).map(nameOf);
     const owner = { ...given, names, words: new Set(names.flatMap(({ words }) => words)), amounts: amountsOf(given) };
     byId.set(owner.id, owner);
-    if (owner.reference) directory.byReference.add(owner.reference, owner);
+    for (const reference of [owner.reference ?? [], owner.formerReferences ?? []].flat())
+      directory.byReference.add(reference, owner);
     if (owner.code) directory.byCode.add(plainCode(owner.code), owner);
     for (const number of owner.lotNumbers) directory.byLot.add(plainCode(number), owner);
     for (const { id } of owner.openCalls) directory.calls.set(callReference(id), { owner, callId: id });

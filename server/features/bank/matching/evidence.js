@@ -81,9 +81,10 @@ export function gatherEvidence(line, directory) {
   /** @type {Candidate[]} */
   const candidates = [...owners].map((owner) => {
     const callIds = calls.filter((call) => call.owner === owner).map(({ callId }) => callId);
+    const quoted = references.find((reference) => directory.byReference.all(reference).includes(owner));
     return {
       owner,
-      reference: referenced.includes(owner) ? owner.reference : callIds.length > 0 ? callReference(callIds[0]) : null,
+      reference: quoted ?? (callIds.length > 0 ? callReference(callIds[0]) : null),
       callIds,
       hasCode: coded.includes(owner),
       isKnown: known.includes(owner),

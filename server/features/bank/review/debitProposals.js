@@ -14,7 +14,9 @@ import { wordsOf } from '#domain/words.js';
  * @property {string | null} ownerAccountId Of a single debit.
  * @property {string} ownerName
  * @property {boolean} isNamed The line quotes its id or its mandate.
+ * @property {boolean} hasOwnId The line quotes its id, which only the bank was given.
  * @property {boolean} isRecorded Staff have already confirmed or rejected it.
+ * @property {boolean} isRejected Of a single debit.
  */
 
 /**
@@ -63,14 +65,21 @@ export function proposeDebits(lines, matches, candidatesByLine) {
     // Money from an owner may be their own debit, however the bank words it, but it is no other owner's.
     const fits = (/** @type {DebitCandidate} */ { isNamed, ownerAccountId }) =>
       isNamed || !match.ownerAccountId || (ownerAccountId ? ownerAccountId === match.ownerAccountId : !match.isSure);
-    const free = candidatesByLine[index].filter((one) => fits(one) && !keysOf(one).some((key) => taken.has(key)));
+    // After a rejection the owner pays the same sum by transfer. Taken for the debit, it would be credited to nobody.
+    const isOwnersTransfer = match.kind === 'transfer' && !!match.ownerAccountId && match.reason.code !== 'amount';
+    const makesUpFor = (/** @type {DebitCandidate} */ one) => isOwnersTransfer && one.isRejected && !one.hasOwnId;
+    const free = candidatesByLine[index].filter(
+      (one) => fits(one) && !makesUpFor(one) && !keysOf(one).some((key) => taken.has(key)),
+    );
     if (free.length === 0) continue;
     const likely = narrowByName(line, free);
     const [best] = likely;
     // A return that could be several owners' is for staff to choose: a wrong one tells an owner that they did not pay.
     if (line.amountCents < 0 && uniqBy(likely, 'ownerAccountId').length > 1) continue;
     for (const key of keysOf(best)) taken.add(key);
-    const isSure = likely.length === 1 && (best.isNamed || (line.amountCents > 0 && saysSo(index)));
+    // A transfer, or the refund of one, may quote the mandate too.
+    const isShown = best.hasOwnId || (saysSo(index) && (best.isNamed || line.amountCents > 0));
+    const isSure = likely.length === 1 && isShown;
     proposals[index] = {
       proposal: { debitIds: best.debitIds },
       ownerAccountId: best.ownerAccountId,

@@ -61,14 +61,18 @@ const withReferences = ({ date, amountCents, text, endToEndId, mandateReference,
 function candidatesOf(sent, line) {
   if (line.kind === 'payout' || line.kind === 'cheques') return [];
   if (line.amountCents > 0) {
-    return matchDebitCredit(sent, withReferences(line)).map(({ debitIds, date, debit, isNamed, isConfirmed }) => ({
-      debitIds,
-      date,
-      ownerAccountId: debit?.ownerAccountId ?? null,
-      ownerName: debit?.ownerName ?? '',
-      isNamed,
-      isRecorded: isConfirmed,
-    }));
+    return matchDebitCredit(sent, withReferences(line)).map(
+      ({ debitIds, date, debit, evidence, isNamed, isConfirmed }) => ({
+        debitIds,
+        date,
+        ownerAccountId: debit?.ownerAccountId ?? null,
+        ownerName: debit?.ownerName ?? '',
+        isNamed,
+        hasOwnId: evidence === 'endToEndId',
+        isRecorded: isConfirmed,
+        isRejected: debit?.status === 'rejected',
+      }),
+    );
   }
   const found = matchReturnedDebit(sent, withReferences(line));
   const isNamed = found?.evidence === 'endToEndId' || found?.evidence === 'mandateReference';
@@ -80,7 +84,9 @@ function candidatesOf(sent, line) {
     ownerAccountId,
     ownerName,
     isNamed,
+    hasOwnId: found.evidence === 'endToEndId',
     isRecorded: status === 'rejected',
+    isRejected: status === 'rejected',
   }));
 }
 

@@ -102,3 +102,37 @@ test('with one line a debit, each takes its own, and a return that names nobody 
   await confirm(id, [{ id: lines[3].id, debitIds: [returned.id] }]);
   assert.deepEqual(await balances(), [0, 0, 10_000]);
 });
+
+test('the transfer that makes up for a rejected debit is a receipt, even if it quotes the mandate', async () => {
+  const { id, run, lots, balances, day } = await runOf([30_000, 20_000, 10_000]);
+  await staff.ok.post(`/debit-runs/${run.id}/confirm`, {});
+  for (const debit of run.debits.filter(({ amountCents }) => amountCents < 30_000))
+    await staff.ok.post(`/debits/${debit.id}/reject`, { reason: 'AM04' });
+  await drop(
+    id,
+    csvOf([
+      [day, 20_000, `VIR SEPA NGUYEN LAN ${lots[1].reference}`],
+      [day, 10_000, 'VIR SEPA M PAUL ARNAUD'],
+    ]),
+  );
+  await confirmProposed(id);
+  assert.deepEqual(await balances(), [0, 0, 0]);
+});
+
+test('a transfer that quotes a mandate, in or out, is not ticked as its debit, unlike a line with the debit’s id', async () => {
+  const { id, run, lots, day } = await runOf([30_000, 20_000]);
+  await staff.ok.post(`/debit-runs/${run.id}/confirm`, {});
+  await drop(
+    id,
+    csvOf([
+      [day, 20_000, `VIR SEPA NGUYEN LAN ${lots[1].reference}`],
+      [day, -20_000, `VIR EMIS NGUYEN LAN TROP PERCU ${lots[1].reference}`],
+      [day, 30_000, `COLIN MARC PRL${run.debits[0].id.replaceAll('-', '').slice(-16)}`],
+    ]),
+  );
+  assert.deepEqual(await verdictsOf(id), [
+    ['debitConfirmed', false],
+    ['debitToReject', false],
+    ['debitConfirmed', true],
+  ]);
+});

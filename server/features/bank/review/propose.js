@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import groupBy from 'lodash/groupBy.js';
 import { REVIEW_LIMITS } from '#domain/accounting/bankLines.js';
 import { readInPages } from '#server/features/bank/chunks.js';
 import { offThreadIfLarge } from '#server/features/bank/offThread.js';
@@ -14,6 +15,23 @@ import { findEnteredReceipts } from './receipts.js';
 /** @import { Portal } from '#server/portal.js' */
 
 /**
+ * @template {{ id: string }} Owner
+ * @param {Portal} portal
+ * @param {string} buildingId
+ * @param {Owner[]} owners
+ */
+async function withFormerReferences({ db }, buildingId, owners) {
+  const merged = await db
+    .selectFrom('ownerAccounts')
+    .select(['mergedInto', 'reference'])
+    .where('buildingId', '=', buildingId)
+    .where('mergedInto', 'is not', null)
+    .execute();
+  const mergedInto = groupBy(merged, 'mergedInto');
+  return owners.map((owner) => ({ ...owner, formerReferences: mergedInto[owner.id]?.map((one) => one.reference) }));
+}
+
+/**
  * Proposals are never stored, so they follow the balances, the receipts and the payers of the moment.
  * @param {Portal} portal
  * @param {string} buildingId
@@ -25,7 +43,13 @@ export async function proposeFor(portal, buildingId, lines) {
   const owners = await findOwners(portal, buildingId);
   const receipts = await findEnteredReceipts(db, buildingId, lines);
   const knownPayers = await findKnownPayers(db, buildingId, lines);
-  const building = { owners, receipts, knownPayers, balancesDate: await findLastBalancesDate(db, buildingId) };
+  const balancesDate = await findLastBalancesDate(db, buildingId);
+  const building = {
+    owners: await withFormerReferences(portal, buildingId, owners),
+    receipts,
+    knownPayers,
+    balancesDate,
+  };
   const task = { run: proposeLines, module: import.meta.resolve('./proposals.js'), size: lines.length + owners.length };
   const proposals = await offThreadIfLarge(task, lines, building, await findDebitCandidates(db, buildingId, lines));
   return { proposals, owners, receipts };

@@ -4,7 +4,7 @@ import { isShareable, sharingRules } from '#domain/incidents.js';
 import { anyOf } from '#server/db/anyOf.js';
 import { describeIncident } from '#server/features/incidents/notices.js';
 import { lockIncident, requireIncident } from '#server/features/incidents/queries.js';
-import { notify, withdrawNotices } from '#server/features/notifications/index.js';
+import { notify, retitleNotices, withdrawNotices } from '#server/features/notifications/index.js';
 import { ApiError, assertValid, notFound } from '#server/http/errors.js';
 import { assertAsSeen } from '#server/http/seen.js';
 import { assertUnderWay, findFollowers } from './followers.js';
@@ -97,6 +97,8 @@ export async function retitle(trx, user, { id, seen, ...given }) {
   const wanted = { title: given.title.trim() };
   assertAsSeen(await lockShared(trx, user, id), seen, { wanted });
   await trx.updateTable('incidents').set(wanted).where('id', '=', id).execute();
+  // The first title may have named an owner.
+  await retitleNotices(trx, { targetType: 'sharedIncident', targetId: id }, wanted.title);
   return requireShared(trx, user, id);
 }
 

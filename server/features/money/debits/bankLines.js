@@ -72,7 +72,10 @@ function namedBy(text, debit) {
 export const matchDebitCredit = ({ credits }, { amountCents, date, text = '' }) =>
   (credits[amountCents] ?? [])
     .filter((credit) => addDays(credit.date, -DAYS_EARLY) <= date && date <= addDays(credit.date, DAYS_LATE))
-    .map((credit) => ({ ...credit, isNamed: Boolean(credit.debit && namedBy(text, credit.debit)) }))
+    .map((credit) => {
+      const evidence = credit.debit && namedBy(text, credit.debit);
+      return { ...credit, evidence, isNamed: Boolean(evidence) };
+    })
     .sort((a, b) => Number(b.kind === 'run') - Number(a.kind === 'run'));
 
 /**

@@ -358,6 +358,15 @@ test('a mandate ends with the last lot, comes back with it, and survives a merge
   );
 });
 
+test('a mandate ends when its last lot is deleted', async () => {
+  const [owner, other] = [await newOwner(), await newOwner()];
+  await staff.ok.delete(`/lots/${owner.lot.id}`);
+  await sweep();
+  const { mandate, formerMandates } = await stateOf(owner);
+  assert.deepEqual([mandate, formerMandates.map(({ ending }) => ending)], [null, ['noLot']]);
+  assert.equal((await stateOf(other)).mandate.id, other.mandate.id);
+});
+
 test('a statement’s lines find the run, and the debit that came back', async () => {
   const { owner, run } = await running();
   const { date, debits } = run;
