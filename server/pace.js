@@ -28,7 +28,7 @@ export async function mapInTurns(items, change) {
 }
 
 /** @type {<Item>(items: Iterable<Item>, work: (item: Item, index: number) => void) => Promise<unknown>} */
-export const eachInTurns = mapInTurns;
+export const eachInTurns = (items, work) => mapInTurns(items, (item, index) => void work(item, index));
 
 /**
  * Like lodash's `groupBy`, into a Map, with any number of keys for an item.

@@ -9,7 +9,7 @@ import { buildingRoutes } from './routes.js';
 export { assertNotArchived, isListedFor, isNotArchived } from './archive.js';
 export { restoreSeats } from './council/changes.js';
 export { findSeatsOf } from './council/queries.js';
-export { councilVisibleTo, isSitting, seatGrantsOf, selectCouncilMembers } from './council/sitting.js';
+export { councilVisibleTo, seatGrantsOf, selectCouncilMembers } from './council/sitting.js';
 export { checkCardAccount, listCardAlerts } from './cardAccounts.js';
 export { deleteCostKeys, findCostKeys, findKeysInUse, recordKeysOf } from './keys/keyStore.js';
 export { lockBuildings } from './locks.js';
