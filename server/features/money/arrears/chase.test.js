@@ -143,7 +143,7 @@ test('the current year is that of the running budget, which may have begun in th
   const vote = (nature, ...dueDates) =>
     t.staff.ok.post('/budgets', {
       buildingId,
-      label: 'Budget',
+      label: `Budget ${dueDates[0]}`,
       lines: [{ key: 'general', nature, amountCents: 40_000 }],
       instalments: dueDates.map((dueDate) => ({ dueDate, choice: 'calledElsewhere' })),
     });
