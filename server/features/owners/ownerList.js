@@ -14,7 +14,7 @@ import { textsIn } from '#server/texts/index.js';
 /** @import { Viewer } from '#server/features/buildings/index.js' */
 /** @import { Portal } from '#server/portal.js' */
 
-const BY_NAME = [sql`owner_order(owner_accounts.name)`, 'ownerAccounts.id'];
+const BY_NAME = [sql`fold_text(owner_accounts.name)`, 'ownerAccounts.id'];
 
 /**
  * The list of décret 67-223, art. 32: who holds which lots, in what capacity, and where they live. It has no e-mail,

@@ -33,7 +33,7 @@ export function ownerRoutes(app, portal) {
       else accounts = accounts.where(isListedFor(user, 'ownerAccounts.buildingId'));
       if (q?.trim()) accounts = accounts.where(ownerMatches(q.trim()));
       return paginate(accounts, page, {
-        by: ['ownerAccounts.buildingId', sql`owner_order(owner_accounts.name)`, 'ownerAccounts.id'],
+        by: ['ownerAccounts.buildingId', sql`fold_text(owner_accounts.name)`, 'ownerAccounts.id'],
       });
     },
   );

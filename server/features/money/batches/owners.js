@@ -34,7 +34,7 @@ export function describeOwners(db, holdingIds) {
     .select(['ownerAccounts.id', 'ownerAccounts.name', lotNumbers.as('lotNumbers'), hasSold.as('hasSold')])
     .where('holdings.id', '=', anyOf(holdingIds))
     .groupBy('ownerAccounts.id')
-    .orderBy(sql`owner_order(owner_accounts.name)`)
+    .orderBy(sql`fold_text(owner_accounts.name)`)
     .orderBy('ownerAccounts.id')
     .execute();
 }
