@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import mapKeys from 'lodash/mapKeys.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
+import times from 'lodash/times.js';
 import { buildApp } from '#server/app.js';
 import { createLog } from '#server/log.js';
 import { openPortal } from '#server/portal.js';
@@ -11,6 +12,8 @@ import { DEBTOR_IBAN } from '#test/support/debits.js';
 
 /** Past the time after which an abandoned card sheet is given up. */
 const LATER_MS = 35 * 60_000;
+/** Servers that are down half the time leave many e-mails to send, and each mostly waits for the mail server. */
+const DRAINS_AT_ONCE = 8;
 const NO_RATE_LIMITS = { windowMs: 1000, perAccount: 1e9, perAddress: 1e9 };
 
 /** Opens the data in this process, a while later, and lets the sweeps and retries run as they would have. */
@@ -26,7 +29,7 @@ export async function reopenLater({ env, ports, standIns }) {
   await Promise.all([standIns.stripe.webhooks.settled(), standIns.chat.webhooks.settled()]);
   await sql`update pgboss.job set state = 'retry' where state = 'active'`.execute(portal.db);
   for (const name of ['payments.sweep', 'chat.sweep']) await portal.jobs.run(name);
-  const jobFailures = await portal.jobs.drain();
+  const jobFailures = (await Promise.all(times(DRAINS_AT_ONCE, portal.jobs.drain))).flat();
   await portal.jobs.run('notices.sweep');
   return { portal, jobFailures, close: () => app.close().then(portal.close) };
 }
@@ -102,9 +105,15 @@ export async function audit(site, world) {
       // The same sum may come or go twice, so those notifications are counted by the desks that know how often it did.
       'no notification is doubled': await find(sql`
         select kind, target_id from notifications
-        where kind not in ('paymentFlagged', 'paymentReversed', 'debitRejected')
+        where kind not in ('paymentFlagged', 'paymentReversed', 'debitRejected', 'lotsGained')
           and (kind, target_type) <> ('paymentReceived', 'balance')
         group by user_id, kind, target_id, params having count(*) > 1`),
+      // Someone who sells a lot gains it again if their account is merged with the buyer's.
+      'nobody heard twice of gaining a lot from one owner': await find(sql`
+        select user_id, params from notifications where kind = 'lotsGained' group by user_id, target_id, params
+        having count(*) > (
+          select count(*) from holdings join lots on lots.id = lot_id
+          where lots.building_id = target_id and number = split_part(params ->> 'lotNumber', ', ', 1))`),
       'staff heard once of each alert': await find(sql`
         select user_id from notifications where kind = 'paymentFlagged' and params ->> 'reason' <> 'refund'
         group by user_id having count(*) <> (select count(*) from payment_flags where kind <> 'refund')`),
@@ -114,7 +123,10 @@ export async function audit(site, world) {
           or not exists (select from chat_rooms where incident_id = incidents.id and room_id is not null)`),
       'every job and notification went through': [
         ...jobFailures.map(({ name, error }) => `${name}: ${error.message}`),
-        ...(await find(sql`select id, kind from notifications where not delivered`)),
+        // That of a call withdrawn meanwhile is rightly never sent.
+        ...(await find(sql`
+          select id, kind, params from notifications
+          where not delivered and not (read and params @> '{"status": "withdrawn"}')`)),
       ],
       'no server crashed by itself': logs.match(/.*"msg":"crashed".*/g) ?? [],
       'the logs hold no token, e-mail or IBAN': signedIn

@@ -88,7 +88,7 @@ async function endure(drill) {
   if (!drill.isMigrated) await faults.killDuringFirstStart(drill);
   await Promise.all(site.servers.map((server) => server.start()));
   const world = (drill.world = await gatherPeople(site));
-  const stopWork = setToWork(world, seed, { ownersPauseMs: short ? [500, 1500] : [50, 250] });
+  const stopWork = setToWork(world, seed);
   await (short ? inflictFewFaults(drill) : inflictFaults(drill));
   // The audit names whatever never came.
   await waitFor('work of every kind', () => findMissingWork(world).length === 0, PATIENCE_MS).catch(() => {});

@@ -127,7 +127,7 @@ export async function gatherPeople({ url, standIns }) {
     people('member', 2),
     people('refunded', 1),
   ]);
-  for (const person of [staff, ...owners]) {
+  for (const person of [staff, colleague, bookkeeper, accountant, ...owners]) {
     await person.ok.put('/me/push-tokens', { token: standIns.push.registerDevice(), platform: 'android' });
   }
   const ledger = createLedger();
@@ -154,14 +154,14 @@ export async function gatherPeople({ url, standIns }) {
 }
 
 /** @returns a function that lets each finish what they are doing, and stops them */
-export function setToWork(world, seed, { ownersPauseMs }) {
+export function setToWork(world, seed) {
   let isWorking = true;
   const working = world.owners.map(async (owner, index) => {
     const random = createRandom(seed, `owner ${index}`);
     const activities = [pay, pay, pay, fileIncident, writeMessage, receiveDocument];
     for (let activity = fileIncident; isWorking; activity = random.pick(activities)) {
       await activity(world, owner, random).catch((error) => world.ledger.errors.push(error.message));
-      await delay(random.between(...ownersPauseMs));
+      await delay(random.between(500, 1500));
     }
   });
   async function keepAt(name, act, pause) {
@@ -172,9 +172,9 @@ export function setToWork(world, seed, { ownersPauseMs }) {
     }
   }
   const keepingBooks = ['first', 'second'].map((name) =>
-    keepAt(`${name} bookkeeper`, ({ pick }) => world.books.act(pick), [100, 400]),
+    keepAt(`${name} bookkeeper`, ({ pick }) => world.books.act(pick), [300, 900]),
   );
-  const atDesks = world.desks.map(({ act, pauseMs = [300, 900] }, index) => keepAt(`desk ${index}`, act, pauseMs));
+  const atDesks = world.desks.map(({ act, pauseMs = [500, 1500] }, index) => keepAt(`desk ${index}`, act, pauseMs));
   return () => {
     isWorking = false;
     return Promise.all([...working, ...keepingBooks, ...atDesks]);
