@@ -1,4 +1,4 @@
-import { addDays, parisDateOf } from '#domain/dates.js';
+import { parisDateOf } from '#domain/dates.js';
 
 const BUILDING = {
   name: 'Résidence des Lilas',
@@ -11,10 +11,10 @@ const file = { name: 'lots.csv', content: 'Lot;Type;Tantièmes\nA1;Cave;10' };
 
 const staffOnly = (request) => ({ allow: 'staff', request });
 
-let absencesPlanned = 0;
-function newAbsence({ staff }) {
-  const day = addDays('2060-01-01', absencesPlanned++);
-  return { userId: staff.user.id, startsOn: day, endsOn: day };
+/** Earlier ones go, since one that bad input made may cover any day. */
+async function newAbsence({ db, staff }) {
+  await db.deleteFrom('absences').execute();
+  return { userId: staff.user.id, startsOn: '2060-01-01', endsOn: '2060-01-01' };
 }
 
 export default {
@@ -24,9 +24,9 @@ export default {
     path: '/staff/managers',
     json: { buildingIds: [lot.buildingId], addIds: [staff.user.id] },
   })),
-  'POST /staff/absences': staffOnly((world) => ({ path: '/staff/absences', json: newAbsence(world) })),
+  'POST /staff/absences': staffOnly(async (world) => ({ path: '/staff/absences', json: await newAbsence(world) })),
   'DELETE /staff/absences/{id}': staffOnly(async (world) => ({
-    path: `/staff/absences/${(await world.staff.ok.post('/staff/absences', newAbsence(world))).id}`,
+    path: `/staff/absences/${(await world.staff.ok.post('/staff/absences', await newAbsence(world))).id}`,
   })),
   'GET /staff/home': staffOnly(() => ({ path: '/staff/home' })),
   'GET /staff/search': staffOnly(() => ({ path: '/staff/search?q=exemple' })),

@@ -1,6 +1,10 @@
-// Module hooks that let Node load code written for a bundler: imports with no extension, in a package with no "type".
+// Module hooks that let Node load code written for a bundler: imports from `#src` or with no extension, and packages
+// with no "type".
 
-export async function resolve(specifier, context, next) {
+const SRC = new URL('../../src/', import.meta.url).href;
+
+export async function resolve(written, context, next) {
+  const specifier = written.replace(/^#src\//, SRC);
   for (const ending of ['', '.js']) {
     try {
       return await next(specifier + ending, context);
