@@ -13,6 +13,17 @@ import { mailboxPage } from './page.js';
 
 const KEPT_MESSAGES = 1000;
 
+/** smtp-server greets after 100 ms, to catch spammers, and has no option against it. Every message would wait. */
+class PromptSmtpServer extends SMTPServer {
+  /** @type {SMTPServer['connect']} */
+  connect(socket, options) {
+    super.connect(socket, options);
+    const connection = [...this.connections][this.connections.size - 1];
+    connection.connectionReady();
+    connection.connectionReady = () => {};
+  }
+}
+
 /**
  * An SMTP server that keeps what it receives, and a web page to read it.
  * @param {StandInOptions} options
@@ -43,7 +54,7 @@ export async function startMailStandIn(options) {
     web.save();
   }
 
-  const smtp = new SMTPServer({
+  const smtp = new PromptSmtpServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
