@@ -33,6 +33,7 @@ check(
     const owner = await server.createOwner();
     const app = await openApp({ as: owner.user.email });
     await app.tap('Profil');
+    await app.see('Ma fiche');
     await app.type('Nom', 'Zoé Patiente');
     const saving = app.hangRequest('PATCH', '/me');
     app.hangRequest('GET', '/health');

@@ -11,6 +11,14 @@ export function connectApp() {
   let radio = new AbortController();
   let isKilled = false;
   const sockets = new Set();
+  const underWay = new Set();
+
+  async function exchange(request, signal) {
+    await lag();
+    const response = await outside.fetch(request, { signal });
+    await lag();
+    return response;
+  }
 
   async function send(request) {
     const signal = AbortSignal.any([request.signal, radio.signal]);
@@ -22,9 +30,9 @@ export function connectApp() {
       cut.hasHappened = true;
       await new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
     }
-    await lag();
-    const response = await outside.fetch(request, { signal });
-    await lag();
+    const reply = exchange(request, signal);
+    underWay.add(reply);
+    const response = await reply.finally(() => underWay.delete(reply));
     if (!cut) return response;
     await response.arrayBuffer();
     cut.hasHappened = true;
@@ -58,6 +66,8 @@ export function connectApp() {
   }
 
   return {
+    /** Hung requests are not waited for. */
+    allAnswered: () => Promise.allSettled(underWay),
     setOnline(isOnline) {
       device.isOnline = isOnline;
       if (!isOnline) dropConnections();

@@ -6,6 +6,8 @@ import { phoneScreen } from './phoneScreen.js';
 
 const REAL_CLOCK_PARTS = ['nextTick', 'setImmediate', 'clearImmediate', 'queueMicrotask', 'hrtime'];
 const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
+/** Well under the app's time-out. */
+const LONGEST_SKIP_MS = 5000;
 
 /** In development, React takes a stack trace for each of the first 10,000 elements of a second, to word its warnings. */
 function recordNoOwnerStacks({ __CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE: internals }) {
@@ -77,7 +79,15 @@ export async function openPhone({ url, now, locale, path }) {
       openLink: async (linkPath) => emit('url', { url: `copro://${linkPath}` }),
       goOffline: async () => run.network.setOnline(false),
       goOnline: async () => run.network.setOnline(true),
-      wait: (ms) => jest.advanceTimersByTimeAsync(ms),
+      /** The server answers in real time, so one long skip would time out whatever is on its way. */
+      async wait(ms) {
+        let left = ms;
+        for (; left > LONGEST_SKIP_MS; left -= LONGEST_SKIP_MS) {
+          await jest.advanceTimersByTimeAsync(LONGEST_SKIP_MS);
+          await run.network.allAnswered();
+        }
+        await jest.advanceTimersByTimeAsync(left);
+      },
       openedUrls: async () => [...device.openedUrls],
       openedFiles: async () => [...device.openedFiles],
       calendarEvents: async () => [...device.calendarEvents],
