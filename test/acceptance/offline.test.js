@@ -36,7 +36,9 @@ check(
     await app.see('Ma fiche');
     await app.type('Nom', 'Zoé Patiente');
     const saving = app.hangRequest('PATCH', '/me');
+    // An answer to either would rightly lower the banner.
     app.hangRequest('GET', '/health');
+    app.hangRequest('GET', '/notifications');
     await app.tap('Enregistrer');
     await saving.happened();
     await app.wait(16_000);
