@@ -36,11 +36,15 @@ const SHORT_MOMENTS = {
 const LONG_HANG_MS = 35_000;
 const TIME_LIMIT_MS = (short ? 10 : 30 + killCount / 2) * 60_000;
 
-function createNotes(say) {
+function createNotes(drill) {
+  const { say } = drill;
   const kills = [];
   return {
     kills,
-    kill: (moment) => say(`kill -9 ${moment} (no. ${kills.push(moment)})`),
+    kill(moment) {
+      if (drill.world) drill.world.ledger.lastKillAt = Date.now();
+      say(`kill -9 ${moment} (no. ${kills.push(moment)})`);
+    },
     fault: say,
   };
 }
@@ -107,7 +111,8 @@ async function runDrill(database) {
   // Making an embedded database costs as much as several restarts.
   const isMigrated = isEmbedded && Boolean(short || breakGuard);
   const site = await createSite({ isEmbedded, isMigrated, hasStandby: !short && !breakGuard });
-  const drill = { site, database, isMigrated, say, random: createRandom(seed, database), note: createNotes(say) };
+  const drill = { site, database, isMigrated, say, random: createRandom(seed, database) };
+  drill.note = createNotes(drill);
   try {
     const checks = await (breakGuard ? loseWrites(drill) : endure(drill));
     for (const [claim, problems] of Object.entries(checks)) {
