@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 
 /** @import { RawBuilder } from 'kysely' */
 
@@ -7,10 +8,12 @@ const KEYS = Symbol('keys');
 const NOW = Symbol('now');
 /** Small enough that the database works on one group while the server answers another. */
 const KEYS_PER_QUERY = 8;
+const QUERIES_AT_ONCE = 2;
 
 /**
- * For the reads behind nearly every request, whose cost is mostly the trip to the database: requests that arrive in the
- * same turn of the event loop share one statement. Nothing is cached, so each still reads what was true after it came.
+ * For the reads behind nearly every request, whose cost is mostly the trip to the database: requests that arrive
+ * together, or while the database is busy with others, share one statement. Nothing is cached, so each still reads what
+ * was true after it came.
  * @template Row
  * @param {{ db: import('./database.js').Db, now: () => Date }} portal
  * @param {(key: RawBuilder<string>, now: RawBuilder<Date>) => RawBuilder<Row>} selectOne At most one row for a key.
@@ -31,10 +34,19 @@ export function createSharedRead({ db, now }, selectOne) {
     return keys.map((key) => rows.find((row) => row.key === key));
   }
 
-  const loader = new DataLoader(readMany, {
+  const inTurn = pLimit(QUERIES_AT_ONCE);
+  /** @type {Promise<unknown>} */
+  let latestRead;
+  /** @param {() => void} startRead Closes a group, which takes keys until then. */
+  function readGroup(startRead) {
+    startRead();
+    return Promise.allSettled([latestRead]);
+  }
+
+  const loader = new DataLoader((/** @type {readonly string[]} */ keys) => (latestRead = readMany(keys)), {
     cache: false,
     maxBatchSize: KEYS_PER_QUERY,
-    batchScheduleFn: setImmediate,
+    batchScheduleFn: (startRead) => setImmediate(() => inTurn(readGroup, startRead)),
   });
   return (key) => loader.load(key);
 }
