@@ -6,7 +6,7 @@ import { anyOf } from '#server/db/anyOf.js';
 import { holdingVisibleTo, isOfAccount, isOfLot, OWNER_NAME } from '#server/features/buildings/index.js';
 import { notFound } from '#server/http/errors.js';
 import { paginate } from '#server/http/paging.js';
-import { ASSIGNEE, isPending, isQueued, isUnanswered } from './summary.js';
+import { ASSIGNEE, isPending, isUnanswered, standsForItself } from './summary.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { IncidentQuery } from '#domain/schemas/incidents.js' */
@@ -100,7 +100,9 @@ export async function listIncidents(db, user, filters, inScope) {
   let query = db.selectFrom('incidents').select('id').where(holdingVisibleTo(user, 'holdingId'));
   query = query.where(inScope('incidents.buildingId', ASSIGNEE));
   if (unanswered) query = query.where(isUnanswered);
-  if (isQueue) query = query.where(lotId || ownerAccountId || sharedIncidentId || assigneeId ? isPending : isQueued);
+  // Beside a status, this would make the planner expect too few rows, and sort the whole queue.
+  if (isQueue && !status) query = query.where(isPending);
+  if (isQueue && !(lotId || ownerAccountId || sharedIncidentId || assigneeId)) query = query.where(standsForItself);
   if (sharedIncidentId) query = query.where('sharedIncidentId', '=', sharedIncidentId);
   if (assigneeId && user.role === 'staff') query = query.where('assigneeId', '=', assigneeId);
   if (status) query = query.where('status', '=', sql.lit(status));

@@ -21,8 +21,8 @@ export const isUnanswered = sql`(${isPending} and coalesce((
  * A shared incident stands in the queue for those attached to it, unless one awaits a reply or has outlived it.
  * @type {RawBuilder<boolean>}
  */
-export const isQueued = sql`(${isPending} and (incidents.shared_incident_id is null or ${isUnanswered} or (
-  select status in ('resolved', 'closed') from incidents as shared where shared.id = incidents.shared_incident_id)))`;
+export const standsForItself = sql`(incidents.shared_incident_id is null or ${isUnanswered} or (
+  select status in ('resolved', 'closed') from incidents as shared where shared.id = incidents.shared_incident_id))`;
 
 /** Whoever was given it, or the shared incident to which it is attached. @type {RawBuilder<string | null>} */
 export const ASSIGNEE = sql`coalesce(incidents.assignee_id,
@@ -41,7 +41,8 @@ export async function countOpenIncidents(db, inScope = WHOLE_FIRM) {
     .selectFrom('incidents')
     .select(({ fn }) => [fn.countAll().as('total'), fn.countAll().filterWhere('urgency', '=', 'urgent').as('urgent')])
     .select(({ fn }) => fn.countAll().filterWhere(isUnanswered).as('unanswered'))
-    .where(isQueued)
+    .where(isPending)
+    .where(standsForItself)
     .where(inScope('incidents.buildingId', ASSIGNEE))
     .executeTakeFirstOrThrow();
   return { total: Number(total), urgent: Number(urgent), unanswered: Number(unanswered) };
