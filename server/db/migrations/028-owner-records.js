@@ -15,6 +15,8 @@ export async function up(db) {
     );
     create index owner_changes_of_account on owner_changes (owner_account_id, changed_at);
     create index owner_changes_by_user on owner_changes (changed_by);
+    create index owner_changes_from_email on owner_changes ((before ->> 'email'));
+    create index owner_changes_to_email on owner_changes ((after ->> 'email'));
 
     create index owner_accounts_by_code on owner_accounts (lower(code)) where code is not null;
     create index owner_accounts_by_email on owner_accounts (email text_pattern_ops) where email is not null;
