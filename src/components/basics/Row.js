@@ -23,6 +23,7 @@ const LARGE_TEXT = 1.5;
  * @param {ReactNode} [props.leading] In place of the icon: a SmallPlate, say.
  * @param {Icon | null} [props.trailingIcon] What a tap does, when it is not to open a page.
  * @param {ReactNode} [props.actions] Buttons of their own, beside the part that `onPress` covers.
+ * @param {ReactNode} [props.footer] A button of its own, on a line under the rest.
  * @param {() => void} [props.onPress]
  * @param {string} [props.spokenLabel] Replaces the row's text for screen readers.
  * @param {boolean} [props.disabled]
@@ -37,6 +38,7 @@ export function Row({
   leading,
   trailingIcon = ChevronRight,
   actions,
+  footer,
   onPress,
   spokenLabel,
   disabled,
@@ -80,7 +82,7 @@ export function Row({
     </>
   );
   return (
-    <View style={[styles.row, isCramped && !!actions && styles.actionsUnder]}>
+    <View style={[styles.row, ((isCramped && !!actions) || !!footer) && styles.actionsUnder]}>
       {onPress ? (
         <Touchable aria-label={spokenLabel} disabled={disabled} onPress={onPress} style={line}>
           {content}
@@ -89,6 +91,7 @@ export function Row({
         <View style={line}>{content}</View>
       )}
       {actions}
+      {!!footer && <View style={styles.wholeLine}>{footer}</View>}
     </View>
   );
 }

@@ -37,21 +37,26 @@ export function AccountRow({ account, isNamed, onPay }) {
           />
         </View>
       }
+      footer={figure.laterCents > 0 && <PayAhead isCompact account={account} onPay={onPay} />}
     />
   );
 }
 
-/** For each account with later calls, one payment of everything. @param {{ accounts: Balance[], onPay: (bill: Bill) => void }} props */
-export function PayAhead({ accounts, onPay }) {
+/**
+ * One payment of everything, for an account with later calls.
+ * @param {{ account: Balance, isCompact?: boolean, onPay: (bill: Bill) => void }} props
+ */
+export function PayAhead({ account, isCompact, onPay }) {
   const { t } = useTranslation();
-  return accounts
-    .filter((account) => figureOf(account).laterCents > 0)
-    .map((account) => (
-      <Button
-        key={account.ownerAccountId}
-        variant="quiet"
-        label={[t('payments.payAhead'), accounts.length > 1 && account.buildingName].filter(Boolean).join(' · ')}
-        onPress={() => onPay({ account, calls: payableOf(account) })}
-      />
-    ));
+  if (figureOf(account).laterCents === 0) return null;
+  const label = t('payments.payAhead');
+  return (
+    <Button
+      variant="quiet"
+      isCompact={isCompact}
+      label={label}
+      spokenLabel={`${label}, ${account.buildingName}`}
+      onPress={() => onPay({ account, calls: payableOf(account) })}
+    />
+  );
 }

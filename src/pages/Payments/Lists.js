@@ -98,7 +98,7 @@ export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, balances,
       sectionOf={isUnpaidOnly ? unpaidSectionOf : dateSectionOf}
       renderItem={renderItem}
       header={header}
-      footer={isUnpaidOnly && <PayAhead accounts={owed} onPay={onPay} />}
+      footer={isUnpaidOnly && owed.length === 1 && <PayAhead account={owed[0]} onPay={onPay} />}
       empty={
         <EmptyState
           icon={isUnpaidOnly ? CircleCheck : ReceiptEuro}

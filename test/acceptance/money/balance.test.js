@@ -58,6 +58,27 @@ check(
   },
 );
 
+check('with several accounts, each is paid ahead from its own line', async ({ server, openApp }) => {
+  const { issue, charged } = stepsOn(server);
+  const lots = [];
+  for (const name of ['Les Acacias', 'Le Belvédère']) {
+    lots.push(await server.createLot({ buildingId: (await server.createBuilding({ name })).id }));
+  }
+  const owner = await server.createOwner({ lots });
+  for (const [index, lot] of lots.entries()) {
+    await issue(lot, 'Charges', 10_000, -3);
+    await issue(lot, 'Toiture', 20_000 * (index + 1), 30);
+  }
+
+  const app = await openApp({ as: owner.user.email, path: 'payments' });
+  await app.see(/Les Acacias.*Régler aussi les appels à venir.*Le Belvédère.*Régler aussi les appels à venir/);
+  await app.tap('Régler aussi les appels à venir, Le Belvédère');
+  await app.tap('Payer 500,00 € par carte');
+  await app.tap('Valider 500,00 €');
+  await app.see('Reçu de paiement');
+  expect(charged()).toEqual([50_000]);
+});
+
 check('offline, calls fall due as days pass, for all lots or one, and the statement is there', async (setting) => {
   const { server, openApp } = setting;
   const { issue, receive } = stepsOn(server);
