@@ -54,7 +54,9 @@ export async function startScratchPostgres() {
 
   async function start() {
     const child = spawn(join(binaries, 'postgres'), ['-D', 'data', ...args], { ...options, stdio: 'ignore' });
-    process.once('exit', () => child.kill('SIGQUIT'));
+    const quit = () => child.kill('SIGQUIT');
+    process.once('exit', quit);
+    child.once('exit', () => process.off('exit', quit));
     await waitFor('PostgreSQL', async () => {
       const client = new pg.Client(url);
       await client.connect();
