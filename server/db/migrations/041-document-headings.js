@@ -15,7 +15,9 @@ export async function up(db) {
       add publication_id uuid,
       -- Counts the replacements of the file. Its digest tells one that is sent again.
       add revision integer not null default 0,
-      add file_digest text;
+      add file_digest text,
+      -- For looking through a few documents. It has no index, which the planner would read for a common word too.
+      add title_words tsvector generated always as (search_words(title)) stored;
 
     update documents set
       audience = case when holding_id is null then 'building' else 'owner' end,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import omit from 'lodash/omit.js';
 import { STATUTORY_HEADINGS } from '#domain/filing/headings.js';
 import { createCouncilMember } from '#test/support/council.js';
 import { startFromFirstRelease } from '#test/support/firstRelease.js';
@@ -20,6 +21,10 @@ const titlesOf = async (person, filters = {}) =>
 const noticesOf = async (person) =>
   (await person.ok.get('/notifications')).items.filter(({ kind }) => kind.startsWith('document'));
 const heard = async (person) => (await noticesOf(person)).map(({ title }) => title).sort();
+
+/** To be copied, so without its computed column. */
+const rowOf = async ({ id }) =>
+  omit(await t.db.selectFrom('documents').selectAll().where('id', '=', id).executeTakeFirst(), 'titleWords');
 
 async function createBuilding() {
   const owner = await t.createOwner();
@@ -133,7 +138,7 @@ test("no upload, attachment or move gives a council's or an owner's heading to e
 test('500 files give each person one notice, which counts and opens what they read', async () => {
   const { owner, buildingId, member } = await createBuilding();
   const first = await file({ buildingId, heading: 'contracts', draft: true });
-  const row = await t.db.selectFrom('documents').selectAll().where('id', '=', first.id).executeTakeFirst();
+  const row = await rowOf(first);
   const copies = Array.from({ length: 499 }, (_, index) => ({
     ...row,
     id: randomUUID(),

@@ -11,6 +11,8 @@ import { isReadBy } from './readers.js';
 /** @import { Db } from '#server/db/database.js' */
 /** @import { Visitor } from './readers.js' */
 
+export const NEWEST_SEARCHED_FIRST = 3000;
+
 /** @type {RawBuilder<string>} */
 const fileUrl = sql`'/documents/' || documents.id || '/file'`;
 
@@ -93,8 +95,17 @@ export async function listDocuments(db, user, query) {
   }
   if (draft !== undefined) documents = documents.where('documents.isDraft', '=', sql.lit(draft));
   if (year) documents = documents.where((eb) => eb.between('documents.datedOn', `${year}-01-01`, `${year}-12-31`));
-  if (q) documents = documents.where(hasWords(sql`documents.title`, q));
-  return paginate(documents, query, { by: [`documents.${order}`, 'documents.id'], direction: 'desc' });
+  /** @param {typeof documents} found */
+  const pageOf = (found) => paginate(found, query, { by: [`documents.${order}`, 'documents.id'], direction: 'desc' });
+  if (!q) return pageOf(documents);
+
+  const titled = documents.where(sql`documents.title_words`, '@@', sql`search_query(${q})`);
+  if (user.role !== 'staff' || query.buildingId || query.lotId) return pageOf(titled);
+  // Across the firm, a common word fills its page from the newest documents, and a rare one has few in the index.
+  const dates = db.selectFrom('documents').select(order).orderBy(order, 'desc');
+  const since = dates.offset(sql.lit(NEWEST_SEARCHED_FIRST)).limit(sql.lit(1));
+  const newest = await pageOf(titled.where(`documents.${order}`, '>=', since));
+  return newest.next ? newest : pageOf(documents.where(hasWords(sql`documents.title`, q)));
 }
 
 /**
