@@ -11,6 +11,7 @@ import { space } from '#src/components/theme';
 /** @import { Bill } from './BalanceSheet' */
 
 const figureOf = (/** @type {Balance} */ account) => figureOn([account], parisDateOf(new Date()));
+export const canPayAhead = (/** @type {Balance} */ account) => figureOf(account).laterCents > 0;
 
 /**
  * One of several accounts that have something to pay.
@@ -37,7 +38,7 @@ export function AccountRow({ account, isNamed, onPay }) {
           />
         </View>
       }
-      footer={figure.laterCents > 0 && <PayAhead isCompact account={account} onPay={onPay} />}
+      footer={canPayAhead(account) && <PayAhead isCompact account={account} onPay={onPay} />}
     />
   );
 }
@@ -48,7 +49,6 @@ export function AccountRow({ account, isNamed, onPay }) {
  */
 export function PayAhead({ account, isCompact, onPay }) {
   const { t } = useTranslation();
-  if (figureOf(account).laterCents === 0) return null;
   const label = t('payments.payAhead');
   return (
     <Button

@@ -18,7 +18,7 @@ import { useMyCalls, useMyPayments } from '#src/redux/money/byLot';
 import { formatDate, formatMoney, formatWhen } from '#src/utils/format';
 import { formatPlace } from '#src/utils/formatPlace';
 import { openPage } from '#src/utils/navigation';
-import { AccountRow, PayAhead } from './AccountRows';
+import { AccountRow, canPayAhead, PayAhead } from './AccountRows';
 
 /** @import { ReactNode } from 'react' */
 /** @import { Balance, Call } from '#domain/schemas/money/calls' */
@@ -98,7 +98,7 @@ export function CallList({ lotId, header, isUnpaidOnly, balancesQuery, balances,
       sectionOf={isUnpaidOnly ? unpaidSectionOf : dateSectionOf}
       renderItem={renderItem}
       header={header}
-      footer={isUnpaidOnly && owed.length === 1 && <PayAhead account={owed[0]} onPay={onPay} />}
+      footer={isUnpaidOnly && owed.length === 1 && canPayAhead(owed[0]) && <PayAhead account={owed[0]} onPay={onPay} />}
       empty={
         <EmptyState
           icon={isUnpaidOnly ? CircleCheck : ReceiptEuro}
