@@ -49,7 +49,7 @@ for (const [template, operations] of Object.entries(paths)) {
   }
 }
 
-test('what was accepted breaks no job', async () => {
+test('what was accepted breaks no job', { timeout: HANG_MS }, async () => {
   const failures = await t.drain();
   assert.deepEqual([...new Set(failures.map(({ name, error }) => `${name}: ${error.message}`))], []);
 });
